@@ -1,0 +1,9 @@
+import { readdirSync } from 'node:fs';
+import { succeeds } from './run';
+
+// One project per workspace, each with only the globals of the platforms that it runs on.
+const projects = ['packages', 'apps'].flatMap((folder) =>
+  readdirSync(folder).map((name) => `${folder}/${name}`),
+);
+const results = projects.map((project) => succeeds(`tsc --project ${project}`));
+process.exitCode = results.every(Boolean) ? 0 : 1;
