@@ -1,0 +1,27 @@
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { ApiError } from '../http/api-error';
+
+const WINDOW_SECONDS = 5 * 60;
+
+/** Limits wrong passwords, both against one account and from one address. Right ones are free. */
+export class GuessLimiter {
+  #perAccount = new RateLimiterMemory({ points: 10, duration: WINDOW_SECONDS });
+  #perAddress = new RateLimiterMemory({ points: 50, duration: WINDOW_SECONDS });
+
+  /** Runs `guess`, which gives null when it was wrong. */
+  async attempt<T>(address: string, email: string, guess: () => Promise<T>): Promise<T> {
+    // Charged first and refunded after, so that guesses made at once cannot outrun the count.
+    try {
+      await this.#perAddress.consume(address);
+      await this.#perAccount.consume(email);
+    } catch {
+      throw new ApiError('rate-limited', 'Too many sign-in attempts; wait five minutes');
+    }
+    const result = await guess();
+    if (result !== null) {
+      await this.#perAddress.reward(address);
+      await this.#perAccount.reward(email);
+    }
+    return result;
+  }
+}

@@ -1,0 +1,53 @@
+import type { NewAccount } from '@shn/protocol';
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../context';
+import type { Db } from '../database/schema';
+import { ApiError } from '../http/api-error';
+import { hashPassword, verifyPassword } from './passwords';
+
+/** Returns the new user's id. `account` has been through `newAccountSchema`. */
+export async function createUser(
+  { db, now, passwordCost }: Context,
+  account: NewAccount & { isAdmin?: boolean },
+): Promise<string> {
+  const user = {
+    id: randomUUID(),
+    email: account.email,
+    password_hash: await hashPassword(account.password, passwordCost),
+    is_admin: account.isAdmin ? 1 : 0,
+    feed_head: 0,
+    created_at: now().toISOString(),
+  };
+  await db.transaction().execute(async (tx) => {
+    if (await findUser(tx, user.email)) {
+      throw new ApiError('email-taken', `There is already an account for ${user.email}`);
+    }
+    await tx.insertInto('users').values(user).execute();
+  });
+  return user.id;
+}
+
+/** The id of the user with these credentials, or null. */
+export async function identifyUser(
+  { db, passwordCost }: Context,
+  { email, password }: NewAccount,
+): Promise<string | null> {
+  const user = await findUser(db, email);
+  if (user) return (await verifyPassword(password, user.password_hash)) ? user.id : null;
+  // Takes as long as a real check, so that timing does not tell who has an account.
+  await hashPassword(password, passwordCost);
+  return null;
+}
+
+export async function hasOperator(db: Db): Promise<boolean> {
+  const operator = db.selectFrom('users').select('id').where('is_admin', '=', 1).limit(1);
+  return (await operator.executeTakeFirst()) !== undefined;
+}
+
+function findUser(db: Db, email: string) {
+  return db
+    .selectFrom('users')
+    .select(['id', 'password_hash'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+}

@@ -1,0 +1,55 @@
+import cors from '@fastify/cors';
+import websocket from '@fastify/websocket';
+import { LIMITS, type Ping } from '@shn/protocol';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import manifest from '../package.json' with { type: 'json' };
+import { requireSession } from './accounts/authenticate';
+import { signInRoutes, signOutRoutes } from './accounts/routes';
+import type { Context } from './context';
+import { eventRoutes } from './events/routes';
+import { sendError, sendNotFound } from './http/error-handler';
+import { itemRoutes } from './items/routes';
+import { resourceRoutes } from './resources/routes';
+import { webAppRoutes } from './web/routes';
+
+export interface AppOptions {
+  /** The built web app. Without it, only the API is served. */
+  webFolder?: string;
+  logger?: FastifyServerOptions['logger'];
+}
+
+export async function buildApp(context: Context, options: AppOptions): Promise<FastifyInstance> {
+  const app = Fastify({ logger: options.logger, bodyLimit: LIMITS.requestBytes });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(sendNotFound);
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.headers({ 'x-content-type-options': 'nosniff', 'referrer-policy': 'no-referrer' });
+  });
+  // Any origin may ask: requests prove themselves with a token, never with a cookie.
+  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 86_400 });
+  await app.register(websocket, { options: { maxPayload: 4096 } });
+
+  await app.register(api(context), { prefix: '/api' });
+  if (options.webFolder) await app.register(webAppRoutes, { folder: options.webFolder });
+  return app;
+}
+
+function api(context: Context) {
+  return async (open: FastifyInstance) => {
+    open.addHook('onRequest', async (_request, reply) => {
+      reply.header('cache-control', 'no-store');
+    });
+    open.get('/ping', (): Ping => ({ status: 'ok', version: manifest.version }));
+    signInRoutes(open, context);
+    eventRoutes(open, context);
+
+    await open.register(async (signedIn) => {
+      requireSession(signedIn, context);
+      signOutRoutes(signedIn, context);
+      await signedIn.register(itemRoutes, context);
+      await signedIn.register(resourceRoutes, context);
+    });
+  };
+}

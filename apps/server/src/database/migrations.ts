@@ -1,0 +1,69 @@
+import type { ColumnDefinitionBuilder, Migration } from 'kysely';
+
+const required = (column: ColumnDefinitionBuilder) => column.notNull();
+
+/** Applied in the order of their names. A released migration is never edited. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '001-accounts-and-items': {
+    async up({ schema }) {
+      await schema
+        .createTable('users')
+        .addColumn('id', 'varchar(36)', (column) => column.primaryKey())
+        .addColumn('email', 'varchar(254)', (column) => column.notNull().unique())
+        .addColumn('password_hash', 'varchar(255)', required)
+        .addColumn('is_admin', 'integer', required)
+        .addColumn('feed_head', 'bigint', required)
+        .addColumn('created_at', 'varchar(40)', required)
+        .execute();
+
+      await schema
+        .createTable('sessions')
+        .addColumn('id', 'varchar(36)', (column) => column.primaryKey())
+        .addColumn('user_id', 'varchar(36)', required)
+        .addColumn('token_hash', 'varchar(64)', (column) => column.notNull().unique())
+        .addColumn('device_name', 'varchar(100)')
+        .addColumn('created_at', 'varchar(40)', required)
+        .execute();
+
+      await schema
+        .createTable('items')
+        .addColumn('owner_id', 'varchar(36)', required)
+        .addColumn('id', 'varchar(64)', required)
+        .addColumn('type', 'varchar(32)', required)
+        .addColumn('revision', 'bigint', required)
+        .addColumn('lineage', 'text', required)
+        .addColumn('updated_at', 'varchar(40)', required)
+        .addColumn('stored_at', 'varchar(40)', required)
+        .addColumn('deleted', 'integer', required)
+        .addColumn('file_ids', 'text')
+        .addColumn('content', 'text')
+        .addColumn('cipher_text', 'text')
+        .addPrimaryKeyConstraint('items_key', ['owner_id', 'id'])
+        .execute();
+
+      await schema
+        .createTable('memberships')
+        .addColumn('user_id', 'varchar(36)', required)
+        .addColumn('item_id', 'varchar(64)', required)
+        .addColumn('owner_id', 'varchar(36)', required)
+        .addColumn('role', 'varchar(8)', required)
+        .addColumn('position', 'bigint', required)
+        .addColumn('bytes', 'integer', required)
+        .addPrimaryKeyConstraint('memberships_key', ['item_id', 'user_id'])
+        .execute();
+      await schema
+        .createIndex('memberships_feed')
+        .on('memberships')
+        .columns(['user_id', 'position'])
+        .execute();
+
+      await schema
+        .createTable('feed_marks')
+        .addColumn('user_id', 'varchar(36)', required)
+        .addColumn('position', 'bigint', required)
+        .addColumn('mark', 'varchar(32)', required)
+        .addPrimaryKeyConstraint('feed_marks_key', ['user_id', 'position'])
+        .execute();
+    },
+  },
+};

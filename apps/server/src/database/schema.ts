@@ -1,0 +1,54 @@
+import type { Kysely } from 'kysely';
+
+/** Times are ISO strings and flags are 0 or 1, which every supported database reads alike. */
+export interface Tables {
+  users: {
+    id: string;
+    email: string;
+    password_hash: string;
+    is_admin: number;
+    /** The position of the newest entry in this user's change feed. */
+    feed_head: number;
+    created_at: string;
+  };
+  sessions: {
+    id: string;
+    user_id: string;
+    token_hash: string;
+    device_name: string | null;
+    created_at: string;
+  };
+  /** Keyed by owner and id, so that the same notes can be uploaded to two accounts. */
+  items: {
+    owner_id: string;
+    id: string;
+    type: string;
+    revision: number;
+    lineage: string;
+    updated_at: string;
+    stored_at: string;
+    deleted: number;
+    file_ids: string | null;
+    /** JSON, stored and sent on without being read. */
+    content: string | null;
+    cipher_text: string | null;
+  };
+  /** Who may see which item. Ordered by position, a user's memberships are their change feed. */
+  memberships: {
+    user_id: string;
+    item_id: string;
+    owner_id: string;
+    role: 'owner' | 'edit' | 'read';
+    position: number;
+    /** The item's size, so that a page can be measured without loading it. */
+    bytes: number;
+  };
+  /** A random mark for each head that a feed has had. A restored backup lacks the later ones. */
+  feed_marks: {
+    user_id: string;
+    position: number;
+    mark: string;
+  };
+}
+
+export type Db = Kysely<Tables>;

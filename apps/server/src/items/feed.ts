@@ -1,0 +1,79 @@
+import { randomBytes } from 'node:crypto';
+import type { Db, Tables } from '../database/schema';
+import { ApiError } from '../http/api-error';
+
+/** The newest entry of a user's feed. */
+export interface FeedHead {
+  position: number;
+  mark: string;
+}
+
+export type Membership = Omit<Tables['memberships'], 'position'>;
+
+/**
+ * A cursor says how far a device has read, and the newest head that it has heard of. The second
+ * part covers the device's own writes too, so a backup that lacks any of them is noticed.
+ */
+export function formatCursor(readUpTo: number, head: FeedHead): string {
+  return head.position === 0 ? '' : `${readUpTo}.${head.position}.${head.mark}`;
+}
+
+/** How far the cursor's device has read. Throws if it knows of a past that this server lacks. */
+export async function checkCursor(db: Db, userId: string, cursor = ''): Promise<number> {
+  if (cursor === '') return 0;
+  const [, readUpTo, position, mark] = /^(\d{1,15})\.(\d{1,15})\.(\w+)$/.exec(cursor) ?? [];
+  const known =
+    mark &&
+    (await db
+      .selectFrom('feed_marks')
+      .select('mark')
+      .where('user_id', '=', userId)
+      .where('position', '=', Number(position))
+      .where('mark', '=', mark)
+      .executeTakeFirst());
+  if (!known) {
+    throw new ApiError(
+      'cursor-unknown',
+      'This server does not know that cursor; start without one',
+    );
+  }
+  return Number(readUpTo);
+}
+
+export async function readHead(db: Db, userId: string): Promise<FeedHead> {
+  const head = await db
+    .selectFrom('feed_marks')
+    .select(['position', 'mark'])
+    .where('user_id', '=', userId)
+    .orderBy('position', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return head ?? { position: 0, mark: '' };
+}
+
+/**
+ * Moves items to the end of one user's feed. Counting on the user's row, inside the writing
+ * transaction, makes positions commit in order: a cursor cannot pass a change that commits late.
+ */
+export async function appendToFeed(tx: Db, userId: string, entries: Membership[]): Promise<void> {
+  await tx
+    .updateTable('users')
+    .set((row) => ({ feed_head: row('feed_head', '+', entries.length) }))
+    .where('id', '=', userId)
+    .execute();
+  const { feed_head: head } = await tx
+    .selectFrom('users')
+    .select('feed_head')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+
+  const first = head - entries.length + 1;
+  await tx
+    .replaceInto('memberships')
+    .values(entries.map((entry, index) => ({ ...entry, position: first + index })))
+    .execute();
+  await tx
+    .insertInto('feed_marks')
+    .values({ user_id: userId, position: head, mark: randomBytes(8).toString('hex') })
+    .execute();
+}

@@ -1,0 +1,82 @@
+import { LIMITS, type Delta } from '@shn/protocol';
+import type { Context } from '../context';
+import type { Db, Tables } from '../database/schema';
+import { itemsVisibleTo } from './access';
+import { checkCursor, formatCursor, readHead } from './feed';
+
+/** One page of a user's feed, as the JSON of a `Delta`. */
+export async function readDeltaJson(
+  { db, now }: Context,
+  userId: string,
+  cursor?: string,
+): Promise<string> {
+  const after = await checkCursor(db, userId, cursor);
+  const head = await readHead(db, userId);
+  const end = await findPageEnd(db, userId, after, head.position);
+  // An item rewritten since `head` was read has left this range, and comes on a later page.
+  const rows = await itemsVisibleTo(db, userId)
+    .selectAll('items')
+    .where('position', '>', after)
+    .where('position', '<=', end)
+    .orderBy('position')
+    .execute();
+
+  const page: Omit<Delta, 'items'> = {
+    cursor: formatCursor(end, head),
+    hasMore: end < head.position,
+    remaining: head.position - end,
+    serverTime: now().toISOString(),
+  };
+  return withRawFields(page, { items: `[${rows.map(itemJson).join(',')}]` });
+}
+
+/** The JSON of one `Item`, or null if the user can see none with this id. */
+export async function readItemJson(db: Db, userId: string, id: string): Promise<string | null> {
+  const row = await itemsVisibleTo(db, userId)
+    .selectAll('items')
+    .where('item_id', '=', id)
+    .executeTakeFirst();
+  return row ? itemJson(row) : null;
+}
+
+async function findPageEnd(db: Db, userId: string, after: number, head: number): Promise<number> {
+  const entries = await db
+    .selectFrom('memberships')
+    .select(['position', 'bytes'])
+    .where('user_id', '=', userId)
+    .where('position', '>', after)
+    .where('position', '<=', head)
+    .orderBy('position')
+    .limit(LIMITS.batchItems)
+    .execute();
+
+  let bytes = 0;
+  for (const [index, entry] of entries.entries()) {
+    bytes += entry.bytes;
+    if (bytes >= LIMITS.batchBytes || index === LIMITS.batchItems - 1) return entry.position;
+  }
+  return head;
+}
+
+function itemJson(row: Tables['items']): string {
+  const fields = {
+    id: row.id,
+    type: row.type,
+    revision: row.revision,
+    updatedAt: row.updated_at,
+    storedAt: row.stored_at,
+    deleted: row.deleted ? true : undefined,
+    cipherText: row.cipher_text ?? undefined,
+  };
+  return withRawFields(fields, {
+    lineage: row.lineage,
+    fileIds: row.file_ids,
+    content: row.content,
+  });
+}
+
+/** Adds fields that are JSON already, which spares parsing every note only to print it again. */
+function withRawFields(fields: object, raw: Record<string, string | null>): string {
+  const extra = Object.entries(raw).map(([name, json]) => (json ? `,"${name}":${json}` : ''));
+  return `${JSON.stringify(fields).slice(0, -1)}${extra.join('')}}`;
+}

@@ -1,0 +1,140 @@
+import { buildsOn, extendLineage, LIMITS } from '@shn/protocol';
+import type { Batch, BatchResult, Lineage, PushedItem, WriteResult } from '@shn/protocol';
+import { randomUUID } from 'node:crypto';
+import type { Caller } from '../accounts/sessions';
+import type { Context } from '../context';
+import type { Db, Tables } from '../database/schema';
+import { itemsVisibleTo } from './access';
+import { appendToFeed, checkCursor, formatCursor, readHead, type Membership } from './feed';
+
+type Current = Pick<Tables['items'], 'id' | 'owner_id' | 'revision' | 'lineage' | 'stored_at'> &
+  Pick<Membership, 'role'>;
+
+interface Accepted {
+  row: Tables['items'];
+  bytes: number;
+}
+
+/** Stores each item whose revision is the current one, all in one transaction. */
+export async function writeItems(
+  context: Context,
+  caller: Caller,
+  { items, cursor }: Batch,
+): Promise<BatchResult> {
+  const { userId } = caller;
+  const storedAt = context.now().toISOString();
+
+  const { affectedUsers, ...result } = await context.db.transaction().execute(async (tx) => {
+    const readUpTo = await checkCursor(tx, userId, cursor);
+    const hadReadEverything = readUpTo === (await readHead(tx, userId)).position;
+    const current = await loadCurrent(tx, userId, items);
+
+    const verdicts = items.map((item) => judge(item, current.get(item.id), userId, storedAt));
+    const accepted = verdicts.flatMap((verdict) => verdict.accepted ?? []);
+    const affectedUsers = await store(tx, accepted);
+
+    const head = await readHead(tx, userId);
+    return {
+      affectedUsers,
+      results: verdicts.map((verdict) => verdict.result),
+      cursor: formatCursor(hadReadEverything ? head.position : readUpTo, head),
+    };
+  });
+
+  context.changes.announceChange(affectedUsers, caller);
+  return result;
+}
+
+async function loadCurrent(tx: Db, userId: string, items: PushedItem[]) {
+  if (items.length === 0) return new Map<string, Current>();
+  const ids = items.map(({ id }) => id);
+  const rows = await itemsVisibleTo(tx, userId)
+    .select(['id', 'items.owner_id', 'revision', 'lineage', 'stored_at', 'role'])
+    .where('item_id', 'in', ids)
+    .execute();
+  return new Map<string, Current>(rows.map((row) => [row.id, row]));
+}
+
+function judge(
+  item: PushedItem,
+  current: Current | undefined,
+  userId: string,
+  storedAt: string,
+): { result: WriteResult; accepted?: Accepted } {
+  const { id } = item;
+  const currentLineage = current && (JSON.parse(current.lineage) as Lineage);
+  if (current && currentLineage) {
+    if (current.role === 'read') return { result: { id, status: 'refused', reason: 'forbidden' } };
+    if (item.lineage?.[0] === currentLineage[0]) {
+      // A retry of a write whose answer was lost.
+      const { revision, stored_at } = current;
+      return { result: { id, status: 'stored', revision, storedAt: stored_at } };
+    }
+    const isStale = item.lineage && buildsOn(currentLineage, item.lineage[0]);
+    if (item.revision !== current.revision || isStale)
+      return { result: { id, status: 'conflict' } };
+  }
+
+  const content = serialise(item.content);
+  if (content === undefined)
+    return { result: { id, status: 'refused', reason: 'invalid-request' } };
+  const bytes = Buffer.byteLength(content ?? item.cipherText ?? '');
+  if (bytes > LIMITS.itemBytes) return { result: { id, status: 'refused', reason: 'too-large' } };
+
+  const revision = (current?.revision ?? 0) + 1;
+  const row = {
+    owner_id: current?.owner_id ?? userId,
+    id,
+    type: item.type,
+    revision,
+    // A script need not track lineage: passing the revision check proves what it builds on.
+    lineage: JSON.stringify(item.lineage ?? extendLineage(randomUUID(), currentLineage ?? [])),
+    updated_at: item.updatedAt,
+    stored_at: storedAt,
+    deleted: item.deleted ? 1 : 0,
+    file_ids: item.fileIds?.length ? JSON.stringify(item.fileIds) : null,
+    content,
+    cipher_text: item.cipherText ?? null,
+  };
+  return { result: { id, status: 'stored', revision, storedAt }, accepted: { row, bytes } };
+}
+
+/** Null for no content, and undefined for content that is nested too deeply to print. */
+function serialise(content: PushedItem['content']): string | null | undefined {
+  try {
+    return content === undefined ? null : JSON.stringify(content);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Writes the rows and enters them in the feed of each member. Returns those members. */
+async function store(tx: Db, accepted: Accepted[]): Promise<string[]> {
+  if (accepted.length === 0) return [];
+  const rows = accepted.map(({ row }) => row);
+  await tx.replaceInto('items').values(rows).execute();
+
+  const ids = rows.map(({ id }) => id);
+  const guests = await tx
+    .selectFrom('memberships')
+    .select(['user_id', 'item_id', 'owner_id', 'role'])
+    .where('item_id', 'in', ids)
+    .where('role', '!=', 'owner')
+    .execute();
+
+  const feeds = new Map<string, Membership[]>();
+  for (const { row, bytes } of accepted) {
+    const { id: item_id, owner_id } = row;
+    const members = [
+      { user_id: owner_id, item_id, owner_id, role: 'owner' as const },
+      ...guests.filter((guest) => guest.item_id === item_id && guest.owner_id === owner_id),
+    ];
+    for (const member of members) {
+      const feed = feeds.get(member.user_id) ?? [];
+      feed.push({ ...member, bytes });
+      feeds.set(member.user_id, feed);
+    }
+  }
+  for (const [userId, entries] of feeds) await appendToFeed(tx, userId, entries);
+  return [...feeds.keys()];
+}

@@ -1,0 +1,73 @@
+import { LIMITS, type UploadPart, type UploadState } from '@shn/protocol';
+import { constants } from 'node:fs';
+import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { ApiError } from '../http/api-error';
+
+/** One user's attachments. A file never changes once it is complete. */
+export class FileStore {
+  readonly folder: string;
+
+  constructor(filesFolder: string, userId: string) {
+    this.folder = join(filesFolder, userId);
+  }
+
+  async state(id: string): Promise<UploadState> {
+    const size = await sizeOf(join(this.folder, id));
+    if (size !== null) return { id, received: size, complete: true };
+    return { id, received: (await sizeOf(this.#partialPath(id))) ?? 0, complete: false };
+  }
+
+  /** Writes in place rather than appending, so a part that arrives twice does no harm. */
+  async receive(id: string, part: UploadPart, body: AsyncIterable<Buffer>): Promise<UploadState> {
+    const before = await this.state(id);
+    if (before.complete) return before;
+    if (part.offset > before.received) {
+      throw new ApiError('offset-mismatch', `The next part starts at ${before.received}`);
+    }
+
+    await mkdir(this.folder, { recursive: true, mode: 0o700 });
+    const partialPath = this.#partialPath(id);
+    const file = await open(partialPath, constants.O_WRONLY | constants.O_CREAT, 0o600);
+    let end = part.offset;
+    try {
+      for await (const chunk of body) {
+        if (end + chunk.length > (part.size ?? LIMITS.attachmentBytes)) {
+          await rm(partialPath, { force: true });
+          throw part.size === undefined
+            ? tooLarge()
+            : new ApiError('invalid-request', 'The body runs past the stated size');
+        }
+        for (let written = 0; written < chunk.length;) {
+          written += (await file.write(chunk, written, undefined, end + written)).bytesWritten;
+        }
+        end += chunk.length;
+      }
+      if (end < (part.size ?? end)) return { id, received: end, complete: false };
+      await file.truncate(end);
+      await file.sync();
+    } finally {
+      await file.close();
+    }
+    // Another request may have completed the same file a moment ago.
+    if (!(await this.state(id)).complete) await rename(partialPath, join(this.folder, id));
+    return { id, received: end, complete: true };
+  }
+
+  #partialPath(id: string): string {
+    return join(this.folder, `${id}.partial`);
+  }
+}
+
+export function tooLarge(): ApiError {
+  return new ApiError('too-large', `A file may be up to ${LIMITS.attachmentBytes / 2 ** 20} MB`);
+}
+
+async function sizeOf(path: string): Promise<number | null> {
+  try {
+    return (await stat(path)).size;
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+    throw error;
+  }
+}

@@ -1,0 +1,21 @@
+import * as z from 'zod';
+
+/** Every way that the API refuses a request, with its HTTP status. */
+export const ERROR_STATUS = {
+  'invalid-request': 400,
+  'wrong-credentials': 401,
+  unauthorized: 401,
+  forbidden: 403,
+  'not-found': 404,
+  'cursor-unknown': 409,
+  'email-taken': 409,
+  'offset-mismatch': 409,
+  'too-large': 413,
+  'rate-limited': 429,
+  internal: 500,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export const errorBodySchema = z.object({ error: z.string(), message: z.string() });
+export type ErrorBody = z.infer<typeof errorBodySchema>;

@@ -1,0 +1,85 @@
+import * as z from 'zod';
+import { LIMITS } from './limits';
+import { lineageSchema } from './lineage';
+
+/** Lower case only, so that an id is also a safe and distinct file name everywhere. */
+export const idSchema = z.string().regex(/^[0-9a-z][0-9a-z-]{0,63}$/, 'Expected an id');
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+const itemFields = {
+  /** Open-ended: the server stores types that it has never heard of. */
+  type: z.string().regex(/^[a-zA-Z][\w-]{0,31}$/),
+  /** In a write, the revision that it is based on (0 for a new item). Otherwise the current one. */
+  revision: z.int().min(0),
+  updatedAt: z.iso.datetime({ offset: true }).max(40),
+  content: z.union([z.record(z.string(), z.unknown()), z.string()]).optional(),
+  cipherText: z.string().optional(),
+  deleted: z.boolean().optional(),
+  fileIds: z.array(idSchema).max(LIMITS.filesPerNote).optional(),
+};
+
+export const itemWriteSchema = z
+  .object({ ...itemFields, lineage: lineageSchema.optional() })
+  .refine(
+    ({ content, cipherText, deleted }) =>
+      deleted ? content === undefined : (content === undefined) !== (cipherText === undefined),
+    'Expected exactly one of content and cipherText, or deleted',
+  );
+
+export const pushedItemSchema = itemWriteSchema.safeExtend({ id: idSchema });
+export type PushedItem = z.infer<typeof pushedItemSchema>;
+
+export const itemSchema = z.object({
+  id: idSchema,
+  ...itemFields,
+  lineage: lineageSchema,
+  /** When the server accepted this revision, by the server's clock. */
+  storedAt: z.string(),
+});
+export type Item = z.infer<typeof itemSchema>;
+
+const cursorSchema = z.string().max(200);
+
+export const deltaQuerySchema = z.object({ cursor: cursorSchema.optional() });
+
+export const deltaSchema = z.object({
+  items: z.array(itemSchema),
+  cursor: cursorSchema,
+  hasMore: z.boolean(),
+  /** Items still to come after this page; an upper bound, for progress bars. */
+  remaining: z.int(),
+  serverTime: z.string(),
+});
+export type Delta = z.infer<typeof deltaSchema>;
+
+export const batchSchema = z.object({
+  cursor: cursorSchema.optional(),
+  items: z
+    .array(pushedItemSchema)
+    .max(LIMITS.batchItems)
+    .refine(
+      (items) => new Set(items.map(({ id }) => id)).size === items.length,
+      'An id appears twice',
+    ),
+});
+export type Batch = z.infer<typeof batchSchema>;
+
+export const writeResultSchema = z.discriminatedUnion('status', [
+  z.object({ id: idSchema, status: z.literal('stored'), revision: z.int(), storedAt: z.string() }),
+  /** The server holds another revision; the delta feed brings it. */
+  z.object({ id: idSchema, status: z.literal('conflict') }),
+  z.object({
+    id: idSchema,
+    status: z.literal('refused'),
+    reason: z.enum(['too-large', 'forbidden', 'invalid-request']),
+  }),
+]);
+export type WriteResult = z.infer<typeof writeResultSchema>;
+
+export const batchResultSchema = z.object({
+  results: z.array(writeResultSchema),
+  /** Replaces the cursor that was sent. It skips this batch if nothing else came before it. */
+  cursor: cursorSchema,
+});
+export type BatchResult = z.infer<typeof batchResultSchema>;

@@ -1,0 +1,19 @@
+const MB = 1024 * 1024;
+
+export const LIMITS = {
+  /** Characters in a note's or notebook's title, or a tag's name. */
+  titleLength: 255,
+  attachmentBytes: 200 * MB,
+  /** One item's content or cipher text, as UTF-8. A larger note stays on its device. */
+  itemBytes: 12 * MB,
+  requestBytes: 16 * MB,
+  filesPerNote: 10_000,
+  /** Items in one pushed batch or one delta page. */
+  batchItems: 1000,
+  /** A batch or page stops growing at this size, but always holds at least one item. */
+  batchBytes: 2 * MB,
+  /** Writers that an item's lineage remembers. */
+  lineageLength: 32,
+  passwordLength: { min: 8, max: 1024 },
+  trashDays: 30,
+} as const;
