@@ -1,0 +1,108 @@
+import { pingSchema, sessionSchema, type Setup } from '@shn/protocol';
+import { CoreError, hasCode } from '../errors';
+import type { Ports } from '../ports';
+import { parseServerAddress } from '../server/address';
+import { Http } from '../server/http';
+import { DeviceValue } from '../store/device-value';
+import type { Store } from '../store/store';
+import { countUnsent } from '../sync/outbox';
+
+export interface Connection {
+  url: string;
+  email: string;
+  userId: string;
+  /** The server has refused this device's token. The notes stay; the user must sign in again. */
+  isExpired: boolean;
+}
+
+export interface Credentials {
+  url: string;
+  email: string;
+  password: string;
+}
+
+const connection = new DeviceValue<Connection>('server');
+const TOKEN = 'session';
+
+/** Which server this device syncs with. Changing that never touches the notes. */
+export class Account {
+  constructor(
+    private readonly store: Store,
+    private readonly ports: Ports,
+  ) {}
+
+  /** Null on a device that keeps its notes to itself. */
+  get(): Promise<Connection | null> {
+    return this.store.read((db) => connection.get(db));
+  }
+
+  /**
+   * Nothing needs resetting for a different server or account: it will not know this device's
+   * cursor, and sync then offers it everything.
+   */
+  async signIn({ email, password, url: address }: Credentials): Promise<void> {
+    const { url } = await this.reach(address);
+    const { token, userId } = await new Http(this.ports, url).json('/sessions', sessionSchema, {
+      method: 'POST',
+      json: { email, password, deviceName: this.ports.deviceName },
+    });
+    await this.ports.secrets.set(TOKEN, JSON.stringify({ url, token }));
+    await this.save({ url, email: email.trim(), userId, isExpired: false });
+  }
+
+  /** Creates the operator's account on a new server, and signs in with it. */
+  async setUpServer({ url, ...setup }: Credentials & Setup): Promise<void> {
+    await (await this.reach(url)).send('/setup', { method: 'POST', json: setup });
+    await this.signIn({ url, ...setup });
+  }
+
+  /** Keeps the notes, unless `erase` is set; that is refused while any change is unsent. */
+  async signOut({ erase = false } = {}): Promise<void> {
+    const server = await this.authorised().catch(() => null);
+    if (erase) {
+      await this.store.erase(async (tx) => {
+        if ((await countUnsent(tx)) > 0) throw new CoreError('unsent-changes');
+      });
+    } else {
+      await this.save(null);
+    }
+    await this.ports.secrets.remove(TOKEN);
+    // Offline, the session lives on at the server, but nothing holds its token any more.
+    await server?.send('/sessions/current', { method: 'DELETE' }).catch(() => undefined);
+  }
+
+  /** Calls to the server in this account's name. */
+  async authorised(): Promise<Http> {
+    const current = await this.get();
+    if (!current) throw new CoreError('not-connected');
+    const secret = await this.ports.secrets.get(TOKEN);
+    const { url, token } = JSON.parse(secret ?? '{}') as { url?: string; token?: string };
+    // A token goes to the server that issued it and no other, even after a crash in `signIn`.
+    if (current.isExpired || url !== current.url) throw new CoreError('unauthorized');
+    return new Http(this.ports, url, token);
+  }
+
+  /** Records that the server refused `token`, unless the user has signed in again since. */
+  async expire(token: string | undefined): Promise<void> {
+    const [current, server] = [await this.get(), await this.authorised().catch(() => null)];
+    const isStillInUse = !server || server.token === token;
+    if (current && !current.isExpired && isStillInUse)
+      await this.save({ ...current, isExpired: true });
+  }
+
+  private async reach(address: string): Promise<Http> {
+    const server = new Http(this.ports, parseServerAddress(address));
+    await server.json('/ping', pingSchema).catch((error: unknown) => {
+      const isSomethingElse = hasCode(error, 'not-found', 'unauthorized', 'forbidden');
+      throw isSomethingElse ? new CoreError('not-a-notes-server', { cause: error }) : error;
+    });
+    return server;
+  }
+
+  private save(value: Connection | null): Promise<void> {
+    return this.store.write(async (tx) => {
+      await connection.set(tx, value);
+      tx.announce('account');
+    });
+  }
+}

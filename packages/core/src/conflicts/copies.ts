@@ -1,0 +1,61 @@
+import sql from 'sql-template-tag';
+import { localDate } from '../model/dates';
+import { filingIdOf, type Content } from '../model/items';
+import { shortenTitle } from '../model/names';
+import type { NotePayload } from '../model/payloads';
+import type { NoteText } from '../model/text';
+import { isLiveNotebook, newNotebook } from '../notebooks/notebooks';
+import { UNFILED } from '../notes/filing';
+import { loadPayloads } from '../store/item-rows';
+import type { Queries } from '../store/sql';
+import type { Transaction } from '../store/transaction';
+
+/** The same on every device, so that two which each need the notebook create one between them. */
+export const CONFLICTS_NOTEBOOK_ID = '00000000-0000-4000-8000-000000000001';
+
+export interface LosingVersion {
+  copyId: string;
+  noteId: string;
+  note: NotePayload;
+}
+
+interface Copy {
+  id: string;
+  note: NotePayload;
+}
+
+/** Keeps a version that lost a conflict as a note of its own, in the Conflicts notebook. */
+export async function createConflictCopy(
+  tx: Transaction,
+  { copyId: id, noteId, note }: LosingVersion,
+): Promise<Copy> {
+  const suffix = ` (conflict ${localDate(tx.time)})`;
+  const title = (shortenTitle(note.title, suffix.length) + suffix).trimStart();
+  const copy = { ...note, title, conflictOf: noteId, dailyDate: null };
+
+  const items: Content[] = [
+    {
+      id: filingIdOf(id),
+      type: 'filing',
+      payload: { ...UNFILED, notebookId: CONFLICTS_NOTEBOOK_ID },
+    },
+    { id, type: 'note', payload: copy },
+  ];
+  if (!(await isLiveNotebook(tx, CONFLICTS_NOTEBOOK_ID))) {
+    items.unshift(newNotebook(tx, CONFLICTS_NOTEBOOK_ID, 'Conflicts', null));
+  }
+  await tx.put(items);
+  return { id, note: copy };
+}
+
+/** A conflict copy of the note that still holds exactly this body. */
+export async function findCopyHolding(
+  db: Queries,
+  noteId: string,
+  text: NoteText,
+): Promise<Copy | undefined> {
+  const ids = await db.column<string>(sql`SELECT id FROM notes WHERE conflict_of = ${noteId}`);
+  return [...(await loadPayloads(db, 'note', ids))]
+    .map(([id, note]) => ({ id, note }))
+    .find(({ note }) => note.body === text.body && note.title.startsWith(text.title.trim()));
+}

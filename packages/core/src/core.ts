@@ -1,0 +1,57 @@
+import { Account } from './account/account';
+import { Notebooks } from './notebooks/notebooks';
+import { Notes } from './notes/notes';
+import type { Ports, Stop } from './ports';
+import { Settings } from './settings/settings';
+import { Store } from './store/store';
+import type { Change } from './store/transaction';
+import { startAutoSync } from './sync/auto-sync';
+import { Sync } from './sync/sync';
+import { Tags } from './tags/tags';
+import { Trash } from './trash/trash';
+
+/** One device's notes. */
+export interface Core {
+  notes: Notes;
+  notebooks: Notebooks;
+  tags: Tags;
+  trash: Trash;
+  settings: Settings;
+  account: Account;
+  sync: Sync;
+  /** Hears of each commit. */
+  onChange(listener: (change: Change) => void): Stop;
+  /** For apps, which stay open: keeps syncing until `close`. */
+  startAutoSync(): void;
+  close(): Promise<void>;
+}
+
+export async function createCore(ports: Ports): Promise<Core> {
+  const store = await Store.open(ports);
+  const trash = new Trash(store);
+  const settings = new Settings(store);
+  const account = new Account(store, ports);
+  const sync = new Sync(store, account, trash, ports);
+  let stopAutoSync: Stop | undefined;
+
+  // Housekeeping must not keep anyone from their notes, on a full disk for one.
+  if (!(await account.get())) await trash.purgeByDeviceTime().catch(() => undefined);
+
+  return {
+    notes: new Notes(store, ports.clock),
+    notebooks: new Notebooks(store),
+    tags: new Tags(store),
+    trash,
+    settings,
+    account,
+    sync,
+    onChange: (listener) => store.onChange(listener),
+    startAutoSync() {
+      stopAutoSync ??= startAutoSync({ store, account, settings, sync, ports });
+    },
+    async close() {
+      stopAutoSync?.();
+      await store.close();
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { LIMITS } from '@shn/protocol';
+
+/** Callers branch on the code. The message is for logs and the command line; screens translate. */
+const MESSAGES = {
+  'title-too-long': `A title may be up to ${LIMITS.titleLength} characters`,
+  'empty-name': 'A name cannot be empty',
+  'note-not-found': 'There is no such note',
+  'notebook-not-found': 'There is no such notebook',
+  'notebook-cycle': 'A notebook cannot be moved into itself',
+  'storage-full': 'This device is out of storage space',
+  'newer-data': 'These notes were stored by a newer version; update the app to open them',
+  'unsent-changes': 'Some changes have not reached the server yet',
+
+  'invalid-url': 'That is not a web address',
+  'not-a-notes-server': 'That address answers, but not as a notes server',
+  'wrong-credentials': 'Wrong email or password',
+  'rate-limited': 'Too many attempts; wait a few minutes',
+  'not-connected': 'This device is not connected to a server',
+  unauthorized: 'The server has signed this device out; sign in again',
+  offline: 'Offline – changes saved locally',
+  unreachable: 'The server cannot be reached',
+  timeout: 'The server took too long to answer',
+  'server-error': 'Server error',
+  forbidden: 'The server refused this',
+  'not-found': 'The server does not have this',
+  'too-large': 'This is larger than the server accepts',
+  'email-taken': 'There is already an account with that email address',
+  'cursor-unknown': 'The server has lost changes that this device knows of',
+} as const;
+
+export type CoreErrorCode = keyof typeof MESSAGES;
+
+export class CoreError extends Error {
+  constructor(
+    readonly code: CoreErrorCode,
+    details: { detail?: string; cause?: unknown } = {},
+  ) {
+    super(details.detail ? `${MESSAGES[code]} (${details.detail})` : MESSAGES[code], details);
+  }
+}
+
+export function hasCode(error: unknown, ...codes: CoreErrorCode[]): error is CoreError {
+  return error instanceof CoreError && codes.includes(error.code);
+}

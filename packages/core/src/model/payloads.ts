@@ -1,0 +1,66 @@
+import * as z from 'zod';
+
+/** Raised only for a change that older apps would misread. New fields need no new version. */
+export const PAYLOAD_VERSION = 1;
+
+// Every object is loose, so that fields from newer apps survive this app's edits.
+const versioned = z.looseObject({ v: z.literal(PAYLOAD_VERSION).default(PAYLOAD_VERSION) });
+const optionalText = z.string().nullable().default(null);
+const flag = z.boolean().default(false);
+const time = z.iso.datetime();
+const optionalTime = time.nullable().default(null);
+
+const fileSchema = z.looseObject({
+  id: z.string().regex(/^[0-9a-z][0-9a-z-]{0,63}$/),
+  filename: z.string(),
+  mime: z.string(),
+  size: z.int().min(0),
+  sha256: z.string(),
+});
+
+export const payloadSchemas = {
+  /** What everyone who can see a note sees alike. */
+  note: versioned.extend({
+    title: z.string(),
+    body: z.string(),
+    isTodo: flag,
+    todoDone: flag,
+    dueAt: optionalTime,
+    recurrence: optionalText,
+    /** YYYY-MM-DD, on a daily note. */
+    dailyDate: optionalText,
+    /** On a conflict copy, the note that it split from. */
+    conflictOf: optionalText,
+    files: z.array(fileSchema).default([]),
+    createdAt: time,
+    /** The last edit. Moving or trashing a note leaves it alone. */
+    updatedAt: time,
+    deletedAt: optionalTime,
+  }),
+  /** Where one user keeps a note. It outlives the note, in case an edit brings that back. */
+  filing: versioned.extend({
+    notebookId: optionalText,
+    tagIds: z.array(z.string()).default([]),
+    pinned: flag,
+    reminderAt: optionalTime,
+  }),
+  notebook: versioned.extend({
+    title: z.string(),
+    parentId: optionalText,
+    createdAt: time,
+    deletedAt: optionalTime,
+  }),
+  tag: versioned.extend({ title: z.string(), group: optionalText }),
+};
+
+export type ItemType = keyof typeof payloadSchemas;
+export type Payloads = { [Type in ItemType]: z.infer<(typeof payloadSchemas)[Type]> };
+export type Payload = Payloads[ItemType];
+export type NotePayload = Payloads['note'];
+export type FilingPayload = Payloads['filing'];
+export type NotebookPayload = Payloads['notebook'];
+export type NoteFile = z.infer<typeof fileSchema>;
+
+export function isItemType(type: string): type is ItemType {
+  return Object.keys(payloadSchemas).includes(type);
+}

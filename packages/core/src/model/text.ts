@@ -1,0 +1,13 @@
+/** The part of a note that is never merged silently. */
+export interface NoteText {
+  title: string;
+  body: string;
+}
+
+export function sameText(a: NoteText, b: NoteText): boolean {
+  return a.title === b.title && a.body === b.body;
+}
+
+export function withUnixLineEnds(text: string): string {
+  return text.replace(/\r\n?/g, '\n');
+}

@@ -1,0 +1,92 @@
+import sql from 'sql-template-tag';
+import { CoreError } from '../errors';
+import type { Content } from '../model/items';
+import { checkName, nameKey } from '../model/names';
+import { PAYLOAD_VERSION } from '../model/payloads';
+import { editItems } from '../store/edit';
+import type { Queries } from '../store/sql';
+import type { Store } from '../store/store';
+import type { Transaction } from '../store/transaction';
+import { loadLiveTree, subtreeOf, type PlacedNotebook } from './tree';
+
+export interface Notebook extends PlacedNotebook {
+  /** Notes directly inside it. */
+  noteCount: number;
+}
+
+export class Notebooks {
+  constructor(private readonly store: Store) {}
+
+  /** Every notebook outside Trash, each after its parent. */
+  list(): Promise<Notebook[]> {
+    return this.store.read(async (db) => {
+      const rows = await db.all<{ id: string; count: number }>(sql`
+        SELECT notebook_id AS id, count(*) AS count FROM notes WHERE state = 'live' GROUP BY 1`);
+      const counts = new Map(rows.map(({ id, count }) => [id, count]));
+      const tree = await loadLiveTree(db);
+      return tree.map((notebook) => ({ ...notebook, noteCount: counts.get(notebook.id) ?? 0 }));
+    });
+  }
+
+  create(title: string, parentId: string | null = null): Promise<string> {
+    return this.store.write(async (tx) => {
+      await requireNotebook(tx, parentId);
+      const notebook = newNotebook(tx, tx.newId(), title, parentId);
+      await tx.put([notebook]);
+      return notebook.id;
+    });
+  }
+
+  rename(id: string, title: string): Promise<void> {
+    return this.store.write(async (tx) => {
+      await requireNotebook(tx, id);
+      await editItems(tx, 'notebook', [id], (notebook) => (notebook.title = checkName(title)));
+    });
+  }
+
+  /** A null parent is the top level. */
+  move(id: string, parentId: string | null): Promise<void> {
+    return this.store.write(async (tx) => {
+      await requireNotebook(tx, id);
+      await requireNotebook(tx, parentId);
+      if (parentId && subtreeOf(await loadLiveTree(tx), id).includes(parentId)) {
+        throw new CoreError('notebook-cycle');
+      }
+      await editItems(tx, 'notebook', [id], (notebook) => (notebook.parentId = parentId));
+    });
+  }
+}
+
+export function newNotebook(
+  tx: Transaction,
+  id: string,
+  title: string,
+  parentId: string | null,
+): Content<'notebook'> {
+  const payload = { title: checkName(title), parentId, createdAt: tx.now, deletedAt: null };
+  return { id, type: 'notebook', payload: { v: PAYLOAD_VERSION, ...payload } };
+}
+
+export async function isLiveNotebook(db: Queries, id: string): Promise<boolean> {
+  return !!(await db.first(sql`SELECT 1 FROM notebooks WHERE id = ${id} AND deleted_at IS NULL`));
+}
+
+/** Null, which stands for no notebook, always passes. */
+export async function requireNotebook(db: Queries, id: string | null): Promise<void> {
+  if (id && !(await isLiveNotebook(db, id))) throw new CoreError('notebook-not-found');
+}
+
+/** The notebook at this path of titles, with whatever is missing created. */
+export async function ensureNotebookPath(tx: Transaction, path: string[]): Promise<string | null> {
+  const tree = await loadLiveTree(tx);
+  let parentId: string | null = null;
+  for (const title of path) {
+    const found = tree.find(
+      (notebook) => notebook.parentId === parentId && nameKey(notebook.title) === nameKey(title),
+    );
+    const id = found?.id ?? tx.newId();
+    if (!found) await tx.put([newNotebook(tx, id, title, parentId)]);
+    parentId = id;
+  }
+  return parentId;
+}

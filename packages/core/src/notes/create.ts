@@ -1,0 +1,46 @@
+import { filingIdOf } from '../model/items';
+import { checkTitle } from '../model/names';
+import { payloadSchemas } from '../model/payloads';
+import { withUnixLineEnds } from '../model/text';
+import { ensureNotebookPath, requireNotebook } from '../notebooks/notebooks';
+import type { Transaction } from '../store/transaction';
+import { ensureTags } from '../tags/tags';
+import { UNFILED } from './filing';
+
+export interface NewNote {
+  title?: string;
+  body?: string;
+  notebookId?: string | null;
+  /** In place of `notebookId`: titles from the top level down. Missing notebooks are created. */
+  notebookPath?: string[];
+  /** By name; new ones are created. */
+  tags?: string[];
+  isTodo?: boolean;
+  dueAt?: string | null;
+}
+
+/** Returns the new note's id. */
+export async function createNote(tx: Transaction, given: NewNote): Promise<string> {
+  const { title = '', body = '', notebookId = null, notebookPath, tags = [], ...todo } = given;
+  await requireNotebook(tx, notebookId);
+  const note = payloadSchemas.note.parse({
+    ...todo,
+    title: checkTitle(title),
+    body: withUnixLineEnds(body),
+    createdAt: tx.now,
+    updatedAt: tx.now,
+  });
+  const filing = {
+    ...UNFILED,
+    notebookId: notebookPath ? await ensureNotebookPath(tx, notebookPath) : notebookId,
+    tagIds: await ensureTags(tx, tags),
+  };
+
+  const id = tx.newId();
+  await tx.put([
+    // The filing goes first, so that no device shows the note unfiled for a moment.
+    { id: filingIdOf(id), type: 'filing', payload: filing },
+    { id, type: 'note', payload: note },
+  ]);
+  return id;
+}

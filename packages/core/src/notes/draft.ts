@@ -1,0 +1,146 @@
+import { Mutex } from 'async-mutex';
+import { produce } from 'immer';
+import { createNanoEvents } from 'nanoevents';
+import type { NotePayload } from '../model/payloads';
+import { sameText, type NoteText } from '../model/text';
+import type { Clock, Stop } from '../ports';
+import { loadPayload } from '../store/item-rows';
+import type { Store } from '../store/store';
+import { saveText, type TextEdit } from './save-text';
+
+const AUTOSAVE_MS = 800;
+/** Someone who never pauses is still saved this often. */
+const LONGEST_UNSAVED_MS = 10_000;
+const RETRY_MS = 5000;
+
+export interface DraftState {
+  /** Changes when a conflict moves the typing to a copy. */
+  noteId: string;
+  /** What is on screen. */
+  text: NoteText;
+  /** The stored version that `text` started from. */
+  loaded: NotePayload;
+  /**
+   * A newer stored version, on offer to the editor. The editor may sit behind an asynchronous
+   * bridge with a keystroke on its way, so only the editor can tell that it is safe to follow.
+   */
+  incoming: NotePayload | null;
+  /** Why the last save failed. The text stays here, and saving is tried again. */
+  saveError: Error | null;
+}
+
+/** A note that is open in an editor: autosave, following other devices, and failed saves. */
+export class NoteDraft {
+  private current: DraftState;
+  private readonly events = createNanoEvents<{ change: () => void }>();
+  private readonly turn = new Mutex();
+  private readonly stopWatching: Stop;
+  private cancelSave: Stop | null = null;
+  private unsavedSince: number | null = null;
+
+  constructor(
+    private readonly store: Store,
+    private readonly clock: Clock,
+    noteId: string,
+    loaded: NotePayload,
+  ) {
+    const text = { title: loaded.title, body: loaded.body };
+    this.current = { noteId, text, loaded, incoming: null, saveError: null };
+    this.stopWatching = store.onChange(({ itemIds }) => {
+      if (itemIds.has(this.current.noteId)) this.lookForNewerVersion();
+    });
+    this.lookForNewerVersion();
+  }
+
+  readonly getState = (): DraftState => this.current;
+  readonly subscribe = (listener: () => void): Stop => this.events.on('change', listener);
+
+  /** What would be lost if the app ended now; `Notes.saveText` can save it later. */
+  get unsaved(): TextEdit | null {
+    const { noteId: id, loaded, text } = this.current;
+    return sameText(text, loaded) ? null : { id, loaded, text };
+  }
+
+  edit(change: Partial<NoteText>): void {
+    this.update((state) => Object.assign(state.text, change));
+    const now = this.clock.now().getTime();
+    this.unsavedSince ??= now;
+    this.saveAfter(Math.min(AUTOSAVE_MS, this.unsavedSince + LONGEST_UNSAVED_MS - now));
+  }
+
+  /** Call once the editor shows the body of `version`, which was offered as `incoming`. */
+  follow(version: NotePayload): void {
+    this.update((state) => {
+      const { text, loaded } = state;
+      const title = text.title === loaded.title ? version.title : text.title;
+      Object.assign(state, {
+        text: { title, body: version.body },
+        loaded: version,
+        incoming: null,
+      });
+    });
+    this.lookForNewerVersion();
+  }
+
+  /** Saves now. Resolves to whether everything typed so far is stored. */
+  flush(): Promise<boolean> {
+    this.cancelSave?.();
+    this.unsavedSince = null;
+    return this.turn.runExclusive(async () => {
+      const edit = this.unsaved;
+      try {
+        if (edit) await this.save(edit);
+        this.update((state) => (state.saveError = null));
+        this.lookForNewerVersion();
+        return true;
+      } catch (error) {
+        this.update((state) => (state.saveError = error as Error));
+        this.saveAfter(RETRY_MS);
+        return false;
+      }
+    });
+  }
+
+  /** Saves and stops following the note. If the save fails, the draft stays open and keeps trying. */
+  async close(): Promise<boolean> {
+    const isSaved = await this.flush();
+    if (isSaved) this.stopWatching();
+    return isSaved;
+  }
+
+  private async save(edit: TextEdit): Promise<void> {
+    const { id, note } = await this.store.write((tx) => saveText(tx, edit));
+    this.update((state) => {
+      // A conflict copy has a title of its own.
+      if (state.text.title === edit.text.title) state.text.title = note.title;
+      Object.assign(state, { noteId: id, loaded: note, incoming: null });
+    });
+  }
+
+  private saveAfter(milliseconds: number): void {
+    this.cancelSave?.();
+    this.cancelSave = this.clock.after(milliseconds, () => void this.flush());
+  }
+
+  private lookForNewerVersion(): void {
+    const look = async () => {
+      const stored = await this.store.read((db) => loadPayload(db, 'note', this.current.noteId));
+      if (!stored || this.unsaved) return;
+      this.update((state) => {
+        if (stored.body !== state.text.body) state.incoming = stored;
+        else {
+          state.text.title = stored.title;
+          Object.assign(state, { loaded: stored, incoming: null });
+        }
+      });
+    };
+    // A missed look costs nothing: the next save compares versions anyway.
+    this.turn.runExclusive(look).catch(() => undefined);
+  }
+
+  private update(recipe: (state: DraftState) => unknown): void {
+    const before = this.current;
+    this.current = produce(before, (state) => void recipe(state));
+    if (this.current !== before) this.events.emit('change');
+  }
+}

@@ -1,0 +1,110 @@
+import sql, { raw, type Sql } from 'sql-template-tag';
+import { matchExpression } from '../search/match';
+import type { Queries } from '../store/sql';
+import { twinsOf } from '../tags/tags';
+
+export type NoteScope =
+  | { kind: 'all' | 'unfiled' | 'trash' }
+  | { kind: 'notebook' | 'tag'; id: string }
+  | { kind: 'search'; text: string };
+
+export const NOTE_SORTS = ['updated', 'created', 'title'] as const;
+export type NoteSort = (typeof NOTE_SORTS)[number];
+
+export interface NoteQuery {
+  scope: NoteScope;
+  sort?: NoteSort;
+  offset?: number;
+  limit?: number;
+}
+
+/** `local` is `pending` on a device that has no server. */
+export type SyncState = 'local' | 'pending' | 'synced' | 'conflict';
+
+export interface NoteSummary {
+  id: string;
+  title: string;
+  snippet: string;
+  isTodo: boolean;
+  todoDone: boolean;
+  dueAt: string | null;
+  pinned: boolean;
+  conflictOf: string | null;
+  createdAt: string;
+  updatedAt: string;
+  deletedAt: string | null;
+  syncState: SyncState;
+}
+
+type Flag = 'isTodo' | 'todoDone' | 'pinned';
+type SummaryRow = Omit<NoteSummary, Flag> & Record<Flag, number>;
+
+const ORDERS: Record<NoteSort, string> = {
+  updated: 'pinned DESC, updated_at DESC, row DESC',
+  created: 'pinned DESC, created_at DESC, row DESC',
+  title: 'pinned DESC, title_key, row',
+};
+
+/** One page of a list. It reads no bodies. */
+export async function listNotes(db: Queries, query: NoteQuery): Promise<NoteSummary[]> {
+  const { scope, sort = 'updated', offset = 0, limit = -1 } = query;
+  const order =
+    scope.kind === 'search'
+      ? 'bm25(search, 10, 1, 3)'
+      : scope.kind === 'trash'
+        ? 'deleted_at DESC, row DESC'
+        : ORDERS[sort];
+  // The page is chosen first, so that only its own rows are described.
+  const ids = await db.column<string>(
+    sql`SELECT id ${notesIn(scope)} ORDER BY ${raw(order)} LIMIT ${limit} OFFSET ${offset}`,
+  );
+  return summariseNotes(db, ids);
+}
+
+export function countNotes(db: Queries, scope: NoteScope): Promise<number> {
+  return db.count(sql`SELECT count(*) ${notesIn(scope)}`);
+}
+
+/** In the order of `ids`. */
+export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSummary[]> {
+  const rows = await db.all<SummaryRow>(sql`
+    SELECT notes.id, title, snippet, is_todo AS isTodo, todo_done AS todoDone, due_at AS dueAt,
+      pinned, conflict_of AS conflictOf,
+      created_at AS createdAt, updated_at AS updatedAt, deleted_at AS deletedAt,
+      CASE
+        WHEN NOT EXISTS (SELECT 1 FROM outbox WHERE item_id IN (notes.id, 'filing-' || notes.id))
+          THEN iif(conflict_of IS NULL, 'synced', 'conflict')
+        WHEN EXISTS (SELECT 1 FROM device WHERE key = 'server' AND value != 'null') THEN 'pending'
+        ELSE 'local'
+      END AS syncState
+    FROM json_each(${JSON.stringify(ids)}) AS wanted CROSS JOIN notes ON notes.id = wanted.value
+    WHERE state != 'absent' ORDER BY wanted.key`);
+  return rows.map((row) => ({
+    ...row,
+    isTodo: !!row.isTodo,
+    todoDone: !!row.todoDone,
+    pinned: !!row.pinned,
+  }));
+}
+
+function notesIn(scope: NoteScope): Sql {
+  const live = sql`FROM notes WHERE state = 'live'`;
+  switch (scope.kind) {
+    case 'all':
+      return live;
+    case 'trash':
+      return sql`FROM notes WHERE state = 'trashed'`;
+    case 'notebook':
+      return sql`${live} AND notebook_id = ${scope.id}`;
+    case 'unfiled':
+      // This takes in notes whose notebook another device has deleted.
+      return sql`${live} AND coalesce(notebook_id, '') NOT IN (
+        SELECT id FROM notebooks WHERE deleted_at IS NULL)`;
+    case 'tag':
+      return sql`${live} AND row IN (
+        SELECT note_row FROM note_tags WHERE tag_id IN ${twinsOf(scope.id)})`;
+    case 'search':
+      return sql`FROM search CROSS JOIN notes ON row = search.rowid
+        WHERE search MATCH ${matchExpression(scope.text)} AND state = 'live'`;
+  }
+}

@@ -1,0 +1,81 @@
+import { CoreError } from '../errors';
+import type { NotePayload } from '../model/payloads';
+import { requireNotebook } from '../notebooks/notebooks';
+import type { Clock } from '../ports';
+import { deleteItems, editItems } from '../store/edit';
+import { loadPayload } from '../store/item-rows';
+import type { Store } from '../store/store';
+import { createNote, type NewNote } from './create';
+import { describeNotes, type NoteDetails } from './details';
+import { NoteDraft } from './draft';
+import { editFilings } from './filing';
+import { countNotes, listNotes, type NoteQuery, type NoteScope, type NoteSummary } from './list';
+import { saveText, type TextEdit } from './save-text';
+
+export class Notes {
+  constructor(
+    private readonly store: Store,
+    private readonly clock: Clock,
+  ) {}
+
+  list(query: NoteQuery): Promise<NoteSummary[]> {
+    return this.store.read((db) => listNotes(db, query));
+  }
+
+  count(scope: NoteScope): Promise<number> {
+    return this.store.read((db) => countNotes(db, scope));
+  }
+
+  /** Everything about these notes but their bodies, in the order asked. Unknown ids are left out. */
+  describe(ids: string[]): Promise<NoteDetails[]> {
+    return this.store.read((db) => describeNotes(db, ids));
+  }
+
+  /** A note's content, in Trash or not. */
+  async read(id: string): Promise<NotePayload> {
+    const note = await this.store.read((db) => loadPayload(db, 'note', id));
+    if (!note) throw new CoreError('note-not-found', { detail: id });
+    return note;
+  }
+
+  /** Starts editing. The caller must close the draft. */
+  async open(id: string): Promise<NoteDraft> {
+    return new NoteDraft(this.store, this.clock, id, await this.read(id));
+  }
+
+  create(note: NewNote = {}): Promise<string> {
+    return this.store.write((tx) => createNote(tx, note));
+  }
+
+  /** Returns the id of the note that took the text: a conflict copy if the note had moved on. */
+  async saveText(edit: TextEdit): Promise<string> {
+    return (await this.store.write((tx) => saveText(tx, edit))).id;
+  }
+
+  setTodo(id: string, fields: Partial<Pick<NotePayload, 'isTodo' | 'todoDone'>>): Promise<void> {
+    return this.store.write((tx) =>
+      editItems(tx, 'note', [id], (note) => Object.assign(note, fields)),
+    );
+  }
+
+  /** A null notebook leaves the notes unfiled. */
+  move(ids: string[], notebookId: string | null): Promise<void> {
+    return this.store.write(async (tx) => {
+      await requireNotebook(tx, notebookId);
+      await editFilings(tx, ids, (filing) => (filing.notebookId = notebookId));
+    });
+  }
+
+  setPinned(ids: string[], pinned: boolean): Promise<void> {
+    return this.store.write((tx) => editFilings(tx, ids, (filing) => (filing.pinned = pinned)));
+  }
+
+  /** Removes a new note that was left before anything was written in it. */
+  discardIfBlank(id: string): Promise<void> {
+    return this.store.write(async (tx) => {
+      const note = await loadPayload(tx, 'note', id);
+      const isBlank = note && !note.title && !note.body && note.updatedAt === note.createdAt;
+      if (isBlank) await deleteItems(tx, 'note', [id]);
+    });
+  }
+}

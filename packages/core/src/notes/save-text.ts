@@ -1,0 +1,49 @@
+import { createConflictCopy, findCopyHolding } from '../conflicts/copies';
+import { checkTitle } from '../model/names';
+import type { NotePayload } from '../model/payloads';
+import { sameText, withUnixLineEnds, type NoteText } from '../model/text';
+import { loadPayload } from '../store/item-rows';
+import type { Transaction } from '../store/transaction';
+
+export interface TextEdit {
+  id: string;
+  /** The version that the writer was looking at. */
+  loaded: NotePayload;
+  text: NoteText;
+}
+
+export interface SavedText {
+  /** The note that took the text. */
+  id: string;
+  note: NotePayload;
+}
+
+/** Saves typed text without ever overwriting text that the typist has not seen. */
+export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedText> {
+  const { id, loaded } = edit;
+  const text = { title: checkTitle(edit.text.title), body: withUnixLineEnds(edit.text.body) };
+  // An edit beats a delete that did not see it.
+  const current = (await loadPayload(tx, 'note', id)) ?? loaded;
+  const edited = (note: NotePayload): NotePayload => ({
+    ...note,
+    ...text,
+    updatedAt: tx.now,
+    deletedAt: loaded.deletedAt && note.deletedAt,
+  });
+
+  if (sameText(current, text) || sameText(loaded, text))
+    return { id, note: { ...loaded, ...text } };
+  if (sameText(current, loaded)) return overwrite(tx, id, edited(current));
+
+  // Sync may just have moved the loaded text to a conflict copy; the typing belongs with it.
+  const copy = await findCopyHolding(tx, id, loaded);
+  if (!copy)
+    return createConflictCopy(tx, { copyId: tx.newId(), noteId: id, note: edited(loaded) });
+  const title = text.title === loaded.title ? copy.note.title : text.title;
+  return overwrite(tx, copy.id, { ...edited(copy.note), title });
+}
+
+async function overwrite(tx: Transaction, id: string, note: NotePayload): Promise<SavedText> {
+  await tx.put([{ id, type: 'note', payload: note }]);
+  return { id, note };
+}

@@ -1,0 +1,102 @@
+import { errorBodySchema } from '@shn/protocol';
+import { createFetch, FetchError, type FetchOptions } from 'ofetch';
+import type { ZodType } from 'zod';
+import { CoreError, type CoreErrorCode } from '../errors';
+import type { Ports } from '../ports';
+
+const TIMEOUT_MS = 15_000;
+/** A large request gets the time that it needs on a slow link, on top of the timeout. */
+const SLOW_LINK_BYTES_PER_MS = 32;
+/** Once an answer has begun, the time allowed for the rest of it. */
+const DOWNLOAD_TIMEOUT_MS = 180_000;
+
+const PASSED_ON: CoreErrorCode[] = [
+  'wrong-credentials',
+  'forbidden',
+  'not-found',
+  'cursor-unknown',
+  'email-taken',
+];
+/** A proxy may send these too, with a body of its own. */
+const BY_STATUS: Record<number, CoreErrorCode> = {
+  401: 'unauthorized',
+  413: 'too-large',
+  429: 'rate-limited',
+};
+
+export type Request = Pick<FetchOptions, 'method' | 'query'> & {
+  headers?: Record<string, string>;
+  json?: object;
+};
+
+/** Calls one server, and turns every way that can fail into a `CoreError`. Never retries. */
+export class Http {
+  constructor(
+    private readonly ports: Pick<Ports, 'network' | 'clock'>,
+    readonly url: string,
+    readonly token?: string,
+  ) {}
+
+  async json<Answer>(
+    path: string,
+    schema: ZodType<Answer>,
+    request: Request = {},
+  ): Promise<Answer> {
+    const answer = schema.safeParse(await this.send(path, request));
+    if (answer.success) return answer.data;
+    throw new CoreError('not-a-notes-server', { cause: answer.error });
+  }
+
+  async send(path: string, { json, headers, ...options }: Request): Promise<unknown> {
+    const { network, clock } = this.ports;
+    const body = json && JSON.stringify(json);
+    const controller = new AbortController();
+    const giveUpAfter = (milliseconds: number) =>
+      clock.after(milliseconds, () => controller.abort());
+    let stopWaiting = giveUpAfter(
+      TIMEOUT_MS + Math.floor((body?.length ?? 0) / SLOW_LINK_BYTES_PER_MS),
+    );
+
+    const ofetch = createFetch({
+      fetch: async (input, init) => {
+        const response = await network.fetch(input, init);
+        stopWaiting();
+        stopWaiting = giveUpAfter(DOWNLOAD_TIMEOUT_MS);
+        return response;
+      },
+    });
+    try {
+      return await ofetch<unknown>(`${this.url}/api${path}`, {
+        ...options,
+        body,
+        headers: {
+          ...(this.token && { authorization: `Bearer ${this.token}` }),
+          ...(body && { 'content-type': 'application/json' }),
+          ...headers,
+        },
+        retry: false,
+        signal: controller.signal,
+      });
+    } catch (error) {
+      throw controller.signal.aborted ? new CoreError('timeout') : explain(error);
+    } finally {
+      stopWaiting();
+    }
+  }
+}
+
+function explain(cause: unknown): CoreError {
+  const status = cause instanceof FetchError ? cause.status : undefined;
+  if (!status) return new CoreError('unreachable', { cause, detail: rootMessage(cause) });
+
+  const body = errorBodySchema.safeParse((cause as FetchError).data).data;
+  const code = PASSED_ON.find((known) => known === body?.error) ?? BY_STATUS[status];
+  if (code) return new CoreError(code, { cause });
+  const isOurs = body !== undefined || status >= 500;
+  const detail = body?.message ?? `HTTP ${status}`;
+  return new CoreError(isOurs ? 'server-error' : 'not-a-notes-server', { cause, detail });
+}
+
+function rootMessage(error: unknown): string | undefined {
+  return error instanceof Error ? (rootMessage(error.cause) ?? error.message) : undefined;
+}

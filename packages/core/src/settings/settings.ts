@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import { NOTE_SORTS } from '../notes/list';
+import { DeviceValue } from '../store/device-value';
+import type { Queries } from '../store/sql';
+import type { Store } from '../store/store';
+
+export const SYNC_INTERVAL_MINUTES = { min: 1, max: 60 };
+
+const settingsSchema = z.looseObject({
+  /** False until the user has chosen between keeping notes locally and connecting. */
+  isWelcomed: z.boolean().default(false),
+  theme: z.enum(['system', 'light', 'dark']).default('system'),
+  sort: z.enum(NOTE_SORTS).default('updated'),
+  editorMode: z.enum(['edit', 'preview', 'split']).default('edit'),
+  collapsedNotebookIds: z.array(z.string()).default([]),
+  syncIntervalMinutes: z
+    .int()
+    .min(SYNC_INTERVAL_MINUTES.min)
+    .max(SYNC_INTERVAL_MINUTES.max)
+    .default(5),
+});
+export type SettingsValues = z.infer<typeof settingsSchema>;
+
+const stored = new DeviceValue<Partial<SettingsValues>>('settings');
+
+/** This device's preferences. Only what the user changed is stored, so defaults can improve. */
+export class Settings {
+  constructor(private readonly store: Store) {}
+
+  get(): Promise<SettingsValues> {
+    return this.store.read(readSettings);
+  }
+
+  update(changes: Partial<SettingsValues>): Promise<void> {
+    return this.store.write(async (tx) => {
+      const chosen = { ...(await stored.get(tx)), ...changes };
+      settingsSchema.parse(chosen);
+      await stored.set(tx, chosen);
+      tx.announce('settings');
+    });
+  }
+}
+
+export async function readSettings(db: Queries): Promise<SettingsValues> {
+  return settingsSchema.parse((await stored.get(db)) ?? {});
+}

@@ -1,0 +1,110 @@
+import { CoreError } from '../errors';
+import type { Database } from '../ports';
+
+/** Applied in order; `user_version` counts those that are done. A released one is never edited. */
+const MIGRATIONS = [
+  `
+  -- The truth: the current version of every synced item, tombstones included.
+  CREATE TABLE items (
+    id TEXT PRIMARY KEY,
+    type TEXT NOT NULL,
+    revision INTEGER NOT NULL,
+    lineage TEXT NOT NULL,
+    written_at TEXT NOT NULL,
+    stored_at TEXT,
+    payload TEXT
+  );
+  -- Items whose current version the server has not confirmed, in the order to send them.
+  CREATE TABLE outbox (
+    item_id TEXT PRIMARY KEY,
+    was_sent INTEGER NOT NULL DEFAULT 0,
+    problem TEXT
+  );
+  -- For items in the outbox, earlier versions that the server has or may have: bases for merging.
+  CREATE TABLE bases (item_id TEXT NOT NULL, write_id TEXT NOT NULL, payload TEXT);
+  CREATE INDEX bases_by_item ON bases (item_id);
+  -- Items from the server that this app cannot read, exactly as they came.
+  CREATE TABLE set_aside (item_id TEXT PRIMARY KEY, problem TEXT NOT NULL, item TEXT NOT NULL);
+
+  -- What stays on this device.
+  CREATE TABLE device (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+  CREATE TABLE history (
+    id INTEGER PRIMARY KEY,
+    note_id TEXT NOT NULL,
+    replaced_at TEXT NOT NULL,
+    edited_at TEXT NOT NULL,
+    title TEXT NOT NULL,
+    body TEXT NOT NULL
+  );
+  CREATE INDEX history_by_note ON history (note_id, replaced_at);
+
+  -- The rest is derived from items, in the transaction that writes them.
+  CREATE TABLE notes (
+    row INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    -- 'live', 'trashed', or 'absent' for a filing whose note is deleted or has yet to arrive.
+    state TEXT NOT NULL DEFAULT 'absent',
+    title TEXT,
+    title_key TEXT,
+    snippet TEXT,
+    is_todo INTEGER,
+    todo_done INTEGER,
+    due_at TEXT,
+    recurrence TEXT,
+    daily_date TEXT,
+    conflict_of TEXT,
+    created_at TEXT,
+    updated_at TEXT,
+    deleted_at TEXT,
+    notebook_id TEXT,
+    pinned INTEGER NOT NULL DEFAULT 0,
+    reminder_at TEXT
+  );
+  CREATE INDEX notes_by_update ON notes (state, pinned, updated_at);
+  CREATE INDEX notes_by_notebook ON notes (state, notebook_id, pinned, updated_at);
+  CREATE INDEX notes_by_title ON notes (title_key);
+  CREATE INDEX conflict_copies ON notes (conflict_of) WHERE conflict_of IS NOT NULL;
+  CREATE TABLE notebooks (
+    id TEXT PRIMARY KEY,
+    title TEXT NOT NULL,
+    parent_id TEXT,
+    deleted_at TEXT
+  );
+  CREATE TABLE tags (id TEXT PRIMARY KEY, title TEXT NOT NULL, key TEXT NOT NULL, tag_group TEXT);
+  CREATE INDEX tags_by_key ON tags (key);
+  CREATE TABLE note_tags (note_row INTEGER, tag_id TEXT, PRIMARY KEY (note_row, tag_id)) WITHOUT ROWID;
+  CREATE INDEX note_tags_by_tag ON note_tags (tag_id);
+  -- kind is 'id' or 'title'. A title is looked up when read, so the target may come later.
+  CREATE TABLE links (
+    note_row INTEGER,
+    kind TEXT,
+    target TEXT,
+    PRIMARY KEY (note_row, kind, target)
+  ) WITHOUT ROWID;
+  CREATE INDEX links_by_target ON links (target);
+  CREATE TABLE note_files (note_row INTEGER, file_id TEXT, PRIMARY KEY (note_row, file_id)) WITHOUT ROWID;
+  CREATE INDEX note_files_by_file ON note_files (file_id);
+  CREATE VIRTUAL TABLE search USING fts5 (
+    title, body, filenames,
+    content = '', contentless_delete = 1, tokenize = 'unicode61 remove_diacritics 2'
+  );
+  `,
+];
+
+async function countAppliedMigrations(database: Database): Promise<number> {
+  const [row] = (await database.query('PRAGMA user_version', [])) as [{ user_version: number }];
+  if (row.user_version > MIGRATIONS.length) throw new CoreError('newer-data');
+  return row.user_version;
+}
+
+export async function needsMigration(database: Database): Promise<boolean> {
+  return (await countAppliedMigrations(database)) < MIGRATIONS.length;
+}
+
+/** Call inside a transaction. */
+export async function migrate(database: Database): Promise<void> {
+  for (const script of MIGRATIONS.slice(await countAppliedMigrations(database))) {
+    await database.exec(script);
+  }
+  await database.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+}

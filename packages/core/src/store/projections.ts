@@ -1,0 +1,162 @@
+import { findLinks, snippetOf } from '@shn/markdown/text';
+import sql, { raw } from 'sql-template-tag';
+import { noteIdOf, ofType, type Content } from '../model/items';
+import { nameKey } from '../model/names';
+import type { NotePayload } from '../model/payloads';
+import type { SqlValue } from '../ports';
+import { indexableText } from '../search/indexable-text';
+import { setOf, type Queries } from './sql';
+
+type Before = ReadonlyMap<string, Content>;
+
+/** Brings the tables that screens query into line with these items. */
+export async function project(db: Queries, items: Content[], before: Before): Promise<void> {
+  const notes = ofType(items, 'note');
+  await projectNoteRows(db, notes);
+  await projectNoteText(db, notes, before);
+  await projectFilings(db, ofType(items, 'filing'));
+
+  await replaceRows(db, 'notebooks', ofType(items, 'notebook'), (notebook) => [
+    notebook.title,
+    notebook.parentId,
+    notebook.deletedAt,
+  ]);
+  await replaceRows(db, 'tags', ofType(items, 'tag'), (tag) => [
+    tag.title,
+    nameKey(tag.title),
+    tag.group,
+  ]);
+}
+
+const NOTE_COLUMNS: Record<string, (note: NotePayload) => SqlValue> = {
+  title: (note) => note.title,
+  title_key: (note) => nameKey(note.title),
+  snippet: (note) => snippetOf(note.body),
+  is_todo: (note) => Number(note.isTodo),
+  todo_done: (note) => Number(note.todoDone),
+  due_at: (note) => note.dueAt,
+  recurrence: (note) => note.recurrence,
+  daily_date: (note) => note.dailyDate,
+  conflict_of: (note) => note.conflictOf,
+  created_at: (note) => note.createdAt,
+  updated_at: (note) => note.updatedAt,
+  deleted_at: (note) => note.deletedAt,
+};
+
+function projectNoteRows(db: Queries, notes: Content<'note'>[]): Promise<void> {
+  const readers = Object.values(NOTE_COLUMNS);
+  const rows = notes.map(({ id, payload: note }) => [
+    id,
+    note ? (note.deletedAt ? 'trashed' : 'live') : 'absent',
+    ...readers.map((read) => note && read(note)),
+  ]);
+  return upsertNotes(db, ['state', ...Object.keys(NOTE_COLUMNS)], rows);
+}
+
+async function projectNoteText(db: Queries, notes: Content<'note'>[], before: Before) {
+  const changed = notes.filter(({ id, payload }) => {
+    const old = before.get(id);
+    return !sameIndexedText(old?.type === 'note' ? old.payload : null, payload);
+  });
+  const rowOf = await findRows(db, changed);
+  const stale = changed.filter(({ id }) => before.get(id)?.payload).map(({ id }) => rowOf(id));
+  if (stale.length > 0) {
+    await db.run(sql`DELETE FROM search WHERE rowid IN ${setOf(stale)}`);
+    await db.run(sql`DELETE FROM links WHERE note_row IN ${setOf(stale)}`);
+    await db.run(sql`DELETE FROM note_files WHERE note_row IN ${setOf(stale)}`);
+  }
+
+  const present = changed.flatMap(({ id, payload }) =>
+    payload ? { row: rowOf(id), payload } : [],
+  );
+  // FTS5 writes a new segment whenever a row number is lower than the one before it.
+  present.sort((a, b) => a.row - b.row);
+  await db.runBulk(
+    present.map(({ row, payload: { title, body, files } }) => [
+      row,
+      ...[title, body, files.map(({ filename }) => filename).join('\n')].map(indexableText),
+    ]),
+    (values) => sql`INSERT INTO search (rowid, title, body, filenames) VALUES ${values}`,
+  );
+  await db.runBulk(
+    present.flatMap(({ row, payload }) => {
+      const { ids, titles } = findLinks(payload.body);
+      return [
+        ...ids.map((id) => [row, 'id', id]),
+        ...titles.map((title) => [row, 'title', nameKey(title)]),
+      ];
+    }),
+    (values) => sql`INSERT OR IGNORE INTO links VALUES ${values}`,
+  );
+  await db.runBulk(
+    present.flatMap(({ row, payload }) => payload.files.map(({ id }) => [row, id])),
+    (values) => sql`INSERT OR IGNORE INTO note_files VALUES ${values}`,
+  );
+}
+
+function sameIndexedText(a: NotePayload | null, b: NotePayload | null): boolean {
+  return (
+    a?.title === b?.title &&
+    a?.body === b?.body &&
+    JSON.stringify(a?.files) === JSON.stringify(b?.files)
+  );
+}
+
+async function projectFilings(db: Queries, items: Content<'filing'>[]) {
+  if (items.length === 0) return;
+  const filings = items.map(({ id, payload }) => ({ id: noteIdOf(id), filing: payload }));
+  await upsertNotes(
+    db,
+    ['notebook_id', 'pinned', 'reminder_at'],
+    filings.map(({ id, filing }) => [
+      id,
+      filing?.notebookId ?? null,
+      filing?.pinned ? 1 : 0,
+      filing?.reminderAt ?? null,
+    ]),
+  );
+  const rowOf = await findRows(db, filings);
+  const rows = filings.map(({ id }) => rowOf(id));
+  await db.run(sql`DELETE FROM note_tags WHERE note_row IN ${setOf(rows)}`);
+  await db.runBulk(
+    filings.flatMap(({ id, filing }) => filing?.tagIds.map((tagId) => [rowOf(id), tagId]) ?? []),
+    (values) => sql`INSERT OR IGNORE INTO note_tags VALUES ${values}`,
+  );
+}
+
+/** A note and its filing share a row, and either may arrive first. Each row starts with the id. */
+function upsertNotes(db: Queries, columns: string[], rows: SqlValue[][]): Promise<void> {
+  const updates = columns.map((column) => `${column} = excluded.${column}`);
+  return db.runBulk(
+    rows,
+    (values) => sql`
+      INSERT INTO notes (id, ${raw(columns.join())}) VALUES ${values}
+      ON CONFLICT (id) DO UPDATE SET ${raw(updates.join())}`,
+  );
+}
+
+async function findRows(db: Queries, notes: { id: string }[]): Promise<(id: string) => number> {
+  const ids = notes.map(({ id }) => id);
+  const found = ids.length
+    ? await db.all<{ id: string; row: number }>(
+        sql`SELECT id, row FROM notes WHERE id IN ${setOf(ids)}`,
+      )
+    : [];
+  const rows = new Map(found.map(({ id, row }) => [id, row]));
+  return (id) => rows.get(id) as number;
+}
+
+async function replaceRows<Payload>(
+  db: Queries,
+  table: string,
+  items: { id: string; payload: Payload | null }[],
+  columnsOf: (payload: Payload) => SqlValue[],
+) {
+  const deleted = items.filter(({ payload }) => !payload).map(({ id }) => id);
+  if (deleted.length > 0)
+    await db.run(sql`DELETE FROM ${raw(table)} WHERE id IN ${setOf(deleted)}`);
+  await db.runBulk(
+    items.flatMap(({ id, payload }) => (payload ? [[id, ...columnsOf(payload)]] : [])),
+    (values) => sql`REPLACE INTO ${raw(table)} VALUES ${values}`,
+  );
+}

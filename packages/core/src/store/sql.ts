@@ -1,0 +1,45 @@
+import sql, { bulk, type Sql } from 'sql-template-tag';
+import type { Database, SqlValue } from '../ports';
+
+/** SQLite's limit on the parameters of one statement. */
+const MAX_PARAMETERS = 32_766;
+
+/** A set for `IN`, passed as one parameter however large it is. */
+export function setOf(values: readonly (string | number)[]): Sql {
+  return sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+/** Runs statements. On a phone each one crosses to native code, so write per batch, not per row. */
+export class Queries {
+  constructor(private readonly database: Database) {}
+
+  async all<Row>(statement: Sql): Promise<Row[]> {
+    return (await this.database.query(statement.sql, statement.values as SqlValue[])) as Row[];
+  }
+
+  async first<Row>(statement: Sql): Promise<Row | undefined> {
+    return (await this.all<Row>(statement))[0];
+  }
+
+  /** The first column of each row. */
+  async column<Value>(statement: Sql): Promise<Value[]> {
+    const rows = await this.all<Record<string, Value>>(statement);
+    return rows.map((row) => Object.values(row)[0] as Value);
+  }
+
+  async count(statement: Sql): Promise<number> {
+    return (await this.column<number>(statement))[0] ?? 0;
+  }
+
+  async run(statement: Sql): Promise<void> {
+    await this.all(statement);
+  }
+
+  /** Runs `statement` over `rows` as a VALUES list, in as few calls as SQLite allows. */
+  async runBulk(rows: SqlValue[][], statement: (values: Sql) => Sql): Promise<void> {
+    const rowsPerCall = Math.floor(MAX_PARAMETERS / (rows[0]?.length ?? 1)) - 10;
+    for (let start = 0; start < rows.length; start += rowsPerCall) {
+      await this.run(statement(bulk(rows.slice(start, start + rowsPerCall))));
+    }
+  }
+}

@@ -1,0 +1,76 @@
+import { createWriter, type WriteId } from '@shn/protocol';
+import { Mutex } from 'async-mutex';
+import { createNanoEvents } from 'nanoevents';
+import { CoreError } from '../errors';
+import type { Ports, Stop } from '../ports';
+import { migrate, needsMigration } from './migrations';
+import { Queries } from './sql';
+import { Transaction, type Change } from './transaction';
+
+type StorePorts = Pick<Ports, 'database' | 'clock' | 'randomUuid'>;
+
+/** The device's database: one caller at a time, whole transactions, and news after each commit. */
+export class Store {
+  private readonly turn = new Mutex();
+  private readonly events = createNanoEvents<{ change: (change: Change) => void }>();
+  private readonly queries: Queries;
+  private nextWriteId: () => WriteId;
+
+  private constructor(private readonly ports: StorePorts) {
+    this.queries = new Queries(ports.database);
+    this.nextWriteId = createWriter(ports.randomUuid());
+  }
+
+  static async open(ports: StorePorts): Promise<Store> {
+    const store = new Store(ports);
+    if (await needsMigration(ports.database)) await store.write(() => migrate(ports.database));
+    return store;
+  }
+
+  read<Result>(work: (db: Queries) => Promise<Result>): Promise<Result> {
+    return this.turn.runExclusive(() => work(this.queries));
+  }
+
+  /** Runs `work` in one transaction. It must use `tx`: calling the store again would never return. */
+  async write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    const { database, clock, randomUuid } = this.ports;
+    const [result, change] = await this.turn.runExclusive(async () => {
+      const tx = new Transaction(database, clock.now(), randomUuid, this.nextWriteId);
+      try {
+        await database.exec('BEGIN IMMEDIATE');
+        const result = await work(tx);
+        await database.exec('COMMIT');
+        return [result, tx.change] as const;
+      } catch (error) {
+        // After some failures, a full disk among them, SQLite has rolled back already.
+        await database.exec('ROLLBACK').catch(() => undefined);
+        throw isDiskFull(error) ? new CoreError('storage-full', { cause: error }) : error;
+      }
+    });
+    if (change.topics.size > 0) this.events.emit('change', change);
+    return result;
+  }
+
+  /** Empties every table. */
+  async erase(check: (tx: Transaction) => Promise<void>): Promise<void> {
+    await this.write(async (tx) => {
+      await check(tx);
+      await tx.eraseEverything();
+      // A writer's later writes claim to build on its earlier ones, which are now forgotten.
+      this.nextWriteId = createWriter(this.ports.randomUuid());
+    });
+    await this.turn.runExclusive(() => this.ports.database.exec('VACUUM'));
+  }
+
+  onChange(listener: (change: Change) => void): Stop {
+    return this.events.on('change', listener);
+  }
+
+  close(): Promise<void> {
+    return this.turn.runExclusive(() => this.ports.database.close());
+  }
+}
+
+export function isDiskFull(error: unknown): boolean {
+  return /disk is full|SQLITE_FULL|ENOSPC|QuotaExceeded/.test(String(error));
+}

@@ -1,0 +1,76 @@
+import type { Account } from '../account/account';
+import { hasCode } from '../errors';
+import { MINUTE_MS } from '../model/dates';
+import type { Ports, Stop } from '../ports';
+import type { Settings } from '../settings/settings';
+import type { Store } from '../store/store';
+import { listenForChanges } from './change-socket';
+import type { Sync } from './sync';
+
+/** Long enough to gather the writes of one action into one request. */
+const PUSH_DELAY_MS = 100;
+const FIRST_RETRY_MS = 30_000;
+const LONGEST_RETRY_MS = 10 * MINUTE_MS;
+
+interface Parts {
+  store: Store;
+  account: Account;
+  settings: Settings;
+  sync: Sync;
+  ports: Ports;
+}
+
+/**
+ * Syncs now, after each save, when the server has news, when the network returns, and on a timer
+ * that backs off after failures. A device with no server makes no call at all.
+ */
+export function startAutoSync({ store, account, settings, sync, ports }: Parts): Stop {
+  const { clock, network } = ports;
+  let isStopped = false;
+  let retryMs: number | null = null;
+  let cancelTimer: Stop | undefined;
+  let cancelPush: Stop | undefined;
+  let stopListening: Stop | undefined;
+
+  // Failures reach the user through the sync's activity.
+  const syncNow = () => void sync.now().catch(() => undefined);
+
+  async function setTimer() {
+    const interval = await settings.get().then(({ syncIntervalMinutes }) => syncIntervalMinutes);
+    cancelTimer?.();
+    if (!isStopped) cancelTimer = clock.after(retryMs ?? interval * MINUTE_MS, syncNow);
+  }
+
+  function connect() {
+    stopListening?.();
+    stopListening = listenForChanges(ports, () => account.authorised(), syncNow);
+    retryMs = null;
+    syncNow();
+  }
+
+  const subscriptions = [
+    network.onReconnect(connect),
+    sync.subscribe(() => {
+      const { isRunning, error } = sync.getActivity();
+      if (isRunning) return;
+      const shouldBackOff = error && !hasCode(error, 'offline', 'unauthorized');
+      const nextRetry = retryMs ? Math.min(retryMs * 2, LONGEST_RETRY_MS) : FIRST_RETRY_MS;
+      retryMs = shouldBackOff ? nextRetry : null;
+      setTimer().catch(() => undefined);
+    }),
+    store.onChange(({ topics, isLocal }) => {
+      if (topics.has('account')) connect();
+      else if (topics.has('settings') && !retryMs) setTimer().catch(() => undefined);
+      else if (isLocal && !retryMs) {
+        cancelPush?.();
+        cancelPush = clock.after(PUSH_DELAY_MS, syncNow);
+      }
+    }),
+  ];
+  connect();
+
+  return () => {
+    isStopped = true;
+    for (const stop of [...subscriptions, cancelTimer, cancelPush, stopListening]) stop?.();
+  };
+}

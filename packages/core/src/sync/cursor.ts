@@ -1,0 +1,32 @@
+import sql from 'sql-template-tag';
+import { DeviceValue } from '../store/device-value';
+import type { Queries } from '../store/sql';
+import type { Transaction } from '../store/transaction';
+import { offerAgain } from './outbox';
+
+const stored = new DeviceValue<string>('cursor');
+
+/** Another process on the same profile synced meanwhile, so an answer may be out of date. */
+export class CursorMoved extends Error {}
+
+export async function readCursor(db: Queries): Promise<string> {
+  return (await stored.get(db)) ?? '';
+}
+
+/** Call first in the transaction that takes in an answer: both commit, or neither. */
+export async function advanceCursor(tx: Transaction, from: string, to: string): Promise<void> {
+  if ((await readCursor(tx)) !== from) throw new CursorMoved();
+  await stored.set(tx, to);
+}
+
+/**
+ * For a server that lacks things this device saw on it: restored from a backup, emptied, or a
+ * different one. Everything counts as unsent until the server shows that it has it.
+ */
+export async function startOver(tx: Transaction): Promise<void> {
+  await stored.set(tx, '');
+  await tx.run(sql`UPDATE items SET revision = 0, stored_at = NULL`);
+  await tx.run(sql`UPDATE outbox SET problem = NULL`);
+  await tx.run(sql`DELETE FROM set_aside`);
+  await offerAgain(tx, 'everything');
+}

@@ -1,0 +1,71 @@
+import { dequal } from 'dequal';
+import type { Content } from '../model/items';
+import type { FilingPayload, NotePayload, Payload } from '../model/payloads';
+import { sameText } from '../model/text';
+
+/** Two versions of one item, and the one they share. `base` is null when none is known. */
+export interface Sides<Value> {
+  base: Value | null;
+  mine: Value;
+  theirs: Value;
+}
+
+export interface Merged {
+  payload: Payload | null;
+  /** Both sides changed the text: `payload` has theirs, and mine needs a conflict copy. */
+  losesMyText: boolean;
+}
+
+/** Combines two versions that were made without knowledge of each other. Uses no clock. */
+export function merge(
+  type: Content['type'],
+  { base, mine, theirs }: Sides<Payload | null>,
+): Merged {
+  if (!mine || !theirs) {
+    const survivor = mine ?? theirs;
+    // An edit beats a delete that did not see it.
+    return { payload: survivor && wasEdited(base, survivor) ? survivor : null, losesMyText: false };
+  }
+
+  const sides = { base, mine, theirs };
+  const payload = mergeFields(sides);
+  const isKept = (side: Payload) => !side.deletedAt && wasEdited(base, side);
+  if (payload.deletedAt && (isKept(mine) || isKept(theirs))) payload.deletedAt = null;
+
+  if (type === 'note') return mergeNote(payload as NotePayload, sides as Sides<NotePayload>);
+  if (type === 'filing') payload.tagIds = mergeTags(sides as Sides<FilingPayload>);
+  return { payload, losesMyText: false };
+}
+
+/** Whether `side` changed anything, apart from moving the item to Trash. */
+function wasEdited(base: Payload | null, side: Payload): boolean {
+  return !base || !dequal(base, side.deletedAt ? { ...side, deletedAt: base.deletedAt } : side);
+}
+
+/** Each field comes from the side that changed it; if both did, from the one the server has. */
+function mergeFields({ base, mine, theirs }: Sides<Payload>): Payload {
+  const fields = Object.keys({ ...mine, ...theirs }).map((key) => [
+    key,
+    dequal(theirs[key], base?.[key]) ? mine[key] : theirs[key],
+  ]);
+  return Object.fromEntries(fields.filter(([, value]) => value !== undefined)) as Payload;
+}
+
+function mergeNote(fields: NotePayload, { base, mine, theirs }: Sides<NotePayload>): Merged {
+  const isUnchanged = (side: NotePayload) => base !== null && sameText(base, side);
+  const { title, body, updatedAt } = isUnchanged(theirs) ? mine : theirs;
+  // Whichever text wins must find its files.
+  const files = [
+    ...new Map([...mine.files, ...theirs.files].map((file) => [file.id, file])).values(),
+  ];
+  return {
+    payload: { ...fields, title, body, updatedAt, files },
+    losesMyText: !isUnchanged(mine) && !isUnchanged(theirs) && !sameText(mine, theirs),
+  };
+}
+
+function mergeTags({ base, mine, theirs }: Sides<FilingPayload>): string[] {
+  const wasRemoved = (id: string) =>
+    base?.tagIds.includes(id) && !(mine.tagIds.includes(id) && theirs.tagIds.includes(id));
+  return [...new Set([...theirs.tagIds, ...mine.tagIds])].filter((id) => !wasRemoved(id));
+}

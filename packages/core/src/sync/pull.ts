@@ -1,0 +1,31 @@
+import { deltaSchema } from '@shn/protocol';
+import { advanceCursor, readCursor } from './cursor';
+import { reconcile } from './reconcile';
+import type { SyncRun } from './run';
+
+/** Takes in everything new from the server. Returns the server's time. */
+export async function pull({ store, server, report }: SyncRun): Promise<Date> {
+  const fetchPage = (cursor: string) => {
+    const page = server.json('/items/delta', deltaSchema, { query: { cursor } });
+    // It may fail while the page before it is being stored; the loop meets the error in its turn.
+    page.catch(() => undefined);
+    return page;
+  };
+
+  let cursor = await store.read(readCursor);
+  let next = fetchPage(cursor);
+  for (let done = 0; ;) {
+    const page = await next;
+    if (page.hasMore) next = fetchPage(page.cursor);
+    if (page.cursor !== cursor) {
+      await store.write(async (tx) => {
+        await advanceCursor(tx, cursor, page.cursor);
+        await reconcile(tx, page.items);
+      });
+    }
+    if (!page.hasMore) return new Date(page.serverTime);
+    cursor = page.cursor;
+    done += page.items.length;
+    report({ done, total: done + page.remaining });
+  }
+}

@@ -1,0 +1,84 @@
+import { batchResultSchema, LIMITS, type BatchResult } from '@shn/protocol';
+import sql from 'sql-template-tag';
+import { CoreError, hasCode } from '../errors';
+import type { Version } from '../model/items';
+import { setOf } from '../store/sql';
+import type { Transaction } from '../store/transaction';
+import { encode } from './codec';
+import { advanceCursor, readCursor } from './cursor';
+import {
+  countSendable,
+  markRefused,
+  markSynced,
+  rebase,
+  recordReceipts,
+  takeBatch,
+} from './outbox';
+import type { SyncRun } from './run';
+
+/** Sends the outbox. Stops at `behind` when the server has versions that must be merged first. */
+export async function push({ store, server, report }: SyncRun): Promise<'done' | 'behind'> {
+  const total = await store.read(countSendable);
+  if (total === 0) return 'done';
+  let maxBytes = LIMITS.batchBytes;
+
+  for (let done = 0; ;) {
+    const { batch, cursor } = await store.write(async (tx) => ({
+      batch: await takeBatch(tx, maxBytes),
+      cursor: await readCursor(tx),
+    }));
+    const [first, second] = batch;
+    if (!first) return 'done';
+
+    let answer: BatchResult;
+    try {
+      const json = { cursor, items: batch.map(encode) };
+      answer = await server.json('/items/batch', batchResultSchema, { method: 'POST', json });
+    } catch (error) {
+      if (!hasCode(error, 'too-large')) throw error;
+      // A proxy may allow less than the server does.
+      if (second) maxBytes /= 4;
+      else await store.write((tx) => markRefused(tx, first.id, 'too-large'));
+      continue;
+    }
+
+    await store.write(async (tx) => {
+      await advanceCursor(tx, cursor, answer.cursor);
+      await takeResults(tx, batch, answer);
+    });
+    if (answer.results.some(({ status }) => status === 'conflict')) return 'behind';
+    done += batch.length;
+    if (done < total) report({ done, total });
+  }
+}
+
+async function takeResults(tx: Transaction, batch: Version[], { results }: BatchResult) {
+  const resultOf = new Map(results.map((result) => [result.id, result]));
+  const stored: Version[] = [];
+  for (const version of batch) {
+    const result = resultOf.get(version.id);
+    if (!result) throw new CoreError('server-error', { detail: 'an item went unanswered' });
+    if (result.status === 'refused') await markRefused(tx, version.id, result.reason);
+    if (result.status === 'stored') {
+      stored.push({ ...version, revision: result.revision, storedAt: result.storedAt });
+    }
+  }
+
+  // An edit made while its push was in flight stays pending.
+  const current = new Set(
+    await tx.column<string>(
+      sql`SELECT id || (lineage ->> 0) FROM items WHERE id IN ${setOf(stored.map(({ id }) => id))}`,
+    ),
+  );
+  const isCurrent = ({ id, lineage }: Version) => current.has(id + lineage[0]);
+  const synced = stored.filter(isCurrent);
+  await recordReceipts(tx, synced);
+  await markSynced(
+    tx,
+    synced.map(({ id }) => id),
+  );
+  await rebase(
+    tx,
+    stored.filter((version) => !isCurrent(version)),
+  );
+}

@@ -1,0 +1,109 @@
+import { Mutex } from 'async-mutex';
+import { produce } from 'immer';
+import { createNanoEvents } from 'nanoevents';
+import sql from 'sql-template-tag';
+import type { Account } from '../account/account';
+import { CoreError, hasCode } from '../errors';
+import type { Ports, Stop } from '../ports';
+import type { Http } from '../server/http';
+import { DeviceValue } from '../store/device-value';
+import type { Store } from '../store/store';
+import type { Trash } from '../trash/trash';
+import { reconcile } from './reconcile';
+import { runSync, type Progress } from './run';
+import { findNowReadable, listProblems, type SyncProblem } from './set-aside';
+
+export interface SyncActivity {
+  isRunning: boolean;
+  progress: Progress | null;
+  /** Why the last run failed. */
+  error: Error | null;
+}
+
+export interface SyncStanding {
+  /** Changes that the server has yet to confirm. A note and its filing count as one. */
+  pending: number;
+  lastSyncAt: string | null;
+  problems: SyncProblem[];
+}
+
+const lastSyncAt = new DeviceValue<string>('lastSyncAt');
+
+/** Runs one sync at a time and says how it is going. `AutoSync` decides when. */
+export class Sync {
+  private activity: SyncActivity = { isRunning: false, progress: null, error: null };
+  private readonly events = createNanoEvents<{ activity: () => void }>();
+  private readonly turn = new Mutex();
+  private waiting: Promise<void> | null = null;
+  private hasRetriedProblems = false;
+
+  constructor(
+    private readonly store: Store,
+    private readonly account: Account,
+    private readonly trash: Trash,
+    private readonly ports: Ports,
+  ) {}
+
+  readonly getActivity = (): SyncActivity => this.activity;
+  readonly subscribe = (listener: () => void): Stop => this.events.on('activity', listener);
+
+  standing(): Promise<SyncStanding> {
+    return this.store.read(async (db) => ({
+      pending: await db.count(
+        sql`SELECT count(DISTINCT replace(item_id, 'filing-', '')) FROM outbox`,
+      ),
+      lastSyncAt: await lastSyncAt.get(db),
+      problems: await listProblems(db),
+    }));
+  }
+
+  /** Resolves after a run that began no earlier than this call. Calls that wait share one run. */
+  now(): Promise<void> {
+    this.waiting ??= this.turn.runExclusive(() => {
+      this.waiting = null;
+      return this.run();
+    });
+    return this.waiting;
+  }
+
+  private async run(): Promise<void> {
+    let server: Http | undefined;
+    try {
+      server = await this.account.authorised();
+      if (!(await this.ports.network.isOnline())) throw new CoreError('offline');
+      this.update({ isRunning: true });
+      await this.retryProblemsOnce();
+      await runSync({
+        store: this.store,
+        server,
+        report: (progress) => this.update({ progress }),
+        tidyUp: (serverTime) => this.trash.purgeByServerTime(serverTime),
+      });
+      await this.store.write(async (tx) => {
+        await lastSyncAt.set(tx, tx.now);
+        tx.announce('sync');
+      });
+      this.update({ isRunning: false, progress: null, error: null });
+    } catch (error) {
+      const shown = hasCode(error, 'not-connected') ? null : (error as Error);
+      this.update({ isRunning: false, progress: null, error: shown });
+      if (hasCode(error, 'unauthorized')) await this.account.expire(server?.token);
+      throw error;
+    }
+  }
+
+  /** The app or the server may have been updated since an item was stepped over. */
+  private async retryProblemsOnce(): Promise<void> {
+    if (this.hasRetriedProblems) return;
+    await this.store.write(async (tx) => {
+      await tx.run(sql`UPDATE outbox SET problem = NULL WHERE problem IS NOT NULL`);
+      await reconcile(tx, await findNowReadable(tx));
+    });
+    this.hasRetriedProblems = true;
+  }
+
+  private update(change: Partial<SyncActivity>): void {
+    this.activity = produce(this.activity, (activity) => void Object.assign(activity, change));
+    this.events.emit('activity');
+  }
+}

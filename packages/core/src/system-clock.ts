@@ -1,0 +1,10 @@
+/* eslint-disable no-restricted-globals -- The one adapter that is the same on every platform. */
+import type { Clock } from './ports';
+
+export const systemClock: Clock = {
+  now: () => new Date(),
+  after(milliseconds, action) {
+    const timer = setTimeout(action, milliseconds);
+    return () => clearTimeout(timer);
+  },
+};

@@ -1,0 +1,131 @@
+import { LIMITS } from '@shn/protocol';
+import sql, { type Sql } from 'sql-template-tag';
+import { DAY_MS } from '../model/dates';
+import { ancestryOf, arrange, loadLiveTree, loadNotebooks, subtreeOf } from '../notebooks/tree';
+import type { NotebookRow } from '../notebooks/tree';
+import { deleteItems, editItems } from '../store/edit';
+import { setOf, type Queries } from '../store/sql';
+import type { Store } from '../store/store';
+import type { Transaction } from '../store/transaction';
+
+/** Notes and notebooks, by id. */
+export interface Selection {
+  noteIds?: string[];
+  notebookIds?: string[];
+}
+
+export class Trash {
+  constructor(private readonly store: Store) {}
+
+  /** Trashed notebooks, without those that only went along with their parent. */
+  listNotebooks(): Promise<NotebookRow[]> {
+    return this.store.read(async (db) => {
+      const tree = arrange(await loadNotebooks(db));
+      const deletedAt = new Map(tree.map((notebook) => [notebook.id, notebook.deletedAt]));
+      return tree.filter(
+        (notebook) =>
+          notebook.deletedAt && notebook.deletedAt !== deletedAt.get(notebook.parentId ?? ''),
+      );
+    });
+  }
+
+  /** A notebook takes everything in it along, all with the same time of deletion. */
+  put({ noteIds = [], notebookIds = [] }: Selection): Promise<void> {
+    return this.store.write(async (tx) => {
+      const tree = await loadLiveTree(tx);
+      const notebooks = notebookIds.flatMap((id) => subtreeOf(tree, id));
+      const notes = await tx.column<string>(sql`
+        SELECT id FROM notes WHERE state = 'live' AND notebook_id IN ${setOf(notebooks)}`);
+      await editItems(tx, 'note', [...noteIds, ...notes], (note) => (note.deletedAt ??= tx.now));
+      await editItems(tx, 'notebook', notebooks, (notebook) => (notebook.deletedAt = tx.now));
+    });
+  }
+
+  /** Puts things back where they were, which brings back the notebooks above them too. */
+  restore(selection: Selection): Promise<void> {
+    return this.store.write(async (tx) => {
+      const tree = arrange(await loadNotebooks(tx));
+      const { noteIds, notebookIds } = await withCompanions(tx, tree, selection);
+      const homes = await tx.column<string | null>(
+        sql`SELECT DISTINCT notebook_id FROM notes WHERE id IN ${setOf(noteIds)}`,
+      );
+      const notebooks = ancestryOf(tree, [...homes, ...notebookIds]);
+      await editItems(tx, 'notebook', notebooks, (notebook) => (notebook.deletedAt = null));
+      await editItems(tx, 'note', noteIds, (note) => (note.deletedAt = null));
+    });
+  }
+
+  /** Only what is in Trash can be deleted for good. */
+  deleteForever(selection: Selection): Promise<void> {
+    return this.store.write(async (tx) => {
+      await erase(tx, await withCompanions(tx, arrange(await loadNotebooks(tx)), selection));
+    });
+  }
+
+  empty(): Promise<void> {
+    return this.store.write(async (tx) => erase(tx, await findTrashed(tx, sql`TRUE`)));
+  }
+
+  /** For a device with no server, whose clock is the only one there is. */
+  purgeByDeviceTime(): Promise<void> {
+    return this.store.write(async (tx) => {
+      const cutoff = expiryBefore(tx.time);
+      await erase(tx, await findTrashed(tx, sql`deleted_at < ${cutoff}`));
+    });
+  }
+
+  /** Counts from when the server stored the deletion, so that no device's clock has a say. */
+  purgeByServerTime(serverTime: Date): Promise<void> {
+    return this.store.write(async (tx) => {
+      const expired = sql`
+        (SELECT stored_at FROM items WHERE id = trashed.id) < ${expiryBefore(serverTime)}
+        AND id NOT IN (SELECT item_id FROM outbox) AND id NOT IN (SELECT item_id FROM set_aside)`;
+      await erase(tx, await findTrashed(tx, expired));
+    });
+  }
+}
+
+function expiryBefore(now: Date): string {
+  return new Date(now.getTime() - LIMITS.trashDays * DAY_MS).toISOString();
+}
+
+async function findTrashed(db: Queries, condition: Sql): Promise<Required<Selection>> {
+  return {
+    noteIds: await db.column(
+      sql`SELECT id FROM notes AS trashed WHERE state = 'trashed' AND ${condition}`,
+    ),
+    notebookIds: await db.column(
+      sql`SELECT id FROM notebooks AS trashed WHERE deleted_at IS NOT NULL AND ${condition}`,
+    ),
+  };
+}
+
+/** The trashed part of a selection, with whatever went to Trash along with its notebooks. */
+async function withCompanions(
+  db: Queries,
+  tree: NotebookRow[],
+  { noteIds = [], notebookIds = [] }: Selection,
+): Promise<Required<Selection>> {
+  const found = {
+    noteIds: await db.column<string>(
+      sql`SELECT id FROM notes WHERE id IN ${setOf(noteIds)} AND deleted_at IS NOT NULL`,
+    ),
+    notebookIds: [] as string[],
+  };
+  for (const { id, deletedAt } of tree) {
+    if (!deletedAt || !notebookIds.includes(id)) continue;
+    const together = tree.filter((notebook) => notebook.deletedAt === deletedAt);
+    const notebooks = subtreeOf(together, id);
+    const notes = await db.column<string>(sql`
+      SELECT id FROM notes
+      WHERE state = 'trashed' AND notebook_id IN ${setOf(notebooks)} AND deleted_at = ${deletedAt}`);
+    found.notebookIds = found.notebookIds.concat(notebooks);
+    found.noteIds = found.noteIds.concat(notes);
+  }
+  return found;
+}
+
+async function erase(tx: Transaction, { noteIds, notebookIds }: Required<Selection>) {
+  await deleteItems(tx, 'note', [...new Set(noteIds)]);
+  await deleteItems(tx, 'notebook', [...new Set(notebookIds)]);
+}

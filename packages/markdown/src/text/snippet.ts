@@ -1,0 +1,22 @@
+const SNIPPET_LENGTH = 160;
+const SCANNED_LENGTH = 600;
+const FRONT_MATTER = /^---\n[\w-]+:[^]{0,4000}?\n---(?:\n|$)/;
+
+const PLAIN_FORMS: [RegExp, string][] = [
+  [/^ *(?:`{3,}.*|~{3,}.*|\$\$|[-|:=*_ ]{3,})$/gm, ''],
+  [/^[ \t>]*(?:#{1,6} |(?:[-*+]|\d+[.)]) (?:\[[ xX]\] )?|\[!\w+\][+-]?)?/gm, ''],
+  [/!\[[^[\]]*\]\([^()]*\)|<\/?[a-z][^<>]*>/g, ''],
+  [/!?\[\[(?:[^[\]|]*\|)?([^[\]]*)\]\]/g, '$1'],
+  [/\[([^[\]]*)\]\([^()]*\)/g, '$1'],
+  [/(\*{1,3}|~~|==|`)(\S(?:[^*~=`\n]*\S)?)\1/g, '$2'],
+  [/[\s|]+/g, ' '],
+];
+
+/** The start of a note as one line of plain text, for lists. */
+export function snippetOf(markdown: string): string {
+  const start = markdown.replace(FRONT_MATTER, '').slice(0, SCANNED_LENGTH);
+  return PLAIN_FORMS.reduce((text, [markup, plain]) => text.replace(markup, plain), start)
+    .trim()
+    .slice(0, SNIPPET_LENGTH)
+    .replace(/[\ud800-\udbff]$/, '');
+}
