@@ -1,0 +1,74 @@
+import { InvalidArgumentError, type Command } from 'commander';
+import { withProfile } from '../profile';
+import { readStandardInput } from '../terminal/input';
+import { printNotes } from '../terminal/note-listing';
+import { print } from '../terminal/output';
+
+interface AddOptions {
+  notebook?: string;
+  tag?: string[];
+  todo?: boolean;
+  due?: string;
+}
+
+function parseTime(text: string): string {
+  const [, date, time] = /^(\d{4}-\d\d-\d\d)(T.+)?$/.exec(text) ?? [];
+  // A bare date would otherwise mean midnight in UTC, and 30 February would roll into March.
+  const parsed = new Date(`${date}${time ?? 'T00:00'}`);
+  if (date && !Number.isNaN(parsed.getTime()) && new Date(date).toISOString().startsWith(date)) {
+    return parsed.toISOString();
+  }
+  throw new InvalidArgumentError('Expected an ISO date, such as 2027-03-02 or 2027-03-02T09:00Z.');
+}
+
+export function addNoteCommands(program: Command): void {
+  program
+    .command('add <title>')
+    .description('create a note with the body from standard input, and print its id')
+    .option('--notebook <path>', 'such as Work/Meetings; created if missing')
+    .option('--tag <name>', 'may be repeated', (name, names?: string[]) => [...(names ?? []), name])
+    .option('--todo', 'make it a to-do')
+    .option('--due <time>', 'make it a to-do that is due then (ISO 8601)', parseTime)
+    .action(async (title: string, { notebook, tag, todo, due }: AddOptions) => {
+      const body = process.stdin.isTTY ? '' : await readStandardInput();
+      await withProfile(program, async ({ notes }) => {
+        const notebookPath = notebook?.split('/').filter((name) => name.trim());
+        const isTodo = todo ?? due !== undefined;
+        print(await notes.create({ title, body, notebookPath, tags: tag, isTodo, dueAt: due }));
+      });
+    });
+
+  program
+    .command('write <id>')
+    .description("replace a note's body with standard input")
+    .action((id: string) =>
+      withProfile(program, async ({ notes }) => {
+        const loaded = await notes.read(id);
+        const text = { title: loaded.title, body: await readStandardInput() };
+        const savedId = await notes.saveText({ id, loaded, text });
+        if (savedId !== id) console.error(`shn: The note changed meanwhile; saved as ${savedId}`);
+      }),
+    );
+
+  program
+    .command('cat <id>')
+    .description("print a note's body")
+    .action((id: string) =>
+      withProfile(program, async ({ notes }) => {
+        process.stdout.write((await notes.read(id)).body);
+      }),
+    );
+
+  program
+    .command('ls')
+    .description('list notes, pinned and then most recently edited first')
+    .option('--all', 'include Trash')
+    .option('--json', 'print an array with every field')
+    .action(({ all, json }: { all?: boolean; json?: boolean }) =>
+      withProfile(program, async ({ notes }) => {
+        const live = await notes.list({ scope: { kind: 'all' } });
+        const trashed = all ? await notes.list({ scope: { kind: 'trash' } }) : [];
+        printNotes(await notes.describe([...live, ...trashed].map(({ id }) => id)), { json });
+      }),
+    );
+}

@@ -1,0 +1,75 @@
+import { InvalidArgumentError, Option, type Command } from 'commander';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { DATA_HOME } from '../profile';
+import { readSecret } from '../terminal/input';
+import { print } from '../terminal/output';
+
+/** The build puts the web app beside the command, into whose main file this one is bundled. */
+const WEB_FOLDER = fileURLToPath(new URL('web', import.meta.url));
+
+const dataOption = new Option('--data <dir>', "the folder that holds all of the server's state")
+  .env('SHN_DATA')
+  .default(join(DATA_HOME, 'server'));
+
+function parsePort(text: string): number {
+  if (/^\d+$/.test(text) && Number(text) <= 65_535) return Number(text);
+  throw new InvalidArgumentError('Expected a number from 0 to 65535.');
+}
+
+export function addServerCommands(program: Command): void {
+  program
+    .command('serve')
+    .description('run the sync server and the web app')
+    .addOption(dataOption)
+    .addOption(
+      new Option('--host <host>', 'address to listen on').env('SHN_HOST').default('127.0.0.1'),
+    )
+    .addOption(
+      new Option('--port <number>', 'port to listen on')
+        .env('SHN_PORT')
+        .default(8484)
+        .argParser(parsePort),
+    )
+    .action(async ({ data, host, port }: { data: string; host: string; port: number }) => {
+      const { startServer } = await import('@shn/server');
+      const logger = { level: 'warn', stream: process.stderr };
+      const server = await startServer({
+        dataFolder: data,
+        host,
+        port,
+        logger,
+        webFolder: WEB_FOLDER,
+      });
+      for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+
+      const invitation =
+        server.setupUrl && `Create your account with this one-time link: ${server.setupUrl}`;
+      const lines = [
+        `Self Hosted Notes is running at ${server.url}`,
+        `Its data is in ${data}`,
+        invitation,
+      ];
+      print(lines.filter(Boolean).join('\n'));
+    });
+
+  program
+    .command('admin')
+    .description('manage the server, whether or not it is running')
+    .command('add-user <email>')
+    .description('create an account; the password comes from a prompt or SHN_PASSWORD')
+    .option('--admin', 'make it an operator')
+    .addOption(dataOption)
+    .action(async (email: string, { data, admin }: { data: string; admin?: boolean }) => {
+      const { newAccountSchema } = await import('@shn/protocol');
+      const { createUser, openDataFolder } = await import('@shn/server');
+      const password = await readSecret('SHN_PASSWORD', 'Password for the new account');
+      const account = newAccountSchema.parse({ email, password });
+      const context = await openDataFolder(data);
+      try {
+        print(await createUser(context, { ...account, isAdmin: admin }));
+      } finally {
+        await context.db.destroy();
+      }
+    });
+}

@@ -1,0 +1,32 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import manifest from '../package.json' with { type: 'json' };
+import { addNoteCommands } from './commands/notes';
+import { addServerCommands } from './commands/server';
+import { addSyncCommands } from './commands/sync';
+import { addTrashCommands } from './commands/trash';
+import { profileOption } from './profile';
+import { describeFailure } from './terminal/failure';
+
+const program = new Command('shn')
+  .description('Self Hosted Notes: the server, and a full client for scripts and the terminal')
+  .version(manifest.version)
+  .addOption(profileOption)
+  .showSuggestionAfterError(false);
+
+addServerCommands(program.commandsGroup('Server:'));
+addSyncCommands(program.commandsGroup('Sync:'));
+addNoteCommands(program.commandsGroup('Notes:'));
+addTrashCommands(program);
+
+// `shn ls | head` closes the pipe early, which is no failure.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(`shn: ${describeFailure(error)}`);
+  process.exitCode = 1;
+}
