@@ -1,0 +1,2 @@
+export const EMAIL = 'writer@example.org';
+export const PASSWORD = 'correct horse';

@@ -1,0 +1,85 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+import { PASSWORD } from './account';
+import { temporaryFolder } from './folders';
+
+const SHN = join(import.meta.dirname, '../../dist/shn.js');
+
+export interface Outcome {
+  status: number;
+  stdout: string;
+  stderr: string;
+}
+
+/** Runs the built command. */
+export async function shn(
+  args: string[],
+  { input = '', password = PASSWORD }: { input?: string; password?: string } = {},
+): Promise<Outcome> {
+  const child = spawn(process.execPath, [SHN, ...args], {
+    env: { ...process.env, SHN_PASSWORD: password },
+  });
+  child.stdin.on('error', () => undefined).end(input);
+  const [stdout, stderr] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'close'),
+  ]);
+  return { status: child.exitCode ?? -1, stdout, stderr };
+}
+
+function outputOf({ status, stdout, stderr }: Outcome): string {
+  if (status !== 0) throw new Error(stderr);
+  return stdout.trim();
+}
+
+export interface Profile {
+  folder: string;
+  run(args: string[], input?: string): Promise<Outcome>;
+  /** The trimmed output of a command that must succeed. */
+  ok(args: string[], input?: string): Promise<string>;
+  list(...flags: string[]): Promise<{ id: string; title: string }[]>;
+}
+
+export function newProfile(): Profile {
+  const folder = join(temporaryFolder(), 'profile');
+  const run: Profile['run'] = (args, input) => shn(['--profile', folder, ...args], { input });
+  const ok: Profile['ok'] = (args, input) => run(args, input).then(outputOf);
+  return {
+    folder,
+    run,
+    ok,
+    list: async (...flags) => JSON.parse(await ok(['ls', '--json', ...flags])) as [],
+  };
+}
+
+export interface ServerProcess {
+  url: string;
+  setupUrl: string | undefined;
+  dataFolder: string;
+  addUser(email: string): Promise<string>;
+  stop(): Promise<void>;
+}
+
+/** Starts `shn serve` on a free loopback port. */
+export async function serve(dataFolder: string = temporaryFolder()): Promise<ServerProcess> {
+  const child = spawn(process.execPath, [SHN, 'serve', '--data', dataFolder, '--port', '0'], {
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  const greeting: unknown[] = await Promise.race([once(child.stdout, 'data'), exited]);
+  const [url, setupUrl] = String(greeting).match(/http:\S+/g) ?? [];
+  if (!url) throw new Error('The server did not start');
+  return {
+    url,
+    setupUrl,
+    dataFolder,
+    addUser: (email) => shn(['admin', 'add-user', email, '--data', dataFolder]).then(outputOf),
+    async stop() {
+      child.kill();
+      await exited;
+    },
+  };
+}

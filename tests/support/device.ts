@@ -1,0 +1,127 @@
+import { openDatabase, openPorts } from '@shn/cli/platform';
+import { CONFLICTS_NOTEBOOK_ID, createCore } from '@shn/core';
+import type { Core, NewNote, NoteDetails, NoteScope, Ports } from '@shn/core';
+import { TestClock } from './clock';
+import { temporaryFolder } from './folders';
+import { TestNetwork } from './network';
+import { EMAIL, PASSWORD } from './account';
+import { TestServer } from './server';
+
+export const SERVER_URL = 'https://notes.example.org';
+
+function secretsInMemory(): Ports['secrets'] {
+  const secrets = new Map<string, string>();
+  return {
+    get: (name) => Promise.resolve(secrets.get(name) ?? null),
+    set: (name, value) => Promise.resolve(void secrets.set(name, value)),
+    remove: (name) => Promise.resolve(void secrets.delete(name)),
+  };
+}
+
+/** A real core on in-memory SQLite, with shorthands that let tests read as stories. */
+export class Device {
+  private constructor(
+    public core: Core,
+    readonly ports: Ports & { network: TestNetwork; clock: TestClock },
+  ) {}
+
+  static async local(overrides: Partial<Pick<Ports, 'randomUuid'>> = {}): Promise<Device> {
+    const ports = {
+      ...openPorts(temporaryFolder(), openDatabase(':memory:')),
+      secrets: secretsInMemory(),
+      network: new TestNetwork(null),
+      clock: new TestClock(),
+      ...overrides,
+    };
+    return new Device(await createCore(ports), ports);
+  }
+
+  static async signedIn(server: TestServer, email: string = EMAIL): Promise<Device> {
+    const device = await Device.local();
+    await device.signIn(server, email);
+    return device;
+  }
+
+  get network(): TestNetwork {
+    return this.ports.network;
+  }
+
+  get clock(): TestClock {
+    return this.ports.clock;
+  }
+
+  async signIn(server: TestServer, email: string = EMAIL): Promise<void> {
+    this.network.server = server;
+    await this.core.account.signIn({ url: SERVER_URL, email, password: PASSWORD });
+  }
+
+  /** Forgets everything that was only in memory, as when the process is killed. */
+  async restart(): Promise<void> {
+    this.core = await createCore(this.ports);
+  }
+
+  sync(): Promise<void> {
+    return this.core.sync.now();
+  }
+
+  add(title: string, note: NewNote = {}): Promise<string> {
+    return this.core.notes.create({ title, ...note });
+  }
+
+  async edit(id: string, body: string): Promise<void> {
+    const loaded = await this.core.notes.read(id);
+    await this.core.notes.saveText({ id, loaded, text: { title: loaded.title, body } });
+  }
+
+  async deleteForever(id: string): Promise<void> {
+    await this.core.trash.put({ noteIds: [id] });
+    await this.core.trash.deleteForever({ noteIds: [id] });
+  }
+
+  async bodyOf(id: string): Promise<string> {
+    return (await this.core.notes.read(id)).body;
+  }
+
+  async detailsOf(id: string): Promise<NoteDetails> {
+    const [details] = await this.core.notes.describe([id]);
+    if (!details) throw new Error(`No note ${id}`);
+    return details;
+  }
+
+  async titles(scope: NoteScope = { kind: 'all' }): Promise<string[]> {
+    return (await this.core.notes.list({ scope, sort: 'title' })).map(({ title }) => title);
+  }
+
+  async conflictBodies(): Promise<string[]> {
+    const scope = { kind: 'notebook', id: CONFLICTS_NOTEBOOK_ID } as const;
+    return Promise.all((await this.core.notes.list({ scope })).map(({ id }) => this.bodyOf(id)));
+  }
+
+  async notebookPaths(): Promise<string[]> {
+    return (await this.core.notebooks.list()).map(({ path }) => path.join('/'));
+  }
+
+  async pending(): Promise<number> {
+    return (await this.core.sync.standing()).pending;
+  }
+}
+
+export async function syncInTurn(...devices: Device[]): Promise<void> {
+  for (const device of devices) await device.sync();
+}
+
+export interface TwoDevices {
+  server: TestServer;
+  phone: Device;
+  laptop: Device;
+  noteId: string;
+}
+
+/** Two devices of one account that both hold the note "Trip", whose body is "Go". */
+export async function twoDevicesWithNote(note: NewNote = {}): Promise<TwoDevices> {
+  const server = await TestServer.start();
+  const [phone, laptop] = [await Device.signedIn(server), await Device.signedIn(server)];
+  const noteId = await phone.add('Trip', { body: 'Go', ...note });
+  await syncInTurn(phone, laptop);
+  return { server, phone, laptop, noteId };
+}

@@ -1,0 +1,60 @@
+import type { Network, Socket, Stop } from '@shn/core';
+
+/** Stands between a device and its server: `deliver` is the round trip, to delay, repeat or skip. */
+export type Interceptor = (request: Request, deliver: () => Promise<Response>) => Promise<Response>;
+
+export const loseRequest: Interceptor = () => Promise.reject(new TypeError('Request lost'));
+export const loseAnswer: Interceptor = async (_request, deliver) => {
+  await deliver();
+  throw new TypeError('Answer lost');
+};
+
+/** A link that a test can cut, watch and tamper with. It carries no sockets. */
+export class TestNetwork implements Network {
+  /** Each request so far, as `METHOD /path`. */
+  readonly requests: string[] = [];
+  interceptor: Interceptor | null = null;
+  private online = true;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(public server: { fetch: typeof fetch } | null) {}
+
+  readonly isOnline = (): Promise<boolean> => Promise.resolve(this.online);
+
+  setOnline(online: boolean): void {
+    this.online = online;
+    if (online) for (const listener of this.listeners) listener();
+  }
+
+  onReconnect(listener: () => void): Stop {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Applies `interceptor` to the next request whose path ends with `path`. */
+  once(path: string, interceptor: Interceptor): void {
+    this.interceptor = (request, deliver) => {
+      if (!new URL(request.url).pathname.endsWith(path)) return deliver();
+      this.interceptor = null;
+      return interceptor(request, deliver);
+    };
+  }
+
+  readonly fetch: typeof fetch = (input, init) => {
+    const { server } = this;
+    const request = new Request(input, init);
+    this.requests.push(`${request.method} ${new URL(request.url).pathname}`);
+    if (!this.online || !server) return Promise.reject(new TypeError('No route to the server'));
+    const deliver = () => server.fetch(input, { ...init, signal: null });
+    return Promise.race([
+      this.interceptor ? this.interceptor(request, deliver) : deliver(),
+      new Promise<never>((_resolve, reject) => {
+        init?.signal?.addEventListener('abort', () => reject(new Error('Aborted')));
+      }),
+    ]);
+  };
+
+  openSocket(): Socket {
+    return { send: () => undefined, close: () => undefined, addEventListener: () => undefined };
+  }
+}

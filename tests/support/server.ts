@@ -1,0 +1,69 @@
+import { buildApp, createContext, createUser, openDatabase, type Context } from '@shn/server';
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import { join } from 'node:path';
+import { EMAIL, PASSWORD } from './account';
+import { TestClock } from './clock';
+import { temporaryFolder } from './folders';
+
+/** The real server on in-memory SQLite, reached without a socket. */
+export class TestServer {
+  private constructor(
+    readonly app: FastifyInstance,
+    readonly context: Context,
+    readonly clock: TestClock,
+  ) {}
+
+  /** Starts with one account, `EMAIL`. */
+  static async start(): Promise<TestServer> {
+    const clock = new TestClock();
+    const context = createContext({
+      db: await openDatabase(':memory:'),
+      filesFolder: join(temporaryFolder(), 'files'),
+      now: clock.now,
+      passwordCost: 4,
+    });
+    const server = new TestServer(await buildApp(context, {}), context, clock);
+    await server.addUser(EMAIL);
+    return server;
+  }
+
+  addUser(email: string): Promise<string> {
+    return createUser(this.context, { email, password: PASSWORD });
+  }
+
+  readonly fetch: typeof fetch = async (input, init) => {
+    const request = new Request(input, init);
+    const { pathname, search } = new URL(request.url);
+    const response = await this.app.inject({
+      method: request.method as 'GET',
+      url: pathname + search,
+      headers: Object.fromEntries(request.headers),
+      body: request.body ? Buffer.from(await request.arrayBuffer()) : undefined,
+    });
+    const body = response.rawPayload.length > 0 ? new Uint8Array(response.rawPayload) : null;
+    const headers = response.headers as Record<string, string>;
+    return new Response(body, { status: response.statusCode, headers });
+  };
+
+  /** Copies the synced data. Returns a function that rolls the server back to that copy. */
+  async backUp(): Promise<() => Promise<void>> {
+    const { db } = this.context;
+    const tables = ['users', 'items', 'memberships', 'feed_marks'] as const;
+    const copies = await Promise.all(
+      tables.map((table) => db.selectFrom(table).selectAll().execute()),
+    );
+    return () =>
+      db.transaction().execute(async (tx) => {
+        for (const [index, table] of tables.entries()) {
+          await sql`DELETE FROM ${sql.table(table)}`.execute(tx);
+          for (const row of copies[index] ?? []) await tx.insertInto(table).values(row).execute();
+        }
+      });
+  }
+
+  async close(): Promise<void> {
+    await this.app.close();
+    await this.context.db.destroy();
+  }
+}
