@@ -1,1 +1,2 @@
 export type * from './contract';
+export { createEditor } from './editor';

@@ -1,1 +1,2 @@
 export * from './text/index';
+export { renderHtml } from './render/html';
