@@ -1,6 +1,10 @@
 // On a phone the editor runs in a web view, so options and events are plain data, and every
 // question to the host is asynchronous.
 
+import type { EditorLabels } from './labels';
+
+export { ENGLISH_LABELS, type EditorLabels } from './labels';
+
 export type EditorMode = 'edit' | 'preview' | 'split';
 
 /** CSS colours. */
@@ -17,23 +21,28 @@ export interface EditorPalette {
   danger: string;
 }
 
-export interface EditorOptions {
-  mode: EditorMode;
-  readOnly: boolean;
+/** What the editor, the slides and the drawing canvas all need. */
+export interface Appearance {
   palette: EditorPalette;
   /** In pixels; the app scales it with the system's text size. */
   fontSize: number;
-  /** The text column's greatest width and the space beside it, so the app can line its title up. */
-  measure: number;
-  gutter: number;
   labels: EditorLabels;
 }
 
-/** Every word that the editor shows, already translated. */
-export interface EditorLabels {
-  body: string;
-  preview: string;
-  placeholder: string;
+export interface ContentOptions extends Appearance {
+  /** The folder that the build copied KaTeX and Mermaid to, ending in a slash. */
+  vendorUrl: string;
+}
+
+export interface EditorOptions extends ContentOptions {
+  mode: EditorMode;
+  readOnly: boolean;
+  /** Markdown as typed, in a fixed-width font, with nothing rendered in place. */
+  plainSource: boolean;
+  spellCheck: boolean;
+  /** The text column's greatest width and the space beside it, so the app can line its title up. */
+  measure: number;
+  gutter: number;
 }
 
 /** A newer body from elsewhere. It applies only while the editor holds exactly `replaces`. */
@@ -43,18 +52,89 @@ export interface BodyOffer {
   body: string;
 }
 
-export type LinkTarget =
-  | { kind: 'id'; id: string; heading?: string }
-  | { kind: 'title'; title: string; heading?: string }
-  | { kind: 'url'; url: string };
+/** A note or an attachment, as `[name](:/id)` or `[[Title]]` names it. */
+export type ItemTarget =
+  { kind: 'id'; id: string; heading?: string } | { kind: 'title'; title: string; heading?: string };
+
+export type LinkTarget = ItemTarget | { kind: 'url'; url: string };
+
+export interface Attachment {
+  id: string;
+  name: string;
+  mime: string;
+}
+
+export type FileState =
+  /** The page must be able to show `url`, and to read it with XMLHttpRequest. */
+  | { state: 'ready'; url: string }
+  /** `progress` runs from 0 to 1. */
+  | { state: 'downloading'; progress: number }
+  /** The server refused it. The device that attached it still has a `url`. */
+  | { state: 'too-large'; url?: string }
+  | { state: 'missing' };
+
+export type LinkedFile = { kind: 'file'; size: number } & Attachment & FileState;
+
+export interface LinkedNote {
+  kind: 'note';
+  id: string;
+  title: string;
+  body: string;
+}
+
+export type LinkedItem = LinkedNote | LinkedFile;
+
+/** What showing a note takes. */
+export interface ContentHost {
+  /** Asked once for each target, and again after `refresh`. */
+  resolve(target: ItemTarget): Promise<LinkedItem | null>;
+  openLink(target: LinkTarget): void;
+}
+
+export interface Overview {
+  /** `position` is for `Editor.reveal`. */
+  headings: { level: number; text: string; position: number }[];
+  words: number;
+  characters: number;
+}
 
 /** `onChange` and `onFollow` are called in the order in which things happened. */
-export interface EditorHost {
+export interface EditorHost extends ContentHost {
   onChange(body: string): void;
   /** The editor took an offer. That is not reported as a change, and cannot be undone. */
   onFollow(offerId: number): void;
-  openLink(target: LinkTarget): void;
+  /** Called after opening, and whenever typing pauses. */
+  onOverview(overview: Overview): void;
+  /** The notes to offer after `[[`, best first. The query may be empty. */
+  findNotes(query: string): Promise<{ id: string; title: string }[]>;
+  createNote(title: string): Promise<void>;
+  /** Stores a pasted or dropped file. A host that cannot tells the user why, and answers null. */
+  attachFile(file: File): Promise<Attachment | null>;
+  /** Open the canvas on `svg`, and hand what it saves to `Editor.replaceAttachment`. */
+  editDrawing(drawing: { id: string; svg: string }): void;
 }
+
+export type EditorCommand =
+  | 'bold'
+  | 'italic'
+  | 'strikethrough'
+  | 'highlight'
+  | 'heading'
+  | 'list'
+  | 'numberedList'
+  | 'task'
+  | 'quote'
+  | 'indent'
+  | 'outdent'
+  | 'table'
+  | 'code'
+  | 'formula'
+  | 'diagram'
+  | 'link'
+  | 'noteLink'
+  | 'undo'
+  | 'redo'
+  | 'find';
 
 export interface Editor {
   configure(options: EditorOptions): void;
@@ -62,4 +142,14 @@ export interface Editor {
   offer(offer: BodyOffer): void;
   focus(): void;
   destroy(): void;
+}
+
+export interface SlidesHost extends ContentHost {
+  close(): void;
+}
+
+export interface DrawingHost {
+  /** Store it as a new attachment, then close. If this rejects, the canvas says so and stays. */
+  save(file: { name: string; mime: string; svg: string }): Promise<void>;
+  close(): void;
 }
