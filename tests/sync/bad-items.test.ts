@@ -1,6 +1,7 @@
 import { LIMITS, type Item } from '@shn/protocol';
 import { expect, test } from 'vitest';
 import { itemWrite, signedInApi } from '../support/api';
+import { DAY } from '../support/clock';
 import { syncInTurn, twoDevicesWithNote } from '../support/device';
 
 test('items that cannot be read are set aside and shown, and the rest arrives', async () => {
@@ -75,4 +76,31 @@ test('batches shrink to pass a proxy with a small limit', async () => {
   await syncInTurn(phone, laptop);
 
   expect(await laptop.titles()).toHaveLength(31);
+});
+
+test('an item that makes its whole batch invalid does not hold up the others', async () => {
+  const { phone, laptop } = await twoDevicesWithNote();
+  const toYear10000 = 8000 * 365 * DAY;
+  phone.clock.skew(toYear10000);
+  const misdated = await phone.core.notebooks.create('Misdated');
+  phone.clock.skew(-toYear10000);
+  await phone.add('Fine');
+
+  await syncInTurn(phone, laptop);
+
+  expect(await laptop.titles()).toEqual(['Fine', 'Trip']);
+  expect((await phone.core.sync.standing()).problems).toMatchObject([
+    { id: misdated, problem: 'invalid-request' },
+  ]);
+});
+
+test('a note that arrives with too long a title can still be written in', async () => {
+  const { server, phone } = await twoDevicesWithNote();
+  const api = await signedInApi(server);
+  await api('PUT', '/items/n', itemWrite({ content: { title: 'x'.repeat(300), body: '' } }));
+  await phone.sync();
+
+  await phone.edit('n', 'Written');
+
+  expect(await phone.bodyOf('n')).toBe('Written');
 });

@@ -21,6 +21,7 @@ const MESSAGES = {
   unreachable: 'The server cannot be reached',
   timeout: 'The server took too long to answer',
   'server-error': 'Server error',
+  'invalid-request': 'The server did not accept this request',
   forbidden: 'The server refused this',
   'not-found': 'The server does not have this',
   'too-large': 'This is larger than the server accepts',
@@ -39,6 +40,9 @@ export class CoreError extends Error {
   }
 }
 
-export function hasCode(error: unknown, ...codes: CoreErrorCode[]): error is CoreError {
-  return error instanceof CoreError && codes.includes(error.code);
+export function hasCode<Code extends CoreErrorCode>(
+  error: unknown,
+  ...codes: Code[]
+): error is CoreError & { code: Code } {
+  return error instanceof CoreError && codes.some((code) => code === error.code);
 }

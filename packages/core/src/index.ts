@@ -1,4 +1,5 @@
-export type { Connection, Credentials } from './account/account';
+export type { Credentials } from './account/account';
+export type { Connection } from './account/connection';
 export { CONFLICTS_NOTEBOOK_ID } from './conflicts/copies';
 export { createCore, type Core } from './core';
 export { CoreError, hasCode, type CoreErrorCode } from './errors';

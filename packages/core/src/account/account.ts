@@ -3,17 +3,9 @@ import { CoreError, hasCode } from '../errors';
 import type { Ports } from '../ports';
 import { parseServerAddress } from '../server/address';
 import { Http } from '../server/http';
-import { DeviceValue } from '../store/device-value';
 import type { Store } from '../store/store';
 import { countUnsent } from '../sync/outbox';
-
-export interface Connection {
-  url: string;
-  email: string;
-  userId: string;
-  /** The server has refused this device's token. The notes stay; the user must sign in again. */
-  isExpired: boolean;
-}
+import { connection, type Connection } from './connection';
 
 export interface Credentials {
   url: string;
@@ -21,7 +13,6 @@ export interface Credentials {
   password: string;
 }
 
-const connection = new DeviceValue<Connection>('server');
 const TOKEN = 'session';
 
 /** Which server this device syncs with. Changing that never touches the notes. */

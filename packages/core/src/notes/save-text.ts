@@ -21,7 +21,9 @@ export interface SavedText {
 /** Saves typed text without ever overwriting text that the typist has not seen. */
 export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedText> {
   const { id, loaded } = edit;
-  const text = { title: checkTitle(edit.text.title), body: withUnixLineEnds(edit.text.body) };
+  const text = { title: edit.text.title, body: withUnixLineEnds(edit.text.body) };
+  // A title that came over the limit from elsewhere must not keep the body from being saved.
+  if (text.title !== loaded.title) checkTitle(text.title);
   // An edit beats a delete that did not see it.
   const current = (await loadPayload(tx, 'note', id)) ?? loaded;
   const edited = (note: NotePayload): NotePayload => ({

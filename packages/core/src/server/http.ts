@@ -92,6 +92,9 @@ function explain(cause: unknown): CoreError {
   const body = errorBodySchema.safeParse((cause as FetchError).data).data;
   const code = PASSED_ON.find((known) => known === body?.error) ?? BY_STATUS[status];
   if (code) return new CoreError(code, { cause });
+  if (body?.error === 'invalid-request') {
+    return new CoreError(body.error, { cause, detail: body.message });
+  }
   const isOurs = body !== undefined || status >= 500;
   const detail = body?.message ?? `HTTP ${status}`;
   return new CoreError(isOurs ? 'server-error' : 'not-a-notes-server', { cause, detail });

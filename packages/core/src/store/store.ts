@@ -59,7 +59,9 @@ export class Store {
       // A writer's later writes claim to build on its earlier ones, which are now forgotten.
       this.nextWriteId = createWriter(this.ports.randomUuid());
     });
-    await this.turn.runExclusive(() => this.ports.database.exec('VACUUM'));
+    await this.turn.runExclusive(() =>
+      this.ports.database.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'),
+    );
   }
 
   onChange(listener: (change: Change) => void): Stop {

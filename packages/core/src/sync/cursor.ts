@@ -1,4 +1,6 @@
 import sql from 'sql-template-tag';
+import { connection } from '../account/connection';
+import { CoreError } from '../errors';
 import { DeviceValue } from '../store/device-value';
 import type { Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
@@ -15,6 +17,8 @@ export async function readCursor(db: Queries): Promise<string> {
 
 /** Call first in the transaction that takes in an answer: both commit, or neither. */
 export async function advanceCursor(tx: Transaction, from: string, to: string): Promise<void> {
+  // An answer that arrives after signing out must not refill a device that was just erased.
+  if (!(await connection.get(tx))) throw new CoreError('not-connected');
   if ((await readCursor(tx)) !== from) throw new CursorMoved();
   await stored.set(tx, to);
 }

@@ -35,10 +35,10 @@ export async function push({ store, server, report }: SyncRun): Promise<'done' |
       const json = { cursor, items: batch.map(encode) };
       answer = await server.json('/items/batch', batchResultSchema, { method: 'POST', json });
     } catch (error) {
-      if (!hasCode(error, 'too-large')) throw error;
-      // A proxy may allow less than the server does.
-      if (second) maxBytes /= 4;
-      else await store.write((tx) => markRefused(tx, first.id, 'too-large'));
+      if (!hasCode(error, 'too-large', 'invalid-request')) throw error;
+      // Smaller batches pass a strict proxy, and single out an item that spoils its whole batch.
+      maxBytes = second ? maxBytes / 4 : LIMITS.batchBytes;
+      if (!second) await store.write((tx) => markRefused(tx, first.id, error.code));
       continue;
     }
 
