@@ -1,6 +1,7 @@
 import { openDatabase, openPorts } from '@shn/cli/platform';
 import { CONFLICTS_NOTEBOOK_ID, createCore } from '@shn/core';
-import type { Core, NewNote, NoteDetails, NoteScope, Ports } from '@shn/core';
+import type { Core, FileState, NewNote, NoteDetails, NoteScope, Ports } from '@shn/core';
+import { buffer } from 'node:stream/consumers';
 import { TestClock } from './clock';
 import { temporaryFolder } from './folders';
 import { TestNetwork } from './network';
@@ -61,7 +62,7 @@ export class Device {
   }
 
   sync(): Promise<void> {
-    return this.core.sync.now();
+    return this.core.sync.withFiles();
   }
 
   add(title: string, note: NewNote = {}): Promise<string> {
@@ -71,6 +72,19 @@ export class Device {
   async edit(id: string, body: string): Promise<void> {
     const loaded = await this.core.notes.read(id);
     await this.core.notes.saveText({ id, loaded, text: { title: loaded.title, body } });
+  }
+
+  async attach(noteId: string, bytes: Uint8Array, filename = 'photo.png'): Promise<string> {
+    const file = { filename, mime: 'image/png', content: [bytes] };
+    return (await this.core.attachments.attach(noteId, file)).id;
+  }
+
+  bytesOf(fileId: string): Promise<Buffer> {
+    return buffer(this.core.attachments.read(fileId));
+  }
+
+  async stateOf(fileId: string): Promise<FileState | undefined> {
+    return (await this.core.attachments.describe([fileId]))[0]?.state;
   }
 
   async deleteForever(id: string): Promise<void> {

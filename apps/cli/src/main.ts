@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import manifest from '../package.json' with { type: 'json' };
+import { addAttachCommand } from './commands/attach';
 import { addNoteCommands } from './commands/notes';
 import { addServerCommands } from './commands/server';
 import { addSyncCommands } from './commands/sync';
@@ -17,6 +18,7 @@ const program = new Command('shn')
 addServerCommands(program.commandsGroup('Server:'));
 addSyncCommands(program.commandsGroup('Sync:'));
 addNoteCommands(program.commandsGroup('Notes:'));
+addAttachCommand(program);
 addTrashCommands(program);
 
 // `shn ls | head` closes the pipe early, which is no failure.

@@ -1,4 +1,7 @@
 import { Account } from './account/account';
+import { Attachments } from './attachments/attachments';
+import { Transfers } from './attachments/transfers';
+import { removeUnusedFiles } from './attachments/unused';
 import { Notebooks } from './notebooks/notebooks';
 import { Notes } from './notes/notes';
 import type { Ports, Stop } from './ports';
@@ -16,6 +19,7 @@ export interface Core {
   notebooks: Notebooks;
   tags: Tags;
   trash: Trash;
+  attachments: Attachments;
   settings: Settings;
   account: Account;
   sync: Sync;
@@ -31,26 +35,31 @@ export async function createCore(ports: Ports): Promise<Core> {
   const trash = new Trash(store);
   const settings = new Settings(store);
   const account = new Account(store, ports);
-  const sync = new Sync(store, account, trash, ports);
+  const transfers = new Transfers(store, account, ports);
+  const attachments = new Attachments(store, transfers, ports);
+  const sync = new Sync(store, account, trash, transfers, ports);
   let stopAutoSync: Stop | undefined;
 
   // Housekeeping must not keep anyone from their notes, on a full disk for one.
   if (!(await account.get())) await trash.purgeByDeviceTime().catch(() => undefined);
+  await removeUnusedFiles(store, ports.files).catch(() => undefined);
 
   return {
     notes: new Notes(store, ports.clock),
     notebooks: new Notebooks(store),
     tags: new Tags(store),
     trash,
+    attachments,
     settings,
     account,
     sync,
     onChange: (listener) => store.onChange(listener),
     startAutoSync() {
-      stopAutoSync ??= startAutoSync({ store, account, settings, sync, ports });
+      stopAutoSync ??= startAutoSync({ store, account, settings, sync, transfers, ports });
     },
     async close() {
       stopAutoSync?.();
+      transfers.cancel();
       await store.close();
     },
   };

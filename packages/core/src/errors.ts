@@ -7,6 +7,9 @@ const MESSAGES = {
   'note-not-found': 'There is no such note',
   'notebook-not-found': 'There is no such notebook',
   'notebook-cycle': 'A notebook cannot be moved into itself',
+  'file-too-large': `An attachment may be up to ${LIMITS.attachmentBytes / 2 ** 20} MB`,
+  'file-not-here': 'This attachment has not reached this device yet',
+  'file-damaged': 'An attachment is not what its note says it is',
   'storage-full': 'This device is out of storage space',
   'newer-data': 'These notes were stored by a newer version; update the app to open them',
   'unsent-changes': 'Some changes have not reached the server yet',
@@ -25,6 +28,7 @@ const MESSAGES = {
   forbidden: 'The server refused this',
   'not-found': 'The server does not have this',
   'too-large': 'This is larger than the server accepts',
+  'offset-mismatch': 'The server has lost part of an upload',
   'email-taken': 'There is already an account with that email address',
   'cursor-unknown': 'The server has lost changes that this device knows of',
 } as const;

@@ -1,5 +1,16 @@
+export {
+  keyStoreIn,
+  nodeStylePrimitives,
+  nonExtractableKeyStore,
+  webPrimitives,
+} from '@shn/crypto';
 export type { Credentials } from './account/account';
 export type { Connection } from './account/connection';
+export type { Attachment, FileState } from './attachments/attachments';
+export type { FileContent } from './attachments/content';
+export type { NewFile } from './attachments/copy-in';
+export { linkTo } from './attachments/linked-files';
+export type { TransferActivity } from './attachments/transfers';
 export { CONFLICTS_NOTEBOOK_ID } from './conflicts/copies';
 export { createCore, type Core } from './core';
 export { CoreError, hasCode, type CoreErrorCode } from './errors';

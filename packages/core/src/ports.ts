@@ -1,8 +1,16 @@
+import type { Bytes, KeyStore, Primitives, Secrets } from '@shn/crypto';
+
+export type { Bytes, KeyStore, Primitives, Secrets };
+
 /** The core's whole world. Phone, web and command line differ only in what they pass here. */
 export interface Ports {
   database: Database;
   files: Files;
   secrets: Secrets;
+  /** `webPrimitives` in a browser; `nodeStylePrimitives` over Node's module or a phone's native one. */
+  crypto: Primitives;
+  /** `nonExtractableKeyStore` in a browser; elsewhere `keyStoreIn` the secrets. */
+  keyStore: KeyStore;
   network: Network;
   clock: Clock;
   randomUuid: () => string;
@@ -21,8 +29,6 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export type Bytes = Uint8Array<ArrayBuffer>;
-
 /** A flat, private folder. Names are letters, digits, dashes and dots. */
 export interface Files {
   /** Null if there is no such file. */
@@ -32,12 +38,6 @@ export interface Files {
   /** Creates the file if need be. `offset` is never past its end. */
   write(name: string, offset: number, bytes: Bytes): Promise<void>;
   /** Does nothing if there is no such file. */
-  remove(name: string): Promise<void>;
-}
-
-export interface Secrets {
-  get(name: string): Promise<string | null>;
-  set(name: string, value: string): Promise<void>;
   remove(name: string): Promise<void>;
 }
 

@@ -4,6 +4,8 @@ export const LIMITS = {
   /** Characters in a note's or notebook's title, or a tag's name. */
   titleLength: 255,
   attachmentBytes: 200 * MB,
+  /** Leaves room for what encryption adds to the largest attachment. */
+  sealedFileBytes: 201 * MB,
   /** One item's content or cipher text, as UTF-8. A larger note stays on its device. */
   itemBytes: 12 * MB,
   requestBytes: 16 * MB,

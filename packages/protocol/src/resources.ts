@@ -1,4 +1,21 @@
 import * as z from 'zod';
+import { idSchema } from './items';
+import { LIMITS } from './limits';
+
+/** How the server holds a file. Each form is a resource of its own. */
+export type FileForm = 'plain' | 'sealed';
+
+const SEALED_SUFFIX = '-sealed';
+
+export function resourceIdOf(fileId: string, form: FileForm): string {
+  return form === 'sealed' ? fileId + SEALED_SUFFIX : fileId;
+}
+
+export function parseResourceId(id: string): { fileId: string; form: FileForm } {
+  return id.endsWith(SEALED_SUFFIX)
+    ? { fileId: id.slice(0, -SEALED_SUFFIX.length), form: 'sealed' }
+    : { fileId: id, form: 'plain' };
+}
 
 const byteCount = z.coerce.number().int().min(0);
 
@@ -16,3 +33,6 @@ export const uploadStateSchema = z.object({
   complete: z.boolean(),
 });
 export type UploadState = z.infer<typeof uploadStateSchema>;
+
+export const uploadStatesQuerySchema = z.object({ ids: z.array(idSchema).max(LIMITS.batchItems) });
+export const uploadStatesSchema = z.array(uploadStateSchema);

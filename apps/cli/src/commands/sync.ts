@@ -1,3 +1,4 @@
+import type { Core } from '@shn/core';
 import type { Command } from 'commander';
 import { withProfile } from '../profile';
 import { readSecret } from '../terminal/input';
@@ -23,20 +24,28 @@ export function addSyncCommands(program: Command): void {
 
   program
     .command('sync')
-    .description('sync until nothing is pending')
-    .action(() =>
-      withProfile(program, async ({ sync }) => {
-        sync.subscribe(() => {
-          const { progress } = sync.getActivity();
-          const line = progress ? `Syncing ${progress.done}/${progress.total}` : '';
-          if (process.stderr.isTTY) process.stderr.write(`\r\x1b[K${line}`);
-        });
-        await sync.now();
+    .description('sync until nothing is pending, attachments included')
+    .action(() => withProfile(program, syncEverything));
+}
 
-        const { pending, problems } = await sync.standing();
-        const stepped = problems.map(({ id, problem }) => `${id} (${problem})`).join(', ');
-        if (pending > 0) throw new Error(`Still pending: ${stepped || `${pending} changes`}`);
-        if (stepped) console.error(`shn: Synced, but set aside: ${stepped}`);
-      }),
-    );
+export async function syncEverything({ sync, attachments }: Core): Promise<void> {
+  const showProgress = () => {
+    const { progress } = sync.getActivity();
+    const { remaining } = attachments.getActivity();
+    const files = remaining > 0 ? `Attachments to go: ${remaining}` : '';
+    const line = progress ? `Syncing ${progress.done}/${progress.total}` : files;
+    if (process.stderr.isTTY) process.stderr.write(`\r\x1b[K${line}`);
+  };
+  sync.subscribe(showProgress);
+  attachments.subscribe(showProgress);
+  await sync.withFiles();
+
+  const { pending, pendingFiles, problems } = await sync.standing();
+  const stepped = [
+    ...problems.map(({ id, problem }) => `${id} (${problem})`),
+    ...(await attachments.listProblems()).map(({ id, state }) => `${id} (${state})`),
+  ].join(', ');
+  const unsent = pending + pendingFiles;
+  if (unsent > 0) throw new Error(`Still pending: ${stepped || `${unsent} changes`}`);
+  if (stepped) console.error(`shn: Synced, but set aside: ${stepped}`);
 }

@@ -1,5 +1,5 @@
-import { systemClock, type Database, type Ports } from '@shn/core';
-import { randomUUID } from 'node:crypto';
+import { keyStoreIn, nodeStylePrimitives, systemClock, type Database, type Ports } from '@shn/core';
+import nodeCrypto, { randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { hostname } from 'node:os';
 import { join } from 'node:path';
@@ -13,10 +13,14 @@ export { openDatabase };
 /** A device that keeps everything in `folder`, which only this user can read. */
 export function openPorts(folder: string, database?: Database): Ports {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
+  const secrets = openSecrets(join(folder, 'secrets'));
+  const crypto = nodeStylePrimitives(nodeCrypto, Buffer);
   return {
     database: database ?? openDatabase(join(folder, 'notes.sqlite')),
     files: openFiles(join(folder, 'files')),
-    secrets: openSecrets(join(folder, 'secrets')),
+    secrets,
+    crypto,
+    keyStore: keyStoreIn(secrets, crypto),
     network,
     clock: systemClock,
     randomUuid: randomUUID,

@@ -1,4 +1,4 @@
-import { LIMITS, type UploadPart, type UploadState } from '@shn/protocol';
+import { LIMITS, parseResourceId, type UploadPart, type UploadState } from '@shn/protocol';
 import { constants } from 'node:fs';
 import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -32,7 +32,7 @@ export class FileStore {
     let end = part.offset;
     try {
       for await (const chunk of body) {
-        if (end + chunk.length > (part.size ?? LIMITS.attachmentBytes)) {
+        if (end + chunk.length > (part.size ?? sizeLimitOf(id))) {
           await rm(partialPath, { force: true });
           throw part.size === undefined
             ? tooLarge()
@@ -57,6 +57,10 @@ export class FileStore {
   #partialPath(id: string): string {
     return join(this.folder, `${id}.partial`);
   }
+}
+
+export function sizeLimitOf(id: string): number {
+  return parseResourceId(id).form === 'sealed' ? LIMITS.sealedFileBytes : LIMITS.attachmentBytes;
 }
 
 export function tooLarge(): ApiError {

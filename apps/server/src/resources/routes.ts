@@ -1,11 +1,11 @@
 import staticFiles from '@fastify/static';
-import { idParamsSchema, LIMITS, uploadQuerySchema } from '@shn/protocol';
+import { idParamsSchema, uploadQuerySchema, uploadStatesQuerySchema } from '@shn/protocol';
 import type { FastifyRequest } from 'fastify';
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { FastifyPluginAsyncZod, FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { resolve } from 'node:path';
 import type { Context } from '../context';
 import { ApiError } from '../http/api-error';
-import { FileStore, tooLarge } from './file-store';
+import { FileStore, sizeLimitOf, tooLarge } from './file-store';
 
 /** Whatever a file holds, a browser that is sent to it must not run it. */
 const INERT_FILE_HEADERS = {
@@ -16,18 +16,14 @@ const INERT_FILE_HEADERS = {
 
 export const resourceRoutes: FastifyPluginAsyncZod<Context> = async (app, context) => {
   await app.register(staticFiles, { serve: false, cacheControl: false, contentType: false });
-  // A body of any type is a file: leave it unread, to be streamed to disk.
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', (_request, _body, done) => done(null));
+  await app.register(uploadRoute, context);
 
   const filesOf = ({ caller }: FastifyRequest) => new FileStore(context.filesFolder, caller.userId);
   const params = idParamsSchema;
 
-  app.put('/resources/:id', { schema: { params, querystring: uploadQuerySchema } }, (request) => {
-    const size = request.query.size ?? Number(request.headers['content-length'] ?? 0);
-    if (size > LIMITS.attachmentBytes) throw tooLarge();
-    const body = request.raw.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>;
-    return filesOf(request).receive(request.params.id, request.query, body);
+  app.post('/resources/states', { schema: { body: uploadStatesQuerySchema } }, (request) => {
+    const files = filesOf(request);
+    return Promise.all(request.body.ids.map((id) => files.state(id)));
   });
 
   app.get('/resources/:id/upload', { schema: { params } }, (request) =>
@@ -40,4 +36,21 @@ export const resourceRoutes: FastifyPluginAsyncZod<Context> = async (app, contex
     if (!complete) throw new ApiError('not-found', 'There is no such file');
     return reply.headers(INERT_FILE_HEADERS).sendFile(id, resolve(files.folder));
   });
+};
+
+const uploadRoute: FastifyPluginCallbackZod<Context> = (app, context, done) => {
+  // A body of any type is a file: leave it unread, to be streamed to disk.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', (_request, _body, parsed) => parsed(null));
+
+  const schema = { params: idParamsSchema, querystring: uploadQuerySchema };
+  app.put('/resources/:id', { schema }, async ({ caller, params: { id }, query, headers, raw }) => {
+    if ((query.size ?? Number(headers['content-length'] ?? 0)) > sizeLimitOf(id)) throw tooLarge();
+    const body = raw.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>;
+    const state = await new FileStore(context.filesFolder, caller.userId).receive(id, query, body);
+    // Other devices have the note already, and are waiting for its file.
+    if (state.complete) context.changes.announceChange([caller.userId], caller);
+    return state;
+  });
+  done();
 };

@@ -1,4 +1,5 @@
 import { pingSchema, sessionSchema, type Setup } from '@shn/protocol';
+import { countUnsentFiles, listFileNames } from '../attachments/file-rows';
 import { CoreError, hasCode } from '../errors';
 import type { Ports } from '../ports';
 import { parseServerAddress } from '../server/address';
@@ -50,13 +51,7 @@ export class Account {
   /** Keeps the notes, unless `erase` is set; that is refused while any change is unsent. */
   async signOut({ erase = false } = {}): Promise<void> {
     const server = await this.authorised().catch(() => null);
-    if (erase) {
-      await this.store.erase(async (tx) => {
-        if ((await countUnsent(tx)) > 0) throw new CoreError('unsent-changes');
-      });
-    } else {
-      await this.save(null);
-    }
+    await (erase ? this.erase() : this.save(null));
     await this.ports.secrets.remove(TOKEN);
     // Offline, the session lives on at the server, but nothing holds its token any more.
     await server?.send('/sessions/current', { method: 'DELETE' }).catch(() => undefined);
@@ -79,6 +74,15 @@ export class Account {
     const isStillInUse = !server || server.token === token;
     if (current && !current.isExpired && isStillInUse)
       await this.save({ ...current, isExpired: true });
+  }
+
+  private async erase(): Promise<void> {
+    const fileNames = await this.store.erase(async (tx) => {
+      const unsent = (await countUnsent(tx)) + (await countUnsentFiles(tx));
+      if (unsent > 0) throw new CoreError('unsent-changes');
+      return listFileNames(tx);
+    });
+    for (const name of fileNames) await this.ports.files.remove(name);
   }
 
   private async reach(address: string): Promise<Http> {

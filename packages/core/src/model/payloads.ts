@@ -11,11 +11,13 @@ const time = z.iso.datetime();
 const optionalTime = time.nullable().default(null);
 
 const fileSchema = z.looseObject({
-  id: z.string().regex(/^[0-9a-z][0-9a-z-]{0,63}$/),
+  id: z.string().regex(/^[0-9a-z][0-9a-z-]{0,55}$/),
   filename: z.string(),
   mime: z.string(),
   size: z.int().min(0),
   sha256: z.string(),
+  /** Seals the file while encryption is on. Made with the file, so that converting edits no note. */
+  key: z.string().regex(/^[A-Za-z0-9+/]{43}=$/),
 });
 
 export const payloadSchemas = {

@@ -1,8 +1,8 @@
 import { errorBodySchema } from '@shn/protocol';
-import { createFetch, FetchError, type FetchOptions } from 'ofetch';
+import { createFetch, FetchError, type FetchOptions, type ResponseType } from 'ofetch';
 import type { ZodType } from 'zod';
 import { CoreError, type CoreErrorCode } from '../errors';
-import type { Ports } from '../ports';
+import type { Bytes, Ports } from '../ports';
 
 const TIMEOUT_MS = 15_000;
 /** A large request gets the time that it needs on a slow link, on top of the timeout. */
@@ -16,6 +16,7 @@ const PASSED_ON: CoreErrorCode[] = [
   'not-found',
   'cursor-unknown',
   'email-taken',
+  'offset-mismatch',
 ];
 /** A proxy may send these too, with a body of its own. */
 const BY_STATUS: Record<number, CoreErrorCode> = {
@@ -24,9 +25,12 @@ const BY_STATUS: Record<number, CoreErrorCode> = {
   429: 'rate-limited',
 };
 
-export type Request = Pick<FetchOptions, 'method' | 'query'> & {
+export type Request = Pick<FetchOptions, 'method' | 'query' | 'responseType'> & {
   headers?: Record<string, string>;
   json?: object;
+  bytes?: Bytes;
+  /** A part of a file gets the plain timeout for all of it: its arrival is the sign of progress. */
+  isFilePart?: boolean;
 };
 
 /** Calls one server, and turns every way that can fail into a `CoreError`. Never retries. */
@@ -47,7 +51,19 @@ export class Http {
     throw new CoreError('not-a-notes-server', { cause: answer.error });
   }
 
-  async send(path: string, { json, headers, ...options }: Request): Promise<unknown> {
+  /** The bytes of a file from `start` up to, but without, `end`. */
+  async range(path: string, start: number, end: number): Promise<Bytes> {
+    const headers = { range: `bytes=${start}-${end - 1}` };
+    const answer = await this.send(path, {
+      headers,
+      responseType: 'arrayBuffer',
+      isFilePart: true,
+    });
+    return new Uint8Array(answer as ArrayBuffer);
+  }
+
+  async send(path: string, request: Request): Promise<unknown> {
+    const { json, bytes, isFilePart, headers, ...options } = request;
     const { network, clock } = this.ports;
     const body = json && JSON.stringify(json);
     const controller = new AbortController();
@@ -60,18 +76,20 @@ export class Http {
     const ofetch = createFetch({
       fetch: async (input, init) => {
         const response = await network.fetch(input, init);
+        if (isFilePart) return response;
         stopWaiting();
         stopWaiting = giveUpAfter(DOWNLOAD_TIMEOUT_MS);
         return response;
       },
     });
     try {
-      return await ofetch<unknown>(`${this.url}/api${path}`, {
+      return await ofetch<unknown, ResponseType>(`${this.url}/api${path}`, {
         ...options,
-        body,
+        body: body ?? bytes,
         headers: {
           ...(this.token && { authorization: `Bearer ${this.token}` }),
           ...(body && { 'content-type': 'application/json' }),
+          ...(bytes && { 'content-type': 'application/octet-stream' }),
           ...headers,
         },
         retry: false,

@@ -38,6 +38,20 @@ const MIGRATIONS = [
   );
   CREATE INDEX history_by_note ON history (note_id, replaced_at);
 
+  -- Every file that this device holds or that a note has listed.
+  CREATE TABLE files (
+    id TEXT PRIMARY KEY,
+    -- Its name in the files port.
+    name TEXT NOT NULL,
+    -- As notes list it. Null while it is being copied in.
+    file TEXT,
+    is_local INTEGER NOT NULL DEFAULT 0,
+    -- 'plain', 'sealed' or 'absent', when the server was last asked.
+    on_server TEXT,
+    problem TEXT,
+    unused_since TEXT
+  );
+
   -- The rest is derived from items, in the transaction that writes them.
   CREATE TABLE notes (
     row INTEGER PRIMARY KEY,

@@ -1,5 +1,6 @@
 import { findLinks, snippetOf } from '@shn/markdown/text';
 import sql, { raw } from 'sql-template-tag';
+import { registerFiles } from '../attachments/file-rows';
 import { noteIdOf, ofType, type Content } from '../model/items';
 import { nameKey } from '../model/names';
 import type { NotePayload } from '../model/payloads';
@@ -91,6 +92,10 @@ async function projectNoteText(db: Queries, notes: Content<'note'>[], before: Be
   await db.runBulk(
     present.flatMap(({ row, payload }) => payload.files.map(({ id }) => [row, id])),
     (values) => sql`INSERT OR IGNORE INTO note_files VALUES ${values}`,
+  );
+  await registerFiles(
+    db,
+    present.flatMap(({ payload }) => payload.files),
   );
 }
 

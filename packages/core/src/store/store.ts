@@ -44,7 +44,7 @@ export class Store {
       } catch (error) {
         // After some failures, a full disk among them, SQLite has rolled back already.
         await database.exec('ROLLBACK').catch(() => undefined);
-        throw isDiskFull(error) ? new CoreError('storage-full', { cause: error }) : error;
+        throw explainDiskFull(error);
       }
     });
     if (change.topics.size > 0) this.events.emit('change', change);
@@ -52,16 +52,18 @@ export class Store {
   }
 
   /** Empties every table. */
-  async erase(check: (tx: Transaction) => Promise<void>): Promise<void> {
-    await this.write(async (tx) => {
-      await check(tx);
+  async erase<Result>(first: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    const result = await this.write(async (tx) => {
+      const result = await first(tx);
       await tx.eraseEverything();
       // A writer's later writes claim to build on its earlier ones, which are now forgotten.
       this.nextWriteId = createWriter(this.ports.randomUuid());
+      return result;
     });
     await this.turn.runExclusive(() =>
       this.ports.database.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'),
     );
+    return result;
   }
 
   onChange(listener: (change: Change) => void): Stop {
@@ -73,6 +75,7 @@ export class Store {
   }
 }
 
-export function isDiskFull(error: unknown): boolean {
-  return /disk is full|SQLITE_FULL|ENOSPC|QuotaExceeded/.test(String(error));
+export function explainDiskFull(error: unknown): unknown {
+  const isDiskFull = /disk is full|SQLITE_FULL|ENOSPC|QuotaExceeded/.test(String(error));
+  return isDiskFull ? new CoreError('storage-full', { cause: error }) : error;
 }

@@ -1,5 +1,6 @@
 import { extendLineage, type WriteId } from '@shn/protocol';
 import sql, { raw } from 'sql-template-tag';
+import { withLinkedFiles } from '../attachments/linked-files';
 import { recordHistory } from '../history/record';
 import type { Content, Version } from '../model/items';
 import type { ItemType } from '../model/payloads';
@@ -41,7 +42,7 @@ export class Transaction extends Queries {
     const ids = edits.map(({ id }) => id);
     const before = await loadVersions(this, ids);
     if (before.size > 0) await this.keepAsBases([...before.keys()]);
-    const versions = edits.map((edit) => {
+    const versions = (await withLinkedFiles(this, edits, before)).map((edit) => {
       const parent = before.get(edit.id);
       return this.newVersion(edit, parent ? [parent] : []);
     });
@@ -93,7 +94,15 @@ export class Transaction extends Queries {
     );
     for (const table of tables) await this.run(sql`DELETE FROM ${raw(table)}`);
     await this.run(sql`INSERT INTO search (search) VALUES ('delete-all')`);
-    for (const topic of ['note', 'notebook', 'tag', 'sync', 'settings', 'account'] as const) {
+    for (const topic of [
+      'note',
+      'notebook',
+      'tag',
+      'sync',
+      'settings',
+      'account',
+      'files',
+    ] as const) {
       this.announce(topic);
     }
   }

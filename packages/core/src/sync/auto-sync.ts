@@ -1,4 +1,5 @@
 import type { Account } from '../account/account';
+import type { Transfers } from '../attachments/transfers';
 import { hasCode } from '../errors';
 import { MINUTE_MS } from '../model/dates';
 import type { Ports, Stop } from '../ports';
@@ -17,6 +18,7 @@ interface Parts {
   account: Account;
   settings: Settings;
   sync: Sync;
+  transfers: Transfers;
   ports: Ports;
 }
 
@@ -24,12 +26,14 @@ interface Parts {
  * Syncs now, after each save, when the server has news, when the network returns, and on a timer
  * that backs off after failures. A device with no server makes no call at all.
  */
-export function startAutoSync({ store, account, settings, sync, ports }: Parts): Stop {
+export function startAutoSync({ store, account, settings, sync, transfers, ports }: Parts): Stop {
   const { clock, network } = ports;
   let isStopped = false;
   let retryMs: number | null = null;
   let cancelTimer: Stop | undefined;
   let cancelPush: Stop | undefined;
+  let cancelFileRetry: Stop | undefined;
+  let fileRetryMs: number | null = null;
   let stopListening: Stop | undefined;
 
   // Failures reach the user through the sync's activity.
@@ -39,6 +43,18 @@ export function startAutoSync({ store, account, settings, sync, ports }: Parts):
     const interval = await settings.get().then(({ syncIntervalMinutes }) => syncIntervalMinutes);
     cancelTimer?.();
     if (!isStopped) cancelTimer = clock.after(retryMs ?? interval * MINUTE_MS, syncNow);
+  }
+
+  /** Files back off on their own, so that a failing transfer never holds back text. */
+  function moveFiles() {
+    transfers.run().then(
+      () => (fileRetryMs = null),
+      (error: unknown) => {
+        cancelFileRetry?.();
+        fileRetryMs = nextRetry(fileRetryMs, error);
+        if (fileRetryMs && !isStopped) cancelFileRetry = clock.after(fileRetryMs, syncNow);
+      },
+    );
   }
 
   function connect() {
@@ -53,9 +69,8 @@ export function startAutoSync({ store, account, settings, sync, ports }: Parts):
     sync.subscribe(() => {
       const { isRunning, error } = sync.getActivity();
       if (isRunning) return;
-      const shouldBackOff = error && !hasCode(error, 'offline', 'unauthorized');
-      const nextRetry = retryMs ? Math.min(retryMs * 2, LONGEST_RETRY_MS) : FIRST_RETRY_MS;
-      retryMs = shouldBackOff ? nextRetry : null;
+      retryMs = nextRetry(retryMs, error);
+      if (!error) moveFiles();
       setTimer().catch(() => undefined);
     }),
     store.onChange(({ topics, isLocal }) => {
@@ -71,6 +86,13 @@ export function startAutoSync({ store, account, settings, sync, ports }: Parts):
 
   return () => {
     isStopped = true;
-    for (const stop of [...subscriptions, cancelTimer, cancelPush, stopListening]) stop?.();
+    for (const stop of [...subscriptions, cancelTimer, cancelPush, cancelFileRetry, stopListening])
+      stop?.();
   };
+}
+
+/** Null if there was no failure, or one that waiting does not mend. */
+function nextRetry(lastMs: number | null, error: unknown): number | null {
+  if (!error || hasCode(error, 'offline', 'unauthorized', 'not-connected')) return null;
+  return lastMs ? Math.min(lastMs * 2, LONGEST_RETRY_MS) : FIRST_RETRY_MS;
 }

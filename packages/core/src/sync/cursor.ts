@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
+import { forgetWhatServerHolds } from '../attachments/file-rows';
 import { CoreError } from '../errors';
 import { DeviceValue } from '../store/device-value';
 import type { Queries } from '../store/sql';
@@ -33,4 +34,5 @@ export async function startOver(tx: Transaction): Promise<void> {
   await tx.run(sql`UPDATE outbox SET problem = NULL`);
   await tx.run(sql`DELETE FROM set_aside`);
   await offerAgain(tx, 'everything');
+  await forgetWhatServerHolds(tx);
 }

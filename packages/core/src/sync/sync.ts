@@ -1,8 +1,9 @@
-import { Mutex } from 'async-mutex';
 import { produce } from 'immer';
 import { createNanoEvents } from 'nanoevents';
 import sql from 'sql-template-tag';
 import type { Account } from '../account/account';
+import { countUnsentFiles } from '../attachments/file-rows';
+import type { Transfers } from '../attachments/transfers';
 import { CoreError, hasCode } from '../errors';
 import type { Ports, Stop } from '../ports';
 import type { Http } from '../server/http';
@@ -12,6 +13,7 @@ import type { Trash } from '../trash/trash';
 import { reconcile } from './reconcile';
 import { runSync, type Progress } from './run';
 import { findNowReadable, listProblems, type SyncProblem } from './set-aside';
+import { SharedRun } from './shared-run';
 
 export interface SyncActivity {
   isRunning: boolean;
@@ -23,6 +25,8 @@ export interface SyncActivity {
 export interface SyncStanding {
   /** Changes that the server has yet to confirm. A note and its filing count as one. */
   pending: number;
+  /** Attachments that the server has yet to confirm. */
+  pendingFiles: number;
   lastSyncAt: string | null;
   problems: SyncProblem[];
 }
@@ -33,14 +37,14 @@ const lastSyncAt = new DeviceValue<string>('lastSyncAt');
 export class Sync {
   private activity: SyncActivity = { isRunning: false, progress: null, error: null };
   private readonly events = createNanoEvents<{ activity: () => void }>();
-  private readonly turn = new Mutex();
-  private waiting: Promise<void> | null = null;
+  private readonly runs = new SharedRun(() => this.run());
   private hasRetriedProblems = false;
 
   constructor(
     private readonly store: Store,
     private readonly account: Account,
     private readonly trash: Trash,
+    private readonly transfers: Transfers,
     private readonly ports: Ports,
   ) {}
 
@@ -52,18 +56,21 @@ export class Sync {
       pending: await db.count(
         sql`SELECT count(DISTINCT replace(item_id, 'filing-', '')) FROM outbox`,
       ),
+      pendingFiles: await countUnsentFiles(db),
       lastSyncAt: await lastSyncAt.get(db),
       problems: await listProblems(db),
     }));
   }
 
-  /** Resolves after a run that began no earlier than this call. Calls that wait share one run. */
+  /** Syncs the notes, in a run that begins no earlier than this call. Files follow on their own. */
   now(): Promise<void> {
-    this.waiting ??= this.turn.runExclusive(() => {
-      this.waiting = null;
-      return this.run();
-    });
-    return this.waiting;
+    return this.runs.request();
+  }
+
+  /** Syncs the notes, and then waits for their files too. */
+  async withFiles(): Promise<void> {
+    await this.now();
+    await this.transfers.run();
   }
 
   private async run(): Promise<void> {

@@ -1,0 +1,118 @@
+import sql from 'sql-template-tag';
+import { connection } from '../account/connection';
+import { CoreError } from '../errors';
+import type { NoteFile } from '../model/payloads';
+import type { Ports, Stop } from '../ports';
+import { editItems } from '../store/edit';
+import { loadPayload } from '../store/item-rows';
+import type { Queries } from '../store/sql';
+import type { Store } from '../store/store';
+import { readStored } from './content';
+import { copyIn, type NewFile } from './copy-in';
+import { findFiles, IS_LISTED, loadFiles, type FileProblem, type FileRow } from './file-rows';
+import { linkTo } from './linked-files';
+import type { TransferActivity, Transfers } from './transfers';
+
+/**
+ * `local` is on a device with no server. `to-upload` and `to-download` are queued or moving, and
+ * `elsewhere` waits for the device that has it to upload it.
+ */
+export type FileState =
+  'local' | 'synced' | 'to-upload' | 'to-download' | 'elsewhere' | FileProblem;
+
+export interface Attachment extends Pick<NoteFile, 'id' | 'filename' | 'mime' | 'size'> {
+  state: FileState;
+  /** Its name in the files port, once all of it is on this device. */
+  localName: string | null;
+}
+
+/** Files in notes. A change of state is announced as `files`; progress goes to `subscribe`. */
+export class Attachments {
+  constructor(
+    private readonly store: Store,
+    private readonly transfers: Transfers,
+    private readonly ports: Ports,
+  ) {}
+
+  readonly getActivity = (): TransferActivity => this.transfers.getActivity();
+  readonly subscribe = (listener: () => void): Stop => this.transfers.subscribe(listener);
+
+  /** Stores a file. It joins each note that is then saved with `linkTo` it, or that lists it. */
+  add(file: NewFile): Promise<NoteFile> {
+    return copyIn(this.store, this.ports, file);
+  }
+
+  /** Stores a file and links to it at the end of a note. */
+  async attach(noteId: string, given: NewFile): Promise<NoteFile> {
+    await this.store.read((db) => requireNote(db, noteId));
+    const file = await this.add(given);
+    await this.store.write(async (tx) => {
+      await requireNote(tx, noteId);
+      await editItems(tx, 'note', [noteId], (note) => {
+        const gap = /(^|\n\n)$/.test(note.body) ? '' : note.body.endsWith('\n') ? '\n' : '\n\n';
+        note.body += `${gap}${linkTo(file)}\n`;
+        note.updatedAt = tx.now;
+      });
+    });
+    return file;
+  }
+
+  /** In the order asked. Ids that name no file are left out. */
+  describe(ids: string[]): Promise<Attachment[]> {
+    return this.store.read(async (db) => {
+      const rows = await loadFiles(db, ids);
+      return describeRows(
+        db,
+        ids.flatMap((id) => rows.get(id) ?? []),
+      );
+    });
+  }
+
+  /** Files in use that are too large for the server, or damaged. */
+  listProblems(): Promise<Attachment[]> {
+    return this.store.read(async (db) =>
+      describeRows(db, await findFiles(db, sql`problem IS NOT NULL AND ${IS_LISTED}`)),
+    );
+  }
+
+  /** A file's bytes, a megabyte at a time. */
+  async *read(id: string): AsyncGenerator<Uint8Array> {
+    const [file] = await this.describe([id]);
+    if (!file?.localName) throw new CoreError('file-not-here', { detail: file?.filename ?? id });
+    yield* readStored(this.ports.files, file.localName);
+  }
+
+  /** Call when a note opens: its files go to the front of the queue. */
+  putFirst(noteId: string): void {
+    this.transfers.putFirst(noteId);
+  }
+
+  /** Has the next sync try a file with a problem again. */
+  retry(id: string): Promise<void> {
+    return this.store.write(async (tx) => {
+      await tx.run(sql`UPDATE files SET problem = NULL WHERE id = ${id}`);
+      tx.announce('files');
+      tx.change.isLocal = true;
+    });
+  }
+}
+
+async function requireNote(db: Queries, id: string): Promise<void> {
+  if (!(await loadPayload(db, 'note', id))) throw new CoreError('note-not-found', { detail: id });
+}
+
+async function describeRows(db: Queries, rows: FileRow[]): Promise<Attachment[]> {
+  const isConnected = (await connection.get(db)) !== null;
+  return rows.map((row) => {
+    const { id, filename, mime, size } = row.file;
+    const localName = row.isLocal ? row.name : null;
+    return { id, filename, mime, size, localName, state: stateOf(row, isConnected) };
+  });
+}
+
+function stateOf({ isLocal, onServer, problem }: FileRow, isConnected: boolean): FileState {
+  if (!isConnected) return isLocal ? 'local' : 'elsewhere';
+  if (problem) return problem;
+  if (!isLocal) return onServer === 'absent' ? 'elsewhere' : 'to-download';
+  return onServer && onServer !== 'absent' ? 'synced' : 'to-upload';
+}

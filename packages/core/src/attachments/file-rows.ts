@@ -1,0 +1,66 @@
+import type { FileForm } from '@shn/protocol';
+import sql, { type Sql } from 'sql-template-tag';
+import type { NoteFile } from '../model/payloads';
+import { setOf, type Queries } from '../store/sql';
+
+/** Why a file has stopped moving. A restart, or `Attachments.retry`, tries it again. */
+export type FileProblem = 'too-large' | 'damaged';
+
+export interface FileRow {
+  file: NoteFile;
+  name: string;
+  isLocal: boolean;
+  /** Null until the server has been asked. */
+  onServer: FileForm | 'absent' | null;
+  problem: FileProblem | null;
+}
+
+export const IS_LISTED = sql`EXISTS (SELECT 1 FROM note_files WHERE file_id = files.id)`;
+
+/** Keeps the extension, by which a phone chooses how to open a file, and nothing else. */
+export function localNameOf({ id, filename }: Pick<NoteFile, 'id' | 'filename'>): string {
+  return id + (/\.[a-z0-9]{1,10}$/.exec(filename.toLowerCase())?.[0] ?? '');
+}
+
+/** Notes now list these. The server drops an unused file in time, so it is asked about those again. */
+export function registerFiles(db: Queries, files: NoteFile[]): Promise<void> {
+  return db.runBulk(
+    files.map((file) => [file.id, localNameOf(file), JSON.stringify(file)]),
+    (values) => sql`
+      INSERT INTO files (id, name, file) VALUES ${values}
+      ON CONFLICT (id) DO UPDATE SET unused_since = NULL, on_server = NULL
+      WHERE unused_since IS NOT NULL`,
+  );
+}
+
+export async function findFiles(db: Queries, condition: Sql): Promise<FileRow[]> {
+  const rows = await db.all<Omit<FileRow, 'file' | 'isLocal'> & { file: string; isLocal: number }>(
+    sql`SELECT file, name, is_local AS isLocal, on_server AS onServer, problem
+        FROM files WHERE file IS NOT NULL AND ${condition}`,
+  );
+  return rows.map((row) => ({
+    ...row,
+    file: JSON.parse(row.file) as NoteFile,
+    isLocal: !!row.isLocal,
+  }));
+}
+
+export async function loadFiles(db: Queries, ids: string[]): Promise<Map<string, FileRow>> {
+  const rows = await findFiles(db, sql`id IN ${setOf(ids)}`);
+  return new Map(rows.map((row) => [row.file.id, row]));
+}
+
+/** Files that notes use and that, as far as this device knows, only it has. */
+export function countUnsentFiles(db: Queries): Promise<number> {
+  return db.count(sql`
+    SELECT count(*) FROM files
+    WHERE is_local AND coalesce(on_server, 'absent') = 'absent' AND ${IS_LISTED}`);
+}
+
+export function listFileNames(db: Queries): Promise<string[]> {
+  return db.column(sql`SELECT name FROM files`);
+}
+
+export function forgetWhatServerHolds(db: Queries): Promise<void> {
+  return db.run(sql`UPDATE files SET on_server = NULL, problem = NULL`);
+}

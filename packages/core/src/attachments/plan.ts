@@ -1,0 +1,88 @@
+import { LIMITS, resourceIdOf, uploadStatesSchema } from '@shn/protocol';
+import type { FileForm, UploadState } from '@shn/protocol';
+import sql, { type Sql } from 'sql-template-tag';
+import type { Http } from '../server/http';
+import type { Queries } from '../store/sql';
+import type { Store } from '../store/store';
+import { findFiles, IS_LISTED, type FileRow } from './file-rows';
+
+export interface Job {
+  direction: 'up' | 'down';
+  row: FileRow;
+  form: FileForm;
+  remote: UploadState;
+}
+
+const FORMS = ['plain', 'sealed'] as const;
+const FILES_AT_ONCE = LIMITS.batchItems / FORMS.length;
+
+/** Files that the device lacks, or that the server may lack in the form that it should hold. */
+function isUnsettled(wanted: FileForm | null): Sql {
+  const needsUpload = wanted ? sql`on_server IS NOT ${wanted}` : sql`FALSE`;
+  return sql`problem IS NULL AND (NOT is_local OR ${needsUpload}) AND ${IS_LISTED}`;
+}
+
+/**
+ * Asks the server what it holds, and lists what can move now: the files of `firstNoteId`, then
+ * uploads, small before large. With no `wanted` form, nothing may leave the device.
+ */
+export async function planTransfers(
+  store: Store,
+  server: Http,
+  wanted: FileForm | null,
+  firstNoteId: string | null,
+): Promise<Job[]> {
+  const rows = await store.read((db) => findFiles(db, isUnsettled(wanted)));
+  const jobs: Job[] = [];
+  for (let start = 0; start < rows.length; start += FILES_AT_ONCE) {
+    jobs.push(...(await survey(store, server, rows.slice(start, start + FILES_AT_ONCE), wanted)));
+  }
+  if (jobs.length < 2) return jobs;
+
+  const first = new Set(await store.read((db) => fileIdsOf(db, firstNoteId)));
+  const rank = ({ row, direction }: Job) =>
+    first.has(row.file.id) ? 0 : direction === 'up' ? 1 : 2;
+  return jobs.sort((a, b) => rank(a) - rank(b) || a.row.file.size - b.row.file.size);
+}
+
+async function survey(store: Store, server: Http, rows: FileRow[], wanted: FileForm | null) {
+  const ids = rows.flatMap(({ file }) => FORMS.map((form) => resourceIdOf(file.id, form)));
+  const states = await server.json('/resources/states', uploadStatesSchema, {
+    method: 'POST',
+    json: { ids },
+  });
+  const byId = new Map(states.map((state) => [state.id, state]));
+
+  const jobs: Job[] = [];
+  const changed: [id: string, onServer: string][] = [];
+  for (const row of rows) {
+    const stateOf = (form: FileForm) => {
+      const id = resourceIdOf(row.file.id, form);
+      return byId.get(id) ?? { id, received: 0, complete: false };
+    };
+    // Either form will do for a download: the hash in the note vouches for it.
+    const held = [wanted ?? 'sealed', ...FORMS].find((form) => stateOf(form).complete);
+    const form = row.isLocal ? (held === wanted ? null : wanted) : held;
+    if (form)
+      jobs.push({ direction: row.isLocal ? 'up' : 'down', row, form, remote: stateOf(form) });
+    if (row.onServer !== (held ?? 'absent')) changed.push([row.file.id, held ?? 'absent']);
+  }
+
+  if (changed.length > 0) {
+    await store.write(async (tx) => {
+      await tx.runBulk(
+        changed,
+        (values) =>
+          sql`UPDATE files SET on_server = column2 FROM (VALUES ${values}) WHERE id = column1`,
+      );
+      tx.announce('files');
+    });
+  }
+  return jobs;
+}
+
+function fileIdsOf(db: Queries, noteId: string | null): Promise<string[]> {
+  return db.column(
+    sql`SELECT file_id FROM note_files JOIN notes ON row = note_row WHERE id = ${noteId}`,
+  );
+}

@@ -1,0 +1,152 @@
+import { inWorkers } from '@shn/crypto';
+import { createNanoEvents } from 'nanoevents';
+import sql, { type Sql } from 'sql-template-tag';
+import type { Account } from '../account/account';
+import { CoreError, hasCode } from '../errors';
+import type { Ports, Stop } from '../ports';
+import type { Http } from '../server/http';
+import { explainDiskFull, type Store } from '../store/store';
+import { SharedRun } from '../sync/shared-run';
+import { forgetWhatServerHolds } from './file-rows';
+import { PartSize } from './part-size';
+import { planTransfers, type Job } from './plan';
+import { download, upload } from './transfer';
+
+export interface TransferActivity {
+  /** Files that are queued or moving. */
+  remaining: number;
+  /** For each file that is moving, by id, how many of its bytes have. */
+  moved: Readonly<Record<string, number>>;
+  /** Why transfers last stopped short. They resume after the next sync. */
+  error: Error | null;
+}
+
+/** Moves files to and from the server, beside the sync of notes and never in its way. */
+export class Transfers {
+  private activity: TransferActivity = { remaining: 0, moved: {}, error: null };
+  private readonly events = createNanoEvents<{ activity: () => void }>();
+  private readonly passes = new SharedRun(() => this.pass());
+  private readonly partSize: PartSize;
+  private firstNoteId: string | null = null;
+  private hasCheckedEverything = false;
+  /** Something may have become more urgent, so the queue is to be made afresh. */
+  private isPlanStale = false;
+  private isCancelled = false;
+
+  constructor(
+    private readonly store: Store,
+    private readonly account: Account,
+    private readonly ports: Ports,
+  ) {
+    this.partSize = new PartSize(ports.clock);
+    store.onChange(({ topics }) => {
+      if (topics.has('account')) this.cancel();
+    });
+  }
+
+  readonly getActivity = (): TransferActivity => this.activity;
+  readonly subscribe = (listener: () => void): Stop => this.events.on('activity', listener);
+
+  /** Resolves once every file that can move has moved. Call it after a sync of the notes. */
+  async run(): Promise<void> {
+    this.isPlanStale = true;
+    await this.passes.request();
+  }
+
+  putFirst(noteId: string): void {
+    this.firstNoteId = noteId;
+    this.isPlanStale = true;
+  }
+
+  /** Stops after the parts that are under way. */
+  cancel(): void {
+    this.isCancelled = true;
+  }
+
+  private async pass(): Promise<void> {
+    this.isCancelled = false;
+    try {
+      const server = await this.account.authorised();
+      if (!(await this.ports.network.isOnline())) throw new CoreError('offline');
+      await this.checkEverythingOnce();
+      while (await this.workThroughPlan(server));
+      this.update({ remaining: 0, error: null });
+    } catch (error) {
+      this.update({
+        remaining: 0,
+        error: hasCode(error, 'not-connected') ? null : (error as Error),
+      });
+      throw error;
+    }
+  }
+
+  /** A backup can lack files that came after its last note, and then no cursor gives it away. */
+  private async checkEverythingOnce(): Promise<void> {
+    if (!this.hasCheckedEverything) await this.store.write(forgetWhatServerHolds);
+    this.hasCheckedEverything = true;
+  }
+
+  /** Resolves to whether there may be more to do. */
+  private async workThroughPlan(server: Http): Promise<boolean> {
+    this.isPlanStale = false;
+    const jobs = await planTransfers(this.store, server, 'plain', this.firstNoteId);
+    this.update({ remaining: jobs.length });
+
+    const failures: unknown[] = [];
+    const goesOn = () => !this.isPlanStale && !this.isCancelled && failures.length === 0;
+    await inWorkers(jobs, async (job, index) => {
+      // The first always gets a turn, however often the plan changes.
+      if (index > 0 && !goesOn()) return;
+      await this.work(server, job, goesOn).catch((error: unknown) => failures.push(error));
+    });
+    if (failures.length > 0) throw explainDiskFull(failures[0]);
+    return jobs.length > 0 && !this.isCancelled;
+  }
+
+  private async work(server: Http, job: Job, goesOn: () => boolean): Promise<void> {
+    const { ports, partSize } = this;
+    const { file, name } = job.row;
+    const isUpload = job.direction === 'up';
+    const advance = (bytes: number) => {
+      this.update({ moved: { ...this.activity.moved, [file.id]: bytes } });
+      return goesOn();
+    };
+    const transfer = {
+      ...job,
+      ports,
+      server,
+      partSize,
+      advance,
+      isCancelled: () => this.isCancelled,
+    };
+
+    try {
+      advance(0);
+      if (!(await (isUpload ? upload : download)(transfer))) return;
+      await this.finish(file.id, isUpload ? sql`on_server = ${job.form}` : sql`is_local = 1`);
+    } catch (error) {
+      if (!hasCode(error, 'too-large', 'file-damaged')) throw error;
+      if (!isUpload) await ports.files.remove(name);
+      await this.finish(
+        file.id,
+        sql`problem = ${error.code === 'too-large' ? 'too-large' : 'damaged'}`,
+      );
+    } finally {
+      const { [file.id]: finished, ...moved } = this.activity.moved;
+      this.update({ moved });
+    }
+  }
+
+  private async finish(id: string, outcome: Sql): Promise<void> {
+    await this.store.write(async (tx) => {
+      await tx.run(sql`UPDATE files SET ${outcome} WHERE id = ${id}`);
+      tx.announce('files');
+    });
+    this.update({ remaining: this.activity.remaining - 1 });
+  }
+
+  private update(change: Partial<TransferActivity>): void {
+    this.activity = { ...this.activity, ...change };
+    this.events.emit('activity');
+  }
+}

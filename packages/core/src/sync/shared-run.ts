@@ -1,0 +1,18 @@
+import { Mutex } from 'async-mutex';
+
+/** Work that runs one at a time, however often it is asked for. */
+export class SharedRun {
+  private readonly turn = new Mutex();
+  private waiting: Promise<void> | null = null;
+
+  constructor(private readonly work: () => Promise<void>) {}
+
+  /** Resolves after a run that began no earlier than this call. Calls that wait share one run. */
+  request(): Promise<void> {
+    this.waiting ??= this.turn.runExclusive(() => {
+      this.waiting = null;
+      return this.work();
+    });
+    return this.waiting;
+  }
+}
