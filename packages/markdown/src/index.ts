@@ -1,2 +1,13 @@
+export type { Block } from './parse/blocks';
+export { changeBetween } from './parse/change';
+export { type Definitions, inReadingOrder, type ParsedNote, parseNote } from './parse/note';
+export { countWords, outlineOf, sectionOf } from './parse/outline';
+export { splitSlides } from './parse/slides';
+export { taskPosition } from './parse/tasks';
+export { highlightCode } from './render/code';
+export { escapeHtml } from './render/escape';
+export { FORMULA_LIMITS } from './render/formula-limits';
+export { renderBlocks, renderHtml, type RenderOptions } from './render/html';
+export { HUES, NOTE_STYLES } from './render/styles';
+export * as syntax from './syntax/patterns';
 export * from './text/index';
-export { renderHtml } from './render/html';

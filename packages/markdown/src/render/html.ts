@@ -1,14 +1,72 @@
-import { Marked } from 'marked';
-import { FilterXSS } from 'xss';
+import { Lexer } from 'marked';
+import type { Block } from '../parse/blocks';
+import { type Definitions, inReadingOrder, parseNote } from '../parse/note';
+import { createParser } from '../syntax/extensions';
+import { FRONT_MATTER } from '../syntax/patterns';
+import { escapeHtml, unescapeHtml } from './escape';
+import { markupFor } from './markup';
+import { sanitise, type UrlOf } from './sanitise';
 
-const marked = new Marked({ gfm: true, breaks: true });
-const sanitiser = new FilterXSS({
-  onTag: (tag, html) =>
-    /^<input (checked="" )?disabled="" type="checkbox">$/.test(html) ? html : undefined,
-  onTagAttr: (tag, name) => (name === 'src' || name === 'poster' ? '' : undefined),
-});
+export interface RenderOptions {
+  /** Must answer with safe HTML, as it runs after the sanitiser. Without it, formulas stay TeX. */
+  renderFormula?: (tex: string, isDisplay: boolean) => string;
+  urlOf?: UrlOf;
+}
+
+const FORMULA = /(<span class="formula( formula-display)?">)([^<]*)(?=<\/span>)/g;
+const RIGHT_TO_LEFT =
+  /^(?:\P{L}|\[x\])*[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Syriac}\p{sc=Thaana}\p{sc=Nko}]/u;
+
+function frontMatterHtml(source: string): string {
+  const fields = (FRONT_MATTER.exec(source)?.groups?.fields ?? '').split(/\n(?=[^\s-])/);
+  const rows = fields.map((field) => {
+    const [name = '', ...value] = field.split(':');
+    const items = value
+      .join(':')
+      .split(/\n\s*- /)
+      .map((item) => item.trim())
+      .filter(Boolean);
+    return `<dt>${escapeHtml(name)}</dt><dd>${escapeHtml(items.join(', '))}</dd>`;
+  });
+  return `<dl class="front-matter">${rows.join('')}</dl>\n`;
+}
+
+function unsafeHtml({ kind, source }: Block, definitions: Definitions): string {
+  if (kind === 'front-matter') return frontMatterHtml(source);
+  try {
+    const parser = createParser().use(markupFor(definitions));
+    const lexer = new Lexer(parser.defaults);
+    Object.assign(lexer.tokens.links, definitions.links);
+    return parser.parser(lexer.lex(source));
+  } catch (error) {
+    // Text can nest more deeply than the stack allows.
+    if (!(error instanceof RangeError)) throw error;
+    return `<pre>${escapeHtml(source)}</pre>\n`;
+  }
+}
+
+/** Some of a note's blocks as HTML that is safe to put in a page. */
+export function renderBlocks(
+  blocks: Block[],
+  definitions: Definitions,
+  { renderFormula, urlOf }: RenderOptions = {},
+): string {
+  const html = blocks
+    .map((block) => {
+      const safe = sanitise(unsafeHtml(block, definitions), urlOf);
+      return RIGHT_TO_LEFT.test(block.source) ? `<div dir="rtl">${safe}</div>` : safe;
+    })
+    .join('');
+  if (!renderFormula) return html;
+  return html.replace(
+    FORMULA,
+    (_, tag: string, display: string | undefined, tex: string) =>
+      tag + renderFormula(unescapeHtml(tex), !!display),
+  );
+}
 
 /** A note as HTML that is safe to put in a page. */
-export function renderHtml(markdown: string): string {
-  return sanitiser.process(marked.parse(markdown, { async: false }));
+export function renderHtml(markdown: string, options?: RenderOptions): string {
+  const { blocks, definitions } = parseNote(markdown);
+  return renderBlocks(inReadingOrder(blocks, definitions), definitions, options);
 }

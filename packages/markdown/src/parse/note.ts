@@ -1,0 +1,86 @@
+import type { Links } from 'marked';
+import { FRONT_MATTER, slugOf } from '../syntax/patterns';
+import { type Block, readBlocks } from './blocks';
+import { changeBetween } from './change';
+
+/** All that one block needs to know of the others. */
+export interface Definitions {
+  links: Links;
+  /** The labels of the footnotes, in the order in which they are first cited. */
+  footnotes: string[];
+  /** The headings that the note links to. */
+  anchors: string[];
+}
+
+export interface ParsedNote {
+  /** The Markdown, with LF line ends. Positions count in this. */
+  source: string;
+  blocks: Block[];
+  definitions: Definitions;
+}
+
+function definitionsIn(blocks: Block[]): Definitions {
+  const isFootnote = ({ kind }: Block) => kind === 'footnote';
+  const defined = new Set(blocks.filter(isFootnote).map(({ footnotes }) => footnotes[0]));
+  const cited = [
+    ...blocks.filter((block) => !isFootnote(block)),
+    ...blocks.filter(isFootnote),
+  ].flatMap(({ footnotes }) => footnotes);
+  return {
+    // Reversed, because the first definition of a label wins.
+    links: Object.fromEntries(
+      blocks.flatMap(({ links }) => (links ? Object.entries(links) : [])).reverse(),
+    ),
+    footnotes: [...new Set(cited)].filter((label) => defined.has(label)),
+    anchors: blocks.flatMap(({ fragments }) => fragments.map(slugOf)),
+  };
+}
+
+function reread(source: string, previous: ParsedNote): Block[] {
+  const { blocks } = previous;
+  const change = changeBetween(previous.source, source);
+  const growth = source.length - previous.source.length;
+  const frontMatterOf = (text: string) => FRONT_MATTER.exec(text)?.[0];
+  if (frontMatterOf(source) !== frontMatterOf(previous.source))
+    return readBlocks(source, 0, () => false);
+
+  // An edit can join its block to earlier ones, as far back as a blank line and one block more.
+  const endsInBlankLine = (index: number) => blocks[index]?.source.endsWith('\n\n') ?? true;
+  const firstLater = blocks.findIndex(({ from }) => from > change.from);
+  let first = Math.max(0, (firstLater < 0 ? blocks.length : firstLater) - 2);
+  while (!endsInBlankLine(first - 1)) first--;
+
+  let resume = first;
+  let kept: Block[] = [];
+  const fresh = readBlocks(source, first > 0 ? (blocks[first]?.from ?? 0) : 0, (position) => {
+    while ((blocks[resume]?.from ?? Infinity) < position - growth) resume++;
+    const isUntouched =
+      position - growth > change.to + 1 &&
+      blocks[resume]?.from === position - growth &&
+      endsInBlankLine(resume - 1);
+    if (isUntouched) kept = blocks.slice(resume);
+    return isUntouched;
+  });
+  return [
+    ...blocks.slice(0, first),
+    ...fresh,
+    ...kept.map((block) => ({ ...block, from: block.from + growth })),
+  ];
+}
+
+/** Splits a note into blocks. Given its previous version, only what changed is read again. */
+export function parseNote(markdown: string, previous?: ParsedNote): ParsedNote {
+  const source = markdown.replace(/\r\n?/g, '\n');
+  if (source === previous?.source) return previous;
+  const blocks = previous ? reread(source, previous) : readBlocks(source, 0, () => false);
+  return { source, blocks, definitions: definitionsIn(blocks) };
+}
+
+/** Footnotes move to the end, in the order of their numbers. */
+export function inReadingOrder(blocks: Block[], { footnotes: labels }: Definitions): Block[] {
+  const numberOf = ({ footnotes }: Block) => labels.indexOf(footnotes[0] ?? '');
+  const footnotes = blocks
+    .filter(({ kind }) => kind === 'footnote')
+    .sort((a, b) => numberOf(a) - numberOf(b));
+  return [...blocks.filter(({ kind }) => kind !== 'footnote'), ...footnotes];
+}

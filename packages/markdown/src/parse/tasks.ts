@@ -1,0 +1,22 @@
+import type { MarkedToken } from 'marked';
+import { createParser } from '../syntax/extensions';
+import type { Block } from './blocks';
+
+/**
+ * Where in the note the box that was rendered with `data-task="index"` has its space or x.
+ * Code can hold lookalikes, so each candidate is stamped with its position before parsing.
+ */
+export function taskPosition({ source, from }: Block, index: number): number | undefined {
+  const stamped = source.replace(
+    /\[[ xX]\] (?=.*\S)/g,
+    (box, at: number) => `${box}@${from + at + 1}@`,
+  );
+  const parser = createParser();
+  const positions: number[] = [];
+  void parser.walkTokens(parser.lexer(stamped), (token) => {
+    const item = token as MarkedToken;
+    if (item.type === 'list_item' && item.task)
+      positions.push(Number(/\] @(\d+)@/.exec(item.raw)?.[1]));
+  });
+  return positions[index];
+}

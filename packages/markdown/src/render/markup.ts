@@ -1,0 +1,86 @@
+import { type MarkedExtension, type Parser, Renderer, type RendererExtension } from 'marked';
+import type { Definitions } from '../parse/note';
+import type { NoteTokens } from '../syntax/extensions';
+import { calloutHue, slugOf } from '../syntax/patterns';
+import { snippetOf } from '../text/snippet';
+import { highlightCode } from './code';
+import { escapeHtml } from './escape';
+
+function rendererOf<Type extends keyof NoteTokens>(
+  name: Type,
+  render: (token: NoteTokens[Type], parser: Parser) => string,
+): RendererExtension {
+  return {
+    name,
+    renderer(token) {
+      return render(token as typeof token & NoteTokens[Type], this.parser);
+    },
+  };
+}
+
+function formula({ tex, isDisplay }: NoteTokens['formula']): string {
+  return `<span class="formula${isDisplay ? ' formula-display' : ''}">${escapeHtml(tex.trim())}</span>`;
+}
+
+function wikiLink({ isEmbed, title, heading, label }: NoteTokens['wikiLink']): string {
+  const text = escapeHtml(label ?? [title, heading].filter(Boolean).join(' › '));
+  if (!title) return `<a href="#note-${slugOf(heading ?? '')}">${text}</a>`;
+  const section = heading ? ` data-heading="${escapeHtml(heading)}"` : '';
+  return `<a data-title="${escapeHtml(title)}"${section}${isEmbed ? ' data-embed' : ''}>${text}</a>`;
+}
+
+function callout({ kind, fold, title, tokens }: NoteTokens['callout'], parser: Parser): string {
+  const [box, head] = fold ? ['details', 'summary'] : ['div', 'div'];
+  return `<${box} class="callout hue-${calloutHue(kind)}"${fold === '+' ? ' open' : ''}><${head} class="callout-title">${parser.parseInline(title)}</${head}>${parser.parse(tokens)}</${box}>\n`;
+}
+
+/** How one block's tokens become HTML, which has yet to be sanitised. */
+export function markupFor({ footnotes, anchors }: Definitions): MarkedExtension {
+  const numberOf = (label: string) => footnotes.indexOf(label) + 1;
+  let tasks = 0;
+  return {
+    extensions: [
+      rendererOf('formula', formula),
+      rendererOf('wikiLink', wikiLink),
+      rendererOf('callout', callout),
+      rendererOf('highlight', ({ tokens }, parser) => `<mark>${parser.parseInline(tokens)}</mark>`),
+      rendererOf('footnoteReference', ({ label }) => {
+        const number = numberOf(label);
+        if (!number) return escapeHtml(`[^${label}]`);
+        return `<sup><a id="note-cite-${number}" href="#note-footnote-${number}">${number}</a></sup>`;
+      }),
+      rendererOf('footnote', ({ label, tokens }, parser) => {
+        const number = numberOf(label);
+        return `<div class="footnote" id="note-footnote-${number}"><a href="#note-cite-${number}">${number || escapeHtml(label)}.</a><div>${parser.parse(tokens)}</div></div>\n`;
+      }),
+    ],
+    renderer: {
+      code({ text, lang = '' }) {
+        const language = lang.split(/\s/)[0]?.toLowerCase() ?? '';
+        if (language === 'math') return formula({ tex: text, isDisplay: true });
+        if (language === 'mermaid') return `<pre class="diagram">${escapeHtml(text)}</pre>\n`;
+        const named = language && ` class="language-${escapeHtml(language)}"`;
+        return `<pre><code${named}>${highlightCode(text, language)}</code></pre>\n`;
+      },
+      heading({ depth, text, tokens }) {
+        const slug = slugOf(snippetOf(`# ${text}`));
+        const id = anchors.includes(slug) ? ` id="note-${slug}"` : '';
+        return `<h${depth}${id}>${this.parser.parseInline(tokens)}</h${depth}>\n`;
+      },
+      link({ href, tokens }) {
+        return (
+          href.startsWith('#') &&
+          `<a href="#note-${slugOf(href)}">${this.parser.parseInline(tokens)}</a>`
+        );
+      },
+      checkbox: ({ checked }) =>
+        `<input type="checkbox" data-task="${tasks++}"${checked ? ' checked' : ''} disabled>`,
+      listitem({ task, tokens }) {
+        return task && `<li class="task">${this.parser.parse(tokens)}</li>\n`;
+      },
+      table(token) {
+        return `<div class="table-frame">${Renderer.prototype.table.call(this, token)}</div>\n`;
+      },
+    },
+  };
+}

@@ -1,0 +1,115 @@
+import { Marked, type Token, type TokenizerExtension, Tokenizer } from 'marked';
+import {
+  CALLOUT_HEAD,
+  DISPLAY_FORMULA,
+  FOOTNOTE_REFERENCE,
+  HIGHLIGHT,
+  INLINE_FORMULA,
+  mayOpenAfter,
+  WIKI_LINK,
+} from './patterns';
+
+export interface NoteTokens {
+  formula: { tex: string; isDisplay: boolean };
+  highlight: { tokens: Token[] };
+  wikiLink: { isEmbed: boolean; title: string; heading?: string; label?: string };
+  footnoteReference: { label: string };
+  footnote: { label: string; tokens: Token[] };
+  callout: { kind: string; fold: string; title: Token[]; tokens: Token[] };
+}
+
+function token<Type extends keyof NoteTokens>(type: Type, raw: string, fields: NoteTokens[Type]) {
+  return { type, raw, ...fields };
+}
+
+/** How far ahead to look for a block that ends a paragraph, so that parsing stays linear. */
+const LOOKAHEAD = 2000;
+const FORMULA_BLOCK = /^ {0,3}\$\$(?<tex>(?:[^$\\\n]|\\[^]|\n(?![ \t]*\n))+)\$\$[ \t]*(?:\n|$)/;
+const FOOTNOTE = /^\[\^(?<label>[^\s[\]]+)\]:[ \t]*(?<text>.*(?:\n+(?: {2}|\t).*)*)/;
+const CALLOUT = /^ {0,3}> ?\[!.*(?:\n {0,3}>.*)*/;
+
+const formulaBlock: TokenizerExtension = {
+  name: 'formulaBlock',
+  level: 'block',
+  start(source) {
+    const next = /\n(?:\n|(?= {0,3}\$\$|\[\^[^\s[\]]+\]:))/.exec(source.slice(0, LOOKAHEAD));
+    return next?.[0] === '\n' ? next.index + 1 : undefined;
+  },
+  tokenizer(source) {
+    const match = FORMULA_BLOCK.exec(source);
+    if (match?.groups?.tex)
+      return token('formula', match[0], { tex: match.groups.tex, isDisplay: true });
+  },
+};
+
+const footnote: TokenizerExtension = {
+  name: 'footnote',
+  level: 'block',
+  tokenizer(source) {
+    const match = FOOTNOTE.exec(source);
+    if (!match) return;
+    const { label = '', text = '' } = match.groups ?? {};
+    const tokens = this.lexer.blockTokens(text.replace(/^(?: {2,4}|\t)/gm, ''));
+    return token('footnote', match[0], { label, tokens });
+  },
+};
+
+const callout: TokenizerExtension = {
+  name: 'callout',
+  level: 'block',
+  tokenizer(source) {
+    const raw = CALLOUT.exec(source)?.[0] ?? '';
+    const [first = '', ...rest] = raw.replace(/^ {0,3}> ?/gm, '').split('\n');
+    const head = CALLOUT_HEAD.exec(first);
+    if (!head) return;
+    const { type: kind = '', fold = '' } = head.groups ?? {};
+    const title =
+      first.slice(head[0].length) || kind.charAt(0).toUpperCase() + kind.slice(1).toLowerCase();
+    const tokens = this.lexer.blockTokens(rest.join('\n'));
+    return token('callout', raw, { kind, fold, title: this.lexer.inline(title), tokens });
+  },
+};
+
+const inline: TokenizerExtension = {
+  name: 'inline',
+  level: 'inline',
+  start: (source) => /\$|==|!?\[/.exec(source)?.index,
+  tokenizer(source, before) {
+    const link = WIKI_LINK.exec(source);
+    if (link?.groups) {
+      const { embed, title = '', heading, label } = link.groups;
+      return token('wikiLink', link[0], { isEmbed: !!embed, title: title.trim(), heading, label });
+    }
+    const reference = FOOTNOTE_REFERENCE.exec(source);
+    if (reference?.groups?.label)
+      return token('footnoteReference', reference[0], { label: reference.groups.label });
+    if (!mayOpenAfter(before.at(-1)?.raw.at(-1) ?? '')) return;
+
+    const display = DISPLAY_FORMULA.exec(source);
+    const formula = display ?? INLINE_FORMULA.exec(source);
+    if (formula?.groups?.tex)
+      return token('formula', formula[0], { tex: formula.groups.tex, isDisplay: !!display });
+    const highlight = HIGHLIGHT.exec(source);
+    if (highlight?.groups?.text)
+      return token('highlight', highlight[0], {
+        tokens: this.lexer.inlineTokens(highlight.groups.text),
+      });
+  },
+};
+
+/** A parser for the whole syntax. `first` is tried at the start of each block, before all else. */
+export function createParser(...first: TokenizerExtension[]): Marked {
+  return new Marked({
+    gfm: true,
+    breaks: true,
+    extensions: [formulaBlock, footnote, callout, inline, ...first],
+    tokenizer: {
+      // One tilde means "about", as in ~5~10 minutes.
+      del(source, ...rest) {
+        return source.startsWith('~~')
+          ? Tokenizer.prototype.del.call(this, source, ...rest)
+          : undefined;
+      },
+    },
+  });
+}

@@ -1,0 +1,37 @@
+// The syntax that notes add to GFM. The editor's parser uses the same patterns, so that Edit and
+// Preview agree. Each one refuses what ordinary prose holds: prices, shell variables, `a == b`.
+
+export const FRONT_MATTER = /^---\n(?<fields>[\p{L}\w-][\p{L}\w -]*:[^]{0,4000}?)\n---(?:\n|$)/u;
+export const CALLOUT_HEAD = /^\[!(?<type>[a-z-]+)\](?<fold>[+-]?)[ \t]*/i;
+export const DISPLAY_FORMULA = /^\$\$(?<tex>(?:[^$\\]|\\[^])+)\$\$/;
+export const INLINE_FORMULA = /^\$(?![\s$])(?<tex>(?:[^$\\\n`]|\\.)+)(?<!\s)\$(?![\w${])/;
+export const HIGHLIGHT = /^==(?![\s=])(?<text>(?:[^=\n]|=(?!=))+)(?<!\s)==(?![\w=])/;
+export const FOOTNOTE_REFERENCE = /^\[\^(?<label>[^\s[\]]+)\]/;
+export const WIKI_LINK =
+  /^(?<embed>!?)\[\[(?![\s|\]])(?<title>[^[\]|#\n]*?)(?:#(?<heading>[^[\]|\n]*?))?(?:\\?\|(?<label>[^[\]\n]*))?\]\](?!\()/;
+
+/** Formulas and highlights never open in the middle of a word: `US$5`, `x==1`. */
+export function mayOpenAfter(character: string): boolean {
+  return !/[A-Za-z\d=$]/.test(character);
+}
+
+const CALLOUT_TYPES = {
+  green: ['tip', 'hint', 'success', 'check', 'done'],
+  amber: ['warning', 'attention', 'question', 'help', 'faq'],
+  red: ['caution', 'danger', 'error', 'failure', 'fail', 'missing', 'bug'],
+  violet: ['important', 'example'],
+};
+
+export function calloutHue(type: string): string {
+  const hues = Object.entries(CALLOUT_TYPES);
+  return hues.find(([, types]) => types.includes(type.toLowerCase()))?.[0] ?? 'blue';
+}
+
+/** What `#some-heading` and `[[Note#Some heading]]` are compared by. */
+export function slugOf(text: string): string {
+  return text
+    .trim()
+    .toLowerCase()
+    .replace(/[^\p{L}\p{M}\p{N}\s_-]/gu, '')
+    .replace(/\s/g, '-');
+}
