@@ -140,6 +140,17 @@ export interface Editor {
   configure(options: EditorOptions): void;
   /** Waits out IME composition, and is ignored if the user has typed meanwhile. */
   offer(offer: BodyOffer): void;
+  /** Does nothing in Preview. In a read-only note only `find` works. */
+  run(command: EditorCommand): void;
+  /** Links stored files at the cursor. */
+  insertAttachments(attachments: Attachment[]): void;
+  replaceAttachment(oldId: string, attachment: Attachment): void;
+  /** The host's answer for this note or file has changed. */
+  refresh(id: string): void;
+  /** Scrolls to a position from the overview, or to a heading named by a link. */
+  reveal(place: number | string): void;
+  /** The note as a page that needs no other file, in light colours, for printing. */
+  printable(title: string): Promise<string>;
   focus(): void;
   destroy(): void;
 }
@@ -148,8 +159,19 @@ export interface SlidesHost extends ContentHost {
   close(): void;
 }
 
+export interface Slides {
+  refresh(id: string): void;
+  destroy(): void;
+}
+
 export interface DrawingHost {
   /** Store it as a new attachment, then close. If this rejects, the canvas says so and stays. */
   save(file: { name: string; mime: string; svg: string }): Promise<void>;
   close(): void;
+}
+
+export interface Drawing {
+  /** For Back: closes, after asking if there are changes to lose. */
+  requestClose(): void;
+  destroy(): void;
 }

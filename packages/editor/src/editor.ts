@@ -1,93 +1,172 @@
-import { defaultKeymap, history, historyKeymap } from '@codemirror/commands';
-import { markdown, markdownLanguage } from '@codemirror/lang-markdown';
-import { Compartment, EditorState, type Extension } from '@codemirror/state';
-import { EditorView, keymap, placeholder } from '@codemirror/view';
-import { renderHtml } from '@shn/markdown';
-import type { Editor, EditorHost, EditorOptions } from './contract';
-import { bodySync, offerBody } from './writing/offers';
+import { type ParsedNote, parseNote, sectionOf } from '@shn/markdown';
+import type { ContentContext } from './content/content';
+import { Items } from './content/items';
+import { interceptLinks } from './content/links';
+import type { Editor, EditorHost, EditorMode, EditorOptions, LinkTarget } from './contract';
+import { createOverviewer } from './preview/overview';
+import { Preview } from './preview/preview';
+import { ScrollSync } from './preview/scroll-sync';
+import { printableHtml } from './print/document';
+import { EDITOR_STYLES } from './styles';
+import { element } from './ui/element';
+import { applyAppearance, mountSurface } from './ui/surface';
+import { insertAttachments, replaceAttachment } from './writing/attachments';
+import { commandsFor } from './writing/commands/index';
+import { tickTask } from './writing/commands/task';
+import { offerBody } from './writing/offers';
+import { createSourceView, reconfigure, type SourceSetup } from './writing/view';
 
-const STYLES = `
-.shn-editor { display: flex; height: 100%; width: 100%; background: var(--page); color: var(--text); font: var(--size)/1.6 system-ui, sans-serif; }
-.shn-editor > * { flex: 1; min-width: 0; }
-.shn-editor .cm-editor { outline: none; }
-.shn-editor .cm-scroller { font: inherit; }
-.shn-editor .cm-content, .shn-editor [role=document] { padding: 8px max(var(--gutter), (100% - var(--measure)) / 2); caret-color: var(--accent); }
-.shn-editor .cm-line { padding: 0; }
-.shn-editor [role=document] { overflow: auto; }
-.shn-editor a { color: var(--accent); }
-.shn-editor[data-mode=edit] [role=document], .shn-editor[data-mode=preview] .cm-editor { display: none !important; }
-`;
+/** Long enough for the keystroke to be painted first. */
+const PREVIEW_DELAY_MS = 40;
+const OVERVIEW_DELAY_MS = 400;
+const OWN_FRAGMENT = '#note-';
 
-function configurable({ readOnly, labels }: EditorOptions): Extension {
-  return [
-    EditorState.readOnly.of(readOnly),
-    EditorView.contentAttributes.of({ 'aria-label': labels.body }),
-    placeholder(labels.placeholder),
-  ];
-}
+const sideOf = (mode: EditorMode) => (mode === 'preview' ? 'preview' : 'source');
+/** The options that rendered content depends on. */
+const lookOf = ({ palette, labels, readOnly }: EditorOptions) =>
+  JSON.stringify([palette, labels, readOnly]);
 
 /** Fills `parent` with an editor that scrolls inside it. */
 export function createEditor(
   parent: HTMLElement,
   body: string,
-  options: EditorOptions,
+  initial: EditorOptions,
   host: EditorHost,
 ): Editor {
-  const root = parent.appendChild(document.createElement('div'));
-  root.className = 'shn-editor';
-  const style = document.head.appendChild(document.createElement('style'));
-  style.textContent = STYLES;
-  const settings = new Compartment();
-  const preview = document.createElement('div');
-  preview.setAttribute('role', 'document');
-  preview.addEventListener('click', (event) => {
-    const link = (event.target as Element).closest('a');
-    if (!link) return;
-    event.preventDefault();
-    if (link.getAttribute('href')) host.openLink({ kind: 'url', url: link.href });
+  const root = mountSurface(parent, 'shn-editor', EDITOR_STYLES);
+  const panes = root.appendChild(element('div', { class: 'shn-panes' }));
+  const [items, allowedImages, overviewOf] = [
+    new Items(host),
+    new Set<string>(),
+    createOverviewer(),
+  ];
+  const contextFor = (options: EditorOptions): ContentContext => ({
+    options,
+    items,
+    allowedImages,
+    editDrawing: options.readOnly ? undefined : (drawing) => host.editDrawing(drawing),
   });
-  const view: EditorView = new EditorView({
-    parent: root,
-    doc: body,
-    extensions: [
-      settings.of([]),
-      history(),
-      markdown({ base: markdownLanguage }),
-      keymap.of([...defaultKeymap, ...historyKeymap]),
-      EditorView.lineWrapping,
-      bodySync(host),
-      EditorView.updateListener.of(({ docChanged, transactions }) => {
-        if (root.dataset.mode === 'edit') return;
-        if (docChanged || transactions.some(({ reconfigured }) => reconfigured))
-          preview.innerHTML = renderHtml(view.state.doc.toString());
-      }),
-    ],
-  });
-  root.append(preview);
+  let [options, context] = [initial, contextFor(initial)];
+  let parsed: ParsedNote | undefined;
+  let previewTimer: number | undefined;
+  let overviewTimer: number | undefined;
 
-  function configure(next: EditorOptions): void {
-    const { page, text, accent } = next.palette;
-    const sizes = {
-      size: `${next.fontSize}px`,
-      measure: `${next.measure}px`,
-      gutter: `${next.gutter}px`,
-    };
-    for (const [name, value] of Object.entries({ page, text, accent, ...sizes }))
-      root.style.setProperty(`--${name}`, value);
-    root.dataset.mode = next.mode;
-    preview.setAttribute('aria-label', next.labels.preview);
-    view.dispatch({ effects: settings.reconfigure(configurable(next)) });
+  const preview = new Preview({
+    context: () => context,
+    canTick: () => !options.readOnly,
+    tick(position) {
+      tickTask(view, position);
+      showPreview();
+    },
+  });
+  const setup: SourceSetup = {
+    body,
+    host,
+    options: () => options,
+    context: () => context,
+    openLink,
+    onChange() {
+      if (options.mode === 'preview') showPreview();
+      else previewTimer ??= window.setTimeout(showPreview, PREVIEW_DELAY_MS);
+      scheduleOverview();
+    },
+  };
+  applyOptions();
+  const view = createSourceView(panes, setup);
+  const scrolling = new ScrollSync(view, preview, () => options.mode === 'split');
+  panes.append(preview.element);
+  interceptLinks(root, openLink);
+  showPreview();
+  scheduleOverview();
+
+  function currentNote(): ParsedNote {
+    return (parsed = parseNote(view.state.doc.toString(), parsed));
   }
 
-  configure(options);
+  function showPreview(): void {
+    clearTimeout(previewTimer);
+    previewTimer = undefined;
+    if (options.mode === 'edit') return;
+    preview.show(currentNote());
+    preview.whenComplete(() => scrolling.align());
+  }
+
+  function scheduleOverview(): void {
+    clearTimeout(overviewTimer);
+    overviewTimer = window.setTimeout(
+      () => host.onOverview(overviewOf(currentNote())),
+      OVERVIEW_DELAY_MS,
+    );
+  }
+
+  function applyOptions(): void {
+    applyAppearance(root, options);
+    root.dataset.mode = options.mode;
+    root.style.setProperty('--measure', `${options.measure}px`);
+    root.style.setProperty('--gutter', `${options.gutter}px`);
+    preview.element.setAttribute('aria-label', options.labels.preview);
+  }
+
+  function reveal(place: number | string): void {
+    const position =
+      typeof place === 'number'
+        ? Math.min(place, view.state.doc.length)
+        : sectionOf(currentNote(), place)[0]?.from;
+    if (position !== undefined) scrolling.scrollTo(sideOf(options.mode), position);
+  }
+
+  function openLink(target: LinkTarget): void {
+    if (target.kind !== 'url' || !target.url.startsWith('#')) {
+      host.openLink(target);
+      return;
+    }
+    const anchor =
+      options.mode === 'edit'
+        ? null
+        : preview.element.querySelector(`#${CSS.escape(target.url.slice(1))}`);
+    if (anchor)
+      preview.element.scrollTop +=
+        anchor.getBoundingClientRect().top - preview.element.getBoundingClientRect().top;
+    else reveal(target.url.replace(OWN_FRAGMENT, ''));
+  }
+
   return {
-    configure,
+    configure(next) {
+      if (JSON.stringify(next) === JSON.stringify(options)) return;
+      const top =
+        next.mode === options.mode ? undefined : scrolling.topPosition(sideOf(options.mode));
+      if (lookOf(next) !== lookOf(options)) {
+        context = contextFor(next);
+        preview.invalidate();
+      }
+      options = next;
+      applyOptions();
+      reconfigure(view, setup);
+      showPreview();
+      if (top !== undefined) reveal(top);
+    },
     offer: (offer) => offerBody(view, offer),
+    run(command) {
+      if (options.mode === 'preview') return;
+      view.focus();
+      commandsFor(options.labels)[command](view);
+    },
+    insertAttachments(attachments) {
+      if (!options.readOnly) insertAttachments(view, attachments);
+    },
+    replaceAttachment(oldId, attachment) {
+      if (!options.readOnly) replaceAttachment(view, oldId, attachment);
+    },
+    refresh: (id) => void items.refresh(id, root).then(() => view.requestMeasure()),
+    reveal,
+    printable: (title) => printableHtml(title, view.state.doc.toString(), context),
     focus: () => view.focus(),
     destroy() {
+      clearTimeout(previewTimer);
+      clearTimeout(overviewTimer);
+      preview.destroy();
       view.destroy();
       root.remove();
-      style.remove();
     },
   };
 }

@@ -1,2 +1,5 @@
-export type * from './contract';
+export * from './contract';
+export { createDrawing } from './drawing/drawing';
 export { createEditor } from './editor';
+export { printHtml } from './print/dialog';
+export { createSlides } from './slides/slides';

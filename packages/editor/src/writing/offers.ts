@@ -1,21 +1,13 @@
-import { Annotation, type ChangeSpec, type Extension, Transaction } from '@codemirror/state';
+import { Annotation, type Extension, Transaction } from '@codemirror/state';
 import { EditorView, ViewPlugin } from '@codemirror/view';
-import type { BodyOffer } from '../contract';
+import { changeBetween } from '@shn/markdown';
+import type { BodyOffer, EditorHost } from '../contract';
 
 /** Marks a change that came from elsewhere, with the id of its offer. */
-export const followedOffer = Annotation.define<number>();
+const followedOffer = Annotation.define<number>();
 
 /** CodeMirror reads the last of a composition from the DOM shortly after the event. */
 const COMPOSITION_SETTLES_MS = 60;
-
-/** One change that leaves the common start and end alone, so that the cursor keeps its place. */
-function changeBetween(before: string, after: string): ChangeSpec {
-  const shorter = Math.min(before.length, after.length);
-  let [start, end] = [0, 0];
-  while (start < shorter && before[start] === after[start]) start++;
-  while (end < shorter - start && before.at(-1 - end) === after.at(-1 - end)) end++;
-  return { from: start, to: before.length - end, insert: after.slice(start, after.length - end) };
-}
 
 class OfferQueue {
   private waiting: BodyOffer[] = [];
@@ -34,8 +26,8 @@ class OfferQueue {
 
   private follow(): void {
     clearTimeout(this.timer);
-    if (this.view.composing) {
-      this.timer = setTimeout(() => this.follow(), COMPOSITION_SETTLES_MS);
+    if (this.view.compositionStarted) {
+      this.timer = window.setTimeout(() => this.follow(), COMPOSITION_SETTLES_MS);
       return;
     }
     for (const { id, replaces, body } of this.waiting.splice(0)) {
@@ -56,10 +48,7 @@ class OfferQueue {
 const offerQueue = ViewPlugin.fromClass(OfferQueue);
 
 /** Reports the user's changes, and the offers that were taken, in order. */
-export function bodySync(host: {
-  onChange(body: string): void;
-  onFollow(offerId: number): void;
-}): Extension {
+export function bodySync(host: EditorHost): Extension {
   return [
     offerQueue,
     EditorView.updateListener.of(({ transactions }) => {

@@ -1,0 +1,94 @@
+import { FORMULA_LIMITS } from '@shn/markdown';
+import type Katex from 'katex';
+import type { Mermaid } from 'mermaid';
+import type { ContentOptions, EditorPalette } from '../contract';
+import { element } from '../ui/element';
+import { loadVendorFile } from './vendor';
+
+// These globals exist once their scripts have loaded.
+declare const katex: typeof Katex;
+declare const mermaid: Mermaid;
+
+const DIAGRAM_FONT_SIZE = 16;
+
+function failure(summary: string, error: unknown, source: string): HTMLElement {
+  const cause = error instanceof Error ? error.message : String(error);
+  return element(
+    'span',
+    { class: 'shn-failure' },
+    element('b', {}, summary),
+    element('span', {}, cause),
+    element('code', {}, source),
+  );
+}
+
+export async function showFormula(
+  slot: HTMLElement,
+  { vendorUrl, labels }: ContentOptions,
+): Promise<void> {
+  const tex = slot.textContent;
+  try {
+    await Promise.all(['katex.js', 'katex.css'].map((name) => loadVendorFile(vendorUrl + name)));
+    katex.render(tex, slot, { ...FORMULA_LIMITS, displayMode: slot.matches('.formula-display') });
+  } catch (error) {
+    slot.replaceChildren(failure(labels.formulaFailed, error, tex));
+  }
+}
+
+function diagramColours({
+  isDark,
+  page,
+  inset,
+  text,
+  muted,
+  line,
+  accent,
+  accentWash,
+}: EditorPalette) {
+  return {
+    darkMode: isDark,
+    background: page,
+    textColor: text,
+    lineColor: muted,
+    primaryColor: accentWash,
+    primaryTextColor: text,
+    primaryBorderColor: accent,
+    secondaryColor: line,
+    tertiaryColor: inset,
+    edgeLabelBackground: page,
+    noteBkgColor: inset,
+    noteTextColor: text,
+    noteBorderColor: line,
+    useGradient: false,
+    dropShadow: 'none',
+  };
+}
+
+/** The diagram is shown as an image, so that it can neither run, fetch nor style anything. */
+export async function showDiagram(
+  slot: HTMLElement,
+  { vendorUrl, labels, palette }: ContentOptions,
+): Promise<void> {
+  const source = slot.textContent;
+  try {
+    await loadVendorFile(`${vendorUrl}mermaid.js`);
+    mermaid.initialize({
+      startOnLoad: false,
+      securityLevel: 'stricter',
+      suppressErrorRendering: true,
+      theme: 'base',
+      themeVariables: diagramColours(palette),
+    });
+    const { svg } = await mermaid.render('diagram', source);
+    const width = Number(/viewBox="\S+ \S+ (\S+)/.exec(svg)?.[1]);
+    const image = element('img', {
+      alt: source,
+      src: `data:image/svg+xml,${encodeURIComponent(svg)}`,
+      style: `width: ${width / DIAGRAM_FONT_SIZE}em`,
+    });
+    await image.decode();
+    slot.replaceWith(element('figure', { class: 'diagram' }, image));
+  } catch (error) {
+    slot.replaceWith(element('figure', {}, failure(labels.diagramFailed, error, source)));
+  }
+}

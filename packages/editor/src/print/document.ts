@@ -1,0 +1,82 @@
+import { escapeHtml, renderHtml } from '@shn/markdown';
+import { type ContentContext, showContent } from '../content/content';
+import { readUrl } from '../content/read-url';
+import { CONTENT_STYLES } from '../content/styles';
+import type { EditorPalette } from '../contract';
+import { element } from '../ui/element';
+import { applyAppearance, surfaceStyles } from '../ui/surface';
+
+const PAPER: EditorPalette = {
+  isDark: false,
+  page: '#FFFFFF',
+  inset: '#F5F3EF',
+  text: '#23211E',
+  muted: '#6B665E',
+  line: '#E6E2DA',
+  accent: '#B4451F',
+  accentWash: '#FBEBE3',
+  danger: '#B3261E',
+};
+const PRINT_FONT_SIZE = 14;
+const POLICY =
+  "default-src 'none'; style-src 'unsafe-inline'; font-src data:; img-src data: https: http:";
+
+const PRINT_STYLES = `
+@page { margin: 20mm 18mm; }
+body { margin: 0; }
+.shn-print.shn-note { contain: none; orphans: 3; widows: 3; print-color-adjust: exact; -webkit-print-color-adjust: exact; }
+.shn-print.shn-note > header { margin-bottom: 0.7em; font-size: 2em; font-weight: 600; line-height: 1.2; letter-spacing: -0.02em; }
+.shn-print :is(h1, h2, h3, h4, h5, h6, summary) { break-after: avoid; break-inside: avoid; }
+.shn-print :is(pre, tr, img, figure, .callout, .formula-display, .footnote, .shn-failure) { break-inside: avoid; }
+.shn-print.shn-note pre { white-space: pre-wrap; overflow-wrap: anywhere; }
+.shn-print.shn-note :is(pre, .table-frame, .formula-display) { overflow: visible; }
+.shn-print :is(td, th) { overflow-wrap: anywhere; }
+.shn-print img { max-height: 220mm; object-fit: contain; }
+`;
+
+async function dataUrlOf(url: string): Promise<string> {
+  const blob = await readUrl(url);
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(new Error(`Could not read ${url}`));
+    reader.readAsDataURL(blob);
+  });
+}
+
+/** Only the remote images that the reader has asked for are left to fetch. */
+export async function printableHtml(
+  title: string,
+  body: string,
+  context: ContentContext,
+): Promise<string> {
+  const options = { ...context.options, palette: PAPER, fontSize: PRINT_FONT_SIZE };
+  const page = element('article', { class: 'shn-surface shn-note shn-print' });
+  applyAppearance(page, options);
+  await showContent(page, renderHtml(body), { ...context, options, editDrawing: undefined });
+  if (title)
+    page.prepend(element('header', { dir: 'auto', role: 'heading', 'aria-level': '1' }, title));
+
+  for (const control of page.querySelectorAll('.shn-button, .shn-chip u, audio, video'))
+    control.remove();
+  for (const folded of page.querySelectorAll('details')) folded.open = true;
+  for (const image of page.querySelectorAll<HTMLImageElement>(
+    '.shn-picture > img:not([src^="data:"])',
+  ))
+    image.src = await dataUrlOf(image.src);
+  const formulaStyles = page.querySelector('.katex')
+    ? await (await readUrl(`${options.vendorUrl}katex.css`)).text()
+    : '';
+
+  return `<!doctype html>
+<html>
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${POLICY}">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${escapeHtml(title)}</title>
+<style>${formulaStyles}${surfaceStyles(CONTENT_STYLES + PRINT_STYLES)}</style>
+</head>
+<body>${page.outerHTML}</body>
+</html>`;
+}

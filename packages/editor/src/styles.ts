@@ -1,0 +1,90 @@
+import { CONTENT_STYLES } from './content/styles';
+
+const LAYOUT = `
+.shn-editor { container-type: inline-size; }
+.shn-panes { display: flex; height: 100%; --side: max(var(--gutter), (100% - var(--measure)) / 2); }
+.shn-panes > * { flex: 1 1 0; min-width: 0; min-height: 0; }
+.shn-preview { position: relative; overflow: auto; outline: none; }
+.shn-editor .shn-page, .shn-editor .cm-content.shn-note { padding: 8px var(--side) 96px; }
+.shn-page > :first-child > :first-child { margin-top: 0; }
+.shn-page input:enabled { cursor: pointer; }
+.shn-editor input[type=checkbox]::after { content: ''; position: absolute; inset: -0.35em -0.5em -0.35em -1.2em; }
+.shn-editor[data-mode=edit] .shn-preview, .shn-editor[data-mode=preview] .shn-panes > .cm-editor { display: none !important; }
+.shn-editor[data-mode=split] .shn-preview { border-inline-start: 1px solid var(--line); overflow-anchor: none; }
+@container (max-width: 600px) {
+  .shn-panes { flex-direction: column; }
+  .shn-editor[data-mode=split] .shn-preview { border-inline-start: 0; border-top: 1px solid var(--line); }
+}
+`;
+
+const SOURCE = `
+.cm-editor.cm-focused { outline: none; }
+.cm-editor .cm-scroller { font: inherit; }
+.cm-editor .cm-content.shn-note { min-width: 0; contain: none; caret-color: var(--accent); }
+.cm-content ::selection { background: color-mix(in srgb, var(--accent) 24%, transparent); }
+.cm-editor .cm-dropCursor { border-color: var(--accent); }
+.cm-editor .cm-line { padding: 0; padding-inline: calc(var(--inside, 0em) + var(--hang, 0em)) var(--inside, 0em); }
+.cm-editor .cm-placeholder { color: var(--muted); }
+.cm-mark, .cm-attaching { color: var(--muted); font-weight: 400; }
+.cm-line.cm-heading { padding-block: 0.4em 0.1em; font-weight: 600; line-height: 1.3; }
+.cm-line.cm-heading:first-child { padding-top: 0; }
+.cm-h1 { font-size: 1.55em; letter-spacing: -0.015em; }
+.cm-h2 { font-size: 1.28em; letter-spacing: -0.01em; }
+.cm-h3 { font-size: 1.1em; }
+.cm-emphasis { font-style: italic; }
+.cm-strong { font-weight: 600; }
+.cm-struck { color: var(--muted); text-decoration: line-through; }
+.cm-highlighted { padding-block: 0.05em; border-radius: 0.2em; background: var(--marker); }
+.cm-highlighted .cm-mark { color: inherit; }
+.cm-inline-code { padding: 0.12em 0.3em; border-radius: 0.3em; background: var(--inset); }
+.cm-inline-code, .cm-tex, .cm-code, .cm-table, .cm-front-matter { font-family: var(--mono); font-size: 0.86em; }
+.cm-tex { color: var(--violet); }
+.cm-front-matter, .cm-done { color: var(--muted); }
+.cm-footnote { color: var(--accent); font-size: 0.78em; line-height: 0; vertical-align: 0.35em; }
+.cm-link { color: var(--accent); }
+.cm-link[data-ready] { cursor: pointer; text-decoration: underline; text-decoration-color: color-mix(in srgb, currentColor 40%, transparent); text-underline-offset: 0.18em; }
+.cm-line.cm-code { --inside: 1.1em; background: var(--inset); direction: ltr; }
+.cm-line.cm-callout { --inside: 1em; background: color-mix(in srgb, var(--hue) 9%, var(--page)); }
+.cm-line:is(.cm-code, .cm-callout).cm-first { padding-top: 0.6em; border-start-start-radius: 9px; border-start-end-radius: 9px; }
+.cm-line:is(.cm-code, .cm-callout).cm-last { padding-bottom: 0.6em; border-end-start-radius: 9px; border-end-end-radius: 9px; }
+.cm-callout-title { color: var(--hue); font-weight: 600; }
+.cm-callout-type { display: inline-block; text-transform: lowercase; }
+.cm-callout-type::first-letter { text-transform: uppercase; }
+.cm-line.cm-quote { --inside: 0.9em; border-inline-start: 3px solid var(--line); color: var(--muted); }
+.cm-rule { background: linear-gradient(var(--line), var(--line)) center / 100% 1px no-repeat; }
+.cm-item { --hang: calc(var(--depth) * 1.6em); text-indent: calc(-1 * var(--hang)); }
+.cm-item * { text-indent: 0; }
+.cm-list-mark { display: inline-block; box-sizing: border-box; min-width: var(--hang); color: var(--muted); text-align: end; white-space: pre; }
+.cm-bullet { padding-inline-end: 0.85em; }
+.cm-task input { margin-inline-start: 0; cursor: pointer; }
+.cm-rendered { white-space: normal; }
+.cm-rendered:not(.cm-rendered-block) > :is(p, [dir]), .cm-rendered:not(.cm-rendered-block) > [dir] > p { display: inline; }
+.cm-rendered-block { display: flow-root; contain: inline-size; }
+.cm-rendered-block > *, .cm-rendered .formula-display { margin-bottom: 0; }
+.cm-rendered:has(.shn-embed), .cm-rendered-beside { display: inline-block; width: 100%; vertical-align: top; }
+.cm-content.cm-plain { font-family: var(--mono); font-size: 0.92em; }
+.cm-content.cm-plain * { font-size: 1em; letter-spacing: 0; vertical-align: baseline; }
+.cm-plain .cm-item { --hang: 0em; }
+`;
+
+const PANELS = `
+.cm-editor .cm-panels { z-index: 1; border-color: var(--line); background: var(--page); color: inherit; }
+.cm-find { padding: 0 calc(var(--side) - 10px) 4px var(--side); font-size: 0.94em; }
+.cm-find > div { display: flex; align-items: center; }
+.cm-find label { display: flex; flex: 1; gap: 8px; align-items: center; min-width: 0; height: 36px; margin-inline-end: 4px; padding: 0 10px; border-radius: 9px; background: var(--inset); }
+.cm-find label:focus-within { box-shadow: inset 0 0 0 1.5px var(--accent); }
+.cm-find label input, .cm-find label input:focus-visible { flex: 1; width: 0; padding: 0; border: 0; outline: 0; background: none; color: inherit; font: inherit; font-size: max(1em, 16px); }
+.cm-find output, .cm-find ::placeholder { color: var(--muted); font-variant-numeric: tabular-nums; }
+.cm-editor .cm-searchMatch { border-radius: 2px; background: var(--marker); }
+.cm-editor .cm-searchMatch-selected { outline: 2px solid var(--accent); }
+.cm-editor .cm-tooltip.cm-tooltip-autocomplete { overflow: hidden; border: 1px solid var(--line); border-radius: 10px; background: var(--page); box-shadow: 0 8px 24px rgb(0 0 0 / 0.14); }
+.cm-editor .cm-tooltip.cm-tooltip-autocomplete > ul { max-width: min(420px, 90vw); max-height: 242px; padding: 4px; font: inherit; }
+.cm-editor .cm-tooltip.cm-tooltip-autocomplete > ul > li { padding: 0 12px; border-radius: 7px; line-height: 44px; }
+.cm-editor .cm-tooltip.cm-tooltip-autocomplete > ul > li[aria-selected] { background: var(--accentWash); color: var(--text); }
+.cm-editor .cm-completionDetail { margin-inline-start: 0.8em; color: var(--accent); font-size: 0.86em; font-style: normal; }
+`;
+
+/** Puts `.shn-editor` before each rule, which outweighs CodeMirror's own theme. */
+const scoped = (rules: string) => rules.replace(/^(?=\.)/gm, '.shn-editor ');
+
+export const EDITOR_STYLES = CONTENT_STYLES + LAYOUT + scoped(SOURCE + PANELS);

@@ -1,0 +1,51 @@
+import { element, svgElement } from './element';
+
+/** Outlines on a 24-unit grid, drawn to sit beside the app's icons. */
+const ICONS = {
+  up: 'M6 15l6-6 6 6',
+  down: 'M6 9l6 6 6-6',
+  left: 'M15 6l-6 6 6 6',
+  right: 'M9 6l6 6-6 6',
+  close: 'M6 6l12 12M18 6L6 18',
+  check: 'M5 12.5l4.5 4.5L19 7.5',
+  copy: 'M9 9h11v11H9zM5 15H4V4h11v1',
+  file: 'M6 3h8l5 5v13H6zM14 3v5h5',
+  image: 'M4 5h16v14H4zM4 16l5-5 8 8M15.5 9.5h.01',
+  matchCase: 'M2.5 17L7 6l4.5 11M4 13.5h6M21 10.5V17M21 13.750a3.25 3.25 0 1 0 0 .01',
+  pen: 'M4 20l1-4.5L16.5 4 20 7.5 8.5 19zM14 6.5l3.5 3.5',
+  eraser: 'M20 20H8l-4.5-4.5L14 5l6.5 6.5L12 20M8 11l6.5 6.5',
+  undo: 'M8 5L4 9l4 4M4 9h10.5a5 5 0 0 1 0 10H10',
+  redo: 'M16 5l4 4-4 4M20 9H9.5a5 5 0 0 0 0 10H14',
+};
+
+export type IconName = keyof typeof ICONS;
+
+export function icon(name: IconName): SVGSVGElement {
+  return svgElement(
+    'svg',
+    { class: 'shn-icon', viewBox: '0 0 24 24', 'aria-hidden': 'true' },
+    svgElement('path', { d: ICONS[name] }),
+  );
+}
+
+export function textButton(label: string, onPress: () => void): HTMLButtonElement {
+  const button = element('button', { type: 'button', class: 'shn-button' }, label);
+  button.addEventListener('click', onPress);
+  return button;
+}
+
+export function setFace(button: HTMLButtonElement, face: IconName | Element, label: string): void {
+  button.replaceChildren(typeof face === 'string' ? icon(face) : face);
+  button.title = label;
+  button.setAttribute('aria-label', label);
+}
+
+export function iconButton(
+  face: IconName | Element,
+  label: string,
+  onPress: () => void,
+): HTMLButtonElement {
+  const button = textButton('', onPress);
+  setFace(button, face, label);
+  return button;
+}

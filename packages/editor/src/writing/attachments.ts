@@ -1,0 +1,101 @@
+import { isolateHistory } from '@codemirror/commands';
+import { type Extension, StateEffect, StateField } from '@codemirror/state';
+import { Decoration, type DecorationSet, EditorView, WidgetType } from '@codemirror/view';
+import type { Attachment, EditorHost } from '../contract';
+import { element } from '../ui/element';
+import { attachmentLink } from './link-text';
+
+/** Holds the place of a file that the host is still storing. It is no part of the text. */
+class Placeholder extends WidgetType {
+  constructor(private readonly label: string) {
+    super();
+  }
+
+  toDOM(): HTMLElement {
+    return element('span', { class: 'cm-attaching', role: 'status' }, this.label);
+  }
+}
+
+const hold = StateEffect.define<{ at: number; widget: Placeholder }>();
+const release = StateEffect.define<Placeholder>();
+
+/** Positions, not decorations, which would be dropped with the text around them. */
+const places = StateField.define<{ at: number; widget: Placeholder }[]>({
+  create: () => [],
+  update: (held, { changes, effects }) => [
+    ...held
+      .filter(
+        ({ widget }) => !effects.some((effect) => effect.is(release) && effect.value === widget),
+      )
+      .map(({ at, widget }) => ({ at: changes.mapPos(at), widget })),
+    ...effects.flatMap((effect) => (effect.is(hold) ? effect.value : [])),
+  ],
+  provide: (field) =>
+    EditorView.decorations.from(field, (held): DecorationSet =>
+      Decoration.set(
+        held.map(({ at, widget }) => Decoration.widget({ widget }).range(at)),
+        true,
+      ),
+    ),
+});
+
+export const attachmentPlaces: Extension = places;
+
+/** Each link gets a line of its own, and a cursor that was there moves below it. */
+export function insertAttachments(
+  view: EditorView,
+  attachments: Attachment[],
+  at = view.state.selection.main.to,
+): void {
+  const { state } = view;
+  if (attachments.length === 0) return;
+  const line = state.doc.lineAt(at);
+  const startsLine = /^[\s>]*(?:(?:[-*+]|\d+[.)]) (?:\[[ xX]\] )?)?$/.test(
+    line.text.slice(0, at - line.from),
+  );
+  const insert = `${startsLine ? '' : '\n'}${attachments.map(attachmentLink).join('\n')}\n`;
+  const followsCursor = state.selection.main.to === at;
+  view.dispatch({
+    changes: { from: at, insert },
+    selection: followsCursor ? { anchor: at + insert.length } : undefined,
+    scrollIntoView: followsCursor,
+    annotations: isolateHistory.of('full'),
+    userEvent: 'input',
+  });
+}
+
+/** Hands files to the host, and links them where they landed, however the text has moved since. */
+export async function attachFiles(
+  view: EditorView,
+  files: File[],
+  at: number,
+  host: EditorHost,
+  label: string,
+): Promise<void> {
+  const widget = new Placeholder(label);
+  view.dispatch({ effects: hold.of({ at, widget }) });
+  const attached: Attachment[] = [];
+  try {
+    for (const file of files) {
+      const attachment = await host.attachFile(file);
+      if (attachment) attached.push(attachment);
+    }
+  } finally {
+    const place = view.state.field(places).find((held) => held.widget === widget);
+    view.dispatch({ effects: release.of(widget) });
+    insertAttachments(view, attached, place?.at);
+  }
+}
+
+/** Points every link to one attachment at another. If none is left, the new one is inserted. */
+export function replaceAttachment(view: EditorView, oldId: string, attachment: Attachment): void {
+  const changes = [...view.state.doc.toString().matchAll(/:\/([0-9a-z-]+)/g)]
+    .filter(([, id]) => id === oldId)
+    .map(({ index, 0: address }) => ({
+      from: index,
+      to: index + address.length,
+      insert: `:/${attachment.id}`,
+    }));
+  if (changes.length === 0) insertAttachments(view, [attachment]);
+  else view.dispatch({ changes, annotations: isolateHistory.of('full'), userEvent: 'input' });
+}

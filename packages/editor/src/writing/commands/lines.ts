@@ -1,0 +1,138 @@
+import { insertNewlineContinueMarkupCommand } from '@codemirror/lang-markdown';
+import type { ChangeSpec, EditorState, Line, TransactionSpec } from '@codemirror/state';
+import type { Command } from '@codemirror/view';
+import type { SyntaxNode } from '@lezer/common';
+import { enclosing } from '../language';
+import { editCommand } from './edit';
+
+const PREFIX = /^(?<lead>[ \t>]*)(?<mark>#{1,6} |(?:[-*+]|\d+[.)]) (?:\[[ xX]\] )?)?/;
+
+function selectedLines({ doc, selection: { main } }: EditorState): Line[] {
+  const [first, last] = [
+    doc.lineAt(main.from).number,
+    doc.lineAt(Math.max(main.from, main.to - 1)).number,
+  ];
+  return Array.from({ length: last - first + 1 }, (_, index) => doc.line(first + index));
+}
+
+/** The cursor ends up after a mark that is inserted where it stands. */
+function keepingSelection(state: EditorState, specs: ChangeSpec): TransactionSpec {
+  const changes = state.changes(specs);
+  return { changes, selection: state.selection.map(changes, 1) };
+}
+
+/** Gives each selected line the mark that `next` picks, knowing the marks of them all. */
+function setMarks(next: (marks: string[], index: number) => string): Command {
+  return editCommand((state) => {
+    const all = selectedLines(state);
+    const lines = all
+      .filter(({ text }) => all.length === 1 || text.trim())
+      .map(({ from, text }) => {
+        const { lead = '', mark = '' } = PREFIX.exec(text)?.groups ?? {};
+        return { from: from + lead.length, mark };
+      });
+    const marks = lines.map(({ mark }) => mark);
+    return keepingSelection(
+      state,
+      lines.map(({ from, mark }, index) => ({
+        from,
+        to: from + mark.length,
+        insert: next(marks, index),
+      })),
+    );
+  });
+}
+
+function toggleMarks(pattern: RegExp, markAt: (index: number) => string): Command {
+  return setMarks((marks, index) => {
+    const own = marks[index] ?? '';
+    if (!pattern.test(own)) return markAt(index);
+    return marks.every((mark) => pattern.test(mark)) ? '' : own;
+  });
+}
+
+export const toggleList = toggleMarks(/^[-*+] $/, () => '- ');
+export const toggleNumberedList = toggleMarks(/^\d+[.)] $/, (index) => `${index + 1}. `);
+export const toggleTask = toggleMarks(/\] $/, () => '- [ ] ');
+
+/** Steps through three levels, then back to text. */
+export const cycleHeading = setMarks(([mark = '']) => {
+  if (!mark.startsWith('#')) return '# ';
+  return mark.length > '## '.length ? '' : `#${mark}`;
+});
+
+export const toggleQuote = editCommand((state) => {
+  const lines = selectedLines(state);
+  const isQuoted = lines.every(({ text }) => text.startsWith('>'));
+  return keepingSelection(
+    state,
+    lines.map(({ from, text }) =>
+      isQuoted ? { from, to: from + (text.startsWith('> ') ? 2 : 1) } : { from, insert: '> ' },
+    ),
+  );
+});
+
+/** Moves list items, with all that is under them, below the item before or out of their parent. */
+function shiftItems(isInward: boolean): Command {
+  return editCommand((state) => {
+    const { doc } = state;
+    const lines = selectedLines(state);
+    const itemOn = (line?: Line) => line && enclosing(state, line.to, 'ListItem');
+    const [item, lastItem] = [itemOn(lines[0]), itemOn(lines.at(-1))];
+    const markOf = (node?: SyntaxNode | null) =>
+      node?.name === 'ListItem' ? node.getChild('ListMark') : null;
+    const mark = markOf(item);
+    if (!item || !mark) return undefined;
+
+    let previous = item.prevSibling;
+    while (previous?.name === 'QuoteMark') previous = previous.prevSibling;
+    const anchor = markOf(isInward ? previous : item.parent?.parent);
+    if (!anchor) return {};
+    const columnOf = (position: number) => position - doc.lineAt(position).from;
+    const [column, wanted] = [
+      columnOf(mark.from),
+      isInward ? columnOf(anchor.to) + 1 : columnOf(anchor.from),
+    ];
+
+    const changes: ChangeSpec[] = [];
+    for (
+      let number = doc.lineAt(mark.from).number;
+      number <= doc.lineAt(Math.max(item.to, lastItem?.to ?? 0)).number;
+      number++
+    ) {
+      const { from, text } = doc.line(number);
+      const [, quotes = '', spaces = ''] = /^((?:\s*> ?)*)(\s*)/.exec(text) ?? [];
+      const start = from + quotes.length;
+      if (!text.trim()) continue;
+      changes.push(
+        wanted > column
+          ? { from: start, insert: ' '.repeat(wanted - column) }
+          : { from: start, to: start + Math.min(spaces.length, column - wanted) },
+      );
+    }
+    // The item goes on from the one that it now follows. A new inner list must start at 1.
+    if (/\d/.test(state.sliceDoc(mark.from, mark.to))) {
+      const follows = isInward ? markOf(previous?.getChild('OrderedList')?.lastChild) : anchor;
+      const number = (follows && parseInt(state.sliceDoc(follows.from, follows.to))) || 0;
+      changes.push({ from: mark.from, to: mark.to - 1, insert: String(number + 1) });
+    }
+    return keepingSelection(state, changes);
+  });
+}
+
+export const indentItems = shiftItems(true);
+export const outdentItems = shiftItems(false);
+
+const continueOrEnd = insertNewlineContinueMarkupCommand({ nonTightLists: false });
+
+/** Enter starts the next item or quoted line, and on an empty one ends the list or the quote. */
+export const continueMarkup: Command = (view) => {
+  if (view.state.readOnly || !continueOrEnd(view)) return false;
+  const { doc, selection } = view.state;
+  const line = doc.lineAt(selection.main.head);
+  // Without a blank line, what is typed next would still belong to the last item.
+  if (line.length === 0 && line.number > 1 && doc.line(line.number - 1).length > 0) {
+    view.dispatch(view.state.replaceSelection('\n'), { userEvent: 'input', scrollIntoView: true });
+  }
+  return true;
+};

@@ -1,0 +1,130 @@
+import { commonmarkLanguage, markdown } from '@codemirror/lang-markdown';
+import { syntaxTree } from '@codemirror/language';
+import type { EditorState } from '@codemirror/state';
+import type { SyntaxNode } from '@lezer/common';
+import {
+  GFM,
+  type InlineContext,
+  type InlineParser,
+  type Line,
+  type MarkdownConfig,
+} from '@lezer/markdown';
+import { syntax } from '@shn/markdown';
+
+/** An inline parser from one of the renderer's patterns, tried where one of `openers` stands. */
+function inlineNode(
+  name: string,
+  openers: string,
+  match: (text: string, before: string) => RegExpExecArray | null | false,
+): InlineParser {
+  return {
+    name,
+    before: 'Link',
+    parse(context: InlineContext, next: number, position: number) {
+      if (!openers.includes(String.fromCharCode(next))) return -1;
+      const found = match(
+        context.slice(position, context.end),
+        position > context.offset ? context.slice(position - 1, position) : '',
+      );
+      if (!found) return -1;
+      const end = position + found[0].length;
+      const inner = found.groups?.text;
+      const children = inner
+        ? [
+            context.elt('HighlightMark', position, position + 2),
+            ...context.parser.parseInline(inner, position + 2),
+            context.elt('HighlightMark', end - 2, end),
+          ]
+        : [];
+      return context.addElement(context.elt(name, position, end, children));
+    },
+  };
+}
+
+const textOf = (line: Line) => line.text.slice(line.pos).trimEnd();
+const opensFormula = (line: Line) => /^\$\$(?:[^$]*|[^$]+\$\$)$/.test(textOf(line));
+
+const noteSyntax: MarkdownConfig = {
+  defineNodes: [
+    'Formula',
+    'Highlight',
+    'HighlightMark',
+    'WikiLink',
+    'FootnoteReference',
+    { name: 'FormulaBlock', block: true },
+  ],
+  parseInline: [
+    inlineNode('WikiLink', '![', (text) => syntax.WIKI_LINK.exec(text)),
+    inlineNode('FootnoteReference', '[', (text) => syntax.FOOTNOTE_REFERENCE.exec(text)),
+    inlineNode(
+      'Formula',
+      '$',
+      (text, before) =>
+        syntax.mayOpenAfter(before) &&
+        (syntax.DISPLAY_FORMULA.exec(text) ?? syntax.INLINE_FORMULA.exec(text)),
+    ),
+    inlineNode(
+      'Highlight',
+      '=',
+      (text, before) => syntax.mayOpenAfter(before) && syntax.HIGHLIGHT.exec(text),
+    ),
+  ],
+  parseBlock: [
+    {
+      name: 'FormulaBlock',
+      endLeaf: (context, line) => context.depth === 1 && opensFormula(line),
+      parse(context, line) {
+        if (context.depth > 1 || !opensFormula(line)) return false;
+        const from = context.lineStart + line.pos;
+        let isClosed = /.\$\$$/.test(textOf(line));
+        while (!isClosed && context.peekLine().trim() && context.nextLine())
+          isClosed = textOf(line).endsWith('$$');
+        context.addElement(context.elt('FormulaBlock', from, context.lineStart + line.text.length));
+        context.nextLine();
+        return true;
+      },
+    },
+  ],
+};
+
+export const noteLanguage = markdown({
+  base: commonmarkLanguage,
+  extensions: [GFM, noteSyntax],
+  completeHTMLTags: false,
+  addKeymap: false,
+});
+
+/** The innermost node around `position` that has one of these names. */
+export function enclosing(
+  state: EditorState,
+  position: number,
+  ...names: string[]
+): SyntaxNode | undefined {
+  for (const side of [-1, 1] as const) {
+    for (
+      let node: SyntaxNode | null = syntaxTree(state).resolveInner(position, side);
+      node;
+      node = node.parent
+    ) {
+      if (names.includes(node.name)) return node;
+    }
+  }
+  return undefined;
+}
+
+export function isInCode(state: EditorState, position: number): boolean {
+  return !!enclosing(
+    state,
+    position,
+    'FencedCode',
+    'CodeBlock',
+    'InlineCode',
+    'FormulaBlock',
+    'Formula',
+  );
+}
+
+/** Where the front matter ends, or 0. The parser above takes it for rules and headings. */
+export function frontMatterEnd(state: EditorState): number {
+  return syntax.FRONT_MATTER.exec(state.sliceDoc(0, 4200))?.[0].trimEnd().length ?? 0;
+}

@@ -1,0 +1,106 @@
+import { type EditorView, WidgetType } from '@codemirror/view';
+import { renderHtml } from '@shn/markdown';
+import { type ContentContext, showContent } from '../../content/content';
+import { element } from '../../ui/element';
+import { cellEnds } from '../commands/table';
+import { tickTask } from '../commands/task';
+
+/** Where a click on rendered content puts the cursor: in a table's cell, or else near its end. */
+function clickedPosition(view: EditorView, from: number, source: string, target: Element): number {
+  const cell = target.closest('td, th');
+  const row = cell?.closest('tr');
+  if (!(cell instanceof HTMLTableCellElement) || !row || cell.closest('.shn-embed')) {
+    return from + source.replace(/\n(?:\$\$|`{3,}|~{3,})\s*$/, '').length;
+  }
+  // The source has a row of dashes after the heading.
+  const { doc } = view.state;
+  const line = doc.line(doc.lineAt(from).number + row.rowIndex + Math.sign(row.rowIndex));
+  return cellEnds(line)[cell.cellIndex] ?? line.to;
+}
+
+/** A piece of Markdown as Preview shows it. */
+export class RenderedWidget extends WidgetType {
+  constructor(
+    private readonly source: string,
+    private readonly context: ContentContext,
+    /** `beside` follows its source, which is still shown. */
+    private readonly placement: 'inline' | 'block' | 'beside',
+  ) {
+    super();
+  }
+
+  override eq(other: RenderedWidget): boolean {
+    return (
+      other.source === this.source &&
+      other.context === this.context &&
+      other.placement === this.placement
+    );
+  }
+
+  override get estimatedHeight(): number {
+    return this.placement === 'block' ? this.source.split('\n').length * 30 : -1;
+  }
+
+  toDOM(view: EditorView): HTMLElement {
+    const dom = element(this.placement === 'block' ? 'div' : 'span', {
+      class: `cm-rendered cm-rendered-${this.placement}`,
+    });
+    void showContent(dom, renderHtml(this.source), this.context).then(() => view.requestMeasure());
+    dom.addEventListener('load', () => view.requestMeasure(), true);
+    dom.addEventListener('mousedown', (event) => {
+      if (!(event.target instanceof Element) || event.target.closest('audio, video, summary'))
+        return;
+      event.preventDefault();
+      if (event.target.closest('a, button') || this.placement === 'beside') return;
+      view.dispatch({
+        selection: { anchor: clickedPosition(view, view.posAtDOM(dom), this.source, event.target) },
+      });
+      view.focus();
+    });
+    return dom;
+  }
+}
+
+export class BulletWidget extends WidgetType {
+  override eq(): boolean {
+    return true;
+  }
+
+  toDOM(): HTMLElement {
+    return element('span', { class: 'cm-list-mark cm-bullet' }, '•');
+  }
+
+  override ignoreEvent(): boolean {
+    return false;
+  }
+}
+
+export class TaskWidget extends WidgetType {
+  constructor(
+    private readonly isDone: boolean,
+    private readonly label: string,
+  ) {
+    super();
+  }
+
+  override eq(other: TaskWidget): boolean {
+    return other.isDone === this.isDone && other.label === this.label;
+  }
+
+  toDOM(view: EditorView): HTMLElement {
+    const box = element('input', { type: 'checkbox', 'aria-label': this.label, tabindex: '-1' });
+    box.checked = this.isDone;
+    const dom = element('label', { class: 'cm-list-mark cm-task' }, box);
+    // Ticking neither moves the cursor nor raises a phone's keyboard.
+    dom.addEventListener('mousedown', (event) => event.preventDefault());
+    dom.addEventListener('click', (event) => {
+      event.preventDefault();
+      const from = view.posAtDOM(dom);
+      tickTask(
+        view,
+        from + view.state.sliceDoc(from, view.state.doc.lineAt(from).to).indexOf('[') + 1,
+      );
+    });
+    return dom;
+  }
+}

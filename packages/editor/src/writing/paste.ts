@@ -1,0 +1,47 @@
+import type { Extension } from '@codemirror/state';
+import { EditorView } from '@codemirror/view';
+import type { EditorHost, EditorLabels } from '../contract';
+import { attachFiles, attachmentPlaces } from './attachments';
+import { blockPadding } from './commands/edit';
+import { htmlToMarkdown } from './html-to-markdown';
+import { isInCode } from './language';
+
+function pasteMarkdown(view: EditorView, markdown: string): void {
+  const { from, to } = view.state.selection.main;
+  const startsBlock = /^(?:#+ |[-|>] |\d+\. |```)/.test(markdown);
+  const [before, after] = startsBlock ? blockPadding(view.state, from, to) : ['', ''];
+  view.dispatch(view.state.replaceSelection(before + markdown + after), {
+    userEvent: 'input.paste',
+    scrollIntoView: true,
+  });
+}
+
+/** Pasted HTML becomes Markdown, and pasted or dropped files become attachments. */
+export function pasteAndDrop(host: EditorHost, labels: () => EditorLabels): Extension {
+  function attach(view: EditorView, { files }: DataTransfer, at: number): boolean {
+    if (files.length === 0) return false;
+    if (!view.state.readOnly)
+      void attachFiles(view, Array.from(files), at, host, labels().attaching);
+    return true;
+  }
+  return [
+    attachmentPlaces,
+    EditorView.domEventHandlers({
+      paste({ clipboardData }, view) {
+        if (!clipboardData || view.state.readOnly) return false;
+        const [html, text] = [
+          clipboardData.getData('text/html'),
+          clipboardData.getData('text/plain'),
+        ];
+        const { to } = view.state.selection.main;
+        // Office programs add a picture of the text that was copied.
+        if (!(html && text) && attach(view, clipboardData, to)) return true;
+        const markdown = html && !isInCode(view.state, to) && htmlToMarkdown(html);
+        if (markdown) pasteMarkdown(view, markdown);
+        return !!markdown;
+      },
+      drop: (event, view) =>
+        !!event.dataTransfer && attach(view, event.dataTransfer, view.posAtCoords(event, false)),
+    }),
+  ];
+}

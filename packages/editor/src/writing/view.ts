@@ -1,0 +1,73 @@
+import { history } from '@codemirror/commands';
+import { Compartment, EditorState, type Extension } from '@codemirror/state';
+import { dropCursor, EditorView, placeholder } from '@codemirror/view';
+import type { ContentContext } from '../content/content';
+import type { EditorHost, EditorOptions, LinkTarget } from '../contract';
+import { shortcuts } from './commands/index';
+import { noteCompletion } from './completion';
+import { findAndReplace } from './find';
+import { noteLanguage } from './language';
+import { liveMarkdown } from './live/index';
+import { liveContent } from './live/reveal';
+import { bodySync } from './offers';
+import { pasteAndDrop } from './paste';
+
+export interface SourceSetup {
+  body: string;
+  host: EditorHost;
+  options(): EditorOptions;
+  context(): ContentContext;
+  openLink(target: LinkTarget): void;
+  onChange(): void;
+}
+
+const settings = new Compartment();
+
+function configured(setup: SourceSetup): Extension {
+  const { mode, readOnly, plainSource, spellCheck, palette, labels } = setup.options();
+  return [
+    EditorState.readOnly.of(readOnly),
+    EditorView.darkTheme.of(palette.isDark),
+    EditorView.contentAttributes.of({
+      class: plainSource ? 'shn-note cm-plain' : 'shn-note',
+      'aria-label': labels.body,
+      spellcheck: String(spellCheck),
+      autocorrect: spellCheck ? 'on' : 'off',
+      autocapitalize: 'sentences',
+      inputmode: readOnly ? 'none' : 'text',
+    }),
+    placeholder(readOnly ? '' : labels.placeholder),
+    shortcuts(labels),
+    // Beside its preview, the source keeps its marks.
+    mode === 'edit' && !plainSource ? liveContent.of(setup.context()) : [],
+  ];
+}
+
+export function createSourceView(parent: HTMLElement, setup: SourceSetup): EditorView {
+  const labels = () => setup.options().labels;
+  return new EditorView({
+    parent,
+    doc: setup.body,
+    extensions: [
+      // Changes from elsewhere stay out of the history. Live editing would swap these two.
+      history(),
+      bodySync(setup.host),
+      noteLanguage,
+      noteCompletion(setup.host, labels),
+      liveMarkdown((target) => setup.openLink(target)),
+      findAndReplace(labels),
+      pasteAndDrop(setup.host, labels),
+      dropCursor(),
+      settings.of(configured(setup)),
+      EditorView.lineWrapping,
+      EditorView.scrollMargins.of(() => ({ bottom: 32 })),
+      EditorView.updateListener.of(({ docChanged }) => {
+        if (docChanged) setup.onChange();
+      }),
+    ],
+  });
+}
+
+export function reconfigure(view: EditorView, setup: SourceSetup): void {
+  view.dispatch({ effects: settings.reconfigure(configured(setup)) });
+}

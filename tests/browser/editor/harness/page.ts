@@ -1,0 +1,132 @@
+// Runs in the browser: mounts the editor's parts over a host that records what it is told.
+import {
+  createDrawing,
+  createEditor,
+  createSlides,
+  type Editor,
+  type EditorHost,
+  type EditorOptions,
+  ENGLISH_LABELS,
+  type LinkedItem,
+  type LinkTarget,
+  type Overview,
+  printHtml,
+} from '@shn/editor';
+import { LIGHT } from './palettes';
+
+const stage = document.body;
+
+class Harness {
+  options: EditorOptions = {
+    mode: 'edit',
+    readOnly: false,
+    plainSource: false,
+    spellCheck: true,
+    palette: LIGHT,
+    fontSize: 16,
+    measure: 700,
+    gutter: 20,
+    vendorUrl: '/vendor/',
+    labels: ENGLISH_LABELS,
+  };
+  editor!: Editor;
+  body = '';
+  items: LinkedItem[] = [];
+  opened: LinkTarget[] = [];
+  followed: number[] = [];
+  overview: Overview | undefined;
+  isDiskFull = false;
+  /** Storing a file waits for this. */
+  storing = Promise.resolve();
+  readonly printHtml = printHtml;
+
+  private readonly host: EditorHost = {
+    onChange: (body) => (this.body = body),
+    onFollow: (id) => this.followed.push(id),
+    onOverview: (overview) => (this.overview = overview),
+    openLink: (target) => this.opened.push(target),
+    resolve: (target) =>
+      Promise.resolve(
+        this.items.find((item) =>
+          target.kind === 'id'
+            ? item.id === target.id
+            : item.kind === 'note' && item.title === target.title,
+        ) ?? null,
+      ),
+    findNotes: (query) =>
+      Promise.resolve(
+        this.items
+          .filter((item) => item.kind === 'note')
+          .filter(({ title }) => title.toLowerCase().includes(query.toLowerCase())),
+      ),
+    createNote: (title) => {
+      this.items.push({ kind: 'note', id: `n${this.items.length}`, title, body: '' });
+      return Promise.resolve();
+    },
+    attachFile: (file) => this.storing.then(() => this.store(file)),
+    editDrawing: ({ id, svg }) => this.draw(svg, id),
+  };
+
+  store(file: File, id = `f${this.items.length}`) {
+    const attachment = { id, name: file.name, mime: file.type };
+    this.items = this.items.filter((item) => item.id !== id);
+    this.items.push({
+      kind: 'file',
+      ...attachment,
+      size: file.size,
+      state: 'ready',
+      url: URL.createObjectURL(file),
+    });
+    return attachment;
+  }
+
+  open(body: string, options: Partial<EditorOptions>): void {
+    this.body = body;
+    this.options = { ...this.options, ...options };
+    this.editor = createEditor(stage, body, this.options, this.host);
+  }
+
+  configure(options: Partial<EditorOptions>): void {
+    this.options = { ...this.options, ...options };
+    this.editor.configure(this.options);
+  }
+
+  present(): void {
+    const modal = openModal();
+    const slides = createSlides(modal, this.body, this.options, {
+      ...this.host,
+      close: () => this.close(slides, modal),
+    });
+  }
+
+  draw(svg: string | null, replaces?: string): void {
+    const modal = openModal();
+    const drawing = createDrawing(modal, svg, this.options, {
+      close: () => this.close(drawing, modal),
+      save: ({ name, mime, svg }) => {
+        if (this.isDiskFull) return Promise.reject(new Error('The disk is full'));
+        const attachment = this.store(new File([svg], name, { type: mime }));
+        if (replaces) this.editor.replaceAttachment(replaces, attachment);
+        else this.editor.insertAttachments([attachment]);
+        this.close(drawing, modal);
+        return Promise.resolve();
+      },
+    });
+  }
+
+  private close(part: { destroy(): void }, modal: HTMLElement): void {
+    part.destroy();
+    modal.remove();
+  }
+}
+
+function openModal(): HTMLElement {
+  const modal = stage.appendChild(document.createElement('div'));
+  modal.style.cssText = 'position: fixed; inset: 0; z-index: 2';
+  return modal;
+}
+
+declare global {
+  var harness: Harness;
+}
+globalThis.harness = new Harness();

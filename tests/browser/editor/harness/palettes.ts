@@ -1,0 +1,25 @@
+import type { EditorPalette } from '@shn/editor/contract';
+
+export const LIGHT: EditorPalette = {
+  isDark: false,
+  page: '#FFFFFF',
+  inset: '#F5F3EF',
+  text: '#23211E',
+  muted: '#6B665E',
+  line: '#E6E2DA',
+  accent: '#B4451F',
+  accentWash: '#FBEBE3',
+  danger: '#B3261E',
+};
+
+export const DARK: EditorPalette = {
+  isDark: true,
+  page: '#1C1B1A',
+  inset: '#272523',
+  text: '#ECE8E1',
+  muted: '#A39D93',
+  line: '#34312E',
+  accent: '#F09A72',
+  accentWash: '#3B2820',
+  danger: '#F2958D',
+};
