@@ -47,7 +47,12 @@ const importRules = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
 }));
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'apps/app/{public,android,ios}', 'test-results']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    'apps/app/{public,public-web,android,ios}',
+    'test-results',
+  ]),
   js.configs.recommended,
   {
     files: ['**/*.{ts,tsx}'],

@@ -2,8 +2,10 @@ import { readdirSync } from 'node:fs';
 import { succeeds } from './run';
 
 // One project per workspace, each with only the globals of the platforms that it runs on.
-const projects = ['packages', 'apps'].flatMap((folder) =>
+const workspaces = ['packages', 'apps'].flatMap((folder) =>
   readdirSync(folder).map((name) => `${folder}/${name}`),
 );
-const results = projects.map((project) => succeeds(`tsc --project ${project}`));
+const results = [...workspaces, 'apps/app/web'].map((project) =>
+  succeeds(`tsc --project ${project}`),
+);
 process.exitCode = results.every(Boolean) ? 0 : 1;

@@ -11,6 +11,7 @@ import { NoteDraft } from './draft';
 import { editFilings } from './filing';
 import { countNotes, listNotes, type NoteQuery, type NoteScope, type NoteSummary } from './list';
 import { saveText, type TextEdit } from './save-text';
+import { findByTitle, suggestTitles } from './titles';
 
 export class Notes {
   constructor(
@@ -29,6 +30,16 @@ export class Notes {
   /** Everything about these notes but their bodies, in the order asked. Unknown ids are left out. */
   describe(ids: string[]): Promise<NoteDetails[]> {
     return this.store.read((db) => describeNotes(db, ids));
+  }
+
+  /** The note that `[[title]]` leads to. */
+  findByTitle(title: string): Promise<string | null> {
+    return this.store.read((db) => findByTitle(db, title));
+  }
+
+  /** Notes whose title holds `typed`, those that start with it first. */
+  suggestTitles(typed: string): Promise<{ id: string; title: string }[]> {
+    return this.store.read((db) => suggestTitles(db, typed));
   }
 
   /** A note's content, in Trash or not. */

@@ -1,0 +1,29 @@
+import type { ExpoConfig } from 'expo/config';
+import manifest from './package.json';
+
+const APP_ID = 'org.selfhostednotes.app';
+
+const config: ExpoConfig = {
+  name: 'Self Hosted Notes',
+  slug: 'self-hosted-notes',
+  scheme: 'shn',
+  version: manifest.version,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single' },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-sqlite',
+    ['expo-secure-store', { faceIDPermission: false }],
+  ],
+  // The web build names its files relatively, so that it runs under any sub-path.
+  experiments: { baseUrl: process.env.SHN_RELATIVE_URLS ? '.' : undefined },
+};
+
+export default config;

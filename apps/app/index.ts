@@ -1,0 +1,2 @@
+import './src/without-eval';
+import 'expo-router/entry';

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { goBack } from '../shell/places';
+import { Banner } from '../ui/Banner';
+import { Bar } from '../ui/Bar';
+import { Button } from '../ui/Button';
+import { Column } from '../ui/Column';
+import { IconButton } from '../ui/IconButton';
+import { Pane } from '../ui/Pane';
+import { Text } from '../ui/Text';
+import type { Form } from '../ui/use-form';
+
+/** For addresses, which a keyboard must not improve. */
+export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+interface Props {
+  kind: 'connect' | 'setup';
+  form: Pick<Form<string>, 'error' | 'isBusy' | 'submit'>;
+  children: ReactNode;
+}
+
+/** The page around the fields of signing in and of setting up a server. */
+export function AccountForm({ kind, form, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Pane>
+      <Bar leading={<IconButton icon="back" label={t('common.back')} onPress={() => goBack()} />} />
+      <Column isCentred>
+        <Text variant="display" role="heading">
+          {t(`account.${kind}.title`)}
+        </Text>
+        <Text color="muted">{t(`account.${kind}.intro`)}</Text>
+        {children}
+        {!!form.error && <Banner isError icon="alert" message={form.error} />}
+        <Button
+          kind="primary"
+          label={t(`account.${kind}.submit`)}
+          isBusy={form.isBusy}
+          onPress={form.submit}
+        />
+      </Column>
+    </Pane>
+  );
+}

@@ -1,0 +1,55 @@
+import { hasCode } from '@shn/core';
+import { emailSchema, LIMITS, newPasswordSchema } from '@shn/protocol';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCore } from '../core/hooks';
+import { describeError } from '../i18n/describe-error';
+import { host } from '../platform/host';
+import { TextField } from '../ui/TextField';
+import { useForm } from '../ui/use-form';
+import { AccountForm, VERBATIM } from './AccountForm';
+import { useEnterApp } from './use-enter-app';
+
+/** Where the one-time link that a new server prints leads. */
+export function SetupScreen(): ReactNode {
+  const [{ t }, { account }, enterApp] = [useTranslation(), useCore(), useEnterApp()];
+  const { '#': code = '' } = useLocalSearchParams<{ '#'?: string }>();
+  const url = host.ownServerUrl ?? '';
+  const passwordHint = t('account.passwordHint', { count: LIMITS.passwordLength.min });
+  const form = useForm({
+    initial: { email: '', password: '', again: '' },
+    validate: ({ email, password, again }) => ({
+      email: !emailSchema.safeParse(email).success && t('account.emailInvalid'),
+      password: !newPasswordSchema.safeParse(password).success && passwordHint,
+      again: again !== password && t('account.passwordsDiffer'),
+    }),
+    submit: ({ email, password }) =>
+      account.setUpServer({ url, code, email, password }).then(enterApp),
+    explain: (error) => ({
+      form: hasCode(error, 'forbidden') ? t('account.setup.spent') : describeError(t, error),
+    }),
+  });
+  if (!url) return <Redirect href="/connect" />;
+
+  const newPassword = { secureTextEntry: true, autoComplete: 'new-password', ...VERBATIM } as const;
+  return (
+    <AccountForm kind="setup" form={form}>
+      <TextField
+        label={t('account.email')}
+        inputMode="email"
+        autoComplete="username"
+        autoFocus
+        {...VERBATIM}
+        {...form.field('email')}
+      />
+      <TextField
+        label={t('account.password')}
+        hint={passwordHint}
+        {...newPassword}
+        {...form.field('password')}
+      />
+      <TextField label={t('account.passwordAgain')} {...newPassword} {...form.field('again')} />
+    </AccountForm>
+  );
+}

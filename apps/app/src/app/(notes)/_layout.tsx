@@ -1,0 +1,1 @@
+export { Panes as default } from '../../shell/Panes';

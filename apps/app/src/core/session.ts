@@ -1,0 +1,51 @@
+import { createCore, type Core, type Ports } from '@shn/core';
+import type { QueryClient } from '@tanstack/react-query';
+import { host } from '../platform/host';
+import { OpenDrafts } from './open-drafts';
+import { createQueryClient } from './queries';
+
+/** The open notes of this device, for as long as this tab or app holds them. */
+export interface Session {
+  core: Core;
+  drafts: OpenDrafts;
+  queryClient: QueryClient;
+  /** Saves and closes. Refuses, with false, while some typed text cannot be stored. */
+  end(): Promise<boolean>;
+}
+
+export async function startSession(ports: Ports): Promise<Session> {
+  const core = await createCore(ports);
+  const drafts = new OpenDrafts(core.notes);
+
+  let rescued = host.readRescued();
+  try {
+    for (const edit of rescued) await core.notes.saveText(edit);
+    rescued = [];
+    host.keepRescued([]);
+  } catch {
+    // The disk may still be full: they stay where they are until the next start.
+  }
+
+  const rescue = () => host.keepRescued([...rescued, ...drafts.unsaved]);
+  const stopWatching = host.onLeave(() => {
+    // A closing tab ends the save half-way, so the text is first put somewhere quicker.
+    void drafts.saveAll().then(rescue);
+    rescue();
+  });
+  core.startAutoSync();
+
+  const queryClient = createQueryClient(core);
+  return {
+    core,
+    drafts,
+    queryClient,
+    async end() {
+      if (!(await drafts.saveAll())) return false;
+      stopWatching();
+      rescue();
+      await core.close();
+      queryClient.clear();
+      return true;
+    },
+  };
+}

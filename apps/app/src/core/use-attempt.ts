@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../dialogs/toast';
+import { describeError } from '../i18n/describe-error';
+
+/** Runs something that the user asked for, and tells them if it fails. No failure is silent. */
+export function useAttempt(): (action: () => unknown) => void {
+  const [toast, { t }] = [useToast(), useTranslation()];
+  return (action) => {
+    new Promise((resolve) => resolve(action())).catch((error: unknown) =>
+      toast({ message: describeError(t, error) }),
+    );
+  };
+}

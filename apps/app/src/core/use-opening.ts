@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react';
+import { host } from '../platform/host';
+import { openPorts } from '../platform/ports';
+import { startSession, type Session } from './session';
+
+export type Opening =
+  | { phase: 'opening' | 'insecure' | 'waiting' | 'elsewhere' }
+  | { phase: 'failed'; error: unknown }
+  | { phase: 'open'; session: Session };
+
+/** Opens the device's notes, and gives them up when another tab asks. Also gives a way to retry. */
+export function useOpening(): [Opening, () => void] {
+  const [opening, setOpening] = useState<Opening>({
+    phase: host.isSecure ? 'opening' : 'insecure',
+  });
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    if (!host.isSecure) return;
+    const session = openPorts({
+      onWaiting: () => setOpening({ phase: 'waiting' }),
+      async giveUp() {
+        const hasEnded = await end();
+        if (hasEnded)
+          setOpening((current) => (current.phase === 'open' ? { phase: 'elsewhere' } : current));
+        return hasEnded;
+      },
+    }).then(startSession);
+
+    let ending: Promise<boolean> | undefined;
+    async function end(): Promise<boolean> {
+      ending ??= session.then(
+        (open) => open.end(),
+        () => true,
+      );
+      const hasEnded = await ending;
+      if (!hasEnded) ending = undefined;
+      return hasEnded;
+    }
+
+    session.then(
+      (open) => setOpening({ phase: 'open', session: open }),
+      (error: unknown) => setOpening({ phase: 'failed', error }),
+    );
+    return () => void end();
+  }, [attempt]);
+
+  return [
+    opening,
+    () => {
+      setOpening({ phase: 'opening' });
+      setAttempt(attempt + 1);
+    },
+  ];
+}

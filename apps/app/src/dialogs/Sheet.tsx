@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles, useIsWide } from '../theme/theme';
+import { FLOATING_SHADOW, radius, size, space } from '../theme/tokens';
+import { Text } from '../ui/Text';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface SheetFrame {
+  title: string;
+  /** On a wide screen, makes it a popover that opens from here. */
+  anchor?: Point;
+}
+
+interface Props extends SheetFrame {
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Rises from the bottom of a phone; on a wide screen, a centred dialog or a popover. */
+export function Sheet({ title, anchor, onClose, children }: Props): ReactNode {
+  const [styles, { t }, isWide] = [useStyles(), useTranslation(), useIsWide()];
+  const [window, insets] = [useWindowDimensions(), useSafeAreaInsets()];
+  const popover = isWide && anchor;
+  // A popover opens towards the middle of the window, where there is most room.
+  const placement = popover && {
+    ...(anchor.x < window.width / 2 ? { left: anchor.x } : { right: window.width - anchor.x }),
+    ...(anchor.y < window.height / 2 ? { top: anchor.y } : { bottom: window.height - anchor.y }),
+    maxHeight: Math.max(anchor.y, window.height - anchor.y) - space.lg,
+  };
+  const shape = isWide
+    ? styles.dialog
+    : [styles.bottom, { paddingBottom: insets.bottom + space.sm }];
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.layer, isWide && styles.centred, !popover && styles.scrim]}
+      >
+        <View style={[styles.sheet, popover ? [styles.popover, placement] : shape]}>
+          {!popover && (
+            <Text variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+          )}
+          {children}
+        </View>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  layer: { flex: 1, justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center', alignItems: 'center' },
+  scrim: { backgroundColor: colors.scrim },
+  sheet: {
+    zIndex: 1,
+    maxHeight: '85%',
+    padding: space.sm,
+    backgroundColor: colors.page,
+    borderColor: colors.line,
+    boxShadow: FLOATING_SHADOW,
+  },
+  bottom: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  dialog: { width: size.form + 2 * space.xl, borderRadius: radius.lg, borderWidth: 1 },
+  popover: {
+    position: 'absolute',
+    width: size.sidebar,
+    padding: space.xs,
+    borderRadius: radius.sm + space.xs,
+    borderWidth: 1,
+  },
+  title: { padding: space.md },
+}));

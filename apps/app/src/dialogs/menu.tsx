@@ -1,0 +1,48 @@
+import { ScrollView, type GestureResponderEvent } from 'react-native';
+import { useAttempt } from '../core/use-attempt';
+import { Icon, type IconName } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { useShowDialog } from './dialog-host';
+
+export interface MenuItem {
+  label: string;
+  icon?: IconName;
+  depth?: number;
+  isChecked?: boolean;
+  isDanger?: boolean;
+  /** If this rejects, the user is told why. */
+  run: () => unknown;
+}
+
+/** `from` is the press that opened the menu; on a wide screen it appears there. */
+export type OpenMenu = (
+  title: string,
+  items: (MenuItem | false)[],
+  from?: GestureResponderEvent,
+) => void;
+
+export function useMenu(): OpenMenu {
+  const [show, attempt] = [useShowDialog(), useAttempt()];
+  return (title, items, from) => {
+    // A key press has no position.
+    const { pageX: x, pageY: y } = from?.nativeEvent ?? {};
+    void show({ title, anchor: x && y ? { x, y } : undefined }, (close) => (
+      <ScrollView role="menu">
+        {items
+          .filter((item) => item !== false)
+          .map(({ run, isChecked, ...row }, index) => (
+            <Row
+              key={index}
+              role="menuitem"
+              {...row}
+              trailing={isChecked && <Icon name="check" color="accent" />}
+              onPress={() => {
+                close();
+                attempt(run);
+              }}
+            />
+          ))}
+      </ScrollView>
+    ));
+  };
+}

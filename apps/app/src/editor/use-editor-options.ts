@@ -1,0 +1,25 @@
+import type { ContentOptions } from '@shn/editor/contract';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useIsWide, useTheme } from '../theme/theme';
+import { space, type } from '../theme/tokens';
+
+/** The space beside a note's text. */
+export function useGutter(): number {
+  return useIsWide() ? space.xxl : space.lg + space.xs;
+}
+
+export function useContentOptions(): ContentOptions {
+  const [{ t }, { colors, isDark }, { fontScale }] = [
+    useTranslation(),
+    useTheme(),
+    useWindowDimensions(),
+  ];
+  return {
+    palette: { ...colors, isDark },
+    fontSize: (type.body.fontSize + (useIsWide() ? 0 : 1)) * fontScale,
+    labels: t('editor.labels', { returnObjects: true }),
+    // Beside the page, on the web and in a phone's bundle alike.
+    vendorUrl: 'vendor/',
+  };
+}

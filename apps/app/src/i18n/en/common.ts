@@ -1,0 +1,30 @@
+export const common = {
+  appName: 'Self Hosted Notes',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  create: 'Create',
+  done: 'Done',
+  open: 'Open',
+  tryAgain: 'Try again',
+  undo: 'Undo',
+} as const;
+
+export const opening = {
+  insecure: {
+    title: 'This page needs HTTPS',
+    advice:
+      'Browsers keep notes only for pages served over HTTPS or from localhost. Put the server behind an HTTPS proxy, or open it as localhost on the computer where it runs.',
+  },
+  waiting: {
+    title: 'Waiting for another tab',
+    advice:
+      'Your notes are open in another tab, which is saving them. If this takes long, look at that tab.',
+  },
+  elsewhere: {
+    title: 'Your notes are open in another tab',
+    advice: 'Everything you wrote here is saved.',
+  },
+  useHere: 'Use here',
+  failed: 'Your notes cannot be shown',
+} as const;

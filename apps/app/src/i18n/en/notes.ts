@@ -1,0 +1,93 @@
+export const places = {
+  all: 'All notes',
+  unfiled: 'Unfiled',
+  trash: 'Trash',
+  sidebar: 'Notebooks and tags',
+} as const;
+
+export const notebooks = {
+  heading: 'Notebooks',
+  none: 'Group your notes by creating a notebook.',
+  new: 'New notebook',
+  newInside: 'New notebook inside',
+  name: 'Name',
+  rename: 'Rename',
+  moveTo: 'Move to',
+  topLevel: 'Top level',
+  noNotebook: 'No notebook',
+  actions: 'Notebook actions',
+  expand: 'Expand {{title}}',
+  collapse: 'Collapse {{title}}',
+  withCount_one: '{{title}}, {{count}} note',
+  withCount_other: '{{title}}, {{count, number}} notes',
+} as const;
+
+export const tags = {
+  heading: 'Tags',
+  add: 'Add tag',
+  edit: 'Edit tags',
+  name: 'Find or create a tag',
+  create: 'Create “{{title}}”',
+} as const;
+
+export const list = {
+  newNote: 'New note',
+  newTodo: 'New to-do',
+  empty: 'No notes yet',
+  firstNote: 'Write a note',
+  emptyAdvice: 'What you write is saved on this device as you type.',
+  search: 'Search notes',
+  clearSearch: 'Clear search',
+  noResults: 'Nothing found',
+  noResultsAdvice: 'Try fewer or shorter words.',
+  actions: 'List actions',
+  sort: { updated: 'Sort by last edit', created: 'Sort by date created', title: 'Sort by title' },
+  select: 'Select notes',
+  selectAll: 'Select all',
+  selected: '{{count, number}} selected',
+  stopSelecting: 'Stop selecting',
+  selectionActions: 'Actions for the selection',
+} as const;
+
+export const note = {
+  untitled: 'Untitled',
+  title: 'Title',
+  titleFull: 'A title may be up to {{count}} characters.',
+  noneOpen: 'No note is open',
+  noneOpenAdvice: 'Choose one from the list, or start a new one.',
+  missing: 'This note is not here',
+  missingAdvice: 'It has been deleted, or has yet to be synced to this device.',
+  actions: 'Note actions',
+  pin: 'Pin',
+  unpin: 'Unpin',
+  pinned: 'Pinned',
+  markDone: 'Done: {{title}}',
+  makeTodo: 'Turn into a to-do',
+  makeNote: 'Turn into a note',
+  due: 'Due {{date}}',
+  moveTo: 'Move to notebook',
+  inNotebook: 'Notebook: {{path}}',
+  saveFailed: 'Not saved. {{reason}} Your text stays here, and saving is being retried.',
+  leftUnsaved: '“{{title}}” is not saved yet. Its text is kept while the app stays open.',
+  isConflictCopy: 'This version was kept because the note was also changed on another device.',
+  hasConflictCopy: 'This note was changed on two devices. The other version is in Conflicts.',
+  openOriginal: 'Open original',
+  openCopy: 'Open copy',
+} as const;
+
+export const trash = {
+  put: 'Move to Trash',
+  moved_one: 'Moved to Trash',
+  moved_other: '{{count, number}} notes moved to Trash',
+  restore: 'Restore',
+  restored: 'Restored',
+  deleteForever: 'Delete permanently',
+  deleteTitle: 'Delete permanently?',
+  deleteMessage: 'This removes it from all of your devices and cannot be undone.',
+  empty: 'Empty Trash',
+  emptyTitle: 'Empty Trash?',
+  emptyMessage: 'Everything in Trash is removed from all of your devices. This cannot be undone.',
+  isEmpty: 'Trash is empty',
+  retention: 'Deleted notes stay here for {{count}} days.',
+  noteIsTrashed: 'This note is in Trash.',
+} as const;

@@ -1,0 +1,21 @@
+export const settings = {
+  title: 'Settings',
+  server: 'Server',
+  notConnected:
+    'Your notes are on this device only. Connect your own server to have them everywhere.',
+  interval: 'Minutes between checks',
+  intervalHint: 'Changes normally arrive at once; this check catches any that were missed.',
+  intervalInvalid: 'Enter a whole number from {{min}} to {{max}}.',
+  signOut: 'Sign out',
+  signOutKeep: 'Sign out and keep notes here',
+  signOutErase: 'Sign out and remove notes',
+  eraseTitle: 'Remove notes from this device?',
+  eraseMessage: 'They stay on the server. The version history kept on this device is removed.',
+  erase: 'Remove',
+  appearance: 'Appearance',
+  theme: 'Theme',
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  about: 'About',
+  aboutText:
+    'Self Hosted Notes {{version}} is free software under the MIT licence. It has no ads and no tracking, and talks only to your own server.',
+} as const;

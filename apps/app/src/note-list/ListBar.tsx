@@ -1,0 +1,75 @@
+import { NOTE_SORTS } from '@shn/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { GestureResponderEvent } from 'react-native';
+import { useCore, useSettings } from '../core/hooks';
+import { useMenu, type MenuItem } from '../dialogs/menu';
+import { useNotebooks } from '../notebooks/queries';
+import { useNotebookActions } from '../notebooks/use-notebook-actions';
+import { useDrawer } from '../shell/drawer';
+import type { Place } from '../shell/places';
+import { useTags } from '../tags/queries';
+import { useIsWide } from '../theme/theme';
+import { useTrashActions } from '../trash/use-trash-actions';
+import { Bar } from '../ui/Bar';
+import { IconButton } from '../ui/IconButton';
+import { useNewNote } from './use-new-note';
+
+export function ListBar({ place, onSelect }: { place: Place; onSelect: () => void }): ReactNode {
+  const [{ t }, { settings }, { sort }, isWide] = [
+    useTranslation(),
+    useCore(),
+    useSettings(),
+    useIsWide(),
+  ];
+  const [menu, setDrawer, newNote] = [useMenu(), useDrawer(), useNewNote(place)];
+  const [trash, notebookActions] = [useTrashActions(), useNotebookActions()];
+  const notebook = useNotebooks()?.find(({ id }) => id === place.notebook);
+  const tag = useTags()?.find(({ id }) => id === place.tag);
+  const isTrash = place.view === 'trash';
+  const title =
+    place.notebook || place.tag
+      ? ((notebook ?? tag)?.title ?? '')
+      : t(`places.${place.view ?? 'all'}`);
+
+  const openMenu = (event: GestureResponderEvent) => {
+    const select: MenuItem = { label: t('list.select'), icon: 'select', run: onSelect };
+    const sorts = NOTE_SORTS.map((order): MenuItem => ({
+      label: t(`list.sort.${order}`),
+      icon: 'sort',
+      isChecked: order === sort,
+      run: () => settings.update({ sort: order }),
+    }));
+    const items: MenuItem[] = isTrash
+      ? [
+          select,
+          { label: t('trash.empty'), icon: 'trash', isDanger: true, run: () => trash.empty() },
+        ]
+      : [select, ...sorts, ...(notebook ? notebookActions.menuItems(notebook) : [])];
+    menu(title, items, event);
+  };
+
+  return (
+    <Bar
+      title={title}
+      leading={
+        !isWide && (
+          <IconButton icon="menu" label={t('places.sidebar')} onPress={() => setDrawer(true)} />
+        )
+      }
+    >
+      <IconButton icon="more" label={t('list.actions')} onPress={openMenu} />
+      {!isTrash && (
+        <IconButton icon="newTodo" label={t('list.newTodo')} onPress={() => newNote('todo')} />
+      )}
+      {!isTrash && isWide && (
+        <IconButton
+          icon="newNote"
+          color="accent"
+          label={t('list.newNote')}
+          onPress={() => newNote('note')}
+        />
+      )}
+    </Bar>
+  );
+}

@@ -1,0 +1,99 @@
+import type { NoteScope } from '@shn/core';
+import { LIMITS } from '@shn/protocol';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { listOf, scopeOf, type Place } from '../shell/places';
+import { SyncBanner } from '../sync/SyncStatus';
+import { themedStyles, useIsWide } from '../theme/theme';
+import { FLOATING_SHADOW, radius, size, space } from '../theme/tokens';
+import { TrashHeader, useTrashedNotebooks } from '../trash/TrashHeader';
+import { EmptyState } from '../ui/EmptyState';
+import { IconButton } from '../ui/IconButton';
+import { Pane } from '../ui/Pane';
+import { ListBar } from './ListBar';
+import { NoteRows } from './NoteRows';
+import { useNoteCount } from './queries';
+import { SearchField } from './SearchField';
+import { SelectionBar } from './SelectionBar';
+import { useNewNote } from './use-new-note';
+import { useSelection } from './use-selection';
+
+export function NoteList({ place }: { place: Place }): ReactNode {
+  // Another list starts at its top, with no search and no selection.
+  return <ListOfPlace key={JSON.stringify(listOf(place))} place={place} />;
+}
+
+function ListOfPlace({ place }: { place: Place }) {
+  const [styles, { t }, isWide] = [useStyles(), useTranslation(), useIsWide()];
+  const [selection, newNote] = [useSelection(), useNewNote(place)];
+  const [text, setText] = useState('');
+  const scope: NoteScope = text.trim() ? { kind: 'search', text } : scopeOf(place);
+  const count = useNoteCount(scope);
+  const isTrash = scope.kind === 'trash';
+  const hasTrash = useTrashedNotebooks().length > 0 || !!count;
+
+  const empty =
+    scope.kind === 'search' ? (
+      <EmptyState icon="search" title={t('list.noResults')} advice={t('list.noResultsAdvice')} />
+    ) : !isTrash ? (
+      <EmptyState
+        icon="newNote"
+        title={t('list.empty')}
+        advice={t('list.emptyAdvice')}
+        action={{ label: t('list.firstNote'), onPress: () => newNote('note') }}
+      />
+    ) : hasTrash ? (
+      <View />
+    ) : (
+      <EmptyState
+        icon="trash"
+        title={t('trash.isEmpty')}
+        advice={t('trash.retention', { count: LIMITS.trashDays })}
+      />
+    );
+
+  return (
+    <Pane>
+      {selection.ids ? (
+        <SelectionBar scope={scope} selection={selection} />
+      ) : (
+        <ListBar place={place} onSelect={() => selection.set([])} />
+      )}
+      {!isTrash && <SearchField text={text} onChange={setText} />}
+      {!isWide && <SyncBanner />}
+      <View style={styles.rows}>
+        {count !== undefined && (
+          <NoteRows
+            {...{ place, scope, selection, count, empty }}
+            header={isTrash && hasTrash ? <TrashHeader /> : undefined}
+          />
+        )}
+        {!isWide && !isTrash && !selection.ids && (
+          <IconButton
+            isFilled
+            icon="newNote"
+            color="onAccent"
+            label={t('list.newNote')}
+            onPress={() => newNote('note')}
+            style={styles.floating}
+          />
+        )}
+      </View>
+    </Pane>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  rows: { flex: 1 },
+  floating: {
+    position: 'absolute',
+    end: space.lg,
+    bottom: space.lg,
+    width: size.bar,
+    height: size.bar,
+    borderRadius: radius.lg,
+    backgroundColor: colors.accent,
+    boxShadow: FLOATING_SHADOW,
+  },
+}));

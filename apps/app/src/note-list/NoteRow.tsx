@@ -1,0 +1,86 @@
+import type { NoteSummary } from '@shn/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shortDate } from '../i18n/dates';
+import { TodoBox } from '../note/TodoBox';
+import { size, space } from '../theme/tokens';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable, type TouchableProps } from '../ui/Touchable';
+
+interface Props extends TouchableProps {
+  /** Undefined while its page is loading. */
+  note: NoteSummary | undefined;
+  /** Undefined while not selecting. */
+  isSelected?: boolean;
+}
+
+const ROW_HEIGHT = 88;
+
+export function NoteRow({ note, isSelected, isActive, ...touchable }: Props): ReactNode {
+  const { t } = useTranslation();
+  if (!note) return <View style={styles.placeholder} />;
+
+  const isSelecting = isSelected !== undefined;
+  const isDone = note.isTodo && note.todoDone;
+  const small = { size: size.smallIcon };
+  return (
+    <View style={styles.row}>
+      <Touchable
+        {...touchable}
+        {...(isSelecting && { role: 'checkbox', 'aria-checked': isSelected })}
+        isActive={isSelected ?? isActive}
+        style={[styles.note, (isSelecting || note.isTodo) && styles.indented]}
+      >
+        {isSelecting && (
+          <View style={styles.mark}>
+            <Icon
+              name={isSelected ? 'selected' : 'unselected'}
+              color={isSelected ? 'accent' : 'muted'}
+            />
+          </View>
+        )}
+        <Text
+          variant="strong"
+          color={note.title && !isDone ? 'text' : 'muted'}
+          numberOfLines={1}
+          style={isDone && styles.done}
+        >
+          {note.title || t('note.untitled')}
+        </Text>
+        {!!note.snippet && (
+          <Text variant="small" color="muted" numberOfLines={2}>
+            {note.snippet}
+          </Text>
+        )}
+        <View style={styles.facts}>
+          {note.pinned && <Icon name="pin" color="accent" label={t('note.pinned')} {...small} />}
+          <Text variant="caption" color="muted">
+            {note.isTodo && note.dueAt
+              ? t('note.due', { date: shortDate(note.dueAt) })
+              : shortDate(note.deletedAt ?? note.updatedAt)}
+          </Text>
+          {note.conflictOf && (
+            <Icon name="conflict" label={t('sync.noteState.conflict')} {...small} />
+          )}
+          {note.syncState === 'pending' && (
+            <Icon name="pending" label={t('sync.noteState.pending')} {...small} />
+          )}
+        </View>
+      </Touchable>
+      {note.isTodo && !isSelecting && <TodoBox note={note} style={styles.box} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { height: ROW_HEIGHT },
+  row: { marginHorizontal: space.sm, marginBottom: 2 },
+  note: { gap: 2, padding: space.md },
+  indented: { paddingStart: size.target },
+  mark: { position: 'absolute', start: space.md, top: space.md + 1 },
+  box: { position: 'absolute', start: 0, top: 1 },
+  done: { textDecorationLine: 'line-through' },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: space.sm - 2, marginTop: 2 },
+});

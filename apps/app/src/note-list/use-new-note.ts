@@ -1,0 +1,19 @@
+import { useCore } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
+import { listOf, useShowNote, type Place } from '../shell/places';
+import { useTags } from '../tags/queries';
+
+/** Starts a note that belongs in the list at `place`, and opens it. */
+export function useNewNote(place: Place): (kind: 'note' | 'todo') => void {
+  const [{ notes }, attempt, showNote] = [useCore(), useAttempt(), useShowNote()];
+  const tag = useTags()?.find(({ id }) => id === place.tag);
+  return (kind) =>
+    attempt(async () => {
+      const id = await notes.create({
+        notebookId: place.notebook,
+        tags: tag && [tag.title],
+        isTodo: kind === 'todo',
+      });
+      showNote({ ...listOf(place), id, fresh: '1' });
+    });
+}

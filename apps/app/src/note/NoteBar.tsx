@@ -1,0 +1,86 @@
+import type { NoteDetails } from '@shn/core';
+import type { EditorMode } from '@shn/editor/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
+import { useCore } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
+import { useMenu } from '../dialogs/menu';
+import { goBack, type Place } from '../shell/places';
+import { useIsWide } from '../theme/theme';
+import { space } from '../theme/tokens';
+import { Bar } from '../ui/Bar';
+import { Choice } from '../ui/Choice';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { useNoteActions } from './use-note-actions';
+
+const MODES = ['edit', 'split', 'preview'] as const;
+
+interface Props {
+  note: NoteDetails;
+  place: Place;
+  mode: EditorMode;
+}
+
+export function NoteBar({ note, place, mode }: Props): ReactNode {
+  const [{ t }, { settings }, isWide] = [useTranslation(), useCore(), useIsWide()];
+  const [attempt, menu, actions] = [useAttempt(), useMenu(), useNoteActions()];
+  const path = note.notebook?.path.slice(isWide ? 0 : -1).join(' / ') ?? t('notebooks.noNotebook');
+  const isLive = note.deletedAt === null;
+
+  const openMenu = (event: GestureResponderEvent) => {
+    const items = actions.menuItems([note], (to) => {
+      if (to === 'elsewhere') goBack(place);
+    });
+    menu(note.title || t('note.untitled'), items, event);
+  };
+
+  return (
+    <Bar
+      leading={
+        !isWide && <IconButton icon="back" label={t('common.back')} onPress={() => goBack(place)} />
+      }
+      title={
+        <Touchable
+          aria-label={t('note.inNotebook', { path })}
+          disabled={!isLive}
+          onPress={() => attempt(() => actions.move([note.id], note.notebook?.id ?? null))}
+          style={styles.notebook}
+        >
+          <Icon name={note.notebook ? 'notebook' : 'unfiled'} size={space.lg} />
+          <Text variant="small" color="muted" numberOfLines={1} style={styles.path}>
+            {path}
+          </Text>
+        </Touchable>
+      }
+    >
+      {isLive && (
+        <Choice
+          label={t('editor.mode')}
+          options={MODES.map((value) => ({
+            value,
+            label: t(`editor.modes.${value}`),
+            icon: value,
+          }))}
+          value={mode}
+          onChange={(editorMode) => attempt(() => settings.update({ editorMode }))}
+        />
+      )}
+      <IconButton icon="more" label={t('note.actions')} onPress={openMenu} />
+    </Bar>
+  );
+}
+
+const styles = StyleSheet.create({
+  notebook: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+  },
+  path: { flexShrink: 1 },
+});

@@ -1,0 +1,69 @@
+import type { NoteDetails } from '@shn/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { shortDate } from '../i18n/dates';
+import { useTagPicker } from '../tags/tag-picker';
+import { themedStyles } from '../theme/theme';
+import { radius, size, space } from '../theme/tokens';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/** The line under the title: tags, the last edit, and whether the server has it. */
+export function NoteFacts({ note }: { note: NoteDetails }): ReactNode {
+  const [styles, { t }, pickTags] = [useStyles(), useTranslation(), useTagPicker()];
+  const hasTags = note.tags.length > 0;
+  return (
+    <View style={styles.facts}>
+      <Touchable
+        accessibilityHint={hasTags ? t('tags.edit') : undefined}
+        disabled={note.deletedAt !== null}
+        onPress={() => pickTags([note.id])}
+        style={styles.tags}
+      >
+        {note.tags.map(({ id, title }) => (
+          <Text key={id} variant="small" color="accent" numberOfLines={1} style={styles.tag}>
+            #{title}
+          </Text>
+        ))}
+        {!hasTags && <Icon name="tag" size={size.smallIcon} />}
+        {!hasTags && (
+          <Text variant="small" color="muted">
+            {t('tags.add')}
+          </Text>
+        )}
+      </Touchable>
+      <Text variant="caption" color="muted" testID="note-state">
+        {shortDate(note.updatedAt)} · {t(`sync.noteState.${note.syncState}`)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  facts: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.md,
+  },
+  tags: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    gap: space.xs,
+    marginStart: -space.sm,
+    padding: space.sm,
+  },
+  tag: {
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.accentWash,
+    overflow: 'hidden',
+  },
+}));

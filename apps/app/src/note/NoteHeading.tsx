@@ -1,0 +1,85 @@
+import type { NoteDetails, NoteDraft } from '@shn/core';
+import type { EditorMode } from '@shn/editor/contract';
+import { LIMITS } from '@shn/protocol';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { useGutter } from '../editor/use-editor-options';
+import type { Place } from '../shell/places';
+import { themedStyles, useTheme } from '../theme/theme';
+import { size, space, type } from '../theme/tokens';
+import { Text } from '../ui/Text';
+import { NoteFacts } from './NoteFacts';
+import { NoteNotices } from './NoteNotices';
+import { TodoBox } from './TodoBox';
+
+interface Props {
+  note: NoteDetails;
+  draft: NoteDraft;
+  place: Place;
+  mode: EditorMode;
+  onTitleDone: () => void;
+}
+
+/** Everything above a note's text, lined up with it. */
+export function NoteHeading({ note, draft, place, mode, onTitleDone }: Props): ReactNode {
+  const [styles, { colors }, { t }, gutter] = [
+    useStyles(),
+    useTheme(),
+    useTranslation(),
+    useGutter(),
+  ];
+  const title = useSyncExternalStore(draft.subscribe, () => draft.getState().text.title);
+
+  return (
+    <View
+      style={[
+        styles.heading,
+        { paddingHorizontal: gutter },
+        mode !== 'split' && { maxWidth: size.measure + 2 * gutter },
+      ]}
+    >
+      <NoteNotices note={note} draft={draft} place={place} />
+      <View style={styles.titleLine}>
+        {note.isTodo && <TodoBox note={note} style={styles.box} />}
+        <TextInput
+          aria-label={t('note.title')}
+          placeholder={t('note.title')}
+          placeholderTextColor={colors.muted}
+          value={title}
+          onChangeText={(text) => draft.edit({ title: text.replace(/[\r\n]+/g, ' ') })}
+          onSubmitEditing={onTitleDone}
+          maxLength={LIMITS.titleLength}
+          readOnly={note.deletedAt !== null}
+          autoFocus={!!place.fresh && !title}
+          multiline
+          submitBehavior="blurAndSubmit"
+          // eslint-disable-next-line @typescript-eslint/no-deprecated -- The web knows only this name.
+          blurOnSubmit
+          enterKeyHint="next"
+          style={styles.title}
+        />
+      </View>
+      {title.length >= LIMITS.titleLength && (
+        <Text variant="caption" color="muted" role="status">
+          {t('note.titleFull', { count: LIMITS.titleLength })}
+        </Text>
+      )}
+      <NoteFacts note={note} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  heading: { width: '100%', alignSelf: 'center' },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start' },
+  box: { marginStart: -space.md },
+  title: {
+    ...type.display,
+    flex: 1,
+    maxHeight: 3 * type.display.lineHeight + space.sm,
+    paddingHorizontal: 0,
+    paddingVertical: space.xs,
+    color: colors.text,
+  },
+}));

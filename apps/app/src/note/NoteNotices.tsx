@@ -1,0 +1,66 @@
+import type { NoteDetails, NoteDraft } from '@shn/core';
+import { useSyncExternalStore, type ComponentProps, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAttempt } from '../core/use-attempt';
+import { describeError } from '../i18n/describe-error';
+import { followToNote, goBack, type Place } from '../shell/places';
+import { space } from '../theme/tokens';
+import { useTrashActions } from '../trash/use-trash-actions';
+import { Banner } from '../ui/Banner';
+
+interface Props {
+  note: NoteDetails;
+  draft: NoteDraft;
+  place: Place;
+}
+
+/** The most pressing thing to know about this note, if there is anything. */
+export function NoteNotices(props: Props): ReactNode {
+  const notice = useNotice(props);
+  return (
+    notice && (
+      <View style={styles.notice}>
+        <Banner {...notice} />
+      </View>
+    )
+  );
+}
+
+function useNotice({ note, draft, place }: Props): ComponentProps<typeof Banner> | null {
+  const [{ t }, attempt, trash] = [useTranslation(), useAttempt(), useTrashActions()];
+  const saveError = useSyncExternalStore(draft.subscribe, () => draft.getState().saveError);
+  const open = (label: string, id: string) => [{ label, onPress: () => followToNote(place, id) }];
+  const [copyId] = note.conflictCopyIds;
+
+  if (saveError) {
+    const message = t('note.saveFailed', { reason: describeError(t, saveError) });
+    return {
+      icon: 'alert',
+      isError: true,
+      message,
+      actions: [{ label: t('common.tryAgain'), onPress: () => void draft.flush() }],
+    };
+  }
+  if (note.deletedAt) {
+    const items = trash.menuItems({ noteIds: [note.id] }, () => goBack(place));
+    const actions = items.map(({ label, run }) => ({ label, onPress: () => attempt(run) }));
+    return { icon: 'trash', message: t('trash.noteIsTrashed'), actions };
+  }
+  if (note.conflictOf) {
+    return {
+      icon: 'conflict',
+      message: t('note.isConflictCopy'),
+      actions: open(t('note.openOriginal'), note.conflictOf),
+    };
+  }
+  if (copyId)
+    return {
+      icon: 'conflict',
+      message: t('note.hasConflictCopy'),
+      actions: open(t('note.openCopy'), copyId),
+    };
+  return null;
+}
+
+const styles = StyleSheet.create({ notice: { marginBottom: space.md } });

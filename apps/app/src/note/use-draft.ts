@@ -1,0 +1,41 @@
+import { hasCode, type NoteDraft } from '@shn/core';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
+import { useToast } from '../dialogs/toast';
+import { describeError } from '../i18n/describe-error';
+
+/**
+ * Opens a note for as long as the component lives, and saves it on the way out. Null if there is
+ * no such note. A fresh note that is left blank is discarded.
+ */
+export function useDraft(id: string, isFresh: boolean): NoteDraft | null | undefined {
+  const [{ core, drafts }, { t }, toast, attempt] = [
+    useSession(),
+    useTranslation(),
+    useToast(),
+    useAttempt(),
+  ];
+  const [draft, setDraft] = useState<NoteDraft | null>();
+
+  const leave = useEffectEvent((open: NoteDraft) =>
+    attempt(async () => {
+      const isSaved = await drafts.release(open);
+      if (!isSaved)
+        toast({ message: t('note.leftUnsaved', { title: open.getState().text.title }) });
+      else if (isFresh) await core.notes.discardIfBlank(id);
+    }),
+  );
+  const fail = useEffectEvent((error: unknown) => {
+    setDraft(null);
+    if (!hasCode(error, 'note-not-found')) toast({ message: describeError(t, error) });
+  });
+
+  useEffect(() => {
+    const opening = drafts.open(id);
+    opening.then(setDraft, fail);
+    return () => void opening.then(leave, () => undefined);
+  }, [drafts, id]);
+  return draft;
+}

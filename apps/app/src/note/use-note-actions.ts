@@ -1,0 +1,64 @@
+import type { NoteSummary } from '@shn/core';
+import { useTranslation } from 'react-i18next';
+import { useCore } from '../core/hooks';
+import type { MenuItem } from '../dialogs/menu';
+import { useNotebookActions } from '../notebooks/use-notebook-actions';
+import { useTagPicker } from '../tags/tag-picker';
+import { useTrashActions } from '../trash/use-trash-actions';
+
+export interface NoteActions {
+  move(ids: string[], currentId?: string | null, onMoved?: () => void): Promise<void>;
+  /** What can be done with one note or many. `onLeft` runs once they have gone somewhere else. */
+  menuItems(notes: NoteSummary[], onLeft?: (to: 'notebook' | 'elsewhere') => void): MenuItem[];
+}
+
+export function useNoteActions(): NoteActions {
+  const [{ t }, core, trash] = [useTranslation(), useCore(), useTrashActions()];
+  const [notebooks, pickTags] = [useNotebookActions(), useTagPicker()];
+
+  const move: NoteActions['move'] = (ids, currentId, onMoved) =>
+    notebooks.pick({
+      title: t('note.moveTo'),
+      none: t('notebooks.noNotebook'),
+      currentId,
+      choose: (notebookId) => core.notes.move(ids, notebookId).then(onMoved),
+    });
+
+  const menuItems: NoteActions['menuItems'] = (notes, onLeft) => {
+    const noteIds = notes.map(({ id }) => id);
+    const leave = () => onLeft?.('elsewhere');
+    if (notes.some(({ deletedAt }) => deletedAt)) return trash.menuItems({ noteIds }, leave);
+
+    const pinning = notes.every(({ pinned }) => pinned) ? 'unpin' : 'pin';
+    const conversions =
+      notes.length > 1
+        ? []
+        : notes.map(({ id, isTodo }): MenuItem => ({
+            label: t(isTodo ? 'note.makeNote' : 'note.makeTodo'),
+            icon: isTodo ? 'note' : 'checked',
+            run: () => core.notes.setTodo(id, { isTodo: !isTodo }),
+          }));
+    return [
+      {
+        label: t(`note.${pinning}`),
+        icon: pinning,
+        run: () => core.notes.setPinned(noteIds, pinning === 'pin'),
+      },
+      {
+        label: t('note.moveTo'),
+        icon: 'move',
+        run: () => move(noteIds, undefined, () => onLeft?.('notebook')),
+      },
+      { label: t('tags.edit'), icon: 'tag', run: () => pickTags(noteIds) },
+      ...conversions,
+      {
+        label: t('trash.put'),
+        icon: 'trash',
+        isDanger: true,
+        run: () => trash.put({ noteIds }).then(leave),
+      },
+    ];
+  };
+
+  return { move, menuItems };
+}

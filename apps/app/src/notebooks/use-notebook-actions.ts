@@ -1,0 +1,99 @@
+import { subtreeOf, type Notebook } from '@shn/core';
+import { useTranslation } from 'react-i18next';
+import { useCore } from '../core/hooks';
+import { useMenu, type MenuItem } from '../dialogs/menu';
+import { usePrompt } from '../dialogs/prompt';
+import { useDrawer } from '../shell/drawer';
+import { showList } from '../shell/places';
+import { useTrashActions } from '../trash/use-trash-actions';
+
+interface Destination {
+  title: string;
+  /** What to call having no notebook. */
+  none: string;
+  currentId?: string | null;
+  /** A notebook to leave out, with all that is under it. */
+  exceptId?: string;
+  choose: (id: string | null) => Promise<void>;
+}
+
+export interface NotebookActions {
+  /** Asks for a name, and shows the new notebook. */
+  create(parentId?: string): void;
+  pick(destination: Destination): Promise<void>;
+  menuItems(notebook: Notebook): MenuItem[];
+}
+
+export function useNotebookActions(): NotebookActions {
+  const [{ t }, { notebooks }, trash] = [useTranslation(), useCore(), useTrashActions()];
+  const [prompt, menu, setDrawer] = [usePrompt(), useMenu(), useDrawer()];
+  const label = t('notebooks.name');
+
+  const create: NotebookActions['create'] = (parentId) =>
+    prompt({
+      title: t('notebooks.new'),
+      label,
+      action: t('common.create'),
+      async submit(title) {
+        showList({ notebook: await notebooks.create(title, parentId) });
+        setDrawer(false);
+      },
+    });
+
+  const pick: NotebookActions['pick'] = async ({ title, none, currentId, exceptId, choose }) => {
+    const tree = await notebooks.list();
+    const excluded = new Set(exceptId ? subtreeOf(tree, exceptId) : []);
+    const places = tree
+      .filter(({ id }) => !excluded.has(id))
+      .map(({ id, title, path }) => ({
+        id,
+        label: title,
+        icon: 'notebook' as const,
+        depth: path.length - 1,
+      }));
+    menu(
+      title,
+      [{ id: null, label: none, icon: 'unfiled' as const }, ...places].map(({ id, ...item }) => ({
+        ...item,
+        isChecked: id === currentId,
+        run: () => choose(id),
+      })),
+    );
+  };
+
+  const menuItems: NotebookActions['menuItems'] = ({ id, title, parentId }) => [
+    { label: t('notebooks.newInside'), icon: 'newNotebook', run: () => create(id) },
+    {
+      label: t('notebooks.rename'),
+      icon: 'edit',
+      run: () =>
+        prompt({
+          title: t('notebooks.rename'),
+          label,
+          action: t('notebooks.rename'),
+          initial: title,
+          submit: (name) => notebooks.rename(id, name),
+        }),
+    },
+    {
+      label: t('notebooks.moveTo'),
+      icon: 'move',
+      run: () =>
+        pick({
+          title: t('notebooks.moveTo'),
+          none: t('notebooks.topLevel'),
+          currentId: parentId,
+          exceptId: id,
+          choose: (to) => notebooks.move(id, to),
+        }),
+    },
+    {
+      label: t('trash.put'),
+      icon: 'trash',
+      isDanger: true,
+      run: () => trash.put({ notebookIds: [id] }).then(() => showList({})),
+    },
+  ];
+
+  return { create, pick, menuItems };
+}

@@ -1,0 +1,15 @@
+import type { Database } from '@shn/core';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+export async function openDatabase(): Promise<Database> {
+  // FTS5 finalises its own statements on close; Expo doing so as well would free them twice.
+  const db = await openDatabaseAsync('notes.sqlite', {
+    finalizeUnusedStatementsBeforeClosing: false,
+  });
+  await db.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  return {
+    query: (sql, params) => db.getAllAsync(sql, params),
+    exec: (script) => db.execAsync(script),
+    close: () => db.closeAsync(),
+  };
+}

@@ -1,0 +1,41 @@
+import type { TextEdit } from '@shn/core';
+import { APP_URL, STORAGE_NAME } from './page.web';
+import type { Host } from './types';
+
+const RESCUE_KEY = `${STORAGE_NAME} rescued`;
+
+export const host: Host = {
+  ownServerUrl: process.env.EXPO_PUBLIC_DEV_SERVER ?? APP_URL.href.replace(/\/$/, ''),
+  isSecure: isSecureContext,
+
+  applyTheme({ isDark, page, accent }) {
+    const { style } = document.documentElement;
+    style.colorScheme = isDark ? 'dark' : 'light';
+    style.background = page;
+    style.setProperty('--accent', accent);
+  },
+
+  settleIn() {
+    void navigator.storage.persist();
+    // Private windows may refuse; the app then works for as long as it is open.
+    if (!__DEV__) navigator.serviceWorker.register('service-worker.js').catch(() => undefined);
+  },
+
+  onLeave(leave) {
+    const leaveIfHidden = () => {
+      if (document.hidden) leave();
+    };
+    document.addEventListener('visibilitychange', leaveIfHidden);
+    addEventListener('pagehide', leave);
+    return () => {
+      document.removeEventListener('visibilitychange', leaveIfHidden);
+      removeEventListener('pagehide', leave);
+    };
+  },
+
+  keepRescued(edits) {
+    if (edits.length > 0) localStorage.setItem(RESCUE_KEY, JSON.stringify(edits));
+    else localStorage.removeItem(RESCUE_KEY);
+  },
+  readRescued: () => JSON.parse(localStorage.getItem(RESCUE_KEY) ?? '[]') as TextEdit[],
+};

@@ -1,0 +1,14 @@
+import { systemClock } from '@shn/core';
+import { network } from './network.web';
+import { secrets } from './secrets.web';
+import { openStorage } from './storage.web';
+import type { OpenPorts } from './types';
+
+export const openPorts: OpenPorts = async (handover) => ({
+  ...(await openStorage(handover)),
+  secrets,
+  network,
+  clock: systemClock,
+  randomUuid: () => crypto.randomUUID(),
+  deviceName: 'Web browser',
+});

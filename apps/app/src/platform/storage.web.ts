@@ -1,0 +1,27 @@
+import type { Database } from '@shn/core';
+import { wrap } from 'comlink';
+import { APP_URL, STORAGE_NAME } from './page.web';
+import type { BrowserFiles, StorageWorker } from './storage-worker-types';
+import { holdTabLock } from './tab-lock.web';
+import type { Handover } from './types';
+
+/** Starts the worker that owns the database and the files, once no other tab has them. */
+export async function openStorage(
+  handover: Handover,
+): Promise<{ database: Database; files: BrowserFiles }> {
+  // Metro would try to bundle `new Worker(new URL(…))`.
+  const worker = new Worker(`${APP_URL.href}storage-worker.js`, { type: 'module' });
+  const failure = new Promise<never>((_resolve, reject) => {
+    worker.onerror = () => reject(new Error('The storage worker could not be loaded'));
+  });
+  const storage = wrap<StorageWorker>(worker);
+
+  const open = async () => {
+    await holdTabLock(handover, () => worker.terminate());
+    return {
+      database: await storage.openDatabase(STORAGE_NAME),
+      files: await storage.openFiles(STORAGE_NAME),
+    };
+  };
+  return Promise.race([open(), failure]);
+}

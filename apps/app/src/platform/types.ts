@@ -1,0 +1,30 @@
+// Each file in this folder has a `.web.ts` twin, which the bundler picks for browsers. Both are
+// written against the types here.
+import type { Ports, Stop, TextEdit } from '@shn/core';
+
+/** Only one tab of a browser can hold the notes. A phone never calls these. */
+export interface Handover {
+  /** Another tab has the notes and has been asked for them. */
+  onWaiting(): void;
+  /** Another tab asks for the notes. Resolves to true once they are saved and closed. */
+  giveUp(): Promise<boolean>;
+}
+
+export type OpenPorts = (handover: Handover) => Promise<Ports>;
+
+/** What surrounds the app: a phone's system, or a browser's page. */
+export interface Host {
+  /** The server that served the app, if one did. */
+  ownServerUrl: string | null;
+  /** False on a page served over plain HTTP, which browsers give no private storage. */
+  isSecure: boolean;
+  /** Makes what the system draws, such as scroll bars, match the theme. */
+  applyTheme(theme: { isDark: boolean; page: string; accent: string }): void;
+  /** Installs the app for offline use and asks that its notes never be evicted. */
+  settleIn(): void;
+  /** Calls `leave` when the app goes out of sight, after which it may be ended without notice. */
+  onLeave(leave: () => void): Stop;
+  /** Keeps edits synchronously, for when there is no time left to reach the database. */
+  keepRescued(edits: TextEdit[]): void;
+  readRescued(): TextEdit[];
+}

@@ -1,0 +1,100 @@
+import type { Connection } from '@shn/core';
+import { router } from 'expo-router';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useConnection, useCore } from '../core/hooks';
+import { useConfirm } from '../dialogs/confirm';
+import { useMenu } from '../dialogs/menu';
+import { dateAndTime } from '../i18n/dates';
+import { describeError } from '../i18n/describe-error';
+import { useSyncNow, useSyncStanding, useSyncStatus } from '../sync/use-sync-status';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Buttons } from '../ui/Buttons';
+import { Text } from '../ui/Text';
+import { IntervalField } from './IntervalField';
+import { Section } from './Section';
+
+const connect = () => router.push('/connect');
+
+export function ServerSection(): ReactNode {
+  const [{ t }, connection] = [useTranslation(), useConnection()];
+  return (
+    <Section title={t('settings.server')}>
+      {connection ? (
+        <Connected connection={connection} />
+      ) : (
+        <>
+          <Text color="muted">{t('settings.notConnected')}</Text>
+          <Buttons>
+            <Button kind="primary" label={t('welcome.connect')} onPress={connect} />
+          </Buttons>
+        </>
+      )}
+    </Section>
+  );
+}
+
+function Connected({ connection }: { connection: Connection }) {
+  const [{ t }, { account, sync }, menu, confirm] = [
+    useTranslation(),
+    useCore(),
+    useMenu(),
+    useConfirm(),
+  ];
+  const [status, standing, syncNow] = [useSyncStatus(), useSyncStanding(), useSyncNow()];
+  const { error, isRunning } = useSyncExternalStore(sync.subscribe, sync.getActivity);
+
+  const erase = async () => {
+    const question = {
+      title: t('settings.eraseTitle'),
+      message: t('settings.eraseMessage'),
+      action: t('settings.erase'),
+    };
+    if (await confirm(question)) await account.signOut({ erase: true });
+  };
+  const signOut = () =>
+    menu(t('settings.signOut'), [
+      { label: t('settings.signOutKeep'), icon: 'signOut', run: () => account.signOut() },
+      { label: t('settings.signOutErase'), icon: 'trash', isDanger: true, run: erase },
+    ]);
+
+  return (
+    <>
+      <View>
+        <Text>{connection.email}</Text>
+        <Text variant="small" color="muted">
+          {connection.url}
+        </Text>
+        {standing?.lastSyncAt && (
+          <Text variant="small" color="muted">
+            {t('sync.last', { time: dateAndTime(standing.lastSyncAt) })}
+          </Text>
+        )}
+      </View>
+      <Banner
+        icon={status.icon}
+        isError={status.isError}
+        message={error ? describeError(t, error) : status.text}
+      />
+      {standing?.problems.map(({ id, title, problem }) => (
+        <View key={id}>
+          <Text variant="label">{title ?? t('sync.unknownItem')}</Text>
+          <Text variant="small" color="muted">
+            {t(`sync.problem.${problem}`)}
+          </Text>
+        </View>
+      ))}
+      <Buttons>
+        {connection.isExpired ? (
+          <Button kind="primary" label={t('sync.signIn')} onPress={connect} />
+        ) : (
+          <Button label={t('sync.now')} isBusy={isRunning} onPress={() => void syncNow()} />
+        )}
+        <Button label={t('settings.signOut')} onPress={signOut} />
+      </Buttons>
+      <IntervalField />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCore, useSettings } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
+import { goBack } from '../shell/places';
+import { size } from '../theme/tokens';
+import { Bar } from '../ui/Bar';
+import { Choice } from '../ui/Choice';
+import { Column } from '../ui/Column';
+import { IconButton } from '../ui/IconButton';
+import { Pane } from '../ui/Pane';
+import { Text } from '../ui/Text';
+import { Section } from './Section';
+import { ServerSection } from './ServerSection';
+
+const THEMES = ['system', 'light', 'dark'] as const;
+
+export function SettingsScreen(): ReactNode {
+  const [{ t }, { settings }, values, attempt] = [
+    useTranslation(),
+    useCore(),
+    useSettings(),
+    useAttempt(),
+  ];
+  return (
+    <Pane>
+      <Bar
+        title={t('settings.title')}
+        leading={<IconButton icon="back" label={t('common.back')} onPress={() => goBack()} />}
+      />
+      <Column width={size.settings}>
+        <ServerSection />
+        <Section title={t('settings.appearance')}>
+          <Choice
+            label={t('settings.theme')}
+            options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+            value={values.theme}
+            onChange={(theme) => attempt(() => settings.update({ theme }))}
+          />
+        </Section>
+        <Section title={t('settings.about')}>
+          <Text color="muted">
+            {t('settings.aboutText', { version: Constants.expoConfig?.version ?? '' })}
+          </Text>
+        </Section>
+      </Column>
+    </Pane>
+  );
+}

@@ -1,0 +1,66 @@
+import { Stack, useGlobalSearchParams, usePathname } from 'expo-router';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Drawer } from 'react-native-drawer-layout';
+import { NoteList } from '../note-list/NoteList';
+import { Sidebar } from '../sidebar/Sidebar';
+import { themedStyles, useIsWide } from '../theme/theme';
+import { size } from '../theme/tokens';
+import { Offstage } from '../ui/Offstage';
+import { useBackButton } from '../ui/use-back-button';
+import { DrawerContext } from './drawer';
+import type { Place } from './places';
+
+/** One column under a drawer on a phone; notebooks, notes and the open screen side by side when wide. */
+export function Panes(): ReactNode {
+  const [styles, { t }, isWide, pathname] = [
+    useStyles(),
+    useTranslation(),
+    useIsWide(),
+    usePathname(),
+  ];
+  const place = useGlobalSearchParams<Place>();
+  const [wantsDrawer, setDrawer] = use(DrawerContext);
+  const isDrawerOpen = wantsDrawer && !isWide;
+  useBackButton(isDrawerOpen, () => setDrawer(false));
+  const isAboutNotes = pathname === '/' || pathname === '/note';
+
+  return (
+    <Drawer
+      open={isDrawerOpen}
+      onOpen={() => setDrawer(true)}
+      onClose={() => setDrawer(false)}
+      drawerType={isWide ? 'permanent' : 'front'}
+      swipeEnabled={pathname === '/'}
+      drawerStyle={isWide ? styles.sidebar : styles.drawer}
+      overlayStyle={styles.scrim}
+      overlayAccessibilityLabel={t('common.close')}
+      renderDrawerContent={() => (
+        <Offstage isHidden={!isWide && !isDrawerOpen}>
+          <Sidebar place={isAboutNotes ? place : null} />
+        </Offstage>
+      )}
+    >
+      <View style={styles.panes}>
+        {isWide && isAboutNotes && (
+          <View style={styles.list}>
+            <NoteList place={place} />
+          </View>
+        )}
+        <View style={styles.screen}>
+          <Stack screenOptions={{ headerShown: false, animation: isWide ? 'none' : 'default' }} />
+        </View>
+      </View>
+    </Drawer>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  sidebar: { width: size.sidebar, backgroundColor: colors.inset },
+  drawer: { width: size.drawer, backgroundColor: colors.inset },
+  scrim: { backgroundColor: colors.scrim },
+  panes: { flex: 1, flexDirection: 'row' },
+  list: { width: size.list, maxWidth: '40%', borderEndWidth: 1, borderColor: colors.line },
+  screen: { flex: 1 },
+}));

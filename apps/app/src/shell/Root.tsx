@@ -1,0 +1,58 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { router, Stack } from 'expo-router';
+import { Suspense, useEffect, useState, type ReactNode } from 'react';
+import { SessionContext, useConnection, useSettings } from '../core/hooks';
+import { useOpening } from '../core/use-opening';
+import { DialogHost } from '../dialogs/dialog-host';
+import { ToastHost } from '../dialogs/toast';
+import '../i18n/i18n';
+import { host } from '../platform/host';
+import { ThemeChoice } from '../theme/theme';
+import { DrawerContext } from './drawer';
+import { NotOpen } from './NotOpen';
+
+export function Root(): ReactNode {
+  const [opening, retry] = useOpening();
+  if (opening.phase !== 'open') return <NotOpen opening={opening} retry={retry} />;
+  return (
+    <SessionContext value={opening.session}>
+      <QueryClientProvider client={opening.session.queryClient}>
+        <Suspense fallback={<NotOpen opening={{ phase: 'opening' }} retry={retry} />}>
+          <Screens />
+        </Suspense>
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}
+
+function Screens() {
+  const { theme, isWelcomed } = useSettings();
+  const isExpired = useConnection()?.isExpired;
+  // Welcome leads to the list of notebooks, which a phone keeps in the drawer.
+  const drawer = useState(!isWelcomed);
+  useEffect(() => {
+    if (isWelcomed) host.settleIn();
+  }, [isWelcomed]);
+  useEffect(() => {
+    if (isExpired) router.navigate('/connect');
+  }, [isExpired]);
+
+  return (
+    <ThemeChoice scheme={theme}>
+      <ToastHost>
+        <DialogHost>
+          <DrawerContext value={drawer}>
+            <Stack screenOptions={{ headerShown: false }}>
+              <Stack.Protected guard={isWelcomed}>
+                <Stack.Screen name="(notes)" />
+              </Stack.Protected>
+              <Stack.Protected guard={!isWelcomed}>
+                <Stack.Screen name="welcome" />
+              </Stack.Protected>
+            </Stack>
+          </DrawerContext>{' '}
+        </DialogHost>
+      </ToastHost>
+    </ThemeChoice>
+  );
+}

@@ -1,0 +1,45 @@
+import type { NoteScope } from '@shn/core';
+import { router, usePathname } from 'expo-router';
+
+/** Where the user is, as it stands in the address. Nothing set means all notes. */
+export type Place = {
+  notebook?: string;
+  tag?: string;
+  view?: 'unfiled' | 'trash';
+  /** The open note. */
+  id?: string;
+  /** Set on a note that was just created. */
+  fresh?: string;
+};
+
+export function scopeOf({ notebook, tag, view }: Place): NoteScope {
+  if (notebook) return { kind: 'notebook', id: notebook };
+  if (tag) return { kind: 'tag', id: tag };
+  return { kind: view === 'unfiled' || view === 'trash' ? view : 'all' };
+}
+
+/** The list alone, without the note that is open beside it. */
+export function listOf({ notebook, tag, view }: Place): Place {
+  return { ...(notebook && { notebook }), ...(tag && { tag }), ...(view && { view }) };
+}
+
+export function showList(place: Place): void {
+  router.dismissTo({ pathname: '/', params: listOf(place) });
+}
+
+/** Goes back, or to the list when the app was entered at this screen. */
+export function goBack(place: Place = {}): void {
+  if (router.canGoBack()) router.back();
+  else router.replace({ pathname: '/', params: listOf(place) });
+}
+
+/** Opens a note from a list, in place of any that is open. */
+export function useShowNote(): (place: Place & { id: string }) => void {
+  const isNoteOpen = usePathname() === '/note';
+  return (params) => router[isNoteOpen ? 'replace' : 'push']({ pathname: '/note', params });
+}
+
+/** Opens a note from within another, which Back returns to. */
+export function followToNote(from: Place, id: string): void {
+  router.push({ pathname: '/note', params: { ...listOf(from), id } });
+}

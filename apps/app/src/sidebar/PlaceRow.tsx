@@ -1,0 +1,34 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDrawer } from '../shell/drawer';
+import { showList, type Place } from '../shell/places';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+interface Props extends Omit<ComponentProps<typeof Row>, 'label'> {
+  to: Place;
+  title: string;
+  count?: number;
+}
+
+export function PlaceRow({ to, title, count = 0, ...row }: Props): ReactNode {
+  const [{ t }, setDrawer] = [useTranslation(), useDrawer()];
+  return (
+    <Row
+      {...row}
+      label={title}
+      aria-label={t('notebooks.withCount', { title, count })}
+      trailing={
+        count > 0 && (
+          <Text variant="small" color={row.isActive ? 'accent' : 'muted'}>
+            {count.toLocaleString()}
+          </Text>
+        )
+      }
+      onPress={() => {
+        showList(to);
+        setDrawer(false);
+      }}
+    />
+  );
+}

@@ -1,0 +1,138 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useNoteCount } from '../note-list/queries';
+import { useNotebooks } from '../notebooks/queries';
+import { useNotebookActions } from '../notebooks/use-notebook-actions';
+import { useDrawer } from '../shell/drawer';
+import { scopeOf, type Place } from '../shell/places';
+import { SyncStatusButton } from '../sync/SyncStatus';
+import { useTags } from '../tags/queries';
+import { themedStyles } from '../theme/theme';
+import { size, space } from '../theme/tokens';
+import { IconButton } from '../ui/IconButton';
+import { Logo } from '../ui/Logo';
+import { Pane } from '../ui/Pane';
+import { Text } from '../ui/Text';
+import { NotebookTree } from './NotebookTree';
+import { PlaceRow } from './PlaceRow';
+
+/** `place` is null on a screen that belongs to no list. */
+export function Sidebar({ place }: { place: Place | null }): ReactNode {
+  const [styles, { t }, setDrawer] = [useStyles(), useTranslation(), useDrawer()];
+  const [notebooks, notebookActions] = [useNotebooks(), useNotebookActions()];
+  const tags = useTags()?.filter(({ id, noteCount }) => noteCount > 0 || id === place?.tag) ?? [];
+  const [all, unfiled, trashed] = [
+    useNoteCount({ kind: 'all' }),
+    useNoteCount({ kind: 'unfiled' }),
+    useNoteCount({ kind: 'trash' }),
+  ];
+  const current = place && scopeOf(place).kind;
+
+  const heading = (title: string, action?: ReactNode) => (
+    <View style={styles.heading}>
+      <Text variant="label" color="muted" role="heading">
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+
+  return (
+    <Pane ground="inset">
+      <View style={styles.brand}>
+        <Logo size={space.xl} />
+        <Text variant="strong">{t('common.appName')}</Text>
+      </View>
+      <ScrollView
+        role="navigation"
+        aria-label={t('places.sidebar')}
+        contentContainerStyle={styles.places}
+      >
+        <PlaceRow
+          to={{}}
+          icon="allNotes"
+          title={t('places.all')}
+          count={all}
+          isActive={current === 'all'}
+        />
+        {((!!unfiled && !!notebooks?.length) || current === 'unfiled') && (
+          <PlaceRow
+            to={{ view: 'unfiled' }}
+            icon="unfiled"
+            title={t('places.unfiled')}
+            count={unfiled}
+            isActive={current === 'unfiled'}
+          />
+        )}
+        <PlaceRow
+          to={{ view: 'trash' }}
+          icon="trash"
+          title={t('places.trash')}
+          count={trashed}
+          isActive={current === 'trash'}
+        />
+
+        {heading(
+          t('notebooks.heading'),
+          <IconButton
+            icon="add"
+            label={t('notebooks.new')}
+            onPress={() => notebookActions.create()}
+          />,
+        )}
+        {notebooks?.length === 0 && (
+          <Text variant="small" color="muted" style={styles.hint}>
+            {t('notebooks.none')}
+          </Text>
+        )}
+        <NotebookTree notebooks={notebooks ?? []} activeId={place?.notebook} />
+
+        {tags.length > 0 && heading(t('tags.heading'))}
+        {tags.map(({ id, title, noteCount }) => (
+          <PlaceRow
+            key={id}
+            to={{ tag: id }}
+            icon="tag"
+            title={title}
+            count={noteCount}
+            isActive={id === place?.tag}
+          />
+        ))}
+      </ScrollView>
+      <View style={styles.footer}>
+        <SyncStatusButton />
+        <IconButton
+          icon="settings"
+          label={t('settings.title')}
+          onPress={() => {
+            setDrawer(false);
+            router.navigate('/settings');
+          }}
+        />
+      </View>
+    </Pane>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm + 2,
+    minHeight: size.bar,
+    paddingHorizontal: space.lg + 2,
+  },
+  places: { paddingHorizontal: space.sm, paddingBottom: space.lg },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: size.target,
+    marginTop: space.sm,
+    paddingStart: space.md,
+  },
+  hint: { paddingHorizontal: space.md },
+  footer: { flexDirection: 'row', padding: space.sm, borderTopWidth: 1, borderColor: colors.line },
+}));

@@ -1,0 +1,66 @@
+import { hasCode, type SyncStanding } from '@shn/core';
+import { router } from 'expo-router';
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConnection, useCore, useLive } from '../core/hooks';
+import type { ButtonProps } from '../ui/Button';
+import type { IconName } from '../ui/Icon';
+
+export interface SyncStatus {
+  icon: IconName;
+  text: string;
+  /** Worth a banner where the sidebar is out of sight. */
+  isNotable?: boolean;
+  isError?: boolean;
+  /** What the user can do about it. */
+  action: ButtonProps;
+}
+
+export function useSyncStanding(): SyncStanding | undefined {
+  return useLive({ key: ['sync'], topics: ['sync'], read: (core) => core.sync.standing() });
+}
+
+/** Resolves when the sync is over; the status then says how it went. */
+export function useSyncNow(): () => Promise<void> {
+  const { sync } = useCore();
+  return () => sync.now().catch(() => undefined);
+}
+
+/** The one thing about sync that the user most needs to know. */
+export function useSyncStatus(): SyncStatus {
+  const [{ t }, { sync }, connection, syncNow] = [
+    useTranslation(),
+    useCore(),
+    useConnection(),
+    useSyncNow(),
+  ];
+  const { error, progress } = useSyncExternalStore(sync.subscribe, sync.getActivity);
+  const { pending = 0, problems = [], lastSyncAt } = useSyncStanding() ?? {};
+  const signIn = { label: t('sync.signIn'), onPress: () => router.push('/connect') };
+  const details = { label: t('sync.details'), onPress: () => router.navigate('/settings') };
+  const action = { label: t('sync.now'), onPress: () => void syncNow() };
+  const failure = { icon: 'alert', isNotable: true, isError: true } as const;
+
+  if (!connection) return { icon: 'device', text: t('sync.local'), action: signIn };
+  if (connection.isExpired) return { ...failure, text: t('sync.signedOut'), action: signIn };
+  if (progress) {
+    const percent = Math.floor((100 * progress.done) / progress.total);
+    return {
+      icon: 'sync',
+      text: t('sync.progress', { percent }),
+      isNotable: true,
+      action: details,
+    };
+  }
+  if (hasCode(error, 'offline', 'unreachable', 'timeout')) {
+    return { icon: 'offline', text: t('sync.offline'), isNotable: true, action };
+  }
+  if (hasCode(error, 'server-error')) return { ...failure, text: t('sync.serverError'), action };
+  if (error) return { ...failure, text: t('sync.failed'), action: details };
+  if (problems.length > 0)
+    return { ...failure, text: t('sync.problems', { count: problems.length }), action: details };
+  if (pending > 0) return { icon: 'pending', text: t('sync.pending', { count: pending }), action };
+  return lastSyncAt
+    ? { icon: 'synced', text: t('sync.synced'), action }
+    : { icon: 'sync', text: t('sync.syncing'), action };
+}

@@ -1,0 +1,10 @@
+import type { Tag } from '@shn/core';
+import { useLive } from '../core/hooks';
+
+export function useTags(): (Tag & { noteCount: number })[] | undefined {
+  return useLive({
+    key: ['tags'],
+    topics: ['tag', 'note', 'filing'],
+    read: (core) => core.tags.list(),
+  });
+}

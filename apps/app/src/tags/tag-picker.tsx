@@ -1,0 +1,92 @@
+import { nameKey } from '@shn/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCore, useLive } from '../core/hooks';
+import { useShowDialog } from '../dialogs/dialog-host';
+import { DialogForm } from '../dialogs/DialogForm';
+import { describeError } from '../i18n/describe-error';
+import { space } from '../theme/tokens';
+import { Row } from '../ui/Row';
+import { TextField } from '../ui/TextField';
+import { useTags } from './queries';
+
+/** Typing narrows the list, so it never needs to be longer. */
+const MOST_SHOWN = 50;
+
+export function useTagPicker(): (noteIds: string[]) => void {
+  const [show, { t }] = [useShowDialog(), useTranslation()];
+  return (noteIds) =>
+    void show({ title: t('tags.heading') }, (close) => (
+      <TagPicker noteIds={noteIds} close={() => close()} />
+    ));
+}
+
+function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void }): ReactNode {
+  const [{ t }, { tags }, all = []] = [useTranslation(), useCore(), useTags()];
+  const [typed, setTyped] = useState('');
+  const [error, setError] = useState<string>();
+  const notes = useLive({
+    key: ['tags of', noteIds],
+    topics: ['tag', 'filing'],
+    read: (core) => core.notes.describe(noteIds),
+  });
+  const isOnAll = (id: string) =>
+    notes?.every((note) => note.tags.some((tag) => tag.id === id)) ?? false;
+
+  const key = nameKey(typed);
+  const matching = all.filter(({ title }) => nameKey(title).includes(key));
+  const isNew = key !== '' && !matching.some(({ title }) => nameKey(title) === key);
+  const change = (work: Promise<void>, then?: () => void) => {
+    setTyped('');
+    setError(undefined);
+    work.then(then, (failure: unknown) => {
+      setTyped(typed);
+      setError(describeError(t, failure));
+    });
+  };
+  const addTyped = (then?: () => void) => change(tags.add(noteIds, typed), then);
+
+  return (
+    <DialogForm
+      submit={{ label: t('common.done'), onPress: isNew ? () => addTyped(close) : close }}
+    >
+      <TextField
+        label={t('tags.name')}
+        value={typed}
+        error={error}
+        onChangeText={setTyped}
+        onSubmitEditing={() => addTyped()}
+        submitBehavior="submit"
+        // eslint-disable-next-line @typescript-eslint/no-deprecated -- The web knows only this name.
+        blurOnSubmit={false}
+        autoCapitalize="none"
+        autoFocus
+      />
+      <View style={styles.tags}>
+        {isNew && (
+          <Row
+            icon="add"
+            label={t('tags.create', { title: typed.trim() })}
+            onPress={() => addTyped()}
+          />
+        )}
+        {matching.slice(0, MOST_SHOWN).map(({ id, title }) => {
+          const isOn = isOnAll(id);
+          return (
+            <Row
+              key={id}
+              role="checkbox"
+              aria-checked={isOn}
+              icon={isOn ? 'checked' : 'unchecked'}
+              label={title}
+              onPress={() => change(isOn ? tags.remove(noteIds, id) : tags.add(noteIds, title))}
+            />
+          );
+        })}
+      </View>
+    </DialogForm>
+  );
+}
+
+const styles = StyleSheet.create({ tags: { marginHorizontal: -space.md } });

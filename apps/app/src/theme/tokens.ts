@@ -1,0 +1,67 @@
+const light = {
+  page: '#FFFFFF',
+  inset: '#F5F3EF',
+  text: '#23211E',
+  muted: '#6B665E',
+  line: '#E6E2DA',
+  accent: '#B4451F',
+  onAccent: '#FFFFFF',
+  accentWash: '#FBEBE3',
+  danger: '#B3261E',
+  dangerWash: '#FBEAE8',
+  hover: 'rgba(35, 33, 30, 0.05)',
+  pressed: 'rgba(35, 33, 30, 0.1)',
+  scrim: 'rgba(20, 18, 16, 0.4)',
+};
+
+export type Colors = typeof light;
+export type ColorName = keyof Colors;
+
+const dark: Colors = {
+  page: '#1C1B1A',
+  inset: '#272523',
+  text: '#ECE8E1',
+  muted: '#A39D93',
+  line: '#34312E',
+  accent: '#F09A72',
+  onAccent: '#24130A',
+  accentWash: '#3B2820',
+  danger: '#F2958D',
+  dangerWash: '#3D2220',
+  hover: 'rgba(236, 232, 225, 0.06)',
+  pressed: 'rgba(236, 232, 225, 0.12)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+};
+
+export const PALETTES = { light, dark };
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const radius = { sm: 8, lg: 16, round: 999 } as const;
+
+export const type = {
+  display: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.4 },
+  heading: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.2 },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 22 },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
+  small: { fontSize: 14, lineHeight: 20 },
+  caption: { fontSize: 12, lineHeight: 16 },
+} as const;
+
+export const size = {
+  icon: 20,
+  smallIcon: 14,
+  target: 44,
+  bar: 56,
+  sidebar: 264,
+  drawer: 304,
+  list: 340,
+  /** Columns: of a note's text, a form, and settings. */
+  measure: 720,
+  form: 400,
+  settings: 560,
+  /** From this window width on there are three panes. */
+  wide: 900,
+} as const;
+
+export const FLOATING_SHADOW = '0 6px 24px rgba(0, 0, 0, 0.18)';

@@ -1,0 +1,66 @@
+import type { Selection } from '@shn/core';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
+import { useConfirm } from '../dialogs/confirm';
+import type { MenuItem } from '../dialogs/menu';
+import { useToast } from '../dialogs/toast';
+
+export interface TrashActions {
+  put(selection: Selection): Promise<void>;
+  empty(): Promise<void>;
+  /** Restore and Delete permanently. `onGone` runs once the selection has left Trash. */
+  menuItems(selection: Selection, onGone?: () => void): [MenuItem, MenuItem];
+}
+
+export function useTrashActions(): TrashActions {
+  const [{ t }, { core, drafts }] = [useTranslation(), useSession()];
+  const [toast, confirm, attempt] = [useToast(), useConfirm(), useAttempt()];
+  const { trash } = core;
+
+  return {
+    async put(selection) {
+      // A save that came after would count as an edit, and bring the note back.
+      await drafts.saveAll();
+      await trash.put(selection);
+      toast({
+        message: t('trash.moved', { count: selection.noteIds?.length ?? 1 }),
+        action: { label: t('common.undo'), onPress: () => attempt(() => trash.restore(selection)) },
+      });
+    },
+
+    async empty() {
+      const question = {
+        title: t('trash.emptyTitle'),
+        message: t('trash.emptyMessage'),
+        action: t('trash.empty'),
+      };
+      if (await confirm(question)) await trash.empty();
+    },
+
+    menuItems: (selection, onGone) => [
+      {
+        label: t('trash.restore'),
+        icon: 'restore',
+        async run() {
+          await trash.restore(selection);
+          toast({ message: t('trash.restored') });
+          onGone?.();
+        },
+      },
+      {
+        label: t('trash.deleteForever'),
+        icon: 'trash',
+        isDanger: true,
+        async run() {
+          const question = {
+            title: t('trash.deleteTitle'),
+            message: t('trash.deleteMessage'),
+            action: t('trash.deleteForever'),
+          };
+          if (await confirm(question)) await trash.deleteForever(selection).then(onGone);
+        },
+      },
+    ],
+  };
+}

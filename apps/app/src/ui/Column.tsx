@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { size, space } from '../theme/tokens';
+
+interface Props {
+  width?: number;
+  isCentred?: boolean;
+  children: ReactNode;
+}
+
+/** A scrolling column of readable width, for forms and settings. */
+export function Column({ width = size.form, isCentred, children }: Props): ReactNode {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.page, isCentred && styles.centred]}
+    >
+      <View style={[styles.column, { maxWidth: width }]}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, alignItems: 'center', padding: space.xl },
+  centred: { justifyContent: 'center', paddingBottom: size.bar + space.xl },
+  column: { width: '100%', gap: space.lg },
+});

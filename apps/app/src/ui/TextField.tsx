@@ -1,0 +1,54 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { themedStyles, useTheme } from '../theme/theme';
+import { radius, size, space, type } from '../theme/tokens';
+import { Text } from './Text';
+
+interface Props extends TextInputProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, hint, error, ...props }: Props): ReactNode {
+  const [styles, { colors }] = [useStyles(), useTheme()];
+  const [isFocused, setFocused] = useState(false);
+  const note = error ?? hint;
+  return (
+    <View style={styles.field}>
+      <Text variant="label" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.muted}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        {...props}
+        style={[styles.input, isFocused && styles.focused, !!error && styles.invalid]}
+      />
+      {!!note && (
+        <Text variant="small" color={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: { gap: space.xs },
+  input: {
+    fontSize: type.body.fontSize,
+    minHeight: size.target,
+    paddingHorizontal: space.md,
+    borderRadius: radius.sm,
+    borderWidth: 1.5,
+    borderColor: colors.line,
+    backgroundColor: colors.inset,
+    color: colors.text,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.danger },
+}));

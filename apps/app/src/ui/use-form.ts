@@ -1,0 +1,58 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { TextInputProps } from 'react-native';
+
+type Problems<Name extends string> = Partial<Record<Name | 'form', string | false>>;
+
+interface Definition<Name extends string> {
+  initial: Record<Name, string>;
+  validate?: (values: Record<Name, string>) => Problems<Name>;
+  submit: (values: Record<Name, string>) => Promise<unknown>;
+  /** Says which field a failed submission is about; `form` is for none in particular. */
+  explain: (error: Error) => Problems<Name>;
+}
+
+export interface Form<Name extends string> {
+  values: Record<Name, string>;
+  /** Props for a `TextField`. */
+  field: (name: Name) => TextInputProps & { error?: string };
+  error?: string;
+  isBusy: boolean;
+  submit: () => void;
+}
+
+/** A few text fields, checked when they are submitted. What was typed survives a failure. */
+export function useForm<Name extends string>(definition: Definition<Name>): Form<Name> {
+  const [values, setValues] = useState(definition.initial);
+  const [problems, setProblems] = useState<Problems<Name>>({});
+  const { mutate, isPending } = useMutation({
+    mutationFn: definition.submit,
+    onError: (error) => setProblems(definition.explain(error)),
+  });
+
+  const submit = () => {
+    const found = definition.validate?.(values) ?? {};
+    setProblems(found);
+    if (!isPending && !Object.values(found).some(Boolean)) mutate(values);
+  };
+  const problemWith = (name: Name | 'form') => {
+    const problem = problems[name];
+    return typeof problem === 'string' ? problem : undefined;
+  };
+
+  return {
+    values,
+    field: (name) => ({
+      value: values[name],
+      error: problemWith(name),
+      onSubmitEditing: submit,
+      onChangeText(text) {
+        setValues((current) => ({ ...current, [name]: text }));
+        setProblems((current) => ({ ...current, [name]: false }));
+      },
+    }),
+    error: problemWith('form'),
+    isBusy: isPending,
+    submit,
+  };
+}

@@ -1,0 +1,39 @@
+// Keeps the whole app on the device, so that it starts offline. Notes never pass through here.
+
+declare const self: ServiceWorkerGlobalScope;
+/** Filled in by the build: every file of the app, and a hash of them all. */
+declare const BUILD: { files: string[]; hash: string };
+
+const { scope } = self.registration;
+const cacheName = `${scope} ${BUILD.hash}`;
+const appFiles = new Set(BUILD.files.map((file) => new URL(file, scope).href));
+const SCREEN = /^[a-z-]*$/;
+
+// A new version waits until the old one's tabs are closed, so a running app keeps its own files.
+self.addEventListener('install', (event) => {
+  event.waitUntil(caches.open(cacheName).then((cache) => cache.addAll([...appFiles])));
+});
+
+self.addEventListener('activate', (event) => {
+  event.waitUntil(removeOlderVersions().then(() => self.clients.claim()));
+});
+
+self.addEventListener('fetch', (event) => {
+  const { request } = event;
+  const { origin, pathname } = new URL(request.url);
+  const address = origin + pathname;
+  const isScreen = request.mode === 'navigate' && SCREEN.test(address.slice(scope.length));
+  const file = isScreen ? `${scope}index.html` : address;
+  if (request.method !== 'GET' || !appFiles.has(file)) return;
+  event.respondWith(
+    caches.match(file, { cacheName, ignoreVary: true }).then((kept) => kept ?? fetch(request)),
+  );
+});
+
+async function removeOlderVersions(): Promise<void> {
+  for (const name of await caches.keys()) {
+    if (name.startsWith(`${scope} `) && name !== cacheName) await caches.delete(name);
+  }
+}
+
+export {};

@@ -1,0 +1,14 @@
+import { listFiles } from './build/files';
+import { run } from './run';
+
+const OUTPUT = '.expo/phone';
+
+// Catches imports that only the web accepts, and syntax that Hermes cannot compile.
+run(`expo export --platform android --platform ios --output-dir ${OUTPUT}`, 'apps/app');
+
+const files = await listFiles(`apps/app/${OUTPUT}`);
+for (const platform of ['android', 'ios']) {
+  if (!files.some((file) => file.includes(platform) && file.endsWith('.hbc'))) {
+    throw new Error(`The export has no Hermes bytecode for ${platform}`);
+  }
+}

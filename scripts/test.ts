@@ -1,0 +1,32 @@
+import { findChromium } from '../tests/support/chromium';
+import { succeeds } from './run';
+
+interface Suite {
+  name: string;
+  command: string;
+  /** What this machine lacks to run it. */
+  missing?: string;
+}
+
+const SUITES: Suite[] = [
+  { name: 'core, server, command and simulation', command: 'vitest run' },
+  { name: 'phone screens', command: 'npm test --workspace apps/app' },
+  {
+    name: 'web app in a browser',
+    command: 'playwright test',
+    missing: findChromium() ? undefined : 'Chromium (put it on the PATH, or set CHROMIUM)',
+  },
+];
+
+const outcomes = SUITES.map(({ name, command, missing }) => {
+  if (!missing) return { name, result: succeeds(command) ? 'passed' : 'FAILED' };
+  // CI installs everything, so a skip there is a suite that has silently stopped running.
+  return {
+    name,
+    result: `${process.env.CI === 'true' ? 'FAILED' : 'SKIPPED'} for want of ${missing}`,
+  };
+});
+
+console.log();
+for (const { name, result } of outcomes) console.log(`${name}: ${result}`);
+process.exitCode = outcomes.some(({ result }) => result.startsWith('FAILED')) ? 1 : 0;

@@ -1,0 +1,82 @@
+import { PASSWORD } from '../support/account';
+import { expect, test } from './support/fixtures';
+
+test("the setup link creates the operator's account, once", async ({ openDevice, server }) => {
+  const setUp = async (email: string) => {
+    const app = await openDevice();
+    await app.page.goto(server.setupUrl ?? '');
+    await app.field('Email').fill(email);
+    await app.field('Password').fill(PASSWORD);
+    await app.field('Repeat password').fill(PASSWORD);
+    await app.button('Create account').click();
+    return app;
+  };
+
+  await expect((await setUp('operator@home')).button('Synced')).toBeVisible();
+  await expect((await setUp('second@home')).page.getByRole('alert')).toContainText(
+    'no longer valid',
+  );
+});
+
+test('notes written locally go up on signing in, and stay on signing out', async ({
+  openDevice,
+}) => {
+  const [desk, laptop] = [await openDevice(), await openDevice()];
+  await desk.useLocally();
+  await desk.addNote('Written first');
+  await desk.button('Settings').click();
+  await desk.button('Connect server').click();
+  await expect(desk.text('The note on this device will be added to that account.')).toBeVisible();
+  await desk.signIn(undefined, 'mistyped');
+  await expect(desk.page.getByRole('alert')).toHaveText('Wrong email or password.');
+  await desk.signIn();
+
+  await laptop.connect();
+  await expect(laptop.row('Written first')).toBeVisible();
+
+  await desk.button('Settings').click();
+  await desk.menu('Sign out', 'Sign out and keep notes here');
+  await expect(desk.button('On this device only')).toBeVisible();
+  await expect(desk.button('All notes, 1 note')).toBeVisible();
+
+  await laptop.button('Settings').click();
+  await laptop.menu('Sign out', 'Sign out and remove notes');
+  await laptop.button('Remove').click();
+  await laptop.button('Use locally').click();
+  await expect(laptop.button('All notes, 0 notes')).toBeVisible();
+});
+
+test('an edit reaches a second open browser within 2 s, untouched', async ({ openDevice }) => {
+  const [desk, laptop] = [await openDevice(), await openDevice()];
+  await desk.connect();
+  await laptop.connect();
+  await desk.addNote('Trip', 'Go');
+  await laptop.row('Trip').click();
+  await expect(laptop.body).toHaveText('Go');
+
+  await desk.typeAtEnd(' by train');
+
+  await expect(laptop.body).toHaveText('Go by train', { timeout: 2000 });
+  await laptop.typeAtEnd(' at nine');
+  await expect(desk.body).toHaveText('Go by train at nine');
+  await expect(desk.button('All notes, 1 note')).toBeVisible();
+});
+
+test('a failing server is reported, and a refused session leads back to sign-in', async ({
+  openDevice,
+}) => {
+  const app = await openDevice({ serviceWorkers: 'block' });
+  await app.connect();
+  await app.page.route('**/api/items/**', (route) => route.fulfill({ status: 503 }));
+  await app.addNote('Unsent');
+  await expect(app.button('Server error')).toBeVisible();
+
+  await app.page.route('**/api/items/**', (route) => route.fulfill({ status: 401 }));
+  await app.button('Server error').click();
+  await expect(app.page.getByRole('heading', { name: 'Connect server' })).toBeVisible();
+  await app.page.unrouteAll();
+  await app.signIn();
+
+  await expect(app.button('Synced')).toBeVisible();
+  await expect(app.row('Unsent')).toBeVisible();
+});

@@ -1,0 +1,96 @@
+import { createServer, request } from 'node:http';
+import { once } from 'node:events';
+import { connect, type AddressInfo } from 'node:net';
+import { pipeline } from 'node:stream';
+import { chromiumLaunchOptions } from '../support/chromium';
+import { expect, test } from './support/fixtures';
+
+const PREFIX = '/family/notes';
+
+/** A reverse proxy that serves `target` under `PREFIX`, sockets included, and tells it nothing. */
+async function proxyUnderPrefix(target: string) {
+  const port = Number(new URL(target).port);
+  const strip = (url = '') =>
+    url.startsWith(`${PREFIX}/`) ? url.slice(PREFIX.length) : '/outside/prefix';
+  const proxy = createServer((incoming, outgoing) => {
+    const { method, headers } = incoming;
+    const forwarded = request(
+      { host: '127.0.0.1', port, method, headers, path: strip(incoming.url) },
+      (answer) => answer.pipe(outgoing.writeHead(answer.statusCode ?? 502, answer.headers)),
+    );
+    incoming.pipe(forwarded).on('error', () => outgoing.destroy());
+  });
+  proxy.on('upgrade', ({ url, headers }, socket) => {
+    const upstream = connect(port, '127.0.0.1');
+    const lines = Object.entries(headers).map(([name, value]) => `${name}: ${String(value)}\r\n`);
+    upstream.write(`GET ${strip(url)} HTTP/1.1\r\n${lines.join('')}\r\n`);
+    pipeline(socket, upstream, socket, () => undefined);
+  });
+  await once(proxy.listen(0, '127.0.0.1').unref(), 'listening');
+  return `http://127.0.0.1:${(proxy.address() as AddressInfo).port}${PREFIX}/`;
+}
+
+test('the same build works under a sub-path: sign-in, sockets, deep links and offline', async ({
+  openDevice,
+  server,
+}) => {
+  const url = await proxyUnderPrefix(server.url);
+  const [proxied, direct] = [await openDevice({ url }), await openDevice()];
+  await proxied.connect();
+  await direct.connect();
+  await direct.addNote('Trip', 'Go');
+  await proxied.row('Trip').click();
+  await expect(proxied.page).toHaveURL(new RegExp(`^${url}note\\?id=`));
+
+  await proxied.page.evaluate(() => navigator.serviceWorker.ready);
+  await proxied.page.context().setOffline(true);
+  await proxied.page.reload();
+
+  await expect(proxied.body).toHaveText('Go');
+});
+
+test('the app is served compressed, cached and under its content policy', async ({ server }) => {
+  const page = await fetch(`${server.url}/settings`);
+  const script = /src="([^"]+\.js)"/.exec(await page.text())?.[1] ?? '';
+  const headersOf = async (path: string) =>
+    Object.fromEntries(
+      (await fetch(new URL(path, server.url), { headers: { 'accept-encoding': 'br' } })).headers,
+    );
+
+  expect(page.headers.get('cache-control')).toBe('no-cache');
+  expect(await headersOf(script)).toMatchObject({
+    'content-encoding': 'br',
+    'cache-control': 'public, max-age=31536000, immutable',
+  });
+  for (const path of ['/', '/storage-worker.js', '/service-worker.js']) {
+    expect((await headersOf(path))['content-security-policy']).toContain(
+      "script-src 'self' 'wasm-unsafe-eval';",
+    );
+  }
+});
+
+test('the app can be installed, and asks for persistent storage', async ({ openDevice }) => {
+  const app = await openDevice();
+  await app.page.addInitScript(() => {
+    navigator.storage.persist = () => Promise.resolve(!!(document.body.dataset.asked = 'yes'));
+  });
+  await app.useLocally();
+
+  const devtools = await app.page.context().newCDPSession(app.page);
+  expect(await devtools.send('Page.getInstallabilityErrors')).toEqual({ installabilityErrors: [] });
+  await expect(app.page.locator('body')).toHaveAttribute('data-asked', 'yes');
+});
+
+test('over plain HTTP the app explains that it needs HTTPS or localhost', async ({
+  playwright,
+  server,
+}) => {
+  const args = ['--host-resolver-rules=MAP notes.test 127.0.0.1', '--no-proxy-server'];
+  const browser = await playwright.chromium.launch({ ...chromiumLaunchOptions(), args });
+  const page = await browser.newPage();
+
+  await page.goto(server.url.replace('localhost', 'notes.test'));
+
+  await expect(page.getByText('This page needs HTTPS')).toBeVisible();
+  await browser.close();
+});

@@ -1,0 +1,64 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+} from '@playwright/test';
+import { EMAIL } from '../../support/account';
+import { chromiumLaunchOptions } from '../../support/chromium';
+import { serve, type ServerProcess } from '../../support/command';
+import { temporaryFolder } from '../../support/folders';
+import { App } from './app';
+
+export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
+export const DESKTOP = { viewport: { width: 1440, height: 900 } };
+
+export interface DeviceOptions extends BrowserContextOptions {
+  /** Passing the same folder again is the same browser, started again. */
+  profile?: string;
+  url?: string;
+}
+
+interface Fixtures {
+  /** `shn serve`, with one account. */
+  server: ServerProcess;
+  openDevice: (options?: DeviceOptions) => Promise<App>;
+}
+
+/** Every test also fails on a script error, a breach of the content policy or a call to another host. */
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  async server({}, provide) {
+    const server = await serve();
+    await server.addUser(EMAIL);
+    await provide(server);
+    await server.stop();
+  },
+
+  async openDevice({ playwright, server }, provide) {
+    const contexts: BrowserContext[] = [];
+    const faults: string[] = [];
+    await provide(async ({ profile = temporaryFolder(), url = server.url, ...options } = {}) => {
+      const context = await playwright.chromium.launchPersistentContext(profile, {
+        ...chromiumLaunchOptions(),
+        ...DESKTOP,
+        ...options,
+      });
+      contexts.push(context);
+      context.on('weberror', (error) => faults.push(error.error().message));
+      context.on('console', (message) => {
+        if (message.text().includes('Content Security Policy')) faults.push(message.text());
+      });
+      context.on('request', (request) => {
+        const { protocol, origin } = new URL(request.url());
+        if (protocol.startsWith('http') && origin !== new URL(url).origin)
+          faults.push(request.url());
+      });
+      return new App(context.pages()[0] ?? (await context.newPage()), url);
+    });
+    for (const context of contexts) await context.close();
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };
