@@ -10,7 +10,7 @@ interface Suite {
 
 const SUITES: Suite[] = [
   { name: 'core, server, command and simulation', command: 'vitest run' },
-  { name: 'phone screens', command: 'npm test --workspace apps/app' },
+  { name: 'phone screens', command: 'jest --config apps/app/jest.config.js' },
   {
     name: 'web app in a browser',
     command: 'playwright test',

@@ -1,11 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { PASSWORD } from './account';
 import { temporaryFolder } from './folders';
 
-const SHN = join(import.meta.dirname, '../../dist/shn.js');
+/** Every test runner starts in the repository's root. */
+const SHN = resolve('dist/shn.js');
 
 export interface Outcome {
   status: number;

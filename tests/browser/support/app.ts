@@ -32,7 +32,7 @@ export class App {
   }
 
   get preview(): Locator {
-    return this.page.getByRole('document', { name: 'Note preview' });
+    return this.page.getByRole('document', { name: 'Preview' });
   }
 
   get noteState(): Locator {

@@ -2,6 +2,7 @@ import { systemClock } from '@shn/core';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
+import { cryptoPorts } from './crypto';
 import { openDatabase } from './database';
 import { openFiles } from './files';
 import { network } from './network';
@@ -12,6 +13,7 @@ export const openPorts: OpenPorts = async () => ({
   database: await openDatabase(),
   files: openFiles(),
   secrets,
+  ...cryptoPorts,
   network,
   clock: systemClock,
   randomUuid: randomUUID,

@@ -1,4 +1,5 @@
 import { systemClock } from '@shn/core';
+import { cryptoPorts } from './crypto.web';
 import { network } from './network.web';
 import { secrets } from './secrets.web';
 import { openStorage } from './storage.web';
@@ -7,6 +8,7 @@ import type { OpenPorts } from './types';
 export const openPorts: OpenPorts = async (handover) => ({
   ...(await openStorage(handover)),
   secrets,
+  ...cryptoPorts,
   network,
   clock: systemClock,
   randomUuid: () => crypto.randomUUID(),

@@ -1,0 +1,31 @@
+const { transform } = require('jest-expo/jest-preset');
+
+const babel = [
+  'babel-jest',
+  {
+    configFile: require.resolve('./babel.config.js'),
+    caller: { name: 'metro', bundler: 'metro', platform: 'android' },
+  },
+];
+
+module.exports = {
+  preset: 'jest-expo/android',
+  testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./tests/support/setup.ts'],
+  transform: { ...transform, '\\.[jt]sx?$': babel, '\\.mjs$': babel },
+  // Many packages ship only ES modules or React Native's dialect, so all but these are compiled.
+  transformIgnorePatterns: [
+    'node_modules/(better-sqlite3|bindings|ws|react|react-test-renderer|@babel)/',
+  ],
+  moduleNameMapper: {
+    '^expo-(sqlite|secure-store|file-system|network|crypto)$': '<rootDir>/tests/native/expo-$1.ts',
+    '^react-native-quick-crypto$': '<rootDir>/tests/native/quick-crypto.ts',
+    '^react-native-worklets$': 'react-native-worklets/lib/module/mock',
+    '/EditorWebView$': '<rootDir>/tests/native/EditorWebView.tsx',
+    '^ws$': require.resolve('ws'),
+  },
+  // The first test of a cold run compiles React Native.
+  testTimeout: 180_000,
+  maxWorkers: 2,
+};

@@ -1,0 +1,11 @@
+import { phone } from './phone';
+
+type State = { isConnected: boolean };
+
+export const getNetworkStateAsync = (): Promise<State> =>
+  Promise.resolve({ isConnected: phone.isConnected });
+
+export function addNetworkStateListener(listener: (state: State) => void): { remove(): void } {
+  phone.networkListeners.add(listener);
+  return { remove: () => phone.networkListeners.delete(listener) };
+}

@@ -1,0 +1,3 @@
+// The native module copies Node's API.
+export { Buffer } from 'node:buffer';
+export { default } from 'node:crypto';

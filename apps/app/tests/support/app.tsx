@@ -1,0 +1,80 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { join } from 'node:path';
+import { DeviceEventEmitter } from 'react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
+import { EMAIL, PASSWORD } from '../../../../tests/support/account';
+import type { SurfaceProps } from '../../src/editor/bridge';
+
+type Name = string | RegExp;
+
+/** Starts the whole app. Unlike `renderRouter` it keeps real timers, which a real server needs. */
+export function launch(): void {
+  process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+  render(<ExpoRoot context={getMockContext(join(__dirname, '../../src/app'))} location="/" />);
+}
+
+export const find = (name: Name, role = 'button'): Promise<ReactTestInstance> =>
+  screen.findByRole(role, { name });
+
+export async function press(name: Name, role?: string): Promise<void> {
+  fireEvent.press(await find(name, role), { nativeEvent: {} });
+}
+
+export async function type(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function chooseFrom(menu: string, item: string): Promise<void> {
+  await press(menu);
+  await press(item, 'menuitem');
+}
+
+export function pressBack(): void {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+/** Shows a notebook, a tag, Trash or All notes. */
+export async function go(place: string): Promise<void> {
+  await press('Notebooks and tags');
+  await press(new RegExp(`^${place}, `));
+}
+
+/** Leaves the drawer open, as Welcome does. */
+export async function startLocally(): Promise<void> {
+  launch();
+  await press('Use locally');
+}
+
+export async function startConnected(url: string): Promise<void> {
+  launch();
+  await press('Connect server');
+  await type('Server URL', url);
+  await type('Email', EMAIL);
+  await type('Password', PASSWORD);
+  await press('Sign in');
+  await find('Synced');
+  await press(/^All notes, /);
+}
+
+/** From the open drawer. */
+export async function createNotebook(name: string): Promise<void> {
+  await press('New notebook');
+  await type('Name', name);
+  await press('Create');
+  await screen.findByText('No notes yet');
+  await find(name, 'heading');
+}
+
+/** Leaves the note open. */
+export async function startNote(title: string, body: string): Promise<void> {
+  await press('New note');
+  await type('Title', title);
+  await type('Note text', body);
+}
+
+/** What the app has handed to the editor. */
+export function bridge(): SurfaceProps {
+  return screen.getByLabelText('Note text').props.bridge as SurfaceProps;
+}

@@ -1,0 +1,43 @@
+import { configure } from '@testing-library/react-native';
+import { runInThisContext } from 'node:vm';
+import { WebSocket as NodeSocket } from 'ws';
+import { phone, resetPhone } from '../native/phone';
+
+// Native code lays the list out. These sizes leave room for every row in a test.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(88),
+  };
+});
+
+// A phone's networking is native too; Node's takes its place, to reach a real server.
+const node = runInThisContext('globalThis') as typeof globalThis;
+Object.assign(globalThis, {
+  Headers: node.Headers,
+  AbortController: node.AbortController,
+  fetch(url: string, init?: RequestInit) {
+    phone.calls.push(url);
+    return phone.isConnected
+      ? node.fetch(url, init)
+      : Promise.reject(new TypeError('Airplane mode'));
+  },
+  WebSocket: class extends NodeSocket {
+    constructor(url: string) {
+      super(url);
+      phone.calls.push(url);
+    }
+  },
+});
+
+// The core answers in its own time, outside of any `act`: tests wait for what appears instead.
+const logError = console.error;
+console.error = (...args: unknown[]) => {
+  if (!/not wrapped in act|`act` call was not awaited/.test(String(args[0]))) logError(...args);
+};
+
+configure({ asyncUtilTimeout: 15_000 });
+beforeEach(resetPhone);
