@@ -1,0 +1,81 @@
+import { Gunzip } from 'fflate';
+import type { Receiver } from '../importer';
+import { extensionOf, nameOf, pathKey, resolvePath } from '../paths';
+import { FormatError } from '../problems';
+import { entryOf, type Bytes, type Entry, type InputFile, type Zips } from './entries';
+import { decompress } from './inflate';
+import { UnpackingBudget } from './limits';
+import { unpackTar } from './tar';
+
+const LITTER = /(^|\/)(__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/i;
+const NOTION_PART = /-Part-\d+\.zip$/i;
+const ARCHIVE_EXTENSIONS = ['zip', 'jex', 'tar', 'tgz', 'gz'];
+
+/**
+ * Every file of the input, with tidy paths. Archives are opened if nothing else was picked; among
+ * notes they are attachments. The parts of a Notion export are opened wherever they are.
+ */
+export async function unpack(input: InputFile[], zips: Zips, receiver: Receiver): Promise<Entry[]> {
+  const files = input.filter(({ path }) => !LITTER.test(path));
+  if (files.every(({ size }) => size === 0)) throw new FormatError('empty');
+  const onlyArchives =
+    files.length === 1 || files.every(({ path }) => ARCHIVE_EXTENSIONS.includes(extensionOf(path)));
+
+  const found: Entry[][] = [];
+  for (const file of files) {
+    const isOpened = onlyArchives || NOTION_PART.test(file.path);
+    const archive = isOpened ? await open(file, zips, receiver) : undefined;
+    found.push(archive ?? [entryOf(file)]);
+  }
+  return tidy(found.flat());
+}
+
+/** Undefined if the file is no archive. */
+async function open(file: InputFile, zips: Zips, receiver: Receiver): Promise<Entry[] | undefined> {
+  const budget = new UnpackingBudget(file.size);
+  const openZip = async (zip: InputFile) => {
+    const entries = await zips.open(zip);
+    for (const entry of entries) budget.admit(entry);
+    return entries.filter(({ path }) => !LITTER.test(path));
+  };
+  async function* cancellably(entry: Entry): AsyncGenerator<Bytes> {
+    for await (const chunk of entry.chunks()) {
+      receiver.progress(0);
+      yield chunk;
+    }
+  }
+  const openPart = async (part: Entry) => {
+    const spool = receiver.newSpool();
+    for await (const chunk of cancellably(part)) await spool.append(chunk);
+    const read = (offset: number, length: number) => spool.read(offset, length);
+    return openZip({ path: nameOf(part.path), size: spool.size, read });
+  };
+
+  const head = String.fromCharCode(...(await file.read(0, 262)));
+  if (head.startsWith('PK\x03\x04') || head.startsWith('PK\x05\x06')) {
+    const found: Entry[][] = [];
+    for (const entry of await openZip(file)) {
+      found.push(NOTION_PART.test(entry.path) ? await openPart(entry) : [entry]);
+    }
+    return found.flat();
+  }
+  const bytes = cancellably(entryOf(file));
+  if (head.startsWith('\x1f\x8b')) {
+    return unpackTar(decompress(Gunzip, bytes), receiver.newSpool(), budget);
+  }
+  const isTar = head.startsWith('ustar', 257) || /^\0{262}$/.test(head);
+  return isTar ? unpackTar(bytes, receiver.newSpool(), budget) : undefined;
+}
+
+/** Sorted, so that the order in which files were packed or picked changes nothing. */
+function tidy(entries: Entry[]): Entry[] {
+  return entries
+    .map((entry) => ({
+      ...entry,
+      path: resolvePath('', entry.path.replaceAll('\\', '/')).normalize('NFC'),
+    }))
+    .filter(({ path }) => !LITTER.test(path))
+    .map((entry) => ({ entry, key: pathKey(entry.path) + entry.path }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ entry }) => entry);
+}

@@ -1,0 +1,69 @@
+import type { Entry } from './archives/entries';
+import type { Spool } from './archives/spool';
+import type { PlainNote, PlainNotebook, PlainTag } from './model';
+import { skippedBecause, type Skipped } from './problems';
+
+/** Where an importer sends what it reads. */
+export interface Receiver {
+  /** Comes before the notes that are in it. */
+  notebook(notebook: PlainNotebook): void;
+  /** Only needed for a tag that has a group, or that no note may carry. */
+  tag(tag: PlainTag): void;
+  /** The note's files can be read until this resolves. */
+  note(note: PlainNote): Promise<void>;
+  skip(skipped: Skipped): void;
+  /** From 0 to 1. Throws once the import is cancelled. */
+  progress(fraction: number): void;
+  newSpool(): Spool;
+}
+
+export interface Importer {
+  /** `entries` holds no wrapping folder and no litter of an operating system. */
+  recognises(entries: Entry[]): Promise<boolean>;
+  read(entries: Entry[], receiver: Receiver): Promise<void>;
+}
+
+/** Reads one item. If that fails, the item is listed as skipped and the import goes on. */
+export async function attempt<Result>(
+  receiver: Receiver,
+  item: string,
+  read: () => Promise<Result> | Result,
+): Promise<Result | undefined> {
+  try {
+    return await read();
+  } catch (error) {
+    receiver.skip(skippedBecause(item, error));
+    return undefined;
+  }
+}
+
+/** The share of the progress bar that goes to reading, where all is read before any is stored. */
+const READING_SHARE = 0.3;
+
+/** Parses each entry, leaving out those that fail or yield nothing. */
+export async function readEach<Item>(
+  entries: Entry[],
+  receiver: Receiver,
+  parse: (entry: Entry) => Promise<Item | undefined>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  for (const [index, entry] of entries.entries()) {
+    receiver.progress((index / entries.length) * READING_SHARE);
+    const item = await attempt(receiver, entry.path, () => parse(entry));
+    if (item) items.push(item);
+  }
+  return items;
+}
+
+/** Turns what `readEach` gave into notes, and sends them. */
+export async function sendEach<Item extends { entry: Entry }>(
+  items: Item[],
+  receiver: Receiver,
+  toNote: (item: Item) => PlainNote,
+): Promise<void> {
+  for (const [index, item] of items.entries()) {
+    receiver.progress(READING_SHARE + (index / items.length) * (1 - READING_SHARE));
+    const note = await attempt(receiver, item.entry.path, () => toNote(item));
+    if (note) await receiver.note(note);
+  }
+}

@@ -1,0 +1,11 @@
+export { entryOf } from './archives/entries';
+export type { Entry, InputFile, Sink, Zips } from './archives/entries';
+export { Spool } from './archives/spool';
+export { writeExport, type ExportFormat } from './export';
+export { openExport } from './import';
+export type { Receiver } from './importer';
+export { fromPlainText } from './markdown/write';
+export { fingerprint, mapIds, SOURCES } from './model';
+export type * from './model';
+export { FormatError, IMPORT_LIMITS, skipped, skippedBecause } from './problems';
+export type { FormatErrorCode, Skipped, SkipReason } from './problems';

@@ -1,0 +1,92 @@
+import { percentDecoded } from '../paths';
+
+export interface WikiLink {
+  /** The whole link as it is written. */
+  source: string;
+  isEmbed: boolean;
+  target: string;
+  /** With its `#`, or empty. */
+  anchor: string;
+  /** With its bar, which is escaped inside a table, or empty. */
+  label: string;
+}
+
+export interface LinkRewriter {
+  /** The new text of the whole link. */
+  wikiLink?(link: WikiLink): string | undefined;
+  /** The new destination of a Markdown link or image, or of an HTML `src` or `href`. */
+  url?(url: string): string | undefined;
+}
+
+// Lengths are bounded so that brackets that never close cost no more than linear time.
+const FENCED_CODE = /^[ \t>]*(?<fence>`{3,}|~{3,})[^`\n]*$[^]*?(?:^[ \t>]*\k<fence>|(?![^]))/;
+const INLINE_CODE = /``[^\n]{1,1000}?``|`[^`\n]{1,1000}`/;
+const ESCAPED = /\\[[\]`#\\]/;
+const WIKI_LINK = /(?<bang>!?)\[\[(?<wiki>[^[\]\n]{1,1000})\]\]/;
+const INLINE_URL =
+  /\]\(\s{0,9}(?:<(?<angled>[^<>\n]{1,2000})>|(?<bare>(?:[^()\n]|\((?:[^()\n]|\([^()\n]{0,200}\)){0,200}\)){1,2000})(?=\)))/;
+const DEFINITION = /^ {0,3}\[[^\]^\n]{1,200}\]: +<?(?<defined>[^\s<>]+)/;
+const ATTRIBUTE = /\s(?:src|href)=(?:"(?<double>[^"\n]{1,2000})"|'(?<single>[^'\n]{1,2000})')/;
+
+/** Code and escapes come first, and are matched only so that a scan steps over them. */
+function outsideCode(...patterns: RegExp[]): RegExp {
+  const sources = [FENCED_CODE, INLINE_CODE, ESCAPED, ...patterns].map(({ source }) => source);
+  return new RegExp(sources.join('|'), 'gm');
+}
+
+const LINKS = outsideCode(WIKI_LINK, INLINE_URL, DEFINITION, ATTRIBUTE);
+
+/** Changes the links that `rewriter` has an answer for, and not one character else. */
+export function rewriteLinks(markdown: string, rewriter: LinkRewriter): string {
+  let [result, copiedTo] = ['', 0];
+  for (const { 0: source, index, groups = {} } of markdown.matchAll(LINKS)) {
+    const written =
+      groups.angled ?? groups.bare ?? groups.defined ?? groups.double ?? groups.single;
+    let replacement: string | undefined;
+    if (groups.wiki) {
+      replacement = rewriter.wikiLink?.(parseWikiLink(source, groups.wiki));
+    } else if (written) {
+      const url = written.replace(/ ["'].*["'] *$/, '').trim();
+      const start = source.lastIndexOf(written) + written.indexOf(url);
+      const changed = rewriter.url?.(url);
+      replacement = changed && source.slice(0, start) + changed + source.slice(start + url.length);
+    }
+    if (replacement === undefined) continue;
+    result += markdown.slice(copiedTo, index) + replacement;
+    copiedTo = index + source.length;
+  }
+  return result + markdown.slice(copiedTo);
+}
+
+function parseWikiLink(source: string, inside: string): WikiLink {
+  const [, target = '', anchor = '', label = ''] = /^(.*?)(#.*?)?(\\?\|.*)?$/s.exec(inside) ?? [];
+  return { source, isEmbed: source.startsWith('!'), target: target.trim(), anchor, label };
+}
+
+/** What a reader sees of a wiki link. */
+export function labelOf({ label, target, anchor }: WikiLink): string {
+  return label.replace(/^\\?\|/, '') || target + anchor;
+}
+
+/** The path in a link and its `#anchor`. Undefined for an address on the web. */
+export function parseLocalUrl(url: string): { path: string; anchor: string } | undefined {
+  if (/^([a-z][a-z0-9+.-]*:[^ ]|\/\/|:\/|#)/i.test(url)) return undefined;
+  const [, path = '', anchor = ''] = /^([^#]*)(.*)$/s.exec(url) ?? [];
+  return { path: percentDecoded(path.replace(/\\(?=[^\w\s])/g, '')), anchor };
+}
+
+const TAGS = outsideCode(
+  WIKI_LINK,
+  INLINE_URL,
+  /<!--[^]*?(?:-->|(?![^]))|<[a-z][^<>\n]{0,1000}>/,
+  /^\$\$[^]*?(?:\$\$|(?![^]))/,
+  /(?<=^|\s)#(?<tag>[^\s\u2000-\u200c\u200e-\u206f\u3000-\u3003!-,.:-@[-^`{-~]+)/,
+);
+
+/** The `#tags` in a note's text, by Obsidian's rules. */
+export function inlineTags(markdown: string): string[] {
+  if (!/#[^\s#]/.test(markdown)) return [];
+  return Array.from(markdown.matchAll(TAGS), ({ groups }) => groups?.tag ?? '').filter((tag) =>
+    /\D/.test(tag),
+  );
+}

@@ -1,0 +1,109 @@
+import { dump } from 'js-yaml';
+import type { NoteProperties, PlainNote } from '../model';
+import { isCalendarDate, parseTime } from '../times';
+import { FrontMatter } from './front-matter';
+
+/** Marks a note that this app exported, and holds its id. */
+const ID_KEY = 'shn-id';
+
+/** Who wrote a folder of Markdown, which decides what its front matter means. */
+export type Flavour = 'obsidian' | 'joplin';
+
+export interface ParsedNote extends NoteProperties {
+  /** Only on a note that this app exported. */
+  id: string | undefined;
+  title: string | undefined;
+  body: string;
+}
+
+type Written = string | string[];
+const scalar =
+  <Value>(read: (text: string) => Value | undefined) =>
+  (value: Written) =>
+    typeof value === 'string' ? read(value) : undefined;
+const asText = scalar((text) => text);
+const asTime = scalar(parseTime);
+const asDate = scalar((text) => (isCalendarDate(text) ? text : undefined));
+const asFlag = scalar((text) =>
+  /^(yes|true|no|false)$/i.test(text) ? /^[yt]/i.test(text) : undefined,
+);
+const asId = scalar((text) => /^[0-9a-f]{32}$/.exec(text)?.[0]);
+const asZero = scalar((text) => Number(text) === 0 || undefined);
+
+/** The keys are Joplin's, with a few more for what Joplin does not have. */
+export function readProperties(
+  front: FrontMatter,
+  flavour: Flavour,
+  fileTitle: string,
+): ParsedNote {
+  const id = front.take(ID_KEY, asId);
+  const isOwn = id !== undefined;
+  const firstOf = (...keys: string[]) =>
+    keys.reduce<string | undefined>((found, key) => found ?? front.take(key, asTime), undefined);
+
+  // In Obsidian the file name is the title, and a `title` that differs is just a property.
+  const hasTitle = isOwn || flavour === 'joplin' || front.get('title') === fileTitle;
+  const todoDone = front.take('completed?', asFlag);
+  const isTodo = todoDone !== undefined;
+  const dueAt = isTodo || isOwn ? front.take('due', asTime) : undefined;
+  const common = {
+    id,
+    title: hasTitle ? front.take('title', asText) : undefined,
+    createdAt: firstOf('created', 'created_at', 'date created'),
+    updatedAt: firstOf('updated', 'updated_at', 'modified', 'date modified'),
+    tags: isOwn ? front.take('tags', (value) => [value].flat()) : takeTags(front, flavour),
+    isTodo,
+    todoDone: todoDone ?? false,
+    dueAt,
+  };
+  if (!isOwn) {
+    for (const key of ['latitude', 'longitude', 'altitude']) front.take(key, asZero);
+    return { ...common, reminderAt: todoDone ? undefined : dueAt, body: front.remainder() };
+  }
+  const own = {
+    recurrence: front.take('repeat', asText),
+    reminderAt: front.take('reminder', asTime),
+    dailyDate: front.take('daily', asDate),
+    pinned: front.take('pinned', asFlag) ?? false,
+  };
+  return { ...common, ...own, body: front.remainder() };
+}
+
+/** With a template's placeholder among them, the property also stays in the text. */
+function takeTags(front: FrontMatter, flavour: Flavour): string[] {
+  const key = front.has('tag') && !front.has('tags') ? 'tag' : 'tags';
+  const value = front.get(key) ?? [];
+  const separator = flavour === 'joplin' ? ',' : /[,\s]/;
+  const written = typeof value === 'string' ? value.split(separator) : value;
+  const tags = written.filter((tag) => !/\{\{|\}\}|<%|%>/.test(tag));
+  if (tags.length === written.length) front.take(key, () => true);
+  return tags.map((tag) => (flavour === 'joplin' ? tag : tag.replace(/^#/, '')));
+}
+
+/** The note as a file, from which `readProperties` gives back the very same body. */
+export function printNote(note: PlainNote): string {
+  const values = {
+    title: note.title,
+    created: note.createdAt,
+    updated: note.updatedAt,
+    tags: note.tags?.length ? note.tags : undefined,
+    'completed?': note.isTodo ? !!note.todoDone : undefined,
+    due: note.dueAt,
+    repeat: note.recurrence,
+    reminder: note.reminderAt,
+    daily: note.dailyDate,
+    pinned: note.pinned || undefined,
+    [ID_KEY]: note.id,
+  };
+  const yaml = dump(values, { skipInvalid: true, lineWidth: -1 });
+  const above = `---\n${yaml}---\n\n${note.body}`;
+  if (!note.body.startsWith('---\n')) return above;
+
+  // Obsidian reads only the first block, so a board's marker has to be in it.
+  const own = new FrontMatter(note.body);
+  const merged = `---\n${yaml}${note.body.slice('---\n'.length)}`;
+  const collides = Object.keys(values).some((key) => own.has(key));
+  return !collides && readProperties(new FrontMatter(merged), 'obsidian', '').body === note.body
+    ? merged
+    : above;
+}
