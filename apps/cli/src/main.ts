@@ -5,6 +5,7 @@ import { addAttachCommand } from './commands/attach';
 import { addNoteCommands } from './commands/notes';
 import { addServerCommands } from './commands/server';
 import { addSyncCommands } from './commands/sync';
+import { addTransferCommands } from './commands/transfer';
 import { addTrashCommands } from './commands/trash';
 import { profileOption } from './profile';
 import { describeFailure } from './terminal/failure';
@@ -20,6 +21,7 @@ addSyncCommands(program.commandsGroup('Sync:'));
 addNoteCommands(program.commandsGroup('Notes:'));
 addAttachCommand(program);
 addTrashCommands(program);
+addTransferCommands(program.commandsGroup('Import and export:'));
 
 // `shn ls | head` closes the pipe early, which is no failure.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {

@@ -11,6 +11,7 @@ import type { Change } from './store/transaction';
 import { startAutoSync } from './sync/auto-sync';
 import { Sync } from './sync/sync';
 import { Tags } from './tags/tags';
+import type { TransferContext } from './transfer/context';
 import { Trash } from './trash/trash';
 
 /** One device's notes. */
@@ -23,6 +24,8 @@ export interface Core {
   settings: Settings;
   account: Account;
   sync: Sync;
+  /** For the functions of `@shn/core/transfer`. */
+  transfer: TransferContext;
   /** Hears of each commit. */
   onChange(listener: (change: Change) => void): Stop;
   /** For apps, which stay open: keeps syncing until `close`. */
@@ -53,6 +56,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     settings,
     account,
     sync,
+    transfer: { store, attachments, ports },
     onChange: (listener) => store.onChange(listener),
     startAutoSync() {
       stopAutoSync ??= startAutoSync({ store, account, settings, sync, transfers, ports });

@@ -12,6 +12,8 @@ const MESSAGES = {
   'file-damaged': 'An attachment is not what its note says it is',
   'storage-full': 'This device is out of storage space',
   'newer-data': 'These notes were stored by a newer version; update the app to open them',
+  cancelled: 'Cancelled',
+  'unreadable-items': 'Some items cannot be read by this version, so an export would be incomplete',
   'unsent-changes': 'Some changes have not reached the server yet',
 
   'invalid-url': 'That is not a web address',

@@ -45,10 +45,13 @@ export const payloadSchemas = {
     tagIds: z.array(z.string()).default([]),
     pinned: flag,
     reminderAt: optionalTime,
+    /** On an imported note, its id in the export that it came from. */
+    sourceId: z.string().optional(),
   }),
   notebook: versioned.extend({
     title: z.string(),
     parentId: optionalText,
+    sourceId: z.string().optional(),
     createdAt: time,
     deletedAt: optionalTime,
   }),

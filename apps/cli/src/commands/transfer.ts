@@ -1,0 +1,115 @@
+import type { Core } from '@shn/core';
+import type { ExportFormat, ExportScope, ImportSummary, Source } from '@shn/core/transfer';
+import { Option, type Command } from 'commander';
+import { withProfile } from '../profile';
+import { plainLine, print } from '../terminal/output';
+
+const SOURCES: Source[] = ['joplin', 'obsidian', 'notion', 'evernote', 'keep'];
+const FORMATS: ExportFormat[] = ['jex', 'markdown'];
+
+interface ExportFlags {
+  as: ExportFormat;
+  notebook?: string;
+  note?: string;
+}
+
+export function addTransferCommands(program: Command): void {
+  program
+    .command('import <paths...>')
+    .description('import files or folders from another notes app, or a backup')
+    .addOption(new Option('--from <source>', 'recognised if left out').choices(SOURCES))
+    .option('--json', 'print {imported, skipped, errors}')
+    .action((paths: string[], { from, json }: { from?: Source; json?: boolean }) =>
+      withProfile(program, async (core) => {
+        const { importNotes, inputFilesAt, portableZips } = await loadTransfer();
+        const summary = await importNotes(
+          core,
+          paths.flatMap((path) => inputFilesAt(path)),
+          {
+            zips: portableZips,
+            source: from,
+            onProgress: ({ fraction }) => showProgress(`Importing ${Math.floor(fraction * 100)}%`),
+          },
+        );
+        showProgress('');
+        report(summary, json ?? false);
+      }),
+    );
+
+  program
+    .command('export <file>')
+    .description('export everything, Trash included, or one notebook or note')
+    .addOption(
+      new Option('--as <format>', 'a JEX archive, or a zip of Markdown files')
+        .choices(FORMATS)
+        .makeOptionMandatory(),
+    )
+    .addOption(new Option('--notebook <A/B>', 'only this notebook').conflicts('note'))
+    .option('--note <id>', 'only this note')
+    .action((file: string, flags: ExportFlags) =>
+      withProfile(program, async (core) => {
+        const { exportNotes, portableZips, writeWhole } = await loadTransfer();
+        const scope = await scopeOf(core, flags);
+        const { notes, attachments } = await writeWhole(file, (sink) =>
+          exportNotes(core, {
+            format: flags.as,
+            scope,
+            zips: portableZips,
+            sink,
+            onProgress: ({ done, total }) => showProgress(`Exporting ${done}/${total}`),
+          }),
+        );
+        showProgress('');
+        print(`Exported ${counted(notes, 'note')} and ${counted(attachments, 'attachment')}`);
+      }),
+    );
+}
+
+async function loadTransfer() {
+  return {
+    ...(await import('@shn/core/transfer')),
+    ...(await import('@shn/core/transfer/zip')),
+    ...(await import('../platform/transfer-files')),
+  };
+}
+
+const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+function showProgress(line: string): void {
+  if (process.stderr.isTTY) process.stderr.write(`\r\x1b[K${line}`);
+}
+
+function report({ source, imported, skipped, failure }: ImportSummary, asJson: boolean): void {
+  const problems = skipped.filter(({ reason }) => reason !== 'already-imported');
+  const errors = problems.map(({ item, text }) => `${item}: ${text}`);
+  if (asJson) {
+    const all = failure ? [...errors, failure.message] : errors;
+    print(
+      JSON.stringify({
+        imported,
+        skipped: skipped.length,
+        errors: all,
+        source,
+        skippedItems: skipped,
+      }),
+    );
+  } else if (!failure || imported > 0) {
+    for (const error of errors) console.error(`Skipped ${plainLine(error)}`);
+    const known = skipped.length - problems.length;
+    print(
+      `Imported ${counted(imported, 'note')}, skipped ${skipped.length}${known ? ` (${known} already here)` : ''}`,
+    );
+  }
+  if (failure) throw new Error(failure.message);
+}
+
+async function scopeOf(core: Core, { notebook, note }: ExportFlags): Promise<ExportScope> {
+  if (note !== undefined) return { kind: 'note', id: note };
+  if (notebook === undefined) return { kind: 'all' };
+  const { CoreError, nameKey } = await import('@shn/core');
+  const found = (await core.notebooks.list()).find(
+    ({ path }) => nameKey(path.join('/')) === nameKey(notebook),
+  );
+  if (!found) throw new CoreError('notebook-not-found');
+  return { kind: 'notebook', id: found.id };
+}

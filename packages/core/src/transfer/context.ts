@@ -1,0 +1,10 @@
+import type { Attachments } from '../attachments/attachments';
+import type { Ports } from '../ports';
+import type { Store } from '../store/store';
+
+/** What `@shn/core/transfer` needs of a core. It is loaded on demand, so it is no part of one. */
+export interface TransferContext {
+  store: Store;
+  attachments: Attachments;
+  ports: Pick<Ports, 'files' | 'clock' | 'randomUuid'>;
+}

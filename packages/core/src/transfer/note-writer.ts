@@ -1,0 +1,195 @@
+import { fromPlainText, mapIds, skipped, skippedBecause } from '@shn/formats';
+import type { PlainFile, PlainNote, PlainTag, Skipped } from '@shn/formats';
+import { LIMITS } from '@shn/protocol';
+import { hasCode } from '../errors';
+import { filingIdOf, type Content } from '../model/items';
+import { nameKey, shortenTitle } from '../model/names';
+import { payloadSchemas, type NoteFile, type NotePayload } from '../model/payloads';
+import { withUnixLineEnds } from '../model/text';
+import { UNFILED } from '../notes/filing';
+import { editItems } from '../store/edit';
+import type { Transaction } from '../store/transaction';
+import { ensureTags } from '../tags/tags';
+import type { TransferContext } from './context';
+import type { Identities } from './identities';
+import type { NotebookPlacer } from './notebook-placer';
+
+/** Large enough to be quick, and small enough that screens get their turn at the database. */
+const BATCH = { notes: 500, characters: 2_000_000 };
+
+interface Job {
+  now: string;
+  /** The id for a note that has never been here. */
+  idOf(sourceId: string): string;
+  skip(item: Skipped): void;
+  throwIfCancelled(): void;
+}
+
+interface Pending {
+  id: string;
+  note: NotePayload;
+  filing: {
+    sourceId: string;
+    notebookId: string | null;
+    pinned: boolean;
+    reminderAt: string | null;
+  };
+  tags: string[];
+}
+
+const tagNameOf = (title: string) => shortenTitle(title.trim()).trim();
+
+/** Stores an import's notes in batches, each of which lands whole. */
+export class NoteWriter {
+  imported = 0;
+  private pending: Pending[] = [];
+  private pendingCharacters = 0;
+  private pendingTags: PlainTag[] = [];
+  /** By source id. Null for one that had to be left out. */
+  private readonly files = new Map<string, NoteFile | null>();
+
+  constructor(
+    private readonly context: TransferContext,
+    private readonly identities: Identities,
+    private readonly notebooks: NotebookPlacer,
+    private readonly job: Job,
+  ) {}
+
+  addTag(tag: PlainTag): void {
+    if (tag.title.trim()) this.pendingTags.push({ ...tag, title: tagNameOf(tag.title) });
+  }
+
+  async add(note: PlainNote): Promise<void> {
+    const id = this.idFor(note.id);
+    if (this.identities.present.has(id)) {
+      this.notebooks.passOver(note.notebookId);
+      this.job.skip(skipped(note.title, 'already-imported'));
+      return;
+    }
+    this.identities.present.add(id);
+    for (const target of note.links ?? []) this.idFor(target);
+    const files = new Set<NoteFile>();
+    for (const file of note.files ?? []) {
+      const stored = await this.store(file);
+      if (stored) files.add(stored);
+    }
+
+    this.pending.push({
+      id,
+      note: this.payloadOf(note, [...files]),
+      filing: {
+        sourceId: note.id,
+        notebookId: this.notebooks.place(note.notebookId),
+        pinned: note.pinned ?? false,
+        reminderAt: note.reminderAt ?? null,
+      },
+      tags: (note.tags ?? []).map(tagNameOf).filter(Boolean),
+    });
+    this.pendingCharacters += note.body.length;
+    if (this.pending.length >= BATCH.notes || this.pendingCharacters >= BATCH.characters)
+      await this.flush();
+  }
+
+  async flush(): Promise<void> {
+    const [pending, declaredTags] = [this.pending, this.pendingTags];
+    [this.pending, this.pendingTags, this.pendingCharacters] = [[], [], 0];
+    await this.context.store.write(async (tx) => {
+      const tagIdOf = await putTags(
+        tx,
+        declaredTags,
+        pending.flatMap(({ tags }) => tags),
+      );
+      const notes = pending.flatMap(({ id, note, filing, tags }): Content[] => [
+        {
+          id: filingIdOf(id),
+          type: 'filing',
+          payload: { ...UNFILED, ...filing, tagIds: [...new Set(tags.map(tagIdOf))] },
+        },
+        { id, type: 'note', payload: note },
+      ]);
+      await tx.put([...this.notebooks.takeCreated(), ...notes]);
+    });
+    this.imported += pending.length;
+  }
+
+  /** A note that was deleted for good gets its old id back, so that links to it work again. */
+  private idFor(sourceId: string): string {
+    const id = this.identities.inward.get(sourceId) ?? this.job.idOf(sourceId);
+    this.identities.inward.set(sourceId, id);
+    return id;
+  }
+
+  private async store(file: PlainFile): Promise<NoteFile | null> {
+    if (this.files.has(file.id)) return this.files.get(file.id) ?? null;
+    this.files.set(file.id, null);
+    if (file.size > LIMITS.attachmentBytes) {
+      this.job.skip(skipped(file.name, 'file-too-large'));
+      return null;
+    }
+    try {
+      const stored = await this.context.attachments.add({
+        filename: file.name,
+        mime: file.mime,
+        content: file.chunks(),
+        onProgress: () => this.job.throwIfCancelled(),
+      });
+      this.files.set(file.id, stored);
+      return stored;
+    } catch (error) {
+      if (hasCode(error, 'storage-full', 'cancelled')) throw error;
+      this.job.skip(skippedBecause(file.name, error));
+      return null;
+    }
+  }
+
+  private payloadOf(note: PlainNote, files: NoteFile[]): NotePayload {
+    const { isTodo, todoDone, dueAt, recurrence, dailyDate, createdAt, updatedAt } = note;
+    const { now } = this.job;
+    const body = mapIds(
+      withUnixLineEnds(note.body),
+      (id) => this.files.get(id)?.id ?? this.identities.inward.get(id),
+    );
+    return payloadSchemas.note.parse({
+      ...fitTitle(note.title.replace(/\s*[\r\n]\s*/g, ' '), body),
+      ...{ isTodo, todoDone, dueAt, recurrence, dailyDate, files },
+      createdAt: createdAt ?? updatedAt ?? now,
+      updatedAt: updatedAt ?? createdAt ?? now,
+      // With its original time of deletion, it could be purged at once.
+      deletedAt: note.trashed ? now : null,
+    });
+  }
+}
+
+/** A title past the limit is shortened, and kept whole at the top of the body. */
+function fitTitle(title: string, body: string): { title: string; body: string } {
+  if (shortenTitle(title) === title) return { title, body };
+  const start = /^---\n[^]*?\n---\n/.exec(body)?.[0].length ?? 0;
+  return {
+    title: `${shortenTitle(title, 1)}…`,
+    body: `${body.slice(0, start)}${fromPlainText(title)}\n\n${body.slice(start)}`,
+  };
+}
+
+/** Returns the way to find each tag's id. A tag that has a group here keeps it. */
+async function putTags(
+  tx: Transaction,
+  declared: PlainTag[],
+  used: string[],
+): Promise<(name: string) => string> {
+  const names = [...declared.map(({ title }) => title), ...used];
+  const keys = [...new Set(names.map(nameKey))];
+  const ids = await ensureTags(tx, names);
+  const idsByKey = new Map(keys.map((key, index) => [key, ids[index]]));
+  const idOf = (name: string) => idsByKey.get(nameKey(name)) as string;
+
+  const groups = new Map(
+    declared.flatMap(({ title, group }) => (group ? [[idOf(title), group]] : [])),
+  );
+  await editItems(
+    tx,
+    'tag',
+    [...groups.keys()],
+    (tag, id) => (tag.group ??= groups.get(id) ?? null),
+  );
+  return idOf;
+}
