@@ -4,6 +4,7 @@ import { Items } from './content/items';
 import { interceptLinks } from './content/links';
 import type { Editor, EditorHost, EditorMode, EditorOptions, LinkTarget } from './contract';
 import { createOverviewer } from './preview/overview';
+import { Pacer } from './preview/pacer';
 import { Preview } from './preview/preview';
 import { ScrollSync } from './preview/scroll-sync';
 import { printableHtml } from './print/document';
@@ -16,8 +17,6 @@ import { tickTask } from './writing/commands/task';
 import { offerBody } from './writing/offers';
 import { createSourceView, reconfigure, type SourceSetup } from './writing/view';
 
-/** Long enough for the keystroke to be painted first. */
-const PREVIEW_DELAY_MS = 40;
 const OVERVIEW_DELAY_MS = 400;
 const OWN_FRAGMENT = '#note-';
 
@@ -48,9 +47,9 @@ export function createEditor(
   });
   let [options, context] = [initial, contextFor(initial)];
   let parsed: ParsedNote | undefined;
-  let previewTimer: number | undefined;
   let overviewTimer: number | undefined;
 
+  const previewing = new Pacer(showPreview);
   const preview = new Preview({
     context: () => context,
     canTick: () => !options.readOnly,
@@ -67,7 +66,7 @@ export function createEditor(
     openLink,
     onChange() {
       if (options.mode === 'preview') showPreview();
-      else previewTimer ??= window.setTimeout(showPreview, PREVIEW_DELAY_MS);
+      else previewing.schedule();
       scheduleOverview();
     },
   };
@@ -84,8 +83,6 @@ export function createEditor(
   }
 
   function showPreview(): void {
-    clearTimeout(previewTimer);
-    previewTimer = undefined;
     if (options.mode === 'edit') return;
     preview.show(currentNote());
     preview.whenComplete(() => scrolling.align());
@@ -162,7 +159,7 @@ export function createEditor(
     printable: (title) => printableHtml(title, view.state.doc.toString(), context),
     focus: () => view.focus(),
     destroy() {
-      clearTimeout(previewTimer);
+      previewing.cancel();
       clearTimeout(overviewTimer);
       preview.destroy();
       view.destroy();

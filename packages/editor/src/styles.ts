@@ -13,7 +13,7 @@ const LAYOUT = `
 .shn-editor[data-mode=split] .shn-preview { border-inline-start: 1px solid var(--line); overflow-anchor: none; }
 @container (max-width: 600px) {
   .shn-panes { flex-direction: column; }
-  .shn-editor[data-mode=split] .shn-preview { border-inline-start: 0; border-top: 1px solid var(--line); }
+  .shn-editor[data-mode=split] .shn-preview { border-inline-start: 0; border-top: 6px solid var(--line); }
 }
 `;
 
@@ -47,6 +47,7 @@ const SOURCE = `
 .cm-line.cm-callout { --inside: 1em; background: color-mix(in srgb, var(--hue) 9%, var(--page)); }
 .cm-line:is(.cm-code, .cm-callout).cm-first { padding-top: 0.6em; border-start-start-radius: 9px; border-start-end-radius: 9px; }
 .cm-line:is(.cm-code, .cm-callout).cm-last { padding-bottom: 0.6em; border-end-start-radius: 9px; border-end-end-radius: 9px; }
+.cm-line.cm-code.cm-last.cm-fence { padding-bottom: 0; }
 .cm-callout-title { color: var(--hue); font-weight: 600; }
 .cm-callout-type { display: inline-block; text-transform: lowercase; }
 .cm-callout-type::first-letter { text-transform: uppercase; }

@@ -134,6 +134,13 @@ test('pasted and dropped files are linked where they landed, while typing goes o
   await note.expectBody('[b.pdf](:/f5)\nxa\n![\\<b>\\[1\\].png](:/f4)\n');
 });
 
+test('a file dropped on the preview goes to the end of the note', async ({ note }) => {
+  await note.open('a', { mode: 'preview' });
+  await transfer(note.preview, 'drop', {}, [['b.pdf', 'application/pdf']]);
+  await note.expectBody('a\n[b.pdf](:/f4)\n');
+  await expect(note.preview.getByRole('link')).toContainText('b.pdf');
+});
+
 test('the outline and word count reach the host, and a heading can be revealed', async ({
   note,
   page,

@@ -180,7 +180,9 @@ async function showEmbed(
   }
   const body = element('div');
   slot.replaceChildren(element('div', { class: 'shn-embed' }, link, body));
-  const html = renderBlocks(inReadingOrder(blocks, parsed.definitions), parsed.definitions);
+  // The link already names a section's heading.
+  const shown = inReadingOrder(heading ? blocks.slice(1) : blocks, parsed.definitions);
+  const html = renderBlocks(shown, parsed.definitions);
   await showContent(
     body,
     html,

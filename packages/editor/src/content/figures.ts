@@ -12,7 +12,8 @@ declare const mermaid: Mermaid;
 const DIAGRAM_FONT_SIZE = 16;
 
 function failure(summary: string, error: unknown, source: string): HTMLElement {
-  const cause = error instanceof Error ? error.message : String(error);
+  const cause =
+    error instanceof Error ? error.message.replace('KaTeX parse error: ', '') : String(error);
   return element(
     'span',
     { class: 'shn-failure' },
@@ -72,14 +73,15 @@ export async function showDiagram(
   const source = slot.textContent;
   try {
     await loadVendorFile(`${vendorUrl}mermaid.js`);
-    mermaid.initialize({
-      startOnLoad: false,
-      securityLevel: 'stricter',
-      suppressErrorRendering: true,
-      theme: 'base',
-      themeVariables: diagramColours(palette),
+    const { svg } = await mermaid.render('diagram', source, {
+      config: {
+        securityLevel: 'stricter',
+        suppressErrorRendering: true,
+        theme: 'base',
+        themeVariables: diagramColours(palette),
+        flowchart: { minNodeWidth: 40, rankSpacing: 36, nodeSpacing: 28 },
+      },
     });
-    const { svg } = await mermaid.render('diagram', source);
     const width = Number(/viewBox="\S+ \S+ (\S+)/.exec(svg)?.[1]);
     const image = element('img', {
       alt: source,

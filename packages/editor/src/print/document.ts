@@ -31,6 +31,7 @@ body { margin: 0; }
 .shn-print.shn-note pre { white-space: pre-wrap; overflow-wrap: anywhere; }
 .shn-print.shn-note :is(pre, .table-frame, .formula-display) { overflow: visible; }
 .shn-print :is(td, th) { overflow-wrap: anywhere; }
+.shn-print hr { break-after: avoid; }
 .shn-print img { max-height: 220mm; object-fit: contain; }
 `;
 

@@ -11,6 +11,7 @@ export const SLIDE_STYLES = `${CONTENT_STYLES}
 .shn-slide li { margin-block: 0.2em; }
 .shn-slide.shn-note :is(pre, .table-frame, .formula-display) { overflow: visible; }
 .shn-slide.shn-note pre { box-sizing: border-box; min-width: fit-content; }
+@media (orientation: portrait) { .shn-slide.shn-note pre { min-width: 0; white-space: pre-wrap; } }
 .shn-slide :is(img, video) { max-height: 18em; object-fit: contain; }
 .shn-slide p:has(> .shn-item:only-child img) { text-align: center; }
 .shn-slide .shn-code > .shn-button { display: none; }

@@ -1,9 +1,10 @@
 import { isolateHistory } from '@codemirror/commands';
-import { type Extension, StateEffect, StateField } from '@codemirror/state';
+import { type EditorState, StateEffect, StateField } from '@codemirror/state';
 import { Decoration, type DecorationSet, EditorView, WidgetType } from '@codemirror/view';
 import type { Attachment, EditorHost } from '../contract';
 import { element } from '../ui/element';
 import { attachmentLink } from './link-text';
+import { cursorPlaced } from './live/reveal';
 
 /** Holds the place of a file that the host is still storing. It is no part of the text. */
 class Placeholder extends WidgetType {
@@ -20,7 +21,7 @@ const hold = StateEffect.define<{ at: number; widget: Placeholder }>();
 const release = StateEffect.define<Placeholder>();
 
 /** Positions, not decorations, which would be dropped with the text around them. */
-const places = StateField.define<{ at: number; widget: Placeholder }[]>({
+export const attachmentPlaces = StateField.define<{ at: number; widget: Placeholder }[]>({
   create: () => [],
   update: (held, { changes, effects }) => [
     ...held
@@ -39,13 +40,16 @@ const places = StateField.define<{ at: number; widget: Placeholder }[]>({
     ),
 });
 
-export const attachmentPlaces: Extension = places;
+/** The cursor, or the end of a note that has not been given one. */
+export function insertionPoint(state: EditorState): number {
+  return state.field(cursorPlaced) ? state.selection.main.to : state.doc.length;
+}
 
 /** Each link gets a line of its own, and a cursor that was there moves below it. */
 export function insertAttachments(
   view: EditorView,
   attachments: Attachment[],
-  at = view.state.selection.main.to,
+  at = insertionPoint(view.state),
 ): void {
   const { state } = view;
   if (attachments.length === 0) return;
@@ -54,7 +58,7 @@ export function insertAttachments(
     line.text.slice(0, at - line.from),
   );
   const insert = `${startsLine ? '' : '\n'}${attachments.map(attachmentLink).join('\n')}\n`;
-  const followsCursor = state.selection.main.to === at;
+  const followsCursor = insertionPoint(state) === at;
   view.dispatch({
     changes: { from: at, insert },
     selection: followsCursor ? { anchor: at + insert.length } : undefined,
@@ -81,7 +85,7 @@ export async function attachFiles(
       if (attachment) attached.push(attachment);
     }
   } finally {
-    const place = view.state.field(places).find((held) => held.widget === widget);
+    const place = view.state.field(attachmentPlaces).find((held) => held.widget === widget);
     view.dispatch({ effects: release.of(widget) });
     insertAttachments(view, attached, place?.at);
   }

@@ -1,7 +1,7 @@
 import type { Extension } from '@codemirror/state';
-import { EditorView } from '@codemirror/view';
+import { EditorView, ViewPlugin } from '@codemirror/view';
 import type { EditorHost, EditorLabels } from '../contract';
-import { attachFiles, attachmentPlaces } from './attachments';
+import { attachFiles, attachmentPlaces, insertionPoint } from './attachments';
 import { blockPadding } from './commands/edit';
 import { htmlToMarkdown } from './html-to-markdown';
 import { isInCode } from './language';
@@ -16,8 +16,12 @@ function pasteMarkdown(view: EditorView, markdown: string): void {
   });
 }
 
-/** Pasted HTML becomes Markdown, and pasted or dropped files become attachments. */
-export function pasteAndDrop(host: EditorHost, labels: () => EditorLabels): Extension {
+/** Pasted HTML becomes Markdown, and files pasted, or dropped on `surface`, are attached. */
+export function pasteAndDrop(
+  surface: HTMLElement,
+  host: EditorHost,
+  labels: () => EditorLabels,
+): Extension {
   function attach(view: EditorView, { files }: DataTransfer, at: number): boolean {
     if (files.length === 0) return false;
     if (!view.state.readOnly)
@@ -26,6 +30,17 @@ export function pasteAndDrop(host: EditorHost, labels: () => EditorLabels): Exte
   }
   return [
     attachmentPlaces,
+    ViewPlugin.define((view) => {
+      // A file dropped beside the text would otherwise replace the app with itself.
+      surface.addEventListener('dragover', (event) => {
+        if (event.dataTransfer?.types.includes('Files')) event.preventDefault();
+      });
+      surface.addEventListener('drop', (event) => {
+        if (event.defaultPrevented || !event.dataTransfer) return;
+        if (attach(view, event.dataTransfer, insertionPoint(view.state))) event.preventDefault();
+      });
+      return {};
+    }),
     EditorView.domEventHandlers({
       paste({ clipboardData }, view) {
         if (!clipboardData || view.state.readOnly) return false;

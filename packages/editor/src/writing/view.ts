@@ -56,7 +56,7 @@ export function createSourceView(parent: HTMLElement, setup: SourceSetup): Edito
       noteCompletion(setup.host, labels),
       liveMarkdown((target) => setup.openLink(target)),
       findAndReplace(labels),
-      pasteAndDrop(setup.host, labels),
+      pasteAndDrop(parent, setup.host, labels),
       dropCursor(),
       settings.of(configured(setup)),
       EditorView.lineWrapping,

@@ -26,11 +26,13 @@ function definitionsIn(blocks: Block[]): Definitions {
     ...blocks.filter((block) => !isFootnote(block)),
     ...blocks.filter(isFootnote),
   ].flatMap(({ footnotes }) => footnotes);
+  // With no prototype, `[constructor]` stays text. The first definition of a label wins.
+  const links = Object.create(null) as Links;
+  for (const block of blocks) {
+    if (block.links) for (const [label, link] of Object.entries(block.links)) links[label] ??= link;
+  }
   return {
-    // Reversed, because the first definition of a label wins.
-    links: Object.fromEntries(
-      blocks.flatMap(({ links }) => (links ? Object.entries(links) : [])).reverse(),
-    ),
+    links,
     footnotes: [...new Set(cited)].filter((label) => defined.has(label)),
     anchors: blocks.flatMap(({ fragments }) => fragments.map(slugOf)),
   };

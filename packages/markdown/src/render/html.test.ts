@@ -44,6 +44,7 @@ describe('syntax', () => {
     'If a == b or c == d, and x==1 or y==2',
     'About ~5~10 minutes',
     'The matrix [[1, 2], [3, 4]] and [[ -f a ]]',
+    'The [constructor] and [toString]',
     'snake_case_name and 2 * 3 * 4',
   ])('prose stays prose: %s', (prose) => expect(renderHtml(prose)).toBe(`<p>${prose}</p>\n`));
 

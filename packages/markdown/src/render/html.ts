@@ -1,4 +1,4 @@
-import { Lexer } from 'marked';
+import { Lexer, type Links } from 'marked';
 import type { Block } from '../parse/blocks';
 import { type Definitions, inReadingOrder, parseNote } from '../parse/note';
 import { createParser } from '../syntax/extensions';
@@ -23,6 +23,7 @@ function frontMatterHtml(source: string): string {
     const [name = '', ...value] = field.split(':');
     const items = value
       .join(':')
+      .replace(/^ *(?:\[([^[\]]*)\]|"(.*)") *$/, '$1$2')
       .split(/\n\s*- /)
       .map((item) => item.trim())
       .filter(Boolean);
@@ -36,7 +37,8 @@ function unsafeHtml({ kind, source }: Block, definitions: Definitions): string {
   try {
     const parser = createParser().use(markupFor(definitions));
     const lexer = new Lexer(parser.defaults);
-    Object.assign(lexer.tokens.links, definitions.links);
+    // Inherited, so that nothing is copied and the note's own list is never added to.
+    lexer.tokens.links = Object.create(definitions.links) as Links;
     return parser.parser(lexer.lex(source));
   } catch (error) {
     // Text can nest more deeply than the stack allows.

@@ -18,7 +18,7 @@ export const HUES = {
   },
 };
 
-const scoped = (rules: string) => rules.replace(/^(?=\S)(.+?) \{/gm, '.shn-note :is($1) {');
+const scoped = (rules: string) => rules.replace(/^(?=\S)(.+?) \{/gm, '.shn-note :where($1) {');
 
 /** Also used by the editor, which colours code in place. */
 const COLOURS = `
@@ -59,6 +59,7 @@ img, video { max-width: 100%; border-radius: 0.35em; vertical-align: bottom; }
 img { height: auto; }
 ul, ol { padding: 0; padding-inline-start: 1.6em; }
 li > ul, li > ol { margin: 0; }
+ul { list-style-type: disc; }
 li > p { margin-bottom: 0.4em; }
 blockquote { padding-inline-start: 0.9em; border-inline-start: 3px solid var(--line); color: var(--muted); }
 code, kbd, pre { font-family: var(--mono); font-size: 0.86em; }

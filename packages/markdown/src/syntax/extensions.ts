@@ -26,14 +26,20 @@ function token<Type extends keyof NoteTokens>(type: Type, raw: string, fields: N
 const LOOKAHEAD = 2000;
 const FORMULA_BLOCK = /^ {0,3}\$\$(?<tex>(?:[^$\\\n]|\\[^]|\n(?![ \t]*\n))+)\$\$[ \t]*(?:\n|$)/;
 const FOOTNOTE = /^\[\^(?<label>[^\s[\]]+)\]:[ \t]*(?<text>.*(?:\n+(?: {2}|\t).*)*)/;
+/** Text up to the next possible mark. A long run ends early, which also keeps parsing linear. */
+const PLAIN_TEXT = /^[^]{0,400}?(?=\$|==|!?\[)|^[^]{400,}?(?=[\s$=![])/;
 const CALLOUT = /^ {0,3}> ?\[!.*(?:\n {0,3}>.*)*/;
 
 const formulaBlock: TokenizerExtension = {
   name: 'formulaBlock',
   level: 'block',
+  // Also looks out for footnotes, so that the paragraph is scanned once.
   start(source) {
-    const next = /\n(?:\n|(?= {0,3}\$\$|\[\^[^\s[\]]+\]:))/.exec(source.slice(0, LOOKAHEAD));
-    return next?.[0] === '\n' ? next.index + 1 : undefined;
+    for (const { index } of source.slice(0, LOOKAHEAD).matchAll(/\n(?=\n| {0,3}\$\$|\[\^)/g)) {
+      const rest = source.slice(index + 1);
+      if (rest.startsWith('\n')) return undefined;
+      if (FORMULA_BLOCK.test(rest) || FOOTNOTE.test(rest)) return index + 1;
+    }
   },
   tokenizer(source) {
     const match = FORMULA_BLOCK.exec(source);
@@ -73,7 +79,7 @@ const callout: TokenizerExtension = {
 const inline: TokenizerExtension = {
   name: 'inline',
   level: 'inline',
-  start: (source) => /\$|==|!?\[/.exec(source)?.index,
+  start: (source) => PLAIN_TEXT.exec(source)?.[0].length,
   tokenizer(source, before) {
     const link = WIKI_LINK.exec(source);
     if (link?.groups) {
@@ -83,14 +89,14 @@ const inline: TokenizerExtension = {
     const reference = FOOTNOTE_REFERENCE.exec(source);
     if (reference?.groups?.label)
       return token('footnoteReference', reference[0], { label: reference.groups.label });
-    if (!mayOpenAfter(before.at(-1)?.raw.at(-1) ?? '')) return;
 
     const display = DISPLAY_FORMULA.exec(source);
     const formula = display ?? INLINE_FORMULA.exec(source);
-    if (formula?.groups?.tex)
+    const mayOpen = () => mayOpenAfter(before.at(-1)?.raw.at(-1) ?? '');
+    if (formula?.groups?.tex && mayOpen())
       return token('formula', formula[0], { tex: formula.groups.tex, isDisplay: !!display });
     const highlight = HIGHLIGHT.exec(source);
-    if (highlight?.groups?.text)
+    if (highlight?.groups?.text && mayOpen())
       return token('highlight', highlight[0], {
         tokens: this.lexer.inlineTokens(highlight.groups.text),
       });

@@ -29,7 +29,7 @@ function colouringOf(code: string, language: string): Colouring {
 }
 
 export function paintFencedCode(node: SyntaxNode, painter: Painter): void {
-  painter.styleLines(node, 'cm-code', { spellcheck: 'false' });
+  painter.styleLines(node, 'cm-code cm-fence', { spellcheck: 'false' });
   const info = node.getChild('CodeInfo');
   for (const fence of node.getChildren('CodeMark')) {
     if (painter.isRevealed(node)) painter.style(fence, 'cm-mark');

@@ -16,7 +16,7 @@ export const liveContent = Facet.define<ContentContext, ContentContext | undefin
 const focused = StateEffect.define();
 
 /** A note that has only been opened has a cursor at its start, but nobody is looking at it. */
-const cursorPlaced = StateField.define<boolean>({
+export const cursorPlaced = StateField.define<boolean>({
   create: () => false,
   update: (placed, { selection, effects }) =>
     placed || !!selection || effects.some((effect) => effect.is(focused)),

@@ -45,7 +45,9 @@ export class RenderedWidget extends WidgetType {
     const dom = element(this.placement === 'block' ? 'div' : 'span', {
       class: `cm-rendered cm-rendered-${this.placement}`,
     });
-    void showContent(dom, renderHtml(this.source), this.context).then(() => view.requestMeasure());
+    void showContent(dom, renderHtml(this.source).trim(), this.context).then(() =>
+      view.requestMeasure(),
+    );
     dom.addEventListener('load', () => view.requestMeasure(), true);
     dom.addEventListener('mousedown', (event) => {
       if (!(event.target instanceof Element) || event.target.closest('audio, video, summary'))
