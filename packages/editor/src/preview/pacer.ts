@@ -1,8 +1,8 @@
-/** Work that takes longer than this would be felt between two keystrokes. */
-const QUICK_MS = 24;
+/** Work that takes longer than this cannot share a frame with a keystroke. */
+const QUICK_MS = 16;
 const PAUSE_MS = 250;
 
-/** Runs work just after the keystroke is painted or, if it was slow last time, when typing pauses. */
+/** Runs work in the keystroke's own frame or, if it was slow last time, when typing pauses. */
 export class Pacer {
   private frame = 0;
   private timer = 0;
@@ -12,13 +12,11 @@ export class Pacer {
 
   schedule(): void {
     this.cancel();
-    this.frame = requestAnimationFrame(() => {
-      this.timer = window.setTimeout(() => this.runNow(), this.wasSlow ? PAUSE_MS : 0);
-    });
+    if (this.wasSlow) this.timer = window.setTimeout(() => this.run(), PAUSE_MS);
+    else this.frame = requestAnimationFrame(() => this.run());
   }
 
-  runNow(): void {
-    this.cancel();
+  private run(): void {
     const start = performance.now();
     this.work();
     this.wasSlow = performance.now() - start > QUICK_MS;
