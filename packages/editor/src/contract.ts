@@ -21,6 +21,19 @@ export interface EditorPalette {
   danger: string;
 }
 
+/** What is printed is always in these colours. */
+export const LIGHT_PALETTE: EditorPalette = {
+  isDark: false,
+  page: '#FFFFFF',
+  inset: '#F5F3EF',
+  text: '#23211E',
+  muted: '#6B665E',
+  line: '#E6E2DA',
+  accent: '#B4451F',
+  accentWash: '#FBEBE3',
+  danger: '#B3261E',
+};
+
 /** What the editor, the slides and the drawing canvas all need. */
 export interface Appearance {
   palette: EditorPalette;

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { DARK } from './harness/palettes';
+import { DARK } from './harness/dark-palette';
 import { SAMPLE, test } from './harness/fixture';
 
 test('every feature renders offline, and a bad formula fails alone', async ({ note }) => {

@@ -1,8 +1,8 @@
-/** Work that takes longer than this cannot share a frame with a keystroke. */
-const QUICK_MS = 16;
+/** Work that takes longer than this would be felt between two keystrokes. */
+const QUICK_MS = 24;
 const PAUSE_MS = 250;
 
-/** Runs work in the keystroke's own frame or, if it was slow last time, when typing pauses. */
+/** Runs work after the keystroke is painted or, if it was slow last time, when typing pauses. */
 export class Pacer {
   private frame = 0;
   private timer = 0;
@@ -12,8 +12,9 @@ export class Pacer {
 
   schedule(): void {
     this.cancel();
-    if (this.wasSlow) this.timer = window.setTimeout(() => this.run(), PAUSE_MS);
-    else this.frame = requestAnimationFrame(() => this.run());
+    this.frame = requestAnimationFrame(() => {
+      this.timer = window.setTimeout(() => this.run(), this.wasSlow ? PAUSE_MS : 0);
+    });
   }
 
   private run(): void {

@@ -10,7 +10,8 @@ import { element } from '../ui/element';
 
 /** A long note is rendered from the top in slices, so that it opens at once and typing goes on. */
 const SLICE_MS = 5;
-const FIRST_SCREENS_LENGTH = 4000;
+const FRAME_MS = 17;
+const FIRST_SCREENS_LENGTH = 3000;
 
 interface Piece {
   block: Block;
@@ -103,7 +104,11 @@ export class Preview {
     for (const piece of this.pieces) {
       if (piece.rendered?.definitions === definitions) continue;
       if (length >= leastLength && performance.now() > deadline) {
-        this.timer = window.setTimeout(() => this.renderSlice(note));
+        // What the first slice rendered gets its frame before the work goes on.
+        this.timer = window.setTimeout(
+          () => this.renderSlice(note),
+          leastLength > 1 ? FRAME_MS : 0,
+        );
         return;
       }
       const html = renderBlocks([piece.block], note.definitions);

@@ -2,21 +2,10 @@ import { escapeHtml, renderHtml } from '@shn/markdown';
 import { type ContentContext, showContent } from '../content/content';
 import { readUrl } from '../content/read-url';
 import { CONTENT_STYLES } from '../content/styles';
-import type { EditorPalette } from '../contract';
+import { LIGHT_PALETTE } from '../contract';
 import { element } from '../ui/element';
 import { applyAppearance, surfaceStyles } from '../ui/surface';
 
-const PAPER: EditorPalette = {
-  isDark: false,
-  page: '#FFFFFF',
-  inset: '#F5F3EF',
-  text: '#23211E',
-  muted: '#6B665E',
-  line: '#E6E2DA',
-  accent: '#B4451F',
-  accentWash: '#FBEBE3',
-  danger: '#B3261E',
-};
 const PRINT_FONT_SIZE = 14;
 const POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; font-src data:; img-src data: https: http:";
@@ -51,7 +40,7 @@ export async function printableHtml(
   body: string,
   context: ContentContext,
 ): Promise<string> {
-  const options = { ...context.options, palette: PAPER, fontSize: PRINT_FONT_SIZE };
+  const options = { ...context.options, palette: LIGHT_PALETTE, fontSize: PRINT_FONT_SIZE };
   const page = element('article', { class: 'shn-surface shn-note shn-print' });
   applyAppearance(page, options);
   await showContent(page, renderHtml(body), { ...context, options, editDrawing: undefined });

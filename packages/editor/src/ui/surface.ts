@@ -3,7 +3,7 @@ import type { Appearance } from '../contract';
 import { element } from './element';
 
 const SURFACE_STYLES = `
-.shn-surface { position: relative; box-sizing: border-box; background: var(--page); color: var(--text); font: var(--size)/1.6 system-ui, -apple-system, 'Segoe UI', Roboto, sans-serif; -webkit-text-size-adjust: 100%; -webkit-tap-highlight-color: transparent; scrollbar-color: var(--line) transparent; }
+.shn-surface { position: relative; box-sizing: border-box; background: var(--page); color: var(--text); font: var(--size)/1.6 -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; -webkit-text-size-adjust: 100%; -webkit-tap-highlight-color: transparent; scrollbar-color: var(--line) transparent; }
 .shn-surface [hidden] { display: none !important; }
 .shn-surface :is(button, a, input, summary):focus-visible { outline: 2px solid var(--accent); outline-offset: -2px; }
 .shn-icon { flex: none; width: 20px; height: 20px; fill: none; stroke: currentColor; stroke-width: 1.75; stroke-linecap: round; stroke-linejoin: round; }

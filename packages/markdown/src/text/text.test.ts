@@ -25,3 +25,7 @@ test.each([
 test('a snippet never ends in half a character', () => {
   expect(snippetOf(`a${'😀'.repeat(100)}`)).toBe(`a${'😀'.repeat(79)}`);
 });
+
+test('a snippet drops underscores that are emphasis, and footnote marks', () => {
+  expect(snippetOf('Go _early_[^a] to my_old_cabin')).toBe('Go early to my_old_cabin');
+});

@@ -7,12 +7,12 @@ import {
   type EditorHost,
   type EditorOptions,
   ENGLISH_LABELS,
+  LIGHT_PALETTE,
   type LinkedItem,
   type LinkTarget,
   type Overview,
   printHtml,
 } from '@shn/editor';
-import { LIGHT } from './palettes';
 
 const stage = document.body;
 
@@ -22,7 +22,7 @@ class Harness {
     readOnly: false,
     plainSource: false,
     spellCheck: true,
-    palette: LIGHT,
+    palette: LIGHT_PALETTE,
     fontSize: 16,
     measure: 700,
     gutter: 20,

@@ -1,17 +1,5 @@
 import type { EditorPalette } from '@shn/editor/contract';
 
-export const LIGHT: EditorPalette = {
-  isDark: false,
-  page: '#FFFFFF',
-  inset: '#F5F3EF',
-  text: '#23211E',
-  muted: '#6B665E',
-  line: '#E6E2DA',
-  accent: '#B4451F',
-  accentWash: '#FBEBE3',
-  danger: '#B3261E',
-};
-
 export const DARK: EditorPalette = {
   isDark: true,
   page: '#1C1B1A',
