@@ -74,7 +74,10 @@ test('any text reads the same once rendered', async () => {
   );
   const line = fc.array(piece, { minLength: 1, maxLength: 8 }).map((pieces) => pieces.join(''));
   const cases = fc.sample(
-    fc.array(fc.tuple(line, fc.constantFrom('span', 'b', 'i', 's', 'div')), { maxLength: 4 }),
+    fc.array(
+      fc.tuple(line, fc.constantFrom('span', 'b', 'i', 's', 'div', 'mark', 'code', 'h1', 'li')),
+      { maxLength: 4 },
+    ),
     { numRuns: 1000, seed: 1 },
   );
   const { note: find } = await importEnex(

@@ -46,13 +46,12 @@ export async function readEach<Item>(
   receiver: Receiver,
   parse: (entry: Entry) => Promise<Item | undefined>,
 ): Promise<Item[]> {
-  const items: Item[] = [];
-  for (const [index, entry] of entries.entries()) {
-    receiver.progress((index / entries.length) * READING_SHARE);
-    const item = await attempt(receiver, entry.path, () => parse(entry));
-    if (item) items.push(item);
+  const items = new Map<Entry, Item | undefined>();
+  for (const entry of [...entries].sort((a, b) => (a.position ?? 0) - (b.position ?? 0))) {
+    receiver.progress((items.size / entries.length) * READING_SHARE);
+    items.set(entry, await attempt(receiver, entry.path, () => parse(entry)));
   }
-  return items;
+  return entries.flatMap((entry) => items.get(entry) ?? []);
 }
 
 /** Turns what `readEach` gave into notes, and sends them. */

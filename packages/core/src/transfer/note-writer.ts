@@ -15,7 +15,7 @@ import type { Identities } from './identities';
 import type { NotebookPlacer } from './notebook-placer';
 
 /** Large enough to be quick, and small enough that screens get their turn at the database. */
-const BATCH = { notes: 500, characters: 2_000_000 };
+const BATCH = { notes: 1000, characters: 3_000_000 };
 
 interface Job {
   now: string;

@@ -18,6 +18,8 @@ export interface Entry {
   path: string;
   size: number;
   modifiedAt?: Date | undefined;
+  /** Its place in the archive. Reading in this order is quickest. */
+  position?: number;
   chunks(): AsyncIterable<Bytes>;
 }
 

@@ -70,8 +70,9 @@ async function open(file: InputFile, zips: Zips, receiver: Receiver): Promise<En
 /** Sorted, so that the order in which files were packed or picked changes nothing. */
 function tidy(entries: Entry[]): Entry[] {
   return entries
-    .map((entry) => ({
+    .map((entry, position) => ({
       ...entry,
+      position,
       path: resolvePath('', entry.path.replaceAll('\\', '/')).normalize('NFC'),
     }))
     .filter(({ path }) => !LITTER.test(path))

@@ -5,13 +5,14 @@ import {
   type FileEntry,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
 import CRC32 from 'crc-32';
-import { Inflate } from 'fflate';
+import { Inflate, inflateSync } from 'fflate';
 import { FormatError } from '../problems';
 import { chunksOf, readingAhead, type Bytes, type InputFile, type Zips } from './entries';
 import { decompress } from './inflate';
 import { streamOf } from './streams';
 
 const [STORED, DEFLATED] = [0, 8];
+const SMALL_ENTRY_BYTES = 256 * 1024;
 const LOCAL_HEADER = { bytes: 30, nameLengthAt: 26, extraLengthAt: 28 };
 
 /** Zip files in JavaScript, for Node and browsers. Both directions stream, and know Zip64. */
@@ -75,12 +76,9 @@ async function* unpack(entry: FileEntry, read: InputFile['read']): AsyncGenerato
     LOCAL_HEADER.bytes +
     header.getUint16(LOCAL_HEADER.nameLengthAt, true) +
     header.getUint16(LOCAL_HEADER.extraLengthAt, true);
-  const packed = chunksOf({ read }, start, entry.compressedSize);
 
   let [size, checksum] = [0, 0];
-  for await (const chunk of entry.compressionMethod === STORED
-    ? packed
-    : decompress(Inflate, packed)) {
+  for await (const chunk of contentOf(entry, read, start)) {
     size += chunk.length;
     if (size > entry.uncompressedSize) break;
     checksum = CRC32.buf(chunk, checksum);
@@ -89,4 +87,18 @@ async function* unpack(entry: FileEntry, read: InputFile['read']): AsyncGenerato
   if (size !== entry.uncompressedSize || checksum >>> 0 !== entry.crc32) {
     throw new FormatError('cut-off');
   }
+}
+
+async function* contentOf(
+  entry: FileEntry,
+  read: InputFile['read'],
+  start: number,
+): AsyncGenerator<Bytes> {
+  const { compressionMethod, compressedSize, uncompressedSize } = entry;
+  const packed = chunksOf({ read }, start, compressedSize);
+  if (compressionMethod === STORED) yield* packed;
+  else if (Math.max(compressedSize, uncompressedSize) > SMALL_ENTRY_BYTES)
+    yield* decompress(Inflate, packed);
+  else
+    yield inflateSync(await read(start, compressedSize), { out: new Uint8Array(uncompressedSize) });
 }

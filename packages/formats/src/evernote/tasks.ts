@@ -20,12 +20,13 @@ export function tasksOf(note: EnexNode): Task[] {
       const zone = valueAt(node, 'timeZone');
       const due = parseTime(valueAt(node, 'dueDate'));
       const hasClock = valueAt(node, 'dueDateUIOption') !== 'date_only';
-      const reminders = childrenOf(node, 'reminder').flatMap(
-        (reminder) => parseTime(valueAt(reminder, 'reminderDate')) ?? [],
-      );
+      const reminders = childrenOf(node, 'reminder').flatMap((reminder) => {
+        const time = parseTime(valueAt(reminder, 'reminderDate'));
+        return time ? { time, shown: wallClock(time, valueAt(reminder, 'timeZone') || zone) } : [];
+      });
       const details = [
         due && `due ${wallClock(due, zone).slice(0, hasClock ? undefined : 10)}`,
-        ...reminders.map((time) => `reminder ${wallClock(time, zone)}`),
+        ...reminders.map(({ shown }) => `reminder ${shown}`),
         valueAt(node, 'recurrence').replace(/^(?=.)/, 'repeats '),
         valueAt(node, 'taskFlag') === 'true' && 'flagged',
       ].filter(Boolean);
@@ -33,7 +34,7 @@ export function tasksOf(note: EnexNode): Task[] {
       return {
         groupId: valueAt(node, 'taskGroupNoteLevelID'),
         markdown: task(escapeInline(oneLine(text)), isDone),
-        reminders: isDone ? [] : reminders,
+        reminders: isDone ? [] : reminders.map(({ time }) => time),
       };
     });
 }

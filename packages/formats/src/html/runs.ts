@@ -51,8 +51,11 @@ function writeStyled(runs: Run[], depth: number): string {
     return aroundWords(text, (words) => {
       const before = /^\s/.test(text) ? '' : (texts[index - 1]?.at(-1) ?? '');
       const after = /\s$/.test(text) ? '' : (texts[index + 1]?.[0] ?? '');
+      // A highlight is not read inside a word, nor around an equals sign.
       const fits =
-        delimiter && canDelimit(before, words.charAt(0)) && canDelimit(after, words.slice(-1));
+        mark === 'highlight'
+          ? canDelimit(before, '') && canDelimit(after, '') && !words.includes('=')
+          : delimiter && canDelimit(before, words.charAt(0)) && canDelimit(after, words.slice(-1));
       return fits ? delimiter + words + delimiter : `<${tag}>${words}</${tag}>`;
     });
   });

@@ -3,6 +3,7 @@ import { DomUtils } from 'htmlparser2';
 import { toMarkdown, type Dialect, type Position } from '../html/convert';
 import { find, hasClass, parseHtml, textOf } from '../html/dom';
 import { escapeInline, link, oneLine, paragraphs, quoted } from '../markdown/write';
+import { percentEncoded } from '../paths';
 import type { PageContent, Property } from './pages';
 
 const withClass = (nodes: AnyNode[], name: string) =>
@@ -36,7 +37,17 @@ const dialect: Dialect = {
 /** Links stay as they are written, to be resolved like those of a Markdown page. */
 export function parseHtmlPage(html: string): PageContent {
   const nodes = parseHtml(html);
-  const convert = (element: Element | undefined) => toMarkdown(element ? [element] : [], dialect);
+  const headings = new Map(
+    DomUtils.findAll(({ name }) => /^h[1-6]$/.test(name), nodes).map((heading) => [
+      `#${heading.attribs.id ?? ''}`,
+      heading,
+    ]),
+  );
+  // A table of contents points to ids, which Markdown does not keep.
+  const url = (written: string) =>
+    headings.has(written) ? `#${percentEncoded(textOf(headings.get(written)).trim())}` : written;
+  const convert = (element: Element | undefined) =>
+    toMarkdown(element ? [element] : [], { ...dialect, url });
   const table = withClass(nodes, 'properties');
   const properties = DomUtils.getElementsByTagName('tr', table ?? []).map((row): Property => {
     const [name, value] = row.children.filter(isTag);

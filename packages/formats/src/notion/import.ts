@@ -7,6 +7,7 @@ import { escapeInline, paragraphs } from '../markdown/write';
 import { idsIn, type PlainFile, type PlainNote } from '../model';
 import { sendNotebookPath } from '../notebooks';
 import * as paths from '../paths';
+import { skipped } from '../problems';
 import { timeFromEpoch } from '../times';
 import { databaseTable, parseDatabase, titleKey, type Database } from './databases';
 import { parseHtmlPage } from './html';
@@ -53,13 +54,17 @@ export const notion: Importer = {
     const unused = new Set(files.values());
     const titles = new Map(notes.map(({ entry, title }) => [paths.stemOf(entry.path), title]));
 
+    const missing = new Set<string>();
+    const onMissingFile = (path: string) => void missing.add(paths.nameOf(path));
+
     await sendEach(notes, receiver, (page) => {
-      const note = toNote(page, noteIds, files);
+      const note = toNote(page, { noteIds, files, onMissingFile });
       for (const file of note.files ?? []) unused.delete(file);
       const folders = paths.partsOf(paths.folderOf(page.entry.path));
       const titleOf = (name: string) => titleKey(titles.get(name) ?? withoutId(name));
       return { ...note, notebookId: sendNotebookPath(receiver, folders, titleOf) };
     });
+    for (const name of missing) receiver.skip(skipped(name, 'file-missing'));
     await sendUnusedFiles([...unused], receiver);
   },
 };
@@ -139,7 +144,14 @@ function withTables(pages: Page[], databases: DatabaseFile[]): Page[] {
   return [...byId.values()];
 }
 
-function toNote(page: Page, noteIds: Set<string>, files: Map<string, PlainFile>): PlainNote {
+interface Targets {
+  noteIds: Set<string>;
+  /** By `pathKey`. */
+  files: Map<string, PlainFile>;
+  onMissingFile: (path: string) => void;
+}
+
+function toNote(page: Page, { noteIds, files, onMissingFile }: Targets): PlainNote {
   const { id, title, entry, properties } = page;
   const used = new Set<PlainFile>();
   const list = properties.map(({ name, markdown }) => `- **${escapeInline(name)}:** ${markdown}`);
@@ -155,6 +167,7 @@ function toNote(page: Page, noteIds: Set<string>, files: Map<string, PlainFile>)
       const target = path
         ? notionIdOf(path)
         : /^https:\/\/[\w.]*notion\.(?:so|com)\/[^?#]*?([0-9a-f]{32})(?:[?#]|$)/.exec(url)?.[1];
+      if (path && !target && paths.extensionOf(path)) onMissingFile(path);
       return target && noteIds.has(target) ? `:/${target}` : undefined;
     },
   });

@@ -1,4 +1,4 @@
-import { escapeInline, link, quoted } from '../markdown/write';
+import { escapeInline, indented, link, quoted } from '../markdown/write';
 import type { NoteProperties } from '../model';
 import { nameOf, percentDecoded } from '../paths';
 import { timeFromEpoch } from '../times';
@@ -18,14 +18,22 @@ export interface PageContent {
 /** `isColumn` says whether the page's database, if it has one, has a column of this name. */
 export function parseMarkdownPage(text: string, isColumn: (name: string) => boolean): PageContent {
   const [heading = '', title = ''] = /^\s*#(?: (.*))?(?:\n+|$)/.exec(text) ?? [];
-  const lines = text.slice(heading.length).split('\n');
-  const properties: Property[] = [];
-  for (const line of lines) {
-    const [, name, value = ''] = /^(.+?): (.*)$/.exec(line) ?? [];
-    if (!name || !isColumn(name.trim())) break;
-    properties.push({ name: name.trim(), text: value.trim(), markdown: cellToMarkdown(value) });
+  const rest = text.slice(heading.length);
+  const startsProperty = (line: string) => {
+    const name = /^(.+?): /.exec(line)?.[1];
+    return name !== undefined && isColumn(name.trim());
+  };
+  const [paragraph = ''] = startsProperty(rest) ? rest.split('\n\n', 1) : [];
+  // A value may run over several lines.
+  const written: string[] = [];
+  for (const line of paragraph.split('\n').filter(Boolean)) {
+    written.push(startsProperty(line) ? line : `${written.pop() ?? ''}\n${line}`);
   }
-  const body = lines.slice(properties.length).join('\n').replace(/^\n+/, '').trimEnd();
+  const properties = written.map((property) => {
+    const [, name = '', value = ''] = /^(.+?): ([^]*)/.exec(property) ?? [];
+    return { name: name.trim(), text: value.trim(), markdown: indented(cellToMarkdown(value), 2) };
+  });
+  const body = rest.slice(paragraph.length).replace(/^\n+/, '').trimEnd();
   return { title: title.trim(), properties, body: tidy(body) };
 }
 
@@ -52,7 +60,7 @@ const FILE_PATH = /^[^\s:]+\/([^\s/]+\.\w{2,5})$/;
 /** A value is plain text, in which a relation is `Title (path)` and a file is its bare path. */
 export function cellToMarkdown(value: string): string {
   const paths = value.trim().split(', ');
-  if (paths.every((path) => FILE_PATH.test(path) && path.includes('%'))) {
+  if (paths.every((path) => FILE_PATH.test(path) && /%|^\.\.\//.test(path))) {
     return paths.map((path) => link(percentDecoded(nameOf(path)), path)).join(', ');
   }
   let [markdown, copiedTo] = ['', 0];

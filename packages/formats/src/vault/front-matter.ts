@@ -5,8 +5,8 @@ const BLOCK = /^(---[ \t]*\n)((?:[^]*?\n)??)((?:---|\.\.\.)[ \t]*(?:\n|$))/;
 const PROPERTY = /^["']?([^\s#:"'-][^:\n"']*)["']?:(?:[ \t].*)?\n(?:\n*(?:[ \t]|-[ \n]|-$).*\n)*/gm;
 
 /**
- * A note's YAML front matter, read one property at a time: a broken one, such as `{{date}}`, spoils
- * no other, and whatever is not taken stays in the note exactly as it was written.
+ * A note's YAML front matter. A broken property, such as `{{date}}`, spoils no other, and whatever
+ * is not taken stays in the note exactly as it was written.
  */
 export class FrontMatter {
   /** The text below it. */
@@ -14,12 +14,15 @@ export class FrontMatter {
   private readonly fences: [string, string] | undefined;
   private readonly yaml: string;
   private readonly properties = new Map<string, { source: string; index: number }>();
+  /** Undefined unless all of it is valid. */
+  private readonly values: Map<string, unknown> | undefined;
   private readonly taken = new Set<number>();
 
   constructor(private readonly text: string) {
     const [block = '', open, yaml = '', close] = BLOCK.exec(text) ?? [];
     this.fences = open && close ? [open, close] : undefined;
     this.yaml = yaml;
+    this.values = yaml ? parseYaml(yaml) : undefined;
     this.content = text.slice(block.length);
     for (const { 0: source, 1: name = '', index } of yaml.matchAll(PROPERTY)) {
       const key = name.trim().toLowerCase();
@@ -33,21 +36,14 @@ export class FrontMatter {
 
   /** Scalars stay text, so that a title of `001` does. */
   get(key: string): string | string[] | undefined {
-    // Written as JSON, it can be read but not taken apart.
-    const isJson = this.yaml.startsWith('{');
-    const source = isJson ? this.yaml : this.properties.get(key)?.source;
-    if (source === undefined) return undefined;
-    try {
-      const parsed = load(source, { schema: FAILSAFE_SCHEMA }) as Record<string, unknown>;
-      const value = isJson ? parsed[key] : Object.values(parsed)[0];
-      if (Array.isArray(value)) {
-        const items = value.filter((item) => item !== null);
-        return items.every((item) => typeof item === 'string') ? items : undefined;
-      }
+    const source = this.properties.get(key)?.source;
+    const parsed = this.values ?? (source === undefined ? undefined : parseYaml(source));
+    if (!parsed) return source && readLoosely(source);
+    const value = parsed.get(key);
+    if (!Array.isArray(value))
       return typeof value === 'string' ? value : value === null ? '' : undefined;
-    } catch {
-      return isJson ? undefined : readLoosely(source);
-    }
+    const items = value.filter((item) => item !== null);
+    return items.every((item) => typeof item === 'string') ? items : undefined;
   }
 
   /** Moves a property out of the note's text, if `read` can make something of its value. */
@@ -68,6 +64,16 @@ export class FrontMatter {
       this.taken.has(index) ? '' : source,
     );
     return yaml.trim() ? this.fences.join(yaml) + this.content : this.content.replace(/^\n/, '');
+  }
+}
+
+/** By key in lower case. */
+function parseYaml(yaml: string): Map<string, unknown> | undefined {
+  try {
+    const entries = Object.entries(load(yaml, { schema: FAILSAFE_SCHEMA }) as object);
+    return new Map(entries.reverse().map(([key, value]) => [key.toLowerCase(), value]));
+  } catch {
+    return undefined;
   }
 }
 

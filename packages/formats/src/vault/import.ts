@@ -140,8 +140,6 @@ function parseNote({ entry, text, front }: TextFile, flavour: Flavour): VaultNot
   const place = { entry, path, title, trashed: path !== outsideTrash(path) };
   if (id) return { ...parsed, ...place, id, isOwn: true };
 
-  const { content } = new FrontMatter(parsed.body);
-  const markdown = isHtml(entry) ? toMarkdown(parseHtml(content)) : content;
   const isTemplate = /(^|\/)templates?\//i.test(path);
   return {
     ...parsed,
@@ -149,11 +147,16 @@ function parseNote({ entry, text, front }: TextFile, flavour: Flavour): VaultNot
     // The text is part of it, since two vaults may well have a file of the same name.
     id: fingerprint('vault', path, text),
     isOwn: false,
-    body: parsed.body.slice(0, parsed.body.length - content.length) + markdown,
+    body: isHtml(entry) ? htmlToMarkdown(parsed.body) : parsed.body,
     tags: [...(parsed.tags ?? []), ...(flavour === 'obsidian' ? inlineTags(front.content) : [])],
     updatedAt: parsed.updatedAt ?? timeFromEpoch(entry.modifiedAt?.getTime()),
     dailyDate: isCalendarDate(title) && !isTemplate ? title : undefined,
   };
+}
+
+function htmlToMarkdown(text: string): string {
+  const { content } = new FrontMatter(text);
+  return text.slice(0, text.length - content.length) + toMarkdown(parseHtml(content));
 }
 
 /** Everything that did not become a note, by path. */
