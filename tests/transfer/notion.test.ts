@@ -12,7 +12,7 @@ test('parts are merged, and a database becomes a table linked to its rows', asyn
         [`${EXPORT}-Part-1.zip`]: zipped({
           [`${EXPORT}/Home ${id('1')}.md`]: `# Home: all of it\n\n<aside>\n💡 Tip\n\n</aside>\n\n- [x]  Done\n\n[Books](Books%20${id('2')}.md) ![](Home/a%2520(1).png)`,
           [`${EXPORT}/Books ${id('2')}.csv`]: 'Name\r\nDune\r\n',
-          [`${EXPORT}/Books ${id('2')}_all.csv`]: `\ufeffName,Tags,Shelf\r\nDune ,"old, sf",Home (Home%20${id('1')}.md)\r\nDune,film,\r\nNo | page,,\r\n`,
+          [`${EXPORT}/Books ${id('2')}_all.csv`]: `\ufeffName,Tags,Shelf\r\nDune ,"old, sf",Home (Home%20${id('1')}.md)\r\nDune,film,\r\nNo | page,,\r\n\r\n`,
           [`${EXPORT}/index.html`]: '<html>',
         }),
         [`${EXPORT}-Part-2.zip`]: zipped({
@@ -56,6 +56,6 @@ test('an HTML page keeps its properties, formulas, checkboxes and toggles', asyn
   const { note } = await imported([file(`Maths ${id('1')}.html`, html)]);
   expect(note('Maths').tagNames).toEqual(['a', 'b']);
   expect(note('Maths').body).toBe(
-    '- **Tags:** a, b\n\n[Top](#A%20b)\n\n## A b\n\n1. One\n2. Two\n\n- [x] Done\n\n$$\nx^2\n$$\n\n<details>\n<summary>More</summary>\n\nRed\n\n</details>',
+    '- **Tags:** a, b\n\n[Top](#a-b)\n\n## A b\n\n1. One\n2. Two\n\n- [x] Done\n\n$$\nx^2\n$$\n\n<details>\n<summary>More</summary>\n\nRed\n\n</details>',
   );
 });

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { labelOf, rewriteLinks } from '../markdown/links';
+import { anchorTo } from '../markdown/write';
 import { fingerprint, type PlainNotebook } from '../model';
-import { percentEncoded } from '../paths';
 
 const optionalText = z.string().optional();
 
@@ -39,8 +39,7 @@ export function withoutWikiLinks(
     wikiLink(link) {
       const id =
         link.source.includes('"') || link.source.includes('\\]') ? undefined : idOf(link.target);
-      const anchor = link.anchor && `#${percentEncoded(link.anchor.slice(1))}`;
-      return id && `[${labelOf(link)}](:/${id}${anchor} "${link.source}")`;
+      return id && `[${labelOf(link)}](:/${id}${anchorTo(link.anchor)} "${link.source}")`;
     },
   });
 }

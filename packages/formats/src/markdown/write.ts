@@ -41,6 +41,12 @@ export function link(label: string, url: string): string {
   return `[${escapeInline(oneLine(label))}](${destination(url)})`;
 }
 
+/** The `#anchor` of a heading, as this app and Joplin spell it. */
+export function anchorTo(heading: string): string {
+  const words = heading.replace(/[!-,./:-@[-^`{-~]/g, '').trim();
+  return words && `#${words.toLowerCase().replace(/\s/g, '-')}`;
+}
+
 function backticksAround(code: string, atLeast: number): string {
   const longest = (code.match(/`+/g) ?? []).reduce((most, run) => Math.max(most, run.length), 0);
   return '`'.repeat(Math.max(atLeast, longest + 1));

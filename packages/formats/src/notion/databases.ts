@@ -16,7 +16,9 @@ const NAMESAKES_COMPARED = 50;
 export function parseDatabase(csv: string): Database {
   const { data } = Papa.parse<string[]>(csv.replace(/\n$/, ''), { delimiter: ',' });
   const [columns = [], ...rows] = data;
-  return { columns: columns.map((name) => name.trim()), rows };
+  // Only with a single column is an empty line a row.
+  const isRow = (row: string[]) => columns.length === 1 || row.length > 1 || !!row[0]?.trim();
+  return { columns: columns.map((name) => name.trim()), rows: rows.filter(isRow) };
 }
 
 export const titleKey = (title: string): string => title.replace(/\s+/g, ' ').trim() || 'Untitled';

@@ -2,8 +2,7 @@ import { isTag, type AnyNode, type Element } from 'domhandler';
 import { DomUtils } from 'htmlparser2';
 import { toMarkdown, type Dialect, type Position } from '../html/convert';
 import { find, hasClass, parseHtml, textOf } from '../html/dom';
-import { escapeInline, link, oneLine, paragraphs, quoted } from '../markdown/write';
-import { percentEncoded } from '../paths';
+import { anchorTo, escapeInline, link, oneLine, paragraphs, quoted } from '../markdown/write';
 import type { PageContent, Property } from './pages';
 
 const withClass = (nodes: AnyNode[], name: string) =>
@@ -45,7 +44,7 @@ export function parseHtmlPage(html: string): PageContent {
   );
   // A table of contents points to ids, which Markdown does not keep.
   const url = (written: string) =>
-    headings.has(written) ? `#${percentEncoded(textOf(headings.get(written)).trim())}` : written;
+    headings.has(written) ? anchorTo(textOf(headings.get(written))) : written;
   const convert = (element: Element | undefined) =>
     toMarkdown(element ? [element] : [], { ...dialect, url });
   const table = withClass(nodes, 'properties');

@@ -1,9 +1,9 @@
 import { groupBy } from '../collections';
 import { isImage } from '../files';
 import { labelOf, parseLocalUrl, rewriteLinks, type WikiLink } from '../markdown/links';
-import { escapeInline } from '../markdown/write';
+import { anchorTo, destination, escapeInline } from '../markdown/write';
 import type { PlainFile, PlainNote } from '../model';
-import { pathKey, percentDecoded, percentEncoded } from '../paths';
+import { pathKey, percentDecoded } from '../paths';
 import { Targets } from './targets';
 
 export interface LinkableNote {
@@ -65,7 +65,7 @@ export class VaultLinks {
         if (target.trashed) return undefined;
         return (
           this.byTitleLink(link, target, from) ??
-          `[${labelOf(link)}](${urlOf(target)}${anchorOf(link)})`
+          `[${labelOf(link)}](${urlOf(target)}${anchorTo(link.anchor)})`
         );
       },
     });
@@ -84,13 +84,9 @@ export class VaultLinks {
   }
 }
 
-function anchorOf({ anchor }: WikiLink): string {
-  return anchor && `#${percentEncoded(anchor.slice(1).trim())}`;
-}
-
 function fileLink(link: WikiLink, file: PlainFile, url: string): string {
   // A label of digits is the width to show a picture at, and stays after the name.
   const isSize = /^\\?\|\s*\d+(x\d+)?\s*$/.test(link.label);
   const label = link.label && !isSize ? labelOf(link) : escapeInline(file.name) + link.label;
-  return `${link.isEmbed && isImage(file) ? '!' : ''}[${label}](${url}${anchorOf(link)})`;
+  return `${link.isEmbed && isImage(file) ? '!' : ''}[${label}](${url}${destination(link.anchor)})`;
 }
