@@ -181,3 +181,12 @@ test('a file that is cut off gives its whole notes, and the rest can follow', as
   await importInto(device, [file('x.enex', whole)]);
   expect(await device.titles()).toEqual(['A', 'B']);
 });
+
+test('very wide and very deep notes arrive', async () => {
+  const { note: find } = await importEnex(
+    note('Wide', '<a href="https://example.org">a</a> <b>b</b> '.repeat(20_000)),
+    note('Deep', `${'<div><span>'.repeat(10_000)}bottom`),
+  );
+  expect(find('Wide').body.split('**b**')).toHaveLength(20_001);
+  expect(find('Deep').body).toBe('bottom');
+});

@@ -52,7 +52,7 @@ test('an HTML page keeps its properties, formulas, checkboxes and toggles', asyn
     <div class="page-body"><a href="#1-2">Top</a><h2 id="1-2">A b</h2><ol start="1"><li>One</li></ol><ol start="2"><li>Two</li></ol>
     <ul class="to-do-list"><li><div class="checkbox checkbox-on"></div> <span>Done</span></li></ul>
     <figure class="equation"><math><mi>x</mi><annotation>x^2</annotation></math><span>x2</span></figure>
-    <ul class="toggle"><li><details><summary>More</summary><p><mark class="highlight-red">Red</mark></p></details></li></ul></div>`;
+    <ul class="toggle"><li><details><summary><b>More</b></summary><p><mark class="highlight-red">Red</mark></p></details></li></ul></div>`;
   const { note } = await imported([file(`Maths ${id('1')}.html`, html)]);
   expect(note('Maths').tagNames).toEqual(['a', 'b']);
   expect(note('Maths').body).toBe(

@@ -100,3 +100,14 @@ test('brackets that never close are no burden', async () => {
     .join('\n');
   expect((await importVault({ 'A.md': body })).note('A').body).toBe(body);
 });
+
+test('a day has one note, from the folder that the vault names', async () => {
+  const dated = { 'Days/2024-01-01.md': '', 'Minutes/2024-01-01.md': '' };
+  const daysOf = async (tree: Tree) =>
+    (await importVault(tree)).notes.map(({ dailyDate }) => dailyDate);
+  expect(await daysOf(dated)).toEqual([null, null]);
+  expect(await daysOf({ ...dated, '.obsidian/daily-notes.json': '{"folder":"Days/"}' })).toEqual([
+    '2024-01-01',
+    null,
+  ]);
+});

@@ -150,7 +150,7 @@ export class NoteWriter {
       (id) => this.files.get(id)?.id ?? this.identities.inward.get(id),
     );
     return payloadSchemas.note.parse({
-      ...fitTitle(note.title.replace(/\s*[\r\n]\s*/g, ' '), body),
+      ...fitTitle(note.title.replace(/[\r\n]+/g, ' '), body),
       ...{ isTodo, todoDone, dueAt, recurrence, dailyDate, files },
       createdAt: createdAt ?? updatedAt ?? now,
       updatedAt: updatedAt ?? createdAt ?? now,

@@ -1,5 +1,5 @@
 import { createTarDecoder, createTarPacker } from 'modern-tar';
-import { FormatError } from '../problems';
+import { damageNamed } from './damage';
 import { chunksOf, readingAhead, type Bytes, type Entry, type Sink } from './entries';
 import type { UnpackingBudget } from './limits';
 import type { Spool } from './spool';
@@ -23,14 +23,6 @@ export async function unpackTar(
     entries.push({ path, size, modifiedAt, chunks: () => chunksOf({ read }, start, size) });
   }
   return entries;
-}
-
-async function* damageNamed<Item>(items: AsyncIterable<Item>): AsyncGenerator<Item> {
-  try {
-    yield* items;
-  } catch (cause) {
-    throw new FormatError('cut-off', undefined, { cause });
-  }
 }
 
 export async function writeTar(entries: AsyncIterable<Entry>, sink: Sink): Promise<void> {

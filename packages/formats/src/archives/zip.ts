@@ -7,6 +7,7 @@ import {
 import CRC32 from 'crc-32';
 import { Inflate, inflateSync } from 'fflate';
 import { FormatError } from '../problems';
+import { damageNamed } from './damage';
 import { chunksOf, readingAhead, type Bytes, type InputFile, type Zips } from './entries';
 import { decompress } from './inflate';
 import { streamOf } from './streams';
@@ -28,7 +29,7 @@ export const portableZips: Zips = {
         path: entry.filename,
         size: entry.uncompressedSize,
         modifiedAt: entry.lastModDate,
-        chunks: () => unpack(entry, read),
+        chunks: () => damageNamed(unpack(entry, read)),
       };
     });
   },
@@ -85,7 +86,7 @@ async function* unpack(entry: FileEntry, read: InputFile['read']): AsyncGenerato
     yield chunk;
   }
   if (size !== entry.uncompressedSize || checksum >>> 0 !== entry.crc32) {
-    throw new FormatError('cut-off');
+    throw new Error('The entry is not what the directory says');
   }
 }
 

@@ -25,8 +25,8 @@ async function enexFilesOf(entries: Entry[]): Promise<Entry[]> {
 
 export const evernote: Importer = {
   async recognises(entries) {
-    const isVault = entries.length > 1 && entries.some(({ path }) => extensionOf(path) === 'md');
-    return !isVault && (await enexFilesOf(entries)).length > 0;
+    const markdownFiles = entries.filter(({ path }) => extensionOf(path) === 'md');
+    return (await enexFilesOf(entries)).length >= Math.max(1, markdownFiles.length);
   },
 
   async read(entries, receiver) {

@@ -1,5 +1,16 @@
 import { isCDATA, isTag, isText, type AnyNode, type Element } from 'domhandler';
-import { checkbox, codeBlock, indented, link, oneLine, quoted, table } from '../markdown/write';
+import { escapeText } from 'entities';
+import { DomUtils } from 'htmlparser2';
+import {
+  checkbox,
+  codeBlock,
+  fromPlainText,
+  indented,
+  link,
+  oneLine,
+  quoted,
+  table,
+} from '../markdown/write';
 import { codeOf, find, marksWithin, styleOf, textOf } from './dom';
 import { Flow } from './flow';
 import type { Marks } from './runs';
@@ -34,7 +45,14 @@ const PLAYERS = names('iframe video audio source embed');
  * items. General converters mangle those, and need a whole DOM, which a phone does not have.
  */
 export function toMarkdown(nodes: AnyNode[], dialect: Dialect = {}): string {
-  return new Converter(dialect).render(nodes, {});
+  try {
+    return new Converter(dialect).render(nodes, {});
+  } catch (error) {
+    // Elements can nest more deeply than the stack allows. The words still count.
+    if (!(error instanceof RangeError)) throw error;
+    const texts = DomUtils.filter(isText, nodes).filter(isText);
+    return fromPlainText(texts.map(({ data }) => data).join('\n'));
+  }
 }
 
 class Converter {
@@ -175,8 +193,10 @@ function languageOf(pre: Element): string {
 function details(element: Element, render: Position['render']): string {
   const summary = element.children.find((child) => isTag(child) && child.name === 'summary');
   const content = render(element.children.filter((child) => child !== summary));
-  const label = summary ? render([summary]) : '';
-  // Inside the tag, Markdown is only read when blank lines stand around it.
-  const padding = label === textOf(summary).trim() ? '' : '\n\n';
-  return `<details>\n<summary>${padding}${label}${padding}</summary>\n\n${content}\n\n</details>`;
+  const markdown = summary ? render([summary]) : '';
+  // Inside the tag, Markdown is only read between blank lines, which only a link is worth.
+  const label = markdown.includes('](')
+    ? `\n\n${markdown}\n\n`
+    : escapeText(oneLine(textOf(summary)));
+  return `<details>\n<summary>${label}</summary>\n\n${content}\n\n</details>`;
 }

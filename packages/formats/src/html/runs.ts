@@ -28,14 +28,14 @@ export interface Run {
 
 /** HTML may open and close its marks anywhere; Markdown needs them merged and tight around words. */
 export function writeRuns(runs: Run[]): string {
-  return runsOf(runs, ({ marks }) => marks.href).reduce((line, group) => {
-    const { href } = group[0].marks;
-    const text = writeStyled(group, 0);
-    if (!href) return line + text;
-    return (
-      line.replace(/!$/, '\\!') + aroundWords(text, (label) => `[${label}](${destination(href)})`)
-    );
-  }, '');
+  const groups = runsOf(runs, ({ marks }) => marks.href);
+  const written = groups.map((group, index) => {
+    const [{ href }, text] = [group[0].marks, writeStyled(group, 0)];
+    if (href) return aroundWords(text, (label) => `[${label}](${destination(href)})`);
+    // Right before a link, an exclamation mark would make a picture of it.
+    return index + 1 < groups.length ? text.replace(/!$/, '\\!') : text;
+  });
+  return written.join('');
 }
 
 function writeStyled(runs: Run[], depth: number): string {

@@ -48,7 +48,9 @@ const isJson = ({ path }: Entry) => extensionOf(path) === 'json' && !isHidden(pa
 
 export const keep: Importer = {
   async recognises(entries) {
-    if (entries.some(({ path }) => extensionOf(path) === 'md')) return false;
+    const isVaultNote = ({ path }: Entry) =>
+      extensionOf(path) === 'md' && !/(^|\/)Takeout\//.test(path);
+    if (entries.some(isVaultNote)) return false;
     // A Takeout may hold other products too, with very many files.
     const likelyFirst = entries.filter(isJson).sort((a, b) => rank(a) - rank(b));
     for (const entry of likelyFirst.slice(0, JSON_FILES_TRIED)) {

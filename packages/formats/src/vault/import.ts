@@ -7,7 +7,8 @@ import { inlineTags } from '../markdown/links';
 import { fingerprint, type PlainFile } from '../model';
 import { sendNotebookPath } from '../notebooks';
 import { commonFolder, extensionOf, folderOf, isHidden, partsOf, stemOf } from '../paths';
-import { isCalendarDate, timeFromEpoch } from '../times';
+import { timeFromEpoch } from '../times';
+import { findDailyNotes } from './daily-notes';
 import { FrontMatter } from './front-matter';
 import { VaultLinks, type LinkableNote } from './links';
 import {
@@ -56,6 +57,12 @@ export function vault(chosen?: Flavour): Importer {
       );
       const flavour = chosen ?? flavourOf(texts, entries);
       const notes = await parseNotes(texts, flavour, receiver);
+
+      const dailyNotes = await findDailyNotes(
+        notes.filter(({ isOwn }) => !isOwn),
+        entries,
+      );
+      for (const note of dailyNotes) note.dailyDate = note.title;
 
       const files = filesOf(visible, notes, manifest);
       const unused = new Set([...files].flatMap(([path, file]) => (isHidden(path) ? [] : file)));
@@ -140,7 +147,6 @@ function parseNote({ entry, text, front }: TextFile, flavour: Flavour): VaultNot
   const place = { entry, path, title, trashed: path !== outsideTrash(path) };
   if (id) return { ...parsed, ...place, id, isOwn: true };
 
-  const isTemplate = /(^|\/)templates?\//i.test(path);
   return {
     ...parsed,
     ...place,
@@ -150,7 +156,6 @@ function parseNote({ entry, text, front }: TextFile, flavour: Flavour): VaultNot
     body: isHtml(entry) ? htmlToMarkdown(parsed.body) : parsed.body,
     tags: [...(parsed.tags ?? []), ...(flavour === 'obsidian' ? inlineTags(front.content) : [])],
     updatedAt: parsed.updatedAt ?? timeFromEpoch(entry.modifiedAt?.getTime()),
-    dailyDate: isCalendarDate(title) && !isTemplate ? title : undefined,
   };
 }
 
