@@ -1,6 +1,7 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { buildCommand } from './build/command';
 import { hashFiles, listFiles } from './build/files';
+import { copyVendorFiles } from './build/vendor';
 import { buildWebApp } from './build/web';
 
 const STAMP = 'dist/web/.built-from';
@@ -18,6 +19,8 @@ async function hashWebSources(): Promise<string> {
 }
 
 await buildCommand();
+// The phone app takes these from here, whoever builds it.
+await copyVendorFiles('apps/app/public/vendor');
 
 // The command takes a second to build and the web app a minute, so only the web app is skipped.
 const sources = await hashWebSources();

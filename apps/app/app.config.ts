@@ -20,6 +20,14 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
+    [
+      'expo-image-picker',
+      {
+        microphonePermission: false,
+        cameraPermission: 'To put a photo in a note.',
+        photosPermission: 'To put a photo in a note.',
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
   ],
   // The web build names its files relatively, so that it runs under any sub-path.

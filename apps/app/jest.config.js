@@ -19,10 +19,11 @@ module.exports = {
     'node_modules/(better-sqlite3|bindings|ws|react|react-test-renderer|@babel)/',
   ],
   moduleNameMapper: {
-    '^expo-(sqlite|secure-store|file-system|network|crypto)$': '<rootDir>/tests/native/expo-$1.ts',
+    '^expo-(sqlite|secure-store|file-system|network|crypto|document-picker|image-picker|print|sharing)$':
+      '<rootDir>/tests/native/expo-$1.ts',
     '^react-native-quick-crypto$': '<rootDir>/tests/native/quick-crypto.ts',
     '^react-native-worklets$': 'react-native-worklets/lib/module/mock',
-    '/EditorWebView$': '<rootDir>/tests/native/EditorWebView.tsx',
+    '/PageWebView$': '<rootDir>/tests/native/PageWebView.tsx',
     '^ws$': require.resolve('ws'),
   },
   // The first test of a cold run compiles React Native.

@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { run } from '../run';
 import { hashFiles, listFiles } from './files';
+import { copyVendorFiles } from './vendor';
 
 const APP = 'apps/app';
 const OUTPUT = 'dist/web';
@@ -27,6 +28,7 @@ export async function prepareWebPublicFolder(): Promise<void> {
     new URL(import.meta.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm')),
     join(folder, 'sqlite3.wasm'),
   );
+  await copyVendorFiles(join(folder, 'vendor'));
   // Metro cannot bundle SQLite's loader.
   await build({
     entryPoints: [`${APP}/web/storage-worker.ts`],

@@ -72,6 +72,16 @@ test('commands started at once on a new profile all succeed', async () => {
   expect(statSync(profile.folder).mode & 0o077).toBe(0);
 });
 
+test('cat --html renders a note safely, formulas included', async () => {
+  const profile = newProfile();
+  const id = await profile.ok(['add', 'Sums'], '# A\n\n$x^2$ <script>alert(1)</script>');
+
+  const html = await profile.ok(['cat', id, '--html']);
+
+  expect(html).toMatch(/<h1[^>]*>A<\/h1>[^]*<math/);
+  expect(html).not.toContain('<script');
+});
+
 test('a title cannot send escape codes to the terminal', async () => {
   const profile = newProfile();
   await profile.ok(['add', 'one\x1b[2J\ntwo']);

@@ -47,7 +47,7 @@ test('check 2: Preview is asked to render the heading and the table', async () =
   await press('Preview', 'radio');
 
   await waitFor(() => expect(bridge().options.mode).toBe('preview'));
-  expect(await bridge().loadBody()).toBe(markdown);
+  expect(await bridge().load()).toBe(markdown);
 });
 
 test('check 10: a deleted note is restored to its notebook', async () => {

@@ -1,11 +1,13 @@
 // The web's database and files. Browsers allow quick, synchronous file access only in a worker.
-import type { Database, SqlValue } from '@shn/core';
+import type { Database } from '@shn/core';
 import initSqlite from '@sqlite.org/sqlite-wasm';
 import { expose, proxy, transfer } from 'comlink';
 import type { BrowserFiles, StorageWorker } from '../src/platform/storage-worker-types';
 
 /** A tab that has just closed holds its files for a moment longer than its lock. */
 const OPEN_ATTEMPTS = 30;
+/** In SQLite's words, which the core recognises. */
+const DISK_FULL = 'database or disk is full';
 
 async function openDatabase(folder: string): Promise<Database> {
   const sqlite = await initSqlite();
@@ -26,11 +28,20 @@ async function openDatabase(folder: string): Promise<Database> {
   // With no shared memory, a write-ahead log needs the exclusive mode.
   db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
   return {
-    query: (sql: string, params: SqlValue[]) =>
-      Promise.resolve(db.selectObjects(sql, params.length > 0 ? params : undefined)),
-    exec: (script) => Promise.resolve(void db.exec(script)),
-    close: () => Promise.resolve().then(() => db.close()),
+    query: (sql, params) =>
+      explained(() => db.selectObjects(sql, params.length > 0 ? params : undefined)),
+    exec: (script) => explained(() => void db.exec(script)),
+    close: () => explained(() => db.close()),
   };
+}
+
+/** SQLite knows a write past the browser's quota only as an I/O error. */
+function explained<Result>(work: () => Result): Promise<Result> {
+  return Promise.resolve()
+    .then(work)
+    .catch((error: unknown) => {
+      throw String(error).includes('SQLITE_IOERR') ? new Error(DISK_FULL, { cause: error }) : error;
+    });
 }
 
 async function openFiles(folder: string): Promise<BrowserFiles> {
@@ -55,7 +66,7 @@ async function openFiles(folder: string): Promise<BrowserFiles> {
         await files.getFileHandle(name, { create: true })
       ).createSyncAccessHandle();
       try {
-        if (file.write(bytes, { at: offset }) < bytes.length) throw new Error('The disk is full');
+        if (file.write(bytes, { at: offset }) < bytes.length) throw new Error(DISK_FULL);
         file.flush();
       } finally {
         file.close();

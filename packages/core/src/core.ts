@@ -2,6 +2,7 @@ import { Account } from './account/account';
 import { Attachments } from './attachments/attachments';
 import { Transfers } from './attachments/transfers';
 import { removeUnusedFiles } from './attachments/unused';
+import { History } from './history/history';
 import { Notebooks } from './notebooks/notebooks';
 import { Notes } from './notes/notes';
 import type { Ports, Stop } from './ports';
@@ -20,6 +21,7 @@ export interface Core {
   notebooks: Notebooks;
   tags: Tags;
   trash: Trash;
+  history: History;
   attachments: Attachments;
   settings: Settings;
   account: Account;
@@ -52,6 +54,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     notebooks: new Notebooks(store),
     tags: new Tags(store),
     trash,
+    history: new History(store),
     attachments,
     settings,
     account,

@@ -11,7 +11,7 @@ export const WEB_APP_POLICY = [
   "img-src 'self' blob: data: https: http:",
   "media-src 'self' blob:",
   // The sync server's address is a setting, and need not be the one that serves the app.
-  'connect-src * blob:',
+  'connect-src * blob: data:',
   "base-uri 'none'",
   "form-action 'none'",
 ].join('; ');

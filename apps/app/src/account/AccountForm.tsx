@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goBack } from '../shell/places';
+import { BackButton } from '../shell/BackButton';
 import { Banner } from '../ui/Banner';
 import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
-import { IconButton } from '../ui/IconButton';
 import { Pane } from '../ui/Pane';
 import { Text } from '../ui/Text';
 import type { Form } from '../ui/use-form';
@@ -24,7 +23,7 @@ export function AccountForm({ kind, form, children }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Pane>
-      <Bar leading={<IconButton icon="back" label={t('common.back')} onPress={() => goBack()} />} />
+      <Bar leading={<BackButton />} />
       <Column isCentred>
         <Text variant="display" role="heading">
           {t(`account.${kind}.title`)}

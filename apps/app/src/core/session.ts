@@ -1,6 +1,7 @@
-import { createCore, type Core, type Ports } from '@shn/core';
+import { createCore, type Core } from '@shn/core';
 import type { QueryClient } from '@tanstack/react-query';
 import { host } from '../platform/host';
+import type { AppPorts, FileAccess } from '../platform/types';
 import { OpenDrafts } from './open-drafts';
 import { createQueryClient } from './queries';
 
@@ -8,12 +9,13 @@ import { createQueryClient } from './queries';
 export interface Session {
   core: Core;
   drafts: OpenDrafts;
+  fileAccess: FileAccess;
   queryClient: QueryClient;
   /** Saves and closes. Refuses, with false, while some typed text cannot be stored. */
   end(): Promise<boolean>;
 }
 
-export async function startSession(ports: Ports): Promise<Session> {
+export async function startSession(ports: AppPorts): Promise<Session> {
   const core = await createCore(ports);
   const drafts = new OpenDrafts(core.notes);
 
@@ -38,6 +40,7 @@ export async function startSession(ports: Ports): Promise<Session> {
   return {
     core,
     drafts,
+    fileAccess: ports.fileAccess,
     queryClient,
     async end() {
       if (!(await drafts.saveAll())) return false;

@@ -1,53 +1,95 @@
 import type { NoteDetails, NoteDraft } from '@shn/core';
-import type { EditorMode } from '@shn/editor/contract';
-import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { Attachment, EditorMode, Overview } from '@shn/editor/contract';
+import { useEffect, useState, type ReactNode, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { FileNotice } from '../attachments/FileNotice';
+import { useAttach } from '../attachments/use-attach';
 import { useCore } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
+import { savePdf } from '../platform/pdf';
 import type { Place } from '../shell/places';
-import { size } from '../theme/tokens';
-import type { EditorHandle } from './bridge';
-import { EditorSurface } from './EditorSurface';
+import { DrawingCanvas } from './DrawingCanvas';
+import type { EditorHandle } from './page/bridge';
+import { Surface } from './page/Surface';
+import { Toolbar, type Tool } from './Toolbar';
 import { useBodySync } from './use-body-sync';
 import { useContentHost } from './use-content-host';
-import { useContentOptions, useGutter } from './use-editor-options';
+import { useEditorOptions } from './use-editor-options';
 
 interface Props {
   note: NoteDetails;
   draft: NoteDraft;
   place: Place;
   mode: EditorMode;
-  ref: Ref<EditorHandle>;
+  editor: RefObject<EditorHandle | null>;
+  onOverview: (overview: Overview) => void;
 }
 
-export function NoteEditor({ note, draft, place, mode, ref }: Props): ReactNode {
-  const { notes } = useCore();
+/** A note's text and its toolbar. */
+export function NoteEditor({ note, draft, place, mode, editor, onOverview }: Props): ReactNode {
+  const [{ t }, { notes, attachments }, attempt, attaching] = [
+    useTranslation(),
+    useCore(),
+    useAttempt(),
+    useAttach(),
+  ];
+  const [drawing, setDrawing] = useState<{ id?: string; svg: string } | null>(null);
   const notebookId = note.notebook?.id;
-  const options = {
-    ...useContentOptions(),
-    mode,
-    readOnly: note.deletedAt !== null,
-    plainSource: false,
-    spellCheck: true,
-    measure: size.measure,
-    gutter: useGutter(),
+  useEffect(() => attachments.putFirst(note.id), [attachments, note.id]);
+
+  // A large file may still be copying when the user leaves the note.
+  const insert = (file: Attachment) =>
+    editor.current ? editor.current.insertAttachments([file]) : notes.linkFile(note.id, file.id);
+
+  const onTool = (tool: Tool, event: GestureResponderEvent) => {
+    if (tool === 'attachment') attaching.pick(insert, event);
+    else if (tool === 'drawing') setDrawing({ svg: '' });
+    else editor.current?.run(tool);
   };
+
   return (
-    <View style={styles.editor}>
-      <EditorSurface
-        ref={ref}
-        options={options}
-        {...useBodySync(draft)}
-        {...useContentHost(place, notebookId)}
-        findNotes={(typed) => notes.suggestTitles(typed)}
-        createNote={async (title) => {
-          await notes.create({ title, notebookId });
-        }}
-        onOverview={() => undefined}
-        attachFile={() => Promise.resolve(null)}
-        editDrawing={() => undefined}
-      />
-    </View>
+    <>
+      <View style={styles.text}>
+        <Surface
+          page="editor"
+          ref={editor}
+          options={useEditorOptions(mode, note.deletedAt !== null)}
+          heading={place.heading}
+          {...useBodySync(draft)}
+          {...useContentHost({ place, notebookId, refresh: (id) => editor.current?.refresh(id) })}
+          findNotes={(typed) => notes.suggestTitles(typed)}
+          createNote={async (title) => {
+            await notes.create({ title, notebookId });
+          }}
+          onOverview={onOverview}
+          attach={async (file) => {
+            const stored = await attaching.store(file);
+            if (stored && !editor.current) attempt(() => insert(stored));
+            return stored;
+          }}
+          editDrawing={setDrawing}
+          onPrintable={(result) =>
+            attempt(() => {
+              if ('failure' in result) throw new Error(result.failure);
+              return savePdf(result.html, draft.getState().text.title || t('note.untitled'));
+            })
+          }
+        />
+      </View>
+      <FileNotice note={note} copying={attaching.copying} />
+      {mode !== 'preview' && <Toolbar onTool={onTool} />}
+      {drawing && (
+        <DrawingCanvas
+          svg={drawing.svg}
+          onSaved={(file) =>
+            drawing.id ? editor.current?.replaceAttachment(drawing.id, file) : void insert(file)
+          }
+          close={() => setDrawing(null)}
+        />
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({ editor: { flex: 1 } });
+const styles = StyleSheet.create({ text: { flex: 1 } });

@@ -1,9 +1,9 @@
 import type { NoteDraft, NotePayload } from '@shn/core';
 import type { BodyOffer } from '@shn/editor/contract';
 import { useEffect, useRef, useState } from 'react';
-import type { SurfaceProps } from './bridge';
+import type { EditorPageProps } from './page/bridge';
 
-type BodySync = Pick<SurfaceProps, 'loadBody' | 'onChange' | 'onFollow' | 'offer'>;
+type BodySync = Pick<EditorPageProps, 'load' | 'onChange' | 'onFollow' | 'offer'>;
 
 /** Keeps the draft and the editor's text in step, in both directions. */
 export function useBodySync(draft: NoteDraft): BodySync {
@@ -26,7 +26,7 @@ export function useBodySync(draft: NoteDraft): BodySync {
 
   return {
     offer,
-    loadBody: () => Promise.resolve(draft.getState().text.body),
+    load: () => Promise.resolve(draft.getState().text.body),
     onChange: (body) => draft.edit({ body }),
     onFollow(offerId) {
       const version = offered.current.get(offerId);

@@ -1,35 +1,95 @@
-import type { ContentHost, ItemTarget } from '@shn/editor/contract';
+import { CoreError, type Attachment } from '@shn/core';
+import type { ContentHost, FileState, ItemTarget, LinkedItem } from '@shn/editor/contract';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Linking } from 'react-native';
-import { useCore } from '../core/hooks';
+import { useSession } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import { followToNote, type Place } from '../shell/places';
 
-/** What the editor and the slides ask about the things that a note links to. */
-export function useContentHost(place: Place, notebookId?: string): ContentHost {
-  const [{ notes }, attempt] = [useCore(), useAttempt()];
+interface Needs {
+  place: Place;
+  /** Where notes go that a link starts. */
+  notebookId?: string;
+  /** Tells the page that an answer has changed. */
+  refresh: (id: string) => void;
+}
 
-  async function findNote(target: ItemTarget): Promise<string | undefined> {
-    if (target.kind === 'title') return (await notes.findByTitle(target.title)) ?? undefined;
-    return (await notes.describe([target.id]))[0]?.id;
+/** Answers the editor and the slides about what a note links to, and keeps the answers fresh. */
+export function useContentHost({ place, notebookId, refresh }: Needs): ContentHost {
+  const [{ core, fileAccess }, attempt] = [useSession(), useAttempt()];
+  const { notes, attachments } = core;
+  // Notes that were asked about, and files that had yet to settle. Others need no watching.
+  const [watched] = useState(() => ({ notes: new Set<string>(), files: new Set<string>() }));
+
+  const onChanged = useEffectEvent((ids: Iterable<string>) => [...ids].forEach(refresh));
+  useEffect(() => {
+    const stops = [
+      core.onChange(({ itemIds, topics }) => {
+        onChanged([...watched.notes].filter((id) => itemIds.has(id)));
+        if (topics.has('files')) onChanged(watched.files);
+      }),
+      attachments.subscribe(() =>
+        onChanged([...watched.files].filter((id) => id in attachments.getActivity().moved)),
+      ),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [core, attachments, watched]);
+
+  const findFile = async (target: ItemTarget) =>
+    target.kind === 'id' ? (await attachments.describe([target.id]))[0] : undefined;
+  const findNote = async (target: ItemTarget) =>
+    target.kind === 'title'
+      ? notes.findByTitle(target.title)
+      : ((await notes.describe([target.id]))[0]?.id ?? null);
+
+  async function stateOf({ id, localName, state, size, ...file }: Attachment): Promise<FileState> {
+    if (localName) {
+      watched.files.delete(id);
+      return { state: 'ready', url: await fileAccess.url({ ...file, localName }) };
+    }
+    watched.files.add(id);
+    if (state === 'to-download')
+      return {
+        state: 'downloading',
+        progress: (attachments.getActivity().moved[id] ?? 0) / (size || 1),
+      };
+    return { state: 'missing' };
+  }
+
+  async function resolve(target: ItemTarget): Promise<LinkedItem | null> {
+    const file = await findFile(target);
+    if (file)
+      return {
+        kind: 'file',
+        id: file.id,
+        name: file.filename,
+        mime: file.mime,
+        size: file.size,
+        ...(await stateOf(file)),
+      };
+    const id = await findNote(target);
+    if (target.kind === 'id') watched.notes.add(target.id);
+    if (!id) return null;
+    watched.notes.add(id);
+    const { title, body } = await notes.read(id);
+    return { kind: 'note', id, title, body };
+  }
+
+  async function open(target: ItemTarget) {
+    const file = await findFile(target);
+    if (file && !file.localName) throw new CoreError('file-not-here');
+    if (file?.localName) return fileAccess.open({ ...file, localName: file.localName });
+    // A link to a note that has yet to be written starts it.
+    const id =
+      target.kind === 'id'
+        ? target.id
+        : ((await findNote(target)) ?? (await notes.create({ title: target.title, notebookId })));
+    followToNote(place, id, target.heading);
   }
 
   return {
-    async resolve(target) {
-      const id = await findNote(target);
-      if (!id) return null;
-      const { title, body } = await notes.read(id);
-      return { kind: 'note', id, title, body };
-    },
+    resolve,
     openLink: (target) =>
-      attempt(async () => {
-        if (target.kind === 'url') return Linking.openURL(target.url);
-        // A link to a note that has yet to be written starts it.
-        const id =
-          (await findNote(target)) ??
-          (target.kind === 'title'
-            ? await notes.create({ title: target.title, notebookId })
-            : target.id);
-        followToNote(place, id);
-      }),
+      attempt(() => (target.kind === 'url' ? Linking.openURL(target.url) : open(target))),
   };
 }

@@ -1,8 +1,9 @@
-import type { ContentOptions } from '@shn/editor/contract';
+import type { ContentOptions, EditorMode, EditorOptions } from '@shn/editor/contract';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useSettings } from '../core/hooks';
 import { useIsWide, useTheme } from '../theme/theme';
-import { space, type } from '../theme/tokens';
+import { size, space, type } from '../theme/tokens';
 
 /** The space beside a note's text. */
 export function useGutter(): number {
@@ -21,5 +22,18 @@ export function useContentOptions(): ContentOptions {
     labels: t('editor.labels', { returnObjects: true }),
     // Beside the page, on the web and in a phone's bundle alike.
     vendorUrl: 'vendor/',
+  };
+}
+
+export function useEditorOptions(mode: EditorMode, readOnly: boolean): EditorOptions {
+  const { plainSource, spellCheck } = useSettings();
+  return {
+    ...useContentOptions(),
+    mode,
+    readOnly,
+    plainSource,
+    spellCheck,
+    measure: size.measure,
+    gutter: useGutter(),
   };
 }

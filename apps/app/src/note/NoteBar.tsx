@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type GestureResponderEvent } from 'react-native';
 import { useCore } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
-import { useMenu } from '../dialogs/menu';
+import { useMenu, type MenuItem } from '../dialogs/menu';
+import { BackButton } from '../shell/BackButton';
 import { goBack, type Place } from '../shell/places';
 import { useIsWide } from '../theme/theme';
 import { space } from '../theme/tokens';
@@ -23,9 +24,11 @@ interface Props {
   note: NoteDetails;
   place: Place;
   mode: EditorMode;
+  /** What only the open note can do, for the top of its menu. */
+  listTools: () => (MenuItem | false)[];
 }
 
-export function NoteBar({ note, place, mode }: Props): ReactNode {
+export function NoteBar({ note, place, mode, listTools }: Props): ReactNode {
   const [{ t }, { settings }, isWide] = [useTranslation(), useCore(), useIsWide()];
   const [attempt, menu, actions] = [useAttempt(), useMenu(), useNoteActions()];
   const path = note.notebook?.path.slice(isWide ? 0 : -1).join(' / ') ?? t('notebooks.noNotebook');
@@ -35,14 +38,12 @@ export function NoteBar({ note, place, mode }: Props): ReactNode {
     const items = actions.menuItems([note], (to) => {
       if (to === 'elsewhere') goBack(place);
     });
-    menu(note.title || t('note.untitled'), items, event);
+    menu(note.title || t('note.untitled'), [...listTools(), ...items], event);
   };
 
   return (
     <Bar
-      leading={
-        !isWide && <IconButton icon="back" label={t('common.back')} onPress={() => goBack(place)} />
-      }
+      leading={!isWide && <BackButton place={place} />}
       title={
         <Touchable
           aria-label={t('note.inNotebook', { path })}

@@ -10,8 +10,8 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** The line under the title: tags, the last edit, and whether the server has it. */
-export function NoteFacts({ note }: { note: NoteDetails }): ReactNode {
+/** The line under the title: tags, length, the last edit, and whether the server has it. */
+export function NoteFacts({ note, words }: { note: NoteDetails; words?: number }): ReactNode {
   const [styles, { t }, pickTags] = [useStyles(), useTranslation(), useTagPicker()];
   const hasTags = note.tags.length > 0;
   return (
@@ -35,6 +35,7 @@ export function NoteFacts({ note }: { note: NoteDetails }): ReactNode {
         )}
       </Touchable>
       <Text variant="caption" color="muted" testID="note-state">
+        {words ? `${t('editor.words', { count: words })} · ` : ''}
         {shortDate(note.updatedAt)} · {t(`sync.noteState.${note.syncState}`)}
       </Text>
     </View>

@@ -18,11 +18,12 @@ interface Props {
   draft: NoteDraft;
   place: Place;
   mode: EditorMode;
+  words?: number;
   onTitleDone: () => void;
 }
 
 /** Everything above a note's text, lined up with it. */
-export function NoteHeading({ note, draft, place, mode, onTitleDone }: Props): ReactNode {
+export function NoteHeading({ note, draft, place, mode, words, onTitleDone }: Props): ReactNode {
   const [styles, { colors }, { t }, gutter] = [
     useStyles(),
     useTheme(),
@@ -65,7 +66,7 @@ export function NoteHeading({ note, draft, place, mode, onTitleDone }: Props): R
           {t('note.titleFull', { count: LIMITS.titleLength })}
         </Text>
       )}
-      <NoteFacts note={note} />
+      <NoteFacts note={note} words={words} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { NoteDetails } from '@shn/core';
+import { hasCode, type Core, type NoteDetails, type NoteText } from '@shn/core';
 import { useLive } from '../core/hooks';
 
 /** Null if this device has no such note. */
@@ -11,4 +11,14 @@ export function useNoteDetails(id: string): NoteDetails | null | undefined {
     },
     { keepPrevious: true },
   );
+}
+
+/** A note's stored text. Null if this device has no such note. */
+export function useNoteText(id: string): NoteText | null | undefined {
+  const read = ({ notes }: Core) =>
+    notes.read(id).catch((error: unknown) => {
+      if (hasCode(error, 'note-not-found')) return null;
+      throw error;
+    });
+  return useLive({ key: ['text', id], topics: ['note'], read });
 }

@@ -1,6 +1,6 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns the module's throws into rejections. */
-import type { Files } from '@shn/core';
-import { Directory, File, Paths, type FileHandle } from 'expo-file-system';
+import type { Bytes, Files } from '@shn/core';
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 
 const folder = () => new Directory(Paths.document, 'files');
 
@@ -9,17 +9,20 @@ export function storedFile(name: string): File {
 }
 
 function atOffset<Result>(
-  file: File,
+  handle: FileHandle,
   offset: number,
   work: (handle: FileHandle) => Result,
 ): Result {
-  const handle = file.open();
   try {
     handle.offset = offset;
     return work(handle);
   } finally {
     handle.close();
   }
+}
+
+export async function readRange(file: File, offset: number, length: number): Promise<Bytes> {
+  return atOffset(file.open(FileMode.ReadOnly), offset, (handle) => handle.readBytes(length));
 }
 
 export function openFiles(): Files {
@@ -29,12 +32,11 @@ export function openFiles(): Files {
       const file = storedFile(name);
       return file.exists ? file.size : null;
     },
-    read: async (name, offset, length) =>
-      atOffset(storedFile(name), offset, (handle) => handle.readBytes(length)),
+    read: (name, offset, length) => readRange(storedFile(name), offset, length),
     async write(name, offset, bytes) {
       const file = storedFile(name);
       if (!file.exists) file.create();
-      atOffset(file, offset, (handle) => handle.writeBytes(bytes));
+      atOffset(file.open(), offset, (handle) => handle.writeBytes(bytes));
     },
     async remove(name) {
       const file = storedFile(name);

@@ -7,6 +7,7 @@ export const host: Host = {
   isSecure: true,
   applyTheme: ({ page }) => void setBackgroundColorAsync(page),
   settleIn: () => undefined,
+  enterFullScreen: () => () => undefined,
   onLeave(leave) {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'active') leave();

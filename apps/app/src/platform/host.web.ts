@@ -33,6 +33,15 @@ export const host: Host = {
     };
   },
 
+  enterFullScreen() {
+    // An iPhone has no such thing, and any browser may refuse: the slides then fill the window.
+    if (document.fullscreenEnabled)
+      document.documentElement.requestFullscreen().catch(() => undefined);
+    return () => {
+      if (document.fullscreenElement) void document.exitFullscreen();
+    };
+  },
+
   keepRescued(edits) {
     if (edits.length > 0) localStorage.setItem(RESCUE_KEY, JSON.stringify(edits));
     else localStorage.removeItem(RESCUE_KEY);

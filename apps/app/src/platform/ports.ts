@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { cryptoPorts } from './crypto';
 import { openDatabase } from './database';
+import { fileAccess } from './file-access';
 import { openFiles } from './files';
 import { network } from './network';
 import { secrets } from './secrets';
@@ -12,6 +13,7 @@ import type { OpenPorts } from './types';
 export const openPorts: OpenPorts = async () => ({
   database: await openDatabase(),
   files: openFiles(),
+  fileAccess,
   secrets,
   ...cryptoPorts,
   network,

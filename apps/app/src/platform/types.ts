@@ -1,6 +1,6 @@
 // Each file in this folder has a `.web.ts` twin, which the bundler picks for browsers. Both are
 // written against the types here.
-import type { Ports, Stop, TextEdit } from '@shn/core';
+import type { Attachment, NewFile, Ports, Stop, TextEdit } from '@shn/core';
 
 /** Only one tab of a browser can hold the notes. A phone never calls these. */
 export interface Handover {
@@ -10,7 +10,8 @@ export interface Handover {
   giveUp(): Promise<boolean>;
 }
 
-export type OpenPorts = (handover: Handover) => Promise<Ports>;
+export type AppPorts = Ports & { fileAccess: FileAccess };
+export type OpenPorts = (handover: Handover) => Promise<AppPorts>;
 
 /** What surrounds the app: a phone's system, or a browser's page. */
 export interface Host {
@@ -24,7 +25,28 @@ export interface Host {
   settleIn(): void;
   /** Calls `leave` when the app goes out of sight, after which it may be ended without notice. */
   onLeave(leave: () => void): Stop;
+  /** Hides the browser's own frame, until the returned function is called. */
+  enterFullScreen(): Stop;
   /** Keeps edits synchronously, for when there is no time left to reach the database. */
   keepRescued(edits: TextEdit[]): void;
   readRescued(): TextEdit[];
 }
+
+type Shown = Pick<Attachment, 'filename' | 'mime'> & { localName: string };
+
+/** Hands stored attachments to the things that show them. */
+export interface FileAccess {
+  /** For an image, sound or film in the editor's page. */
+  url(file: Shown): Promise<string>;
+  /** Lets the user open it in another app, or save it. */
+  open(file: Shown): Promise<void>;
+}
+
+/** Each gives no files if the user cancels. A browser's one picker offers photos and camera itself. */
+export interface Pickers {
+  files: () => Promise<NewFile[]>;
+  photos?: () => Promise<NewFile[]>;
+  camera?: () => Promise<NewFile[] | 'denied'>;
+}
+
+export type SavePdf = (html: string, title: string) => Promise<void>;

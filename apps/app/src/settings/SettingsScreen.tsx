@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCore, useSettings } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
-import { goBack } from '../shell/places';
+import { BackButton } from '../shell/BackButton';
 import { size } from '../theme/tokens';
 import { Bar } from '../ui/Bar';
 import { Choice } from '../ui/Choice';
 import { Column } from '../ui/Column';
-import { IconButton } from '../ui/IconButton';
 import { Pane } from '../ui/Pane';
 import { Text } from '../ui/Text';
 import { Section } from './Section';
 import { ServerSection } from './ServerSection';
+import { SettingSwitch } from './SettingSwitch';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 
@@ -25,10 +25,7 @@ export function SettingsScreen(): ReactNode {
   ];
   return (
     <Pane>
-      <Bar
-        title={t('settings.title')}
-        leading={<IconButton icon="back" label={t('common.back')} onPress={() => goBack()} />}
-      />
+      <Bar title={t('settings.title')} leading={<BackButton />} />
       <Column width={size.settings}>
         <ServerSection />
         <Section title={t('settings.appearance')}>
@@ -38,6 +35,10 @@ export function SettingsScreen(): ReactNode {
             value={values.theme}
             onChange={(theme) => attempt(() => settings.update({ theme }))}
           />
+        </Section>
+        <Section title={t('settings.writing')}>
+          <SettingSwitch name="plainSource" />
+          <SettingSwitch name="spellCheck" />
         </Section>
         <Section title={t('settings.about')}>
           <Text color="muted">

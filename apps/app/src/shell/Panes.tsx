@@ -12,6 +12,9 @@ import { useBackButton } from '../ui/use-back-button';
 import { DrawerContext } from './drawer';
 import type { Place } from './places';
 
+/** The screens that keep the note list beside them. */
+const ABOUT_NOTES = ['/', '/note', '/history', '/conflict'];
+
 /** One column under a drawer on a phone; notebooks, notes and the open screen side by side when wide. */
 export function Panes(): ReactNode {
   const [styles, { t }, isWide, pathname] = [
@@ -24,7 +27,7 @@ export function Panes(): ReactNode {
   const [wantsDrawer, setDrawer] = use(DrawerContext);
   const isDrawerOpen = wantsDrawer && !isWide;
   useBackButton(isDrawerOpen, () => setDrawer(false));
-  const isAboutNotes = pathname === '/' || pathname === '/note';
+  const isAboutNotes = ABOUT_NOTES.includes(pathname);
 
   return (
     <Drawer

@@ -8,6 +8,8 @@ export type Place = {
   view?: 'unfiled' | 'trash';
   /** The open note. */
   id?: string;
+  /** Where in it to open. */
+  heading?: string;
   /** Set on a note that was just created. */
   fresh?: string;
 };
@@ -40,6 +42,10 @@ export function useShowNote(): (place: Place & { id: string }) => void {
 }
 
 /** Opens a note from within another, which Back returns to. */
-export function followToNote(from: Place, id: string): void {
-  router.push({ pathname: '/note', params: { ...listOf(from), id } });
+export function followToNote(from: Place, id: string, heading?: string): void {
+  router.push({ pathname: '/note', params: { ...listOf(from), id, ...(heading && { heading }) } });
+}
+
+export function showAboutNote(pathname: '/history' | '/conflict', from: Place, id: string): void {
+  router.push({ pathname, params: { ...listOf(from), id } });
 }

@@ -28,13 +28,17 @@ export function useSyncNow(): () => Promise<void> {
 
 /** The one thing about sync that the user most needs to know. */
 export function useSyncStatus(): SyncStatus {
-  const [{ t }, { sync }, connection, syncNow] = [
+  const [{ t }, { sync, attachments }, connection, syncNow] = [
     useTranslation(),
     useCore(),
     useConnection(),
     useSyncNow(),
   ];
   const { error, progress } = useSyncExternalStore(sync.subscribe, sync.getActivity);
+  const files = useSyncExternalStore(
+    attachments.subscribe,
+    () => attachments.getActivity().remaining,
+  );
   const { pending = 0, problems = [], lastSyncAt } = useSyncStanding() ?? {};
   const signIn = { label: t('sync.signIn'), onPress: () => router.push('/connect') };
   const details = { label: t('sync.details'), onPress: () => router.navigate('/settings') };
@@ -59,6 +63,7 @@ export function useSyncStatus(): SyncStatus {
   if (error) return { ...failure, text: t('sync.failed'), action: details };
   if (problems.length > 0)
     return { ...failure, text: t('sync.problems', { count: problems.length }), action: details };
+  if (files > 0) return { icon: 'sync', text: t('sync.files', { count: files }), action };
   if (pending > 0) return { icon: 'pending', text: t('sync.pending', { count: pending }), action };
   return lastSyncAt
     ? { icon: 'synced', text: t('sync.synced'), action }

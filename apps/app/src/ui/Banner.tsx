@@ -4,25 +4,29 @@ import { themedStyles } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
+import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 
 interface Props {
   icon: IconName;
   message: string;
   isError?: boolean;
+  /** From 0 to 1. */
+  progress?: number;
   actions?: ButtonProps[];
 }
 
 /** Something about the current state that stays in view for as long as it is true. */
-export function Banner({ icon, message, isError, actions = [] }: Props): ReactNode {
+export function Banner({ icon, message, isError, progress, actions = [] }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View role={isError ? 'alert' : 'status'} style={[styles.banner, isError && styles.error]}>
       <View style={styles.message}>
         <Icon name={icon} color={isError ? 'danger' : 'muted'} />
-        <Text variant="small" style={styles.text}>
-          {message}
-        </Text>
+        <View style={styles.text}>
+          <Text variant="small">{message}</Text>
+          {progress !== undefined && <ProgressBar label={message} done={progress} />}
+        </View>
       </View>
       <View style={styles.actions}>
         {actions.map((action) => (
@@ -52,6 +56,6 @@ const useStyles = themedStyles((colors) => ({
     gap: space.md,
     padding: space.md,
   },
-  text: { flex: 1 },
+  text: { flex: 1, gap: space.sm },
   actions: { flexDirection: 'row' },
 }));

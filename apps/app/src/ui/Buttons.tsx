@@ -1,12 +1,27 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { themedStyles } from '../theme/theme';
 import { space } from '../theme/tokens';
 
-/** Buttons side by side, each as wide as its label. */
-export function Buttons({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.buttons}>{children}</View>;
+/** Buttons side by side, each as wide as its label. A footer closes off a screen. */
+export function Buttons({
+  isFooter,
+  children,
+}: {
+  isFooter?: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.buttons, isFooter && styles.footer]}>{children}</View>;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-});
+  footer: {
+    justifyContent: 'flex-end',
+    padding: space.sm,
+    paddingHorizontal: space.lg,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+}));

@@ -1,22 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
-/** Keeps what has slid out of sight away from screen readers and, on the web, the Tab key. */
-export function Offstage({
-  isHidden,
-  children,
-}: {
-  isHidden: boolean;
-  children: ReactNode;
-}): ReactNode {
+/** Keeps what is out of sight, or only for show, away from screen readers and the Tab key. */
+export function Offstage({ isHidden, ...props }: ViewProps & { isHidden: boolean }): ReactNode {
   const setInert = (view: object | null) => {
     if (view && 'inert' in view) view.inert = isHidden;
   };
-  return (
-    <View ref={setInert} aria-hidden={isHidden} style={styles.fill}>
-      {children}
-    </View>
-  );
+  return <View ref={setInert} aria-hidden={isHidden} style={styles.fill} {...props} />;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

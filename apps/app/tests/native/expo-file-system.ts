@@ -1,5 +1,5 @@
 import * as fs from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { phone } from './phone';
 
 type Part = string | { uri: string };
@@ -23,6 +23,8 @@ abstract class Entry {
     fs.rmSync(this.path, { recursive: true });
   }
 }
+
+export const FileMode = { ReadOnly: 'r', ReadWrite: 'r+' };
 
 export class Directory extends Entry {
   create({ idempotent = false } = {}): void {
@@ -60,8 +62,16 @@ export class File extends Entry {
     fs.writeFileSync(this.path, '', { flag: 'wx' });
   }
 
-  open(): FileHandle {
-    return new FileHandle(fs.openSync(this.path, 'r+'));
+  get name(): string {
+    return basename(this.path);
+  }
+
+  copy(target: File): Promise<void> {
+    return fs.promises.copyFile(this.path, target.path, fs.constants.COPYFILE_EXCL);
+  }
+
+  open(mode = FileMode.ReadWrite): FileHandle {
+    return new FileHandle(fs.openSync(this.path, mode));
   }
 }
 

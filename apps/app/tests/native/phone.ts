@@ -8,6 +8,11 @@ export const phone = {
   networkListeners: new Set<(state: { isConnected: boolean }) => void>(),
   /** Every address that the app has called. */
   calls: [] as string[],
+  /** The paths that the next picker gives; with none, the user cancels. */
+  picked: [] as string[],
+  allowsCamera: true,
+  /** The files handed to the share sheet. */
+  shared: [] as { uri: string; mimeType?: string }[],
 };
 
 export function resetPhone(): void {
@@ -16,6 +21,9 @@ export function resetPhone(): void {
     keychain: new Map(),
     isConnected: true,
     calls: [],
+    picked: [],
+    allowsCamera: true,
+    shared: [],
   });
 }
 

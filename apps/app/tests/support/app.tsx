@@ -3,9 +3,8 @@ import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { join } from 'node:path';
 import { DeviceEventEmitter } from 'react-native';
-import type { ReactTestInstance } from 'react-test-renderer';
 import { EMAIL, PASSWORD } from '../../../../tests/support/account';
-import type { SurfaceProps } from '../../src/editor/bridge';
+import type { Bridge } from '../native/PageWebView';
 
 type Name = string | RegExp;
 
@@ -15,7 +14,7 @@ export function launch(): void {
   render(<ExpoRoot context={getMockContext(join(__dirname, '../../src/app'))} location="/" />);
 }
 
-export const find = (name: Name, role = 'button'): Promise<ReactTestInstance> =>
+export const find = (name: Name, role = 'button'): ReturnType<typeof screen.findByRole> =>
   screen.findByRole(role, { name });
 
 export async function press(name: Name, role?: string): Promise<void> {
@@ -75,6 +74,6 @@ export async function startNote(title: string, body: string): Promise<void> {
 }
 
 /** What the app has handed to the editor. */
-export function bridge(): SurfaceProps {
-  return screen.getByLabelText('Note text').props.bridge as SurfaceProps;
+export function bridge(): Bridge {
+  return screen.getByLabelText('Note text').props.bridge as Bridge;
 }

@@ -53,9 +53,11 @@ export function addNoteCommands(program: Command): void {
   program
     .command('cat <id>')
     .description("print a note's body")
-    .action((id: string) =>
+    .option('--html', 'render it')
+    .action((id: string, { html }: { html?: boolean }) =>
       withProfile(program, async ({ notes }) => {
-        process.stdout.write((await notes.read(id)).body);
+        const { body } = await notes.read(id);
+        process.stdout.write(html ? (await import('@shn/core/html')).noteToHtml(body) : body);
       }),
     );
 

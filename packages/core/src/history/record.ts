@@ -48,11 +48,7 @@ export async function recordHistory(
     const isDue = !last || ageOf(last) >= TYPING_GAP_MS;
     return isDue || cause === 'received' || old.body.length - next.body.length >= LARGE_REMOVAL;
   });
-  await tx.runBulk(
-    kept.map(({ id, old }) => [id, tx.now, old.updatedAt, old.title, old.body]),
-    (values) => sql`
-      INSERT INTO history (note_id, replaced_at, edited_at, title, body) VALUES ${values}`,
-  );
+  await keepVersions(tx, kept);
 
   const deleted = new Set(replaced.filter(({ next }) => !next).map(({ id }) => id));
   const periods = new Set<string>();
@@ -67,4 +63,18 @@ export async function recordHistory(
   if (dropped.length > 0) {
     await tx.run(sql`DELETE FROM history WHERE id IN ${setOf(dropped.map(({ id }) => id))}`);
   }
+}
+
+/** A version that is kept already is not kept again. */
+export function keepVersions(
+  tx: Transaction,
+  versions: { id: string; old: NotePayload }[],
+): Promise<void> {
+  return tx.runBulk(
+    versions.map(({ id, old }) => [id, tx.now, old.updatedAt, old.title, old.body]),
+    (values) => sql`
+      INSERT INTO history (note_id, replaced_at, edited_at, title, body)
+      SELECT * FROM (VALUES ${values}) WHERE NOT EXISTS (
+        SELECT 1 FROM history WHERE note_id = column1 AND edited_at = column3 AND title = column4 AND body = column5)`,
+  );
 }

@@ -9,6 +9,7 @@ import { createNote, type NewNote } from './create';
 import { describeNotes, type NoteDetails } from './details';
 import { NoteDraft } from './draft';
 import { editFilings } from './filing';
+import { linkFile } from './link-file';
 import { countNotes, listNotes, type NoteQuery, type NoteScope, type NoteSummary } from './list';
 import { saveText, type TextEdit } from './save-text';
 import { findByTitle, suggestTitles } from './titles';
@@ -61,6 +62,11 @@ export class Notes {
   /** Returns the id of the note that took the text: a conflict copy if the note had moved on. */
   async saveText(edit: TextEdit): Promise<string> {
     return (await this.store.write((tx) => saveText(tx, edit))).id;
+  }
+
+  /** Links to a stored file at the end of a note. */
+  linkFile(id: string, fileId: string): Promise<void> {
+    return this.store.write((tx) => linkFile(tx, id, fileId));
   }
 
   setTodo(id: string, fields: Partial<Pick<NotePayload, 'isTodo' | 'todoDone'>>): Promise<void> {

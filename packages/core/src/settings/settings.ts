@@ -12,6 +12,8 @@ const settingsSchema = z.looseObject({
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   sort: z.enum(NOTE_SORTS).default('updated'),
   editorMode: z.enum(['edit', 'preview', 'split']).default('edit'),
+  plainSource: z.boolean().default(false),
+  spellCheck: z.boolean().default(true),
   collapsedNotebookIds: z.array(z.string()).default([]),
   syncIntervalMinutes: z
     .int()

@@ -4,4 +4,63 @@ export const editor = {
   mode: 'View',
   modes: { edit: 'Edit', split: 'Split', preview: 'Preview' },
   labels: ENGLISH_LABELS,
+  toolbar: 'Formatting',
+  tools: {
+    heading: 'Heading',
+    bold: 'Bold',
+    italic: 'Italic',
+    list: 'List',
+    numberedList: 'Numbered list',
+    task: 'Task',
+    quote: 'Quote',
+    indent: 'Indent',
+    outdent: 'Outdent',
+    table: 'Table',
+    code: 'Code',
+    formula: 'Formula',
+    diagram: 'Diagram',
+    link: 'Link',
+    noteLink: 'Link to note',
+    drawing: 'Drawing',
+    attachment: 'Attachment',
+    undo: 'Undo typing',
+    redo: 'Redo typing',
+  },
+  find: 'Find and replace',
+  outline: 'Outline',
+  present: 'Present',
+  pdf: 'Export as PDF',
+  words_one: '{{count}} word',
+  words_other: '{{count, number}} words',
+} as const;
+
+export const attachments = {
+  files: 'Choose files',
+  photos: 'Photo library',
+  camera: 'Take a photo',
+  cameraDenied: 'The camera is turned off for this app. Allow it in the system’s settings.',
+  adding: 'Adding {{name}}',
+  uploading: 'Uploading {{name}}',
+  downloading: 'Downloading {{name}}',
+  paused: 'Sending {{name}} has stopped. It is safe here, and resumes by itself.',
+  tooLarge: '{{name}} is too large for the server. It stays on this device.',
+  damaged: '{{name}} arrived damaged, and is not shown.',
+} as const;
+
+export const history = {
+  title: 'History',
+  none: 'No earlier versions yet',
+  noneAdvice: 'As you edit, this device keeps earlier versions of the note here.',
+  all: 'All versions',
+  older: 'Older version',
+  newer: 'Newer version',
+  now: 'Now',
+  restore: 'Restore this version',
+  restored: 'Restored. The text that it replaced is in History.',
+} as const;
+
+export const diff = {
+  same: 'The two texts are the same.',
+  skipped_one: '{{count}} unchanged line',
+  skipped_other: '{{count, number}} unchanged lines',
 } as const;

@@ -8,6 +8,8 @@ export const errors = {
   'notebook-cycle': 'A notebook cannot be moved into itself.',
   'storage-full':
     'This device is out of storage space. Your saved notes are safe; free some space.',
+  'file-too-large': 'An attachment may be up to 200 MB. That file is larger, and was not added.',
+  'file-not-here': 'That file has not reached this device yet. It comes with the next sync.',
   'newer-data':
     'They were stored by a newer version, and are untouched. Update the app to open them.',
   'unsent-changes':

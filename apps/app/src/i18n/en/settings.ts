@@ -15,6 +15,14 @@ export const settings = {
   appearance: 'Appearance',
   theme: 'Theme',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  writing: 'Writing',
+  switches: {
+    plainSource: {
+      label: 'Plain Markdown',
+      detail: 'Show the source as typed, with nothing styled in place.',
+    },
+    spellCheck: { label: 'Check spelling', detail: 'With your system’s own checker.' },
+  },
   about: 'About',
   aboutText:
     'Self Hosted Notes {{version}} is free software under the MIT licence. It has no ads and no tracking, and talks only to your own server.',

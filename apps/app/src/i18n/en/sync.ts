@@ -2,6 +2,8 @@ export const sync = {
   local: 'On this device only',
   syncing: 'Syncing…',
   progress: 'Syncing {{percent}}%',
+  files_one: 'Syncing {{count}} file',
+  files_other: 'Syncing {{count, number}} files',
   synced: 'Synced',
   pending_one: '{{count}} change pending',
   pending_other: '{{count, number}} changes pending',

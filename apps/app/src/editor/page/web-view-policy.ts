@@ -6,7 +6,7 @@ const POLICY = [
   "font-src 'self' file: data:",
   'img-src file: blob: data: https: http:',
   'media-src file: blob:',
-  'connect-src file: blob:',
+  'connect-src file: blob: data:',
   "base-uri 'none'",
   "form-action 'none'",
 ].join('; ');

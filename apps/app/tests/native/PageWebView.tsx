@@ -1,6 +1,9 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
-import type { SurfaceProps } from '../../src/editor/bridge';
+import type { EditorPageProps, FileRelay } from '../../src/editor/page/bridge';
+
+/** As the editor has it. The other pages take a part of this, and a few things more. */
+export type Bridge = EditorPageProps & FileRelay;
 
 /** Each call that the app has made to the editor's handle. */
 export const editorCalls: unknown[][] = [];
@@ -9,9 +12,9 @@ export const editorCalls: unknown[][] = [];
  * Stands where the web view does, and keeps to the editor's side of the bridge. Tests type in its
  * field, and read what crossed from its `bridge` prop.
  */
-export default function EditorWebView({ ref, ...bridge }: SurfaceProps): ReactNode {
+export default function PageWebView({ ref, ...bridge }: Bridge): ReactNode {
   const [body, setBody] = useState<string>();
-  const load = useEffectEvent(() => void bridge.loadBody().then(setBody));
+  const load = useEffectEvent(() => void bridge.load().then(setBody));
   const follow = useEffectEvent(() => {
     if (!bridge.offer || bridge.offer.replaces !== body) return;
     setBody(bridge.offer.body);
@@ -27,14 +30,11 @@ export default function EditorWebView({ ref, ...bridge }: SurfaceProps): ReactNo
     bridge.onChange(text);
   };
   return (
-    <TextInput
-      aria-label={bridge.options.labels.body}
-      value={body}
-      onChangeText={type}
-      {...{ bridge }}
-    />
+    <TextInput aria-label={LABELS[bridge.page]} value={body} onChangeText={type} {...{ bridge }} />
   );
 }
+
+const LABELS = { editor: 'Note text', slides: 'Slides page', drawing: 'Drawing page' };
 
 const recordingHandle = new Proxy({} as never, {
   get:

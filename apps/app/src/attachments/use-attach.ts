@@ -1,0 +1,78 @@
+import type { NewFile } from '@shn/core';
+import type { Attachment } from '@shn/editor/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { GestureResponderEvent } from 'react-native';
+import { useCore } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
+import { useMenu, type MenuItem } from '../dialogs/menu';
+import { useToast } from '../dialogs/toast';
+import { describeError } from '../i18n/describe-error';
+import { pickers } from '../platform/pickers';
+
+/** A file that is being copied onto the device. */
+export interface Copying {
+  name: string;
+  progress: number;
+  cancel: () => void;
+}
+
+export interface Attaching {
+  copying: Copying | null;
+  /** Null if it was cancelled, or failed and the user has been told why. */
+  store: (file: NewFile) => Promise<Attachment | null>;
+  /** Lets the user choose files, and passes each to `insert` once it is stored. */
+  pick: (insert: (file: Attachment) => unknown, from: GestureResponderEvent) => void;
+}
+
+const ICONS = { files: 'attachment', photos: 'photo', camera: 'camera' } as const;
+
+export function useAttach(): Attaching {
+  const [{ t }, { attachments }, toast, menu, attempt] = [
+    useTranslation(),
+    useCore(),
+    useToast(),
+    useMenu(),
+    useAttempt(),
+  ];
+  const [copying, setCopying] = useState<Copying | null>(null);
+
+  const store: Attaching['store'] = async (file) => {
+    const controller = new AbortController();
+    const onProgress = (bytes: number) => {
+      if (controller.signal.aborted) throw new Error('Cancelled');
+      // A file that is copied in one go needs no bar.
+      if (file.size && bytes < file.size)
+        setCopying({
+          name: file.filename,
+          progress: bytes / file.size,
+          cancel: () => controller.abort(),
+        });
+    };
+    try {
+      const { id, filename, mime } = await attachments.add({ ...file, onProgress });
+      return { id, name: filename, mime };
+    } catch (error) {
+      if (!controller.signal.aborted) toast({ message: describeError(t, error) });
+      return null;
+    } finally {
+      setCopying(null);
+    }
+  };
+
+  const pick: Attaching['pick'] = (insert, from) => {
+    const sources = (['camera', 'photos', 'files'] as const).flatMap((source): MenuItem[] => {
+      const picker = pickers[source];
+      const run = async () => {
+        const files = (await picker?.()) ?? [];
+        if (files === 'denied') toast({ message: t('attachments.cameraDenied') });
+        else for (const file of files) await store(file).then((stored) => stored && insert(stored));
+      };
+      return picker ? [{ label: t(`attachments.${source}`), icon: ICONS[source], run }] : [];
+    });
+    if (sources.length > 1) menu(t('editor.tools.attachment'), sources, from);
+    else attempt(() => sources[0]?.run());
+  };
+
+  return { copying, store, pick };
+}

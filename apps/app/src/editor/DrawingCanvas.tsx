@@ -1,0 +1,40 @@
+import type { Attachment } from '@shn/editor/contract';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCore } from '../core/hooks';
+import { FullScreen } from './FullScreen';
+import type { DrawingHandle } from './page/bridge';
+import { Surface } from './page/Surface';
+import { useContentOptions } from './use-editor-options';
+
+interface Props {
+  /** Empty for a new drawing. */
+  svg: string;
+  onSaved: (attachment: Attachment) => void;
+  close: () => void;
+}
+
+export function DrawingCanvas({ svg, onSaved, close }: Props): ReactNode {
+  const [{ t }, { attachments }, options] = [useTranslation(), useCore(), useContentOptions()];
+  const canvas = useRef<DrawingHandle>(null);
+  return (
+    <FullScreen label={t('editor.tools.drawing')} onBack={() => canvas.current?.requestClose()}>
+      <Surface
+        page="drawing"
+        ref={canvas}
+        options={options}
+        load={() => Promise.resolve(svg)}
+        close={close}
+        save={async ({ name, mime, svg: drawn }) => {
+          const { id } = await attachments.add({
+            filename: name,
+            mime,
+            content: [new TextEncoder().encode(drawn)],
+          });
+          onSaved({ id, name, mime });
+          close();
+        }}
+      />
+    </FullScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { host } from '../platform/host';
+import type { Place } from '../shell/places';
+import { FullScreen } from './FullScreen';
+import type { SlidesHandle } from './page/bridge';
+import { Surface } from './page/Surface';
+import { useContentHost } from './use-content-host';
+import { useContentOptions } from './use-editor-options';
+
+export function Presentation({
+  body,
+  place,
+  close,
+}: {
+  body: string;
+  place: Place;
+  close: () => void;
+}): ReactNode {
+  const [{ t }, options] = [useTranslation(), useContentOptions()];
+  const slides = useRef<SlidesHandle>(null);
+  const content = useContentHost({ place, refresh: (id) => slides.current?.refresh(id) });
+  useEffect(() => host.enterFullScreen(), []);
+  return (
+    <FullScreen label={t('editor.present')} onBack={close}>
+      <Surface
+        page="slides"
+        ref={slides}
+        options={options}
+        load={() => Promise.resolve(body)}
+        close={close}
+        {...content}
+      />
+    </FullScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import { createDrawing, createEditor, createSlides, type Editor } from '@shn/editor';
+import {
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import type { EditorPageProps, PageProps } from './bridge';
+
+export { printHtml } from '@shn/editor';
+
+type Mounted = { destroy(): void } & Partial<Pick<Editor, 'configure' | 'offer'>>;
+
+/** Part of the app's own page on the web, and a web view's whole page on a phone. */
+export default function Page({ ref, ...props }: PageProps): ReactNode {
+  const container = useRef<HTMLDivElement>(null);
+  const [mounted, setMounted] = useState<Mounted>();
+  const latest = useRef(props);
+  useLayoutEffect(() => {
+    latest.current = props;
+  });
+
+  useEffect(() => {
+    let created: Mounted | undefined;
+    let isWanted = true;
+    // What is mounted keeps one host, whose functions are always those of the latest render.
+    const host = new Proxy({} as PageProps, {
+      get: (_, name): unknown => Reflect.get(latest.current, name),
+    });
+    void host.load().then((text) => {
+      if (isWanted && container.current)
+        setMounted((created = mount(container.current, text, host)));
+    });
+    return () => {
+      isWanted = false;
+      created?.destroy();
+    };
+  }, []);
+
+  // Each crossing of the bridge makes new objects, so changes are told by value.
+  const options = JSON.stringify(props.options);
+  const offerId = props.page === 'editor' && props.offer?.id;
+  useEffect(() => {
+    if (latest.current.page === 'editor') mounted?.configure?.(latest.current.options);
+  }, [mounted, options]);
+  useEffect(() => {
+    if (latest.current.page === 'editor' && latest.current.offer)
+      mounted?.offer?.(latest.current.offer);
+  }, [mounted, offerId]);
+  useImperativeHandle(ref as Ref<unknown>, () => mounted, [mounted]);
+
+  return <div ref={container} style={{ position: 'absolute', inset: 0 }} />;
+}
+
+function mount(parent: HTMLElement, text: string, host: PageProps): Mounted {
+  switch (host.page) {
+    case 'editor':
+      return mountEditor(parent, text, host);
+    case 'slides':
+      return createSlides(parent, text, host.options, host);
+    case 'drawing':
+      return createDrawing(parent, text || null, host.options, host);
+  }
+}
+
+function mountEditor(parent: HTMLElement, body: string, host: EditorPageProps) {
+  const editor = createEditor(parent, body, host.options, host);
+  if (host.heading) editor.reveal(host.heading);
+  return Object.assign(editor, {
+    preparePrint(title: string) {
+      editor.printable(title).then(
+        (html) => host.onPrintable({ html }),
+        (error: unknown) => host.onPrintable({ failure: String(error) }),
+      );
+    },
+  });
+}

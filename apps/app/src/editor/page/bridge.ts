@@ -1,0 +1,86 @@
+// What crosses between the app and the DOM of the editor, the slides and the drawing canvas. On a
+// phone that DOM is a web view: all of this is plain data, and a handle's calls return nothing.
+import type { NewFile } from '@shn/core';
+import type {
+  Appearance,
+  Attachment,
+  BodyOffer,
+  ContentOptions,
+  Drawing,
+  DrawingHost,
+  Editor,
+  EditorHost,
+  EditorOptions,
+  Slides,
+  SlidesHost,
+} from '@shn/editor/contract';
+import type { Ref } from 'react';
+
+export type EditorHandle = Omit<Editor, 'configure' | 'offer' | 'printable' | 'destroy'> & {
+  /** Answered through `onPrintable`. */
+  preparePrint(title: string): void;
+};
+export type SlidesHandle = Omit<Slides, 'destroy'>;
+export type DrawingHandle = Omit<Drawing, 'destroy'>;
+
+const HANDLE_METHODS = [
+  'focus',
+  'run',
+  'insertAttachments',
+  'replaceAttachment',
+  'refresh',
+  'reveal',
+  'preparePrint',
+  'requestClose',
+] as const satisfies (keyof (EditorHandle & SlidesHandle & DrawingHandle))[];
+
+interface Page<Kind, Options, Handle> {
+  page: Kind;
+  options: Options;
+  /** Asked each time the page starts: a phone may end a web view and load it again. */
+  load(): Promise<string>;
+  ref?: Ref<Handle>;
+}
+
+export interface EditorPageProps extends Page<'editor', EditorOptions, EditorHandle>, EditorHost {
+  offer: BodyOffer | null;
+  /** A heading to scroll to on opening. */
+  heading?: string;
+  onPrintable(result: { html: string } | { failure: string }): void;
+}
+export type SlidesPageProps = Page<'slides', ContentOptions, SlidesHandle> & SlidesHost;
+export type DrawingPageProps = Page<'drawing', Appearance, DrawingHandle> & DrawingHost;
+
+/** As the DOM side takes them. */
+export type PageProps = EditorPageProps | SlidesPageProps | DrawingPageProps;
+
+/** As the app gives them. A browser's `File` cannot leave a web view, so each surface adapts it. */
+export type SurfaceProps =
+  | (Omit<EditorPageProps, 'attachFile'> & {
+      attach: (file: NewFile) => Promise<Attachment | null>;
+    })
+  | SlidesPageProps
+  | DrawingPageProps;
+
+/** How a phone pulls a pasted file out of its web view, one part at a time. */
+export interface FileRelay {
+  onFile: (id: number, file: Omit<NewFile, 'content'>) => Promise<Attachment | null>;
+  /** Answers `sendPart`, with null if the file cannot be read. */
+  onPart: (id: number, base64: string | null) => void;
+}
+export interface FileRelayHandle {
+  sendPart(id: number, offset: number, length: number): void;
+}
+
+type Methods = Record<string, (...args: never[]) => void>;
+
+/** A handle that passes each call on to whatever `target` holds then, if it can take it. */
+export function forwardingHandle<Target extends Methods>(target: {
+  current: Target | null;
+}): Target {
+  const forward =
+    (name: string) =>
+    (...args: never[]) =>
+      target.current?.[name]?.(...args);
+  return Object.fromEntries(HANDLE_METHODS.map((name) => [name, forward(name)])) as Target;
+}

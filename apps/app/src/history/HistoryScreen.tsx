@@ -1,0 +1,100 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCore, useLive } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
+import { useMenu } from '../dialogs/menu';
+import { useToast } from '../dialogs/toast';
+import { DiffView } from '../diff/DiffView';
+import { dateAndTime } from '../i18n/dates';
+import { useNoteText } from '../note/queries';
+import { BackButton } from '../shell/BackButton';
+import { goBack, type Place } from '../shell/places';
+import { Bar } from '../ui/Bar';
+import { Button } from '../ui/Button';
+import { Buttons } from '../ui/Buttons';
+import { EmptyState } from '../ui/EmptyState';
+import { IconButton } from '../ui/IconButton';
+import { Pane } from '../ui/Pane';
+
+export function HistoryScreen(): ReactNode {
+  const [{ t }, { history }, attempt, menu, toast] = [
+    useTranslation(),
+    useCore(),
+    useAttempt(),
+    useMenu(),
+    useToast(),
+  ];
+  const place = useLocalSearchParams<Place>();
+  const noteId = place.id ?? '';
+  const versions = useLive({
+    key: ['history', noteId],
+    topics: ['note'],
+    read: () => history.list(noteId),
+  });
+  const [chosenId, choose] = useState<number>();
+  const index = Math.max(0, versions?.findIndex(({ id }) => id === chosenId) ?? 0);
+  const [newer, version, older] = [-1, 0, 1].map((step) => versions?.[index + step]);
+  const past = useLive(
+    { key: ['version', version?.id], topics: ['note'], read: () => history.read(version?.id ?? 0) },
+    { keepPrevious: true },
+  );
+  const current = useNoteText(noteId);
+
+  const restore = async (id: number) => {
+    await history.restore(id);
+    toast({ message: t('history.restored') });
+    goBack(place);
+  };
+  const everyVersion = (versions ?? []).map(({ id, editedAt }) => ({
+    label: dateAndTime(editedAt),
+    isChecked: id === version?.id,
+    run: () => choose(id),
+  }));
+
+  return (
+    <Pane>
+      <Bar title={t('history.title')} leading={<BackButton place={place} />}>
+        {version && (
+          <>
+            <IconButton
+              icon="previous"
+              label={t('history.older')}
+              disabled={!older}
+              onPress={() => choose(older?.id)}
+            />
+            <IconButton
+              icon="next"
+              label={t('history.newer')}
+              disabled={!newer}
+              onPress={() => choose(newer?.id)}
+            />
+            <IconButton
+              icon="history"
+              label={t('history.all')}
+              onPress={(event) => menu(t('history.all'), everyVersion, event)}
+            />
+          </>
+        )}
+      </Bar>
+      {versions?.length === 0 && (
+        <EmptyState icon="history" title={t('history.none')} advice={t('history.noneAdvice')} />
+      )}
+      {version && past && current && (
+        <>
+          <DiffView
+            before={{ ...past, label: dateAndTime(version.editedAt) }}
+            after={{ ...current, label: t('history.now') }}
+          />
+          <Buttons isFooter>
+            <Button
+              kind="primary"
+              label={t('history.restore')}
+              onPress={() => attempt(() => restore(version.id))}
+            />
+          </Buttons>
+        </>
+      )}
+    </Pane>
+  );
+}

@@ -1,0 +1,69 @@
+import type { NoteDetails, NoteDraft } from '@shn/core';
+import type { Overview } from '@shn/editor/contract';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSettings } from '../core/hooks';
+import { useMenu, type MenuItem } from '../dialogs/menu';
+import { NoteEditor } from '../editor/NoteEditor';
+import type { EditorHandle } from '../editor/page/bridge';
+import { Presentation } from '../editor/Presentation';
+import { showAboutNote, type Place } from '../shell/places';
+import { NoteBar } from './NoteBar';
+import { NoteHeading } from './NoteHeading';
+
+interface Props {
+  note: NoteDetails;
+  draft: NoteDraft;
+  place: Place;
+}
+
+export function OpenNote({ note, draft, place }: Props): ReactNode {
+  const [{ t }, { editorMode }, menu] = [useTranslation(), useSettings(), useMenu()];
+  const editor = useRef<EditorHandle>(null);
+  const [overview, setOverview] = useState<Overview>();
+  const [presented, setPresented] = useState<string | null>(null);
+  const mode = note.deletedAt ? 'preview' : editorMode;
+
+  const listTools = (): (MenuItem | false)[] => {
+    const { title, body } = draft.getState().text;
+    const outline = (overview?.headings ?? []).map(({ text, level, position }) => ({
+      label: text,
+      depth: level - 1,
+      run: () => editor.current?.reveal(position),
+    }));
+    return [
+      mode !== 'preview' && {
+        label: t('editor.find'),
+        icon: 'search',
+        run: () => editor.current?.run('find'),
+      },
+      outline.length > 0 && {
+        label: t('editor.outline'),
+        icon: 'outline',
+        run: () => menu(t('editor.outline'), outline),
+      },
+      { label: t('editor.present'), icon: 'present', run: () => setPresented(body) },
+      { label: t('editor.pdf'), icon: 'pdf', run: () => editor.current?.preparePrint(title) },
+      !note.deletedAt && {
+        label: t('history.title'),
+        icon: 'history',
+        run: () => showAboutNote('/history', place, note.id),
+      },
+    ];
+  };
+
+  return (
+    <>
+      <NoteBar {...{ note, place, mode, listTools }} />
+      <NoteHeading
+        {...{ note, draft, place, mode }}
+        words={overview?.words}
+        onTitleDone={() => editor.current?.focus()}
+      />
+      <NoteEditor {...{ note, draft, place, mode, editor }} onOverview={setOverview} />
+      {presented !== null && (
+        <Presentation body={presented} place={place} close={() => setPresented(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Switch } from 'react-native';
+import { useCore, useSettings } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
+import type { settings as wording } from '../i18n/en/settings';
+import { useTheme } from '../theme/theme';
+import { space } from '../theme/tokens';
+import { Offstage } from '../ui/Offstage';
+import { Row } from '../ui/Row';
+
+export function SettingSwitch({ name }: { name: keyof typeof wording.switches }): ReactNode {
+  const [{ t }, { settings }, attempt, { colors }] = [
+    useTranslation(),
+    useCore(),
+    useAttempt(),
+    useTheme(),
+  ];
+  const isOn = useSettings()[name];
+  // The web names the knob's colour differently for each state.
+  const knob = { thumbColor: colors.page, activeThumbColor: colors.page };
+  return (
+    <Row
+      role="switch"
+      aria-checked={isOn}
+      label={t(`settings.switches.${name}.label`)}
+      detail={t(`settings.switches.${name}.detail`)}
+      onPress={() => attempt(() => settings.update({ [name]: !isOn }))}
+      style={styles.row}
+      trailing={
+        <Offstage isHidden style={styles.knob}>
+          <Switch
+            value={isOn}
+            trackColor={{ true: colors.accent, false: colors.muted }}
+            {...knob}
+          />
+        </Offstage>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -space.md },
+  knob: { pointerEvents: 'none' },
+});
