@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join, resolve } from 'node:path';
 import { text } from 'node:stream/consumers';
-import { PASSWORD } from './account';
+import { MASTER_PASSWORD, PASSWORD } from './account';
 import { temporaryFolder } from './folders';
 
 /** Every test runner starts in the repository's root. */
@@ -14,13 +14,25 @@ export interface Outcome {
   stderr: string;
 }
 
+interface Options {
+  input?: string;
+  password?: string;
+  masterPassword?: string;
+  nodeArgs?: string[];
+}
+
 /** Runs the built command. */
 export async function shn(
   args: string[],
-  { input = '', password = PASSWORD }: { input?: string; password?: string } = {},
+  {
+    input = '',
+    password = PASSWORD,
+    masterPassword = MASTER_PASSWORD,
+    nodeArgs = [],
+  }: Options = {},
 ): Promise<Outcome> {
-  const child = spawn(process.execPath, [SHN, ...args], {
-    env: { ...process.env, SHN_PASSWORD: password },
+  const child = spawn(process.execPath, [...nodeArgs, SHN, ...args], {
+    env: { ...process.env, SHN_PASSWORD: password, SHN_MASTER_PASSWORD: masterPassword },
   });
   child.stdin.on('error', () => undefined).end(input);
   const [stdout, stderr] = await Promise.all([
@@ -60,6 +72,7 @@ export interface ServerProcess {
   url: string;
   setupUrl: string | undefined;
   dataFolder: string;
+  pid: number | undefined;
   addUser(email: string): Promise<string>;
   stop(): Promise<void>;
 }
@@ -77,6 +90,7 @@ export async function serve(dataFolder: string = temporaryFolder()): Promise<Ser
     url,
     setupUrl,
     dataFolder,
+    pid: child.pid,
     addUser: (email) => shn(['admin', 'add-user', email, '--data', dataFolder]).then(outputOf),
     async stop() {
       child.kill();
