@@ -1,4 +1,5 @@
-import { hasCode } from '@shn/core';
+import { hasCode, type Encryption } from '@shn/core';
+import { MASTER_PASSWORD } from '../support/account';
 import { DAY } from '../support/clock';
 import type { Device } from '../support/device';
 import { loseAnswer, loseRequest, type Interceptor } from '../support/network';
@@ -71,6 +72,7 @@ const ACTIONS: Record<string, [weight: number, Action]> = {
       await draft.close();
     }),
   ],
+  attach: [2, onNote((id, device) => device.attach(id, Buffer.from(id)))],
   tick: [
     2,
     onNote((id, { core }, { random }) => core.notes.setTodo(id, { todoDone: random.chance(50) })),
@@ -141,13 +143,47 @@ const ACTIONS: Record<string, [weight: number, Action]> = {
   backUpOrRollBack: [
     1,
     async (world) => {
-      if (world.restoreBackup && world.random.chance(60)) await world.restoreBackup();
-      else world.restoreBackup = await world.server.backUp();
+      if (world.restoreBackup && world.random.chance(60)) {
+        world.wasRolledBack = true;
+        await world.restoreBackup();
+      } else world.restoreBackup = await world.server.backUp();
     },
   ],
 };
 
+/** A change of keys, on a network that is sound or not. Being in the wrong state for it is no fault. */
+function onKeys(change: (encryption: Encryption) => Promise<unknown>): Action {
+  return async (world, device) => {
+    if (world.random.chance(30)) device.network.interceptor = unreliable(world, device);
+    await change(device.core.encryption).catch((error: unknown) => {
+      const isWrongState = hasCode(
+        error,
+        'already-encrypted',
+        'not-encrypted',
+        'locked',
+        'keys-changed',
+      );
+      if (!isWrongState && !hasCode(error, 'unreachable')) throw error;
+    });
+    device.network.interceptor = null;
+  };
+}
+
+const ENCRYPTION_ACTIONS: typeof ACTIONS = {
+  enable: [4, onKeys((keys) => keys.enable(MASTER_PASSWORD))],
+  unlock: [8, onKeys((keys) => keys.unlock(MASTER_PASSWORD))],
+  rewrap: [1, onKeys((keys) => keys.changePassword(MASTER_PASSWORD, MASTER_PASSWORD))],
+  reencrypt: [1, onKeys((keys) => keys.reencrypt(MASTER_PASSWORD))],
+  decrypt: [1, onKeys((keys) => keys.decrypt(MASTER_PASSWORD))],
+  confirmDecrypt: [2, onKeys((keys) => keys.confirmDecrypt())],
+};
+
 /** Each action as many times as its weight. */
-export const WEIGHTED_ACTIONS: Action[] = Object.values(ACTIONS).flatMap(([weight, action]) =>
-  Array.from({ length: weight }, () => action),
-);
+function byWeight(actions: typeof ACTIONS): Action[] {
+  return Object.values(actions).flatMap(([weight, action]) =>
+    Array.from({ length: weight }, () => action),
+  );
+}
+
+export const PLAIN_ACTIONS = byWeight(ACTIONS);
+export const ALL_ACTIONS = byWeight({ ...ACTIONS, ...ENCRYPTION_ACTIONS });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
-import { syncInTurn, type Device } from '../support/device';
-import { WEIGHTED_ACTIONS } from './actions';
+import { MASTER_PASSWORD } from '../support/account';
+import type { Device } from '../support/device';
+import { ALL_ACTIONS, PLAIN_ACTIONS } from './actions';
 import { World } from './world';
 
 const STEPS = 120;
@@ -9,15 +10,18 @@ const STEPS = 120;
 export async function simulate(seed: number): Promise<void> {
   const world = await World.create(seed);
   const { random, devices } = world;
+  // In half of the stories, encryption comes into play part-way.
+  const plainSteps = random.chance(50) ? STEPS : random.below(STEPS / 2);
   for (let step = 0; step < STEPS; step++) {
-    await random.pick(WEIGHTED_ACTIONS)?.(world, random.pick(devices) as Device);
+    const actions = step < plainSteps ? PLAIN_ACTIONS : ALL_ACTIONS;
+    await random.pick(actions)?.(world, random.pick(devices) as Device);
   }
-  await syncInTurn(...devices, ...devices, ...devices);
+  for (const device of [...devices, ...devices, ...devices, ...devices]) await settle(device);
 
   const [first, ...others] = await Promise.all(devices.map(whatTheUserSees));
   for (const other of others) assert.deepEqual(other, first, 'Devices disagree');
 
-  const words = new Set(first?.bodies.flatMap((body) => body.split(' ')));
+  const words = new Set(first?.bodies.flatMap((body) => body.split(/\s/)));
   const lost = [...world.savedWords].filter((word) => !words.has(word));
   assert.deepEqual(lost, [], 'Saved text was lost');
 
@@ -26,7 +30,28 @@ export async function simulate(seed: number): Promise<void> {
     await device.sync();
     assert.deepEqual(device.network.requests, ['GET /api/items/delta'], 'Sync did not go quiet');
   }
+  await checkEncryption(world);
   await world.close();
+}
+
+/** Syncs, as a user who answers whatever the device asks. */
+async function settle(device: Device): Promise<void> {
+  const { encryption } = device.core;
+  await device.sync();
+  const { mode, lockedNotes } = await encryption.status();
+  if (mode === 'off' && lockedNotes === 0) return;
+  if (mode === 'locked' || lockedNotes > 0) await encryption.unlock(MASTER_PASSWORD);
+  await encryption.confirmDecrypt();
+  await device.sync();
+}
+
+async function checkEncryption({ server, devices, wasRolledBack }: World): Promise<void> {
+  for (const device of devices) {
+    const { key, conversion, unverifiedItems } = await device.encryptionStatus();
+    const strays = (await server.keysInUse()).filter((keyId) => keyId !== (key?.id ?? null));
+    assert.deepEqual([strays, conversion, unverifiedItems], [[], null, 0], 'Conversion is stuck');
+    if (!wasRolledBack) assert.deepEqual(await device.incidents(), [], 'A false alarm');
+  }
 }
 
 async function whatTheUserSees(device: Device) {
@@ -40,6 +65,9 @@ async function whatTheUserSees(device: Device) {
   return {
     notes: details.map((note) => ({ ...note, conflictCopyIds: note.conflictCopyIds.sort() })),
     bodies: await Promise.all(ids.map((id) => device.bodyOf(id))),
+    files: await Promise.all(
+      details.flatMap(({ files }) => files.map(({ id }) => device.bytesOf(id))),
+    ),
     notebooks: await notebooks.list(),
     tags: await tags.list(),
   };

@@ -1,6 +1,12 @@
+import { nodeStylePrimitives, type Primitives } from '@shn/core';
+import nodeCrypto from 'node:crypto';
 import { Device } from '../support/device';
 import { TestServer } from '../support/server';
 import { Random } from './random';
+
+const real = nodeStylePrimitives(nodeCrypto, Buffer);
+/** Real but for the rounds, which would take up nearly all of a story's time. */
+const crypto: Primitives = { ...real, pbkdf2: (password, salt) => real.pbkdf2(password, salt, 1) };
 
 /** Devices, their server, and a ledger of what their user has written and deleted. */
 export class World {
@@ -9,6 +15,7 @@ export class World {
   /** Requests that the network is still holding. */
   readonly delayed: (() => Promise<unknown>)[] = [];
   restoreBackup: (() => Promise<void>) | null = null;
+  wasRolledBack = false;
   private wordCount = 0;
 
   private constructor(
@@ -21,7 +28,7 @@ export class World {
     const random = new Random(seed);
     const world = new World(random, await TestServer.start(), []);
     for (let count = 2 + random.below(3); count > 0; count--) {
-      const device = await Device.local({ randomUuid: random.uuid });
+      const device = await Device.local({ randomUuid: random.uuid, crypto });
       await device.signIn(world.server);
       world.devices.push(device);
     }
@@ -37,7 +44,7 @@ export class World {
 
   /** The user saw this text and chose to delete it. */
   forget(text: string): void {
-    for (const word of text.split(' ')) this.savedWords.delete(word);
+    for (const word of text.split(/\s/)) this.savedWords.delete(word);
   }
 
   async pickNote(device: Device, kind: 'all' | 'trash' = 'all'): Promise<string | undefined> {

@@ -73,6 +73,8 @@ export interface ServerProcess {
   setupUrl: string | undefined;
   dataFolder: string;
   pid: number | undefined;
+  /** All that it has printed. */
+  log(): string;
   addUser(email: string): Promise<string>;
   stop(): Promise<void>;
 }
@@ -80,8 +82,12 @@ export interface ServerProcess {
 /** Starts `shn serve` on a free loopback port. */
 export async function serve(dataFolder: string = temporaryFolder()): Promise<ServerProcess> {
   const child = spawn(process.execPath, [SHN, 'serve', '--data', dataFolder, '--port', '0'], {
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
+  let log = '';
+  for (const stream of [child.stdout, child.stderr])
+    stream.on('data', (part) => (log += String(part)));
+  child.stderr.pipe(process.stderr);
   const exited = once(child, 'exit');
   const greeting: unknown[] = await Promise.race([once(child.stdout, 'data'), exited]);
   const [url, setupUrl] = String(greeting).match(/http:\S+/g) ?? [];
@@ -91,6 +97,7 @@ export async function serve(dataFolder: string = temporaryFolder()): Promise<Ser
     setupUrl,
     dataFolder,
     pid: child.pid,
+    log: () => log,
     addUser: (email) => shn(['admin', 'add-user', email, '--data', dataFolder]).then(outputOf),
     async stop() {
       child.kill();

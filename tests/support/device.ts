@@ -1,11 +1,20 @@
 import { openDatabase, openPorts } from '@shn/cli/platform';
 import { CONFLICTS_NOTEBOOK_ID, createCore } from '@shn/core';
-import type { Core, FileState, NewNote, NoteDetails, NoteScope, Ports } from '@shn/core';
+import type {
+  Core,
+  EncryptionStatus,
+  FileState,
+  IncidentKind,
+  NewNote,
+  NoteDetails,
+  NoteScope,
+  Ports,
+} from '@shn/core';
 import { buffer } from 'node:stream/consumers';
 import { TestClock } from './clock';
 import { temporaryFolder } from './folders';
 import { TestNetwork } from './network';
-import { EMAIL, PASSWORD } from './account';
+import { EMAIL, MASTER_PASSWORD, PASSWORD } from './account';
 import { TestServer } from './server';
 
 export const SERVER_URL = 'https://notes.example.org';
@@ -26,7 +35,9 @@ export class Device {
     readonly ports: Ports & { network: TestNetwork; clock: TestClock },
   ) {}
 
-  static async local(overrides: Partial<Pick<Ports, 'randomUuid'>> = {}): Promise<Device> {
+  static async local(
+    overrides: Partial<Pick<Ports, 'randomUuid' | 'crypto'>> = {},
+  ): Promise<Device> {
     const ports = {
       ...openPorts(temporaryFolder(), openDatabase(':memory:')),
       secrets: secretsInMemory(),
@@ -115,6 +126,14 @@ export class Device {
     return (await this.core.notebooks.list()).map(({ path }) => path.join('/'));
   }
 
+  encryptionStatus(): Promise<EncryptionStatus> {
+    return this.core.encryption.status();
+  }
+
+  async incidents(): Promise<IncidentKind[]> {
+    return (await this.encryptionStatus()).incidents.map(({ kind }) => kind);
+  }
+
   async pending(): Promise<number> {
     return (await this.core.sync.standing()).pending;
   }
@@ -138,4 +157,14 @@ export async function twoDevicesWithNote(note: NewNote = {}): Promise<TwoDevices
   const noteId = await phone.add('Trip', { body: 'Go', ...note });
   await syncInTurn(phone, laptop);
   return { server, phone, laptop, noteId };
+}
+
+/** The same, after the phone has turned encryption on and the laptop has been unlocked. */
+export async function twoEncryptedDevices(): Promise<TwoDevices & { recoveryKey: string }> {
+  const devices = await twoDevicesWithNote();
+  const recoveryKey = await devices.phone.core.encryption.enable(MASTER_PASSWORD);
+  await devices.phone.sync();
+  await devices.laptop.core.encryption.unlock(MASTER_PASSWORD);
+  await devices.laptop.sync();
+  return { ...devices, recoveryKey };
 }

@@ -1,10 +1,19 @@
-import { buildApp, createContext, createUser, openDatabase, type Context } from '@shn/server';
+import {
+  buildApp,
+  createContext,
+  createUser,
+  openDatabase,
+  type Context,
+  type Tables,
+} from '@shn/server';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { join } from 'node:path';
 import { EMAIL, PASSWORD } from './account';
 import { TestClock } from './clock';
 import { temporaryFolder } from './folders';
+
+export type ItemRow = Tables['items'];
 
 /** The real server on in-memory SQLite, reached without a socket. */
 export class TestServer {
@@ -45,6 +54,16 @@ export class TestServer {
     const headers = response.headers as Record<string, string>;
     return new Response(body, { status: response.statusCode, headers });
   };
+
+  /** Every stored item, as the database has it. */
+  rows(): Promise<ItemRow[]> {
+    return this.context.db.selectFrom('items').selectAll().execute();
+  }
+
+  /** The keys that items are under, with null for those in the clear. */
+  async keysInUse(): Promise<(string | null)[]> {
+    return [...new Set((await this.rows()).map(({ key_id }) => key_id))];
+  }
 
   /** Copies the synced data. Returns a function that rolls the server back to that copy. */
   async backUp(): Promise<() => Promise<void>> {

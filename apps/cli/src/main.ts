@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import manifest from '../package.json' with { type: 'json' };
 import { addAttachCommand } from './commands/attach';
+import { addEncryptionCommands } from './commands/encryption';
 import { addNoteCommands } from './commands/notes';
 import { addServerCommands } from './commands/server';
 import { addSyncCommands } from './commands/sync';
@@ -18,6 +19,7 @@ const program = new Command('shn')
 
 addServerCommands(program.commandsGroup('Server:'));
 addSyncCommands(program.commandsGroup('Sync:'));
+addEncryptionCommands(program);
 addNoteCommands(program.commandsGroup('Notes:'));
 addAttachCommand(program);
 addTrashCommands(program);

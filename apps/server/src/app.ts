@@ -7,6 +7,7 @@ import manifest from '../package.json' with { type: 'json' };
 import { requireSession } from './accounts/authenticate';
 import { signInRoutes, signOutRoutes } from './accounts/routes';
 import type { Context } from './context';
+import { encryptionRoutes } from './encryption/routes';
 import { eventRoutes } from './events/routes';
 import { sendError, sendNotFound } from './http/error-handler';
 import { itemRoutes } from './items/routes';
@@ -48,6 +49,7 @@ function api(context: Context) {
     await open.register(async (signedIn) => {
       requireSession(signedIn, context);
       signOutRoutes(signedIn, context);
+      encryptionRoutes(signedIn, context);
       await signedIn.register(itemRoutes, context);
       await signedIn.register(resourceRoutes, context);
     });

@@ -3,6 +3,8 @@ import { Attachments } from './attachments/attachments';
 import { Transfers } from './attachments/transfers';
 import { removeUnusedFiles } from './attachments/unused';
 import { History } from './history/history';
+import { Encryption } from './encryption/encryption';
+import { Keychain } from './encryption/keychain';
 import { Notebooks } from './notebooks/notebooks';
 import { Notes } from './notes/notes';
 import type { Ports, Stop } from './ports';
@@ -26,6 +28,7 @@ export interface Core {
   settings: Settings;
   account: Account;
   sync: Sync;
+  encryption: Encryption;
   /** For the functions of `@shn/core/transfer`. */
   transfer: TransferContext;
   /** Hears of each commit. */
@@ -40,9 +43,10 @@ export async function createCore(ports: Ports): Promise<Core> {
   const trash = new Trash(store);
   const settings = new Settings(store);
   const account = new Account(store, ports);
-  const transfers = new Transfers(store, account, ports);
+  const keychain = new Keychain(store, ports);
+  const transfers = new Transfers(store, account, keychain, ports);
   const attachments = new Attachments(store, transfers, ports);
-  const sync = new Sync(store, account, trash, transfers, ports);
+  const sync = new Sync(store, account, trash, keychain, transfers, ports);
   let stopAutoSync: Stop | undefined;
 
   // Housekeeping must not keep anyone from their notes, on a full disk for one.
@@ -59,6 +63,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     settings,
     account,
     sync,
+    encryption: new Encryption(store, keychain, sync, ports),
     transfer: { store, attachments, ports },
     onChange: (listener) => store.onChange(listener),
     startAutoSync() {

@@ -16,6 +16,16 @@ const MESSAGES = {
   'unreadable-items': 'Some items cannot be read by this version, so an export would be incomplete',
   'unsent-changes': 'Some changes have not reached the server yet',
 
+  'empty-password': 'The master password cannot be empty',
+  'wrong-master-password': 'Incorrect master password',
+  'weak-key': "The server's copy of your key is not protected as it should be, and was refused",
+  'forged-key': "The server's copy of your key has been altered, and was refused",
+  locked: 'Encryption is locked on this device; enter the master password',
+  'already-encrypted':
+    'Encryption is already on for this account; unlock it with its master password',
+  'not-encrypted': 'Encryption is not on',
+  'keys-changed': 'Another device has just changed the encryption of this account; try again',
+
   'invalid-url': 'That is not a web address',
   'not-a-notes-server': 'That address answers, but not as a notes server',
   'wrong-credentials': 'Wrong email or password',

@@ -1,4 +1,5 @@
 import { concatBytes } from '@noble/hashes/utils.js';
+import { toJsonBytes } from './box';
 import { NONCE_BYTES, TAG_BYTES, type AesKey, type Bytes, type Primitives } from './primitives';
 import { inWorkers } from './workers';
 
@@ -29,7 +30,7 @@ export class FileCipher {
   static async of(primitives: Primitives, { id, size, key }: FileSecret): Promise<FileCipher> {
     return new FileCipher(
       await primitives.importKey(primitives.fromBase64(key)),
-      new TextEncoder().encode(JSON.stringify(['file', id, size])),
+      toJsonBytes(['file', id, size]),
     );
   }
 

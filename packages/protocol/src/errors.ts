@@ -9,6 +9,7 @@ export const ERROR_STATUS = {
   'not-found': 404,
   'cursor-unknown': 409,
   'email-taken': 409,
+  'keys-changed': 409,
   'offset-mismatch': 409,
   'too-large': 413,
   'rate-limited': 429,

@@ -3,6 +3,7 @@ export * from './content-policy';
 export * from './errors';
 export * from './events';
 export * from './items';
+export * from './keyring';
 export * from './limits';
 export * from './lineage';
 export * from './resources';

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { keyringSchema } from './keyring';
 import { LIMITS } from './limits';
 import { lineageSchema } from './lineage';
 
@@ -15,17 +16,30 @@ const itemFields = {
   updatedAt: z.iso.datetime({ offset: true }).max(40),
   content: z.union([z.record(z.string(), z.unknown()), z.string()]).optional(),
   cipherText: z.string().optional(),
+  /** The master key that `cipherText` is under. */
+  keyId: keyringSchema.shape.keyId.optional(),
   deleted: z.boolean().optional(),
   fileIds: z.array(idSchema).max(LIMITS.filesPerNote).optional(),
 };
 
+/** Higher than that of every version that an item builds on, even one its lineage has forgotten. */
+const generationSchema = z
+  .int()
+  .min(1)
+  .max(2 ** 48);
+
 export const itemWriteSchema = z
-  .object({ ...itemFields, lineage: lineageSchema.optional() })
+  .object({
+    ...itemFields,
+    lineage: lineageSchema.optional(),
+    generation: generationSchema.optional(),
+  })
   .refine(
     ({ content, cipherText, deleted }) =>
       deleted ? content === undefined : (content === undefined) !== (cipherText === undefined),
     'Expected exactly one of content and cipherText, or deleted',
-  );
+  )
+  .refine(({ keyId, cipherText }) => !keyId || cipherText, 'A keyId needs cipherText');
 
 export const pushedItemSchema = itemWriteSchema.safeExtend({ id: idSchema });
 export type PushedItem = z.infer<typeof pushedItemSchema>;
@@ -34,6 +48,7 @@ export const itemSchema = z.object({
   id: idSchema,
   ...itemFields,
   lineage: lineageSchema,
+  generation: z.int(),
   /** When the server accepted this revision, by the server's clock. */
   storedAt: z.string(),
 });
@@ -50,6 +65,8 @@ export const deltaSchema = z.object({
   /** Items still to come after this page; an upper bound, for progress bars. */
   remaining: z.int(),
   serverTime: z.string(),
+  /** At least as new as any item on the page. Left out if the account never had one. */
+  keyring: keyringSchema.optional(),
 });
 export type Delta = z.infer<typeof deltaSchema>;
 

@@ -6,9 +6,11 @@ export const LIMITS = {
   attachmentBytes: 200 * MB,
   /** Leaves room for what encryption adds to the largest attachment. */
   sealedFileBytes: 201 * MB,
-  /** One item's content or cipher text, as UTF-8. A larger note stays on its device. */
+  /** One item's content, as UTF-8. A larger note stays on its device. */
   itemBytes: 12 * MB,
-  requestBytes: 16 * MB,
+  /** Room for the largest item in base64, so that whatever synced in the clear can be sealed. */
+  cipherTextBytes: 17 * MB,
+  requestBytes: 18 * MB,
   filesPerNote: 10_000,
   /** Items in one pushed batch or one delta page. */
   batchItems: 1000,

@@ -1,6 +1,7 @@
 import type { Core } from '@shn/core';
 import type { Command } from 'commander';
 import { withProfile } from '../profile';
+import { HOLDS, listWarnings } from '../terminal/encryption-report';
 import { readSecret } from '../terminal/input';
 
 export function addSyncCommands(program: Command): void {
@@ -28,7 +29,7 @@ export function addSyncCommands(program: Command): void {
     .action(() => withProfile(program, syncEverything));
 }
 
-export async function syncEverything({ sync, attachments }: Core): Promise<void> {
+async function syncEverything({ sync, attachments, encryption }: Core): Promise<void> {
   const showProgress = () => {
     const { progress } = sync.getActivity();
     const { remaining } = attachments.getActivity();
@@ -46,6 +47,11 @@ export async function syncEverything({ sync, attachments }: Core): Promise<void>
     ...(await attachments.listProblems()).map(({ id, state }) => `${id} (${state})`),
   ].join(', ');
   const unsent = pending + pendingFiles;
+  const status = await encryption.status();
+  const hold = HOLDS[status.mode];
+  for (const warning of listWarnings(status)) console.error(`shn: ${warning}`);
+  if (hold && unsent > 0) throw new Error(hold);
+  if (hold) console.error(`shn: ${hold}`);
   if (unsent > 0) throw new Error(`Still pending: ${stepped || `${unsent} changes`}`);
   if (stepped) console.error(`shn: Synced, but set aside: ${stepped}`);
 }

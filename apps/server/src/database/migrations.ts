@@ -13,6 +13,8 @@ export const MIGRATIONS: Record<string, Migration> = {
         .addColumn('password_hash', 'varchar(255)', required)
         .addColumn('is_admin', 'integer', required)
         .addColumn('feed_head', 'bigint', required)
+        .addColumn('keyring', 'text')
+        .addColumn('needs_scrub', 'integer', (column) => column.notNull().defaultTo(0))
         .addColumn('created_at', 'varchar(40)', required)
         .execute();
 
@@ -32,12 +34,14 @@ export const MIGRATIONS: Record<string, Migration> = {
         .addColumn('type', 'varchar(32)', required)
         .addColumn('revision', 'bigint', required)
         .addColumn('lineage', 'text', required)
+        .addColumn('generation', 'bigint', required)
         .addColumn('updated_at', 'varchar(40)', required)
         .addColumn('stored_at', 'varchar(40)', required)
         .addColumn('deleted', 'integer', required)
         .addColumn('file_ids', 'text')
         .addColumn('content', 'text')
         .addColumn('cipher_text', 'text')
+        .addColumn('key_id', 'varchar(32)')
         .addPrimaryKeyConstraint('items_key', ['owner_id', 'id'])
         .execute();
 

@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 
 /** Times are ISO strings and flags are 0 or 1, which every supported database reads alike. */
 export interface Tables {
@@ -9,6 +9,10 @@ export interface Tables {
     is_admin: number;
     /** The position of the newest entry in this user's change feed. */
     feed_head: number;
+    /** JSON. Null if the user has never turned encryption on. */
+    keyring: string | null;
+    /** Whether the database's files may hold remains of what was there before the present keyring. */
+    needs_scrub: Generated<number>;
     created_at: string;
   };
   sessions: {
@@ -25,6 +29,7 @@ export interface Tables {
     type: string;
     revision: number;
     lineage: string;
+    generation: number;
     updated_at: string;
     stored_at: string;
     deleted: number;
@@ -32,6 +37,7 @@ export interface Tables {
     /** JSON, stored and sent on without being read. */
     content: string | null;
     cipher_text: string | null;
+    key_id: string | null;
   };
   /** Who may see which item. Ordered by position, a user's memberships are their change feed. */
   memberships: {

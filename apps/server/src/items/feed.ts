@@ -52,13 +52,14 @@ export async function readHead(db: Db, userId: string): Promise<FeedHead> {
 }
 
 /**
- * Moves items to the end of one user's feed. Counting on the user's row, inside the writing
- * transaction, makes positions commit in order: a cursor cannot pass a change that commits late.
+ * Takes the next `count` positions of a feed, and returns the last. Counting on the user's row,
+ * inside the writing transaction, makes positions commit in order: a cursor cannot pass a change
+ * that commits late.
  */
-export async function appendToFeed(tx: Db, userId: string, entries: Membership[]): Promise<void> {
+export async function advanceFeed(tx: Db, userId: string, count: number): Promise<number> {
   await tx
     .updateTable('users')
-    .set((row) => ({ feed_head: row('feed_head', '+', entries.length) }))
+    .set((row) => ({ feed_head: row('feed_head', '+', count) }))
     .where('id', '=', userId)
     .execute();
   const { feed_head: head } = await tx
@@ -66,14 +67,18 @@ export async function appendToFeed(tx: Db, userId: string, entries: Membership[]
     .select('feed_head')
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-
-  const first = head - entries.length + 1;
-  await tx
-    .replaceInto('memberships')
-    .values(entries.map((entry, index) => ({ ...entry, position: first + index })))
-    .execute();
   await tx
     .insertInto('feed_marks')
     .values({ user_id: userId, position: head, mark: randomBytes(8).toString('hex') })
+    .execute();
+  return head;
+}
+
+/** Moves items to the end of one user's feed. */
+export async function appendToFeed(tx: Db, userId: string, entries: Membership[]): Promise<void> {
+  const first = (await advanceFeed(tx, userId, entries.length)) - entries.length + 1;
+  await tx
+    .replaceInto('memberships')
+    .values(entries.map((entry, index) => ({ ...entry, position: first + index })))
     .execute();
 }

@@ -1,6 +1,7 @@
 import { LIMITS, type Delta } from '@shn/protocol';
 import type { Context } from '../context';
 import type { Db, Tables } from '../database/schema';
+import { readKeyring } from '../encryption/keyring';
 import { itemsVisibleTo } from './access';
 import { checkCursor, formatCursor, readHead } from './feed';
 
@@ -26,6 +27,7 @@ export async function readDeltaJson(
     hasMore: end < head.position,
     remaining: head.position - end,
     serverTime: now().toISOString(),
+    keyring: await readKeyring(db, userId),
   };
   return withRawFields(page, { items: `[${rows.map(itemJson).join(',')}]` });
 }
@@ -63,9 +65,11 @@ function itemJson(row: Tables['items']): string {
     id: row.id,
     type: row.type,
     revision: row.revision,
+    generation: row.generation,
     updatedAt: row.updated_at,
     storedAt: row.stored_at,
     deleted: row.deleted ? true : undefined,
+    keyId: row.key_id ?? undefined,
     cipherText: row.cipher_text ?? undefined,
   };
   return withRawFields(fields, {

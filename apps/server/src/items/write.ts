@@ -4,10 +4,14 @@ import { randomUUID } from 'node:crypto';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Db, Tables } from '../database/schema';
+import { keysChanged, readActiveKeyId } from '../encryption/keyring';
 import { itemsVisibleTo } from './access';
 import { appendToFeed, checkCursor, formatCursor, readHead, type Membership } from './feed';
 
-type Current = Pick<Tables['items'], 'id' | 'owner_id' | 'revision' | 'lineage' | 'stored_at'> &
+type Current = Pick<
+  Tables['items'],
+  'id' | 'owner_id' | 'revision' | 'lineage' | 'generation' | 'stored_at' | 'key_id'
+> &
   Pick<Membership, 'role'>;
 
 interface Accepted {
@@ -26,6 +30,8 @@ export async function writeItems(
 
   const { affectedUsers, ...result } = await context.db.transaction().execute(async (tx) => {
     const readUpTo = await checkCursor(tx, userId, cursor);
+    const keyId = await readActiveKeyId(tx, userId);
+    if (items.some((item) => item.keyId !== keyId)) throw keysChanged();
     const hadReadEverything = readUpTo === (await readHead(tx, userId)).position;
     const current = await loadCurrent(tx, userId, items);
 
@@ -49,7 +55,16 @@ async function loadCurrent(tx: Db, userId: string, items: PushedItem[]) {
   if (items.length === 0) return new Map<string, Current>();
   const ids = items.map(({ id }) => id);
   const rows = await itemsVisibleTo(tx, userId)
-    .select(['id', 'items.owner_id', 'revision', 'lineage', 'stored_at', 'role'])
+    .select([
+      'id',
+      'items.owner_id',
+      'revision',
+      'lineage',
+      'generation',
+      'stored_at',
+      'key_id',
+      'role',
+    ])
     .where('item_id', 'in', ids)
     .execute();
   return new Map<string, Current>(rows.map((row) => [row.id, row]));
@@ -59,17 +74,20 @@ function judge(
   item: PushedItem,
   current: Current | undefined,
   userId: string,
-  storedAt: string,
+  now: string,
 ): { result: WriteResult; accepted?: Accepted } {
-  const { id } = item;
+  const { id, keyId = null } = item;
+  if (current?.role === 'read') return { result: { id, status: 'refused', reason: 'forbidden' } };
+
+  // The same write again is a retry whose answer was lost or, under another key, a conversion.
+  // That keeps its revision, so edits that are based on it meet no conflict.
   const currentLineage = current && (JSON.parse(current.lineage) as Lineage);
-  if (current && currentLineage) {
-    if (current.role === 'read') return { result: { id, status: 'refused', reason: 'forbidden' } };
-    if (item.lineage?.[0] === currentLineage[0]) {
-      // A retry of a write whose answer was lost.
-      const { revision, stored_at } = current;
-      return { result: { id, status: 'stored', revision, storedAt: stored_at } };
-    }
+  const same = current && item.lineage?.[0] === currentLineage?.[0] ? current : undefined;
+  const revision = same?.revision ?? (current?.revision ?? 0) + 1;
+  const storedAt = same?.stored_at ?? now;
+  const result = { id, status: 'stored', revision, storedAt } as const;
+  if (same?.key_id === keyId) return { result };
+  if (currentLineage && !same) {
     const isStale = item.lineage && buildsOn(currentLineage, item.lineage[0]);
     if (item.revision !== current.revision || isStale)
       return { result: { id, status: 'conflict' } };
@@ -79,9 +97,10 @@ function judge(
   if (content === undefined)
     return { result: { id, status: 'refused', reason: 'invalid-request' } };
   const bytes = Buffer.byteLength(content ?? item.cipherText ?? '');
-  if (bytes > LIMITS.itemBytes) return { result: { id, status: 'refused', reason: 'too-large' } };
+  if (bytes > (content ? LIMITS.itemBytes : LIMITS.cipherTextBytes)) {
+    return { result: { id, status: 'refused', reason: 'too-large' } };
+  }
 
-  const revision = (current?.revision ?? 0) + 1;
   const row = {
     owner_id: current?.owner_id ?? userId,
     id,
@@ -89,14 +108,16 @@ function judge(
     revision,
     // A script need not track lineage: passing the revision check proves what it builds on.
     lineage: JSON.stringify(item.lineage ?? extendLineage(randomUUID(), currentLineage ?? [])),
+    generation: item.generation ?? (current?.generation ?? 0) + 1,
     updated_at: item.updatedAt,
     stored_at: storedAt,
     deleted: item.deleted ? 1 : 0,
     file_ids: item.fileIds?.length ? JSON.stringify(item.fileIds) : null,
     content,
     cipher_text: item.cipherText ?? null,
+    key_id: keyId,
   };
-  return { result: { id, status: 'stored', revision, storedAt }, accepted: { row, bytes } };
+  return { result, accepted: { row, bytes } };
 }
 
 /** Null for no content, and undefined for content that is nested too deeply to print. */

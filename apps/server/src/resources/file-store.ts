@@ -1,7 +1,7 @@
 import { LIMITS, parseResourceId, type UploadPart, type UploadState } from '@shn/protocol';
 import { constants } from 'node:fs';
-import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { ApiError } from '../http/api-error';
 
 /** One user's attachments. A file never changes once it is complete. */
@@ -52,6 +52,17 @@ export class FileStore {
     // Another request may have completed the same file a moment ago.
     if (!(await this.state(id)).complete) await rename(partialPath, join(this.folder, id));
     return { id, received: end, complete: true };
+  }
+
+  /** Complete or not. */
+  async list(): Promise<string[]> {
+    await mkdir(this.folder, { recursive: true, mode: 0o700 });
+    return (await readdir(this.folder)).map((name) => basename(name, '.partial'));
+  }
+
+  async remove(id: string): Promise<void> {
+    await rm(join(this.folder, id), { force: true });
+    await rm(this.#partialPath(id), { force: true });
   }
 
   #partialPath(id: string): string {

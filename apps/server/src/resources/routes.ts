@@ -1,9 +1,15 @@
 import staticFiles from '@fastify/static';
-import { idParamsSchema, uploadQuerySchema, uploadStatesQuerySchema } from '@shn/protocol';
+import {
+  idParamsSchema,
+  parseResourceId,
+  uploadQuerySchema,
+  uploadStatesQuerySchema,
+} from '@shn/protocol';
 import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod, FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { resolve } from 'node:path';
 import type { Context } from '../context';
+import { keysChanged, readActiveKeyId } from '../encryption/keyring';
 import { ApiError } from '../http/api-error';
 import { FileStore, sizeLimitOf, tooLarge } from './file-store';
 
@@ -46,6 +52,8 @@ const uploadRoute: FastifyPluginCallbackZod<Context> = (app, context, done) => {
   const schema = { params: idParamsSchema, querystring: uploadQuerySchema };
   app.put('/resources/:id', { schema }, async ({ caller, params: { id }, query, headers, raw }) => {
     if ((query.size ?? Number(headers['content-length'] ?? 0)) > sizeLimitOf(id)) throw tooLarge();
+    const isPlain = parseResourceId(id).form === 'plain';
+    if (isPlain && (await readActiveKeyId(context.db, caller.userId))) throw keysChanged();
     const body = raw.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>;
     const state = await new FileStore(context.filesFolder, caller.userId).receive(id, query, body);
     // Other devices have the note already, and are waiting for its file.

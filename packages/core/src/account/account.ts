@@ -1,5 +1,6 @@
 import { pingSchema, sessionSchema, type Setup } from '@shn/protocol';
 import { countUnsentFiles, listFileNames } from '../attachments/file-rows';
+import { readKeyState } from '../encryption/key-state';
 import { CoreError, hasCode } from '../errors';
 import type { Ports } from '../ports';
 import { parseServerAddress } from '../server/address';
@@ -77,11 +78,12 @@ export class Account {
   }
 
   private async erase(): Promise<void> {
-    const fileNames = await this.store.erase(async (tx) => {
+    const { fileNames, keyId } = await this.store.erase(async (tx) => {
       const unsent = (await countUnsent(tx)) + (await countUnsentFiles(tx));
       if (unsent > 0) throw new CoreError('unsent-changes');
-      return listFileNames(tx);
+      return { fileNames: await listFileNames(tx), keyId: (await readKeyState(tx)).trusted?.keyId };
     });
+    if (keyId) await this.ports.keyStore.forget(keyId);
     for (const name of fileNames) await this.ports.files.remove(name);
   }
 

@@ -16,23 +16,31 @@ export interface Job {
 const FORMS = ['plain', 'sealed'] as const;
 const FILES_AT_ONCE = LIMITS.batchItems / FORMS.length;
 
+export interface Goal {
+  /** The form that the server should hold files in. Null while nothing may leave the device. */
+  wanted: FileForm | null;
+  firstNoteId: string | null;
+  /** Asks also about files that seem settled, and tries those with a problem again. */
+  checksEverything: boolean;
+}
+
 /** Files that the device lacks, or that the server may lack in the form that it should hold. */
 function isUnsettled(wanted: FileForm | null): Sql {
   const needsUpload = wanted ? sql`on_server IS NOT ${wanted}` : sql`FALSE`;
-  return sql`problem IS NULL AND (NOT is_local OR ${needsUpload}) AND ${IS_LISTED}`;
+  return sql`problem IS NULL AND (NOT is_local OR ${needsUpload})`;
 }
 
 /**
- * Asks the server what it holds, and lists what can move now: the files of `firstNoteId`, then
- * uploads, small before large. With no `wanted` form, nothing may leave the device.
+ * Asks the server what it holds, and lists what can move now: the first note's files, then
+ * uploads, small before large.
  */
 export async function planTransfers(
   store: Store,
   server: Http,
-  wanted: FileForm | null,
-  firstNoteId: string | null,
+  { wanted, firstNoteId, checksEverything }: Goal,
 ): Promise<Job[]> {
-  const rows = await store.read((db) => findFiles(db, isUnsettled(wanted)));
+  const condition = checksEverything ? sql`TRUE` : isUnsettled(wanted);
+  const rows = await store.read((db) => findFiles(db, sql`${condition} AND ${IS_LISTED}`));
   const jobs: Job[] = [];
   for (let start = 0; start < rows.length; start += FILES_AT_ONCE) {
     jobs.push(...(await survey(store, server, rows.slice(start, start + FILES_AT_ONCE), wanted)));
@@ -65,7 +73,8 @@ async function survey(store: Store, server: Http, rows: FileRow[], wanted: FileF
     const form = row.isLocal ? (held === wanted ? null : wanted) : held;
     if (form)
       jobs.push({ direction: row.isLocal ? 'up' : 'down', row, form, remote: stateOf(form) });
-    if (row.onServer !== (held ?? 'absent')) changed.push([row.file.id, held ?? 'absent']);
+    if (row.problem || row.onServer !== (held ?? 'absent'))
+      changed.push([row.file.id, held ?? 'absent']);
   }
 
   if (changed.length > 0) {
@@ -73,7 +82,8 @@ async function survey(store: Store, server: Http, rows: FileRow[], wanted: FileF
       await tx.runBulk(
         changed,
         (values) =>
-          sql`UPDATE files SET on_server = column2 FROM (VALUES ${values}) WHERE id = column1`,
+          sql`UPDATE files SET on_server = column2, problem = NULL
+            FROM (VALUES ${values}) WHERE id = column1`,
       );
       tx.announce('files');
     });

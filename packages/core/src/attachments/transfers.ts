@@ -2,12 +2,15 @@ import { inWorkers } from '@shn/crypto';
 import { createNanoEvents } from 'nanoevents';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Account } from '../account/account';
+import { finishConversion } from '../encryption/conversion';
+import { reportIncident } from '../encryption/incidents';
+import { readKeyState } from '../encryption/key-state';
+import type { Keychain } from '../encryption/keychain';
 import { CoreError, hasCode } from '../errors';
 import type { Ports, Stop } from '../ports';
 import type { Http } from '../server/http';
 import { explainDiskFull, type Store } from '../store/store';
 import { SharedRun } from '../sync/shared-run';
-import { forgetWhatServerHolds } from './file-rows';
 import { PartSize } from './part-size';
 import { planTransfers, type Job } from './plan';
 import { download, upload } from './transfer';
@@ -28,6 +31,7 @@ export class Transfers {
   private readonly passes = new SharedRun(() => this.pass());
   private readonly partSize: PartSize;
   private firstNoteId: string | null = null;
+  /** A backup can lack files that came after its last note, and then no cursor gives it away. */
   private hasCheckedEverything = false;
   /** Something may have become more urgent, so the queue is to be made afresh. */
   private isPlanStale = false;
@@ -36,11 +40,13 @@ export class Transfers {
   constructor(
     private readonly store: Store,
     private readonly account: Account,
+    private readonly keychain: Keychain,
     private readonly ports: Ports,
   ) {
     this.partSize = new PartSize(ports.clock);
     store.onChange(({ topics }) => {
       if (topics.has('account')) this.cancel();
+      if (topics.has('encryption')) this.isPlanStale = true;
     });
   }
 
@@ -68,8 +74,8 @@ export class Transfers {
     try {
       const server = await this.account.authorised();
       if (!(await this.ports.network.isOnline())) throw new CoreError('offline');
-      await this.checkEverythingOnce();
       while (await this.workThroughPlan(server));
+      await finishConversion({ store: this.store, server, keychain: this.keychain });
       this.update({ remaining: 0, error: null });
     } catch (error) {
       this.update({
@@ -80,16 +86,15 @@ export class Transfers {
     }
   }
 
-  /** A backup can lack files that came after its last note, and then no cursor gives it away. */
-  private async checkEverythingOnce(): Promise<void> {
-    if (!this.hasCheckedEverything) await this.store.write(forgetWhatServerHolds);
-    this.hasCheckedEverything = true;
-  }
-
   /** Resolves to whether there may be more to do. */
   private async workThroughPlan(server: Http): Promise<boolean> {
     this.isPlanStale = false;
-    const jobs = await planTransfers(this.store, server, 'plain', this.firstNoteId);
+    const jobs = await planTransfers(this.store, server, {
+      wanted: (await this.keychain.current()).outgoing?.fileForm ?? null,
+      firstNoteId: this.firstNoteId,
+      checksEverything: !this.hasCheckedEverything,
+    });
+    this.hasCheckedEverything = true;
     this.update({ remaining: jobs.length });
 
     const failures: unknown[] = [];
@@ -126,7 +131,7 @@ export class Transfers {
       await this.finish(file.id, isUpload ? sql`on_server = ${job.form}` : sql`is_local = 1`);
     } catch (error) {
       if (!hasCode(error, 'too-large', 'file-damaged')) throw error;
-      if (!isUpload) await ports.files.remove(name);
+      if (!isUpload) await this.discardDownload(file.id, name);
       await this.finish(
         file.id,
         sql`problem = ${error.code === 'too-large' ? 'too-large' : 'damaged'}`,
@@ -135,6 +140,13 @@ export class Transfers {
       const { [file.id]: finished, ...moved } = this.activity.moved;
       this.update({ moved });
     }
+  }
+
+  private async discardDownload(id: string, name: string): Promise<void> {
+    await this.ports.files.remove(name);
+    await this.store.write(async (tx) => {
+      if ((await readKeyState(tx)).isRequired) await reportIncident(tx, 'damaged-file', [id]);
+    });
   }
 
   private async finish(id: string, outcome: Sql): Promise<void> {

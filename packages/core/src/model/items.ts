@@ -9,11 +9,17 @@ export type Content<Type extends ItemType = ItemType> = {
 /** One version of an item, with what sync knows about it. */
 export type Version<Type extends ItemType = ItemType> = Content<Type> & {
   lineage: Lineage;
+  /** Higher than that of every version that it builds on. */
+  generation: number;
   /** The server's revision that this version is, or is based on. 0 if there is none. */
   revision: number;
   writtenAt: string;
   /** When the server accepted `revision`, by its own clock. */
   storedAt: string | null;
+  /** The master key under which the server holds `revision`, if it is sealed. */
+  keyId: string | null;
+  /** A sealed note's own key, wrapped by that master key. */
+  noteKey: string | null;
 };
 
 const FILING_PREFIX = 'filing-';

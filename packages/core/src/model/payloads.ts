@@ -10,6 +10,9 @@ const flag = z.boolean().default(false);
 const time = z.iso.datetime();
 const optionalTime = time.nullable().default(null);
 
+/** While it equals `deletedAt`, the item stays in Trash until the user removes it. */
+const heldSince = time.optional();
+
 const fileSchema = z.looseObject({
   id: z.string().regex(/^[0-9a-z][0-9a-z-]{0,55}$/),
   filename: z.string(),
@@ -38,6 +41,7 @@ export const payloadSchemas = {
     /** The last edit. Moving or trashing a note leaves it alone. */
     updatedAt: time,
     deletedAt: optionalTime,
+    heldSince,
   }),
   /** Where one user keeps a note. It outlives the note, in case an edit brings that back. */
   filing: versioned.extend({
@@ -54,6 +58,7 @@ export const payloadSchemas = {
     sourceId: z.string().optional(),
     createdAt: time,
     deletedAt: optionalTime,
+    heldSince,
   }),
   tag: versioned.extend({ title: z.string(), group: optionalText }),
 };

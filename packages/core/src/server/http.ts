@@ -17,6 +17,7 @@ const PASSED_ON: CoreErrorCode[] = [
   'cursor-unknown',
   'email-taken',
   'offset-mismatch',
+  'keys-changed',
 ];
 /** A proxy may send these too, with a body of its own. */
 const BY_STATUS: Record<number, CoreErrorCode> = {

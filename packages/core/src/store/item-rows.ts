@@ -16,7 +16,8 @@ export function printPayload(payload: Payload | null): string | null {
 
 export async function loadVersions(db: Queries, ids: string[]): Promise<Map<string, Version>> {
   const rows = await db.all<ItemRow>(sql`
-    SELECT id, type, revision, lineage, written_at AS writtenAt, stored_at AS storedAt, payload
+    SELECT id, type, revision, lineage, generation, written_at AS writtenAt,
+      stored_at AS storedAt, key_id AS keyId, note_key AS noteKey, payload
     FROM items WHERE id IN ${setOf(ids)}`);
   return new Map(
     rows.map((row) => {
@@ -48,12 +49,14 @@ export async function loadPayload<Type extends ItemType>(
 
 export function saveVersions(db: Queries, versions: Version[]): Promise<void> {
   return db.runBulk(
-    versions.map(({ id, type, revision, lineage, writtenAt, storedAt, payload }) => [
-      ...[id, type, revision, JSON.stringify(lineage)],
-      ...[writtenAt, storedAt, printPayload(payload)],
+    versions.map(({ id, type, revision, lineage, generation, payload, ...version }) => [
+      ...[id, type, revision, JSON.stringify(lineage), generation],
+      ...[version.writtenAt, version.storedAt, version.keyId, version.noteKey],
+      printPayload(payload),
     ]),
     (values) => sql`
-      REPLACE INTO items (id, type, revision, lineage, written_at, stored_at, payload)
+      REPLACE INTO items
+        (id, type, revision, lineage, generation, written_at, stored_at, key_id, note_key, payload)
       VALUES ${values}`,
   );
 }

@@ -10,8 +10,11 @@ const MIGRATIONS = [
     type TEXT NOT NULL,
     revision INTEGER NOT NULL,
     lineage TEXT NOT NULL,
+    generation INTEGER NOT NULL,
     written_at TEXT NOT NULL,
     stored_at TEXT,
+    key_id TEXT,
+    note_key TEXT,
     payload TEXT
   );
   -- Items whose current version the server has not confirmed, in the order to send them.
@@ -23,8 +26,15 @@ const MIGRATIONS = [
   -- For items in the outbox, earlier versions that the server has or may have: bases for merging.
   CREATE TABLE bases (item_id TEXT NOT NULL, write_id TEXT NOT NULL, payload TEXT);
   CREATE INDEX bases_by_item ON bases (item_id);
-  -- Items from the server that this app cannot read, exactly as they came.
-  CREATE TABLE set_aside (item_id TEXT PRIMARY KEY, problem TEXT NOT NULL, item TEXT NOT NULL);
+  -- Items from the server that this app cannot read or trust, exactly as they came.
+  CREATE TABLE set_aside (
+    item_id TEXT PRIMARY KEY,
+    problem TEXT NOT NULL,
+    -- When it was written, if it is a note that is not deleted.
+    note_updated_at TEXT,
+    item TEXT NOT NULL
+  );
+  CREATE INDEX set_aside_by_problem ON set_aside (problem, note_updated_at);
 
   -- What stays on this device.
   CREATE TABLE device (key TEXT PRIMARY KEY, value TEXT NOT NULL);

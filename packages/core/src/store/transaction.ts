@@ -10,7 +10,7 @@ import { project } from './projections';
 import { Queries, setOf } from './sql';
 
 /** What a listener may care about: a type of item, or a part of the device's own state. */
-export type Topic = ItemType | 'sync' | 'settings' | 'account' | 'files';
+export type Topic = ItemType | 'sync' | 'settings' | 'account' | 'files' | 'encryption';
 
 /** What one commit changed. */
 export interface Change {
@@ -55,8 +55,11 @@ export class Transaction extends Queries {
     return {
       ...content,
       lineage: extendLineage(this.nextWriteId(), ...parents.map(({ lineage }) => lineage)),
+      generation: Math.max(0, ...parents.map(({ generation }) => generation)) + 1,
       revision: parents[0]?.revision ?? 0,
       storedAt: parents[0]?.storedAt ?? null,
+      keyId: parents[0]?.keyId ?? null,
+      noteKey: parents[0]?.noteKey ?? null,
       writtenAt: this.now,
     };
   }
@@ -102,6 +105,7 @@ export class Transaction extends Queries {
       'settings',
       'account',
       'files',
+      'encryption',
     ] as const) {
       this.announce(topic);
     }

@@ -16,11 +16,16 @@ export async function readCursor(db: Queries): Promise<string> {
   return (await stored.get(db)) ?? '';
 }
 
-/** Call first in the transaction that takes in an answer: both commit, or neither. */
-export async function advanceCursor(tx: Transaction, from: string, to: string): Promise<void> {
+/** Call first in a transaction that takes in the answer to a request made with `cursor`. */
+export async function checkAnswerIsCurrent(tx: Transaction, cursor: string): Promise<void> {
   // An answer that arrives after signing out must not refill a device that was just erased.
   if (!(await connection.get(tx))) throw new CoreError('not-connected');
-  if ((await readCursor(tx)) !== from) throw new CursorMoved();
+  if ((await readCursor(tx)) !== cursor) throw new CursorMoved();
+}
+
+/** Moves the cursor in the transaction that takes in an answer: both commit, or neither. */
+export async function advanceCursor(tx: Transaction, from: string, to: string): Promise<void> {
+  await checkAnswerIsCurrent(tx, from);
   await stored.set(tx, to);
 }
 
@@ -30,7 +35,7 @@ export async function advanceCursor(tx: Transaction, from: string, to: string): 
  */
 export async function startOver(tx: Transaction): Promise<void> {
   await stored.set(tx, '');
-  await tx.run(sql`UPDATE items SET revision = 0, stored_at = NULL`);
+  await tx.run(sql`UPDATE items SET revision = 0, stored_at = NULL, key_id = NULL`);
   await tx.run(sql`UPDATE outbox SET problem = NULL`);
   await tx.run(sql`DELETE FROM set_aside`);
   await offerAgain(tx, 'everything');

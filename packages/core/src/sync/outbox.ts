@@ -16,7 +16,7 @@ export interface Base {
 }
 
 /** What the server holds of an item. */
-export type Receipt = Pick<Version, 'id' | 'revision' | 'storedAt'>;
+export type Receipt = Pick<Version, 'id' | 'revision' | 'storedAt' | 'keyId' | 'noteKey'>;
 
 /** Roughly what an item takes on the wire besides its payload. */
 const ENVELOPE_BYTES = 250;
@@ -85,9 +85,15 @@ export async function rebase(tx: Transaction, onServer: Version[]): Promise<void
 
 export function recordReceipts(tx: Transaction, receipts: Receipt[]): Promise<void> {
   return tx.runBulk(
-    receipts.map(({ id, revision, storedAt }) => [id, revision, storedAt]),
+    receipts.map(({ id, revision, storedAt, keyId, noteKey }) => [
+      id,
+      revision,
+      storedAt,
+      keyId,
+      noteKey,
+    ]),
     (values) => sql`
-      UPDATE items SET revision = column2, stored_at = column3
+      UPDATE items SET revision = column2, stored_at = column3, key_id = column4, note_key = column5
       FROM (VALUES ${values}) WHERE id = column1`,
   );
 }
@@ -102,8 +108,9 @@ export async function markRefused(
   tx.announce('sync');
 }
 
-/** Queues versions that came from the server but that it no longer has. */
+/** Queues versions that came from the server but that it no longer has, or has in another form. */
 export async function offerAgain(tx: Transaction, ids: string[] | 'everything'): Promise<void> {
+  if (ids.length === 0) return;
   const filter = ids === 'everything' ? sql`` : sql`WHERE id IN ${setOf(ids)}`;
   await tx.run(
     sql`INSERT OR IGNORE INTO outbox (item_id, was_sent) SELECT id, 1 FROM items ${filter}`,

@@ -1,10 +1,11 @@
 import { deltaSchema } from '@shn/protocol';
-import { advanceCursor, readCursor } from './cursor';
+import { decode } from './codec';
+import { advanceCursor, checkAnswerIsCurrent, readCursor } from './cursor';
 import { reconcile } from './reconcile';
 import type { SyncRun } from './run';
 
 /** Takes in everything new from the server. Returns the server's time. */
-export async function pull({ store, server, report }: SyncRun): Promise<Date> {
+export async function pull({ store, server, account, keychain, report }: SyncRun): Promise<Date> {
   const fetchPage = (cursor: string) => {
     const page = server.json('/items/delta', deltaSchema, { query: { cursor } });
     // It may fail while the page before it is being stored; the loop meets the error in its turn.
@@ -17,10 +18,14 @@ export async function pull({ store, server, report }: SyncRun): Promise<Date> {
   for (let done = 0; ;) {
     const page = await next;
     if (page.hasMore) next = fetchPage(page.cursor);
+    const keys = await keychain.review(account, page.keyring, (tx) =>
+      checkAnswerIsCurrent(tx, cursor),
+    );
     if (page.cursor !== cursor) {
+      const incoming = await decode(page.items, keys);
       await store.write(async (tx) => {
         await advanceCursor(tx, cursor, page.cursor);
-        await reconcile(tx, page.items);
+        await reconcile(tx, incoming, keys);
       });
     }
     if (!page.hasMore) return new Date(page.serverTime);

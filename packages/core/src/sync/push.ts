@@ -17,7 +17,12 @@ import {
 import type { SyncRun } from './run';
 
 /** Sends the outbox. Stops at `behind` when the server has versions that must be merged first. */
-export async function push({ store, server, report }: SyncRun): Promise<'done' | 'behind'> {
+export async function push({
+  store,
+  server,
+  keychain,
+  report,
+}: SyncRun): Promise<'done' | 'behind'> {
   const total = await store.read(countSendable);
   if (total === 0) return 'done';
   let maxBytes = LIMITS.batchBytes;
@@ -30,9 +35,14 @@ export async function push({ store, server, report }: SyncRun): Promise<'done' |
     const [first, second] = batch;
     if (!first) return 'done';
 
+    // Read for each batch, so that none leaves in the clear once encryption is turned on.
+    const keys = await keychain.current();
+    if (!keys.outgoing || keys.state.needsPublishing) return 'behind';
+    const outgoing = await encode(batch, keys);
+
     let answer: BatchResult;
     try {
-      const json = { cursor, items: batch.map(encode) };
+      const json = { cursor, items: outgoing.map(({ item }) => item) };
       answer = await server.json('/items/batch', batchResultSchema, { method: 'POST', json });
     } catch (error) {
       if (!hasCode(error, 'too-large', 'invalid-request')) throw error;
@@ -44,7 +54,11 @@ export async function push({ store, server, report }: SyncRun): Promise<'done' |
 
     await store.write(async (tx) => {
       await advanceCursor(tx, cursor, answer.cursor);
-      await takeResults(tx, batch, answer);
+      await takeResults(
+        tx,
+        outgoing.map(({ version }) => version),
+        answer,
+      );
     });
     if (answer.results.some(({ status }) => status === 'conflict')) return 'behind';
     done += batch.length;

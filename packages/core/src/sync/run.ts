@@ -1,9 +1,14 @@
+import { convertAgain, finishConversion, queueConversion } from '../encryption/conversion';
+import type { Keychain } from '../encryption/keychain';
+import { publish } from '../encryption/server-keyring';
+import { distrustServerTime } from '../encryption/trash-expiry';
 import { hasCode } from '../errors';
 import type { Http } from '../server/http';
 import type { Store } from '../store/store';
 import { CursorMoved, startOver } from './cursor';
 import { pull } from './pull';
 import { push } from './push';
+import { reopenLocked } from './reopen';
 
 export interface Progress {
   done: number;
@@ -13,6 +18,9 @@ export interface Progress {
 export interface SyncRun {
   store: Store;
   server: Http;
+  /** The server and email address, as the user gave them. */
+  account: string;
+  keychain: Keychain;
   /** Hears of work that takes more than one request. */
   report: (progress: Progress) => void;
   /** Runs once the device is up to date; what it writes is sent in the same run. */
@@ -24,13 +32,41 @@ const MAX_ROUNDS = 20;
 
 /** Pulls and pushes until device and server agree. Safe to cut short at any point. */
 export async function runSync(run: SyncRun): Promise<void> {
-  for (let round = 0; round < MAX_ROUNDS; round++) {
+  const { store, keychain } = run;
+  const outcome = await inRounds(run, async () => {
+    const serverTime = await pull(run);
+    const keys = await keychain.current();
+    const { mode, state, outgoing } = keys;
+    await reopenLocked(store, keys);
+    if (state.needsPublishing && state.trusted) await publish(run, state, state.trusted);
+    if (!outgoing) return 'held';
+
+    await run.tidyUp(
+      mode === 'on' ? await store.write((tx) => distrustServerTime(tx, serverTime)) : serverTime,
+    );
+    if (state.isConverting) await store.write((tx) => queueConversion(tx, outgoing));
+    return push(run);
+  });
+  if (outcome === 'done') await finishConversion(run);
+}
+
+/** Repeats `round`, which starts with a pull, for as long as it turns out to be behind the server. */
+export async function inRounds<Result>(
+  { store, account }: SyncRun,
+  round: () => Promise<Result | 'behind'>,
+): Promise<Result | 'behind'> {
+  for (let count = 0; count < MAX_ROUNDS; count++) {
     try {
-      await run.tidyUp(await pull(run));
-      if ((await push(run)) === 'done') return;
+      const result = await round();
+      if (result !== 'behind') return result;
     } catch (error) {
-      if (hasCode(error, 'cursor-unknown')) await run.store.write(startOver);
-      else if (!(error instanceof CursorMoved)) throw error;
+      if (error instanceof CursorMoved || hasCode(error, 'keys-changed')) continue;
+      if (!hasCode(error, 'cursor-unknown')) throw error;
+      await store.write(async (tx) => {
+        await startOver(tx);
+        await convertAgain(tx, account);
+      });
     }
   }
+  return 'behind';
 }

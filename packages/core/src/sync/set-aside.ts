@@ -2,7 +2,7 @@ import type { Item } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { setOf, type Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
-import { decode, type ReadProblem } from './codec';
+import type { ReadProblem } from './codec';
 import type { SendProblem } from './outbox';
 
 export interface SetAsideItem {
@@ -15,7 +15,7 @@ export interface SyncProblem {
   id: string;
   /** Null unless it is a note that this device has a version of. */
   title: string | null;
-  problem: ReadProblem | SendProblem;
+  problem: Extract<ReadProblem, 'newer-version' | 'unreadable'> | SendProblem;
 }
 
 /** Forgets what was set aside under `ids`, whose newer versions have come, and keeps `items`. */
@@ -26,24 +26,46 @@ export async function replaceSetAside(
 ): Promise<void> {
   await tx.run(sql`DELETE FROM set_aside WHERE item_id IN ${setOf(ids)}`);
   await tx.runBulk(
-    items.map(({ item, problem }) => [item.id, problem, JSON.stringify(item)]),
+    items.map(({ item, problem }) => [
+      item.id,
+      problem,
+      item.type === 'note' && !item.deleted ? item.updatedAt : null,
+      JSON.stringify(item),
+    ]),
     (values) => sql`REPLACE INTO set_aside VALUES ${values}`,
   );
   tx.announce('sync');
 }
 
-/** Items that an earlier version of the app set aside and this one can read. */
-export async function findNowReadable(db: Queries): Promise<Item[]> {
-  const stored = await db.column<string>(sql`SELECT item FROM set_aside`);
-  return stored
-    .map((json) => JSON.parse(json) as Item)
-    .filter((item) => typeof decode(item) !== 'string');
+/** In the order of their ids, from after the one given. */
+export async function loadSetAside(
+  db: Queries,
+  problems: ReadProblem[],
+  after = '',
+  limit = -1,
+): Promise<Item[]> {
+  const stored = await db.column<string>(sql`
+    SELECT item FROM set_aside WHERE +problem IN ${setOf(problems)} AND item_id > ${after}
+    ORDER BY item_id LIMIT ${limit}`);
+  return stored.map((json) => JSON.parse(json) as Item);
 }
 
+/** The ids of those of `items` that are still set aside in that very version. */
+export async function findStillSetAside(db: Queries, items: Item[]): Promise<Set<string>> {
+  const rows = await db.all<{ id: string; writeId: string }>(sql`
+    SELECT item_id AS id, item ->> '$.lineage[0]' AS writeId FROM set_aside
+    WHERE item_id IN ${setOf(items.map(({ id }) => id))}`);
+  const writeIds = new Map(items.map(({ id, lineage }) => [id, lineage[0]]));
+  return new Set(
+    rows.filter(({ id, writeId }) => writeIds.get(id) === writeId).map(({ id }) => id),
+  );
+}
+
+/** Encryption reports on its own what it holds back. */
 export function listProblems(db: Queries): Promise<SyncProblem[]> {
   return db.all(sql`
     SELECT item_id AS id, title, problem FROM (
-      SELECT item_id, problem FROM set_aside
+      SELECT item_id, problem FROM set_aside WHERE problem IN ('newer-version', 'unreadable')
       UNION ALL SELECT item_id, problem FROM outbox WHERE problem IS NOT NULL
-    ) LEFT JOIN notes ON notes.id = item_id`);
+    ) LEFT JOIN notes ON notes.id = item_id ORDER BY item_id`);
 }

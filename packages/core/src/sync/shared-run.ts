@@ -15,4 +15,9 @@ export class SharedRun {
     });
     return this.waiting;
   }
+
+  /** Runs other work that must not overlap with a run. */
+  between<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.turn.runExclusive(work);
+  }
 }

@@ -4,15 +4,16 @@ import sql from 'sql-template-tag';
 import type { Account } from '../account/account';
 import { countUnsentFiles } from '../attachments/file-rows';
 import type { Transfers } from '../attachments/transfers';
+import type { Keychain } from '../encryption/keychain';
 import { CoreError, hasCode } from '../errors';
 import type { Ports, Stop } from '../ports';
 import type { Http } from '../server/http';
 import { DeviceValue } from '../store/device-value';
 import type { Store } from '../store/store';
 import type { Trash } from '../trash/trash';
-import { reconcile } from './reconcile';
-import { runSync, type Progress } from './run';
-import { findNowReadable, listProblems, type SyncProblem } from './set-aside';
+import { reopen } from './reopen';
+import { runSync, type Progress, type SyncRun } from './run';
+import { listProblems, type SyncProblem } from './set-aside';
 import { SharedRun } from './shared-run';
 
 export interface SyncActivity {
@@ -44,6 +45,7 @@ export class Sync {
     private readonly store: Store,
     private readonly account: Account,
     private readonly trash: Trash,
+    private readonly keychain: Keychain,
     private readonly transfers: Transfers,
     private readonly ports: Ports,
   ) {}
@@ -73,19 +75,35 @@ export class Sync {
     await this.transfers.run();
   }
 
+  /** For changes of key, which talk to the server while no sync does. With no server, `run` is null. */
+  between<Result>(work: (run: SyncRun | null) => Promise<Result>): Promise<Result> {
+    return this.runs.between(async () => {
+      if (!(await this.account.get())) return work(null);
+      const run = await this.prepare(await this.account.authorised());
+      return work({ ...run, report: () => undefined });
+    });
+  }
+
+  private async prepare(server: Http): Promise<SyncRun> {
+    if (!(await this.ports.network.isOnline())) throw new CoreError('offline');
+    return {
+      store: this.store,
+      server,
+      account: `${server.url} ${(await this.account.get())?.email.toLowerCase()}`,
+      keychain: this.keychain,
+      report: (progress) => this.update({ progress }),
+      tidyUp: (serverTime) => this.trash.purgeByServerTime(serverTime),
+    };
+  }
+
   private async run(): Promise<void> {
     let server: Http | undefined;
     try {
       server = await this.account.authorised();
-      if (!(await this.ports.network.isOnline())) throw new CoreError('offline');
+      const run = await this.prepare(server);
       this.update({ isRunning: true });
       await this.retryProblemsOnce();
-      await runSync({
-        store: this.store,
-        server,
-        report: (progress) => this.update({ progress }),
-        tidyUp: (serverTime) => this.trash.purgeByServerTime(serverTime),
-      });
+      await runSync(run);
       await this.store.write(async (tx) => {
         await lastSyncAt.set(tx, tx.now);
         tx.announce('sync');
@@ -102,10 +120,13 @@ export class Sync {
   /** The app or the server may have been updated since an item was stepped over. */
   private async retryProblemsOnce(): Promise<void> {
     if (this.hasRetriedProblems) return;
-    await this.store.write(async (tx) => {
-      await tx.run(sql`UPDATE outbox SET problem = NULL WHERE problem IS NOT NULL`);
-      await reconcile(tx, await findNowReadable(tx));
-    });
+    await this.store.write((tx) =>
+      tx.run(sql`UPDATE outbox SET problem = NULL WHERE problem IS NOT NULL`),
+    );
+    const keys = await this.keychain.current();
+    if (keys.mode !== 'locked') {
+      await reopen(this.store, keys, ['newer-version', 'unreadable', 'locked']);
+    }
     this.hasRetriedProblems = true;
   }
 

@@ -1,0 +1,60 @@
+import { parseResourceId, resourceIdOf, type FileForm } from '@shn/protocol';
+import type { Context } from '../context';
+import type { Db } from '../database/schema';
+import { scrubDatabase } from '../database/scrub';
+import { FileStore } from '../resources/file-store';
+import { readKeyring } from './keyring';
+
+/** Removes what a conversion has left behind: files in the old form, and the remains of old rows. */
+export async function sweep({ db, filesFolder }: Context, userId: string): Promise<void> {
+  const keyring = await readKeyring(db, userId);
+  if (!keyring) return;
+  await removeOldForms(
+    db,
+    userId,
+    new FileStore(filesFolder, userId),
+    keyring.isOn ? 'sealed' : 'plain',
+  );
+
+  const { needs_scrub } = await db
+    .selectFrom('users')
+    .select('needs_scrub')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (!needs_scrub) return;
+  await scrubDatabase(db);
+  if (await holdsItemsNotUnder(db, userId, keyring.isOn ? keyring.keyId : null)) return;
+  await db.updateTable('users').set({ needs_scrub: 0 }).where('id', '=', userId).execute();
+}
+
+/** Spares only the sole complete copy of a file that a note uses. */
+async function removeOldForms(db: Db, userId: string, files: FileStore, wanted: FileForm) {
+  const lists = await db
+    .selectFrom('items')
+    .select('file_ids')
+    .where('owner_id', '=', userId)
+    .where('file_ids', 'is not', null)
+    .execute();
+  const used = new Set(lists.flatMap(({ file_ids }) => JSON.parse(file_ids ?? '[]') as string[]));
+  const isComplete = async (id: string) => (await files.state(id)).complete;
+
+  for (const id of await files.list()) {
+    const { fileId, form } = parseResourceId(id);
+    if (form === wanted) continue;
+    const isNeeded =
+      used.has(fileId) &&
+      (await isComplete(id)) &&
+      !(await isComplete(resourceIdOf(fileId, wanted)));
+    if (!isNeeded) await files.remove(id);
+  }
+}
+
+async function holdsItemsNotUnder(db: Db, userId: string, keyId: string | null): Promise<boolean> {
+  const keys = await db
+    .selectFrom('items')
+    .select('key_id')
+    .distinct()
+    .where('owner_id', '=', userId)
+    .execute();
+  return keys.some(({ key_id }) => key_id !== keyId);
+}

@@ -1,0 +1,196 @@
+import { hasSoundRounds, unwrapWithPassword, unwrapWithRecoveryKey, Vault } from '@shn/crypto';
+import { wrapWithNewRecoveryKey, wrapWithPassword, type MasterKey } from '@shn/crypto';
+import type { Keyring } from '@shn/protocol';
+import { CoreError } from '../errors';
+import type { Ports } from '../ports';
+import { loadVersions } from '../store/item-rows';
+import type { Store } from '../store/store';
+import { reopen, reopenLocked } from '../sync/reopen';
+import { loadSetAside, replaceSetAside } from '../sync/set-aside';
+import type { Sync } from '../sync/sync';
+import { clearIncidents } from './incidents';
+import { KeyChanges } from './key-changes';
+import { agreeingOn, trusting } from './key-state';
+import type { Keychain } from './keychain';
+import { describeEncryption, listLockedNotes } from './status';
+import type { EncryptionStatus, LockedNote } from './status';
+import { overwrite } from './suspects';
+
+/**
+ * End-to-end encryption, as its user sees it. Each call settles the keys and returns; sync then
+ * converts what the server holds. Wherever a `secret` is asked for, the recovery key does as well
+ * as the password. The status changes with the topics `encryption`, `sync` and `files`.
+ */
+export class Encryption {
+  private readonly changes: KeyChanges;
+
+  constructor(
+    private readonly store: Store,
+    private readonly keychain: Keychain,
+    sync: Sync,
+    private readonly ports: Ports,
+  ) {
+    this.changes = new KeyChanges(keychain, sync);
+  }
+
+  async status(): Promise<EncryptionStatus> {
+    const keys = await this.keychain.current();
+    return this.store.read((db) => describeEncryption(db, keys));
+  }
+
+  /** Most recently written first. */
+  listLockedNotes({ offset = 0, limit = -1 } = {}): Promise<LockedNote[]> {
+    return this.store.read((db) => listLockedNotes(db, offset, limit));
+  }
+
+  /** Returns the recovery key, which is kept nowhere. Works offline, and with no server. */
+  async enable(password: string): Promise<string> {
+    checkPassword(password);
+    await this.changes.compareWithServer();
+    const { mode, state, vault: former } = await this.keychain.current();
+    if (mode !== 'off') throw new CoreError('already-encrypted');
+    // A new keyring would take the place of the only one that opens them.
+    if ((await this.status()).lockedNotes > 0) throw new CoreError('locked');
+
+    const { vault, recoveryKey } = await this.createVault(
+      password,
+      former ? { vault: former } : undefined,
+    );
+    const enabled = {
+      ...trusting(state, vault.keyring),
+      publishedSerial: null,
+      needsPublishing: true,
+    };
+    await this.changes.save(state, enabled);
+    await this.changes.compareWithServer();
+    if ((await this.keychain.current()).mode !== 'on') throw new CoreError('already-encrypted');
+    return recoveryKey;
+  }
+
+  /** Keeps the key on this device, and resolves once the locked notes that it holds are open. */
+  async unlock(secret: string): Promise<void> {
+    // The password may have been changed since the last sync.
+    await this.changes.fetchKeyring();
+    const { state } = await this.keychain.current();
+    const keyring = state.offered ?? state.trusted;
+    if (!keyring) throw new CoreError('not-encrypted');
+    const { keyId, raw } = await this.unwrap(keyring, secret);
+    const { crypto, keyStore } = this.ports;
+    if (!(await Vault.open(crypto, keyring, await crypto.importKey(raw))))
+      throw new CoreError('forged-key');
+
+    await keyStore.keep(keyId, raw);
+    await this.changes.save(state, state.offered ? agreeingOn(state, keyring) : state);
+    await reopenLocked(this.store, await this.keychain.current());
+  }
+
+  /** Wraps the same key anew, so other devices stay unlocked and the recovery key stays good. */
+  changePassword(secret: string, newPassword: string): Promise<void> {
+    return this.changes.make(async (vault) => {
+      checkPassword(newPassword);
+      const masterKey = await this.unwrap(vault.keyring, secret);
+      const password = await wrapWithPassword(this.ports.crypto, masterKey, newPassword);
+      return { vault: await vault.amend({ password }), result: undefined };
+    });
+  }
+
+  /** Returns a new recovery key, in place of the last. */
+  replaceRecoveryKey(secret: string): Promise<string> {
+    return this.changes.make(async (vault) => {
+      const masterKey = await this.unwrap(vault.keyring, secret);
+      const { recovery, recoveryKey } = await wrapWithNewRecoveryKey(this.ports.crypto, masterKey);
+      return { vault: await vault.amend({ recovery }), result: recoveryKey };
+    });
+  }
+
+  /** Moves everything to a new master key, and returns its recovery key. Other devices lock. */
+  reencrypt(password: string, newPassword: string = password): Promise<string> {
+    return this.changes.make(async (former) => {
+      checkPassword(newPassword);
+      const masterKey = await unwrapWithPassword(this.ports.crypto, former.keyring, password);
+      if (!masterKey) throw new CoreError('wrong-master-password');
+      const { vault, recoveryKey } = await this.createVault(newPassword, {
+        vault: former,
+        masterKey,
+      });
+      return { vault, result: recoveryKey };
+    });
+  }
+
+  /** Turns encryption off. Every other device asks its user before it sends anything in the clear. */
+  decrypt(secret: string): Promise<void> {
+    return this.changes.make(async (vault) => {
+      await this.unwrap(vault.keyring, secret);
+      return { vault: await vault.amend({ isOn: false }), result: undefined };
+    });
+  }
+
+  /** Answers yes to `decrypt-requested`. */
+  async confirmDecrypt(): Promise<void> {
+    const { mode, state } = await this.keychain.current();
+    if (mode === 'locked') throw new CoreError('locked');
+    if (mode !== 'decrypt-requested') return;
+    await this.changes.save(state, { ...state, isRequired: false, isConverting: true });
+    await reopenLocked(this.store, await this.keychain.current());
+  }
+
+  /** Answers no to `decrypt-requested`, which turns encryption on again for every device. */
+  keepEncrypted(): Promise<void> {
+    return this.changes.make(async (vault) => ({
+      vault: await vault.amend({ isOn: true }),
+      result: undefined,
+    }));
+  }
+
+  /** The user vouches for the items that came in the clear: they join the notes, and are sealed. */
+  async acceptUnverified(): Promise<void> {
+    await reopen(this.store, await this.requireOn(), ['unverified'], { trustsPlain: true });
+  }
+
+  /** Replaces the unverified items on the server with this device's versions, or deletes them. */
+  async discardUnverified(): Promise<void> {
+    await this.requireOn();
+    await this.store.write(async (tx) => {
+      const items = await loadSetAside(tx, ['unverified', 'tampered']);
+      const ids = items.map(({ id }) => id);
+      const local = await loadVersions(tx, ids);
+      await overwrite(
+        tx,
+        items.map((item) => ({ item, mine: local.get(item.id) })),
+      );
+      await replaceSetAside(tx, ids, []);
+    });
+  }
+
+  dismissIncidents(): Promise<void> {
+    return this.store.write(clearIncidents);
+  }
+
+  private async requireOn() {
+    const keys = await this.keychain.current();
+    if (keys.mode !== 'on')
+      throw new CoreError(keys.mode === 'locked' ? 'locked' : 'not-encrypted');
+    return keys;
+  }
+
+  /** The key is kept before any keyring names it, so that no crash leaves one without the other. */
+  private async createVault(password: string, former?: { vault: Vault; masterKey?: MasterKey }) {
+    const { crypto, clock, keyStore } = this.ports;
+    const created = await Vault.create(crypto, password, clock.now().toISOString(), former);
+    await keyStore.keep(created.masterKey.keyId, created.masterKey.raw);
+    return created;
+  }
+
+  private async unwrap(keyring: Keyring, secret: string): Promise<MasterKey> {
+    if (!hasSoundRounds(keyring)) throw new CoreError('weak-key');
+    const masterKey =
+      (await unwrapWithRecoveryKey(this.ports.crypto, keyring, secret)) ??
+      (await unwrapWithPassword(this.ports.crypto, keyring, secret));
+    if (!masterKey) throw new CoreError('wrong-master-password');
+    return masterKey;
+  }
+}
+
+function checkPassword(password: string): void {
+  if (!password) throw new CoreError('empty-password');
+}

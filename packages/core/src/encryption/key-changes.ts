@@ -1,0 +1,78 @@
+import type { Vault } from '@shn/crypto';
+import { CoreError, hasCode } from '../errors';
+import { pull } from '../sync/pull';
+import { inRounds, type SyncRun } from '../sync/run';
+import type { Sync } from '../sync/sync';
+import { trusting, type KeyState } from './key-state';
+import type { Keychain } from './keychain';
+import { fetchKeyring, publish } from './server-keyring';
+
+type Change<Result> = (current: Vault) => Promise<{ vault: Vault; result: Result }>;
+
+/** Carries the user's changes of key to the server, between runs of sync. */
+export class KeyChanges {
+  constructor(
+    private readonly keychain: Keychain,
+    private readonly sync: Sync,
+  ) {}
+
+  /** Stores a state that the user chose, and has the next sync come soon. */
+  save(before: KeyState, after: KeyState): Promise<void> {
+    return this.keychain.replace(before, after, (tx) => {
+      tx.change.isLocal = true;
+      return Promise.resolve();
+    });
+  }
+
+  /** Learns the server's keyring, if the server can be reached. */
+  fetchKeyring(): Promise<void> {
+    return this.ifReachable(fetchKeyring);
+  }
+
+  /** Learns the server's keyring, or gives it this device's, if the server can be reached. */
+  compareWithServer(): Promise<void> {
+    return this.ifReachable(async (run) => {
+      await pull(run);
+      const { state } = await this.keychain.current();
+      if (state.needsPublishing && state.trusted) await publish(run, state, state.trusted);
+    });
+  }
+
+  /**
+   * Replaces the keyring. With a server, the change counts only once that has accepted it: two
+   * devices could otherwise each believe in a password of their own.
+   */
+  make<Result>(change: Change<Result>): Promise<Result> {
+    return this.sync.between(async (run) => {
+      if (run) await inRounds(run, () => pull(run));
+      const { mode, vault: current } = await this.keychain.current();
+      if (mode === 'off') throw new CoreError('not-encrypted');
+      if (!current) throw new CoreError('locked');
+      const { vault, result } = await change(current);
+      const { keyring } = vault;
+
+      const commit = async () => {
+        if (run) await pull(run);
+        const { state, vault: latest } = await this.keychain.current();
+        if (latest?.keyring.secrets !== current.keyring.secrets) return 'overtaken';
+        const choice = { isRequired: keyring.isOn };
+        if (run) await publish(run, state, keyring, choice);
+        else
+          await this.save(state, { ...trusting(state, keyring), ...choice, needsPublishing: true });
+        return 'done';
+      };
+      if ((await (run ? inRounds(run, commit) : commit())) !== 'done')
+        throw new CoreError('keys-changed');
+      return result;
+    });
+  }
+
+  private async ifReachable(work: (run: SyncRun) => Promise<unknown>): Promise<void> {
+    try {
+      await this.sync.between(async (run) => run && inRounds(run, () => work(run)));
+    } catch (error) {
+      // The next sync does the same, and shows its failure.
+      if (!(error instanceof CoreError) || hasCode(error, 'storage-full')) throw error;
+    }
+  }
+}

@@ -1,0 +1,58 @@
+import type { Keyring } from '@shn/protocol';
+import { DeviceValue } from '../store/device-value';
+import type { Queries } from '../store/sql';
+
+/** What this device knows of its account's encryption. The keys themselves are in the key store. */
+export interface KeyState {
+  /** The newest keyring that this device has made or opened. */
+  trusted: Keyring | null;
+  /** One from the server that only the password can vouch for. */
+  offered: Keyring | null;
+  /** Set by any sign that encryption is on, and cleared only by the user: nothing may leave in the clear. */
+  isRequired: boolean;
+  /** The server and email address that the fields below are about. */
+  account: string | null;
+  /** The serial of the last trusted keyring that the server was seen to hold. */
+  publishedSerial: number | null;
+  /** The server lacks `trusted`. */
+  needsPublishing: boolean;
+  /** Items and files in an earlier form may still be on the server, with no foul play. */
+  isConverting: boolean;
+}
+
+const NEVER_ENCRYPTED: KeyState = {
+  trusted: null,
+  offered: null,
+  isRequired: false,
+  account: null,
+  publishedSerial: null,
+  needsPublishing: false,
+  isConverting: false,
+};
+
+const stored = new DeviceValue<KeyState>('keys');
+
+export async function readKeyState(db: Queries): Promise<KeyState> {
+  return (await stored.get(db)) ?? NEVER_ENCRYPTED;
+}
+
+export function writeKeyState(db: Queries, state: KeyState): Promise<void> {
+  return stored.set(db, state);
+}
+
+/** The state once `keyring` has proved authentic. */
+export function trusting(state: KeyState, keyring: Keyring): KeyState {
+  const changesForm = keyring.keyId !== state.trusted?.keyId || keyring.isOn !== state.trusted.isOn;
+  return {
+    ...state,
+    trusted: keyring,
+    offered: null,
+    isRequired: state.isRequired || keyring.isOn,
+    isConverting: state.isConverting || changesForm,
+  };
+}
+
+/** The state once the server is known to hold `keyring`, which is authentic. */
+export function agreeingOn(state: KeyState, keyring: Keyring): KeyState {
+  return { ...trusting(state, keyring), publishedSerial: keyring.serial, needsPublishing: false };
+}

@@ -1,0 +1,93 @@
+import { Vault } from '@shn/crypto';
+import type { FileForm, Keyring } from '@shn/protocol';
+import { dequal } from 'dequal';
+import { CoreError } from '../errors';
+import type { Ports } from '../ports';
+import type { Store } from '../store/store';
+import type { Transaction } from '../store/transaction';
+import { reportIncident } from './incidents';
+import { readKeyState, writeKeyState, type KeyState } from './key-state';
+import { forAccount, review } from './review';
+
+/**
+ * `decrypt-requested` means that another device has turned encryption off, and this one waits for
+ * its user to agree. Like `locked`, it sends nothing meanwhile.
+ */
+export type EncryptionMode = 'off' | 'on' | 'locked' | 'decrypt-requested';
+
+/** The device's keys at one moment. */
+export interface Keys {
+  mode: EncryptionMode;
+  state: KeyState;
+  /** The trusted keyring, if its master key is on this device. */
+  vault: Vault | null;
+  /** How things leave the device now. Null while nothing may. */
+  outgoing: { keyId: string | null; fileForm: FileForm } | null;
+}
+
+/** Holds the device's keys, and is the only writer of what it knows about them. */
+export class Keychain {
+  private lastOpened: Vault | null = null;
+
+  constructor(
+    private readonly store: Store,
+    private readonly ports: Pick<Ports, 'crypto' | 'keyStore'>,
+  ) {}
+
+  async current(): Promise<Keys> {
+    const state = await this.store.read(readKeyState);
+    const vault = await this.open(state.trusted);
+    if (!state.isRequired) {
+      return { mode: 'off', state, vault, outgoing: { keyId: null, fileForm: 'plain' } };
+    }
+    if (state.offered || !vault) return { mode: 'locked', state, vault: null, outgoing: null };
+    const { isOn, keyId } = vault.keyring;
+    return isOn
+      ? { mode: 'on', state, vault, outgoing: { keyId, fileForm: 'sealed' } }
+      : { mode: 'decrypt-requested', state, vault, outgoing: null };
+  }
+
+  /** Takes in the keyring that the server shows. `confirm` runs in the transaction, if there is one. */
+  async review(
+    account: string,
+    keyring: Keyring | undefined,
+    confirm: (tx: Transaction) => Promise<void>,
+  ): Promise<Keys> {
+    const before = await this.store.read(readKeyState);
+    const vault = await this.open(before.trusted);
+    const shown = { keyring, isAuthentic: (await this.open(keyring)) !== null };
+    const { state, incident } = review(forAccount(before, account), vault, shown);
+    if (incident || !dequal(state, before)) {
+      await this.replace(before, state, async (tx) => {
+        await confirm(tx);
+        if (incident) await reportIncident(tx, incident);
+      });
+    }
+    return this.current();
+  }
+
+  /** Refuses if the state is no longer `before`, since `after` was worked out from it. */
+  async replace(
+    before: KeyState,
+    after: KeyState,
+    along?: (tx: Transaction) => Promise<void>,
+  ): Promise<void> {
+    await this.store.write(async (tx) => {
+      await along?.(tx);
+      if (!dequal(await readKeyState(tx), before)) throw new CoreError('keys-changed');
+      await writeKeyState(tx, after);
+      tx.announce('encryption');
+    });
+    const former = before.trusted?.keyId;
+    if (former && former !== after.trusted?.keyId) await this.ports.keyStore.forget(former);
+  }
+
+  private async open(keyring: Keyring | null | undefined): Promise<Vault | null> {
+    if (!keyring) return null;
+    if (dequal(keyring, this.lastOpened?.keyring)) return this.lastOpened;
+    const master = await this.ports.keyStore.load(keyring.keyId);
+    const vault = master && (await Vault.open(this.ports.crypto, keyring, master));
+    this.lastOpened = vault ?? this.lastOpened;
+    return vault;
+  }
+}

@@ -1,0 +1,89 @@
+import type { Item } from '@shn/protocol';
+import { fromJsonBytes, openBox, sealBox, toJsonBytes, type Label } from './box';
+import { KEY_BYTES, type AesKey, type Primitives } from './primitives';
+import type { Vault } from './vault';
+
+const FORMAT = 'AES256GCM';
+
+/** An item's clear fields. Its cipher text opens beside exactly these and no others. */
+export type Header = Pick<
+  Item,
+  'id' | 'type' | 'lineage' | 'generation' | 'updatedAt' | 'deleted' | 'fileIds'
+>;
+
+export interface Sealed {
+  keyId: string;
+  cipherText: string;
+  /** A note's own key, wrapped by the master key. Other items are under the master key itself. */
+  noteKey: string | null;
+}
+
+export interface Opened {
+  /** Null in a tombstone. */
+  content: unknown;
+  noteKey: string | null;
+}
+
+export type OpenFailure = 'unknown-key' | 'unknown-format' | 'tampered';
+
+/** A note keeps `noteKey` if the present master key wraps it, and otherwise gets a new one. */
+export async function sealItem(
+  { primitives, master, keyring: { keyId } }: Vault,
+  header: Header,
+  content: unknown,
+  noteKey: string | null,
+): Promise<Sealed> {
+  const own =
+    header.type === 'note' ? await keyOfNote(primitives, master, header.id, noteKey) : null;
+  const box = await sealBox(
+    primitives,
+    own?.key ?? master,
+    labelOf(header, keyId),
+    toJsonBytes(content),
+  );
+  const cipherText = own ? `${FORMAT}:${own.wrapped}:${box}` : `${FORMAT}:${box}`;
+  return { keyId, cipherText, noteKey: own?.wrapped ?? null };
+}
+
+export async function openItem(
+  vault: Vault,
+  header: Header,
+  keyId: string,
+  cipherText: string,
+): Promise<Opened | OpenFailure> {
+  const { primitives } = vault;
+  const [format, first = '', second] = cipherText.split(':', 3);
+  if (format !== FORMAT) return 'unknown-format';
+  const master = await vault.findKey(keyId);
+  if (!master) return 'unknown-key';
+
+  const [noteKey, box] = second === undefined ? [null, first] : [first, second];
+  const key = noteKey === null ? master : await unwrap(primitives, master, header.id, noteKey);
+  const plain = key && (await openBox(primitives, key, labelOf(header, keyId), box));
+  return plain ? { content: fromJsonBytes(plain), noteKey } : 'tampered';
+}
+
+async function keyOfNote(
+  primitives: Primitives,
+  master: AesKey,
+  id: string,
+  wrapped: string | null,
+) {
+  const key = wrapped && (await unwrap(primitives, master, id, wrapped));
+  if (key) return { key, wrapped };
+  const raw = primitives.randomBytes(KEY_BYTES);
+  return {
+    key: await primitives.importKey(raw),
+    wrapped: await sealBox(primitives, master, ['note-key', id], raw),
+  };
+}
+
+async function unwrap(primitives: Primitives, master: AesKey, id: string, wrapped: string) {
+  const raw = await openBox(primitives, master, ['note-key', id], wrapped);
+  return raw && primitives.importKey(raw);
+}
+
+function labelOf(header: Header, keyId: string): Label {
+  const { id, type, generation, lineage, updatedAt, deleted = false, fileIds = [] } = header;
+  return ['item', id, type, keyId, generation, lineage, updatedAt, deleted, fileIds];
+}
