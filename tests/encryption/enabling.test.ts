@@ -148,6 +148,24 @@ test.each(['/keyring', '/batch', '/sweep'])(
   },
 );
 
+test('an item that this version of the app cannot read is sealed like the rest', async () => {
+  const { server, phone, laptop } = await twoDevicesWithNote();
+  await (
+    await signedInApi(server)
+  )('PUT', '/items/future', itemWrite({ type: 'hologram' }));
+  await phone.core.encryption.enable(MASTER_PASSWORD);
+  await phone.restart();
+  await laptop.core.encryption.unlock(MASTER_PASSWORD);
+
+  await syncInTurn(phone, laptop);
+
+  expect(await server.keysInUse()).not.toContain(null);
+  for (const device of [phone, laptop]) {
+    expect(await device.encryptionStatus()).toMatchObject({ conversion: null, unverifiedItems: 0 });
+    expect((await device.core.sync.standing()).problems).toMatchObject([{ id: 'future' }]);
+  }
+});
+
 test('the server then refuses whatever is in the clear', async () => {
   const api = await signedInApi((await twoEncryptedDevices()).server);
   const answers = [

@@ -1,8 +1,11 @@
+import { sealItem } from '@shn/crypto';
+import { batchResultSchema } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { IS_LISTED } from '../attachments/file-rows';
 import type { Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
 import type { Progress, SyncRun } from '../sync/run';
+import { loadSetAside } from '../sync/set-aside';
 import { reportIncident } from './incidents';
 import { readKeyState, writeKeyState } from './key-state';
 import type { Keys } from './keychain';
@@ -19,6 +22,21 @@ export async function queueConversion(tx: Transaction, { keyId }: Outgoing): Pro
     INSERT OR IGNORE INTO outbox (item_id, was_sent)
     SELECT id, 1 FROM items WHERE key_id IS NOT ${keyId}`);
   tx.announce('sync');
+}
+
+/** Items that this app cannot read must not stay in the clear either: they are sealed as they are. */
+export async function sealSetAside(
+  { store, server }: SyncRun,
+  { mode, vault }: Keys,
+): Promise<void> {
+  if (mode !== 'on' || !vault) return;
+  const items = await store.read((db) => loadSetAside(db, ['newer-version', 'unreadable']));
+  for (const { content = null, ...header } of items) {
+    if (header.cipherText) continue;
+    const { keyId, cipherText } = await sealItem(vault, header, content, null);
+    const json = { items: [{ ...header, keyId, cipherText }] };
+    await server.json('/items/batch', batchResultSchema, { method: 'POST', json });
+  }
 }
 
 /** Counts items and files. Those that the server refuses, or has never had, are not waited for. */

@@ -23,7 +23,7 @@ export interface Incoming {
 }
 
 export interface DecodeOptions {
-  /** The user vouches for items that are in the clear. */
+  /** Takes items in the clear at their word, even with encryption on. */
   trustsPlain?: boolean;
 }
 

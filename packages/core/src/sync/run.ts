@@ -1,4 +1,9 @@
-import { convertAgain, finishConversion, queueConversion } from '../encryption/conversion';
+import {
+  convertAgain,
+  finishConversion,
+  queueConversion,
+  sealSetAside,
+} from '../encryption/conversion';
 import type { Keychain } from '../encryption/keychain';
 import { publish } from '../encryption/server-keyring';
 import { distrustServerTime } from '../encryption/trash-expiry';
@@ -44,7 +49,10 @@ export async function runSync(run: SyncRun): Promise<void> {
     await run.tidyUp(
       mode === 'on' ? await store.write((tx) => distrustServerTime(tx, serverTime)) : serverTime,
     );
-    if (state.isConverting) await store.write((tx) => queueConversion(tx, outgoing));
+    if (state.isConverting) {
+      await store.write((tx) => queueConversion(tx, outgoing));
+      await sealSetAside(run, keys);
+    }
     return push(run);
   });
   if (outcome === 'done') await finishConversion(run);

@@ -124,8 +124,10 @@ export class Sync {
       tx.run(sql`UPDATE outbox SET problem = NULL WHERE problem IS NOT NULL`),
     );
     const keys = await this.keychain.current();
-    if (keys.mode !== 'locked') {
-      await reopen(this.store, keys, ['newer-version', 'unreadable', 'locked']);
+    if (keys.outgoing) {
+      // These were trusted when they came, whether or not encryption has been turned on since.
+      await reopen(this.store, keys, ['newer-version', 'unreadable'], { trustsPlain: true });
+      await reopen(this.store, keys, ['locked']);
     }
     this.hasRetriedProblems = true;
   }
