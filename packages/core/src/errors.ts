@@ -13,7 +13,7 @@ const MESSAGES = {
   'storage-full': 'This device is out of storage space',
   'newer-data': 'These notes were stored by a newer version; update the app to open them',
   cancelled: 'Cancelled',
-  'unreadable-items': 'Some items cannot be read by this version, so an export would be incomplete',
+  'locked-notes': 'Some notes are locked; enter the master password before you export',
   'unsent-changes': 'Some changes have not reached the server yet',
 
   'empty-password': 'The master password cannot be empty',

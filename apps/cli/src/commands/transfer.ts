@@ -50,7 +50,7 @@ export function addTransferCommands(program: Command): void {
       withProfile(program, async (core) => {
         const { exportNotes, portableZips, writeWhole } = await loadTransfer();
         const scope = await scopeOf(core, flags);
-        const { notes, attachments } = await writeWhole(file, (sink) =>
+        const { notes, attachments, unreadable } = await writeWhole(file, (sink) =>
           exportNotes(core, {
             format: flags.as,
             scope,
@@ -60,6 +60,8 @@ export function addTransferCommands(program: Command): void {
           }),
         );
         showProgress('');
+        if (unreadable > 0)
+          console.error(`shn: Left out ${counted(unreadable, 'item')} that sync set aside`);
         print(`Exported ${counted(notes, 'note')} and ${counted(attachments, 'attachment')}`);
       }),
     );

@@ -24,12 +24,14 @@ export interface ExportOptions {
 export interface ExportSummary {
   notes: number;
   attachments: number;
+  /** Items from the server that this app cannot read or trust. They are left out: say so. */
+  unreadable: number;
 }
 
 const NOTES_AT_ONCE = 100;
 
 /**
- * Writes a zip of Markdown files, or a JEX. It rejects rather than leave anything out, and with
+ * Writes a zip of Markdown files, or a JEX. Rejects with `locked-notes`, `file-not-here`, or
  * `cancelled` on the signal; the caller must then discard what the sink has been given.
  */
 export async function exportNotes(
@@ -70,7 +72,7 @@ export async function exportNotes(
       },
     },
   );
-  return { notes: notesWritten, attachments: fileIds.size };
+  return { notes: notesWritten, attachments: fileIds.size, unreadable: selected.unreadable };
 }
 
 async function loadNotes(

@@ -25,10 +25,11 @@ export interface Selected {
   tags: PlainTag[];
   notes: SelectedNote[];
   outward: Map<string, string>;
+  unreadable: number;
 }
 
 export async function selectForExport(db: Queries, scope: ExportScope): Promise<Selected> {
-  if (scope.kind !== 'note') await requireNothingUnreadable(db);
+  const unreadable = await countUnreadable(db, scope);
   const notebooks = await notebooksIn(db, scope);
   const notebookIds = new Set(notebooks.map(({ id }) => id));
   const inScope =
@@ -61,6 +62,7 @@ export async function selectForExport(db: Queries, scope: ExportScope): Promise<
   const homeOf = (id: string | null) => (id && notebookIds.has(id) ? exported(id) : undefined);
   return {
     outward,
+    unreadable,
     tags: tags.map(({ title, group }) => ({ title, group: group ?? undefined })),
     notebooks: notebooks.map(({ id, title, parentId, deletedAt }) => ({
       id: exported(id),
@@ -89,8 +91,14 @@ async function notebooksIn(db: Queries, scope: ExportScope): Promise<NotebookRow
   return tree.filter(({ id }) => ids.has(id));
 }
 
-/** Which notebook an item belongs to cannot be told until it can be read. */
-async function requireNothingUnreadable(db: Queries): Promise<void> {
-  const count = await db.count(sql`SELECT count(*) FROM set_aside`);
-  if (count > 0) throw new CoreError('unreadable-items', { detail: `${count} in all` });
+/**
+ * Locked items stop an export, since the user can open them. Others that sync set aside, such as a
+ * forged one, must not stand in the way of a backup, and are reported. Which notebook either kind
+ * belongs to cannot be told.
+ */
+async function countUnreadable(db: Queries, scope: ExportScope): Promise<number> {
+  const inScope = scope.kind === 'note' ? sql`item_id = ${scope.id}` : sql`TRUE`;
+  const problems = await db.column<string>(sql`SELECT problem FROM set_aside WHERE ${inScope}`);
+  if (problems.includes('locked')) throw new CoreError('locked-notes');
+  return problems.length;
 }
