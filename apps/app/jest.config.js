@@ -22,6 +22,7 @@ module.exports = {
     '^expo-(sqlite|secure-store|file-system|network|crypto|document-picker|image-picker|print|sharing)$':
       '<rootDir>/tests/native/expo-$1.ts',
     '^react-native-quick-crypto$': '<rootDir>/tests/native/quick-crypto.ts',
+    '^react-native-zip-archive$': '<rootDir>/tests/native/zip-archive.ts',
     '^react-native-worklets$': 'react-native-worklets/lib/module/mock',
     '/PageWebView$': '<rootDir>/tests/native/PageWebView.tsx',
     '^ws$': require.resolve('ws'),

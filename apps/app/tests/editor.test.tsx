@@ -2,6 +2,7 @@ import type { Attachment, DrawingHost } from '@shn/editor/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { editorCalls } from './native/PageWebView';
 import { phone } from './native/phone';
 import { bridge, chooseFrom, press, startLocally, startNote } from './support/app';
@@ -27,7 +28,7 @@ const callTo = (method: string) =>
     return call.slice(1);
   });
 const inserted = async () => ((await callTo('insertAttachments')) as [[Attachment]])[0][0];
-const contentOf = (uri = '') => readFileSync(uri.replace('file://', ''), 'utf8');
+const contentOf = (uri = '') => readFileSync(fileURLToPath(uri), 'utf8');
 
 async function storedContent({ id }: Attachment) {
   const file = await bridge().resolve({ kind: 'id', id });
@@ -109,7 +110,7 @@ test("the PDF is made from the editor's page and shared under a safe name", asyn
 
   await waitFor(() => expect(phone.shared).toMatchObject([{ mimeType: 'application/pdf' }]));
   expect([phone.shared[0]?.uri.split('/').pop(), contentOf(phone.shared[0]?.uri)]).toEqual([
-    'Trip day 12.pdf',
+    encodeURI('Trip day 12.pdf'),
     '<p>Go</p>',
   ]);
 });

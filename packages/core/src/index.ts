@@ -20,6 +20,7 @@ export type { EncryptionMode } from './encryption/keychain';
 export { ratePassword, type PasswordStrength } from './encryption/password-strength';
 export type { EncryptionStatus, LockedNote } from './encryption/status';
 export { CoreError, hasCode, type CoreErrorCode } from './errors';
+export { localDate } from './model/dates';
 export { nameKey } from './model/names';
 export type { NoteText } from './model/text';
 export type { NoteFile, NotePayload } from './model/payloads';

@@ -1,4 +1,3 @@
-import { CoreError } from '@shn/core';
 import type { TFunction } from 'i18next';
 import { errors } from './en/errors';
 
@@ -6,6 +5,9 @@ const hasWording = (code: string): code is keyof typeof errors => code in errors
 
 /** What happened, that the notes are safe, and what to try. */
 export function describeError(t: TFunction, error: unknown): string {
-  if (error instanceof CoreError && hasWording(error.code)) return t(`errors.${error.code}`);
-  return t('errors.unexpected', { cause: error instanceof Error ? error.message : String(error) });
+  const { code = '', message = String(error) } = (error ?? {}) as {
+    code?: string;
+    message?: string;
+  };
+  return hasWording(code) ? t(`errors.${code}`) : t('errors.unexpected', { cause: message });
 }

@@ -1,5 +1,6 @@
 import type { NoteScope } from '@shn/core';
 import { LIMITS } from '@shn/protocol';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -42,6 +43,11 @@ function ListOfPlace({ place }: { place: Place }) {
         title={t('list.empty')}
         advice={t('list.emptyAdvice')}
         action={{ label: t('list.firstNote'), onPress: () => newNote('note') }}
+        alternative={
+          scope.kind === 'all'
+            ? { label: t('list.import'), onPress: () => router.push('/transfer') }
+            : undefined
+        }
       />
     ) : hasTrash ? (
       <View />

@@ -8,6 +8,7 @@ import { NoteEditor } from '../editor/NoteEditor';
 import type { EditorHandle } from '../editor/page/bridge';
 import { Presentation } from '../editor/Presentation';
 import { showAboutNote, type Place } from '../shell/places';
+import { useExportItem } from '../transfer/use-export-item';
 import { NoteBar } from './NoteBar';
 import { NoteHeading } from './NoteHeading';
 
@@ -19,6 +20,7 @@ interface Props {
 
 export function OpenNote({ note, draft, place }: Props): ReactNode {
   const [{ t }, { editorMode }, menu] = [useTranslation(), useSettings(), useMenu()];
+  const exportItem = useExportItem();
   const editor = useRef<EditorHandle>(null);
   const [overview, setOverview] = useState<Overview>();
   const [presented, setPresented] = useState<string | null>(null);
@@ -44,6 +46,7 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
       },
       { label: t('editor.present'), icon: 'present', run: () => setPresented(body) },
       { label: t('editor.pdf'), icon: 'pdf', run: () => editor.current?.preparePrint(title) },
+      exportItem({ kind: 'note', id: note.id }, title || t('note.untitled')),
       !note.deletedAt && {
         label: t('history.title'),
         icon: 'history',

@@ -5,6 +5,7 @@ import { useMenu, type MenuItem } from '../dialogs/menu';
 import { usePrompt } from '../dialogs/prompt';
 import { useDrawer } from '../shell/drawer';
 import { showList } from '../shell/places';
+import { useExportItem } from '../transfer/use-export-item';
 import { useTrashActions } from '../trash/use-trash-actions';
 
 interface Destination {
@@ -27,6 +28,7 @@ export interface NotebookActions {
 export function useNotebookActions(): NotebookActions {
   const [{ t }, { notebooks }, trash] = [useTranslation(), useCore(), useTrashActions()];
   const [prompt, menu, setDrawer] = [usePrompt(), useMenu(), useDrawer()];
+  const exportItem = useExportItem();
   const label = t('notebooks.name');
 
   const create: NotebookActions['create'] = (parentId) =>
@@ -87,6 +89,7 @@ export function useNotebookActions(): NotebookActions {
           choose: (to) => notebooks.move(id, to),
         }),
     },
+    exportItem({ kind: 'notebook', id }, title),
     {
       label: t('trash.put'),
       icon: 'trash',

@@ -44,3 +44,17 @@ export function openFiles(): Files {
     },
   };
 }
+
+/** Creates `file`, and fills it with what `write` sends. */
+export async function writeFile<Result>(
+  file: File,
+  write: (sink: (chunk: Bytes) => Promise<void>) => Promise<Result>,
+): Promise<Result> {
+  file.create({ intermediates: true });
+  const handle = file.open();
+  try {
+    return await write(async (chunk) => handle.writeBytes(chunk));
+  } finally {
+    handle.close();
+  }
+}

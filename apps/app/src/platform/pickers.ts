@@ -1,33 +1,31 @@
-import type { NewFile } from '@shn/core';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
-  type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { readRange } from './files';
-import type { Pickers } from './types';
+import type { PickedFile, Pickers } from './types';
 
-const MEDIA: ImagePickerOptions = { mediaTypes: ['images', 'videos'] };
-
-function fromUri(
-  uri: string,
-  details: { filename?: string | null; mime?: string; size?: number },
-): NewFile {
-  const file = new File(uri);
-  return {
-    ...details,
-    filename: details.filename ?? file.name,
-    content: (offset, length) => readRange(file, offset, length),
-  };
+export function fromPhoneFile(file: File, path: string = file.name, mime?: string): PickedFile {
+  const read = (offset: number, length: number) => readRange(file, offset, length);
+  const { size, lastModified } = file;
+  const modifiedAt = lastModified ? new Date(lastModified) : undefined;
+  return { path, filename: path, mime, size, modifiedAt, read, content: read };
 }
 
-function fromMedia({ assets }: ImagePickerResult): NewFile[] {
-  return (assets ?? []).map(({ uri, fileName, mimeType, fileSize }) =>
-    fromUri(uri, { filename: fileName, mime: mimeType, size: fileSize }),
+function filesUnder(folder: Directory, path: string): PickedFile[] {
+  return folder.list().flatMap((entry) => {
+    const inner = `${path}/${entry.name}`;
+    return entry instanceof Directory ? filesUnder(entry, inner) : fromPhoneFile(entry, inner);
+  });
+}
+
+function fromMedia({ assets }: ImagePickerResult): PickedFile[] {
+  return (assets ?? []).map(({ uri, fileName, mimeType }) =>
+    fromPhoneFile(new File(uri), fileName ?? undefined, mimeType),
   );
 }
 
@@ -35,13 +33,25 @@ export const pickers: Pickers = {
   async files() {
     // Read where it lies, so that one that is too large is refused before any copying.
     const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
-    return (assets ?? []).map(({ uri, name, mimeType, size }) =>
-      fromUri(uri, { filename: name, mime: mimeType, size }),
+    return (assets ?? []).map(({ uri, name, mimeType }) =>
+      fromPhoneFile(new File(uri), name, mimeType),
     );
   },
+  folder: () =>
+    Directory.pickDirectoryAsync().then(
+      (folder) => filesUnder(folder, folder.name),
+      (error: unknown) => {
+        // Unlike the other pickers, this one rejects when the user cancels.
+        if (/cancel/i.test(String(error))) return [];
+        throw error;
+      },
+    ),
   // The system's own picker needs no permission.
   photos: () =>
-    launchImageLibraryAsync({ ...MEDIA, allowsMultipleSelection: true }).then(fromMedia),
+    launchImageLibraryAsync({
+      mediaTypes: ['images', 'videos'],
+      allowsMultipleSelection: true,
+    }).then(fromMedia),
   async camera() {
     if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
     return fromMedia(await launchCameraAsync({ mediaTypes: ['images'] }));

@@ -1,6 +1,8 @@
 // Each file in this folder has a `.web.ts` twin, which the bundler picks for browsers. Both are
 // written against the types here.
 import type { Attachment, NewFile, Ports, Stop, TextEdit } from '@shn/core';
+import type * as Transfer from '@shn/core/transfer';
+import type { InputFile, Sink, Zips } from '@shn/core/transfer';
 
 /** Only one tab of a browser can hold the notes. A phone never calls these. */
 export interface Handover {
@@ -42,11 +44,32 @@ export interface FileAccess {
   open(file: Shown): Promise<void>;
 }
 
+/** Fit to be attached, and to be imported. */
+export type PickedFile = NewFile & InputFile;
+
 /** Each gives no files if the user cancels. A browser's one picker offers photos and camera itself. */
 export interface Pickers {
-  files: () => Promise<NewFile[]>;
-  photos?: () => Promise<NewFile[]>;
-  camera?: () => Promise<NewFile[] | 'denied'>;
+  files: () => Promise<PickedFile[]>;
+  /** Every file under a folder. */
+  folder: () => Promise<PickedFile[]>;
+  photos?: () => Promise<PickedFile[]>;
+  camera?: () => Promise<PickedFile[] | 'denied'>;
+  /** Hears of files and folders that are dropped anywhere but on the editor. */
+  onDrop?: (listener: (files: PickedFile[]) => void) => Stop;
 }
+
+export type TransferTools = Pick<typeof Transfer, 'importNotes' | 'exportNotes'> & {
+  zips: Zips;
+  /** Hands the user the file that `write` makes. If that fails, they get nothing. */
+  deliver<Result>(
+    file: { name: string; mime: string },
+    write: (sink: Sink) => Promise<Result>,
+  ): Promise<Result>;
+};
+
+/** Loads the importers and exporters for one job, and clears up after it. */
+export type WithTransferTools = <Result>(
+  job: (tools: TransferTools) => Promise<Result>,
+) => Promise<Result>;
 
 export type SavePdf = (html: string, title: string) => Promise<void>;

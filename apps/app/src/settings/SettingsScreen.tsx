@@ -10,6 +10,7 @@ import { Choice } from '../ui/Choice';
 import { Column } from '../ui/Column';
 import { Pane } from '../ui/Pane';
 import { Text } from '../ui/Text';
+import { LinkRow } from './LinkRow';
 import { Section } from './Section';
 import { ServerSection } from './ServerSection';
 import { SettingSwitch } from './SettingSwitch';
@@ -28,6 +29,14 @@ export function SettingsScreen(): ReactNode {
       <Bar title={t('settings.title')} leading={<BackButton />} />
       <Column width={size.settings}>
         <ServerSection />
+        <Section title={t('settings.notes')}>
+          <LinkRow
+            icon="import"
+            label={t('transfer.title')}
+            detail={t('settings.transferDetail')}
+            to="/transfer"
+          />
+        </Section>
         <Section title={t('settings.appearance')}>
           <Choice
             label={t('settings.theme')}

@@ -8,6 +8,7 @@ import { ToastHost } from '../dialogs/toast';
 import '../i18n/i18n';
 import { host } from '../platform/host';
 import { ThemeChoice } from '../theme/theme';
+import { TransferHost } from '../transfer/job';
 import { DrawerContext } from './drawer';
 import { NotOpen } from './NotOpen';
 
@@ -41,16 +42,18 @@ function Screens() {
     <ThemeChoice scheme={theme}>
       <ToastHost>
         <DialogHost>
-          <DrawerContext value={drawer}>
-            <Stack screenOptions={{ headerShown: false }}>
-              <Stack.Protected guard={isWelcomed}>
-                <Stack.Screen name="(notes)" />
-              </Stack.Protected>
-              <Stack.Protected guard={!isWelcomed}>
-                <Stack.Screen name="welcome" />
-              </Stack.Protected>
-            </Stack>
-          </DrawerContext>{' '}
+          <TransferHost>
+            <DrawerContext value={drawer}>
+              <Stack screenOptions={{ headerShown: false }}>
+                <Stack.Protected guard={isWelcomed}>
+                  <Stack.Screen name="(notes)" />
+                </Stack.Protected>
+                <Stack.Protected guard={!isWelcomed}>
+                  <Stack.Screen name="welcome" />
+                </Stack.Protected>
+              </Stack>
+            </DrawerContext>
+          </TransferHost>{' '}
         </DialogHost>
       </ToastHost>
     </ThemeChoice>

@@ -12,9 +12,11 @@ interface Props {
   /** What to do next. */
   advice: string;
   action?: ButtonProps;
+  /** A lesser way forward. */
+  alternative?: ButtonProps;
 }
 
-export function EmptyState({ icon, title, advice, action }: Props): ReactNode {
+export function EmptyState({ icon, title, advice, action, alternative }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.state}>
@@ -30,6 +32,7 @@ export function EmptyState({ icon, title, advice, action }: Props): ReactNode {
       {action && (
         <View style={styles.action}>
           <Button {...action} />
+          {alternative && <Button kind="quiet" {...alternative} />}
         </View>
       )}
     </View>
@@ -52,5 +55,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.inset,
   },
   text: { textAlign: 'center', maxWidth: size.list },
-  action: { marginTop: space.lg },
+  action: { gap: space.xs, marginTop: space.lg },
 }));

@@ -3,6 +3,7 @@ import { basename } from 'node:path';
 import { phone } from './phone';
 
 export function getDocumentAsync(): Promise<object> {
+  if (!phone.allowsFiles) return Promise.reject(new Error('Permission denied'));
   const assets = phone.picked.map((path) => ({
     uri: `file://${path}`,
     name: basename(path),

@@ -1,5 +1,6 @@
 import * as fs from 'node:fs';
-import { basename, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 import { phone } from './phone';
 
 type Part = string | { uri: string };
@@ -8,11 +9,18 @@ abstract class Entry {
   readonly uri: string;
 
   constructor(...parts: Part[]) {
-    this.uri = `file://${join(...parts.map((part) => (typeof part === 'string' ? part : part.uri).replace('file://', '')))}`;
+    const paths = parts.map((part) => (typeof part === 'string' ? part : part.uri));
+    this.uri = pathToFileURL(
+      join(...paths.map((path) => (path.startsWith('file:') ? fileURLToPath(path) : path))),
+    ).href;
   }
 
   protected get path(): string {
-    return this.uri.replace('file://', '');
+    return fileURLToPath(this.uri);
+  }
+
+  get name(): string {
+    return basename(this.path);
   }
 
   get exists(): boolean {
@@ -27,6 +35,18 @@ abstract class Entry {
 export const FileMode = { ReadOnly: 'r', ReadWrite: 'r+' };
 
 export class Directory extends Entry {
+  static pickDirectoryAsync(): Promise<Directory> {
+    const [path] = phone.picked;
+    return path
+      ? Promise.resolve(new Directory(path))
+      : Promise.reject(new Error('The file picker was cancelled by the user'));
+  }
+
+  list(): Entry[] {
+    const entries = fs.readdirSync(this.path, { withFileTypes: true });
+    return entries.map((entry) => new (entry.isFile() ? File : Directory)(this, entry.name));
+  }
+
   create({ idempotent = false } = {}): void {
     fs.mkdirSync(this.path, { recursive: idempotent });
   }
@@ -58,12 +78,13 @@ export class File extends Entry {
     return fs.statSync(this.path).size;
   }
 
-  create(): void {
+  create({ intermediates = false } = {}): void {
+    if (intermediates) fs.mkdirSync(dirname(this.path), { recursive: true });
     fs.writeFileSync(this.path, '', { flag: 'wx' });
   }
 
-  get name(): string {
-    return basename(this.path);
+  get lastModified(): number {
+    return fs.statSync(this.path).mtimeMs;
   }
 
   copy(target: File): Promise<void> {

@@ -11,6 +11,7 @@ export const phone = {
   /** The paths that the next picker gives; with none, the user cancels. */
   picked: [] as string[],
   allowsCamera: true,
+  allowsFiles: true,
   /** The files handed to the share sheet. */
   shared: [] as { uri: string; mimeType?: string }[],
 };
@@ -23,6 +24,7 @@ export function resetPhone(): void {
     calls: [],
     picked: [],
     allowsCamera: true,
+    allowsFiles: true,
     shared: [],
   });
 }

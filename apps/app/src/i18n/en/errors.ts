@@ -1,4 +1,4 @@
-/** By the code of a `CoreError`. */
+/** By the code of a `CoreError` or a `FormatError`. */
 export const errors = {
   unexpected: 'Something went wrong ({{cause}}). Your saved notes are safe; try again.',
   'title-too-long': 'Use 255 characters or fewer.',
@@ -25,4 +25,16 @@ export const errors = {
   timeout: 'The server took too long to answer. Check your connection.',
   'server-error': 'Server error. Your notes are safe on this device; try again later.',
   'email-taken': 'There is already an account with this email address.',
+
+  empty: 'That file or folder is empty.',
+  unrecognised: 'This is not an export from Joplin, Obsidian, Notion, Evernote or Google Keep.',
+  'wrong-source': 'This is not an export from the app that you chose.',
+  'no-notes': 'This export holds no notes.',
+  'cut-off': 'The file is cut off or damaged. Export or download it again.',
+  'password-protected': 'The archive is protected by a password. Unpack it and import the folder.',
+  'unsupported-compression':
+    'The archive is packed in a rare way. Unpack it and import the folder.',
+  'unsafe-path': 'The archive has an entry that points outside it, so it was not opened.',
+  'archive-too-large':
+    'The archive unpacks to more than can be imported at once. Import it in parts.',
 } as const;

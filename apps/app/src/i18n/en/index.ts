@@ -5,3 +5,4 @@ export * from './errors';
 export * from './notes';
 export * from './settings';
 export * from './sync';
+export * from './transfer';

@@ -35,6 +35,7 @@ export const list = {
   newTodo: 'New to-do',
   empty: 'No notes yet',
   firstNote: 'Write a note',
+  import: 'Import from another app',
   emptyAdvice: 'What you write is saved on this device as you type.',
   search: 'Search notes',
   clearSearch: 'Clear search',

@@ -12,6 +12,8 @@ export const settings = {
   eraseTitle: 'Remove notes from this device?',
   eraseMessage: 'They stay on the server. The version history kept on this device is removed.',
   erase: 'Remove',
+  notes: 'Your notes',
+  transferDetail: 'Joplin, Obsidian, Notion, Evernote, Keep, Markdown',
   appearance: 'Appearance',
   theme: 'Theme',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },

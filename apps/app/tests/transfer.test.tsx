@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+import { fileURLToPath } from 'node:url';
+import { writeVaultFolder, writeVaultZip } from '../../../tests/support/vault';
+import { phone, resetPhone } from './native/phone';
+import { bridge, find, press, startLocally } from './support/app';
+
+async function importOnNewPhone(source: RegExp, path: string, picker = 'Choose files') {
+  await startLocally();
+  await press(/^All notes, /);
+  await press('Import from another app');
+  phone.picked = [path];
+  await press(source);
+  await press(picker, 'menuitem');
+}
+
+async function sidebarCounts() {
+  await press('Show notes');
+  await press('Notebooks and tags');
+  for (const place of ['All notes, 3 notes', 'Travel, 2 notes', 'spring, 1 note'])
+    await find(place);
+  return screen
+    .getAllByRole('button', { name: /, \d+ notes?$/ })
+    .map(({ props }) => props.accessibilityLabel as string);
+}
+
+test.each([
+  { kind: 'zip', write: writeVaultZip, picker: 'Choose files' },
+  { kind: 'folder', write: writeVaultFolder, picker: 'Choose a folder' },
+])(
+  'check 11: the notes of a vault $kind appear, and their links hold',
+  async ({ write, picker }) => {
+    await importOnNewPhone(/^Obsidian/, write(), picker);
+    await press('Show notes');
+    await press(/^Lisbon/);
+
+    expect(await screen.findByLabelText('Note text')).toHaveDisplayValue(/\[\[Packing\]\]/);
+    expect(await bridge().resolve({ kind: 'title', title: '100% Budget' })).toMatchObject({
+      body: '466 in all',
+    });
+  },
+);
+
+test.each([
+  { format: /^JEX/, source: /^Joplin/ },
+  { format: /^Markdown zip/, source: /^Obsidian/ },
+])(
+  'check 12: an export ($format) brings everything back to a wiped phone',
+  async ({ format, source }) => {
+    await importOnNewPhone(/^Obsidian/, writeVaultZip());
+    const counts = await sidebarCounts();
+    await press('Settings');
+    await press(/^Import and export/);
+    await press(format);
+    await screen.findByText('3 notes exported.');
+    const exported = fileURLToPath(phone.shared[0]?.uri ?? '');
+
+    screen.unmount();
+    resetPhone();
+    await importOnNewPhone(source, exported);
+
+    expect(await sidebarCounts()).toEqual(counts);
+  },
+);
+
+test('denied access cancels the import with a message', async () => {
+  phone.allowsFiles = false;
+
+  await importOnNewPhone(/^Evernote/, writeVaultZip());
+
+  expect(await screen.findByText(/access to the files was denied/)).toBeOnTheScreen();
+});
