@@ -4,7 +4,7 @@ const babel = [
   'babel-jest',
   {
     configFile: require.resolve('./babel.config.js'),
-    caller: { name: 'metro', bundler: 'metro', platform: 'android' },
+    caller: { name: 'metro', bundler: 'metro', platform: 'android', engine: 'hermes' },
   },
 ];
 

@@ -10,7 +10,6 @@ export type {
   Source,
   Zips,
 } from '@shn/formats';
-export { inputFromBrowserFile } from './browser-file';
 export { exportNotes, type ExportOptions, type ExportSummary } from './export';
 export { importNotes, type ImportOptions, type ImportProgress, type ImportSummary } from './import';
 export type { ExportScope } from './selection';
