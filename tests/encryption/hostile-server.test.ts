@@ -190,6 +190,8 @@ test('a forged tombstone moves the note to Trash, where it does not expire', asy
   await syncInTurn(laptop, phone);
 
   expect(await laptop.incidents()).toEqual(['forged-deletion']);
+  await phone.core.account.signOut();
+  await phone.restart();
   for (const device of [phone, laptop])
     expect(await device.titles({ kind: 'trash' })).toEqual(['Trip']);
 });

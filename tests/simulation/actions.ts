@@ -62,7 +62,23 @@ const ACTIONS: Record<string, [weight: number, Action]> = {
     async (world, device) =>
       device.add('Note', { body: world.newWord(), notebookId: await world.pickNotebook(device) }),
   ],
-  edit: [14, appendWord],
+  edit: [11, appendWord],
+  editFirstLine: [
+    3,
+    onNote(async (id, device, world) =>
+      device.edit(id, `${world.newWord()} \n ${await device.bodyOf(id)}`),
+    ),
+  ],
+  chooseMerging: [
+    1,
+    ({ random }, { core }) => core.settings.update({ mergeEdits: random.chance(70) }),
+  ],
+  resolveConflict: [
+    2,
+    onNote(async (id, { core }) => {
+      if (await core.conflicts.describe(id)) await core.conflicts.resolve(id, 'merged');
+    }),
+  ],
   typeAcrossSync: [
     2,
     onNote(async (id, device, world) => {

@@ -2,6 +2,7 @@ import { Account } from './account/account';
 import { Attachments } from './attachments/attachments';
 import { Transfers } from './attachments/transfers';
 import { removeUnusedFiles } from './attachments/unused';
+import { Conflicts } from './conflicts/conflicts';
 import { History } from './history/history';
 import { Encryption } from './encryption/encryption';
 import { Keychain } from './encryption/keychain';
@@ -24,6 +25,7 @@ export interface Core {
   tags: Tags;
   trash: Trash;
   history: History;
+  conflicts: Conflicts;
   attachments: Attachments;
   settings: Settings;
   account: Account;
@@ -58,6 +60,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     notebooks: new Notebooks(store),
     tags: new Tags(store),
     trash,
+    conflicts: new Conflicts(store),
     history: new History(store),
     attachments,
     settings,

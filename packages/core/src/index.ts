@@ -11,6 +11,7 @@ export type { FileContent } from './attachments/content';
 export type { NewFile } from './attachments/copy-in';
 export { linkTo } from './attachments/linked-files';
 export type { TransferActivity } from './attachments/transfers';
+export type { Conflict, Resolution } from './conflicts/conflicts';
 export { CONFLICTS_NOTEBOOK_ID } from './conflicts/copies';
 export { createCore, type Core } from './core';
 export { compareTexts, type DiffRow, type Span } from './diff/compare';

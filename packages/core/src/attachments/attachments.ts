@@ -2,15 +2,14 @@ import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
 import { CoreError } from '../errors';
 import type { NoteFile } from '../model/payloads';
+import { linkFile } from '../notes/link-file';
 import type { Ports, Stop } from '../ports';
-import { editItems } from '../store/edit';
 import { loadPayload } from '../store/item-rows';
 import type { Queries } from '../store/sql';
 import type { Store } from '../store/store';
 import { readStored } from './content';
 import { copyIn, type NewFile } from './copy-in';
 import { findFiles, IS_LISTED, loadFiles, type FileProblem, type FileRow } from './file-rows';
-import { linkTo } from './linked-files';
 import type { TransferActivity, Transfers } from './transfers';
 
 /**
@@ -48,11 +47,7 @@ export class Attachments {
     const file = await this.add(given);
     await this.store.write(async (tx) => {
       await requireNote(tx, noteId);
-      await editItems(tx, 'note', [noteId], (note) => {
-        const gap = /(^|\n\n)$/.test(note.body) ? '' : note.body.endsWith('\n') ? '\n' : '\n\n';
-        note.body += `${gap}${linkTo(file)}\n`;
-        note.updatedAt = tx.now;
-      });
+      await linkFile(tx, noteId, file.id);
     });
     return file;
   }

@@ -17,6 +17,8 @@ export interface LosingVersion {
   copyId: string;
   noteId: string;
   note: NotePayload;
+  /** The text that both sides started from, if it is known. */
+  base: NoteText | null;
 }
 
 interface Copy {
@@ -27,11 +29,12 @@ interface Copy {
 /** Keeps a version that lost a conflict as a note of its own, in the Conflicts notebook. */
 export async function createConflictCopy(
   tx: Transaction,
-  { copyId: id, noteId, note }: LosingVersion,
+  { copyId: id, noteId, note, base }: LosingVersion,
 ): Promise<Copy> {
   const suffix = ` (conflict ${localDate(tx.time)})`;
   const title = (shortenTitle(note.title, suffix.length) + suffix).trimStart();
-  const copy = { ...note, title, conflictOf: noteId, dailyDate: null };
+  const conflictBase = base && { title: base.title, body: base.body };
+  const copy = { ...note, title, conflictOf: noteId, conflictBase, dailyDate: null };
 
   const items: Content[] = [
     {
@@ -46,6 +49,12 @@ export async function createConflictCopy(
   }
   await tx.put(items);
   return { id, note: copy };
+}
+
+/** Takes the suffix off a copy's title. What had to be cut to fit it comes back from the note's. */
+export function titleBeforeCopying(title: string, noteTitle: string): string {
+  const stem = title.replace(/ ?\(conflict \d{4}-\d\d-\d\d\)$/, '');
+  return stem === shortenTitle(noteTitle, title.length - stem.length) ? noteTitle : stem;
 }
 
 /** A conflict copy of the note that still holds exactly this body. */

@@ -36,6 +36,8 @@ export const payloadSchemas = {
     dailyDate: optionalText,
     /** On a conflict copy, the note that it split from. */
     conflictOf: optionalText,
+    /** On a conflict copy, the text that it shares with that note, for merging the two. */
+    conflictBase: z.object({ title: z.string(), body: z.string() }).nullish(),
     files: z.array(fileSchema).default([]),
     createdAt: time,
     /** The last edit. Moving or trashing a note leaves it alone. */

@@ -1,3 +1,4 @@
+import { mergeUnasked } from '../conflicts/auto-merge';
 import { createConflictCopy, findCopyHolding } from '../conflicts/copies';
 import { checkTitle } from '../model/names';
 import type { NotePayload } from '../model/payloads';
@@ -33,16 +34,26 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
     deletedAt: loaded.deletedAt && note.deletedAt,
   });
 
-  if (sameText(current, text) || sameText(loaded, text))
-    return { id, note: { ...loaded, ...text } };
+  // What the editor shows. If the stored text differs from it, the draft is offered that next.
+  const asTyped = { id, note: { ...loaded, ...text } };
+  if (sameText(current, text) || sameText(loaded, text)) return asTyped;
   if (sameText(current, loaded)) return overwrite(tx, id, edited(current));
 
   // Sync may just have moved the loaded text to a conflict copy; the typing belongs with it.
   const copy = await findCopyHolding(tx, id, loaded);
-  if (!copy)
-    return createConflictCopy(tx, { copyId: tx.newId(), noteId: id, note: edited(loaded) });
-  const title = text.title === loaded.title ? copy.note.title : text.title;
-  return overwrite(tx, copy.id, { ...edited(copy.note), title });
+  if (copy) {
+    const title = text.title === loaded.title ? copy.note.title : text.title;
+    return overwrite(tx, copy.id, { ...edited(copy.note), title });
+  }
+
+  const both = await mergeUnasked(tx, loaded, text, current);
+  if (both) return overwrite(tx, id, { ...edited(current), ...both }).then(() => asTyped);
+  return createConflictCopy(tx, {
+    copyId: tx.newId(),
+    noteId: id,
+    note: edited(loaded),
+    base: loaded,
+  });
 }
 
 async function overwrite(tx: Transaction, id: string, note: NotePayload): Promise<SavedText> {

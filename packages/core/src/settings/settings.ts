@@ -14,6 +14,8 @@ const settingsSchema = z.looseObject({
   editorMode: z.enum(['edit', 'preview', 'split']).default('edit'),
   plainSource: z.boolean().default(false),
   spellCheck: z.boolean().default(true),
+  /** Merge edits to different lines of a note, where otherwise there would be a conflict copy. */
+  mergeEdits: z.boolean().default(false),
   collapsedNotebookIds: z.array(z.string()).default([]),
   syncIntervalMinutes: z
     .int()

@@ -1,10 +1,11 @@
 import { dequal } from 'dequal';
+import { mergeUnasked } from '../conflicts/auto-merge';
 import { createConflictCopy, type LosingVersion } from '../conflicts/copies';
 import { reportIncident } from '../encryption/incidents';
 import type { Keys } from '../encryption/keychain';
 import { handleSuspects, type Suspect } from '../encryption/suspects';
 import type { Content, Version } from '../model/items';
-import type { NotePayload } from '../model/payloads';
+import type { NotePayload, Payload } from '../model/payloads';
 import { loadVersions } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
 import type { Incoming } from './codec';
@@ -50,18 +51,10 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
     // The server's side wins a tie, unless it may be so old a version that my lineage forgot it.
     const mayBeReplay = !trustsServer && !base && theirs.generation < mine.generation;
     const [winner, loser] = mayBeReplay ? [mine, theirs] : [theirs, mine];
-    const sides = { base, mine: loser.payload, theirs: winner.payload };
-    const { payload, losesMyText: losesText } = merge(mine.type, sides);
-    if (losesText) {
-      // Named after the write that it keeps, so two devices holding that write make one copy.
-      losers.push({
-        copyId: loser.lineage[0],
-        noteId: mine.id,
-        note: loser.payload as NotePayload,
-      });
-    }
+    const { payload, lost } = await settle(tx, base, winner, loser);
+    if (lost) losers.push(lost);
     // After a conflict, a new version tells whoever else holds the losing one that it is kept.
-    if (!losesText && dequal(payload, theirs.payload)) by.newer.push(theirs);
+    if (!lost && dequal(payload, theirs.payload)) by.newer.push(theirs);
     else {
       const content = { id: mine.id, type: mine.type, payload } as Content;
       merged.push({ version: tx.newVersion(content, [theirs, mine]), theirs });
@@ -92,4 +85,29 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
   );
   for (const loser of losers) if (!existing.has(loser.copyId)) await createConflictCopy(tx, loser);
   await tx.enqueue(merged.map(({ version }) => version.id));
+}
+
+/** What the item becomes, and the text that needs a conflict copy, if any does. */
+async function settle(
+  tx: Transaction,
+  base: Payload | null,
+  winner: Version,
+  loser: Version,
+): Promise<{ payload: Payload | null; lost?: LosingVersion }> {
+  const { payload, losesMyText } = merge(winner.type, {
+    base,
+    mine: loser.payload,
+    theirs: winner.payload,
+  });
+  if (!losesMyText) return { payload };
+
+  const [start, kept, note] = [
+    base as NotePayload | null,
+    payload as NotePayload,
+    loser.payload as NotePayload,
+  ];
+  const both = await mergeUnasked(tx, start, note, kept);
+  if (both) return { payload: { ...kept, ...both } };
+  // Named after the write that it keeps, so two devices holding that write make one copy.
+  return { payload, lost: { copyId: loser.lineage[0], noteId: loser.id, note, base: start } };
 }

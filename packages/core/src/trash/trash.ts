@@ -70,7 +70,14 @@ export class Trash {
   purgeByDeviceTime(): Promise<void> {
     return this.store.write(async (tx) => {
       const cutoff = expiryBefore(tx.time);
-      await erase(tx, await findTrashed(tx, sql`deleted_at < ${cutoff}`));
+      await erase(
+        tx,
+        await findTrashed(
+          tx,
+          sql`deleted_at < ${cutoff}
+        AND deleted_at IS NOT (SELECT payload ->> 'heldSince' FROM items WHERE id = trashed.id)`,
+        ),
+      );
     });
   }
 

@@ -1,0 +1,51 @@
+import { mergeTexts, type MergedText } from '../diff/three-way';
+import { CoreError } from '../errors';
+import type { NoteText } from '../model/text';
+import { replaceText } from '../notes/replace-text';
+import { editItems } from '../store/edit';
+import { loadPayload } from '../store/item-rows';
+import type { Queries } from '../store/sql';
+import type { Store } from '../store/store';
+import { titleBeforeCopying } from './copies';
+
+/** A conflict copy beside the note that it split from. */
+export interface Conflict {
+  noteId: string;
+  note: NoteText;
+  copy: NoteText;
+  merged: MergedText;
+}
+
+export type Resolution = 'note' | 'copy' | 'merged';
+
+export class Conflicts {
+  constructor(private readonly store: Store) {}
+
+  /** Null unless both the copy and its note are here, outside Trash. */
+  describe(copyId: string): Promise<Conflict | null> {
+    return this.store.read((db) => loadConflict(db, copyId));
+  }
+
+  /** Nothing is lost: the copy goes to Trash, and any text that is replaced to the note's history. */
+  resolve(copyId: string, keep: Resolution): Promise<void> {
+    return this.store.write(async (tx) => {
+      const conflict = await loadConflict(tx, copyId);
+      if (!conflict) throw new CoreError('note-not-found');
+      await replaceText(tx, conflict.noteId, conflict[keep]);
+      await editItems(tx, 'note', [copyId], (copy) => (copy.deletedAt = tx.now));
+    });
+  }
+}
+
+async function loadConflict(db: Queries, copyId: string): Promise<Conflict | null> {
+  const stored = await loadPayload(db, 'note', copyId);
+  const note = stored?.conflictOf && (await loadPayload(db, 'note', stored.conflictOf));
+  if (!stored?.conflictOf || stored.deletedAt || !note || note.deletedAt) return null;
+  const copy = { title: titleBeforeCopying(stored.title, note.title), body: stored.body };
+  return {
+    noteId: stored.conflictOf,
+    note,
+    copy,
+    merged: mergeTexts(stored.conflictBase ?? null, copy, note),
+  };
+}
