@@ -111,4 +111,11 @@ test('check 4: two offline edits give one conflict copy, and neither is lost', a
     await expect(app.field('Title')).toHaveValue(/^Trip \(conflict \d{4}-\d\d-\d\d\)$/);
     await expect(app.body).toHaveText('Go by ferry');
   }
+
+  await desk.button('Compare').click();
+  await desk.button('Merge').click();
+  await expect(desk.text(/^Both versions changed some of the same lines/)).toBeVisible();
+  await desk.button('Keep merged').click();
+  await expect(desk.body).toHaveText(['Go by train', 'Go by ferry'].join(''));
+  await expect(laptop.button('Conflicts, 0 notes')).toBeVisible();
 });

@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { EMAIL } from '../../../tests/support/account';
+import { EMAIL, MASTER_PASSWORD } from '../../../tests/support/account';
 import {
   newProfile,
   serve,
   type Profile,
   type ServerProcess,
 } from '../../../tests/support/command';
+import { wordsOnDisk } from '../../../tests/support/server-bytes';
 import { phone, setAirplaneMode } from './native/phone';
 import {
   bridge,
@@ -115,6 +116,38 @@ describe('with a server', () => {
     await press('Notebooks and tags');
     await press('Conflicts, 1 note');
     expect(await find(/^Trip \(conflict \d{4}-\d\d-\d\d\)/)).toHaveTextContent(/Go by ferry/);
+  });
+
+  test('check 5: encryption reaches its total, and the server holds only cipher text', async () => {
+    await find(/^Trip/);
+    expect(wordsOnDisk(server.dataFolder, ['Trip'])).toEqual(['Trip']);
+    await press('Notebooks and tags');
+    await press('Settings');
+    await press(/^Encryption/);
+    await type('Master password', 'p1');
+    await type('Repeat password', 'p1');
+
+    await press('Turn on encryption');
+
+    await screen.findByText('2/2 items encrypted');
+    await waitFor(() => expect(wordsOnDisk(server.dataFolder, ['Trip'])).toEqual([]));
+  });
+
+  test('check 6: a wrong master password leaves the notes locked', async () => {
+    await laptop.ok(['encryption', 'enable']);
+    await laptop.ok(['add', 'Diary']);
+    await laptop.ok(['sync']);
+
+    await type('Master password or recovery key', 'guess');
+    await press('Unlock');
+    await screen.findByText('Incorrect master password');
+    await press('Back');
+    await press(/^2 locked notes/);
+    expect(screen.queryByText('Diary', { includeHiddenElements: true })).toBeNull();
+
+    await type('Master password or recovery key', MASTER_PASSWORD);
+    await press('Unlock');
+    await find(/^Diary/);
   });
 
   test('pulling the list down syncs', async () => {

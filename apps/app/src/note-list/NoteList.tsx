@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LockedNotes } from '../encryption/LockedNotes';
 import { listOf, scopeOf, type Place } from '../shell/places';
 import { SyncBanner } from '../sync/SyncStatus';
 import { themedStyles, useIsWide } from '../theme/theme';
@@ -68,6 +69,7 @@ function ListOfPlace({ place }: { place: Place }) {
       )}
       {!isTrash && <SearchField text={text} onChange={setText} />}
       {!isWide && <SyncBanner />}
+      <LockedNotes />
       <View style={styles.rows}>
         {count !== undefined && (
           <NoteRows

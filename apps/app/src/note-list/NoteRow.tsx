@@ -2,6 +2,7 @@ import type { NoteSummary } from '@shn/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { EncryptedMark } from '../encryption/LockedNotes';
 import { shortDate } from '../i18n/dates';
 import { TodoBox } from '../note/TodoBox';
 import { size, space } from '../theme/tokens';
@@ -61,6 +62,7 @@ export function NoteRow({ note, isSelected, isActive, ...touchable }: Props): Re
               ? t('note.due', { date: shortDate(note.dueAt) })
               : shortDate(note.deletedAt ?? note.updatedAt)}
           </Text>
+          <EncryptedMark {...small} />
           {note.conflictOf && (
             <Icon name="conflict" label={t('sync.noteState.conflict')} {...small} />
           )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../core/use-attempt';
 import { describeError } from '../i18n/describe-error';
-import { followToNote, goBack, type Place } from '../shell/places';
+import { followToNote, goBack, showAboutNote, type Place } from '../shell/places';
 import { space } from '../theme/tokens';
 import { useTrashActions } from '../trash/use-trash-actions';
 import { Banner } from '../ui/Banner';
@@ -30,7 +30,10 @@ export function NoteNotices(props: Props): ReactNode {
 function useNotice({ note, draft, place }: Props): ComponentProps<typeof Banner> | null {
   const [{ t }, attempt, trash] = [useTranslation(), useAttempt(), useTrashActions()];
   const saveError = useSyncExternalStore(draft.subscribe, () => draft.getState().saveError);
-  const open = (label: string, id: string) => [{ label, onPress: () => followToNote(place, id) }];
+  const compareOrOpen = (copyId: string, label: string, otherId: string) => [
+    { label: t('conflict.compare'), onPress: () => showAboutNote('/conflict', place, copyId) },
+    { label, onPress: () => followToNote(place, otherId) },
+  ];
   const [copyId] = note.conflictCopyIds;
 
   if (saveError) {
@@ -51,14 +54,14 @@ function useNotice({ note, draft, place }: Props): ComponentProps<typeof Banner>
     return {
       icon: 'conflict',
       message: t('note.isConflictCopy'),
-      actions: open(t('note.openOriginal'), note.conflictOf),
+      actions: compareOrOpen(note.id, t('note.openOriginal'), note.conflictOf),
     };
   }
   if (copyId)
     return {
       icon: 'conflict',
       message: t('note.hasConflictCopy'),
-      actions: open(t('note.openCopy'), copyId),
+      actions: compareOrOpen(copyId, t('note.openCopy'), copyId),
     };
   return null;
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCore, useSettings } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
+import { useEncryptionStatus } from '../encryption/queries';
 import { BackButton } from '../shell/BackButton';
 import { size } from '../theme/tokens';
 import { Bar } from '../ui/Bar';
@@ -24,12 +25,19 @@ export function SettingsScreen(): ReactNode {
     useSettings(),
     useAttempt(),
   ];
+  const mode = useEncryptionStatus()?.mode;
   return (
     <Pane>
       <Bar title={t('settings.title')} leading={<BackButton />} />
       <Column width={size.settings}>
         <ServerSection />
         <Section title={t('settings.notes')}>
+          <LinkRow
+            icon="lock"
+            label={t('encryption.title')}
+            detail={mode && t(`encryption.modes.${mode}`)}
+            to="/encryption"
+          />
           <LinkRow
             icon="import"
             label={t('transfer.title')}
@@ -48,6 +56,7 @@ export function SettingsScreen(): ReactNode {
         <Section title={t('settings.writing')}>
           <SettingSwitch name="plainSource" />
           <SettingSwitch name="spellCheck" />
+          <SettingSwitch name="mergeEdits" />
         </Section>
         <Section title={t('settings.about')}>
           <Text color="muted">

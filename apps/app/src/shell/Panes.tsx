@@ -3,6 +3,7 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
+import { useAskForKeys } from '../encryption/use-ask-for-keys';
 import { NoteList } from '../note-list/NoteList';
 import { Sidebar } from '../sidebar/Sidebar';
 import { themedStyles, useIsWide } from '../theme/theme';
@@ -25,8 +26,9 @@ export function Panes(): ReactNode {
   ];
   const place = useGlobalSearchParams<Place>();
   const [wantsDrawer, setDrawer] = use(DrawerContext);
-  const isDrawerOpen = wantsDrawer && !isWide;
+  const isDrawerOpen = wantsDrawer && !isWide && pathname === '/';
   useBackButton(isDrawerOpen, () => setDrawer(false));
+  useAskForKeys();
   const isAboutNotes = ABOUT_NOTES.includes(pathname);
 
   return (

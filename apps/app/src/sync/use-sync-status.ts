@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection, useCore, useLive } from '../core/hooks';
+import { useEncryptionStatus } from '../encryption/queries';
 import type { ButtonProps } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 
@@ -40,6 +41,7 @@ export function useSyncStatus(): SyncStatus {
     () => attachments.getActivity().remaining,
   );
   const { pending = 0, problems = [], lastSyncAt } = useSyncStanding() ?? {};
+  const { mode, incidents = [], unverifiedItems = 0 } = useEncryptionStatus() ?? {};
   const signIn = { label: t('sync.signIn'), onPress: () => router.push('/connect') };
   const details = { label: t('sync.details'), onPress: () => router.navigate('/settings') };
   const action = { label: t('sync.now'), onPress: () => void syncNow() };
@@ -47,6 +49,12 @@ export function useSyncStatus(): SyncStatus {
 
   if (!connection) return { icon: 'device', text: t('sync.local'), action: signIn };
   if (connection.isExpired) return { ...failure, text: t('sync.signedOut'), action: signIn };
+  const toKeys = { label: t('encryption.title'), onPress: () => router.navigate('/encryption') };
+  if (mode === 'locked' || mode === 'decrypt-requested') {
+    return { ...failure, icon: 'lock', text: t(`encryption.status.${mode}`), action: toKeys };
+  }
+  if (incidents.length + unverifiedItems > 0)
+    return { ...failure, text: t('encryption.status.warning'), action: toKeys };
   if (progress) {
     const percent = Math.floor((100 * progress.done) / progress.total);
     return {

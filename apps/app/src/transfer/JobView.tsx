@@ -46,6 +46,13 @@ export function JobView({ job }: { job: Job }): ReactNode {
           actions={[dismiss(t('common.done'))]}
         />
       )}
+      {job.state === 'exported' && job.summary.unreadable > 0 && (
+        <Banner
+          isError
+          icon="alert"
+          message={t('transfer.unreadable', { count: job.summary.unreadable })}
+        />
+      )}
       {job.state === 'failed' && (
         <Banner
           isError

@@ -7,7 +7,7 @@ type Problems<Name extends string> = Partial<Record<Name | 'form', string | fals
 interface Definition<Name extends string> {
   initial: Record<Name, string>;
   validate?: (values: Record<Name, string>) => Problems<Name>;
-  submit: (values: Record<Name, string>) => Promise<unknown>;
+  submit: (values: Record<NoInfer<Name>, string>) => Promise<unknown>;
   /** Says which field a failed submission is about; `form` is for none in particular. */
   explain: (error: Error) => Problems<Name>;
 }

@@ -26,6 +26,17 @@ export const errors = {
   'server-error': 'Server error. Your notes are safe on this device; try again later.',
   'email-taken': 'There is already an account with this email address.',
 
+  'empty-password': 'Enter the master password.',
+  'wrong-master-password': 'Incorrect master password',
+  'weak-key': 'The server’s copy of your key is not protected as it should be, and was refused.',
+  'forged-key': 'The server’s copy of your key has been altered, and was refused.',
+  locked: 'Encryption is locked on this device. Enter the master password in Settings.',
+  'locked-notes':
+    'Some notes are locked, so nothing was exported. Enter the master password first.',
+  'already-encrypted':
+    'Another device has already turned encryption on. Unlock it with that master password.',
+  'keys-changed': 'Another device has just changed the encryption of this account. Try again.',
+
   empty: 'That file or folder is empty.',
   unrecognised: 'This is not an export from Joplin, Obsidian, Notion, Evernote or Google Keep.',
   'wrong-source': 'This is not an export from the app that you chose.',

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './common';
 export * from './editor';
+export * from './encryption';
 export * from './errors';
 export * from './notes';
 export * from './settings';

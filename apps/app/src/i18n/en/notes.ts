@@ -76,6 +76,18 @@ export const note = {
   openCopy: 'Open copy',
 } as const;
 
+export const conflict = {
+  compare: 'Compare',
+  title: 'Two versions',
+  sides: { note: 'The note', copy: 'The conflict copy', merged: 'Merged' },
+  keep: { note: 'Keep note', copy: 'Keep copy', merged: 'Keep merged' },
+  merge: 'Merge',
+  overlaps: 'Both versions changed some of the same lines. The merge keeps both, for you to tidy.',
+  resolved: 'The copy is in Trash, and any replaced text in History.',
+  none: 'Nothing to compare',
+  noneAdvice: 'This conflict has been resolved, or one of its notes deleted.',
+} as const;
+
 export const trash = {
   put: 'Move to Trash',
   moved_one: 'Moved to Trash',

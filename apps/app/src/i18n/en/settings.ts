@@ -19,6 +19,10 @@ export const settings = {
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
   writing: 'Writing',
   switches: {
+    mergeEdits: {
+      label: 'Merge edits from two devices',
+      detail: 'When they change different lines of a note, make no conflict copy.',
+    },
     plainSource: {
       label: 'Plain Markdown',
       detail: 'Show the source as typed, with nothing styled in place.',

@@ -47,6 +47,10 @@ export const transfer = {
     jex: { label: 'JEX', detail: 'One archive, which Joplin can read too' },
   },
   fileName: 'Notes {{date}}',
+  unreadable_one:
+    '{{count}} item that this version cannot read is not in the export. Settings lists it.',
+  unreadable_other:
+    '{{count, number}} items that this version cannot read are not in the export. Settings lists them.',
   exported_one: '{{count}} note exported.',
   exported_other: '{{count, number}} notes exported.',
 } as const;

@@ -1,0 +1,1 @@
+export { ConflictScreen as default } from '../../conflicts/ConflictScreen';

@@ -1,0 +1,82 @@
+import type { Resolution } from '@shn/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCore, useLive } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
+import { useToast } from '../dialogs/toast';
+import { DiffView } from '../diff/DiffView';
+import { BackButton } from '../shell/BackButton';
+import { listOf, showList, type Place } from '../shell/places';
+import { space } from '../theme/tokens';
+import { Banner } from '../ui/Banner';
+import { Bar } from '../ui/Bar';
+import { Button } from '../ui/Button';
+import { Buttons } from '../ui/Buttons';
+import { EmptyState } from '../ui/EmptyState';
+import { Pane } from '../ui/Pane';
+
+/** A conflict copy beside its note, and the ways to make one note of them. */
+export function ConflictScreen(): ReactNode {
+  const [{ t }, { conflicts }, attempt, toast] = [
+    useTranslation(),
+    useCore(),
+    useAttempt(),
+    useToast(),
+  ];
+  const place = useLocalSearchParams<Place>();
+  const copyId = place.id ?? '';
+  const conflict = useLive({
+    key: ['conflict', copyId],
+    topics: ['note'],
+    read: () => conflicts.describe(copyId),
+  });
+  const [isMerging, setMerging] = useState(false);
+  const shown = isMerging ? 'merged' : 'copy';
+
+  const keep = (resolution: Resolution) => () =>
+    attempt(async () => {
+      await conflicts.resolve(copyId, resolution);
+      toast({ message: t('conflict.resolved') });
+      // The screen below may be the copy, which has just gone.
+      showList(place);
+      router.push({ pathname: '/note', params: { ...listOf(place), id: conflict?.noteId } });
+    });
+
+  return (
+    <Pane>
+      <Bar title={t('conflict.title')} leading={<BackButton place={place} />} />
+      {conflict === null && (
+        <EmptyState icon="conflict" title={t('conflict.none')} advice={t('conflict.noneAdvice')} />
+      )}
+      {conflict && (
+        <>
+          {isMerging && conflict.merged.overlaps && (
+            <View style={styles.notice}>
+              <Banner icon="alert" message={t('conflict.overlaps')} />
+            </View>
+          )}
+          <DiffView
+            before={{ ...conflict.note, label: t('conflict.sides.note') }}
+            after={{ ...conflict[shown], label: t(`conflict.sides.${shown}`) }}
+          />
+          {isMerging ? (
+            <Buttons isFooter>
+              <Button label={t('common.cancel')} onPress={() => setMerging(false)} />
+              <Button kind="primary" label={t('conflict.keep.merged')} onPress={keep('merged')} />
+            </Buttons>
+          ) : (
+            <Buttons isFooter>
+              <Button label={t('conflict.keep.note')} onPress={keep('note')} />
+              <Button label={t('conflict.keep.copy')} onPress={keep('copy')} />
+              <Button kind="primary" label={t('conflict.merge')} onPress={() => setMerging(true)} />
+            </Buttons>
+          )}
+        </>
+      )}
+    </Pane>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { paddingHorizontal: space.lg } });

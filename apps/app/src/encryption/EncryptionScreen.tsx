@@ -1,0 +1,109 @@
+import type { EncryptionStatus } from '@shn/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCore } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
+import { useToast } from '../dialogs/toast';
+import { Section } from '../settings/Section';
+import { BackButton } from '../shell/BackButton';
+import { goBack } from '../shell/places';
+import { size } from '../theme/tokens';
+import { Banner } from '../ui/Banner';
+import { Bar } from '../ui/Bar';
+import { Button } from '../ui/Button';
+import { Buttons } from '../ui/Buttons';
+import { Column } from '../ui/Column';
+import { Pane } from '../ui/Pane';
+import { Text } from '../ui/Text';
+import { Conversion } from './Conversion';
+import { KeyControls } from './KeyControls';
+import { PasswordForm } from './PasswordForm';
+import { useEncryptionStatus } from './queries';
+import { RecoveryKey } from './RecoveryKey';
+import { Warnings } from './Warnings';
+
+export function EncryptionScreen(): ReactNode {
+  const [{ t }, status] = [useTranslation(), useEncryptionStatus()];
+  const [recoveryKey, setRecoveryKey] = useState<string | null>(null);
+  return (
+    <Pane>
+      <Bar title={t('encryption.title')} leading={<BackButton />} />
+      {status && (
+        <Column width={size.settings}>
+          <Conversion status={status} />
+          <Warnings status={status} />
+          {recoveryKey ? (
+            <RecoveryKey recoveryKey={recoveryKey} onSaved={() => setRecoveryKey(null)} />
+          ) : (
+            <Controls key={status.mode} status={status} onRecoveryKey={setRecoveryKey} />
+          )}
+        </Column>
+      )}
+    </Pane>
+  );
+}
+
+function Controls({
+  status,
+  onRecoveryKey,
+}: {
+  status: EncryptionStatus;
+  onRecoveryKey: (key: string) => void;
+}) {
+  const [{ t }, { encryption }, attempt, toast] = [
+    useTranslation(),
+    useCore(),
+    useAttempt(),
+    useToast(),
+  ];
+  const { mode, key, lockedNotes, isKeyReplaced } = status;
+
+  if (mode === 'on' && key) return <KeyControls masterKey={key} onRecoveryKey={onRecoveryKey} />;
+  if (mode === 'decrypt-requested') {
+    return (
+      <Section title={t('encryption.requested.title')}>
+        <Text color="muted">{t('encryption.requested.advice')}</Text>
+        <Buttons>
+          <Button
+            kind="primary"
+            label={t('encryption.requested.keep')}
+            onPress={() => attempt(() => encryption.keepEncrypted())}
+          />
+          <Button
+            label={t('encryption.requested.agree')}
+            onPress={() => attempt(() => encryption.confirmDecrypt())}
+          />
+        </Buttons>
+      </Section>
+    );
+  }
+  if (mode === 'locked' || lockedNotes > 0) {
+    const unlock = async ({ current }: { current: string }) => {
+      await encryption.unlock(current);
+      toast({ message: t('encryption.locked.unlocked') });
+      goBack();
+    };
+    return (
+      <Section title={t('encryption.locked.title')}>
+        {isKeyReplaced && <Banner icon="alert" message={t('encryption.locked.keyReplaced')} />}
+        <Text color="muted">{t('encryption.locked.advice')}</Text>
+        <PasswordForm
+          asks="passwordOrKey"
+          action={{ label: t('encryption.locked.unlock') }}
+          submit={unlock}
+        />
+      </Section>
+    );
+  }
+  return (
+    <Section title={t('encryption.off.title')}>
+      <Text color="muted">{t('encryption.off.promise')}</Text>
+      <Text color="muted">{t('encryption.off.limits')}</Text>
+      <PasswordForm
+        choosesNew
+        action={{ label: t('encryption.off.enable') }}
+        submit={({ chosen }) => encryption.enable(chosen).then(onRecoveryKey)}
+      />
+    </Section>
+  );
+}

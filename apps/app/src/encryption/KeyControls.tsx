@@ -1,0 +1,91 @@
+import type { EncryptionStatus } from '@shn/core';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCore } from '../core/hooks';
+import { useToast } from '../dialogs/toast';
+import { dateAndTime } from '../i18n/dates';
+import { Section } from '../settings/Section';
+import { space } from '../theme/tokens';
+import { Code } from '../ui/Code';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { useBackButton } from '../ui/use-back-button';
+import { PasswordForm } from './PasswordForm';
+
+const TASKS = ['changePassword', 'replaceRecoveryKey', 'reencrypt', 'decrypt'] as const;
+type Task = (typeof TASKS)[number];
+
+interface Props {
+  masterKey: NonNullable<EncryptionStatus['key']>;
+  onRecoveryKey: (recoveryKey: string) => void;
+}
+
+/** With encryption on and unlocked: the key, and what can be done with it. */
+export function KeyControls({ masterKey, onRecoveryKey }: Props): ReactNode {
+  const [{ t }, { encryption }, toast] = [useTranslation(), useCore(), useToast()];
+  const [task, setTask] = useState<Task | null>(null);
+  const close = () => setTask(null);
+  useBackButton(task !== null, close);
+
+  const forms: Record<Task, Omit<ComponentProps<typeof PasswordForm>, 'action'>> = {
+    changePassword: {
+      asks: 'passwordOrKey',
+      choosesNew: true,
+      submit: ({ current, chosen }) =>
+        encryption
+          .changePassword(current, chosen)
+          .then(() => toast({ message: t('encryption.passwordChanged') })),
+    },
+    replaceRecoveryKey: {
+      asks: 'passwordOrKey',
+      submit: ({ current }) => encryption.replaceRecoveryKey(current).then(onRecoveryKey),
+    },
+    reencrypt: {
+      asks: 'password',
+      submit: ({ current }) => encryption.reencrypt(current).then(onRecoveryKey),
+    },
+    decrypt: { asks: 'passwordOrKey', submit: ({ current }) => encryption.decrypt(current) },
+  };
+
+  if (task) {
+    const { label, detail } = t(`encryption.tasks.${task}`, { returnObjects: true });
+    return (
+      <Section title={label}>
+        <Text color="muted">{detail}</Text>
+        <PasswordForm
+          {...forms[task]}
+          action={{ label, kind: task === 'decrypt' ? 'danger' : 'primary' }}
+          submit={(typed) => forms[task].submit(typed).then(close)}
+          onCancel={close}
+        />
+      </Section>
+    );
+  }
+  return (
+    <>
+      <Section title={t('encryption.on')}>
+        <Text color="muted">
+          {t('encryption.keyFacts', {
+            algorithm: masterKey.algorithm,
+            time: dateAndTime(masterKey.createdAt),
+          })}
+        </Text>
+        <Text variant="label">{t('encryption.fingerprint')}</Text>
+        <Code testID="fingerprint">{masterKey.fingerprint}</Code>
+      </Section>
+      <View style={styles.rows}>
+        {TASKS.map((name) => (
+          <Row
+            key={name}
+            {...t(`encryption.tasks.${name}`, { returnObjects: true })}
+            isDanger={name === 'decrypt'}
+            onPress={() => setTask(name)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { marginHorizontal: -space.md } });

@@ -1,0 +1,38 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../core/use-attempt';
+import { useToast } from '../dialogs/toast';
+import { Section } from '../settings/Section';
+import { Button } from '../ui/Button';
+import { Buttons } from '../ui/Buttons';
+import { Code } from '../ui/Code';
+import { Text } from '../ui/Text';
+
+export function RecoveryKey({
+  recoveryKey,
+  onSaved,
+}: {
+  recoveryKey: string;
+  onSaved: () => void;
+}): ReactNode {
+  const [{ t }, attempt, toast] = [useTranslation(), useAttempt(), useToast()];
+  const copy = async () =>
+    toast({
+      message: t(
+        (await setStringAsync(recoveryKey))
+          ? 'encryption.recovery.copied'
+          : 'encryption.recovery.notCopied',
+      ),
+    });
+  return (
+    <Section title={t('encryption.recovery.title')}>
+      <Text color="muted">{t('encryption.recovery.advice')}</Text>
+      <Code testID="recovery-key">{recoveryKey}</Code>
+      <Buttons>
+        <Button label={t('encryption.recovery.copy')} onPress={() => attempt(copy)} />
+        <Button kind="primary" label={t('encryption.recovery.saved')} onPress={onSaved} />
+      </Buttons>
+    </Section>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { Platform, type TextProps } from 'react-native';
+import { themedStyles } from '../theme/theme';
+import { radius, space } from '../theme/tokens';
+import { Text } from './Text';
+
+/** Something to copy or compare letter by letter, such as a key. */
+export function Code(props: TextProps): ReactNode {
+  return <Text selectable {...props} style={useStyles().code} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  code: {
+    fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace',
+    padding: space.md,
+    borderRadius: radius.sm,
+    backgroundColor: colors.inset,
+  },
+}));
