@@ -12,3 +12,6 @@ for (const platform of ['android', 'ios']) {
     throw new Error(`The export has no Hermes bytecode for ${platform}`);
   }
 }
+
+// The editor's page is compiled apart from the web app, so it gets a run of its own.
+run(`tsx tests/phone/editor-page.ts apps/app/${OUTPUT}`);

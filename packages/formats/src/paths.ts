@@ -46,17 +46,6 @@ function sharedLength(a: string[], b: string[]): number {
   return length;
 }
 
-/** Decodes exactly once. A percent sign that starts no valid escape stands for itself. */
-export function percentDecoded(url: string): string {
-  return url.replace(/(%[0-9a-f]{2})+/gi, (escapes) => {
-    try {
-      return decodeURIComponent(escapes);
-    } catch {
-      return escapes;
-    }
-  });
-}
-
 /** Escapes only what would end or change a Markdown link, so that other scripts stay readable. */
 export function percentEncoded(path: string): string {
   return path.replace(/[\s%#?&<>()[\]"'`\\|]/g, (character) =>

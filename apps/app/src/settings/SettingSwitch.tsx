@@ -18,7 +18,7 @@ export function SettingSwitch({ name }: { name: keyof typeof wording.switches })
   ];
   const isOn = useSettings()[name];
   // The web names the knob's colour differently for each state.
-  const knob = { thumbColor: colors.page, activeThumbColor: colors.page };
+  const knob = { thumbColor: isOn ? colors.accent : colors.muted, activeThumbColor: colors.accent };
   return (
     <Row
       role="switch"
@@ -31,7 +31,7 @@ export function SettingSwitch({ name }: { name: keyof typeof wording.switches })
         <Offstage isHidden style={styles.knob}>
           <Switch
             value={isOn}
-            trackColor={{ true: colors.accent, false: colors.muted }}
+            trackColor={{ true: colors.accentWash, false: colors.line }}
             {...knob}
           />
         </Offstage>

@@ -1,3 +1,4 @@
+import { percentDecoded } from '@shn/markdown';
 import type { ItemTarget, LinkTarget } from '../contract';
 
 /** What an element that the renderer made points at. */
@@ -5,12 +6,7 @@ export function itemTargetOf({
   dataset: { id, title, heading },
 }: HTMLElement): ItemTarget | undefined {
   // In an address, the heading is percent-encoded.
-  if (id)
-    return {
-      kind: 'id',
-      id,
-      heading: heading && (new URLSearchParams(`h=${heading}`).get('h') ?? heading),
-    };
+  if (id) return { kind: 'id', id, heading: heading && percentDecoded(heading) };
   return title ? { kind: 'title', title, heading } : undefined;
 }
 

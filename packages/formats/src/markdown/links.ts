@@ -1,4 +1,4 @@
-import { percentDecoded } from '../paths';
+import { percentDecoded } from '@shn/markdown/text';
 
 export interface WikiLink {
   /** The whole link as it is written. */

@@ -1,6 +1,7 @@
+import { percentDecoded } from '@shn/markdown/text';
 import { escapeInline, indented, link, quoted } from '../markdown/write';
 import type { NoteProperties } from '../model';
-import { nameOf, percentDecoded } from '../paths';
+import { nameOf } from '../paths';
 import { timeFromEpoch } from '../times';
 
 export interface Property {

@@ -1,9 +1,10 @@
+import { percentDecoded } from '@shn/markdown/text';
 import { groupBy } from '../collections';
 import { isImage } from '../files';
 import { labelOf, parseLocalUrl, rewriteLinks, type WikiLink } from '../markdown/links';
 import { anchorTo, destination, escapeInline } from '../markdown/write';
 import type { PlainFile, PlainNote } from '../model';
-import { pathKey, percentDecoded } from '../paths';
+import { pathKey } from '../paths';
 import { Targets } from './targets';
 
 export interface LinkableNote {

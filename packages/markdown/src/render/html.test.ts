@@ -95,3 +95,17 @@ describe("other people's content", () => {
     );
   });
 });
+
+test("Obsidian's comments are hidden, and percent signs in prose are not", () => {
+  expect(renderHtml('Go %%not yet%% now\n\n%% kanban:settings\n```\n{}\n```\n%%')).toBe(
+    '<p>Go  now</p>\n',
+  );
+  expect(renderHtml('printf("50%% to 60%%")')).toContain('50%% to 60%%');
+});
+
+test('a picture takes its width from its name, and an escaped anchor finds its heading', () => {
+  expect(renderHtml('![map|300](:/ab)')).toContain('<img data-id="ab" alt="map" width="300">');
+  expect(renderHtml('# Caf\u00e9 bar\n\n[x](#Caf%C3%A9%20bar)')).toContain(
+    'href="#note-caf\u00e9-bar"',
+  );
+});

@@ -2,6 +2,7 @@ import { type MarkedExtension, type Parser, Renderer, type RendererExtension } f
 import type { Definitions } from '../parse/note';
 import type { NoteTokens } from '../syntax/extensions';
 import { calloutHue, slugOf } from '../syntax/patterns';
+import { percentDecoded } from '../text/percent';
 import { snippetOf } from '../text/snippet';
 import { highlightCode } from './code';
 import { escapeHtml } from './escape';
@@ -43,6 +44,7 @@ export function markupFor({ footnotes, anchors }: Definitions): MarkedExtension 
       rendererOf('formula', formula),
       rendererOf('wikiLink', wikiLink),
       rendererOf('callout', callout),
+      rendererOf('comment', () => ''),
       rendererOf('highlight', ({ tokens }, parser) => `<mark>${parser.parseInline(tokens)}</mark>`),
       rendererOf('footnoteReference', ({ label }) => {
         const number = numberOf(label);
@@ -70,7 +72,14 @@ export function markupFor({ footnotes, anchors }: Definitions): MarkedExtension 
       link({ href, tokens }) {
         return (
           href.startsWith('#') &&
-          `<a href="#note-${slugOf(href)}">${this.parser.parseInline(tokens)}</a>`
+          `<a href="#note-${slugOf(percentDecoded(href))}">${this.parser.parseInline(tokens)}</a>`
+        );
+      },
+      // Obsidian gives a picture its width as `![name|300](…)`.
+      image({ href, text }) {
+        const [, name = '', width] = /^([^|]*?)\\?\|\s*(\d+)(?:x\d+)?\s*$/.exec(text) ?? [];
+        return (
+          !!width && `<img src="${escapeHtml(href)}" alt="${escapeHtml(name)}" width="${width}">`
         );
       },
       checkbox: ({ checked }) =>

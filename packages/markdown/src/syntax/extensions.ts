@@ -1,6 +1,7 @@
 import { Marked, type Token, type TokenizerExtension, Tokenizer } from 'marked';
 import {
   CALLOUT_HEAD,
+  COMMENT,
   DISPLAY_FORMULA,
   FOOTNOTE_REFERENCE,
   HIGHLIGHT,
@@ -13,6 +14,7 @@ export interface NoteTokens {
   formula: { tex: string; isDisplay: boolean };
   highlight: { tokens: Token[] };
   wikiLink: { isEmbed: boolean; title: string; heading?: string; label?: string };
+  comment: object;
   footnoteReference: { label: string };
   footnote: { label: string; tokens: Token[] };
   callout: { kind: string; fold: string; title: Token[]; tokens: Token[] };
@@ -27,7 +29,7 @@ const LOOKAHEAD = 2000;
 const FORMULA_BLOCK = /^ {0,3}\$\$(?<tex>(?:[^$\\\n]|\\[^]|\n(?![ \t]*\n))+)\$\$[ \t]*(?:\n|$)/;
 const FOOTNOTE = /^\[\^(?<label>[^\s[\]]+)\]:[ \t]*(?<text>.*(?:\n+(?: {2}|\t).*)*)/;
 /** Text up to the next possible mark. A long run ends early, which also keeps parsing linear. */
-const PLAIN_TEXT = /^[^]{0,400}?(?=\$|==|!?\[)|^[^]{400,}?(?=[\s$=![])/;
+const PLAIN_TEXT = /^[^]{0,400}?(?=\$|==|%%|!?\[)|^[^]{400,}?(?=[\s$=%![])/;
 const CALLOUT = /^ {0,3}> ?\[!.*(?:\n {0,3}>.*)*/;
 
 const formulaBlock: TokenizerExtension = {
@@ -57,6 +59,16 @@ const footnote: TokenizerExtension = {
     const { label = '', text = '' } = match.groups ?? {};
     const tokens = this.lexer.blockTokens(text.replace(/^(?: {2,4}|\t)/gm, ''));
     return token('footnote', match[0], { label, tokens });
+  },
+};
+
+/** On lines of its own a comment may hold other blocks, as the settings of a Kanban note do. */
+const commentBlock: TokenizerExtension = {
+  name: 'commentBlock',
+  level: 'block',
+  tokenizer(source) {
+    const raw = COMMENT.exec(source)?.[0];
+    if (raw && (source[raw.length] ?? '\n') === '\n') return token('comment', raw, {});
   },
 };
 
@@ -95,6 +107,8 @@ const inline: TokenizerExtension = {
     const mayOpen = () => mayOpenAfter(before.at(-1)?.raw.at(-1) ?? '');
     if (formula?.groups?.tex && mayOpen())
       return token('formula', formula[0], { tex: formula.groups.tex, isDisplay: !!display });
+    const comment = COMMENT.exec(source);
+    if (comment && mayOpen()) return token('comment', comment[0], {});
     const highlight = HIGHLIGHT.exec(source);
     if (highlight?.groups?.text && mayOpen())
       return token('highlight', highlight[0], {
@@ -108,7 +122,7 @@ export function createParser(...first: TokenizerExtension[]): Marked {
   return new Marked({
     gfm: true,
     breaks: true,
-    extensions: [formulaBlock, footnote, callout, inline, ...first],
+    extensions: [formulaBlock, footnote, commentBlock, callout, inline, ...first],
     tokenizer: {
       // One tilde means "about", as in ~5~10 minutes.
       del(source, ...rest) {

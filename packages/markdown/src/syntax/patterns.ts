@@ -6,11 +6,12 @@ export const CALLOUT_HEAD = /^\[!(?<type>[a-z-]+)\](?<fold>[+-]?)[ \t]*/i;
 export const DISPLAY_FORMULA = /^\$\$(?<tex>(?:[^$\\]|\\[^])+)\$\$/;
 export const INLINE_FORMULA = /^\$(?![\s$])(?<tex>(?:[^$\\\n`]|\\.)+)(?<!\s)\$(?![\w${])/;
 export const HIGHLIGHT = /^==(?![\s=])(?<text>(?:[^=\n]|=(?!=))+)(?<!\s)==(?![\w=])/;
+export const COMMENT = /^%%(?:[^%\n]|%(?!%)|\n(?![ \t]*\n)){1,5000}%%(?![\w%])/;
 export const FOOTNOTE_REFERENCE = /^\[\^(?<label>[^\s[\]]+)\]/;
 export const WIKI_LINK =
   /^(?<embed>!?)\[\[(?![\s|\]])(?<title>[^[\]|#\n]*?)(?:#(?<heading>[^[\]|\n]*?))?(?:\\?\|(?<label>[^[\]\n]*))?\]\](?!\()/;
 
-/** Formulas and highlights never open in the middle of a word: `US$5`, `x==1`. */
+/** Formulas, highlights and comments never open in the middle of a word: `US$5`, `x==1`. */
 export function mayOpenAfter(character: string): boolean {
   return !/[A-Za-z\d=$]/.test(character);
 }
