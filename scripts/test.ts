@@ -1,4 +1,5 @@
 import { findChromium } from '../tests/support/chromium';
+import { findProgram } from '../tests/support/programs';
 import { succeeds } from './run';
 
 interface Suite {
@@ -8,8 +9,16 @@ interface Suite {
   missing?: string;
 }
 
+const lacking = (...programs: string[]) =>
+  programs.filter((name) => !findProgram(name)).join(', ') || undefined;
+
 const SUITES: Suite[] = [
   { name: 'core, server, command and simulation', command: 'vitest run' },
+  {
+    name: 'server on MariaDB, and replicas',
+    command: 'vitest run --config tests/cluster/vitest.config.ts',
+    missing: lacking('mariadbd', 'redis-server', 'nginx'),
+  },
   { name: 'phone screens', command: 'jest --config apps/app/jest.config.js' },
   {
     name: 'web app in a browser',

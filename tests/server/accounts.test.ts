@@ -61,7 +61,7 @@ test('guesses are limited, even when made at once, and right passwords are not',
 });
 
 test('the setup link creates one operator, and survives a mistake', async () => {
-  const code = server.context.setupCode.issue();
+  const code = await server.context.setupCode.issue();
   const setUp = async (fields: object) =>
     (await anyone('POST', '/setup', { code, email: 'op@home', password: PASSWORD, ...fields }))
       .statusCode;

@@ -14,11 +14,14 @@ export interface Outcome {
   stderr: string;
 }
 
+export type Environment = Record<string, string | undefined>;
+
 interface Options {
   input?: string;
   password?: string;
   masterPassword?: string;
   nodeArgs?: string[];
+  env?: Environment;
 }
 
 /** Runs the built command. */
@@ -29,10 +32,11 @@ export async function shn(
     password = PASSWORD,
     masterPassword = MASTER_PASSWORD,
     nodeArgs = [],
+    env,
   }: Options = {},
 ): Promise<Outcome> {
   const child = spawn(process.execPath, [...nodeArgs, SHN, ...args], {
-    env: { ...process.env, SHN_PASSWORD: password, SHN_MASTER_PASSWORD: masterPassword },
+    env: { ...process.env, SHN_PASSWORD: password, SHN_MASTER_PASSWORD: masterPassword, ...env },
   });
   child.stdin.on('error', () => undefined).end(input);
   const [stdout, stderr] = await Promise.all([
@@ -76,12 +80,17 @@ export interface ServerProcess {
   /** All that it has printed. */
   log(): string;
   addUser(email: string): Promise<string>;
-  stop(): Promise<void>;
+  /** Resolves to its exit status. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 /** Starts `shn serve` on a free loopback port. */
-export async function serve(dataFolder: string = temporaryFolder()): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [SHN, 'serve', '--data', dataFolder, '--port', '0'], {
+export async function serve(
+  dataFolder: string = temporaryFolder(),
+  env: Environment = {},
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, [SHN, 'serve', '--data', dataFolder], {
+    env: { ...process.env, SHN_PORT: '0', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   let log = '';
@@ -98,10 +107,12 @@ export async function serve(dataFolder: string = temporaryFolder()): Promise<Ser
     dataFolder,
     pid: child.pid,
     log: () => log,
-    addUser: (email) => shn(['admin', 'add-user', email, '--data', dataFolder]).then(outputOf),
-    async stop() {
-      child.kill();
+    addUser: (email) =>
+      shn(['admin', 'add-user', email, '--data', dataFolder], { env }).then(outputOf),
+    async stop(signal) {
+      child.kill(signal);
       await exited;
+      return child.exitCode;
     },
   };
 }

@@ -1,5 +1,6 @@
 import {
   buildApp,
+  closeContext,
   createContext,
   createUser,
   openDatabase,
@@ -12,10 +13,11 @@ import { join } from 'node:path';
 import { EMAIL, PASSWORD } from './account';
 import { TestClock } from './clock';
 import { temporaryFolder } from './folders';
+import { newMariaDatabase } from './mariadb';
 
 export type ItemRow = Tables['items'];
 
-/** The real server on in-memory SQLite, reached without a socket. */
+/** The real server, reached without a socket: on in-memory SQLite, or the test run's MariaDB. */
 export class TestServer {
   private constructor(
     readonly app: FastifyInstance,
@@ -24,13 +26,14 @@ export class TestServer {
   ) {}
 
   /** Starts with one account, `EMAIL`. */
-  static async start(): Promise<TestServer> {
+  static async start(given: Partial<Context> = {}): Promise<TestServer> {
     const clock = new TestClock();
     const context = createContext({
-      db: await openDatabase(':memory:'),
+      db: await openDatabase((await newMariaDatabase()) ?? ':memory:'),
       filesFolder: join(temporaryFolder(), 'files'),
       now: clock.now,
       passwordCost: 4,
+      ...given,
     });
     const server = new TestServer(await buildApp(context, {}), context, clock);
     await server.addUser(EMAIL);
@@ -83,6 +86,6 @@ export class TestServer {
 
   async close(): Promise<void> {
     await this.app.close();
-    await this.context.db.destroy();
+    await closeContext(this.context);
   }
 }

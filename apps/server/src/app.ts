@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
 import { LIMITS, type Ping } from '@shn/protocol';
-import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import manifest from '../package.json' with { type: 'json' };
 import { requireSession } from './accounts/authenticate';
@@ -10,18 +10,27 @@ import type { Context } from './context';
 import { encryptionRoutes } from './encryption/routes';
 import { eventRoutes } from './events/routes';
 import { sendError, sendNotFound } from './http/error-handler';
+import { openApiRoutes } from './http/openapi';
 import { itemRoutes } from './items/routes';
+import { healthRoutes } from './monitoring/health';
+import { logRequests } from './monitoring/log';
 import { resourceRoutes } from './resources/routes';
 import { webAppRoutes } from './web/routes';
 
 export interface AppOptions {
   /** The built web app. Without it, only the API is served. */
   webFolder?: string;
-  logger?: FastifyServerOptions['logger'];
 }
 
 export async function buildApp(context: Context, options: AppOptions): Promise<FastifyInstance> {
-  const app = Fastify({ logger: options.logger, bodyLimit: LIMITS.requestBytes });
+  const { SHN_TRUST_PROXY, SHN_METRICS_TOKEN } = context.config;
+  const app = Fastify({
+    loggerInstance: context.log,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: SHN_TRUST_PROXY,
+    bodyLimit: LIMITS.requestBytes,
+  });
+  logRequests(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(sendNotFound);
@@ -32,6 +41,11 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 86_400 });
   await app.register(websocket, { options: { maxPayload: 4096 } });
 
+  healthRoutes(app, context);
+  if (SHN_METRICS_TOKEN) {
+    (await import('./monitoring/metrics')).metricsRoutes(app, context, SHN_METRICS_TOKEN);
+  }
+  await openApiRoutes(app);
   await app.register(api(context), { prefix: '/api' });
   if (options.webFolder) await app.register(webAppRoutes, { folder: options.webFolder });
   return app;

@@ -1,14 +1,21 @@
 import { DEFAULT_PASSWORD_COST } from './accounts/passwords';
 import { SetupCode } from './accounts/setup';
+import { readConfig, type Config } from './config';
 import type { Db } from './database/schema';
+import { Bus } from './events/bus';
 import { ChangeHub } from './events/hub';
+import { createLog, type Log } from './monitoring/log';
 
 /** Everything that a route needs from the world. One process can hold many. */
 export interface Context {
+  config: Config;
   db: Db;
   filesFolder: string;
+  /** Reaches every replica. State that they must share is in `db`, never in memory. */
+  bus: Bus;
   changes: ChangeHub;
   setupCode: SetupCode;
+  log: Log;
   now: () => Date;
   /** log2 of scrypt's N for passwords set from now on. */
   passwordCost: number;
@@ -17,11 +24,20 @@ export interface Context {
 export function createContext(
   given: Pick<Context, 'db' | 'filesFolder'> & Partial<Context>,
 ): Context {
+  const bus = given.bus ?? new Bus();
   return {
-    changes: new ChangeHub(),
-    setupCode: new SetupCode(),
+    config: readConfig({}),
+    bus,
+    changes: new ChangeHub(bus),
+    setupCode: new SetupCode(given.db),
+    log: createLog('silent'),
     now: () => new Date(),
     passwordCost: DEFAULT_PASSWORD_COST,
     ...given,
   };
+}
+
+export async function closeContext({ bus, db }: Context): Promise<void> {
+  await bus.close();
+  await db.destroy();
 }

@@ -1,11 +1,27 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { Config } from './config';
 import { createContext, type Context } from './context';
 import { openDatabase } from './database/open';
+import { Bus } from './events/bus';
+import { createLog } from './monitoring/log';
 
-/** Opens, or creates, the folder that holds all of a server's state. Safe beside a running server. */
-export async function openDataFolder(folder: string): Promise<Context> {
+export function sqliteFileIn(dataFolder: string): string {
+  return join(dataFolder, 'server.sqlite');
+}
+
+/** Opens, or creates, a server's state. Safe beside a running server. */
+export async function openDataFolder(folder: string, config: Config): Promise<Context> {
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  const db = await openDatabase(join(folder, 'server.sqlite'));
-  return createContext({ db, filesFolder: join(folder, 'files') });
+  const log = createLog(config.SHN_LOG_LEVEL);
+  const db = await openDatabase(config.SHN_DATABASE_URL ?? sqliteFileIn(folder));
+  try {
+    const bus = config.SHN_REDIS_URL
+      ? await (await import('./events/redis-bus')).RedisBus.connect(config.SHN_REDIS_URL, log)
+      : new Bus();
+    return createContext({ config, db, bus, log, filesFolder: join(folder, 'files') });
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
 }

@@ -1,8 +1,10 @@
 export { createUser } from './accounts/users';
 export { buildApp } from './app';
-export { createContext, type Context } from './context';
+export { configSchema, readConfig, type Config } from './config';
+export { closeContext, createContext, type Context } from './context';
 export { openDataFolder } from './data-folder';
 export { openDatabase } from './database/open';
 export type { Tables } from './database/schema';
 export { ApiError } from './http/api-error';
+export { createLog } from './monitoring/log';
 export { startServer, type RunningServer } from './start';

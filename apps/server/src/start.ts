@@ -1,9 +1,13 @@
+import type { FastifyInstance } from 'fastify';
 import type { AddressInfo } from 'node:net';
 import { hasOperator } from './accounts/users';
 import { buildApp, type AppOptions } from './app';
+import type { Config } from './config';
+import { closeContext } from './context';
 import { openDataFolder } from './data-folder';
 
 export interface ServerOptions extends AppOptions {
+  config: Config;
   dataFolder: string;
   host: string;
   /** 0 picks a free port. */
@@ -14,25 +18,46 @@ export interface RunningServer {
   url: string;
   /** The one-time link that creates the operator's account, while there is none. */
   setupUrl: string | null;
+  /** Finishes the requests under way, and takes no more. */
   close(): Promise<void>;
 }
 
 const REACHED_AS_LOCALHOST = ['127.0.0.1', '0.0.0.0', '::'];
+/** Docker kills a container ten seconds after asking it to stop. */
+const DRAIN_MS = 8000;
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { dataFolder, host, port } = options;
-  const context = await openDataFolder(dataFolder);
+  const { config, dataFolder, host, port } = options;
+  const context = await openDataFolder(dataFolder, config);
   const app = await buildApp(context, options);
-  app.addHook('onClose', () => context.db.destroy());
-  await app.listen({ host, port });
-
-  const address = app.server.address() as AddressInfo;
-  const hostInUrl = host.includes(':') ? `[${host}]` : host;
-  const url = `http://${REACHED_AS_LOCALHOST.includes(host) ? 'localhost' : hostInUrl}:${address.port}`;
-  return {
-    url,
-    // Browsers keep the fragment to themselves, so the code reaches no access log.
-    setupUrl: (await hasOperator(context.db)) ? null : `${url}/setup#${context.setupCode.issue()}`,
-    close: () => app.close(),
+  const close = async () => {
+    await drain(app);
+    await closeContext(context);
   };
+  await app.listen({ host, port }).catch(async (error: unknown) => {
+    await close();
+    throw error;
+  });
+
+  const url = config.SHN_PUBLIC_URL ?? localUrl(host, app.server.address() as AddressInfo);
+  const setupCode = (await hasOperator(context.db)) ? null : await context.setupCode.issue();
+  // Browsers keep the fragment to themselves, so the code reaches no access log.
+  return { url, setupUrl: setupCode && `${url}/setup#${setupCode}`, close };
+}
+
+function localUrl(host: string, { port }: AddressInfo): string {
+  const hostInUrl = host.includes(':') ? `[${host}]` : host;
+  return `http://${REACHED_AS_LOCALHOST.includes(host) ? 'localhost' : hostInUrl}:${port}`;
+}
+
+async function drain(app: FastifyInstance): Promise<void> {
+  const deadline = Date.now() + DRAIN_MS;
+  const sweeper = setInterval(() => {
+    app.server.closeIdleConnections();
+    if (Date.now() < deadline) return;
+    app.server.closeAllConnections();
+    for (const socket of app.websocketServer.clients) socket.terminate();
+  }, 50);
+  await app.close();
+  clearInterval(sweeper);
 }

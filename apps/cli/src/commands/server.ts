@@ -32,16 +32,20 @@ export function addServerCommands(program: Command): void {
         .argParser(parsePort),
     )
     .action(async ({ data, host, port }: { data: string; host: string; port: number }) => {
-      const { startServer } = await import('@shn/server');
-      const logger = { level: 'warn', stream: process.stderr };
+      const { readConfig, startServer } = await import('@shn/server');
       const server = await startServer({
         dataFolder: data,
         host,
         port,
-        logger,
+        config: readConfig(process.env),
         webFolder: WEB_FOLDER,
       });
-      for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+      const stop = () => {
+        // A second signal ends the process at once.
+        process.off('SIGINT', stop).off('SIGTERM', stop);
+        void server.close();
+      };
+      process.on('SIGINT', stop).on('SIGTERM', stop);
 
       const invitation =
         server.setupUrl && `Create your account with this one-time link: ${server.setupUrl}`;
@@ -62,14 +66,14 @@ export function addServerCommands(program: Command): void {
     .addOption(dataOption)
     .action(async (email: string, { data, admin }: { data: string; admin?: boolean }) => {
       const { newAccountSchema } = await import('@shn/protocol');
-      const { createUser, openDataFolder } = await import('@shn/server');
+      const { closeContext, createUser, openDataFolder, readConfig } = await import('@shn/server');
       const password = await readSecret('SHN_PASSWORD', 'Password for the new account');
       const account = newAccountSchema.parse({ email, password });
-      const context = await openDataFolder(data);
+      const context = await openDataFolder(data, readConfig(process.env));
       try {
         print(await createUser(context, { ...account, isAdmin: admin }));
       } finally {
-        await context.db.destroy();
+        await closeContext(context);
       }
     });
 }

@@ -13,6 +13,9 @@ declare module 'fastify' {
 /** Refuses requests to `scope` that lack a valid token, before their bodies are read. */
 export function requireSession(scope: FastifyInstance, context: Context): void {
   scope.decorateRequest('caller');
+  scope.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ session: [] }] };
+  });
   scope.addHook('onRequest', async (request) => {
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const caller = token && (await findCaller(context, token));

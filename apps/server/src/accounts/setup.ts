@@ -1,25 +1,33 @@
+import type { Db } from '../database/schema';
 import { hashToken, newToken } from './tokens';
 
-/** The secret in the link that a server without an operator prints when it starts. */
+/** The secret in the link that a server without an operator prints. Any replica accepts it. */
 export class SetupCode {
-  #hash: string | null = null;
+  constructor(private readonly db: Db) {}
 
-  issue(): string {
+  async issue(): Promise<string> {
     const code = newToken();
-    this.#hash = hashToken(code);
+    await this.#keep(hashToken(code));
     return code;
   }
 
-  /** Runs `action` if `code` is the issued one, which is spent unless `action` fails. */
+  /** Runs `action` if `code` is an issued one, which is spent unless `action` fails. */
   async redeem<T>(code: string, action: () => Promise<T>): Promise<T | null> {
-    const hash = this.#hash;
-    if (hash !== hashToken(code)) return null;
-    this.#hash = null;
+    const hash = hashToken(code);
+    const taken = await this.db
+      .deleteFrom('setup_codes')
+      .where('hash', '=', hash)
+      .executeTakeFirst();
+    if (!taken.numDeletedRows) return null;
     try {
       return await action();
     } catch (error) {
-      this.#hash = hash;
+      await this.#keep(hash);
       throw error;
     }
+  }
+
+  async #keep(hash: string): Promise<void> {
+    await this.db.insertInto('setup_codes').values({ hash }).execute();
   }
 }

@@ -18,12 +18,10 @@ export async function createUser(
     feed_head: 0,
     created_at: now().toISOString(),
   };
-  await db.transaction().execute(async (tx) => {
-    if (await findUser(tx, user.email)) {
-      throw new ApiError('email-taken', `There is already an account for ${user.email}`);
-    }
-    await tx.insertInto('users').values(user).execute();
-  });
+  const added = await db.insertInto('users').ignore().values(user).executeTakeFirst();
+  if (!added.numInsertedOrUpdatedRows) {
+    throw new ApiError('email-taken', `There is already an account for ${user.email}`);
+  }
   return user.id;
 }
 

@@ -28,6 +28,11 @@ export const MIGRATIONS: Record<string, Migration> = {
         .execute();
 
       await schema
+        .createTable('setup_codes')
+        .addColumn('hash', 'varchar(64)', (column) => column.primaryKey())
+        .execute();
+
+      await schema
         .createTable('items')
         .addColumn('owner_id', 'varchar(36)', required)
         .addColumn('id', 'varchar(64)', required)

@@ -22,6 +22,7 @@ export interface Tables {
     device_name: string | null;
     created_at: string;
   };
+  setup_codes: { hash: string };
   /** Keyed by owner and id, so that the same notes can be uploaded to two accounts. */
   items: {
     owner_id: string;

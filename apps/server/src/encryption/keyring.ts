@@ -2,6 +2,7 @@ import type { Keyring, KeyringResult, KeyringWrite } from '@shn/protocol';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
+import { transact } from '../database/transaction';
 import { ApiError } from '../http/api-error';
 import { advanceFeed, checkCursor, formatCursor, readHead } from '../items/feed';
 
@@ -34,7 +35,7 @@ export async function writeKeyring(
   { cursor, keyring }: KeyringWrite,
 ): Promise<KeyringResult> {
   const { userId } = caller;
-  const head = await db.transaction().execute(async (tx) => {
+  const head = await transact(db, async (tx) => {
     const readUpTo = await checkCursor(tx, userId, cursor);
     if (readUpTo !== (await advanceFeed(tx, userId, 1)) - 1) {
       throw new ApiError('keys-changed', 'Read the newest changes before replacing the keyring');

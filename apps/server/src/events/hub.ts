@@ -1,27 +1,31 @@
-import { EventEmitter } from 'node:events';
 import type { Caller } from '../accounts/sessions';
+import { GAP_TOPIC, type Bus } from './bus';
 
 type Notice = 'changed' | 'revoked';
 
 /** Carries news from the request that committed a change to the sockets of the users it affects. */
 export class ChangeHub {
-  #byUser = new EventEmitter<Record<string, [Notice, sessionId: string]>>().setMaxListeners(0);
+  constructor(private readonly bus: Bus) {}
 
   announceChange(userIds: Iterable<string>, author: Caller): void {
-    for (const userId of userIds) this.#byUser.emit(userId, 'changed', author.sessionId);
+    for (const userId of userIds) this.bus.publish(`changed:${userId}`, author.sessionId);
   }
 
-  announceRevocation({ userId, sessionId }: Caller): void {
-    this.#byUser.emit(userId, 'revoked', sessionId);
+  announceRevocation({ sessionId }: Caller): void {
+    this.bus.publish(`revoked:${sessionId}`, '');
   }
 
   /** Reports other devices' changes, and this device's revocation. Returns how to stop. */
-  subscribe(caller: Caller, on: Record<Notice, () => void>): () => void {
-    const listener = (notice: Notice, sessionId: string) => {
-      const isOwn = sessionId === caller.sessionId;
-      if (notice === 'revoked' ? isOwn : !isOwn) on[notice]();
+  subscribe({ userId, sessionId }: Caller, on: Record<Notice, () => void>): () => void {
+    const stops = [
+      this.bus.subscribe(`changed:${userId}`, (author) => {
+        if (author !== sessionId) on.changed();
+      }),
+      this.bus.subscribe(`revoked:${sessionId}`, on.revoked),
+      this.bus.subscribe(GAP_TOPIC, on.changed),
+    ];
+    return () => {
+      for (const stop of stops) stop();
     };
-    this.#byUser.on(caller.userId, listener);
-    return () => this.#byUser.off(caller.userId, listener);
   }
 }

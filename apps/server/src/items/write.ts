@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Db, Tables } from '../database/schema';
+import { lockUsers, transact } from '../database/transaction';
 import { keysChanged, readActiveKeyId } from '../encryption/keyring';
 import { itemsVisibleTo } from './access';
 import { appendToFeed, checkCursor, formatCursor, readHead, type Membership } from './feed';
@@ -28,7 +29,8 @@ export async function writeItems(
   const { userId } = caller;
   const storedAt = context.now().toISOString();
 
-  const { affectedUsers, ...result } = await context.db.transaction().execute(async (tx) => {
+  const { affectedUsers, ...result } = await transact(context.db, async (tx) => {
+    await lockUsers(tx, [userId, ...(await findFellowMembers(tx, userId, items))]);
     const readUpTo = await checkCursor(tx, userId, cursor);
     const keyId = await readActiveKeyId(tx, userId);
     if (items.some((item) => item.keyId !== keyId)) throw keysChanged();
@@ -49,6 +51,26 @@ export async function writeItems(
 
   context.changes.announceChange(affectedUsers, caller);
   return result;
+}
+
+/** Everyone else whose feed these items are in. */
+async function findFellowMembers(tx: Db, userId: string, items: PushedItem[]): Promise<string[]> {
+  if (items.length === 0) return [];
+  const ids = items.map(({ id }) => id);
+  const members = await tx
+    .selectFrom('memberships as mine')
+    .innerJoin('memberships as theirs', (join) =>
+      join
+        .onRef('theirs.item_id', '=', 'mine.item_id')
+        .onRef('theirs.owner_id', '=', 'mine.owner_id'),
+    )
+    .select('theirs.user_id')
+    .distinct()
+    .where('mine.user_id', '=', userId)
+    .where('mine.item_id', 'in', ids)
+    .where('theirs.user_id', '!=', userId)
+    .execute();
+  return members.map(({ user_id }) => user_id);
 }
 
 async function loadCurrent(tx: Db, userId: string, items: PushedItem[]) {

@@ -1,0 +1,35 @@
+import { MysqlAdapter } from 'kysely';
+import type { Db } from './schema';
+
+const ATTEMPTS = 5;
+
+export function isMariaDb(db: Db): boolean {
+  return db.getExecutor().adapter instanceof MysqlAdapter;
+}
+
+/** Runs `work` in a transaction, and again if MariaDB ended that to break a deadlock. */
+export async function transact<T>(db: Db, work: (tx: Db) => Promise<T>): Promise<T> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await db.transaction().execute(work);
+    } catch (error) {
+      const isDeadlock = (error as NodeJS.ErrnoException).code === 'ER_LOCK_DEADLOCK';
+      if (!isDeadlock || attempt === ATTEMPTS) throw error;
+    }
+  }
+}
+
+/**
+ * Keeps other transactions from these users' feeds, keys and items until this one ends. Call it
+ * before reading what a write depends on. SQLite has one writer at a time, and needs no locks.
+ */
+export async function lockUsers(tx: Db, userIds: string[]): Promise<void> {
+  if (!isMariaDb(tx)) return;
+  await tx
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', userIds)
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+}

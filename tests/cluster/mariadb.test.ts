@@ -1,0 +1,38 @@
+import { openDatabase } from '@shn/server';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { itemWrite, signedInApi } from '../support/api';
+import { newMariaDatabase } from '../support/mariadb';
+import { TestServer } from '../support/server';
+
+test('emoji survive a database whose default is latin1, and accents tell accounts apart', async () => {
+  const server = await TestServer.start();
+  const api = await signedInApi(server);
+  const content = { title: "🧑‍🚀 \\ ' ? 日本語", body: '🎉'.repeat(100_000) };
+  await api('PUT', '/items/a', itemWrite({ content }));
+
+  const { rows } = await sql`SELECT @@character_set_database AS name`.execute(server.context.db);
+  expect(rows).toEqual([{ name: 'latin1' }]);
+  expect((await api('GET', '/items/a')).json()).toMatchObject({ content });
+  expect(await server.addUser('rene@home')).not.toBe(await server.addUser('rené@home'));
+});
+
+test('an item beyond max_allowed_packet is refused as too large', async () => {
+  const api = await signedInApi(await TestServer.start());
+  const content = { body: "'".repeat(9 * 2 ** 20) };
+
+  expect((await api('PUT', '/items/a', itemWrite({ content }))).statusCode).toBe(413);
+  expect((await api('PUT', '/items/a', itemWrite())).statusCode).toBe(200);
+});
+
+test('migrations that were cut short run again, from several replicas at once', async () => {
+  const url = (await newMariaDatabase()) ?? '';
+  const interrupted = await openDatabase(url);
+  await sql`DROP TABLE feed_marks`.execute(interrupted);
+  await sql`DELETE FROM kysely_migration`.execute(interrupted);
+
+  const replicas = await Promise.all([url, url, url, url].map(openDatabase));
+
+  expect(await interrupted.selectFrom('feed_marks').selectAll().execute()).toEqual([]);
+  await Promise.all([interrupted, ...replicas].map((db) => db.destroy()));
+});
