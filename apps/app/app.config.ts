@@ -14,10 +14,15 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
   },
   web: { output: 'single' },
   plugins: [
+    './without-push',
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
     [

@@ -3,18 +3,23 @@ import { Attachments } from './attachments/attachments';
 import { Transfers } from './attachments/transfers';
 import { removeUnusedFiles } from './attachments/unused';
 import { Conflicts } from './conflicts/conflicts';
+import { Daily } from './daily/daily';
+import { Templates } from './daily/templates';
 import { History } from './history/history';
 import { Encryption } from './encryption/encryption';
 import { Keychain } from './encryption/keychain';
 import { Notebooks } from './notebooks/notebooks';
 import { Notes } from './notes/notes';
 import type { Ports, Stop } from './ports';
+import { Reminders } from './reminders/reminders';
+import { Search } from './search/search';
 import { Settings } from './settings/settings';
 import { Store } from './store/store';
 import type { Change } from './store/transaction';
 import { startAutoSync } from './sync/auto-sync';
 import { Sync } from './sync/sync';
 import { Tags } from './tags/tags';
+import { Todos } from './todos/todos';
 import type { TransferContext } from './transfer/context';
 import { Trash } from './trash/trash';
 
@@ -23,6 +28,11 @@ export interface Core {
   notes: Notes;
   notebooks: Notebooks;
   tags: Tags;
+  search: Search;
+  todos: Todos;
+  reminders: Reminders;
+  daily: Daily;
+  templates: Templates;
   trash: Trash;
   history: History;
   conflicts: Conflicts;
@@ -59,6 +69,11 @@ export async function createCore(ports: Ports): Promise<Core> {
     notes: new Notes(store, ports.clock),
     notebooks: new Notebooks(store),
     tags: new Tags(store),
+    search: new Search(store),
+    todos: new Todos(store),
+    reminders: new Reminders(store, ports.clock),
+    daily: new Daily(store),
+    templates: new Templates(store),
     trash,
     conflicts: new Conflicts(store),
     history: new History(store),

@@ -7,6 +7,8 @@ const MESSAGES = {
   'note-not-found': 'There is no such note',
   'notebook-not-found': 'There is no such notebook',
   'notebook-cycle': 'A notebook cannot be moved into itself',
+  'not-a-todo': 'That note is not a to-do',
+  'invalid-rule': 'That is not a recurrence rule that can be followed',
   'file-too-large': `An attachment may be up to ${LIMITS.attachmentBytes / 2 ** 20} MB`,
   'file-not-here': 'This attachment has not reached this device yet',
   'file-damaged': 'An attachment is not what its note says it is',

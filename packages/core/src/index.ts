@@ -4,6 +4,7 @@ export {
   nonExtractableKeyStore,
   webPrimitives,
 } from '@shn/crypto';
+export { findTerms, type SearchTerm } from '@shn/markdown/text';
 export type { Credentials } from './account/account';
 export type { Connection } from './account/connection';
 export type { Attachment, FileState } from './attachments/attachments';
@@ -21,7 +22,7 @@ export type { EncryptionMode } from './encryption/keychain';
 export { ratePassword, type PasswordStrength } from './encryption/password-strength';
 export type { EncryptionStatus, LockedNote } from './encryption/status';
 export { CoreError, hasCode, type CoreErrorCode } from './errors';
-export { localDate } from './model/dates';
+export { addDays, localDate, startOfDay } from './model/dates';
 export { nameKey } from './model/names';
 export type { NoteText } from './model/text';
 export type { NoteFile, NotePayload } from './model/payloads';
@@ -33,6 +34,10 @@ export { NOTE_SORTS, type NoteScope, type NoteSort, type NoteSummary } from './n
 export type { NewNote } from './notes/create';
 export type { TextEdit } from './notes/save-text';
 export type * from './ports';
+export type { Alarm } from './reminders/reminders';
+export { completeQuery } from './search/completion';
+export { termsOf } from './search/query';
+export type { SavedSearch } from './search/search';
 export { parseServerAddress } from './server/address';
 export { SYNC_INTERVAL_MINUTES, type SettingsValues } from './settings/settings';
 export type { Change, Topic } from './store/transaction';
@@ -40,4 +45,7 @@ export type { SyncProblem } from './sync/set-aside';
 export type { SyncActivity, SyncStanding } from './sync/sync';
 export { systemClock } from './system-clock';
 export type { Tag } from './tags/tags';
+export { fromPlainRule, REPEAT_UNITS, toPlainRule, type PlainRule } from './todos/plain-rule';
+export { WEEKDAYS } from './todos/rule';
+export { ruleOf } from './todos/series';
 export type { Selection } from './trash/trash';

@@ -1,6 +1,7 @@
 // On a phone the editor runs in a web view, so options and events are plain data, and every
 // question to the host is asynchronous.
 
+import type { SearchTerm } from '@shn/markdown/text';
 import type { EditorLabels } from './labels';
 
 export { ENGLISH_LABELS, type EditorLabels } from './labels';
@@ -56,6 +57,8 @@ export interface EditorOptions extends ContentOptions {
   /** The text column's greatest width and the space beside it, so the app can line its title up. */
   measure: number;
   gutter: number;
+  /** What the note was found by. It opens at the first of them, and all are marked. */
+  searchTerms?: SearchTerm[];
 }
 
 /** A newer body from elsewhere. It applies only while the editor holds exactly `replaces`. */

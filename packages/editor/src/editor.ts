@@ -1,7 +1,9 @@
 import { type ParsedNote, parseNote, sectionOf } from '@shn/markdown';
+import { findTerms } from '@shn/markdown/text';
 import type { ContentContext } from './content/content';
 import { Items } from './content/items';
 import { interceptLinks } from './content/links';
+import { markTerms, SEARCH_MARK_STYLES } from './content/search-marks';
 import type { Editor, EditorHost, EditorMode, EditorOptions, LinkTarget } from './contract';
 import { createOverviewer } from './preview/overview';
 import { Pacer } from './preview/pacer';
@@ -32,7 +34,7 @@ export function createEditor(
   initial: EditorOptions,
   host: EditorHost,
 ): Editor {
-  const root = mountSurface(parent, 'shn-editor', EDITOR_STYLES);
+  const root = mountSurface(parent, 'shn-editor', EDITOR_STYLES + SEARCH_MARK_STYLES);
   const panes = root.appendChild(element('div', { class: 'shn-panes' }));
   const [items, allowedImages, overviewOf] = [
     new Items(host),
@@ -77,6 +79,9 @@ export function createEditor(
   interceptLinks(root, openLink);
   showPreview();
   scheduleOverview();
+  const stopMarking = markTerms(panes, options.searchTerms ?? []);
+  const [found] = findTerms(body, options.searchTerms ?? [], 1);
+  if (found) reveal(found.from);
 
   function currentNote(): ParsedNote {
     return (parsed = parseNote(view.state.doc.toString(), parsed));
@@ -159,6 +164,7 @@ export function createEditor(
     printable: (title) => printableHtml(title, view.state.doc.toString(), context),
     focus: () => view.focus(),
     destroy() {
+      stopMarking();
       previewing.cancel();
       clearTimeout(overviewTimer);
       preview.destroy();

@@ -1,4 +1,4 @@
-import type { NoteDetails, NoteDraft } from '@shn/core';
+import { termsOf, type NoteDetails, type NoteDraft } from '@shn/core';
 import type { Attachment, EditorMode, Overview } from '@shn/editor/contract';
 import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -54,7 +54,10 @@ export function NoteEditor({ note, draft, place, mode, editor, onOverview }: Pro
         <Surface
           page="editor"
           ref={editor}
-          options={useEditorOptions(mode, note.deletedAt !== null)}
+          options={{
+            ...useEditorOptions(mode, note.deletedAt !== null),
+            searchTerms: termsOf(place.found ?? ''),
+          }}
           heading={place.heading}
           {...useBodySync(draft)}
           {...useContentHost({ place, notebookId, refresh: (id) => editor.current?.refresh(id) })}

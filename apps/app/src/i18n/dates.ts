@@ -1,3 +1,5 @@
+import { startOfDay, WEEKDAYS } from '@shn/core';
+
 // The device's own conventions, whatever the app's language.
 const TIME = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 const DAY = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
@@ -17,4 +19,19 @@ export function shortDate(iso: string): string {
 export function dateAndTime(iso: string): string {
   const date = new Date(iso);
   return `${DATE.format(date)}, ${TIME.format(date)}`;
+}
+
+export const isPast = (iso: string): boolean => Date.parse(iso) <= Date.now();
+
+const FULL_DAY = new Intl.DateTimeFormat(undefined, { dateStyle: 'full' });
+const MONTH = new Intl.DateTimeFormat(undefined, { month: 'long', year: 'numeric' });
+
+// These take a YYYY-MM-DD or a YYYY-MM.
+export const dayInWords = (day: string): string => FULL_DAY.format(startOfDay(day));
+export const dayInFigures = (day: string): string => DATE.format(startOfDay(day));
+export const monthInWords = (month: string): string => MONTH.format(startOfDay(month));
+
+export function weekdayName(day: (typeof WEEKDAYS)[number], weekday: 'short' | 'long'): string {
+  // 2024 began on a Monday.
+  return new Date(2024, 0, 1 + WEEKDAYS.indexOf(day)).toLocaleDateString(undefined, { weekday });
 }

@@ -3,9 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GestureResponderEvent } from 'react-native';
 import { useCore, useSettings } from '../core/hooks';
+import { useOpenDay } from '../daily/use-open-day';
+import { useTemplateMenu } from '../daily/use-template-menu';
 import { useMenu, type MenuItem } from '../dialogs/menu';
 import { useNotebooks } from '../notebooks/queries';
 import { useNotebookActions } from '../notebooks/use-notebook-actions';
+import { useSavedSearches } from '../search/queries';
+import { useSavedSearchMenu } from '../search/SavedSearches';
 import { useDrawer } from '../shell/drawer';
 import type { Place } from '../shell/places';
 import { useTags } from '../tags/queries';
@@ -26,11 +30,17 @@ export function ListBar({ place, onSelect }: { place: Place; onSelect: () => voi
   const [trash, notebookActions] = [useTrashActions(), useNotebookActions()];
   const notebook = useNotebooks()?.find(({ id }) => id === place.notebook);
   const tag = useTags()?.find(({ id }) => id === place.tag);
+  const saved = useSavedSearches().find(({ query }) => query === place.search);
+  const [savedMenu, fromTemplate, openDay] = [
+    useSavedSearchMenu(),
+    useTemplateMenu(place),
+    useOpenDay(),
+  ];
   const isTrash = place.view === 'trash';
   const title =
     place.notebook || place.tag
       ? ((notebook ?? tag)?.title ?? '')
-      : t(`places.${place.view ?? 'all'}`);
+      : (saved?.title ?? t(`places.${place.view ?? 'all'}`));
 
   const openMenu = (event: GestureResponderEvent) => {
     const select: MenuItem = { label: t('list.select'), icon: 'select', run: onSelect };
@@ -45,7 +55,12 @@ export function ListBar({ place, onSelect }: { place: Place; onSelect: () => voi
           select,
           { label: t('trash.empty'), icon: 'trash', isDanger: true, run: () => trash.empty() },
         ]
-      : [select, ...sorts, ...(notebook ? notebookActions.menuItems(notebook) : [])];
+      : [
+          fromTemplate,
+          select,
+          ...(saved ? savedMenu(saved) : sorts),
+          ...(notebook ? notebookActions.menuItems(notebook) : []),
+        ];
     menu(title, items, event);
   };
 
@@ -59,6 +74,9 @@ export function ListBar({ place, onSelect }: { place: Place; onSelect: () => voi
       }
     >
       <IconButton icon="more" label={t('list.actions')} onPress={openMenu} />
+      {!isTrash && !isWide && (
+        <IconButton icon="today" label={t('daily.openToday')} onPress={() => openDay()} />
+      )}
       {!isTrash && (
         <IconButton icon="newTodo" label={t('list.newTodo')} onPress={() => newNote('todo')} />
       )}

@@ -29,8 +29,10 @@ export function NoteList({ place }: { place: Place }): ReactNode {
 function ListOfPlace({ place }: { place: Place }) {
   const [styles, { t }, isWide] = [useStyles(), useTranslation(), useIsWide()];
   const [selection, newNote] = [useSelection(), useNewNote(place)];
-  const [text, setText] = useState('');
-  const scope: NoteScope = text.trim() ? { kind: 'search', text } : scopeOf(place);
+  const [text, setText] = useState(place.search ?? '');
+  const scope: NoteScope = text.trim()
+    ? { kind: 'search', text }
+    : scopeOf({ ...place, search: undefined });
   const count = useNoteCount(scope);
   const isTrash = scope.kind === 'trash';
   const hasTrash = useTrashedNotebooks().length > 0 || !!count;

@@ -1,10 +1,12 @@
-import type { NoteSummary } from '@shn/core';
+import { termsOf, type NoteSummary } from '@shn/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EncryptedMark } from '../encryption/LockedNotes';
 import { shortDate } from '../i18n/dates';
 import { TodoBox } from '../note/TodoBox';
+import { Marked } from '../search/Marked';
+import { useExcerpt } from '../search/queries';
 import { size, space } from '../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -15,11 +17,13 @@ interface Props extends TouchableProps {
   note: NoteSummary | undefined;
   /** Undefined while not selecting. */
   isSelected?: boolean;
+  /** The search whose result it is. */
+  foundBy?: string;
 }
 
 const ROW_HEIGHT = 88;
 
-export function NoteRow({ note, isSelected, isActive, ...touchable }: Props): ReactNode {
+export function NoteRow({ note, isSelected, foundBy, isActive, ...touchable }: Props): ReactNode {
   const { t } = useTranslation();
   if (!note) return <View style={styles.placeholder} />;
 
@@ -48,11 +52,15 @@ export function NoteRow({ note, isSelected, isActive, ...touchable }: Props): Re
           numberOfLines={1}
           style={isDone && styles.done}
         >
-          {note.title || t('note.untitled')}
+          {foundBy && note.title ? (
+            <Marked text={note.title} terms={termsOf(foundBy)} />
+          ) : (
+            note.title || t('note.untitled')
+          )}
         </Text>
-        {!!note.snippet && (
+        {!!(foundBy ?? note.snippet) && (
           <Text variant="small" color="muted" numberOfLines={2}>
-            {note.snippet}
+            {foundBy ? <Excerpt note={note} foundBy={foundBy} /> : note.snippet}
           </Text>
         )}
         <View style={styles.facts}>
@@ -63,6 +71,10 @@ export function NoteRow({ note, isSelected, isActive, ...touchable }: Props): Re
               : shortDate(note.deletedAt ?? note.updatedAt)}
           </Text>
           <EncryptedMark {...small} />
+          {note.isTodo && note.recurrence && (
+            <Icon name="repeat" label={t('repeat.title')} {...small} />
+          )}
+          {note.reminderAt && <Icon name="reminder" label={t('reminders.one')} {...small} />}
           {note.conflictOf && (
             <Icon name="conflict" label={t('sync.noteState.conflict')} {...small} />
           )}
@@ -74,6 +86,10 @@ export function NoteRow({ note, isSelected, isActive, ...touchable }: Props): Re
       {note.isTodo && !isSelecting && <TodoBox note={note} style={styles.box} />}
     </View>
   );
+}
+
+function Excerpt({ note, foundBy }: { note: NoteSummary; foundBy: string }) {
+  return <Marked text={useExcerpt(note, foundBy)} terms={termsOf(foundBy)} />;
 }
 
 const styles = StyleSheet.create({

@@ -64,12 +64,13 @@ function RowAt({ index, place, scope, selection }: ListProps & { index: number }
   if (!note) return <NoteRow note={undefined} />;
 
   const { id } = note;
+  const found = scope.kind === 'search' ? scope.text : undefined;
   const onPress = ({ nativeEvent }: GestureResponderEvent) => {
     const { ctrlKey, metaKey, shiftKey } = nativeEvent as Partial<
       Record<`${'ctrl' | 'meta' | 'shift'}Key`, boolean>
     >;
     if (selection.ids || ctrlKey || metaKey || shiftKey) selection.toggle(id);
-    else if (id !== place.id) showNote({ ...listOf(place), id });
+    else if (id !== place.id) showNote({ ...listOf(place), id, ...(found && { found }) });
   };
   const openMenu = (event: GestureResponderEvent) =>
     menu(note.title || t('note.untitled'), actions.menuItems([note]), event);
@@ -77,6 +78,7 @@ function RowAt({ index, place, scope, selection }: ListProps & { index: number }
   return (
     <NoteRow
       note={note}
+      foundBy={found}
       isActive={id === place.id}
       isSelected={selection.ids?.has(id)}
       onPress={onPress}

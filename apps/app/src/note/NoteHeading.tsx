@@ -11,6 +11,7 @@ import { size, space, type } from '../theme/tokens';
 import { Text } from '../ui/Text';
 import { NoteFacts } from './NoteFacts';
 import { NoteNotices } from './NoteNotices';
+import { NotePlans } from './NotePlans';
 import { TodoBox } from './TodoBox';
 
 interface Props {
@@ -66,6 +67,7 @@ export function NoteHeading({ note, draft, place, mode, words, onTitleDone }: Pr
           {t('note.titleFull', { count: LIMITS.titleLength })}
         </Text>
       )}
+      <NotePlans note={note} />
       <NoteFacts note={note} words={words} />
     </View>
   );

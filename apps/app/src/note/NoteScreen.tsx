@@ -2,6 +2,7 @@ import type { NoteDraft } from '@shn/core';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFollowFold } from '../daily/use-follow-fold';
 import { goBack, type Place } from '../shell/places';
 import { EmptyState } from '../ui/EmptyState';
 import { Pane } from '../ui/Pane';
@@ -31,6 +32,7 @@ function DraftedNote({ draft, place }: { draft: NoteDraft; place: Place }) {
 
 function MissingNote({ place }: { place: Place }) {
   const { t } = useTranslation();
+  useFollowFold(place);
   return (
     <EmptyState
       icon="note"

@@ -2,8 +2,10 @@ import type { NoteSummary } from '@shn/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useCore } from '../core/hooks';
+import { useSession } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
+import { useToast } from '../dialogs/toast';
+import { dateAndTime } from '../i18n/dates';
 import { IconButton } from '../ui/IconButton';
 
 export function TodoBox({
@@ -13,8 +15,16 @@ export function TodoBox({
   note: NoteSummary;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
-  const [{ t }, { notes }, attempt] = [useTranslation(), useCore(), useAttempt()];
+  const [{ t }, { core, drafts }] = [useTranslation(), useSession()];
+  const [attempt, toast] = [useAttempt(), useToast()];
   const { id, title, todoDone, deletedAt } = note;
+  const tick = async () => {
+    // A repeating to-do logs the tick in its text, which must not meet unsaved typing.
+    await drafts.saveAll();
+    const next = await core.todos.complete(id);
+    if (next) toast({ message: t('todo.movedOn', { date: dateAndTime(next) }) });
+  };
+  const untick = () => core.notes.setTodo(id, { todoDone: false });
   return (
     <IconButton
       role="checkbox"
@@ -23,7 +33,7 @@ export function TodoBox({
       color={todoDone ? 'accent' : 'muted'}
       label={t('note.markDone', { title: title || t('note.untitled') })}
       disabled={deletedAt !== null}
-      onPress={() => attempt(() => notes.setTodo(id, { todoDone: !todoDone }))}
+      onPress={() => attempt(todoDone ? untick : tick)}
       style={style}
     />
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCore } from '../core/hooks';
 import type { MenuItem } from '../dialogs/menu';
 import { useNotebookActions } from '../notebooks/use-notebook-actions';
+import { useReminderActions } from '../reminders/use-reminder-actions';
 import { useTagPicker } from '../tags/tag-picker';
 import { useTrashActions } from '../trash/use-trash-actions';
 
@@ -14,7 +15,11 @@ export interface NoteActions {
 
 export function useNoteActions(): NoteActions {
   const [{ t }, core, trash] = [useTranslation(), useCore(), useTrashActions()];
-  const [notebooks, pickTags] = [useNotebookActions(), useTagPicker()];
+  const [notebooks, pickTags, reminders] = [
+    useNotebookActions(),
+    useTagPicker(),
+    useReminderActions(),
+  ];
 
   const move: NoteActions['move'] = (ids, currentId, onMoved) =>
     notebooks.pick({
@@ -38,6 +43,10 @@ export function useNoteActions(): NoteActions {
             icon: isTodo ? 'note' : 'checked',
             run: () => core.notes.setTodo(id, { isTodo: !isTodo }),
           }));
+    const [only] = notes.length === 1 ? notes : [];
+    const reminding: MenuItem[] = only
+      ? [{ label: t('reminders.add'), icon: 'reminder', run: () => reminders.pick(only) }]
+      : [];
     return [
       {
         label: t(`note.${pinning}`),
@@ -50,6 +59,7 @@ export function useNoteActions(): NoteActions {
         run: () => move(noteIds, undefined, () => onLeft?.('notebook')),
       },
       { label: t('tags.edit'), icon: 'tag', run: () => pickTags(noteIds) },
+      ...reminding,
       ...conversions,
       {
         label: t('trash.put'),

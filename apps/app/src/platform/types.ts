@@ -1,6 +1,6 @@
 // Each file in this folder has a `.web.ts` twin, which the bundler picks for browsers. Both are
 // written against the types here.
-import type { Attachment, NewFile, Ports, Stop, TextEdit } from '@shn/core';
+import type { Alarm, Attachment, NewFile, Ports, Stop, TextEdit } from '@shn/core';
 import type * as Transfer from '@shn/core/transfer';
 import type { InputFile, Sink, Zips } from '@shn/core/transfer';
 
@@ -73,3 +73,21 @@ export type WithTransferTools = <Result>(
 ) => Promise<Result>;
 
 export type SavePdf = (html: string, title: string) => Promise<void>;
+
+export type NotificationPermission = 'granted' | 'unasked' | 'denied';
+
+export interface NotificationListener {
+  /** One has fired while the app is open. */
+  onDue: (alarm: Omit<Alarm, 'at'>) => void;
+  onOpen: (noteId: string) => void;
+  onSnooze: (noteId: string) => void;
+}
+
+export interface Notifications {
+  permission(): Promise<NotificationPermission>;
+  /** Shows the system's question, unless it has been answered. */
+  ask(): Promise<void>;
+  /** Makes these the only ones that are waiting. */
+  schedule(alarms: Alarm[], labels: { kind: string; snooze: string }): Promise<void>;
+  listen(listener: NotificationListener): Stop;
+}

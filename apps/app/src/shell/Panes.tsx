@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { useAskForKeys } from '../encryption/use-ask-for-keys';
 import { NoteList } from '../note-list/NoteList';
+import { useNotifications } from '../reminders/use-notifications';
 import { Sidebar } from '../sidebar/Sidebar';
 import { themedStyles, useIsWide } from '../theme/theme';
 import { size } from '../theme/tokens';
@@ -29,6 +30,7 @@ export function Panes(): ReactNode {
   const isDrawerOpen = wantsDrawer && !isWide && pathname === '/';
   useBackButton(isDrawerOpen, () => setDrawer(false));
   useAskForKeys();
+  useNotifications();
   const isAboutNotes = ABOUT_NOTES.includes(pathname);
 
   return (

@@ -6,23 +6,35 @@ export type Place = {
   notebook?: string;
   tag?: string;
   view?: 'unfiled' | 'trash';
+  /** The query of a saved search. */
+  search?: string;
   /** The open note. */
   id?: string;
   /** Where in it to open. */
   heading?: string;
+  /** The search that found it, whose terms it marks. */
+  found?: string;
+  /** The day that it was opened as the note of. */
+  day?: string;
   /** Set on a note that was just created. */
   fresh?: string;
 };
 
-export function scopeOf({ notebook, tag, view }: Place): NoteScope {
+export function scopeOf({ notebook, tag, view, search }: Place): NoteScope {
+  if (search) return { kind: 'search', text: search };
   if (notebook) return { kind: 'notebook', id: notebook };
   if (tag) return { kind: 'tag', id: tag };
   return { kind: view === 'unfiled' || view === 'trash' ? view : 'all' };
 }
 
 /** The list alone, without the note that is open beside it. */
-export function listOf({ notebook, tag, view }: Place): Place {
-  return { ...(notebook && { notebook }), ...(tag && { tag }), ...(view && { view }) };
+export function listOf({ notebook, tag, view, search }: Place): Place {
+  return {
+    ...(notebook && { notebook }),
+    ...(tag && { tag }),
+    ...(view && { view }),
+    ...(search && { search }),
+  };
 }
 
 export function showList(place: Place): void {

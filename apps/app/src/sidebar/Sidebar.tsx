@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useNoteCount } from '../note-list/queries';
 import { useNotebooks } from '../notebooks/queries';
 import { useNotebookActions } from '../notebooks/use-notebook-actions';
+import { SavedSearches } from '../search/SavedSearches';
 import { useDrawer } from '../shell/drawer';
 import { scopeOf, type Place } from '../shell/places';
 import { SyncStatusButton } from '../sync/SyncStatus';
@@ -17,6 +18,8 @@ import { Pane } from '../ui/Pane';
 import { Text } from '../ui/Text';
 import { NotebookTree } from './NotebookTree';
 import { PlaceRow } from './PlaceRow';
+import { ScreenRows } from './ScreenRows';
+import { SidebarHeading } from './SidebarHeading';
 
 /** `place` is null on a screen that belongs to no list. */
 export function Sidebar({ place }: { place: Place | null }): ReactNode {
@@ -29,15 +32,6 @@ export function Sidebar({ place }: { place: Place | null }): ReactNode {
     useNoteCount({ kind: 'trash' }),
   ];
   const current = place && scopeOf(place).kind;
-
-  const heading = (title: string, action?: ReactNode) => (
-    <View style={styles.heading}>
-      <Text variant="label" color="muted" role="heading">
-        {title}
-      </Text>
-      {action}
-    </View>
-  );
 
   return (
     <Pane ground="inset">
@@ -66,6 +60,7 @@ export function Sidebar({ place }: { place: Place | null }): ReactNode {
             isActive={current === 'unfiled'}
           />
         )}
+        <ScreenRows />
         <PlaceRow
           to={{ view: 'trash' }}
           icon="trash"
@@ -74,14 +69,13 @@ export function Sidebar({ place }: { place: Place | null }): ReactNode {
           isActive={current === 'trash'}
         />
 
-        {heading(
-          t('notebooks.heading'),
+        <SidebarHeading title={t('notebooks.heading')}>
           <IconButton
             icon="add"
             label={t('notebooks.new')}
             onPress={() => notebookActions.create()}
-          />,
-        )}
+          />
+        </SidebarHeading>
         {notebooks?.length === 0 && (
           <Text variant="small" color="muted" style={styles.hint}>
             {t('notebooks.none')}
@@ -89,7 +83,9 @@ export function Sidebar({ place }: { place: Place | null }): ReactNode {
         )}
         <NotebookTree notebooks={notebooks ?? []} activeId={place?.notebook} />
 
-        {tags.length > 0 && heading(t('tags.heading'))}
+        <SavedSearches activeQuery={place?.search} />
+
+        {tags.length > 0 && <SidebarHeading title={t('tags.heading')} />}
         {tags.map(({ id, title, noteCount }) => (
           <PlaceRow
             key={id}
@@ -125,14 +121,6 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.lg + 2,
   },
   places: { paddingHorizontal: space.sm, paddingBottom: space.lg },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: size.target,
-    marginTop: space.sm,
-    paddingStart: space.md,
-  },
   hint: { paddingHorizontal: space.md },
   footer: { flexDirection: 'row', padding: space.sm, borderTopWidth: 1, borderColor: colors.line },
 }));

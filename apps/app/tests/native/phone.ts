@@ -1,3 +1,4 @@
+import type { NotificationRequestInput } from 'expo-notifications';
 import { temporaryFolder } from '../../../../tests/support/folders';
 
 /** The state behind the stand-ins for native modules. It outlives the app, as a phone does. */
@@ -12,6 +13,9 @@ export const phone = {
   picked: [] as string[],
   allowsCamera: true,
   allowsFiles: true,
+  allowsNotifications: true,
+  /** Those that are waiting for their time. */
+  notifications: [] as NotificationRequestInput[],
   /** The files handed to the share sheet. */
   shared: [] as { uri: string; mimeType?: string }[],
 };
@@ -24,6 +28,8 @@ export function resetPhone(): void {
     calls: [],
     picked: [],
     allowsCamera: true,
+    allowsNotifications: true,
+    notifications: [],
     allowsFiles: true,
     shared: [],
   });

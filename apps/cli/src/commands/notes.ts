@@ -9,6 +9,7 @@ interface AddOptions {
   tag?: string[];
   todo?: boolean;
   due?: string;
+  repeat?: string;
 }
 
 function parseTime(text: string): string {
@@ -29,14 +30,26 @@ export function addNoteCommands(program: Command): void {
     .option('--tag <name>', 'may be repeated', (name, names?: string[]) => [...(names ?? []), name])
     .option('--todo', 'make it a to-do')
     .option('--due <time>', 'make it a to-do that is due then (ISO 8601)', parseTime)
-    .action(async (title: string, { notebook, tag, todo, due }: AddOptions) => {
+    .option('--repeat <rrule>', 'make it a to-do that repeats, such as FREQ=WEEKLY;BYDAY=MO')
+    .action(async (title: string, { notebook, tag, todo, due, repeat }: AddOptions) => {
       const body = process.stdin.isTTY ? '' : await readStandardInput();
       await withProfile(program, async ({ notes }) => {
         const notebookPath = notebook?.split('/').filter((name) => name.trim());
-        const isTodo = todo ?? due !== undefined;
-        print(await notes.create({ title, body, notebookPath, tags: tag, isTodo, dueAt: due }));
+        const isTodo = todo ?? (due ?? repeat) !== undefined;
+        const schedule = { isTodo, dueAt: due, recurrence: repeat };
+        print(await notes.create({ title, body, notebookPath, tags: tag, ...schedule }));
       });
     });
+
+  program
+    .command('done <id>')
+    .description('tick a to-do; one that repeats moves to its next occurrence')
+    .action((id: string) =>
+      withProfile(program, async ({ todos }) => {
+        const next = await todos.complete(id);
+        if (next) print(`Next due ${next}`);
+      }),
+    );
 
   program
     .command('write <id>')

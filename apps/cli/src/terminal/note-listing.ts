@@ -23,6 +23,8 @@ function toJson(note: NoteDetails) {
     todoDone: note.todoDone,
     dueAt: note.dueAt,
     trashed: note.deletedAt !== null,
+    recurrence: note.recurrence,
+    reminderAt: note.reminderAt,
     pinned: note.pinned,
     createdAt: note.createdAt,
     updatedAt: note.updatedAt,

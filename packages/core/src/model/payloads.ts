@@ -63,6 +63,8 @@ export const payloadSchemas = {
     heldSince,
   }),
   tag: versioned.extend({ title: z.string(), group: optionalText }),
+  /** A saved search. */
+  search: versioned.extend({ title: z.string(), query: z.string() }),
 };
 
 export type ItemType = keyof typeof payloadSchemas;

@@ -1,13 +1,13 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { CoreError } from '../errors';
 import type { Content } from '../model/items';
 import { checkName, nameKey } from '../model/names';
 import { PAYLOAD_VERSION } from '../model/payloads';
 import { editItems } from '../store/edit';
-import type { Queries } from '../store/sql';
+import { setOf, type Queries } from '../store/sql';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
-import { loadLiveTree, subtreeOf, type PlacedNotebook } from './tree';
+import { loadLiveTree, loadNotebooks, subtreeOf, type PlacedNotebook } from './tree';
 
 export interface Notebook extends PlacedNotebook {
   /** Notes directly inside it. */
@@ -89,4 +89,12 @@ export async function ensureNotebookPath(tx: Transaction, path: string[]): Promi
     parentId = id;
   }
   return parentId;
+}
+
+/** The ids of the top-level notebooks of this name, for `IN`. Offline devices can each make one. */
+export async function topNotebooksNamed(db: Queries, name: string): Promise<Sql> {
+  const named = (await loadNotebooks(db)).filter(
+    ({ title, parentId, deletedAt }) => !parentId && !deletedAt && nameKey(title) === nameKey(name),
+  );
+  return setOf(named.map(({ id }) => id));
 }

@@ -5,6 +5,7 @@ import { withUnixLineEnds } from '../model/text';
 import { ensureNotebookPath, requireNotebook } from '../notebooks/notebooks';
 import type { Transaction } from '../store/transaction';
 import { ensureTags } from '../tags/tags';
+import { checkSchedule } from '../todos/todos';
 import { UNFILED } from './filing';
 
 export interface NewNote {
@@ -17,6 +18,9 @@ export interface NewNote {
   tags?: string[];
   isTodo?: boolean;
   dueAt?: string | null;
+  /** An RRULE. The series starts at `dueAt`, or now. */
+  recurrence?: string | null;
+  dailyDate?: string;
 }
 
 /** Returns the new note's id. */
@@ -25,6 +29,7 @@ export async function createNote(tx: Transaction, given: NewNote): Promise<strin
   await requireNotebook(tx, notebookId);
   const note = payloadSchemas.note.parse({
     ...todo,
+    ...checkSchedule({ dueAt: todo.dueAt ?? null, recurrence: todo.recurrence ?? null }, tx.now),
     title: checkTitle(title),
     body: withUnixLineEnds(body),
     createdAt: tx.now,

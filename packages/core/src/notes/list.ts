@@ -1,5 +1,5 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { matchExpression } from '../search/match';
+import { matchingNotes, type NoteSource } from '../search/match';
 import type { Queries } from '../store/sql';
 import { twinsOf } from '../tags/tags';
 
@@ -28,6 +28,9 @@ export interface NoteSummary {
   isTodo: boolean;
   todoDone: boolean;
   dueAt: string | null;
+  recurrence: string | null;
+  reminderAt: string | null;
+  dailyDate: string | null;
   pinned: boolean;
   conflictOf: string | null;
   createdAt: string;
@@ -46,29 +49,32 @@ const ORDERS: Record<NoteSort, string> = {
 };
 
 /** One page of a list. It reads no bodies. */
-export async function listNotes(db: Queries, query: NoteQuery): Promise<NoteSummary[]> {
-  const { scope, sort = 'updated', offset = 0, limit = -1 } = query;
-  const order =
-    scope.kind === 'search'
-      ? 'bm25(search, 10, 1, 3)'
-      : scope.kind === 'trash'
-        ? 'deleted_at DESC, row DESC'
-        : ORDERS[sort];
+export async function listNotes(db: Queries, query: NoteQuery, now: Date): Promise<NoteSummary[]> {
+  const { offset = 0, limit = -1 } = query;
+  const { from, order } = await sourceOf(db, query, now);
   // The page is chosen first, so that only its own rows are described.
   const ids = await db.column<string>(
-    sql`SELECT id ${notesIn(scope)} ORDER BY ${raw(order)} LIMIT ${limit} OFFSET ${offset}`,
+    sql`SELECT id ${from} ORDER BY ${order} LIMIT ${limit} OFFSET ${offset}`,
   );
   return summariseNotes(db, ids);
 }
 
-export function countNotes(db: Queries, scope: NoteScope): Promise<number> {
-  return db.count(sql`SELECT count(*) ${notesIn(scope)}`);
+export async function countNotes(db: Queries, scope: NoteScope, now: Date): Promise<number> {
+  return db.count(sql`SELECT count(*) ${(await sourceOf(db, { scope }, now)).from}`);
+}
+
+async function sourceOf(db: Queries, query: NoteQuery, now: Date): Promise<NoteSource> {
+  const { scope, sort = 'updated' } = query;
+  if (scope.kind === 'search') return matchingNotes(db, scope.text, now);
+  const order = scope.kind === 'trash' ? 'deleted_at DESC, row DESC' : ORDERS[sort];
+  return { from: notesIn(scope), order: raw(order) };
 }
 
 /** In the order of `ids`. */
 export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSummary[]> {
   const rows = await db.all<SummaryRow>(sql`
     SELECT notes.id, title, snippet, is_todo AS isTodo, todo_done AS todoDone, due_at AS dueAt,
+      recurrence, reminder_at AS reminderAt, daily_date AS dailyDate,
       pinned, conflict_of AS conflictOf,
       created_at AS createdAt, updated_at AS updatedAt, deleted_at AS deletedAt,
       CASE
@@ -87,7 +93,7 @@ export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSu
   }));
 }
 
-function notesIn(scope: NoteScope): Sql {
+function notesIn(scope: Exclude<NoteScope, { kind: 'search' }>): Sql {
   const live = sql`FROM notes WHERE state = 'live'`;
   switch (scope.kind) {
     case 'all':
@@ -103,8 +109,5 @@ function notesIn(scope: NoteScope): Sql {
     case 'tag':
       return sql`${live} AND row IN (
         SELECT note_row FROM note_tags WHERE tag_id IN ${twinsOf(scope.id)})`;
-    case 'search':
-      return sql`FROM search CROSS JOIN notes ON row = search.rowid
-        WHERE search MATCH ${matchExpression(scope.text)} AND state = 'live'`;
   }
 }

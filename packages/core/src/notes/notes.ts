@@ -21,11 +21,11 @@ export class Notes {
   ) {}
 
   list(query: NoteQuery): Promise<NoteSummary[]> {
-    return this.store.read((db) => listNotes(db, query));
+    return this.store.read((db) => listNotes(db, query, this.clock.now()));
   }
 
   count(scope: NoteScope): Promise<number> {
-    return this.store.read((db) => countNotes(db, scope));
+    return this.store.read((db) => countNotes(db, scope, this.clock.now()));
   }
 
   /** Everything about these notes but their bodies, in the order asked. Unknown ids are left out. */
@@ -69,6 +69,7 @@ export class Notes {
     return this.store.write((tx) => linkFile(tx, id, fileId));
   }
 
+  /** Sets these fields and no more. Ticking is `Todos.complete`, which knows of recurrence. */
   setTodo(id: string, fields: Partial<Pick<NotePayload, 'isTodo' | 'todoDone'>>): Promise<void> {
     return this.store.write((tx) =>
       editItems(tx, 'note', [id], (note) => Object.assign(note, fields)),

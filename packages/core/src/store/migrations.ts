@@ -88,6 +88,10 @@ const MIGRATIONS = [
   CREATE INDEX notes_by_notebook ON notes (state, notebook_id, pinned, updated_at);
   CREATE INDEX notes_by_title ON notes (title_key);
   CREATE INDEX conflict_copies ON notes (conflict_of) WHERE conflict_of IS NOT NULL;
+  CREATE INDEX daily_notes ON notes (daily_date) WHERE daily_date IS NOT NULL;
+  CREATE INDEX timed_notes ON notes (coalesce(reminder_at, due_at))
+    WHERE coalesce(reminder_at, due_at) IS NOT NULL;
+  CREATE TABLE saved_searches (id TEXT PRIMARY KEY, title TEXT NOT NULL, query TEXT NOT NULL);
   CREATE TABLE notebooks (
     id TEXT PRIMARY KEY,
     title TEXT NOT NULL,

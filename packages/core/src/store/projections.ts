@@ -1,11 +1,10 @@
-import { findLinks, snippetOf } from '@shn/markdown/text';
+import { findLinks, searchableText, snippetOf } from '@shn/markdown/text';
 import sql, { raw } from 'sql-template-tag';
 import { registerFiles } from '../attachments/file-rows';
 import { noteIdOf, ofType, type Content } from '../model/items';
 import { nameKey } from '../model/names';
 import type { NotePayload } from '../model/payloads';
 import type { SqlValue } from '../ports';
-import { indexableText } from '../search/indexable-text';
 import { setOf, type Queries } from './sql';
 
 type Before = ReadonlyMap<string, Content>;
@@ -26,6 +25,10 @@ export async function project(db: Queries, items: Content[], before: Before): Pr
     tag.title,
     nameKey(tag.title),
     tag.group,
+  ]);
+  await replaceRows(db, 'saved_searches', ofType(items, 'search'), (search) => [
+    search.title,
+    search.query,
   ]);
 }
 
@@ -75,7 +78,7 @@ async function projectNoteText(db: Queries, notes: Content<'note'>[], before: Be
   await db.runBulk(
     present.map(({ row, payload: { title, body, files } }) => [
       row,
-      ...[title, body, files.map(({ filename }) => filename).join('\n')].map(indexableText),
+      ...[title, body, files.map(({ filename }) => filename).join('\n')].map(searchableText),
     ]),
     (values) => sql`INSERT INTO search (rowid, title, body, filenames) VALUES ${values}`,
   );

@@ -101,6 +101,7 @@ export class Transaction extends Queries {
       'note',
       'notebook',
       'tag',
+      'search',
       'sync',
       'settings',
       'account',

@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import type { Account } from '../account/account';
 import { countUnsentFiles } from '../attachments/file-rows';
 import type { Transfers } from '../attachments/transfers';
+import { foldDailyNotes } from '../daily/fold';
 import type { Keychain } from '../encryption/keychain';
 import { CoreError, hasCode } from '../errors';
 import type { Ports, Stop } from '../ports';
@@ -92,7 +93,10 @@ export class Sync {
       account: `${server.url} ${(await this.account.get())?.email.toLowerCase()}`,
       keychain: this.keychain,
       report: (progress) => this.update({ progress }),
-      tidyUp: (serverTime) => this.trash.purgeByServerTime(serverTime),
+      tidyUp: async (serverTime) => {
+        await this.trash.purgeByServerTime(serverTime);
+        await this.store.write(foldDailyNotes);
+      },
     };
   }
 

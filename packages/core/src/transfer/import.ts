@@ -1,6 +1,7 @@
 import { FormatError, openExport } from '@shn/formats';
 import type { FormatErrorCode, InputFile, Receiver, Skipped, Source, Zips } from '@shn/formats';
 import type { Core } from '../core';
+import { foldDailyNotes } from '../daily/fold';
 import { CoreError, type CoreErrorCode } from '../errors';
 import { loadNotebooks } from '../notebooks/tree';
 import { explainDiskFull } from '../store/store';
@@ -96,6 +97,7 @@ export async function importNotes(
       notebooks.placeEmptyNotebooks();
     } finally {
       await writer.flush();
+      await store.write(foldDailyNotes);
     }
     onProgress?.({ fraction: 1, imported: writer.imported });
     return summary({ status: 'done', failure: null });

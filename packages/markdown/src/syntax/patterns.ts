@@ -1,7 +1,8 @@
 // The syntax that notes add to GFM. The editor's parser uses the same patterns, so that Edit and
 // Preview agree. Each one refuses what ordinary prose holds: prices, shell variables, `a == b`.
 
-export const FRONT_MATTER = /^---\n(?<fields>[\p{L}\w-][\p{L}\w -]*:[^]{0,4000}?)\n---(?:\n|$)/u;
+export const FRONT_MATTER =
+  /^---\n(?:\n(?=kanban-plugin:))?(?<fields>[\p{L}\w-][\p{L}\w -]*:[^]{0,4000}?)\n---(?:\n|$)/u;
 export const CALLOUT_HEAD = /^\[!(?<type>[a-z-]+)\](?<fold>[+-]?)[ \t]*/i;
 export const DISPLAY_FORMULA = /^\$\$(?<tex>(?:[^$\\]|\\[^])+)\$\$/;
 export const INLINE_FORMULA = /^\$(?![\s$])(?<tex>(?:[^$\\\n`]|\\.)+)(?<!\s)\$(?![\w${])/;

@@ -1,6 +1,7 @@
 const SNIPPET_LENGTH = 160;
+const LEAD_LENGTH = 36;
 const SCANNED_LENGTH = 600;
-const FRONT_MATTER = /^---\n[\w-]+:[^]{0,4000}?\n---(?:\n|$)/;
+const FRONT_MATTER = /^---\n(?:\n(?=kanban-plugin:))?[\w-]+:[^]{0,4000}?\n---(?:\n|$)/;
 
 const PLAIN_FORMS: [RegExp, string][] = [
   [/^ *(?:`{3,}.*|~{3,}.*|\$\$|[-|:=*_ ]{3,})$/gm, ''],
@@ -21,4 +22,14 @@ export function snippetOf(markdown: string): string {
     .trim()
     .slice(0, SNIPPET_LENGTH)
     .replace(/[\ud800-\udbff]$/, '');
+}
+
+/** Plain text from shortly before `position` on, starting no earlier than its line. */
+export function excerptAround(markdown: string, position: number): string {
+  const lineStart = markdown.lastIndexOf('\n', position) + 1;
+  const from = Math.max(lineStart, position - LEAD_LENGTH);
+  const lead = markdown.slice(from, position);
+  const rest = markdown.slice(position, position + SCANNED_LENGTH);
+  if (from === lineStart) return snippetOf(lead + rest);
+  return `…${snippetOf(lead.replace(/^\S*\s|^[\udc00-\udfff]/, '') + rest)}`;
 }

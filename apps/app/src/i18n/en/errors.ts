@@ -6,6 +6,7 @@ export const errors = {
   'note-not-found': 'That note has been deleted.',
   'notebook-not-found': 'That notebook has been deleted. Choose another.',
   'notebook-cycle': 'A notebook cannot be moved into itself.',
+  'invalid-rule': 'That rule cannot be followed. Check its parts and its last day.',
   'storage-full':
     'This device is out of storage space. Your saved notes are safe; free some space.',
   'file-too-large': 'An attachment may be up to 200 MB. That file is larger, and was not added.',

@@ -4,6 +4,7 @@ export * from './editor';
 export * from './encryption';
 export * from './errors';
 export * from './notes';
+export * from './planning';
 export * from './settings';
 export * from './sync';
 export * from './transfer';

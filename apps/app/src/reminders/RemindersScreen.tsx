@@ -1,0 +1,109 @@
+import { FlashList } from '@shopify/flash-list';
+import type { NoteSummary } from '@shn/core';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAttempt } from '../core/use-attempt';
+import { dateAndTime } from '../i18n/dates';
+import { TodoBox } from '../note/TodoBox';
+import { followToNote } from '../shell/places';
+import { Screen } from '../shell/Screen';
+import { SidebarHeading } from '../sidebar/SidebarHeading';
+import { size, space } from '../theme/tokens';
+import { describeRule } from '../todos/describe-rule';
+import { Banner } from '../ui/Banner';
+import { EmptyState } from '../ui/EmptyState';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Row';
+import { refreshReminders, usePermission, useReminderLists } from './queries';
+import { useReminderActions } from './use-reminder-actions';
+
+const REFRESH_MS = 30_000;
+
+export function RemindersScreen(): ReactNode {
+  const [{ t }, lists, permission] = [useTranslation(), useReminderLists(), usePermission()];
+  const [actions, attempt, client] = [useReminderActions(), useAttempt(), useQueryClient()];
+  useEffect(() => {
+    const refresh = () => void refreshReminders(client);
+    const timer = setInterval(refresh, REFRESH_MS);
+    refresh();
+    return () => clearInterval(timer);
+  }, [client]);
+
+  const rows = (['overdue', 'upcoming'] as const).flatMap((name) =>
+    lists?.[name].length ? [t(`reminders.${name}`), ...lists[name]] : [],
+  );
+  const allow = {
+    label: t('reminders.allow'),
+    onPress: () => attempt(() => actions.askPermission()),
+  };
+
+  return (
+    <Screen title={t('reminders.title')}>
+      <View style={styles.column}>
+        {permission && permission !== 'granted' && (
+          <Banner
+            icon="reminderOff"
+            message={t(`reminders.${permission}`)}
+            actions={permission === 'unasked' ? [allow] : []}
+          />
+        )}
+        {lists && rows.length === 0 ? (
+          <EmptyState icon="reminder" title={t('reminders.none')} advice={t('reminders.advice')} />
+        ) : (
+          <FlashList
+            testID="reminders"
+            data={rows}
+            getItemType={(row) => typeof row}
+            maintainVisibleContentPosition={{ disabled: true }}
+            renderItem={({ item }) =>
+              typeof item === 'string' ? <SidebarHeading title={item} /> : <Reminder note={item} />
+            }
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+function Reminder({ note }: { note: NoteSummary }) {
+  const [{ t }, actions] = [useTranslation(), useReminderActions()];
+  const { id, isTodo, dueAt, reminderAt, recurrence } = note;
+  const title = note.title || t('note.untitled');
+  const facts = [
+    reminderAt && t('reminders.at', { date: dateAndTime(reminderAt) }),
+    isTodo && dueAt && t('note.due', { date: dateAndTime(dueAt) }),
+    isTodo && recurrence && describeRule(t, recurrence),
+  ];
+  return (
+    <View style={styles.reminder}>
+      <View style={styles.mark}>{isTodo ? <TodoBox note={note} /> : <Icon name="reminder" />}</View>
+      <Row
+        label={title}
+        detail={facts.filter(Boolean).join(' · ')}
+        onPress={() => followToNote({}, id)}
+        style={styles.note}
+      />
+      <IconButton
+        icon="snooze"
+        label={t('reminders.snoozeNote', { title })}
+        onPress={(event) => actions.offerSnooze(note, event)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.measure,
+    alignSelf: 'center',
+    paddingHorizontal: space.sm,
+  },
+  reminder: { flexDirection: 'row', alignItems: 'center' },
+  mark: { width: size.target, alignItems: 'center' },
+  note: { flex: 1 },
+});

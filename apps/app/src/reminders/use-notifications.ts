@@ -1,0 +1,51 @@
+import type { Alarm } from '@shn/core';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { useCore } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
+import { useToast } from '../dialogs/toast';
+import { notifications } from '../platform/notifications';
+import { followToNote } from '../shell/places';
+import { refreshReminders, useAlarms, usePermission } from './queries';
+import { SNOOZES } from './use-reminder-actions';
+
+/** Keeps the system's notifications equal to the next reminders, and acts on what is done with them. */
+export function useNotifications(): void {
+  const [{ t }, { reminders }, attempt] = [useTranslation(), useCore(), useAttempt()];
+  const [alarms, permission] = [useAlarms(), usePermission()];
+  const [client, toast] = [useQueryClient(), useToast()];
+
+  const schedule = useEffectEvent((next: Alarm[]) =>
+    attempt(() =>
+      notifications.schedule(
+        next.map((alarm) => ({ ...alarm, title: alarm.title || t('note.untitled') })),
+        { kind: t('reminders.one'), snooze: t('reminders.snoozeSoon') },
+      ),
+    ),
+  );
+  useEffect(() => {
+    if (alarms && permission) schedule(alarms);
+  }, [alarms, permission]);
+
+  const onSnooze = useEffectEvent((id: string) =>
+    attempt(() => reminders.snooze(id, SNOOZES.soon)),
+  );
+  const onDue = useEffectEvent(({ noteId, title }: Omit<Alarm, 'at'>) => {
+    const action = { label: t('common.open'), onPress: () => followToNote({}, noteId) };
+    toast({ message: t('reminders.isDue', { title }), action });
+    void refreshReminders(client);
+  });
+  useEffect(() => {
+    const stop = notifications.listen({ onDue, onSnooze, onOpen: (id) => followToNote({}, id) });
+    // Those that fired meanwhile have made room for later ones.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void refreshReminders(client);
+    });
+    return () => {
+      stop();
+      subscription.remove();
+    };
+  }, [client]);
+}

@@ -1,0 +1,44 @@
+import { completeQuery } from '@shn/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useNotebooks } from '../notebooks/queries';
+import { useTags } from '../tags/queries';
+import { size, space } from '../theme/tokens';
+import { Button } from '../ui/Button';
+
+interface Props {
+  text: string;
+  onChoose: (text: string) => void;
+}
+
+/** The filters, or a filter's values, that could come next. It keeps its height, so results stay put. */
+export function Completions({ text, onChoose }: Props): ReactNode {
+  const [{ t }, notebooks = [], tags = []] = [useTranslation(), useNotebooks(), useTags()];
+  const names = {
+    notebook: notebooks.map(({ path }) => path.join('/')),
+    tag: tags.map(({ title }) => title),
+  };
+  const fitting = completeQuery(text, names);
+  const completions = fitting.length > 0 ? fitting : completeQuery(`${text} `, names);
+  return (
+    <ScrollView
+      horizontal
+      role="toolbar"
+      aria-label={t('search.filters')}
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.completions}
+    >
+      {completions.map(({ label, text: completed }) => (
+        <Button key={label} kind="quiet" label={label} onPress={() => onChoose(completed)} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, minHeight: size.target },
+  completions: { paddingHorizontal: space.sm },
+});

@@ -1,0 +1,54 @@
+import sql from 'sql-template-tag';
+import { filingIdOf } from '../model/items';
+import type { NotePayload } from '../model/payloads';
+import { editFilings } from '../notes/filing';
+import { deleteItems, editItems } from '../store/edit';
+import { loadPayload } from '../store/item-rows';
+import type { Transaction } from '../store/transaction';
+
+export const DAILY_NOTES = sql`FROM notes WHERE daily_date IS NOT NULL AND +state = 'live'`;
+
+/**
+ * Folds the notes of one day into that with the lowest id. The outcome depends on the notes alone,
+ * so two devices that both fold them write the same text, and sync sees no conflict.
+ */
+export async function foldDailyNotes(tx: Transaction): Promise<void> {
+  const days = await tx.column<string>(
+    sql`SELECT json_group_array(id) ${DAILY_NOTES} GROUP BY daily_date HAVING count(*) > 1`,
+  );
+  for (const day of days) {
+    const [keptId = '', ...others] = (JSON.parse(day) as string[]).sort();
+    for (const id of others) await foldInto(tx, keptId, id);
+  }
+}
+
+async function foldInto(tx: Transaction, keptId: string, id: string): Promise<void> {
+  const other = (await loadPayload(tx, 'note', id)) as NotePayload;
+  const filing = await loadPayload(tx, 'filing', filingIdOf(id));
+  await editItems(tx, 'note', [keptId], (kept) => {
+    const hasOwnTitle = ![kept.title, other.dailyDate, ''].includes(other.title);
+    kept.body = joinTexts(
+      kept.body,
+      hasOwnTitle ? `# ${other.title}\n\n${other.body}` : other.body,
+    );
+    kept.files.push(...other.files.filter((file) => !kept.files.some(({ id }) => id === file.id)));
+    if (other.updatedAt > kept.updatedAt) kept.updatedAt = other.updatedAt;
+  });
+  await editFilings(tx, [keptId], (kept) => {
+    kept.tagIds = [...new Set([...kept.tagIds, ...(filing?.tagIds ?? [])])];
+    kept.reminderAt ??= filing?.reminderAt ?? null;
+    kept.pinned ||= filing?.pinned ?? false;
+  });
+  await deleteItems(tx, 'note', [id]);
+}
+
+/** Both texts, without repeating the lines that they start with alike, such as a template's. */
+function joinTexts(kept: string, other: string): string {
+  const [first, second] = [kept.trimEnd(), other.trimEnd()];
+  const holds = (whole: string, part: string) => !part || `\n${whole}\n`.includes(`\n${part}\n`);
+  if (holds(first, second)) return kept;
+  if (holds(second, first)) return other;
+  const [keptLines, lines] = [first.split('\n'), second.split('\n')];
+  const rest = lines.slice(lines.findIndex((line, index) => line !== keptLines[index]));
+  return `${first}\n\n${rest.join('\n').replace(/^\n+/, '')}\n`;
+}

@@ -1,0 +1,76 @@
+import { afterEach, expect, test, vi } from 'vitest';
+import { Device, syncInTurn, twoDevicesWithNote, twoEncryptedDevices } from '../support/device';
+import { exportFrom, file, importInto } from '../transfer/support';
+
+afterEach(() => vi.unstubAllEnvs());
+
+const DAY = '2027-03-02';
+
+async function writeDay(device: Device, body: string): Promise<string> {
+  const id = await device.core.daily.open(DAY);
+  await device.edit(id, body);
+  return id;
+}
+
+test.each(['America/Bogota', 'UTC', 'Pacific/Kiritimati'])(
+  'late in the evening in %s, today and a picked day are those of the local calendar',
+  async (zone) => {
+    vi.stubEnv('TZ', zone);
+    const device = await Device.local();
+    const { daily, templates } = device.core;
+    device.clock.skew(new Date(2027, 2, 9, 23, 30).getTime() - device.clock.now().getTime());
+    await templates.openDaily('{{title}} {{yesterday}} {{date:D.M.YY [at]}} {{time}} {{other}}');
+
+    const [today, picked] = [await daily.open(), await daily.open('2027-03-01')];
+
+    expect(await device.detailsOf(today)).toMatchObject({
+      title: '2027-03-09',
+      notebook: { path: ['Daily'] },
+    });
+    expect(await device.bodyOf(picked)).toBe('2027-03-01 2027-02-28 1.3.27 at 23:30 {{other}}');
+    expect(await daily.open()).toBe(today);
+    expect(await daily.around('2027-03-09')).toEqual({ previous: '2027-03-01', next: null });
+    expect((await daily.inMonth('2027-03')).map(({ id }) => id)).toEqual([today, picked]);
+  },
+);
+
+test.each([twoDevicesWithNote, twoEncryptedDevices])(
+  'two unsynced devices each start a day, and one note holds both texts (%#)',
+  async (start) => {
+    const { phone, laptop } = await start();
+    await writeDay(phone, '## Log\n\nRan');
+    await laptop.core.tags.add([await writeDay(laptop, '## Log\n\nSwam')], 'sport');
+
+    await syncInTurn(phone, laptop, phone);
+
+    for (const device of [phone, laptop]) {
+      const id = await device.core.daily.open(DAY);
+      expect(await device.titles()).toEqual([DAY, 'Trip']);
+      expect(await device.notebookPaths()).toEqual(['Daily']);
+      expect((await device.bodyOf(id)).split(/\n+/).sort()).toEqual(['', '## Log', 'Ran', 'Swam']);
+      expect((await device.detailsOf(id)).tags).toMatchObject([{ title: 'sport' }]);
+    }
+  },
+);
+
+test('an imported daily note folds into the one that is here', async () => {
+  const [old, device] = [await Device.local(), await Device.local()];
+  await writeDay(old, 'Ran');
+  await writeDay(device, 'Swam');
+
+  await importInto(device, [file('notes.jex', await exportFrom(old, 'jex'))]);
+
+  expect(await device.titles()).toEqual([DAY]);
+  expect(await device.bodyOf(await device.core.daily.open(DAY))).toMatch(/Ran\s+Swam|Swam\s+Ran/);
+});
+
+test('a template gives an ordinary note its title, text and tags', async () => {
+  vi.stubEnv('TZ', 'UTC');
+  const device = await Device.local();
+  const template = { body: '# {{title}}', notebookPath: ['Templates'], tags: ['work'] };
+
+  const id = await device.core.templates.use(await device.add('Meeting {{date}}', template));
+
+  expect(await device.bodyOf(id)).toBe(`# Meeting ${DAY}`);
+  expect(await device.detailsOf(id)).toMatchObject({ notebook: null, tags: [{ title: 'work' }] });
+});

@@ -1,0 +1,124 @@
+import { completeQuery, findTerms, termsOf } from '@shn/core';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import { Random } from '../simulation/random';
+import { DAY } from '../support/clock';
+import { Device, syncInTurn, twoEncryptedDevices } from '../support/device';
+
+afterEach(() => vi.unstubAllEnvs());
+
+const find = (device: Device, text: string) => device.titles({ kind: 'search', text });
+const marked = (text: string, typed: string) =>
+  findTerms(text, termsOf(typed)).map(({ from, to }) => text.slice(from, to));
+
+test.each([
+  ['My résumé', 'resume', 'résumé'],
+  ['My resume', 'RÉSUMÉ', 'resume'],
+  ['My re\u0301sume\u0301', 'résu', 're\u0301sume\u0301'],
+  ['Große Straße', 'strasse', 'Straße'],
+  ['In Łódź', 'lodz', 'Łódź'],
+  ['Ο δρόμος', 'ΔΡΟΜΟΣ', 'δρόμος'],
+  ['Новая ёлка', 'Елк', 'ёлка'],
+  ['明天去北京开会', '北京', '北京'],
+  ['東京でラーメンを食べた', 'ラーメン', 'ラーメン'],
+  ['서울에서 만나요', '서울', '서울'],
+  ['ฉันชอบกินข้าว', 'กิน', 'กิน'],
+  ['मुझे हिन्दी पसंद है', 'हिन्दी', 'हिन्दी'],
+  ['Write to ann@example.org', 'ann@exam', 'ann@example'],
+  ['A red, red rose', '"red rose"', 'red rose'],
+])('%s is found by %s, and highlighted', async (body, typed, highlighted) => {
+  const device = await Device.local();
+  await device.add('Wanted', { body });
+  await device.add('Other', { body: '北方的京剧, a rose that is red' });
+
+  expect(await find(device, typed)).toEqual(['Wanted']);
+  expect(marked(body, typed)).toEqual([highlighted]);
+});
+
+test('titles come first, and a result shows the passage or file that matched', async () => {
+  const device = await Device.local();
+  await device.add('On the train', { body: 'word '.repeat(3000) });
+  const deep = await device.add('Diary', { body: `${'Filler. '.repeat(30)}**train** `.repeat(30) });
+  const filed = await device.add('Papers');
+  await device.attach(filed, Buffer.from('x'), 'train_ticket.pdf');
+  await device.add('Train');
+
+  expect((await find(device, 'train')).slice(0, 2)).toEqual(['Train', 'On the train']);
+  expect(await find(device, 'ticket')).toEqual(['Papers']);
+  expect(await device.core.search.excerpt(deep, 'train')).toMatch(/^…(Filler\. ){1,5}train /);
+  expect(await device.core.search.excerpt(filed, 'ticket')).toContain('train_ticket.pdf');
+});
+
+test('filters, exclusion and OR', async () => {
+  const device = await Device.local();
+  await device.add('A', { body: 'apple pie', notebookPath: ['Work', 'Big plans'], tags: ['Été'] });
+  await device.add('B', { body: 'apple tart', tags: ['to read'], isTodo: true });
+  await device.core.todos.complete(await device.add('C', { body: 'pear', isTodo: true }));
+  await device.core.trash.put({ noteIds: [await device.add('D', { body: 'apple' })] });
+
+  for (const [typed, expected] of Object.entries({
+    ...{ 'notebook:work': 'A', 'notebook:"big plans"': 'A', 'Notebook:"Work/Big plans"': 'A' },
+    ...{ '-notebook:work': 'BC', 'notebook:wor': '', 'tag:ÉTÉ': 'A', 'tag:"to read"': 'B' },
+    ...{ 'type:todo': 'BC', 'type:note': 'A', 'done:yes': 'C', 'done:false': 'B' },
+    ...{ 'apple -pie': 'B', '-apple': 'C', '-"apple tart"': 'AC', 'pie OR pear': 'AC' },
+    ...{ 'apple pie OR tart': 'AB', 'tag:été OR pear': 'AC', 'pie or pear': '' },
+    ...{ 'apple tag:': 'AB', 'apple OR': 'AB', '"apple t': 'B', '"apple t"': '', '***': '' },
+  })) {
+    expect((await find(device, typed)).sort().join(''), typed).toBe(expected);
+  }
+});
+
+describe.each(['America/New_York', 'UTC', 'Pacific/Auckland'])('in %s', (zone) => {
+  test('dates are days of the local calendar', async () => {
+    vi.stubEnv('TZ', zone);
+    const device = await Device.local();
+    device.clock.skew(new Date(2027, 2, 5, 23, 30).getTime() - device.clock.now().getTime());
+    const old = await device.add('A');
+    device.clock.skew(30 * DAY - DAY / 2);
+    await device.add('B');
+    await device.edit(old, 'later');
+
+    for (const [typed, expected] of Object.entries({
+      ...{ 'created:2027-03-05': 'A', 'created:20270306': '', 'created:2027-04': 'B' },
+      ...{ 'created:2027': 'AB', 'created:>2027-03-05': 'B', 'created:<=2027-03-05': 'A' },
+      ...{ 'created:2027-03-01..2027-03-05': 'A', 'created:2027-03-06..': 'B' },
+      ...{ 'created:today': 'B', 'created:yesterday': '', 'created:7d': 'B', 'created:5w': 'AB' },
+      ...{ 'updated:today': 'AB', 'created:2027-02-30': '', 'created:soon': '' },
+    })) {
+      expect((await find(device, typed)).sort().join(''), typed).toBe(expected);
+    }
+  });
+});
+
+test('nothing that can be typed is an error', async () => {
+  const [device, random] = [await Device.local(), new Random(7)];
+  await device.add('Note', { body: 'near and not' });
+  const pieces = `" ' - * ( ) ^ : \\ % \0 \ud800 ² ㈱ OR AND NEAR( title: tag: created: type: .. > 999y 0000 constructor a 北`;
+  const choices = [...pieces.split(' '), ' ', ' ', ' '];
+  const queries = Array.from({ length: 1500 }, () =>
+    Array.from({ length: 1 + random.below(7) }, () => random.pick(choices)).join(''),
+  );
+  for (const typed of [...queries, '-x '.repeat(5000), 'x OR '.repeat(5000)]) {
+    await expect(find(device, typed), typed).resolves.toBeInstanceOf(Array);
+  }
+});
+
+test('filters and their values are completed', () => {
+  const complete = (typed: string) =>
+    completeQuery(typed, { notebook: ['Big plans'], tag: ['Été'] }).map(({ text }) => text);
+
+  expect(complete('pie -t')).toEqual(['pie -tag:', 'pie -type:']);
+  expect(complete('notebook:')).toEqual(['notebook:"Big plans" ']);
+  expect(complete('a tag:ét')).toEqual(['a tag:Été ']);
+});
+
+test('a saved search reaches other devices, under encryption too', async () => {
+  const { phone, laptop } = await twoEncryptedDevices();
+  await phone.core.search.save('Open', 'done:no');
+  await syncInTurn(phone, laptop);
+  const [saved] = await laptop.core.search.saved();
+  expect(saved).toMatchObject({ title: 'Open', query: 'done:no' });
+
+  await laptop.core.search.remove(saved?.id ?? '');
+  await syncInTurn(laptop, phone);
+  expect(await phone.core.search.saved()).toEqual([]);
+});
