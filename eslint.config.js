@@ -71,7 +71,10 @@ export default defineConfig(
     files: ['**/*.js'],
     languageOptions: { globals: { process: 'readonly', console: 'readonly' } },
   },
-  { files: ['apps/app/*.js'], languageOptions: { sourceType: 'commonjs' } },
+  {
+    files: ['apps/app/*.js', 'apps/app/plugins/*.js'],
+    languageOptions: { sourceType: 'commonjs' },
+  },
   ...importRules,
   {
     files: ['packages/core/src/**'],

@@ -15,3 +15,4 @@ for (const platform of ['android', 'ios']) {
 
 // The editor's page is compiled apart from the web app, so it gets a run of its own.
 run(`tsx tests/phone/editor-page.ts apps/app/${OUTPUT}`);
+run('tsx tests/phone/native-projects.ts');

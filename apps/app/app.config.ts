@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import manifest from './package.json';
 
 const APP_ID = 'org.selfhostednotes.app';
+const FACE_ID = 'To unlock your notes.';
 
 const config: ExpoConfig = {
   name: 'Self Hosted Notes',
@@ -10,7 +11,11 @@ const config: ExpoConfig = {
   version: manifest.version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { NSLocalNetworkUsageDescription: 'To sync with a server on your own network.' },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
@@ -18,6 +23,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'com.google.android.c2dm.permission.RECEIVE',
+      'android.permission.READ_MEDIA_IMAGES',
     ],
   },
   web: { output: 'single' },
@@ -33,7 +39,9 @@ const config: ExpoConfig = {
         photosPermission: 'To put a photo in a note.',
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: FACE_ID }],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID }],
+    './plugins/home-servers',
   ],
   // The web build names its files relatively, so that it runs under any sub-path.
   experiments: { baseUrl: process.env.SHN_RELATIVE_URLS ? '.' : undefined },

@@ -19,7 +19,7 @@ module.exports = {
     'node_modules/(better-sqlite3|bindings|ws|react|react-test-renderer|@babel)/',
   ],
   moduleNameMapper: {
-    '^expo-(sqlite|secure-store|file-system|network|crypto|document-picker|image-picker|notifications|print|sharing)$':
+    '^expo-(sqlite|secure-store|file-system|network|crypto|document-picker|image-picker|notifications|print|sharing|local-authentication|screen-capture)$':
       '<rootDir>/tests/native/expo-$1.ts',
     '^react-native-quick-crypto$': '<rootDir>/tests/native/quick-crypto.ts',
     '^react-native-zip-archive$': '<rootDir>/tests/native/zip-archive.ts',

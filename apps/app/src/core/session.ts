@@ -29,11 +29,16 @@ export async function startSession(ports: AppPorts): Promise<Session> {
   }
 
   const rescue = () => host.keepRescued([...rescued, ...drafts.unsaved]);
-  const stopWatching = host.onLeave(() => {
-    // A closing tab ends the save half-way, so the text is first put somewhere quicker.
-    void drafts.saveAll().then(rescue);
-    rescue();
-  });
+  // Out of sight, timers and sockets may be frozen, so neither can be left to start a sync.
+  const syncNow = () => void core.sync.now().catch(() => undefined);
+  const watchers = [
+    host.onReturn(syncNow),
+    host.onLeave(() => {
+      // A closing tab ends the save half-way, so the text is first put somewhere quicker.
+      void drafts.saveAll().then(rescue).finally(syncNow);
+      rescue();
+    }),
+  ];
   core.startAutoSync();
 
   const queryClient = createQueryClient(core);
@@ -44,7 +49,7 @@ export async function startSession(ports: AppPorts): Promise<Session> {
     queryClient,
     async end() {
       if (!(await drafts.saveAll())) return false;
-      stopWatching();
+      for (const stop of watchers) stop();
       rescue();
       await core.close();
       queryClient.clear();

@@ -2,18 +2,21 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { AppState } from 'react-native';
 import type { Host } from './types';
 
+function onActivity(isActive: boolean, listener: () => void) {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if ((state === 'active') === isActive) listener();
+  });
+  return () => subscription.remove();
+}
+
 export const host: Host = {
   ownServerUrl: null,
   isSecure: true,
   applyTheme: ({ page }) => void setBackgroundColorAsync(page),
   settleIn: () => undefined,
   enterFullScreen: () => () => undefined,
-  onLeave(leave) {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') leave();
-    });
-    return () => subscription.remove();
-  },
+  onLeave: (leave) => onActivity(false, leave),
+  onReturn: (back) => onActivity(true, back),
   // A phone gives an app seconds to finish, which is enough for a real save.
   keepRescued: () => undefined,
   readRescued: () => [],

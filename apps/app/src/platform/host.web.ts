@@ -4,6 +4,14 @@ import type { Host } from './types';
 
 const RESCUE_KEY = `${STORAGE_NAME} rescued`;
 
+function onVisibility(isVisible: boolean, listener: () => void) {
+  const filter = () => {
+    if (document.hidden !== isVisible) listener();
+  };
+  document.addEventListener('visibilitychange', filter);
+  return () => document.removeEventListener('visibilitychange', filter);
+}
+
 export const host: Host = {
   ownServerUrl: process.env.EXPO_PUBLIC_DEV_SERVER ?? APP_URL.href.replace(/\/$/, ''),
   isSecure: isSecureContext,
@@ -22,16 +30,14 @@ export const host: Host = {
   },
 
   onLeave(leave) {
-    const leaveIfHidden = () => {
-      if (document.hidden) leave();
-    };
-    document.addEventListener('visibilitychange', leaveIfHidden);
+    const stop = onVisibility(false, leave);
     addEventListener('pagehide', leave);
     return () => {
-      document.removeEventListener('visibilitychange', leaveIfHidden);
+      stop();
       removeEventListener('pagehide', leave);
     };
   },
+  onReturn: (back) => onVisibility(true, back),
 
   enterFullScreen() {
     // An iPhone has no such thing, and any browser may refuse: the slides then fill the window.

@@ -27,6 +27,7 @@ export interface Host {
   settleIn(): void;
   /** Calls `leave` when the app goes out of sight, after which it may be ended without notice. */
   onLeave(leave: () => void): Stop;
+  onReturn(back: () => void): Stop;
   /** Hides the browser's own frame, until the returned function is called. */
   enterFullScreen(): Stop;
   /** Keeps edits synchronously, for when there is no time left to reach the database. */
@@ -90,4 +91,10 @@ export interface Notifications {
   /** Makes these the only ones that are waiting. */
   schedule(alarms: Alarm[], labels: { kind: string; snooze: string }): Promise<void>;
   listen(listener: NotificationListener): Stop;
+}
+
+/** The phone's own fingerprint, face or passcode check. A browser has none. */
+export interface DeviceLock {
+  ask(reason: string): Promise<'passed' | 'refused' | 'not-set-up'>;
+  hideFromSwitcher(): Stop;
 }

@@ -9,7 +9,12 @@ import { space } from '../theme/tokens';
 import { Offstage } from '../ui/Offstage';
 import { Row } from '../ui/Row';
 
-export function SettingSwitch({ name }: { name: keyof typeof wording.switches }): ReactNode {
+interface Props {
+  name: keyof typeof wording.switches;
+  mayChange?: (isTurningOn: boolean) => Promise<boolean>;
+}
+
+export function SettingSwitch({ name, mayChange }: Props): ReactNode {
   const [{ t }, { settings }, attempt, { colors }] = [
     useTranslation(),
     useCore(),
@@ -17,6 +22,9 @@ export function SettingSwitch({ name }: { name: keyof typeof wording.switches })
     useTheme(),
   ];
   const isOn = useSettings()[name];
+  const toggle = async () => {
+    if (!mayChange || (await mayChange(!isOn))) await settings.update({ [name]: !isOn });
+  };
   // The web names the knob's colour differently for each state.
   const knob = { thumbColor: isOn ? colors.accent : colors.muted, activeThumbColor: colors.accent };
   return (
@@ -25,7 +33,7 @@ export function SettingSwitch({ name }: { name: keyof typeof wording.switches })
       aria-checked={isOn}
       label={t(`settings.switches.${name}.label`)}
       detail={t(`settings.switches.${name}.detail`)}
-      onPress={() => attempt(() => settings.update({ [name]: !isOn }))}
+      onPress={() => attempt(toggle)}
       style={styles.row}
       trailing={
         <Offstage isHidden style={styles.knob}>

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppLockSwitch } from '../app-lock/AppLockSwitch';
 import { useCore, useSettings } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import { useEncryptionStatus } from '../encryption/queries';
@@ -44,6 +45,7 @@ export function SettingsScreen(): ReactNode {
             detail={t('settings.transferDetail')}
             to="/transfer"
           />
+          <AppLockSwitch />
         </Section>
         <Section title={t('settings.appearance')}>
           <Choice

@@ -3,6 +3,7 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
+import { useReturnToSignIn } from '../account/use-return-to-sign-in';
 import { useAskForKeys } from '../encryption/use-ask-for-keys';
 import { NoteList } from '../note-list/NoteList';
 import { useNotifications } from '../reminders/use-notifications';
@@ -30,6 +31,7 @@ export function Panes(): ReactNode {
   const isDrawerOpen = wantsDrawer && !isWide && pathname === '/';
   useBackButton(isDrawerOpen, () => setDrawer(false));
   useAskForKeys();
+  useReturnToSignIn();
   useNotifications();
   const isAboutNotes = ABOUT_NOTES.includes(pathname);
 

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { router, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import { Suspense, useEffect, useState, type ReactNode } from 'react';
+import { AppLock } from '../app-lock/AppLock';
 import { SessionContext, useConnection, useSettings } from '../core/hooks';
 import { useOpening } from '../core/use-opening';
 import { DialogHost } from '../dialogs/dialog-host';
@@ -28,34 +29,34 @@ export function Root(): ReactNode {
 
 function Screens() {
   const { theme, isWelcomed } = useSettings();
-  const isExpired = useConnection()?.isExpired;
+  // Read here so that no screen has to wait for it.
+  useConnection();
   // Welcome leads to the list of notebooks, which a phone keeps in the drawer.
   const drawer = useState(!isWelcomed);
   useEffect(() => {
     if (isWelcomed) host.settleIn();
   }, [isWelcomed]);
-  useEffect(() => {
-    if (isExpired) router.navigate('/connect');
-  }, [isExpired]);
 
   return (
     <ThemeChoice scheme={theme}>
-      <ToastHost>
-        <DialogHost>
-          <TransferHost>
-            <DrawerContext value={drawer}>
-              <Stack screenOptions={{ headerShown: false }}>
-                <Stack.Protected guard={isWelcomed}>
-                  <Stack.Screen name="(notes)" />
-                </Stack.Protected>
-                <Stack.Protected guard={!isWelcomed}>
-                  <Stack.Screen name="welcome" />
-                </Stack.Protected>
-              </Stack>
-            </DrawerContext>
-          </TransferHost>{' '}
-        </DialogHost>
-      </ToastHost>
+      <AppLock>
+        <ToastHost>
+          <DialogHost>
+            <TransferHost>
+              <DrawerContext value={drawer}>
+                <Stack screenOptions={{ headerShown: false }}>
+                  <Stack.Protected guard={isWelcomed}>
+                    <Stack.Screen name="(notes)" />
+                  </Stack.Protected>
+                  <Stack.Protected guard={!isWelcomed}>
+                    <Stack.Screen name="welcome" />
+                  </Stack.Protected>
+                </Stack>
+              </DrawerContext>
+            </TransferHost>
+          </DialogHost>
+        </ToastHost>
+      </AppLock>
     </ThemeChoice>
   );
 }

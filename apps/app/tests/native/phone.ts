@@ -1,38 +1,36 @@
 import type { NotificationRequestInput } from 'expo-notifications';
 import { temporaryFolder } from '../../../../tests/support/folders';
 
+function newPhone() {
+  return {
+    folder: temporaryFolder(),
+    keychain: new Map<string, string>(),
+    isConnected: true,
+    /** Every address that the app has called. */
+    calls: [] as string[],
+    /** The paths that the next picker gives; with none, the user cancels. */
+    picked: [] as string[],
+    allowsCamera: true,
+    allowsFiles: true,
+    allowsNotifications: true,
+    /** Those that are waiting for their time. */
+    notifications: [] as NotificationRequestInput[],
+    /** The files handed to the share sheet. */
+    shared: [] as { uri: string; mimeType?: string }[],
+    /** Whether the phone has one, and whether whoever holds it knows it. */
+    passcode: 'known' as 'known' | 'unknown' | 'none',
+    isHiddenFromSwitcher: false,
+  };
+}
+
 /** The state behind the stand-ins for native modules. It outlives the app, as a phone does. */
 export const phone = {
-  folder: temporaryFolder(),
-  keychain: new Map<string, string>(),
-  isConnected: true,
+  ...newPhone(),
   networkListeners: new Set<(state: { isConnected: boolean }) => void>(),
-  /** Every address that the app has called. */
-  calls: [] as string[],
-  /** The paths that the next picker gives; with none, the user cancels. */
-  picked: [] as string[],
-  allowsCamera: true,
-  allowsFiles: true,
-  allowsNotifications: true,
-  /** Those that are waiting for their time. */
-  notifications: [] as NotificationRequestInput[],
-  /** The files handed to the share sheet. */
-  shared: [] as { uri: string; mimeType?: string }[],
 };
 
 export function resetPhone(): void {
-  Object.assign(phone, {
-    folder: temporaryFolder(),
-    keychain: new Map(),
-    isConnected: true,
-    calls: [],
-    picked: [],
-    allowsCamera: true,
-    allowsNotifications: true,
-    notifications: [],
-    allowsFiles: true,
-    shared: [],
-  });
+  Object.assign(phone, newPhone());
 }
 
 export function setAirplaneMode(isOn: boolean): void {

@@ -9,9 +9,12 @@ import type { Bridge } from '../native/PageWebView';
 type Name = string | RegExp;
 
 /** Starts the whole app. Unlike `renderRouter` it keeps real timers, which a real server needs. */
-export function launch(): void {
+export function launch(location = '/'): void {
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
-  render(<ExpoRoot context={getMockContext(join(__dirname, '../../src/app'))} location="/" />);
+  render(
+    <ExpoRoot context={getMockContext(join(__dirname, '../../src/app'))} location={location} />,
+    { unstable_validateStringsRenderedWithinText: true },
+  );
 }
 
 export const find = (name: Name, role = 'button'): ReturnType<typeof screen.findByRole> =>
@@ -32,6 +35,16 @@ export async function chooseFrom(menu: string, item: string): Promise<void> {
 
 export function pressBack(): void {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+/** Puts the app in the background, and brings it back so much later. */
+export function leaveAndReturn(milliseconds: number): void {
+  const becomes = (state: string) => act(() => DeviceEventEmitter.emit('appState', state));
+  becomes('background');
+  const later = Date.now() + milliseconds;
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(later);
+  becomes('active');
+  clock.mockRestore();
 }
 
 /** Shows a notebook, a tag, Trash or All notes. */

@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { runInThisContext } from 'node:vm';
+import type * as ReactNative from 'react-native';
 import { WebSocket as NodeSocket } from 'ws';
 import { phone, resetPhone } from '../native/phone';
 
@@ -12,6 +13,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureFirstChildLayout: box(844),
     measureItemLayout: box(88),
   };
+});
+
+// The preset's own stand-in drops its listeners.
+jest.mock('react-native/Libraries/AppState/AppState', () => {
+  const { DeviceEventEmitter: events } = jest.requireActual<typeof ReactNative>('react-native');
+  const addEventListener = (_type: string, listener: (state: string) => void) =>
+    events.addListener('appState', listener);
+  return { default: { currentState: 'active', addEventListener } };
 });
 
 // A phone's networking is native too; Node's takes its place, to reach a real server.

@@ -9,6 +9,7 @@ export const SYNC_INTERVAL_MINUTES = { min: 1, max: 60 };
 const settingsSchema = z.looseObject({
   /** False until the user has chosen between keeping notes locally and connecting. */
   isWelcomed: z.boolean().default(false),
+  appLock: z.boolean().default(false),
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   sort: z.enum(NOTE_SORTS).default('updated'),
   editorMode: z.enum(['edit', 'preview', 'split']).default('edit'),

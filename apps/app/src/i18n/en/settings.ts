@@ -19,6 +19,10 @@ export const settings = {
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
   writing: 'Writing',
   switches: {
+    appLock: {
+      label: 'App lock',
+      detail: 'Ask for your fingerprint, face or passcode on opening, and after five minutes away.',
+    },
     mergeEdits: {
       label: 'Merge edits from two devices',
       detail: 'When they change different lines of a note, make no conflict copy.',
@@ -32,4 +36,13 @@ export const settings = {
   about: 'About',
   aboutText:
     'Self Hosted Notes {{version}} is free software under the MIT licence. It has no ads and no tracking, and talks only to your own server.',
+} as const;
+
+export const appLock = {
+  title: 'The app is locked',
+  advice: 'Use your fingerprint, face or passcode.',
+  unlock: 'Unlock',
+  prompt: 'Unlock your notes',
+  confirm: 'Confirm that it is you',
+  notSetUp: 'Set a passcode for this phone first, in the system’s settings.',
 } as const;

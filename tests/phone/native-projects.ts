@@ -1,0 +1,35 @@
+// Checks what `expo prebuild` writes. It works on a copy, to spare a developer's own native folders.
+import assert from 'node:assert/strict';
+import { cpSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { run } from '../../scripts/run';
+
+const COPY = 'apps/app/.expo/prebuild';
+
+rmSync(COPY, { recursive: true, force: true });
+for (const name of ['package.json', 'app.config.ts', 'assets', 'plugins']) {
+  cpSync(join('apps/app', name), join(COPY, name), { recursive: true });
+}
+run('expo prebuild --no-install', COPY, { EXPO_NO_GIT_STATUS: '1' });
+const read = (path: string) => readFileSync(join(COPY, path), 'utf8');
+
+const manifest = read('android/app/src/main/AndroidManifest.xml');
+assert.match(manifest, /android:allowBackup="false"/);
+assert.match(manifest, /android:networkSecurityConfig="@xml\/network_security_config"/);
+assert.match(read('android/app/src/main/res/xml/network_security_config.xml'), /src="user"/);
+for (const permission of ['SYSTEM_ALERT_WINDOW', 'RECORD_AUDIO', 'READ_MEDIA_IMAGES']) {
+  assert.match(manifest, new RegExp(`permission\\.${permission}" tools:node="remove"`));
+}
+
+const infoPlist = read('ios/SelfHostedNotes/Info.plist');
+for (const key of [
+  'NSFaceIDUsageDescription',
+  'NSCameraUsageDescription',
+  'NSLocalNetworkUsageDescription',
+]) {
+  assert.match(infoPlist, new RegExp(`<key>${key}</key>`));
+}
+assert.doesNotMatch(infoPlist, /NSMicrophoneUsageDescription/);
+
+rmSync(COPY, { recursive: true });
+console.log('The native projects are as they should be.');
