@@ -25,6 +25,7 @@ module.exports = {
     '^react-native-zip-archive$': '<rootDir>/tests/native/zip-archive.ts',
     '^react-native-worklets$': 'react-native-worklets/lib/module/mock',
     '/PageWebView$': '<rootDir>/tests/native/PageWebView.tsx',
+    '^isomorphic-webcrypto/src/react-native$': '<rootDir>/src/platform/webcrypto-for-yjs.ts',
     '^ws$': require.resolve('ws'),
   },
   // The first test of a cold run compiles React Native.

@@ -1,12 +1,7 @@
-import { nodeStylePrimitives, type Primitives } from '@shn/core';
-import nodeCrypto from 'node:crypto';
 import { Device } from '../support/device';
+import { quickCrypto } from '../support/quick-crypto';
 import { TestServer } from '../support/server';
 import { Random } from './random';
-
-const real = nodeStylePrimitives(nodeCrypto, Buffer);
-/** Real but for the rounds, which would take up nearly all of a story's time. */
-const crypto: Primitives = { ...real, pbkdf2: (password, salt) => real.pbkdf2(password, salt, 1) };
 
 /** Devices, their server, and a ledger of what their user has written and deleted. */
 export class World {
@@ -28,7 +23,7 @@ export class World {
     const random = new Random(seed);
     const world = new World(random, await TestServer.start(), []);
     for (let count = 2 + random.below(3); count > 0; count--) {
-      const device = await Device.local({ randomUuid: random.uuid, crypto });
+      const device = await Device.local({ randomUuid: random.uuid, crypto: quickCrypto });
       await device.signIn(world.server);
       world.devices.push(device);
     }

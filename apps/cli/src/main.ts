@@ -6,6 +6,7 @@ import { addEncryptionCommands } from './commands/encryption';
 import { addNoteCommands } from './commands/notes';
 import { addSearchCommand } from './commands/search';
 import { addServerCommands } from './commands/server';
+import { addShareCommands } from './commands/share';
 import { addSyncCommands } from './commands/sync';
 import { addTransferCommands } from './commands/transfer';
 import { addTrashCommands } from './commands/trash';
@@ -25,6 +26,7 @@ addNoteCommands(program.commandsGroup('Notes:'));
 addSearchCommand(program);
 addAttachCommand(program);
 addTrashCommands(program);
+addShareCommands(program.commandsGroup('Sharing:'));
 addTransferCommands(program.commandsGroup('Import and export:'));
 
 // `shn ls | head` closes the pipe early, which is no failure.

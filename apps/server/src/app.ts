@@ -15,6 +15,7 @@ import { itemRoutes } from './items/routes';
 import { healthRoutes } from './monitoring/health';
 import { logRequests } from './monitoring/log';
 import { resourceRoutes } from './resources/routes';
+import { shareRoutes } from './shares/routes';
 import { webAppRoutes } from './web/routes';
 
 export interface AppOptions {
@@ -64,6 +65,7 @@ function api(context: Context) {
       requireSession(signedIn, context);
       signOutRoutes(signedIn, context);
       encryptionRoutes(signedIn, context);
+      shareRoutes(signedIn, context);
       await signedIn.register(itemRoutes, context);
       await signedIn.register(resourceRoutes, context);
     });

@@ -14,6 +14,7 @@ import type { Ports, Stop } from './ports';
 import { Reminders } from './reminders/reminders';
 import { Search } from './search/search';
 import { Settings } from './settings/settings';
+import { Sharing } from './sharing/sharing';
 import { Store } from './store/store';
 import type { Change } from './store/transaction';
 import { startAutoSync } from './sync/auto-sync';
@@ -41,6 +42,7 @@ export interface Core {
   account: Account;
   sync: Sync;
   encryption: Encryption;
+  sharing: Sharing;
   /** For the functions of `@shn/core/transfer`. */
   transfer: TransferContext;
   /** Hears of each commit. */
@@ -82,6 +84,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     account,
     sync,
     encryption: new Encryption(store, keychain, sync, ports),
+    sharing: new Sharing(store, sync, ports),
     transfer: { store, attachments, ports },
     onChange: (listener) => store.onChange(listener),
     startAutoSync() {

@@ -28,6 +28,18 @@ const MESSAGES = {
   'not-encrypted': 'Encryption is not on',
   'keys-changed': 'Another device has just changed the encryption of this account; try again',
 
+  'read-only': 'This note is shared with you for reading only',
+  'not-owner': 'Only its owner can share or delete this note',
+  'invalid-email': 'That is not an email address',
+  'own-address': 'That is your own address',
+  'unknown-recipient': "No account on this server has that address; ask the server's operator for one",
+  'recipient-has-no-key': 'This note is encrypted; ask them to turn on encryption first',
+  'recipient-key-changed':
+    "That person's key is not the one that this device knows; compare fingerprints with them",
+  'too-many-members': `A note may be shared with up to ${LIMITS.membersPerNote} people`,
+  'cannot-share': 'That account has this note already, from somewhere else; share a copy',
+  'not-a-member': 'There is no such share',
+
   'invalid-url': 'That is not a web address',
   'not-a-notes-server': 'That address answers, but not as a notes server',
   'wrong-credentials': 'Wrong email or password',

@@ -40,6 +40,7 @@ export { termsOf } from './search/query';
 export type { SavedSearch } from './search/search';
 export { parseServerAddress } from './server/address';
 export { SYNC_INTERVAL_MINUTES, type SettingsValues } from './settings/settings';
+export type { Contact, NoteSharing } from './sharing/overview';
 export type { Change, Topic } from './store/transaction';
 export type { SyncProblem } from './sync/set-aside';
 export type { SyncActivity, SyncStanding } from './sync/sync';

@@ -1,5 +1,6 @@
 import type { Item } from '@shn/protocol';
 import { fromJsonBytes, openBox, sealBox, toJsonBytes, type Label } from './box';
+import type { JsonCipher } from './json-cipher';
 import { KEY_BYTES, type AesKey, type Primitives } from './primitives';
 import type { Vault } from './vault';
 
@@ -61,6 +62,28 @@ export async function openItem(
   const key = noteKey === null ? master : await unwrap(primitives, master, header.id, noteKey);
   const plain = key && (await openBox(primitives, key, labelOf(header, keyId), box));
   return plain ? { content: fromJsonBytes(plain), noteKey } : 'tampered';
+}
+
+/** A shared note is under the key that its roster holds. `keyId` names its owner's master key. */
+export async function sealSharedNote(
+  cipher: JsonCipher,
+  header: Header,
+  keyId: string,
+  content: unknown,
+): Promise<string> {
+  return `${FORMAT}:${await cipher.seal(labelOf(header, keyId), content)}`;
+}
+
+export async function openSharedNote(
+  cipher: JsonCipher,
+  header: Header,
+  keyId: string,
+  cipherText: string,
+): Promise<Opened | OpenFailure> {
+  const [format, box = ''] = cipherText.split(':', 2);
+  if (format !== FORMAT) return 'unknown-format';
+  const content = await cipher.open(labelOf(header, keyId), box);
+  return content === undefined ? 'tampered' : { content, noteKey: null };
 }
 
 async function keyOfNote(

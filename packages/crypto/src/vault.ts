@@ -88,6 +88,10 @@ export class Vault {
     return new Vault(primitives, { ...fields, secrets: box }, master, secrets);
   }
 
+  get privateKeys(): KeyPairHalves {
+    return this.secrets.privateKeys;
+  }
+
   /** The next keyring under the same master key. */
   amend(changes: Partial<Pick<Keyring, 'isOn' | 'password' | 'recovery'>>): Promise<Vault> {
     const fields = { ...this.keyring, ...changes, serial: this.keyring.serial + 1 };

@@ -1,5 +1,4 @@
 export type { Block } from './parse/blocks';
-export { changeBetween } from './parse/change';
 export { type Definitions, inReadingOrder, type ParsedNote, parseNote } from './parse/note';
 export { countWords, outlineOf, sectionOf } from './parse/outline';
 export { splitSlides } from './parse/slides';

@@ -7,3 +7,4 @@ export * from './keyring';
 export * from './limits';
 export * from './lineage';
 export * from './resources';
+export * from './shares';

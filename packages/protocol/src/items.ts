@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { keyringSchema } from './keyring';
 import { LIMITS } from './limits';
 import { lineageSchema } from './lineage';
+import { rosterSchema } from './shares';
 
 /** Lower case only, so that an id is also a safe and distinct file name everywhere. */
 export const idSchema = z.string().regex(/^[0-9a-z][0-9a-z-]{0,63}$/, 'Expected an id');
@@ -16,10 +17,12 @@ const itemFields = {
   updatedAt: z.iso.datetime({ offset: true }).max(40),
   content: z.union([z.record(z.string(), z.unknown()), z.string()]).optional(),
   cipherText: z.string().optional(),
-  /** The master key that `cipherText` is under. */
+  /** The owner's master key that `cipherText` is under. */
   keyId: keyringSchema.shape.keyId.optional(),
   deleted: z.boolean().optional(),
   fileIds: z.array(idSchema).max(LIMITS.filesPerNote).optional(),
+  /** On a note that is or was shared. Only its owner writes one; leaving it out keeps it. */
+  roster: rosterSchema.optional(),
 };
 
 /** Higher than that of every version that an item builds on, even one its lineage has forgotten. */
@@ -33,6 +36,10 @@ export const itemWriteSchema = z
     ...itemFields,
     lineage: lineageSchema.optional(),
     generation: generationSchema.optional(),
+    /** The serial of the roster that the writer knows the server to hold. */
+    rosterSerial: z.int().min(0).optional(),
+    /** Marks a note as someone else's, so that it never becomes the writer's own. */
+    ownerId: z.guid().optional(),
   })
   .refine(
     ({ content, cipherText, deleted }) =>
@@ -51,6 +58,8 @@ export const itemSchema = z.object({
   generation: z.int(),
   /** When the server accepted this revision, by the server's clock. */
   storedAt: z.string(),
+  /** Members who are still on the roster but have left. */
+  leftShareIds: z.array(z.string()).optional(),
 });
 export type Item = z.infer<typeof itemSchema>;
 
@@ -60,6 +69,8 @@ export const deltaQuerySchema = z.object({ cursor: cursorSchema.optional() });
 
 export const deltaSchema = z.object({
   items: z.array(itemSchema),
+  /** Other people's notes that this account may no longer see. */
+  withdrawn: z.array(idSchema).optional(),
   cursor: cursorSchema,
   hasMore: z.boolean(),
   /** Items still to come after this page; an upper bound, for progress bars. */
@@ -82,6 +93,10 @@ export const batchSchema = z.object({
 });
 export type Batch = z.infer<typeof batchSchema>;
 
+/** With `keys-changed`, a shared note has another roster or key by now, or is about to. */
+const refusalSchema = z.enum(['too-large', 'forbidden', 'invalid-request', 'keys-changed']);
+export type Refusal = z.infer<typeof refusalSchema>;
+
 export const writeResultSchema = z.discriminatedUnion('status', [
   z.object({ id: idSchema, status: z.literal('stored'), revision: z.int(), storedAt: z.string() }),
   /** The server holds another revision; the delta feed brings it. */
@@ -89,7 +104,7 @@ export const writeResultSchema = z.discriminatedUnion('status', [
   z.object({
     id: idSchema,
     status: z.literal('refused'),
-    reason: z.enum(['too-large', 'forbidden', 'invalid-request']),
+    reason: refusalSchema,
   }),
 ]);
 export type WriteResult = z.infer<typeof writeResultSchema>;

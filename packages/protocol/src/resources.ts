@@ -31,6 +31,8 @@ export const uploadStateSchema = z.object({
   /** Bytes that the server holds: where the next part starts. */
   received: z.int(),
   complete: z.boolean(),
+  /** The size of a whole copy that is another account's, and that a shared note lets this one read. */
+  borrowedBytes: z.int().optional(),
 });
 export type UploadState = z.infer<typeof uploadStateSchema>;
 

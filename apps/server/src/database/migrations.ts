@@ -75,4 +75,24 @@ export const MIGRATIONS: Record<string, Migration> = {
         .execute();
     },
   },
+
+  '003-sharing': {
+    async up({ schema }) {
+      for (const column of ['roster', 'left_share_ids']) {
+        await schema.alterTable('items').addColumn(column, 'text').execute();
+      }
+      await schema.alterTable('memberships').addColumn('share_id', 'varchar(36)').execute();
+      await schema.createIndex('memberships_share').on('memberships').column('share_id').execute();
+
+      await schema
+        .createTable('file_grants')
+        .addColumn('owner_id', 'varchar(36)', required)
+        .addColumn('item_id', 'varchar(64)', required)
+        .addColumn('file_id', 'varchar(64)', required)
+        .addColumn('holder_id', 'varchar(36)', required)
+        .addPrimaryKeyConstraint('file_grants_key', ['owner_id', 'item_id', 'file_id'])
+        .execute();
+      await schema.createIndex('file_grants_file').on('file_grants').column('file_id').execute();
+    },
+  },
 };

@@ -39,16 +39,28 @@ export interface Tables {
     content: string | null;
     cipher_text: string | null;
     key_id: string | null;
+    /** JSON. Null unless the item is or was shared. Its guests' memberships derive from it. */
+    roster: string | null;
+    left_share_ids: string | null;
   };
   /** Who may see which item. Ordered by position, a user's memberships are their change feed. */
   memberships: {
     user_id: string;
     item_id: string;
     owner_id: string;
-    role: 'owner' | 'edit' | 'read';
+    /** `revoked` stays in the feed, to tell the user's devices. */
+    role: 'owner' | 'edit' | 'read' | 'revoked';
+    share_id: string | null;
     position: number;
     /** The item's size, so that a page can be measured without loading it. */
     bytes: number;
+  };
+  /** In whose folder the members of a shared note find each of its files. */
+  file_grants: {
+    owner_id: string;
+    item_id: string;
+    file_id: string;
+    holder_id: string;
   };
   /** A random mark for each head that a feed has had. A restored backup lacks the later ones. */
   feed_marks: {

@@ -36,6 +36,14 @@ async function removeOldForms(db: Db, userId: string, files: FileStore, wanted: 
     .where('file_ids', 'is not', null)
     .execute();
   const used = new Set(lists.flatMap(({ file_ids }) => JSON.parse(file_ids ?? '[]') as string[]));
+  // In someone else's note, a file stays in the form that the note's owner needs.
+  const lent = await db
+    .selectFrom('file_grants')
+    .select('file_id')
+    .where('holder_id', '=', userId)
+    .where('owner_id', '!=', userId)
+    .execute();
+  for (const { file_id } of lent) used.add(file_id);
   const isComplete = async (id: string) => (await files.state(id)).complete;
 
   for (const id of await files.list()) {

@@ -1,11 +1,15 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../database/schema';
 
+type Items = SelectQueryBuilder<Tables, 'memberships' | 'items', object>;
+
 /** Every read of items starts here, so that none can forget whose items it may see. */
-export function itemsVisibleTo(
-  db: Db,
-  userId: string,
-): SelectQueryBuilder<Tables, 'memberships' | 'items', object> {
+export function itemsVisibleTo(db: Db, userId: string): Items {
+  return itemsKnownTo(db, userId).where('memberships.role', '!=', 'revoked');
+}
+
+/** Also those that were once shared with the user, whose ids are not free for their own items. */
+export function itemsKnownTo(db: Db, userId: string): Items {
   return db
     .selectFrom('memberships')
     .innerJoin('items', (join) =>

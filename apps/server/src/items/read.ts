@@ -23,6 +23,7 @@ export async function readDeltaJson(
     .execute();
 
   const page: Omit<Delta, 'items'> = {
+    withdrawn: await findWithdrawn(db, userId, after, end),
     cursor: formatCursor(end, head),
     hasMore: end < head.position,
     remaining: head.position - end,
@@ -39,6 +40,18 @@ export async function readItemJson(db: Db, userId: string, id: string): Promise<
     .where('item_id', '=', id)
     .executeTakeFirst();
   return row ? itemJson(row) : null;
+}
+
+async function findWithdrawn(db: Db, userId: string, after: number, end: number) {
+  const rows = await db
+    .selectFrom('memberships')
+    .select('item_id')
+    .where('user_id', '=', userId)
+    .where('position', '>', after)
+    .where('position', '<=', end)
+    .where('role', '=', 'revoked')
+    .execute();
+  return rows.length > 0 ? rows.map(({ item_id }) => item_id) : undefined;
 }
 
 async function findPageEnd(db: Db, userId: string, after: number, head: number): Promise<number> {
@@ -75,6 +88,8 @@ function itemJson(row: Tables['items']): string {
   return withRawFields(fields, {
     lineage: row.lineage,
     fileIds: row.file_ids,
+    roster: row.roster,
+    leftShareIds: row.left_share_ids,
     content: row.content,
   });
 }

@@ -8,8 +8,9 @@ import { writeItems } from './write';
 
 const REFUSALS = {
   'too-large': 'This item is larger than the server accepts',
-  forbidden: 'You may read this item but not change it',
-  'invalid-request': 'The content is nested too deeply',
+  forbidden: 'You may not make this change to a note that is someone else’s',
+  'invalid-request': 'The content is nested too deeply, or the roster does not fit the item',
+  'keys-changed': 'This note has another roster or key; read it again',
 };
 
 export const itemRoutes: FastifyPluginAsyncZod<Context> = async (app, context) => {

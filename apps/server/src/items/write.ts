@@ -1,23 +1,30 @@
 import { buildsOn, extendLineage, LIMITS } from '@shn/protocol';
-import type { Batch, BatchResult, Lineage, PushedItem, WriteResult } from '@shn/protocol';
+import type { Batch, BatchResult, Lineage, PushedItem, Roster, WriteResult } from '@shn/protocol';
 import { randomUUID } from 'node:crypto';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Db, Tables } from '../database/schema';
 import { lockUsers, transact } from '../database/transaction';
 import { keysChanged, readActiveKeyId } from '../encryption/keyring';
-import { itemsVisibleTo } from './access';
-import { appendToFeed, checkCursor, formatCursor, readHead, type Membership } from './feed';
+import { ApiError } from '../http/api-error';
+import { grantFiles } from '../shares/file-grants';
+import { rosterOf, tellMembers, withRoster } from '../shares/members';
+import { findPerson } from '../shares/user-shares';
+import { itemsKnownTo } from './access';
+import { checkCursor, formatCursor, readHead } from './feed';
+import { findRefusal, isSomeoneElses, type Held } from './rights';
 
 type Current = Pick<
   Tables['items'],
-  'id' | 'owner_id' | 'revision' | 'lineage' | 'generation' | 'stored_at' | 'key_id'
+  'revision' | 'lineage' | 'generation' | 'stored_at' | 'key_id' | 'left_share_ids'
 > &
-  Pick<Membership, 'role'>;
+  Held;
 
 interface Accepted {
   row: Tables['items'];
   bytes: number;
+  /** The one that replaces the row's. */
+  roster?: Roster;
 }
 
 /** Stores each item whose revision is the current one, all in one transaction. */
@@ -33,13 +40,14 @@ export async function writeItems(
     await lockUsers(tx, [userId, ...(await findFellowMembers(tx, userId, items))]);
     const readUpTo = await checkCursor(tx, userId, cursor);
     const keyId = await readActiveKeyId(tx, userId);
-    if (items.some((item) => item.keyId !== keyId)) throw keysChanged();
     const hadReadEverything = readUpTo === (await readHead(tx, userId)).position;
     const current = await loadCurrent(tx, userId, items);
+    const own = items.filter((item) => !isSomeoneElses(item, current.get(item.id)));
+    if (own.some((item) => item.keyId !== keyId)) throw keysChanged();
 
     const verdicts = items.map((item) => judge(item, current.get(item.id), userId, storedAt));
     const accepted = verdicts.flatMap((verdict) => verdict.accepted ?? []);
-    const affectedUsers = await store(tx, accepted);
+    const affectedUsers = await store(tx, userId, accepted);
 
     const head = await readHead(tx, userId);
     return {
@@ -74,22 +82,19 @@ async function findFellowMembers(tx: Db, userId: string, items: PushedItem[]): P
 }
 
 async function loadCurrent(tx: Db, userId: string, items: PushedItem[]) {
-  if (items.length === 0) return new Map<string, Current>();
+  const current = new Map<string, Current>();
+  if (items.length === 0) return current;
   const ids = items.map(({ id }) => id);
-  const rows = await itemsVisibleTo(tx, userId)
-    .select([
-      'id',
-      'items.owner_id',
-      'revision',
-      'lineage',
-      'generation',
-      'stored_at',
-      'key_id',
-      'role',
-    ])
+  const rows = await itemsKnownTo(tx, userId)
+    .select(['id', 'items.owner_id', 'type', 'role', 'roster', 'left_share_ids'])
+    .select(['revision', 'lineage', 'generation', 'stored_at', 'key_id'])
     .where('item_id', 'in', ids)
     .execute();
-  return new Map<string, Current>(rows.map((row) => [row.id, row]));
+  for (const row of rows) {
+    const ownersKeyId = row.role === 'edit' ? await readActiveKeyId(tx, row.owner_id) : undefined;
+    current.set(row.id, { ...row, roster: rosterOf(row), ownersKeyId });
+  }
+  return current;
 }
 
 function judge(
@@ -99,16 +104,17 @@ function judge(
   now: string,
 ): { result: WriteResult; accepted?: Accepted } {
   const { id, keyId = null } = item;
-  if (current?.role === 'read') return { result: { id, status: 'refused', reason: 'forbidden' } };
+  const reason = findRefusal(item, current);
+  if (reason) return { result: { id, status: 'refused', reason } };
 
-  // The same write again is a retry whose answer was lost or, under another key, a conversion.
-  // That keeps its revision, so edits that are based on it meet no conflict.
+  // The same write again is a retry whose answer was lost or, under another key or roster, a
+  // conversion. That keeps its revision, so edits that are based on it meet no conflict.
   const currentLineage = current && (JSON.parse(current.lineage) as Lineage);
   const same = current && item.lineage?.[0] === currentLineage?.[0] ? current : undefined;
   const revision = same?.revision ?? (current?.revision ?? 0) + 1;
   const storedAt = same?.stored_at ?? now;
   const result = { id, status: 'stored', revision, storedAt } as const;
-  if (same?.key_id === keyId) return { result };
+  if (same?.key_id === keyId && !item.roster) return { result };
   if (currentLineage && !same) {
     const isStale = item.lineage && buildsOn(currentLineage, item.lineage[0]);
     if (item.revision !== current.revision || isStale)
@@ -138,8 +144,10 @@ function judge(
     content,
     cipher_text: item.cipherText ?? null,
     key_id: keyId,
+    roster: current?.roster ? JSON.stringify(current.roster) : null,
+    left_share_ids: current?.left_share_ids ?? null,
   };
-  return { result, accepted: { row, bytes } };
+  return { result, accepted: { row, bytes, roster: item.roster } };
 }
 
 /** Null for no content, and undefined for content that is nested too deeply to print. */
@@ -152,32 +160,21 @@ function serialise(content: PushedItem['content']): string | null | undefined {
 }
 
 /** Writes the rows and enters them in the feed of each member. Returns those members. */
-async function store(tx: Db, accepted: Accepted[]): Promise<string[]> {
+async function store(tx: Db, writerId: string, accepted: Accepted[]): Promise<string[]> {
   if (accepted.length === 0) return [];
-  const rows = accepted.map(({ row }) => row);
-  await tx.replaceInto('items').values(rows).execute();
-
-  const ids = rows.map(({ id }) => id);
-  const guests = await tx
-    .selectFrom('memberships')
-    .select(['user_id', 'item_id', 'owner_id', 'role'])
-    .where('item_id', 'in', ids)
-    .where('role', '!=', 'owner')
-    .execute();
-
-  const feeds = new Map<string, Membership[]>();
-  for (const { row, bytes } of accepted) {
-    const { id: item_id, owner_id } = row;
-    const members = [
-      { user_id: owner_id, item_id, owner_id, role: 'owner' as const },
-      ...guests.filter((guest) => guest.item_id === item_id && guest.owner_id === owner_id),
-    ];
-    for (const member of members) {
-      const feed = feeds.get(member.user_id) ?? [];
-      feed.push({ ...member, bytes });
-      feeds.set(member.user_id, feed);
+  for (const write of accepted) {
+    if (write.roster) {
+      const { userId, email } = await findPerson(tx, 'id', writerId);
+      if (write.roster.owner.userId !== userId || write.roster.owner.email !== email) {
+        throw new ApiError('invalid-request', 'A roster must name its writer as the owner');
+      }
+      write.row = await withRoster(tx, write.row, write.roster);
     }
+    if (write.row.roster) await grantFiles(tx, write.row, writerId);
   }
-  for (const [userId, entries] of feeds) await appendToFeed(tx, userId, entries);
-  return [...feeds.keys()];
+  await tx
+    .replaceInto('items')
+    .values(accepted.map(({ row }) => row))
+    .execute();
+  return tellMembers(tx, accepted);
 }

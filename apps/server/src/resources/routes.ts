@@ -11,7 +11,9 @@ import { resolve } from 'node:path';
 import type { Context } from '../context';
 import { keysChanged, readActiveKeyId } from '../encryption/keyring';
 import { ApiError } from '../http/api-error';
+import { noteUpload } from '../shares/file-grants';
 import { FileStore, sizeLimitOf, tooLarge } from './file-store';
+import { locate } from './locate';
 
 /** Whatever a file holds, a browser that is sent to it must not run it. */
 const INERT_FILE_HEADERS = {
@@ -27,9 +29,9 @@ export const resourceRoutes: FastifyPluginAsyncZod<Context> = async (app, contex
   const filesOf = ({ caller }: FastifyRequest) => new FileStore(context.filesFolder, caller.userId);
   const params = idParamsSchema;
 
-  app.post('/resources/states', { schema: { body: uploadStatesQuerySchema } }, (request) => {
-    const files = filesOf(request);
-    return Promise.all(request.body.ids.map((id) => files.state(id)));
+  app.post('/resources/states', { schema: { body: uploadStatesQuerySchema } }, async (request) => {
+    const located = await locate(context, request.caller.userId, request.body.ids);
+    return located.map(({ state }) => state);
   });
 
   app.get('/resources/:id/upload', { schema: { params } }, (request) =>
@@ -37,10 +39,12 @@ export const resourceRoutes: FastifyPluginAsyncZod<Context> = async (app, contex
   );
 
   app.get('/resources/:id', { schema: { params } }, async (request, reply) => {
-    const files = filesOf(request);
-    const { id, complete } = await files.state(request.params.id);
-    if (!complete) throw new ApiError('not-found', 'There is no such file');
-    return reply.headers(INERT_FILE_HEADERS).sendFile(id, resolve(files.folder));
+    const { id } = request.params;
+    const [found] = await locate(context, request.caller.userId, [id]);
+    if (!found || (!found.state.complete && found.state.borrowedBytes === undefined)) {
+      throw new ApiError('not-found', 'There is no such file');
+    }
+    return reply.headers(INERT_FILE_HEADERS).sendFile(id, resolve(found.files.folder));
   });
 };
 
@@ -57,7 +61,10 @@ const uploadRoute: FastifyPluginCallbackZod<Context> = (app, context, done) => {
     const body = raw.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>;
     const state = await new FileStore(context.filesFolder, caller.userId).receive(id, query, body);
     // Other devices have the note already, and are waiting for its file.
-    if (state.complete) context.changes.announceChange([caller.userId], caller);
+    if (state.complete) {
+      const members = await noteUpload(context.db, caller.userId, parseResourceId(id).fileId);
+      context.changes.announceChange(new Set([caller.userId, ...members]), caller);
+    }
     return state;
   });
   done();

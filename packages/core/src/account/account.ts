@@ -5,6 +5,7 @@ import { CoreError, hasCode } from '../errors';
 import type { Ports } from '../ports';
 import { parseServerAddress } from '../server/address';
 import { Http } from '../server/http';
+import { forgetFormerAccount } from '../sharing/withdraw';
 import type { Store } from '../store/store';
 import { countUnsent } from '../sync/outbox';
 import { connection, type Connection } from './connection';
@@ -99,6 +100,7 @@ export class Account {
   private save(value: Connection | null): Promise<void> {
     return this.store.write(async (tx) => {
       await connection.set(tx, value);
+      await forgetFormerAccount(tx);
       tx.announce('account');
     });
   }

@@ -10,12 +10,28 @@ export interface FileRow {
   file: NoteFile;
   name: string;
   isLocal: boolean;
-  /** Null until the server has been asked. */
-  onServer: FileForm | 'absent' | null;
+  /** Null until the server has been asked. `borrowed` is in another account, by way of a share. */
+  onServer: FileForm | 'borrowed' | 'absent' | null;
   problem: FileProblem | null;
 }
 
 export const IS_LISTED = sql`EXISTS (SELECT 1 FROM note_files WHERE file_id = files.id)`;
+
+const LISTING_NOTES = sql`
+  FROM note_files JOIN notes ON row = note_row LEFT JOIN rosters ON note_id = notes.id
+  WHERE file_id = files.id`;
+/** Encryption follows the note's owner, even if this account has it off. */
+export const NEEDS_SEALING = sql`EXISTS (
+  SELECT 1 ${LISTING_NOTES} AND role != 'owner' AND note_key IS NOT NULL)`;
+/** One note of someone else's uses it, and nothing more, so this account needs no copy of its own. */
+export const MAY_BORROW = sql`(SELECT count(*) = 1 AND max(role) IS NOT NULL
+  AND max(role) != 'owner' ${LISTING_NOTES})`;
+
+/** Whether the server holds the file as it should, for an account that keeps files in this form. */
+export function isOnServerAs(form: FileForm): Sql {
+  return sql`iif(on_server IS 'borrowed', ${MAY_BORROW},
+    on_server IS iif(${NEEDS_SEALING}, 'sealed', ${form}))`;
+}
 
 /** Keeps the extension, by which a phone chooses how to open a file, and nothing else. */
 export function localNameOf({ id, filename }: Pick<NoteFile, 'id' | 'filename'>): string {

@@ -2,9 +2,10 @@ import { LIMITS, resourceIdOf, uploadStatesSchema } from '@shn/protocol';
 import type { FileForm, UploadState } from '@shn/protocol';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Http } from '../server/http';
-import type { Queries } from '../store/sql';
+import { setOf, type Queries } from '../store/sql';
 import type { Store } from '../store/store';
-import { findFiles, IS_LISTED, type FileRow } from './file-rows';
+import { findFiles, IS_LISTED, isOnServerAs, MAY_BORROW, NEEDS_SEALING } from './file-rows';
+import type { FileRow } from './file-rows';
 
 export interface Job {
   direction: 'up' | 'down';
@@ -26,7 +27,7 @@ export interface Goal {
 
 /** Files that the device lacks, or that the server may lack in the form that it should hold. */
 function isUnsettled(wanted: FileForm | null): Sql {
-  const needsUpload = wanted ? sql`on_server IS NOT ${wanted}` : sql`FALSE`;
+  const needsUpload = wanted ? sql`NOT ${isOnServerAs(wanted)}` : sql`FALSE`;
   return sql`problem IS NULL AND (NOT is_local OR ${needsUpload})`;
 }
 
@@ -53,28 +54,37 @@ export async function planTransfers(
   return jobs.sort((a, b) => rank(a) - rank(b) || a.row.file.size - b.row.file.size);
 }
 
-async function survey(store: Store, server: Http, rows: FileRow[], wanted: FileForm | null) {
+async function survey(store: Store, server: Http, rows: FileRow[], usual: FileForm | null) {
   const ids = rows.flatMap(({ file }) => FORMS.map((form) => resourceIdOf(file.id, form)));
   const states = await server.json('/resources/states', uploadStatesSchema, {
     method: 'POST',
     json: { ids },
   });
   const byId = new Map(states.map((state) => [state.id, state]));
+  const fileIds = setOf(rows.map(({ file }) => file.id));
+  const those = async (condition: Sql) => {
+    const query = sql`SELECT id FROM files WHERE id IN ${fileIds} AND ${condition}`;
+    return new Set(await store.read((db) => db.column<string>(query)));
+  };
+  const [needSealing, mayBorrow] = [await those(NEEDS_SEALING), await those(MAY_BORROW)];
 
   const jobs: Job[] = [];
   const changed: [id: string, onServer: string][] = [];
   for (const row of rows) {
-    const stateOf = (form: FileForm) => {
+    const wanted = usual && needSealing.has(row.file.id) ? 'sealed' : usual;
+    const stateOf = (form: FileForm): UploadState => {
       const id = resourceIdOf(row.file.id, form);
       return byId.get(id) ?? { id, received: 0, complete: false };
     };
     // Either form will do for a download: the hash in the note vouches for it.
     const held = [wanted ?? 'sealed', ...FORMS].find((form) => stateOf(form).complete);
-    const form = row.isLocal ? (held === wanted ? null : wanted) : held;
+    const lent = held ? undefined : FORMS.find((form) => stateOf(form).borrowedBytes !== undefined);
+    const isSettled = lent ? mayBorrow.has(row.file.id) : held === wanted;
+    const form = row.isLocal ? (isSettled ? null : wanted) : (held ?? lent);
     if (form)
       jobs.push({ direction: row.isLocal ? 'up' : 'down', row, form, remote: stateOf(form) });
-    if (row.problem || row.onServer !== (held ?? 'absent'))
-      changed.push([row.file.id, held ?? 'absent']);
+    const onServer = held ?? (lent ? 'borrowed' : 'absent');
+    if (row.problem || row.onServer !== onServer) changed.push([row.file.id, onServer]);
   }
 
   if (changed.length > 0) {

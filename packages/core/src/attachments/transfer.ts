@@ -85,7 +85,7 @@ export async function download(transfer: Transfer): Promise<boolean> {
   const { ports, server, partSize, row, form, remote, advance, isCancelled } = transfer;
   const { file, name } = row;
   const { path, offsetOf, open } = await layoutOf(ports, file, form);
-  if (remote.received !== offsetOf(file.size)) throw damaged(file);
+  if ((remote.borrowedBytes ?? remote.received) !== offsetOf(file.size)) throw damaged(file);
 
   const fetchPart = async (start: number, length: number) => {
     const end = Math.min(start + length, file.size);

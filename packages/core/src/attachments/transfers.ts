@@ -125,6 +125,10 @@ export class Transfers {
       isCancelled: () => this.isCancelled,
     };
 
+    // Encryption may have been turned on while the server was being asked what it holds.
+    const isPlainUpload = isUpload && job.form === 'plain';
+    if (isPlainUpload && (await this.keychain.current()).mode !== 'off') return;
+
     try {
       advance(0);
       if (!(await (isUpload ? upload : download)(transfer))) return;

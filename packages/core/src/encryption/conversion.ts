@@ -1,7 +1,8 @@
 import { sealItem } from '@shn/crypto';
 import { batchResultSchema } from '@shn/protocol';
 import sql from 'sql-template-tag';
-import { IS_LISTED } from '../attachments/file-rows';
+import { IS_LISTED, isOnServerAs } from '../attachments/file-rows';
+import { BORROWED_NOTES } from '../sharing/standing';
 import type { Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
 import type { Progress, SyncRun } from '../sync/run';
@@ -20,7 +21,7 @@ type Outgoing = NonNullable<Keys['outgoing']>;
 export async function queueConversion(tx: Transaction, { keyId }: Outgoing): Promise<void> {
   await tx.run(sql`
     INSERT OR IGNORE INTO outbox (item_id, was_sent)
-    SELECT id, 1 FROM items WHERE key_id IS NOT ${keyId}`);
+    SELECT id, 1 FROM items WHERE key_id IS NOT ${keyId} AND id NOT IN ${BORROWED_NOTES}`);
   tx.announce('sync');
 }
 
@@ -32,7 +33,7 @@ export async function sealSetAside(
   if (mode !== 'on' || !vault) return;
   const items = await store.read((db) => loadSetAside(db, ['newer-version', 'unreadable']));
   for (const { content = null, ...header } of items) {
-    if (header.cipherText) continue;
+    if (header.cipherText || header.roster) continue;
     const { keyId, cipherText } = await sealItem(vault, header, content, null);
     const json = { items: [{ ...header, keyId, cipherText }] };
     await server.json('/items/batch', batchResultSchema, { method: 'POST', json });
@@ -48,9 +49,9 @@ export async function measureConversion(
     SELECT count(*) AS total, count(*) FILTER (WHERE is_done) AS done FROM (
       SELECT key_id IS ${keyId} AS is_done FROM items
       WHERE id NOT IN (SELECT item_id FROM outbox WHERE problem IS NOT NULL)
-        AND id NOT IN (SELECT item_id FROM set_aside)
+        AND id NOT IN (SELECT item_id FROM set_aside) AND id NOT IN ${BORROWED_NOTES}
       UNION ALL SELECT FALSE FROM set_aside WHERE problem IN ('locked', 'unverified')
-      UNION ALL SELECT on_server IS ${fileForm} FROM files
+      UNION ALL SELECT ${isOnServerAs(fileForm)} FROM files
       WHERE problem IS NULL AND (is_local OR on_server IS NOT 'absent') AND ${IS_LISTED})`);
   return progress as Progress;
 }

@@ -1,8 +1,12 @@
 import { hasSoundRounds, unwrapWithPassword, unwrapWithRecoveryKey, Vault } from '@shn/crypto';
 import { wrapWithNewRecoveryKey, wrapWithPassword, type MasterKey } from '@shn/crypto';
 import type { Keyring } from '@shn/protocol';
+import sql from 'sql-template-tag';
+import { connection } from '../account/connection';
 import { CoreError } from '../errors';
 import type { Ports } from '../ports';
+import { isSomeoneElses } from '../sharing/admit';
+import { BORROWED_NOTES } from '../sharing/standing';
 import { loadVersions } from '../store/item-rows';
 import type { Store } from '../store/store';
 import { reopen, reopenLocked } from '../sync/reopen';
@@ -154,9 +158,12 @@ export class Encryption {
       const items = await loadSetAside(tx, ['unverified', 'tampered']);
       const ids = items.map(({ id }) => id);
       const local = await loadVersions(tx, ids);
+      const userId = (await connection.get(tx))?.userId;
+      const borrowed = await tx.column<string>(sql`SELECT note_id FROM ${BORROWED_NOTES}`);
+      const own = items.filter((it) => !isSomeoneElses(it, userId) && !borrowed.includes(it.id));
       await overwrite(
         tx,
-        items.map((item) => ({ item, mine: local.get(item.id) })),
+        own.map((item) => ({ item, mine: local.get(item.id) })),
       );
       await replaceSetAside(tx, ids, []);
     });

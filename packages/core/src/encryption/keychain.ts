@@ -1,4 +1,4 @@
-import { Vault } from '@shn/crypto';
+import { Vault, type Primitives } from '@shn/crypto';
 import type { FileForm, Keyring } from '@shn/protocol';
 import { dequal } from 'dequal';
 import { CoreError } from '../errors';
@@ -19,10 +19,16 @@ export type EncryptionMode = 'off' | 'on' | 'locked' | 'decrypt-requested';
 export interface Keys {
   mode: EncryptionMode;
   state: KeyState;
+  primitives: Primitives;
   /** The trusted keyring, if its master key is on this device. */
   vault: Vault | null;
   /** How things leave the device now. Null while nothing may. */
   outgoing: { keyId: string | null; fileForm: FileForm } | null;
+}
+
+/** Until the server has accepted the keyring, other devices may rightly write in the clear. */
+export function expectsPlain({ mode, state }: Keys): boolean {
+  return mode === 'off' || (mode === 'on' && state.publishedSerial === null);
 }
 
 /** Holds the device's keys, and is the only writer of what it knows about them. */
@@ -37,14 +43,15 @@ export class Keychain {
   async current(): Promise<Keys> {
     const state = await this.store.read(readKeyState);
     const vault = await this.open(state.trusted);
+    const known = { state, primitives: this.ports.crypto };
     if (!state.isRequired) {
-      return { mode: 'off', state, vault, outgoing: { keyId: null, fileForm: 'plain' } };
+      return { mode: 'off', ...known, vault, outgoing: { keyId: null, fileForm: 'plain' } };
     }
-    if (state.offered || !vault) return { mode: 'locked', state, vault: null, outgoing: null };
+    if (state.offered || !vault) return { mode: 'locked', ...known, vault: null, outgoing: null };
     const { isOn, keyId } = vault.keyring;
     return isOn
-      ? { mode: 'on', state, vault, outgoing: { keyId, fileForm: 'sealed' } }
-      : { mode: 'decrypt-requested', state, vault, outgoing: null };
+      ? { mode: 'on', ...known, vault, outgoing: { keyId, fileForm: 'sealed' } }
+      : { mode: 'decrypt-requested', ...known, vault, outgoing: null };
   }
 
   /** Takes in the keyring that the server shows. `confirm` runs in the transaction, if there is one. */

@@ -10,6 +10,8 @@ import type { Keys } from './keychain';
 export interface Suspect extends SetAsideItem {
   mine: Version | undefined;
   hasUnsentEdit: boolean;
+  /** It is someone else's note, which only they can put right. */
+  isBorrowed: boolean;
 }
 
 type Remedy = 'set-aside' | 'send-mine' | 'overwrite' | 'trash';
@@ -53,12 +55,12 @@ export async function handleSuspects(
 }
 
 function judge(
-  { item, problem, mine, hasUnsentEdit }: Suspect,
+  { item, problem, mine, hasUnsentEdit, isBorrowed }: Suspect,
   { state }: Keys,
 ): { remedy: Remedy; incident?: IncidentKind } {
-  if (problem === 'tampered') {
-    return { remedy: mine ? 'overwrite' : 'set-aside', incident: 'tampered-item' };
-  }
+  const putBack = mine && !isBorrowed ? 'overwrite' : 'set-aside';
+  if (problem === 'tampered') return { remedy: putBack, incident: 'tampered-item' };
+  if (problem === 'outdated') return { remedy: putBack, incident: 'rolled-back' };
   if (problem !== 'unverified') return { remedy: 'set-aside' };
 
   const remedy = mine && buildsOn(mine.lineage, item.lineage[0]) ? 'send-mine' : 'set-aside';

@@ -23,6 +23,9 @@ const fileSchema = z.looseObject({
   key: z.string().regex(/^[A-Za-z0-9+/]{43}=$/),
 });
 
+/** A Yjs document in base64, whose text is the body. Versions with one `id` always merge. */
+const liveSchema = z.object({ id: z.string(), state: z.string() });
+
 export const payloadSchemas = {
   /** What everyone who can see a note sees alike. */
   note: versioned.extend({
@@ -39,6 +42,8 @@ export const payloadSchemas = {
     /** On a conflict copy, the text that it shares with that note, for merging the two. */
     conflictBase: z.object({ title: z.string(), body: z.string() }).nullish(),
     files: z.array(fileSchema).default([]),
+    /** From when the note is first shared for editing. */
+    live: liveSchema.optional(),
     createdAt: time,
     /** The last edit. Moving or trashing a note leaves it alone. */
     updatedAt: time,
@@ -73,6 +78,7 @@ export type Payload = Payloads[ItemType];
 export type NotePayload = Payloads['note'];
 export type FilingPayload = Payloads['filing'];
 export type NotebookPayload = Payloads['notebook'];
+export type LiveState = z.infer<typeof liveSchema>;
 export type NoteFile = z.infer<typeof fileSchema>;
 
 export function isItemType(type: string): type is ItemType {

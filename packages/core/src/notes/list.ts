@@ -1,10 +1,11 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { matchingNotes, type NoteSource } from '../search/match';
+import { BORROWED_NOTES, LENT_NOTES } from '../sharing/standing';
 import type { Queries } from '../store/sql';
 import { twinsOf } from '../tags/tags';
 
 export type NoteScope =
-  | { kind: 'all' | 'unfiled' | 'trash' }
+  | { kind: 'all' | 'unfiled' | 'trash' | 'shared' }
   | { kind: 'notebook' | 'tag'; id: string }
   | { kind: 'search'; text: string };
 
@@ -37,9 +38,13 @@ export interface NoteSummary {
   updatedAt: string;
   deletedAt: string | null;
   syncState: SyncState;
+  /** What this account may do with it. */
+  role: 'owner' | 'edit' | 'read';
+  /** Whether anyone else can see it. */
+  isShared: boolean;
 }
 
-type Flag = 'isTodo' | 'todoDone' | 'pinned';
+type Flag = 'isTodo' | 'todoDone' | 'pinned' | 'isShared';
 type SummaryRow = Omit<NoteSummary, Flag> & Record<Flag, number>;
 
 const ORDERS: Record<NoteSort, string> = {
@@ -77,6 +82,8 @@ export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSu
       recurrence, reminder_at AS reminderAt, daily_date AS dailyDate,
       pinned, conflict_of AS conflictOf,
       created_at AS createdAt, updated_at AS updatedAt, deleted_at AS deletedAt,
+      iif(role IN ('edit', 'read'), role, 'owner') AS role,
+      role IS NOT NULL AND (role IN ('edit', 'read') OR notes.id IN ${LENT_NOTES}) AS isShared,
       CASE
         WHEN NOT EXISTS (SELECT 1 FROM outbox WHERE item_id IN (notes.id, 'filing-' || notes.id))
           THEN iif(conflict_of IS NULL, 'synced', 'conflict')
@@ -84,12 +91,14 @@ export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSu
         ELSE 'local'
       END AS syncState
     FROM json_each(${JSON.stringify(ids)}) AS wanted CROSS JOIN notes ON notes.id = wanted.value
+    LEFT JOIN rosters ON rosters.note_id = notes.id
     WHERE state != 'absent' ORDER BY wanted.key`);
   return rows.map((row) => ({
     ...row,
     isTodo: !!row.isTodo,
     todoDone: !!row.todoDone,
     pinned: !!row.pinned,
+    isShared: !!row.isShared,
   }));
 }
 
@@ -100,6 +109,8 @@ function notesIn(scope: Exclude<NoteScope, { kind: 'search' }>): Sql {
       return live;
     case 'trash':
       return sql`FROM notes WHERE state = 'trashed'`;
+    case 'shared':
+      return sql`${live} AND id IN ${BORROWED_NOTES}`;
     case 'notebook':
       return sql`${live} AND notebook_id = ${scope.id}`;
     case 'unfiled':

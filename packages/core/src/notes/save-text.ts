@@ -1,8 +1,11 @@
 import { mergeUnasked } from '../conflicts/auto-merge';
 import { createConflictCopy, findCopyHolding } from '../conflicts/copies';
+import { mergeDocuments, stateWithBody } from '../live/in-step';
 import { checkTitle } from '../model/names';
-import type { NotePayload } from '../model/payloads';
+import type { LiveState, NotePayload } from '../model/payloads';
 import { sameText, withUnixLineEnds, type NoteText } from '../model/text';
+import { loadStanding, mayWrite } from '../sharing/standing';
+import { keepPrivately } from '../sharing/withdraw';
 import { loadPayload } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
 
@@ -11,6 +14,8 @@ export interface TextEdit {
   /** The version that the writer was looking at. */
   loaded: NotePayload;
   text: NoteText;
+  /** From a live editor, the document that holds `text`. */
+  live?: LiveState;
 }
 
 export interface SavedText {
@@ -26,7 +31,8 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
   // A title that came over the limit from elsewhere must not keep the body from being saved.
   if (text.title !== loaded.title) checkTitle(text.title);
   // An edit beats a delete that did not see it.
-  const current = (await loadPayload(tx, 'note', id)) ?? loaded;
+  const stored = await loadPayload(tx, 'note', id);
+  const current = stored ?? loaded;
   const edited = (note: NotePayload): NotePayload => ({
     ...note,
     ...text,
@@ -36,6 +42,21 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
 
   // What the editor shows. If the stored text differs from it, the draft is offered that next.
   const asTyped = { id, note: { ...loaded, ...text } };
+  if (sameText(loaded, text) && !edit.live) return asTyped;
+  if (!mayWrite(await loadStanding(tx, id))) {
+    return sameText(loaded, text) ? asTyped : keepPrivately(tx, id, edited(loaded));
+  }
+
+  const read = edit.live ?? loaded.live;
+  if (read && read.id === current.live?.id) {
+    const typed = { ...asTyped.note, live: await stateWithBody(read, text.body) };
+    const title = text.title === loaded.title ? current.title : text.title;
+    const merged = { ...edited(current), ...(await mergeDocuments(current, typed)), title };
+    const isNew = merged.live !== current.live || title !== current.title;
+    if (isNew || !stored) await overwrite(tx, id, merged);
+    return { id, note: typed };
+  }
+
   if (sameText(current, text) || sameText(loaded, text)) return asTyped;
   if (sameText(current, loaded)) return overwrite(tx, id, edited(current));
 

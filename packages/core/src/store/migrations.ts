@@ -36,6 +36,18 @@ const MIGRATIONS = [
   );
   CREATE INDEX set_aside_by_problem ON set_aside (problem, note_updated_at);
 
+  -- For each note that is or was shared, how the account with this user_id stands to it.
+  CREATE TABLE rosters (
+    note_id TEXT PRIMARY KEY,
+    user_id TEXT NOT NULL,
+    role TEXT NOT NULL,
+    roster TEXT NOT NULL,
+    note_key TEXT,
+    left_share_ids TEXT NOT NULL,
+    server_serial INTEGER NOT NULL,
+    is_stale INTEGER NOT NULL
+  );
+
   -- What stays on this device.
   CREATE TABLE device (key TEXT PRIMARY KEY, value TEXT NOT NULL);
   CREATE TABLE history (

@@ -5,6 +5,7 @@ import { noteIdOf, ofType, type Content } from '../model/items';
 import { nameKey } from '../model/names';
 import type { NotePayload } from '../model/payloads';
 import type { SqlValue } from '../ports';
+import { BORROWED_NOTES } from '../sharing/standing';
 import { setOf, type Queries } from './sql';
 
 type Before = ReadonlyMap<string, Content>;
@@ -13,6 +14,7 @@ type Before = ReadonlyMap<string, Content>;
 export async function project(db: Queries, items: Content[], before: Before): Promise<void> {
   const notes = ofType(items, 'note');
   await projectNoteRows(db, notes);
+  await projectBorrowed(db, notes);
   await projectNoteText(db, notes, before);
   await projectFilings(db, ofType(items, 'filing'));
 
@@ -55,6 +57,18 @@ function projectNoteRows(db: Queries, notes: Content<'note'>[]): Promise<void> {
     ...readers.map((read) => note && read(note)),
   ]);
   return upsertNotes(db, ['state', ...Object.keys(NOTE_COLUMNS)], rows);
+}
+
+/** Someone else's note is not in this account's Trash, nor one of its daily notes or conflicts. */
+async function projectBorrowed(db: Queries, notes: Content<'note'>[]) {
+  const ids = notes
+    .filter(({ payload }) => payload?.deletedAt ?? payload?.dailyDate ?? payload?.conflictOf)
+    .map(({ id }) => id);
+  if (ids.length === 0) return;
+  await db.run(sql`
+    UPDATE notes SET state = iif(state = 'trashed', 'absent', state),
+      deleted_at = NULL, daily_date = NULL, conflict_of = NULL
+    WHERE id IN ${setOf(ids)} AND id IN ${BORROWED_NOTES}`);
 }
 
 async function projectNoteText(db: Queries, notes: Content<'note'>[], before: Before) {

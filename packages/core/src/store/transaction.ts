@@ -2,9 +2,11 @@ import { extendLineage, type WriteId } from '@shn/protocol';
 import sql, { raw } from 'sql-template-tag';
 import { withLinkedFiles } from '../attachments/linked-files';
 import { recordHistory } from '../history/record';
+import { withDocumentsInStep } from '../live/in-step';
 import type { Content, Version } from '../model/items';
 import type { ItemType } from '../model/payloads';
 import type { Database } from '../ports';
+import { checkRights } from '../sharing/rights';
 import { loadVersions, saveVersions } from './item-rows';
 import { project } from './projections';
 import { Queries, setOf } from './sql';
@@ -41,8 +43,10 @@ export class Transaction extends Queries {
     if (edits.length === 0) return;
     const ids = edits.map(({ id }) => id);
     const before = await loadVersions(this, ids);
+    await checkRights(this, edits, before);
     if (before.size > 0) await this.keepAsBases([...before.keys()]);
-    const versions = (await withLinkedFiles(this, edits, before)).map((edit) => {
+    const completed = await withLinkedFiles(this, await withDocumentsInStep(edits, before), before);
+    const versions = completed.map((edit) => {
       const parent = before.get(edit.id);
       return this.newVersion(edit, parent ? [parent] : []);
     });

@@ -1,15 +1,21 @@
-import { inWorkers, openItem, sealItem, type OpenFailure } from '@shn/crypto';
+import { inWorkers, JsonCipher, openItem, openSharedNote } from '@shn/crypto';
+import { sealItem, sealSharedNote } from '@shn/crypto';
+import type { KeyedRoster, Opened, OpenFailure } from '@shn/crypto';
 import type { Item, PushedItem } from '@shn/protocol';
-import type { Keys } from '../encryption/keychain';
+import { expectsPlain, type Keys } from '../encryption/keychain';
 import { CoreError } from '../errors';
 import { isFilingId, type Version } from '../model/items';
 import { isItemType, PAYLOAD_VERSION, payloadSchemas } from '../model/payloads';
+import { admit, gatherKnowledge, isSomeoneElses, type Admission } from '../sharing/admit';
+import { isGuest, loadStandings, type Standing } from '../sharing/standing';
+import type { Store } from '../store/store';
 
 /**
  * Why an item from the server had to be set aside. `unverified` is one that no key of this device
- * vouches for while encryption is on; `tampered` is one that its key disowns.
+ * vouches for while encryption is on; `tampered` is one that its key disowns; `outdated` is a shared
+ * note under a roster that has been replaced.
  */
-export type ReadProblem = 'newer-version' | 'unreadable' | 'locked' | 'unverified' | 'tampered';
+export type ReadProblem = 'newer-version' | 'unreadable' | 'locked' | 'unverified' | 'tampered' | 'outdated';
 
 export interface Outgoing {
   item: PushedItem;
@@ -20,6 +26,10 @@ export interface Outgoing {
 export interface Incoming {
   item: Item;
   version: Version | ReadProblem;
+  /** It is, or claims to be, someone else's note. */
+  isBorrowed: boolean;
+  /** What to believe of its roster from now on. */
+  standing?: Standing;
 }
 
 export interface DecodeOptions {
@@ -34,50 +44,96 @@ const PROBLEMS: Record<OpenFailure, ReadProblem> = {
 };
 
 /** This file is the only place where items change between their form on the device and on the wire. */
-export function encode(versions: Version[], { mode, vault }: Keys): Promise<Outgoing[]> {
-  if (mode !== 'off' && mode !== 'on') throw new CoreError('locked');
+export async function encode(store: Store, versions: Version[], keys: Keys): Promise<Outgoing[]> {
+  const { mode, vault, outgoing } = keys;
+  if (!outgoing) throw new CoreError('locked');
+  const ids = versions.map(({ id }) => id);
+  const standings = await store.read((db) => loadStandings(db, ids));
+
   return inWorkers(versions, async (version): Promise<Outgoing> => {
-    const { id, type, revision, lineage, generation, writtenAt: updatedAt, payload } = version;
-    const files = version.type === 'note' ? (version.payload?.files ?? []) : [];
-    const header = {
-      ...{ id, type, revision, lineage, generation, updatedAt },
-      deleted: payload ? undefined : true,
-      fileIds: files.length > 0 ? files.map((file) => file.id) : undefined,
-    };
-    if (mode === 'off') {
-      const item = { ...header, content: payload ?? undefined };
-      return { item, version: { ...version, keyId: null, noteKey: null } };
+    const standing = standings.get(version.id);
+    if (standing?.roster) {
+      const isInOldForm = (standing.roster.seal?.keyId ?? null) !== outgoing.keyId;
+      if (standing.role === 'owner' && isInOldForm) throw new CoreError('keys-changed');
+      return encodeShared(version, keys, { ...standing, roster: standing.roster });
     }
+    const header = headerOf(version);
+    if (mode === 'off') return inTheClear(header, version);
     if (!vault) throw new CoreError('locked');
-    const { keyId, cipherText, noteKey } = await sealItem(vault, header, payload, version.noteKey);
+    const { keyId, cipherText, noteKey } = await sealItem(vault, header, version.payload, version.noteKey);
     return { item: { ...header, keyId, cipherText }, version: { ...version, keyId, noteKey } };
   });
 }
 
-export function decode(
+/** Encryption follows the note's owner: its roster decides the form, and not this account's keys. */
+export async function encodeShared(
+  version: Version,
+  { primitives }: Keys,
+  { role, roster, noteKey, serverSerial }: KeyedRoster & Pick<Standing, 'role' | 'serverSerial'>,
+): Promise<Outgoing> {
+  const ownerId = role === 'owner' ? undefined : roster.owner.userId;
+  const header = { ...headerOf(version), ownerId, rosterSerial: serverSerial };
+  if (!roster.seal) return inTheClear(header, version);
+  if (!noteKey) throw new CoreError('locked');
+  const [{ keyId }, cipher] = [roster.seal, await JsonCipher.of(primitives, noteKey)];
+  const cipherText = await sealSharedNote(cipher, header, keyId, version.payload);
+  return { item: { ...header, keyId, cipherText }, version: { ...version, keyId, noteKey: null } };
+}
+
+function headerOf(version: Version) {
+  const { id, type, revision, lineage, generation, writtenAt: updatedAt, payload } = version;
+  const files = version.type === 'note' ? (version.payload?.files ?? []) : [];
+  return {
+    ...{ id, type, revision, lineage, generation, updatedAt },
+    deleted: payload ? undefined : true,
+    fileIds: files.length > 0 ? files.map((file) => file.id) : undefined,
+  };
+}
+
+function inTheClear(header: PushedItem, version: Version): Outgoing {
+  const item = { ...header, content: version.payload ?? undefined };
+  return { item, version: { ...version, keyId: null, noteKey: null } };
+}
+
+export async function decode(
+  store: Store,
   items: Item[],
   keys: Keys,
   options: DecodeOptions = {},
 ): Promise<Incoming[]> {
-  return inWorkers(items, async (item) => ({
-    item,
-    version: await decodeOne(item, keys, options),
-  }));
+  const knowledge = await store.read((db) => gatherKnowledge(db, items));
+  return inWorkers(items, async (item): Promise<Incoming> => {
+    const isBorrowed =
+      isSomeoneElses(item, knowledge.userId) || isGuest(knowledge.standings.get(item.id));
+    if (keys.mode === 'locked') return { item, isBorrowed, version: 'locked' };
+    const { standing, reading } = await admit(item, keys, knowledge);
+    return { item, isBorrowed, standing, version: await read(item, reading, keys, options) };
+  });
 }
 
-async function decodeOne(item: Item, { mode, state, vault }: Keys, { trustsPlain }: DecodeOptions) {
-  if (mode === 'locked') return 'locked';
+async function read(item: Item, reading: Admission['reading'], keys: Keys, options: DecodeOptions) {
+  if (reading === 'own') return readOwn(item, keys, options);
+  if (reading === 'plain') return toVersion(item, item.content, { keyId: null, noteKey: null });
+  if (typeof reading === 'string') return reading;
+  const { keyId, cipherText } = item;
+  if (!keyId || !cipherText) return 'tampered';
+  const cipher = await JsonCipher.of(keys.primitives, reading.noteKey);
+  return fromOpened(item, keyId, await openSharedNote(cipher, item, keyId, cipherText));
+}
+
+async function readOwn(item: Item, keys: Keys, { trustsPlain }: DecodeOptions) {
   const { keyId, cipherText } = item;
   if (keyId && cipherText) {
-    if (!vault) return 'locked';
-    const opened = await openItem(vault, item, keyId, cipherText);
-    if (typeof opened === 'string') return PROBLEMS[opened];
-    return toVersion(item, opened.content, { keyId, noteKey: opened.noteKey });
+    if (!keys.vault) return 'locked';
+    return fromOpened(item, keyId, await openItem(keys.vault, item, keyId, cipherText));
   }
-  // Until the server has accepted the keyring, other devices may rightly write in the clear.
-  const isExpected = mode === 'off' || (mode === 'on' && state.publishedSerial === null);
-  if (!isExpected && !trustsPlain) return 'unverified';
+  if (!expectsPlain(keys) && !trustsPlain) return 'unverified';
   return toVersion(item, item.content, { keyId: null, noteKey: null });
+}
+
+function fromOpened(item: Item, keyId: string, opened: Opened | OpenFailure) {
+  if (typeof opened === 'string') return PROBLEMS[opened];
+  return toVersion(item, opened.content, { keyId, noteKey: opened.noteKey });
 }
 
 function toVersion(

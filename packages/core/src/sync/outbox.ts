@@ -1,4 +1,4 @@
-import { LIMITS, type WriteId } from '@shn/protocol';
+import { LIMITS, type Refusal, type WriteId } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import type { Version } from '../model/items';
 import type { Payload } from '../model/payloads';
@@ -7,7 +7,7 @@ import { setOf, type Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
 
 /** Why the server will not take an item. Editing the item, or a restart, tries it again. */
-export type SendProblem = 'too-large' | 'forbidden' | 'invalid-request';
+export type SendProblem = Refusal;
 
 /** An earlier version that the server has or may have. */
 export interface Base {
@@ -22,7 +22,8 @@ export type Receipt = Pick<Version, 'id' | 'revision' | 'storedAt' | 'keyId' | '
 const ENVELOPE_BYTES = 250;
 
 /** An item whose newer version cannot be read waits, so as not to overwrite it. */
-const SENDABLE = sql`problem IS NULL AND item_id NOT IN (SELECT item_id FROM set_aside)`;
+const SENDABLE = sql`problem IS NULL AND item_id NOT IN (SELECT item_id FROM set_aside)
+  AND item_id NOT IN (SELECT note_id FROM rosters WHERE is_stale)`;
 
 export function countUnsent(db: Queries): Promise<number> {
   return db.count(sql`SELECT count(*) FROM outbox`);
@@ -111,9 +112,9 @@ export async function markRefused(
 /** Queues versions that came from the server but that it no longer has, or has in another form. */
 export async function offerAgain(tx: Transaction, ids: string[] | 'everything'): Promise<void> {
   if (ids.length === 0) return;
-  const filter = ids === 'everything' ? sql`` : sql`WHERE id IN ${setOf(ids)}`;
-  await tx.run(
-    sql`INSERT OR IGNORE INTO outbox (item_id, was_sent) SELECT id, 1 FROM items ${filter}`,
-  );
+  const filter = ids === 'everything' ? sql`TRUE` : sql`id IN ${setOf(ids)}`;
+  await tx.run(sql`
+    INSERT OR IGNORE INTO outbox (item_id, was_sent) SELECT id, 1 FROM items
+    WHERE ${filter} AND id NOT IN (SELECT note_id FROM rosters WHERE role = 'read')`);
   tx.announce('sync');
 }

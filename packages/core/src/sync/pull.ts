@@ -1,4 +1,5 @@
 import { deltaSchema } from '@shn/protocol';
+import { withdraw } from '../sharing/withdraw';
 import { decode } from './codec';
 import { advanceCursor, checkAnswerIsCurrent, readCursor } from './cursor';
 import { reconcile } from './reconcile';
@@ -22,9 +23,10 @@ export async function pull({ store, server, account, keychain, report }: SyncRun
       checkAnswerIsCurrent(tx, cursor),
     );
     if (page.cursor !== cursor) {
-      const incoming = await decode(page.items, keys);
+      const incoming = await decode(store, page.items, keys);
       await store.write(async (tx) => {
         await advanceCursor(tx, cursor, page.cursor);
+        await withdraw(tx, page.withdrawn ?? []);
         await reconcile(tx, incoming, keys);
       });
     }

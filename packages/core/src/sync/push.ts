@@ -1,4 +1,4 @@
-import { batchResultSchema, LIMITS, type BatchResult } from '@shn/protocol';
+import { batchResultSchema, LIMITS, type BatchResult, type WriteResult } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { CoreError, hasCode } from '../errors';
 import type { Version } from '../model/items';
@@ -38,7 +38,7 @@ export async function push({
     // Read for each batch, so that none leaves in the clear once encryption is turned on.
     const keys = await keychain.current();
     if (!keys.outgoing || keys.state.needsPublishing) return 'behind';
-    const outgoing = await encode(batch, keys);
+    const outgoing = await encode(store, batch, keys);
 
     let answer: BatchResult;
     try {
@@ -60,10 +60,16 @@ export async function push({
         answer,
       );
     });
-    if (answer.results.some(({ status }) => status === 'conflict')) return 'behind';
+    if (answer.results.some(needsPull)) return 'behind';
     done += batch.length;
     if (done < total) report({ done, total });
   }
+}
+
+function needsPull(result: WriteResult): boolean {
+  // A shared note may have a new roster, and this account no place on it.
+  if (result.status === 'refused') return ['keys-changed', 'forbidden'].includes(result.reason);
+  return result.status === 'conflict';
 }
 
 async function takeResults(tx: Transaction, batch: Version[], { results }: BatchResult) {

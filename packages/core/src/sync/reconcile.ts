@@ -1,24 +1,23 @@
 import { dequal } from 'dequal';
-import { mergeUnasked } from '../conflicts/auto-merge';
 import { createConflictCopy, type LosingVersion } from '../conflicts/copies';
 import { reportIncident } from '../encryption/incidents';
 import type { Keys } from '../encryption/keychain';
 import { handleSuspects, type Suspect } from '../encryption/suspects';
 import type { Content, Version } from '../model/items';
-import type { NotePayload, Payload } from '../model/payloads';
+import { takeInRosters } from '../sharing/arrivals';
 import { loadVersions } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
 import type { Incoming } from './codec';
-import { merge } from './merge';
 import { loadPending, markSynced, offerAgain, rebase, recordReceipts } from './outbox';
 import { findBase, isStepBack, relate, type Relation } from './relation';
 import { replaceSetAside } from './set-aside';
+import { settle } from './settle';
 
 /** Takes in versions from the server without losing anything that this device has saved. */
 export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Keys): Promise<void> {
   if (incoming.length === 0) return;
   const ids = incoming.map(({ item }) => item.id);
-  const trustsServer = keys.mode === 'off';
+  await takeInRosters(tx, incoming);
   const local = await loadVersions(tx, ids);
   const pending = await loadPending(tx, ids);
 
@@ -28,11 +27,12 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
   const suspects: Suspect[] = [];
   const rolledBack: string[] = [];
 
-  for (const { item, version: theirs } of incoming) {
+  for (const { item, version: theirs, isBorrowed, standing } of incoming) {
+    const trustsServer = isBorrowed ? !item.cipherText : keys.mode === 'off';
     const mine = local.get(item.id);
     if (typeof theirs === 'string' || (mine && mine.type !== theirs.type)) {
       const problem = typeof theirs === 'string' ? theirs : 'unreadable';
-      suspects.push({ item, problem, mine, hasUnsentEdit: pending.has(item.id) });
+      suspects.push({ item, problem, mine, isBorrowed, hasUnsentEdit: pending.has(item.id) });
       continue;
     }
     if (!mine) {
@@ -42,8 +42,9 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
     const relation = relate(theirs, mine, pending.has(item.id), trustsServer);
     if (!trustsServer && isStepBack(theirs, relation, pending.get(item.id)))
       rolledBack.push(item.id);
-    if (relation !== 'diverged') {
-      by[relation].push(theirs);
+    // A reader has nothing of their own to merge.
+    if (relation !== 'diverged' || standing?.role === 'read') {
+      by[relation === 'diverged' ? 'newer' : relation].push(theirs);
       continue;
     }
 
@@ -70,8 +71,9 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
     [...by.same, ...by.newer].map(({ id }) => id).filter((id) => pending.has(id)),
   );
   await rebase(tx, [...by.older, ...merged.map(({ theirs }) => theirs)]);
+  const borrowed = new Set(incoming.filter((it) => it.isBorrowed).map(({ item }) => item.id));
   const inOldForm = [...by.same, ...by.newer].filter(
-    ({ keyId }) => keys.outgoing && keyId !== keys.outgoing.keyId,
+    ({ id, keyId }) => keys.outgoing && keyId !== keys.outgoing.keyId && !borrowed.has(id),
   );
   await offerAgain(
     tx,
@@ -85,29 +87,4 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
   );
   for (const loser of losers) if (!existing.has(loser.copyId)) await createConflictCopy(tx, loser);
   await tx.enqueue(merged.map(({ version }) => version.id));
-}
-
-/** What the item becomes, and the text that needs a conflict copy, if any does. */
-async function settle(
-  tx: Transaction,
-  base: Payload | null,
-  winner: Version,
-  loser: Version,
-): Promise<{ payload: Payload | null; lost?: LosingVersion }> {
-  const { payload, losesMyText } = merge(winner.type, {
-    base,
-    mine: loser.payload,
-    theirs: winner.payload,
-  });
-  if (!losesMyText) return { payload };
-
-  const [start, kept, note] = [
-    base as NotePayload | null,
-    payload as NotePayload,
-    loser.payload as NotePayload,
-  ];
-  const both = await mergeUnasked(tx, start, note, kept);
-  if (both) return { payload: { ...kept, ...both } };
-  // Named after the write that it keeps, so two devices holding that write make one copy.
-  return { payload, lost: { copyId: loser.lineage[0], noteId: loser.id, note, base: start } };
 }

@@ -16,7 +16,7 @@ export async function reopen(
   for (let after = ''; ;) {
     const items = await store.read((db) => loadSetAside(db, problems, after, ITEMS_AT_ONCE));
     if (items.length === 0) return;
-    const incoming = await decode(items, keys, options);
+    const incoming = await decode(store, items, keys, options);
     await store.write(async (tx) => {
       // A sync may have brought a newer version meanwhile.
       const waiting = await findStillSetAside(tx, items);

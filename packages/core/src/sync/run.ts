@@ -9,6 +9,7 @@ import { publish } from '../encryption/server-keyring';
 import { distrustServerTime } from '../encryption/trash-expiry';
 import { hasCode } from '../errors';
 import type { Http } from '../server/http';
+import { tendRosters } from '../sharing/reissue';
 import type { Store } from '../store/store';
 import { CursorMoved, startOver } from './cursor';
 import { pull } from './pull';
@@ -53,6 +54,7 @@ export async function runSync(run: SyncRun): Promise<void> {
       await store.write((tx) => queueConversion(tx, outgoing));
       await sealSetAside(run, keys);
     }
+    if ((await tendRosters(run, keys)) === 'behind') return 'behind';
     return push(run);
   });
   if (outcome === 'done') await finishConversion(run);

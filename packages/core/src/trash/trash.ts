@@ -3,6 +3,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { DAY_MS } from '../model/dates';
 import { ancestryOf, arrange, loadLiveTree, loadNotebooks, subtreeOf } from '../notebooks/tree';
 import type { NotebookRow } from '../notebooks/tree';
+import { BORROWED_NOTES, LENT_NOTES } from '../sharing/standing';
 import { deleteItems, editItems } from '../store/edit';
 import { setOf, type Queries } from '../store/sql';
 import type { Store } from '../store/store';
@@ -35,7 +36,8 @@ export class Trash {
       const tree = await loadLiveTree(tx);
       const notebooks = notebookIds.flatMap((id) => subtreeOf(tree, id));
       const notes = await tx.column<string>(sql`
-        SELECT id FROM notes WHERE state = 'live' AND notebook_id IN ${setOf(notebooks)}`);
+        SELECT id FROM notes WHERE state = 'live' AND notebook_id IN ${setOf(notebooks)}
+          AND id NOT IN ${BORROWED_NOTES}`);
       await editItems(tx, 'note', [...noteIds, ...notes], (note) => (note.deletedAt ??= tx.now));
       await editItems(tx, 'notebook', notebooks, (notebook) => (notebook.deletedAt = tx.now));
     });
@@ -81,12 +83,16 @@ export class Trash {
     });
   }
 
-  /** Counts from when the server stored the deletion, so that no device's clock has a say. */
+  /**
+   * Counts from when the server stored the deletion, so that no device's clock has a say. A note
+   * that is still shared waits for its owner, since an editor may have put it there.
+   */
   purgeByServerTime(serverTime: Date): Promise<void> {
     return this.store.write(async (tx) => {
       const expired = sql`
         (SELECT stored_at FROM items WHERE id = trashed.id) < ${expiryBefore(serverTime)}
-        AND id NOT IN (SELECT item_id FROM outbox) AND id NOT IN (SELECT item_id FROM set_aside)`;
+        AND id NOT IN (SELECT item_id FROM outbox) AND id NOT IN (SELECT item_id FROM set_aside)
+        AND id NOT IN ${LENT_NOTES}`;
       await erase(tx, await findTrashed(tx, expired));
     });
   }

@@ -1,0 +1,49 @@
+import type { Command } from 'commander';
+import { withProfile } from '../profile';
+import { plainLine, print } from '../terminal/output';
+
+export function addShareCommands(program: Command): void {
+  program
+    .command('share <id> <email>')
+    .description('share a note with another account, or change its rights')
+    .option('--edit', 'let them edit it')
+    .action((id: string, email: string, { edit }: { edit?: true }) =>
+      withProfile(program, async ({ sharing, sync }) => {
+        await sharing.share(id, email, edit ? 'edit' : 'read');
+        await sync.withFiles();
+      }),
+    );
+
+  program
+    .command('unshare <id> <email>')
+    .description('revoke a share; an encrypted note gets a new key')
+    .action((id: string, email: string) =>
+      withProfile(program, ({ sharing }) => sharing.unshare(id, email)),
+    );
+
+  program
+    .command('shares <id>')
+    .description('list who can see a note')
+    .action((id: string) =>
+      withProfile(program, async ({ notes, sharing }) => {
+        await notes.read(id);
+        const { owner, members } = await sharing.describe(id);
+        const people = owner ? [{ ...owner, permission: 'owner' }, ...members] : members;
+        for (const { email, permission, fingerprint } of people) {
+          print([plainLine(email), permission, fingerprint].filter(Boolean).join('\t'));
+        }
+      }),
+    );
+
+  program
+    .command('leave <id>')
+    .description("give up a note that is someone else's")
+    .action((id: string) => withProfile(program, ({ sharing }) => sharing.leave(id)));
+
+  program
+    .command('trust <email> <fingerprint>')
+    .description("accept someone's changed key, given the fingerprint that they read out to you")
+    .action((email: string, fingerprint: string) =>
+      withProfile(program, ({ sharing }) => sharing.trustKeys(email, fingerprint)),
+    );
+}

@@ -1,0 +1,122 @@
+import { LIMITS, type Member, type NewUserShare, type Person, type Share } from '@shn/protocol';
+import { randomUUID } from 'node:crypto';
+import type { Caller } from '../accounts/sessions';
+import type { Context } from '../context';
+import type { Db, Tables } from '../database/schema';
+import { readKeyring } from '../encryption/keyring';
+import { ApiError } from '../http/api-error';
+import { itemsVisibleTo } from '../items/access';
+import { canBeShared } from '../items/rights';
+import { grantFiles } from './file-grants';
+import { membersOf, parseIds, rosterOf, tellMembers, withRoster } from './members';
+
+export type NoteRow = Tables['items'] & { bytes: number };
+
+export async function findPerson(db: Db, by: 'id' | 'email', value: string): Promise<Person> {
+  const user = await db
+    .selectFrom('users')
+    .select(['id', 'email'])
+    .where(by, '=', value)
+    .executeTakeFirst();
+  if (!user) throw new ApiError('not-found', 'No account on this server has that address');
+  const keyring = await readKeyring(db, user.id);
+  return {
+    userId: user.id,
+    email: user.email,
+    publicKeys: keyring?.isOn ? keyring.publicKeys : undefined,
+  };
+}
+
+export async function loadOwnNote(db: Db, userId: string, noteId: string): Promise<NoteRow> {
+  const note = await itemsVisibleTo(db, userId)
+    .selectAll('items')
+    .select('bytes')
+    .where('item_id', '=', noteId)
+    .executeTakeFirst();
+  if (!note || !canBeShared(note)) throw new ApiError('not-found', 'There is no such note');
+  if (note.owner_id !== userId) throw new ApiError('forbidden', 'Only its owner shares a note');
+  return note;
+}
+
+export function describeMember(noteId: string, member: Member): Share {
+  const { shareId: id, email: recipientEmail, permission, createdAt } = member;
+  return { id, noteId, type: 'user', recipientEmail, permission, createdAt };
+}
+
+/** Shares a plain note, or changes a member's rights. The apps write the roster themselves. */
+export async function shareWithUser(
+  context: Context,
+  caller: Caller,
+  { noteId, recipientEmail: email, permission }: NewUserShare,
+): Promise<Share> {
+  const member = await changeNote(context, caller, async (tx) => {
+    const note = await loadOwnNote(tx, caller.userId, noteId);
+    const { userId } = await findPerson(tx, 'email', email);
+    const members = membersOf(note);
+    const { shareId = randomUUID(), createdAt = context.now().toISOString() } =
+      members.find((known) => known.userId === userId) ?? {};
+    const result = { userId, email, shareId, permission, createdAt };
+    const others = members.filter((other) => other.userId !== userId);
+    if (others.length >= LIMITS.membersPerNote) {
+      throw new ApiError('too-large', `A note may have up to ${LIMITS.membersPerNote} members`);
+    }
+    const changed = await withMembers(tx, note, [...others, result]);
+    if (parseIds(changed.left_share_ids).includes(shareId)) {
+      throw new ApiError('invalid-request', 'That account has a note with this id already');
+    }
+    await grantFiles(tx, changed, caller.userId);
+    return { changed, result };
+  });
+  return describeMember(noteId, member);
+}
+
+/** The owner revokes a share of a plain note, or the recipient of any note leaves it. */
+export function endUserShare(context: Context, caller: Caller, shareId: string): Promise<void> {
+  const { userId } = caller;
+  return changeNote(context, caller, async (tx) => {
+    const share = await tx
+      .selectFrom('memberships')
+      .select(['item_id', 'owner_id'])
+      .where('share_id', '=', shareId)
+      .where((is) => is.or([is('user_id', '=', userId), is('owner_id', '=', userId)]))
+      .executeTakeFirst();
+    if (!share) throw new ApiError('not-found', 'There is no such share');
+    const note = await loadOwnNote(tx, share.owner_id, share.item_id);
+    const others = membersOf(note).filter((member) => member.shareId !== shareId);
+    const changed =
+      share.owner_id === userId
+        ? await withMembers(tx, note, others)
+        : { ...note, left_share_ids: JSON.stringify([...parseIds(note.left_share_ids), shareId]) };
+    return { changed, result: undefined };
+  });
+}
+
+async function withMembers(tx: Db, note: NoteRow, members: Member[]): Promise<NoteRow> {
+  if (note.key_id) {
+    const advice = 'An encrypted note needs a new key for that; use the app or shn';
+    throw new ApiError('invalid-request', advice);
+  }
+  const { userId, email } = await findPerson(tx, 'id', note.owner_id);
+  const serial = (rosterOf(note)?.serial ?? 0) + 1;
+  return withRoster(tx, note, { serial, owner: { userId, email }, members });
+}
+
+async function changeNote<Result>(
+  context: Context,
+  caller: Caller,
+  change: (tx: Db) => Promise<{ changed: NoteRow; result: Result }>,
+): Promise<Result> {
+  const { result, told } = await context.db.transaction().execute(async (tx) => {
+    const { changed, result } = await change(tx);
+    const { id, owner_id, roster, left_share_ids, bytes } = changed;
+    await tx
+      .updateTable('items')
+      .set({ roster, left_share_ids })
+      .where('owner_id', '=', owner_id)
+      .where('id', '=', id)
+      .execute();
+    return { result, changed, told: await tellMembers(tx, [{ row: changed, bytes }]) };
+  });
+  context.changes.announceChange(told, caller);
+  return result;
+}

@@ -1,0 +1,88 @@
+// The only importer of Yjs in the core. It is loaded when the first live note needs it.
+import { base64 } from '@scure/base';
+import { changeBetween } from '@shn/markdown/text';
+import { fingerprint, StandardIrreducible32 } from 'lib0/hash/rabin';
+import * as Y from 'yjs';
+import { findHunks } from '../diff/hunks';
+import type { LiveState } from '../model/payloads';
+import { withUnixLineEnds } from '../model/text';
+
+/** A note's body as a document whose copies can be edited apart and always merge. Updates are base64. */
+export class LiveDocument {
+  private readonly doc = new Y.Doc();
+  private readonly text = this.doc.getText('body');
+
+  /** The document that `live` holds, brought to `body` if that was written from outside it. */
+  constructor(live: LiveState, body: string) {
+    this.apply(live.state);
+    this.rewrite(body, live.state);
+  }
+
+  get body(): string {
+    return this.text.toJSON();
+  }
+
+  get vector(): string {
+    return base64.encode(Y.encodeStateVector(this.doc));
+  }
+
+  /** Everything, or what a copy with this vector lacks. */
+  encode(vector?: string): string {
+    return base64.encode(Y.encodeStateAsUpdate(this.doc, vector ? base64.decode(vector) : undefined));
+  }
+
+  /** Returns the part of `update` that was new, if any was. One that is malformed adds nothing. */
+  apply(update: string): string | null {
+    return this.record(() => {
+      try {
+        Y.applyUpdate(this.doc, base64.decode(update));
+      } catch {
+        // It came from someone else, who must not be able to stop this device's sync.
+      }
+    });
+  }
+
+  /**
+   * Edits the text into `body`. The writer's number derives from the change itself, so two devices
+   * that make the same change to the same state make it once.
+   */
+  rewrite(body: string, state: string = this.encode()): string | null {
+    const [before, after] = [this.body, withUnixLineEnds(body)];
+    if (before === after) return null;
+    const digest = fingerprint(StandardIrreducible32, new TextEncoder().encode(state + after));
+    const own = this.doc.clientID;
+    this.doc.clientID = digest.reduce((number, byte) => number * 256 + byte, 0);
+    const update = this.record(() => {
+      this.doc.transact(() => {
+        for (const { from, to, insert } of changesBetween(before, after).reverse()) {
+          this.text.delete(from, to - from);
+          this.text.insert(from, insert);
+        }
+      });
+    });
+    this.doc.clientID = own;
+    return update;
+  }
+
+  private record(change: () => void): string | null {
+    let added: string | null = null;
+    const listener = (update: Uint8Array) => (added = base64.encode(update));
+    this.doc.on('update', listener);
+    change();
+    this.doc.off('update', listener);
+    return added;
+  }
+}
+
+/** Small changes, in order, so that what others wrote between them keeps its place. */
+function changesBetween(before: string, after: string) {
+  const linesOf = (text: string): string[] => text.match(/[^\n]*\n|[^\n]+/g) ?? [];
+  const lines = linesOf(before);
+  let [line, offset] = [0, 0];
+  return findHunks(lines, linesOf(after)).map((hunk) => {
+    for (; line < hunk.start; line++) offset += lines[line]?.length ?? 0;
+    const old = lines.slice(hunk.start, hunk.end).join('');
+    const { from, to, insert } = changeBetween(old, hunk.lines.join(''));
+    return { from: offset + from, to: offset + to, insert };
+  });
+}

@@ -1,0 +1,55 @@
+import sql, { type Sql } from 'sql-template-tag';
+import type { Content } from '../model/items';
+import type { LiveState, NotePayload } from '../model/payloads';
+import { loadPayloads } from '../store/item-rows';
+import type { Transaction } from '../store/transaction';
+import type { LiveDocument } from './document';
+
+export async function openDocument(live: LiveState, body: string): Promise<LiveDocument> {
+  const { LiveDocument } = await import('./document');
+  return new LiveDocument(live, body);
+}
+
+/** The document after it has been edited into `body`. */
+export async function stateWithBody(live: LiveState, body: string): Promise<LiveState> {
+  return { id: live.id, state: (await openDocument(live, body)).encode() };
+}
+
+/** Gives a document to each of these notes that has none. `noteIds` is a set for `IN`. */
+export async function seedDocuments(tx: Transaction, noteIds: Sql): Promise<void> {
+  const ids = await tx.column<string>(sql`
+    SELECT id FROM items WHERE id IN ${noteIds} AND payload IS NOT NULL
+      AND payload ->> 'live' IS NULL AND payload ->> 'deletedAt' IS NULL`);
+  if (ids.length === 0) return;
+  for (const [id, note] of await loadPayloads(tx, 'note', ids)) {
+    const live = await stateWithBody({ id: tx.newId(), state: '' }, note.body);
+    await tx.put([{ id, type: 'note', payload: { ...note, live } }]);
+  }
+}
+
+/** Carries a change of body into the note's document. A copy of a note starts without one. */
+export function withDocumentsInStep(
+  edits: Content[],
+  before: ReadonlyMap<string, Content>,
+): Promise<Content[]> {
+  const inStep = async (edit: Content): Promise<Content> => {
+    if (edit.type !== 'note' || !edit.payload?.live) return edit;
+    const { live, ...note } = edit.payload;
+    if (!before.has(edit.id)) return { ...edit, payload: note };
+    const old = before.get(edit.id)?.payload as NotePayload | null;
+    if (old?.body === note.body || old?.live?.state !== live.state) return edit;
+    return { ...edit, payload: { ...note, live: await stateWithBody(live, note.body) } };
+  };
+  return Promise.all(edits.map(inStep));
+}
+
+type Versioned = Pick<NotePayload, 'body' | 'live'>;
+
+/** Both versions' edits, if they are of one document. It is `kept` itself if `other` adds nothing. */
+export async function mergeDocuments(kept: Versioned, other: Versioned): Promise<Versioned | null> {
+  if (!kept.live || kept.live.id !== other.live?.id) return null;
+  const document = await openDocument(kept.live, kept.body);
+  const isMore = document.apply((await stateWithBody(other.live, other.body)).state);
+  if (!isMore) return { body: kept.body, live: kept.live };
+  return { body: document.body, live: { id: kept.live.id, state: document.encode() } };
+}

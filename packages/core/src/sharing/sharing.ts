@@ -1,0 +1,183 @@
+import { fingerprintOf } from '@shn/crypto';
+import { emailSchema, LIMITS, type Member, type Permission, type Person } from '@shn/protocol';
+import { dequal } from 'dequal';
+import sql from 'sql-template-tag';
+import { connection } from '../account/connection';
+import type { Keys } from '../encryption/keychain';
+import { CoreError, hasCode } from '../errors';
+import { seedDocuments } from '../live/in-step';
+import type { Ports } from '../ports';
+import { loadPayload } from '../store/item-rows';
+import { setOf } from '../store/sql';
+import type { Store } from '../store/store';
+import { pull } from '../sync/pull';
+import { reopen } from '../sync/reopen';
+import { inRounds, type SyncRun } from '../sync/run';
+import type { Sync } from '../sync/sync';
+import { describeSharing, type NoteSharing } from './overview';
+import { hasChangedKeys, loadPins, pin } from './pins';
+import { findPerson, reissue, remainingMembers } from './reissue';
+import { isGuest, LENT_NOTES, loadStanding, membersOf } from './standing';
+
+/**
+ * Sharing notes with other accounts. Each change needs the server, and has taken effect there when
+ * it resolves. What it describes changes with the topic `note`.
+ */
+export class Sharing {
+  constructor(
+    private readonly store: Store,
+    private readonly sync: Sync,
+    private readonly ports: Ports,
+  ) {}
+
+  describe(noteId: string): Promise<NoteSharing> {
+    return this.store.read((db) => describeSharing(db, this.ports.crypto, noteId));
+  }
+
+  /** This account's notes that others can see, which a change of encryption affects. */
+  listShared(): Promise<({ id: string; title: string } & NoteSharing)[]> {
+    return this.store.read(async (db) => {
+      const notes = await db.all<{ id: string; title: string }>(sql`
+        SELECT id, title FROM notes WHERE state != 'absent' AND id IN ${LENT_NOTES} ORDER BY title_key`);
+      const describe = (id: string) => describeSharing(db, this.ports.crypto, id);
+      return Promise.all(notes.map(async (note) => ({ ...note, ...(await describe(note.id)) })));
+    });
+  }
+
+  /** Invites someone, or changes their rights. */
+  async share(noteId: string, address: string, permission: Permission): Promise<void> {
+    const email = parseEmail(address);
+    const members = await this.changeMembers(noteId, async (members, run, keys) => {
+      const member = members.find((it) => it.email === email) ?? (await this.invite(run, keys, email));
+      const others = members.filter((it) => it !== member);
+      if (others.length >= LIMITS.membersPerNote) throw new CoreError('too-many-members');
+      if (permission === 'edit') await this.store.write((tx) => seedDocuments(tx, setOf([noteId])));
+      const changed = { ...member, permission };
+      return members.length > others.length
+        ? members.map((it) => (it === member ? changed : it))
+        : [...members, changed];
+    });
+    if (!members.some((it) => it.email === email)) throw new CoreError('cannot-share');
+  }
+
+  /** An encrypted note gets a new key in the same write. */
+  async unshare(noteId: string, address: string): Promise<void> {
+    const email = parseEmail(address);
+    let wasMember = false;
+    await this.changeMembers(noteId, (members) => {
+      wasMember ||= members.some((it) => it.email === email);
+      if (!wasMember) throw new CoreError('not-a-member', { detail: email });
+      return Promise.resolve(members.filter((it) => it.email !== email));
+    });
+  }
+
+  /** Gives up someone else's note, on all of this account's devices. */
+  async leave(noteId: string): Promise<void> {
+    await this.sync.now();
+    await this.online(async (run, userId) => {
+      const standing = await this.store.read((db) => loadStanding(db, noteId));
+      if (standing?.role === 'revoked') return;
+      const me = isGuest(standing) && membersOf(standing).find((it) => it.userId === userId);
+      if (!me) throw new CoreError('not-a-member');
+      await run.server.send(`/shares/${me.shareId}`, { method: 'DELETE' }).catch((error: unknown) => {
+        if (!hasCode(error, 'not-found')) throw error;
+      });
+      await pull(run);
+    });
+  }
+
+  /** The fingerprint of the keys that the server shows for someone now. */
+  fingerprintOf(address: string): Promise<string> {
+    return this.online(async (run) => (await this.findKeys(run, address)).fingerprint);
+  }
+
+  /** Accepts someone's changed keys, once the user has compared this fingerprint with theirs. */
+  trustKeys(address: string, compared: string): Promise<void> {
+    return this.online(async (run, userId) => {
+      const { person, fingerprint } = await this.findKeys(run, address);
+      const digitsOf = (text: string) => text.replace(/\s/g, '').toUpperCase();
+      if (digitsOf(fingerprint) !== digitsOf(compared)) throw new CoreError('recipient-key-changed');
+      await this.store.write((tx) => pin(tx, userId, [person], { replaces: true }));
+      await reopen(this.store, await run.keychain.current(), ['tampered']);
+    });
+  }
+
+  private async findKeys(run: SyncRun, address: string) {
+    const person = await requirePerson(run, parseEmail(address));
+    if (!person.publicKeys) throw new CoreError('recipient-has-no-key');
+    return { person, fingerprint: fingerprintOf(this.ports.crypto, person.publicKeys) };
+  }
+
+  private async invite(run: SyncRun, { mode }: Keys, email: string): Promise<Member> {
+    const [{ publicKeys, ...person }, userId] = [await requirePerson(run, email), await this.userId()];
+    if (person.userId === userId) throw new CoreError('own-address');
+    const member: Member = {
+      ...person,
+      shareId: this.ports.randomUuid(),
+      permission: 'read',
+      createdAt: this.ports.clock.now().toISOString(),
+    };
+    if (mode === 'off') return member;
+    if (!publicKeys) throw new CoreError('recipient-has-no-key');
+    const pins = await this.store.read((db) => loadPins(db, userId));
+    if (hasChangedKeys(pins, { ...person, publicKeys })) throw new CoreError('recipient-key-changed');
+    return { ...member, publicKeys };
+  }
+
+  /** Returns the members as the server has confirmed them. */
+  private async changeMembers(
+    noteId: string,
+    change: (members: Member[], run: SyncRun, keys: Keys) => Promise<Member[]>,
+  ): Promise<Member[]> {
+    const readStanding = () => this.store.read((db) => loadStanding(db, noteId));
+    await this.sync.now();
+    return this.online(async (run) => {
+      await pull(run);
+      const [keys, standing] = [await run.keychain.current(), await readStanding()];
+      if (!(await this.store.read((db) => loadPayload(db, 'note', noteId))))
+        throw new CoreError('note-not-found', { detail: noteId });
+      if (standing && standing.role !== 'owner') throw new CoreError('not-owner');
+      if (!keys.outgoing) throw new CoreError('locked');
+
+      const before = await remainingMembers(run, keys, standing);
+      const after = await change(before, run, keys);
+      if (dequal(after, membersOf(standing)) && !standing?.isStale) return after;
+      const roster = await reissue(run, keys, noteId, after);
+      if (roster === 'behind') return roster;
+      await pull(run);
+      const confirmed = await readStanding();
+      return confirmed?.roster?.serial === roster.serial ? membersOf(confirmed) : 'behind';
+    });
+  }
+
+  private online<Result>(
+    work: (run: SyncRun, userId: string) => Promise<Result | 'behind'>,
+  ): Promise<Result> {
+    return this.sync.between(async (run) => {
+      if (!run) throw new CoreError('not-connected');
+      const userId = await this.userId();
+      const result = await inRounds(run, () => work(run, userId));
+      if (result === 'behind') throw new CoreError('server-error', { detail: 'it kept changing' });
+      return result;
+    });
+  }
+
+  private async userId(): Promise<string> {
+    const account = await this.store.read((db) => connection.get(db));
+    if (!account) throw new CoreError('not-connected');
+    return account.userId;
+  }
+}
+
+function parseEmail(address: string): string {
+  const { data } = emailSchema.safeParse(address);
+  if (!data) throw new CoreError('invalid-email');
+  return data;
+}
+
+/** Under the address that was asked for, whatever the server says: pins go by it. */
+async function requirePerson({ server }: SyncRun, email: string): Promise<Person> {
+  const person = await findPerson(server, email);
+  if (!person) throw new CoreError('unknown-recipient', { detail: email });
+  return { ...person, email };
+}

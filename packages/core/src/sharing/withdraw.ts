@@ -1,0 +1,73 @@
+import sql from 'sql-template-tag';
+import { connection } from '../account/connection';
+import { IS_LISTED } from '../attachments/file-rows';
+import { filingIdOf, type Version } from '../model/items';
+import type { NotePayload } from '../model/payloads';
+import { sameText } from '../model/text';
+import { UNFILED } from '../notes/filing';
+import { loadPayload, loadVersions } from '../store/item-rows';
+import { setOf } from '../store/sql';
+import type { Transaction } from '../store/transaction';
+import { loadPending, markSynced } from '../sync/outbox';
+import { BORROWED_NOTES, findStandings } from './standing';
+
+const LONG_AGO = new Date(0).toISOString();
+
+/** Removes other people's notes from this device. Text that it had yet to send stays, privately. */
+export async function withdraw(tx: Transaction, noteIds: string[]): Promise<void> {
+  if (noteIds.length === 0) return;
+  const standings = await findStandings(
+    tx,
+    sql`note_id IN ${setOf(noteIds)} AND note_id IN ${BORROWED_NOTES}`,
+  );
+  const ids = [...standings.keys()];
+  const [versions, pending] = [await loadVersions(tx, ids), await loadPending(tx, ids)];
+  const notes = [...versions.values()] as Version<'note'>[];
+
+  for (const { id, payload } of notes) {
+    const bases = standings.get(id)?.role === 'edit' ? pending.get(id) : undefined;
+    const base = bases?.[0]?.payload as NotePayload | null | undefined;
+    if (payload && bases && !(base && sameText(base, payload))) await keepPrivately(tx, id, payload);
+  }
+
+  const gone = notes.map((note) => ({ ...note, payload: null }));
+  await tx.replace(gone, versions, 'received');
+  await markSynced(tx, ids);
+  await tx.run(sql`DELETE FROM items WHERE id IN ${setOf(ids)}`);
+  await tx.run(sql`UPDATE rosters SET role = 'revoked', note_key = NULL WHERE note_id IN ${setOf(ids)}`);
+  await tx.run(sql`DELETE FROM set_aside WHERE item_id IN ${setOf(noteIds)}`);
+  // Their files go at the next start.
+  const fileIds = notes.flatMap(({ payload }) => payload?.files.map(({ id }) => id) ?? []);
+  await tx.run(sql`
+    UPDATE files SET unused_since = ${LONG_AGO} WHERE id IN ${setOf(fileIds)} AND NOT ${IS_LISTED}`);
+  tx.announce('sync');
+}
+
+/** Makes a note of this account's own from text that can no longer go into someone else's. */
+export async function keepPrivately(
+  tx: Transaction,
+  sharedId: string,
+  { live, ...shared }: NotePayload,
+): Promise<{ id: string; note: NotePayload }> {
+  const id = tx.newId();
+  const note = { ...shared, deletedAt: null, dailyDate: null, conflictOf: null };
+  const filing = (await loadPayload(tx, 'filing', filingIdOf(sharedId))) ?? UNFILED;
+  await tx.put([
+    { id: filingIdOf(id), type: 'filing', payload: filing },
+    { id, type: 'note', payload: note },
+  ]);
+  return { id, note };
+}
+
+/** A device's notes follow it to another account, but not their members, nor other people's notes. */
+export async function forgetFormerAccount(tx: Transaction): Promise<void> {
+  const userId = (await connection.get(tx))?.userId;
+  if (!userId) return;
+  const former = sql`user_id != ${userId}`;
+  const ids = await tx.column<string>(sql`SELECT note_id FROM rosters WHERE ${former}`);
+  if (ids.length === 0) return;
+  await withdraw(tx, ids);
+  await tx.run(sql`DELETE FROM rosters WHERE ${former} AND role = 'owner'`);
+  await tx.run(sql`UPDATE rosters SET user_id = ${userId}, roster = 'null' WHERE ${former}`);
+  tx.announce('note');
+}

@@ -1,0 +1,167 @@
+import { createIdentity, JsonCipher, openSharedNote, sealSharedNote } from '@shn/crypto';
+import type { Delta, Item, Member, Roster } from '@shn/protocol';
+import { randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { MASTER_PASSWORD } from '../support/account';
+import { signedInApi } from '../support/api';
+import { syncInTurn, type Device } from '../support/device';
+import { quickCrypto } from '../support/quick-crypto';
+import type { TestServer } from '../support/server';
+import { BEN, CLEO, company, membersOf } from './support';
+
+const SECRET = 'the safe is behind the clock';
+
+async function itemOf(server: TestServer, id: string): Promise<Item> {
+  return (await (await signedInApi(server))('GET', `/items/${id}`)).json<Item>();
+}
+
+async function cipherOn({ ports }: Device): Promise<JsonCipher> {
+  const [row] = await ports.database.query('SELECT note_key AS key FROM rosters', []);
+  return JsonCipher.of(quickCrypto, (row as { key: string }).key);
+}
+
+/** The next page that the device reads holds just this item. */
+async function show(device: Device, item: Item): Promise<void> {
+  await device.add('Moves the cursor');
+  await device.sync();
+  const [row] = await device.ports.database.query("SELECT value FROM device WHERE key = 'cursor'", []);
+  const cursor = (JSON.parse((row as { value: string }).value) as string).replace(/^/, '0');
+  device.network.once('/items/delta', async (_request, deliver) =>
+    Response.json({ ...((await (await deliver()).json()) as Delta), items: [item], cursor }),
+  );
+  await device.sync();
+}
+
+function record(...devices: Device[]): () => string {
+  const sent: string[] = [];
+  for (const { network } of devices) {
+    network.interceptor = async (request, deliver) => {
+      sent.push(await request.text());
+      return deliver();
+    };
+  }
+  return () => sent.join();
+}
+
+test('neither storage nor traffic holds the text, even from a member who has decrypted', async () => {
+  const { server, owner, ben, noteId } = await company('encrypted', { ben: 'edit' });
+  await ben.core.encryption.decrypt(MASTER_PASSWORD);
+  const sent = record(owner, ben);
+  await ben.edit(noteId, SECRET);
+  const fileId = await ben.attach(noteId, Buffer.from(SECRET));
+  await syncInTurn(ben, owner, ben);
+
+  const { filesFolder } = server.context;
+  const files = readdirSync(filesFolder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map(({ parentPath, name }) => readFileSync(join(parentPath, name), 'latin1'));
+  expect(String(await owner.bytesOf(fileId))).toBe(SECRET);
+  expect(JSON.stringify([sent(), await server.rows(), files])).not.toMatch(/Trip|safe is/);
+});
+
+test('the key of a revoked member opens nothing that is stored afterwards', async () => {
+  const { server, owner, ben, noteId } = await company('encrypted', { ben: 'edit' });
+  const oldKey = await cipherOn(ben);
+  const open = async () => {
+    const item = await itemOf(server, noteId);
+    return openSharedNote(oldKey, item, item.keyId ?? '', item.cipherText ?? '');
+  };
+  expect(await open()).toMatchObject({ content: { body: 'Go' } });
+  await owner.core.sharing.unshare(noteId, BEN);
+  expect(await open()).toBe('tampered');
+});
+
+test('nobody takes a version that a revoked member has made under the old roster', async () => {
+  const { server, owner, ben, cleo, noteId } = await company('encrypted', { ben: 'edit', cleo: 'edit' });
+  const [old, oldKey, note] = [await itemOf(server, noteId), await cipherOn(ben), await ben.core.notes.read(noteId)];
+  await owner.core.sharing.unshare(noteId, BEN);
+  await cleo.sync();
+
+  const forged = { ...old, lineage: [randomUUID(), ...old.lineage] as Item['lineage'], generation: 99 };
+  const content = { ...note, body: 'Forged' };
+  const cipherText = await sealSharedNote(oldKey, forged, old.keyId ?? '', content);
+  for (const device of [cleo, owner]) {
+    await show(device, { ...forged, cipherText });
+    expect([await device.bodyOf(noteId), await device.incidents()]).toEqual(['Go', ['rolled-back']]);
+    expect(await membersOf(device, noteId)).toEqual([`${CLEO} edit`]);
+  }
+});
+
+test('a member whom the server adds is refused, and the owner puts the roster right', async () => {
+  const { server, owner, ben, noteId } = await company('encrypted', { ben: 'edit' });
+  const item = await itemOf(server, noteId);
+  const roster = item.roster as Roster;
+  const { publicKeys } = createIdentity(quickCrypto);
+  const spy = { ...(roster.members[0] as Member), publicKeys, userId: randomUUID(), shareId: randomUUID() };
+  const altered = { ...item, roster: { ...roster, members: [...roster.members, spy] } };
+
+  for (const device of [ben, owner]) {
+    await show(device, altered);
+    expect(await device.incidents()).toEqual(['tampered-item']);
+  }
+  expect((await itemOf(server, noteId)).roster).toMatchObject({ serial: 2, members: [{ email: BEN }] });
+  await ben.edit(noteId, 'Go on');
+  await syncInTurn(ben, owner);
+  expect(await owner.bodyOf(noteId)).toBe('Go on');
+});
+
+test('a substituted public key is refused until its fingerprint has been compared', async () => {
+  const { owner } = await company('encrypted', { ben: 'read' });
+  const { sharing } = owner.core;
+  const [other, known] = [await owner.add('Other'), await sharing.fingerprintOf(BEN)];
+  const { publicKeys } = createIdentity(quickCrypto);
+  owner.network.interceptor = async (request, deliver) =>
+    request.url.endsWith('/people/find')
+      ? Response.json({ ...((await (await deliver()).json()) as object), publicKeys })
+      : deliver();
+
+  const refusal = { code: 'recipient-key-changed' };
+  await expect(sharing.share(other, BEN, 'read')).rejects.toMatchObject(refusal);
+  await expect(sharing.trustKeys(BEN, known)).rejects.toMatchObject(refusal);
+  await sharing.trustKeys(BEN, await sharing.fingerprintOf(BEN));
+  await sharing.share(other, BEN, 'read');
+  expect(await membersOf(owner, other)).toEqual([`${BEN} read`]);
+});
+
+test('neither a share nor a private note can be passed off as a plain share', async () => {
+  const { server, ben, noteId } = await company('encrypted', { ben: 'edit' });
+  const privateId = await ben.add('Diary');
+  const { keyId, cipherText, ...item } = await itemOf(server, noteId);
+  const { seal, ...roster } = item.roster as Roster;
+  const plain = { ...item, content: { title: 'Trip', body: '' }, roster: { ...roster, serial: 9 } };
+  for (const id of [noteId, privateId]) await show(ben, { ...plain, id });
+
+  const sent = record(ben);
+  for (const id of [noteId, privateId]) await ben.edit(id, SECRET);
+  await ben.sync();
+  expect(await ben.incidents()).toEqual(['tampered-item']);
+  expect(sent()).not.toContain(SECRET);
+});
+
+test('listing a file in a shared note grants nothing that the writer could not read', async () => {
+  const { server, owner, noteId } = await company('plain', { ben: 'edit' });
+  const fileId = await owner.attach(await owner.add('Diary'), Buffer.from(SECRET));
+  await owner.sync();
+  const api = await signedInApi(server, BEN);
+  const { revision, updatedAt, content } = await itemOf(server, noteId);
+  const write = { type: 'note', revision, updatedAt, content, fileIds: [fileId] };
+
+  expect((await api('PUT', `/items/${noteId}`, write)).statusCode).toBe(200);
+  expect((await api('GET', `/resources/${fileId}`)).statusCode).toBe(404);
+});
+
+test('no file leaves in the clear once encryption is on, though its upload was planned before', async () => {
+  const { owner, noteId } = await company('plain');
+  await owner.attach(noteId, Buffer.from(SECRET));
+  let sent = () => '';
+  owner.network.once('/resources/states', async (_request, deliver) => {
+    await owner.core.encryption.enable(MASTER_PASSWORD);
+    sent = record(owner);
+    return deliver();
+  });
+  await owner.sync();
+  expect(sent()).not.toBe('');
+  expect(sent()).not.toContain(SECRET);
+});

@@ -1,0 +1,61 @@
+import type { Permission } from '@shn/protocol';
+import { MASTER_PASSWORD } from '../support/account';
+import { Device, syncInTurn } from '../support/device';
+import { TestServer } from '../support/server';
+import { quickCrypto } from '../support/quick-crypto';
+
+export const [BEN, CLEO] = ['ben@example.org', 'cleo@example.org'];
+export const FORMS = ['plain', 'encrypted'] as const;
+export type Form = (typeof FORMS)[number];
+
+export interface Company {
+  server: TestServer;
+  owner: Device;
+  ben: Device;
+  cleo: Device;
+  noteId: string;
+}
+
+export async function newDevice(server: TestServer, email?: string): Promise<Device> {
+  const device = await Device.local({ crypto: quickCrypto });
+  await device.signIn(server, email);
+  return device;
+}
+
+/** A further device of an account, up to date and unlocked. */
+export async function anotherDevice(server: TestServer, email?: string): Promise<Device> {
+  const device = await newDevice(server, email);
+  await device.sync();
+  if ((await device.encryptionStatus()).mode === 'locked') {
+    await device.core.encryption.unlock(MASTER_PASSWORD);
+    await device.sync();
+  }
+  return device;
+}
+
+/** Three accounts. The owner has the note "Trip", whose body is "Go", and has shared it as given. */
+export async function company(
+  form: Form,
+  shares: { ben?: Permission; cleo?: Permission } = {},
+): Promise<Company> {
+  const server = await TestServer.start();
+  for (const email of [BEN, CLEO]) await server.addUser(email);
+  const [owner, ben, cleo] = [
+    await newDevice(server),
+    await newDevice(server, BEN),
+    await newDevice(server, CLEO),
+  ];
+  if (form === 'encrypted') {
+    for (const { core } of [owner, ben, cleo]) await core.encryption.enable(MASTER_PASSWORD);
+  }
+  const noteId = await owner.add('Trip', { body: 'Go' });
+  if (shares.ben) await owner.core.sharing.share(noteId, BEN, shares.ben);
+  if (shares.cleo) await owner.core.sharing.share(noteId, CLEO, shares.cleo);
+  await syncInTurn(owner, ben, cleo);
+  return { server, owner, ben, cleo, noteId };
+}
+
+export async function membersOf(device: Device, noteId: string): Promise<string[]> {
+  const { members } = await device.core.sharing.describe(noteId);
+  return members.map(({ email, permission }) => `${email} ${permission}`);
+}
