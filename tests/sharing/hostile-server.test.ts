@@ -26,7 +26,10 @@ async function cipherOn({ ports }: Device): Promise<JsonCipher> {
 async function show(device: Device, item: Item): Promise<void> {
   await device.add('Moves the cursor');
   await device.sync();
-  const [row] = await device.ports.database.query("SELECT value FROM device WHERE key = 'cursor'", []);
+  const [row] = await device.ports.database.query(
+    "SELECT value FROM device WHERE key = 'cursor'",
+    [],
+  );
   const cursor = (JSON.parse((row as { value: string }).value) as string).replace(/^/, '0');
   device.network.once('/items/delta', async (_request, deliver) =>
     Response.json({ ...((await (await deliver()).json()) as Delta), items: [item], cursor }),
@@ -74,17 +77,31 @@ test('the key of a revoked member opens nothing that is stored afterwards', asyn
 });
 
 test('nobody takes a version that a revoked member has made under the old roster', async () => {
-  const { server, owner, ben, cleo, noteId } = await company('encrypted', { ben: 'edit', cleo: 'edit' });
-  const [old, oldKey, note] = [await itemOf(server, noteId), await cipherOn(ben), await ben.core.notes.read(noteId)];
+  const { server, owner, ben, cleo, noteId } = await company('encrypted', {
+    ben: 'edit',
+    cleo: 'edit',
+  });
+  const [old, oldKey, note] = [
+    await itemOf(server, noteId),
+    await cipherOn(ben),
+    await ben.core.notes.read(noteId),
+  ];
   await owner.core.sharing.unshare(noteId, BEN);
   await cleo.sync();
 
-  const forged = { ...old, lineage: [randomUUID(), ...old.lineage] as Item['lineage'], generation: 99 };
+  const forged = {
+    ...old,
+    lineage: [randomUUID(), ...old.lineage] as Item['lineage'],
+    generation: 99,
+  };
   const content = { ...note, body: 'Forged' };
   const cipherText = await sealSharedNote(oldKey, forged, old.keyId ?? '', content);
   for (const device of [cleo, owner]) {
     await show(device, { ...forged, cipherText });
-    expect([await device.bodyOf(noteId), await device.incidents()]).toEqual(['Go', ['rolled-back']]);
+    expect([await device.bodyOf(noteId), await device.incidents()]).toEqual([
+      'Go',
+      ['rolled-back'],
+    ]);
     expect(await membersOf(device, noteId)).toEqual([`${CLEO} edit`]);
   }
 });
@@ -94,14 +111,22 @@ test('a member whom the server adds is refused, and the owner puts the roster ri
   const item = await itemOf(server, noteId);
   const roster = item.roster as Roster;
   const { publicKeys } = createIdentity(quickCrypto);
-  const spy = { ...(roster.members[0] as Member), publicKeys, userId: randomUUID(), shareId: randomUUID() };
+  const spy = {
+    ...(roster.members[0] as Member),
+    publicKeys,
+    userId: randomUUID(),
+    shareId: randomUUID(),
+  };
   const altered = { ...item, roster: { ...roster, members: [...roster.members, spy] } };
 
   for (const device of [ben, owner]) {
     await show(device, altered);
     expect(await device.incidents()).toEqual(['tampered-item']);
   }
-  expect((await itemOf(server, noteId)).roster).toMatchObject({ serial: 2, members: [{ email: BEN }] });
+  expect((await itemOf(server, noteId)).roster).toMatchObject({
+    serial: 2,
+    members: [{ email: BEN }],
+  });
   await ben.edit(noteId, 'Go on');
   await syncInTurn(ben, owner);
   expect(await owner.bodyOf(noteId)).toBe('Go on');

@@ -49,7 +49,9 @@ describe.each(FORMS)('a %s note', (form) => {
     const [mapId, photoId] = [await owner.attach(noteId, map), await ben.attach(noteId, photo)];
     await syncInTurn(owner, ben, owner);
     expect(await ben.bytesOf(mapId)).toEqual(map);
-    expect(ben.network.requests.filter((it) => it.includes(`PUT /api/resources/${mapId}`))).toEqual([]);
+    expect(ben.network.requests.filter((it) => it.includes(`PUT /api/resources/${mapId}`))).toEqual(
+      [],
+    );
 
     await ben.core.sharing.leave(noteId);
     await owner.core.sharing.share(noteId, CLEO, 'read');
@@ -63,9 +65,15 @@ describe.each(FORMS)('a %s note', (form) => {
 
   test('is changed by no reader, and deleted or shared by its owner alone', async () => {
     const { owner, ben, cleo, noteId } = await company(form, { ben: 'edit', cleo: 'read' });
-    await expect(cleo.core.notes.setTodo(noteId, { isTodo: true })).rejects.toMatchObject(failure('read-only'));
-    await expect(ben.core.trash.put({ noteIds: [noteId] })).rejects.toMatchObject(failure('not-owner'));
-    await expect(ben.core.sharing.unshare(noteId, CLEO)).rejects.toMatchObject(failure('not-owner'));
+    await expect(cleo.core.notes.setTodo(noteId, { isTodo: true })).rejects.toMatchObject(
+      failure('read-only'),
+    );
+    await expect(ben.core.trash.put({ noteIds: [noteId] })).rejects.toMatchObject(
+      failure('not-owner'),
+    );
+    await expect(ben.core.sharing.unshare(noteId, CLEO)).rejects.toMatchObject(
+      failure('not-owner'),
+    );
 
     const notebookId = await ben.core.notebooks.create('Work');
     await ben.core.notes.move([noteId], notebookId);
@@ -209,7 +217,10 @@ test('a member with encryption on leaves a plain note readable to all', async ()
 });
 
 test('a share follows its owner’s encryption on, to a new key, and off', async () => {
-  const { server, owner, ben, cleo, noteId } = await company('plain', { ben: 'edit', cleo: 'edit' });
+  const { server, owner, ben, cleo, noteId } = await company('plain', {
+    ben: 'edit',
+    cleo: 'edit',
+  });
   await ben.core.encryption.enable(MASTER_PASSWORD);
   const { encryption } = owner.core;
   const steps = [

@@ -32,7 +32,8 @@ const MESSAGES = {
   'not-owner': 'Only its owner can share or delete this note',
   'invalid-email': 'That is not an email address',
   'own-address': 'That is your own address',
-  'unknown-recipient': "No account on this server has that address; ask the server's operator for one",
+  'unknown-recipient':
+    "No account on this server has that address; ask the server's operator for one",
   'recipient-has-no-key': 'This note is encrypted; ask them to turn on encryption first',
   'recipient-key-changed':
     "That person's key is not the one that this device knows; compare fingerprints with them",

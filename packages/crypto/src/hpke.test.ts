@@ -10,17 +10,18 @@ const suite = new CipherSuite({
   kdf: new HkdfSha256(),
   aead: new Aes256Gcm(),
 });
-const [privateKey, info, plain] = [32, 20, 32].map((length) => webPrimitives.randomBytes(length)) as [
-  Bytes,
-  Bytes,
-  Bytes,
-];
+const [privateKey, info, plain] = [32, 20, 32].map((length) =>
+  webPrimitives.randomBytes(length),
+) as [Bytes, Bytes, Bytes];
 const publicKey = new Uint8Array(x25519.getPublicKey(privateKey));
 
 test('another implementation of HPKE opens what this one seals', async () => {
   const sealed = await hpkeSeal(webPrimitives, publicKey, info, plain);
   const recipientKey = await suite.kem.importKey('raw', privateKey.buffer, false);
-  const opened = await suite.open({ recipientKey, enc: sealed.slice(0, 32), info }, sealed.slice(32));
+  const opened = await suite.open(
+    { recipientKey, enc: sealed.slice(0, 32), info },
+    sealed.slice(32),
+  );
   expect(new Uint8Array(opened)).toEqual(plain);
 });
 

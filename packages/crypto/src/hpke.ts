@@ -20,12 +20,7 @@ function labelled(suite: string, ...ids: number[]) {
     extract: (salt: Uint8Array, label: string, input: Uint8Array) =>
       extract(sha256, withLabel(label, input), salt),
     expand: (key: Uint8Array, label: string, info: Uint8Array, length: number) =>
-      expand(
-        sha256,
-        key,
-        concatBytes(Uint8Array.of(0, length), withLabel(label, info)),
-        length,
-      ) as Bytes,
+      expand(sha256, key, concatBytes(Uint8Array.of(0, length), withLabel(label, info)), length),
   };
 }
 

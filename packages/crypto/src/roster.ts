@@ -23,7 +23,11 @@ function labelOf(noteId: string, { serial, owner, members }: Roster, keyId?: str
 const infoOf = (noteId: string, { serial }: Roster) => toJsonBytes(['note-key', noteId, serial]);
 
 /** Gives the note a new key, for its owner and these members, all of whom must have public keys. */
-export async function sealRoster(vault: Vault, noteId: string, draft: Roster): Promise<KeyedRoster> {
+export async function sealRoster(
+  vault: Vault,
+  noteId: string,
+  draft: Roster,
+): Promise<KeyedRoster> {
   const { primitives, master, keyring } = vault;
   const key = primitives.randomBytes(KEY_BYTES);
   const wrapFor = async (member: Member): Promise<Member> => {

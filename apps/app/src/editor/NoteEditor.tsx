@@ -7,6 +7,7 @@ import { FileNotice } from '../attachments/FileNotice';
 import { useAttach } from '../attachments/use-attach';
 import { useCore } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
+import { isReadOnly } from '../note/is-read-only';
 import { savePdf } from '../platform/pdf';
 import type { Place } from '../shell/places';
 import { DrawingCanvas } from './DrawingCanvas';
@@ -55,7 +56,7 @@ export function NoteEditor({ note, draft, place, mode, editor, onOverview }: Pro
           page="editor"
           ref={editor}
           options={{
-            ...useEditorOptions(mode, note.deletedAt !== null),
+            ...useEditorOptions(mode, isReadOnly(note)),
             searchTerms: termsOf(place.found ?? ''),
           }}
           heading={place.heading}

@@ -5,6 +5,7 @@ import { useCore } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import { useToast } from '../dialogs/toast';
 import { Section } from '../settings/Section';
+import { AffectedShares } from '../sharing/AffectedShares';
 import { BackButton } from '../shell/BackButton';
 import { goBack } from '../shell/places';
 import { size } from '../theme/tokens';
@@ -99,6 +100,7 @@ function Controls({
     <Section title={t('encryption.off.title')}>
       <Text color="muted">{t('encryption.off.promise')}</Text>
       <Text color="muted">{t('encryption.off.limits')}</Text>
+      <AffectedShares />
       <PasswordForm
         choosesNew
         action={{ label: t('encryption.off.enable') }}

@@ -40,6 +40,8 @@ function ListOfPlace({ place }: { place: Place }) {
   const empty =
     scope.kind === 'search' ? (
       <EmptyState icon="search" title={t('list.noResults')} advice={t('list.noResultsAdvice')} />
+    ) : scope.kind === 'shared' ? (
+      <EmptyState icon="people" title={t('sharing.empty')} advice={t('sharing.emptyAdvice')} />
     ) : !isTrash ? (
       <EmptyState
         icon="newNote"

@@ -75,6 +75,7 @@ export function NoteRow({ note, isSelected, foundBy, isActive, ...touchable }: P
             <Icon name="repeat" label={t('repeat.title')} {...small} />
           )}
           {note.reminderAt && <Icon name="reminder" label={t('reminders.one')} {...small} />}
+          {note.isShared && <Icon name="people" label={t('sharing.mark')} {...small} />}
           {note.conflictOf && (
             <Icon name="conflict" label={t('sync.noteState.conflict')} {...small} />
           )}

@@ -6,6 +6,7 @@ import { StyleSheet, type GestureResponderEvent } from 'react-native';
 import { useCore } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import { useMenu, type MenuItem } from '../dialogs/menu';
+import { useShareSheet } from '../sharing/share-sheet';
 import { BackButton } from '../shell/BackButton';
 import { goBack, type Place } from '../shell/places';
 import { useIsWide } from '../theme/theme';
@@ -16,6 +17,7 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { isReadOnly } from './is-read-only';
 import { useNoteActions } from './use-note-actions';
 
 const MODES = ['edit', 'split', 'preview'] as const;
@@ -31,6 +33,7 @@ interface Props {
 export function NoteBar({ note, place, mode, listTools }: Props): ReactNode {
   const [{ t }, { settings }, isWide] = [useTranslation(), useCore(), useIsWide()];
   const [attempt, menu, actions] = [useAttempt(), useMenu(), useNoteActions()];
+  const share = useShareSheet();
   const path = note.notebook?.path.slice(isWide ? 0 : -1).join(' / ') ?? t('notebooks.noNotebook');
   const isLive = note.deletedAt === null;
 
@@ -58,7 +61,7 @@ export function NoteBar({ note, place, mode, listTools }: Props): ReactNode {
         </Touchable>
       }
     >
-      {isLive && (
+      {!isReadOnly(note) && (
         <Choice
           label={t('editor.mode')}
           options={MODES.map((value) => ({
@@ -68,6 +71,13 @@ export function NoteBar({ note, place, mode, listTools }: Props): ReactNode {
           }))}
           value={mode}
           onChange={(editorMode) => attempt(() => settings.update({ editorMode }))}
+        />
+      )}
+      {isLive && isWide && (
+        <IconButton
+          icon={note.isShared ? 'people' : 'invite'}
+          label={t('sharing.share')}
+          onPress={() => share(note)}
         />
       )}
       <IconButton icon="more" label={t('note.actions')} onPress={openMenu} />

@@ -9,6 +9,7 @@ import type { Place } from '../shell/places';
 import { themedStyles, useTheme } from '../theme/theme';
 import { size, space, type } from '../theme/tokens';
 import { Text } from '../ui/Text';
+import { isReadOnly } from './is-read-only';
 import { NoteFacts } from './NoteFacts';
 import { NoteNotices } from './NoteNotices';
 import { NotePlans } from './NotePlans';
@@ -52,7 +53,7 @@ export function NoteHeading({ note, draft, place, mode, words, onTitleDone }: Pr
           onChangeText={(text) => draft.edit({ title: text.replace(/[\r\n]+/g, ' ') })}
           onSubmitEditing={onTitleDone}
           maxLength={LIMITS.titleLength}
-          readOnly={note.deletedAt !== null}
+          readOnly={isReadOnly(note)}
           autoFocus={!!place.fresh && !title}
           multiline
           submitBehavior="blurAndSubmit"

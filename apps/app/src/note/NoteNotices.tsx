@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../core/use-attempt';
 import { describeError } from '../i18n/describe-error';
+import { useNoteSharing } from '../sharing/queries';
 import { followToNote, goBack, showAboutNote, type Place } from '../shell/places';
 import { space } from '../theme/tokens';
 import { useTrashActions } from '../trash/use-trash-actions';
@@ -34,6 +35,7 @@ function useNotice({ note, draft, place }: Props): ComponentProps<typeof Banner>
     { label: t('conflict.compare'), onPress: () => showAboutNote('/conflict', place, copyId) },
     { label, onPress: () => followToNote(place, otherId) },
   ];
+  const shared = useNoteSharing(note.id);
   const [copyId] = note.conflictCopyIds;
 
   if (saveError) {
@@ -63,6 +65,11 @@ function useNotice({ note, draft, place }: Props): ComponentProps<typeof Banner>
       message: t('note.hasConflictCopy'),
       actions: compareOrOpen(copyId, t('note.openCopy'), copyId),
     };
+  if (shared?.owner && shared.role !== 'owner') {
+    const from = t(`sharing.from.${shared.role}`, { email: shared.owner.email });
+    const message = shared.isEncrypted ? from : `${from} ${t('sharing.notEncrypted')}`;
+    return { icon: 'people', message };
+  }
   return null;
 }
 

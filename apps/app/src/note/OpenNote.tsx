@@ -9,6 +9,7 @@ import type { EditorHandle } from '../editor/page/bridge';
 import { Presentation } from '../editor/Presentation';
 import { showAboutNote, type Place } from '../shell/places';
 import { useExportItem } from '../transfer/use-export-item';
+import { isReadOnly } from './is-read-only';
 import { NoteBar } from './NoteBar';
 import { NoteHeading } from './NoteHeading';
 
@@ -24,7 +25,7 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
   const editor = useRef<EditorHandle>(null);
   const [overview, setOverview] = useState<Overview>();
   const [presented, setPresented] = useState<string | null>(null);
-  const mode = note.deletedAt ? 'preview' : editorMode;
+  const mode = isReadOnly(note) ? 'preview' : editorMode;
 
   const listTools = (): (MenuItem | false)[] => {
     const { title, body } = draft.getState().text;

@@ -7,6 +7,7 @@ import { useAttempt } from '../core/use-attempt';
 import { useToast } from '../dialogs/toast';
 import { dateAndTime } from '../i18n/dates';
 import { IconButton } from '../ui/IconButton';
+import { isReadOnly } from './is-read-only';
 
 export function TodoBox({
   note,
@@ -17,7 +18,7 @@ export function TodoBox({
 }): ReactNode {
   const [{ t }, { core, drafts }] = [useTranslation(), useSession()];
   const [attempt, toast] = [useAttempt(), useToast()];
-  const { id, title, todoDone, deletedAt } = note;
+  const { id, title, todoDone } = note;
   const tick = async () => {
     // A repeating to-do logs the tick in its text, which must not meet unsaved typing.
     await drafts.saveAll();
@@ -32,7 +33,7 @@ export function TodoBox({
       icon={todoDone ? 'checked' : 'unchecked'}
       color={todoDone ? 'accent' : 'muted'}
       label={t('note.markDone', { title: title || t('note.untitled') })}
-      disabled={deletedAt !== null}
+      disabled={isReadOnly(note)}
       onPress={() => attempt(todoDone ? untick : tick)}
       style={style}
     />

@@ -4,6 +4,7 @@ import { useCore } from '../core/hooks';
 import type { MenuItem } from '../dialogs/menu';
 import { useNotebookActions } from '../notebooks/use-notebook-actions';
 import { useReminderActions } from '../reminders/use-reminder-actions';
+import { useLeaveItem, useShareSheet } from '../sharing/share-sheet';
 import { useTagPicker } from '../tags/tag-picker';
 import { useTrashActions } from '../trash/use-trash-actions';
 
@@ -20,6 +21,7 @@ export function useNoteActions(): NoteActions {
     useTagPicker(),
     useReminderActions(),
   ];
+  const [share, leaveItem] = [useShareSheet(), useLeaveItem()];
 
   const move: NoteActions['move'] = (ids, currentId, onMoved) =>
     notebooks.pick({
@@ -36,7 +38,7 @@ export function useNoteActions(): NoteActions {
 
     const pinning = notes.every(({ pinned }) => pinned) ? 'unpin' : 'pin';
     const conversions =
-      notes.length > 1
+      notes.length > 1 || notes[0]?.role === 'read'
         ? []
         : notes.map(({ id, isTodo }): MenuItem => ({
             label: t(isTodo ? 'note.makeNote' : 'note.makeTodo'),
@@ -47,7 +49,21 @@ export function useNoteActions(): NoteActions {
     const reminding: MenuItem[] = only
       ? [{ label: t('reminders.add'), icon: 'reminder', run: () => reminders.pick(only) }]
       : [];
+    const sharing = (notes.length > 1 ? [] : notes).map((note): MenuItem => ({
+      label: t('sharing.share'),
+      icon: 'invite',
+      run: () => share(note),
+    }));
+    const removal: MenuItem = notes.every(({ role }) => role !== 'owner')
+      ? leaveItem(noteIds, leave)
+      : {
+          label: t('trash.put'),
+          icon: 'trash',
+          isDanger: true,
+          run: () => trash.put({ noteIds }).then(leave),
+        };
     return [
+      ...sharing,
       {
         label: t(`note.${pinning}`),
         icon: pinning,
@@ -61,12 +77,7 @@ export function useNoteActions(): NoteActions {
       { label: t('tags.edit'), icon: 'tag', run: () => pickTags(noteIds) },
       ...reminding,
       ...conversions,
-      {
-        label: t('trash.put'),
-        icon: 'trash',
-        isDanger: true,
-        run: () => trash.put({ noteIds }).then(leave),
-      },
+      removal,
     ];
   };
 

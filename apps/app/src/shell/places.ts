@@ -5,7 +5,7 @@ import { router, usePathname } from 'expo-router';
 export type Place = {
   notebook?: string;
   tag?: string;
-  view?: 'unfiled' | 'trash';
+  view?: 'unfiled' | 'shared' | 'trash';
   /** The query of a saved search. */
   search?: string;
   /** The open note. */
@@ -24,7 +24,7 @@ export function scopeOf({ notebook, tag, view, search }: Place): NoteScope {
   if (search) return { kind: 'search', text: search };
   if (notebook) return { kind: 'notebook', id: notebook };
   if (tag) return { kind: 'tag', id: tag };
-  return { kind: view === 'unfiled' || view === 'trash' ? view : 'all' };
+  return { kind: view === 'unfiled' || view === 'shared' || view === 'trash' ? view : 'all' };
 }
 
 /** The list alone, without the note that is open beside it. */

@@ -31,6 +31,7 @@ export function Sidebar({ place }: { place: Place | null }): ReactNode {
     useNoteCount({ kind: 'unfiled' }),
     useNoteCount({ kind: 'trash' }),
   ];
+  const shared = useNoteCount({ kind: 'shared' });
   const current = place && scopeOf(place).kind;
 
   return (
@@ -61,6 +62,15 @@ export function Sidebar({ place }: { place: Place | null }): ReactNode {
           />
         )}
         <ScreenRows />
+        {(!!shared || current === 'shared') && (
+          <PlaceRow
+            to={{ view: 'shared' }}
+            icon="people"
+            title={t('places.shared')}
+            count={shared}
+            isActive={current === 'shared'}
+          />
+        )}
         <PlaceRow
           to={{ view: 'trash' }}
           icon="trash"

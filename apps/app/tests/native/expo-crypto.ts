@@ -1,1 +1,4 @@
+import { randomFillSync } from 'node:crypto';
+
 export { randomUUID } from 'node:crypto';
+export const getRandomValues = randomFillSync;

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Db, Tables } from '../database/schema';
+import { lockUsers, transact } from '../database/transaction';
 import { readKeyring } from '../encryption/keyring';
 import { ApiError } from '../http/api-error';
 import { itemsVisibleTo } from '../items/access';
@@ -50,6 +51,7 @@ export async function shareWithUser(
   { noteId, recipientEmail: email, permission }: NewUserShare,
 ): Promise<Share> {
   const member = await changeNote(context, caller, async (tx) => {
+    await lockUsers(tx, [caller.userId]);
     const note = await loadOwnNote(tx, caller.userId, noteId);
     const { userId } = await findPerson(tx, 'email', email);
     const members = membersOf(note);
@@ -81,6 +83,7 @@ export function endUserShare(context: Context, caller: Caller, shareId: string):
       .where((is) => is.or([is('user_id', '=', userId), is('owner_id', '=', userId)]))
       .executeTakeFirst();
     if (!share) throw new ApiError('not-found', 'There is no such share');
+    await lockUsers(tx, [share.owner_id]);
     const note = await loadOwnNote(tx, share.owner_id, share.item_id);
     const others = membersOf(note).filter((member) => member.shareId !== shareId);
     const changed =
@@ -106,7 +109,7 @@ async function changeNote<Result>(
   caller: Caller,
   change: (tx: Db) => Promise<{ changed: NoteRow; result: Result }>,
 ): Promise<Result> {
-  const { result, told } = await context.db.transaction().execute(async (tx) => {
+  const { result, told } = await transact(context.db, async (tx) => {
     const { changed, result } = await change(tx);
     const { id, owner_id, roster, left_share_ids, bytes } = changed;
     await tx
@@ -115,7 +118,7 @@ async function changeNote<Result>(
       .where('owner_id', '=', owner_id)
       .where('id', '=', id)
       .execute();
-    return { result, changed, told: await tellMembers(tx, [{ row: changed, bytes }]) };
+    return { result, told: await tellMembers(tx, [{ row: changed, bytes }]) };
   });
   context.changes.announceChange(told, caller);
   return result;

@@ -28,7 +28,9 @@ export class LiveDocument {
 
   /** Everything, or what a copy with this vector lacks. */
   encode(vector?: string): string {
-    return base64.encode(Y.encodeStateAsUpdate(this.doc, vector ? base64.decode(vector) : undefined));
+    return base64.encode(
+      Y.encodeStateAsUpdate(this.doc, vector ? base64.decode(vector) : undefined),
+    );
   }
 
   /** Returns the part of `update` that was new, if any was. One that is malformed adds nothing. */

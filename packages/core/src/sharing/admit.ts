@@ -58,7 +58,8 @@ async function admitAsOwner(item: Item, keys: Keys, known?: Standing): Promise<A
   // Believing that someone has gone is always safe, whoever says so.
   const dropped = mine?.members.filter(
     ({ shareId, permission }) =>
-      !isBehind && !shown?.members.some((it) => it.shareId === shareId && it.permission === permission),
+      !isBehind &&
+      !shown?.members.some((it) => it.shareId === shareId && it.permission === permission),
   );
   const left = [...(known?.leftShareIds ?? []), ...(item.leftShareIds ?? [])];
   const standingOn = (roster: Roster | null, noteKey: string | null, gone: string[]): Standing => ({
@@ -112,7 +113,13 @@ async function admitAsGuest(
     if (!isOwners) return { reading: 'tampered' };
   }
 
-  const standing = { role: me.permission, roster, leftShareIds, serverSerial: roster.serial, isStale: false };
+  const standing = {
+    role: me.permission,
+    roster,
+    leftShareIds,
+    serverSerial: roster.serial,
+    isStale: false,
+  };
   if (!roster.seal) {
     if (cipherText) return { reading: 'tampered' };
     return { standing: { ...standing, noteKey: null }, reading: 'plain' };

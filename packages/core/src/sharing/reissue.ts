@@ -59,7 +59,10 @@ export async function reissue(
   const { roster } = keyed;
   const { item } = await encodeShared(version, keys, { ...keyed, role: 'owner', serverSerial });
   const json = { cursor, items: [{ ...item, roster }] };
-  const { results } = await server.json('/items/batch', batchResultSchema, { method: 'POST', json });
+  const { results } = await server.json('/items/batch', batchResultSchema, {
+    method: 'POST',
+    json,
+  });
   const [result] = results;
   if (result?.status === 'stored') return roster;
   if (result?.status !== 'refused' || result.reason === 'keys-changed') return 'behind';

@@ -48,7 +48,8 @@ export class Sharing {
   async share(noteId: string, address: string, permission: Permission): Promise<void> {
     const email = parseEmail(address);
     const members = await this.changeMembers(noteId, async (members, run, keys) => {
-      const member = members.find((it) => it.email === email) ?? (await this.invite(run, keys, email));
+      const member =
+        members.find((it) => it.email === email) ?? (await this.invite(run, keys, email));
       const others = members.filter((it) => it !== member);
       if (others.length >= LIMITS.membersPerNote) throw new CoreError('too-many-members');
       if (permission === 'edit') await this.store.write((tx) => seedDocuments(tx, setOf([noteId])));
@@ -79,9 +80,11 @@ export class Sharing {
       if (standing?.role === 'revoked') return;
       const me = isGuest(standing) && membersOf(standing).find((it) => it.userId === userId);
       if (!me) throw new CoreError('not-a-member');
-      await run.server.send(`/shares/${me.shareId}`, { method: 'DELETE' }).catch((error: unknown) => {
-        if (!hasCode(error, 'not-found')) throw error;
-      });
+      await run.server
+        .send(`/shares/${me.shareId}`, { method: 'DELETE' })
+        .catch((error: unknown) => {
+          if (!hasCode(error, 'not-found')) throw error;
+        });
       await pull(run);
     });
   }
@@ -96,7 +99,8 @@ export class Sharing {
     return this.online(async (run, userId) => {
       const { person, fingerprint } = await this.findKeys(run, address);
       const digitsOf = (text: string) => text.replace(/\s/g, '').toUpperCase();
-      if (digitsOf(fingerprint) !== digitsOf(compared)) throw new CoreError('recipient-key-changed');
+      if (digitsOf(fingerprint) !== digitsOf(compared))
+        throw new CoreError('recipient-key-changed');
       await this.store.write((tx) => pin(tx, userId, [person], { replaces: true }));
       await reopen(this.store, await run.keychain.current(), ['tampered']);
     });
@@ -109,7 +113,10 @@ export class Sharing {
   }
 
   private async invite(run: SyncRun, { mode }: Keys, email: string): Promise<Member> {
-    const [{ publicKeys, ...person }, userId] = [await requirePerson(run, email), await this.userId()];
+    const [{ publicKeys, ...person }, userId] = [
+      await requirePerson(run, email),
+      await this.userId(),
+    ];
     if (person.userId === userId) throw new CoreError('own-address');
     const member: Member = {
       ...person,
@@ -120,7 +127,8 @@ export class Sharing {
     if (mode === 'off') return member;
     if (!publicKeys) throw new CoreError('recipient-has-no-key');
     const pins = await this.store.read((db) => loadPins(db, userId));
-    if (hasChangedKeys(pins, { ...person, publicKeys })) throw new CoreError('recipient-key-changed');
+    if (hasChangedKeys(pins, { ...person, publicKeys }))
+      throw new CoreError('recipient-key-changed');
     return { ...member, publicKeys };
   }
 

@@ -32,7 +32,9 @@ export const mayWrite = (standing?: Standing): boolean =>
   !standing || standing.role === 'owner' || standing.role === 'edit';
 
 export function membersOf(standing?: Standing): Member[] {
-  return standing?.roster?.members.filter((it) => !standing.leftShareIds.includes(it.shareId)) ?? [];
+  return (
+    standing?.roster?.members.filter((it) => !standing.leftShareIds.includes(it.shareId)) ?? []
+  );
 }
 
 interface Row extends Pick<Standing, 'role' | 'noteKey' | 'serverSerial'> {

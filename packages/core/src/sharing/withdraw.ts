@@ -27,14 +27,17 @@ export async function withdraw(tx: Transaction, noteIds: string[]): Promise<void
   for (const { id, payload } of notes) {
     const bases = standings.get(id)?.role === 'edit' ? pending.get(id) : undefined;
     const base = bases?.[0]?.payload as NotePayload | null | undefined;
-    if (payload && bases && !(base && sameText(base, payload))) await keepPrivately(tx, id, payload);
+    if (payload && bases && !(base && sameText(base, payload)))
+      await keepPrivately(tx, id, payload);
   }
 
   const gone = notes.map((note) => ({ ...note, payload: null }));
   await tx.replace(gone, versions, 'received');
   await markSynced(tx, ids);
   await tx.run(sql`DELETE FROM items WHERE id IN ${setOf(ids)}`);
-  await tx.run(sql`UPDATE rosters SET role = 'revoked', note_key = NULL WHERE note_id IN ${setOf(ids)}`);
+  await tx.run(
+    sql`UPDATE rosters SET role = 'revoked', note_key = NULL WHERE note_id IN ${setOf(ids)}`,
+  );
   await tx.run(sql`DELETE FROM set_aside WHERE item_id IN ${setOf(noteIds)}`);
   // Their files go at the next start.
   const fileIds = notes.flatMap(({ payload }) => payload?.files.map(({ id }) => id) ?? []);

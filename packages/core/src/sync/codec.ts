@@ -15,7 +15,8 @@ import type { Store } from '../store/store';
  * vouches for while encryption is on; `tampered` is one that its key disowns; `outdated` is a shared
  * note under a roster that has been replaced.
  */
-export type ReadProblem = 'newer-version' | 'unreadable' | 'locked' | 'unverified' | 'tampered' | 'outdated';
+export type ReadProblem =
+  'newer-version' | 'unreadable' | 'locked' | 'unverified' | 'tampered' | 'outdated';
 
 export interface Outgoing {
   item: PushedItem;
@@ -60,7 +61,12 @@ export async function encode(store: Store, versions: Version[], keys: Keys): Pro
     const header = headerOf(version);
     if (mode === 'off') return inTheClear(header, version);
     if (!vault) throw new CoreError('locked');
-    const { keyId, cipherText, noteKey } = await sealItem(vault, header, version.payload, version.noteKey);
+    const { keyId, cipherText, noteKey } = await sealItem(
+      vault,
+      header,
+      version.payload,
+      version.noteKey,
+    );
     return { item: { ...header, keyId, cipherText }, version: { ...version, keyId, noteKey } };
   });
 }

@@ -15,6 +15,18 @@ export const errors = {
     'They were stored by a newer version, and are untouched. Update the app to open them.',
   'unsent-changes':
     'Some changes have not reached the server yet, so nothing was removed. Sync first.',
+  'read-only':
+    'This note is shared with you for reading only. Ask its owner for the right to edit.',
+  'not-owner': 'Only its owner can share or delete a note. You can leave it instead.',
+  'invalid-email': 'Enter an email address, such as name@example.org.',
+  'own-address': 'That is your own address.',
+  'unknown-recipient':
+    'No account on your server has that address. Check it, or ask whoever runs the server to create one.',
+  'recipient-has-no-key':
+    'This note is encrypted, and they have no key yet. Ask them to turn on encryption in Settings, then invite them again.',
+  'recipient-key-changed': 'Their key has changed again. Compare fingerprints with them afresh.',
+  'too-many-members': 'A note may be shared with up to 100 people.',
+  'cannot-share': 'That account has this note already, from somewhere else. Share a copy of it.',
   'invalid-url': 'Enter the address of your server, such as notes.example.org.',
   'not-a-notes-server':
     'Something answers at that address, but not a notes server. Check its path.',

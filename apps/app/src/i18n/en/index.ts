@@ -6,5 +6,6 @@ export * from './errors';
 export * from './notes';
 export * from './planning';
 export * from './settings';
+export * from './sharing';
 export * from './sync';
 export * from './transfer';

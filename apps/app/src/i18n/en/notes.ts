@@ -1,6 +1,7 @@
 export const places = {
   all: 'All notes',
   unfiled: 'Unfiled',
+  shared: 'Shared with me',
   trash: 'Trash',
   sidebar: 'Notebooks and tags',
 } as const;

@@ -22,7 +22,8 @@ export const sync = {
   problem: {
     'too-large': 'Too large for the server. It is safe on this device; split it to sync it.',
     forbidden: 'The server does not let you change it. Your version is safe on this device.',
-    'keys-changed': 'Waiting for its owner to give it a new key. Your version is safe on this device.',
+    'keys-changed':
+      'Waiting for its owner to give it a new key. Your version is safe on this device.',
     'invalid-request': 'The server refused it. It is safe on this device.',
     'newer-version': 'Written by a newer version. Update this app to see it.',
     unreadable: 'It cannot be read. It is kept untouched on the server.',

@@ -1,0 +1,40 @@
+export const sharing = {
+  share: 'Share',
+  title: 'Share “{{title}}”',
+  mark: 'Shared',
+  email: 'Email address',
+  emailHint: 'Of an account on your server.',
+  rights: 'Rights',
+  rightsOf: 'Rights of {{email}}',
+  roles: { read: 'Can read', edit: 'Can edit', owner: 'Owner' },
+  invite: 'Invite',
+  people: 'People with access',
+  fingerprint: 'Fingerprint {{fingerprint}}',
+  revoke: 'Revoke access',
+  needsServer: 'Sharing goes through your server. Connect one in Settings first.',
+  offline: 'Sharing needs a connection to your server. Try again when you are online.',
+  encrypted: 'End-to-end encrypted. Only these people can read it.',
+  plain: 'Not encrypted. Whoever runs the server can read it too.',
+  changedKey: {
+    advice:
+      'The key of {{email}} has changed. Ask them to read out the fingerprint in their Encryption settings. Go on only if it is this one:',
+    trust: 'It matches',
+  },
+  from: {
+    edit: 'Shared by {{email}}.',
+    read: 'Shared by {{email}}, for reading only.',
+  },
+  notEncrypted: 'It is not encrypted.',
+  leave: {
+    label: 'Leave this note',
+    title: 'Leave this note?',
+    message: 'It goes from all of your devices. Only its owner can invite you again.',
+    action: 'Leave',
+  },
+  empty: 'Nothing is shared with you',
+  emptyAdvice: 'Notes appear here when someone on your server invites your email address.',
+  affected: {
+    title: 'Notes that you share',
+    advice: 'These are encrypted too. People who have not turned on encryption lose access.',
+  },
+} as const;

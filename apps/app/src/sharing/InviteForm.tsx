@@ -1,0 +1,85 @@
+import { hasCode } from '@shn/core';
+import type { Permission } from '@shn/protocol';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCore } from '../core/hooks';
+import { space } from '../theme/tokens';
+import { Button } from '../ui/Button';
+import { Choice } from '../ui/Choice';
+import { Code } from '../ui/Code';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { useForm } from '../ui/use-form';
+import { describeSharingError } from './queries';
+
+export const PERMISSIONS = ['edit', 'read'] as const;
+
+export function InviteForm({ noteId }: { noteId: string }): ReactNode {
+  const [{ t }, { sharing }] = [useTranslation(), useCore()];
+  const [permission, setPermission] = useState<Permission>('edit');
+  const [changedKey, setChangedKey] = useState<{ email: string; fingerprint: string }>();
+
+  const form = useForm({
+    initial: { email: '' },
+    explain: (error) => ({ email: describeSharingError(t, error) }),
+    async submit({ email }) {
+      if (changedKey?.email === email) await sharing.trustKeys(email, changedKey.fingerprint);
+      try {
+        await sharing.share(noteId, email, permission);
+      } catch (error) {
+        if (!hasCode(error, 'recipient-key-changed')) throw error;
+        setChangedKey({ email, fingerprint: await sharing.fingerprintOf(email) });
+        return;
+      }
+      setChangedKey(undefined);
+      form.field('email').onChangeText?.('');
+    },
+  });
+  const isAsking = changedKey?.email === form.values.email;
+
+  return (
+    <View style={styles.form}>
+      <TextField
+        {...form.field('email')}
+        // A second Enter must not vouch for a key.
+        onSubmitEditing={isAsking ? undefined : form.submit}
+        label={t('sharing.email')}
+        hint={t('sharing.emailHint')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {isAsking && (
+        <>
+          <Text variant="small" color="danger" role="alert">
+            {t('sharing.changedKey.advice', changedKey)}
+          </Text>
+          <Code>{changedKey.fingerprint}</Code>
+        </>
+      )}
+      <View style={styles.actions}>
+        <View style={styles.rights}>
+          <Choice
+            label={t('sharing.rights')}
+            options={PERMISSIONS.map((value) => ({ value, label: t(`sharing.roles.${value}`) }))}
+            value={permission}
+            onChange={setPermission}
+          />
+        </View>
+        <Button
+          kind={isAsking ? 'danger' : 'primary'}
+          label={t(isAsking ? 'sharing.changedKey.trust' : 'sharing.invite')}
+          isBusy={form.isBusy}
+          onPress={form.submit}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: space.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  rights: { flexGrow: 1, flexBasis: '55%' },
+});

@@ -1,0 +1,84 @@
+import type { Contact, NoteSharing } from '@shn/core';
+import { Fragment, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCore } from '../core/hooks';
+import { space } from '../theme/tokens';
+import { Button } from '../ui/Button';
+import { Choice } from '../ui/Choice';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { PERMISSIONS } from './InviteForm';
+import { useChange } from './use-change';
+
+/** Who can see a note. Each row opens to a fingerprint and, for the owner, to what can be changed. */
+export function People({ noteId, shared }: { noteId: string; shared: NoteSharing }): ReactNode {
+  const [{ t }, { sharing }, change] = [useTranslation(), useCore(), useChange()];
+  const [opened, setOpened] = useState<string | null>(null);
+  const { owner, members, isEncrypted } = shared;
+  const people: (Contact & { permission: NoteSharing['role'] })[] = owner
+    ? [{ ...owner, permission: 'owner' }, ...members]
+    : members;
+  if (people.length === 0) return null;
+
+  return (
+    <View style={styles.people}>
+      <Text variant="label" role="heading">
+        {t('sharing.people')}
+      </Text>
+      <Text variant="small" color="muted">
+        {t(isEncrypted ? 'sharing.encrypted' : 'sharing.plain')}
+      </Text>
+      {people.map(({ email, permission, fingerprint }) => {
+        const [isOpen, canOpen] = [opened === email, !owner || !!fingerprint];
+        return (
+          <Fragment key={email}>
+            <Row
+              label={email}
+              detail={t(`sharing.roles.${permission}`)}
+              aria-expanded={canOpen ? isOpen : undefined}
+              trailing={canOpen && <Icon name={isOpen ? 'expanded' : 'collapsed'} />}
+              onPress={() => setOpened(isOpen ? null : email)}
+              style={styles.row}
+            />
+            {isOpen && fingerprint && (
+              <Text variant="small" color="muted" selectable>
+                {t('sharing.fingerprint', { fingerprint })}
+              </Text>
+            )}
+            {isOpen && !owner && permission !== 'owner' && (
+              <View style={styles.controls}>
+                <Choice
+                  label={t('sharing.rightsOf', { email })}
+                  options={PERMISSIONS.map((value) => ({
+                    value,
+                    label: t(`sharing.roles.${value}`),
+                  }))}
+                  value={permission}
+                  onChange={(next) => change.run(() => sharing.share(noteId, email, next))}
+                />
+                <Button
+                  label={t('sharing.revoke')}
+                  isBusy={change.isBusy}
+                  onPress={() => change.run(() => sharing.unshare(noteId, email))}
+                />
+              </View>
+            )}
+          </Fragment>
+        );
+      })}
+      {change.error && (
+        <Text variant="small" color="danger" role="alert">
+          {change.error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  people: { gap: space.xs, marginTop: space.sm },
+  row: { marginHorizontal: -space.md },
+  controls: { gap: space.sm, marginVertical: space.xs },
+});

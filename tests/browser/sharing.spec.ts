@@ -1,0 +1,49 @@
+import { EMAIL, MASTER_PASSWORD } from '../support/account';
+import type { App } from './support/app';
+import { expect, PHONE, test } from './support/fixtures';
+
+const BEN = 'ben@example.org';
+
+async function turnOnEncryption(app: App): Promise<void> {
+  await app.page.goto(`${app.url}/encryption`);
+  for (const label of ['Master password', 'Repeat password'])
+    await app.page.getByLabel(label, { exact: true }).fill(MASTER_PASSWORD);
+  await app.button('Turn on encryption').click();
+  await app.button('I have saved it').click();
+  await app.page.goto(app.url);
+}
+
+test('checks 7 and 8: an encrypted note is edited together, and then revoked', async ({
+  server,
+  openDevice,
+}) => {
+  await server.addUser(BEN);
+  const [ann, ben] = [await openDevice(), await openDevice(PHONE)];
+  await Promise.all([ann.connect(), ben.connect(BEN)]);
+  await Promise.all([ann, ben].map(turnOnEncryption));
+  await ann.addNote('Trip', 'Go');
+
+  await ann.button('Share').click();
+  await ann.field('Email address').fill('nobody@example.org');
+  await ann.button('Invite').click();
+  await expect(ann.text(/^No account on your server has that address/)).toBeVisible();
+  await ann.field('Email address').fill(BEN);
+  await ann.button('Invite').click();
+  await expect(ann.button(`${BEN} Can edit`)).toBeVisible();
+  await ann.button('Done').click();
+
+  await ben.go('Shared with me');
+  await expect(ben.row('Trip').getByLabel('Shared')).toBeVisible();
+  await ben.row('Trip').click();
+  await expect(ben.text(`Shared by ${EMAIL}.`)).toBeVisible();
+  await ann.typeAtEnd(' west');
+  await expect(ben.body).toContainText('Go west', { timeout: 2000 });
+
+  await ann.button('Share').click();
+  await ann.button(`${BEN} Can edit`).click();
+  await ann.button('Revoke access').click();
+  await expect(ann.text(BEN)).toBeHidden();
+  await expect(ben.body).toBeHidden();
+  await ben.button('Back').click();
+  await expect(ben.text('Nothing is shared with you')).toBeVisible();
+});
