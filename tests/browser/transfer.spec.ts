@@ -18,7 +18,7 @@ async function importFrom(app: App, source: RegExp, path: string, picker = 'Choo
 
 const counts = (app: App) => app.page.getByRole('navigation').getByRole('button').allInnerTexts();
 
-test('check 11: the notes of a vault zip appear, and their links hold', async ({ openDevice }) => {
+test('check 11: the notes of a vault zip appear, and the graph shows the edges', async ({ openDevice }) => {
   const app = await openDevice();
   await app.useLocally();
   await app.button('Import from another app').click();
@@ -31,6 +31,8 @@ test('check 11: the notes of a vault zip appear, and their links hold', async ({
   await app.preview.getByRole('link', { name: 'the budget' }).click();
 
   await expect(app.preview).toHaveText('466 in all');
+  await app.button('Graph').click();
+  await expect(app.page.getByRole('img', { name: 'Graph of 3 notes, 2 links' })).toBeVisible();
 });
 
 test('check 12: a JEX of everything brings the same counts to a wiped app', async ({

@@ -1,6 +1,6 @@
 import { addDays, localDate } from '@shn/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { dateAndTime, dayInWords } from '../src/i18n/dates';
+import { dayAndTime, dayInWords } from '../src/i18n/dates';
 import { pressNotification } from './native/expo-notifications';
 import { phone } from './native/phone';
 import { chooseFrom, find, launch, press, startLocally, type } from './support/app';
@@ -34,7 +34,7 @@ test('check 9: a daily to-do that is ticked moves a day on with its reminder, an
   await press('Done: Stretch', 'checkbox');
 
   const next = atEight(inDays(2));
-  await find(`Due ${dateAndTime(next.toISOString())}`);
+  await find(`Due ${dayAndTime(next.toISOString())}`);
   expect(await find('Done: Stretch', 'checkbox')).not.toBeChecked();
   const pending = [{ content: { title: 'Stretch' }, trigger: { date: next } }];
   await waitFor(() => expect(phone.notifications).toMatchObject(pending));

@@ -27,7 +27,7 @@ test.each([
   { kind: 'zip', write: writeVaultZip, picker: 'Choose files' },
   { kind: 'folder', write: writeVaultFolder, picker: 'Choose a folder' },
 ])(
-  'check 11: the notes of a vault $kind appear, and their links hold',
+  'check 11: the notes of a vault $kind appear, and the graph shows the edges',
   async ({ write, picker }) => {
     await importOnNewPhone(/^Obsidian/, write(), picker);
     await press('Show notes');
@@ -36,6 +36,13 @@ test.each([
     expect(await screen.findByLabelText('Note text')).toHaveDisplayValue(/\[\[Packing\]\]/);
     expect(await bridge().resolve({ kind: 'title', title: '100% Budget' })).toMatchObject({
       body: '466 in all',
+    });
+
+    await press('Back');
+    await press('Notebooks and tags');
+    await press('Graph');
+    expect((await screen.findByLabelText('Graph page')).props.bridge).toMatchObject({
+      options: { edges: { length: 2 }, nodes: { length: 3 } },
     });
   },
 );

@@ -2,12 +2,14 @@ import { Account } from './account/account';
 import { Attachments } from './attachments/attachments';
 import { Transfers } from './attachments/transfers';
 import { removeUnusedFiles } from './attachments/unused';
+import { Boards } from './boards/boards';
 import { Conflicts } from './conflicts/conflicts';
 import { Daily } from './daily/daily';
 import { Templates } from './daily/templates';
 import { History } from './history/history';
 import { Encryption } from './encryption/encryption';
 import { Keychain } from './encryption/keychain';
+import { Links } from './links/links';
 import { Notebooks } from './notebooks/notebooks';
 import { Notes } from './notes/notes';
 import type { Ports, Stop } from './ports';
@@ -30,6 +32,8 @@ export interface Core {
   notebooks: Notebooks;
   tags: Tags;
   search: Search;
+  links: Links;
+  boards: Boards;
   todos: Todos;
   reminders: Reminders;
   daily: Daily;
@@ -72,6 +76,8 @@ export async function createCore(ports: Ports): Promise<Core> {
     notebooks: new Notebooks(store),
     tags: new Tags(store),
     search: new Search(store),
+    links: new Links(store, ports.clock),
+    boards: new Boards(store),
     todos: new Todos(store),
     reminders: new Reminders(store, ports.clock),
     daily: new Daily(store),

@@ -7,6 +7,8 @@ const MESSAGES = {
   'note-not-found': 'There is no such note',
   'notebook-not-found': 'There is no such notebook',
   'notebook-cycle': 'A notebook cannot be moved into itself',
+  'board-changed': 'That card or column is no longer on the board',
+  'tag-in-other-group': 'That tag belongs to another group',
   'not-a-todo': 'That note is not a to-do',
   'invalid-rule': 'That is not a recurrence rule that can be followed',
   'file-too-large': `An attachment may be up to ${LIMITS.attachmentBytes / 2 ** 20} MB`,

@@ -152,6 +152,24 @@ export type EditorCommand =
   | 'redo'
   | 'find';
 
+/** `Mod` is Cmd on Apple's devices and Ctrl elsewhere. */
+export const EDITOR_SHORTCUTS = {
+  'Mod-b': 'bold',
+  'Mod-i': 'italic',
+  'Mod-Shift-x': 'strikethrough',
+  'Mod-Shift-h': 'highlight',
+  'Mod-Shift-1': 'heading',
+  'Mod-Shift-7': 'numberedList',
+  'Mod-Shift-8': 'list',
+  'Mod-Shift-9': 'task',
+  'Mod-Shift-.': 'quote',
+  'Mod-Shift-c': 'code',
+  'Mod-Shift-k': 'link',
+  'Mod-Shift-l': 'noteLink',
+  Tab: 'indent',
+  'Shift-Tab': 'outdent',
+} as const satisfies Record<string, EditorCommand>;
+
 export interface Editor {
   configure(options: EditorOptions): void;
   /** Waits out IME composition, and is ignored if the user has typed meanwhile. */
@@ -189,5 +207,27 @@ export interface DrawingHost {
 export interface Drawing {
   /** For Back: closes, after asking if there are changes to lose. */
   requestClose(): void;
+  destroy(): void;
+}
+
+export interface GraphOptions {
+  palette: EditorPalette;
+  /** `group` is an index into `colours`; a note without one is grey. */
+  nodes: { id: string; title: string; group: number }[];
+  /** Pairs of indexes into `nodes`. */
+  edges: [number, number][];
+  colours: string[];
+  /** The note that a local graph is about. */
+  centreId?: string;
+  /** What a screen reader says of the canvas. */
+  label: string;
+}
+
+export interface GraphHost {
+  openNote(id: string): void;
+}
+
+export interface Graph {
+  configure(options: GraphOptions): void;
   destroy(): void;
 }

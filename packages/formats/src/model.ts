@@ -31,6 +31,8 @@ export interface NoteProperties {
   reminderAt?: string | undefined;
   dailyDate?: string | undefined;
   pinned?: boolean;
+  /** By tag group, the note's place on that group's board. */
+  boardRanks?: Record<string, number> | undefined;
 }
 
 export interface PlainFile {
@@ -51,6 +53,8 @@ export interface PlainNotebook {
 export interface PlainTag {
   title: string;
   group?: string | undefined;
+  /** Its place among the columns of its group's board. */
+  position?: number | undefined;
 }
 
 export type NoteHeading = Pick<PlainNote, 'id' | 'title' | 'notebookId' | 'trashed'>;

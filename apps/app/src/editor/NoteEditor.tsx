@@ -8,6 +8,7 @@ import { useAttach } from '../attachments/use-attach';
 import { useCore } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import { isReadOnly } from '../note/is-read-only';
+import { Backlinks } from '../links/Backlinks';
 import { savePdf } from '../platform/pdf';
 import type { Place } from '../shell/places';
 import { DrawingCanvas } from './DrawingCanvas';
@@ -81,6 +82,7 @@ export function NoteEditor({ note, draft, place, mode, editor, onOverview }: Pro
           }
         />
       </View>
+      <Backlinks id={note.id} place={place} />
       <FileNotice note={note} copying={attaching.copying} />
       {mode !== 'preview' && <Toolbar onTool={onTool} />}
       {drawing && (

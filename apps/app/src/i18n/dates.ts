@@ -21,6 +21,13 @@ export function dateAndTime(iso: string): string {
   return `${DATE.format(date)}, ${TIME.format(date)}`;
 }
 
+/** The same, but with no year if it is this one. */
+export function dayAndTime(iso: string): string {
+  const date = new Date(iso);
+  const isThisYear = date.getFullYear() === new Date().getFullYear();
+  return isThisYear ? `${DAY.format(date)}, ${TIME.format(date)}` : dateAndTime(iso);
+}
+
 export const isPast = (iso: string): boolean => Date.parse(iso) <= Date.now();
 
 const FULL_DAY = new Intl.DateTimeFormat(undefined, { dateStyle: 'full' });

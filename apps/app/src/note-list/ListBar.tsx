@@ -13,6 +13,7 @@ import { useSavedSearchMenu } from '../search/SavedSearches';
 import { useDrawer } from '../shell/drawer';
 import type { Place } from '../shell/places';
 import { useTags } from '../tags/queries';
+import { useTagMenu } from '../tags/use-tag-menu';
 import { useIsWide } from '../theme/theme';
 import { useTrashActions } from '../trash/use-trash-actions';
 import { Bar } from '../ui/Bar';
@@ -36,6 +37,7 @@ export function ListBar({ place, onSelect }: { place: Place; onSelect: () => voi
     useTemplateMenu(place),
     useOpenDay(),
   ];
+  const tagMenu = useTagMenu();
   const isTrash = place.view === 'trash';
   const title =
     place.notebook || place.tag
@@ -60,6 +62,7 @@ export function ListBar({ place, onSelect }: { place: Place; onSelect: () => voi
           select,
           ...(saved ? savedMenu(saved) : sorts),
           ...(notebook ? notebookActions.menuItems(notebook) : []),
+          ...(tag ? tagMenu(tag) : []),
         ];
     menu(title, items, event);
   };

@@ -71,7 +71,7 @@ function ListOfPlace({ place }: { place: Place }) {
       ) : (
         <ListBar place={place} onSelect={() => selection.set([])} />
       )}
-      {!isTrash && <SearchField text={text} onChange={setText} />}
+      {!isTrash && <SearchField text={text} onChange={setText} seek={place.seek} />}
       {!isWide && <SyncBanner />}
       <LockedNotes />
       <View style={styles.rows}>

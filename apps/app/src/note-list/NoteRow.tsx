@@ -76,6 +76,7 @@ export function NoteRow({ note, isSelected, foundBy, isActive, ...touchable }: P
           )}
           {note.reminderAt && <Icon name="reminder" label={t('reminders.one')} {...small} />}
           {note.isShared && <Icon name="people" label={t('sharing.mark')} {...small} />}
+          {note.isBoard && <Icon name="board" label={t('boards.kinds.note')} {...small} />}
           {note.conflictOf && (
             <Icon name="conflict" label={t('sync.noteState.conflict')} {...small} />
           )}

@@ -6,7 +6,7 @@ import { StyleSheet, type GestureResponderEvent } from 'react-native';
 import { useConnection, useSettings } from '../core/hooks';
 import { useMenu } from '../dialogs/menu';
 import { useNoteActions } from '../note/use-note-actions';
-import { listOf, useShowNote, type Place } from '../shell/places';
+import { listOf, showBoard, useShowNote, type Place } from '../shell/places';
 import { useSyncNow } from '../sync/use-sync-status';
 import { size, space } from '../theme/tokens';
 import { secondaryPress } from '../ui/secondary-press';
@@ -70,6 +70,7 @@ function RowAt({ index, place, scope, selection }: ListProps & { index: number }
       Record<`${'ctrl' | 'meta' | 'shift'}Key`, boolean>
     >;
     if (selection.ids || ctrlKey || metaKey || shiftKey) selection.toggle(id);
+    else if (note.isBoard && !note.deletedAt && !found) showBoard({ id });
     else if (id !== place.id) showNote({ ...listOf(place), id, ...(found && { found }) });
   };
   const openMenu = (event: GestureResponderEvent) =>

@@ -1,27 +1,31 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import type { TextInput } from 'react-native';
 import { useCore } from '../core/hooks';
 import { usePrompt } from '../dialogs/prompt';
 import { Completions } from '../search/Completions';
 import { useSavedSearches } from '../search/queries';
-import { themedStyles, useTheme } from '../theme/theme';
-import { radius, size, space, type } from '../theme/tokens';
-import { Icon } from '../ui/Icon';
+import { SearchBox } from '../search/SearchBox';
 import { IconButton } from '../ui/IconButton';
 
 export function SearchField({
   text,
   onChange,
+  seek,
 }: {
+  /** Each new value puts the cursor in the field. */
+  seek?: string;
   text: string;
   onChange: (text: string) => void;
 }): ReactNode {
-  const [styles, { colors }, { t }] = [useStyles(), useTheme(), useTranslation()];
+  const { t } = useTranslation();
   const [{ search }, prompt, saved] = [useCore(), usePrompt(), useSavedSearches()];
   const input = useRef<TextInput>(null);
   // It stays after a blur, since pressing a completion or a result is one.
   const [isInUse, setInUse] = useState(false);
+  useEffect(() => {
+    if (seek) input.current?.focus();
+  }, [seek]);
   const canSave = !!text.trim() && !saved.some(({ query }) => query === text.trim());
   const save = () =>
     prompt({
@@ -41,48 +45,19 @@ export function SearchField({
 
   return (
     <>
-      <View style={styles.field}>
-        <Icon name="search" />
-        <TextInput
-          ref={input}
-          role="searchbox"
-          aria-label={t('list.search')}
-          placeholder={t('list.search')}
-          placeholderTextColor={colors.muted}
-          value={text}
-          onChangeText={onChange}
-          onFocus={() => setInUse(true)}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          style={styles.input}
-        />
+      <SearchBox
+        ref={input}
+        label={t('list.search')}
+        value={text}
+        onChangeText={onChange}
+        onFocus={() => setInUse(true)}
+      >
         {canSave && <IconButton icon="saveSearch" label={t('search.save')} onPress={save} />}
         {(!!text || isInUse) && (
           <IconButton icon="close" label={t('list.clearSearch')} onPress={clear} />
         )}
-      </View>
+      </SearchBox>
       {isInUse && <Completions text={text} onChoose={complete} />}
     </>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  field: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    marginHorizontal: space.lg,
-    marginBottom: space.sm,
-    paddingStart: space.md,
-    borderRadius: radius.sm,
-    backgroundColor: colors.inset,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: size.target,
-    fontSize: type.body.fontSize,
-    color: colors.text,
-  },
-}));

@@ -5,6 +5,7 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useGutter } from '../editor/use-editor-options';
+import { useRenaming } from '../links/use-renaming';
 import type { Place } from '../shell/places';
 import { themedStyles, useTheme } from '../theme/theme';
 import { size, space, type } from '../theme/tokens';
@@ -32,6 +33,7 @@ export function NoteHeading({ note, draft, place, mode, words, onTitleDone }: Pr
     useTranslation(),
     useGutter(),
   ];
+  const renaming = useRenaming(draft);
   const title = useSyncExternalStore(draft.subscribe, () => draft.getState().text.title);
 
   return (
@@ -50,7 +52,8 @@ export function NoteHeading({ note, draft, place, mode, words, onTitleDone }: Pr
           placeholder={t('note.title')}
           placeholderTextColor={colors.muted}
           value={title}
-          onChangeText={(text) => draft.edit({ title: text.replace(/[\r\n]+/g, ' ') })}
+          onChangeText={(text) => renaming.type(text.replace(/[\r\n]+/g, ' '))}
+          onBlur={renaming.finish}
           onSubmitEditing={onTitleDone}
           maxLength={LIMITS.titleLength}
           readOnly={isReadOnly(note)}

@@ -1,9 +1,9 @@
 import type { NoteSummary } from '@shn/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { DayNavigation } from '../daily/DayNavigation';
-import { dateAndTime, isPast } from '../i18n/dates';
+import { dayAndTime, isPast } from '../i18n/dates';
 import { useReminderActions } from '../reminders/use-reminder-actions';
 import { space } from '../theme/tokens';
 import { describeRule } from '../todos/describe-rule';
@@ -19,12 +19,12 @@ export function NotePlans({ note }: { note: NoteSummary }): ReactNode {
     time && isPast(time) && !(isTodo && note.todoDone) ? 'danger' : 'muted';
 
   return (
-    <View style={styles.plans}>
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.plans}>
       {dailyDate && <DayNavigation day={dailyDate} />}
       {isTodo && (
         <Chip
           icon="calendar"
-          label={dueAt ? t('note.due', { date: dateAndTime(dueAt) }) : t('todo.dueDate')}
+          label={dueAt ? t('note.due', { date: dayAndTime(dueAt) }) : t('todo.dueDate')}
           color={colorOf(dueAt)}
           onPress={schedule.pickDue}
         />
@@ -40,16 +40,16 @@ export function NotePlans({ note }: { note: NoteSummary }): ReactNode {
         <Chip
           icon="reminder"
           label={
-            reminderAt ? t('reminders.at', { date: dateAndTime(reminderAt) }) : t('reminders.add')
+            reminderAt ? t('reminders.at', { date: dayAndTime(reminderAt) }) : t('reminders.add')
           }
           color={colorOf(reminderAt)}
           onPress={() => reminders.pick(note)}
         />
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  plans: { flexDirection: 'row', flexWrap: 'wrap', marginStart: -space.sm },
+  plans: { flexGrow: 0, marginStart: -space.sm },
 });

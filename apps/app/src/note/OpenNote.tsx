@@ -7,7 +7,7 @@ import { useMenu, type MenuItem } from '../dialogs/menu';
 import { NoteEditor } from '../editor/NoteEditor';
 import type { EditorHandle } from '../editor/page/bridge';
 import { Presentation } from '../editor/Presentation';
-import { showAboutNote, type Place } from '../shell/places';
+import { showAboutNote, showBoard, type Place } from '../shell/places';
 import { useExportItem } from '../transfer/use-export-item';
 import { isReadOnly } from './is-read-only';
 import { NoteBar } from './NoteBar';
@@ -48,6 +48,17 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
       { label: t('editor.present'), icon: 'present', run: () => setPresented(body) },
       { label: t('editor.pdf'), icon: 'pdf', run: () => editor.current?.preparePrint(title) },
       exportItem({ kind: 'note', id: note.id }, title || t('note.untitled')),
+      !note.deletedAt && {
+        label: t('graph.local'),
+        icon: 'graph',
+        run: () => showAboutNote('/graph', place, note.id),
+      },
+      !note.deletedAt &&
+        outline.length > 0 && {
+          label: t('boards.open'),
+          icon: 'board',
+          run: () => showBoard({ id: note.id }),
+        },
       !note.deletedAt && {
         label: t('history.title'),
         icon: 'history',

@@ -5,7 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useSession } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import { useToast } from '../dialogs/toast';
-import { dateAndTime } from '../i18n/dates';
+import { dayAndTime } from '../i18n/dates';
 import { IconButton } from '../ui/IconButton';
 import { isReadOnly } from './is-read-only';
 
@@ -23,7 +23,7 @@ export function TodoBox({
     // A repeating to-do logs the tick in its text, which must not meet unsaved typing.
     await drafts.saveAll();
     const next = await core.todos.complete(id);
-    if (next) toast({ message: t('todo.movedOn', { date: dateAndTime(next) }) });
+    if (next) toast({ message: t('todo.movedOn', { date: dayAndTime(next) }) });
   };
   const untick = () => core.notes.setTodo(id, { todoDone: false });
   return (

@@ -98,3 +98,11 @@ export interface DeviceLock {
   ask(reason: string): Promise<'passed' | 'refused' | 'not-set-up'>;
   hideFromSwitcher(): Stop;
 }
+
+/** Key combinations are spelled as in CodeMirror, such as `Mod-Shift-f`. */
+export interface Keyboard {
+  /** As this device's users write a combination. Null where the app cannot hear any. */
+  spell: ((keys: string) => string) | null;
+  /** `handle` says whether the combination was its own, which nothing else then gets. */
+  listen(handle: (keys: string) => boolean): Stop;
+}

@@ -5,7 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../core/use-attempt';
-import { dateAndTime } from '../i18n/dates';
+import { dayAndTime } from '../i18n/dates';
 import { TodoBox } from '../note/TodoBox';
 import { followToNote } from '../shell/places';
 import { Screen } from '../shell/Screen';
@@ -73,8 +73,8 @@ function Reminder({ note }: { note: NoteSummary }) {
   const { id, isTodo, dueAt, reminderAt, recurrence } = note;
   const title = note.title || t('note.untitled');
   const facts = [
-    reminderAt && t('reminders.at', { date: dateAndTime(reminderAt) }),
-    isTodo && dueAt && t('note.due', { date: dateAndTime(dueAt) }),
+    reminderAt && t('reminders.at', { date: dayAndTime(reminderAt) }),
+    isTodo && dueAt && t('note.due', { date: dayAndTime(dueAt) }),
     isTodo && recurrence && describeRule(t, recurrence),
   ];
   return (

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { useReturnToSignIn } from '../account/use-return-to-sign-in';
 import { useAskForKeys } from '../encryption/use-ask-for-keys';
+import { useCommands } from '../keyboard/use-commands';
 import { NoteList } from '../note-list/NoteList';
 import { useNotifications } from '../reminders/use-notifications';
 import { Sidebar } from '../sidebar/Sidebar';
@@ -33,6 +34,7 @@ export function Panes(): ReactNode {
   useAskForKeys();
   useReturnToSignIn();
   useNotifications();
+  useCommands();
   const isAboutNotes = ABOUT_NOTES.includes(pathname);
 
   return (

@@ -16,6 +16,8 @@ export type Place = {
   found?: string;
   /** The day that it was opened as the note of. */
   day?: string;
+  /** Each new value puts the cursor in the search field. */
+  seek?: string;
   /** Set on a note that was just created. */
   fresh?: string;
 };
@@ -58,6 +60,15 @@ export function followToNote(from: Place, id: string, heading?: string): void {
   router.push({ pathname: '/note', params: { ...listOf(from), id, ...(heading && { heading }) } });
 }
 
-export function showAboutNote(pathname: '/history' | '/conflict', from: Place, id: string): void {
+export function showAboutNote(
+  pathname: '/history' | '/graph' | '/conflict',
+  from: Place,
+  id: string,
+): void {
   router.push({ pathname, params: { ...listOf(from), id } });
+}
+
+/** Shows the board of a note, or of a tag group. */
+export function showBoard(params: { id: string } | { group: string }): void {
+  router.push({ pathname: '/board', params });
 }

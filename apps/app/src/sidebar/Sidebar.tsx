@@ -9,7 +9,6 @@ import { SavedSearches } from '../search/SavedSearches';
 import { useDrawer } from '../shell/drawer';
 import { scopeOf, type Place } from '../shell/places';
 import { SyncStatusButton } from '../sync/SyncStatus';
-import { useTags } from '../tags/queries';
 import { themedStyles } from '../theme/theme';
 import { size, space } from '../theme/tokens';
 import { IconButton } from '../ui/IconButton';
@@ -20,12 +19,12 @@ import { NotebookTree } from './NotebookTree';
 import { PlaceRow } from './PlaceRow';
 import { ScreenRows } from './ScreenRows';
 import { SidebarHeading } from './SidebarHeading';
+import { TagRows } from './TagRows';
 
 /** `place` is null on a screen that belongs to no list. */
 export function Sidebar({ place }: { place: Place | null }): ReactNode {
   const [styles, { t }, setDrawer] = [useStyles(), useTranslation(), useDrawer()];
   const [notebooks, notebookActions] = [useNotebooks(), useNotebookActions()];
-  const tags = useTags()?.filter(({ id, noteCount }) => noteCount > 0 || id === place?.tag) ?? [];
   const [all, unfiled, trashed] = [
     useNoteCount({ kind: 'all' }),
     useNoteCount({ kind: 'unfiled' }),
@@ -95,17 +94,7 @@ export function Sidebar({ place }: { place: Place | null }): ReactNode {
 
         <SavedSearches activeQuery={place?.search} />
 
-        {tags.length > 0 && <SidebarHeading title={t('tags.heading')} />}
-        {tags.map(({ id, title, noteCount }) => (
-          <PlaceRow
-            key={id}
-            to={{ tag: id }}
-            icon="tag"
-            title={title}
-            count={noteCount}
-            isActive={id === place?.tag}
-          />
-        ))}
+        <TagRows activeId={place?.tag} />
       </ScrollView>
       <View style={styles.footer}>
         <SyncStatusButton />

@@ -8,3 +8,7 @@ export function useTags(): (Tag & { noteCount: number })[] | undefined {
     read: (core) => core.tags.list(),
   });
 }
+
+export function groupsOf(tags: Tag[]): string[] {
+  return [...new Set(tags.flatMap(({ group }) => group ?? []))].sort((a, b) => a.localeCompare(b));
+}

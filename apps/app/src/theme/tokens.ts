@@ -43,6 +43,12 @@ const dark: Colors = {
 
 export const PALETTES = { light, dark };
 
+/** What tells notebooks apart in the graph. None is near the accent, which marks a chosen note. */
+export const NOTEBOOK_HUES = {
+  light: ['#1F5FA8', '#2B6B35', '#7442A8', '#9A7400', '#0F7B84', '#A8326E'],
+  dark: ['#8DB8F0', '#93CB94', '#C2A3EC', '#E3CB66', '#6FCBD3', '#EC93BE'],
+};
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 8, lg: 16, round: 999 } as const;
 
@@ -64,6 +70,8 @@ export const size = {
   sidebar: 264,
   drawer: 304,
   list: 340,
+  /** Of a board. */
+  column: 288,
   /** Columns: of a note's text, a form, and settings. */
   measure: 720,
   form: 400,

@@ -34,7 +34,12 @@ export default function PageWebView({ ref, ...bridge }: Bridge): ReactNode {
   );
 }
 
-const LABELS = { editor: 'Note text', slides: 'Slides page', drawing: 'Drawing page' };
+const LABELS = {
+  editor: 'Note text',
+  slides: 'Slides page',
+  drawing: 'Drawing page',
+  graph: 'Graph page',
+};
 
 const recordingHandle = new Proxy({} as never, {
   get:

@@ -56,6 +56,8 @@ export const payloadSchemas = {
     tagIds: z.array(z.string()).default([]),
     pinned: flag,
     reminderAt: optionalTime,
+    /** By the key of a tag group, its place on that group's board. Lower comes first. */
+    boardRanks: z.record(z.string(), z.number()).optional(),
     /** On an imported note, its id in the export that it came from. */
     sourceId: z.string().optional(),
   }),
@@ -67,7 +69,12 @@ export const payloadSchemas = {
     deletedAt: optionalTime,
     heldSince,
   }),
-  tag: versioned.extend({ title: z.string(), group: optionalText }),
+  tag: versioned.extend({
+    title: z.string(),
+    group: optionalText,
+    /** Its place among the columns of its group's board. */
+    position: z.number().optional(),
+  }),
   /** A saved search. */
   search: versioned.extend({ title: z.string(), query: z.string() }),
 };

@@ -10,7 +10,7 @@ export const UNFILED: FilingPayload = payloadSchemas.filing.parse({});
 export function editFilings(
   tx: Transaction,
   noteIds: string[],
-  recipe: (filing: Draft<FilingPayload>) => void,
+  recipe: (filing: Draft<FilingPayload>, filingId: string) => void,
 ): Promise<void> {
   return editItems(tx, 'filing', noteIds.map(filingIdOf), recipe, UNFILED);
 }

@@ -32,6 +32,7 @@ export interface NoteSummary {
   recurrence: string | null;
   reminderAt: string | null;
   dailyDate: string | null;
+  isBoard: boolean;
   pinned: boolean;
   conflictOf: string | null;
   createdAt: string;
@@ -44,7 +45,7 @@ export interface NoteSummary {
   isShared: boolean;
 }
 
-type Flag = 'isTodo' | 'todoDone' | 'pinned' | 'isShared';
+type Flag = 'isBoard' | 'isTodo' | 'todoDone' | 'pinned' | 'isShared';
 type SummaryRow = Omit<NoteSummary, Flag> & Record<Flag, number>;
 
 const ORDERS: Record<NoteSort, string> = {
@@ -79,7 +80,7 @@ async function sourceOf(db: Queries, query: NoteQuery, now: Date): Promise<NoteS
 export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSummary[]> {
   const rows = await db.all<SummaryRow>(sql`
     SELECT notes.id, title, snippet, is_todo AS isTodo, todo_done AS todoDone, due_at AS dueAt,
-      recurrence, reminder_at AS reminderAt, daily_date AS dailyDate,
+      recurrence, reminder_at AS reminderAt, daily_date AS dailyDate, is_board AS isBoard,
       pinned, conflict_of AS conflictOf,
       created_at AS createdAt, updated_at AS updatedAt, deleted_at AS deletedAt,
       iif(role IN ('edit', 'read'), role, 'owner') AS role,
@@ -97,6 +98,7 @@ export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSu
     ...row,
     isTodo: !!row.isTodo,
     todoDone: !!row.todoDone,
+    isBoard: !!row.isBoard,
     pinned: !!row.pinned,
     isShared: !!row.isShared,
   }));

@@ -88,6 +88,7 @@ const MIGRATIONS = [
     due_at TEXT,
     recurrence TEXT,
     daily_date TEXT,
+    is_board INTEGER,
     conflict_of TEXT,
     created_at TEXT,
     updated_at TEXT,
@@ -100,6 +101,7 @@ const MIGRATIONS = [
   CREATE INDEX notes_by_notebook ON notes (state, notebook_id, pinned, updated_at);
   CREATE INDEX notes_by_title ON notes (title_key);
   CREATE INDEX conflict_copies ON notes (conflict_of) WHERE conflict_of IS NOT NULL;
+  CREATE INDEX board_notes ON notes (is_board) WHERE is_board;
   CREATE INDEX daily_notes ON notes (daily_date) WHERE daily_date IS NOT NULL;
   CREATE INDEX timed_notes ON notes (coalesce(reminder_at, due_at))
     WHERE coalesce(reminder_at, due_at) IS NOT NULL;

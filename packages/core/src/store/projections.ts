@@ -1,6 +1,7 @@
 import { findLinks, searchableText, snippetOf } from '@shn/markdown/text';
 import sql, { raw } from 'sql-template-tag';
 import { registerFiles } from '../attachments/file-rows';
+import { isBoardNote } from '../boards/outline';
 import { noteIdOf, ofType, type Content } from '../model/items';
 import { nameKey } from '../model/names';
 import type { NotePayload } from '../model/payloads';
@@ -43,6 +44,7 @@ const NOTE_COLUMNS: Record<string, (note: NotePayload) => SqlValue> = {
   due_at: (note) => note.dueAt,
   recurrence: (note) => note.recurrence,
   daily_date: (note) => note.dailyDate,
+  is_board: (note) => Number(isBoardNote(note.body)),
   conflict_of: (note) => note.conflictOf,
   created_at: (note) => note.createdAt,
   updated_at: (note) => note.updatedAt,

@@ -1,7 +1,9 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { checkName, nameKey } from '../model/names';
-import { PAYLOAD_VERSION } from '../model/payloads';
+import { PAYLOAD_VERSION, type Payloads } from '../model/payloads';
 import { editFilings } from '../notes/filing';
+import { deleteItems, editItems } from '../store/edit';
+import { loadPayload, loadPayloads } from '../store/item-rows';
 import { setOf, type Queries } from '../store/sql';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
@@ -16,7 +18,7 @@ export interface Tag {
  * Names are unique ignoring case, but two offline devices can each create one. Such twins are
  * shown, counted and changed as a single tag that goes by the lowest of their ids.
  */
-const DISTINCT_TAGS = sql`(SELECT min(id) AS id, title, tag_group, key FROM tags GROUP BY key)`;
+export const DISTINCT_TAGS = sql`(SELECT min(id) AS id, title, tag_group, key FROM tags GROUP BY key)`;
 
 /** The ids of a tag and its twins, for `IN`. */
 export function twinsOf(tagId: string): Sql {
@@ -51,12 +53,80 @@ export class Tags {
 
   remove(noteIds: string[], tagId: string): Promise<void> {
     return this.store.write(async (tx) => {
-      const twins = await tx.column<string>(sql`SELECT id FROM ${twinsOf(tagId)}`);
+      const twins = await twinIds(tx, tagId);
       await editFilings(tx, noteIds, (filing) => {
         filing.tagIds = filing.tagIds.filter((id) => !twins.includes(id));
       });
     });
   }
+
+  /** Taking another tag's name merges the two. Returns the id that the tag then goes by. */
+  rename(id: string, name: string): Promise<string> {
+    return this.store.write((tx) => renameTag(tx, id, name));
+  }
+
+  setGroup(id: string, name: string | null): Promise<void> {
+    return this.store.write(async (tx) => {
+      const group = name === null ? null : await groupNamed(tx, name);
+      await editTag(tx, id, (tag) => (tag.group = group));
+    });
+  }
+
+  /** `name` as the group that has it, ignoring case, spells it. */
+  groupNamed(name: string): Promise<string> {
+    return this.store.read((db) => groupNamed(db, name));
+  }
+
+  /** Notes keep their references to it, which is what lets the returned function undo this. */
+  delete(id: string): Promise<() => Promise<void>> {
+    return this.store.write(async (tx) => {
+      const twins = [...(await loadPayloads(tx, 'tag', await twinIds(tx, id)))];
+      await deleteItems(
+        tx,
+        'tag',
+        twins.map(([twinId]) => twinId),
+      );
+      return () =>
+        this.store.write((later) =>
+          later.put(twins.map(([twinId, payload]) => ({ id: twinId, type: 'tag', payload }))),
+        );
+    });
+  }
+}
+
+function twinIds(db: Queries, tagId: string): Promise<string[]> {
+  return db.column(sql`SELECT id FROM ${twinsOf(tagId)} ORDER BY id`);
+}
+
+/** Changes a tag together with its twins. */
+export async function editTag(
+  tx: Transaction,
+  id: string,
+  recipe: (tag: Payloads['tag']) => unknown,
+): Promise<void> {
+  await editItems(tx, 'tag', await twinIds(tx, id), recipe);
+}
+
+/** A merged tag becomes the other's twin: no note changes, and what is tagged offline comes along. */
+export async function renameTag(tx: Transaction, id: string, name: string): Promise<string> {
+  const title = checkName(name);
+  const [otherId = ''] = await tx.column<string>(sql`
+    SELECT id FROM tags WHERE key = ${nameKey(title)} AND id NOT IN ${twinsOf(id)} ORDER BY id`);
+  const other = await loadPayload(tx, 'tag', otherId);
+  await editTag(tx, id, (tag) => Object.assign(tag, other ?? { title }));
+  return (await twinIds(tx, id))[0] ?? id;
+}
+
+export function groupNames(db: Queries): Promise<string[]> {
+  return db.column(sql`
+    SELECT DISTINCT tag_group FROM ${DISTINCT_TAGS} WHERE tag_group IS NOT NULL
+    ORDER BY tag_group COLLATE NOCASE`);
+}
+
+async function groupNamed(db: Queries, name: string): Promise<string> {
+  return (
+    (await groupNames(db)).find((known) => nameKey(known) === nameKey(name)) ?? checkName(name)
+  );
 }
 
 /** The id of each distinct name, creating the tags that are new. */

@@ -26,7 +26,7 @@ export class Todos {
 
   /** Ticks a to-do. One that repeats moves on instead, and its next due time is returned. */
   complete(id: string): Promise<string | null> {
-    return this.store.write((tx) => complete(tx, id));
+    return this.store.write((tx) => completeTodo(tx, id));
   }
 }
 
@@ -46,7 +46,7 @@ async function requireNote(tx: Transaction, id: string): Promise<NotePayload> {
   return note;
 }
 
-async function complete(tx: Transaction, id: string): Promise<string | null> {
+export async function completeTodo(tx: Transaction, id: string): Promise<string | null> {
   const { isTodo, todoDone, recurrence, dueAt, createdAt, body } = await requireNote(tx, id);
   if (!isTodo) throw new CoreError('not-a-todo');
   if (!recurrence || todoDone) {

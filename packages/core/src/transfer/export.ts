@@ -105,6 +105,7 @@ async function loadNotes(
       dailyDate: note.dailyDate ?? undefined,
       reminderAt: filing?.reminderAt ?? undefined,
       pinned: filing?.pinned ?? false,
+      boardRanks: filing?.boardRanks,
     };
   });
 }

@@ -33,6 +33,7 @@ interface Pending {
     notebookId: string | null;
     pinned: boolean;
     reminderAt: string | null;
+    boardRanks?: Record<string, number>;
   };
   tags: string[];
 }
@@ -82,6 +83,7 @@ export class NoteWriter {
         notebookId: this.notebooks.place(note.notebookId),
         pinned: note.pinned ?? false,
         reminderAt: note.reminderAt ?? null,
+        ...(note.boardRanks && { boardRanks: note.boardRanks }),
       },
       tags: (note.tags ?? []).map(tagNameOf).filter(Boolean),
     });
@@ -183,13 +185,15 @@ async function putTags(
   const idOf = (name: string) => idsByKey.get(nameKey(name)) as string;
 
   const groups = new Map(
-    declared.flatMap(({ title, group }) => (group ? [[idOf(title), group]] : [])),
+    declared.flatMap(({ title, group, position }) =>
+      group ? [[idOf(title), { group, position }]] : [],
+    ),
   );
   await editItems(
     tx,
     'tag',
     [...groups.keys()],
-    (tag, id) => (tag.group ??= groups.get(id) ?? null),
+    (tag, id) => tag.group ?? Object.assign(tag, groups.get(id)),
   );
   return idOf;
 }

@@ -53,8 +53,10 @@ export async function selectForExport(db: Queries, scope: ExportScope): Promise<
       ? sql`TRUE`
       : sql`key IN (SELECT key FROM tags JOIN note_tags ON tag_id = id
                     WHERE note_row IN (SELECT row FROM notes WHERE ${inScope}))`;
-  const tags = await db.all<{ title: string; group: string | null }>(
-    sql`SELECT min(id), title, tag_group AS "group" FROM tags WHERE ${isWanted} GROUP BY key`,
+  const tags = await db.all<{ title: string; group: string | null; position: number | null }>(
+    sql`SELECT min(id), title, tag_group AS "group",
+      (SELECT payload ->> 'position' FROM items WHERE items.id = tags.id) AS position
+      FROM tags WHERE ${isWanted} GROUP BY key`,
   );
 
   const { outward } = await loadIdentities(db);
@@ -63,7 +65,11 @@ export async function selectForExport(db: Queries, scope: ExportScope): Promise<
   return {
     outward,
     unreadable,
-    tags: tags.map(({ title, group }) => ({ title, group: group ?? undefined })),
+    tags: tags.map(({ title, group, position }) => ({
+      title,
+      group: group ?? undefined,
+      position: position ?? undefined,
+    })),
     notebooks: notebooks.map(({ id, title, parentId, deletedAt }) => ({
       id: exported(id),
       title,

@@ -31,10 +31,10 @@ export async function* jexEntries(library: Library, now: Date): AsyncGenerator<E
   for (const { id, title, parentId = '', trashed } of notebooks) {
     yield item('notebook', title, { id, parent_id: parentId, deleted_time: deletedTime(trashed) });
   }
-  for (const { title, group } of library.tags) {
+  for (const { title, group, position } of library.tags) {
     yield item('tag', title, {
       id: tagIdOf(title),
-      application_data: group && printExtras({ group }),
+      application_data: group && printExtras({ group, position }),
     });
   }
 
@@ -82,7 +82,7 @@ function blobExtensionOf({ name }: PlainFile): string {
 }
 
 function propertiesOf(note: PlainNote): Properties {
-  const { recurrence, reminderAt, dailyDate, pinned } = note;
+  const { recurrence, reminderAt, dailyDate, pinned, boardRanks } = note;
   const linked = new Set(idsIn(note.body));
   const files = (note.files ?? []).map(({ id }) => id).filter((id) => !linked.has(id));
   return {
@@ -94,6 +94,6 @@ function propertiesOf(note: PlainNote): Properties {
     todo_due: epochOf(note.dueAt),
     todo_completed: epochOf(note.todoDone ? note.updatedAt : undefined),
     markup_language: '1',
-    application_data: printExtras({ recurrence, reminderAt, dailyDate, pinned, files }),
+    application_data: printExtras({ recurrence, reminderAt, dailyDate, pinned, boardRanks, files }),
   };
 }

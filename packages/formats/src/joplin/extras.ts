@@ -12,10 +12,12 @@ const extrasSchema = z.object({
     reminderAt: optionalText,
     dailyDate: optionalText,
     pinned: z.boolean().optional(),
+    boardRanks: z.record(z.string(), z.number()).optional(),
     /** Files that a note holds but does not link to. */
     files: z.array(z.string()).optional(),
     /** On a tag. */
     group: optionalText,
+    position: z.number().optional(),
   }),
 });
 export type Extras = z.infer<typeof extrasSchema>['selfHostedNotes'];

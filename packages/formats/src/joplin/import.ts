@@ -48,7 +48,8 @@ export const joplin: Importer = {
       receiver.notebook({ id, title, parentId: parentOf(notebook), trashed: isTrashed(notebook) });
     }
     for (const { title, properties } of all('tag')) {
-      receiver.tag({ title, group: parseExtras(properties.application_data)?.group });
+      const { group, position } = parseExtras(properties.application_data) ?? {};
+      receiver.tag({ title, group, position });
     }
     const tagTitles = new Map(all('tag').map(({ properties, title }) => [properties.id, title]));
     const tagLinks = groupBy(all('noteTag'), ({ properties }) => properties.note_id);
@@ -133,6 +134,7 @@ function toNote(item: Item): PlainNote {
     reminderAt: extras ? parseTime(extras.reminderAt) : alarm,
     recurrence: extras?.recurrence,
     dailyDate: extras?.dailyDate,
+    boardRanks: extras?.boardRanks,
     pinned: extras?.pinned ?? false,
   };
 }

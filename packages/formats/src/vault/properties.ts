@@ -28,6 +28,14 @@ const asFlag = scalar((text) =>
   /^(yes|true|no|false)$/i.test(text) ? /^[yt]/i.test(text) : undefined,
 );
 const asId = scalar((text) => /^[0-9a-f]{32}$/.exec(text)?.[0]);
+/** From lines such as `status=1048576`. */
+function asRanks(value: Written): Record<string, number> {
+  const ranks = [value].flat().flatMap((line) => {
+    const [, group, rank] = /^(.+)=([^=]+)$/.exec(line) ?? [];
+    return group && Number.isFinite(Number(rank)) ? [[group, Number(rank)] as const] : [];
+  });
+  return Object.fromEntries(ranks);
+}
 const asZero = scalar((text) => Number(text) === 0 || undefined);
 
 /** The keys are Joplin's, with a few more for what Joplin does not have. */
@@ -64,6 +72,7 @@ export function readProperties(
     recurrence: front.take('repeat', asText),
     reminderAt: front.take('reminder', asTime),
     dailyDate: front.take('daily', asDate),
+    boardRanks: front.take('board-order', asRanks),
     pinned: front.take('pinned', asFlag) ?? false,
   };
   return { ...common, ...own, body: front.remainder() };
@@ -93,6 +102,7 @@ export function printNote(note: PlainNote): string {
     reminder: note.reminderAt,
     daily: note.dailyDate,
     pinned: note.pinned || undefined,
+    'board-order': note.boardRanks && Object.entries(note.boardRanks).map((rank) => rank.join('=')),
     [ID_KEY]: note.id,
   };
   const yaml = dump(values, { skipInvalid: true, lineWidth: -1 });

@@ -16,15 +16,29 @@ const SCAN = new RegExp(
   'gm',
 );
 
-/** Each distinct link of a note, outside its code. */
-export function findLinks(markdown: string): Links {
-  if (!markdown.includes('[[') && !markdown.includes(':/')) return { ids: [], titles: [] };
-  const [ids, titles] = [new Set<string>(), new Set<string>()];
-  for (const { groups } of markdown.matchAll(SCAN)) {
+export interface LinkSpan {
+  kind: 'id' | 'title';
+  target: string;
+  /** A wiki link with its brackets; of a link by id, the part that holds the id. */
+  from: number;
+  to: number;
+}
+
+/** Every link of a note, outside its code. */
+export function findLinkSpans(markdown: string): LinkSpan[] {
+  if (!markdown.includes('[[') && !markdown.includes(':/')) return [];
+  return [...markdown.matchAll(SCAN)].flatMap(({ 0: source, index: from, groups }): LinkSpan[] => {
     // Inside a table, the bar before a label is escaped.
     const title = groups?.title?.replace(/\\$/, '').trim();
-    if (title) titles.add(title);
-    if (groups?.id) ids.add(groups.id);
-  }
-  return { ids: [...ids], titles: [...titles] };
+    const to = from + source.length;
+    if (title) return [{ kind: 'title', target: title, from, to }];
+    return groups?.id ? [{ kind: 'id', target: groups.id, from, to }] : [];
+  });
+}
+
+/** Each distinct link of a note, outside its code. */
+export function findLinks(markdown: string): Links {
+  const found = { id: new Set<string>(), title: new Set<string>() };
+  for (const { kind, target } of findLinkSpans(markdown)) found[kind].add(target);
+  return { ids: [...found.id], titles: [...found.title] };
 }

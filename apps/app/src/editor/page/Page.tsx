@@ -1,4 +1,4 @@
-import { createDrawing, createEditor, createSlides, type Editor } from '@shn/editor';
+import { createDrawing, createEditor, createGraph, createSlides, type Editor } from '@shn/editor';
 import {
   useEffect,
   useImperativeHandle,
@@ -12,7 +12,9 @@ import type { EditorPageProps, PageProps } from './bridge';
 
 export { printHtml } from '@shn/editor';
 
-type Mounted = { destroy(): void } & Partial<Pick<Editor, 'configure' | 'offer'>>;
+type Mounted = { destroy(): void; configure?(options: PageProps['options']): void } & Partial<
+  Pick<Editor, 'offer'>
+>;
 
 /** Part of the app's own page on the web, and a web view's whole page on a phone. */
 export default function Page({ ref, ...props }: PageProps): ReactNode {
@@ -44,7 +46,7 @@ export default function Page({ ref, ...props }: PageProps): ReactNode {
   const options = JSON.stringify(props.options);
   const offerId = props.page === 'editor' && props.offer?.id;
   useEffect(() => {
-    if (latest.current.page === 'editor') mounted?.configure?.(latest.current.options);
+    mounted?.configure?.(latest.current.options);
   }, [mounted, options]);
   useEffect(() => {
     if (latest.current.page === 'editor' && latest.current.offer)
@@ -61,6 +63,8 @@ function mount(parent: HTMLElement, text: string, host: PageProps): Mounted {
       return mountEditor(parent, text, host);
     case 'slides':
       return createSlides(parent, text, host.options, host);
+    case 'graph':
+      return createGraph(parent, host.options, host);
     case 'drawing':
       return createDrawing(parent, text || null, host.options, host);
   }

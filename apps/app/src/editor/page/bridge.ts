@@ -11,6 +11,8 @@ import type {
   Editor,
   EditorHost,
   EditorOptions,
+  GraphHost,
+  GraphOptions,
   Slides,
   SlidesHost,
 } from '@shn/editor/contract';
@@ -50,9 +52,10 @@ export interface EditorPageProps extends Page<'editor', EditorOptions, EditorHan
 }
 export type SlidesPageProps = Page<'slides', ContentOptions, SlidesHandle> & SlidesHost;
 export type DrawingPageProps = Page<'drawing', Appearance, DrawingHandle> & DrawingHost;
+export type GraphPageProps = Page<'graph', GraphOptions, unknown> & GraphHost;
 
 /** As the DOM side takes them. */
-export type PageProps = EditorPageProps | SlidesPageProps | DrawingPageProps;
+export type PageProps = EditorPageProps | SlidesPageProps | DrawingPageProps | GraphPageProps;
 
 /** As the app gives them. A browser's `File` cannot leave a web view, so each surface adapts it. */
 export type SurfaceProps =
@@ -60,7 +63,8 @@ export type SurfaceProps =
       attach: (file: NewFile) => Promise<Attachment | null>;
     })
   | SlidesPageProps
-  | DrawingPageProps;
+  | DrawingPageProps
+  | GraphPageProps;
 
 /** How a phone pulls a pasted file out of its web view, one part at a time. */
 export interface FileRelay {

@@ -29,6 +29,13 @@ export const tags = {
   edit: 'Edit tags',
   name: 'Find or create a tag',
   create: 'Create “{{title}}”',
+  rename: 'Rename tag',
+  merge: 'Merge into',
+  group: 'Put in a group',
+  noGroup: 'No group',
+  newGroup: 'New group',
+  delete: 'Delete tag',
+  deleted: '“{{title}}” deleted. Its notes are kept.',
 } as const;
 
 export const list = {

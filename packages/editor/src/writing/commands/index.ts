@@ -11,7 +11,7 @@ import { deleteMarkupBackward } from '@codemirror/lang-markdown';
 import { findNext, findPrevious, closeSearchPanel, openSearchPanel } from '@codemirror/search';
 import type { Extension } from '@codemirror/state';
 import { type Command, keymap } from '@codemirror/view';
-import type { EditorCommand, EditorLabels } from '../../contract';
+import { EDITOR_SHORTCUTS, type EditorCommand, type EditorLabels } from '../../contract';
 import { isInCode } from '../language';
 import { editCommand, insertBlock } from './edit';
 import { inlineOrBlock, insertLink, insertNoteLink, toggleMark } from './inline';
@@ -66,28 +66,11 @@ export function commandsFor(labels: EditorLabels): Record<EditorCommand, Command
   };
 }
 
-const SHORTCUTS: Record<string, EditorCommand> = {
-  'Mod-b': 'bold',
-  'Mod-i': 'italic',
-  'Mod-Shift-x': 'strikethrough',
-  'Mod-Shift-h': 'highlight',
-  'Mod-Shift-1': 'heading',
-  'Mod-Shift-7': 'numberedList',
-  'Mod-Shift-8': 'list',
-  'Mod-Shift-9': 'task',
-  'Mod-Shift-.': 'quote',
-  'Mod-Shift-c': 'code',
-  'Mod-Shift-k': 'link',
-  'Mod-Shift-l': 'noteLink',
-  Tab: 'indent',
-  'Shift-Tab': 'outdent',
-};
-
 export function shortcuts(labels: EditorLabels): Extension {
   const commands = commandsFor(labels);
   const scope = 'editor search-panel';
   return keymap.of([
-    ...Object.entries(SHORTCUTS).map(([key, name]) => ({ key, run: commands[name] })),
+    ...Object.entries(EDITOR_SHORTCUTS).map(([key, name]) => ({ key, run: commands[name] })),
     { key: 'Enter', run: continueMarkup },
     { key: 'Backspace', run: deleteMarkupBackward },
     { key: 'Mod-f', run: commands.find, scope },

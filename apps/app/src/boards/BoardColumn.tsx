@@ -1,0 +1,79 @@
+import type { Column } from '@shn/core';
+import { useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View, type GestureResponderEvent } from 'react-native';
+import { themedStyles } from '../theme/theme';
+import { radius, size, space } from '../theme/tokens';
+import { Chip } from '../ui/Chip';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { BoardCard, DropLine, type CardActions } from './BoardCard';
+import type { BoardDrag } from './drag';
+
+interface Props {
+  column: Column;
+  drag: BoardDrag;
+  actions: CardActions;
+  onAdd: () => void;
+  onMenu: (event: GestureResponderEvent) => void;
+}
+
+/** Cards are added as the column scrolls and never taken away: a drag lives in its card's view. */
+const CARDS_AT_ONCE = 30;
+
+export function BoardColumn({ column, drag, actions, onAdd, onMenu }: Props): ReactNode {
+  const [styles, { t }] = [useStyles(), useTranslation()];
+  const [shown, setShown] = useState(CARDS_AT_ONCE);
+  const isHeld = useSyncExternalStore(drag.subscribe, () => drag.getState().isHeld);
+  const { id, title, cards } = column;
+
+  return (
+    <View role="group" aria-label={title} style={styles.column}>
+      <View style={styles.heading}>
+        <Text variant="label" role="heading" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+        <Text variant="small" color="muted" style={styles.count}>
+          {cards.length.toLocaleString()}
+        </Text>
+        <IconButton icon="more" label={t('boards.columnActions', { title })} onPress={onMenu} />
+      </View>
+      <ScrollView
+        ref={(view) => drag.setScroller(id, { view })}
+        scrollEnabled={!isHeld}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+          drag.setScroller(id, { offset: contentOffset.y });
+          const isNearEnd = contentOffset.y + 1.5 * layoutMeasurement.height > contentSize.height;
+          if (isNearEnd && shown < cards.length) setShown(shown + CARDS_AT_ONCE);
+        }}
+        contentContainerStyle={styles.cards}
+      >
+        {cards.slice(0, shown).map((card) => (
+          <BoardCard key={card.id} {...{ card, drag, actions }} />
+        ))}
+        <DropLine drag={drag} columnId={id} beforeId={null} />
+      </ScrollView>
+      <Chip
+        icon="add"
+        label={t('boards.addCard')}
+        aria-label={t('boards.addCardTo', { title })}
+        onPress={onAdd}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  column: { width: size.column, borderRadius: radius.sm, backgroundColor: colors.inset },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    height: size.target,
+    paddingStart: space.lg,
+  },
+  title: { flexShrink: 1 },
+  count: { flexGrow: 1 },
+  cards: { paddingHorizontal: space.sm },
+}));

@@ -1,0 +1,101 @@
+import { NoteBoard, type Board, type Card, type Column } from '@shn/core';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { GestureResponderEvent } from 'react-native';
+import { useAttempt } from '../core/use-attempt';
+import { useConfirm } from '../dialogs/confirm';
+import { useMenu, type MenuItem } from '../dialogs/menu';
+import { usePrompt } from '../dialogs/prompt';
+import { followToNote } from '../shell/places';
+import type { CardActions } from './BoardCard';
+
+interface BoardActions {
+  /** The same object at each render, so that cards which have not changed are not drawn again. */
+  cards: CardActions;
+  addCard(column: Column): void;
+  addColumn: () => void;
+  openColumnMenu(column: Column, event: GestureResponderEvent): void;
+}
+
+export function useBoardActions(board: Board, columns: Column[]): BoardActions {
+  const [{ t }, attempt, confirm] = [useTranslation(), useAttempt(), useConfirm()];
+  const [menu, prompt] = [useMenu(), usePrompt()];
+  const ask = (title: string, submit: (text: string) => Promise<void>, initial?: string) =>
+    prompt({ title, label: t('boards.text'), action: t('calendar.save'), initial, submit });
+
+  const edit = ({ id }: Card) => {
+    if (board instanceof NoteBoard)
+      ask(t('boards.editCard'), (text) => board.editCard(id, text), NoteBoard.textOf(id));
+  };
+  const remove = async ({ id, title }: Card) => {
+    const question = { title: t('boards.deleteCard'), message: title, action: t('boards.delete') };
+    if (!(board instanceof NoteBoard) || (await confirm(question))) await board.removeCard(id);
+  };
+
+  const movesOf = ({ id }: Card): MenuItem[] =>
+    columns.flatMap(({ id: columnId, title, cards }): MenuItem[] => {
+      const index = cards.findIndex((card) => card.id === id);
+      const to = (at: number) => () =>
+        board.moveCard(id, { columnId, beforeId: cards[at]?.id ?? null });
+      if (index < 0) return [{ label: t('boards.moveTo', { title }), icon: 'move', run: to(-1) }];
+      const up: MenuItem = { label: t('boards.up'), icon: 'up', run: to(index - 1) };
+      const down: MenuItem = { label: t('boards.down'), icon: 'down', run: to(index + 2) };
+      return [...(index > 0 ? [up] : []), ...(index < cards.length - 1 ? [down] : [])];
+    });
+
+  const current: CardActions = {
+    open: (card) => (card.noteId ? followToNote({}, card.noteId) : edit(card)),
+    tick: ({ id, isDone }) => attempt(() => board.tickCard(id, !isDone)),
+    drop: ({ id }, to) => attempt(() => board.moveCard(id, to)),
+    openMenu(card, event) {
+      const isLine = board instanceof NoteBoard;
+      const removal = t(isLine ? 'boards.deleteCard' : 'boards.removeCard');
+      menu(
+        card.title,
+        [
+          ...movesOf(card),
+          isLine && { label: t('boards.editCard'), icon: 'edit', run: () => edit(card) },
+          { label: removal, icon: 'trash', isDanger: true, run: () => remove(card) },
+        ],
+        event,
+      );
+    },
+  };
+  const latest = useRef(current);
+  useLayoutEffect(() => {
+    latest.current = current;
+  });
+  const [cards] = useState<CardActions>(() => ({
+    open: (card) => latest.current.open(card),
+    tick: (card) => latest.current.tick(card),
+    drop: (card, to) => latest.current.drop(card, to),
+    openMenu: (card, event) => latest.current.openMenu(card, event),
+  }));
+
+  return {
+    cards,
+    addCard: ({ id }) => ask(t('boards.addCard'), (text) => board.addCard(id, text)),
+    addColumn: () => ask(t('boards.addColumn'), (title) => board.addColumn(title)),
+    openColumnMenu({ id, title }, event) {
+      const rename = () =>
+        ask(t('notebooks.rename'), (name) => board.renameColumn(id, name), title);
+      menu(
+        title,
+        [
+          { label: t('notebooks.rename'), icon: 'edit', run: rename },
+          id !== columns[0]?.id && {
+            label: t('boards.left'),
+            icon: 'earlier',
+            run: () => board.moveColumn(id, -1),
+          },
+          id !== columns.at(-1)?.id && {
+            label: t('boards.right'),
+            icon: 'later',
+            run: () => board.moveColumn(id, 1),
+          },
+        ],
+        event,
+      );
+    },
+  };
+}

@@ -1,0 +1,15 @@
+export const graph = {
+  title: 'Graph',
+  local: 'Local graph',
+  label: 'Graph of {{counts}}',
+  notes_one: '{{count}} note',
+  notes_other: '{{count, number}} notes',
+  links_one: '{{count}} link',
+  links_other: '{{count, number}} links',
+  orphans: 'Orphans',
+  filter: 'Filter the graph',
+  empty: 'Nothing to show',
+  advice: 'Type [[ in a note to link it to another, or loosen the filter.',
+  backlinks_one: '{{count}} note links here',
+  backlinks_other: '{{count, number}} notes link here',
+} as const;

@@ -1,0 +1,23 @@
+export const keys = {
+  title: 'Keyboard shortcuts',
+  palette: 'Go to a note or command',
+  find: 'Type a title or a command',
+  preview: 'Switch between Edit and Preview',
+  sync: 'Sync now',
+  editor: {
+    bold: 'Bold',
+    italic: 'Italic',
+    strikethrough: 'Strikethrough',
+    highlight: 'Highlight',
+    heading: 'Heading',
+    numberedList: 'Numbered list',
+    list: 'List',
+    task: 'Task',
+    quote: 'Quote',
+    code: 'Code',
+    link: 'Link',
+    noteLink: 'Link to a note',
+    indent: 'Indent',
+    outdent: 'Outdent',
+  },
+} as const;

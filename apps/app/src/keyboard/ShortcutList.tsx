@@ -1,0 +1,43 @@
+import { EDITOR_SHORTCUTS } from '@shn/editor/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { keyboard } from '../platform/keyboard';
+import { space } from '../theme/tokens';
+import { Text } from '../ui/Text';
+
+export function Keys({ keys }: { keys: string }): ReactNode {
+  return (
+    <Text variant="small" color="muted">
+      {keyboard.spell?.(keys)}
+    </Text>
+  );
+}
+
+export function ShortcutList(props: { commands: { label: string; keys?: string }[] }): ReactNode {
+  const { t } = useTranslation();
+  const writing = Object.entries(EDITOR_SHORTCUTS).map(([keys, name]) => ({
+    label: t(`keys.editor.${name}`),
+    keys,
+  }));
+  const all = [...props.commands, { label: t('editor.find'), keys: 'Mod-f' }, ...writing];
+  return (
+    <ScrollView focusable contentContainerStyle={styles.list}>
+      {all.map(
+        ({ label, keys }) =>
+          keys && (
+            <View key={keys} style={styles.line}>
+              <Text style={styles.label}>{label}</Text>
+              <Keys keys={keys} />
+            </View>
+          ),
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm, padding: space.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  label: { flex: 1 },
+});

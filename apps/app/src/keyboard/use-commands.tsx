@@ -1,0 +1,103 @@
+import { router, useGlobalSearchParams, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCore, useSettings } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
+import { useOpenDay } from '../daily/use-open-day';
+import { useTemplateMenu } from '../daily/use-template-menu';
+import { useShowDialog } from '../dialogs/dialog-host';
+import { useNewNote } from '../note-list/use-new-note';
+import { useNoteDetails } from '../note/queries';
+import { useNoteActions } from '../note/use-note-actions';
+import { useNotebooks } from '../notebooks/queries';
+import { keyboard } from '../platform/keyboard';
+import { goBack, listOf, showList, useShowNote, type Place } from '../shell/places';
+import { SCREENS } from '../shell/screens';
+import { useSyncNow } from '../sync/use-sync-status';
+import { useTags } from '../tags/queries';
+import { useIsWide } from '../theme/theme';
+import { Palette, type Command } from './Palette';
+import { ShortcutList } from './ShortcutList';
+
+/** Gives the app its shortcuts, and the palette that offers every command by name. */
+export function useCommands(): void {
+  const [{ t }, show, attempt] = [useTranslation(), useShowDialog(), useAttempt()];
+  const [place, showNote] = [useGlobalSearchParams<Place>(), useShowNote()];
+  const openPalette = () =>
+    show({ title: t('keys.palette') }, (close) => (
+      <Palette
+        commands={commands.slice(1)}
+        openNote={(id) => showNote({ ...listOf(place), id })}
+        close={() => close()}
+      />
+    ));
+  const listShortcuts = () =>
+    show({ title: t('keys.title') }, () => <ShortcutList commands={commands} />);
+  const commands: Command[] = [
+    { label: t('keys.palette'), keys: 'Mod-k', run: openPalette },
+    ...useGeneralCommands(place),
+    { label: t('keys.title'), icon: 'keyboard', keys: 'Mod-/', run: listShortcuts },
+    ...useNoteCommands(place),
+    ...usePlaceCommands(),
+  ];
+
+  const onKeys = useEffectEvent((keys: string) => {
+    const command = commands.find((one) => one.keys === keys);
+    if (command) attempt(command.run);
+    return !!command;
+  });
+  useEffect(() => keyboard.listen((keys) => onKeys(keys)), []);
+}
+
+function useGeneralCommands(place: Place): Command[] {
+  const [{ t }, { settings }, { editorMode }] = [useTranslation(), useCore(), useSettings()];
+  const list = place.view === 'trash' ? {} : listOf(place);
+  const [newNote, openDay, syncNow] = [useNewNote(list), useOpenDay(), useSyncNow()];
+  const [isWide, pathname, fromTemplate] = [useIsWide(), usePathname(), useTemplateMenu(list)];
+  const seek = () => {
+    const params = { ...list, seek: String(Number(place.seek ?? 0) + 1) };
+    if (isWide && pathname === '/note' && !place.view) router.setParams(params);
+    else router.dismissTo({ pathname: '/', params });
+  };
+  const togglePreview = () =>
+    settings.update({ editorMode: editorMode === 'preview' ? 'edit' : 'preview' });
+  return [
+    { label: t('list.newNote'), icon: 'newNote', keys: 'Mod-Alt-n', run: () => newNote('note') },
+    { label: t('list.newTodo'), icon: 'newTodo', keys: 'Mod-Alt-o', run: () => newNote('todo') },
+    { label: t('daily.openToday'), icon: 'today', keys: 'Mod-Alt-j', run: () => openDay() },
+    { label: t('list.search'), icon: 'search', keys: 'Mod-Shift-f', run: seek },
+    { label: t('keys.preview'), icon: 'preview', keys: 'Mod-e', run: togglePreview },
+    { label: t('keys.sync'), icon: 'sync', keys: 'Mod-s', run: syncNow },
+    fromTemplate,
+  ];
+}
+
+function useNoteCommands(place: Place): Command[] {
+  const [note, actions, pathname] = [
+    useNoteDetails(place.id ?? ''),
+    useNoteActions(),
+    usePathname(),
+  ];
+  if (!note || note.id !== place.id || pathname !== '/note') return [];
+  return actions.menuItems([note], (to) => {
+    if (to === 'elsewhere') goBack(place);
+  });
+}
+
+function usePlaceCommands(): Command[] {
+  const [{ t }, notebooks = [], tags = []] = [useTranslation(), useNotebooks(), useTags()];
+  const toList = (label: string, icon: Command['icon'], to: Place): Command => ({
+    ...{ label, icon },
+    run: () => showList(to),
+  });
+  return [
+    toList(t('places.all'), 'allNotes', {}),
+    ...[...SCREENS, { name: 'settings', icon: 'settings' } as const].map(({ name, icon }) => ({
+      ...{ label: t(`${name}.title`), icon },
+      run: () => router.navigate(`/${name}`),
+    })),
+    toList(t('places.trash'), 'trash', { view: 'trash' }),
+    ...notebooks.map(({ id, path }) => toList(path.join(' / '), 'notebook', { notebook: id })),
+    ...tags.map(({ id, title }) => toList(title, 'tag', { tag: id })),
+  ];
+}

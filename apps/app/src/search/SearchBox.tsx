@@ -1,0 +1,52 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { themedStyles, useTheme } from '../theme/theme';
+import { radius, size, space, type } from '../theme/tokens';
+import { Icon } from '../ui/Icon';
+
+interface Props extends TextInputProps {
+  label: string;
+  ref?: Ref<TextInput>;
+}
+
+/** Its children are buttons at the far end. */
+export function SearchBox({ label, children, ...input }: Props): ReactNode {
+  const [styles, { colors }] = [useStyles(), useTheme()];
+  return (
+    <View style={styles.field}>
+      <Icon name="search" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.muted}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        {...input}
+        style={styles.input}
+      />
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: space.lg,
+    marginBottom: space.sm,
+    paddingStart: space.md,
+    borderRadius: radius.sm,
+    backgroundColor: colors.inset,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.target,
+    fontSize: type.body.fontSize,
+    color: colors.text,
+  },
+}));

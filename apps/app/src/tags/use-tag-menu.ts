@@ -1,0 +1,69 @@
+import type { Tag } from '@shn/core';
+import { useGlobalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useCore } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
+import { useMenu, type MenuItem } from '../dialogs/menu';
+import { usePrompt } from '../dialogs/prompt';
+import { useToast } from '../dialogs/toast';
+import { showList, type Place } from '../shell/places';
+import { groupsOf, useTags } from './queries';
+
+export function useTagMenu(): (tag: Tag) => MenuItem[] {
+  const [{ t }, { tags }, all = []] = [useTranslation(), useCore(), useTags()];
+  const [menu, prompt, toast, attempt] = [useMenu(), usePrompt(), useToast(), useAttempt()];
+  const shownId = useGlobalSearchParams<Place>().tag;
+
+  return ({ id, title, group }) => {
+    /** Keeps the list on the tag, which may have another id now, or have gone. */
+    const follow = (tag?: string) => {
+      if (id === shownId && tag !== id) showList({ tag });
+    };
+    const rename = (name: string) => tags.rename(id, name).then(follow);
+    const ask = (heading: string, submit: (name: string) => Promise<void>, initial?: string) =>
+      prompt({
+        title: heading,
+        label: t('notebooks.name'),
+        action: t('calendar.save'),
+        initial,
+        submit,
+      });
+
+    const merges = all
+      .filter((other) => other.id !== id)
+      .map((other): MenuItem => ({
+        label: other.title,
+        icon: 'tag',
+        run: () => rename(other.title),
+      }));
+    const groups: MenuItem[] = [
+      ...[null, ...groupsOf(all)].map((name) => ({
+        label: name ?? t('tags.noGroup'),
+        isChecked: name === group,
+        run: () => tags.setGroup(id, name),
+      })),
+      {
+        label: t('tags.newGroup'),
+        run: () => ask(t('tags.newGroup'), (name) => tags.setGroup(id, name)),
+      },
+    ];
+    const remove = async () => {
+      const restore = await tags.delete(id);
+      follow();
+      const action = { label: t('common.undo'), onPress: () => attempt(restore) };
+      toast({ message: t('tags.deleted', { title }), action });
+    };
+
+    const merge: MenuItem = {
+      label: t('tags.merge'),
+      icon: 'merge',
+      run: () => menu(t('tags.merge'), merges),
+    };
+    return [
+      { label: t('tags.rename'), icon: 'edit', run: () => ask(t('tags.rename'), rename, title) },
+      { label: t('tags.group'), icon: 'board', run: () => menu(t('tags.group'), groups) },
+      ...(merges.length > 0 ? [merge] : []),
+      { label: t('tags.delete'), icon: 'trash', isDanger: true, run: remove },
+    ];
+  };
+}

@@ -1,0 +1,70 @@
+import type { Locator } from '@playwright/test';
+import type { App } from './support/app';
+import { expect, PHONE, test } from './support/fixtures';
+
+const column = ({ page }: App, name: string) => page.getByRole('group', { name, exact: true });
+const cardsIn = (app: App, name: string) => column(app, name).getByTestId('card');
+
+async function middleOf(locator: Locator): Promise<{ x: number; y: number }> {
+  const { x = 0, y = 0, width = 0, height = 0 } = (await locator.boundingBox()) ?? {};
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+async function answer(app: App, button: string, text: string) {
+  await app.button(button).click();
+  await app.field('Text').fill(text);
+  await app.button('Save').click();
+}
+
+test('a mouse drags a card to another tag, and the menu moves it too', async ({ openDevice }) => {
+  const app = await openDevice();
+  const { mouse } = app.page;
+  await app.useLocally();
+  await app.button('Boards').click();
+  await app.menu('New board', 'Board of a tag group');
+  await app.field('Name').fill('Status');
+  await app.button('Create').click();
+  for (const title of ['Open', 'Shut']) await answer(app, 'Add column', title);
+  for (const title of ['One', 'Two']) await answer(app, 'Add card to Open', title);
+  await answer(app, 'Add card to Shut', 'Three');
+
+  const [from, to] = [await middleOf(app.button('Two')), await middleOf(app.button('Three'))];
+  await mouse.move(from.x, from.y);
+  await mouse.down();
+  await mouse.move(to.x, to.y - 15, { steps: 8 });
+  await mouse.up();
+
+  await expect(cardsIn(app, 'Shut')).toHaveText(['Two', 'Three']);
+  await expect(app.button('Shut, 2 notes')).toBeVisible();
+  await app.page.reload();
+  await app.menu('Move Two', 'Move down');
+  await app.menu('Move One', 'Move to Shut');
+  await expect(cardsIn(app, 'Shut')).toHaveText(['Three', 'Two', 'One']);
+
+  await app.button('Open, 0 notes').click({ button: 'right' });
+  await app.choose('Merge into');
+  await app.choose('Shut');
+  await expect(app.page.getByRole('group')).toHaveCount(1);
+});
+
+test('a finger drags a card past the edge of a Kanban note, which scrolls', async ({ openDevice }) => {
+  const app = await openDevice(PHONE);
+  await app.useLocally();
+  const columns = '## A\n\n- [ ] One\n- [ ] Two\n\n## B\n\n## C\n\n- [ ] Three\n';
+  await app.addNote('Plan', `---\n\nkanban-plugin: board\n\n---\n\n${columns}`);
+  await app.row('Plan').click();
+  const session = await app.page.context().newCDPSession(app.page);
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: { x: number; y: number }[]) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+  await expect(app.button('Move One')).toBeVisible();
+  const grip = await middleOf(app.button('Move One'));
+  await touch('touchStart', grip);
+  for (const x of [310, 340, 370, 385]) await touch('touchMove', { x, y: 400 });
+  await expect(column(app, 'C')).toBeInViewport({ ratio: 0.99 });
+  await touch('touchEnd');
+
+  await expect(cardsIn(app, 'C')).toHaveText(['Three', 'One']);
+  await app.button('Edit as Markdown').click();
+  await expect(app.body).toContainText(/Two.*Three.*One/);
+});
