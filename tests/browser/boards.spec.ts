@@ -47,15 +47,19 @@ test('a mouse drags a card to another tag, and the menu moves it too', async ({ 
   await expect(app.page.getByRole('group')).toHaveCount(1);
 });
 
-test('a finger drags a card past the edge of a Kanban note, which scrolls', async ({ openDevice }) => {
+test('a finger drags a card past the edge of a Kanban note, which scrolls', async ({
+  openDevice,
+}) => {
   const app = await openDevice(PHONE);
   await app.useLocally();
   const columns = '## A\n\n- [ ] One\n- [ ] Two\n\n## B\n\n## C\n\n- [ ] Three\n';
   await app.addNote('Plan', `---\n\nkanban-plugin: board\n\n---\n\n${columns}`);
   await app.row('Plan').click();
   const session = await app.page.context().newCDPSession(app.page);
-  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: { x: number; y: number }[]) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const touch = (
+    type: 'touchStart' | 'touchMove' | 'touchEnd',
+    ...touchPoints: { x: number; y: number }[]
+  ) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
 
   await expect(app.button('Move One')).toBeVisible();
   const grip = await middleOf(app.button('Move One'));

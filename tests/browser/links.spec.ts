@@ -1,6 +1,8 @@
 import { expect, test } from './support/fixtures';
 
-test('a link follows a rename, and shows as a backlink and in the graph', async ({ openDevice }) => {
+test('a link follows a rename, and shows as a backlink and in the graph', async ({
+  openDevice,
+}) => {
   const app = await openDevice();
   const { page } = app;
   await app.useLocally();

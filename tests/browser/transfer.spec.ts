@@ -18,7 +18,9 @@ async function importFrom(app: App, source: RegExp, path: string, picker = 'Choo
 
 const counts = (app: App) => app.page.getByRole('navigation').getByRole('button').allInnerTexts();
 
-test('check 11: the notes of a vault zip appear, and the graph shows the edges', async ({ openDevice }) => {
+test('check 11: the notes of a vault zip appear, and the graph shows the edges', async ({
+  openDevice,
+}) => {
   const app = await openDevice();
   await app.useLocally();
   await app.button('Import from another app').click();

@@ -36,7 +36,9 @@ test('an Obsidian Kanban note is a board, and a move takes only the lines of its
   expect((await board.columns())[0]?.cards[0]).toMatchObject({ noteId: trip, isDone: false });
 
   await move(board, 'Pack Trip', 'Doing');
-  expect(await device.bodyOf(id)).toBe(KANBAN.replace(PACK, '').replace('## Doing\n\n', `$&${PACK}`));
+  expect(await device.bodyOf(id)).toBe(
+    KANBAN.replace(PACK, '').replace('## Doing\n\n', `$&${PACK}`),
+  );
   await move(board, 'Pack Trip', 'Done');
   await move(board, 'Pack Trip', 'To do', 'Same');
   expect(await device.bodyOf(id)).toBe(KANBAN);
@@ -51,7 +53,9 @@ test('cards and columns of a note are added, ticked and reordered', async () => 
   await board.tickCard(first?.cards[0]?.id ?? '', true);
 
   expect(await device.bodyOf(id)).toBe(
-    KANBAN.replace('[ ]', '[x]').replace('## Done', '## Later\n\n- [ ] Two ## lines\n\n$&').replace('\n\n***', '\n***'),
+    KANBAN.replace('[ ]', '[x]')
+      .replace('## Done', '## Later\n\n- [ ] Two ## lines\n\n$&')
+      .replace('\n\n***', '\n***'),
   );
   await expect(move(board, 'Gone', 'Done')).rejects.toMatchObject({ code: 'board-changed' });
 });
@@ -73,7 +77,10 @@ test('on a tag board a move changes the tag, and the order reaches other devices
 
   const expected = ['Open: A,C,Trip,B', 'Shut: ', 'Busy: '];
   expect(await shown(boardOf(laptop))).toEqual(expected);
-  expect((await laptop.detailsOf(noteId)).tags.map(({ title }) => title)).toEqual(['Open', 'travel']);
+  expect((await laptop.detailsOf(noteId)).tags.map(({ title }) => title)).toEqual([
+    'Open',
+    'travel',
+  ]);
 
   const [fromJex, fromMarkdown] = [await Device.local(), await Device.local()];
   await importInto(fromJex, [file('notes.jex', await exportFrom(laptop, 'jex'))]);

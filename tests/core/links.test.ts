@@ -73,5 +73,7 @@ test('the graph: whole, without orphans, filtered, and around one note', async (
   expect(await drawn({ hidesOrphans: true })).toBe('ABCD AB BC CD');
   expect(await drawn({ filter: 'plum' })).toBe('BC BC');
   expect(await drawn({ around })).toBe('ABC AB BC');
-  expect((await device.core.links.graph()).nodes.map(({ group }) => group)).toEqual([0, -1, -1, -1, -1]);
+  expect((await device.core.links.graph()).nodes.map(({ group }) => group)).toEqual([
+    0, -1, -1, -1, -1,
+  ]);
 });

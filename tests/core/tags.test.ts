@@ -14,7 +14,8 @@ test('a merge takes in what another device tagged meanwhile', async () => {
 
   await syncInTurn(phone, laptop, phone);
 
-  for (const device of [phone, laptop]) expect(await listed(device)).toEqual([['Été', 2, 'Seasons']]);
+  for (const device of [phone, laptop])
+    expect(await listed(device)).toEqual([['Été', 2, 'Seasons']]);
 });
 
 test('a tag is renamed, grouped, deleted and brought back', async () => {
@@ -31,5 +32,8 @@ test('a tag is renamed, grouped, deleted and brought back', async () => {
   expect((await device.detailsOf(noteId)).tags).toMatchObject([{ title: 'b' }]);
   await restore();
 
-  expect(await listed(device)).toEqual([['A', 1, 'Über'], ['b', 1, 'Über']]);
+  expect(await listed(device)).toEqual([
+    ['A', 1, 'Über'],
+    ['b', 1, 'Über'],
+  ]);
 });

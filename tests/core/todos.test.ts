@@ -79,6 +79,20 @@ test.each([
   expect(await device.titles()).toEqual([]);
 });
 
+test('a new rule keeps the due time, a new due time keeps the rule, and none ends the series', async () => {
+  vi.stubEnv('TZ', 'UTC');
+  const device = await Device.local();
+  const { todos } = device.core;
+  const id = await device.add('Task', { isTodo: true, dueAt: at('2027-01-10 08:00') });
+
+  await todos.schedule(id, { recurrence: 'FREQ=MONTHLY' });
+  expect(shown(await todos.complete(id))).toBe('2027-02-10 08:00');
+  await todos.schedule(id, { dueAt: at('2027-02-20 09:00') });
+  expect(shown(await todos.complete(id))).toBe('2027-03-20 09:00');
+  await todos.schedule(id, { dueAt: null });
+  expect(await device.detailsOf(id)).toMatchObject({ dueAt: null, recurrence: null });
+});
+
 test('a plain rule is read back as it was chosen', () => {
   const rule = 'FREQ=WEEKLY;INTERVAL=2;BYDAY=MO,TH;UNTIL=20300630';
   const plain = toPlainRule(rule);

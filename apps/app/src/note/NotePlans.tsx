@@ -19,7 +19,12 @@ export function NotePlans({ note }: { note: NoteSummary }): ReactNode {
     time && isPast(time) && !(isTodo && note.todoDone) ? 'danger' : 'muted';
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.plans}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.plans}
+    >
       {dailyDate && <DayNavigation day={dailyDate} />}
       {isTodo && (
         <Chip

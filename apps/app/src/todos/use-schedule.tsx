@@ -26,7 +26,7 @@ export function useSchedule({ id, dueAt, recurrence }: NoteSummary): Pickers {
   const [{ t }, { todos }, pickTime] = [useTranslation(), useCore(), useTimePicker()];
   const [menu, show, prompt] = [useMenu(), useShowDialog(), usePrompt()];
   const rule = recurrence && ruleOf(recurrence);
-  const repeat = (chosen: string | null) => todos.schedule(id, { dueAt, recurrence: chosen });
+  const repeat = (chosen: string | null) => todos.schedule(id, { recurrence: chosen });
   const title = t('repeat.title');
 
   return {
@@ -35,8 +35,7 @@ export function useSchedule({ id, dueAt, recurrence }: NoteSummary): Pickers {
         title: t('todo.dueDate'),
         initial: dueAt,
         removal: !!dueAt && t('todo.removeDue'),
-        save: (time) =>
-          todos.schedule(id, { dueAt: time?.toISOString() ?? null, recurrence: time && rule }),
+        save: (time) => todos.schedule(id, { dueAt: time?.toISOString() ?? null }),
       }),
     pickRepeat: (event) =>
       menu(

@@ -14,13 +14,18 @@ export type Schedule = Pick<NotePayload, 'dueAt' | 'recurrence'>;
 export class Todos {
   constructor(private readonly store: Store) {}
 
-  /** Makes a note a to-do with this schedule. A new date or rule starts a new series. */
-  schedule(id: string, wanted: Schedule): Promise<void> {
+  /**
+   * Changes a to-do's due time or its rule, and keeps the other. Either change starts a new series,
+   * and without a due time there is none.
+   */
+  schedule(id: string, change: Partial<Schedule>): Promise<void> {
     return this.store.write(async (tx) => {
-      const { dueAt, recurrence } = await requireNote(tx, id);
-      const isSame = wanted.dueAt === dueAt && wanted.recurrence === ruleOf(recurrence ?? '');
-      const schedule = isSame ? {} : checkSchedule(wanted, tx.now);
-      await editItems(tx, 'note', [id], (note) => Object.assign(note, schedule, { isTodo: true }));
+      const stored = await requireNote(tx, id);
+      const rule = stored.recurrence && ruleOf(stored.recurrence);
+      const { dueAt = stored.dueAt, recurrence = dueAt && rule } = change;
+      if (dueAt === stored.dueAt && recurrence === rule) return;
+      const schedule = checkSchedule({ dueAt, recurrence }, tx.now);
+      await editItems(tx, 'note', [id], (note) => Object.assign(note, schedule));
     });
   }
 

@@ -64,11 +64,7 @@ export function createGraph(parent: HTMLElement, initial: GraphOptions, host: Gr
   function fit(): void {
     const reach = (axis: 'x' | 'y') =>
       layout.dots.reduce((most, dot) => Math.max(most, Math.abs(dot[axis])), 1);
-    const scale = Math.min(
-      (width * FILLED) / reach('x'),
-      (height * FILLED) / reach('y'),
-      2,
-    );
+    const scale = Math.min((width * FILLED) / reach('x'), (height * FILLED) / reach('y'), 2);
     zooming.transform(
       selection,
       zoomIdentity.translate(width / 2, height / 2).scale(Math.max(scale, 0.02)),

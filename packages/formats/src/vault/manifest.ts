@@ -18,7 +18,9 @@ export const manifestSchema = z.object({
       trashed: z.boolean().optional(),
     }),
   ),
-  tags: z.array(z.object({ title: z.string(), group: z.string().optional(), position: z.number().optional() })),
+  tags: z.array(
+    z.object({ title: z.string(), group: z.string().optional(), position: z.number().optional() }),
+  ),
   /** By path. */
   files: z.record(z.string(), z.object({ name: z.string(), mime: z.string() })),
   /** By note id, the paths of files that the note holds but does not link to. */
