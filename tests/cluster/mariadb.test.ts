@@ -1,8 +1,12 @@
 import { openDatabase } from '@shn/server';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { EMAIL } from '../support/account';
 import { itemWrite, signedInApi } from '../support/api';
+import { serve, shn } from '../support/command';
+import { temporaryFolder } from '../support/folders';
 import { newMariaDatabase } from '../support/mariadb';
+import { Remote } from '../support/remote';
 import { TestServer } from '../support/server';
 
 test('emoji survive a database whose default is latin1, and accents tell accounts apart', async () => {
@@ -35,4 +39,23 @@ test('migrations that were cut short run again, from several replicas at once', 
 
   expect(await interrupted.selectFrom('feed_marks').selectAll().execute()).toEqual([]);
   await Promise.all([interrupted, ...replicas].map((db) => db.destroy()));
+});
+
+test('a SQLite server moves to MariaDB, once, and its devices stay signed in', async () => {
+  const before = await serve();
+  await before.addUser(EMAIL);
+  const remote = await Remote.signIn(before.url);
+  await remote.send('PUT', '/items/a', itemWrite({ content: { body: '🚚'.repeat(500_000) } }));
+  const items = await remote.readAll();
+  await before.stop();
+  const env = { SHN_DATABASE_URL: await newMariaDatabase(), SHN_DATA: before.dataFolder };
+
+  expect((await shn(['admin', 'move-to-mariadb'], { env })).status).toBe(0);
+
+  expect((await shn(['admin', 'move-to-mariadb'], { env })).stderr).toContain(
+    'already has accounts',
+  );
+  const after = await serve(temporaryFolder(), env);
+  expect(await new Remote(after.url, remote.token).readAll()).toEqual(items);
+  await after.stop();
 });

@@ -28,8 +28,10 @@ export class TestServer {
   /** Starts with one account, `EMAIL`. */
   static async start(given: Partial<Context> = {}): Promise<TestServer> {
     const clock = new TestClock();
+    const databaseLocation = given.databaseLocation ?? (await newMariaDatabase()) ?? ':memory:';
     const context = createContext({
-      db: await openDatabase((await newMariaDatabase()) ?? ':memory:'),
+      db: await openDatabase(databaseLocation),
+      databaseLocation,
       filesFolder: join(temporaryFolder(), 'files'),
       now: clock.now,
       passwordCost: 4,
@@ -40,8 +42,8 @@ export class TestServer {
     return server;
   }
 
-  addUser(email: string): Promise<string> {
-    return createUser(this.context, { email, password: PASSWORD });
+  addUser(email: string, isAdmin = false): Promise<string> {
+    return createUser(this.context, { email, password: PASSWORD, isAdmin });
   }
 
   readonly fetch: typeof fetch = async (input, init) => {

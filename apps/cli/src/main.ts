@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import manifest from '../package.json' with { type: 'json' };
+import { addAdminCommands } from './commands/admin';
 import { addAttachCommand } from './commands/attach';
 import { addEncryptionCommands } from './commands/encryption';
 import { addNoteCommands } from './commands/notes';
@@ -20,6 +21,7 @@ const program = new Command('shn')
   .showSuggestionAfterError(false);
 
 addServerCommands(program.commandsGroup('Server:'));
+addAdminCommands(program);
 addSyncCommands(program.commandsGroup('Sync:'));
 addEncryptionCommands(program);
 addNoteCommands(program.commandsGroup('Notes:'));

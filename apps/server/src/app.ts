@@ -6,6 +6,8 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import manifest from '../package.json' with { type: 'json' };
 import { requireSession } from './accounts/authenticate';
 import { signInRoutes, signOutRoutes } from './accounts/routes';
+import { securityRoutes } from './accounts/security-routes';
+import { adminRoutes } from './admin/routes';
 import type { Context } from './context';
 import { encryptionRoutes } from './encryption/routes';
 import { eventRoutes } from './events/routes';
@@ -64,6 +66,8 @@ function api(context: Context) {
     await open.register(async (signedIn) => {
       requireSession(signedIn, context);
       signOutRoutes(signedIn, context);
+      securityRoutes(signedIn, context);
+      await signedIn.register(adminRoutes, context);
       encryptionRoutes(signedIn, context);
       shareRoutes(signedIn, context);
       await signedIn.register(itemRoutes, context);

@@ -5,6 +5,11 @@ const proxySchema = z.union(
   'Expected addresses, ranges such as 10.0.0.0/8, loopback or uniquelocal',
 );
 
+function wholeNumber(min: number, max: number) {
+  const expected = `Expected a whole number from ${min} to ${max}`;
+  return z.coerce.number(expected).int(expected).min(min, expected).max(max, expected);
+}
+
 /** Every variable here has a row in docs/configuration.md. */
 export const configSchema = z.object({
   SHN_PUBLIC_URL: z
@@ -21,6 +26,9 @@ export const configSchema = z.object({
     .regex(/\/\/[^/]+\/[^/?]+(\?|$)/, "Expected the database's name after the host")
     .optional(),
   SHN_REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'Expected redis://host:6379' }).optional(),
+  SHN_BACKUP_DIR: z.string().optional(),
+  SHN_BACKUP_KEEP: wholeNumber(1, 1000).default(7),
+  SHN_NIGHTLY_HOUR: wholeNumber(0, 23).default(2),
   SHN_LOG_LEVEL: z.enum(['error', 'warn', 'info', 'silent']).default('warn'),
   SHN_METRICS_TOKEN: z.string().min(16, 'Expected at least 16 characters').optional(),
 });

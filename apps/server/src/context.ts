@@ -1,3 +1,4 @@
+import { GuessLimiter } from './accounts/guess-limiter';
 import { DEFAULT_PASSWORD_COST } from './accounts/passwords';
 import { SetupCode } from './accounts/setup';
 import { readConfig, type Config } from './config';
@@ -10,11 +11,14 @@ import { createLog, type Log } from './monitoring/log';
 export interface Context {
   config: Config;
   db: Db;
+  /** What `db` was opened from: a file or a URL. */
+  databaseLocation: string;
   filesFolder: string;
   /** Reaches every replica. State that they must share is in `db`, never in memory. */
   bus: Bus;
   changes: ChangeHub;
   setupCode: SetupCode;
+  guesses: GuessLimiter;
   log: Log;
   now: () => Date;
   /** log2 of scrypt's N for passwords set from now on. */
@@ -22,7 +26,7 @@ export interface Context {
 }
 
 export function createContext(
-  given: Pick<Context, 'db' | 'filesFolder'> & Partial<Context>,
+  given: Pick<Context, 'db' | 'databaseLocation' | 'filesFolder'> & Partial<Context>,
 ): Context {
   const bus = given.bus ?? new Bus();
   return {
@@ -30,6 +34,7 @@ export function createContext(
     bus,
     changes: new ChangeHub(bus),
     setupCode: new SetupCode(given.db),
+    guesses: new GuessLimiter(),
     log: createLog('silent'),
     now: () => new Date(),
     passwordCost: DEFAULT_PASSWORD_COST,

@@ -14,12 +14,20 @@ export function sqliteFileIn(dataFolder: string): string {
 export async function openDataFolder(folder: string, config: Config): Promise<Context> {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const log = createLog(config.SHN_LOG_LEVEL);
-  const db = await openDatabase(config.SHN_DATABASE_URL ?? sqliteFileIn(folder));
+  const databaseLocation = config.SHN_DATABASE_URL ?? sqliteFileIn(folder);
+  const db = await openDatabase(databaseLocation);
   try {
     const bus = config.SHN_REDIS_URL
       ? await (await import('./events/redis-bus')).RedisBus.connect(config.SHN_REDIS_URL, log)
       : new Bus();
-    return createContext({ config, db, bus, log, filesFolder: join(folder, 'files') });
+    return createContext({
+      config,
+      db,
+      databaseLocation,
+      bus,
+      log,
+      filesFolder: join(folder, 'files'),
+    });
   } catch (error) {
     await db.destroy();
     throw error;

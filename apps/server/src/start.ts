@@ -5,6 +5,7 @@ import { buildApp, type AppOptions } from './app';
 import type { Config } from './config';
 import { closeContext } from './context';
 import { openDataFolder } from './data-folder';
+import { Worker } from './jobs/worker';
 
 export interface ServerOptions extends AppOptions {
   config: Config;
@@ -18,7 +19,7 @@ export interface RunningServer {
   url: string;
   /** The one-time link that creates the operator's account, while there is none. */
   setupUrl: string | null;
-  /** Finishes the requests under way, and takes no more. */
+  /** Finishes the requests and jobs under way, and takes no more. */
   close(): Promise<void>;
 }
 
@@ -30,14 +31,16 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { config, dataFolder, host, port } = options;
   const context = await openDataFolder(dataFolder, config);
   const app = await buildApp(context, options);
+  const worker = new Worker(context);
   const close = async () => {
-    await drain(app);
+    await Promise.all([drain(app), worker.stop()]);
     await closeContext(context);
   };
   await app.listen({ host, port }).catch(async (error: unknown) => {
     await close();
     throw error;
   });
+  worker.start();
 
   const url = config.SHN_PUBLIC_URL ?? localUrl(host, app.server.address() as AddressInfo);
   const setupCode = (await hasOperator(context.db)) ? null : await context.setupCode.issue();

@@ -7,6 +7,7 @@ export {
 export { findTerms, type SearchTerm } from '@shn/markdown/text';
 export type { Credentials } from './account/account';
 export type { Connection } from './account/connection';
+export type { Operator } from './account/operator';
 export type { Attachment, FileState } from './attachments/attachments';
 export type { FileContent } from './attachments/content';
 export type { NewFile } from './attachments/copy-in';

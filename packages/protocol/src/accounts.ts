@@ -18,10 +18,16 @@ export const newPasswordSchema = z
   .min(min, `A password needs at least ${min} characters`)
   .max(max);
 
+/** A code from an authenticator app, or a recovery code. */
+export const secondStepSchema = z.string().max(40);
+
 export const signInSchema = z.object({
   email: emailSchema,
   password: z.string().min(1).max(max),
+  otp: secondStepSchema.optional(),
   deviceName: z.string().max(100).optional(),
+  /** The session ends after an hour. */
+  isTemporary: z.boolean().optional(),
 });
 export type SignIn = z.infer<typeof signInSchema>;
 

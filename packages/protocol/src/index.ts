@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './admin';
 export * from './content-policy';
 export * from './errors';
 export * from './events';
@@ -7,4 +8,5 @@ export * from './keyring';
 export * from './limits';
 export * from './lineage';
 export * from './resources';
+export * from './security';
 export * from './shares';

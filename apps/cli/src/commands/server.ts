@@ -2,13 +2,15 @@ import { InvalidArgumentError, Option, type Command } from 'commander';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { DATA_HOME } from '../profile';
-import { readSecret } from '../terminal/input';
 import { print } from '../terminal/output';
 
 /** The build puts the web app beside the command, into whose main file this one is bundled. */
 const WEB_FOLDER = fileURLToPath(new URL('web', import.meta.url));
 
-const dataOption = new Option('--data <dir>', "the folder that holds all of the server's state")
+export const dataOption = new Option(
+  '--data <dir>',
+  "the folder that holds all of the server's state",
+)
   .env('SHN_DATA')
   .default(join(DATA_HOME, 'server'));
 
@@ -55,25 +57,5 @@ export function addServerCommands(program: Command): void {
         invitation,
       ];
       print(lines.filter(Boolean).join('\n'));
-    });
-
-  program
-    .command('admin')
-    .description('manage the server, whether or not it is running')
-    .command('add-user <email>')
-    .description('create an account; the password comes from a prompt or SHN_PASSWORD')
-    .option('--admin', 'make it an operator')
-    .addOption(dataOption)
-    .action(async (email: string, { data, admin }: { data: string; admin?: boolean }) => {
-      const { newAccountSchema } = await import('@shn/protocol');
-      const { closeContext, createUser, openDataFolder, readConfig } = await import('@shn/server');
-      const password = await readSecret('SHN_PASSWORD', 'Password for the new account');
-      const account = newAccountSchema.parse({ email, password });
-      const context = await openDataFolder(data, readConfig(process.env));
-      try {
-        print(await createUser(context, { ...account, isAdmin: admin }));
-      } finally {
-        await closeContext(context);
-      }
     });
 }

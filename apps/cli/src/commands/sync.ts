@@ -10,10 +10,11 @@ export function addSyncCommands(program: Command): void {
     .description('connect this profile; the password comes from a prompt or SHN_PASSWORD')
     .action((url: string, email: string) =>
       withProfile(program, async ({ account }) => {
-        await account.signIn({
-          url,
-          email,
-          password: await readSecret('SHN_PASSWORD', 'Password'),
+        const credentials = { url, email, password: await readSecret('SHN_PASSWORD', 'Password') };
+        await account.signIn(credentials).catch(async (error: unknown) => {
+          if (!(await import('@shn/core')).hasCode(error, 'code-required')) throw error;
+          const otp = await readSecret('SHN_CODE', 'Code from your authenticator app');
+          await account.signIn({ ...credentials, otp });
         });
       }),
     );

@@ -8,7 +8,7 @@ export class GuessLimiter {
   #perAccount = new RateLimiterMemory({ points: 10, duration: WINDOW_SECONDS });
   #perAddress = new RateLimiterMemory({ points: 50, duration: WINDOW_SECONDS });
 
-  /** Runs `guess`, which gives null when it was wrong. */
+  /** Runs `guess`, which gives nothing, or false, when it was wrong. */
   async attempt<T>(address: string, email: string, guess: () => Promise<T>): Promise<T> {
     // Charged first and refunded after, so that guesses made at once cannot outrun the count.
     try {
@@ -18,7 +18,7 @@ export class GuessLimiter {
       throw new ApiError('rate-limited', 'Too many sign-in attempts; wait five minutes');
     }
     const result = await guess();
-    if (result !== null) {
+    if (result) {
       await this.#perAddress.reward(address);
       await this.#perAccount.reward(email);
     }

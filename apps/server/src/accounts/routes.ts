@@ -3,22 +3,19 @@ import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import { ApiError } from '../http/api-error';
-import { GuessLimiter } from './guess-limiter';
-import { createSession, revokeSession } from './sessions';
-import { createUser, hasOperator, identifyUser } from './users';
+import { revokeSession } from './sessions';
+import { signIn } from './sign-in';
+import { createUser, hasOperator } from './users';
 
 /** Anyone can send these, so they get no room for more than credentials. */
 const bodyLimit = 16 * 1024;
 
 export function signInRoutes(scope: FastifyInstance, context: Context): void {
   const app = scope.withTypeProvider<ZodTypeProvider>();
-  const limiter = new GuessLimiter();
 
-  app.post('/sessions', { bodyLimit, schema: { body: signInSchema } }, async ({ body, ip }) => {
-    const userId = await limiter.attempt(ip, body.email, () => identifyUser(context, body));
-    if (!userId) throw new ApiError('wrong-credentials', 'Wrong email or password');
-    return createSession(context, userId, body.deviceName);
-  });
+  app.post('/sessions', { bodyLimit, schema: { body: signInSchema } }, ({ body, ip }) =>
+    signIn(context, ip, body),
+  );
 
   app.post('/setup', { bodyLimit, schema: { body: setupSchema } }, async ({ body }, reply) => {
     const userId = await context.setupCode.redeem(body.code, async () =>

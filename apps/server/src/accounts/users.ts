@@ -1,9 +1,12 @@
 import type { NewAccount } from '@shn/protocol';
+import type { Selectable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../context';
-import type { Db } from '../database/schema';
+import type { Db, Tables } from '../database/schema';
 import { ApiError } from '../http/api-error';
 import { hashPassword, verifyPassword } from './passwords';
+
+export type User = Selectable<Tables['users']>;
 
 /** Returns the new user's id. `account` has been through `newAccountSchema`. */
 export async function createUser(
@@ -25,13 +28,13 @@ export async function createUser(
   return user.id;
 }
 
-/** The id of the user with these credentials, or null. */
+/** The user with these credentials, or null. */
 export async function identifyUser(
   { db, passwordCost }: Context,
   { email, password }: NewAccount,
-): Promise<string | null> {
+): Promise<User | null> {
   const user = await findUser(db, email);
-  if (user) return (await verifyPassword(password, user.password_hash)) ? user.id : null;
+  if (user) return (await verifyPassword(password, user.password_hash)) ? user : null;
   // Takes as long as a real check, so that timing does not tell who has an account.
   await hashPassword(password, passwordCost);
   return null;
@@ -42,10 +45,12 @@ export async function hasOperator(db: Db): Promise<boolean> {
   return (await operator.executeTakeFirst()) !== undefined;
 }
 
-function findUser(db: Db, email: string) {
-  return db
-    .selectFrom('users')
-    .select(['id', 'password_hash'])
-    .where('email', '=', email)
-    .executeTakeFirst();
+export async function getUser(db: Db, id: string): Promise<User> {
+  const user = await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!user) throw new ApiError('not-found', 'There is no such account');
+  return user;
+}
+
+export function findUser(db: Db, email: string): Promise<User | undefined> {
+  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }

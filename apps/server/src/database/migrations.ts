@@ -1,4 +1,5 @@
 import type { ColumnDefinitionBuilder, Migration } from 'kysely';
+import { jobsMigration } from './jobs-migration';
 
 const required = (column: ColumnDefinitionBuilder) => column.notNull();
 
@@ -12,6 +13,12 @@ export const MIGRATIONS: Record<string, Migration> = {
         .addColumn('email', 'varchar(254)', (column) => column.notNull().unique())
         .addColumn('password_hash', 'varchar(255)', required)
         .addColumn('is_admin', 'integer', required)
+        .addColumn('is_disabled', 'integer', (column) => column.notNull().defaultTo(0))
+        .addColumn('quota_bytes', 'bigint')
+        .addColumn('file_bytes', 'bigint', (column) => column.notNull().defaultTo(0))
+        .addColumn('totp_secret', 'varchar(32)')
+        .addColumn('totp_step', 'bigint')
+        .addColumn('recovery_hashes', 'text')
         .addColumn('feed_head', 'bigint', required)
         .addColumn('keyring', 'text')
         .addColumn('needs_scrub', 'integer', (column) => column.notNull().defaultTo(0))
@@ -24,8 +31,11 @@ export const MIGRATIONS: Record<string, Migration> = {
         .addColumn('user_id', 'varchar(36)', required)
         .addColumn('token_hash', 'varchar(64)', (column) => column.notNull().unique())
         .addColumn('device_name', 'varchar(100)')
+        .addColumn('last_seen_at', 'varchar(40)', required)
+        .addColumn('expires_at', 'varchar(40)')
         .addColumn('created_at', 'varchar(40)', required)
         .execute();
+      await schema.createIndex('sessions_user').on('sessions').column('user_id').execute();
 
       await schema
         .createTable('setup_codes')
@@ -75,6 +85,8 @@ export const MIGRATIONS: Record<string, Migration> = {
         .execute();
     },
   },
+
+  '002-jobs': jobsMigration,
 
   '003-sharing': {
     async up({ schema }) {

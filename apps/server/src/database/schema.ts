@@ -7,6 +7,15 @@ export interface Tables {
     email: string;
     password_hash: string;
     is_admin: number;
+    is_disabled: Generated<number>;
+    /** Null is no limit. */
+    quota_bytes: number | null;
+    file_bytes: Generated<number>;
+    totp_secret: string | null;
+    /** The time step of the last code that was accepted. */
+    totp_step: number | null;
+    /** JSON: a hash of each unused recovery code. */
+    recovery_hashes: string | null;
     /** The position of the newest entry in this user's change feed. */
     feed_head: number;
     /** JSON. Null if the user has never turned encryption on. */
@@ -20,9 +29,26 @@ export interface Tables {
     user_id: string;
     token_hash: string;
     device_name: string | null;
+    last_seen_at: string;
+    expires_at: string | null;
     created_at: string;
   };
   setup_codes: { hash: string };
+  jobs: {
+    id: string;
+    kind: string;
+    /** JSON. */
+    payload: string;
+    state: 'waiting' | 'running' | 'done' | 'failed';
+    attempts: number;
+    /** When it is due or, while it runs, when its lease ends. */
+    run_at: string;
+    /** When the last attempt ended, and why if it failed. */
+    ended_at: string | null;
+    error: string | null;
+  };
+  /** When each file was first seen to be in no note. */
+  unused_files: { user_id: string; id: string; since: string };
   /** Keyed by owner and id, so that the same notes can be uploaded to two accounts. */
   items: {
     owner_id: string;

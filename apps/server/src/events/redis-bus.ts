@@ -58,7 +58,9 @@ export class RedisBus extends Bus {
     return this.#sender.status === 'ready' && this.#receiver.status === 'ready';
   }
 
-  override close(): Promise<void> {
+  override async close(): Promise<void> {
+    // Waits for what was published last, which matters to a command that exits at once.
+    await this.#sender.quit().catch(() => undefined);
     this.#sender.disconnect();
     this.#receiver.disconnect();
     return super.close();

@@ -9,7 +9,7 @@ import type { Context } from '../context';
 const HELLO_DEADLINE_MS = 10_000;
 
 export function eventRoutes(app: FastifyInstance, context: Context): void {
-  app.get('/events', { websocket: true }, async (socket) => {
+  app.get('/events', { websocket: true }, async (socket, { log }) => {
     const token = await receiveToken(socket);
     const caller = token && (await findCaller(context, token));
     if (socket.readyState !== socket.OPEN) return;
@@ -31,6 +31,11 @@ export function eventRoutes(app: FastifyInstance, context: Context): void {
       answered = false;
       socket.ping();
       send('alive');
+      // `shn admin` signs devices out from another process, which only Redis would tell of.
+      findCaller(context, token).then(
+        (still) => still ?? socket.close(SOCKET_UNAUTHORIZED),
+        (err: unknown) => log.warn({ err }, 'A session could not be checked'),
+      );
     }, HEARTBEAT_MS);
 
     socket.on('close', () => {

@@ -9,6 +9,11 @@ import manifest from '../../package.json' with { type: 'json' };
 const ANSWERS: Record<string, ZodType> = {
   'GET /api/ping': protocol.pingSchema,
   'POST /api/sessions': protocol.sessionSchema,
+  'GET /api/account': protocol.accountSchema,
+  'POST /api/account/totp/offer': protocol.totpOfferSchema,
+  'PUT /api/account/totp': protocol.recoveryCodesSchema,
+  'GET /api/admin/accounts': protocol.accountListSchema,
+  'GET /api/admin/upkeep': protocol.upkeepSchema,
   'GET /api/items/delta': protocol.deltaSchema,
   'POST /api/items/batch': protocol.batchResultSchema,
   'GET /api/items/:id': protocol.itemSchema,

@@ -1,6 +1,7 @@
 import { buildsOn, extendLineage, LIMITS } from '@shn/protocol';
 import type { Batch, BatchResult, Lineage, PushedItem, Roster, WriteResult } from '@shn/protocol';
 import { randomUUID } from 'node:crypto';
+import { requireRoom } from '../accounts/quota';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Db, Tables } from '../database/schema';
@@ -18,7 +19,7 @@ type Current = Pick<
   Tables['items'],
   'revision' | 'lineage' | 'generation' | 'stored_at' | 'key_id' | 'left_share_ids'
 > &
-  Held;
+  Held & { bytes: number };
 
 interface Accepted {
   row: Tables['items'];
@@ -47,6 +48,7 @@ export async function writeItems(
 
     const verdicts = items.map((item) => judge(item, current.get(item.id), userId, storedAt));
     const accepted = verdicts.flatMap((verdict) => verdict.accepted ?? []);
+    await checkQuotas(tx, accepted, current);
     const affectedUsers = await store(tx, userId, accepted);
 
     const head = await readHead(tx, userId);
@@ -87,7 +89,7 @@ async function loadCurrent(tx: Db, userId: string, items: PushedItem[]) {
   const ids = items.map(({ id }) => id);
   const rows = await itemsKnownTo(tx, userId)
     .select(['id', 'items.owner_id', 'type', 'role', 'roster', 'left_share_ids'])
-    .select(['revision', 'lineage', 'generation', 'stored_at', 'key_id'])
+    .select(['revision', 'lineage', 'generation', 'stored_at', 'key_id', 'bytes'])
     .where('item_id', 'in', ids)
     .execute();
   for (const row of rows) {
@@ -157,6 +159,17 @@ function serialise(content: PushedItem['content']): string | null | undefined {
   } catch {
     return undefined;
   }
+}
+
+/** An item counts against its owner. A conversion is free: it must not be left half done. */
+async function checkQuotas(tx: Db, accepted: Accepted[], current: Map<string, Current>) {
+  const growth = new Map<string, number>();
+  for (const { row, bytes } of accepted) {
+    const before = current.get(row.id);
+    if (before?.revision === row.revision) continue;
+    growth.set(row.owner_id, (growth.get(row.owner_id) ?? 0) + bytes - (before?.bytes ?? 0));
+  }
+  for (const [ownerId, bytes] of growth) await requireRoom(tx, ownerId, bytes, 'text');
 }
 
 /** Writes the rows and enters them in the feed of each member. Returns those members. */

@@ -6,7 +6,7 @@ import { ApiError } from '../http/api-error';
 import { UNLOGGED } from './health';
 
 /** Prometheus metrics for whoever holds `token`. No label names a user or an item. */
-export function metricsRoutes(app: FastifyInstance, { bus }: Context, token: string): void {
+export function metricsRoutes(app: FastifyInstance, { bus, db }: Context, token: string): void {
   const register = new Registry();
   const registers = [register];
   collectDefaultMetrics({ register });
@@ -22,6 +22,10 @@ export function metricsRoutes(app: FastifyInstance, { bus }: Context, token: str
     });
   gauge('shn_sockets', 'Open WebSockets', () => app.websocketServer.clients.size);
   gauge('shn_bus_connected', '0 while Redis cannot be reached', () => Number(bus.isConnected()));
+  gauge('shn_jobs_failing', 'Jobs of the last two weeks whose last attempt failed', async () => {
+    const failing = db.selectFrom('jobs').where('error', 'is not', null);
+    return (await failing.select(db.fn.countAll<number>().as('n')).executeTakeFirstOrThrow()).n;
+  });
 
   const durations = new Histogram({
     name: 'shn_request_duration_seconds',

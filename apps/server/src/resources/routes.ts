@@ -8,6 +8,7 @@ import {
 import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod, FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { resolve } from 'node:path';
+import { withinQuota } from '../accounts/quota';
 import type { Context } from '../context';
 import { keysChanged, readActiveKeyId } from '../encryption/keyring';
 import { ApiError } from '../http/api-error';
@@ -59,7 +60,11 @@ const uploadRoute: FastifyPluginCallbackZod<Context> = (app, context, done) => {
     const isPlain = parseResourceId(id).form === 'plain';
     if (isPlain && (await readActiveKeyId(context.db, caller.userId))) throw keysChanged();
     const body = raw.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>;
-    const state = await new FileStore(context.filesFolder, caller.userId).receive(id, query, body);
+    const files = new FileStore(context.filesFolder, caller.userId);
+    const size = query.size ?? Number(headers['content-length'] ?? sizeLimitOf(id));
+    const state = await withinQuota(context, caller.userId, { id, size }, () =>
+      files.receive(id, query, body),
+    );
     // Other devices have the note already, and are waiting for its file.
     if (state.complete) {
       const members = await noteUpload(context.db, caller.userId, parseResourceId(id).fileId);

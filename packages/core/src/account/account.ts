@@ -9,17 +9,23 @@ import { forgetFormerAccount } from '../sharing/withdraw';
 import type { Store } from '../store/store';
 import { countUnsent } from '../sync/outbox';
 import { connection, type Connection } from './connection';
+import { Operator } from './operator';
+import { AccountSecurity } from './security';
 
 export interface Credentials {
   url: string;
   email: string;
   password: string;
+  /** Needed once signing in without it has failed with `code-required`. */
+  otp?: string;
 }
 
 const TOKEN = 'session';
 
 /** Which server this device syncs with. Changing that never touches the notes. */
 export class Account {
+  readonly security = new AccountSecurity(() => this.authorised());
+
   constructor(
     private readonly store: Store,
     private readonly ports: Ports,
@@ -34,11 +40,11 @@ export class Account {
    * Nothing needs resetting for a different server or account: it will not know this device's
    * cursor, and sync then offers it everything.
    */
-  async signIn({ email, password, url: address }: Credentials): Promise<void> {
+  async signIn({ email, password, otp, url: address }: Credentials): Promise<void> {
     const { url } = await this.reach(address);
     const { token, userId } = await new Http(this.ports, url).json('/sessions', sessionSchema, {
       method: 'POST',
-      json: { email, password, deviceName: this.ports.deviceName },
+      json: { email, password, otp, deviceName: this.ports.deviceName },
     });
     await this.ports.secrets.set(TOKEN, JSON.stringify({ url, token }));
     await this.save({ url, email: email.trim(), userId, isExpired: false });
@@ -48,6 +54,25 @@ export class Account {
   async setUpServer({ url, ...setup }: Credentials & Setup): Promise<void> {
     await (await this.reach(url)).send('/setup', { method: 'POST', json: setup });
     await this.signIn({ url, ...setup });
+  }
+
+  /** Manages the server that this device syncs with. Null unless its account is an operator's. */
+  async asOperator(): Promise<Operator | null> {
+    const { isAdmin } = await this.security.summary();
+    return isAdmin ? new Operator(await this.authorised(), false) : null;
+  }
+
+  /** Manages a server for an hour, without connecting this device's notes to it. */
+  async signInAsOperator({ url: address, ...credentials }: Credentials): Promise<Operator> {
+    const anonymous = await this.reach(address);
+    const json = { ...credentials, deviceName: 'Admin console', isTemporary: true };
+    const { token } = await anonymous.json('/sessions', sessionSchema, { method: 'POST', json });
+    const operator = new Operator(new Http(this.ports, anonymous.url, token), true);
+    await operator.upkeep().catch(async (error: unknown) => {
+      await operator.close();
+      throw error;
+    });
+    return operator;
   }
 
   /** Keeps the notes, unless `erase` is set; that is refused while any change is unsent. */

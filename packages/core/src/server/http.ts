@@ -12,6 +12,11 @@ const DOWNLOAD_TIMEOUT_MS = 180_000;
 
 const PASSED_ON: CoreErrorCode[] = [
   'wrong-credentials',
+  'code-required',
+  'wrong-code',
+  'account-disabled',
+  'last-operator',
+  'quota-exceeded',
   'forbidden',
   'not-found',
   'cursor-unknown',

@@ -33,6 +33,12 @@ export const errors = {
   'not-a-notes-server':
     'Something answers at that address, but not a notes server. Check its path.',
   'wrong-credentials': 'Wrong email or password.',
+  'code-required': 'Enter the code from your authenticator app, or a recovery code.',
+  'wrong-code': 'That code is wrong, or has been used. Try the next one.',
+  'account-disabled': 'The server’s operator has disabled this account.',
+  'last-operator': 'This is the only operator. Make another account an operator first.',
+  'quota-exceeded':
+    'Your storage on the server is full. Your notes are safe on this device; ask the operator for more room.',
   'rate-limited': 'Too many attempts. Wait five minutes and try again.',
   unauthorized: 'The server has signed this device out. Your notes are safe here; sign in again.',
   offline: 'Offline – changes saved locally',

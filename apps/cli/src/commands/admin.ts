@@ -1,0 +1,182 @@
+import type { AccountChange, AccountSummary } from '@shn/protocol';
+import type * as Server from '@shn/server';
+import { Argument, type Command } from 'commander';
+import { existsSync } from 'node:fs';
+import { readSecret } from '../terminal/input';
+import { plainLine, print } from '../terminal/output';
+import { dataOption } from './server';
+
+interface Admin {
+  server: typeof Server;
+  context: Server.Context;
+  args: [string, string | undefined];
+  options: { admin?: boolean; json?: boolean; yes?: boolean };
+}
+
+/** Only these may start a server's state. For the rest, a missing one is a mistyped `--data`. */
+const MAY_CREATE = ['add-user', 'restore'];
+
+const SWITCHES: [name: string, description: string, change: AccountChange][] = [
+  ['disable', 'sign an account out and keep it from signing in', { isDisabled: true }],
+  ['enable', 'let a disabled account sign in again', { isDisabled: false }],
+  ['promote', 'make an account an operator', { isAdmin: true }],
+  ['demote', 'make an operator an ordinary account', { isAdmin: false }],
+  ['reset-totp', "turn off an account's two-step sign-in", { hasTotp: false }],
+];
+
+export function addAdminCommands(program: Command): void {
+  const admin = program
+    .command('admin')
+    .description('manage the server, whether or not it is running');
+  const add = (usage: string, description: string, action: (admin: Admin) => Promise<unknown>) => {
+    const command = admin.command(usage).description(description).addOption(dataOption);
+    return command.action(() => run(command, action));
+  };
+
+  add(
+    'add-user <email>',
+    'create an account; the password comes from a prompt or SHN_PASSWORD',
+    addUser,
+  ).option('--admin', 'make it an operator');
+  add('users', 'list accounts and the storage that they use', listUsers).option(
+    '--json',
+    'as JSON',
+  );
+  for (const [name, description, change] of SWITCHES) {
+    add(`${name} <email>`, description, (admin) => changeUser(admin, change));
+  }
+  add('reset-password <email>', 'set a new password, and sign the account out', async (admin) =>
+    changeUser(admin, { password: await readNewPassword() }),
+  );
+  add('quota <email> <size>', 'limit storage to a size such as 5GB, or to none', async (admin) => {
+    const { quotaTextSchema } = await import('@shn/protocol');
+    await changeUser(admin, { quotaBytes: quotaTextSchema.parse(admin.args[1]) });
+  });
+  add('delete-user <email>', 'delete an account with its notes and files', async (admin) => {
+    const { id } = await findAccount(admin);
+    if (!admin.options.yes) throw new Error('This cannot be undone; add --yes to go ahead');
+    await admin.server.deleteAccount(admin.context, id);
+  }).option('--yes', 'go ahead');
+  add('devices <email>', "list an account's signed-in devices", async (admin) => {
+    for (const { id, lastSeenAt, name } of (await findAccount(admin)).devices)
+      printRow(id, lastSeenAt, name);
+  });
+  add('sign-out <email> [device]', 'sign out one device, or all of them', signOut);
+
+  add('jobs', 'show background jobs, their failures, and nightly backups', listJobs).option(
+    '--json',
+    'as JSON',
+  );
+  add('run', 'queue a nightly job for the server to run now', ({ server, context, args: [kind] }) =>
+    server.enqueue(context, { kind }),
+  ).addArgument(new Argument('<job>').choices(['purge-trash', 'purge-files']));
+  add(
+    'backup <file>',
+    'write a consistent copy of the database and files',
+    ({ server, context, args }) => server.writeBackup(context, args[0]),
+  );
+  add('restore <file>', "replace the server's state with a backup", ({ server, context, args }) =>
+    server.restoreBackup(context, args[0]),
+  );
+  add(
+    'move-to-mariadb',
+    'copy the SQLite database to SHN_DATABASE_URL',
+    async ({ server, context }) => {
+      const file = await server.moveToMariaDb(context);
+      print(`Copied. Start the server with SHN_DATABASE_URL set, and then delete ${file}`);
+    },
+  );
+}
+
+async function run(command: Command, action: (admin: Admin) => Promise<unknown>): Promise<void> {
+  const server = await import('@shn/server');
+  const { data, ...options } = command.opts<Admin['options'] & { data: string }>();
+  const config = server.readConfig(process.env);
+  const isThere = existsSync(config.SHN_DATABASE_URL ? data : server.sqliteFileIn(data));
+  if (!isThere && !MAY_CREATE.includes(command.name())) {
+    throw new Error(`There is no server data in ${data}`);
+  }
+  const context = await server.openDataFolder(data, config);
+  try {
+    await action({ server, context, options, args: command.args as Admin['args'] });
+  } finally {
+    await server.closeContext(context);
+  }
+}
+
+async function readNewPassword(): Promise<string> {
+  const { newPasswordSchema } = await import('@shn/protocol');
+  return newPasswordSchema.parse(await readSecret('SHN_PASSWORD', 'New password'));
+}
+
+async function addUser({ server, context, args, options }: Admin): Promise<void> {
+  const email = (await import('@shn/protocol')).emailSchema.parse(args[0]);
+  print(
+    await server.createUser(context, {
+      email,
+      password: await readNewPassword(),
+      isAdmin: options.admin,
+    }),
+  );
+}
+
+async function findAccount({ server, context, args: [email] }: Admin): Promise<AccountSummary> {
+  const user = await server.findUser(context.db, email.trim().toLowerCase());
+  if (!user) throw new Error(`There is no account for ${email}`);
+  return server.summarise(context, user);
+}
+
+async function changeUser(admin: Admin, change: AccountChange): Promise<void> {
+  await admin.server.changeAccount(admin.context, (await findAccount(admin)).id, change);
+}
+
+async function signOut(admin: Admin): Promise<void> {
+  const { id: userId, devices } = await findAccount(admin);
+  const [, wanted] = admin.args;
+  const chosen = devices.filter(({ id }) => !wanted || id === wanted);
+  if (wanted && chosen.length === 0) throw new Error(`That account has no device ${wanted}`);
+  for (const { id } of chosen)
+    await admin.server.revokeSession(admin.context, { userId, sessionId: id });
+}
+
+async function listUsers({ server, context, options }: Admin): Promise<void> {
+  const accounts = await server.listAccounts(context);
+  if (options.json) print(JSON.stringify(accounts));
+  else
+    for (const { email, usedBytes, quotaBytes, isAdmin, isDisabled, hasTotp } of accounts) {
+      const storage = megabytes(usedBytes) + (quotaBytes ? ` of ${megabytes(quotaBytes)}` : '');
+      printRow(
+        email,
+        storage,
+        isAdmin && 'operator',
+        isDisabled && 'disabled',
+        hasTotp && 'two-step',
+      );
+    }
+}
+
+async function listJobs({ server, context, options }: Admin): Promise<void> {
+  const upkeep = await server.readUpkeep(context);
+  if (options.json) {
+    print(JSON.stringify(upkeep));
+    return;
+  }
+  for (const { kind, isRunning, lastDoneAt, nextRunAt, failures } of upkeep.jobs) {
+    printRow(
+      kind,
+      isRunning && 'running',
+      `done ${lastDoneAt ?? 'never'}`,
+      nextRunAt && `next ${nextRunAt}`,
+    );
+    for (const { at, error } of failures) printRow(kind, `failed ${at}`, error);
+  }
+  for (const { name, bytes } of upkeep.backups?.files ?? []) printRow(name, megabytes(bytes));
+}
+
+function megabytes(bytes: number): string {
+  return `${(bytes / 2 ** 20).toFixed(1)} MB`;
+}
+
+function printRow(...cells: (string | false | null)[]): void {
+  print(plainLine(cells.filter(Boolean).join('  ')));
+}

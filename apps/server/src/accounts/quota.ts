@@ -1,0 +1,72 @@
+import { parseResourceId, resourceIdOf } from '@shn/protocol';
+import type { Context } from '../context';
+import type { Db } from '../database/schema';
+import { ApiError } from '../http/api-error';
+import { FileStore } from '../resources/file-store';
+
+/** Text may pass the quota by a tenth, so that an account full of files can write and tidy up. */
+const ALLOWANCE = { file: 1, text: 1.1 };
+
+export async function readItemBytes(db: Db, userId: string): Promise<number> {
+  const { bytes } = await db
+    .selectFrom('memberships')
+    .select(({ fn }) => fn.sum<number | null>('bytes').as('bytes'))
+    .where('user_id', '=', userId)
+    .where('role', '=', 'owner')
+    .executeTakeFirstOrThrow();
+  return bytes ?? 0;
+}
+
+/** Throws unless the account can grow by `bytes`. Shrinking is always allowed. */
+export async function requireRoom(
+  db: Db,
+  userId: string,
+  bytes: number,
+  kind: keyof typeof ALLOWANCE,
+): Promise<void> {
+  if (bytes <= 0) return;
+  const { quota_bytes, file_bytes } = await db
+    .selectFrom('users')
+    .select(['quota_bytes', 'file_bytes'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (quota_bytes === null) return;
+  if (file_bytes + (await readItemBytes(db, userId)) + bytes > quota_bytes * ALLOWANCE[kind]) {
+    throw new ApiError('quota-exceeded', 'This account has used all of its storage');
+  }
+}
+
+/** Runs `upload` if the whole file fits, and adds what arrives to the account's running total. */
+export async function withinQuota<T>(
+  { db, filesFolder }: Context,
+  userId: string,
+  { id, size }: { id: string; size: number },
+  upload: () => Promise<T>,
+): Promise<T> {
+  const files = new FileStore(filesFolder, userId);
+  const { fileId, form } = parseResourceId(id);
+  const before = await files.state(id);
+  // While encryption is turned on or off, a file replaces its other form.
+  const replaced = await files.state(resourceIdOf(fileId, form === 'plain' ? 'sealed' : 'plain'));
+  const isReplacement = replaced.complete && size <= replaced.received * 1.01 + 1024;
+  if (!before.complete && !isReplacement)
+    await requireRoom(db, userId, size - before.received, 'file');
+  try {
+    return await upload();
+  } finally {
+    const arrived = (await files.state(id)).received - before.received;
+    await db
+      .updateTable('users')
+      .set((row) => ({ file_bytes: row('file_bytes', '+', arrived) }))
+      .where('id', '=', userId)
+      .execute();
+  }
+}
+
+/** Sets the running total right, after files were removed. */
+export async function recountFiles({ db, filesFolder }: Context, userId: string): Promise<void> {
+  const files = new FileStore(filesFolder, userId);
+  let file_bytes = 0;
+  for (const id of await files.list()) file_bytes += (await files.state(id)).received;
+  await db.updateTable('users').set({ file_bytes }).where('id', '=', userId).execute();
+}

@@ -1,0 +1,69 @@
+import {
+  accountChangeSchema,
+  accountCreationSchema,
+  dailyJobSchema,
+  idParamsSchema,
+  idSchema,
+} from '@shn/protocol';
+import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import { revokeSession } from '../accounts/sessions';
+import { createUser, getUser } from '../accounts/users';
+import type { Context } from '../context';
+import { ApiError } from '../http/api-error';
+import { enqueue } from '../jobs/queue';
+import { readUpkeep } from '../jobs/status';
+import { dailyJobsOf } from '../jobs/worker';
+import { changeAccount, deleteAccount, listAccounts } from './accounts';
+
+/** For operators. Nothing here reads an item or a file. */
+export const adminRoutes: FastifyPluginCallbackZod<Context> = (app, context, done) => {
+  const params = idParamsSchema;
+
+  app.addHook('onRequest', async ({ caller }) => {
+    if (!(await getUser(context.db, caller.userId)).is_admin) {
+      throw new ApiError('forbidden', 'Only an operator may do this');
+    }
+  });
+
+  app.get('/admin/accounts', ({ caller }) => listAccounts(context, caller));
+
+  app.post(
+    '/admin/accounts',
+    { schema: { body: accountCreationSchema } },
+    async ({ body }, reply) => reply.status(201).send({ userId: await createUser(context, body) }),
+  );
+
+  app.put(
+    '/admin/accounts/:id',
+    { schema: { params, body: accountChangeSchema } },
+    async (request, reply) => {
+      await changeAccount(context, request.params.id, request.body, request.caller);
+      return reply.status(204).send();
+    },
+  );
+
+  app.delete('/admin/accounts/:id', { schema: { params } }, async (request, reply) => {
+    await deleteAccount(context, request.params.id);
+    return reply.status(204).send();
+  });
+
+  app.delete(
+    '/admin/accounts/:id/sessions/:sessionId',
+    { schema: { params: params.extend({ sessionId: idSchema }) } },
+    async ({ params: { id: userId, sessionId } }, reply) => {
+      await revokeSession(context, { userId, sessionId });
+      return reply.status(204).send();
+    },
+  );
+
+  app.get('/admin/upkeep', () => readUpkeep(context));
+
+  app.post('/admin/jobs', { schema: { body: dailyJobSchema } }, async ({ body }, reply) => {
+    if (!dailyJobsOf(context).includes(body.kind)) {
+      throw new ApiError('invalid-request', 'Set SHN_BACKUP_DIR to turn backups on');
+    }
+    await enqueue(context, body);
+    return reply.status(202).send();
+  });
+  done();
+};

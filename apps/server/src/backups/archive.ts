@@ -1,0 +1,90 @@
+import { sql } from 'kysely';
+import { packTar, unpackTar, type TarSource } from 'modern-tar/fs';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { mkdir, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
+import { dirname, join, relative } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { recountFiles } from '../accounts/quota';
+import type { Context } from '../context';
+import { copyDatabase } from '../database/copy';
+import { openDatabase } from '../database/open';
+import { GAP_TOPIC } from '../events/bus';
+
+// A backup is a data folder in a tar file, whichever database it came from.
+const DATABASE = 'server.sqlite';
+const FILES = 'files';
+
+export const SCRATCH_PREFIX = '.shn-unfinished-';
+
+/** Safe while the server runs. `file` appears only when it is whole. */
+export function writeBackup(
+  { databaseLocation, filesFolder }: Context,
+  file: string,
+): Promise<void> {
+  return withScratchIn(dirname(file), async (scratch) => {
+    const [database, archive] = [join(scratch, DATABASE), join(scratch, 'archive')];
+    const copy = await openDatabase(database);
+    await copyDatabase(databaseLocation, copy).finally(() => copy.destroy());
+
+    // Files never change, so those listed now include all that the copied notes had.
+    const files = (await listFiles(filesFolder)).filter((path) => !path.endsWith('.partial'));
+    const sources = files.map((path): TarSource => ({
+      type: 'file',
+      source: join(filesFolder, path),
+      target: join(FILES, path),
+    }));
+    // Last, so that an archive which was cut short cannot pass for a whole one.
+    sources.push({ type: 'file', source: database, target: DATABASE });
+    await pipeline(packTar(sources), createWriteStream(archive, { mode: 0o600, flush: true }));
+    await rename(archive, file);
+  });
+}
+
+/** Checks the whole backup before it changes anything. Files that the backup lacks are kept. */
+export async function restoreBackup(context: Context, file: string): Promise<void> {
+  const { db, bus, filesFolder } = context;
+  await withScratchIn(dirname(filesFolder), async (scratch) => {
+    await unpack(file, scratch).catch((cause: unknown) => {
+      const reason = (cause as Error).message;
+      throw new Error(`${file} is not a whole backup, so nothing was changed (${reason})`, {
+        cause,
+      });
+    });
+    for (const path of await listFiles(join(scratch, FILES))) {
+      await mkdir(dirname(join(filesFolder, path)), { recursive: true, mode: 0o700 });
+      await rename(join(scratch, FILES, path), join(filesFolder, path));
+    }
+    await copyDatabase(join(scratch, DATABASE), db);
+  });
+  for (const { id } of await db.selectFrom('users').select('id').execute()) {
+    await recountFiles(context, id);
+  }
+  bus.publish(GAP_TOPIC, '');
+}
+
+async function unpack(file: string, folder: string): Promise<void> {
+  const filter = ({ type }: { type?: string }) => type === 'file';
+  await pipeline(createReadStream(file), unpackTar(folder, { strict: true, filter, fmode: 0o600 }));
+  const database = join(folder, DATABASE);
+  if (!(await stat(database).catch(() => null))?.size) throw new Error('it holds no database');
+  const db = await openDatabase(database);
+  const { rows } = await sql<{ quick_check: string }>`PRAGMA quick_check`
+    .execute(db)
+    .finally(() => db.destroy());
+  if (rows[0]?.quick_check !== 'ok') throw new Error('its database is damaged');
+}
+
+/** Paths from `folder`, which is made if need be. */
+async function listFiles(folder: string): Promise<string[]> {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
+  return entries
+    .filter((entry) => entry.isFile())
+    .map(({ parentPath, name }) => relative(folder, join(parentPath, name)));
+}
+
+/** Beside the destination, so that what is finished can be renamed into place. */
+async function withScratchIn(folder: string, work: (scratch: string) => Promise<void>) {
+  const scratch = await mkdtemp(join(folder, SCRATCH_PREFIX));
+  await work(scratch).finally(() => rm(scratch, { recursive: true, force: true }));
+}

@@ -1,0 +1,52 @@
+import { LIMITS, parseResourceId } from '@shn/protocol';
+import { recountFiles } from '../accounts/quota';
+import type { Context } from '../context';
+import type { Db } from '../database/schema';
+import { FileStore } from '../resources/file-store';
+import { DAY_MS } from './queue';
+
+/** Removes each file, whole or not, that no note has listed for 30 days. */
+export async function purgeFiles(context: Context): Promise<void> {
+  const { db, now, filesFolder } = context;
+  const cutoff = new Date(now().getTime() - LIMITS.trashDays * DAY_MS).toISOString();
+  const used = await listUsedFiles(db);
+
+  for (const { id: user_id } of await db.selectFrom('users').select('id').execute()) {
+    const files = new FileStore(filesFolder, user_id);
+    const rows = await db
+      .selectFrom('unused_files')
+      .selectAll()
+      .where('user_id', '=', user_id)
+      .execute();
+    const unusedSince = new Map(rows.map(({ id, since }) => [id, since]));
+
+    for (const id of new Set(await files.list())) {
+      if (used.has(parseResourceId(id).fileId)) continue;
+      const since = unusedSince.get(id);
+      if (!since) {
+        const row = { user_id, id, since: now().toISOString() };
+        await db.insertInto('unused_files').ignore().values(row).execute();
+      } else if (since < cutoff) await files.remove(id);
+      else unusedSince.delete(id);
+    }
+    // Those left are gone, or in use again.
+    for (const id of unusedSince.keys()) {
+      await db
+        .deleteFrom('unused_files')
+        .where('user_id', '=', user_id)
+        .where('id', '=', id)
+        .execute();
+    }
+    await recountFiles(context, user_id);
+  }
+}
+
+/** By anyone: a shared note may list a file that another account uploaded. */
+async function listUsedFiles(db: Db): Promise<Set<string>> {
+  const lists = await db
+    .selectFrom('items')
+    .select('file_ids')
+    .where('file_ids', 'is not', null)
+    .execute();
+  return new Set(lists.flatMap(({ file_ids }) => JSON.parse(file_ids ?? '[]') as string[]));
+}

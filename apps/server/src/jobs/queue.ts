@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../context';
+import type { Tables } from '../database/schema';
+import { describeSafely } from '../monitoring/log';
+
+export const DAY_MS = 86_400_000;
+export const JOBS_TOPIC = 'jobs';
+
+/** A job whose worker has been silent for this long is taken to have died with it. */
+const LEASE_MS = 60_000;
+const FIRST_RETRY_MS = 30_000;
+const MAX_ATTEMPTS = 6;
+
+/** Must be safe to repeat: a replica can die between doing the work and recording it. */
+export type JobHandler = (context: Context, payload: unknown) => Promise<void>;
+
+export interface NewJob {
+  kind: string;
+  /** A job with the id of one that the queue has, or lately had, is dropped. */
+  id?: string;
+  runAt?: Date;
+  payload?: unknown;
+}
+
+type Job = Tables['jobs'];
+
+export async function enqueue({ db, bus, now }: Context, job: NewJob): Promise<void> {
+  const { kind, id = randomUUID(), runAt = now(), payload = null } = job;
+  const times = { run_at: runAt.toISOString(), ended_at: null };
+  await db
+    .insertInto('jobs')
+    .ignore()
+    .values({ id, kind, payload: JSON.stringify(payload), state: 'waiting', attempts: 0, ...times })
+    .execute();
+  if (runAt <= now()) bus.publish(JOBS_TOPIC, kind);
+}
+
+/** Runs the job of this kind that has waited longest. False if none is due. */
+export async function runNext(
+  context: Context,
+  kind: string,
+  handler: JobHandler,
+): Promise<boolean> {
+  const { db, now, log } = context;
+  const after = (milliseconds: number) => new Date(now().getTime() + milliseconds).toISOString();
+  const job = await db
+    .selectFrom('jobs')
+    .selectAll()
+    .where('kind', '=', kind)
+    .where('state', 'in', ['waiting', 'running'])
+    .where('run_at', '<=', after(0))
+    .orderBy('run_at')
+    .limit(1)
+    .executeTakeFirst();
+  if (!job) return false;
+
+  // The count of attempts is the claim: of two replicas that raise it, only one finds it unchanged.
+  const attempts = job.attempts + 1;
+  const update = (held: number, change: Partial<Job>) =>
+    db.updateTable('jobs').set(change).where('id', '=', job.id).where('attempts', '=', held);
+  const claim = await update(job.attempts, { state: 'running', attempts, run_at: after(LEASE_MS) })
+    .where('state', '=', job.state)
+    .where('run_at', '=', job.run_at)
+    .executeTakeFirst();
+  if (!claim.numUpdatedRows) return true;
+
+  const renewal = setInterval(() => {
+    update(attempts, { run_at: after(LEASE_MS) })
+      .where('state', '=', 'running')
+      .execute()
+      .catch((err: unknown) => log.warn({ err, kind }, 'A job could not renew its lease'));
+  }, LEASE_MS / 4);
+  let outcome: Partial<Job> = { state: 'done', error: null };
+  try {
+    if (attempts > MAX_ATTEMPTS) throw new Error('The server stopped during the last attempt');
+    await handler(context, JSON.parse(job.payload));
+    log.info({ kind }, 'Job done');
+  } catch (err) {
+    log.error({ err, kind, attempts }, 'Job failed');
+    outcome = {
+      state: attempts < MAX_ATTEMPTS ? 'waiting' : 'failed',
+      run_at: after(FIRST_RETRY_MS * 3 ** (attempts - 1)),
+      error: describeSafely(err),
+    };
+  }
+  clearInterval(renewal);
+  await update(attempts, { ...outcome, ended_at: after(0) }).execute();
+  return true;
+}

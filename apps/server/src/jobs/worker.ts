@@ -1,0 +1,90 @@
+import { DAILY_JOBS, type DailyJob } from '@shn/protocol';
+import { backUpNightly } from '../backups/nightly';
+import type { Context } from '../context';
+import { purgeFiles } from './purge-files';
+import { purgeTrash } from './purge-trash';
+import { DAY_MS, enqueue, JOBS_TOPIC, runNext, type JobHandler } from './queue';
+
+const HANDLERS: Record<string, JobHandler> = {
+  'purge-trash': purgeTrash,
+  'purge-files': purgeFiles,
+  backup: backUpNightly,
+};
+
+const POLL_MS = 5000;
+const KEEP_ENDED_MS = 14 * DAY_MS;
+
+/** Runs due jobs. Every replica has one. Kinds run side by side, so that a backup delays nothing. */
+export class Worker {
+  #running = new Map<string, Promise<void>>();
+  #plannedNight = '';
+  #stopListening?: () => void;
+  #isStopped = false;
+
+  constructor(private readonly context: Context) {}
+
+  start(): void {
+    const wake = () => void this.runDue();
+    const timer = setInterval(wake, POLL_MS);
+    const unsubscribe = this.context.bus.subscribe(JOBS_TOPIC, wake);
+    this.#stopListening = () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+    wake();
+  }
+
+  /** Resolves when the jobs under way have ended. */
+  async stop(): Promise<void> {
+    this.#isStopped = true;
+    this.#stopListening?.();
+    await Promise.all(this.#running.values());
+  }
+
+  async runDue(): Promise<void> {
+    await Promise.all([
+      this.#alone('planning', () => this.#planNight()),
+      ...Object.entries(HANDLERS).map(([kind, handler]) =>
+        this.#alone(kind, async () => {
+          while (!this.#isStopped && (await runNext(this.context, kind, handler)));
+        }),
+      ),
+    ]);
+  }
+
+  #alone(name: string, work: () => Promise<void>): Promise<void> {
+    const run =
+      this.#running.get(name) ??
+      work()
+        .catch((err: unknown) => this.context.log.error({ err }, 'The job queue cannot be reached'))
+        .finally(() => this.#running.delete(name));
+    this.#running.set(name, run);
+    return run;
+  }
+
+  /** The jobs wait in the database, so a server that is off at night runs them when it starts. */
+  async #planNight(): Promise<void> {
+    const { db, now, config } = this.context;
+    const runAt = now();
+    const time = runAt.getTime();
+    if (runAt.setUTCHours(config.SHN_NIGHTLY_HOUR, 0, 0, 0) <= time) {
+      runAt.setUTCDate(runAt.getUTCDate() + 1);
+    }
+    const night = runAt.toISOString().slice(0, 10);
+    if (night === this.#plannedNight) return;
+
+    for (const kind of dailyJobsOf(this.context)) {
+      await enqueue(this.context, { kind, id: `${kind}:${night}`, runAt });
+    }
+    await db
+      .deleteFrom('jobs')
+      .where('state', 'in', ['done', 'failed'])
+      .where('ended_at', '<', new Date(time - KEEP_ENDED_MS).toISOString())
+      .execute();
+    this.#plannedNight = night;
+  }
+}
+
+export function dailyJobsOf({ config }: Context): DailyJob[] {
+  return DAILY_JOBS.filter((kind) => kind !== 'backup' || config.SHN_BACKUP_DIR);
+}
