@@ -1,4 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
+import { BEN, company } from '../sharing/support';
 import { Device, syncInTurn, twoDevicesWithNote, twoEncryptedDevices } from '../support/device';
 import { exportFrom, file, importInto } from '../transfer/support';
 
@@ -73,4 +74,16 @@ test('a template gives an ordinary note its title, text and tags', async () => {
 
   expect(await device.bodyOf(id)).toBe(`# Meeting ${DAY}`);
   expect(await device.detailsOf(id)).toMatchObject({ notebook: null, tags: [{ title: 'work' }] });
+});
+
+test('a shared day is not its reader’s day, and is folded into nothing', async () => {
+  const { owner, ben } = await company('plain');
+  const shared = await writeDay(owner, 'Ours');
+  await owner.core.sharing.share(shared, BEN, 'edit');
+  await syncInTurn(owner, ben);
+
+  const own = await writeDay(ben, 'Private');
+  await syncInTurn(ben, owner);
+
+  expect([await ben.bodyOf(own), await owner.bodyOf(shared)]).toEqual(['Private', 'Ours']);
 });

@@ -48,6 +48,23 @@ test('titles come first, and a result shows the passage or file that matched', a
   expect(await device.core.search.excerpt(filed, 'ticket')).toContain('train_ticket.pdf');
 });
 
+test('the pages of a search hold each note once, scored or not', async () => {
+  const device = await Device.local();
+  for (let n = 0; n < 2100; n++)
+    await device.add(n % 70 ? 'Note' : 'Plum pear', { body: n < 200 ? 'plum pear' : 'plum' });
+
+  for (const text of ['plum', 'pear']) {
+    const scope = { kind: 'search', text } as const;
+    const all = await device.core.notes.list({ scope });
+    expect(all).toHaveLength(await device.core.notes.count(scope));
+    expect(all.findLastIndex(({ title }) => title !== 'Note')).toBe(29);
+    for (const offset of [0, 20, 40])
+      expect(await device.core.notes.list({ scope, offset, limit: 20 })).toEqual(
+        all.slice(offset, offset + 20),
+      );
+  }
+});
+
 test('filters, exclusion and OR', async () => {
   const device = await Device.local();
   await device.add('A', { body: 'apple pie', notebookPath: ['Work', 'Big plans'], tags: ['Été'] });
@@ -59,6 +76,7 @@ test('filters, exclusion and OR', async () => {
     ...{ 'notebook:work': 'A', 'notebook:"big plans"': 'A', 'Notebook:"Work/Big plans"': 'A' },
     ...{ '-notebook:work': 'BC', 'notebook:wor': '', 'tag:ÉTÉ': 'A', 'tag:"to read"': 'B' },
     ...{ 'type:todo': 'BC', 'type:note': 'A', 'done:yes': 'C', 'done:false': 'B' },
+    ...{ 'a -tart': 'A', 'b -tart': '' },
     ...{ 'apple -pie': 'B', '-apple': 'C', '-"apple tart"': 'AC', 'pie OR pear': 'AC' },
     ...{ 'apple pie OR tart': 'AB', 'tag:été OR pear': 'AC', 'pie or pear': '' },
     ...{ 'apple tag:': 'AB', 'apple OR': 'AB', '"apple t': 'B', '"apple t"': '', '***': '' },

@@ -93,6 +93,20 @@ const ACTIONS: Record<string, [weight: number, Action]> = {
     2,
     onNote((id, { core }, { random }) => core.notes.setTodo(id, { todoDone: random.chance(50) })),
   ],
+  writeDaily: [
+    2,
+    async (world, device) => {
+      const id = await device.core.daily.open(`2027-03-0${1 + world.random.below(2)}`);
+      await device.edit(id, `${await device.bodyOf(id)} ${world.newWord()}`);
+    },
+  ],
+  mergeTags: [
+    1,
+    async ({ random }, { core }) => {
+      const tag = random.pick(await core.tags.list());
+      if (tag) await core.tags.rename(tag.id, `tag${random.below(3)}`);
+    },
+  ],
   pin: [1, onNote((id, { core }, { random }) => core.notes.setPinned([id], random.chance(50)))],
   tag: [2, onNote((id, { core }, { random }) => core.tags.add([id], `tag${random.below(3)}`))],
   untag: [

@@ -9,6 +9,7 @@ import { space } from '../theme/tokens';
 import { describeRule } from '../todos/describe-rule';
 import { useSchedule } from '../todos/use-schedule';
 import { Chip } from '../ui/Chip';
+import { isReadOnly } from './is-read-only';
 
 /** What ties a note to a time: its day, due date, recurrence and reminder. */
 export function NotePlans({ note }: { note: NoteSummary }): ReactNode {
@@ -25,12 +26,13 @@ export function NotePlans({ note }: { note: NoteSummary }): ReactNode {
       keyboardShouldPersistTaps="handled"
       style={styles.plans}
     >
-      {dailyDate && <DayNavigation day={dailyDate} />}
+      {dailyDate && note.role === 'owner' && <DayNavigation day={dailyDate} />}
       {isTodo && (
         <Chip
           icon="calendar"
           label={dueAt ? t('note.due', { date: dayAndTime(dueAt) }) : t('todo.dueDate')}
           color={colorOf(dueAt)}
+          disabled={isReadOnly(note)}
           onPress={schedule.pickDue}
         />
       )}
@@ -38,6 +40,7 @@ export function NotePlans({ note }: { note: NoteSummary }): ReactNode {
         <Chip
           icon="repeat"
           label={recurrence ? describeRule(t, recurrence) : t('repeat.title')}
+          disabled={isReadOnly(note)}
           onPress={schedule.pickRepeat}
         />
       )}

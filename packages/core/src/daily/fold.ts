@@ -2,19 +2,24 @@ import sql from 'sql-template-tag';
 import { filingIdOf } from '../model/items';
 import type { NotePayload } from '../model/payloads';
 import { editFilings } from '../notes/filing';
+import { BORROWED_NOTES } from '../sharing/standing';
 import { deleteItems, editItems } from '../store/edit';
 import { loadPayload } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
 
-export const DAILY_NOTES = sql`FROM notes WHERE daily_date IS NOT NULL AND +state = 'live'`;
+/** This user's own: someone else's day may be shared with them. */
+export const DAILY_NOTES = sql`FROM notes
+  WHERE daily_date IS NOT NULL AND +state = 'live' AND id NOT IN ${BORROWED_NOTES}`;
 
 /**
  * Folds the notes of one day into that with the lowest id. The outcome depends on the notes alone,
- * so two devices that both fold them write the same text, and sync sees no conflict.
+ * so two devices that both fold them write the same text, and sync sees no conflict. A note that
+ * has been shared is left apart, since folding would show its readers the other's text.
  */
 export async function foldDailyNotes(tx: Transaction): Promise<void> {
   const days = await tx.column<string>(
-    sql`SELECT json_group_array(id) ${DAILY_NOTES} GROUP BY daily_date HAVING count(*) > 1`,
+    sql`SELECT json_group_array(id) ${DAILY_NOTES}
+      AND id NOT IN (SELECT note_id FROM rosters) GROUP BY daily_date HAVING count(*) > 1`,
   );
   for (const day of days) {
     const [keptId = '', ...others] = (JSON.parse(day) as string[]).sort();

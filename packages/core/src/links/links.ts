@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import { nameKey } from '../model/names';
 import { findByTitle } from '../notes/titles';
 import type { Clock } from '../ports';
+import { BORROWED_NOTES } from '../sharing/standing';
 import { editItems } from '../store/edit';
 import { loadPayload, loadPayloads } from '../store/item-rows';
 import type { Queries } from '../store/sql';
@@ -87,8 +88,10 @@ async function followRename(tx: Transaction, id: string, oldTitle: string): Prom
     return `[${label.replace(/^\\?\|/, '') || oldTitle.trim()}](:/${id})`;
   };
 
+  // In someone else's note, the title means a note of theirs.
   const sources = await tx.column<string>(sql`
-    SELECT id FROM links JOIN notes ON row = note_row WHERE target = ${oldKey} AND kind = 'title'`);
+    SELECT id FROM links JOIN notes ON row = note_row WHERE target = ${oldKey} AND kind = 'title'
+      AND id NOT IN ${BORROWED_NOTES}`);
   await editItems(tx, 'note', sources, (source) => {
     const { body } = source;
     const links = findLinkSpans(body).filter(

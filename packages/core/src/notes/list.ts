@@ -1,5 +1,6 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { matchingNotes, type NoteSource } from '../search/match';
+import { matchingNotes } from '../search/match';
+import { bestMatches } from '../search/ranking';
 import { BORROWED_NOTES, LENT_NOTES } from '../sharing/standing';
 import type { Queries } from '../store/sql';
 import { twinsOf } from '../tags/tags';
@@ -56,24 +57,23 @@ const ORDERS: Record<NoteSort, string> = {
 
 /** One page of a list. It reads no bodies. */
 export async function listNotes(db: Queries, query: NoteQuery, now: Date): Promise<NoteSummary[]> {
-  const { offset = 0, limit = -1 } = query;
-  const { from, order } = await sourceOf(db, query, now);
+  const { scope, sort = 'updated', offset = 0, limit = -1 } = query;
+  if (scope.kind === 'search') {
+    const found = await bestMatches(db, scope.text, limit < 0 ? limit : offset + limit, now);
+    return summariseNotes(db, found.slice(offset));
+  }
+  const order = scope.kind === 'trash' ? 'deleted_at DESC, row DESC' : ORDERS[sort];
   // The page is chosen first, so that only its own rows are described.
   const ids = await db.column<string>(
-    sql`SELECT id ${from} ORDER BY ${order} LIMIT ${limit} OFFSET ${offset}`,
+    sql`SELECT id ${notesIn(scope)} ORDER BY ${raw(order)} LIMIT ${limit} OFFSET ${offset}`,
   );
   return summariseNotes(db, ids);
 }
 
 export async function countNotes(db: Queries, scope: NoteScope, now: Date): Promise<number> {
-  return db.count(sql`SELECT count(*) ${(await sourceOf(db, { scope }, now)).from}`);
-}
-
-async function sourceOf(db: Queries, query: NoteQuery, now: Date): Promise<NoteSource> {
-  const { scope, sort = 'updated' } = query;
-  if (scope.kind === 'search') return matchingNotes(db, scope.text, now);
-  const order = scope.kind === 'trash' ? 'deleted_at DESC, row DESC' : ORDERS[sort];
-  return { from: notesIn(scope), order: raw(order) };
+  const from =
+    scope.kind === 'search' ? (await matchingNotes(db, scope.text, now)).from : notesIn(scope);
+  return db.count(sql`SELECT count(*) ${from}`);
 }
 
 /** In the order of `ids`. */

@@ -6,12 +6,6 @@ import { setOf, type Queries } from '../store/sql';
 import { parsePeriod } from './periods';
 import { parseQuery, type Clause } from './query';
 
-/** The notes of a list: a FROM clause with its conditions, and the order to show them in. */
-export interface NoteSource {
-  from: Sql;
-  order: Sql;
-}
-
 interface Context {
   now: Date;
   notebooks: PlacedNotebook[];
@@ -24,36 +18,46 @@ const TYPES = new Map([
 ]);
 const NOTHING = sql`0`;
 
-/** One word in a title outweighs any number in a body. */
-const RELEVANCE = sql`bm25(search, 1000, 1, 3)`;
+export interface Matches {
+  /** A FROM clause with its conditions. */
+  from: Sql;
+  /** The FTS5 expression in it. Null for a query that only filters. */
+  words: string | null;
+  /** The same, with the words that it requires all in the title. */
+  titleWords: string | null;
+  /** The same notes, narrowed to those that another expression finds. */
+  withWords: (words: string) => Sql;
+}
 
-export async function matchingNotes(db: Queries, typed: string, now: Date): Promise<NoteSource> {
+export async function matchingNotes(db: Queries, typed: string, now: Date): Promise<Matches> {
   const query = parseQuery(typed);
   const needsNotebooks = query.flat().some(({ filter }) => filter === 'notebook');
   const context = { now, notebooks: needsNotebooks ? await loadLiveTree(db) : [] };
-  const isWords = (group: Clause[]) =>
-    group.every(({ filter, isNegated }) => !filter && !isNegated);
+
+  // The index is far quicker at words than SQL is, but it can only exclude from what it has found.
+  const wanted = query.filter((group) => group.every((one) => !one.filter && !one.isNegated));
+  const unwanted = query.filter(
+    ([one, other]) => wanted.length > 0 && one?.isNegated && !one.filter && !other,
+  );
+  const anyOf = (group: Clause[]) => `(${group.map(phraseOf).join(' OR ')})`;
+  const required = wanted.length > 0 ? `(${wanted.map(anyOf).join(' AND ')})` : null;
+  const excluding = (found: string) => [found, ...unwanted.map(anyOf)].join(' NOT ');
+  const [words, titleWords] = required
+    ? [excluding(required), excluding(`title : ${required}`)]
+    : [null, null];
 
   const conditions = query
-    .filter((group) => !isWords(group))
+    .filter((group) => !wanted.includes(group) && !unwanted.includes(group))
     .map((group) => group.map((clause) => conditionOf(clause, context)))
     .map((alternatives) => join(alternatives, ' OR ', '(', ')'));
   const where = join([query.length > 0 ? sql`state = 'live'` : NOTHING, ...conditions], ' AND ');
-  const words = query
-    .filter(isWords)
-    .map((group) => `(${group.map(phraseOf).join(' OR ')})`)
-    .join(' AND ');
-
-  if (!words) {
-    return {
-      from: sql`FROM notes WHERE ${where}`,
-      order: sql`pinned DESC, updated_at DESC, row DESC`,
-    };
-  }
+  const withWords = (expression: string) => sql`
+    FROM search CROSS JOIN notes ON row = search.rowid WHERE search MATCH ${expression} AND ${where}`;
   return {
-    from: sql`FROM search CROSS JOIN notes ON row = search.rowid
-      WHERE search MATCH ${words} AND ${where}`,
-    order: sql`title_key = ${nameKey(typed)} DESC, ${RELEVANCE}, row DESC`,
+    from: words ? withWords(words) : sql`FROM notes WHERE ${where}`,
+    words,
+    titleWords,
+    withWords,
   };
 }
 

@@ -128,7 +128,8 @@ const MIGRATIONS = [
   CREATE INDEX note_files_by_file ON note_files (file_id);
   CREATE VIRTUAL TABLE search USING fts5 (
     title, body, filenames,
-    content = '', contentless_delete = 1, tokenize = 'unicode61 remove_diacritics 2'
+    content = '', contentless_delete = 1, prefix = '1 2',
+    tokenize = 'unicode61 remove_diacritics 2'
   );
   `,
 ];
