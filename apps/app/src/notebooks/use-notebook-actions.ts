@@ -94,7 +94,11 @@ export function useNotebookActions(): NotebookActions {
       label: t('trash.put'),
       icon: 'trash',
       isDanger: true,
-      run: () => trash.put({ notebookIds: [id] }).then(() => showList({})),
+      run() {
+        // First, so that a long move does not pull the user away from wherever they go next.
+        showList({});
+        return trash.put({ notebookIds: [id] });
+      },
     },
   ];
 

@@ -48,5 +48,11 @@ console.error = (...args: unknown[]) => {
   if (!/not wrapped in act|`act` call was not awaited/.test(String(args[0]))) logError(...args);
 };
 
+// The drawer library's own import, which every test file would report at length.
+const logWarning = console.warn;
+console.warn = (...args: unknown[]) => {
+  if (!String(args[0]).startsWith('InteractionManager has been deprecated')) logWarning(...args);
+};
+
 configure({ asyncUtilTimeout: 15_000 });
 beforeEach(resetPhone);
