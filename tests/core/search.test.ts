@@ -3,6 +3,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { Random } from '../simulation/random';
 import { DAY } from '../support/clock';
 import { Device, syncInTurn, twoEncryptedDevices } from '../support/device';
+import { exportFrom, file, importInto } from '../transfer/support';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -140,3 +141,21 @@ test('a saved search reaches other devices, under encryption too', async () => {
   await syncInTurn(laptop, phone);
   expect(await phone.core.search.saved()).toEqual([]);
 });
+
+test.each(['jex', 'markdown'] as const)(
+  'a saved search survives an export as %s',
+  async (format) => {
+    const [old, device] = [await Device.local(), await Device.local()];
+    await old.add('Note', { tags: ['Open'] });
+    await old.core.search.save('Open', 'done:no');
+    const exported = file(
+      format === 'jex' ? 'notes.jex' : 'notes.zip',
+      await exportFrom(old, format),
+    );
+
+    for (let count = 0; count < 2; count++) await importInto(device, [exported]);
+
+    expect(await device.core.search.saved()).toMatchObject([{ title: 'Open', query: 'done:no' }]);
+    expect(await device.core.tags.list()).toMatchObject([{ title: 'Open', noteCount: 1 }]);
+  },
+);

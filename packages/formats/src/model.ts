@@ -55,6 +55,8 @@ export interface PlainTag {
   group?: string | undefined;
   /** Its place among the columns of its group's board. */
   position?: number | undefined;
+  /** Makes it a saved search, which other apps take for a tag that no note has. */
+  query?: string | undefined;
 }
 
 export type NoteHeading = Pick<PlainNote, 'id' | 'title' | 'notebookId' | 'trashed'>;

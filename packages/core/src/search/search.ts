@@ -5,6 +5,7 @@ import { PAYLOAD_VERSION } from '../model/payloads';
 import { deleteItems, editItems } from '../store/edit';
 import { loadPayload } from '../store/item-rows';
 import type { Store } from '../store/store';
+import type { Transaction } from '../store/transaction';
 import { termsOf } from './query';
 
 export interface SavedSearch {
@@ -36,10 +37,7 @@ export class Search {
   }
 
   save(title: string, query: string): Promise<void> {
-    return this.store.write((tx) => {
-      const payload = { v: PAYLOAD_VERSION, title: checkName(title), query: query.trim() } as const;
-      return tx.put([{ id: tx.newId(), type: 'search', payload }]);
-    });
+    return this.store.write((tx) => saveSearch(tx, title, query));
   }
 
   rename(id: string, title: string): Promise<void> {
@@ -51,4 +49,12 @@ export class Search {
   remove(id: string): Promise<void> {
     return this.store.write((tx) => deleteItems(tx, 'search', [id]));
   }
+}
+
+/** Does nothing if the very same one is saved. */
+export async function saveSearch(tx: Transaction, name: string, typed: string): Promise<void> {
+  const [title, query] = [checkName(name), typed.trim()];
+  if (await tx.first(sql`SELECT 1 FROM saved_searches WHERE title = ${title} AND query = ${query}`))
+    return;
+  await tx.put([{ id: tx.newId(), type: 'search', payload: { v: PAYLOAD_VERSION, title, query } }]);
 }

@@ -7,6 +7,7 @@ import { nameKey, shortenTitle } from '../model/names';
 import { payloadSchemas, type NoteFile, type NotePayload } from '../model/payloads';
 import { withUnixLineEnds } from '../model/text';
 import { UNFILED } from '../notes/filing';
+import { saveSearch } from '../search/search';
 import { editItems } from '../store/edit';
 import type { Transaction } from '../store/transaction';
 import { ensureTags } from '../tags/tags';
@@ -96,9 +97,10 @@ export class NoteWriter {
     const [pending, declaredTags] = [this.pending, this.pendingTags];
     [this.pending, this.pendingTags, this.pendingCharacters] = [[], [], 0];
     await this.context.store.write(async (tx) => {
+      for (const { title, query } of declaredTags) if (query) await saveSearch(tx, title, query);
       const tagIdOf = await putTags(
         tx,
-        declaredTags,
+        declaredTags.filter(({ query }) => !query),
         pending.flatMap(({ tags }) => tags),
       );
       const notes = pending.flatMap(({ id, note, filing, tags }): Content[] => [

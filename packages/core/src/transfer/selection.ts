@@ -59,17 +59,25 @@ export async function selectForExport(db: Queries, scope: ExportScope): Promise<
       FROM tags WHERE ${isWanted} GROUP BY key`,
   );
 
+  const searches =
+    scope.kind === 'all'
+      ? await db.all<PlainTag>(sql`SELECT DISTINCT title, query FROM saved_searches`)
+      : [];
+
   const { outward } = await loadIdentities(db);
   const exported = (id: string) => outward.get(id) as string;
   const homeOf = (id: string | null) => (id && notebookIds.has(id) ? exported(id) : undefined);
   return {
     outward,
     unreadable,
-    tags: tags.map(({ title, group, position }) => ({
-      title,
-      group: group ?? undefined,
-      position: position ?? undefined,
-    })),
+    tags: [
+      ...tags.map(({ title, group, position }) => ({
+        title,
+        group: group ?? undefined,
+        position: position ?? undefined,
+      })),
+      ...searches,
+    ],
     notebooks: notebooks.map(({ id, title, parentId, deletedAt }) => ({
       id: exported(id),
       title,

@@ -31,10 +31,10 @@ export async function* jexEntries(library: Library, now: Date): AsyncGenerator<E
   for (const { id, title, parentId = '', trashed } of notebooks) {
     yield item('notebook', title, { id, parent_id: parentId, deleted_time: deletedTime(trashed) });
   }
-  for (const { title, group, position } of library.tags) {
+  for (const { title, group, position, query } of library.tags) {
     yield item('tag', title, {
-      id: tagIdOf(title),
-      application_data: group && printExtras({ group, position }),
+      id: query ? fingerprint('search', title, query) : tagIdOf(title),
+      application_data: (group ?? query) && printExtras({ group, position, query }),
     });
   }
 

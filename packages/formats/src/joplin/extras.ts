@@ -18,6 +18,7 @@ const extrasSchema = z.object({
     /** On a tag. */
     group: optionalText,
     position: z.number().optional(),
+    query: optionalText,
   }),
 });
 export type Extras = z.infer<typeof extrasSchema>['selfHostedNotes'];

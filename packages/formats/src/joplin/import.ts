@@ -48,8 +48,8 @@ export const joplin: Importer = {
       receiver.notebook({ id, title, parentId: parentOf(notebook), trashed: isTrashed(notebook) });
     }
     for (const { title, properties } of all('tag')) {
-      const { group, position } = parseExtras(properties.application_data) ?? {};
-      receiver.tag({ title, group, position });
+      const { group, position, query } = parseExtras(properties.application_data) ?? {};
+      receiver.tag({ title, group, position, query });
     }
     const tagTitles = new Map(all('tag').map(({ properties, title }) => [properties.id, title]));
     const tagLinks = groupBy(all('noteTag'), ({ properties }) => properties.note_id);

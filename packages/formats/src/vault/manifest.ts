@@ -19,7 +19,12 @@ export const manifestSchema = z.object({
     }),
   ),
   tags: z.array(
-    z.object({ title: z.string(), group: z.string().optional(), position: z.number().optional() }),
+    z.object({
+      title: z.string(),
+      group: z.string().optional(),
+      position: z.number().optional(),
+      query: z.string().optional(),
+    }),
   ),
   /** By path. */
   files: z.record(z.string(), z.object({ name: z.string(), mime: z.string() })),
