@@ -1,8 +1,10 @@
 import type { AccountSummary } from '@shn/protocol';
+import { deleteAccount } from '@shn/server';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { TOTP } from 'otpauth';
 import { beforeEach, expect, test } from 'vitest';
+import { CLEO, company, membersOf } from '../sharing/support';
 import { EMAIL, PASSWORD } from '../support/account';
 import { anonymousApi, itemWrite, signedInApi, type Api } from '../support/api';
 import { MINUTE } from '../support/clock';
@@ -187,4 +189,32 @@ test("the console's own session is for operators, lasts an hour, and syncs nothi
     email: EMAIL,
     devices: [{}],
   });
+});
+
+test('a shared note goes on, with its files, when a member or its owner is deleted', async () => {
+  const { server, owner, ben, cleo, noteId } = await company('plain', {
+    ben: 'edit',
+    cleo: 'edit',
+  });
+  const remove = async ({ core }: Device) =>
+    deleteAccount(server.context, (await core.account.security.summary()).id);
+  const fileId = await ben.attach(noteId, Uint8Array.of(7));
+  await ben.core.sync.withFiles();
+
+  await remove(ben);
+  await syncInTurn(owner);
+  await owner.edit(noteId, `Still here ${await owner.bodyOf(noteId)}`);
+  await syncInTurn(owner, cleo);
+
+  expect(await membersOf(owner, noteId)).toEqual([`${CLEO} edit`]);
+  expect((await (await signedInApi(server, CLEO))('GET', `/resources/${fileId}`)).statusCode).toBe(
+    200,
+  );
+
+  await remove(owner);
+  await cleo.edit(noteId, 'Mine now');
+  await syncInTurn(cleo);
+
+  const bodies = (await server.rows()).map(({ content }) => content).join();
+  expect([await cleo.pending(), bodies]).toEqual([0, expect.stringContaining('Mine now')]);
 });

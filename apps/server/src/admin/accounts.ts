@@ -11,6 +11,7 @@ import type { Db } from '../database/schema';
 import { lockUsers, transact } from '../database/transaction';
 import { ApiError } from '../http/api-error';
 import { FileStore } from '../resources/file-store';
+import { leaveShares } from './leave-shares';
 
 /** A row with one of these columns belongs to that account, and goes with it. */
 const OWNING_COLUMNS = ['user_id', 'owner_id'];
@@ -50,6 +51,7 @@ export async function changeAccount(
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
   const { db, filesFolder } = context;
   await changeAccount(context, userId, { isDisabled: true });
+  await leaveShares(context, userId);
   await rm(new FileStore(filesFolder, userId).folder, { recursive: true, force: true });
   const tables = await listTables(db);
   await transact(db, async (tx) => {

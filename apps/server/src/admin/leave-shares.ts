@@ -1,0 +1,40 @@
+import { parseResourceId } from '@shn/protocol';
+import { copyFile, mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { recountFiles } from '../accounts/quota';
+import type { Context } from '../context';
+import { FileStore } from '../resources/file-store';
+import { endUserShare } from '../shares/user-shares';
+
+/** Takes an account out of other people's notes. The files that it added pass to their owners. */
+export async function leaveShares(context: Context, userId: string): Promise<void> {
+  const { db, filesFolder } = context;
+  const shares = db.selectFrom('memberships').select('share_id').where('user_id', '=', userId);
+  for (const { share_id } of await shares.execute()) {
+    if (share_id) await endUserShare(context, { userId, sessionId: 'admin' }, share_id);
+  }
+
+  const lent = await db
+    .selectFrom('file_grants')
+    .select(['owner_id', 'file_id'])
+    .where('holder_id', '=', userId)
+    .where('owner_id', '!=', userId)
+    .execute();
+  const leaving = new FileStore(filesFolder, userId);
+  for (const id of await leaving.list()) {
+    const heirs = lent.filter(({ file_id }) => file_id === parseResourceId(id).fileId);
+    for (const { owner_id } of heirs) {
+      const heir = new FileStore(filesFolder, owner_id);
+      if (!(await leaving.state(id)).complete || (await heir.state(id)).complete) continue;
+      await mkdir(heir.folder, { recursive: true, mode: 0o700 });
+      await copyFile(join(leaving.folder, id), join(heir.folder, id));
+    }
+  }
+  await db
+    .updateTable('file_grants')
+    .set((row) => ({ holder_id: row.ref('owner_id') }))
+    .where('holder_id', '=', userId)
+    .execute();
+  for (const ownerId of new Set(lent.map(({ owner_id }) => owner_id)))
+    await recountFiles(context, ownerId);
+}
