@@ -13,7 +13,7 @@ import type { Form } from '../ui/use-form';
 export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 interface Props {
-  kind: 'connect' | 'setup';
+  kind: 'connect' | 'setup' | 'admin';
   form: Pick<Form<string>, 'error' | 'isBusy' | 'submit'>;
   children: ReactNode;
 }

@@ -1,5 +1,4 @@
 import { hasCode } from '@shn/core';
-import { emailSchema } from '@shn/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection, useCore } from '../core/hooks';
@@ -10,15 +9,15 @@ import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { useForm } from '../ui/use-form';
 import { AccountForm, VERBATIM } from './AccountForm';
+import { checkSignIn, signInFieldAtFault, SignInFields } from './SignInFields';
 import { useEnterApp } from './use-enter-app';
 
 const LEAVES_DEVICE_UNENCRYPTED = /^\s*http:\/\/(?!(localhost|127\.0\.0\.1|\[::1\])([:/]|$))./i;
 
 function fieldAtFault(error: Error) {
-  if (hasCode(error, 'wrong-credentials')) return 'password';
   return hasCode(error, 'invalid-url', 'not-a-notes-server', 'unreachable', 'timeout')
     ? 'url'
-    : 'form';
+    : signInFieldAtFault(error);
 }
 
 export function ConnectScreen(): ReactNode {
@@ -34,11 +33,11 @@ export function ConnectScreen(): ReactNode {
       url: connection?.url ?? host.ownServerUrl ?? '',
       email: connection?.email ?? '',
       password: '',
+      otp: '',
     },
-    validate: ({ url, email, password }) => ({
+    validate: ({ url, ...values }) => ({
       url: !url.trim() && t('errors.invalid-url'),
-      email: !emailSchema.safeParse(email).success && t('account.emailInvalid'),
-      password: !password && t('account.passwordMissing'),
+      ...checkSignIn(t, values),
     }),
     submit: (credentials) => account.signIn(credentials).then(enterApp),
     explain: (error) => ({ [fieldAtFault(error)]: describeError(t, error) }),
@@ -56,20 +55,7 @@ export function ConnectScreen(): ReactNode {
         {...VERBATIM}
         {...form.field('url')}
       />
-      <TextField
-        label={t('account.email')}
-        inputMode="email"
-        autoComplete="username"
-        {...VERBATIM}
-        {...form.field('email')}
-      />
-      <TextField
-        label={t('account.password')}
-        secureTextEntry
-        autoComplete="current-password"
-        {...VERBATIM}
-        {...form.field('password')}
-      />
+      <SignInFields field={form.field} />
       {!!localNotes && !isSameAccount && (
         <Text variant="small" color="muted">
           {t('account.connect.localNotes', { count: localNotes })}

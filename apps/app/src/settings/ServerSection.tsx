@@ -14,6 +14,7 @@ import { Button } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
 import { Text } from '../ui/Text';
 import { IntervalField } from './IntervalField';
+import { LinkRow } from './LinkRow';
 import { Section } from './Section';
 
 const connect = () => router.push('/connect');
@@ -94,6 +95,14 @@ function Connected({ connection }: { connection: Connection }) {
         )}
         <Button label={t('settings.signOut')} onPress={signOut} />
       </Buttons>
+      {!connection.isExpired && (
+        <LinkRow
+          icon="account"
+          label={t('security.title')}
+          detail={t('security.settingsDetail')}
+          to="/account"
+        />
+      )}
       <IntervalField />
     </>
   );

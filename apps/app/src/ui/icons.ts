@@ -1,4 +1,6 @@
 // Named for what they mean here, and imported one by one: Metro would bundle the whole set.
+export { default as account } from 'lucide-react-native/icons/user';
+export { default as accountDisabled } from 'lucide-react-native/icons/user-x';
 export { default as add } from 'lucide-react-native/icons/plus';
 export { default as alert } from 'lucide-react-native/icons/triangle-alert';
 export { default as allNotes } from 'lucide-react-native/icons/files';
@@ -50,6 +52,7 @@ export { default as noteLink } from 'lucide-react-native/icons/file-symlink';
 export { default as notebook } from 'lucide-react-native/icons/folder';
 export { default as numberedList } from 'lucide-react-native/icons/list-ordered';
 export { default as offline } from 'lucide-react-native/icons/cloud-off';
+export { default as operator } from 'lucide-react-native/icons/shield-check';
 export { default as outdent } from 'lucide-react-native/icons/list-indent-decrease';
 export { default as outline } from 'lucide-react-native/icons/table-of-contents';
 export { default as pdf } from 'lucide-react-native/icons/file-down';

@@ -16,10 +16,6 @@ export class Operator {
     readonly isTemporary: boolean,
   ) {}
 
-  get url(): string {
-    return this.server.url;
-  }
-
   accounts(): Promise<AccountSummary[]> {
     return this.server.json('/admin/accounts', accountListSchema);
   }

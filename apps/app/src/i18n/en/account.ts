@@ -24,6 +24,11 @@ export const account = {
     localNotes_other: 'The {{count, number}} notes on this device will be added to that account.',
     submit: 'Sign in',
   },
+  admin: {
+    title: 'Admin console',
+    intro: 'Sign in as an operator. No notes are brought to this device.',
+    submit: 'Sign in',
+  },
   setup: {
     title: 'Set up your server',
     intro: 'Create the first account. It will be the operator’s, and this link then stops working.',

@@ -8,6 +8,7 @@ export * from './graph';
 export * from './keys';
 export * from './notes';
 export * from './planning';
+export * from './server';
 export * from './settings';
 export * from './sharing';
 export * from './sync';

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCore } from '../core/hooks';
+import { useToast } from '../dialogs/toast';
+import { LinkRow } from '../settings/LinkRow';
+import { Section } from '../settings/Section';
+import { BackButton } from '../shell/BackButton';
+import { size } from '../theme/tokens';
+import { Bar } from '../ui/Bar';
+import { Button } from '../ui/Button';
+import { Column } from '../ui/Column';
+import { Pane } from '../ui/Pane';
+import { Text } from '../ui/Text';
+import { Devices } from './Devices';
+import { Fact } from './Fact';
+import { currentPasswordField, newPasswordFields } from './fields';
+import { Storage } from './Storage';
+import { TwoStep } from './TwoStep';
+import { useAsk } from './use-ask';
+import { ReadState, useServerData } from './use-server-data';
+
+export function AccountScreen(): ReactNode {
+  const [{ t }, { security }, ask, toast] = [
+    useTranslation(),
+    useCore().account,
+    useAsk(),
+    useToast(),
+  ];
+  const query = useServerData('account', () => security.summary());
+  const account = query.data;
+
+  const changePassword = () =>
+    void ask({
+      title: t('security.changePassword'),
+      action: t('security.changePassword'),
+      intro: <Text color="muted">{t('security.passwordEffect')}</Text>,
+      fields: { password: currentPasswordField(t), ...newPasswordFields(t) },
+      async submit({ password, newPassword }) {
+        await security.changePassword(password, newPassword);
+        toast({ message: t('security.passwordChanged') });
+      },
+    });
+
+  return (
+    <Pane>
+      <Bar title={t('security.title')} leading={<BackButton />} />
+      <Column width={size.settings}>
+        <ReadState query={query} />
+        {account && (
+          <>
+            <Section title={t('security.signingIn')}>
+              <Fact label={account.email}>
+                <Button label={t('security.changePassword')} onPress={changePassword} />
+              </Fact>
+              <TwoStep account={account} />
+            </Section>
+            <Devices devices={account.devices} signOut={(id) => security.signOutDevice(id)} />
+            <Storage account={account} />
+            {account.isAdmin && (
+              <LinkRow
+                icon="server"
+                label={t('admin.title')}
+                detail={t('admin.settingsDetail')}
+                to="/admin"
+              />
+            )}
+          </>
+        )}
+      </Column>
+    </Pane>
+  );
+}

@@ -1,0 +1,53 @@
+import type { SignedInDevice } from '@shn/protocol';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../core/use-attempt';
+import { useToast } from '../dialogs/toast';
+import { shortDate } from '../i18n/dates';
+import { Section } from '../settings/Section';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { Fact } from './Fact';
+import { useRefresh } from './use-server-data';
+
+interface Props {
+  devices: SignedInDevice[];
+  signOut: (id: string) => Promise<void>;
+}
+
+export function Devices({ devices, signOut }: Props): ReactNode {
+  const [{ t }, attempt, toast, refresh] = [
+    useTranslation(),
+    useAttempt(),
+    useToast(),
+    useRefresh(),
+  ];
+  return (
+    <Section title={t('security.devices')}>
+      {devices.length === 0 && <Text color="muted">{t('security.noDevices')}</Text>}
+      {devices.map(({ id, isCurrent, lastSeenAt, signedInAt, ...device }) => {
+        const name = device.name ?? t('security.unnamedDevice');
+        const times = { seen: shortDate(lastSeenAt), signedIn: shortDate(signedInAt) };
+        const end = async () => {
+          await signOut(id).then(refresh);
+          toast({ message: t('security.deviceSignedOut', { name }) });
+        };
+        return (
+          <Fact
+            key={id}
+            label={name}
+            detail={isCurrent ? t('security.thisDevice') : t('security.deviceTimes', times)}
+          >
+            {!isCurrent && (
+              <IconButton
+                icon="signOut"
+                label={t('security.signOutDevice', { name })}
+                onPress={() => attempt(end)}
+              />
+            )}
+          </Fact>
+        );
+      })}
+    </Section>
+  );
+}

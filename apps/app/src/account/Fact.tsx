@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '../theme/tokens';
+import { Text } from '../ui/Text';
+
+/** A line that only informs. Its children are what can be done about it. */
+export function Fact({
+  label,
+  detail,
+  children,
+}: {
+  label: string;
+  detail?: string;
+  children?: ReactNode;
+}): ReactNode {
+  return (
+    <View style={styles.fact}>
+      <View style={styles.text}>
+        <Text>{label}</Text>
+        {!!detail && (
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.target },
+  text: { flex: 1 },
+});

@@ -1,0 +1,123 @@
+import type { Operator } from '@shn/core';
+import { quotaTextSchema, type AccountChange, type AccountSummary } from '@shn/protocol';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Devices } from '../account/Devices';
+import { newPasswordFields } from '../account/fields';
+import { Storage } from '../account/Storage';
+import { useAsk } from '../account/use-ask';
+import { useRefresh } from '../account/use-server-data';
+import { useAttempt } from '../core/use-attempt';
+import { useConfirm } from '../dialogs/confirm';
+import { useToast } from '../dialogs/toast';
+import { Section } from '../settings/Section';
+import { size, space } from '../theme/tokens';
+import { Bar } from '../ui/Bar';
+import { Button } from '../ui/Button';
+import { Buttons } from '../ui/Buttons';
+import { Column } from '../ui/Column';
+import { IconButton } from '../ui/IconButton';
+import { Pane } from '../ui/Pane';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { useBackButton } from '../ui/use-back-button';
+
+interface Props {
+  operator: Operator;
+  account: AccountSummary;
+  onClose: () => void;
+}
+
+const asTyped = (bytes: number) =>
+  bytes % 2 ** 30 === 0 ? `${bytes / 2 ** 30} GB` : `${Math.ceil(bytes / 2 ** 20)} MB`;
+
+export function AccountDetails({ operator, account, onClose }: Props): ReactNode {
+  const [{ t }, ask, confirm, toast] = [useTranslation(), useAsk(), useConfirm(), useToast()];
+  const [attempt, refresh] = [useAttempt(), useRefresh()];
+  const { id, email, isAdmin, isDisabled, hasTotp, quotaBytes } = account;
+  useBackButton(true, onClose);
+  const changeTo = (change: AccountChange) => () =>
+    attempt(() => operator.changeAccount(id, change).then(refresh));
+
+  const setQuota = () =>
+    void ask({
+      title: t('admin.setQuota'),
+      action: t('admin.save'),
+      fields: {
+        quota: {
+          label: t('admin.quota'),
+          hint: t('admin.quotaHint'),
+          initial: quotaBytes ? asTyped(quotaBytes) : '',
+          selectTextOnFocus: true,
+          autoFocus: true,
+          check: (text) => !quotaTextSchema.safeParse(text).success && t('admin.quotaHint'),
+        },
+      },
+      submit: ({ quota }) =>
+        operator.changeAccount(id, { quotaBytes: quotaTextSchema.parse(quota) }),
+    });
+  const resetPassword = () =>
+    void ask({
+      title: t('admin.resetPassword'),
+      action: t('admin.save'),
+      intro: <Text color="muted">{t('admin.resetEffect')}</Text>,
+      fields: newPasswordFields(t),
+      async submit({ newPassword }) {
+        await operator.changeAccount(id, { password: newPassword });
+        toast({ message: t('security.passwordChanged') });
+      },
+    });
+  const remove = async () => {
+    const title = t('admin.deleteTitle', { email });
+    if (await confirm({ title, message: t('admin.deleteMessage'), action: t('admin.delete') })) {
+      await operator.deleteAccount(id).then(refresh);
+    }
+  };
+
+  return (
+    <Pane>
+      <Bar
+        title={email}
+        leading={<IconButton icon="back" label={t('common.back')} onPress={onClose} />}
+      />
+      <Column width={size.settings}>
+        <Storage account={account}>
+          <Buttons>
+            <Button label={t('admin.setQuota')} onPress={setQuota} />
+          </Buttons>
+        </Storage>
+        <Devices
+          devices={account.devices}
+          signOut={(device) => operator.signOutDevice(id, device)}
+        />
+        <Section title={t('admin.access')}>
+          <View style={styles.rows}>
+            <Row icon="lock" label={t('admin.resetPassword')} onPress={resetPassword} />
+            {hasTotp && (
+              <Row
+                icon="device"
+                label={t('admin.resetTotp')}
+                onPress={changeTo({ hasTotp: false })}
+              />
+            )}
+            <Row
+              icon="operator"
+              label={t(isAdmin ? 'admin.demote' : 'admin.promote')}
+              onPress={changeTo({ isAdmin: !isAdmin })}
+            />
+            <Row
+              icon={isDisabled ? 'account' : 'accountDisabled'}
+              label={t(isDisabled ? 'admin.enable' : 'admin.disable')}
+              detail={isDisabled ? undefined : t('admin.disableDetail')}
+              onPress={changeTo({ isDisabled: !isDisabled })}
+            />
+            <Row isDanger icon="trash" label={t('admin.delete')} onPress={() => attempt(remove)} />
+          </View>
+        </Section>
+      </Column>
+    </Pane>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { marginHorizontal: -space.md } });

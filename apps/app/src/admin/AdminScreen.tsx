@@ -1,0 +1,49 @@
+import { hasCode, type Operator } from '@shn/core';
+import { Redirect } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountForm } from '../account/AccountForm';
+import { checkSignIn, signInFieldAtFault, SignInFields } from '../account/SignInFields';
+import { useServerData } from '../account/use-server-data';
+import { useConnection, useCore } from '../core/hooks';
+import { describeError } from '../i18n/describe-error';
+import { host } from '../platform/host';
+import { Pane } from '../ui/Pane';
+import { useForm } from '../ui/use-form';
+import { Console } from './Console';
+
+/** Uses the device's own session if that is an operator's, and otherwise asks for one. */
+export function AdminScreen(): ReactNode {
+  const [{ account }, connection] = [useCore(), useConnection()];
+  const own = useServerData('operator', () => account.asOperator().catch(() => null));
+  const [signedIn, setSignedIn] = useState<Operator | null>(null);
+  const [operator, url] = [signedIn ?? own.data, connection?.url ?? host.ownServerUrl];
+
+  if (!url) return <Redirect href="/connect" />;
+  if (own.isPending) return <Pane>{null}</Pane>;
+  if (!operator) return <SignIn url={url} onSignedIn={setSignedIn} />;
+  const end = () => {
+    setSignedIn(null);
+    void own.refetch();
+  };
+  return <Console operator={operator} onEnded={end} />;
+}
+
+function SignIn({ url, onSignedIn }: { url: string; onSignedIn: (operator: Operator) => void }) {
+  const [{ t }, { account }] = [useTranslation(), useCore()];
+  const form = useForm({
+    initial: { email: '', password: '', otp: '' },
+    validate: (values) => checkSignIn(t, values),
+    submit: (values) => account.signInAsOperator({ url, ...values }).then(onSignedIn),
+    explain: (error) => ({
+      [signInFieldAtFault(error)]: hasCode(error, 'forbidden')
+        ? t('admin.notOperator')
+        : describeError(t, error),
+    }),
+  });
+  return (
+    <AccountForm kind="admin" form={form}>
+      <SignInFields field={form.field} />
+    </AccountForm>
+  );
+}

@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+import { TOTP } from 'otpauth';
+import { EMAIL, PASSWORD } from '../support/account';
+import { serve, shn } from '../support/command';
+import { temporaryFolder } from '../support/folders';
+import { Remote } from '../support/remote';
+import { expect, PHONE, test as base } from './support/fixtures';
+
+const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  async server({}, provide) {
+    const server = await serve(temporaryFolder(), { SHN_BACKUP_DIR: temporaryFolder() });
+    await shn(['admin', 'add-user', EMAIL, '--admin', '--data', server.dataFolder]);
+    await provide(server);
+    await server.stop();
+  },
+});
+
+const press = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).last().click();
+
+async function submit(page: Page, action: string, fields: Record<string, string>) {
+  for (const [label, text] of Object.entries(fields)) {
+    await page.getByLabel(label, { exact: true }).last().fill(text);
+  }
+  await press(page, action);
+}
+
+test('an operator manages an account and makes a backup, without setting up any notes', async ({
+  server,
+  openDevice,
+}) => {
+  const { page } = await openDevice();
+  await page.goto(`${server.url}/admin`);
+  await submit(page, 'Sign in', { Email: EMAIL, Password: PASSWORD });
+
+  await press(page, 'Add account');
+  await submit(page, 'Create', {
+    Email: EMAIL,
+    'New password': PASSWORD,
+    'Repeat password': PASSWORD,
+  });
+  await expect(page.getByText('There is already an account')).toBeVisible();
+  await submit(page, 'Create', { Email: 'guest@home' });
+  await expect(page.getByText('2 accounts')).toBeVisible();
+  const guest = await Remote.signIn(server.url, 'guest@home');
+
+  await press(page, /guest@home/);
+  await press(page, 'Set quota');
+  await submit(page, 'Save', { Quota: '2 GB' });
+  await expect(page.getByText('0 KB of 2 GB used')).toBeVisible();
+  await press(page, /Disable account/);
+  await expect(page.getByText('No device is signed in.')).toBeVisible();
+  expect((await guest.send('GET', '/account')).status).toBe(401);
+  await press(page, 'Delete account');
+  await expect(page.getByText('Delete guest@home?')).toBeVisible();
+  await press(page, 'Delete account');
+  await expect(page.getByText('1 account ·')).toBeVisible();
+
+  await page.getByText('Backups', { exact: true }).click();
+  await press(page, 'Back up now');
+  await expect(page.getByText(/^notes-.*\.tar$/)).toBeVisible();
+  await page.getByText('Jobs', { exact: true }).click();
+  await expect(page.getByText(/Last done/)).toBeVisible();
+
+  await press(page, 'Sign out');
+  await expect(page.getByText('Sign in as an operator.')).toBeVisible();
+});
+
+test('a user changes their password and turns on two-step sign-in, which a new device then needs', async ({
+  server,
+  openDevice,
+}) => {
+  const phone = await openDevice(PHONE);
+  const { page } = phone;
+  await phone.connect();
+  await phone.inSidebar('Settings');
+  await press(page, /^Account/);
+  const renewed = 'a better password';
+
+  await press(page, 'Change password');
+  await submit(page, 'Change password', {
+    'Current password': PASSWORD,
+    'New password': renewed,
+    'Repeat password': renewed,
+  });
+  await expect(page.getByText('Password changed')).toBeVisible();
+  await press(page, 'Turn on');
+  const secret = (await page.getByTestId('totp-key').innerText()).replaceAll(' ', '');
+  await submit(page, 'Turn on', {
+    Code: new TOTP({ secret }).generate(),
+    'Current password': renewed,
+  });
+  const [recoveryCode = ''] = (await page.getByTestId('recovery-codes').innerText()).split('\n');
+
+  const laptop = (await openDevice()).page;
+  await laptop.goto(`${server.url}/connect`);
+  await submit(laptop, 'Sign in', { Email: EMAIL, Password: renewed });
+  await submit(laptop, 'Sign in', { Code: recoveryCode });
+  await expect(laptop.getByText('Synced').first()).toBeVisible();
+});
