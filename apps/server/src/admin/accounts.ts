@@ -11,7 +11,7 @@ import type { Db } from '../database/schema';
 import { lockUsers, transact } from '../database/transaction';
 import { ApiError } from '../http/api-error';
 import { FileStore } from '../resources/file-store';
-import { leaveShares } from './leave-shares';
+import { dismissGuests, leaveShares } from './leave-shares';
 
 /** A row with one of these columns belongs to that account, and goes with it. */
 const OWNING_COLUMNS = ['user_id', 'owner_id'];
@@ -52,6 +52,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
   const { db, filesFolder } = context;
   await changeAccount(context, userId, { isDisabled: true });
   await leaveShares(context, userId);
+  await dismissGuests(context, userId);
   await rm(new FileStore(filesFolder, userId).folder, { recursive: true, force: true });
   const tables = await listTables(db);
   await transact(db, async (tx) => {

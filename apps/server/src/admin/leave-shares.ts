@@ -1,9 +1,12 @@
 import { parseResourceId } from '@shn/protocol';
+import { randomUUID } from 'node:crypto';
 import { copyFile, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { recountFiles } from '../accounts/quota';
 import type { Context } from '../context';
+import { lockUsers, transact } from '../database/transaction';
 import { FileStore } from '../resources/file-store';
+import { tellMembers } from '../shares/members';
 import { endUserShare } from '../shares/user-shares';
 
 /** Takes an account out of other people's notes. The files that it added pass to their owners. */
@@ -37,4 +40,42 @@ export async function leaveShares(context: Context, userId: string): Promise<voi
     .execute();
   for (const ownerId of new Set(lent.map(({ owner_id }) => owner_id)))
     await recountFiles(context, ownerId);
+}
+
+/**
+ * Revokes everyone from an account's own notes. Their feeds tell them through an empty row for each
+ * note, which belongs to nobody and so outlives the account.
+ */
+export async function dismissGuests({ db, changes }: Context, userId: string): Promise<void> {
+  const told = await transact(db, async (tx) => {
+    await lockUsers(tx, [userId]);
+    const shared = await tx
+      .selectFrom('items')
+      .select(['id', 'owner_id'])
+      .where('owner_id', '=', userId)
+      .where('roster', 'is not', null)
+      .execute();
+    const nobodyLeft = { roster: JSON.stringify({ members: [] }), left_share_ids: null };
+    const users = await tellMembers(
+      tx,
+      shared.map((note) => ({ row: { ...note, ...nobodyLeft }, bytes: 0 })),
+    );
+
+    const owner_id = randomUUID();
+    const emptied = { deleted: 1, content: null, cipher_text: null, file_ids: null, roster: null };
+    await tx
+      .updateTable('items')
+      .set({ ...emptied, owner_id })
+      .where('owner_id', '=', userId)
+      .where('roster', 'is not', null)
+      .execute();
+    await tx
+      .updateTable('memberships')
+      .set({ owner_id })
+      .where('owner_id', '=', userId)
+      .where('role', '=', 'revoked')
+      .execute();
+    return users;
+  });
+  changes.announceChange(told, { userId, sessionId: 'admin' });
 }
