@@ -1,20 +1,13 @@
 import type { Page } from '@playwright/test';
 import { TOTP } from 'otpauth';
 import { EMAIL, PASSWORD } from '../support/account';
-import { serve, shn } from '../support/command';
+import { shn } from '../support/command';
 import { temporaryFolder } from '../support/folders';
 import { Remote } from '../support/remote';
-import { expect, PHONE, test as base } from './support/fixtures';
+import { expect, PHONE, test } from './support/fixtures';
 
-const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  async server({}, provide) {
-    const server = await serve(temporaryFolder(), { SHN_BACKUP_DIR: temporaryFolder() });
-    await shn(['admin', 'add-user', EMAIL, '--admin', '--data', server.dataFolder]);
-    await provide(server);
-    await server.stop();
-  },
-});
+test.use({ serverSettings: { SHN_BACKUP_DIR: temporaryFolder() } });
+test.beforeEach(({ server }) => shn(['admin', 'promote', EMAIL, '--data', server.dataFolder]));
 
 const press = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).last().click();

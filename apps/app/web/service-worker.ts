@@ -1,5 +1,7 @@
 // Keeps the whole app on the device, so that it starts offline. Notes never pass through here.
 
+import { pushed } from '../src/i18n/en/server';
+
 declare const self: ServiceWorkerGlobalScope;
 /** Filled in by the build: every file of the app, and a hash of them all. */
 declare const BUILD: { files: string[]; hash: string };
@@ -30,10 +32,25 @@ self.addEventListener('fetch', (event) => {
   );
 });
 
+self.addEventListener('push', (event) => event.waitUntil(showReminder()));
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(self.clients.openWindow(`${scope}reminders`));
+});
+
+/** An app that is in view has shown the reminder itself, with its title. */
+async function showReminder(): Promise<void> {
+  const windows = await self.clients.matchAll({ type: 'window' });
+  if (windows.some(({ visibilityState }) => visibilityState === 'visible')) return;
+  await self.registration.showNotification(pushed.title, {
+    body: pushed.body,
+    requireInteraction: true,
+  });
+}
+
 async function removeOlderVersions(): Promise<void> {
   for (const name of await caches.keys()) {
     if (name.startsWith(`${scope} `) && name !== cacheName) await caches.delete(name);
   }
 }
-
-export {};

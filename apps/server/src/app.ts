@@ -16,6 +16,7 @@ import { openApiRoutes } from './http/openapi';
 import { itemRoutes } from './items/routes';
 import { healthRoutes } from './monitoring/health';
 import { logRequests } from './monitoring/log';
+import { pushRoutes } from './push/routes';
 import { resourceRoutes } from './resources/routes';
 import { shareRoutes } from './shares/routes';
 import { webAppRoutes } from './web/routes';
@@ -67,6 +68,7 @@ function api(context: Context) {
       requireSession(signedIn, context);
       signOutRoutes(signedIn, context);
       securityRoutes(signedIn, context);
+      pushRoutes(signedIn, context);
       await signedIn.register(adminRoutes, context);
       encryptionRoutes(signedIn, context);
       shareRoutes(signedIn, context);

@@ -29,6 +29,7 @@ export const configSchema = z.object({
   SHN_BACKUP_DIR: z.string().optional(),
   SHN_BACKUP_KEEP: wholeNumber(1, 1000).default(7),
   SHN_NIGHTLY_HOUR: wholeNumber(0, 23).default(2),
+  SHN_PUSH_ALLOW_PRIVATE: z.stringbool('Expected true or false').default(false),
   SHN_LOG_LEVEL: z.enum(['error', 'warn', 'info', 'silent']).default('warn'),
   SHN_METRICS_TOKEN: z.string().min(16, 'Expected at least 16 characters').optional(),
 });

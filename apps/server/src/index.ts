@@ -15,4 +15,5 @@ export { enqueue, runNext } from './jobs/queue';
 export { readUpkeep } from './jobs/status';
 export { Worker } from './jobs/worker';
 export { createLog } from './monitoring/log';
+export { isPublicAddress } from './push/addresses';
 export { startServer, type RunningServer } from './start';

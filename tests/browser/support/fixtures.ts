@@ -6,7 +6,7 @@ import {
 } from '@playwright/test';
 import { EMAIL } from '../../support/account';
 import { chromiumLaunchOptions } from '../../support/chromium';
-import { serve, type ServerProcess } from '../../support/command';
+import { serve, type Environment, type ServerProcess } from '../../support/command';
 import { temporaryFolder } from '../../support/folders';
 import { App } from './app';
 
@@ -20,6 +20,7 @@ export interface DeviceOptions extends BrowserContextOptions {
 }
 
 interface Fixtures {
+  serverSettings: Environment;
   /** `shn serve`, with one account. */
   server: ServerProcess;
   openDevice: (options?: DeviceOptions) => Promise<App>;
@@ -27,9 +28,10 @@ interface Fixtures {
 
 /** Every test also fails on a script error, a breach of the content policy or a call to another host. */
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  async server({}, provide) {
-    const server = await serve();
+  serverSettings: [{}, { option: true }],
+
+  async server({ serverSettings }, provide) {
+    const server = await serve(temporaryFolder(), serverSettings);
     await server.addUser(EMAIL);
     await provide(server);
     await server.stop();

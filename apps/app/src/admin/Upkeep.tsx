@@ -28,7 +28,7 @@ export function Jobs(props: Props): ReactNode {
     const daily = DAILY_JOBS.find((kind) => kind === job.kind);
     return (
       <Fragment key={job.kind}>
-        <Fact label={daily ? t(`admin.jobs.names.${daily}`) : job.kind} detail={describe(job)}>
+        <Fact label={t(`admin.jobs.names.${daily ?? 'push'}`)} detail={describe(job)}>
           {daily && <RunButton {...props} job={daily} label={t('admin.jobs.run')} />}
         </Fact>
         {job.failures.map(({ at, error, willRetry }) => (

@@ -93,6 +93,12 @@ export interface Notifications {
   listen(listener: NotificationListener): Stop;
 }
 
+export interface WebPush {
+  /** The address at the browser maker's push service that reaches this browser. */
+  subscribe(serverKey: string): Promise<string>;
+  unsubscribe(): Promise<void>;
+}
+
 /** The phone's own fingerprint, face or passcode check. A browser has none. */
 export interface DeviceLock {
   ask(reason: string): Promise<'passed' | 'refused' | 'not-set-up'>;

@@ -8,6 +8,7 @@ import { useAttempt } from '../core/use-attempt';
 import { useToast } from '../dialogs/toast';
 import { notifications } from '../platform/notifications';
 import { followToNote } from '../shell/places';
+import { useReminderPush } from './push';
 import { refreshReminders, useAlarms, usePermission } from './queries';
 import { SNOOZES } from './use-reminder-actions';
 
@@ -16,6 +17,7 @@ export function useNotifications(): void {
   const [{ t }, { reminders }, attempt] = [useTranslation(), useCore(), useAttempt()];
   const [alarms, permission] = [useAlarms(), usePermission()];
   const [client, toast] = [useQueryClient(), useToast()];
+  useReminderPush();
 
   const schedule = useEffectEvent((next: Alarm[]) =>
     attempt(() =>

@@ -8,6 +8,7 @@ import { useConfirm } from '../dialogs/confirm';
 import { useMenu } from '../dialogs/menu';
 import { dateAndTime } from '../i18n/dates';
 import { describeError } from '../i18n/describe-error';
+import { PushSwitch } from '../reminders/push';
 import { useSyncNow, useSyncStanding, useSyncStatus } from '../sync/use-sync-status';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -104,6 +105,7 @@ function Connected({ connection }: { connection: Connection }) {
         />
       )}
       <IntervalField />
+      <PushSwitch />
     </>
   );
 }

@@ -15,6 +15,13 @@ export const jobsMigration: Migration = {
       .execute();
     await schema.createIndex('jobs_due').on('jobs').columns(['kind', 'state', 'run_at']).execute();
 
+    await schema.alterTable('sessions').addColumn('push_endpoint', 'text').execute();
+    await schema
+      .createTable('server_keys')
+      .addColumn('name', 'varchar(32)', (column) => column.primaryKey())
+      .addColumn('pem', 'text', (column) => column.notNull())
+      .execute();
+
     await schema
       .createTable('unused_files')
       .addColumn('user_id', 'varchar(36)', (column) => column.notNull())

@@ -31,8 +31,11 @@ export interface Tables {
     device_name: string | null;
     last_seen_at: string;
     expires_at: string | null;
+    /** Set while the device wants its reminders pushed. */
+    push_endpoint: string | null;
     created_at: string;
   };
+  server_keys: { name: string; pem: string };
   setup_codes: { hash: string };
   jobs: {
     id: string;

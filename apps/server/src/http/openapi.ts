@@ -14,6 +14,7 @@ const ANSWERS: Record<string, ZodType> = {
   'PUT /api/account/totp': protocol.recoveryCodesSchema,
   'GET /api/admin/accounts': protocol.accountListSchema,
   'GET /api/admin/upkeep': protocol.upkeepSchema,
+  'GET /api/push/key': protocol.pushKeySchema,
   'GET /api/items/delta': protocol.deltaSchema,
   'POST /api/items/batch': protocol.batchResultSchema,
   'GET /api/items/:id': protocol.itemSchema,

@@ -1,6 +1,7 @@
 import { DAILY_JOBS, type DailyJob } from '@shn/protocol';
 import { backUpNightly } from '../backups/nightly';
 import type { Context } from '../context';
+import { sendPush } from '../push/send';
 import { purgeFiles } from './purge-files';
 import { purgeTrash } from './purge-trash';
 import { DAY_MS, enqueue, JOBS_TOPIC, runNext, type JobHandler } from './queue';
@@ -9,6 +10,7 @@ const HANDLERS: Record<string, JobHandler> = {
   'purge-trash': purgeTrash,
   'purge-files': purgeFiles,
   backup: backUpNightly,
+  push: sendPush,
 };
 
 const POLL_MS = 5000;

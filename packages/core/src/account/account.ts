@@ -10,6 +10,7 @@ import type { Store } from '../store/store';
 import { countUnsent } from '../sync/outbox';
 import { connection, type Connection } from './connection';
 import { Operator } from './operator';
+import { ReminderPush } from './push';
 import { AccountSecurity } from './security';
 
 export interface Credentials {
@@ -25,6 +26,7 @@ const TOKEN = 'session';
 /** Which server this device syncs with. Changing that never touches the notes. */
 export class Account {
   readonly security = new AccountSecurity(() => this.authorised());
+  readonly push = new ReminderPush(() => this.authorised());
 
   constructor(
     private readonly store: Store,

@@ -17,6 +17,8 @@ const settingsSchema = z.looseObject({
   spellCheck: z.boolean().default(true),
   /** Merge edits to different lines of a note, where otherwise there would be a conflict copy. */
   mergeEdits: z.boolean().default(false),
+  /** Tell the server when reminders are due, so that it wakes this browser by Web Push. */
+  pushReminders: z.boolean().default(false),
   collapsedNotebookIds: z.array(z.string()).default([]),
   syncIntervalMinutes: z
     .int()

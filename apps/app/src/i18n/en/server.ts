@@ -36,6 +36,9 @@ export const security = {
   },
 } as const;
 
+/** A push carries nothing, so this is all that its notification can say. */
+export const pushed = { title: 'Reminder', body: 'Open your notes to see it.' } as const;
+
 export const admin = {
   title: 'Admin console',
   settingsDetail: 'Accounts, jobs and backups of this server',
@@ -74,6 +77,7 @@ export const admin = {
       'purge-trash': 'Purge Trash',
       'purge-files': 'Remove unused files',
       backup: 'Back up',
+      push: 'Push reminders',
     },
     running: 'Running now',
     lastDone: 'Last done {{time}}',

@@ -23,6 +23,11 @@ export const settings = {
       label: 'App lock',
       detail: 'Ask for your fingerprint, face or passcode on opening, and after five minutes away.',
     },
+    pushReminders: {
+      label: 'Remind me when this app is closed',
+      detail:
+        'Your server and your browser’s push service (Google, Apple, Microsoft or Mozilla) learn the time of each reminder. Neither is told what it is about.',
+    },
     mergeEdits: {
       label: 'Merge edits from two devices',
       detail: 'When they change different lines of a note, make no conflict copy.',
