@@ -28,7 +28,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   plugins: [
-    './without-push',
+    './plugins/without-push',
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
     [

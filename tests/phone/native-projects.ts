@@ -20,6 +20,8 @@ assert.match(read('android/app/src/main/res/xml/network_security_config.xml'), /
 for (const permission of ['SYSTEM_ALERT_WINDOW', 'RECORD_AUDIO', 'READ_MEDIA_IMAGES']) {
   assert.match(manifest, new RegExp(`permission\\.${permission}" tools:node="remove"`));
 }
+assert.match(manifest, /FirebaseInitProvider" tools:node="remove"/);
+assert.doesNotMatch(read('ios/SelfHostedNotes/SelfHostedNotes.entitlements'), /aps-environment/);
 
 const infoPlist = read('ios/SelfHostedNotes/Info.plist');
 for (const key of [
