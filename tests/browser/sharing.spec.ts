@@ -36,8 +36,23 @@ test('checks 7 and 8: an encrypted note is edited together, and then revoked', a
   await expect(ben.row('Trip').getByLabel('Shared')).toBeVisible();
   await ben.row('Trip').click();
   await expect(ben.text(`Shared by ${EMAIL}.`)).toBeVisible();
+  await expect(ann.text(`Here now: ${BEN}`)).toBeVisible();
+
+  // With sync cut off, only the live socket can carry what follows.
+  await ben.page.route('**/api/items/**', (route) => route.abort());
   await ann.typeAtEnd(' west');
   await expect(ben.body).toContainText('Go west', { timeout: 2000 });
+  await expect(ben.body.locator('.cm-peer')).toHaveAttribute('data-name', 'writer');
+  await ben.typeAtEnd(' 😁');
+  await expect(ann.body).toContainText('Go west 😁');
+  await ben.page.keyboard.press('ArrowLeft');
+  await ben.page.keyboard.insertText('😀');
+  await expect(ann.body).toContainText('Go west 😀😁');
+  await ann.page.keyboard.press('ControlOrMeta+z');
+  for (const { body } of [ann, ben]) await expect(body).toHaveText('Go 😀😁');
+  await ben.page.unrouteAll();
+  await ben.page.reload();
+  await expect(ben.noteState).toContainText('Synced');
 
   await ann.button('Share').click();
   await ann.button(`${BEN} Can edit`).click();

@@ -1,5 +1,9 @@
 import type { Permission } from '@shn/protocol';
+import { once } from 'node:events';
+import { onTestFinished } from 'vitest';
+import { WebSocket } from 'ws';
 import { MASTER_PASSWORD } from '../support/account';
+import { newToken } from '../support/api';
 import { Device, syncInTurn } from '../support/device';
 import { TestServer } from '../support/server';
 import { quickCrypto } from '../support/quick-crypto';
@@ -58,4 +62,40 @@ export async function company(
 export async function membersOf(device: Device, noteId: string): Promise<string[]> {
   const { members } = await device.core.sharing.describe(noteId);
   return members.map(({ email, permission }) => `${email} ${permission}`);
+}
+
+/** Puts the server on a loopback port for the rest of the test, and returns its address. */
+export function listen(server: TestServer): Promise<string> {
+  onTestFinished(() => server.close());
+  return server.app.listen({ host: '127.0.0.1', port: 0 });
+}
+
+export interface RawSocket {
+  socket: WebSocket;
+  heard: string[];
+  closed: Promise<number>;
+}
+
+/** Says hello, and returns once the server has answered or hung up. */
+export async function openSocket(url: string, hello: object): Promise<RawSocket> {
+  const socket = new WebSocket(url);
+  onTestFinished(() => socket.terminate());
+  const heard: string[] = [];
+  socket.on('message', (frame: Buffer) => heard.push(frame.toString()));
+  const closed = once(socket, 'close').then(([code]) => code as number);
+  await once(socket, 'open');
+  socket.send(JSON.stringify(hello));
+  await Promise.race([once(socket, 'message'), closed]);
+  return { socket, heard, closed };
+}
+
+export async function joinRelay(
+  server: TestServer,
+  url: string,
+  noteId: string,
+  email: string,
+  rosterSerial: number,
+): Promise<RawSocket> {
+  const token = await newToken(server, email);
+  return openSocket(`${url}/api/live/${noteId}`, { token, rosterSerial });
 }

@@ -1,4 +1,5 @@
 import type { Network, Socket, Stop } from '@shn/core';
+import { WebSocket } from 'ws';
 
 /** Stands between a device and its server: `deliver` is the round trip, to delay, repeat or skip. */
 export type Interceptor = (request: Request, deliver: () => Promise<Response>) => Promise<Response>;
@@ -9,11 +10,16 @@ export const loseAnswer: Interceptor = async (_request, deliver) => {
   throw new TypeError('Answer lost');
 };
 
-/** A link that a test can cut, watch and tamper with. It carries no sockets. */
+/** A link that a test can cut, watch and tamper with. It carries sockets once given `socketUrl`. */
 export class TestNetwork implements Network {
   /** Each request so far, as `METHOD /path`. */
   readonly requests: string[] = [];
   interceptor: Interceptor | null = null;
+  /** Where the server listens. */
+  socketUrl: string | null = null;
+  /** Each frame that the device has sent. */
+  readonly frames: string[] = [];
+  private readonly sockets: WebSocket[] = [];
   private online = true;
   private readonly listeners = new Set<() => void>();
 
@@ -24,6 +30,7 @@ export class TestNetwork implements Network {
   setOnline(online: boolean): void {
     this.online = online;
     if (online) for (const listener of this.listeners) listener();
+    else for (const socket of this.sockets.splice(0)) socket.terminate();
   }
 
   onReconnect(listener: () => void): Stop {
@@ -54,7 +61,18 @@ export class TestNetwork implements Network {
     ]);
   };
 
-  openSocket(): Socket {
-    return { send: () => undefined, close: () => undefined, addEventListener: () => undefined };
+  openSocket(url: string): Socket {
+    if (!this.socketUrl || !this.online)
+      return { send: () => undefined, close: () => undefined, addEventListener: () => undefined };
+    const socket = new WebSocket(this.socketUrl + new URL(url).pathname);
+    this.sockets.push(socket);
+    return {
+      send: (frame) => {
+        this.frames.push(frame);
+        socket.send(frame);
+      },
+      close: () => socket.close(),
+      addEventListener: socket.addEventListener.bind(socket),
+    };
   }
 }

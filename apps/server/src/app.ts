@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
-import { LIMITS, type Ping } from '@shn/protocol';
+import { LIMITS, LIVE_LIMITS, type Ping } from '@shn/protocol';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import manifest from '../package.json' with { type: 'json' };
@@ -14,6 +14,7 @@ import { eventRoutes } from './events/routes';
 import { sendError, sendNotFound } from './http/error-handler';
 import { openApiRoutes } from './http/openapi';
 import { itemRoutes } from './items/routes';
+import { liveRoutes } from './live/routes';
 import { healthRoutes } from './monitoring/health';
 import { logRequests } from './monitoring/log';
 import { pushRoutes } from './push/routes';
@@ -43,7 +44,7 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
   });
   // Any origin may ask: requests prove themselves with a token, never with a cookie.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 86_400 });
-  await app.register(websocket, { options: { maxPayload: 4096 } });
+  await app.register(websocket, { options: { maxPayload: LIVE_LIMITS.frameBytes } });
 
   healthRoutes(app, context);
   if (SHN_METRICS_TOKEN) {
@@ -63,6 +64,7 @@ function api(context: Context) {
     open.get('/ping', (): Ping => ({ status: 'ok', version: manifest.version }));
     signInRoutes(open, context);
     eventRoutes(open, context);
+    liveRoutes(open, context);
 
     await open.register(async (signedIn) => {
       requireSession(signedIn, context);

@@ -10,7 +10,9 @@ import { History } from './history/history';
 import { Encryption } from './encryption/encryption';
 import { Keychain } from './encryption/keychain';
 import { Links } from './links/links';
+import { joinLive, type LiveSession } from './live/session';
 import { Notebooks } from './notebooks/notebooks';
+import type { NoteDraft } from './notes/draft';
 import { Notes } from './notes/notes';
 import type { Ports, Stop } from './ports';
 import { Reminders } from './reminders/reminders';
@@ -49,6 +51,8 @@ export interface Core {
   sharing: Sharing;
   /** For the functions of `@shn/core/transfer`. */
   transfer: TransferContext;
+  /** Null unless the note is, or was, shared for editing. The caller must leave the session. */
+  joinLive(draft: NoteDraft): Promise<LiveSession | null>;
   /** Hears of each commit. */
   onChange(listener: (change: Change) => void): Stop;
   /** For apps, which stay open: keeps syncing until `close`. */
@@ -92,6 +96,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     encryption: new Encryption(store, keychain, sync, ports),
     sharing: new Sharing(store, sync, ports),
     transfer: { store, attachments, ports },
+    joinLive: (draft) => joinLive({ store, account, keychain, ports }, draft),
     onChange: (listener) => store.onChange(listener),
     startAutoSync() {
       stopAutoSync ??= startAutoSync({ store, account, settings, sync, transfers, ports });

@@ -27,6 +27,7 @@ export type { EncryptionStatus, LockedNote } from './encryption/status';
 export { CoreError, hasCode, type CoreErrorCode } from './errors';
 export type { GraphQuery } from './links/graph';
 export { addDays, localDate, startOfDay } from './model/dates';
+export type { LiveSession, Peer } from './live/session';
 export { nameKey } from './model/names';
 export type { NoteText } from './model/text';
 export type { NoteFile, NotePayload } from './model/payloads';

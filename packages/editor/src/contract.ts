@@ -114,8 +114,31 @@ export interface Overview {
   characters: number;
 }
 
+/** Two Yjs relative positions in base64. */
+export interface LiveCursor {
+  anchor: string;
+  head: string;
+}
+
+export interface LivePeer {
+  email: string;
+  cursor: LiveCursor | null;
+}
+
+/** For a live note: a Yjs update in base64, everyone else who is in it, or both. */
+export interface LiveNews {
+  update?: string;
+  peers?: LivePeer[];
+}
+
+/** In a live note these are called in place of `onChange`. */
+export interface LiveHost {
+  onLiveUpdate(update: string): void;
+  onCursor(cursor: LiveCursor | null): void;
+}
+
 /** `onChange` and `onFollow` are called in the order in which things happened. */
-export interface EditorHost extends ContentHost {
+export interface EditorHost extends ContentHost, LiveHost {
   onChange(body: string): void;
   /** The editor took an offer. That is not reported as a change, and cannot be undone. */
   onFollow(offerId: number): void;
@@ -174,6 +197,8 @@ export interface Editor {
   configure(options: EditorOptions): void;
   /** Waits out IME composition, and is ignored if the user has typed meanwhile. */
   offer(offer: BodyOffer): void;
+  /** Takes the place of `offer` in a live note, and also waits out composition. */
+  receive(news: LiveNews): void;
   /** Does nothing in Preview. In a read-only note only `find` works. */
   run(command: EditorCommand): void;
   /** Links stored files at the cursor. */

@@ -11,12 +11,14 @@ import { Preview } from './preview/preview';
 import { ScrollSync } from './preview/scroll-sync';
 import { printableHtml } from './print/document';
 import { EDITOR_STYLES } from './styles';
+import { CURSOR_STYLES } from './together/cursors';
+import { Replica } from './together/replica';
 import { element } from './ui/element';
 import { applyAppearance, mountSurface } from './ui/surface';
 import { insertAttachments, replaceAttachment } from './writing/attachments';
 import { commandsFor } from './writing/commands/index';
 import { tickTask } from './writing/commands/task';
-import { offerBody } from './writing/offers';
+import { bodySync, offerBody } from './writing/offers';
 import { createSourceView, reconfigure, type SourceSetup } from './writing/view';
 
 const OVERVIEW_DELAY_MS = 400;
@@ -27,10 +29,10 @@ const sideOf = (mode: EditorMode) => (mode === 'preview' ? 'preview' : 'source')
 const lookOf = ({ palette, labels, readOnly }: EditorOptions) =>
   JSON.stringify([palette, labels, readOnly]);
 
-/** Fills `parent` with an editor that scrolls inside it. */
+/** Fills `parent` with an editor that scrolls inside it, on a body or on a live note's document. */
 export function createEditor(
   parent: HTMLElement,
-  body: string,
+  content: string | { liveState: string },
   initial: EditorOptions,
   host: EditorHost,
 ): Editor {
@@ -60,8 +62,11 @@ export function createEditor(
       showPreview();
     },
   });
+  const source = typeof content === 'string' ? content : new Replica(content.liveState, host);
+  const replica = typeof source === 'string' ? null : source;
   const setup: SourceSetup = {
-    body,
+    body: typeof source === 'string' ? source : source.body,
+    reporting: replica?.extension ?? bodySync(host),
     host,
     options: () => options,
     context: () => context,
@@ -147,7 +152,10 @@ export function createEditor(
       showPreview();
       if (top !== undefined) reveal(top);
     },
-    offer: (offer) => offerBody(view, offer),
+    offer(offer) {
+      if (!replica) offerBody(view, offer);
+    },
+    receive: (news) => replica?.receive(view, news),
     run(command) {
       if (options.mode === 'preview') return;
       view.focus();

@@ -14,10 +14,12 @@ import type { Place } from '../shell/places';
 import { DrawingCanvas } from './DrawingCanvas';
 import type { EditorHandle } from './page/bridge';
 import { Surface } from './page/Surface';
+import { Presence } from './Presence';
 import { Toolbar, type Tool } from './Toolbar';
 import { useBodySync } from './use-body-sync';
 import { useContentHost } from './use-content-host';
 import { useEditorOptions } from './use-editor-options';
+import { useLiveSession, useLiveSync } from './use-live-session';
 
 interface Props {
   note: NoteDetails;
@@ -37,7 +39,15 @@ export function NoteEditor({ note, draft, place, mode, editor, onOverview }: Pro
     useAttach(),
   ];
   const [drawing, setDrawing] = useState<{ id?: string; svg: string } | null>(null);
+  const session = useLiveSession(draft);
   const notebookId = note.notebook?.id;
+  const options = useEditorOptions(mode, isReadOnly(note));
+  const [bodySync, liveSync] = [useBodySync(draft), useLiveSync(session, editor)];
+  const contentHost = useContentHost({
+    place,
+    notebookId,
+    refresh: (id) => editor.current?.refresh(id),
+  });
   useEffect(() => attachments.putFirst(note.id), [attachments, note.id]);
 
   // A large file may still be copying when the user leaves the note.
@@ -53,36 +63,39 @@ export function NoteEditor({ note, draft, place, mode, editor, onOverview }: Pro
   return (
     <>
       <View style={styles.text}>
-        <Surface
-          page="editor"
-          ref={editor}
-          options={{
-            ...useEditorOptions(mode, isReadOnly(note)),
-            searchTerms: termsOf(place.found ?? ''),
-          }}
-          heading={place.heading}
-          {...useBodySync(draft)}
-          {...useContentHost({ place, notebookId, refresh: (id) => editor.current?.refresh(id) })}
-          findNotes={(typed) => notes.suggestTitles(typed)}
-          createNote={async (title) => {
-            await notes.create({ title, notebookId });
-          }}
-          onOverview={onOverview}
-          attach={async (file) => {
-            const stored = await attaching.store(file);
-            if (stored && !editor.current) attempt(() => insert(stored));
-            return stored;
-          }}
-          editDrawing={setDrawing}
-          onPrintable={(result) =>
-            attempt(() => {
-              if ('failure' in result) throw new Error(result.failure);
-              return savePdf(result.html, draft.getState().text.title || t('note.untitled'));
-            })
-          }
-        />
+        {session !== undefined && (
+          <Surface
+            key={session?.documentId}
+            page="editor"
+            ref={editor}
+            options={{
+              ...options,
+              searchTerms: termsOf(place.found ?? ''),
+            }}
+            heading={place.heading}
+            {...{ ...bodySync, ...liveSync, ...contentHost }}
+            findNotes={(typed) => notes.suggestTitles(typed)}
+            createNote={async (title) => {
+              await notes.create({ title, notebookId });
+            }}
+            onOverview={onOverview}
+            attach={async (file) => {
+              const stored = await attaching.store(file);
+              if (stored && !editor.current) attempt(() => insert(stored));
+              return stored;
+            }}
+            editDrawing={setDrawing}
+            onPrintable={(result) =>
+              attempt(() => {
+                if ('failure' in result) throw new Error(result.failure);
+                return savePdf(result.html, draft.getState().text.title || t('note.untitled'));
+              })
+            }
+          />
+        )}
       </View>
       <Backlinks id={note.id} place={place} />
+      {session && <Presence session={session} />}
       <FileNotice note={note} copying={attaching.copying} />
       {mode !== 'preview' && <Toolbar onTool={onTool} />}
       {drawing && (

@@ -22,7 +22,9 @@ export default function PageWebView({ ref, ...bridge }: Bridge): ReactNode {
   });
   useEffect(load, []);
   useEffect(follow, [bridge.offer, body]);
-  useImperativeHandle(ref, () => recordingHandle, []);
+  // In a live note, the app's own text stands for the editor's copy of the document.
+  const [loadBody] = useState(() => () => bridge.load());
+  useImperativeHandle(ref, () => recordingHandle(() => void loadBody().then(setBody)), [loadBody]);
   if (body === undefined) return null;
 
   const type = (text: string) => {
@@ -41,9 +43,12 @@ const LABELS = {
   graph: 'Graph page',
 };
 
-const recordingHandle = new Proxy({} as never, {
-  get:
-    (_handle, method) =>
-    (...args: unknown[]) =>
-      editorCalls.push([method, ...args]),
-});
+const recordingHandle = (onNews: () => void) =>
+  new Proxy({} as never, {
+    get:
+      (_handle, method) =>
+      (...args: unknown[]) => {
+        editorCalls.push([method, ...args]);
+        if (method === 'receive') onNews();
+      },
+  });

@@ -15,13 +15,18 @@ export class ChangeHub {
     this.bus.publish(`revoked:${sessionId}`, '');
   }
 
+  /** Returns how to stop. */
+  onRevocation({ sessionId }: Caller, listener: () => void): () => void {
+    return this.bus.subscribe(`revoked:${sessionId}`, listener);
+  }
+
   /** Reports other devices' changes, and this device's revocation. Returns how to stop. */
   subscribe({ userId, sessionId }: Caller, on: Record<Notice, () => void>): () => void {
     const stops = [
       this.bus.subscribe(`changed:${userId}`, (author) => {
         if (author !== sessionId) on.changed();
       }),
-      this.bus.subscribe(`revoked:${sessionId}`, on.revoked),
+      this.onRevocation({ userId, sessionId }, on.revoked),
       this.bus.subscribe(GAP_TOPIC, on.changed),
     ];
     return () => {

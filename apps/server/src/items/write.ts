@@ -9,7 +9,7 @@ import { lockUsers, transact } from '../database/transaction';
 import { keysChanged, readActiveKeyId } from '../encryption/keyring';
 import { ApiError } from '../http/api-error';
 import { grantFiles } from '../shares/file-grants';
-import { rosterOf, tellMembers, withRoster } from '../shares/members';
+import { rosterOf, rosterTopic, tellMembers, withRoster } from '../shares/members';
 import { findPerson } from '../shares/user-shares';
 import { itemsKnownTo } from './access';
 import { checkCursor, formatCursor, readHead } from './feed';
@@ -37,7 +37,7 @@ export async function writeItems(
   const { userId } = caller;
   const storedAt = context.now().toISOString();
 
-  const { affectedUsers, ...result } = await transact(context.db, async (tx) => {
+  const { affectedUsers, reissued, ...result } = await transact(context.db, async (tx) => {
     await lockUsers(tx, [userId, ...(await findFellowMembers(tx, userId, items))]);
     const readUpTo = await checkCursor(tx, userId, cursor);
     const keyId = await readActiveKeyId(tx, userId);
@@ -54,11 +54,13 @@ export async function writeItems(
     const head = await readHead(tx, userId);
     return {
       affectedUsers,
+      reissued: accepted.filter(({ roster }) => roster).map(({ row }) => row.id),
       results: verdicts.map((verdict) => verdict.result),
       cursor: formatCursor(hadReadEverything ? head.position : readUpTo, head),
     };
   });
 
+  for (const id of reissued) context.bus.publish(rosterTopic(id), '');
   context.changes.announceChange(affectedUsers, caller);
   return result;
 }

@@ -10,6 +10,9 @@ export const rosterOf = ({ roster }: Pick<Row, 'roster'>): Roster | null =>
 
 export const parseIds = (json: string | null): string[] => JSON.parse(json ?? '[]') as string[];
 
+/** Published once a note's members have changed, which closes its live sockets. */
+export const rosterTopic = (noteId: string): string => `roster:${noteId}`;
+
 /** Those on the roster who have not left. */
 export function membersOf(row: Audience): Member[] {
   const left = parseIds(row.left_share_ids);

@@ -9,7 +9,7 @@ import { ApiError } from '../http/api-error';
 import { itemsVisibleTo } from '../items/access';
 import { canBeShared } from '../items/rights';
 import { grantFiles } from './file-grants';
-import { membersOf, parseIds, rosterOf, tellMembers, withRoster } from './members';
+import { membersOf, parseIds, rosterOf, rosterTopic, tellMembers, withRoster } from './members';
 
 export type NoteRow = Tables['items'] & { bytes: number };
 
@@ -109,7 +109,7 @@ async function changeNote<Result>(
   caller: Caller,
   change: (tx: Db) => Promise<{ changed: NoteRow; result: Result }>,
 ): Promise<Result> {
-  const { result, told } = await transact(context.db, async (tx) => {
+  const { result, id, told } = await transact(context.db, async (tx) => {
     const { changed, result } = await change(tx);
     const { id, owner_id, roster, left_share_ids, bytes } = changed;
     await tx
@@ -118,8 +118,9 @@ async function changeNote<Result>(
       .where('owner_id', '=', owner_id)
       .where('id', '=', id)
       .execute();
-    return { result, told: await tellMembers(tx, [{ row: changed, bytes }]) };
+    return { result, id, told: await tellMembers(tx, [{ row: changed, bytes }]) };
   });
+  context.bus.publish(rosterTopic(id), '');
   context.changes.announceChange(told, caller);
   return result;
 }

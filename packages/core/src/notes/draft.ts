@@ -1,6 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { produce } from 'immer';
 import { createNanoEvents } from 'nanoevents';
+import { openDocument, stateWithBody } from '../live/in-step';
+import { isOwn, OpenDocument } from '../live/open-document';
 import type { NotePayload } from '../model/payloads';
 import { sameText, type NoteText } from '../model/text';
 import type { Clock, Stop } from '../ports';
@@ -37,6 +39,10 @@ export class NoteDraft {
   private readonly stopWatching: Stop;
   private cancelSave: Stop | null = null;
   private unsavedSince: number | null = null;
+  /** While the note is edited live, the body follows this. */
+  private document: OpenDocument | null = null;
+  /** The edits to the document that are this device's to save, and how many of them it has. */
+  private readonly ownEdits = { made: 0, saved: 0 };
 
   constructor(
     private readonly store: Store,
@@ -58,18 +64,41 @@ export class NoteDraft {
   /** What would be lost if the app ended now; `Notes.saveText` can save it later. */
   get unsaved(): TextEdit | null {
     const { noteId: id, loaded, text } = this.current;
-    return sameText(text, loaded) ? null : { id, loaded, text };
+    if (!this.document) return sameText(text, loaded) ? null : { id, loaded, text };
+    const isSaved = this.ownEdits.made === this.ownEdits.saved && text.title === loaded.title;
+    return isSaved ? null : { id, loaded, text, live: this.document.state };
   }
 
   edit(change: Partial<NoteText>): void {
     this.update((state) => Object.assign(state.text, change));
-    const now = this.clock.now().getTime();
-    this.unsavedSince ??= now;
-    this.saveAfter(Math.min(AUTOSAVE_MS, this.unsavedSince + LONGEST_UNSAVED_MS - now));
+    if (change.body !== undefined) this.document?.rewrite(change.body);
+    this.saveSoon();
+  }
+
+  /** Null unless the note has a document. From here on, stored versions merge into it. */
+  openDocument(): Promise<OpenDocument | null> {
+    return this.turn.runExclusive(async () => {
+      const { live, body } = this.current.loaded;
+      if (this.document || !live) return this.document;
+      const document = new OpenDocument(live.id, await openDocument(live, body));
+      document.onUpdate((_update, origin) => {
+        if (document !== this.document) return;
+        this.update((state) => (state.text.body = document.content.body));
+        if (!isOwn(origin)) return;
+        this.ownEdits.made++;
+        this.saveSoon();
+      });
+      this.document = document;
+      document.rewrite(this.current.text.body);
+      this.update((state) => (state.incoming = null));
+      this.lookForNewerVersion();
+      return document;
+    });
   }
 
   /** Call once the editor shows the body of `version`, which was offered as `incoming`. */
   follow(version: NotePayload): void {
+    if (this.document) return;
     this.update((state) => {
       const { text, loaded } = state;
       const title = text.title === loaded.title ? version.title : text.title;
@@ -109,12 +138,23 @@ export class NoteDraft {
   }
 
   private async save(edit: TextEdit): Promise<void> {
+    const { made } = this.ownEdits;
     const { id, note } = await this.store.write((tx) => saveText(tx, edit));
+    this.ownEdits.saved = made;
+    // A copy of a note has no document.
+    const loaded = id === edit.id ? note : { ...note, live: undefined };
+    if (loaded.live?.id !== this.document?.id) this.document = null;
     this.update((state) => {
       // A conflict copy has a title of its own.
       if (state.text.title === edit.text.title) state.text.title = note.title;
-      Object.assign(state, { noteId: id, loaded: note, incoming: null });
+      Object.assign(state, { noteId: id, loaded, incoming: null });
     });
+  }
+
+  private saveSoon(): void {
+    const now = this.clock.now().getTime();
+    this.unsavedSince ??= now;
+    this.saveAfter(Math.min(AUTOSAVE_MS, this.unsavedSince + LONGEST_UNSAVED_MS - now));
   }
 
   private saveAfter(milliseconds: number): void {
@@ -125,7 +165,7 @@ export class NoteDraft {
   private lookForNewerVersion(): void {
     const look = async () => {
       const stored = await this.store.read((db) => loadPayload(db, 'note', this.current.noteId));
-      if (!stored || this.unsaved) return;
+      if (!stored || (await this.mergeIn(stored)) || this.unsaved) return;
       this.update((state) => {
         if (stored.body !== state.text.body) state.incoming = stored;
         else {
@@ -136,6 +176,24 @@ export class NoteDraft {
     };
     // A missed look costs nothing: the next save compares versions anyway.
     this.turn.runExclusive(look).catch(() => undefined);
+  }
+
+  /** Resolves to whether the open document has dealt with this version. */
+  private async mergeIn(stored: NotePayload): Promise<boolean> {
+    const { document } = this;
+    if (!document) return false;
+    if (stored.live?.id === document.id) {
+      document.apply((await stateWithBody(stored.live, stored.body)).state, 'store');
+    } else if (this.unsaved) return true;
+    else {
+      this.document = null;
+      this.update((state) => (state.text.body = stored.body));
+    }
+    this.update((state) => {
+      if (state.text.title === state.loaded.title) state.text.title = stored.title;
+      state.loaded = stored;
+    });
+    return true;
   }
 
   private update(recipe: (state: DraftState) => unknown): void {

@@ -5,15 +5,17 @@ import type { ContentContext } from '../content/content';
 import type { EditorHost, EditorOptions, LinkTarget } from '../contract';
 import { shortcuts } from './commands/index';
 import { noteCompletion } from './completion';
+import { compositionQueue } from './composition';
 import { findAndReplace } from './find';
 import { noteLanguage } from './language';
 import { liveMarkdown } from './live/index';
 import { liveContent } from './live/reveal';
-import { bodySync } from './offers';
 import { pasteAndDrop } from './paste';
 
 export interface SourceSetup {
   body: string;
+  /** Tells the host of the user's changes. */
+  reporting: Extension;
   host: EditorHost;
   options(): EditorOptions;
   context(): ContentContext;
@@ -49,9 +51,10 @@ export function createSourceView(parent: HTMLElement, setup: SourceSetup): Edito
     parent,
     doc: setup.body,
     extensions: [
-      // Changes from elsewhere stay out of the history. Live editing would swap these two.
+      // Changes from elsewhere stay out of the history.
       history(),
-      bodySync(setup.host),
+      setup.reporting,
+      compositionQueue,
       noteLanguage,
       noteCompletion(setup.host, labels),
       liveMarkdown((target) => setup.openLink(target)),

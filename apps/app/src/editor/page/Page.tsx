@@ -13,7 +13,7 @@ import type { EditorPageProps, PageProps } from './bridge';
 export { printHtml } from '@shn/editor';
 
 type Mounted = { destroy(): void; configure?(options: PageProps['options']): void } & Partial<
-  Pick<Editor, 'offer'>
+  Pick<Editor, 'offer' | 'receive'>
 >;
 
 /** Part of the app's own page on the web, and a web view's whole page on a phone. */
@@ -32,7 +32,8 @@ export default function Page({ ref, ...props }: PageProps): ReactNode {
     const host = new Proxy({} as PageProps, {
       get: (_, name): unknown => Reflect.get(latest.current, name),
     });
-    void host.load().then((text) => {
+    const isLive = host.page === 'editor' && host.isLive;
+    void (isLive ? host.loadLive().then(({ update }) => update) : host.load()).then((text) => {
       if (isWanted && container.current)
         setMounted((created = mount(container.current, text, host)));
     });
@@ -52,6 +53,11 @@ export default function Page({ ref, ...props }: PageProps): ReactNode {
     if (latest.current.page === 'editor' && latest.current.offer)
       mounted?.offer?.(latest.current.offer);
   }, [mounted, offerId]);
+  // News that came while the editor was starting had no handle to go to.
+  useEffect(() => {
+    if (mounted && latest.current.page === 'editor' && latest.current.isLive)
+      void latest.current.loadLive().then((news) => mounted.receive?.(news));
+  }, [mounted]);
   useImperativeHandle(ref as Ref<unknown>, () => mounted, [mounted]);
 
   return <div ref={container} style={{ position: 'absolute', inset: 0 }} />;
@@ -70,8 +76,8 @@ function mount(parent: HTMLElement, text: string, host: PageProps): Mounted {
   }
 }
 
-function mountEditor(parent: HTMLElement, body: string, host: EditorPageProps) {
-  const editor = createEditor(parent, body, host.options, host);
+function mountEditor(parent: HTMLElement, text: string, host: EditorPageProps) {
+  const editor = createEditor(parent, host.isLive ? { liveState: text } : text, host.options, host);
   if (host.heading) editor.reveal(host.heading);
   return Object.assign(editor, {
     preparePrint(title: string) {

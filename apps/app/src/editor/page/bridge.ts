@@ -13,6 +13,7 @@ import type {
   EditorOptions,
   GraphHost,
   GraphOptions,
+  LiveNews,
   Slides,
   SlidesHost,
 } from '@shn/editor/contract';
@@ -28,6 +29,7 @@ export type DrawingHandle = Omit<Drawing, 'destroy'>;
 const HANDLE_METHODS = [
   'focus',
   'run',
+  'receive',
   'insertAttachments',
   'replaceAttachment',
   'refresh',
@@ -46,6 +48,9 @@ interface Page<Kind, Options, Handle> {
 
 export interface EditorPageProps extends Page<'editor', EditorOptions, EditorHandle>, EditorHost {
   offer: BodyOffer | null;
+  /** Fixed for the life of the page. It then starts from `loadLive`, and not from `load`. */
+  isLive: boolean;
+  loadLive(): Promise<LiveNews & { update: string }>;
   /** A heading to scroll to on opening. */
   heading?: string;
   onPrintable(result: { html: string } | { failure: string }): void;

@@ -24,6 +24,7 @@ export const sharing = {
     edit: 'Shared by {{email}}.',
     read: 'Shared by {{email}}, for reading only.',
   },
+  here: 'Here now: {{people}}',
   notEncrypted: 'It is not encrypted.',
   leave: {
     label: 'Leave this note',

@@ -1,0 +1,51 @@
+import type { LiveSession, NoteDraft } from '@shn/core';
+import { useEffect, useState, useSyncExternalStore, type RefObject } from 'react';
+import { useCore } from '../core/hooks';
+import type { EditorHandle, EditorPageProps } from './page/bridge';
+
+/** Null for a note that is not edited live, and undefined while its document is being opened. */
+export function useLiveSession(draft: NoteDraft): LiveSession | null | undefined {
+  const core = useCore();
+  const documentId = useSyncExternalStore(draft.subscribe, () => draft.getState().loaded.live?.id);
+  const [joined, setJoined] = useState<{ documentId: string; session: LiveSession | null }>();
+
+  useEffect(() => {
+    if (!documentId) return;
+    // Without a session the note is edited like any other, and its versions merge all the same.
+    const joining = core.joinLive(draft).catch(() => null);
+    let isWanted = true;
+    void joining.then((session) => isWanted && setJoined({ documentId, session }));
+    return () => {
+      isWanted = false;
+      void joining.then((session) => session?.leave());
+    };
+  }, [core, draft, documentId]);
+
+  if (!documentId) return null;
+  return joined?.documentId === documentId ? joined.session : undefined;
+}
+
+type LiveProps = Pick<EditorPageProps, 'isLive' | 'loadLive' | 'onLiveUpdate' | 'onCursor'>;
+
+/** Keeps the session's document and the editor's copy of it in step, in both directions. */
+export function useLiveSync(
+  session: LiveSession | null | undefined,
+  editor: RefObject<EditorHandle | null>,
+): LiveProps {
+  useEffect(() => {
+    if (!session) return;
+    const stops = [
+      session.onUpdate((update) => editor.current?.receive({ update })),
+      session.subscribe(() => editor.current?.receive({ peers: session.getPeers() })),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [session, editor]);
+
+  return {
+    isLive: !!session,
+    loadLive: () =>
+      Promise.resolve({ update: session?.encode() ?? '', peers: session?.getPeers() }),
+    onLiveUpdate: (update) => session?.type(update),
+    onCursor: (cursor) => session?.moveCursor(cursor),
+  };
+}

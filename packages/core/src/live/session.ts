@@ -1,0 +1,156 @@
+import { dequal } from 'dequal';
+import { createNanoEvents } from 'nanoevents';
+import type { Account } from '../account/account';
+import type { Keychain } from '../encryption/keychain';
+import type { NoteDraft } from '../notes/draft';
+import type { Ports, Stop } from '../ports';
+import { loadStanding, mayWrite } from '../sharing/standing';
+import type { Store } from '../store/store';
+import { Channel, type ChannelListener, type Cursor, type Presence, type Room } from './channel';
+import { isOwn, type OpenDocument } from './open-document';
+
+/** Another device that has the note open. */
+export interface Peer {
+  id: string;
+  email: string;
+  cursor: Cursor | null;
+}
+
+export interface LiveParts {
+  store: Store;
+  account: Account;
+  keychain: Keychain;
+  ports: Ports;
+}
+
+/** Null unless the draft's note has a document. The caller must leave the session. */
+export async function joinLive(parts: LiveParts, draft: NoteDraft): Promise<LiveSession | null> {
+  const document = await draft.openDocument();
+  return document && new LiveSession(parts, draft.getState().noteId, document);
+}
+
+/**
+ * Joins an open note's document to its editor, and to the others who have it open. It only makes
+ * edits arrive sooner: the draft saves them, and sync carries them, whether or not it is connected.
+ */
+export class LiveSession {
+  private readonly events = createNanoEvents<{ peers: () => void }>();
+  private readonly stops: Stop[];
+  private peers: Peer[] = [];
+  private cursor: Cursor | null = null;
+  private room: (Room & { mayEdit: boolean }) | null = null;
+  private channel: Channel | null = null;
+  private hasLeft = false;
+
+  constructor(
+    private readonly parts: LiveParts,
+    private readonly noteId: string,
+    private readonly document: OpenDocument,
+  ) {
+    this.stops = [
+      document.onUpdate((update, origin) => {
+        if (isOwn(origin)) this.sendEdit(update);
+      }),
+      parts.store.onChange(({ itemIds, topics }) => {
+        if (topics.has('account')) this.findRoom({ rejoins: true });
+        else if (itemIds.has(noteId) || topics.has('encryption')) this.findRoom();
+      }),
+      parts.ports.network.onReconnect(() => this.findRoom({ rejoins: true })),
+    ];
+    this.findRoom();
+  }
+
+  get documentId(): string {
+    return this.document.id;
+  }
+
+  readonly getPeers = (): Peer[] => this.peers;
+  readonly subscribe = (listener: () => void): Stop => this.events.on('peers', listener);
+
+  /** The whole document, as an update for the editor's copy. */
+  encode(): string {
+    return this.document.content.encode();
+  }
+
+  /** Takes an update from the editor's copy. */
+  type(update: string): void {
+    this.document.apply(update, 'editor');
+  }
+
+  /** Hears of each update that the editor's copy lacks. */
+  onUpdate(listener: (update: string) => void): Stop {
+    return this.document.onUpdate((update, origin) => {
+      if (origin !== 'editor') listener(update);
+    });
+  }
+
+  moveCursor(cursor: Cursor | null): void {
+    if (dequal(cursor, this.cursor)) return;
+    this.cursor = cursor;
+    this.present();
+  }
+
+  leave(): void {
+    this.hasLeft = true;
+    for (const stop of this.stops) stop();
+    this.channel?.close();
+  }
+
+  /** Each roster has a room and a key of its own. */
+  private findRoom({ rejoins = false } = {}): void {
+    const { store, account, keychain, ports } = this.parts;
+    const find = async () => {
+      const { outgoing } = await keychain.current();
+      const standing = await store.read((db) => loadStanding(db, this.noteId));
+      if (!outgoing || !standing?.roster || standing.role === 'revoked') return null;
+      const { role, roster, noteKey, isStale } = standing;
+      // An owner says nothing under a roster that it is about to replace.
+      const isInOldForm = role === 'owner' && (roster.seal?.keyId ?? null) !== outgoing.keyId;
+      if (isStale || isInOldForm) return null;
+      const mayEdit = mayWrite(standing);
+      return { noteId: this.noteId, rosterSerial: roster.serial, noteKey, mayEdit };
+    };
+    const enter = (room: typeof this.room) => {
+      if (this.hasLeft || (!rejoins && dequal(room, this.room))) return;
+      this.channel?.close();
+      this.room = room;
+      this.channel = room && new Channel(ports, () => account.authorised(), room, this.listener);
+      this.setPeers([]);
+    };
+    find().then(enter, () => enter(null));
+  }
+
+  private readonly listener: ChannelListener = {
+    onJoined: () => this.present({ vector: this.document.content.vector, isNew: true }),
+    onLost: () => this.setPeers([]),
+    onLeft: (id) => this.setPeers(this.peers.filter((peer) => peer.id !== id)),
+    onEdit: ({ documentId, update }) => {
+      if (documentId === this.documentId) this.document.apply(update, 'peer');
+    },
+    onPresence: (sender, { documentId, cursor, vector, isNew }) => {
+      if (documentId !== this.documentId) return;
+      const peer = { ...sender, cursor };
+      const isKnown = this.peers.some(({ id }) => id === peer.id);
+      this.setPeers(
+        isKnown ? this.peers.map((it) => (it.id === peer.id ? peer : it)) : [...this.peers, peer],
+      );
+      const { content } = this.document;
+      // Those who were here are in step with each other, and need nothing from one another.
+      if (vector && !isKnown) this.sendEdit(content.encode(vector));
+      if (isNew) this.present({ vector: content.vector });
+    },
+  };
+
+  private sendEdit(update: string): void {
+    if (this.room?.mayEdit) this.channel?.sendEdit({ documentId: this.documentId, update });
+  }
+
+  private present(asks: Pick<Presence, 'vector' | 'isNew'> = {}): void {
+    this.channel?.sendPresence({ documentId: this.documentId, cursor: this.cursor, ...asks });
+  }
+
+  private setPeers(peers: Peer[]): void {
+    this.peers = peers;
+    this.events.emit('peers');
+  }
+}

@@ -1,0 +1,150 @@
+import type { LiveSession, NoteDraft } from '@shn/core';
+import { LIVE_LIMITS, SOCKET_OUTDATED, SOCKET_OVER_LIMIT } from '@shn/protocol';
+import { once } from 'node:events';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { EMAIL } from '../support/account';
+import { syncInTurn, type Device } from '../support/device';
+import { BEN, CLEO, company, FORMS, joinRelay, listen, type Form } from './support';
+
+interface Window {
+  draft: NoteDraft;
+  session: LiveSession;
+}
+
+const bodyIn = ({ draft }: Window) => draft.getState().text.body;
+const append = (window: Window, text: string) => window.draft.edit({ body: bodyIn(window) + text });
+const othersIn = ({ session }: Window) => session.getPeers().map(({ email }) => email);
+const until = (check: () => unknown) => vi.waitFor(check, { interval: 5, timeout: 5000 });
+
+/** The owner, an editor and a reader, each with the note open. */
+async function together(form: Form) {
+  const people = await company(form, { ben: 'edit', cleo: 'read' });
+  const url = await listen(people.server);
+  const open = async ({ core, network }: Device): Promise<Window> => {
+    network.socketUrl = url;
+    const draft = await core.notes.open(people.noteId);
+    const session = (await core.joinLive(draft)) as LiveSession;
+    onTestFinished(() => session.leave());
+    return { draft, session };
+  };
+  const windows = [
+    await open(people.owner),
+    await open(people.ben),
+    await open(people.cleo),
+  ] as const;
+  await until(() => expect(windows.map((it) => othersIn(it).length)).toEqual([2, 2, 2]));
+  return { ...people, windows };
+}
+
+describe.each(FORMS)('in a live %s note', (form) => {
+  test('typing and cursors reach the others with no sync, and the typist alone saves', async () => {
+    const { owner, ben, cleo, noteId, windows } = await together(form);
+    const [mine, bens, cleos] = windows;
+    const cursor = { anchor: 'AA==', head: 'AQ==' };
+    append(mine, ' to the safe');
+    bens.draft.edit({ body: '😀 Go' });
+    mine.session.moveCursor(cursor);
+
+    await until(() => expect(windows.map(bodyIn)).toEqual(windows.map(() => '😀 Go to the safe')));
+    await until(() =>
+      expect(cleos.session.getPeers()).toContainEqual(
+        expect.objectContaining({ email: EMAIL, cursor }),
+      ),
+    );
+    expect(cleos.draft.unsaved).toBeNull();
+    for (const { draft } of windows) await draft.close();
+    await syncInTurn(owner, ben, owner, cleo);
+    for (const device of [owner, ben, cleo]) {
+      expect([await device.bodyOf(noteId), await device.titles()]).toEqual([
+        '😀 Go to the safe',
+        ['Trip'],
+      ]);
+    }
+    const isReadable = owner.network.frames.some((frame) => frame.includes('"update"'));
+    expect(isReadable).toBe(form === 'plain');
+  });
+
+  test('typing goes on when the socket drops, and merges by sync or on reconnecting', async () => {
+    const { owner, ben, windows } = await together(form);
+    const [mine, bens] = windows;
+    ben.network.setOnline(false);
+    await until(() => expect(othersIn(mine)).toEqual([CLEO]));
+    append(mine, ' west');
+    bens.draft.edit({ body: 'Now Go' });
+    ben.network.setOnline(true);
+    await until(() => expect(windows.map(bodyIn)).toEqual(windows.map(() => 'Now Go west')));
+
+    ben.network.socketUrl = null;
+    for (const isOnline of [false, true]) ben.network.setOnline(isOnline);
+    await until(() => expect(othersIn(mine)).toEqual([CLEO]));
+    append(mine, '!');
+    bens.draft.edit({ body: `# ${bodyIn(bens)}` });
+    await mine.draft.flush();
+    await syncInTurn(owner, ben);
+    await until(() => expect(bodyIn(bens)).toBe('# Now Go west!'));
+    await bens.draft.flush();
+    await syncInTurn(ben, owner);
+    await until(() => expect(bodyIn(mine)).toBe('# Now Go west!'));
+    expect(await owner.titles()).toEqual(['Trip']);
+  });
+
+  test('a revoked member hears no more, and the others go on under the new roster', async () => {
+    const { owner, ben, cleo, noteId, windows } = await together(form);
+    const [mine, bens, cleos] = windows;
+    await owner.core.sharing.unshare(noteId, BEN);
+    await until(() => expect(othersIn(bens)).toEqual([]));
+    await syncInTurn(ben, cleo);
+    append(mine, ' west');
+
+    await until(() => expect([bodyIn(cleos), othersIn(mine)]).toEqual(['Go west', [CLEO]]));
+    await bens.draft.close();
+    expect([bodyIn(bens), await ben.titles()]).toEqual(['Go', []]);
+  });
+});
+
+describe('the relay', () => {
+  async function room() {
+    const { server, owner, noteId } = await company('plain', { ben: 'edit', cleo: 'read' });
+    const url = await listen(server);
+    const join = (email: string, serial = 2) => joinRelay(server, url, noteId, email, serial);
+    return { owner, noteId, join };
+  }
+
+  test('names each sender, drops a reader’s edits, and closes when the roster changes', async () => {
+    const { owner, noteId, join } = await room();
+    const [ben, cleo] = [await join(BEN), await join(CLEO)];
+    cleo.socket.send('eforged');
+    cleo.socket.send('phere');
+    await until(() =>
+      expect(ben.heard).toEqual(['r', expect.stringMatching(/^p\w+ cleo@\S+ here$/)]),
+    );
+
+    await owner.core.sharing.unshare(noteId, BEN);
+    expect(await ben.closed).toBe(SOCKET_OUTDATED);
+    expect(await (await join(CLEO)).closed).toBe(SOCKET_OUTDATED);
+  });
+
+  test('closes a socket whose frames are too large or too many', async () => {
+    const { join } = await room();
+    const large = await join(BEN);
+    large.socket.send('e'.repeat(LIVE_LIMITS.frameBytes + 1));
+    const many = await join(BEN);
+    for (let count = 0; count <= LIVE_LIMITS.period.frames; count++) many.socket.send('p');
+    expect([await large.closed, await many.closed]).toEqual([1009, SOCKET_OVER_LIMIT]);
+  });
+
+  test('drops a reader who does not keep up', async () => {
+    const { join } = await room();
+    const [slow, watcher] = [await join(CLEO), await join(EMAIL)];
+    slow.socket.pause();
+    const isDropped = () => watcher.heard.some((frame) => /^l\w+ cleo/.test(frame));
+    for (let writers = 0; writers < 10 && !isDropped(); writers++) {
+      const { socket } = await join(BEN);
+      for (let count = 0; count < 30; count++) {
+        socket.send('e'.repeat(LIVE_LIMITS.frameBytes));
+        await once(watcher.socket, 'message');
+      }
+    }
+    expect(isDropped()).toBe(true);
+  });
+});
