@@ -9,7 +9,14 @@ const STAMP = 'dist/web/.built-from';
 /** Everything that the web app is made from. */
 async function hashWebSources(): Promise<string> {
   const packages = (await readdir('packages')).map((name) => `packages/${name}/src`);
-  const folders = [...packages, 'apps/app/src', 'apps/app/web', 'apps/app/assets', 'scripts/build'];
+  const folders = [
+    ...packages,
+    'apps/reader/src',
+    'apps/app/src',
+    'apps/app/web',
+    'apps/app/assets',
+    'scripts/build',
+  ];
   const settings = (await readdir('apps/app')).filter((name) => /\.(ts|js|json)$/.test(name));
   return hashFiles([
     'package-lock.json',

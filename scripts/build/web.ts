@@ -51,6 +51,13 @@ export async function buildWebApp(): Promise<void> {
     filter: (path) => basename(path) !== 'metadata.json',
   });
   await buildServiceWorker();
+  // After the service worker has listed the app's files: only public pages use this one.
+  await build({
+    entryPoints: { reader: 'apps/reader/src/main.ts' },
+    outdir: OUTPUT,
+    bundle: true,
+    minify: true,
+  });
   await Promise.all(
     (await listFiles(OUTPUT)).filter((file) => !/\.(png|woff2)$/.test(file)).map(compress),
   );

@@ -58,6 +58,13 @@ test('checks 7 and 8: an encrypted note is edited together, and then revoked', a
   await ann.button(`${BEN} Can edit`).click();
   await ann.button('Revoke access').click();
   await expect(ann.text(BEN)).toBeHidden();
+  await ann.button('Create link').click();
+  const link = await ann.page.getByTestId('public-link').innerText();
+  expect(link).toMatch(/\/s\/[\w-]{43}#[\w-]{43}$/);
+  await ann.button('Revoke link').click();
+  await expect(ann.button('Create link')).toBeVisible();
+  expect((await fetch(link)).status).toBe(404);
+
   await expect(ben.body).toBeHidden();
   await ben.button('Back').click();
   await expect(ben.text('Nothing is shared with you')).toBeVisible();

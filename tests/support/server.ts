@@ -73,7 +73,7 @@ export class TestServer {
   /** Copies the synced data. Returns a function that rolls the server back to that copy. */
   async backUp(): Promise<() => Promise<void>> {
     const { db } = this.context;
-    const tables = ['users', 'items', 'memberships', 'feed_marks', 'file_grants'] as const;
+    const tables = ['users', 'items', 'memberships', 'feed_marks', 'file_grants', 'links'] as const;
     const copies = await Promise.all(
       tables.map((table) => db.selectFrom(table).selectAll().execute()),
     );

@@ -18,6 +18,7 @@ import { liveRoutes } from './live/routes';
 import { healthRoutes } from './monitoring/health';
 import { logRequests } from './monitoring/log';
 import { pushRoutes } from './push/routes';
+import { publicRoutes } from './public/routes';
 import { resourceRoutes } from './resources/routes';
 import { shareRoutes } from './shares/routes';
 import { webAppRoutes } from './web/routes';
@@ -52,6 +53,7 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
   }
   await openApiRoutes(app);
   await app.register(api(context), { prefix: '/api' });
+  await app.register(publicRoutes, context);
   if (options.webFolder) await app.register(webAppRoutes, { folder: options.webFolder });
   return app;
 }

@@ -17,6 +17,7 @@ import { Notes } from './notes/notes';
 import type { Ports, Stop } from './ports';
 import { Reminders } from './reminders/reminders';
 import { Search } from './search/search';
+import { Publishing } from './publishing/publishing';
 import { Settings } from './settings/settings';
 import { Sharing } from './sharing/sharing';
 import { Store } from './store/store';
@@ -49,6 +50,7 @@ export interface Core {
   sync: Sync;
   encryption: Encryption;
   sharing: Sharing;
+  publishing: Publishing;
   /** For the functions of `@shn/core/transfer`. */
   transfer: TransferContext;
   /** Null unless the note is, or was, shared for editing. The caller must leave the session. */
@@ -95,6 +97,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     sync,
     encryption: new Encryption(store, keychain, sync, ports),
     sharing: new Sharing(store, sync, ports),
+    publishing: new Publishing(store, keychain, sync),
     transfer: { store, attachments, ports },
     joinLive: (draft) => joinLive({ store, account, keychain, ports }, draft),
     onChange: (listener) => store.onChange(listener),

@@ -41,6 +41,7 @@ const MESSAGES = {
     "That person's key is not the one that this device knows; compare fingerprints with them",
   'too-many-members': `A note may be shared with up to ${LIMITS.membersPerNote} people`,
   'cannot-share': 'That account has this note already, from somewhere else; share a copy',
+  'no-link': 'This note has no public link',
   'not-a-member': 'There is no such share',
 
   'invalid-url': 'That is not a web address',

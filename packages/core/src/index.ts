@@ -39,6 +39,7 @@ export { NOTE_SORTS, type NoteScope, type NoteSort, type NoteSummary } from './n
 export type { NewNote } from './notes/create';
 export type { TextEdit } from './notes/save-text';
 export type * from './ports';
+export type { PublicLink } from './publishing/publishing';
 export type { Alarm } from './reminders/reminders';
 export { completeQuery } from './search/completion';
 export { termsOf } from './search/query';

@@ -6,6 +6,7 @@ export * from './envelope';
 export * from './file-cipher';
 export * from './identity';
 export * from './json-cipher';
+export * from './link';
 export * from './master-key';
 export * from './primitives';
 export * from './roster';

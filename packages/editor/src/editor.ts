@@ -36,7 +36,11 @@ export function createEditor(
   initial: EditorOptions,
   host: EditorHost,
 ): Editor {
-  const root = mountSurface(parent, 'shn-editor', EDITOR_STYLES + SEARCH_MARK_STYLES);
+  const root = mountSurface(
+    parent,
+    'shn-editor',
+    EDITOR_STYLES + SEARCH_MARK_STYLES + CURSOR_STYLES,
+  );
   const panes = root.appendChild(element('div', { class: 'shn-panes' }));
   const [items, allowedImages, overviewOf] = [
     new Items(host),
@@ -85,7 +89,7 @@ export function createEditor(
   showPreview();
   scheduleOverview();
   const stopMarking = markTerms(panes, options.searchTerms ?? []);
-  const [found] = findTerms(body, options.searchTerms ?? [], 1);
+  const [found] = findTerms(setup.body, options.searchTerms ?? [], 1);
   if (found) reveal(found.from);
 
   function currentNote(): ParsedNote {

@@ -7,6 +7,7 @@ export * from './items';
 export * from './keyring';
 export * from './limits';
 export * from './lineage';
+export * from './links';
 export * from './live';
 export * from './push';
 export * from './resources';

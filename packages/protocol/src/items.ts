@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { keyringSchema } from './keyring';
 import { LIMITS } from './limits';
 import { lineageSchema } from './lineage';
+import { linkSchema } from './links';
 import { rosterSchema } from './shares';
 
 /** Lower case only, so that an id is also a safe and distinct file name everywhere. */
@@ -71,6 +72,8 @@ export const deltaSchema = z.object({
   items: z.array(itemSchema),
   /** Other people's notes that this account may no longer see. */
   withdrawn: z.array(idSchema).optional(),
+  /** All the public links of this account's own notes on the page. */
+  links: z.array(linkSchema).optional(),
   cursor: cursorSchema,
   hasMore: z.boolean(),
   /** Items still to come after this page; an upper bound, for progress bars. */

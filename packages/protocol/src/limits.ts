@@ -11,6 +11,7 @@ export const LIMITS = {
   /** Room for the largest item in base64, so that whatever synced in the clear can be sealed. */
   cipherTextBytes: 17 * MB,
   requestBytes: 18 * MB,
+  linksPerNote: 20,
   membersPerNote: 100,
   filesPerNote: 10_000,
   /** Items in one pushed batch or one delta page. */

@@ -61,10 +61,9 @@ export type NewUserShare = z.infer<typeof newUserShareSchema>;
 export const shareSchema = z.object({
   id: z.guid(),
   noteId: z.string(),
-  type: z.enum(['public', 'user']),
-  recipientEmail: z.string().optional(),
+  type: z.literal('user'),
+  recipientEmail: z.string(),
   permission: permissionSchema,
-  token: z.string().optional(),
   createdAt: z.string(),
 });
 export type Share = z.infer<typeof shareSchema>;

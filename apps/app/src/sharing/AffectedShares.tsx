@@ -19,11 +19,14 @@ export function AffectedShares(): ReactNode {
         {t('sharing.affected.title')}
       </Text>
       <Text color="muted">{t('sharing.affected.advice')}</Text>
-      {notes.map(({ id, title, members }) => (
+      {notes.map(({ id, title, members, hasLink }) => (
         <View key={id}>
           <Text numberOfLines={1}>{title || t('note.untitled')}</Text>
           <Text variant="small" color="muted">
-            {members.map(({ email }) => email).join(', ')}
+            {[
+              ...members.map(({ email }) => email),
+              ...(hasLink ? [t('sharing.link.title')] : []),
+            ].join(', ')}
           </Text>
         </View>
       ))}

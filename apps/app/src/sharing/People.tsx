@@ -9,6 +9,7 @@ import { Choice } from '../ui/Choice';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { Failure } from './Failure';
 import { PERMISSIONS } from './InviteForm';
 import { useChange } from './use-change';
 
@@ -68,11 +69,7 @@ export function People({ noteId, shared }: { noteId: string; shared: NoteSharing
           </Fragment>
         );
       })}
-      {change.error && (
-        <Text variant="small" color="danger" role="alert">
-          {change.error}
-        </Text>
-      )}
+      <Failure message={change.error} />
     </View>
   );
 }

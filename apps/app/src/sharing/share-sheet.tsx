@@ -8,6 +8,7 @@ import type { MenuItem } from '../dialogs/menu';
 import { Text } from '../ui/Text';
 import { InviteForm } from './InviteForm';
 import { People } from './People';
+import { PublicLinks } from './PublicLinks';
 import { useNoteSharing } from './queries';
 
 type Note = Pick<NoteSummary, 'id' | 'title'>;
@@ -44,6 +45,7 @@ function ShareSheet({ noteId, close }: { noteId: string; close: () => void }) {
       {!connection && <Text color="muted">{t('sharing.needsServer')}</Text>}
       {canShare && <InviteForm noteId={noteId} />}
       {shared && <People noteId={noteId} shared={shared} />}
+      {canShare && <PublicLinks noteId={noteId} />}
     </DialogForm>
   );
 }

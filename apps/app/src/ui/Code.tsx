@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
-import { Platform, type TextProps } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { themedStyles } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
 import { Text } from './Text';
 
 /** Something to copy or compare letter by letter, such as a key. */
-export function Code(props: TextProps): ReactNode {
+export function Code(props: ComponentProps<typeof Text>): ReactNode {
   return <Text selectable {...props} style={useStyles().code} />;
 }
 

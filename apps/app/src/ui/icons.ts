@@ -63,7 +63,6 @@ export { default as pin } from 'lucide-react-native/icons/pin';
 export { default as present } from 'lucide-react-native/icons/presentation';
 export { default as preview } from 'lucide-react-native/icons/eye';
 export { default as previous } from 'lucide-react-native/icons/chevron-left';
-export { default as publicLink } from 'lucide-react-native/icons/globe';
 export { default as quote } from 'lucide-react-native/icons/text-quote';
 export { default as redo } from 'lucide-react-native/icons/redo-2';
 export { default as reminder } from 'lucide-react-native/icons/bell';

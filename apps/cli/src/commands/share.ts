@@ -1,6 +1,12 @@
-import type { Command } from 'commander';
+import { InvalidArgumentError, type Command } from 'commander';
 import { withProfile } from '../profile';
 import { plainLine, print } from '../terminal/output';
+
+function parseTime(text: string): string {
+  const time = /^\d{4}-\d\d-\d\d/.test(text) ? Date.parse(text) : NaN;
+  if (Number.isNaN(time)) throw new InvalidArgumentError('Expected a date, or a date and time.');
+  return new Date(time).toISOString();
+}
 
 export function addShareCommands(program: Command): void {
   program
@@ -22,15 +28,31 @@ export function addShareCommands(program: Command): void {
     );
 
   program
+    .command('publish <id>')
+    .description('print a link that lets anyone read the note')
+    .option('--expires <time>', 'when it stops working, such as 2027-06-30T18:00Z', parseTime)
+    .action((id: string, { expires }: { expires?: string }) =>
+      withProfile(program, async ({ publishing }) => print(await publishing.publish(id, expires))),
+    );
+
+  program
+    .command('unpublish <id>')
+    .description("revoke a note's public links")
+    .action((id: string) => withProfile(program, ({ publishing }) => publishing.unpublish(id)));
+
+  program
     .command('shares <id>')
     .description('list who can see a note')
     .action((id: string) =>
-      withProfile(program, async ({ notes, sharing }) => {
+      withProfile(program, async ({ notes, sharing, publishing }) => {
         await notes.read(id);
         const { owner, members } = await sharing.describe(id);
         const people = owner ? [{ ...owner, permission: 'owner' }, ...members] : members;
         for (const { email, permission, fingerprint } of people) {
           print([plainLine(email), permission, fingerprint].filter(Boolean).join('\t'));
+        }
+        for (const { url, expiresAt } of await publishing.list(id)) {
+          print([url ?? '(locked)', 'public', expiresAt].filter(Boolean).join('\t'));
         }
       }),
     );

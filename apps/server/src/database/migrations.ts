@@ -105,6 +105,20 @@ export const MIGRATIONS: Record<string, Migration> = {
         .addPrimaryKeyConstraint('file_grants_key', ['owner_id', 'item_id', 'file_id'])
         .execute();
       await schema.createIndex('file_grants_file').on('file_grants').column('file_id').execute();
+
+      await schema
+        .createTable('links')
+        .addColumn('id', 'varchar(36)', (column) => column.primaryKey())
+        .addColumn('token', 'varchar(64)', (column) => column.notNull().unique())
+        .addColumn('owner_id', 'varchar(36)', required)
+        .addColumn('item_id', 'varchar(64)', required)
+        .addColumn('created_at', 'varchar(40)', required)
+        .addColumn('expires_at', 'varchar(40)')
+        .addColumn('key_id', 'varchar(32)')
+        .addColumn('wrapped_key', 'varchar(200)')
+        .addColumn('snapshot', 'text')
+        .execute();
+      await schema.createIndex('links_note').on('links').columns(['owner_id', 'item_id']).execute();
     },
   },
 };

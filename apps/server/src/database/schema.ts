@@ -91,6 +91,18 @@ export interface Tables {
     file_id: string;
     holder_id: string;
   };
+  /** Public links. The last three columns are null unless the note is encrypted. */
+  links: {
+    id: string;
+    token: string;
+    owner_id: string;
+    item_id: string;
+    created_at: string;
+    expires_at: string | null;
+    key_id: string | null;
+    wrapped_key: string | null;
+    snapshot: string | null;
+  };
   /** A random mark for each head that a feed has had. A restored backup lacks the later ones. */
   feed_marks: {
     user_id: string;

@@ -2,6 +2,7 @@ import { LIMITS, type Delta } from '@shn/protocol';
 import type { Context } from '../context';
 import type { Db, Tables } from '../database/schema';
 import { readKeyring } from '../encryption/keyring';
+import { listLinks } from '../public/links';
 import { itemsVisibleTo } from './access';
 import { checkCursor, formatCursor, readHead } from './feed';
 
@@ -22,8 +23,11 @@ export async function readDeltaJson(
     .orderBy('position')
     .execute();
 
+  const noteIds = rows.filter(({ type }) => type === 'note').map(({ id }) => id);
+  const links = await listLinks(db, userId, noteIds);
   const page: Omit<Delta, 'items'> = {
     withdrawn: await findWithdrawn(db, userId, after, end),
+    links: links.length > 0 ? links : undefined,
     cursor: formatCursor(end, head),
     hasMore: end < head.position,
     remaining: head.position - end,

@@ -17,7 +17,7 @@ import { FileStore, sizeLimitOf, tooLarge } from './file-store';
 import { locate } from './locate';
 
 /** Whatever a file holds, a browser that is sent to it must not run it. */
-const INERT_FILE_HEADERS = {
+export const INERT_FILE_HEADERS = {
   'content-type': 'application/octet-stream',
   'content-disposition': 'attachment',
   'content-security-policy': "sandbox; default-src 'none'",

@@ -1,8 +1,10 @@
 import { idParamsSchema, idSchema, newUserShareSchema, personQuerySchema } from '@shn/protocol';
+import { newLinkSchema, snapshotWriteSchema } from '@shn/protocol';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import type { Context } from '../context';
+import { createLink, listLinks, replaceSnapshot, revokeLink } from '../public/links';
 import { membersOf } from './members';
 import { describeMember, endUserShare, findPerson } from './user-shares';
 import { loadOwnNote, shareWithUser } from './user-shares';
@@ -18,15 +20,29 @@ export function shareRoutes(scope: FastifyInstance, context: Context): void {
   const querystring = z.object({ noteId: idSchema });
   app.get('/shares', { schema: { querystring } }, async ({ caller, query }) => {
     const note = await loadOwnNote(context.db, caller.userId, query.noteId);
-    return membersOf(note).map((member) => describeMember(note.id, member));
+    return [
+      ...membersOf(note).map((member) => describeMember(note.id, member)),
+      ...(await listLinks(context.db, caller.userId, [note.id])),
+    ];
   });
 
-  app.post('/shares', { schema: { body: newUserShareSchema } }, async ({ caller, body }, reply) =>
-    reply.status(201).send(await shareWithUser(context, caller, body)),
-  );
+  const newShare = z.discriminatedUnion('type', [newUserShareSchema, newLinkSchema]);
+  app.post('/shares', { schema: { body: newShare } }, async ({ caller, body }, reply) => {
+    const share = await (body.type === 'user'
+      ? shareWithUser(context, caller, body)
+      : createLink(context, caller, body));
+    return reply.status(201).send(share);
+  });
 
-  app.delete('/shares/:id', { schema: { params: idParamsSchema } }, async (request, reply) => {
-    await endUserShare(context, request.caller, request.params.id);
+  const params = idParamsSchema;
+  app.delete('/shares/:id', { schema: { params } }, async ({ caller, params: { id } }, reply) => {
+    if (!(await revokeLink(context, caller, id))) await endUserShare(context, caller, id);
+    return reply.status(204).send();
+  });
+
+  const schema = { params, body: snapshotWriteSchema };
+  app.put('/shares/:id/snapshot', { schema }, async ({ caller, params: { id }, body }, reply) => {
+    await replaceSnapshot(context.db, caller.userId, id, body.snapshot);
     return reply.status(204).send();
   });
 }

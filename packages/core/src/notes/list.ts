@@ -1,4 +1,5 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
+import { PUBLISHED_NOTES } from '../publishing/link-rows';
 import { matchingNotes } from '../search/match';
 import { bestMatches } from '../search/ranking';
 import { BORROWED_NOTES, LENT_NOTES } from '../sharing/standing';
@@ -84,7 +85,8 @@ export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSu
       pinned, conflict_of AS conflictOf,
       created_at AS createdAt, updated_at AS updatedAt, deleted_at AS deletedAt,
       iif(role IN ('edit', 'read'), role, 'owner') AS role,
-      role IS NOT NULL AND (role IN ('edit', 'read') OR notes.id IN ${LENT_NOTES}) AS isShared,
+      notes.id IN ${PUBLISHED_NOTES}
+        OR role IS NOT NULL AND (role IN ('edit', 'read') OR notes.id IN ${LENT_NOTES}) AS isShared,
       CASE
         WHEN NOT EXISTS (SELECT 1 FROM outbox WHERE item_id IN (notes.id, 'filing-' || notes.id))
           THEN iif(conflict_of IS NULL, 'synced', 'conflict')

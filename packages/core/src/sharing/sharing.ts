@@ -7,12 +7,13 @@ import type { Keys } from '../encryption/keychain';
 import { CoreError, hasCode } from '../errors';
 import { seedDocuments } from '../live/in-step';
 import type { Ports } from '../ports';
+import { PUBLISHED_NOTES } from '../publishing/link-rows';
 import { loadPayload } from '../store/item-rows';
 import { setOf } from '../store/sql';
 import type { Store } from '../store/store';
 import { pull } from '../sync/pull';
 import { reopen } from '../sync/reopen';
-import { inRounds, type SyncRun } from '../sync/run';
+import type { SyncRun } from '../sync/run';
 import type { Sync } from '../sync/sync';
 import { describeSharing, type NoteSharing } from './overview';
 import { hasChangedKeys, loadPins, pin } from './pins';
@@ -35,12 +36,19 @@ export class Sharing {
   }
 
   /** This account's notes that others can see, which a change of encryption affects. */
-  listShared(): Promise<({ id: string; title: string } & NoteSharing)[]> {
+  listShared(): Promise<({ id: string; title: string; hasLink: boolean } & NoteSharing)[]> {
     return this.store.read(async (db) => {
-      const notes = await db.all<{ id: string; title: string }>(sql`
-        SELECT id, title FROM notes WHERE state != 'absent' AND id IN ${LENT_NOTES} ORDER BY title_key`);
+      const notes = await db.all<{ id: string; title: string; hasLink: number }>(sql`
+        SELECT id, title, id IN ${PUBLISHED_NOTES} AS hasLink FROM notes WHERE state != 'absent' 
+          AND (id IN ${LENT_NOTES} OR id IN ${PUBLISHED_NOTES}) ORDER BY title_key`);
       const describe = (id: string) => describeSharing(db, this.ports.crypto, id);
-      return Promise.all(notes.map(async (note) => ({ ...note, ...(await describe(note.id)) })));
+      return Promise.all(
+        notes.map(async (note) => ({
+          ...note,
+          hasLink: !!note.hasLink,
+          ...(await describe(note.id)),
+        })),
+      );
     });
   }
 
@@ -75,7 +83,8 @@ export class Sharing {
   /** Gives up someone else's note, on all of this account's devices. */
   async leave(noteId: string): Promise<void> {
     await this.sync.now();
-    await this.online(async (run, userId) => {
+    await this.sync.online(async (run) => {
+      const userId = await this.userId();
       const standing = await this.store.read((db) => loadStanding(db, noteId));
       if (standing?.role === 'revoked') return;
       const me = isGuest(standing) && membersOf(standing).find((it) => it.userId === userId);
@@ -91,12 +100,13 @@ export class Sharing {
 
   /** The fingerprint of the keys that the server shows for someone now. */
   fingerprintOf(address: string): Promise<string> {
-    return this.online(async (run) => (await this.findKeys(run, address)).fingerprint);
+    return this.sync.online(async (run) => (await this.findKeys(run, address)).fingerprint);
   }
 
   /** Accepts someone's changed keys, once the user has compared this fingerprint with theirs. */
   trustKeys(address: string, compared: string): Promise<void> {
-    return this.online(async (run, userId) => {
+    return this.sync.online(async (run) => {
+      const userId = await this.userId();
       const { person, fingerprint } = await this.findKeys(run, address);
       const digitsOf = (text: string) => text.replace(/\s/g, '').toUpperCase();
       if (digitsOf(fingerprint) !== digitsOf(compared))
@@ -139,7 +149,7 @@ export class Sharing {
   ): Promise<Member[]> {
     const readStanding = () => this.store.read((db) => loadStanding(db, noteId));
     await this.sync.now();
-    return this.online(async (run) => {
+    return this.sync.online(async (run) => {
       await pull(run);
       const [keys, standing] = [await run.keychain.current(), await readStanding()];
       if (!(await this.store.read((db) => loadPayload(db, 'note', noteId))))
@@ -155,18 +165,6 @@ export class Sharing {
       await pull(run);
       const confirmed = await readStanding();
       return confirmed?.roster?.serial === roster.serial ? membersOf(confirmed) : 'behind';
-    });
-  }
-
-  private online<Result>(
-    work: (run: SyncRun, userId: string) => Promise<Result | 'behind'>,
-  ): Promise<Result> {
-    return this.sync.between(async (run) => {
-      if (!run) throw new CoreError('not-connected');
-      const userId = await this.userId();
-      const result = await inRounds(run, () => work(run, userId));
-      if (result === 'behind') throw new CoreError('server-error', { detail: 'it kept changing' });
-      return result;
     });
   }
 

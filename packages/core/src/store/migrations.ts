@@ -48,6 +48,18 @@ const MIGRATIONS = [
     is_stale INTEGER NOT NULL
   );
 
+  -- The public links of this account's notes.
+  CREATE TABLE public_links (
+    id TEXT PRIMARY KEY,
+    note_id TEXT NOT NULL,
+    link TEXT NOT NULL,
+    wrapped_key TEXT,
+    -- 'live', 'revoking' until the server has confirmed that, or 'revoked'.
+    state TEXT NOT NULL,
+    -- The write that this device last made the link's snapshot from.
+    snapshot_of TEXT
+  );
+
   -- What stays on this device.
   CREATE TABLE device (key TEXT PRIMARY KEY, value TEXT NOT NULL);
   CREATE TABLE history (

@@ -1,4 +1,5 @@
 import { deltaSchema } from '@shn/protocol';
+import { takeInLinks } from '../publishing/link-rows';
 import { withdraw } from '../sharing/withdraw';
 import { decode } from './codec';
 import { advanceCursor, checkAnswerIsCurrent, readCursor } from './cursor';
@@ -28,6 +29,7 @@ export async function pull({ store, server, account, keychain, report }: SyncRun
         await advanceCursor(tx, cursor, page.cursor);
         await withdraw(tx, page.withdrawn ?? []);
         await reconcile(tx, incoming, keys);
+        await takeInLinks(tx, page);
       });
     }
     if (!page.hasMore) return new Date(page.serverTime);

@@ -8,6 +8,7 @@ import type { Keychain } from '../encryption/keychain';
 import { publish } from '../encryption/server-keyring';
 import { distrustServerTime } from '../encryption/trash-expiry';
 import { hasCode } from '../errors';
+import { tendLinks } from '../publishing/tend';
 import type { Http } from '../server/http';
 import { tendRosters } from '../sharing/reissue';
 import type { Store } from '../store/store';
@@ -55,7 +56,9 @@ export async function runSync(run: SyncRun): Promise<void> {
       await sealSetAside(run, keys);
     }
     if ((await tendRosters(run, keys)) === 'behind') return 'behind';
-    return push(run);
+    const pushed = await push(run);
+    await tendLinks(run, keys);
+    return pushed;
   });
   if (outcome === 'done') await finishConversion(run);
 }

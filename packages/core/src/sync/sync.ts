@@ -13,7 +13,7 @@ import { DeviceValue } from '../store/device-value';
 import type { Store } from '../store/store';
 import type { Trash } from '../trash/trash';
 import { reopen } from './reopen';
-import { runSync, type Progress, type SyncRun } from './run';
+import { inRounds, runSync, type Progress, type SyncRun } from './run';
 import { listProblems, type SyncProblem } from './set-aside';
 import { SharedRun } from './shared-run';
 
@@ -82,6 +82,16 @@ export class Sync {
       if (!(await this.account.get())) return work(null);
       const run = await this.prepare(await this.account.authorised());
       return work({ ...run, report: () => undefined });
+    });
+  }
+
+  /** For what counts only once the server has it. `work` is repeated while it finds itself behind. */
+  online<Result>(work: (run: SyncRun) => Promise<Result | 'behind'>): Promise<Result> {
+    return this.between(async (run) => {
+      if (!run) throw new CoreError('not-connected');
+      const result = await inRounds(run, () => work(run));
+      if (result === 'behind') throw new CoreError('server-error', { detail: 'it kept changing' });
+      return result;
     });
   }
 

@@ -43,6 +43,8 @@ class Harness {
   private readonly host: EditorHost = {
     onChange: (body) => (this.body = body),
     onFollow: (id) => this.followed.push(id),
+    onLiveUpdate: () => undefined,
+    onCursor: () => undefined,
     onOverview: (overview) => (this.overview = overview),
     openLink: (target) => this.opened.push(target),
     resolve: (target) =>

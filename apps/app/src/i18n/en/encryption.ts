@@ -51,11 +51,13 @@ export const encryption = {
     replaceRecoveryKey: { label: 'New recovery key', detail: 'The one before stops working.' },
     reencrypt: {
       label: 'Re-encrypt all',
-      detail: 'Moves everything to a new key. Your other devices ask for the password again.',
+      detail:
+        'Moves everything to a new key. Your other devices ask for the password again, and public links stop working.',
     },
     decrypt: {
       label: 'Turn off and decrypt',
-      detail: 'The server will be able to read your notes. Each device asks you first.',
+      detail:
+        'The server will be able to read your notes. Each device asks you first, and public links stop working.',
     },
   },
   passwordChanged: 'The master password is changed.',

@@ -20,6 +20,20 @@ export const sharing = {
       'The key of {{email}} has changed. Ask them to read out the fingerprint in their Encryption settings. Go on only if it is this one:',
     trust: 'It matches',
   },
+  link: {
+    title: 'Public link',
+    advice:
+      'Anyone who has the link can read this note and its attachments, for as long as you choose.',
+    expiry: 'How long the link works',
+    lasts: { never: 'Always', day: '1 day', week: '7 days', month: '30 days' },
+    create: 'Create link',
+    untilRevoked: 'Anyone who has it can read this note, until you revoke it.',
+    until: 'Anyone who has it can read this note, until {{time}}.',
+    expired: 'It expired {{time}}. Revoke it to create another.',
+    copy: 'Copy link',
+    copied: 'Copied',
+    revoke: 'Revoke link',
+  },
   from: {
     edit: 'Shared by {{email}}.',
     read: 'Shared by {{email}}, for reading only.',
@@ -36,6 +50,7 @@ export const sharing = {
   emptyAdvice: 'Notes appear here when someone on your server invites your email address.',
   affected: {
     title: 'Notes that you share',
-    advice: 'These are encrypted too. People who have not turned on encryption lose access.',
+    advice:
+      'These are encrypted too. People who have not turned on encryption lose access, and public links stop working.',
   },
 } as const;

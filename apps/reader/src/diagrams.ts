@@ -1,0 +1,27 @@
+import type { Mermaid } from 'mermaid';
+
+/** Exists once its script has loaded. */
+declare const mermaid: Mermaid;
+
+/** Each becomes an image, which can run and fetch nothing. One that has an error stays as text. */
+export async function drawDiagrams(article: HTMLElement): Promise<void> {
+  const sources = [...article.querySelectorAll('pre.diagram')];
+  if (sources.length === 0) return;
+  await new Promise((onload) => {
+    const script = document.createElement('script');
+    document.head.append(Object.assign(script, { src: '../vendor/mermaid.js', onload }));
+  });
+  const theme = matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'neutral';
+  const config = { securityLevel: 'stricter', suppressErrorRendering: true, theme } as const;
+
+  for (const source of sources) {
+    const alt = source.textContent;
+    const drawn = await mermaid.render('diagram', alt, { config }).catch(() => null);
+    if (!drawn) continue;
+    const src = `data:image/svg+xml,${encodeURIComponent(drawn.svg)}`;
+    const width = Number(/viewBox="\S+ \S+ (\S+)/.exec(drawn.svg)?.[1]);
+    const figure = Object.assign(document.createElement('figure'), { className: 'diagram' });
+    figure.append(Object.assign(new Image(width), { alt, src }));
+    source.replaceWith(figure);
+  }
+}

@@ -1,0 +1,57 @@
+import * as z from 'zod';
+import type { Context } from '../context';
+import { readActiveKeyId } from '../encryption/keyring';
+import { parseIds } from '../shares/members';
+
+const contentSchema = z.object({
+  title: z.string(),
+  body: z.string(),
+  deletedAt: z.null().optional(),
+  files: z.array(z.object({ id: z.string(), filename: z.string(), mime: z.string() })).catch([]),
+});
+export type PlainNote = z.infer<typeof contentSchema>;
+
+/** What a valid link gives: a plain note as it is now, or the snapshot of an encrypted one. */
+export type Published = {
+  /** Changes whenever the note does. */
+  version: string;
+  /** In whose folder one of the note's files is. Undefined for any other file. */
+  findHolder: (fileId: string) => Promise<string | undefined>;
+} & ({ note: PlainNote } | { snapshot: string });
+
+/** Null if the link is unknown, revoked or expired, or its note is deleted or in Trash. */
+export async function findPublished(
+  { db, now }: Context,
+  token: string,
+): Promise<Published | null> {
+  const row = await db
+    .selectFrom('links')
+    .innerJoin('items', (join) =>
+      join.onRef('items.owner_id', '=', 'links.owner_id').onRef('items.id', '=', 'links.item_id'),
+    )
+    .select(['links.owner_id', 'item_id', 'links.key_id', 'expires_at', 'snapshot'])
+    .select(['content', 'file_ids', 'lineage', 'roster'])
+    .where('token', '=', token)
+    .where('deleted', '=', 0)
+    .executeTakeFirst();
+  if (!row || (row.expires_at && new Date(row.expires_at) <= now())) return null;
+  // A link ends with the key that it was made under, or with the first key if it was plain.
+  if ((row.key_id ?? undefined) !== (await readActiveKeyId(db, row.owner_id))) return null;
+
+  const findHolder = async (fileId: string) => {
+    if (!parseIds(row.file_ids).includes(fileId)) return undefined;
+    if (!row.roster) return row.owner_id;
+    const grant = await db
+      .selectFrom('file_grants')
+      .select('holder_id')
+      .where('owner_id', '=', row.owner_id)
+      .where('item_id', '=', row.item_id)
+      .where('file_id', '=', fileId)
+      .executeTakeFirst();
+    return grant?.holder_id;
+  };
+  const common = { version: row.lineage, findHolder };
+  if (row.key_id) return row.snapshot ? { ...common, snapshot: row.snapshot } : null;
+  const note = contentSchema.safeParse(JSON.parse(row.content ?? 'null')).data;
+  return note ? { ...common, note } : null;
+}

@@ -1,0 +1,69 @@
+import { openLinkKey, sealSnapshot } from '@shn/crypto';
+import sql from 'sql-template-tag';
+import type { Keys } from '../encryption/keychain';
+import { hasCode } from '../errors';
+import type { Version } from '../model/items';
+import { loadVersions } from '../store/item-rows';
+import { pull } from '../sync/pull';
+import type { SyncRun } from '../sync/run';
+import { findLinks } from './link-rows';
+
+/** One link that the server has lost or refuses must not stop sync. */
+function passOver(error: unknown): void {
+  if (!hasCode(error, 'not-found', 'too-large', 'invalid-request')) throw error;
+}
+
+/** Ends the links that are to end, and brings the snapshots of encrypted ones up to date. */
+export async function tendLinks(run: SyncRun, keys: Keys): Promise<void> {
+  await revokeLinks(run, keys);
+  await refreshSnapshots(run, keys);
+}
+
+/** A link also ends when the account's encryption changes: its address would have to. */
+async function revokeLinks(run: SyncRun, { outgoing }: Keys): Promise<void> {
+  const ending = await run.store.read((db) =>
+    findLinks(
+      db,
+      sql`state = 'revoking' OR (state = 'live' AND link ->> '$.seal.keyId' IS NOT ${outgoing?.keyId})`,
+    ),
+  );
+  for (const { id } of ending) {
+    await run.server.send(`/shares/${id}`, { method: 'DELETE' }).catch(passOver);
+    await run.store.write(async (tx) => {
+      await tx.run(sql`UPDATE public_links SET state = 'revoked' WHERE id = ${id}`);
+      tx.announce('note');
+    });
+  }
+  if (ending.length > 0) await pull(run);
+}
+
+async function refreshSnapshots({ store, server }: SyncRun, { mode, vault }: Keys): Promise<void> {
+  if (mode !== 'on' || !vault) return;
+  const outdated = await store.read((db) =>
+    findLinks(
+      db,
+      sql`state = 'live' AND note_id NOT IN (SELECT item_id FROM set_aside)
+        AND snapshot_of IS NOT (SELECT lineage ->> 0 FROM items WHERE id = note_id)`,
+    ),
+  );
+  for (const link of outdated) {
+    const versions = await store.read((db) => loadVersions(db, [link.noteId]));
+    const version = versions.get(link.noteId) as Version<'note'> | undefined;
+    const [key, note] = [await openLinkKey(vault, link), version?.payload];
+    // Whoever holds a link that has expired is to learn nothing new, even from the server.
+    const hasExpired =
+      link.expiresAt && new Date(link.expiresAt) < new Date(version?.writtenAt ?? 0);
+    if (key && !hasExpired) {
+      const snapshot =
+        note && !note.deletedAt ? await sealSnapshot(vault.primitives, key, note) : null;
+      await server
+        .send(`/shares/${link.id}/snapshot`, { method: 'PUT', json: { snapshot } })
+        .catch(passOver);
+    }
+    await store.write((tx) =>
+      tx.run(
+        sql`UPDATE public_links SET snapshot_of = ${version?.lineage[0] ?? null} WHERE id = ${link.id}`,
+      ),
+    );
+  }
+}
