@@ -30,7 +30,7 @@ const appendWord = onNote(async (id, device, world) =>
 );
 
 /** Each request may be lost, go unanswered, arrive twice or late, or be overtaken by other work. */
-function unreliable(world: World, device: Device): Interceptor {
+export function unreliable(world: World, device: Device): Interceptor {
   const faults: Interceptor[] = [
     loseRequest,
     loseAnswer,
@@ -54,6 +54,8 @@ function unreliable(world: World, device: Device): Interceptor {
     return fault ? fault(request, deliver) : deliver();
   };
 }
+
+export const SYNC: Action = (_world, device) => device.sync();
 
 /** What can happen, each with its weight. A feature that syncs adds its actions here. */
 const ACTIONS: Record<string, [weight: number, Action]> = {
@@ -152,7 +154,7 @@ const ACTIONS: Record<string, [weight: number, Action]> = {
   ],
   trashNotebook: [1, onNotebook((id, { core }) => core.trash.put({ notebookIds: [id] }))],
 
-  sync: [8, (_world, device) => device.sync()],
+  sync: [8, SYNC],
   syncUnreliably: [
     10,
     async (world, device) => {
@@ -209,7 +211,7 @@ const ENCRYPTION_ACTIONS: typeof ACTIONS = {
 };
 
 /** Each action as many times as its weight. */
-function byWeight(actions: typeof ACTIONS): Action[] {
+export function byWeight(actions: typeof ACTIONS): Action[] {
   return Object.values(actions).flatMap(([weight, action]) =>
     Array.from({ length: weight }, () => action),
   );

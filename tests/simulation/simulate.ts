@@ -21,9 +21,7 @@ export async function simulate(seed: number): Promise<void> {
   const [first, ...others] = await Promise.all(devices.map(whatTheUserSees));
   for (const other of others) assert.deepEqual(other, first, 'Devices disagree');
 
-  const words = new Set(first?.bodies.flatMap((body) => body.split(/\s/)));
-  const lost = [...world.savedWords].filter((word) => !words.has(word));
-  assert.deepEqual(lost, [], 'Saved text was lost');
+  checkNothingIsLost(world, first?.bodies ?? []);
 
   for (const device of devices) {
     device.network.requests.length = 0;
@@ -34,8 +32,14 @@ export async function simulate(seed: number): Promise<void> {
   await world.close();
 }
 
+export function checkNothingIsLost({ savedWords }: World, bodies: string[]): void {
+  const words = new Set(bodies.flatMap((body) => body.split(/\s/)));
+  const lost = [...savedWords].filter((word) => !words.has(word));
+  assert.deepEqual(lost, [], 'Saved text was lost');
+}
+
 /** Syncs, as a user who answers whatever the device asks. */
-async function settle(device: Device): Promise<void> {
+export async function settle(device: Device): Promise<void> {
   const { encryption } = device.core;
   await device.sync();
   const { mode, lockedNotes } = await encryption.status();
@@ -54,7 +58,9 @@ async function checkEncryption({ server, devices, wasRolledBack }: World): Promi
   }
 }
 
-async function whatTheUserSees(device: Device) {
+export async function whatTheUserSees(
+  device: Device,
+): Promise<{ bodies: string[]; [part: string]: unknown }> {
   const { notes, notebooks, tags } = device.core;
   const listed = [
     ...(await notes.list({ scope: { kind: 'all' } })),

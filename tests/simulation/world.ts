@@ -22,12 +22,15 @@ export class World {
   static async create(seed: number): Promise<World> {
     const random = new Random(seed);
     const world = new World(random, await TestServer.start(), []);
-    for (let count = 2 + random.below(3); count > 0; count--) {
-      const device = await Device.local({ randomUuid: random.uuid, crypto: quickCrypto });
-      await device.signIn(world.server);
-      world.devices.push(device);
-    }
+    for (let count = 2 + random.below(3); count > 0; count--) await world.addDevice();
     return world;
+  }
+
+  async addDevice(email?: string): Promise<Device> {
+    const device = await Device.local({ randomUuid: this.random.uuid, crypto: quickCrypto });
+    await device.signIn(this.server, email);
+    this.devices.push(device);
+    return device;
   }
 
   /** A word that no other text holds. The caller must save it. */

@@ -22,7 +22,12 @@ export async function receiveHello<Hello>(
 }
 
 /** Sends `signOfLife` now and then, and ends a connection that has died silently or lost its session. */
-export function keepAlive(context: Context, socket: WebSocket, token: string, signOfLife: string): void {
+export function keepAlive(
+  context: Context,
+  socket: WebSocket,
+  token: string,
+  signOfLife: string,
+): void {
   let answered = true;
   socket.on('pong', () => (answered = true));
   const heartbeat = setInterval(() => {

@@ -1,0 +1,8 @@
+import { test } from 'vitest';
+import { seedsUpTo } from './seeds';
+import { simulateSharing } from './sharing';
+
+test.each(seedsUpTo(10))(
+  'seed %i leaves members and owners agreeing, with no saved text lost',
+  simulateSharing,
+);
