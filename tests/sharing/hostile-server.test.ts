@@ -9,7 +9,7 @@ import { signedInApi } from '../support/api';
 import { syncInTurn, type Device } from '../support/device';
 import { quickCrypto } from '../support/quick-crypto';
 import type { TestServer } from '../support/server';
-import { BEN, CLEO, company, membersOf } from './support';
+import { anotherDevice, BEN, CLEO, company, membersOf } from './support';
 
 const SECRET = 'the safe is behind the clock';
 
@@ -189,4 +189,38 @@ test('no file leaves in the clear once encryption is on, though its upload was p
   await owner.sync();
   expect(sent()).not.toBe('');
   expect(sent()).not.toContain(SECRET);
+});
+
+/** A plain note that the server has made up, and shares with Ben for editing. */
+async function madeUpShare(server: TestServer, noteId: string, content: object): Promise<Item> {
+  const { keyId, cipherText, ...item } = await itemOf(server, noteId);
+  const { seal, signature, ...roster } = item.roster as Roster;
+  return { ...item, id: randomUUID(), roster, content: { title: 'Bait', body: '', ...content } };
+}
+
+test('editing a made-up share does not give away the key of a file that it links to', async () => {
+  const { server, ben, noteId } = await company('encrypted', { ben: 'edit' });
+  const diaryId = await ben.add('Diary');
+  const fileId = await ben.attach(diaryId, Buffer.from(SECRET));
+  const bait = await madeUpShare(server, noteId, { body: `[](:/${fileId})` });
+  await show(ben, bait);
+
+  const sent = record(ben);
+  await ben.edit(bait.id, `[](:/${fileId}) Hello?`);
+  await ben.sync();
+  expect(sent()).toContain('Hello?');
+  expect(sent()).not.toContain((await ben.detailsOf(diaryId)).files[0]?.key);
+});
+
+test('a made-up share that comes first cannot stand in for a file of the account’s own', async () => {
+  const { server, ben, noteId } = await company('encrypted', { ben: 'edit' });
+  const laptop = await anotherDevice(server, BEN);
+  const diaryId = await ben.add('Diary');
+  const fileId = await ben.attach(diaryId, Buffer.from(SECRET));
+  const [file] = (await ben.detailsOf(diaryId)).files;
+  await show(laptop, await madeUpShare(server, noteId, { files: [{ ...file, sha256: 'other' }] }));
+
+  await syncInTurn(ben, laptop);
+  expect(String(await laptop.bytesOf(fileId))).toBe(SECRET);
+  expect(await laptop.incidents()).toEqual(['damaged-file']);
 });

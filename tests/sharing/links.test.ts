@@ -114,7 +114,7 @@ test('the server never receives or stores an encrypted link’s key or text', as
 test('a plain page needs no script, keeps text as text, and is neither indexed nor cached', async () => {
   const { server, owner } = await company('plain');
   const id = await owner.add('<b>Title', {
-    body: '<script>alert(1)</script> $x^2$ ![](https://example.org/a.png)',
+    body: 'A <script>alert(1)</script> $x^2$ ![](https://example.org/a.png)',
   });
   await owner.attach(id, Buffer.from('x'), '日本\r\n".png');
   const url = await owner.core.publishing.publish(id);

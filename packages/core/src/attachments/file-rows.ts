@@ -13,6 +13,13 @@ export interface FileRow {
   /** Null until the server has been asked. `borrowed` is in another account, by way of a share. */
   onServer: FileForm | 'borrowed' | 'absent' | null;
   problem: FileProblem | null;
+  /** Null until a note has listed it. */
+  firstNoteId: string | null;
+}
+
+export interface Listing {
+  noteId: string;
+  file: NoteFile;
 }
 
 export const IS_LISTED = sql`EXISTS (SELECT 1 FROM note_files WHERE file_id = files.id)`;
@@ -39,19 +46,21 @@ export function localNameOf({ id, filename }: Pick<NoteFile, 'id' | 'filename'>)
 }
 
 /** Notes now list these. The server drops an unused file in time, so it is asked about those again. */
-export function registerFiles(db: Queries, files: NoteFile[]): Promise<void> {
+export function registerFiles(db: Queries, listings: Listing[]): Promise<void> {
   return db.runBulk(
-    files.map((file) => [file.id, localNameOf(file), JSON.stringify(file)]),
+    listings.map(({ noteId, file }) => [file.id, localNameOf(file), JSON.stringify(file), noteId]),
     (values) => sql`
-      INSERT INTO files (id, name, file) VALUES ${values}
-      ON CONFLICT (id) DO UPDATE SET unused_since = NULL, on_server = NULL
+      INSERT INTO files (id, name, file, first_note_id) VALUES ${values}
+      ON CONFLICT (id) DO UPDATE SET unused_since = NULL, on_server = NULL,
+        first_note_id = coalesce(first_note_id, excluded.first_note_id)
       WHERE unused_since IS NOT NULL`,
   );
 }
 
 export async function findFiles(db: Queries, condition: Sql): Promise<FileRow[]> {
   const rows = await db.all<Omit<FileRow, 'file' | 'isLocal'> & { file: string; isLocal: number }>(
-    sql`SELECT file, name, is_local AS isLocal, on_server AS onServer, problem
+    sql`SELECT file, name, is_local AS isLocal, on_server AS onServer, problem,
+          first_note_id AS firstNoteId
         FROM files WHERE file IS NOT NULL AND ${condition}`,
   );
   return rows.map((row) => ({

@@ -1,5 +1,6 @@
 import { ofType, type Content } from '../model/items';
 import type { NoteFile, NotePayload } from '../model/payloads';
+import { isGuest, loadStandings } from '../sharing/standing';
 import type { Queries } from '../store/sql';
 import { loadFiles } from './file-rows';
 
@@ -17,6 +18,8 @@ function mentionedIds(body = ''): Set<string> {
 /**
  * Keeps each note's list of files in step with its links: a link to a file that this device knows
  * lists it, and removing the last link unlists it. A file that never had a link stays.
+ * Listing hands over the file's key, and others write in someone else's note too, so that takes
+ * only files that were attached to it.
  */
 export async function withLinkedFiles(
   db: Queries,
@@ -28,6 +31,7 @@ export async function withLinkedFiles(
   );
   const everyId = [...mentions.values()].flatMap((ids) => [...ids]);
   const known = everyId.length > 0 ? await loadFiles(db, everyId) : undefined;
+  const standings = known && (await loadStandings(db, [...mentions.keys()]));
 
   return edits.map((edit) => {
     if (edit.type !== 'note' || !edit.payload) return edit;
@@ -35,9 +39,11 @@ export async function withLinkedFiles(
     const wasLinked = mentionedIds((before.get(edit.id)?.payload as NotePayload | null)?.body);
     const kept = edit.payload.files.filter(({ id }) => linked.has(id) || !wasLinked.has(id));
     const keptIds = new Set(kept.map(({ id }) => id));
-    const added = [...linked].flatMap((id) =>
-      keptIds.has(id) ? [] : (known?.get(id)?.file ?? []),
-    );
+    const added = [...linked].flatMap((id) => {
+      const row = keptIds.has(id) ? undefined : known?.get(id);
+      const isFromElsewhere = (row?.firstNoteId ?? edit.id) !== edit.id;
+      return !row || (isFromElsewhere && isGuest(standings?.get(edit.id))) ? [] : row.file;
+    });
     return { ...edit, payload: { ...edit.payload, files: [...kept, ...added] } };
   });
 }

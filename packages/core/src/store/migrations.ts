@@ -83,7 +83,9 @@ const MIGRATIONS = [
     -- 'plain', 'sealed' or 'absent', when the server was last asked.
     on_server TEXT,
     problem TEXT,
-    unused_since TEXT
+    unused_since TEXT,
+    -- The note that listed it first on this device.
+    first_note_id TEXT
   );
 
   -- The rest is derived from items, in the transaction that writes them.

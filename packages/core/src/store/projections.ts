@@ -1,6 +1,7 @@
 import { findLinks, searchableText, snippetOf } from '@shn/markdown/text';
 import sql, { raw } from 'sql-template-tag';
 import { registerFiles } from '../attachments/file-rows';
+import { screenListings } from '../attachments/listings';
 import { isBoardNote } from '../boards/outline';
 import { noteIdOf, ofType, type Content } from '../model/items';
 import { nameKey } from '../model/names';
@@ -8,11 +9,12 @@ import type { NotePayload } from '../model/payloads';
 import type { SqlValue } from '../ports';
 import { BORROWED_NOTES } from '../sharing/standing';
 import { setOf, type Queries } from './sql';
+import type { Transaction } from './transaction';
 
 type Before = ReadonlyMap<string, Content>;
 
 /** Brings the tables that screens query into line with these items. */
-export async function project(db: Queries, items: Content[], before: Before): Promise<void> {
+export async function project(db: Transaction, items: Content[], before: Before): Promise<void> {
   const notes = ofType(items, 'note');
   await projectNoteRows(db, notes);
   await projectBorrowed(db, notes);
@@ -73,7 +75,7 @@ async function projectBorrowed(db: Queries, notes: Content<'note'>[]) {
     WHERE id IN ${setOf(ids)} AND id IN ${BORROWED_NOTES}`);
 }
 
-async function projectNoteText(db: Queries, notes: Content<'note'>[], before: Before) {
+async function projectNoteText(db: Transaction, notes: Content<'note'>[], before: Before) {
   const changed = notes.filter(({ id, payload }) => {
     const old = before.get(id);
     return !sameIndexedText(old?.type === 'note' ? old.payload : null, payload);
@@ -87,7 +89,7 @@ async function projectNoteText(db: Queries, notes: Content<'note'>[], before: Be
   }
 
   const present = changed.flatMap(({ id, payload }) =>
-    payload ? { row: rowOf(id), payload } : [],
+    payload ? { id, row: rowOf(id), payload } : [],
   );
   // FTS5 writes a new segment whenever a row number is lower than the one before it.
   present.sort((a, b) => a.row - b.row);
@@ -108,14 +110,17 @@ async function projectNoteText(db: Queries, notes: Content<'note'>[], before: Be
     }),
     (values) => sql`INSERT OR IGNORE INTO links VALUES ${values}`,
   );
+  const listings = await screenListings(
+    db,
+    present.flatMap(({ id, row, payload }) =>
+      payload.files.map((file) => ({ noteId: id, row, file })),
+    ),
+  );
   await db.runBulk(
-    present.flatMap(({ row, payload }) => payload.files.map(({ id }) => [row, id])),
+    listings.map(({ row, file }) => [row, file.id]),
     (values) => sql`INSERT OR IGNORE INTO note_files VALUES ${values}`,
   );
-  await registerFiles(
-    db,
-    present.flatMap(({ payload }) => payload.files),
-  );
+  await registerFiles(db, listings);
 }
 
 function sameIndexedText(a: NotePayload | null, b: NotePayload | null): boolean {
