@@ -19,6 +19,7 @@ const ANSWERS: Record<string, ZodType> = {
   'POST /api/items/batch': protocol.batchResultSchema,
   'GET /api/items/:id': protocol.itemSchema,
   'PUT /api/items/:id': protocol.writeResultSchema,
+  'POST /api/people/find': protocol.personSchema,
   'PUT /api/resources/:id': protocol.uploadStateSchema,
   'GET /api/resources/:id/upload': protocol.uploadStateSchema,
   'POST /api/resources/states': protocol.uploadStatesSchema,

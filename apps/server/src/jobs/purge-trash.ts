@@ -20,6 +20,8 @@ export async function purgeTrash(context: Context): Promise<void> {
       .selectFrom('items')
       .where('owner_id', '=', userId)
       .where('type', 'in', ['note', 'notebook'])
+      // An editor may have put a shared note there, so that is for its owner's devices to judge.
+      .where('roster', 'is', null)
       .where('stored_at', '<', cutoff)
       .where('content', 'like', '%"deletedAt":"%');
 
