@@ -1,4 +1,4 @@
-// The only importer of Yjs in the core. It is loaded when the first live note needs it.
+// The only importer of Yjs in the core. Get it through `loadLiveDocument`.
 import { base64 } from '@scure/base';
 import { changeBetween } from '@shn/markdown/text';
 import { fingerprint, StandardIrreducible32 } from 'lib0/hash/rabin';

@@ -4,10 +4,11 @@ import type { LiveState, NotePayload } from '../model/payloads';
 import { loadPayloads } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
 import type { LiveDocument } from './document';
+import { loadLiveDocument } from './load';
 
 export async function openDocument(live: LiveState, body: string): Promise<LiveDocument> {
-  const { LiveDocument } = await import('./document');
-  return new LiveDocument(live, body);
+  const Document = await loadLiveDocument();
+  return new Document(live, body);
 }
 
 /** The document after it has been edited into `body`. */
