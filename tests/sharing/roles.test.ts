@@ -1,6 +1,6 @@
 import type { Item, Link, Share } from '@shn/protocol';
 import { SOCKET_FORBIDDEN, SOCKET_UNAUTHORIZED } from '@shn/protocol';
-import type { FastifyInstance, InjectOptions } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { subscribe } from 'node:diagnostics_channel';
 import { describe, expect, test } from 'vitest';
 import { EMAIL, MASTER_PASSWORD } from '../support/account';
@@ -169,7 +169,7 @@ async function tryAll(it: Stage, { route, request, read }: Omit<Case, 'expected'
   const outcomes: Outcome[] = [];
   for (const role of ROLES) {
     const { statusCode, body } = await it.server.app.inject({
-      method: route.split(' ')[0] as InjectOptions['method'],
+      method: route.split(' ')[0],
       headers: { authorization: `Bearer ${await it.tokenOf(role)}` },
       ...request(it, role),
     });

@@ -18,6 +18,10 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const DAYS = { never: 0, day: 1, week: 7, month: 30 };
 type Expiry = keyof typeof DAYS;
 
+function endOf(expiry: Expiry): string | undefined {
+  return DAYS[expiry] ? new Date(Date.now() + DAYS[expiry] * DAY_MS).toISOString() : undefined;
+}
+
 export function PublicLinks({ noteId }: { noteId: string }): ReactNode {
   const { t } = useTranslation();
   const links = useLive({
@@ -44,11 +48,7 @@ function NewLink({ noteId }: { noteId: string }) {
   const [expiry, setExpiry] = useState<Expiry>('never');
   const create = async () => {
     await drafts.saveAll();
-    const days = DAYS[expiry];
-    await core.publishing.publish(
-      noteId,
-      days ? new Date(Date.now() + days * DAY_MS).toISOString() : undefined,
-    );
+    await core.publishing.publish(noteId, endOf(expiry));
   };
   return (
     <>
