@@ -153,6 +153,7 @@ const OTHERS = {
     ...['GET /api/keyring', 'PUT /api/keyring', 'POST /api/keyring/sweep'],
     ...['PUT /api/resources/:id', 'POST /api/people/find'],
     ...['DELETE /api/sessions/current', 'DELETE /api/sessions/:id'],
+    ...['GET /api/push/key', 'PUT /api/push', 'DELETE /api/push'],
     ...['GET /api/account', 'PUT /api/account/password', 'PUT /api/account/totp'],
     ...['POST /api/account/totp/offer', 'POST /api/account/totp/off'],
   ],
@@ -169,7 +170,7 @@ async function tryAll(it: Stage, { route, request, read }: Omit<Case, 'expected'
   const outcomes: Outcome[] = [];
   for (const role of ROLES) {
     const { statusCode, body } = await it.server.app.inject({
-      method: route.split(' ')[0],
+      method: route.split(' ')[0] as 'GET',
       headers: { authorization: `Bearer ${await it.tokenOf(role)}` },
       ...request(it, role),
     });
