@@ -1,6 +1,7 @@
-import { SOCKET_UNAUTHORIZED } from '@shn/protocol';
+import { SOCKET_OUTDATED, SOCKET_UNAUTHORIZED, type Share } from '@shn/protocol';
 import { once } from 'node:events';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { BEN, openSocket } from '../sharing/support';
 import { EMAIL, PASSWORD } from '../support/account';
 import { itemWrite } from '../support/api';
 import { newProfile, serve, type ServerProcess } from '../support/command';
@@ -67,6 +68,29 @@ test('changes and sign-outs reach sockets on either replica', async () => {
   const closed = once(elsewhere, 'close');
   await new Remote(first.url, reader.token).send('DELETE', '/sessions/current');
   expect((await closed)[0]).toBe(SOCKET_UNAUTHORIZED);
+});
+
+test('live edits cross replicas, and so does the end of a share', async () => {
+  await first.addUser(BEN);
+  const [owner, ben] = [await Remote.signIn(first.url), await Remote.signIn(second.url, BEN)];
+  await owner.send('PUT', '/items/live', itemWrite());
+  const invitation = { type: 'user', noteId: 'live', recipientEmail: BEN, permission: 'edit' };
+  const share = (await (await owner.send('POST', '/shares', invitation)).json()) as Share;
+  const join = ({ url, token }: Remote) =>
+    openSocket(`${url}/api/live/live`, { token, rosterSerial: 1 });
+  const [typist, guest, proxied] = [
+    await join(owner),
+    await join(ben),
+    await join(new Remote(url, ben.token)),
+  ];
+
+  typist.socket.send('eHello');
+
+  for (const { heard } of [guest, proxied]) {
+    await vi.waitFor(() => expect(heard.join()).toContain(`${EMAIL} Hello`), 5000);
+  }
+  await owner.send('DELETE', `/shares/${share.id}`);
+  expect(await guest.closed).toBe(SOCKET_OUTDATED);
 });
 
 test('writes go on while Redis is down, and devices hear of them when it is back', async () => {

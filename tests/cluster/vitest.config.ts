@@ -5,7 +5,11 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    include: ['tests/{server,cluster}/*.test.ts', 'tests/sync/{servers,conflicts}.test.ts'],
+    include: [
+      'tests/{server,cluster}/*.test.ts',
+      'tests/sync/{servers,conflicts}.test.ts',
+      'tests/sharing/links.test.ts',
+    ],
     globalSetup: 'tests/cluster/setup.ts',
   },
 });
