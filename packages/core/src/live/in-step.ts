@@ -4,7 +4,7 @@ import type { LiveState, NotePayload } from '../model/payloads';
 import { loadPayloads } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
 import type { LiveDocument } from './document';
-import { loadLiveDocument } from './load';
+import { loadLiveDocument } from './load-document';
 
 export async function openDocument(live: LiveState, body: string): Promise<LiveDocument> {
   const Document = await loadLiveDocument();

@@ -10,6 +10,7 @@ import {
 } from 'react';
 import type { EditorPageProps, PageProps } from './bridge';
 
+export { LiveDocument } from '@shn/core/live-document';
 export { printHtml } from '@shn/editor';
 
 type Mounted = { destroy(): void; configure?(options: PageProps['options']): void } & Partial<
