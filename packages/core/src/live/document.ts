@@ -84,7 +84,17 @@ function changesBetween(before: string, after: string) {
   return findHunks(lines, linesOf(after)).map((hunk) => {
     for (; line < hunk.start; line++) offset += lines[line]?.length ?? 0;
     const old = lines.slice(hunk.start, hunk.end).join('');
-    const { from, to, insert } = changeBetween(old, hunk.lines.join(''));
+    const { from, to, insert } = atWordStart(old, changeBetween(old, hunk.lines.join('')));
     return { from: offset + from, to: offset + to, insert };
   });
+}
+
+/** Putting "there " before "then" must not count as typing inside "then", where others may type too. */
+function atWordStart(old: string, change: ReturnType<typeof changeBetween>) {
+  const { from, to, insert } = change;
+  let start = from;
+  while (start > 0 && /\S/.test(old.charAt(start - 1))) start--;
+  const stem = old.slice(start, from);
+  if (from !== to || !stem || /^\s/.test(insert) || !insert.endsWith(stem)) return change;
+  return { from: start, to: start, insert: stem + insert.slice(0, -stem.length) };
 }

@@ -15,6 +15,7 @@ import { pull } from '../sync/pull';
 import type { SyncRun } from '../sync/run';
 import { hasChangedKeys, loadPins } from './pins';
 import { findStandings, loadStanding, membersOf, type Standing } from './standing';
+import { withdraw } from './withdraw';
 
 /** Null if no account has that address. */
 export function findPerson(server: Http, email: string): Promise<Person | null> {
@@ -99,6 +100,11 @@ export async function remainingMembers(
 export async function tendRosters(run: SyncRun, keys: Keys): Promise<'done' | 'behind'> {
   const { store } = run;
   const stale = await store.write(async (tx) => {
+    // A restored server never knew of these shares, so it would not tell of their end either.
+    const forgotten = await tx.column<string>(sql`
+      SELECT note_id FROM rosters WHERE role IN ('edit', 'read') AND server_serial = 0
+        AND note_id NOT IN (SELECT item_id FROM set_aside)`);
+    await withdraw(tx, forgotten);
     await tx.run(sql`
       UPDATE rosters SET is_stale = 1 WHERE role = 'owner' AND roster != 'null' AND (
         left_share_ids != '[]' OR roster ->> '$.seal.keyId' IS NOT ${keys.outgoing?.keyId})`);
