@@ -43,6 +43,19 @@ describe.each(FORMS)('a %s note', (form) => {
     }
   });
 
+  test('loses no file that a revoked member had yet to upload', async () => {
+    const { owner, ben, noteId } = await company(form, { ben: 'edit' });
+    const photo = randomBytes(10);
+    const photoId = await ben.attach(noteId, photo);
+    await ben.core.sync.now();
+    await owner.core.sharing.unshare(noteId, BEN);
+
+    await syncInTurn(ben, owner);
+
+    expect([await ben.bytesOf(photoId), await owner.bytesOf(photoId)]).toEqual([photo, photo]);
+    expect((await ben.core.notes.list({ scope: { kind: 'all' } }))[0]?.snippet).toBe('');
+  });
+
   test('carries files both ways, and keeps them when their uploader leaves', async () => {
     const { server, owner, ben, cleo, noteId } = await company(form, { ben: 'edit' });
     const [map, photo] = [randomBytes(70_000), randomBytes(10)];

@@ -75,11 +75,13 @@ export async function loadFiles(db: Queries, ids: string[]): Promise<Map<string,
   return new Map(rows.map((row) => [row.file.id, row]));
 }
 
-/** Files that notes use and that, as far as this device knows, only it has. */
+/** As far as this device knows, only it has the file. */
+export const IS_UNSENT = sql`is_local AND coalesce(on_server, 'absent') = 'absent'`;
+
 export function countUnsentFiles(db: Queries): Promise<number> {
   return db.count(sql`
     SELECT count(*) FROM files
-    WHERE is_local AND coalesce(on_server, 'absent') = 'absent' AND ${IS_LISTED}`);
+    WHERE ${IS_UNSENT} AND ${IS_LISTED}`);
 }
 
 export function listFileNames(db: Queries): Promise<string[]> {

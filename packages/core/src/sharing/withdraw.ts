@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
-import { IS_LISTED } from '../attachments/file-rows';
+import { findFiles, IS_LISTED, IS_UNSENT, loadFiles } from '../attachments/file-rows';
+import { linkTo } from '../attachments/linked-files';
 import { filingIdOf, type Version } from '../model/items';
 import type { NotePayload } from '../model/payloads';
 import { sameText } from '../model/text';
@@ -13,7 +14,7 @@ import { BORROWED_NOTES, findStandings } from './standing';
 
 const LONG_AGO = new Date(0).toISOString();
 
-/** Removes other people's notes from this device. Text that it had yet to send stays, privately. */
+/** Removes other people's notes from this device. What it had yet to send stays, privately. */
 export async function withdraw(tx: Transaction, noteIds: string[]): Promise<void> {
   if (noteIds.length === 0) return;
   const standings = await findStandings(
@@ -24,11 +25,19 @@ export async function withdraw(tx: Transaction, noteIds: string[]): Promise<void
   const [versions, pending] = [await loadVersions(tx, ids), await loadPending(tx, ids)];
   const notes = [...versions.values()] as Version<'note'>[];
 
+  const fileIds = notes.flatMap(({ payload }) => payload?.files.map(({ id }) => id) ?? []);
+  // Files that had yet to come never will, so nothing that is kept may go on waiting for them.
+  await tx.run(sql`
+    DELETE FROM files WHERE id IN ${setOf(fileIds)} AND NOT is_local AND NOT EXISTS (
+      SELECT 1 FROM note_files JOIN notes ON row = note_row
+      WHERE file_id = files.id AND notes.id NOT IN ${setOf(ids)})`);
+
   for (const { id, payload } of notes) {
     const bases = standings.get(id)?.role === 'edit' ? pending.get(id) : undefined;
     const base = bases?.[0]?.payload as NotePayload | null | undefined;
-    if (payload && bases && !(base && sameText(base, payload)))
-      await keepPrivately(tx, id, payload);
+    if (!payload) continue;
+    if (bases && !(base && sameText(base, payload))) await keepPrivately(tx, id, payload);
+    else await keepUnsentFiles(tx, id, payload);
   }
 
   const gone = notes.map((note) => ({ ...note, payload: null }));
@@ -39,11 +48,21 @@ export async function withdraw(tx: Transaction, noteIds: string[]): Promise<void
     sql`UPDATE rosters SET role = 'revoked', note_key = NULL WHERE note_id IN ${setOf(ids)}`,
   );
   await tx.run(sql`DELETE FROM set_aside WHERE item_id IN ${setOf(noteIds)}`);
-  // Their files go at the next start.
-  const fileIds = notes.flatMap(({ payload }) => payload?.files.map(({ id }) => id) ?? []);
+  // Their other files go at the next start.
   await tx.run(sql`
     UPDATE files SET unused_since = ${LONG_AGO} WHERE id IN ${setOf(fileIds)} AND NOT ${IS_LISTED}`);
   tx.announce('sync');
+}
+
+/**
+ * Text goes up before its files, so a file can be on this device alone. A note of links keeps it,
+ * and uploads it to where the shared note's members look for it.
+ */
+async function keepUnsentFiles(tx: Transaction, sharedId: string, note: NotePayload) {
+  const ids = setOf(note.files.map(({ id }) => id));
+  const files = (await findFiles(tx, sql`id IN ${ids} AND ${IS_UNSENT}`)).map(({ file }) => file);
+  if (files.length === 0) return;
+  await keepPrivately(tx, sharedId, { ...note, body: files.map(linkTo).join('\n\n'), files });
 }
 
 /** Makes a note of this account's own from text that can no longer go into someone else's. */
@@ -53,7 +72,12 @@ export async function keepPrivately(
   { live, ...shared }: NotePayload,
 ): Promise<{ id: string; note: NotePayload }> {
   const id = tx.newId();
-  const note = { ...shared, deletedAt: null, dailyDate: null, conflictOf: null };
+  const known = await loadFiles(
+    tx,
+    shared.files.map((file) => file.id),
+  );
+  const files = shared.files.filter((file) => known.has(file.id));
+  const note = { ...shared, files, deletedAt: null, dailyDate: null, conflictOf: null };
   const filing = (await loadPayload(tx, 'filing', filingIdOf(sharedId))) ?? UNFILED;
   await tx.put([
     { id: filingIdOf(id), type: 'filing', payload: filing },
