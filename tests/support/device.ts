@@ -90,7 +90,9 @@ export class Device {
     return (await this.core.attachments.attach(noteId, file)).id;
   }
 
-  bytesOf(fileId: string): Promise<Buffer> {
+  async bytesOf(fileId: string): Promise<Buffer> {
+    // Reading would fetch it, and hide that sync had not.
+    if ((await this.stateOf(fileId)) === 'to-download') throw new Error('Not downloaded');
     return buffer(this.core.attachments.read(fileId));
   }
 

@@ -15,6 +15,7 @@ export class TestNetwork implements Network {
   /** Each request so far, as `METHOD /path`. */
   readonly requests: string[] = [];
   interceptor: Interceptor | null = null;
+  link: 'wifi' | 'cellular' = 'wifi';
   /** Where the server listens. */
   socketUrl: string | null = null;
   /** Each frame that the device has sent. */
@@ -26,6 +27,8 @@ export class TestNetwork implements Network {
   constructor(public server: { fetch: typeof fetch } | null) {}
 
   readonly isOnline = (): Promise<boolean> => Promise.resolve(this.online);
+
+  readonly isCellular = (): Promise<boolean> => Promise.resolve(this.link === 'cellular');
 
   setOnline(online: boolean): void {
     this.online = online;

@@ -69,8 +69,8 @@ export async function createCore(ports: Ports): Promise<Core> {
   const account = new Account(store, ports);
   const keychain = new Keychain(store, ports);
   const transfers = new Transfers(store, account, keychain, ports);
-  const attachments = new Attachments(store, transfers, ports);
   const sync = new Sync(store, account, trash, keychain, transfers, ports);
+  const attachments = new Attachments(store, transfers, sync, ports);
   let stopAutoSync: Stop | undefined;
 
   // Housekeeping must not keep anyone from their notes, on a full disk for one.

@@ -57,6 +57,8 @@ const MESSAGES = {
   unauthorized: 'The server has signed this device out; sign in again',
   offline: 'Offline – changes saved locally',
   unreachable: 'The server cannot be reached',
+  'unknown-host': 'No server of that name was found',
+  'untrusted-certificate': "The server's certificate is not one that this device trusts",
   timeout: 'The server took too long to answer',
   'server-error': 'Server error',
   'invalid-request': 'The server did not accept this request',

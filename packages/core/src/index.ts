@@ -45,7 +45,7 @@ export { completeQuery } from './search/completion';
 export { termsOf } from './search/query';
 export type { SavedSearch } from './search/search';
 export { parseServerAddress } from './server/address';
-export { SYNC_INTERVAL_MINUTES, type SettingsValues } from './settings/settings';
+export { DOWNLOAD_CHOICES, SYNC_INTERVAL_MINUTES, type SettingsValues } from './settings/settings';
 export type { Contact, NoteSharing } from './sharing/overview';
 export type { Change, Topic } from './store/transaction';
 export type { SyncProblem } from './sync/set-aside';

@@ -1,4 +1,4 @@
-import { CoreError, type Attachment } from '@shn/core';
+import type { Attachment } from '@shn/core';
 import type { ContentHost, FileState, ItemTarget, LinkedItem } from '@shn/editor/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Linking } from 'react-native';
@@ -47,6 +47,8 @@ export function useContentHost({ place, notebookId, refresh }: Needs): ContentHo
       watched.files.delete(id);
       return { state: 'ready', url: await fileAccess.url({ ...file, localName }) };
     }
+    // Showing a file asks for it. If it cannot come now, a later sync brings it.
+    if (!watched.files.has(id)) attachments.fetch(id).catch(() => undefined);
     watched.files.add(id);
     if (state === 'to-download')
       return {
@@ -77,8 +79,7 @@ export function useContentHost({ place, notebookId, refresh }: Needs): ContentHo
 
   async function open(target: ItemTarget) {
     const file = await findFile(target);
-    if (file && !file.localName) throw new CoreError('file-not-here');
-    if (file?.localName) return fileAccess.open({ ...file, localName: file.localName });
+    if (file) return fileAccess.open(await attachments.fetch(file.id));
     // A link to a note that has yet to be written starts it.
     const id =
       target.kind === 'id'

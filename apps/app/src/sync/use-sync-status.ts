@@ -64,7 +64,7 @@ export function useSyncStatus(): SyncStatus {
       action: details,
     };
   }
-  if (hasCode(error, 'offline', 'unreachable', 'timeout')) {
+  if (hasCode(error, 'offline', 'unreachable', 'unknown-host', 'timeout')) {
     return { icon: 'offline', text: t('sync.offline'), isNotable: true, action };
   }
   if (hasCode(error, 'server-error')) return { ...failure, text: t('sync.serverError'), action };

@@ -2,6 +2,8 @@ import { phone } from './phone';
 
 type State = { isConnected: boolean };
 
+export const NetworkStateType = { CELLULAR: 'CELLULAR' };
+
 export const getNetworkStateAsync = (): Promise<State> =>
   Promise.resolve({ isConnected: phone.isConnected });
 

@@ -7,6 +7,7 @@ import type { Ports, Stop } from '../ports';
 import { loadPayload } from '../store/item-rows';
 import type { Queries } from '../store/sql';
 import type { Store } from '../store/store';
+import type { Sync } from '../sync/sync';
 import { readStored } from './content';
 import { copyIn, type NewFile } from './copy-in';
 import { findFiles, IS_LISTED, loadFiles, type FileProblem, type FileRow } from './file-rows';
@@ -30,6 +31,7 @@ export class Attachments {
   constructor(
     private readonly store: Store,
     private readonly transfers: Transfers,
+    private readonly sync: Sync,
     private readonly ports: Ports,
   ) {}
 
@@ -70,11 +72,22 @@ export class Attachments {
     );
   }
 
+  /** Resolves once the file is on this device, fetching it now if it was left for later. */
+  async fetch(id: string): Promise<Attachment & { localName: string }> {
+    let [file] = await this.describe([id]);
+    if (file?.state === 'to-download') {
+      this.transfers.askFor(id);
+      // Another file's failure is not this one's, so only the outcome counts.
+      await this.sync.withFiles().catch(() => undefined);
+      [file] = await this.describe([id]);
+    }
+    if (!file?.localName) throw new CoreError('file-not-here', { detail: file?.filename ?? id });
+    return { ...file, localName: file.localName };
+  }
+
   /** A file's bytes, a megabyte at a time. */
   async *read(id: string): AsyncGenerator<Uint8Array> {
-    const [file] = await this.describe([id]);
-    if (!file?.localName) throw new CoreError('file-not-here', { detail: file?.filename ?? id });
-    yield* readStored(this.ports.files, file.localName);
+    yield* readStored(this.ports.files, (await this.fetch(id)).localName);
   }
 
   /** Call when a note opens: its files go to the front of the queue. */

@@ -21,40 +21,40 @@ export interface Goal {
   /** The form that the server should hold files in. Null while nothing may leave the device. */
   wanted: FileForm | null;
   firstNoteId: string | null;
+  /** The files to fetch for the device's own use. Others come only if the server needs them back. */
+  downloads: 'all' | string[];
   /** Asks also about files that seem settled, and tries those with a problem again. */
   checksEverything: boolean;
 }
 
 /** Files that the device lacks, or that the server may lack in the form that it should hold. */
-function isUnsettled(wanted: FileForm | null): Sql {
+function isUnsettled({ wanted, downloads }: Goal): Sql {
   const needsUpload = wanted ? sql`NOT ${isOnServerAs(wanted)}` : sql`FALSE`;
-  return sql`problem IS NULL AND (NOT is_local OR ${needsUpload})`;
+  const isAskedFor = downloads === 'all' ? sql`TRUE` : sql`files.id IN ${setOf(downloads)}`;
+  return sql`problem IS NULL AND (NOT is_local AND ${isAskedFor} OR ${needsUpload})`;
 }
 
 /**
  * Asks the server what it holds, and lists what can move now: the first note's files, then
  * uploads, small before large.
  */
-export async function planTransfers(
-  store: Store,
-  server: Http,
-  { wanted, firstNoteId, checksEverything }: Goal,
-): Promise<Job[]> {
-  const condition = checksEverything ? sql`TRUE` : isUnsettled(wanted);
+export async function planTransfers(store: Store, server: Http, goal: Goal): Promise<Job[]> {
+  const condition = goal.checksEverything ? sql`TRUE` : isUnsettled(goal);
   const rows = await store.read((db) => findFiles(db, sql`${condition} AND ${IS_LISTED}`));
   const jobs: Job[] = [];
   for (let start = 0; start < rows.length; start += FILES_AT_ONCE) {
-    jobs.push(...(await survey(store, server, rows.slice(start, start + FILES_AT_ONCE), wanted)));
+    jobs.push(...(await survey(store, server, rows.slice(start, start + FILES_AT_ONCE), goal)));
   }
   if (jobs.length < 2) return jobs;
 
-  const first = new Set(await store.read((db) => fileIdsOf(db, firstNoteId)));
+  const first = new Set(await store.read((db) => fileIdsOf(db, goal.firstNoteId)));
   const rank = ({ row, direction }: Job) =>
     first.has(row.file.id) ? 0 : direction === 'up' ? 1 : 2;
   return jobs.sort((a, b) => rank(a) - rank(b) || a.row.file.size - b.row.file.size);
 }
 
-async function survey(store: Store, server: Http, rows: FileRow[], usual: FileForm | null) {
+async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
+  const { wanted: usual, downloads } = goal;
   const ids = rows.flatMap(({ file }) => FORMS.map((form) => resourceIdOf(file.id, form)));
   const states = await server.json('/resources/states', uploadStatesSchema, {
     method: 'POST',
@@ -80,7 +80,9 @@ async function survey(store: Store, server: Http, rows: FileRow[], usual: FileFo
     const held = [wanted ?? 'sealed', ...FORMS].find((form) => stateOf(form).complete);
     const lent = held ? undefined : FORMS.find((form) => stateOf(form).borrowedBytes !== undefined);
     const isSettled = lent ? mayBorrow.has(row.file.id) : held === wanted;
-    const form = row.isLocal ? (isSettled ? null : wanted) : (held ?? lent);
+    const canWait =
+      downloads !== 'all' && !downloads.includes(row.file.id) && (isSettled || !wanted);
+    const form = row.isLocal ? (isSettled ? null : wanted) : canWait ? null : (held ?? lent);
     if (form)
       jobs.push({ direction: row.isLocal ? 'up' : 'down', row, form, remote: stateOf(form) });
     const onServer = held ?? (lent ? 'borrowed' : 'absent');

@@ -9,6 +9,7 @@ import type { Keychain } from '../encryption/keychain';
 import { CoreError, hasCode } from '../errors';
 import type { Ports, Stop } from '../ports';
 import type { Http } from '../server/http';
+import { readSettings } from '../settings/settings';
 import { explainDiskFull, type Store } from '../store/store';
 import { SharedRun } from '../sync/shared-run';
 import { PartSize } from './part-size';
@@ -31,6 +32,7 @@ export class Transfers {
   private readonly passes = new SharedRun(() => this.pass());
   private readonly partSize: PartSize;
   private firstNoteId: string | null = null;
+  private readonly askedFor = new Set<string>();
   /** A backup can lack files that came after its last note, and then no cursor gives it away. */
   private hasCheckedEverything = false;
   /** Something may have become more urgent, so the queue is to be made afresh. */
@@ -64,6 +66,11 @@ export class Transfers {
     this.isPlanStale = true;
   }
 
+  /** Has the next run fetch this file, whatever the setting for downloads. */
+  askFor(fileId: string): void {
+    this.askedFor.add(fileId);
+  }
+
   /** Stops after the parts that are under way. */
   cancel(): void {
     this.isCancelled = true;
@@ -92,6 +99,7 @@ export class Transfers {
     const jobs = await planTransfers(this.store, server, {
       wanted: (await this.keychain.current()).outgoing?.fileForm ?? null,
       firstNoteId: this.firstNoteId,
+      downloads: (await this.downloadsEverything()) ? 'all' : [...this.askedFor],
       checksEverything: !this.hasCheckedEverything,
     });
     this.hasCheckedEverything = true;
@@ -106,6 +114,11 @@ export class Transfers {
     });
     if (failures.length > 0) throw explainDiskFull(failures[0]);
     return jobs.length > 0 && !this.isCancelled;
+  }
+
+  private async downloadsEverything(): Promise<boolean> {
+    const { downloads } = await this.store.read(readSettings);
+    return downloads === 'wifi' ? !(await this.ports.network.isCellular()) : downloads === 'always';
   }
 
   private async work(server: Http, job: Job, goesOn: () => boolean): Promise<void> {
@@ -158,6 +171,7 @@ export class Transfers {
       await tx.run(sql`UPDATE files SET ${outcome} WHERE id = ${id}`);
       tx.announce('files');
     });
+    this.askedFor.delete(id);
     this.update({ remaining: this.activity.remaining - 1 });
   }
 

@@ -3,6 +3,7 @@ import { createFetch, FetchError, type FetchOptions, type ResponseType } from 'o
 import type { ZodType } from 'zod';
 import { CoreError, type CoreErrorCode } from '../errors';
 import type { Bytes, Ports } from '../ports';
+import { explainNoAnswer } from './no-answer';
 
 const TIMEOUT_MS = 15_000;
 /** A large request gets the time that it needs on a slow link, on top of the timeout. */
@@ -111,7 +112,7 @@ export class Http {
 
 function explain(cause: unknown): CoreError {
   const status = cause instanceof FetchError ? cause.status : undefined;
-  if (!status) return new CoreError('unreachable', { cause, detail: rootMessage(cause) });
+  if (!status) return explainNoAnswer(cause);
 
   const body = errorBodySchema.safeParse((cause as FetchError).data).data;
   const code = PASSED_ON.find((known) => known === body?.error) ?? BY_STATUS[status];
@@ -122,8 +123,4 @@ function explain(cause: unknown): CoreError {
   const isOurs = body !== undefined || status >= 500;
   const detail = body?.message ?? `HTTP ${status}`;
   return new CoreError(isOurs ? 'server-error' : 'not-a-notes-server', { cause, detail });
-}
-
-function rootMessage(error: unknown): string | undefined {
-  return error instanceof Error ? (rootMessage(error.cause) ?? error.message) : undefined;
 }

@@ -5,12 +5,17 @@ import type { Queries } from '../store/sql';
 import type { Store } from '../store/store';
 
 export const SYNC_INTERVAL_MINUTES = { min: 1, max: 60 };
+export const DOWNLOAD_CHOICES = ['always', 'wifi', 'on-demand'] as const;
 
 const settingsSchema = z.looseObject({
   /** False until the user has chosen between keeping notes locally and connecting. */
   isWelcomed: z.boolean().default(false),
   appLock: z.boolean().default(false),
   theme: z.enum(['system', 'light', 'dark']).default('system'),
+  /** A language tag, or `system`. */
+  language: z.string().default('system'),
+  /** When attachments that nobody has asked for are fetched. Uploads never wait. */
+  downloads: z.enum(DOWNLOAD_CHOICES).default('always'),
   sort: z.enum(NOTE_SORTS).default('updated'),
   editorMode: z.enum(['edit', 'preview', 'split']).default('edit'),
   plainSource: z.boolean().default(false),

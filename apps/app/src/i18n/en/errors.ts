@@ -42,7 +42,11 @@ export const errors = {
   'rate-limited': 'Too many attempts. Wait five minutes and try again.',
   unauthorized: 'The server has signed this device out. Your notes are safe here; sign in again.',
   offline: 'Offline – changes saved locally',
-  unreachable: 'The server cannot be reached. Check its address and your connection.',
+  unreachable:
+    'The server cannot be reached. Check your connection, its address and port, and that this device trusts its certificate.',
+  'unknown-host': 'No server of that name was found. Check its spelling, and your connection.',
+  'untrusted-certificate':
+    'The server’s certificate is expired, made for another name, or from an authority that this device does not trust. For a server at home, install your authority’s certificate on this device.',
   timeout: 'The server took too long to answer. Check your connection.',
   'server-error': 'Server error. Your notes are safe on this device; try again later.',
   'email-taken': 'There is already an account with this email address.',
