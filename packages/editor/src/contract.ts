@@ -1,39 +1,16 @@
 // On a phone the editor runs in a web view, so options and events are plain data, and every
 // question to the host is asynchronous.
 
+import type { Palette } from '@shn/markdown/palette';
 import type { SearchTerm } from '@shn/markdown/text';
 import type { EditorLabels } from './labels';
 
+export { coloursOf, DARK_PALETTE, LIGHT_PALETTE } from '@shn/markdown/palette';
 export { ENGLISH_LABELS, type EditorLabels } from './labels';
 
 export type EditorMode = 'edit' | 'preview' | 'split';
 
-/** CSS colours. */
-export interface EditorPalette {
-  isDark: boolean;
-  page: string;
-  /** Code blocks, table headings and other set-off areas. */
-  inset: string;
-  text: string;
-  muted: string;
-  line: string;
-  accent: string;
-  accentWash: string;
-  danger: string;
-}
-
-/** What is printed is always in these colours. */
-export const LIGHT_PALETTE: EditorPalette = {
-  isDark: false,
-  page: '#FFFFFF',
-  inset: '#F5F3EF',
-  text: '#23211E',
-  muted: '#6B665E',
-  line: '#E6E2DA',
-  accent: '#B4451F',
-  accentWash: '#FBEBE3',
-  danger: '#B3261E',
-};
+export type EditorPalette = Palette;
 
 /** What the editor, the slides and the drawing canvas all need. */
 export interface Appearance {

@@ -1,5 +1,5 @@
+import { DARK_PALETTE } from '@shn/editor/contract';
 import { expect } from '@playwright/test';
-import { DARK } from './harness/dark-palette';
 import { SAMPLE, test } from './harness/fixture';
 
 test('every feature renders offline, and a bad formula fails alone', async ({ note }) => {
@@ -16,7 +16,7 @@ test('every feature renders offline, and a bad formula fails alone', async ({ no
 
   const diagram = () => preview.getByRole('img', { name: /flowchart/ }).getAttribute('src');
   const light = await diagram();
-  await note.configure({ palette: DARK });
+  await note.configure({ palette: DARK_PALETTE });
   await expect.poll(diagram).not.toBe(light);
 });
 
@@ -103,7 +103,7 @@ test('Split renders only what changed, and scrolls together', async ({ note, pag
 });
 
 test('the page for printing stands alone', async ({ note, page, browser }) => {
-  await note.open(SAMPLE, { palette: DARK });
+  await note.open(SAMPLE, { palette: DARK_PALETTE });
   const html = await page.evaluate(() => harness.editor.printable('<i>Trip</i>'));
   const context = await browser.newContext({ offline: true });
   const paper = await context.newPage();

@@ -1,13 +1,8 @@
+import { coloursOf, DARK_PALETTE, LIGHT_PALETTE } from '@shn/editor/contract';
+
 const light = {
-  page: '#FFFFFF',
-  inset: '#F5F3EF',
-  text: '#23211E',
-  muted: '#6B665E',
-  line: '#E6E2DA',
-  accent: '#B4451F',
+  ...coloursOf(LIGHT_PALETTE),
   onAccent: '#FFFFFF',
-  accentWash: '#FBEBE3',
-  danger: '#B3261E',
   dangerWash: '#FBEAE8',
   removedMark: '#F3C5C0',
   addedWash: '#E7F3E6',
@@ -22,15 +17,8 @@ export type Colors = typeof light;
 export type ColorName = keyof Colors;
 
 const dark: Colors = {
-  page: '#1C1B1A',
-  inset: '#272523',
-  text: '#ECE8E1',
-  muted: '#A39D93',
-  line: '#34312E',
-  accent: '#F09A72',
+  ...coloursOf(DARK_PALETTE),
   onAccent: '#24130A',
-  accentWash: '#3B2820',
-  danger: '#F2958D',
   dangerWash: '#3D2220',
   removedMark: '#6B302B',
   addedWash: '#1F2F20',

@@ -1,5 +1,6 @@
 import { escapeHtml, HUES, NOTE_STYLES, renderHtml } from '@shn/markdown';
 import { renderFormula } from '@shn/markdown/formulas';
+import { coloursOf, DARK_PALETTE, LIGHT_PALETTE } from '@shn/markdown/palette';
 import type { PlainNote } from './published';
 
 /** Rendering holds up every other request, so a longer note is shown as it was typed. */
@@ -10,26 +11,9 @@ const variables = (colours: Record<string, string>) =>
     .map(([name, value]) => `--${name}: ${value};`)
     .join(' ');
 
-const LIGHT = {
-  page: '#FFFFFF',
-  inset: '#F5F3EF',
-  text: '#23211E',
-  muted: '#6B665E',
-  line: '#E6E2DA',
-  accent: '#B4451F',
-};
-const DARK = {
-  page: '#1C1B1A',
-  inset: '#272523',
-  text: '#ECE8E1',
-  muted: '#A39D93',
-  line: '#34312E',
-  accent: '#F09A72',
-};
-
 const STYLES = `${NOTE_STYLES}
-:root { color-scheme: light dark; ${variables({ ...LIGHT, ...HUES.light })} }
-@media screen and (prefers-color-scheme: dark) { :root { ${variables({ ...DARK, ...HUES.dark })} } }
+:root { color-scheme: light dark; ${variables({ ...coloursOf(LIGHT_PALETTE), ...HUES.light })} }
+@media screen and (prefers-color-scheme: dark) { :root { ${variables({ ...coloursOf(DARK_PALETTE), ...HUES.dark })} } }
 body { max-width: 720px; margin: 0 auto; padding: clamp(32px, 8vw, 88px) 20px 40px; background: var(--page); color: var(--text); font: 17px/1.6 system-ui, sans-serif; -webkit-text-size-adjust: 100%; }
 main > h1 { margin: 0 0 0.6em; font-size: clamp(1.7em, 5vw, 2.2em); line-height: 1.2; letter-spacing: -0.02em; overflow-wrap: break-word; }
 main > p, footer, img:not([src]) { color: var(--muted); }
