@@ -117,7 +117,11 @@ export async function simulateSharing(seed: number): Promise<void> {
     device.network.interceptor = null;
   }
   for (const device of devices) await closeWindow(device);
-  for (let round = 0; round < 5; round++) for (const device of devices) await settle(device);
+  const settleAll = async () => {
+    for (let round = 0; round < 5; round++) for (const device of devices) await settle(device);
+  };
+  await settleAll();
+  for (const device of devices) if (await vouchForMembers(device)) await settleAll();
 
   const bodies: string[] = [];
   for (const account of accounts) {
@@ -128,6 +132,21 @@ export async function simulateSharing(seed: number): Promise<void> {
   checkNothingIsLost(world, bodies);
   await checkMembersSeeWhatOwnersDo(accounts.map(([first]) => first as Device));
   await world.close();
+}
+
+/**
+ * A member's last edit in the clear can miss every device of an owner who turns encryption on. Then
+ * nothing but the owner's word vouches for it. Returns whether the device asked for that.
+ */
+async function vouchForMembers({ core, ports }: Device): Promise<boolean> {
+  const asked = await ports.database.query(
+    `SELECT item ->> 'roster' IS NOT NULL AND item ->> 'cipherText' IS NULL AS isPlainShare
+     FROM set_aside WHERE problem = 'unverified'`,
+    [],
+  );
+  for (const item of asked) assert.deepEqual(item, { isPlainShare: 1 }, 'Conversion is stuck');
+  if (asked.length > 0) await core.encryption.acceptUnverified();
+  return asked.length > 0;
 }
 
 async function checkMembersSeeWhatOwnersDo(devices: Device[]): Promise<void> {

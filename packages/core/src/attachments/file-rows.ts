@@ -33,6 +33,10 @@ export const NEEDS_SEALING = sql`EXISTS (
 /** One note of someone else's uses it, and nothing more, so this account needs no copy of its own. */
 export const MAY_BORROW = sql`(SELECT count(*) = 1 AND max(role) IS NOT NULL
   AND max(role) != 'owner' ${LISTING_NOTES})`;
+/** It has yet to come from someone else's note, which this account may lose before it does. */
+export const IS_ON_LOAN = sql`(NOT is_local AND coalesce(on_server, '') NOT IN ('plain', 'sealed')
+  AND first_note_id IN (SELECT note_id FROM rosters WHERE role != 'owner')
+  AND NOT EXISTS (SELECT 1 ${LISTING_NOTES} AND coalesce(role, 'owner') = 'owner'))`;
 
 /** Whether the server holds the file as it should, for an account that keeps files in this form. */
 export function isOnServerAs(form: FileForm): Sql {

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { produce } from 'immer';
 import { createNanoEvents } from 'nanoevents';
+import { newLinks } from '../attachments/linked-files';
 import { openDocument, stateWithBody } from '../live/in-step';
 import { isOwn, OpenDocument } from '../live/open-document';
 import type { NotePayload } from '../model/payloads';
@@ -43,6 +44,7 @@ export class NoteDraft {
   private document: OpenDocument | null = null;
   /** The edits to the document that are this device's to save, and how many of them it has. */
   private readonly ownEdits = { made: 0, saved: 0 };
+  private readonly ownLinks = new Set<string>();
 
   constructor(
     private readonly store: Store,
@@ -66,7 +68,8 @@ export class NoteDraft {
     const { noteId: id, loaded, text } = this.current;
     if (!this.document) return sameText(text, loaded) ? null : { id, loaded, text };
     const isSaved = this.ownEdits.made === this.ownEdits.saved && text.title === loaded.title;
-    return isSaved ? null : { id, loaded, text, live: this.document.state };
+    if (isSaved) return null;
+    return { id, loaded, text, live: this.document.state, ownLinks: [...this.ownLinks] };
   }
 
   edit(change: Partial<NoteText>): void {
@@ -81,10 +84,14 @@ export class NoteDraft {
       const { live, body } = this.current.loaded;
       if (this.document || !live) return this.document;
       const document = new OpenDocument(live.id, await openDocument(live, body));
+      let latest = document.content.body;
       document.onUpdate((_update, origin) => {
         if (document !== this.document) return;
-        this.update((state) => (state.text.body = document.content.body));
+        const before = latest;
+        latest = document.content.body;
+        this.update((state) => (state.text.body = latest));
         if (!isOwn(origin)) return;
+        for (const id of newLinks(before, latest)) this.ownLinks.add(id);
         this.ownEdits.made++;
         this.saveSoon();
       });

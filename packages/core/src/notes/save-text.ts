@@ -1,10 +1,11 @@
+import { filesWith, newLinks } from '../attachments/linked-files';
 import { mergeUnasked } from '../conflicts/auto-merge';
 import { createConflictCopy, findCopyHolding } from '../conflicts/copies';
 import { mergeDocuments, stateWithBody } from '../live/in-step';
 import { checkTitle } from '../model/names';
 import type { LiveState, NotePayload } from '../model/payloads';
 import { sameText, withUnixLineEnds, type NoteText } from '../model/text';
-import { loadStanding, mayWrite } from '../sharing/standing';
+import { isGuest, loadStanding, mayWrite } from '../sharing/standing';
 import { keepPrivately } from '../sharing/withdraw';
 import { loadPayload } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
@@ -16,6 +17,8 @@ export interface TextEdit {
   text: NoteText;
   /** From a live editor, the document that holds `text`. */
   live?: LiveState;
+  /** With `live`, the ids that this typist has linked to, as against the others in the note. */
+  ownLinks?: string[];
 }
 
 export interface SavedText {
@@ -43,7 +46,8 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
   // What the editor shows. If the stored text differs from it, the draft is offered that next.
   const asTyped = { id, note: { ...loaded, ...text } };
   if (sameText(loaded, text) && !edit.live) return asTyped;
-  if (!mayWrite(await loadStanding(tx, id))) {
+  const standing = await loadStanding(tx, id);
+  if (!mayWrite(standing)) {
     return sameText(loaded, text) ? asTyped : keepPrivately(tx, id, edited(loaded));
   }
 
@@ -52,6 +56,8 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
     const typed = { ...asTyped.note, live: await stateWithBody(read, text.body) };
     const title = text.title === loaded.title ? current.title : text.title;
     const merged = { ...edited(current), ...(await mergeDocuments(current, typed)), title };
+    const ownLinks = edit.live ? edit.ownLinks : newLinks(loaded.body, text.body);
+    if (ownLinks && !isGuest(standing)) merged.files = await filesWith(tx, merged, ownLinks);
     const isNew = merged.live !== current.live || title !== current.title;
     if (isNew || !stored) await overwrite(tx, id, merged);
     return { id, note: typed };

@@ -1,12 +1,12 @@
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
-import { findFiles, IS_LISTED, IS_UNSENT, loadFiles } from '../attachments/file-rows';
+import { findFiles, IS_LISTED, IS_ON_LOAN, IS_UNSENT, loadFiles } from '../attachments/file-rows';
 import { linkTo } from '../attachments/linked-files';
 import { filingIdOf, type Version } from '../model/items';
 import type { NotePayload } from '../model/payloads';
 import { sameText } from '../model/text';
 import { UNFILED } from '../notes/filing';
-import { loadPayload, loadVersions } from '../store/item-rows';
+import { loadPayload, loadPayloads, loadVersions } from '../store/item-rows';
 import { setOf } from '../store/sql';
 import type { Transaction } from '../store/transaction';
 import { loadPending, markSynced } from '../sync/outbox';
@@ -26,6 +26,7 @@ export async function withdraw(tx: Transaction, noteIds: string[]): Promise<void
   const notes = [...versions.values()] as Version<'note'>[];
 
   const fileIds = notes.flatMap(({ payload }) => payload?.files.map(({ id }) => id) ?? []);
+  await listInOwnNotes(tx, fileIds);
   // Files that had yet to come never will, so nothing that is kept may go on waiting for them.
   await tx.run(sql`
     DELETE FROM files WHERE id IN ${setOf(fileIds)} AND NOT is_local AND NOT EXISTS (
@@ -52,6 +53,18 @@ export async function withdraw(tx: Transaction, noteIds: string[]): Promise<void
   await tx.run(sql`
     UPDATE files SET unused_since = ${LONG_AGO} WHERE id IN ${setOf(fileIds)} AND NOT ${IS_LISTED}`);
   tx.announce('sync');
+}
+
+/** A copy that was made while a file was on loan links to it, and must list it now to keep it. */
+async function listInOwnNotes(tx: Transaction, fileIds: string[]) {
+  if (fileIds.length === 0) return;
+  const ids = await tx.column<string>(sql`
+    SELECT DISTINCT notes.id FROM links JOIN notes ON row = note_row
+    WHERE kind = 'id' AND notes.id NOT IN ${BORROWED_NOTES}
+      AND target IN (SELECT id FROM files WHERE id IN ${setOf(fileIds)} AND NOT ${IS_ON_LOAN})
+      AND NOT EXISTS (SELECT 1 FROM note_files WHERE note_row = row AND file_id = target)`);
+  const notes = await loadPayloads(tx, 'note', ids);
+  await tx.put([...notes].map(([id, payload]) => ({ id, type: 'note', payload })));
 }
 
 /**
