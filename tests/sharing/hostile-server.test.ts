@@ -7,6 +7,7 @@ import { expect, test } from 'vitest';
 import { MASTER_PASSWORD } from '../support/account';
 import { signedInApi } from '../support/api';
 import { syncInTurn, type Device } from '../support/device';
+import { loseRequest } from '../support/network';
 import { quickCrypto } from '../support/quick-crypto';
 import type { TestServer } from '../support/server';
 import { anotherDevice, BEN, CLEO, company, membersOf } from './support';
@@ -104,6 +105,26 @@ test('nobody takes a version that a revoked member has made under the old roster
     ]);
     expect(await membersOf(device, noteId)).toEqual([`${CLEO} edit`]);
   }
+});
+
+test('a roster that the server held back does not undo a later revocation', async () => {
+  const { server, owner, ben, noteId } = await company('encrypted', { ben: 'edit' });
+  const stored = await itemOf(server, noteId);
+  let heldBack: Item | undefined;
+  owner.network.once('/items/batch', async (request, deliver) => {
+    heldBack = ((await request.json()) as { items: Item[] }).items[0];
+    return loseRequest(request, deliver);
+  });
+  await expect(owner.core.sharing.share(noteId, CLEO, 'read')).rejects.toThrow();
+  await owner.core.sharing.unshare(noteId, BEN);
+
+  await show(owner, { ...stored, ...heldBack, revision: stored.revision });
+  await owner.edit(noteId, SECRET);
+  await syncInTurn(owner, ben);
+
+  expect(await membersOf(owner, noteId)).not.toContain(`${BEN} edit`);
+  expect(JSON.stringify((await itemOf(server, noteId)).roster)).not.toContain(BEN);
+  expect([await ben.titles(), await owner.pending()]).toEqual([[], 0]);
 });
 
 test('a member whom the server adds is refused, and the owner puts the roster right', async () => {

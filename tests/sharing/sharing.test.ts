@@ -163,6 +163,19 @@ describe.each(FORMS)('a %s note', (form) => {
     expect(await membersOf(cleo, noteId)).toEqual([`${CLEO} edit`]);
   });
 
+  test('stays revoked though a device that had not heard shares it on after a restore', async () => {
+    const { server, owner, ben, noteId } = await company(form, { ben: 'edit' });
+    const laptop = await anotherDevice(server);
+    const restore = await server.backUp();
+    await owner.core.sharing.unshare(noteId, BEN);
+
+    await restore();
+    await laptop.core.sharing.share(noteId, CLEO, 'read');
+    await syncInTurn(owner, laptop, ben);
+
+    expect([await membersOf(laptop, noteId), await ben.titles()]).toEqual([[`${CLEO} read`], []]);
+  });
+
   test('never becomes a member’s own, on a server that has lost it', async () => {
     const { server, owner, ben } = await company(form);
     const restore = await server.backUp();

@@ -51,6 +51,8 @@ export async function admit(item: Item, keys: Keys, knowledge: Knowledge): Promi
   return admitAsOwner(item, keys, known?.role === 'owner' ? known : undefined);
 }
 
+const shareIdsOf = (roster: Roster | null) => roster?.members.map(({ shareId }) => shareId) ?? [];
+
 /** A roster that the owner does not believe is disputed: sync replaces it with the owner's own. */
 async function admitAsOwner(item: Item, keys: Keys, known?: Standing): Promise<Admission> {
   const [shown, mine, { mode, vault }] = [item.roster, known?.roster ?? null, keys];
@@ -61,12 +63,21 @@ async function admitAsOwner(item: Item, keys: Keys, known?: Standing): Promise<A
       !isBehind &&
       !shown?.members.some((it) => it.shareId === shareId && it.permission === permission),
   );
-  const left = [...(known?.leftShareIds ?? []), ...(item.leftShareIds ?? [])];
-  const standingOn = (roster: Roster | null, noteKey: string | null, gone: string[]): Standing => ({
-    ...{ role: 'owner', roster, noteKey, serverSerial: shown?.serial ?? 0 },
-    leftShareIds: roster?.members.map((it) => it.shareId).filter((id) => gone.includes(id)) ?? [],
-    isStale: roster !== (shown ?? null),
-  });
+  const left = item.leftShareIds ?? [];
+  const standingOn = (roster: Roster | null, noteKey: string | null, gone: string[]): Standing => {
+    const [before, now] = [shareIdsOf(mine), shareIdsOf(roster)];
+    // A serial alone would not do: the server may hold back a roster, and show it after a revocation.
+    const ended = new Set([
+      ...(known?.leftShareIds ?? []),
+      ...before.filter((id) => !now.includes(id)),
+      ...now.filter((id) => gone.includes(id)),
+    ]);
+    return {
+      ...{ role: 'owner', roster, noteKey, serverSerial: shown?.serial ?? 0 },
+      leftShareIds: [...ended],
+      isStale: roster !== (shown ?? null) || now.some((id) => ended.has(id)),
+    };
+  };
   const disputed = standingOn(mine, known?.noteKey ?? null, [
     ...left,
     ...(dropped ?? []).map(({ shareId }) => shareId),

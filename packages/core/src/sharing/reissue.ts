@@ -106,8 +106,8 @@ export async function tendRosters(run: SyncRun, keys: Keys): Promise<'done' | 'b
         AND note_id NOT IN (SELECT item_id FROM set_aside)`);
     await withdraw(tx, forgotten);
     await tx.run(sql`
-      UPDATE rosters SET is_stale = 1 WHERE role = 'owner' AND roster != 'null' AND (
-        left_share_ids != '[]' OR roster ->> '$.seal.keyId' IS NOT ${keys.outgoing?.keyId})`);
+      UPDATE rosters SET is_stale = 1 WHERE role = 'owner' AND roster != 'null'
+        AND roster ->> '$.seal.keyId' IS NOT ${keys.outgoing?.keyId}`);
     await seedDocuments(
       tx,
       sql`(SELECT note_id FROM rosters WHERE role = 'owner' AND EXISTS (

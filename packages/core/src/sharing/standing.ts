@@ -11,6 +11,7 @@ export interface Standing {
   roster: Roster | null;
   /** In base64, if the roster is sealed. */
   noteKey: string | null;
+  /** Shares that have ended. An owner's device remembers each for good, whatever roster names it. */
   leftShareIds: string[];
   /** The serial of the roster that the server shows, believed or not. */
   serverSerial: number;
