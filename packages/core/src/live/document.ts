@@ -66,6 +66,11 @@ export class LiveDocument {
     return update;
   }
 
+  /** Deletes these parts of the text, which are in order. */
+  remove(spans: { from: number; to: number }[]): void {
+    for (const { from, to } of [...spans].reverse()) this.text.delete(from, to - from);
+  }
+
   private record(change: () => void): string | null {
     let added: string | null = null;
     const listener = (update: Uint8Array) => (added = base64.encode(update));

@@ -3,6 +3,7 @@ import type { Content } from '../model/items';
 import type { LiveState, NotePayload } from '../model/payloads';
 import { loadPayloads } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
+import { findDoubledCompletions } from '../todos/completions';
 import type { LiveDocument } from './document';
 import { loadLiveDocument } from './load-document';
 
@@ -52,5 +53,6 @@ export async function mergeDocuments(kept: Versioned, other: Versioned): Promise
   const document = await openDocument(kept.live, kept.body);
   const isMore = document.apply((await stateWithBody(other.live, other.body)).state);
   if (!isMore) return { body: kept.body, live: kept.live };
+  document.remove(findDoubledCompletions(document.body, [kept.body, other.body]));
   return { body: document.body, live: { id: kept.live.id, state: document.encode() } };
 }

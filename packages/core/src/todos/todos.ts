@@ -5,6 +5,7 @@ import { editItems } from '../store/edit';
 import { loadPayload } from '../store/item-rows';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
+import { withCompletion } from './completions';
 import { refuseRule } from './rule';
 import { nextOccurrence, parseSeries, printSeries, ruleOf } from './series';
 import { fromWallClock, toWallClock } from './wall-clock';
@@ -78,13 +79,4 @@ export async function completeTodo(tx: Transaction, id: string): Promise<string 
     filing.reminderAt = new Date(fromWallClock(moved, series.zone)).toISOString();
   });
   return next;
-}
-
-/** The line names the occurrence and not the moment, so two devices that tick it write one text. */
-function withCompletion(body: string, wallDue: Date): string {
-  const line = `- Completed: due ${wallDue.toISOString().slice(0, 16).replace('T', ' ')}`;
-  if (body.includes(line)) return body;
-  const text = body.trimEnd();
-  const gap = /(?:^|\n)- Completed: .*$/.test(text) ? '\n' : '\n\n';
-  return `${text && text + gap}${line}\n`;
 }
