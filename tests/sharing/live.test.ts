@@ -1,5 +1,6 @@
 import type { LiveSession, NoteDraft } from '@shn/core';
 import { LIVE_LIMITS, SOCKET_OUTDATED, SOCKET_OVER_LIMIT } from '@shn/protocol';
+import { deleteAccount } from '@shn/server';
 import { once } from 'node:events';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { EMAIL } from '../support/account';
@@ -100,6 +101,55 @@ describe.each(FORMS)('in a live %s note', (form) => {
     await bens.draft.close();
     expect([bodyIn(bens), await ben.titles()]).toEqual(['Go', []]);
   });
+
+  test('a link that an editor types brings none of the owner’s other files into it', async () => {
+    const { owner, noteId, windows } = await together(form);
+    const [mine, bens] = windows;
+    const diaryId = await owner.add('Diary');
+    const attach = () => owner.attach(diaryId, Buffer.from('Photo'));
+    const [secretId, photoId] = [await attach(), await attach()];
+    append(bens, ` ![](:/${secretId})`);
+    await until(() => expect(bodyIn(mine)).toContain(secretId));
+    append(mine, ` ![](:/${photoId})`);
+    await mine.draft.flush();
+
+    expect((await owner.detailsOf(noteId)).files).toMatchObject([{ id: photoId }]);
+  });
+
+  test('deleting the owner’s account ends it, and members keep what they had not sent', async () => {
+    const { server, owner, ben, cleo, windows } = await together(form);
+    const [, bens, cleos] = windows;
+    await deleteAccount(server.context, (await owner.core.account.security.summary()).id);
+    await until(() => expect([othersIn(bens), othersIn(cleos)]).toEqual([[], []]));
+    append(bens, ' on');
+    await bens.draft.close();
+    await syncInTurn(ben, cleo);
+
+    const [kept] = await ben.core.notes.list({ scope: { kind: 'all' } });
+    expect(kept).toMatchObject({ snippet: 'Go on', role: 'owner', syncState: 'synced' });
+    expect([await cleo.titles(), await ben.incidents(), await cleo.incidents()]).toEqual([
+      [],
+      [],
+      [],
+    ]);
+    expect((await server.rows()).filter(({ roster }) => roster)).toEqual([]);
+  });
+});
+
+test('someone who returns sends what they typed offline, though a cursor reaches them first', async () => {
+  const { server, ben, noteId } = await company('plain', { ben: 'edit' });
+  const url = await listen(server);
+  const owner = await joinRelay(server, url, noteId, EMAIL, 1);
+  ben.network.socketUrl = url;
+  const session = (await ben.core.joinLive(await ben.core.notes.open(noteId))) as LiveSession;
+  onTestFinished(() => session.leave());
+  await until(() => expect(owner.heard).toHaveLength(2));
+
+  const presence = { documentId: session.documentId, cursor: null };
+  for (const asks of [{}, { vector: 'AA==' }])
+    owner.socket.send(`p${JSON.stringify({ ...presence, ...asks })}`);
+
+  await until(() => expect(owner.heard[2]).toContain(session.encode()));
 });
 
 describe('the relay', () => {

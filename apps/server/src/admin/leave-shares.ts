@@ -6,7 +6,7 @@ import { recountFiles } from '../accounts/quota';
 import type { Context } from '../context';
 import { lockUsers, transact } from '../database/transaction';
 import { FileStore } from '../resources/file-store';
-import { tellMembers } from '../shares/members';
+import { rosterTopic, tellMembers } from '../shares/members';
 import { endUserShare } from '../shares/user-shares';
 
 /** Takes an account out of other people's notes. The files that it added pass to their owners. */
@@ -46,8 +46,8 @@ export async function leaveShares(context: Context, userId: string): Promise<voi
  * Revokes everyone from an account's own notes. Their feeds tell them through an empty row for each
  * note, which belongs to nobody and so outlives the account.
  */
-export async function dismissGuests({ db, changes }: Context, userId: string): Promise<void> {
-  const told = await transact(db, async (tx) => {
+export async function dismissGuests({ db, bus, changes }: Context, userId: string): Promise<void> {
+  const { told, shared } = await transact(db, async (tx) => {
     await lockUsers(tx, [userId]);
     const shared = await tx
       .selectFrom('items')
@@ -75,7 +75,8 @@ export async function dismissGuests({ db, changes }: Context, userId: string): P
       .where('owner_id', '=', userId)
       .where('role', '=', 'revoked')
       .execute();
-    return users;
+    return { told: users, shared };
   });
+  for (const { id } of shared) bus.publish(rosterTopic(id), '');
   changes.announceChange(told, { userId, sessionId: 'admin' });
 }

@@ -37,6 +37,8 @@ export class LiveSession {
   private readonly events = createNanoEvents<{ peers: () => void }>();
   private readonly stops: Stop[];
   private peers: Peer[] = [];
+  /** The peers who have been sent what they lacked. */
+  private readonly caughtUp = new Set<string>();
   private cursor: Cursor | null = null;
   private room: (Room & { mayEdit: boolean }) | null = null;
   private channel: Channel | null = null;
@@ -134,9 +136,11 @@ export class LiveSession {
       this.setPeers(
         isKnown ? this.peers.map((it) => (it.id === peer.id ? peer : it)) : [...this.peers, peer],
       );
-      const { content } = this.document;
       // Those who were here are in step with each other, and need nothing from one another.
-      if (vector && !isKnown) this.sendEdit(content.encode(vector));
+      if (!vector || this.caughtUp.has(peer.id)) return;
+      const { content } = this.document;
+      this.caughtUp.add(peer.id);
+      this.sendEdit(content.encode(vector));
       if (isNew) this.present({ vector: content.vector });
     },
   };
@@ -151,6 +155,7 @@ export class LiveSession {
 
   private setPeers(peers: Peer[]): void {
     this.peers = peers;
+    for (const id of this.caughtUp) if (!peers.some((it) => it.id === id)) this.caughtUp.delete(id);
     this.events.emit('peers');
   }
 }
