@@ -4,6 +4,7 @@ import type { JsonCipher } from './json-cipher';
 import { KEY_BYTES, type AesKey, type Primitives } from './primitives';
 import type { Vault } from './vault';
 
+/** A key is used with one format, which its keyring vouches for. Any other prefix is tampering. */
 const FORMAT = 'AES256GCM';
 
 /** An item's clear fields. Its cipher text opens beside exactly these and no others. */
@@ -25,7 +26,7 @@ export interface Opened {
   noteKey: string | null;
 }
 
-export type OpenFailure = 'unknown-key' | 'unknown-format' | 'tampered';
+export type OpenFailure = 'unknown-key' | 'tampered';
 
 /** A note keeps `noteKey` if the present master key wraps it, and otherwise gets a new one. */
 export async function sealItem(
@@ -54,9 +55,9 @@ export async function openItem(
 ): Promise<Opened | OpenFailure> {
   const { primitives } = vault;
   const [format, first = '', second] = cipherText.split(':', 3);
-  if (format !== FORMAT) return 'unknown-format';
   const master = await vault.findKey(keyId);
   if (!master) return 'unknown-key';
+  if (format !== FORMAT) return 'tampered';
 
   const [noteKey, box] = second === undefined ? [null, first] : [first, second];
   const key = noteKey === null ? master : await unwrap(primitives, master, header.id, noteKey);
@@ -81,7 +82,7 @@ export async function openSharedNote(
   cipherText: string,
 ): Promise<Opened | OpenFailure> {
   const [format, box = ''] = cipherText.split(':', 2);
-  if (format !== FORMAT) return 'unknown-format';
+  if (format !== FORMAT) return 'tampered';
   const content = await cipher.open(labelOf(header, keyId), box);
   return content === undefined ? 'tampered' : { content, noteKey: null };
 }

@@ -1,5 +1,6 @@
 // RFC 9180 in base mode, one message to a context, with DHKEM(X25519, HKDF-SHA256), HKDF-SHA256 and
-// AES-256-GCM. The HPKE libraries need WebCrypto, which a phone lacks; the tests hold this to one.
+// AES-256-GCM. The HPKE libraries need WebCrypto, which a phone lacks; the tests hold this to one
+// of them, and to the RFC's vector.
 import { x25519 } from '@noble/curves/ed25519.js';
 import { expand, extract } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';

@@ -39,7 +39,6 @@ export interface DecodeOptions {
 }
 
 const PROBLEMS: Record<OpenFailure, ReadProblem> = {
-  'unknown-format': 'newer-version',
   'unknown-key': 'unverified',
   tampered: 'tampered',
 };
