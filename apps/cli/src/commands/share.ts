@@ -15,7 +15,10 @@ export function addShareCommands(program: Command): void {
     .option('--edit', 'let them edit it')
     .action((id: string, email: string, { edit }: { edit?: true }) =>
       withProfile(program, async ({ sharing, sync }) => {
-        await sharing.share(id, email, edit ? 'edit' : 'read');
+        await sharing.share(id, email, edit ? 'edit' : 'read').catch(async (error: unknown) => {
+          if (!(await import('@shn/core')).hasCode(error, 'recipient-key-changed')) throw error;
+          throw new Error(`${error.message}, then run: shn trust EMAIL FINGERPRINT`);
+        });
         await sync.withFiles();
       }),
     );
@@ -63,9 +66,9 @@ export function addShareCommands(program: Command): void {
     .action((id: string) => withProfile(program, ({ sharing }) => sharing.leave(id)));
 
   program
-    .command('trust <email> <fingerprint>')
+    .command('trust <email> <fingerprint...>')
     .description("accept someone's changed key, given the fingerprint that they read out to you")
-    .action((email: string, fingerprint: string) =>
-      withProfile(program, ({ sharing }) => sharing.trustKeys(email, fingerprint)),
+    .action((email: string, groups: string[]) =>
+      withProfile(program, ({ sharing }) => sharing.trustKeys(email, groups.join(' '))),
     );
 }

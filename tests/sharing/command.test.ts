@@ -1,0 +1,42 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { EMAIL } from '../support/account';
+import { newProfile, serve, shn } from '../support/command';
+import { BEN } from './support';
+
+test('shn shares, revokes and leaves, and trusts a new key only by its fingerprint', async () => {
+  const server = await serve();
+  onTestFinished(async () => {
+    await server.stop();
+  });
+  const signUp = async (email: string) => {
+    const profile = newProfile();
+    await server.addUser(email);
+    await profile.ok(['login', server.url, email]);
+    await profile.ok(['encryption', 'enable']);
+    await profile.ok(['sync']);
+    return profile;
+  };
+  const [owner, ben] = await Promise.all([signUp(EMAIL), signUp(BEN)]);
+  const id = await owner.ok(['add', 'Trip'], 'Go');
+
+  await owner.ok(['share', id, BEN]);
+  await owner.ok(['unshare', id, BEN]);
+  expect(await owner.ok(['shares', id])).toBe('');
+  expect((await owner.run(['leave', id])).stderr).toContain('There is no such share');
+
+  await owner.ok(['share', id, BEN, '--edit']);
+  await ben.ok(['leave', id]);
+  await owner.ok(['sync']);
+  expect([await ben.list(), await owner.ok(['shares', id])]).toEqual([[], '']);
+
+  await shn(['admin', 'delete-user', BEN, '--yes', '--data', server.dataFolder]);
+  const newBen = await signUp(BEN);
+  const fingerprint = /(\w{4} ){7}\w{4}/.exec(await newBen.ok(['encryption', 'status']))?.[0] ?? '';
+  expect((await owner.run(['share', id, BEN])).stderr).toContain('shn trust');
+  expect((await owner.run(['trust', BEN, '0000'])).stderr).toContain('fingerprint');
+
+  await owner.ok(['trust', BEN, ...fingerprint.split(' ')]);
+  await owner.ok(['share', id, BEN]);
+  await newBen.ok(['sync']);
+  expect(await newBen.list()).toMatchObject([{ title: 'Trip' }]);
+});
