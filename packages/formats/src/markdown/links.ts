@@ -1,4 +1,4 @@
-import { percentDecoded } from '@shn/markdown/text';
+import { outsideCode, percentDecoded } from '@shn/markdown/text';
 
 export interface WikiLink {
   /** The whole link as it is written. */
@@ -19,20 +19,10 @@ export interface LinkRewriter {
 }
 
 // Lengths are bounded so that brackets that never close cost no more than linear time.
-const FENCED_CODE = /^[ \t>]*(?<fence>`{3,}|~{3,})[^`\n]*$[^]*?(?:^[ \t>]*\k<fence>|(?![^]))/;
-const INLINE_CODE = /``[^\n]{1,1000}?``|`[^`\n]{1,1000}`/;
-const ESCAPED = /\\[[\]`#\\]/;
-const WIKI_LINK = /(?<bang>!?)\[\[(?<wiki>[^[\]\n]{1,1000})\]\]/;
-const INLINE_URL =
-  /\]\(\s{0,9}(?:<(?<angled>[^<>\n]{1,2000})>|(?<bare>(?:[^()\n]|\((?:[^()\n]|\([^()\n]{0,200}\)){0,200}\)){1,2000})(?=\)))/;
-const DEFINITION = /^ {0,3}\[[^\]^\n]{1,200}\]: +<?(?<defined>[^\s<>]+)/;
-const ATTRIBUTE = /\s(?:src|href)=(?:"(?<double>[^"\n]{1,2000})"|'(?<single>[^'\n]{1,2000})')/;
-
-/** Code and escapes come first, and are matched only so that a scan steps over them. */
-function outsideCode(...patterns: RegExp[]): RegExp {
-  const sources = [FENCED_CODE, INLINE_CODE, ESCAPED, ...patterns].map(({ source }) => source);
-  return new RegExp(sources.join('|'), 'gm');
-}
+const WIKI_LINK = String.raw`(?<bang>!?)\[\[(?<wiki>[^[\]\n]{1,1000})\]\]`;
+const INLINE_URL = String.raw`\]\(\s{0,9}(?:<(?<angled>[^<>\n]{1,2000})>|(?<bare>(?:[^()\n]|\((?:[^()\n]|\([^()\n]{0,200}\)){0,200}\)){1,2000})(?=\)))`;
+const DEFINITION = String.raw`^ {0,3}\[[^\]^\n]{1,200}\]: +<?(?<defined>[^\s<>]+)`;
+const ATTRIBUTE = String.raw`\s(?:src|href)=(?:"(?<double>[^"\n]{1,2000})"|'(?<single>[^'\n]{1,2000})')`;
 
 const LINKS = outsideCode(WIKI_LINK, INLINE_URL, DEFINITION, ATTRIBUTE);
 
@@ -78,9 +68,9 @@ export function parseLocalUrl(url: string): { path: string; anchor: string } | u
 const TAGS = outsideCode(
   WIKI_LINK,
   INLINE_URL,
-  /<!--[^]*?(?:-->|(?![^]))|<[a-z][^<>\n]{0,1000}>/,
-  /^\$\$[^]*?(?:\$\$|(?![^]))/,
-  /(?<=^|\s)#(?<tag>[^\s\u2000-\u200c\u200e-\u206f\u3000-\u3003!-,.:-@[-^`{-~]+)/,
+  String.raw`<!--[^]*?(?:-->|(?![^]))|<[a-z][^<>\n]{0,1000}>`,
+  String.raw`^\$\$[^]*?(?:\$\$|(?![^]))`,
+  String.raw`(?<=^|\s)#(?<tag>[^\s\u2000-\u200c\u200e-\u206f\u3000-\u3003!-,.:-@[-^\x60{-~]+)`,
 );
 
 /** The `#tags` in a note's text, by Obsidian's rules. */

@@ -3,5 +3,6 @@
 export { changeBetween } from '../parse/change';
 export { findLinks, findLinkSpans, type Links, type LinkSpan } from './links';
 export { percentDecoded } from './percent';
+export { outsideCode } from './scan';
 export { excerptAround, snippetOf } from './snippet';
 export { findTerms, searchableText, type SearchTerm, type TextRange } from './terms';

@@ -1,3 +1,5 @@
+import { outsideCode } from './scan';
+
 export interface Links {
   /** Targets of `[label](:/id)`: notes or attachments. */
   ids: string[];
@@ -5,16 +7,9 @@ export interface Links {
   titles: string[];
 }
 
-const FENCED_CODE = /^[ \t>]*(?<fence>`{3,}|~{3,})[^`\n]*$[^]*?(?:^[ \t>]*\k<fence>|(?![^]))/;
-const INLINE_CODE = /`[^`\n]+`/;
-const WIKI_LINK = /\[\[(?<title>[^[\]|#\n]+)[^[\]\n]*\]\]/;
-const ID_LINK = /(?:\]\(<?|\]: |["']):\/(?<id>[0-9a-z-]+)/;
-
-// Code is matched only so that the scan steps over it.
-const SCAN = new RegExp(
-  [FENCED_CODE, INLINE_CODE, WIKI_LINK, ID_LINK].map(({ source }) => source).join('|'),
-  'gm',
-);
+const WIKI_LINK = String.raw`\[\[(?<title>[^[\]|#\n]+)[^[\]\n]*\]\]`;
+const ID_LINK = String.raw`(?:\]\(<?|\]: |["']):/(?<id>[0-9a-z-]+)`;
+const SCAN = outsideCode(WIKI_LINK, ID_LINK);
 
 export interface LinkSpan {
   kind: 'id' | 'title';
