@@ -22,3 +22,8 @@ export function runsOf<Item>(items: Item[], keyOf: (item: Item) => unknown): [It
   }
   return runs;
 }
+
+/** A slice of a string can keep the whole of it alive; a copy does not. */
+export function detached<Value>(value: Value): Value {
+  return JSON.parse(JSON.stringify(value)) as Value;
+}

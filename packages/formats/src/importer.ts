@@ -1,5 +1,6 @@
 import type { Entry } from './archives/entries';
 import type { Spool } from './archives/spool';
+import { detached } from './collections';
 import type { PlainNote, PlainNotebook, PlainTag } from './model';
 import { skippedBecause, type Skipped } from './problems';
 
@@ -54,11 +55,47 @@ export async function readEach<Item>(
   return entries.flatMap((entry) => items.get(entry) ?? []);
 }
 
-/** Turns what `readEach` gave into notes, and sends them. */
+/** How much of an export stays in memory between its two readings. */
+const KEPT_BYTES = 32 * 1024 * 1024;
+
+export interface Outlined<Item, Outline> {
+  entry: Entry;
+  outline: Outline;
+  /** The whole item, which may mean reading it again. Call it once. */
+  load: () => Promise<Item>;
+}
+
+/**
+ * Like `readEach`, for exports too large for memory whose notes refer to each other: only an
+ * outline of each item is sure to be kept. It must survive JSON.
+ */
+export function outlineEach<Item, Outline>(
+  entries: Entry[],
+  receiver: Receiver,
+  parse: (entry: Entry) => Promise<Item>,
+  outlineOf: (item: Item) => Outline,
+): Promise<Outlined<Item, Outline>[]> {
+  const kept = new Map<Entry, Item>();
+  let room = KEPT_BYTES;
+  const loaderOf = (entry: Entry) => async () => {
+    const item = kept.get(entry) ?? (await parse(entry));
+    kept.delete(entry);
+    return item;
+  };
+  return readEach(entries, receiver, async (entry) => {
+    const item = await parse(entry);
+    const isKept = (room -= entry.size) > 0;
+    if (isKept) kept.set(entry, item);
+    const outline = outlineOf(item);
+    return { entry, outline: isKept ? outline : detached(outline), load: loaderOf(entry) };
+  });
+}
+
+/** Turns what was read into notes, and sends them. */
 export async function sendEach<Item extends { entry: Entry }>(
   items: Item[],
   receiver: Receiver,
-  toNote: (item: Item) => PlainNote,
+  toNote: (item: Item) => PlainNote | Promise<PlainNote>,
 ): Promise<void> {
   for (const [index, item] of items.entries()) {
     receiver.progress(READING_SHARE + (index / items.length) * (1 - READING_SHARE));

@@ -3,20 +3,13 @@ import { constants } from 'node:fs';
 import { mkdir, open, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { nullIfMissing } from './missing-file';
+import { readRange } from './read-range';
 
 export function openFiles(folder: string): Files {
   return {
     size: (name) => stat(join(folder, name)).then(({ size }) => size, nullIfMissing),
 
-    async read(name, offset, length) {
-      const file = await open(join(folder, name));
-      try {
-        const { buffer, bytesRead } = await file.read(new Uint8Array(length), 0, length, offset);
-        return buffer.subarray(0, bytesRead);
-      } finally {
-        await file.close();
-      }
-    },
+    read: (name, offset, length) => readRange(join(folder, name), offset, length),
 
     async write(name, offset, bytes) {
       await mkdir(folder, { recursive: true, mode: 0o700 });

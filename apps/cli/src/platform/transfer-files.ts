@@ -1,7 +1,8 @@
 import type { InputFile, Sink } from '@shn/core/transfer';
-import { closeSync, openSync, readdirSync, readSync, statSync } from 'node:fs';
+import { readdirSync, statSync } from 'node:fs';
 import { open, rename, rm } from 'node:fs/promises';
 import { basename, join, resolve } from 'node:path';
+import { readRange } from './read-range';
 
 /** A file, or every file under a folder. Links inside a folder are followed to files only. */
 export function inputFilesAt(
@@ -10,11 +11,9 @@ export function inputFilesAt(
 ): InputFile[] {
   const stats = statSync(location);
   if (!stats.isDirectory()) {
-    const read: InputFile['read'] = (offset, length) =>
-      Promise.resolve().then(() =>
-        readRange(location, offset, Math.max(0, Math.min(length, stats.size - offset))),
-      );
-    return [{ path, size: stats.size, modifiedAt: stats.mtime, read }];
+    const { size, mtime } = stats;
+    const read: InputFile['read'] = (offset, length) => readRange(location, offset, length);
+    return [{ path, size, modifiedAt: mtime, read }];
   }
   return readdirSync(location, { withFileTypes: true }).flatMap((child) => {
     const inside = join(location, child.name);
@@ -24,17 +23,6 @@ export function inputFilesAt(
     const isWanted = isFile || (child.isDirectory() && child.name !== '.git');
     return isWanted ? inputFilesAt(inside, `${path}/${child.name}`) : [];
   });
-}
-
-// Synchronous, since a vault is thousands of small files and the command has nothing else to do.
-function readRange(file: string, offset: number, length: number) {
-  const descriptor = openSync(file, 'r');
-  try {
-    const bytes = new Uint8Array(length);
-    return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
-  } finally {
-    closeSync(descriptor);
-  }
 }
 
 const WRITE_BYTES = 1024 * 1024;

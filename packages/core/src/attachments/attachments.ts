@@ -39,8 +39,8 @@ export class Attachments {
   readonly subscribe = (listener: () => void): Stop => this.transfers.subscribe(listener);
 
   /** Stores a file. It joins each note that is then saved with `linkTo` it, or that lists it. */
-  add(file: NewFile): Promise<NoteFile> {
-    return copyIn(this.store, this.ports, file);
+  async add(file: NewFile): Promise<NoteFile> {
+    return (await copyIn(this.store, this.ports, [file]))[0] as NoteFile;
   }
 
   /** Stores a file and links to it at the end of a note. */

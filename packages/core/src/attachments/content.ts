@@ -9,6 +9,8 @@ export type FileContent = ReadChunk | AsyncIterable<Uint8Array> | Iterable<Uint8
 
 /** Each write to storage has a price of its own, so small chunks are gathered to this size. */
 const BLOCK_BYTES = 1024 * 1024;
+/** For a file that is known to fit, since an import may bring thousands. */
+const SMALL_BLOCK_BYTES = 64 * 1024;
 
 async function* chunksOf(read: ReadChunk): AsyncGenerator<Uint8Array> {
   for (let offset = 0; ;) {
@@ -20,13 +22,13 @@ async function* chunksOf(read: ReadChunk): AsyncGenerator<Uint8Array> {
 }
 
 /** At least one block, the last of which may be empty. Each is valid until the next is asked for. */
-export async function* blocksOf(content: FileContent): AsyncGenerator<Bytes> {
-  const block = new Uint8Array(BLOCK_BYTES);
+export async function* blocksOf(content: FileContent, size = Infinity): AsyncGenerator<Bytes> {
+  const block = new Uint8Array(size <= SMALL_BLOCK_BYTES ? SMALL_BLOCK_BYTES : BLOCK_BYTES);
   let filled = 0;
   for await (let chunk of typeof content === 'function' ? chunksOf(content) : content) {
-    while (filled + chunk.length > BLOCK_BYTES) {
-      block.set(chunk.subarray(0, BLOCK_BYTES - filled), filled);
-      chunk = chunk.subarray(BLOCK_BYTES - filled);
+    while (filled + chunk.length > block.length) {
+      block.set(chunk.subarray(0, block.length - filled), filled);
+      chunk = chunk.subarray(block.length - filled);
       filled = 0;
       yield block;
     }

@@ -1,4 +1,4 @@
-import { KEY_BYTES, toHex } from '@shn/crypto';
+import { inWorkers, KEY_BYTES, toHex } from '@shn/crypto';
 import { LIMITS } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { CoreError } from '../errors';
@@ -19,50 +19,61 @@ export interface NewFile {
   onProgress?: (bytes: number) => void;
 }
 
-/** Stores a file on this device. A failure leaves nothing behind. */
-export async function copyIn(store: Store, ports: Ports, given: NewFile): Promise<NoteFile> {
-  const { files, crypto } = ports;
-  const { filename, mime, content, onProgress } = given;
-  const checkSize = (size = 0) => {
-    if (size > LIMITS.attachmentBytes) throw new CoreError('file-too-large', { detail: filename });
-  };
-  checkSize(given.size);
-
-  const id = ports.randomUuid();
-  const name = localNameOf({ id, filename });
-  // The row comes first, so that what a killed process leaves is cleared like any unused file.
+/** Stores files on this device, with two commits for all of them. A failure leaves none behind. */
+export async function copyIn(store: Store, ports: Ports, given: NewFile[]): Promise<NoteFile[]> {
+  if (given.length === 0) return [];
+  for (const file of given) checkSize(file, file.size ?? 0);
+  const copies = given.map((file) => ({ ...file, id: ports.randomUuid() }));
+  // The rows come first, so that what a killed process leaves is cleared like any unused file.
   await store.write((tx) =>
-    tx.run(sql`INSERT INTO files (id, name, unused_since) VALUES (${id}, ${name}, ${tx.now})`),
+    tx.runBulk(
+      copies.map((copy) => [copy.id, localNameOf(copy), tx.now]),
+      (values) => sql`INSERT INTO files (id, name, unused_since) VALUES ${values}`,
+    ),
   );
   try {
-    const hash = crypto.createSha256();
-    let size = 0;
-    for await (const block of blocksOf(content)) {
-      checkSize(size + block.length);
-      hash.update(block);
-      const offset = size;
-      size += block.length;
-      // A copy, since an adapter may hand the buffer over to a worker.
-      await files.write(name, offset, block.slice());
-      onProgress?.(size);
-    }
-    const file = {
-      id,
-      filename,
-      mime: mime || 'application/octet-stream',
-      size,
-      sha256: toHex(hash.digest()),
-      key: crypto.toBase64(crypto.randomBytes(KEY_BYTES)),
-    };
+    const stored = await inWorkers(copies, (copy) => writeFile(ports, copy));
     await store.write(async (tx) => {
-      await tx.run(
-        sql`UPDATE files SET file = ${JSON.stringify(file)}, is_local = 1 WHERE id = ${id}`,
+      await tx.runBulk(
+        stored.map((file) => [file.id, JSON.stringify(file)]),
+        (values) =>
+          sql`UPDATE files SET file = column2, is_local = 1 FROM (VALUES ${values}) WHERE id = column1`,
       );
       tx.announce('files');
     });
-    return file;
+    return stored;
   } catch (error) {
-    await files.remove(name);
+    for (const copy of copies) await ports.files.remove(localNameOf(copy));
     throw explainDiskFull(error);
   }
+}
+
+async function writeFile(
+  { files, crypto }: Ports,
+  copy: NewFile & { id: string },
+): Promise<NoteFile> {
+  const { id, filename, mime, content, onProgress } = copy;
+  const hash = crypto.createSha256();
+  let size = 0;
+  for await (const block of blocksOf(content, copy.size)) {
+    checkSize(copy, size + block.length);
+    hash.update(block);
+    const offset = size;
+    size += block.length;
+    // A copy, since an adapter may hand the buffer over to a worker.
+    await files.write(localNameOf(copy), offset, block.slice());
+    onProgress?.(size);
+  }
+  return {
+    id,
+    filename,
+    mime: mime || 'application/octet-stream',
+    size,
+    sha256: toHex(hash.digest()),
+    key: crypto.toBase64(crypto.randomBytes(KEY_BYTES)),
+  };
+}
+
+function checkSize({ filename }: NewFile, size: number): void {
+  if (size > LIMITS.attachmentBytes) throw new CoreError('file-too-large', { detail: filename });
 }

@@ -6,5 +6,5 @@ import type { Store } from '../store/store';
 export interface TransferContext {
   store: Store;
   attachments: Attachments;
-  ports: Pick<Ports, 'files' | 'clock' | 'randomUuid'>;
+  ports: Ports;
 }

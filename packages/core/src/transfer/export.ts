@@ -1,4 +1,4 @@
-import { fingerprint, mapIds, writeExport } from '@shn/formats';
+import { fingerprint, groupBy, mapIds, writeExport } from '@shn/formats';
 import type { ExportFormat, PlainFile, PlainNote, Sink, Zips } from '@shn/formats';
 import type { Core } from '../core';
 import { filingIdOf } from '../model/items';
@@ -28,7 +28,7 @@ export interface ExportSummary {
   unreadable: number;
 }
 
-const NOTES_AT_ONCE = 100;
+const NOTES_AT_ONCE = 250;
 
 /**
  * Writes a zip of Markdown files, or a JEX. Rejects with `locked-notes`, `file-not-here`, or
@@ -84,7 +84,7 @@ async function loadNotes(
   const ids = batch.map(({ id }) => id);
   const notes = await loadPayloads(db, 'note', ids);
   const filings = await loadPayloads(db, 'filing', ids.map(filingIdOf));
-  const tags = await tagsOfNotes(db, ids);
+  const tags = groupBy(await tagsOfNotes(db, ids), ({ noteId }) => noteId);
 
   return batch.flatMap(({ id, heading }) => {
     const [note, filing] = [notes.get(id), filings.get(filingIdOf(id))];
@@ -95,7 +95,7 @@ async function loadNotes(
       ...heading,
       body: mapIds(note.body, (target) => fileIds.get(target) ?? outward.get(target)),
       files: note.files.map((file) => plainFile(file, context)),
-      tags: tags.filter(({ noteId }) => noteId === id).map(({ title }) => title),
+      tags: tags.get(id)?.map(({ title }) => title) ?? [],
       createdAt: note.createdAt,
       updatedAt: note.updatedAt,
       isTodo: note.isTodo,

@@ -1,10 +1,7 @@
-import { fromPlainText, mapIds, skipped, skippedBecause } from '@shn/formats';
-import type { PlainFile, PlainNote, PlainTag, Skipped } from '@shn/formats';
-import { LIMITS } from '@shn/protocol';
-import { hasCode } from '../errors';
+import { fromPlainText, mapIds, skipped, type PlainNote, type PlainTag } from '@shn/formats';
 import { filingIdOf, type Content } from '../model/items';
 import { nameKey, shortenTitle } from '../model/names';
-import { payloadSchemas, type NoteFile, type NotePayload } from '../model/payloads';
+import { payloadSchemas, type FilingPayload, type NotePayload } from '../model/payloads';
 import { withUnixLineEnds } from '../model/text';
 import { UNFILED } from '../notes/filing';
 import { saveSearch } from '../search/search';
@@ -12,30 +9,23 @@ import { editItems } from '../store/edit';
 import type { Transaction } from '../store/transaction';
 import { ensureTags } from '../tags/tags';
 import type { TransferContext } from './context';
+import { FileWriter, type FileJob } from './file-writer';
 import type { Identities } from './identities';
 import type { NotebookPlacer } from './notebook-placer';
 
 /** Large enough to be quick, and small enough that screens get their turn at the database. */
 const BATCH = { notes: 1000, characters: 3_000_000 };
 
-interface Job {
+interface Job extends FileJob {
   now: string;
   /** The id for a note that has never been here. */
   idOf(sourceId: string): string;
-  skip(item: Skipped): void;
-  throwIfCancelled(): void;
 }
 
 interface Pending {
   id: string;
-  note: NotePayload;
-  filing: {
-    sourceId: string;
-    notebookId: string | null;
-    pinned: boolean;
-    reminderAt: string | null;
-    boardRanks?: Record<string, number>;
-  };
+  note: PlainNote;
+  notebookId: string | null;
   tags: string[];
 }
 
@@ -47,15 +37,16 @@ export class NoteWriter {
   private pending: Pending[] = [];
   private pendingCharacters = 0;
   private pendingTags: PlainTag[] = [];
-  /** By source id. Null for one that had to be left out. */
-  private readonly files = new Map<string, NoteFile | null>();
+  private readonly files: FileWriter;
 
   constructor(
     private readonly context: TransferContext,
     private readonly identities: Identities,
     private readonly notebooks: NotebookPlacer,
     private readonly job: Job,
-  ) {}
+  ) {
+    this.files = new FileWriter(context, job);
+  }
 
   addTag(tag: PlainTag): void {
     if (tag.title.trim()) this.pendingTags.push({ ...tag, title: tagNameOf(tag.title) });
@@ -70,22 +61,12 @@ export class NoteWriter {
     }
     this.identities.present.add(id);
     for (const target of note.links ?? []) this.idFor(target);
-    const files = new Set<NoteFile>();
-    for (const file of note.files ?? []) {
-      const stored = await this.store(file);
-      if (stored) files.add(stored);
-    }
+    for (const file of note.files ?? []) await this.files.add(file);
 
     this.pending.push({
       id,
-      note: this.payloadOf(note, [...files]),
-      filing: {
-        sourceId: note.id,
-        notebookId: this.notebooks.place(note.notebookId),
-        pinned: note.pinned ?? false,
-        reminderAt: note.reminderAt ?? null,
-        ...(note.boardRanks && { boardRanks: note.boardRanks }),
-      },
+      note,
+      notebookId: this.notebooks.place(note.notebookId),
       tags: (note.tags ?? []).map(tagNameOf).filter(Boolean),
     });
     this.pendingCharacters += note.body.length;
@@ -96,6 +77,7 @@ export class NoteWriter {
   async flush(): Promise<void> {
     const [pending, declaredTags] = [this.pending, this.pendingTags];
     [this.pending, this.pendingTags, this.pendingCharacters] = [[], [], 0];
+    await this.files.flush();
     await this.context.store.write(async (tx) => {
       for (const { title, query } of declaredTags) if (query) await saveSearch(tx, title, query);
       const tagIdOf = await putTags(
@@ -103,13 +85,13 @@ export class NoteWriter {
         declaredTags.filter(({ query }) => !query),
         pending.flatMap(({ tags }) => tags),
       );
-      const notes = pending.flatMap(({ id, note, filing, tags }): Content[] => [
+      const notes = pending.flatMap(({ id, note, notebookId, tags }): Content[] => [
         {
           id: filingIdOf(id),
           type: 'filing',
-          payload: { ...UNFILED, ...filing, tagIds: [...new Set(tags.map(tagIdOf))] },
+          payload: { ...filingOf(note), notebookId, tagIds: [...new Set(tags.map(tagIdOf))] },
         },
-        { id, type: 'note', payload: note },
+        { id, type: 'note', payload: this.payloadOf(note) },
       ]);
       await tx.put([...this.notebooks.takeCreated(), ...notes]);
     });
@@ -123,45 +105,40 @@ export class NoteWriter {
     return id;
   }
 
-  private async store(file: PlainFile): Promise<NoteFile | null> {
-    if (this.files.has(file.id)) return this.files.get(file.id) ?? null;
-    this.files.set(file.id, null);
-    if (file.size > LIMITS.attachmentBytes) {
-      this.job.skip(skipped(file.name, 'file-too-large'));
-      return null;
-    }
-    try {
-      const stored = await this.context.attachments.add({
-        filename: file.name,
-        mime: file.mime,
-        content: file.chunks(),
-        onProgress: () => this.job.throwIfCancelled(),
-      });
-      this.files.set(file.id, stored);
-      return stored;
-    } catch (error) {
-      if (hasCode(error, 'storage-full', 'cancelled')) throw error;
-      this.job.skip(skippedBecause(file.name, error));
-      return null;
-    }
-  }
-
-  private payloadOf(note: PlainNote, files: NoteFile[]): NotePayload {
+  private payloadOf(note: PlainNote): NotePayload {
     const { isTodo, todoDone, dueAt, recurrence, dailyDate, createdAt, updatedAt } = note;
     const { now } = this.job;
+    const files = [...new Set(note.files?.flatMap(({ id }) => this.files.find(id) ?? []))];
     const body = mapIds(
       withUnixLineEnds(note.body),
-      (id) => this.files.get(id)?.id ?? this.identities.inward.get(id),
+      (id) => this.files.find(id)?.id ?? this.identities.inward.get(id),
     );
+    const fitted = fitTitle(note.title.replace(/[\r\n]+/g, ' '), body);
     return payloadSchemas.note.parse({
-      ...fitTitle(note.title.replace(/[\r\n]+/g, ' '), body),
-      ...{ isTodo, todoDone, dueAt, recurrence, dailyDate, files },
+      title: fitted.title,
+      body: fitted.body,
+      isTodo,
+      todoDone,
+      dueAt,
+      recurrence,
+      dailyDate,
+      files,
       createdAt: createdAt ?? updatedAt ?? now,
       updatedAt: updatedAt ?? createdAt ?? now,
       // With its original time of deletion, it could be purged at once.
       deletedAt: note.trashed ? now : null,
     });
   }
+}
+
+function filingOf({ id, pinned = false, reminderAt, boardRanks }: PlainNote): FilingPayload {
+  return {
+    ...UNFILED,
+    sourceId: id,
+    pinned,
+    reminderAt: reminderAt ?? null,
+    ...(boardRanks && { boardRanks }),
+  };
 }
 
 /** A title past the limit is shortened, and kept whole at the top of the body. */

@@ -66,13 +66,15 @@ export function readingAhead(file: Pick<InputFile, 'read'>): InputFile['read'] {
   const WINDOW_BYTES = 64 * 1024;
   let window = { start: 0, bytes: new Uint8Array() };
   return async (offset, length) => {
-    const isInside =
-      offset >= window.start && offset + length <= window.start + window.bytes.length;
+    const end = window.start + window.bytes.length;
+    const isInside = offset >= window.start && offset + length <= end;
+    // After a jump, what follows is unlikely to be wanted next.
+    const isNear = offset >= window.start && offset <= end + WINDOW_BYTES;
     const { start, bytes } = isInside
       ? window
       : (window = {
           start: offset,
-          bytes: await file.read(offset, Math.max(length, WINDOW_BYTES)),
+          bytes: await file.read(offset, Math.max(length, isNear ? WINDOW_BYTES : 0)),
         });
     return bytes.slice(offset - start, offset - start + length);
   };
@@ -80,13 +82,19 @@ export function readingAhead(file: Pick<InputFile, 'read'>): InputFile['read'] {
 
 const strictUtf8 = new TextDecoder('utf-8', { fatal: true });
 
+/** For an entry that is known to be small. */
+export async function readBytes(entry: Pick<Entry, 'chunks'>): Promise<Bytes> {
+  const chunks: Bytes[] = [];
+  for await (const chunk of entry.chunks()) chunks.push(chunk);
+  return chunks.length === 1 && chunks[0] ? chunks[0] : concatBytes(...chunks);
+}
+
 /** The whole text, with no byte order mark and with LF line ends. */
 export async function readText(entry: Entry): Promise<string> {
   if (entry.size > IMPORT_LIMITS.noteBytes) throw new ItemError('note-too-large');
-  const chunks: Bytes[] = [];
-  for await (const chunk of entry.chunks()) chunks.push(chunk);
+  const bytes = await readBytes(entry);
   try {
-    return strictUtf8.decode(concatBytes(...chunks)).replace(/\r\n?/g, '\n');
+    return strictUtf8.decode(bytes).replace(/\r\n?/g, '\n');
   } catch {
     throw new ItemError('not-utf8');
   }

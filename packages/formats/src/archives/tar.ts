@@ -1,4 +1,4 @@
-import { createTarDecoder, createTarPacker } from 'modern-tar';
+import { createTarDecoder } from 'modern-tar';
 import { damageNamed } from './damage';
 import { chunksOf, readingAhead, type Bytes, type Entry, type Sink } from './entries';
 import type { UnpackingBudget } from './limits';
@@ -25,22 +25,59 @@ export async function unpackTar(
   return entries;
 }
 
+const BLOCK_BYTES = 512;
+
+/**
+ * For ASCII paths of up to 100 characters, which all of a JEX's are. modern-tar would set up a web stream for
+ * each entry, and that takes longer than all the rest of an export.
+ */
 export async function writeTar(entries: AsyncIterable<Entry>, sink: Sink): Promise<void> {
-  const { readable, controller } = createTarPacker();
-  const pack = async () => {
-    for await (const entry of entries) {
-      const header = { name: entry.path, size: entry.size, mtime: entry.modifiedAt ?? new Date() };
-      const writer = controller.add({ ...header, type: 'file' }).getWriter();
-      for await (const chunk of entry.chunks()) await writer.write(chunk);
-      await writer.close();
+  for await (const entry of entries) {
+    await sink(headerOf(entry));
+    let size = 0;
+    for await (const chunk of entry.chunks()) {
+      size += chunk.length;
+      await sink(chunk);
     }
-    controller.finalize();
+    if (size !== entry.size) throw new Error(`${entry.path} is not the size that it should be`);
+    await sink(new Uint8Array((BLOCK_BYTES - (size % BLOCK_BYTES)) % BLOCK_BYTES));
+  }
+  await sink(new Uint8Array(2 * BLOCK_BYTES));
+}
+
+/** Where the fields of a ustar header start. */
+const FIELDS = {
+  name: 0,
+  mode: 100,
+  uid: 108,
+  gid: 116,
+  size: 124,
+  time: 136,
+  checksum: 148,
+  type: 156,
+  magic: 257,
+};
+const LATEST_SECONDS = 8 ** 11 - 1;
+
+function headerOf({ path, size, modifiedAt = new Date() }: Entry): Bytes {
+  const header = new Uint8Array(BLOCK_BYTES);
+  const put = (at: number, text: string) => {
+    for (let index = 0; index < text.length; index++) header[at + index] = text.charCodeAt(index);
   };
-  const drain = async () => {
-    for await (const chunk of itemsOf(readable)) await sink(chunk);
-  };
-  await Promise.all([pack(), drain()]).catch((error: unknown) => {
-    controller.error(error);
-    throw error;
-  });
+  const octal = (value: number, digits: number) => value.toString(8).padStart(digits, '0');
+  const seconds = Math.min(Math.max(0, Math.floor(modifiedAt.getTime() / 1000)), LATEST_SECONDS);
+  put(FIELDS.name, path);
+  put(FIELDS.mode, octal(0o644, 7));
+  put(FIELDS.uid, octal(0, 7));
+  put(FIELDS.gid, octal(0, 7));
+  put(FIELDS.size, octal(size, 11));
+  put(FIELDS.time, octal(seconds, 11));
+  put(FIELDS.type, '0');
+  put(FIELDS.magic, 'ustar\x0000');
+  // The checksum counts its own field as spaces.
+  put(FIELDS.checksum, ' '.repeat(8));
+  let checksum = 0;
+  for (const byte of header) checksum += byte;
+  put(FIELDS.checksum, `${octal(checksum, 6)}\0`);
+  return header;
 }

@@ -1,14 +1,22 @@
 import {
   Reader,
+  Uint8ArrayReader,
   ZipReader,
   ZipWriter,
   type FileEntry,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
 import CRC32 from 'crc-32';
-import { Inflate, inflateSync } from 'fflate';
+import { deflateSync, Inflate, inflateSync } from 'fflate';
 import { FormatError } from '../problems';
 import { damageNamed } from './damage';
-import { chunksOf, readingAhead, type Bytes, type InputFile, type Zips } from './entries';
+import {
+  chunksOf,
+  readBytes,
+  readingAhead,
+  type Bytes,
+  type InputFile,
+  type Zips,
+} from './entries';
 import { decompress } from './inflate';
 import { streamOf } from './streams';
 
@@ -37,10 +45,22 @@ export const portableZips: Zips = {
   async write(entries, sink) {
     const zip = new ZipWriter(new WritableStream<Bytes>({ write: sink }), { useWebWorkers: false });
     for await (const entry of entries) {
-      const reader = { readable: streamOf(entry.chunks()), size: entry.size };
+      const lastModDate = entry.modifiedAt ?? new Date();
       // Pictures, sound and PDFs are compressed already.
-      const level = entry.path.endsWith('.md') ? 6 : 0;
-      await zip.add(entry.path, reader, { level, lastModDate: entry.modifiedAt ?? new Date() });
+      if (!entry.path.endsWith('.md') || entry.size > SMALL_ENTRY_BYTES) {
+        const reader = { readable: streamOf(entry.chunks()), size: entry.size };
+        await zip.add(entry.path, reader, {
+          lastModDate,
+          level: entry.path.endsWith('.md') ? 6 : 0,
+        });
+        continue;
+      }
+      // Setting up a stream to deflate a note takes several times as long as deflating it.
+      const bytes = await readBytes(entry);
+      await zip.add(entry.path, new Uint8ArrayReader(deflateSync(bytes, { mem: 0 })), {
+        ...{ lastModDate, passThrough: true, compressionMethod: DEFLATED },
+        ...{ uncompressedSize: bytes.length, crc32: CRC32.buf(bytes) >>> 0 },
+      });
     }
     await zip.close();
   },

@@ -2,6 +2,7 @@ import { decodeHTML } from 'entities';
 import { Parser } from 'htmlparser2';
 import type { Bytes } from '../archives/entries';
 import type { Spool } from '../archives/spool';
+import { detached } from '../collections';
 import { FormatError, IMPORT_LIMITS } from '../problems';
 import { BlobWriter, type SpooledBlob } from './blob-writer';
 
@@ -115,8 +116,7 @@ class EnexReader {
         ? ''
         : unwrap(isImplied ? written : written.replace(/<\/content\s*$/, ''));
     }
-    // A slice of a string can keep the whole of it alive; a copy does not.
-    node.text = JSON.parse(JSON.stringify(node.text)) as string;
+    node.text = detached(node.text);
     if (blob) this.steps.push(async () => void (node.blob = await blob.finish()));
     if (this.open.length === 0) this.steps.push(node);
   }

@@ -38,6 +38,7 @@ export function withoutWikiLinks(
   body: string,
   idOf: (title: string) => string | undefined,
 ): string {
+  if (!body.includes('[[')) return body;
   return rewriteLinks(body, {
     wikiLink(link) {
       const id =

@@ -3,7 +3,7 @@ import { groupBy } from '../collections';
 import { mimeOf, sendUnusedFiles, withExtension } from '../files';
 import { toMarkdown } from '../html/convert';
 import { parseHtml } from '../html/dom';
-import { readEach, sendEach, type Importer, type Receiver } from '../importer';
+import { outlineEach, sendEach, type Importer, type Receiver } from '../importer';
 import { paragraphs, sourceLine } from '../markdown/write';
 import { fingerprint, idsIn, mapIds, type PlainFile, type PlainNote } from '../model';
 import { extensionOf, folderOf, isHidden, nameOf } from '../paths';
@@ -15,7 +15,7 @@ import { ITEM_TYPES, parseItem, type JoplinItem } from './items';
 const HTML_MARKUP = '2';
 const ITEMS_TRIED = 5;
 
-type Item = JoplinItem & { id: string; entry: Entry };
+type Item = JoplinItem & { id: string };
 
 const isResource = ({ path }: Entry) => nameOf(folderOf(path)) === 'resources';
 const isItem = (entry: Entry) =>
@@ -39,9 +39,10 @@ export const joplin: Importer = {
   },
 
   async read(entries, receiver) {
-    const items = await readEach(entries.filter(isItem), receiver, readItem);
-    const byType = groupBy(items, ({ properties }) => properties.type_);
-    const all = (type: keyof typeof ITEM_TYPES) => byType.get(ITEM_TYPES[type]) ?? [];
+    const items = await outlineEach(entries.filter(isItem), receiver, readItem, outlineOf);
+    const byType = groupBy(items, ({ outline }) => outline.properties.type_);
+    const all = (type: keyof typeof ITEM_TYPES) =>
+      byType.get(ITEM_TYPES[type])?.map(({ outline }) => outline) ?? [];
 
     for (const notebook of all('notebook').filter(({ id }) => id !== UNFILED_NOTEBOOK.id)) {
       const { id, title } = notebook;
@@ -57,7 +58,8 @@ export const joplin: Importer = {
     const files = filesOf(all('resource'), entries.filter(isResource), receiver);
     const unused = new Set(files.values());
 
-    await sendEach(all('note'), receiver, (item) => {
+    await sendEach(byType.get(ITEM_TYPES.note) ?? [], receiver, async ({ load }) => {
+      const item = await load();
       const note = toNote(item);
       const isHere = (id: string) => noteIds.has(id) || files.has(id);
       const body = mapIds(note.body, (id) => (isHere(idOf(id)) ? idOf(id) : undefined));
@@ -86,7 +88,16 @@ async function readItem(entry: Entry): Promise<Item> {
   const item = parseItem(text);
   if (!item) throw new Error('not a Joplin item');
   if (item.properties.encryption_applied === '1') throw new ItemError('encrypted');
-  return { ...item, id: idOf(item.properties.id ?? ''), entry };
+  return { ...item, id: idOf(item.properties.id ?? '') };
+}
+
+/** Notes and their taggings are many, so only what refers to other items is kept of them. */
+function outlineOf(item: Item): Item {
+  const { type_, note_id, tag_id } = item.properties;
+  const isMany = type_ === ITEM_TYPES.note || type_ === ITEM_TYPES.noteTag;
+  return isMany
+    ? { id: item.id, title: '', body: '', properties: { type_, note_id, tag_id } }
+    : item;
 }
 
 const parentOf = ({ properties }: Item) =>

@@ -30,21 +30,19 @@ export function parseItem(text: string): JoplinItem | undefined {
 
 /** Joplin refuses an item that ends with a line break. */
 export function printItem({ title, body, properties }: JoplinItem): string {
-  const lines = Object.entries(properties).flatMap(([key, value]) =>
-    value === undefined ? [] : `${key}: ${escape(value)}`,
-  );
+  const lines = Object.keys(properties)
+    .filter((key) => properties[key] !== undefined)
+    .map((key) => `${key}: ${escape(properties[key] ?? '')}`);
   const heading = properties.type_ === ITEM_TYPES.noteTag ? [] : [title.replace(/[\r\n]+/g, ' ')];
   return [...heading, ...(body ? [body] : []), lines.join('\n')].join('\n\n');
 }
 
 function escape(value: string): string {
-  return value
-    .replace(/\\(?=[nr])/g, '\\\\')
-    .replaceAll('\n', '\\n')
-    .replaceAll('\r', '\\r');
+  return value.replace(/\\(?=[nr])|[\n\r]/g, (character) => JSON.stringify(character).slice(1, -1));
 }
 
 function unescape(value: string): string {
+  if (!value.includes('\\')) return value;
   return value.replace(/\\(\\?)([nr])/g, (_, doubled: string, letter: string) =>
     doubled ? `\\${letter}` : letter === 'n' ? '\n' : '\r',
   );

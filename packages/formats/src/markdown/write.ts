@@ -1,6 +1,7 @@
 const ADDRESS = /https?:\/\/[^\s<>[\]`\\]*[^\s<>[\]`\\*_~.,]/;
+// Each alternative starts with its character, so that plain text is passed over quickly.
 const SYNTAX =
-  /[\\*`[\]~$]|(?<![a-z0-9])_|_(?![a-z0-9])|<(?=[a-z/!?])|&(?=#?\w+;)|=(?==)|(?<==)=|%(?=%)/;
+  /[\\*`[\]~$]|_(?<![a-z0-9]_)|_(?![a-z0-9])|<(?=[a-z/!?])|&(?=#?\w+;)|=(?==)|=(?<===)|%(?=%)/;
 // An address is matched only to be stepped over: a backslash would become part of its link.
 const INLINE_SYNTAX = new RegExp(`(${ADDRESS.source})|${SYNTAX.source}`, 'gi');
 

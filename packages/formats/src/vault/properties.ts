@@ -9,14 +9,14 @@ const ID_KEY = 'shn-id';
 /** Who wrote a folder of Markdown, which decides what its front matter means. */
 export type Flavour = 'obsidian' | 'joplin';
 
-export interface ParsedNote extends NoteProperties {
+/** What a note's front matter calls it. */
+export interface Heading {
   /** Only on a note that this app exported. */
   id: string | undefined;
   title: string | undefined;
-  body: string;
 }
 
-type Written = string | string[];
+type Written = string | string[] | undefined;
 const scalar =
   <Value>(read: (text: string) => Value | undefined) =>
   (value: Written) =>
@@ -29,7 +29,7 @@ const asFlag = scalar((text) =>
 );
 const asId = scalar((text) => /^[0-9a-f]{32}$/.exec(text)?.[0]);
 /** From lines such as `status=1048576`. */
-function asRanks(value: Written): Record<string, number> {
+function asRanks(value: string | string[]): Record<string, number> {
   const ranks = [value].flat().flatMap((line) => {
     const [, group, rank] = /^(.+)=([^=]+)$/.exec(line) ?? [];
     return group && Number.isFinite(Number(rank)) ? [[group, Number(rank)] as const] : [];
@@ -38,25 +38,30 @@ function asRanks(value: Written): Record<string, number> {
 }
 const asZero = scalar((text) => Number(text) === 0 || undefined);
 
+export function readHeading(front: FrontMatter): Heading {
+  return { id: asId(front.get(ID_KEY)), title: asText(front.get('title')) };
+}
+
+/** In Obsidian the file name is the title, and a `title` that differs is just a property. */
+export function titleOf({ id, title }: Heading, flavour: Flavour, fileTitle: string): string {
+  return id !== undefined || flavour === 'joplin' ? (title ?? fileTitle) : fileTitle;
+}
+
 /** The keys are Joplin's, with a few more for what Joplin does not have. */
 export function readProperties(
   front: FrontMatter,
   flavour: Flavour,
-  fileTitle: string,
-): ParsedNote {
-  const id = front.take(ID_KEY, asId);
-  const isOwn = id !== undefined;
+  title: string,
+): NoteProperties & { body: string } {
+  const isOwn = front.take(ID_KEY, asId) !== undefined;
+  front.take('title', (written) => written === title || undefined);
   const firstOf = (...keys: string[]) =>
     keys.reduce<string | undefined>((found, key) => found ?? front.take(key, asTime), undefined);
 
-  // In Obsidian the file name is the title, and a `title` that differs is just a property.
-  const hasTitle = isOwn || flavour === 'joplin' || front.get('title') === fileTitle;
   const todoDone = front.take('completed?', asFlag);
   const isTodo = todoDone !== undefined;
   const dueAt = isTodo || isOwn ? front.take('due', asTime) : undefined;
   const common = {
-    id,
-    title: hasTitle ? front.take('title', asText) : undefined,
     createdAt: firstOf('created', 'created_at', 'date created'),
     updatedAt: firstOf('updated', 'updated_at', 'modified', 'date modified'),
     tags: isOwn ? front.take('tags', (value) => [value].flat()) : takeTags(front, flavour),
@@ -113,7 +118,8 @@ export function printNote(note: PlainNote): string {
   const own = new FrontMatter(note.body);
   const merged = `---\n${yaml}${note.body.slice('---\n'.length)}`;
   const collides = Object.keys(values).some((key) => own.has(key));
-  return !collides && readProperties(new FrontMatter(merged), 'obsidian', '').body === note.body
+  return !collides &&
+    readProperties(new FrontMatter(merged), 'obsidian', note.title).body === note.body
     ? merged
     : above;
 }
