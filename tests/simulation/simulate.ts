@@ -1,3 +1,4 @@
+import type { NoteScope } from '@shn/core';
 import assert from 'node:assert/strict';
 import { MASTER_PASSWORD } from '../support/account';
 import type { Device } from '../support/device';
@@ -66,6 +67,7 @@ export async function whatTheUserSees(
     ...(await notes.list({ scope: { kind: 'all' } })),
     ...(await notes.list({ scope: { kind: 'trash' } })),
   ];
+  await checkCounts(device);
   const ids = listed.map(({ id }) => id).sort();
   const details = await notes.describe(ids);
   return {
@@ -77,4 +79,19 @@ export async function whatTheUserSees(
     notebooks: await notebooks.list(),
     tags: await tags.list(),
   };
+}
+
+/** Counts are kept as notes change, and a first page may be found another way than a whole list. */
+async function checkCounts({ core: { notes, notebooks, tags } }: Device): Promise<void> {
+  const shown = [
+    ...(await notebooks.list()).map((it) => [{ kind: 'notebook', id: it.id }, it.noteCount]),
+    ...(await tags.list()).map((it) => [{ kind: 'tag', id: it.id }, it.noteCount]),
+    [{ kind: 'all' }],
+    [{ kind: 'unfiled' }],
+  ] as [NoteScope, number?][];
+  for (const [scope, inSidebar] of shown) {
+    const [whole, count] = [await notes.list({ scope }), await notes.count(scope)];
+    assert.deepEqual([count, inSidebar ?? count], [whole.length, whole.length], 'A count is wrong');
+    assert.deepEqual(await notes.list({ scope, limit: 1 }), whole.slice(0, 1), 'A page is wrong');
+  }
 }

@@ -26,7 +26,7 @@ async function openDatabase(folder: string): Promise<Database> {
 
   const db = new (await openPool()).OpfsSAHPoolDb('/notes.sqlite');
   // With no shared memory, a write-ahead log needs the exclusive mode.
-  db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  db.exec('PRAGMA locking_mode = EXCLUSIVE');
   return {
     query: (sql, params) =>
       explained(() => db.selectObjects(sql, params.length > 0 ? params : undefined)),

@@ -20,7 +20,7 @@ export interface Ports {
 
 export type SqlValue = string | number | null;
 
-/** One SQLite connection with FTS5. The core makes one call at a time, and runs the transactions. */
+/** One SQLite connection with FTS5. The core sets it up, makes one call at a time, and runs the transactions. */
 export interface Database {
   /** Runs one statement. Rejects with SQLite's own message. */
   query(sql: string, params: SqlValue[]): Promise<unknown[]>;

@@ -6,7 +6,6 @@ export async function openDatabase(): Promise<Database> {
   const db = await openDatabaseAsync('notes.sqlite', {
     finalizeUnusedStatementsBeforeClosing: false,
   });
-  await db.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
   return {
     query: (sql, params) => db.getAllAsync(sql, params),
     exec: (script) => db.execAsync(script),

@@ -5,8 +5,6 @@ import Sqlite from 'better-sqlite3';
 export function openDatabase(file: string): Database {
   // Another `shn` may be writing to the same profile: wait for it.
   const sqlite = new Sqlite(file, { timeout: 60_000 });
-  sqlite.pragma('journal_mode = WAL');
-  sqlite.pragma('synchronous = FULL');
   return {
     async query(sql, params) {
       const statement = sqlite.prepare(sql);

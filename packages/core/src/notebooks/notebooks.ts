@@ -20,8 +20,9 @@ export class Notebooks {
   /** Every notebook outside Trash, each after its parent. */
   list(): Promise<Notebook[]> {
     return this.store.read(async (db) => {
-      const rows = await db.all<{ id: string; count: number }>(sql`
-        SELECT notebook_id AS id, count(*) AS count FROM notes WHERE state = 'live' GROUP BY 1`);
+      const rows = await db.all<{ id: string; count: number }>(
+        sql`SELECT subject AS id, count FROM tallies WHERE kind = 'notebook'`,
+      );
       const counts = new Map(rows.map(({ id, count }) => [id, count]));
       const tree = await loadLiveTree(db);
       return tree.map((notebook) => ({ ...notebook, noteCount: counts.get(notebook.id) ?? 0 }));

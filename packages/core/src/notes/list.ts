@@ -2,14 +2,12 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 import { PUBLISHED_NOTES } from '../publishing/link-rows';
 import { matchingNotes } from '../search/match';
 import { bestMatches } from '../search/ranking';
-import { BORROWED_NOTES, LENT_NOTES } from '../sharing/standing';
+import { LENT_NOTES } from '../sharing/standing';
 import type { Queries } from '../store/sql';
-import { twinsOf } from '../tags/tags';
+import { tally } from '../store/tallies';
+import { membersOf, type ListScope } from './scopes';
 
-export type NoteScope =
-  | { kind: 'all' | 'unfiled' | 'trash' | 'shared' }
-  | { kind: 'notebook' | 'tag'; id: string }
-  | { kind: 'search'; text: string };
+export type NoteScope = ListScope | { kind: 'search'; text: string };
 
 export const NOTE_SORTS = ['updated', 'created', 'title'] as const;
 export type NoteSort = (typeof NOTE_SORTS)[number];
@@ -64,17 +62,25 @@ export async function listNotes(db: Queries, query: NoteQuery, now: Date): Promi
     return summariseNotes(db, found.slice(offset));
   }
   const order = scope.kind === 'trash' ? 'deleted_at DESC, row DESC' : ORDERS[sort];
+  const { gathered, test } = membersOf(scope);
+  const isWalked = test && limit >= 0 && (await isCommon(db, scope, offset + limit));
+  const from = isWalked ? sql`FROM notes WHERE state = 'live' AND ${test}` : gathered;
   // The page is chosen first, so that only its own rows are described.
   const ids = await db.column<string>(
-    sql`SELECT id ${notesIn(scope)} ORDER BY ${raw(order)} LIMIT ${limit} OFFSET ${offset}`,
+    sql`SELECT id ${from} ORDER BY ${raw(order)} LIMIT ${limit} OFFSET ${offset}`,
   );
   return summariseNotes(db, ids);
 }
 
+/** Whether walking all notes in order meets `wanted` members sooner than sorting every member does. */
+async function isCommon(db: Queries, scope: ListScope, wanted: number): Promise<boolean> {
+  const { count } = membersOf(scope);
+  return !!(await db.count(sql`SELECT ${count} * ${count} > ${wanted} * ${tally('notebook')}`));
+}
+
 export async function countNotes(db: Queries, scope: NoteScope, now: Date): Promise<number> {
-  const from =
-    scope.kind === 'search' ? (await matchingNotes(db, scope.text, now)).from : notesIn(scope);
-  return db.count(sql`SELECT count(*) ${from}`);
+  if (scope.kind !== 'search') return db.count(sql`SELECT ${membersOf(scope).count}`);
+  return db.count(sql`SELECT count(*) ${(await matchingNotes(db, scope.text, now)).from}`);
 }
 
 /** In the order of `ids`. */
@@ -104,25 +110,4 @@ export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSu
     pinned: !!row.pinned,
     isShared: !!row.isShared,
   }));
-}
-
-function notesIn(scope: Exclude<NoteScope, { kind: 'search' }>): Sql {
-  const live = sql`FROM notes WHERE state = 'live'`;
-  switch (scope.kind) {
-    case 'all':
-      return live;
-    case 'trash':
-      return sql`FROM notes WHERE state = 'trashed'`;
-    case 'shared':
-      return sql`${live} AND id IN ${BORROWED_NOTES}`;
-    case 'notebook':
-      return sql`${live} AND notebook_id = ${scope.id}`;
-    case 'unfiled':
-      // This takes in notes whose notebook another device has deleted.
-      return sql`${live} AND coalesce(notebook_id, '') NOT IN (
-        SELECT id FROM notebooks WHERE deleted_at IS NULL)`;
-    case 'tag':
-      return sql`${live} AND row IN (
-        SELECT note_row FROM note_tags WHERE tag_id IN ${twinsOf(scope.id)})`;
-  }
 }

@@ -8,10 +8,8 @@ import type { Transaction } from './transaction';
 /** Bounds the note bodies held in memory while a whole notebook changes. */
 const ITEMS_AT_ONCE = 500;
 
-function* inBatches(ids: string[]): Generator<string[]> {
-  for (let start = 0; start < ids.length; start += ITEMS_AT_ONCE) {
-    yield ids.slice(start, start + ITEMS_AT_ONCE);
-  }
+export function* inBatches<Item>(items: Item[], size: number = ITEMS_AT_ONCE): Generator<Item[]> {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
 
 /**

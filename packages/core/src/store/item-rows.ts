@@ -49,10 +49,17 @@ export async function loadPayload<Type extends ItemType>(
 
 export function saveVersions(db: Queries, versions: Version[]): Promise<void> {
   return db.runBulk(
-    versions.map(({ id, type, revision, lineage, generation, payload, ...version }) => [
-      ...[id, type, revision, JSON.stringify(lineage), generation],
-      ...[version.writtenAt, version.storedAt, version.keyId, version.noteKey],
-      printPayload(payload),
+    versions.map((version) => [
+      version.id,
+      version.type,
+      version.revision,
+      JSON.stringify(version.lineage),
+      version.generation,
+      version.writtenAt,
+      version.storedAt,
+      version.keyId,
+      version.noteKey,
+      printPayload(version.payload),
     ]),
     (values) => sql`
       REPLACE INTO items

@@ -1,5 +1,6 @@
 import { CoreError } from '../errors';
 import type { Database } from '../ports';
+import { TALLIES_SCHEMA } from './tallies';
 
 /** Applied in order; `user_version` counts those that are done. A released one is never edited. */
 const MIGRATIONS = [
@@ -23,6 +24,7 @@ const MIGRATIONS = [
     was_sent INTEGER NOT NULL DEFAULT 0,
     problem TEXT
   );
+  CREATE INDEX refused_items ON outbox (problem) WHERE problem IS NOT NULL;
   -- For items in the outbox, earlier versions that the server has or may have: bases for merging.
   CREATE TABLE bases (item_id TEXT NOT NULL, write_id TEXT NOT NULL, payload TEXT);
   CREATE INDEX bases_by_item ON bases (item_id);
@@ -112,6 +114,8 @@ const MIGRATIONS = [
     reminder_at TEXT
   );
   CREATE INDEX notes_by_update ON notes (state, pinned, updated_at);
+  CREATE INDEX notes_by_creation ON notes (state, pinned, created_at) WHERE state = 'live';
+  CREATE INDEX notes_in_title_order ON notes (state, pinned DESC, title_key) WHERE state = 'live';
   CREATE INDEX notes_by_notebook ON notes (state, notebook_id, pinned, updated_at);
   CREATE INDEX notes_by_title ON notes (title_key);
   CREATE INDEX conflict_copies ON notes (conflict_of) WHERE conflict_of IS NOT NULL;
@@ -145,6 +149,11 @@ const MIGRATIONS = [
     content = '', contentless_delete = 1, prefix = '1 2',
     tokenize = 'unicode61 remove_diacritics 2'
   );
+  -- A whole batch becomes one segment, and segments are merged less eagerly, so that a large import
+  -- rewrites its words fewer times.
+  INSERT INTO search (search, rank) VALUES
+    ('hashsize', 16000000), ('automerge', 12), ('crisismerge', 24), ('pgsz', 8100);
+  ${TALLIES_SCHEMA}
   `,
 ];
 

@@ -9,6 +9,14 @@ import { Transaction, type Change } from './transaction';
 
 type StorePorts = Pick<Ports, 'database' | 'clock' | 'randomUuid'>;
 
+/**
+ * A commit is on disk before it is announced. The page size only takes before the log is turned on;
+ * it fits most notes on one page.
+ */
+const CONNECTION_SETTINGS = `
+  PRAGMA page_size = 8192; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 4000;`;
+
 /** The device's database: one caller at a time, whole transactions, and news after each commit. */
 export class Store {
   private readonly turn = new Mutex();
@@ -23,6 +31,7 @@ export class Store {
 
   static async open(ports: StorePorts): Promise<Store> {
     const store = new Store(ports);
+    await ports.database.exec(CONNECTION_SETTINGS);
     if (await needsMigration(ports.database)) await store.write(() => migrate(ports.database));
     return store;
   }

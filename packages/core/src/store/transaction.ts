@@ -55,9 +55,11 @@ export class Transaction extends Queries {
   }
 
   /** A version made now from `parents`, to be sent on top of the first one's revision. */
-  newVersion(content: Content, parents: Version[]): Version {
+  newVersion({ id, type, payload }: Content, parents: Version[]): Version {
     return {
-      ...content,
+      id,
+      type,
+      payload,
       lineage: extendLineage(this.nextWriteId(), ...parents.map(({ lineage }) => lineage)),
       generation: Math.max(0, ...parents.map(({ generation }) => generation)) + 1,
       revision: parents[0]?.revision ?? 0,
@@ -65,7 +67,7 @@ export class Transaction extends Queries {
       keyId: parents[0]?.keyId ?? null,
       noteKey: parents[0]?.noteKey ?? null,
       writtenAt: this.now,
-    };
+    } as Version;
   }
 
   /** Makes `versions` current. Features use `put`; sync calls this and tends the outbox itself. */

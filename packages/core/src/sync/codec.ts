@@ -5,7 +5,7 @@ import type { Item, PushedItem } from '@shn/protocol';
 import { expectsPlain, type Keys } from '../encryption/keychain';
 import { CoreError } from '../errors';
 import { isFilingId, type Version } from '../model/items';
-import { isItemType, PAYLOAD_VERSION, payloadSchemas } from '../model/payloads';
+import { isItemType, PAYLOAD_VERSION, payloadSchemas, type Payload } from '../model/payloads';
 import { admit, gatherKnowledge, isSomeoneElses, type Admission } from '../sharing/admit';
 import { isGuest, loadStandings, type Standing } from '../sharing/standing';
 import type { Store } from '../store/store';
@@ -89,7 +89,12 @@ function headerOf(version: Version) {
   const { id, type, revision, lineage, generation, writtenAt: updatedAt, payload } = version;
   const files = version.type === 'note' ? (version.payload?.files ?? []) : [];
   return {
-    ...{ id, type, revision, lineage, generation, updatedAt },
+    id,
+    type,
+    revision,
+    lineage,
+    generation,
+    updatedAt,
     deleted: payload ? undefined : true,
     fileIds: files.length > 0 ? files.map((file) => file.id) : undefined,
   };
@@ -144,13 +149,25 @@ function fromOpened(item: Item, keyId: string, opened: Opened | OpenFailure) {
 function toVersion(
   item: Item,
   content: unknown,
-  seal: Pick<Version, 'keyId' | 'noteKey'>,
+  { keyId, noteKey }: Pick<Version, 'keyId' | 'noteKey'>,
 ): Version | ReadProblem {
   const { id, type, revision, lineage, generation, storedAt, updatedAt: writtenAt } = item;
   if (!isItemType(type)) return 'newer-version';
   if (isFilingId(id) !== (type === 'filing')) return 'unreadable';
-  const envelope = { id, type, revision, lineage, generation, storedAt, writtenAt, ...seal };
-  if (item.deleted) return { ...envelope, payload: null };
+  const holding = (payload: Payload | null) =>
+    ({
+      id,
+      type,
+      revision,
+      lineage,
+      generation,
+      storedAt,
+      writtenAt,
+      keyId,
+      noteKey,
+      payload,
+    }) as Version;
+  if (item.deleted) return holding(null);
 
   if (typeof content !== 'object' || !content) return 'unreadable';
   if ('v' in content && Number(content.v) > PAYLOAD_VERSION) return 'newer-version';
@@ -158,7 +175,7 @@ function toVersion(
   const payload = payloadSchemas[type].safeParse(
     type === 'note' || type === 'notebook' ? withTimes(content, type, storedAt) : content,
   );
-  return payload.success ? ({ ...envelope, payload: payload.data } as Version) : 'unreadable';
+  return payload.success ? holding(payload.data) : 'unreadable';
 }
 
 function withTimes(content: object, type: 'note' | 'notebook', time: string): object {

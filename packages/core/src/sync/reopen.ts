@@ -1,10 +1,10 @@
+import { LIMITS } from '@shn/protocol';
 import type { Keys } from '../encryption/keychain';
+import { inBatches } from '../store/edit';
 import type { Store } from '../store/store';
 import { decode, type DecodeOptions, type ReadProblem } from './codec';
 import { reconcile } from './reconcile';
-import { findStillSetAside, loadSetAside } from './set-aside';
-
-const ITEMS_AT_ONCE = 500;
+import { findSetAside, findStillSetAside, loadSetAside } from './set-aside';
 
 /** Tries again, a page at a time, the items that were set aside with one of these problems. */
 export async function reopen(
@@ -13,9 +13,9 @@ export async function reopen(
   problems: ReadProblem[],
   options?: DecodeOptions,
 ): Promise<void> {
-  for (let after = ''; ;) {
-    const items = await store.read((db) => loadSetAside(db, problems, after, ITEMS_AT_ONCE));
-    if (items.length === 0) return;
+  const ids = await store.read((db) => findSetAside(db, problems));
+  for (const batch of inBatches(ids, LIMITS.batchItems)) {
+    const items = await store.read((db) => loadSetAside(db, problems, batch));
     const incoming = await decode(store, items, keys, options);
     await store.write(async (tx) => {
       // A sync may have brought a newer version meanwhile.
@@ -26,7 +26,6 @@ export async function reopen(
         keys,
       );
     });
-    after = items[items.length - 1]?.id ?? after;
   }
 }
 

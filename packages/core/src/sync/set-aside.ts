@@ -37,16 +37,22 @@ export async function replaceSetAside(
   tx.announce('sync');
 }
 
-/** In the order of their ids, from after the one given. */
+/** Their ids, in the order that they came, in which a note is next to its filing. */
+export function findSetAside(db: Queries, problems: ReadProblem[]): Promise<string[]> {
+  return db.column(
+    sql`SELECT item_id FROM set_aside WHERE problem IN ${setOf(problems)} ORDER BY rowid`,
+  );
+}
+
+/** All that have one of these problems, or those of them that are among `ids`. */
 export async function loadSetAside(
   db: Queries,
   problems: ReadProblem[],
-  after = '',
-  limit = -1,
+  ids?: string[],
 ): Promise<Item[]> {
+  const isWanted = ids ? sql`item_id IN ${setOf(ids)}` : sql`TRUE`;
   const stored = await db.column<string>(sql`
-    SELECT item FROM set_aside WHERE +problem IN ${setOf(problems)} AND item_id > ${after}
-    ORDER BY item_id LIMIT ${limit}`);
+    SELECT item FROM set_aside WHERE +problem IN ${setOf(problems)} AND ${isWanted} ORDER BY rowid`);
   return stored.map((json) => JSON.parse(json) as Item);
 }
 

@@ -11,6 +11,7 @@ import type { Ports, Stop } from '../ports';
 import type { Http } from '../server/http';
 import { DeviceValue } from '../store/device-value';
 import type { Store } from '../store/store';
+import { tally } from '../store/tallies';
 import type { Trash } from '../trash/trash';
 import { reopen } from './reopen';
 import { inRounds, runSync, type Progress, type SyncRun } from './run';
@@ -56,9 +57,7 @@ export class Sync {
 
   standing(): Promise<SyncStanding> {
     return this.store.read(async (db) => ({
-      pending: await db.count(
-        sql`SELECT count(DISTINCT replace(item_id, 'filing-', '')) FROM outbox`,
-      ),
+      pending: await db.count(sql`SELECT ${tally('unsent')}`),
       pendingFiles: await countUnsentFiles(db),
       lastSyncAt: await lastSyncAt.get(db),
       problems: await listProblems(db),

@@ -6,6 +6,7 @@ import { deleteItems, editItems } from '../store/edit';
 import { loadPayload, loadPayloads } from '../store/item-rows';
 import { setOf, type Queries } from '../store/sql';
 import type { Store } from '../store/store';
+import { tally } from '../store/tallies';
 import type { Transaction } from '../store/transaction';
 
 export interface Tag {
@@ -21,8 +22,16 @@ export interface Tag {
 export const DISTINCT_TAGS = sql`(SELECT min(id) AS id, title, tag_group, key FROM tags GROUP BY key)`;
 
 /** The ids of a tag and its twins, for `IN`. */
-export function twinsOf(tagId: string): Sql {
+export function twinsOf(tagId: string | Sql): Sql {
   return sql`(SELECT id FROM tags WHERE key = (SELECT key FROM tags WHERE id = ${tagId}))`;
+}
+
+/** A subquery: how many notes outside Trash have a tag. One may have several of its twins. */
+export function countTagged(tagId: string | Sql): Sql {
+  const twins = twinsOf(tagId);
+  return sql`iif((SELECT count(*) FROM ${twins}) = 1, ${tally('tag', sql`subject = ${tagId}`)}, (
+    SELECT count(DISTINCT note_row) FROM note_tags WHERE tag_id IN ${twins}
+      AND note_row NOT IN (SELECT row FROM notes WHERE state IN ('trashed', 'absent'))))`;
 }
 
 export class Tags {
@@ -32,11 +41,7 @@ export class Tags {
   list(): Promise<(Tag & { noteCount: number })[]> {
     return this.store.read((db) =>
       db.all(sql`
-        SELECT tag.id, tag.title, tag.tag_group AS "group", (
-          SELECT count(DISTINCT note_row) FROM tags JOIN note_tags ON tag_id = tags.id
-          WHERE tags.key = tag.key
-            AND note_row NOT IN (SELECT row FROM notes WHERE state IN ('trashed', 'absent'))
-        ) AS noteCount
+        SELECT tag.id, tag.title, tag.tag_group AS "group", ${countTagged(sql`tag.id`)} AS noteCount
         FROM ${DISTINCT_TAGS} AS tag ORDER BY tag.key`),
     );
   }
