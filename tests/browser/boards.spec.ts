@@ -1,14 +1,9 @@
-import type { Locator } from '@playwright/test';
 import type { App } from './support/app';
 import { expect, PHONE, test } from './support/fixtures';
+import { middleOf, touchScreenOf } from './support/touch';
 
 const column = ({ page }: App, name: string) => page.getByRole('group', { name, exact: true });
 const cardsIn = (app: App, name: string) => column(app, name).getByTestId('card');
-
-async function middleOf(locator: Locator): Promise<{ x: number; y: number }> {
-  const { x = 0, y = 0, width = 0, height = 0 } = (await locator.boundingBox()) ?? {};
-  return { x: x + width / 2, y: y + height / 2 };
-}
 
 async function answer(app: App, button: string, text: string) {
   await app.button(button).click();
@@ -55,11 +50,7 @@ test('a finger drags a card past the edge of a Kanban note, which scrolls', asyn
   const columns = '## A\n\n- [ ] One\n- [ ] Two\n\n## B\n\n## C\n\n- [ ] Three\n';
   await app.addNote('Plan', `---\n\nkanban-plugin: board\n\n---\n\n${columns}`);
   await app.row('Plan').click();
-  const session = await app.page.context().newCDPSession(app.page);
-  const touch = (
-    type: 'touchStart' | 'touchMove' | 'touchEnd',
-    ...touchPoints: { x: number; y: number }[]
-  ) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const touch = await touchScreenOf(app.page);
 
   await expect(app.button('Move One')).toBeVisible();
   const grip = await middleOf(app.button('Move One'));
@@ -71,4 +62,26 @@ test('a finger drags a card past the edge of a Kanban note, which scrolls', asyn
   await expect(cardsIn(app, 'C')).toHaveText(['Three', 'One']);
   await app.button('Edit as Markdown').click();
   await expect(app.body).toContainText(/Two.*Three.*One/);
+});
+
+test('a card held at the foot or the head of a long column scrolls it', async ({ openDevice }) => {
+  const app = await openDevice(PHONE);
+  await app.useLocally();
+  const cards = Array.from({ length: 40 }, (_, index) => `- Card ${index}\n`).join('');
+  await app.addNote('Plan', `---\nkanban-plugin: board\n---\n\n## A\n\n${cards}`);
+  await app.row('Plan').click();
+  const touch = await touchScreenOf(app.page);
+  const hold = async (card: string, y: number, until: string) => {
+    await expect(app.button(`Move ${card}`)).toBeInViewport();
+    const grip = await middleOf(app.button(`Move ${card}`));
+    await touch('touchStart', grip);
+    for (const at of [400, y]) await touch('touchMove', { x: grip.x, y: at });
+    await expect(app.button(until)).toBeInViewport({ ratio: 0.99 });
+    await touch('touchEnd');
+  };
+
+  await hold('Card 0', 830, 'Card 39');
+  await expect(cardsIn(app, 'A').last()).toHaveText('Card 0');
+  await hold('Card 38', 60, 'Card 1');
+  await expect(cardsIn(app, 'A').first()).toHaveText('Card 38');
 });

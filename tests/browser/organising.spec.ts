@@ -112,3 +112,40 @@ test('markup in a title, tag or notebook stays text', async ({ openDevice }) => 
   await expect(app.button(`${markup}, 1 note`)).toHaveCount(2);
   await expect(app.page.locator('img[onerror]')).toHaveCount(0);
 });
+
+test('tags are renamed, grouped, merged and deleted, with Undo', async ({ openDevice }) => {
+  const app = await openDevice();
+  await app.useLocally();
+  for (const name of ['fruit', 'Äpfel']) {
+    await app.addNote(`About ${name}`);
+    await app.button('Add tag').click();
+    await app.field('Find or create a tag').fill(name);
+    await app.button('Done').click();
+  }
+  const onTag = async (name: string, ...items: string[]) => {
+    await app.button(name).click({ button: 'right' });
+    for (const item of items) await app.choose(item);
+  };
+  const answer = async (name: string) => {
+    await app.field('Name').fill(name);
+    await app.button('Save').click();
+  };
+
+  await app.go('fruit');
+  await onTag('fruit, 1 note', 'Rename tag');
+  await answer('Produce');
+  await expect(app.page.getByRole('heading', { name: 'Produce' })).toBeVisible();
+  await onTag('Produce, 1 note', 'Put in a group', 'New group');
+  await answer('Kitchen');
+  await expect(app.text('Kitchen')).toBeVisible();
+  await onTag('Produce, 1 note', 'Rename tag');
+  await answer('äPFEL');
+  await expect(rows(app)).toHaveCount(2);
+
+  await app.button(/^äpfel, 2 notes$/i).click({ button: 'right' });
+  await app.choose('Delete tag');
+  await expect(app.button(/^äpfel, /i)).toBeHidden();
+  await expect(rows(app)).toHaveCount(2);
+  await app.button('Undo').click();
+  await expect(app.button(/^äpfel, 2 notes$/i)).toBeVisible();
+});

@@ -1,4 +1,21 @@
+import type { Page } from '@playwright/test';
+import type { App } from './support/app';
 import { expect, PHONE, test } from './support/fixtures';
+
+/** The page's `shown` gets each notification. */
+async function recordNotifications(page: Page) {
+  await page.addInitScript(() => {
+    const shown: object[] = [];
+    const Recorded = Object.assign(
+      function (this: object, title: string) {
+        shown.push(Object.assign(this, { title }));
+      },
+      { permission: 'granted', requestPermission: () => Promise.resolve('granted') },
+    );
+    Object.assign(Recorded.prototype as object, { close: () => undefined });
+    Object.assign(globalThis, { Notification: Recorded, shown });
+  });
+}
 
 test('a search is completed, highlighted in its results and in the note, and saved', async ({
   openDevice,
@@ -62,17 +79,7 @@ test('late at UTC−5 a picked day opens, and its reminder fires and is snoozed'
   const app = await openDevice({ locale: 'en-US', timezoneId: 'America/Bogota' });
   const { page } = app;
   await page.clock.install({ time: '2027-03-09T23:00:00-05:00' });
-  await page.addInitScript(() => {
-    const shown: object[] = [];
-    const Recorded = Object.assign(
-      function (this: object) {
-        shown.push(this);
-      },
-      { permission: 'granted', requestPermission: () => Promise.resolve('granted') },
-    );
-    Object.assign(Recorded.prototype as object, { close: () => undefined });
-    Object.assign(globalThis, { Notification: Recorded, shown });
-  });
+  await recordNotifications(page);
   await app.useLocally();
   await app.button('Today').click();
   await expect(app.field('Title')).toHaveValue('2027-03-09');
@@ -97,4 +104,59 @@ test('late at UTC−5 a picked day opens, and its reminder fires and is snoozed'
   expect(await page.evaluate('shown.length')).toBe(1);
   await page.evaluate('shown[0].onclick()');
   await expect(app.field('Title')).toHaveValue('2027-03-09');
+});
+
+test('a reminder is scheduled anew after a sync, an edit and a restart', async ({ openDevice }) => {
+  const place = { locale: 'en-US', timezoneId: 'UTC' };
+  const [app, other] = await Promise.all([openDevice(place), openDevice(place)]);
+  const { page } = app;
+  for (const device of [app, other]) await device.page.clock.install({ time: '2027-03-09T08:00Z' });
+  await recordNotifications(page);
+  await Promise.all([app.connect(), other.connect()]);
+  const shownAfter = async (time: string) => {
+    await page.clock.fastForward(time);
+    return page.evaluate('shown.map(({ title }) => title)');
+  };
+  const snooze = async (device: App, title: string, until: string, shown: RegExp) => {
+    await device.menu(`Snooze ${title}`, until);
+    await expect(app.text(shown).first()).toBeVisible();
+  };
+
+  await other.addNote('Dentist');
+  await other.menu('Note actions', 'Remind me');
+  await other.button('Tuesday, March 9, 2027').click();
+  await other.field('Time').fill('8:30');
+  await other.button('Save').click();
+  for (const device of [app, other]) await device.button('Reminders').click();
+  await expect(app.text('Upcoming')).toBeVisible();
+  await snooze(other, 'Dentist', 'In an hour', /9:0\d\sAM/);
+  expect(await shownAfter('40:00')).toEqual([]);
+  expect(await shownAfter('25:00')).toEqual(['Dentist']);
+
+  await snooze(app, 'Dentist', 'In 10 minutes', /9:1\d\sAM/);
+  expect(await shownAfter('11:00')).toEqual(['Dentist', 'Dentist']);
+
+  await snooze(app, 'Dentist', 'In an hour', /10:1\d\sAM/);
+  await page.reload();
+  await expect(app.text('Upcoming')).toBeVisible();
+  expect(await shownAfter('01:01:00')).toEqual(['Dentist']);
+});
+
+test('templates fill in the date, for an ordinary note and for a day', async ({ openDevice }) => {
+  const app = await openDevice();
+  await app.page.clock.install({ time: '2027-03-09T12:00' });
+  await app.useLocally();
+  await app.menu('List actions', 'New from template');
+  await app.choose('New template');
+  await app.field('Title').fill('Meeting');
+  await app.typeAtEnd('Agenda');
+  await app.menu('List actions', 'New from template');
+  await app.choose('Meeting');
+  await expect(app.body).toHaveText(/^2027-03-09 12:0\d\s*Agenda$/);
+
+  await app.button('Daily').click();
+  await app.button('Edit the daily template').click();
+  await app.typeAtEnd('Log of {{date}}');
+  await app.button('Today').first().click();
+  await expect(app.body).toContainText('Log of 2027-03-09');
 });

@@ -1,11 +1,15 @@
 import { localDate } from '@shn/core';
-import { useCore } from '../core/hooks';
+import { useSession } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import { useShowNote } from '../shell/places';
 
 /** Opens a day's note, or today's, and starts it if need be. */
 export function useOpenDay(): (day?: string) => void {
-  const [{ daily }, attempt, showNote] = [useCore(), useAttempt(), useShowNote()];
+  const [{ core, drafts }, attempt, showNote] = [useSession(), useAttempt(), useShowNote()];
   return (day = localDate(new Date())) =>
-    attempt(async () => showNote({ id: await daily.open(day), day }));
+    attempt(async () => {
+      // The open note may be the template.
+      await drafts.saveAll();
+      showNote({ id: await core.daily.open(day), day });
+    });
 }

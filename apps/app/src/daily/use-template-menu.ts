@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useCore } from '../core/hooks';
+import { useSession } from '../core/hooks';
 import { useMenu, type MenuItem } from '../dialogs/menu';
 import { listOf, useShowNote, type Place } from '../shell/places';
 
@@ -7,13 +7,22 @@ const VARIABLES = '{{date}} {{time}}\n\n';
 
 /** The menu item that starts a note from a template, in the list at `place`. */
 export function useTemplateMenu(place: Place): MenuItem {
-  const [{ t }, { templates }, menu] = [useTranslation(), useCore(), useMenu()];
+  const [
+    { t },
+    {
+      core: { templates },
+      drafts,
+    },
+    menu,
+  ] = [useTranslation(), useSession(), useMenu()];
   const showNote = useShowNote();
   const open = (id: string) => showNote({ ...listOf(place), id, fresh: '1' });
   return {
     label: t('templates.use'),
     icon: 'template',
-    run: async () =>
+    run: async () => {
+      // The open note may be a template.
+      await drafts.saveAll();
       menu(t('templates.title'), [
         ...(await templates.list()).map(({ id, title }): MenuItem => ({
           label: title || t('note.untitled'),
@@ -25,6 +34,7 @@ export function useTemplateMenu(place: Place): MenuItem {
           icon: 'add',
           run: () => templates.create(VARIABLES).then(open),
         },
-      ]),
+      ]);
+    },
   };
 }

@@ -20,24 +20,37 @@ export function ShortcutList(props: { commands: { label: string; keys?: string }
     label: t(`keys.editor.${name}`),
     keys,
   }));
-  const all = [...props.commands, { label: t('editor.find'), keys: 'Mod-f' }, ...writing];
+  const groups = {
+    everywhere: props.commands,
+    writing: [{ label: t('editor.find'), keys: 'Mod-f' }, ...writing],
+  };
   return (
-    <ScrollView focusable contentContainerStyle={styles.list}>
-      {all.map(
-        ({ label, keys }) =>
-          keys && (
-            <View key={keys} style={styles.line}>
-              <Text style={styles.label}>{label}</Text>
-              <Keys keys={keys} />
-            </View>
-          ),
-      )}
+    <ScrollView focusable style={styles.scroller} contentContainerStyle={styles.list}>
+      {(['everywhere', 'writing'] as const).map((group) => (
+        <View key={group} style={styles.group}>
+          <Text variant="label" color="muted" role="heading">
+            {t(`keys.${group}`)}
+          </Text>
+          {groups[group].map(
+            ({ label, keys }) =>
+              keys && (
+                <View key={keys} style={styles.line}>
+                  <Text style={styles.label}>{label}</Text>
+                  <Keys keys={keys} />
+                </View>
+              ),
+          )}
+        </View>
+      ))}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.sm, padding: space.md },
+  // It has the focus for the arrow keys, and there is nothing else that could have it.
+  scroller: { outlineWidth: 0 },
+  list: { gap: space.xl, padding: space.md },
+  group: { gap: space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   label: { flex: 1 },
 });

@@ -1,5 +1,7 @@
 export const keys = {
   title: 'Keyboard shortcuts',
+  everywhere: 'Everywhere',
+  writing: 'While writing',
   palette: 'Go to a note or command',
   find: 'Type a title or a command',
   preview: 'Switch between Edit and Preview',
