@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { connect, type AddressInfo } from 'node:net';
 import { pipeline } from 'node:stream';
 import { chromiumLaunchOptions } from '../support/chromium';
+import { startNginx } from '../support/nginx';
+import { findProgram } from '../support/programs';
 import { expect, test } from './support/fixtures';
 
 const PREFIX = '/family/notes';
@@ -47,6 +49,47 @@ test('the same build works under a sub-path: sign-in, sockets, deep links and of
   await proxied.page.reload();
 
   await expect(proxied.body).toHaveText('Go');
+});
+
+test('behind HTTPS on an unusual port, by name and by address: sign-in, sockets and links', async ({
+  openDevice,
+  server,
+}) => {
+  test.skip(!findProgram('nginx') || !findProgram('openssl'), 'Needs nginx and openssl');
+  const nginx = await startNginx([server.url], 'notes.test');
+  const flags = [
+    '--host-resolver-rules=MAP notes.test 127.0.0.1',
+    '--no-proxy-server',
+    '--ignore-certificate-errors',
+  ];
+  const open = async (host: string) => {
+    const app = await openDevice({ url: `https://${host}:${nginx.port}/notes/`, flags });
+    await app.connect();
+    return app;
+  };
+  try {
+    const [byName, byAddress] = await Promise.all([open('notes.test'), open('127.0.0.1')]);
+    for (const [writer, reader, title] of [
+      [byName, byAddress, 'Ferry'],
+      [byAddress, byName, 'Train'],
+    ] as const) {
+      await writer.addNote(title, `By ${title}`);
+      // Long before the next timed sync: the news comes by the socket.
+      await reader.row(title).click();
+      await reader.menu('Note actions', 'Share');
+      await reader.button('Create link').click();
+      const link = await reader.text(/^https:.*\/s\//).innerText();
+
+      expect(link.startsWith(`${reader.url}s/`)).toBe(true);
+      const page = await reader.page.context().newPage();
+      await page.goto(link);
+      await expect(page.getByRole('article')).toHaveText(`By ${title}`);
+      await page.close();
+      await reader.page.keyboard.press('Escape');
+    }
+  } finally {
+    await nginx.stop();
+  }
 });
 
 test('the app is served compressed, cached and under its content policy', async ({ server }) => {

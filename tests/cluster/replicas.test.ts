@@ -9,7 +9,8 @@ import { temporaryFolder } from '../support/folders';
 import { newMariaDatabase } from '../support/mariadb';
 import { freePort, type Service } from '../support/programs';
 import { Remote } from '../support/remote';
-import { startNginx, startRedis } from './services';
+import { startNginx } from '../support/nginx';
+import { startRedis } from './services';
 
 let redis: Service;
 let nginx: Service;

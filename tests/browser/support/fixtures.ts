@@ -17,6 +17,8 @@ export interface DeviceOptions extends BrowserContextOptions {
   /** Passing the same folder again is the same browser, started again. */
   profile?: string;
   url?: string;
+  /** More of Chromium's flags. */
+  flags?: string[];
 }
 
 interface Fixtures {
@@ -40,9 +42,12 @@ export const test = base.extend<Fixtures>({
   async openDevice({ playwright, server }, provide) {
     const contexts: BrowserContext[] = [];
     const faults: string[] = [];
-    await provide(async ({ profile = temporaryFolder(), url = server.url, ...options } = {}) => {
+    await provide(async ({ profile = temporaryFolder(), ...given } = {}) => {
+      const { url = server.url, flags = [], ...options } = given;
+      const launch = chromiumLaunchOptions();
       const context = await playwright.chromium.launchPersistentContext(profile, {
-        ...chromiumLaunchOptions(),
+        ...launch,
+        args: [...(launch.args ?? []), ...flags],
         ...DESKTOP,
         ...options,
       });
