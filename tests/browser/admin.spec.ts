@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { TOTP } from 'otpauth';
 import { EMAIL, PASSWORD } from '../support/account';
 import { shn } from '../support/command';
@@ -6,7 +8,6 @@ import { temporaryFolder } from '../support/folders';
 import { Remote } from '../support/remote';
 import { expect, PHONE, test } from './support/fixtures';
 
-test.use({ serverSettings: { SHN_BACKUP_DIR: temporaryFolder() } });
 test.beforeEach(({ server }) => shn(['admin', 'promote', EMAIL, '--data', server.dataFolder]));
 
 const press = (page: Page, name: string | RegExp) =>
@@ -42,9 +43,19 @@ test('an operator manages an account and makes a backup, without setting up any 
   await press(page, 'Set quota');
   await submit(page, 'Save', { Quota: '2 GB' });
   await expect(page.getByText('0 KB of 2 GB used')).toBeVisible();
-  await press(page, /Disable account/);
+  await press(page, /^Sign out ./);
   await expect(page.getByText('No device is signed in.')).toBeVisible();
   expect((await guest.send('GET', '/account')).status).toBe(401);
+  await press(page, 'Reset password');
+  const password = 'a password from the operator';
+  await submit(page, 'Save', { 'New password': password, 'Repeat password': password });
+  await expect(page.getByText('Password changed')).toBeVisible();
+  const signIn = () =>
+    shn(['--profile', temporaryFolder(), 'login', server.url, 'guest@home'], { password });
+  expect((await signIn()).status).toBe(0);
+  await press(page, /Disable account/);
+  await expect(page.getByText('Enable account')).toBeVisible();
+  expect((await signIn()).status).not.toBe(0);
   await press(page, 'Delete account');
   await expect(page.getByText('Delete guest@home?')).toBeVisible();
   await press(page, 'Delete account');
@@ -55,6 +66,12 @@ test('an operator manages an account and makes a backup, without setting up any 
   await expect(page.getByText(/^notes-.*\.tar$/)).toBeVisible();
   await page.getByText('Jobs', { exact: true }).click();
   await expect(page.getByText(/Last done/)).toBeVisible();
+
+  const files = join(server.dataFolder, 'files');
+  await rm(files, { recursive: true });
+  await writeFile(files, 'In the way of the folder');
+  await page.getByRole('button', { name: 'Run now' }).first().click();
+  await expect(page.getByText(/^Failed .*tried again: EEXIST/)).toBeVisible();
 
   await press(page, 'Sign out');
   await expect(page.getByText('Sign in as an operator.')).toBeVisible();

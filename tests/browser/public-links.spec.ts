@@ -1,12 +1,15 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { EMAIL } from '../support/account';
+import { findChromium } from '../support/chromium';
 import { newProfile } from '../support/command';
 import { temporaryFolder } from '../support/folders';
 import { expect, PHONE, test } from './support/fixtures';
 
 const BODY =
   'Energy is $E = mc^2$.[^1]\n\n```mermaid\nflowchart LR\n  A --> B\n```\n\n[^1]: Roughly.';
+
+test.use({ serverSettings: { SHN_CHROMIUM: findChromium() } });
 
 for (const form of ['plain', 'encrypted']) {
   test(`the public page of a note that is ${form} shows its image, file, formula and diagram`, async ({
@@ -34,7 +37,16 @@ for (const form of ['plain', 'encrypted']) {
     expect(download.suggestedFilename()).toBe('packing list.txt');
     expect(readFileSync(await download.path(), 'utf8')).toBe('Socks');
 
-    if (form === 'encrypted') {
+    if (form === 'plain') {
+      const printing = page.waitForEvent('download', { timeout: 40_000 });
+      await page.getByRole('link', { name: 'Download PDF' }).click();
+      expect((await printing).suggestedFilename()).toBe('Physics.pdf');
+      expect(readFileSync(await (await printing).path(), 'latin1')).toContain('/Width 1024');
+      await page.goto(url);
+    } else {
+      await page.evaluate(() => void (globalThis.print = () => (document.title = 'Printed')));
+      await page.getByRole('button', { name: 'Print' }).click();
+      await expect(page).toHaveTitle('Printed');
       await page.locator('sup a').click();
       expect(page.url()).toBe(url);
       await page.goto(url.replace(/#.*/, ''));

@@ -1,22 +1,38 @@
 import { enqueue, readConfig, readUpkeep, runNext, Worker } from '@shn/server';
 import { readdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { expect, test, vi } from 'vitest';
+import { MASTER_PASSWORD } from '../support/account';
 import { DAY, MINUTE, SECOND } from '../support/clock';
 import { signedInApi } from '../support/api';
-import { syncInTurn, twoDevicesWithNote, twoEncryptedDevices } from '../support/device';
+import { Device, syncInTurn, twoDevicesWithNote, twoEncryptedDevices } from '../support/device';
 import { temporaryFolder } from '../support/folders';
 import { newMariaDatabase } from '../support/mariadb';
 import { TestServer } from '../support/server';
+import { wordsOnDisk } from '../support/server-bytes';
+
+const NO_BACKUPS = readConfig({ SHN_BACKUP_KEEP: '0' });
 
 /** Runs what falls due on each of so many days. */
-async function passDays({ context, clock }: TestServer, days: number): Promise<void> {
-  const worker = new Worker(context);
+async function passDays(
+  { context, clock }: TestServer,
+  days: number,
+  config = context.config,
+): Promise<void> {
+  const worker = new Worker({ ...context, config });
   await worker.runDue();
   for (let day = 0; day < days; day++) {
     await clock.advance(DAY);
     await worker.runDue();
   }
+}
+
+/** A backup opens the database anew, which one in memory does not allow. */
+async function serverOnDisk(settings: Record<string, string> = {}): Promise<TestServer> {
+  return TestServer.start({
+    config: readConfig(settings),
+    databaseLocation: (await newMariaDatabase()) ?? join(temporaryFolder(), 'server.sqlite'),
+  });
 }
 
 test('workers that race run each job once, and none before its time', async () => {
@@ -81,11 +97,11 @@ test('Trash is purged after 30 days, its file 30 days later, and live notes neve
     ),
   });
 
-  await passDays(server, 29);
+  await passDays(server, 29, NO_BACKUPS);
   expect(await present()).toEqual({ deleted: [], files: [200, 200] });
-  await passDays(server, 28);
+  await passDays(server, 28, NO_BACKUPS);
   expect(await present()).toEqual({ deleted: [noteId], files: [200, 200] });
-  await passDays(server, 5);
+  await passDays(server, 5, NO_BACKUPS);
   expect(await present()).toEqual({ deleted: [noteId], files: [404, 200] });
 
   await syncInTurn(laptop, phone);
@@ -98,7 +114,7 @@ test('encrypted Trash is left to the devices', async () => {
   await syncInTurn(phone);
   const before = await server.rows();
 
-  await passDays(server, 32);
+  await passDays(server, 32, NO_BACKUPS);
 
   expect(await server.rows()).toEqual(before);
 });
@@ -106,10 +122,7 @@ test('encrypted Trash is left to the devices', async () => {
 test('nightly backups keep the newest few, and touch no other file', async () => {
   const folder = temporaryFolder();
   await writeFile(join(folder, 'notes-mine.tar'), '');
-  const server = await TestServer.start({
-    config: readConfig({ SHN_BACKUP_DIR: folder, SHN_BACKUP_KEEP: '2' }),
-    databaseLocation: (await newMariaDatabase()) ?? join(temporaryFolder(), 'server.sqlite'),
-  });
+  const server = await serverOnDisk({ SHN_BACKUP_DIR: folder, SHN_BACKUP_KEEP: '2' });
 
   await passDays(server, 3);
 
@@ -118,4 +131,38 @@ test('nightly backups keep the newest few, and touch no other file', async () =>
     'notes-2027-03-05T120000Z.tar',
     'notes-mine.tar',
   ]);
+});
+
+test('backups are on by default, and keep no plain text once it is encrypted', async () => {
+  const server = await serverOnDisk();
+  const folder = join(dirname(server.context.filesFolder), 'backups');
+  const phone = await Device.signedIn(server);
+  await phone.attach(await phone.add('Zanzibar'), Buffer.from('Timbuktu'));
+  await phone.sync();
+  await passDays(server, 2);
+  expect(wordsOnDisk(folder, ['Zanzibar', 'Timbuktu'])).toHaveLength(2);
+
+  await phone.core.encryption.enable(MASTER_PASSWORD);
+  await phone.sync();
+  await passDays(server, 0);
+
+  expect(await readdir(folder)).toHaveLength(1);
+  expect(wordsOnDisk(folder, ['Zanzibar', 'Timbuktu'])).toEqual([]);
+});
+
+test('a backup that would crowd the data folder is not made, and the console says why', async () => {
+  const server = await serverOnDisk();
+  await server.context.db
+    .updateTable('users')
+    .set({ file_bytes: 2 ** 50 })
+    .execute();
+  await enqueue(server.context, { kind: 'backup' });
+
+  await passDays(server, 0);
+
+  const { jobs, backups } = await readUpkeep(server.context);
+  expect(backups?.files).toEqual([]);
+  expect(jobs.find(({ kind }) => kind === 'backup')?.failures[0]?.error).toContain(
+    'too little room',
+  );
 });

@@ -122,6 +122,8 @@ const CASES: Case[] = [
     expected: [204, 404, 404, 404, 404, ...OUT] },
   { route: 'GET /s/:token', request: (it, role) => ({ url: linkFor(it, role) }),
     expected: [404, 404, 404, 404, 404, 200, 404] },
+  { route: 'GET /s/:token.pdf', only: 'plain', request: (it, role) => ({ url: `${linkFor(it, role)}.pdf` }),
+    expected: [404, 404, 404, 404, 404, 503, 404] },
   { route: 'GET /s/:token/files/:id', request: (it, role) => ({ url: `${linkFor(it, role)}/files/${it.file}` }),
     expected: [404, 404, 404, 404, 404, 200, 404] },
 ];

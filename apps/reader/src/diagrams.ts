@@ -1,3 +1,5 @@
+import { diagramConfig } from '@shn/markdown';
+import { DARK_PALETTE, LIGHT_PALETTE } from '@shn/markdown/palette';
 import type { Mermaid } from 'mermaid';
 
 /** Exists once its script has loaded. */
@@ -11,8 +13,8 @@ export async function drawDiagrams(article: HTMLElement): Promise<void> {
     const script = document.createElement('script');
     document.head.append(Object.assign(script, { src: '../vendor/mermaid.js', onload }));
   });
-  const theme = matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'neutral';
-  const config = { securityLevel: 'stricter', suppressErrorRendering: true, theme } as const;
+  const isDark = matchMedia('(prefers-color-scheme: dark)').matches;
+  const config = diagramConfig(isDark ? DARK_PALETTE : LIGHT_PALETTE);
 
   for (const source of sources) {
     const alt = source.textContent;

@@ -1,7 +1,6 @@
 // The script of a public page: it decrypts the note if that is encrypted, and draws its diagrams.
 import { openSnapshot, webPrimitives } from '@shn/crypto';
-import { renderHtml } from '@shn/markdown';
-import { renderFormula } from '@shn/markdown/formulas';
+import { renderPublicHtml } from '@shn/markdown/public';
 import { drawDiagrams } from './diagrams';
 import { showFiles } from './files';
 
@@ -21,7 +20,7 @@ async function decrypt(article: HTMLElement, box: string): Promise<void> {
   }
   status.remove();
   document.title = find('main > h1').textContent = note.title || 'Untitled';
-  article.innerHTML = renderHtml(note.body, { renderFormula });
+  article.innerHTML = renderPublicHtml(note.body, note.files);
   showFiles(article, note.files);
 
   // Following a footnote in the usual way would take the key out of the address.

@@ -14,6 +14,8 @@ export interface Context {
   /** What `db` was opened from: a file or a URL. */
   databaseLocation: string;
   filesFolder: string;
+  /** What makes PDFs of public notes, where the host has Chromium. */
+  printer?: { chromium: string; webFolder: string };
   /** Reaches every replica. State that they must share is in `db`, never in memory. */
   bus: Bus;
   changes: ChangeHub;

@@ -15,5 +15,6 @@ export { enqueue, runNext } from './jobs/queue';
 export { readUpkeep } from './jobs/status';
 export { Worker } from './jobs/worker';
 export { createLog } from './monitoring/log';
+export { printToPdf } from './public/chromium';
 export { isPublicAddress } from './push/addresses';
 export { startServer, type RunningServer } from './start';

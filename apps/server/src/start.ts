@@ -6,6 +6,7 @@ import type { Config } from './config';
 import { closeContext } from './context';
 import { openDataFolder } from './data-folder';
 import { Worker } from './jobs/worker';
+import { findChromium } from './public/chromium';
 
 export interface ServerOptions extends AppOptions {
   config: Config;
@@ -28,8 +29,10 @@ const REACHED_AS_LOCALHOST = ['127.0.0.1', '0.0.0.0', '::'];
 const DRAIN_MS = 8000;
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { config, dataFolder, host, port } = options;
-  const context = await openDataFolder(dataFolder, config);
+  const { config, dataFolder, host, port, webFolder } = options;
+  const chromium = findChromium(config);
+  const printer = chromium && webFolder ? { chromium, webFolder } : undefined;
+  const context = { ...(await openDataFolder(dataFolder, config)), printer };
   const app = await buildApp(context, options);
   const worker = new Worker(context);
   const close = async () => {

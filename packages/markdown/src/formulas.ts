@@ -8,5 +8,6 @@ export function renderFormula(tex: string, isDisplay: boolean): string {
     displayMode: isDisplay,
     output: 'mathml',
     throwOnError: false,
+    errorColor: 'var(--red)',
   });
 }

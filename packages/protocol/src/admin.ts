@@ -39,6 +39,8 @@ export const quotaTextSchema = z
 export const DAILY_JOBS = ['purge-trash', 'purge-files', 'backup'] as const;
 export type DailyJob = (typeof DAILY_JOBS)[number];
 
+export type JobKind = DailyJob | 'push' | 'render-page' | 'render-pdf';
+
 export const dailyJobSchema = z.object({ kind: z.enum(DAILY_JOBS) });
 
 /** One kind of job, summed up. */

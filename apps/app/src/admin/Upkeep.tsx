@@ -1,5 +1,11 @@
 import type { Operator } from '@shn/core';
-import { DAILY_JOBS, type DailyJob, type JobStatus, type Upkeep } from '@shn/protocol';
+import {
+  DAILY_JOBS,
+  type DailyJob,
+  type JobKind,
+  type JobStatus,
+  type Upkeep,
+} from '@shn/protocol';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Fact } from '../account/Fact';
@@ -28,7 +34,7 @@ export function Jobs(props: Props): ReactNode {
     const daily = DAILY_JOBS.find((kind) => kind === job.kind);
     return (
       <Fragment key={job.kind}>
-        <Fact label={t(`admin.jobs.names.${daily ?? 'push'}`)} detail={describe(job)}>
+        <Fact label={t(`admin.jobs.names.${job.kind as JobKind}`)} detail={describe(job)}>
           {daily && <RunButton {...props} job={daily} label={t('admin.jobs.run')} />}
         </Fact>
         {job.failures.map(({ at, error, willRetry }) => (

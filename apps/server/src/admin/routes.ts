@@ -60,7 +60,7 @@ export const adminRoutes: FastifyPluginCallbackZod<Context> = (app, context, don
 
   app.post('/admin/jobs', { schema: { body: dailyJobSchema } }, async ({ body }, reply) => {
     if (!dailyJobsOf(context).includes(body.kind)) {
-      throw new ApiError('invalid-request', 'Set SHN_BACKUP_DIR to turn backups on');
+      throw new ApiError('invalid-request', 'Backups are off, as SHN_BACKUP_KEEP is 0');
     }
     await enqueue(context, body);
     return reply.status(202).send();

@@ -1,13 +1,20 @@
 import type { Backup } from '@shn/protocol';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, readdir, rm, stat, statfs } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import type { Context } from '../context';
-import { DAY_MS } from '../jobs/queue';
+import { DAY_MS, enqueue } from '../jobs/queue';
 import { SCRATCH_PREFIX, writeBackup } from './archive';
 
 /** Only files with such a name are ever listed or removed. */
 const NAME = /^notes-(\d{4}-\d\d-\d\d)T(\d\d)(\d\d)(\d\d)Z\.tar$/;
+
+/** The most that backups in the data folder take of the space that would be free without them. */
+const SHARE_OF_FREE_SPACE = 1 / 4;
+
+export function backupFolderOf({ config, filesFolder }: Context): string {
+  return config.SHN_BACKUP_DIR ?? join(dirname(filesFolder), 'backups');
+}
 
 /** Newest first. */
 export async function listBackups(folder: string): Promise<Backup[]> {
@@ -22,10 +29,16 @@ export async function listBackups(folder: string): Promise<Backup[]> {
 
 /** Old backups go only once the new one is whole. */
 export async function backUpNightly(context: Context): Promise<void> {
-  const { SHN_BACKUP_DIR: folder, SHN_BACKUP_KEEP: keep } = context.config;
-  if (!folder) return;
+  const [folder, { SHN_BACKUP_DIR, SHN_BACKUP_KEEP }] = [backupFolderOf(context), context.config];
+  if (SHN_BACKUP_KEEP === 0) return;
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  await removeAbandonedScratch(folder);
+  await removeScratch(folder, DAY_MS);
+  const keep = Math.min(SHN_BACKUP_KEEP, SHN_BACKUP_DIR ? Infinity : await countRoom(context));
+  if (keep === 0) {
+    throw new Error(
+      'The data folder has too little room for a backup. Set SHN_BACKUP_DIR to another disk',
+    );
+  }
   const stamp = context
     .now()
     .toISOString()
@@ -34,9 +47,44 @@ export async function backUpNightly(context: Context): Promise<void> {
   for (const { name } of (await listBackups(folder)).slice(keep)) await rm(join(folder, name));
 }
 
-async function removeAbandonedScratch(folder: string): Promise<void> {
+/**
+ * Replaces the data folder's backups by a new one, since they hold what a user has just encrypted.
+ * Those in a folder that the operator chose are the operator's to remove.
+ */
+export async function renewDefaultBackups(context: Context): Promise<void> {
+  const folder = backupFolderOf(context);
+  if (context.config.SHN_BACKUP_DIR || !existsSync(folder)) return;
+  // One that is under way fails by this, on whichever replica, and is tried again.
+  await removeScratch(folder, 0);
+  const backups = await listBackups(folder);
+  for (const { name } of backups) await rm(join(folder, name), { force: true });
+  if (backups.length > 0) await enqueue(context, { kind: 'backup' });
+}
+
+/** How many backups of today's size fit their share of the disk. */
+async function countRoom(context: Context): Promise<number> {
+  const [{ db }, folder] = [context, backupFolderOf(context)];
+  const sums = await Promise.all([
+    db
+      .selectFrom('users')
+      .select(({ fn }) => fn.sum('file_bytes').as('bytes'))
+      .execute(),
+    db
+      .selectFrom('memberships')
+      .select(({ fn }) => fn.sum('bytes').as('bytes'))
+      .execute(),
+  ]);
+  const total = (list: { bytes: unknown }[]) => list.reduce((sum, it) => sum + Number(it.bytes), 0);
+  const backups = await listBackups(folder);
+  const { bavail, bsize } = await statfs(folder);
+  const room = (bavail * bsize + total(backups)) * SHARE_OF_FREE_SPACE;
+  return Math.floor(room / Math.max(1, total(sums.flat())));
+}
+
+async function removeScratch(folder: string, olderThanMs: number): Promise<void> {
   for (const name of (await readdir(folder)).filter((name) => name.startsWith(SCRATCH_PREFIX))) {
     const path = join(folder, name);
-    if (Date.now() - (await stat(path)).mtimeMs > DAY_MS) await rm(path, { recursive: true });
+    if (olderThanMs === 0 || Date.now() - (await stat(path)).mtimeMs > olderThanMs)
+      await rm(path, { recursive: true, force: true, maxRetries: 3 });
   }
 }

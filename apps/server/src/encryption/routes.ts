@@ -4,6 +4,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { recountFiles } from '../accounts/quota';
 import type { Context } from '../context';
 import { checkCursor } from '../items/feed';
+import { pruneRenditions } from '../public/renditions';
 import { readKeyring, writeKeyring } from './keyring';
 import { sweep } from './sweep';
 
@@ -19,9 +20,11 @@ export function encryptionRoutes(scope: FastifyInstance, context: Context): void
     },
   );
 
-  app.put('/keyring', { schema: { body: keyringWriteSchema } }, ({ caller, body }) =>
-    writeKeyring(context, caller, body),
-  );
+  app.put('/keyring', { schema: { body: keyringWriteSchema } }, async ({ caller, body }) => {
+    const result = await writeKeyring(context, caller, body);
+    await pruneRenditions(context);
+    return result;
+  });
 
   app.post('/keyring/sweep', async ({ caller }, reply) => {
     await sweep(context, caller.userId);

@@ -1,4 +1,5 @@
 import { parseResourceId, resourceIdOf, type FileForm } from '@shn/protocol';
+import { renewDefaultBackups } from '../backups/nightly';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { scrubDatabase } from '../database/scrub';
@@ -6,15 +7,17 @@ import { FileStore } from '../resources/file-store';
 import { readKeyring } from './keyring';
 
 /** Removes what a conversion has left behind: files in the old form, and the remains of old rows. */
-export async function sweep({ db, filesFolder }: Context, userId: string): Promise<void> {
+export async function sweep(context: Context, userId: string): Promise<void> {
+  const { db, filesFolder } = context;
   const keyring = await readKeyring(db, userId);
   if (!keyring) return;
-  await removeOldForms(
+  const removed = await removeOldForms(
     db,
     userId,
     new FileStore(filesFolder, userId),
     keyring.isOn ? 'sealed' : 'plain',
   );
+  if (keyring.isOn && removed > 0) await renewDefaultBackups(context);
 
   const { needs_scrub } = await db
     .selectFrom('users')
@@ -24,10 +27,11 @@ export async function sweep({ db, filesFolder }: Context, userId: string): Promi
   if (!needs_scrub) return;
   await scrubDatabase(db);
   if (await holdsItemsNotUnder(db, userId, keyring.isOn ? keyring.keyId : null)) return;
+  if (keyring.isOn) await renewDefaultBackups(context);
   await db.updateTable('users').set({ needs_scrub: 0 }).where('id', '=', userId).execute();
 }
 
-/** Spares only the sole complete copy of a file that a note uses. */
+/** Spares only the sole complete copy of a file that a note uses. Returns how many went. */
 async function removeOldForms(db: Db, userId: string, files: FileStore, wanted: FileForm) {
   const lists = await db
     .selectFrom('items')
@@ -46,6 +50,7 @@ async function removeOldForms(db: Db, userId: string, files: FileStore, wanted: 
   for (const { file_id } of lent) used.add(file_id);
   const isComplete = async (id: string) => (await files.state(id)).complete;
 
+  let removed = 0;
   for (const id of await files.list()) {
     const { fileId, form } = parseResourceId(id);
     if (form === wanted) continue;
@@ -53,8 +58,11 @@ async function removeOldForms(db: Db, userId: string, files: FileStore, wanted: 
       used.has(fileId) &&
       (await isComplete(id)) &&
       !(await isComplete(resourceIdOf(fileId, wanted)));
-    if (!isNeeded) await files.remove(id);
+    if (isNeeded) continue;
+    await files.remove(id);
+    removed++;
   }
+  return removed;
 }
 
 async function holdsItemsNotUnder(db: Db, userId: string, keyId: string | null): Promise<boolean> {

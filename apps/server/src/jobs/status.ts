@@ -1,14 +1,14 @@
 import type { JobStatus, Upkeep } from '@shn/protocol';
-import { listBackups } from '../backups/nightly';
+import { backupFolderOf, listBackups } from '../backups/nightly';
 import type { Context } from '../context';
 
 const FAILURES_SHOWN = 5;
 
 export async function readUpkeep(context: Context): Promise<Upkeep> {
-  const { SHN_BACKUP_DIR: folder, SHN_BACKUP_KEEP: keep } = context.config;
+  const [folder, keep] = [backupFolderOf(context), context.config.SHN_BACKUP_KEEP];
   return {
     jobs: await readJobStatus(context),
-    backups: folder ? { folder, keep, files: await listBackups(folder) } : null,
+    backups: keep > 0 ? { folder, keep, files: await listBackups(folder) } : null,
   };
 }
 

@@ -1,16 +1,21 @@
-import { DAILY_JOBS, type DailyJob } from '@shn/protocol';
+import { DAILY_JOBS, type DailyJob, type JobKind } from '@shn/protocol';
 import { backUpNightly } from '../backups/nightly';
 import type { Context } from '../context';
+import { renderPage } from '../public/render-page';
+import { renderPdf } from '../public/render-pdf';
+import { pruneRenditions } from '../public/renditions';
 import { sendPush } from '../push/send';
 import { purgeFiles } from './purge-files';
 import { purgeTrash } from './purge-trash';
 import { DAY_MS, enqueue, JOBS_TOPIC, runNext, type JobHandler } from './queue';
 
-const HANDLERS: Record<string, JobHandler> = {
+const HANDLERS: Record<JobKind, JobHandler> = {
   'purge-trash': purgeTrash,
   'purge-files': purgeFiles,
   backup: backUpNightly,
   push: sendPush,
+  'render-page': renderPage,
+  'render-pdf': renderPdf,
 };
 
 const POLL_MS = 5000;
@@ -46,6 +51,7 @@ export class Worker {
   async runDue(): Promise<void> {
     await Promise.all([
       this.#alone('planning', () => this.#planNight()),
+      this.#alone('pruning', () => pruneRenditions(this.context)),
       ...Object.entries(HANDLERS).map(([kind, handler]) =>
         this.#alone(kind, async () => {
           while (!this.#isStopped && (await runNext(this.context, kind, handler)));
@@ -88,5 +94,5 @@ export class Worker {
 }
 
 export function dailyJobsOf({ config }: Context): DailyJob[] {
-  return DAILY_JOBS.filter((kind) => kind !== 'backup' || config.SHN_BACKUP_DIR);
+  return DAILY_JOBS.filter((kind) => kind !== 'backup' || config.SHN_BACKUP_KEEP > 0);
 }

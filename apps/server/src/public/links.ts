@@ -8,7 +8,9 @@ import { lockUsers, transact } from '../database/transaction';
 import { keysChanged, readActiveKeyId } from '../encryption/keyring';
 import { ApiError } from '../http/api-error';
 import { appendToFeed } from '../items/feed';
+import { enqueue } from '../jobs/queue';
 import { loadOwnNote, type NoteRow } from '../shares/user-shares';
+import { pruneRenditions } from './renditions';
 
 function describe(row: Omit<Tables['links'], 'snapshot' | 'owner_id'>): Link {
   const { id, item_id: noteId, token, key_id: keyId, wrapped_key: wrappedKey } = row;
@@ -53,6 +55,7 @@ export async function createLink(context: Context, caller: Caller, link: NewLink
     await tellOwner(tx, note);
   });
   context.changes.announceChange([userId], caller);
+  if (!seal) await enqueue(context, { kind: 'render-page', payload: row.id });
   return describe(row);
 }
 
@@ -67,8 +70,10 @@ export async function revokeLink(context: Context, caller: Caller, id: string): 
     await tellOwner(tx, await loadOwnNote(tx, userId, link.item_id));
     return true;
   });
-  if (wasFound) context.changes.announceChange([userId], caller);
-  return wasFound;
+  if (!wasFound) return false;
+  context.changes.announceChange([userId], caller);
+  await pruneRenditions(context);
+  return true;
 }
 
 export async function replaceSnapshot(

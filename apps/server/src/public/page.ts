@@ -1,29 +1,34 @@
-import { escapeHtml, HUES, NOTE_STYLES, renderHtml } from '@shn/markdown';
-import { renderFormula } from '@shn/markdown/formulas';
-import { coloursOf, DARK_PALETTE, LIGHT_PALETTE } from '@shn/markdown/palette';
-import type { PlainNote } from './published';
+import { escapeHtml, PRINT_STYLES } from '@shn/markdown';
+import { createHash } from 'node:crypto';
+import { PAGE_STYLES } from './styles';
 
-/** Rendering holds up every other request, so a longer note is shown as it was typed. */
-const LONGEST_RENDERED = 500_000;
+const PRINT_SCRIPT = `Object.assign(document.querySelector('button'), { hidden: false, onclick: () => print() })`;
+const PRINT_BUTTON = `<button class="action" hidden>Print</button><script>${PRINT_SCRIPT}</script>`;
 
-const variables = (colours: Record<string, string>) =>
-  Object.entries(colours)
-    .map(([name, value]) => `--${name}: ${value};`)
-    .join(' ');
+export const PAGE_HEADERS = {
+  'content-type': 'text/html; charset=utf-8',
+  'content-security-policy': [
+    "default-src 'none'",
+    `script-src 'self' 'sha256-${createHash('sha256').update(PRINT_SCRIPT).digest('base64')}'`,
+    "connect-src 'self'",
+    "style-src 'unsafe-inline'",
+    "img-src 'self' blob: data:",
+    "base-uri 'none'",
+    "form-action 'none'",
+    "frame-ancestors 'none'",
+  ].join('; '),
+};
 
-const STYLES = `${NOTE_STYLES}
-:root { color-scheme: light dark; ${variables({ ...coloursOf(LIGHT_PALETTE), ...HUES.light })} }
-@media screen and (prefers-color-scheme: dark) { :root { ${variables({ ...coloursOf(DARK_PALETTE), ...HUES.dark })} } }
-body { max-width: 720px; margin: 0 auto; padding: clamp(32px, 8vw, 88px) 20px 40px; background: var(--page); color: var(--text); font: 17px/1.6 system-ui, sans-serif; -webkit-text-size-adjust: 100%; }
-main > h1 { margin: 0 0 0.6em; font-size: clamp(1.7em, 5vw, 2.2em); line-height: 1.2; letter-spacing: -0.02em; overflow-wrap: break-word; }
-main > p, footer, img:not([src]) { color: var(--muted); }
-figure.diagram { text-align: center; }
-.shn-note > pre.source { white-space: pre-wrap; }
-footer { margin-top: 56px; padding-top: 16px; border-top: 1px solid var(--line); font-size: 0.8em; }
-`;
+interface Page {
+  title: string;
+  /** HTML, as is `action`. */
+  content: string;
+  action?: string;
+  needsScript?: boolean;
+}
 
 /** Addresses are relative to `/s/:token`, so that the page works under any sub-path. */
-function page(title: string, content: string, { needsScript = false } = {}): string {
+function page({ title, content, action = '', needsScript }: Page): string {
   return `<!doctype html>
 <html lang="en">
 <head>
@@ -32,37 +37,62 @@ function page(title: string, content: string, { needsScript = false } = {}): str
 <meta name="robots" content="noindex, nofollow">
 <title>${escapeHtml(title)}</title>
 <link rel="icon" href="../icon.svg">
-<style>${STYLES}</style>
+<style>${PAGE_STYLES}</style>
+<style media="print">${PRINT_STYLES}</style>
 ${needsScript ? '<script defer src="../reader.js"></script>' : ''}
 </head>
 <body>
+<header><img src="../icon.svg" alt="" width="24" height="24">Self Hosted Notes${action}</header>
 <main><h1 dir="auto">${escapeHtml(title)}</h1>${content}</main>
-<footer>Shared with Self Hosted Notes</footer>
 </body>
 </html>`;
 }
 
-/** Links to other notes stay text: the link's holder may read this note alone. */
-export function plainPage(token: string, { title, body, files }: PlainNote): string {
-  const ids = new Set(files.map(({ id }) => id));
-  const urlOf = (id: string) => (ids.has(id) ? `${token}/files/${id}` : undefined);
-  const html =
-    body.length > LONGEST_RENDERED
-      ? `<pre class="source">${escapeHtml(body)}</pre>`
-      : renderHtml(body, { renderFormula, urlOf });
-  const needsScript = html.includes('<pre class="diagram">');
-  return page(title || 'Untitled', `<article class="shn-note">${html}</article>`, { needsScript });
+function notePage(title: string, article: string, action?: string): string {
+  return page({
+    title: title || 'Untitled',
+    content: `<article class="shn-note shn-print">${article}</article>`,
+    needsScript: article.includes('<pre class="diagram">'),
+    action,
+  });
+}
+
+/** `pdfUrl` is undefined where the server cannot make one. */
+export function plainPage(title: string, article: string, pdfUrl?: string): string {
+  const download = pdfUrl && `<a class="action" href="${pdfUrl}" rel="nofollow">Download PDF</a>`;
+  return notePage(title, article, download ?? PRINT_BUTTON);
+}
+
+/** For a PDF, where nothing can be unfolded, and which must not hand on the note's link. */
+export function paperPage(title: string, article: string, token: string): string {
+  const unfolded = article.replaceAll('<details', '<details open');
+  return notePage(title, unfolded.replaceAll(` href="${token}/files/`, ' download="'));
 }
 
 export function encryptedPage(snapshot: string): string {
   const content = `<p role="status">Your browser opens this note with the key in its link, and needs JavaScript for that.</p>
-<article class="shn-note" data-snapshot="${escapeHtml(snapshot)}"></article>`;
-  return page('Encrypted note', content, { needsScript: true });
+<article class="shn-note shn-print" data-snapshot="${escapeHtml(snapshot)}"></article>`;
+  return page({ title: 'Encrypted note', content, action: PRINT_BUTTON, needsScript: true });
 }
 
 export function missingPage(): string {
-  return page(
-    'This link is no longer valid',
-    '<p>It has expired or been revoked, or the note has been deleted. Ask whoever sent it for a new one.</p>',
-  );
+  return page({
+    title: 'This link is no longer valid',
+    content:
+      '<p>It has expired or been revoked, or the note has been deleted. Ask whoever sent it for a new one.</p>',
+  });
+}
+
+export function awaitedPdfPage(token: string): string {
+  return page({
+    title: 'The PDF is being made',
+    content: `<p>It will download by itself. <a href="${token}">Back to the note</a></p>`,
+  });
+}
+
+export function failedPdfPage(token: string): string {
+  return page({
+    title: 'The PDF could not be made',
+    content: `<p>Go <a href="${token}">back to the note</a>, and print it from your browser’s menu.</p>`,
+  });
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { Context } from '../context';
 import { readActiveKeyId } from '../encryption/keyring';
 import { parseIds } from '../shares/members';
+import type { LinkVersion } from './renditions';
 
 const contentSchema = z.object({
   title: z.string(),
@@ -11,18 +12,25 @@ const contentSchema = z.object({
 });
 export type PlainNote = z.infer<typeof contentSchema>;
 
-/** What a valid link gives: a plain note as it is now, or the snapshot of an encrypted one. */
-export type Published = {
-  /** Changes whenever the note does. */
-  version: string;
+interface PublishedLink extends LinkVersion {
+  token: string;
   /** In whose folder one of the note's files is. Undefined for any other file. */
   findHolder: (fileId: string) => Promise<string | undefined>;
-} & ({ note: PlainNote } | { snapshot: string });
+}
+export type PublishedPlain = PublishedLink & { note: PlainNote };
+/** What a valid link gives: a plain note as it is now, or the snapshot of an encrypted one. */
+export type Published = PublishedPlain | (PublishedLink & { snapshot: string });
+
+/** Undefined for any file but an image. */
+export function imageTypeOf({ mime }: PlainNote['files'][number]): string | undefined {
+  return /^image\/[\w.+-]+$/.test(mime) ? mime : undefined;
+}
 
 /** Null if the link is unknown, revoked or expired, or its note is deleted or in Trash. */
 export async function findPublished(
   { db, now }: Context,
-  token: string,
+  by: 'token' | 'id',
+  value: string,
 ): Promise<Published | null> {
   const row = await db
     .selectFrom('links')
@@ -30,8 +38,8 @@ export async function findPublished(
       join.onRef('items.owner_id', '=', 'links.owner_id').onRef('items.id', '=', 'links.item_id'),
     )
     .select(['links.owner_id', 'item_id', 'links.key_id', 'expires_at', 'snapshot'])
-    .select(['content', 'file_ids', 'lineage', 'roster'])
-    .where('token', '=', token)
+    .select(['links.id', 'token', 'content', 'file_ids', 'lineage', 'roster'])
+    .where(`links.${by}`, '=', value)
     .where('deleted', '=', 0)
     .executeTakeFirst();
   if (!row || (row.expires_at && new Date(row.expires_at) <= now())) return null;
@@ -50,7 +58,7 @@ export async function findPublished(
       .executeTakeFirst();
     return grant?.holder_id;
   };
-  const common = { version: row.lineage, findHolder };
+  const common = { linkId: row.id, token: row.token, version: row.lineage, findHolder };
   if (row.key_id) return row.snapshot ? { ...common, snapshot: row.snapshot } : null;
   const note = contentSchema.safeParse(JSON.parse(row.content ?? 'null')).data;
   return note ? { ...common, note } : null;

@@ -1,7 +1,7 @@
-import { FORMULA_LIMITS } from '@shn/markdown';
+import { diagramConfig, FORMULA_LIMITS } from '@shn/markdown';
 import type Katex from 'katex';
 import type { Mermaid } from 'mermaid';
-import type { ContentOptions, EditorPalette } from '../contract';
+import type { ContentOptions } from '../contract';
 import { element } from '../ui/element';
 import { loadVendorFile } from './vendor';
 
@@ -36,35 +36,6 @@ export async function showFormula(
   }
 }
 
-function diagramColours({
-  isDark,
-  page,
-  inset,
-  text,
-  muted,
-  line,
-  accent,
-  accentWash,
-}: EditorPalette) {
-  return {
-    darkMode: isDark,
-    background: page,
-    textColor: text,
-    lineColor: muted,
-    primaryColor: accentWash,
-    primaryTextColor: text,
-    primaryBorderColor: accent,
-    secondaryColor: line,
-    tertiaryColor: inset,
-    edgeLabelBackground: page,
-    noteBkgColor: inset,
-    noteTextColor: text,
-    noteBorderColor: line,
-    useGradient: false,
-    dropShadow: 'none',
-  };
-}
-
 /** The diagram is shown as an image, so that it can neither run, fetch nor style anything. */
 export async function showDiagram(
   slot: HTMLElement,
@@ -73,15 +44,7 @@ export async function showDiagram(
   const source = slot.textContent;
   try {
     await loadVendorFile(`${vendorUrl}mermaid.js`);
-    const { svg } = await mermaid.render('diagram', source, {
-      config: {
-        securityLevel: 'stricter',
-        suppressErrorRendering: true,
-        theme: 'base',
-        themeVariables: diagramColours(palette),
-        flowchart: { minNodeWidth: 40, rankSpacing: 36, nodeSpacing: 28 },
-      },
-    });
+    const { svg } = await mermaid.render('diagram', source, { config: diagramConfig(palette) });
     const width = Number(/viewBox="\S+ \S+ (\S+)/.exec(svg)?.[1]);
     const image = element('img', {
       alt: source,

@@ -1,4 +1,4 @@
-import { escapeHtml, renderHtml } from '@shn/markdown';
+import { escapeHtml, PRINT_STYLES, renderHtml } from '@shn/markdown';
 import { type ContentContext, showContent } from '../content/content';
 import { readUrl } from '../content/read-url';
 import { CONTENT_STYLES } from '../content/styles';
@@ -10,18 +10,9 @@ const PRINT_FONT_SIZE = 14;
 const POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; font-src data:; img-src data: https: http:";
 
-const PRINT_STYLES = `
-@page { margin: 20mm 18mm; }
+const PAGE_STYLES = `
 body { margin: 0; }
-.shn-print.shn-note { contain: none; orphans: 3; widows: 3; print-color-adjust: exact; -webkit-print-color-adjust: exact; }
 .shn-print.shn-note > header { margin-bottom: 0.7em; font-size: 2em; font-weight: 600; line-height: 1.2; letter-spacing: -0.02em; }
-.shn-print :is(h1, h2, h3, h4, h5, h6, summary) { break-after: avoid; break-inside: avoid; }
-.shn-print :is(pre, tr, img, figure, .callout, .formula-display, .footnote, .shn-failure) { break-inside: avoid; }
-.shn-print.shn-note pre { white-space: pre-wrap; overflow-wrap: anywhere; }
-.shn-print.shn-note :is(pre, .table-frame, .formula-display) { overflow: visible; }
-.shn-print :is(td, th) { overflow-wrap: anywhere; }
-.shn-print hr { break-after: avoid; }
-.shn-print img { max-height: 220mm; object-fit: contain; }
 `;
 
 async function dataUrlOf(url: string): Promise<string> {
@@ -65,7 +56,7 @@ export async function printableHtml(
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escapeHtml(title)}</title>
-<style>${formulaStyles}${surfaceStyles(CONTENT_STYLES + PRINT_STYLES)}</style>
+<style>${formulaStyles}${surfaceStyles(CONTENT_STYLES + PRINT_STYLES + PAGE_STYLES)}</style>
 </head>
 <body>${page.outerHTML}</body>
 </html>`;

@@ -92,3 +92,16 @@ input:checked { border-color: var(--accent); background: var(--accent); }
 .shn-note input:checked::before { content: ''; position: absolute; inset: 8% 32% 24%; border: solid var(--page); border-width: 0 0.12em 0.12em 0; transform: rotate(45deg); }
 .shn-note > :first-child { margin-top: 0; }
 `;
+
+/** What paper adds, for a note that also has the class `shn-print`. */
+export const PRINT_STYLES = `
+@page { margin: 20mm 18mm; }
+.shn-print.shn-note { contain: none; orphans: 3; widows: 3; print-color-adjust: exact; -webkit-print-color-adjust: exact; }
+.shn-print :is(h1, h2, h3, h4, h5, h6, summary) { break-after: avoid; break-inside: avoid; }
+.shn-print :is(pre, tr, img, figure, .callout, .formula-display, .footnote, .shn-failure) { break-inside: avoid; }
+.shn-print.shn-note pre { white-space: pre-wrap; overflow-wrap: anywhere; }
+.shn-print.shn-note :is(pre, .table-frame, .formula-display) { overflow: visible; }
+.shn-print :is(td, th) { overflow-wrap: anywhere; }
+.shn-print hr { break-after: avoid; }
+.shn-print img { max-height: 220mm; object-fit: contain; }
+`;

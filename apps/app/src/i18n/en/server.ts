@@ -71,17 +71,19 @@ export const admin = {
   delete: 'Delete account',
   deleteTitle: 'Delete {{email}}?',
   deleteMessage:
-    'Its notes and files are removed from this server for good. Its devices keep their copies.',
+    'Its notes and files are removed from this server for good, and stay only in its backups. Its devices keep their copies.',
   jobs: {
     names: {
       'purge-trash': 'Purge Trash',
       'purge-files': 'Remove unused files',
       backup: 'Back up',
       push: 'Push reminders',
+      'render-page': 'Render public pages',
+      'render-pdf': 'Make PDFs of public notes',
     },
     running: 'Running now',
     lastDone: 'Last done {{time}}',
-    neverDone: 'Not run yet',
+    neverDone: 'Not done yet',
     next: 'Next {{time}}',
     run: 'Run now',
     willRetry: 'Failed {{time}}, and will be tried again: {{error}}',
@@ -91,8 +93,9 @@ export const admin = {
   },
   backups: {
     offTitle: 'Nightly backups are off',
-    offAdvice: 'Set SHN_BACKUP_DIR to a folder, best on another disk, and start the server again.',
-    where: 'The newest {{count}} are kept in {{folder}}. Restore one with “shn admin restore”.',
+    offAdvice: 'Set SHN_BACKUP_KEEP to how many to keep, and start the server again.',
+    where:
+      'Up to {{count}} are kept in {{folder}}. Copy them to another machine, and restore one with “shn admin restore”.',
     none: 'The first one is made tonight.',
     run: 'Back up now',
   },

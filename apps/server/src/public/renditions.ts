@@ -1,0 +1,95 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { dirname, join, resolve } from 'node:path';
+import manifest from '../../package.json' with { type: 'json' };
+import type { Context } from '../context';
+import { readActiveKeyId } from '../encryption/keyring';
+import { enqueue } from '../jobs/queue';
+
+// What has been rendered from plain public notes. A name holds the link and the note's version,
+// so a stale file is never served; and all can be made again, so none is backed up.
+
+const MOST_KEPT = { files: 200, bytes: 256 * 2 ** 20 };
+/** Someone who is typing changes the note every second. */
+const RENDER_AGAIN_MS = 60_000;
+
+export interface LinkVersion {
+  linkId: string;
+  /** Changes whenever the note does. */
+  version: string;
+}
+
+function folderOf({ filesFolder }: Context): string {
+  return resolve(dirname(filesFolder), 'public');
+}
+
+export function renditionName({ linkId, version }: LinkVersion): string {
+  const hash = createHash('sha256').update(manifest.version + version);
+  return `${linkId}.${hash.digest('hex').slice(0, 32)}`;
+}
+
+export function renditionPath(context: Context, link: LinkVersion, type: 'html' | 'pdf'): string {
+  return join(folderOf(context), `${renditionName(link)}.${type}`);
+}
+
+/** The file appears whole, and the oldest make room for it. */
+export async function keepRendition(path: string, content: string | Buffer): Promise<void> {
+  const [folder, partial] = [dirname(path), `${path}.${randomUUID()}`];
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  await writeFile(partial, content, { mode: 0o600 });
+  await rename(partial, path);
+
+  const describe = async (name: string) => {
+    const { size, mtimeMs } = await stat(join(folder, name));
+    return { name, size, mtimeMs };
+  };
+  // Another request may be removing some.
+  const found = await Promise.allSettled((await readdir(folder)).map(describe));
+  const files = found.flatMap((file) => (file.status === 'fulfilled' ? file.value : []));
+  let bytes = 0;
+  for (const [index, { name, size }] of files.sort((a, b) => b.mtimeMs - a.mtimeMs).entries()) {
+    bytes += size;
+    if (index >= MOST_KEPT.files || bytes > MOST_KEPT.bytes)
+      await rm(join(folder, name), { force: true });
+  }
+}
+
+/** Removes what no link gives any more, for whatever reason, and has changed pages rendered again. */
+export async function pruneRenditions(context: Context): Promise<void> {
+  const folder = folderOf(context);
+  const names = existsSync(folder) ? await readdir(folder) : [];
+  if (names.length === 0) return;
+  const linkIdOf = (name: string) => name.slice(0, name.indexOf('.'));
+  const links = await findPlainLinks(context, names.map(linkIdOf));
+
+  for (const name of names) {
+    const link = links.find(({ linkId }) => linkId === linkIdOf(name));
+    if (link && name.startsWith(renditionName(link))) continue;
+    await rm(join(folder, name), { force: true });
+    if (!link || !name.endsWith('.html')) continue;
+    const runAt = new Date(context.now().getTime() + RENDER_AGAIN_MS);
+    await enqueue(context, { kind: 'render-page', payload: link.linkId, runAt });
+  }
+}
+
+/** Those of `ids` that are valid, judged without loading their notes. */
+async function findPlainLinks({ db, now }: Context, ids: string[]): Promise<LinkVersion[]> {
+  const rows = await db
+    .selectFrom('links')
+    .innerJoin('items', (join) =>
+      join.onRef('items.owner_id', '=', 'links.owner_id').onRef('items.id', '=', 'links.item_id'),
+    )
+    .select(['links.id as linkId', 'lineage as version', 'links.owner_id', 'expires_at'])
+    .where('links.id', 'in', ids)
+    .where('deleted', '=', 0)
+    .execute();
+  const encrypting = new Set<string>();
+  for (const ownerId of new Set(rows.map(({ owner_id }) => owner_id))) {
+    if (await readActiveKeyId(db, ownerId)) encrypting.add(ownerId);
+  }
+  return rows.filter(
+    ({ owner_id, expires_at }) =>
+      !encrypting.has(owner_id) && !(expires_at && new Date(expires_at) <= now()),
+  );
+}
