@@ -5,7 +5,8 @@ import { Device, syncInTurn, twoEncryptedDevices } from '../support/device';
 
 test('under encryption a new device searches, links and plans, and the server reads none of it', async () => {
   const { server, phone, noteId } = await twoEncryptedDevices();
-  const inDays = (days: number) => new Date(phone.clock.now().getTime() + days * DAY).toISOString();
+  const start = Date.parse('2031-05-06T08:00Z');
+  const inDays = (days: number) => new Date(start + days * DAY).toISOString();
   const body = '---\nkanban-plugin: board\n---\n\n## Open\n\n- [ ] Pack for [[Trip]]\n\n## Shut\n';
   const boardId = await phone.add('Résumé', { body, tags: ['voyage'] });
   const todo = { isTodo: true, dueAt: inDays(2), recurrence: 'FREQ=DAILY' };

@@ -128,7 +128,7 @@ test('a plain page needs no script, keeps text as text, and is neither indexed n
     'referrer-policy': 'no-referrer',
     'cache-control': 'no-store',
   });
-  const image = await server.fetch(new URL(/<img src="(.*?)"/.exec(html)?.[1] ?? '', url));
+  const image = await server.fetch(new URL(/<p><img src="(.*?)"/.exec(html)?.[1] ?? '', url));
   expect(image.headers.get('content-type')).toBe('image/png');
   expect(image.headers.get('content-security-policy')).toContain('sandbox');
 });

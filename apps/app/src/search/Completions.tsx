@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useNotebooks } from '../notebooks/queries';
 import { useTags } from '../tags/queries';
+import { useIsWide } from '../theme/theme';
 import { size, space } from '../theme/tokens';
 import { Button } from '../ui/Button';
 
@@ -15,6 +16,7 @@ interface Props {
 /** The filters, or a filter's values, that could come next. It keeps its height, so results stay put. */
 export function Completions({ text, onChoose }: Props): ReactNode {
   const [{ t }, notebooks = [], tags = []] = [useTranslation(), useNotebooks(), useTags()];
+  const isWide = useIsWide();
   const names = {
     notebook: notebooks.map(({ path }) => path.join('/')),
     tag: tags.map(({ title }) => title),
@@ -27,7 +29,8 @@ export function Completions({ text, onChoose }: Props): ReactNode {
       role="toolbar"
       aria-label={t('search.filters')}
       keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
+      // A mouse cannot swipe.
+      showsHorizontalScrollIndicator={isWide}
       style={styles.strip}
       contentContainerStyle={styles.completions}
     >

@@ -2,14 +2,14 @@ import { escapeHtml, PRINT_STYLES } from '@shn/markdown';
 import { createHash } from 'node:crypto';
 import { PAGE_STYLES } from './styles';
 
-const PRINT_SCRIPT = `Object.assign(document.querySelector('button'), { hidden: false, onclick: () => print() })`;
-const PRINT_BUTTON = `<button class="action" hidden>Print</button><script>${PRINT_SCRIPT}</script>`;
+const PRINT_SCRIPT = 'print()';
+const PRINT_BUTTON = `<button class="action" onclick="${PRINT_SCRIPT}">Print</button>`;
 
 export const PAGE_HEADERS = {
   'content-type': 'text/html; charset=utf-8',
   'content-security-policy': [
     "default-src 'none'",
-    `script-src 'self' 'sha256-${createHash('sha256').update(PRINT_SCRIPT).digest('base64')}'`,
+    `script-src 'self' 'unsafe-hashes' 'sha256-${createHash('sha256').update(PRINT_SCRIPT).digest('base64')}'`,
     "connect-src 'self'",
     "style-src 'unsafe-inline'",
     "img-src 'self' blob: data:",

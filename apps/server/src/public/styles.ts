@@ -9,7 +9,6 @@ const variables = (colours: Record<string, string>) =>
 export const PAGE_STYLES = `${NOTE_STYLES}
 :root { color-scheme: light dark; ${variables({ ...coloursOf(LIGHT_PALETTE), ...HUES.light })} }
 @media screen and (prefers-color-scheme: dark) { :root { ${variables({ ...coloursOf(DARK_PALETTE), ...HUES.dark })} } }
-[hidden] { display: none !important; }
 :focus-visible { outline: 2px solid var(--accent); outline-offset: 2px; }
 body { max-width: 720px; margin: 0 auto; padding: 0 20px; background: var(--page); color: var(--text); font: 17px/1.6 -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; -webkit-text-size-adjust: 100%; }
 body > header { display: flex; align-items: center; gap: 10px; min-height: 68px; color: var(--muted); font-size: 14px; }
