@@ -20,12 +20,13 @@ env:
 # for replicas; mariadb-password and valkey-password if the chart runs those; and any other variable.
 existingSecret: ''
 
-# Attachments, and nightly backups.
+# Attachments, and nightly backups unless they have a volume of their own.
 persistence:
   size: 20Gi
   accessMode: ReadWriteOnce
   storageClass: ''
 
+# A volume for nightly backups alone, and how many it keeps.
 backups:
   enabled: false
   keep: 7
