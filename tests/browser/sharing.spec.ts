@@ -1,11 +1,13 @@
 import { EMAIL, MASTER_PASSWORD } from '../support/account';
+import { newProfile, shn } from '../support/command';
 import type { App } from './support/app';
 import { expect, PHONE, test } from './support/fixtures';
 
 const BEN = 'ben@example.org';
 
-async function turnOnEncryption(app: App): Promise<void> {
+async function turnOnEncryption(app: App, affected: string[] = []): Promise<void> {
   await app.page.goto(`${app.url}/encryption`);
+  for (const text of affected) await expect(app.text(text)).toBeVisible();
   for (const label of ['Master password', 'Repeat password'])
     await app.page.getByLabel(label, { exact: true }).fill(MASTER_PASSWORD);
   await app.button('Turn on encryption').click();
@@ -18,9 +20,12 @@ test('checks 7 and 8: an encrypted note is edited together, and then revoked', a
   openDevice,
 }) => {
   await server.addUser(BEN);
-  const [ann, ben] = [await openDevice(), await openDevice(PHONE)];
+  const [ann, ben] = [
+    await openDevice({ permissions: ['clipboard-read', 'clipboard-write'] }),
+    await openDevice(PHONE),
+  ];
   await Promise.all([ann.connect(), ben.connect(BEN)]);
-  await Promise.all([ann, ben].map(turnOnEncryption));
+  await Promise.all([ann, ben].map((app) => turnOnEncryption(app)));
   await ann.addNote('Trip', 'Go');
 
   await ann.button('Share').click();
@@ -50,6 +55,22 @@ test('checks 7 and 8: an encrypted note is edited together, and then revoked', a
   await expect(ann.body).toContainText('Go west 😀😁');
   await ann.page.keyboard.press('ControlOrMeta+z');
   for (const { body } of [ann, ben]) await expect(body).toHaveText('Go 😀😁');
+
+  const input = await ben.page.context().newCDPSession(ben.page);
+  const compose = (text: string) =>
+    input.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
+  await compose('に');
+  await expect(ann.body).toHaveText('Go 😀に😁');
+  await ann.page.keyboard.press('ControlOrMeta+Home');
+  await ann.page.keyboard.type('Now ');
+  await compose('にほん');
+  await expect(ann.body).toHaveText('Now Go 😀にほん😁');
+  await input.send('Input.insertText', { text: '日本' });
+  for (const { body } of [ann, ben]) await expect(body).toHaveText('Now Go 😀日本😁');
   await ben.page.unrouteAll();
   await ben.page.reload();
   await expect(ben.noteState).toContainText('Synced');
@@ -61,6 +82,9 @@ test('checks 7 and 8: an encrypted note is edited together, and then revoked', a
   await ann.button('Create link').click();
   const link = await ann.page.getByTestId('public-link').innerText();
   expect(link).toMatch(/\/s\/[\w-]{43}#[\w-]{43}$/);
+  await ann.button('Copy link').click();
+  await expect(ann.button('Copied')).toBeVisible();
+  expect(await ann.page.evaluate(() => navigator.clipboard.readText())).toBe(link);
   await ann.button('Revoke link').click();
   await expect(ann.button('Create link')).toBeVisible();
   expect((await fetch(link)).status).toBe(404);
@@ -68,4 +92,47 @@ test('checks 7 and 8: an encrypted note is edited together, and then revoked', a
   await expect(ben.body).toBeHidden();
   await ben.button('Back').click();
   await expect(ben.text('Nothing is shared with you')).toBeVisible();
+});
+
+test('turning on encryption lists the shares, and a changed key must be compared', async ({
+  server,
+  openDevice,
+}) => {
+  const signUpBen = async () => {
+    const ben = newProfile();
+    await server.addUser(BEN);
+    await ben.ok(['login', server.url, BEN]);
+    await ben.ok(['encryption', 'enable']);
+    return ben;
+  };
+  const [ann] = await Promise.all([openDevice(), signUpBen()]);
+  const invite = async () => {
+    await ann.button('Share').click();
+    await ann.field('Email address').fill(BEN);
+    await ann.button('Invite').click();
+  };
+  await ann.connect();
+  await ann.addNote('Trip', 'Go');
+  await invite();
+  await expect(ann.button(`${BEN} Can edit`)).toBeVisible();
+  await ann.button('Create link').click();
+  await expect(ann.button('Copy link')).toBeVisible();
+
+  await turnOnEncryption(ann, ['Notes that you share', 'Trip', `${BEN}, Public link`]);
+  await ann.row('Trip').click();
+  await ann.button('Share').click();
+  await expect(ann.text(/^End-to-end encrypted/)).toBeVisible();
+  await expect(ann.button('Create link')).toBeVisible();
+  await ann.button('Done').click();
+
+  await shn(['admin', 'delete-user', BEN, '--yes', '--data', server.dataFolder]);
+  const newBen = await signUpBen();
+  await invite();
+  const [fingerprint = ''] =
+    /(\w{4} ){7}\w{4}/.exec(await newBen.ok(['encryption', 'status'])) ?? [];
+  await expect(ann.text(fingerprint)).toBeVisible();
+  await ann.button('It matches').click();
+  await expect(ann.button(`${BEN} Can edit`)).toBeVisible();
+  await newBen.ok(['sync']);
+  expect(await newBen.list()).toMatchObject([{ title: 'Trip' }]);
 });

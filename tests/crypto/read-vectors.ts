@@ -2,6 +2,7 @@ import { FileCipher, fingerprintOf, openItem, sealItem, toHex, Vault } from '@sh
 import { unwrapWithPassword, unwrapWithRecoveryKey } from '@shn/crypto';
 import type { Header, KeyStore, Primitives } from '@shn/crypto';
 import type { Keyring } from '@shn/protocol';
+import { EXPECTED_SHARING, readSharingVectors } from './read-sharing-vectors';
 import vectors from './vectors.json' with { type: 'json' };
 
 /** The vectors were made from docs/security.md with Python's `cryptography`, sharing no code with ours. */
@@ -17,6 +18,7 @@ export const EXPECTED = {
   isFileIntact: true,
   shortenedTag: null,
   forgottenKey: null,
+  sharing: EXPECTED_SHARING,
 };
 
 /** Gives plain data, so that it can also run inside a browser. */
@@ -52,6 +54,7 @@ export async function readVectors(crypto: Primitives, keyStore: KeyStore): Promi
     moved: await Promise.all(items.map((item) => open({ ...item, id: 'other' }))),
     ...(await readFileVector(crypto)),
     forgottenKey: await keyStore.load(keyring.keyId),
+    sharing: await readSharingVectors(vault),
   };
 }
 
