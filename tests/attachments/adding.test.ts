@@ -1,4 +1,4 @@
-import { linkTo } from '@shn/core';
+import { linkToFile } from '@shn/markdown/text';
 import { LIMITS } from '@shn/protocol';
 import { createHash, randomBytes } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
@@ -77,7 +77,7 @@ test('the list of files follows the links through cut, paste and undo', async ()
 test('a file leaves the device 30 days after the last note stops using it', async () => {
   const { device, noteId, fileId } = await noteWithFile();
   const used = await device.core.attachments.add({ filename: 'b', content: [randomBytes(1)] });
-  await device.edit(noteId, linkTo(used));
+  await device.edit(noteId, linkToFile(used));
   const after = async (days: number) => {
     device.clock.skew(days * DAY);
     await device.restart();

@@ -11,7 +11,6 @@ export type { Operator } from './account/operator';
 export type { Attachment, FileState } from './attachments/attachments';
 export type { FileContent } from './attachments/content';
 export type { NewFile } from './attachments/copy-in';
-export { linkTo } from './attachments/linked-files';
 export type { TransferActivity } from './attachments/transfers';
 export type { Board, BoardRef, Card, CardPlace, Column } from './boards/board';
 export { NoteBoard } from './boards/note-board';

@@ -38,7 +38,7 @@ export class Attachments {
   readonly getActivity = (): TransferActivity => this.transfers.getActivity();
   readonly subscribe = (listener: () => void): Stop => this.transfers.subscribe(listener);
 
-  /** Stores a file. It joins each note that is then saved with `linkTo` it, or that lists it. */
+  /** Stores a file. It joins each note that is then saved with a link to it, or that lists it. */
   async add(file: NewFile): Promise<NoteFile> {
     return (await copyIn(this.store, this.ports, [file]))[0] as NoteFile;
   }

@@ -5,12 +5,6 @@ import { isGuest, loadStandings } from '../sharing/standing';
 import { setOf, type Queries } from '../store/sql';
 import { IS_ON_LOAN, loadFiles } from './file-rows';
 
-/** Markdown that shows the file if it is an image, and otherwise links to it. */
-export function linkTo({ id, filename, mime }: NoteFile): string {
-  const label = filename.replace(/\s+/g, ' ').replace(/[\\[\]`*_<>$~|=&]/g, '\\$&');
-  return `${mime.startsWith('image/') ? '!' : ''}[${label}](:/${id})`;
-}
-
 /** Blind to Markdown on purpose: a code fence left open must not drop the files below it. */
 function mentionedIds(body = ''): Set<string> {
   return new Set(body.match(/:\/[0-9a-z-]+/g)?.map((link) => link.slice(2)));

@@ -1,5 +1,5 @@
+import { linkToFile } from '@shn/markdown/text';
 import { loadFiles } from '../attachments/file-rows';
-import { linkTo } from '../attachments/linked-files';
 import { CoreError } from '../errors';
 import { editItems } from '../store/edit';
 import type { Transaction } from '../store/transaction';
@@ -10,7 +10,7 @@ export async function linkFile(tx: Transaction, noteId: string, fileId: string):
   if (!stored) throw new CoreError('file-not-here');
   await editItems(tx, 'note', [noteId], (note) => {
     const gap = /(^|\n\n)$/.test(note.body) ? '' : note.body.endsWith('\n') ? '\n' : '\n\n';
-    note.body += `${gap}${linkTo(stored.file)}\n`;
+    note.body += `${gap}${linkToFile(stored.file)}\n`;
     note.updatedAt = tx.now;
   });
 }

@@ -1,7 +1,7 @@
+import { linkToFile } from '@shn/markdown/text';
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
 import { findFiles, IS_LISTED, IS_ON_LOAN, IS_UNSENT, loadFiles } from '../attachments/file-rows';
-import { linkTo } from '../attachments/linked-files';
 import { filingIdOf, type Version } from '../model/items';
 import type { NotePayload } from '../model/payloads';
 import { sameText } from '../model/text';
@@ -75,7 +75,7 @@ async function keepUnsentFiles(tx: Transaction, sharedId: string, note: NotePayl
   const ids = setOf(note.files.map(({ id }) => id));
   const files = (await findFiles(tx, sql`id IN ${ids} AND ${IS_UNSENT}`)).map(({ file }) => file);
   if (files.length === 0) return;
-  await keepPrivately(tx, sharedId, { ...note, body: files.map(linkTo).join('\n\n'), files });
+  await keepPrivately(tx, sharedId, { ...note, body: files.map(linkToFile).join('\n\n'), files });
 }
 
 /** Makes a note of this account's own from text that can no longer go into someone else's. */

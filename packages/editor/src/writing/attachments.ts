@@ -1,9 +1,9 @@
 import { isolateHistory } from '@codemirror/commands';
 import { type EditorState, StateEffect, StateField } from '@codemirror/state';
 import { Decoration, type DecorationSet, EditorView, WidgetType } from '@codemirror/view';
+import { linkToFile } from '@shn/markdown/text';
 import type { Attachment, EditorHost } from '../contract';
 import { element } from '../ui/element';
-import { attachmentLink } from './link-text';
 import { cursorPlaced } from './live/reveal';
 
 /** Holds the place of a file that the host is still storing. It is no part of the text. */
@@ -57,7 +57,8 @@ export function insertAttachments(
   const startsLine = /^[\s>]*(?:(?:[-*+]|\d+[.)]) (?:\[[ xX]\] )?)?$/.test(
     line.text.slice(0, at - line.from),
   );
-  const insert = `${startsLine ? '' : '\n'}${attachments.map(attachmentLink).join('\n')}\n`;
+  const links = attachments.map(({ id, name, mime }) => linkToFile({ id, filename: name, mime }));
+  const insert = `${startsLine ? '' : '\n'}${links.join('\n')}\n`;
   const followsCursor = insertionPoint(state) === at;
   view.dispatch({
     changes: { from: at, insert },

@@ -7,9 +7,9 @@ import {
 } from '@codemirror/autocomplete';
 import type { Extension } from '@codemirror/state';
 import type { EditorView } from '@codemirror/view';
+import { linkTo } from '@shn/markdown/text';
 import type { EditorHost, EditorLabels } from '../contract';
 import { isInCode } from './language';
-import { linkTo } from './link-text';
 
 const OPEN = '[[';
 const CLOSE = ']]';
