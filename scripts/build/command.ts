@@ -13,6 +13,8 @@ export async function buildCommand(): Promise<void> {
     format: 'esm',
     platform: 'node',
     target: 'node20',
+    // Its entry for Node loads an HTTP client, which a command that stays offline never needs.
+    alias: { ofetch: './node_modules/ofetch/dist/index.mjs' },
     external: ['better-sqlite3'],
     // Bundled CommonJS packages still `require` Node's own modules.
     banner: {

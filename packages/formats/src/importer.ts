@@ -55,39 +55,33 @@ export async function readEach<Item>(
   return entries.flatMap((entry) => items.get(entry) ?? []);
 }
 
-/** How much of an export stays in memory between its two readings. */
-const KEPT_BYTES = 32 * 1024 * 1024;
+/** An export with no more text than this stays in memory, and a larger one is read twice. */
+const KEPT_BYTES = 48 * 1024 * 1024;
 
 export interface Outlined<Item, Outline> {
   entry: Entry;
   outline: Outline;
-  /** The whole item, which may mean reading it again. Call it once. */
-  load: () => Promise<Item>;
+  /** The whole item, unless it must be read again. */
+  kept: Item | undefined;
 }
 
 /**
- * Like `readEach`, for exports too large for memory whose notes refer to each other: only an
- * outline of each item is sure to be kept. It must survive JSON.
+ * Like `readEach`, for exports that may be too large for memory and whose notes refer to each
+ * other: only an outline of each item is sure to be kept. It must survive JSON. An item with no
+ * outline is left out.
  */
 export function outlineEach<Item, Outline>(
   entries: Entry[],
   receiver: Receiver,
   parse: (entry: Entry) => Promise<Item>,
-  outlineOf: (item: Item) => Outline,
+  outlineOf: (item: Item) => Outline | undefined,
 ): Promise<Outlined<Item, Outline>[]> {
-  const kept = new Map<Entry, Item>();
-  let room = KEPT_BYTES;
-  const loaderOf = (entry: Entry) => async () => {
-    const item = kept.get(entry) ?? (await parse(entry));
-    kept.delete(entry);
-    return item;
-  };
+  const fits = entries.reduce((sum, { size }) => sum + size, 0) <= KEPT_BYTES;
   return readEach(entries, receiver, async (entry) => {
     const item = await parse(entry);
-    const isKept = (room -= entry.size) > 0;
-    if (isKept) kept.set(entry, item);
     const outline = outlineOf(item);
-    return { entry, outline: isKept ? outline : detached(outline), load: loaderOf(entry) };
+    if (!outline) return undefined;
+    return { entry, outline: fits ? outline : detached(outline), kept: fits ? item : undefined };
   });
 }
 

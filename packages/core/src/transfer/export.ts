@@ -1,5 +1,7 @@
 import { fingerprint, groupBy, mapIds, writeExport } from '@shn/formats';
 import type { ExportFormat, PlainFile, PlainNote, Sink, Zips } from '@shn/formats';
+import { readStored } from '../attachments/content';
+import { loadFiles, type FileRow } from '../attachments/file-rows';
 import type { Core } from '../core';
 import { filingIdOf } from '../model/items';
 import type { NoteFile } from '../model/payloads';
@@ -85,6 +87,10 @@ async function loadNotes(
   const notes = await loadPayloads(db, 'note', ids);
   const filings = await loadPayloads(db, 'filing', ids.map(filingIdOf));
   const tags = groupBy(await tagsOfNotes(db, ids), ({ noteId }) => noteId);
+  const stored = await loadFiles(
+    db,
+    [...notes.values()].flatMap(({ files }) => files.map(({ id }) => id)),
+  );
 
   return batch.flatMap(({ id, heading }) => {
     const [note, filing] = [notes.get(id), filings.get(filingIdOf(id))];
@@ -94,7 +100,7 @@ async function loadNotes(
     return {
       ...heading,
       body: mapIds(note.body, (target) => fileIds.get(target) ?? outward.get(target)),
-      files: note.files.map((file) => plainFile(file, context)),
+      files: note.files.map((file) => plainFile(file, stored.get(file.id), context)),
       tags: tags.get(id)?.map(({ title }) => title) ?? [],
       createdAt: note.createdAt,
       updatedAt: note.updatedAt,
@@ -110,13 +116,15 @@ async function loadNotes(
   });
 }
 
-function plainFile(file: NoteFile, { attachments }: TransferContext): PlainFile {
+function plainFile(
+  file: NoteFile,
+  row: FileRow | undefined,
+  { attachments, ports }: TransferContext,
+): PlainFile {
   const { id, filename: name, mime, size } = file;
-  return {
-    id: fingerprint(id),
-    name,
-    mime,
-    size,
-    chunks: () => attachments.read(id) as AsyncIterable<Bytes>,
-  };
+  const chunks = () =>
+    (row?.isLocal
+      ? readStored(ports.files, row.name)
+      : attachments.read(id)) as AsyncIterable<Bytes>;
+  return { id: fingerprint(id), name, mime, size, chunks };
 }

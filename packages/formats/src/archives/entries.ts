@@ -19,8 +19,8 @@ export interface Entry {
   size: number;
   modifiedAt?: Date | undefined;
   /** Its place in the archive. Reading in this order is quickest. */
-  position?: number;
-  chunks(): AsyncIterable<Bytes>;
+  position?: number | undefined;
+  chunks: () => AsyncIterable<Bytes>;
 }
 
 /** Takes the next part of an export. The next one waits until it resolves. */
@@ -49,6 +49,15 @@ export async function* chunksOf(
 export function entryOf(file: InputFile): Entry {
   const { path, size, modifiedAt } = file;
   return { path, size, modifiedAt, chunks: () => chunksOf(file, 0, size) };
+}
+
+/** Field by field: V8 makes a spread copy five times as large, and there may be a million. */
+export function movedTo(
+  entry: Entry,
+  path: string,
+  position: number | undefined = entry.position,
+): Entry {
+  return { path, size: entry.size, modifiedAt: entry.modifiedAt, position, chunks: entry.chunks };
 }
 
 export function textEntry(path: string, text: string, modifiedAt?: string): Entry {

@@ -2,7 +2,7 @@ import { Gunzip } from 'fflate';
 import type { Receiver } from '../importer';
 import { extensionOf, nameOf, pathKey, resolvePath } from '../paths';
 import { FormatError } from '../problems';
-import { entryOf, type Bytes, type Entry, type InputFile, type Zips } from './entries';
+import { entryOf, movedTo, type Bytes, type Entry, type InputFile, type Zips } from './entries';
 import { decompress } from './inflate';
 import { UnpackingBudget } from './limits';
 import { unpackTar } from './tar';
@@ -70,11 +70,9 @@ async function open(file: InputFile, zips: Zips, receiver: Receiver): Promise<En
 /** Sorted, so that the order in which files were packed or picked changes nothing. */
 function tidy(entries: Entry[]): Entry[] {
   return entries
-    .map((entry, position) => ({
-      ...entry,
-      position,
-      path: resolvePath('', entry.path.replaceAll('\\', '/')).normalize('NFC'),
-    }))
+    .map((entry, position) =>
+      movedTo(entry, resolvePath('', entry.path.replaceAll('\\', '/')).normalize('NFC'), position),
+    )
     .filter(({ path }) => !LITTER.test(path))
     .map((entry) => ({ entry, key: pathKey(entry.path) + entry.path }))
     .sort((a, b) => (a.key < b.key ? -1 : 1))

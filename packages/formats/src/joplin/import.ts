@@ -1,5 +1,5 @@
 import { readText, type Entry } from '../archives/entries';
-import { groupBy } from '../collections';
+import { detached } from '../collections';
 import { mimeOf, sendUnusedFiles, withExtension } from '../files';
 import { toMarkdown } from '../html/convert';
 import { parseHtml } from '../html/dom';
@@ -39,10 +39,9 @@ export const joplin: Importer = {
   },
 
   async read(entries, receiver) {
-    const items = await outlineEach(entries.filter(isItem), receiver, readItem, outlineOf);
-    const byType = groupBy(items, ({ outline }) => outline.properties.type_);
+    const { notes, tagIds, others } = await survey(entries.filter(isItem), receiver);
     const all = (type: keyof typeof ITEM_TYPES) =>
-      byType.get(ITEM_TYPES[type])?.map(({ outline }) => outline) ?? [];
+      others.filter(({ properties }) => properties.type_ === ITEM_TYPES[type]);
 
     for (const notebook of all('notebook').filter(({ id }) => id !== UNFILED_NOTEBOOK.id)) {
       const { id, title } = notebook;
@@ -53,13 +52,12 @@ export const joplin: Importer = {
       receiver.tag({ title, group, position, query });
     }
     const tagTitles = new Map(all('tag').map(({ properties, title }) => [properties.id, title]));
-    const tagLinks = groupBy(all('noteTag'), ({ properties }) => properties.note_id);
-    const noteIds = new Set(all('note').map(({ id }) => id));
+    const noteIds = new Set(notes.map(({ outline }) => outline.noteId));
     const files = filesOf(all('resource'), entries.filter(isResource), receiver);
     const unused = new Set(files.values());
 
-    await sendEach(byType.get(ITEM_TYPES.note) ?? [], receiver, async ({ load }) => {
-      const item = await load();
+    await sendEach(notes, receiver, async ({ entry, kept }) => {
+      const item = kept ?? (await readItem(entry));
       const note = toNote(item);
       const isHere = (id: string) => noteIds.has(id) || files.has(id);
       const body = mapIds(note.body, (id) => (isHere(idOf(id)) ? idOf(id) : undefined));
@@ -69,9 +67,7 @@ export const joplin: Importer = {
       ];
       const used = targets.flatMap((id) => files.get(id) ?? []);
       for (const file of used) unused.delete(file);
-      const tags = (tagLinks.get(item.properties.id) ?? []).flatMap(
-        ({ properties }) => tagTitles.get(properties.tag_id) ?? [],
-      );
+      const tags = (tagIds.get(item.id) ?? []).flatMap((id) => tagTitles.get(id) ?? []);
       return { ...note, body, tags, files: used, links: targets.filter((id) => noteIds.has(id)) };
     });
     await sendUnusedFiles([...unused], receiver);
@@ -91,13 +87,21 @@ async function readItem(entry: Entry): Promise<Item> {
   return { ...item, id: idOf(item.properties.id ?? '') };
 }
 
-/** Notes and their taggings are many, so only what refers to other items is kept of them. */
-function outlineOf(item: Item): Item {
-  const { type_, note_id, tag_id } = item.properties;
-  const isMany = type_ === ITEM_TYPES.note || type_ === ITEM_TYPES.noteTag;
-  return isMany
-    ? { id: item.id, title: '', body: '', properties: { type_, note_id, tag_id } }
-    : item;
+/** Notes and their taggings are many, so no more is kept of them than other items need. */
+async function survey(entries: Entry[], receiver: Receiver) {
+  const [tagIds, others] = [new Map<string, string[]>(), [] as Item[]];
+  const notes = await outlineEach(entries, receiver, readItem, (item) => {
+    const { type_, note_id = '', tag_id = '' } = item.properties;
+    if (type_ === ITEM_TYPES.note) return { noteId: item.id };
+    if (type_ === ITEM_TYPES.noteTag) {
+      const [noteId, tagId] = detached([idOf(note_id), tag_id] as const);
+      tagIds.set(noteId, (tagIds.get(noteId) ?? []).concat(tagId));
+    } else others.push(item);
+    return undefined;
+  });
+  // The order in which files were packed must change nothing.
+  for (const ids of tagIds.values()) ids.sort();
+  return { notes, tagIds, others: others.sort((a, b) => (a.id < b.id ? -1 : 1)) };
 }
 
 const parentOf = ({ properties }: Item) =>

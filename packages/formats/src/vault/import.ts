@@ -1,4 +1,4 @@
-import { readText, type Entry } from '../archives/entries';
+import { movedTo, readText, type Entry } from '../archives/entries';
 import { fileOf, sendUnusedFiles } from '../files';
 import { attempt, sendEach, type Importer, type Receiver } from '../importer';
 import type { PlainFile } from '../model';
@@ -74,7 +74,7 @@ function withoutWrapper(entries: Entry[]): { entries: Entry[]; wrapper: string }
   const start = wrapper ? wrapper.length + 1 : 0;
   return {
     wrapper,
-    entries: entries.map((entry) => ({ ...entry, path: entry.path.slice(start) })),
+    entries: entries.map((entry) => movedTo(entry, entry.path.slice(start))),
   };
 }
 

@@ -19,7 +19,7 @@ interface TextFile {
 
 export interface VaultNote extends LinkableNote {
   entry: Entry;
-  load: () => Promise<TextFile>;
+  kept: TextFile | undefined;
 }
 
 export const isMarkdown = ({ path }: Entry): boolean =>
@@ -41,14 +41,14 @@ export async function findNotes(
   );
   const flavour = known ?? guessFlavour(files.map(({ outline }) => outline));
   const ids = new Set<string>();
-  const notes = files.map(({ entry, outline, load }) => {
+  const notes = files.map(({ entry, outline, kept }) => {
     const { path } = entry;
     // A copy of an exported file has the id of the original.
     const id = ids.has(outline.id) ? fingerprint(outline.id, path) : outline.id;
     ids.add(id);
     const title = titleOf(outline.heading, flavour, stemOf(path));
     const isOwn = outline.heading.id !== undefined;
-    return { entry, load, path, id, title, isOwn, trashed: path !== outsideTrash(path) };
+    return { entry, kept, path, id, title, isOwn, trashed: path !== outsideTrash(path) };
   });
   return { notes, flavour };
 }
@@ -91,10 +91,10 @@ function guessFlavour(outlines: ReturnType<typeof outlineOf>[]): Flavour {
 }
 
 export async function readNote(
-  { entry, load, title, isOwn }: VaultNote,
+  { entry, kept, title, isOwn }: VaultNote,
   flavour: Flavour,
 ): Promise<NoteProperties & { body: string }> {
-  const { front } = await load();
+  const { front } = kept ?? (await readFile(entry));
   const note = readProperties(front, flavour, title);
   if (isOwn) return note;
   return {

@@ -3,18 +3,15 @@ import { folderOf, nameOf, pathKey, resolvePath } from '../paths';
 
 /** Finds what a link points to, by Obsidian's rules. */
 export class Targets<Target extends { path: string }> {
-  private readonly byPath: Map<string, Target>;
-  private readonly byName: Map<string, { key: string; target: Target }[]>;
+  /** By the key of their names, those nearest the root first. */
+  private readonly byName: Map<string, Target[]>;
+  /** By the key of their paths. A key is shared by files whose names differ only in case. */
+  private readonly byPath: Map<string, Target[]>;
 
   constructor(targets: Target[]) {
-    const keyed = targets.map((target) => ({ key: pathKey(target.path), target }));
-    // The second spelling tells apart files whose names differ only in case.
-    this.byPath = new Map([
-      ...keyed.map(({ key, target }) => [key, target] as const),
-      ...targets.map((target) => [`/${target.path}`, target] as const),
-    ]);
-    keyed.sort((a, b) => a.key.length - b.key.length);
-    this.byName = groupBy(keyed, ({ key }) => nameOf(key));
+    const sorted = [...targets].sort((a, b) => a.path.length - b.path.length);
+    this.byPath = groupBy(targets, ({ path }) => pathKey(path));
+    this.byName = groupBy(sorted, ({ path }) => pathKey(nameOf(path)));
   }
 
   /** A Markdown link is relative first, and a wiki link starts at the root first. */
@@ -25,14 +22,16 @@ export class Targets<Target extends { path: string }> {
     for (const folder of folders) {
       for (const spelling of spellings) {
         const path = resolvePath(folder, spelling);
-        const target = this.byPath.get(`/${path}`) ?? this.byPath.get(pathKey(path));
-        if (target) return target;
+        const alike = this.byPath.get(pathKey(path));
+        if (alike) return alike.find((target) => target.path === path) ?? alike.at(-1);
       }
     }
     return spellings.map((spelling) => this.bySuffix(pathKey(spelling))).find(Boolean);
   }
 
   private bySuffix(suffix: string): Target | undefined {
-    return this.byName.get(nameOf(suffix))?.find(({ key }) => key.endsWith(`/${suffix}`))?.target;
+    return this.byName
+      .get(nameOf(suffix))
+      ?.find(({ path }) => pathKey(path).endsWith(`/${suffix}`));
   }
 }
