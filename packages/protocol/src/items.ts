@@ -66,7 +66,11 @@ export type Item = z.infer<typeof itemSchema>;
 
 const cursorSchema = z.string().max(200);
 
-export const deltaQuerySchema = z.object({ cursor: cursorSchema.optional() });
+export const deltaQuerySchema = z.object({
+  cursor: cursorSchema.optional(),
+  scale: z.coerce.number().int().min(1).max(LIMITS.pageScale).default(1),
+});
+export type DeltaQuery = z.infer<typeof deltaQuerySchema>;
 
 export const deltaSchema = z.object({
   items: z.array(itemSchema),
@@ -79,6 +83,8 @@ export const deltaSchema = z.object({
   /** Items still to come after this page; an upper bound, for progress bars. */
   remaining: z.int(),
   serverTime: z.string(),
+  /** Changes whenever one of the account's files comes or goes, by a restore too. */
+  filesMark: z.string().optional(),
   /** At least as new as any item on the page. Left out if the account never had one. */
   keyring: keyringSchema.optional(),
 });

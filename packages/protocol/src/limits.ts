@@ -18,6 +18,8 @@ export const LIMITS = {
   batchItems: 1000,
   /** A batch or page stops growing at this size, but always holds at least one item. */
   batchBytes: 2 * MB,
+  /** A reader may ask for delta pages of up to this many times those sizes. */
+  pageScale: 4,
   /** Writers that an item's lineage remembers. */
   lineageLength: 32,
   passwordLength: { min: 8, max: 1024 },

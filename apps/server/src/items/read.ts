@@ -1,20 +1,21 @@
-import { LIMITS, type Delta } from '@shn/protocol';
+import { LIMITS, type Delta, type DeltaQuery } from '@shn/protocol';
 import type { Context } from '../context';
 import type { Db, Tables } from '../database/schema';
 import { readKeyring } from '../encryption/keyring';
 import { listLinks } from '../public/links';
+import { FileStore } from '../resources/file-store';
 import { itemsVisibleTo } from './access';
 import { checkCursor, formatCursor, readHead } from './feed';
 
 /** One page of a user's feed, as the JSON of a `Delta`. */
 export async function readDeltaJson(
-  { db, now }: Context,
+  { db, now, filesFolder }: Context,
   userId: string,
-  cursor?: string,
+  { cursor, scale }: DeltaQuery,
 ): Promise<string> {
   const after = await checkCursor(db, userId, cursor);
   const head = await readHead(db, userId);
-  const end = await findPageEnd(db, userId, after, head.position);
+  const end = await findPageEnd(db, userId, after, head.position, scale);
   // An item rewritten since `head` was read has left this range, and comes on a later page.
   const rows = await itemsVisibleTo(db, userId)
     .selectAll('items')
@@ -32,6 +33,7 @@ export async function readDeltaJson(
     hasMore: end < head.position,
     remaining: head.position - end,
     serverTime: now().toISOString(),
+    filesMark: await new FileStore(filesFolder, userId).mark(),
     keyring: await readKeyring(db, userId),
   };
   return withRawFields(page, { items: `[${rows.map(itemJson).join(',')}]` });
@@ -58,7 +60,8 @@ async function findWithdrawn(db: Db, userId: string, after: number, end: number)
   return rows.length > 0 ? rows.map(({ item_id }) => item_id) : undefined;
 }
 
-async function findPageEnd(db: Db, userId: string, after: number, head: number): Promise<number> {
+async function findPageEnd(db: Db, userId: string, after: number, head: number, scale: number) {
+  const [mostItems, mostBytes] = [LIMITS.batchItems * scale, LIMITS.batchBytes * scale];
   const entries = await db
     .selectFrom('memberships')
     .select(['position', 'bytes'])
@@ -66,13 +69,13 @@ async function findPageEnd(db: Db, userId: string, after: number, head: number):
     .where('position', '>', after)
     .where('position', '<=', head)
     .orderBy('position')
-    .limit(LIMITS.batchItems)
+    .limit(mostItems)
     .execute();
 
   let bytes = 0;
   for (const [index, entry] of entries.entries()) {
     bytes += entry.bytes;
-    if (bytes >= LIMITS.batchBytes || index === LIMITS.batchItems - 1) return entry.position;
+    if (bytes >= mostBytes || index === mostItems - 1) return entry.position;
   }
   return head;
 }

@@ -22,7 +22,7 @@ export const itemRoutes: FastifyPluginAsyncZod<Context> = async (app, context) =
   });
 
   app.get('/items/delta', { schema: { querystring: deltaQuerySchema } }, async (request, reply) => {
-    const json = await readDeltaJson(context, request.caller.userId, request.query.cursor);
+    const json = await readDeltaJson(context, request.caller.userId, request.query);
     return reply.type('application/json').send(json);
   });
 

@@ -1,5 +1,5 @@
 import { LIMITS, parseResourceId, type UploadPart, type UploadState } from '@shn/protocol';
-import { constants } from 'node:fs';
+import { constants, type Stats } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { ApiError } from '../http/api-error';
@@ -54,6 +54,11 @@ export class FileStore {
     return { id, received: end, complete: true };
   }
 
+  /** Another value once a file has come or gone. No tool that copies a folder can keep this time. */
+  async mark(): Promise<string | undefined> {
+    return (await statOf(this.folder))?.ctimeMs.toString();
+  }
+
   /** Complete or not. */
   async list(): Promise<string[]> {
     await mkdir(this.folder, { recursive: true, mode: 0o700 });
@@ -79,8 +84,12 @@ export function tooLarge(): ApiError {
 }
 
 async function sizeOf(path: string): Promise<number | null> {
+  return (await statOf(path))?.size ?? null;
+}
+
+async function statOf(path: string): Promise<Stats | null> {
   try {
-    return (await stat(path)).size;
+    return await stat(path);
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
     throw error;

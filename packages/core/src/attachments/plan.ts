@@ -6,6 +6,7 @@ import { setOf, type Queries } from '../store/sql';
 import type { Store } from '../store/store';
 import { findFiles, IS_LISTED, isOnServerAs, MAY_BORROW, NEEDS_SEALING } from './file-rows';
 import type { FileRow } from './file-rows';
+import { readFilesMark, recordCheckedMark } from './files-mark';
 
 export interface Job {
   direction: 'up' | 'down';
@@ -39,12 +40,19 @@ function isUnsettled({ wanted, downloads }: Goal): Sql {
  * uploads, small before large.
  */
 export async function planTransfers(store: Store, server: Http, goal: Goal): Promise<Job[]> {
-  const condition = goal.checksEverything ? sql`TRUE` : isUnsettled(goal);
+  const { mark, isChecked } = await readFilesMark(store);
+  // The mark says nothing of other accounts' files.
+  const inDoubt = isChecked
+    ? sql`problem IS NOT NULL OR coalesce(on_server, '') NOT IN ${setOf(FORMS)}`
+    : sql`TRUE`;
+  const condition = sql`(${goal.checksEverything ? inDoubt : sql`FALSE`} OR ${isUnsettled(goal)})`;
   const rows = await store.read((db) => findFiles(db, sql`${condition} AND ${IS_LISTED}`));
   const jobs: Job[] = [];
   for (let start = 0; start < rows.length; start += FILES_AT_ONCE) {
     jobs.push(...(await survey(store, server, rows.slice(start, start + FILES_AT_ONCE), goal)));
   }
+  if (jobs.some(({ direction }) => direction === 'up')) await recordCheckedMark(store, null);
+  else if (goal.checksEverything) await recordCheckedMark(store, mark);
   if (jobs.length < 2) return jobs;
 
   const first = new Set(await store.read((db) => fileIdsOf(db, goal.firstNoteId)));

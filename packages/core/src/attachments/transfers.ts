@@ -1,6 +1,6 @@
 import { inWorkers } from '@shn/crypto';
 import { createNanoEvents } from 'nanoevents';
-import sql, { type Sql } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type { Account } from '../account/account';
 import { finishConversion } from '../encryption/conversion';
 import { reportIncident } from '../encryption/incidents';
@@ -12,6 +12,8 @@ import type { Http } from '../server/http';
 import { readSettings } from '../settings/settings';
 import { explainDiskFull, type Store } from '../store/store';
 import { SharedRun } from '../sync/shared-run';
+import { Arrivals } from './arrivals';
+import type { FileProblem } from './file-rows';
 import { PartSize } from './part-size';
 import { planTransfers, type Job } from './plan';
 import { download, upload } from './transfer';
@@ -107,11 +109,15 @@ export class Transfers {
 
     const failures: unknown[] = [];
     const goesOn = () => !this.isPlanStale && !this.isCancelled && failures.length === 0;
+    const arrivals = new Arrivals(this.store, this.ports.clock);
     await inWorkers(jobs, async (job, index) => {
       // The first always gets a turn, however often the plan changes.
       if (index > 0 && !goesOn()) return;
-      await this.work(server, job, goesOn).catch((error: unknown) => failures.push(error));
+      await this.work(server, job, goesOn, arrivals).catch((error: unknown) =>
+        failures.push(error),
+      );
     });
+    await arrivals.record();
     if (failures.length > 0) throw explainDiskFull(failures[0]);
     return jobs.length > 0 && !this.isCancelled;
   }
@@ -121,7 +127,12 @@ export class Transfers {
     return downloads === 'wifi' ? !(await this.ports.network.isCellular()) : downloads === 'always';
   }
 
-  private async work(server: Http, job: Job, goesOn: () => boolean): Promise<void> {
+  private async work(
+    server: Http,
+    job: Job,
+    goesOn: () => boolean,
+    arrivals: Arrivals,
+  ): Promise<void> {
     const { ports, partSize } = this;
     const { file, name } = job.row;
     const isUpload = job.direction === 'up';
@@ -145,18 +156,17 @@ export class Transfers {
     try {
       advance(0);
       if (!(await (isUpload ? upload : download)(transfer))) return;
-      await this.finish(file.id, isUpload ? sql`on_server = ${job.form}` : sql`is_local = 1`);
+      arrivals.add(job);
     } catch (error) {
       if (!hasCode(error, 'too-large', 'file-damaged')) throw error;
       if (!isUpload) await this.discardDownload(file.id, name);
-      await this.finish(
-        file.id,
-        sql`problem = ${error.code === 'too-large' ? 'too-large' : 'damaged'}`,
-      );
+      await this.recordProblem(file.id, error.code === 'too-large' ? 'too-large' : 'damaged');
     } finally {
       const { [file.id]: finished, ...moved } = this.activity.moved;
       this.update({ moved });
     }
+    this.askedFor.delete(file.id);
+    this.update({ remaining: this.activity.remaining - 1 });
   }
 
   private async discardDownload(id: string, name: string): Promise<void> {
@@ -166,13 +176,11 @@ export class Transfers {
     });
   }
 
-  private async finish(id: string, outcome: Sql): Promise<void> {
-    await this.store.write(async (tx) => {
-      await tx.run(sql`UPDATE files SET ${outcome} WHERE id = ${id}`);
+  private recordProblem(id: string, problem: FileProblem): Promise<void> {
+    return this.store.write(async (tx) => {
+      await tx.run(sql`UPDATE files SET problem = ${problem} WHERE id = ${id}`);
       tx.announce('files');
     });
-    this.askedFor.delete(id);
-    this.update({ remaining: this.activity.remaining - 1 });
   }
 
   private update(change: Partial<TransferActivity>): void {

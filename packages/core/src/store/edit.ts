@@ -2,15 +2,9 @@ import { dequal } from 'dequal';
 import { produce, type Draft } from 'immer';
 import type { Content } from '../model/items';
 import type { ItemType, Payloads } from '../model/payloads';
+import { inBatches } from './batches';
 import { loadPayloads } from './item-rows';
 import type { Transaction } from './transaction';
-
-/** Bounds the note bodies held in memory while a whole notebook changes. */
-const ITEMS_AT_ONCE = 500;
-
-export function* inBatches<Item>(items: Item[], size: number = ITEMS_AT_ONCE): Generator<Item[]> {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
-}
 
 /**
  * Changes items through an immer recipe, and writes only those that come out different. An id

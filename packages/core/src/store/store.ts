@@ -15,7 +15,7 @@ type StorePorts = Pick<Ports, 'database' | 'clock' | 'randomUuid'>;
  */
 const CONNECTION_SETTINGS = `
   PRAGMA page_size = 8192; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
-  PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 4000;`;
+  PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 8000; PRAGMA journal_size_limit = 67108864;`;
 
 /** The device's database: one caller at a time, whole transactions, and news after each commit. */
 export class Store {

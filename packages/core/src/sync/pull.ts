@@ -1,6 +1,8 @@
 import { deltaSchema } from '@shn/protocol';
+import { takeInFilesMark } from '../attachments/files-mark';
 import { takeInLinks } from '../publishing/link-rows';
 import { withdraw } from '../sharing/withdraw';
+import { batchScale } from '../store/batches';
 import { decode } from './codec';
 import { advanceCursor, checkAnswerIsCurrent, readCursor } from './cursor';
 import { reconcile } from './reconcile';
@@ -8,18 +10,19 @@ import type { SyncRun } from './run';
 
 /** Takes in everything new from the server. Returns the server's time. */
 export async function pull({ store, server, account, keychain, report }: SyncRun): Promise<Date> {
-  const fetchPage = (cursor: string) => {
-    const page = server.json('/items/delta', deltaSchema, { query: { cursor } });
+  const fetchPage = (cursor: string, done: number) => {
+    const query = { cursor, scale: batchScale(done) };
+    const page = server.json('/items/delta', deltaSchema, { query });
     // It may fail while the page before it is being stored; the loop meets the error in its turn.
     page.catch(() => undefined);
     return page;
   };
 
   let cursor = await store.read(readCursor);
-  let next = fetchPage(cursor);
+  let next = fetchPage(cursor, 0);
   for (let done = 0; ;) {
     const page = await next;
-    if (page.hasMore) next = fetchPage(page.cursor);
+    if (page.hasMore) next = fetchPage(page.cursor, done);
     const keys = await keychain.review(account, page.keyring, (tx) =>
       checkAnswerIsCurrent(tx, cursor),
     );
@@ -32,7 +35,10 @@ export async function pull({ store, server, account, keychain, report }: SyncRun
         await takeInLinks(tx, page);
       });
     }
-    if (!page.hasMore) return new Date(page.serverTime);
+    if (!page.hasMore) {
+      await takeInFilesMark(store, page.filesMark);
+      return new Date(page.serverTime);
+    }
     cursor = page.cursor;
     done += page.items.length;
     report({ done, total: done + page.remaining });

@@ -1,10 +1,11 @@
-import { LIMITS } from '@shn/protocol';
 import type { Keys } from '../encryption/keychain';
-import { inBatches } from '../store/edit';
+import { batchScale, inBatches } from '../store/batches';
 import type { Store } from '../store/store';
 import { decode, type DecodeOptions, type ReadProblem } from './codec';
 import { reconcile } from './reconcile';
 import { findSetAside, findStillSetAside, loadSetAside } from './set-aside';
+
+const ITEMS_AT_ONCE = 500;
 
 /** Tries again, a page at a time, the items that were set aside with one of these problems. */
 export async function reopen(
@@ -14,7 +15,7 @@ export async function reopen(
   options?: DecodeOptions,
 ): Promise<void> {
   const ids = await store.read((db) => findSetAside(db, problems));
-  for (const batch of inBatches(ids, LIMITS.batchItems)) {
+  for (const batch of inBatches(ids, ITEMS_AT_ONCE * batchScale(ids.length))) {
     const items = await store.read((db) => loadSetAside(db, problems, batch));
     const incoming = await decode(store, items, keys, options);
     await store.write(async (tx) => {

@@ -1,10 +1,15 @@
 import { fromPlainText, mapIds, skipped, type PlainNote, type PlainTag } from '@shn/formats';
 import { filingIdOf, type Content } from '../model/items';
 import { nameKey, shortenTitle } from '../model/names';
-import { payloadSchemas, type FilingPayload, type NotePayload } from '../model/payloads';
+import {
+  PAYLOAD_VERSION,
+  payloadSchemas,
+  type FilingPayload,
+  type NotePayload,
+} from '../model/payloads';
 import { withUnixLineEnds } from '../model/text';
-import { UNFILED } from '../notes/filing';
 import { saveSearch } from '../search/search';
+import { batchScale, inBatches } from '../store/batches';
 import { editItems } from '../store/edit';
 import type { Transaction } from '../store/transaction';
 import { ensureTags } from '../tags/tags';
@@ -70,7 +75,11 @@ export class NoteWriter {
       tags: (note.tags ?? []).map(tagNameOf).filter(Boolean),
     });
     this.pendingCharacters += note.body.length;
-    if (this.pending.length >= BATCH.notes || this.pendingCharacters >= BATCH.characters)
+    const scale = batchScale(2 * this.imported);
+    if (
+      this.pending.length >= BATCH.notes * scale ||
+      this.pendingCharacters >= BATCH.characters * scale
+    )
       await this.flush();
   }
 
@@ -85,17 +94,31 @@ export class NoteWriter {
         declaredTags.filter(({ query }) => !query),
         pending.flatMap(({ tags }) => tags),
       );
-      const notes = pending.flatMap(({ id, note, notebookId, tags }): Content[] => [
-        {
-          id: filingIdOf(id),
-          type: 'filing',
-          payload: { ...filingOf(note), notebookId, tagIds: [...new Set(tags.map(tagIdOf))] },
-        },
-        { id, type: 'note', payload: this.payloadOf(note) },
-      ]);
-      await tx.put([...this.notebooks.takeCreated(), ...notes]);
+      await tx.put(this.notebooks.takeCreated());
+      for (const part of inBatches(pending, BATCH.notes)) {
+        await tx.put(part.flatMap((one) => this.itemsOf(one, tagIdOf)));
+      }
     });
     this.imported += pending.length;
+  }
+
+  private itemsOf(
+    { id, note, notebookId, tags }: Pending,
+    tagIdOf: (name: string) => string,
+  ): Content[] {
+    const filing: FilingPayload = {
+      v: PAYLOAD_VERSION,
+      sourceId: note.id,
+      notebookId,
+      tagIds: [...new Set(tags.map(tagIdOf))],
+      pinned: note.pinned ?? false,
+      reminderAt: note.reminderAt ?? null,
+      ...(note.boardRanks && { boardRanks: note.boardRanks }),
+    };
+    return [
+      { id: filingIdOf(id), type: 'filing', payload: filing },
+      { id, type: 'note', payload: this.payloadOf(note) },
+    ];
   }
 
   /** A note that was deleted for good gets its old id back, so that links to it work again. */
@@ -129,16 +152,6 @@ export class NoteWriter {
       deletedAt: note.trashed ? now : null,
     });
   }
-}
-
-function filingOf({ id, pinned = false, reminderAt, boardRanks }: PlainNote): FilingPayload {
-  return {
-    ...UNFILED,
-    sourceId: id,
-    pinned,
-    reminderAt: reminderAt ?? null,
-    ...(boardRanks && { boardRanks }),
-  };
 }
 
 /** A title past the limit is shortened, and kept whole at the top of the body. */
