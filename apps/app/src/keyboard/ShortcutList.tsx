@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { keyboard } from '../platform/keyboard';
-import { space } from '../theme/tokens';
+import { radius, space } from '../theme/tokens';
 import { Text } from '../ui/Text';
 
 export function Keys({ keys }: { keys: string }): ReactNode {
@@ -47,8 +47,7 @@ export function ShortcutList(props: { commands: { label: string; keys?: string }
 }
 
 const styles = StyleSheet.create({
-  // It has the focus for the arrow keys, and there is nothing else that could have it.
-  scroller: { outlineWidth: 0 },
+  scroller: { borderRadius: radius.sm },
   list: { gap: space.xl, padding: space.md },
   group: { gap: space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
