@@ -37,7 +37,12 @@ export async function readSharingVectors(vault: Vault): Promise<object> {
     withAnotherSerial: await read(id, { ...roster, serial: roster.serial + 1 }),
     onAnotherNote: await read('other', roster),
     signature: signRoster(vault, id, roster).signature,
-    note: await openSharedNote(cipher, shared.item as Header, keyId, cipherText),
+    note: await openSharedNote(
+      cipher,
+      shared.item as typeof shared.item & Header,
+      keyId,
+      cipherText,
+    ),
     liveEdit: await openFrame('e'),
     editAsPresence: (await openFrame('p')) ?? null,
     linkKey: await openLinkKey(vault, terms),

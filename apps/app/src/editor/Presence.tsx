@@ -2,21 +2,23 @@ import type { LiveSession } from '@shn/core';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useConnection } from '../core/hooks';
 import { size, space } from '../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 /** Who else has the note open. */
 export function Presence({ session }: { session: LiveSession }): ReactNode {
-  const { t } = useTranslation();
+  const [{ t }, ownEmail] = [useTranslation(), useConnection()?.email.toLowerCase()];
+  const nameOf = (email: string) => (email === ownEmail ? t('sharing.otherDevice') : email);
   const people = useSyncExternalStore(session.subscribe, () =>
-    [...new Set(session.getPeers().map(({ email }) => email))].join(', '),
+    [...new Set(session.getPeers().map(({ email }) => nameOf(email)))].join(', '),
   );
   if (!people) return null;
   return (
     <View role="status" style={styles.presence}>
       <Icon name="people" color="accent" size={size.smallIcon} />
-      <Text variant="caption" color="muted" numberOfLines={1} style={styles.people}>
+      <Text variant="caption" color="muted" numberOfLines={2} style={styles.people}>
         {t('sharing.here', { people })}
       </Text>
     </View>

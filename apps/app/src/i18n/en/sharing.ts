@@ -39,6 +39,7 @@ export const sharing = {
     read: 'Shared by {{email}}, for reading only.',
   },
   here: 'Here now: {{people}}',
+  otherDevice: 'you on another device',
   notEncrypted: 'It is not encrypted.',
   leave: {
     label: 'Leave this note',
