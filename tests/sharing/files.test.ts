@@ -40,6 +40,21 @@ describe.each(FORMS)('a file in a %s note', (form) => {
     expect(await (await anotherDevice(server, BEN)).bytesOf(photoId)).toEqual(PHOTO);
   });
 
+  test('still comes from its editor when the owner gives the note back to a restored server', async () => {
+    const { server, owner, ben, noteId } = await company(form);
+    const restore = await server.backUp();
+    await owner.core.sharing.share(noteId, BEN, 'edit');
+    await ben.sync();
+    const photoId = await ben.attach(noteId, PHOTO);
+    await ben.core.sync.now();
+    await owner.sync();
+
+    await restore();
+    await syncInTurn(ben, owner, ben, owner);
+
+    expect(await owner.bytesOf(photoId)).toEqual(PHOTO);
+  });
+
   test('joins a shared note by its owner’s link, and never by an editor’s', async () => {
     const { owner, ben, noteId } = await company(form, { ben: 'edit' });
     const diaryId = await owner.add('Diary');

@@ -1,10 +1,11 @@
 import { idParamsSchema, idSchema, newUserShareSchema, personQuerySchema } from '@shn/protocol';
-import { newLinkSchema, snapshotWriteSchema } from '@shn/protocol';
+import { LIMITS, newLinkSchema, snapshotWriteSchema } from '@shn/protocol';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import type { Context } from '../context';
 import { createLink, listLinks, replaceSnapshot, revokeLink } from '../public/links';
+import { lendFiles } from './lend-files';
 import { membersOf } from './members';
 import { describeMember, endUserShare, findPerson } from './user-shares';
 import { loadOwnNote, shareWithUser } from './user-shares';
@@ -32,6 +33,12 @@ export function shareRoutes(scope: FastifyInstance, context: Context): void {
       ? shareWithUser(context, caller, body)
       : createLink(context, caller, body));
     return reply.status(201).send(share);
+  });
+
+  const loan = z.object({ noteId: idSchema, fileIds: z.array(idSchema).max(LIMITS.batchItems) });
+  app.post('/shares/files', { schema: { body: loan } }, async ({ caller, body }, reply) => {
+    await lendFiles(context, caller, body.noteId, body.fileIds);
+    return reply.status(204).send();
   });
 
   const params = idParamsSchema;

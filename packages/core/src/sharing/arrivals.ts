@@ -3,6 +3,7 @@ import { connection } from '../account/connection';
 import { setOf } from '../store/sql';
 import type { Transaction } from '../store/transaction';
 import type { Incoming } from '../sync/codec';
+import { markRegained } from './lend-again';
 import { pin } from './pins';
 import { loadStandings, saveStandings } from './standing';
 import { withdraw } from './withdraw';
@@ -26,6 +27,12 @@ export async function takeInRosters(tx: Transaction, incoming: Incoming[]): Prom
     await tx.column(sql`SELECT item_id FROM outbox WHERE item_id IN ${setOf(demoted)}`),
   );
 
+  const wasEditing = (id: string) =>
+    before.get(id)?.role === 'edit' && before.get(id)?.serverSerial;
+  await markRegained(
+    tx,
+    ids.filter((id) => standings.get(id)?.role === 'edit' && !wasEditing(id)),
+  );
   await saveStandings(tx, userId, standings);
   const vouchedFor = [...standings.values()].flatMap(({ role, roster }) => {
     if (!roster?.seal) return [];

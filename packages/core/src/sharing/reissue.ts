@@ -13,6 +13,7 @@ import { readCursor } from '../sync/cursor';
 import { markRefused } from '../sync/outbox';
 import { pull } from '../sync/pull';
 import type { SyncRun } from '../sync/run';
+import { lendFilesAgain } from './lend-again';
 import { hasChangedKeys, loadPins } from './pins';
 import { findStandings, loadStanding, membersOf, type Standing } from './standing';
 import { withdraw } from './withdraw';
@@ -121,6 +122,7 @@ export async function tendRosters(run: SyncRun, keys: Keys): Promise<'done' | 'b
     );
   });
 
+  await lendFilesAgain(run);
   for (const [id, standing] of stale) {
     try {
       const members = await remainingMembers(run, keys, standing);

@@ -1,0 +1,39 @@
+import { LIMITS } from '@shn/protocol';
+import sql from 'sql-template-tag';
+import { IS_LISTED } from '../attachments/file-rows';
+import { hasCode } from '../errors';
+import { DeviceValue } from '../store/device-value';
+import type { Queries } from '../store/sql';
+import type { SyncRun } from '../sync/run';
+
+/**
+ * The server looks for a shared note's file with whoever listed it first. After a restore that may
+ * be someone who never had it, so an editor who regains a note says which of its files it holds.
+ */
+const regained = new DeviceValue<string[]>('regained notes');
+
+export async function markRegained(db: Queries, noteIds: string[]): Promise<void> {
+  if (noteIds.length === 0) return;
+  await regained.set(db, [...new Set([...((await regained.get(db)) ?? []), ...noteIds])]);
+}
+
+export async function lendFilesAgain({ store, server }: SyncRun): Promise<void> {
+  const noteIds = await store.read((db) => regained.get(db));
+  if (!noteIds?.length) return;
+  for (const noteId of noteIds) {
+    const held = await store.read((db) =>
+      db.column<string>(sql`
+        SELECT id FROM files WHERE first_note_id = ${noteId} AND is_local
+          AND on_server IS NOT 'borrowed' AND ${IS_LISTED}`),
+    );
+    while (held.length > 0) {
+      const json = { noteId, fileIds: held.splice(0, LIMITS.batchItems) };
+      await server.send('/shares/files', { method: 'POST', json }).catch((error: unknown) => {
+        if (!hasCode(error, 'forbidden')) throw error;
+      });
+    }
+  }
+  await store.write(async (tx) =>
+    regained.set(tx, (await regained.get(tx))?.filter((id) => !noteIds.includes(id)) ?? null),
+  );
+}
