@@ -1,4 +1,4 @@
-import sql, { raw, type Sql } from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { PUBLISHED_NOTES } from '../publishing/link-rows';
 import { matchingNotes } from '../search/match';
 import { bestMatches } from '../search/ranking';

@@ -35,8 +35,10 @@ export class FileWriter {
   async add(file: PlainFile): Promise<void> {
     if (this.stored.has(file.id)) return;
     this.stored.set(file.id, undefined);
-    if (file.size > LIMITS.attachmentBytes)
-      return this.job.skip(skipped(file.name, 'file-too-large'));
+    if (file.size > LIMITS.attachmentBytes) {
+      this.job.skip(skipped(file.name, 'file-too-large'));
+      return;
+    }
     const named = { filename: file.name, mime: file.mime, size: file.size };
     try {
       if (file.size > SMALL_FILE_BYTES) {
