@@ -1,6 +1,7 @@
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
 import { builtinModules } from 'node:module';
 import tseslint from 'typescript-eslint';
 
@@ -46,6 +47,33 @@ const importRules = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   },
 }));
 
+/** Code that a phone runs on Hermes. The editor's page runs in a web view, and so has a browser. */
+const ON_HERMES = {
+  files: ['apps/app/src/**', 'packages/{core,crypto,formats,protocol,markdown}/src/**'],
+  ignores: [
+    '**/*.{web,test}.{ts,tsx}',
+    'packages/crypto/src/adapters/web.ts',
+    'apps/app/src/editor/page/{Page.tsx,PageWebView.tsx,web-view-policy.ts}',
+  ],
+};
+/** Of what the DOM and worker typings declare, a phone has only this. */
+const PHONE_GLOBALS = [
+  ...['console', 'queueMicrotask', 'structuredClone', 'AbortController', 'AbortSignal'],
+  ...['TextEncoder', 'TextDecoder', 'URL', 'URLSearchParams', 'atob', 'btoa'],
+  ...['ReadableStream', 'WritableStream'],
+];
+/** The core reaches these through its ports. */
+const WORLD_GLOBALS = [
+  ...['fetch', 'WebSocket', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'],
+  ...['requestAnimationFrame', 'cancelAnimationFrame'],
+];
+const onlyGlobals = (allowed) => [
+  'error',
+  ...Object.keys(globals.browser)
+    .filter((name) => !allowed.includes(name))
+    .map((name) => ({ name, message: 'A phone lacks this, or it must come through a port.' })),
+];
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -77,16 +105,20 @@ export default defineConfig(
   },
   ...importRules,
   {
-    files: ['packages/core/src/**'],
+    ...ON_HERMES,
     rules: {
-      'no-restricted-globals': [
+      'no-restricted-globals': onlyGlobals(PHONE_GLOBALS),
+      // What is newer than ES2022, such as `toSorted`, the type checker refuses.
+      'no-restricted-properties': [
         'error',
-        ...[
-          ...['fetch', 'WebSocket', 'crypto', 'navigator', 'self', 'indexedDB'],
-          ...['setTimeout', 'setInterval', 'performance'],
-        ].map((name) => ({ name, message: 'The core reaches the world through its ports.' })),
+        { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
       ],
     },
+  },
+  {
+    files: ['apps/app/src/**'],
+    ignores: ON_HERMES.ignores,
+    rules: { 'no-restricted-globals': onlyGlobals([...PHONE_GLOBALS, ...WORLD_GLOBALS]) },
   },
   { files: ['apps/app/src/**'], extends: [reactHooks.configs.flat.recommended] },
 );

@@ -1,6 +1,7 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { buildCommand } from './build/command';
 import { hashFiles, listFiles } from './build/files';
+import { writeNotices } from './build/notices';
 import { copyVendorFiles } from './build/vendor';
 import { buildWebApp } from './build/web';
 
@@ -30,8 +31,9 @@ await buildCommand();
 await copyVendorFiles('apps/app/public/vendor');
 
 // The command takes a second to build and the web app a minute, so only the web app is skipped.
-const sources = await hashWebSources();
-if (sources !== (await readFile(STAMP, 'utf8').catch(() => null))) {
+if ((await hashWebSources()) !== (await readFile(STAMP, 'utf8').catch(() => null))) {
+  await writeNotices();
+  const sources = await hashWebSources();
   await buildWebApp();
   await writeFile(STAMP, sources);
 }

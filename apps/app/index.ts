@@ -1,2 +1,3 @@
 import './src/without-eval';
 import 'expo-router/entry';
+import './src/sync/background';

@@ -20,6 +20,26 @@ assert.match(read('android/app/src/main/res/xml/network_security_config.xml'), /
 for (const permission of ['SYSTEM_ALERT_WINDOW', 'RECORD_AUDIO', 'READ_MEDIA_IMAGES']) {
   assert.match(manifest, new RegExp(`permission\\.${permission}" tools:node="remove"`));
 }
+assert.match(manifest, /expo\.modules\.updates\.ENABLED" android:value="false"/);
+assert.match(manifest, /android:supportsRtl="true"/);
+assert.match(manifest, /android:screenOrientation="unspecified"/);
+assert.match(manifest, /android:enableOnBackInvokedCallback="false"/);
+assert.match(manifest, /action\.SEND"[^]*action\.SEND_MULTIPLE"/);
+assert.deepEqual(
+  Array.from(
+    manifest.matchAll(/<uses-permission android:name="[\w.]+\.(\w+)"(?![^>]*"remove")/g),
+    ([, name]) => name,
+  ),
+  [
+    'INTERNET',
+    'READ_EXTERNAL_STORAGE',
+    'SCHEDULE_EXACT_ALARM',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ],
+);
 assert.match(manifest, /FirebaseInitProvider" tools:node="remove"/);
 assert.doesNotMatch(read('ios/SelfHostedNotes/SelfHostedNotes.entitlements'), /aps-environment/);
 
@@ -31,6 +51,11 @@ for (const key of [
 ]) {
   assert.match(infoPlist, new RegExp(`<key>${key}</key>`));
 }
+assert.match(infoPlist, /<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/);
+assert.match(infoPlist, /<key>UIBackgroundModes<\/key>[^]*<string>processing</);
+assert.match(infoPlist, /<key>CFBundleLocalizations<\/key>[^]*<string>ar</);
+assert.match(read('ios/SelfHostedNotes/AppDelegate.swift'), /isExcludedFromBackup = true/);
+assert.match(read('ios/expo-sharing-extension/Info.plist'), /NSExtensionActivationSupportsText/);
 assert.doesNotMatch(infoPlist, /NSMicrophoneUsageDescription/);
 
 rmSync(COPY, { recursive: true });

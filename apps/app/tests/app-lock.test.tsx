@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { phone } from './native/phone';
 import { find, launch, leaveAndReturn, press, startLocally } from './support/app';
 
@@ -31,6 +32,25 @@ test('the app locks after five minutes away, and on opening, even by a link', as
   phone.passcode = 'known';
   await press('Unlock');
   await find('Settings', 'heading');
+});
+
+test('a share, a shortcut and a notification’s note all stay behind the lock', async () => {
+  await turnOn();
+  await screen.findByRole('switch', { name: /^App lock/, checked: true });
+  phone.passcode = 'unknown';
+  leaveAndReturn(5 * MINUTE);
+  phone.received = [{ shareType: 'text', value: 'Shared' }];
+
+  for (const [address, text] of [
+    ['/capture', 'Save note'],
+    ['/new?kind=today', 'Add tag'],
+    ['/note?id=gone', 'This note is not here'],
+  ] as const) {
+    act(() => router.push(address));
+    await screen.findByText(text, { includeHiddenElements: true });
+    expect(screen.queryByText(text)).toBeNull();
+    await find('Unlock');
+  }
 });
 
 test('a phone with no passcode cannot turn it on', async () => {

@@ -38,6 +38,12 @@
       textarea:focus-visible {
         outline: none;
       }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition-duration: 1ms !important;
+          scroll-behavior: auto !important;
+        }
+      }
       textarea {
         field-sizing: content;
       }

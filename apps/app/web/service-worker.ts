@@ -1,4 +1,4 @@
-// Keeps the whole app on the device, so that it starts offline. Notes never pass through here.
+// Keeps the whole app on the device, so that it starts offline. Stored notes never pass through here.
 
 import { pushed } from '../src/i18n/en/server';
 
@@ -9,6 +9,7 @@ declare const BUILD: { files: string[]; hash: string };
 const { scope } = self.registration;
 const cacheName = `${scope} ${BUILD.hash}`;
 const appFiles = new Set(BUILD.files.map((file) => new URL(file, scope).href));
+const SHARE_TARGET = `${scope}capture`;
 const SCREEN = /^[a-z-]*$/;
 
 // A new version waits until the old one's tabs are closed, so a running app keeps its own files.
@@ -24,6 +25,10 @@ self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
   const address = origin + pathname;
+  if (request.method === 'POST' && address === SHARE_TARGET) {
+    event.respondWith(keepShared(request));
+    return;
+  }
   const isScreen = request.mode === 'navigate' && SCREEN.test(address.slice(scope.length));
   const file = isScreen ? `${scope}index.html` : address;
   if (request.method !== 'GET' || !appFiles.has(file)) return;
@@ -38,6 +43,13 @@ self.addEventListener('notificationclick', (event) => {
   event.notification.close();
   event.waitUntil(self.clients.openWindow(`${scope}reminders`));
 });
+
+/** What the share sheet posts waits on this device, for the user to accept it. No server sees it. */
+async function keepShared(request: Request): Promise<Response> {
+  const form = new Response(await request.formData());
+  await (await caches.open(SHARE_TARGET)).put(SHARE_TARGET, form);
+  return Response.redirect(SHARE_TARGET, 303);
+}
 
 /** An app that is in view has shown the reminder itself, with its title. */
 async function showReminder(): Promise<void> {

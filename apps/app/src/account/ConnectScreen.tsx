@@ -1,23 +1,31 @@
 import { hasCode } from '@shn/core';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection, useCore } from '../core/hooks';
 import { describeError } from '../i18n/describe-error';
 import { useNoteCount } from '../note-list/queries';
 import { host } from '../platform/host';
+import { Banner } from '../ui/Banner';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { useForm } from '../ui/use-form';
 import { AccountForm, VERBATIM } from './AccountForm';
+import { leavesDeviceUnencrypted } from './addresses';
 import { checkSignIn, signInFieldAtFault, SignInFields } from './SignInFields';
 import { useEnterApp } from './use-enter-app';
 
-const LEAVES_DEVICE_UNENCRYPTED = /^\s*http:\/\/(?!(localhost|127\.0\.0\.1|\[::1\])([:/]|$))./i;
+const ABOUT_THE_ADDRESS = [
+  'invalid-url',
+  'unknown-host',
+  'untrusted-certificate',
+  'unreachable',
+  'timeout',
+  'not-a-notes-server',
+] as const;
 
 function fieldAtFault(error: Error) {
-  return hasCode(error, 'invalid-url', 'not-a-notes-server', 'unreachable', 'timeout')
-    ? 'url'
-    : signInFieldAtFault(error);
+  return hasCode(error, ...ABOUT_THE_ADDRESS) ? 'url' : signInFieldAtFault(error);
 }
 
 export function ConnectScreen(): ReactNode {
@@ -28,10 +36,13 @@ export function ConnectScreen(): ReactNode {
     useEnterApp(),
   ];
   const localNotes = useNoteCount({ kind: 'all' });
+  // From the code that another device shows. The web app signs in to its own server.
+  const params = useLocalSearchParams<{ url?: string; email?: string }>();
+  const scanned = host.ownServerUrl ? {} : params;
   const form = useForm({
     initial: {
-      url: connection?.url ?? host.ownServerUrl ?? '',
-      email: connection?.email ?? '',
+      url: scanned.url ?? connection?.url ?? host.ownServerUrl ?? '',
+      email: scanned.email ?? connection?.email ?? '',
       password: '',
       otp: '',
     },
@@ -50,11 +61,13 @@ export function ConnectScreen(): ReactNode {
       <TextField
         label={t('account.url')}
         placeholder={t('account.urlExample')}
-        hint={LEAVES_DEVICE_UNENCRYPTED.test(url) ? t('account.plainHttp') : undefined}
         inputMode="url"
         {...VERBATIM}
         {...form.field('url')}
       />
+      {leavesDeviceUnencrypted(url) && (
+        <Banner isError icon="alert" message={t('account.plainHttp')} />
+      )}
       <SignInFields field={form.field} />
       {!!localNotes && !isSameAccount && (
         <Text variant="small" color="muted">

@@ -29,6 +29,12 @@ export function Fact({
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.target },
-  text: { flex: 1 },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.target,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: size.form / 2 },
 });

@@ -2,6 +2,7 @@ import type { Column } from '@shn/core';
 import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type GestureResponderEvent } from 'react-native';
+import { inFigures } from '../i18n/sizes';
 import { themedStyles } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
 import { Chip } from '../ui/Chip';
@@ -34,7 +35,7 @@ export function BoardColumn({ column, drag, actions, onAdd, onMenu }: Props): Re
           {title}
         </Text>
         <Text variant="small" color="muted" style={styles.count}>
-          {cards.length.toLocaleString()}
+          {inFigures(cards.length)}
         </Text>
         <IconButton icon="more" label={t('boards.columnActions', { title })} onPress={onMenu} />
       </View>

@@ -4,6 +4,7 @@ import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCore, useLive } from '../core/hooks';
+import { Direction } from '../i18n/direction';
 import { useNoteDetails } from '../note/queries';
 import { followToNote } from '../shell/places';
 import { Screen } from '../shell/Screen';
@@ -58,29 +59,32 @@ export function BoardScreen(): ReactNode {
           action={{ ...addColumn, label: t('boards.firstColumn') }}
         />
       ) : (
-        <View ref={(view) => drag.setBoard(view)} collapsable={false} style={styles.board}>
-          <ScrollView
-            horizontal
-            ref={(view) => drag.setScroller(null, { view })}
-            scrollEnabled={!isHeld}
-            scrollEventThrottle={16}
-            onScroll={({ nativeEvent }) =>
-              drag.setScroller(null, { offset: nativeEvent.contentOffset.x })
-            }
-            contentContainerStyle={styles.columns}
-          >
-            {columns?.map((column) => (
-              <BoardColumn
-                key={column.id}
-                {...{ column, drag }}
-                actions={actions.cards}
-                onAdd={() => actions.addCard(column)}
-                onMenu={(event) => actions.openColumnMenu(column, event)}
-              />
-            ))}
-          </ScrollView>
-          <LiftedCard drag={drag} />
-        </View>
+        // A drag measures from the left, in every language.
+        <Direction is="ltr">
+          <View ref={(view) => drag.setBoard(view)} collapsable={false} style={styles.board}>
+            <ScrollView
+              horizontal
+              ref={(view) => drag.setScroller(null, { view })}
+              scrollEnabled={!isHeld}
+              scrollEventThrottle={16}
+              onScroll={({ nativeEvent }) =>
+                drag.setScroller(null, { offset: nativeEvent.contentOffset.x })
+              }
+              contentContainerStyle={styles.columns}
+            >
+              {columns?.map((column) => (
+                <BoardColumn
+                  key={column.id}
+                  {...{ column, drag }}
+                  actions={actions.cards}
+                  onAdd={() => actions.addCard(column)}
+                  onMenu={(event) => actions.openColumnMenu(column, event)}
+                />
+              ))}
+            </ScrollView>
+            <LiftedCard drag={drag} />
+          </View>
+        </Direction>
       )}
     </Screen>
   );

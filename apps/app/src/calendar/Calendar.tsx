@@ -37,7 +37,8 @@ export function Calendar({ month, onMonth, chosen, marked = [], onPick }: Props)
       <Touchable
         key={day}
         aria-label={isMarked ? t('daily.withNote', { day: name }) : name}
-        aria-selected={day === chosen}
+        accessibilityState={{ selected: day === chosen }}
+        aria-pressed={day === chosen}
         isActive={day === chosen}
         onPress={() => onPick(day)}
         style={styles.cell}

@@ -1,5 +1,6 @@
 import { createCore, type Core } from '@shn/core';
 import type { QueryClient } from '@tanstack/react-query';
+import { speak } from '../i18n/speak';
 import { host } from '../platform/host';
 import type { AppPorts, FileAccess } from '../platform/types';
 import { OpenDrafts } from './open-drafts';
@@ -28,11 +29,20 @@ export async function startSession(ports: AppPorts): Promise<Session> {
     // The disk may still be full: they stay where they are until the next start.
   }
 
+  // A translation that cannot be fetched must not keep anyone from their notes.
+  const followLanguage = () =>
+    core.settings
+      .get()
+      .then(({ language }) => speak(language))
+      .catch(() => undefined);
+  await followLanguage();
+
   const rescue = () => host.keepRescued([...rescued, ...drafts.unsaved]);
   // Out of sight, timers and sockets may be frozen, so neither can be left to start a sync.
   const syncNow = () => void core.sync.now().catch(() => undefined);
   const watchers = [
     host.onReturn(syncNow),
+    host.onReturn(() => void followLanguage()),
     host.onLeave(() => {
       // A closing tab ends the save half-way, so the text is first put somewhere quicker.
       void drafts.saveAll().then(rescue).finally(syncNow);

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { host } from '../platform/host';
-import { openPorts } from '../platform/ports';
-import { startSession, type Session } from './session';
+import { holdSession } from './hold-session';
+import type { Session } from './session';
 
 export type Opening =
   | { phase: 'opening' | 'insecure' | 'waiting' | 'elsewhere' }
@@ -17,32 +17,20 @@ export function useOpening(): [Opening, () => void] {
 
   useEffect(() => {
     if (!host.isSecure) return;
-    const session = openPorts({
+    const { session, release } = holdSession({
       onWaiting: () => setOpening({ phase: 'waiting' }),
       async giveUp() {
-        const hasEnded = await end();
+        const hasEnded = await release();
         if (hasEnded)
           setOpening((current) => (current.phase === 'open' ? { phase: 'elsewhere' } : current));
         return hasEnded;
       },
-    }).then(startSession);
-
-    let ending: Promise<boolean> | undefined;
-    async function end(): Promise<boolean> {
-      ending ??= session.then(
-        (open) => open.end(),
-        () => true,
-      );
-      const hasEnded = await ending;
-      if (!hasEnded) ending = undefined;
-      return hasEnded;
-    }
-
+    });
     session.then(
       (open) => setOpening({ phase: 'open', session: open }),
       (error: unknown) => setOpening({ phase: 'failed', error }),
     );
-    return () => void end();
+    return () => void release();
   }, [attempt]);
 
   return [

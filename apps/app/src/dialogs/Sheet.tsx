@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, useIsWide } from '../theme/theme';
 import { FLOATING_SHADOW, radius, size, space } from '../theme/tokens';
 import { Text } from '../ui/Text';
+import { useBackButton } from '../ui/use-back-button';
 
 export interface Point {
   x: number;
@@ -33,6 +34,7 @@ interface Props extends SheetFrame {
 export function Sheet({ title, anchor, onClose, children }: Props): ReactNode {
   const [styles, { t }, isWide] = [useStyles(), useTranslation(), useIsWide()];
   const [window, insets] = [useWindowDimensions(), useSafeAreaInsets()];
+  useBackButton(true, onClose);
   const popover = isWide && anchor;
   // A popover opens towards the middle of the window, where there is most room.
   const placement = popover && {
@@ -42,7 +44,14 @@ export function Sheet({ title, anchor, onClose, children }: Props): ReactNode {
   };
   const shape = isWide
     ? styles.dialog
-    : [styles.bottom, { paddingBottom: insets.bottom + space.sm }];
+    : [
+        styles.bottom,
+        {
+          paddingBottom: insets.bottom + space.sm,
+          marginLeft: insets.left,
+          marginRight: insets.right,
+        },
+      ];
 
   return (
     <Modal
@@ -50,6 +59,7 @@ export function Sheet({ title, anchor, onClose, children }: Props): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="none"
+      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
       aria-label={title}
     >

@@ -1,5 +1,8 @@
-import { ScrollView, type GestureResponderEvent } from 'react-native';
+import { Fragment } from 'react';
+import { ScrollView, View, type GestureResponderEvent } from 'react-native';
 import { useAttempt } from '../core/use-attempt';
+import { themedStyles } from '../theme/theme';
+import { space } from '../theme/tokens';
 import { Icon, type IconName } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { useShowDialog } from './dialog-host';
@@ -10,6 +13,8 @@ export interface MenuItem {
   depth?: number;
   isChecked?: boolean;
   isDanger?: boolean;
+  /** Draws a line under it. */
+  endsGroup?: boolean;
   /** If this rejects, the user is told why. */
   run: () => unknown;
 }
@@ -30,19 +35,41 @@ export function useMenu(): OpenMenu {
       <ScrollView role="menu">
         {items
           .filter((item) => item !== false)
-          .map(({ run, isChecked, ...row }, index) => (
-            <Row
-              key={index}
-              role="menuitem"
-              {...row}
-              trailing={isChecked && <Icon name="check" color="accent" />}
-              onPress={() => {
-                close();
-                attempt(run);
-              }}
-            />
+          .map(({ run, isChecked, endsGroup, ...row }, index) => (
+            <Fragment key={index}>
+              <Row
+                role="menuitem"
+                {...row}
+                trailing={isChecked && <Icon name="check" color="accent" />}
+                onPress={() => {
+                  close();
+                  attempt(run);
+                }}
+              />
+              {endsGroup && <Separator />}
+            </Fragment>
           ))}
       </ScrollView>
     ));
   };
 }
+
+/** The given items as one group of a menu. */
+export function menuGroup(items: (MenuItem | false)[]): MenuItem[] {
+  return items
+    .filter((item) => item !== false)
+    .map((item, index, group) => ({ ...item, endsGroup: index === group.length - 1 }));
+}
+
+function Separator() {
+  return <View role="separator" style={useStyles().separator} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  separator: {
+    height: 1,
+    marginVertical: space.xs,
+    marginHorizontal: space.md,
+    backgroundColor: colors.line,
+  },
+}));

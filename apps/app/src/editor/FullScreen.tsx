@@ -2,15 +2,17 @@ import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Pane } from '../ui/Pane';
+import { useBackButton } from '../ui/use-back-button';
 
 interface Props {
   label: string;
-  /** Android's Back, and Escape. */
+  /** Back, and Escape. */
   onBack: () => void;
   children: ReactNode;
 }
 
 export function FullScreen({ label, onBack, children }: Props): ReactNode {
+  useBackButton(true, onBack);
   return (
     <Modal
       aria-label={label}

@@ -1,3 +1,4 @@
+import type { NoteDraft } from '@shn/core';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { host } from '../platform/host';
@@ -9,11 +10,11 @@ import { useContentHost } from './use-content-host';
 import { useContentOptions } from './use-editor-options';
 
 export function Presentation({
-  body,
+  draft,
   place,
   close,
 }: {
-  body: string;
+  draft: NoteDraft;
   place: Place;
   close: () => void;
 }): ReactNode {
@@ -27,7 +28,7 @@ export function Presentation({
         page="slides"
         ref={slides}
         options={options}
-        load={() => Promise.resolve(body)}
+        load={() => Promise.resolve(draft.getState().text.body)}
         close={close}
         {...content}
       />

@@ -1,7 +1,11 @@
-const NUMBER = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
+import { perLocale } from './per-locale';
+
+const NUMBER = perLocale((locale) => new Intl.NumberFormat(locale, { maximumFractionDigits: 1 }));
 const UNITS = ['KB', 'MB', 'GB', 'TB'];
+
+export const inFigures = (number: number): string => NUMBER().format(number);
 
 export function fileSize(bytes: number): string {
   const power = UNITS.filter((_, index) => index > 0 && bytes >= 1024 ** (index + 1)).length;
-  return `${NUMBER.format(bytes / 1024 ** (power + 1))} ${UNITS[power]}`;
+  return `${inFigures(bytes / 1024 ** (power + 1))} ${UNITS[power]}`;
 }

@@ -10,6 +10,7 @@ import { listOf, showBoard, useShowNote, type Place } from '../shell/places';
 import { useSyncNow } from '../sync/use-sync-status';
 import { size, space } from '../theme/tokens';
 import { secondaryPress } from '../ui/secondary-press';
+import { Swipeable } from '../ui/Swipeable';
 import { NoteRow } from './NoteRow';
 import { useNoteAt } from './queries';
 import type { NoteSelection } from './use-selection';
@@ -77,14 +78,16 @@ function RowAt({ index, place, scope, selection }: ListProps & { index: number }
     menu(note.title || t('note.untitled'), actions.menuItems([note]), event);
 
   return (
-    <NoteRow
-      note={note}
-      foundBy={found}
-      isActive={id === place.id}
-      isSelected={selection.ids?.has(id)}
-      onPress={onPress}
-      {...secondaryPress(openMenu, () => selection.toggle(id))}
-    />
+    <Swipeable {...(!selection.ids && actions.swipes(note))}>
+      <NoteRow
+        note={note}
+        foundBy={found}
+        isActive={id === place.id}
+        isSelected={selection.ids?.has(id)}
+        onPress={onPress}
+        {...secondaryPress(openMenu, () => selection.toggle(id))}
+      />
+    </Swipeable>
   );
 }
 

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -7,6 +8,7 @@ import { Completions } from '../search/Completions';
 import { useSavedSearches } from '../search/queries';
 import { SearchBox } from '../search/SearchBox';
 import { IconButton } from '../ui/IconButton';
+import { useBackButton } from '../ui/use-back-button';
 
 export function SearchField({
   text,
@@ -42,6 +44,8 @@ export function SearchField({
     setInUse(false);
     input.current?.blur();
   };
+  // Back first leaves the note that the search found.
+  useBackButton(usePathname() === '/' && (!!text || isInUse), clear);
 
   return (
     <>

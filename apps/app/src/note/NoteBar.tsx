@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type GestureResponderEvent } from 'react-native';
 import { useCore } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
-import { useMenu, type MenuItem } from '../dialogs/menu';
+import { menuGroup, useMenu, type MenuItem } from '../dialogs/menu';
 import { useShareSheet } from '../sharing/share-sheet';
 import { BackButton } from '../shell/BackButton';
 import { goBack, type Place } from '../shell/places';
@@ -26,8 +26,8 @@ interface Props {
   note: NoteDetails;
   place: Place;
   mode: EditorMode;
-  /** What only the open note can do, for the top of its menu. */
-  listTools: () => (MenuItem | false)[];
+  /** What only the open note can do, for the second half of its menu. */
+  listTools: () => MenuItem[];
 }
 
 export function NoteBar({ note, place, mode, listTools }: Props): ReactNode {
@@ -41,7 +41,15 @@ export function NoteBar({ note, place, mode, listTools }: Props): ReactNode {
     const items = actions.menuItems([note], (to) => {
       if (to === 'elsewhere') goBack(place);
     });
-    menu(note.title || t('note.untitled'), [...listTools(), ...items], event);
+    menu(
+      note.title || t('note.untitled'),
+      [
+        ...menuGroup(items.filter(({ isDanger }) => !isDanger)),
+        ...listTools(),
+        ...items.filter(({ isDanger }) => isDanger),
+      ],
+      event,
+    );
   };
 
   return (

@@ -1,7 +1,7 @@
 import type { NoteSummary } from '@shn/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DayNavigation } from '../daily/DayNavigation';
 import { dayAndTime, isPast } from '../i18n/dates';
 import { useReminderActions } from '../reminders/use-reminder-actions';
@@ -20,12 +20,7 @@ export function NotePlans({ note }: { note: NoteSummary }): ReactNode {
     time && isPast(time) && !(isTodo && note.todoDone) ? 'danger' : 'muted';
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.plans}
-    >
+    <View style={styles.plans}>
       {dailyDate && note.role === 'owner' && <DayNavigation day={dailyDate} />}
       {isTodo && (
         <Chip
@@ -54,10 +49,10 @@ export function NotePlans({ note }: { note: NoteSummary }): ReactNode {
           onPress={() => reminders.pick(note)}
         />
       )}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  plans: { flexGrow: 0, marginStart: -space.sm },
+  plans: { flexDirection: 'row', flexWrap: 'wrap', marginStart: -space.sm },
 });

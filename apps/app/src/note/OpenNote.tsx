@@ -1,9 +1,10 @@
 import type { NoteDetails, NoteDraft } from '@shn/core';
 import type { Overview } from '@shn/editor/contract';
+import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '../core/hooks';
-import { useMenu, type MenuItem } from '../dialogs/menu';
+import { menuGroup, useMenu, type MenuItem } from '../dialogs/menu';
 import { NoteEditor } from '../editor/NoteEditor';
 import type { EditorHandle } from '../editor/page/bridge';
 import { Presentation } from '../editor/Presentation';
@@ -24,17 +25,16 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
   const exportItem = useExportItem();
   const editor = useRef<EditorHandle>(null);
   const [overview, setOverview] = useState<Overview>();
-  const [presented, setPresented] = useState<string | null>(null);
   const mode = isReadOnly(note) ? 'preview' : editorMode;
 
-  const listTools = (): (MenuItem | false)[] => {
-    const { title, body } = draft.getState().text;
+  const listTools = (): MenuItem[] => {
+    const { title } = draft.getState().text;
     const outline = (overview?.headings ?? []).map(({ text, level, position }) => ({
       label: text,
       depth: level - 1,
       run: () => editor.current?.reveal(position),
     }));
-    return [
+    const finding = menuGroup([
       mode !== 'preview' && {
         label: t('editor.find'),
         icon: 'search',
@@ -45,9 +45,9 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
         icon: 'outline',
         run: () => menu(t('editor.outline'), outline),
       },
-      { label: t('editor.present'), icon: 'present', run: () => setPresented(body) },
-      { label: t('editor.pdf'), icon: 'pdf', run: () => editor.current?.preparePrint(title) },
-      exportItem({ kind: 'note', id: note.id }, title || t('note.untitled')),
+    ]);
+    const views = menuGroup([
+      { label: t('editor.present'), icon: 'present', run: () => router.setParams({ slides: '1' }) },
       !note.deletedAt && {
         label: t('graph.local'),
         icon: 'graph',
@@ -64,7 +64,12 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
         icon: 'history',
         run: () => showAboutNote('/history', place, note.id),
       },
-    ];
+    ]);
+    const exports = menuGroup([
+      { label: t('editor.pdf'), icon: 'pdf', run: () => editor.current?.preparePrint(title) },
+      exportItem({ kind: 'note', id: note.id }, title || t('note.untitled')),
+    ]);
+    return [...finding, ...views, ...exports];
   };
 
   return (
@@ -76,8 +81,12 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
         onTitleDone={() => editor.current?.focus()}
       />
       <NoteEditor {...{ note, draft, place, mode, editor }} onOverview={setOverview} />
-      {presented !== null && (
-        <Presentation body={presented} place={place} close={() => setPresented(null)} />
+      {!!place.slides && (
+        <Presentation
+          draft={draft}
+          place={place}
+          close={() => router.setParams({ slides: undefined })}
+        />
       )}
     </>
   );

@@ -1,10 +1,12 @@
 import type { NoteSummary } from '@shn/core';
 import { useTranslation } from 'react-i18next';
 import { useCore } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
 import type { MenuItem } from '../dialogs/menu';
 import { useNotebookActions } from '../notebooks/use-notebook-actions';
 import { useReminderActions } from '../reminders/use-reminder-actions';
 import { useLeaveItem, useShareSheet } from '../sharing/share-sheet';
+import type { SwipeAction } from '../ui/Swipeable';
 import { useTagPicker } from '../tags/tag-picker';
 import { useTrashActions } from '../trash/use-trash-actions';
 
@@ -12,6 +14,8 @@ export interface NoteActions {
   move(ids: string[], currentId?: string | null, onMoved?: () => void): Promise<void>;
   /** What can be done with one note or many. `onLeft` runs once they have gone somewhere else. */
   menuItems(notes: NoteSummary[], onLeft?: (to: 'notebook' | 'elsewhere') => void): MenuItem[];
+  /** Only what can be undone, since a swipe is easily made by accident. */
+  swipes(note: NoteSummary): { start?: SwipeAction; end?: SwipeAction };
 }
 
 export function useNoteActions(): NoteActions {
@@ -21,7 +25,7 @@ export function useNoteActions(): NoteActions {
     useTagPicker(),
     useReminderActions(),
   ];
-  const [share, leaveItem] = [useShareSheet(), useLeaveItem()];
+  const [share, leaveItem, attempt] = [useShareSheet(), useLeaveItem(), useAttempt()];
 
   const move: NoteActions['move'] = (ids, currentId, onMoved) =>
     notebooks.pick({
@@ -81,5 +85,20 @@ export function useNoteActions(): NoteActions {
     ];
   };
 
-  return { move, menuItems };
+  const swipes: NoteActions['swipes'] = ({ id, pinned, deletedAt, role }) => {
+    const noteIds = [id];
+    const swipe = (icon: SwipeAction['icon'], run: () => unknown) => ({
+      icon,
+      run: () => attempt(run),
+    });
+    if (deletedAt) return { start: swipe('restore', trash.menuItems({ noteIds })[0].run) };
+    return {
+      start: swipe(pinned ? 'unpin' : 'pin', () => core.notes.setPinned(noteIds, !pinned)),
+      ...(role === 'owner' && {
+        end: { ...swipe('trash', () => trash.put({ noteIds })), isDanger: true },
+      }),
+    };
+  };
+
+  return { move, menuItems, swipes };
 }

@@ -1,5 +1,6 @@
+import { reloadAppAsync } from 'expo';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { AppState } from 'react-native';
+import { AppState, I18nManager } from 'react-native';
 import type { Host } from './types';
 
 function onActivity(isActive: boolean, listener: () => void) {
@@ -13,6 +14,11 @@ export const host: Host = {
   ownServerUrl: null,
   isSecure: true,
   applyTheme: ({ page }) => void setBackgroundColorAsync(page),
+  applyLanguage({ isRtl, mayRestart }) {
+    I18nManager.allowRTL(isRtl);
+    I18nManager.forceRTL(isRtl);
+    if (mayRestart && isRtl !== I18nManager.isRTL) void reloadAppAsync();
+  },
   settleIn: () => undefined,
   enterFullScreen: () => () => undefined,
   onLeave: (leave) => onActivity(false, leave),

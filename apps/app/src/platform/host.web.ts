@@ -23,6 +23,10 @@ export const host: Host = {
     style.setProperty('--accent', accent);
   },
 
+  applyLanguage({ tag, isRtl }) {
+    Object.assign(document.documentElement, { lang: tag, dir: isRtl ? 'rtl' : 'ltr' });
+  },
+
   settleIn() {
     void navigator.storage.persist();
     // Private windows may refuse; the app then works for as long as it is open.

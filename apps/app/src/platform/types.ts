@@ -23,6 +23,11 @@ export interface Host {
   isSecure: boolean;
   /** Makes what the system draws, such as scroll bars, match the theme. */
   applyTheme(theme: { isDark: boolean; page: string; accent: string }): void;
+  /**
+   * Tells the system the app's language. A phone turns its layout round only as the app starts,
+   * so with `mayRestart` it starts the app again if the direction has changed.
+   */
+  applyLanguage(language: { tag: string; isRtl: boolean; mayRestart: boolean }): void;
   /** Installs the app for offline use and asks that its notes never be evicted. */
   settleIn(): void;
   /** Calls `leave` when the app goes out of sight, after which it may be ended without notice. */
@@ -34,6 +39,35 @@ export interface Host {
   keepRescued(edits: TextEdit[]): void;
   readRescued(): TextEdit[];
 }
+
+/** Gives Back to `close` for now. The latest to ask goes first. */
+export type InterceptBack = (close: () => void) => Stop;
+
+/** Work that the system starts from time to time, even with the app closed. */
+export interface BackgroundTask {
+  /** Call as the bundle loads: when the system starts it, there may be no screen. */
+  define(work: () => Promise<void>): void;
+  setEnabled(isEnabled: boolean): Promise<void>;
+}
+
+export interface Received {
+  title?: string;
+  /** Words and links. */
+  texts: string[];
+  files: PickedFile[];
+}
+
+/** What another app has handed to this one through the share sheet. */
+export interface ShareInbox {
+  read(): Promise<Received>;
+  clear(): Promise<void>;
+}
+
+/** Puts these, with their titles, on the menu of the app's icon. */
+export type OfferShortcuts = (
+  titles: Record<'note' | 'todo' | 'today', string>,
+  onChoose: (kind: string) => void,
+) => Stop;
 
 type Shown = Pick<Attachment, 'filename' | 'mime'> & { localName: string };
 

@@ -10,6 +10,7 @@ import { notifications } from '../platform/notifications';
 import { followToNote } from '../shell/places';
 import { useReminderPush } from './push';
 import { refreshReminders, useAlarms, usePermission } from './queries';
+import { scheduleAlarms } from './schedule-alarms';
 import { SNOOZES } from './use-reminder-actions';
 
 /** Keeps the system's notifications equal to the next reminders, and acts on what is done with them. */
@@ -19,14 +20,7 @@ export function useNotifications(): void {
   const [client, toast] = [useQueryClient(), useToast()];
   useReminderPush();
 
-  const schedule = useEffectEvent((next: Alarm[]) =>
-    attempt(() =>
-      notifications.schedule(
-        next.map((alarm) => ({ ...alarm, title: alarm.title || t('note.untitled') })),
-        { kind: t('reminders.one'), snooze: t('reminders.snoozeSoon') },
-      ),
-    ),
-  );
+  const schedule = useEffectEvent((next: Alarm[]) => attempt(() => scheduleAlarms(t, next)));
   useEffect(() => {
     if (alarms && permission) schedule(alarms);
   }, [alarms, permission]);

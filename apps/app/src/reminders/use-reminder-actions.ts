@@ -7,6 +7,7 @@ import { useCore } from '../core/hooks';
 import { useMenu } from '../dialogs/menu';
 import { notifications } from '../platform/notifications';
 import { refreshReminders } from './queries';
+import { isPast } from '../i18n/dates';
 
 export const SNOOZES = { soon: 10, hour: 60, day: 24 * 60 } as const;
 
@@ -24,7 +25,7 @@ export function useReminderActions(): ReminderActions {
   const pick: ReminderActions['pick'] = ({ id, reminderAt, dueAt }) =>
     pickTime({
       title: t('reminders.add'),
-      initial: reminderAt ?? dueAt,
+      initial: [reminderAt, dueAt].find((time) => time && !isPast(time)) ?? null,
       removal: !!reminderAt && t('reminders.remove'),
       async save(time) {
         await reminders.set(id, time);

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useIsRtl } from '../i18n/direction';
 import { themedStyles, useTheme } from '../theme/theme';
 import { radius, size, space, type } from '../theme/tokens';
 import { Icon } from '../ui/Icon';
@@ -11,7 +12,7 @@ interface Props extends TextInputProps {
 
 /** Its children are buttons at the far end. */
 export function SearchBox({ label, children, ...input }: Props): ReactNode {
-  const [styles, { colors }] = [useStyles(), useTheme()];
+  const [styles, { colors }, isRtl] = [useStyles(), useTheme(), useIsRtl()];
   return (
     <View style={styles.field}>
       <Icon name="search" />
@@ -24,7 +25,7 @@ export function SearchBox({ label, children, ...input }: Props): ReactNode {
         autoCorrect={false}
         enterKeyHint="search"
         {...input}
-        style={styles.input}
+        style={[styles.input, isRtl && styles.atRight]}
       />
       {children}
     </View>
@@ -42,6 +43,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.sm,
     backgroundColor: colors.inset,
   },
+  atRight: { textAlign: 'right' },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,9 +1,9 @@
-import type { Connection } from '@shn/core';
+import { DOWNLOAD_CHOICES, type Connection } from '@shn/core';
 import { router } from 'expo-router';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useConnection, useCore } from '../core/hooks';
+import { useConnection, useCore, useSettings } from '../core/hooks';
 import { useConfirm } from '../dialogs/confirm';
 import { useMenu } from '../dialogs/menu';
 import { dateAndTime } from '../i18n/dates';
@@ -14,8 +14,10 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
 import { Text } from '../ui/Text';
+import { ConnectPhoneRow } from './ConnectPhoneRow';
 import { IntervalField } from './IntervalField';
 import { LinkRow } from './LinkRow';
+import { MenuRow } from './MenuRow';
 import { Section } from './Section';
 
 const connect = () => router.push('/connect');
@@ -39,13 +41,14 @@ export function ServerSection(): ReactNode {
 }
 
 function Connected({ connection }: { connection: Connection }) {
-  const [{ t }, { account, sync }, menu, confirm] = [
+  const [{ t }, { account, settings, sync }, menu, confirm] = [
     useTranslation(),
     useCore(),
     useMenu(),
     useConfirm(),
   ];
   const [status, standing, syncNow] = [useSyncStatus(), useSyncStanding(), useSyncNow()];
+  const { downloads } = useSettings();
   const { error, isRunning } = useSyncExternalStore(sync.subscribe, sync.getActivity);
 
   const erase = async () => {
@@ -104,6 +107,17 @@ function Connected({ connection }: { connection: Connection }) {
           to="/account"
         />
       )}
+      <ConnectPhoneRow connection={connection} />
+      <MenuRow
+        icon="attachment"
+        label={t('settings.downloads')}
+        options={DOWNLOAD_CHOICES.map((value) => ({
+          value,
+          label: t(`settings.downloadChoices.${value}`),
+        }))}
+        value={downloads}
+        onChange={(choice) => settings.update({ downloads: choice }).then(syncNow)}
+      />
       <IntervalField />
       <PushSwitch />
     </>

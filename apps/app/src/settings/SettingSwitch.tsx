@@ -5,9 +5,8 @@ import { useCore, useSettings } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import type { settings as wording } from '../i18n/en/settings';
 import { useTheme } from '../theme/theme';
-import { space } from '../theme/tokens';
 import { Offstage } from '../ui/Offstage';
-import { Row } from '../ui/Row';
+import { SettingRow } from './SettingRow';
 
 interface Props {
   name: keyof typeof wording.switches;
@@ -28,13 +27,12 @@ export function SettingSwitch({ name, mayChange }: Props): ReactNode {
   // The web names the knob's colour differently for each state.
   const knob = { thumbColor: isOn ? colors.accent : colors.muted, activeThumbColor: colors.accent };
   return (
-    <Row
+    <SettingRow
       role="switch"
       aria-checked={isOn}
       label={t(`settings.switches.${name}.label`)}
       detail={t(`settings.switches.${name}.detail`)}
       onPress={() => attempt(toggle)}
-      style={styles.row}
       trailing={
         <Offstage isHidden style={styles.knob}>
           <Switch
@@ -49,6 +47,5 @@ export function SettingSwitch({ name, mayChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: -space.md },
   knob: { pointerEvents: 'none' },
 });

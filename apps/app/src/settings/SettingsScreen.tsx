@@ -12,6 +12,7 @@ import { Choice } from '../ui/Choice';
 import { Column } from '../ui/Column';
 import { Pane } from '../ui/Pane';
 import { Text } from '../ui/Text';
+import { LanguageRow } from './LanguageRow';
 import { LinkRow } from './LinkRow';
 import { Section } from './Section';
 import { ServerSection } from './ServerSection';
@@ -54,6 +55,7 @@ export function SettingsScreen(): ReactNode {
             value={values.theme}
             onChange={(theme) => attempt(() => settings.update({ theme }))}
           />
+          <LanguageRow />
         </Section>
         <Section title={t('settings.writing')}>
           <SettingSwitch name="plainSource" />
@@ -64,6 +66,7 @@ export function SettingsScreen(): ReactNode {
           <Text color="muted">
             {t('settings.aboutText', { version: Constants.expoConfig?.version ?? '' })}
           </Text>
+          <LinkRow icon="licence" label={t('licences.title')} to="/licences" />
         </Section>
       </Column>
     </Pane>

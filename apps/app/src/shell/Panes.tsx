@@ -4,15 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { useReturnToSignIn } from '../account/use-return-to-sign-in';
+import { useShortcuts } from '../capture/use-shortcuts';
+import { WarmUp } from '../editor/page/WarmUp';
 import { useAskForKeys } from '../encryption/use-ask-for-keys';
+import { useIsRtl } from '../i18n/direction';
 import { useCommands } from '../keyboard/use-commands';
 import { NoteList } from '../note-list/NoteList';
 import { useNotifications } from '../reminders/use-notifications';
 import { Sidebar } from '../sidebar/Sidebar';
+import { useBackgroundSync } from '../sync/background';
 import { themedStyles, useIsWide } from '../theme/theme';
 import { size } from '../theme/tokens';
 import { Offstage } from '../ui/Offstage';
 import { useBackButton } from '../ui/use-back-button';
+import { useIsMotionReduced } from '../ui/use-reduced-motion';
 import { DrawerContext } from './drawer';
 import type { Place } from './places';
 
@@ -35,6 +40,10 @@ export function Panes(): ReactNode {
   useReturnToSignIn();
   useNotifications();
   useCommands();
+  useShortcuts();
+  useBackgroundSync();
+  const direction = useIsRtl() ? 'rtl' : 'ltr';
+  const animation = useIsMotionReduced() || isWide ? 'none' : 'default';
   const isAboutNotes = ABOUT_NOTES.includes(pathname);
 
   return (
@@ -42,6 +51,7 @@ export function Panes(): ReactNode {
       open={isDrawerOpen}
       onOpen={() => setDrawer(true)}
       onClose={() => setDrawer(false)}
+      direction={direction}
       drawerType={isWide ? 'permanent' : 'front'}
       swipeEnabled={pathname === '/'}
       drawerStyle={isWide ? styles.sidebar : styles.drawer}
@@ -60,8 +70,9 @@ export function Panes(): ReactNode {
           </View>
         )}
         <View style={styles.screen}>
-          <Stack screenOptions={{ headerShown: false, animation: isWide ? 'none' : 'default' }} />
+          <Stack screenOptions={{ headerShown: false, animation }} />
         </View>
+        <WarmUp />
       </View>
     </Drawer>
   );

@@ -6,6 +6,7 @@ import { SessionContext, useConnection, useSettings } from '../core/hooks';
 import { useOpening } from '../core/use-opening';
 import { DialogHost } from '../dialogs/dialog-host';
 import { ToastHost } from '../dialogs/toast';
+import { Direction } from '../i18n/direction';
 import '../i18n/i18n';
 import { host } from '../platform/host';
 import { ThemeChoice } from '../theme/theme';
@@ -20,7 +21,9 @@ export function Root(): ReactNode {
     <SessionContext value={opening.session}>
       <QueryClientProvider client={opening.session.queryClient}>
         <Suspense fallback={<NotOpen opening={{ phase: 'opening' }} retry={retry} />}>
-          <Screens />
+          <Direction>
+            <Screens />
+          </Direction>
         </Suspense>
       </QueryClientProvider>
     </SessionContext>

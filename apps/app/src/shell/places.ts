@@ -18,6 +18,8 @@ export type Place = {
   day?: string;
   /** Each new value puts the cursor in the search field. */
   seek?: string;
+  /** Set while the note is shown as slides. */
+  slides?: string;
   /** Set on a note that was just created. */
   fresh?: string;
 };

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { inFigures } from '../i18n/sizes';
 import { useDrawer } from '../shell/drawer';
 import { showList, type Place } from '../shell/places';
 import { Row } from '../ui/Row';
@@ -21,7 +22,7 @@ export function PlaceRow({ to, title, count = 0, ...row }: Props): ReactNode {
       trailing={
         count > 0 && (
           <Text variant="small" color={row.isActive ? 'accent' : 'muted'}>
-            {count.toLocaleString()}
+            {` ${inFigures(count)}`}
           </Text>
         )
       }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsRtl } from '../i18n/direction';
 import { useTheme } from '../theme/theme';
 import { size, type ColorName } from '../theme/tokens';
 import * as icons from './icons';
@@ -14,10 +15,18 @@ interface Props {
   label?: string;
 }
 
+/** These point along the line of text. */
+const DIRECTED = new Set<IconName>([
+  ...(['back', 'next', 'previous', 'earlier', 'later', 'collapsed', 'signOut'] as const),
+  ...(['undo', 'redo', 'indent', 'outdent', 'list', 'task', 'quote'] as const),
+]);
+
 export function Icon({ name, color = 'muted', size: points = size.icon, label }: Props): ReactNode {
   const Drawing = icons[name];
+  const isMirrored = useIsRtl() && DIRECTED.has(name);
   return (
     <View
+      style={isMirrored && styles.mirrored}
       {...(label
         ? { accessible: true, role: 'img', 'aria-label': label }
         : { 'aria-hidden': true })}
@@ -26,3 +35,5 @@ export function Icon({ name, color = 'muted', size: points = size.icon, label }:
     </View>
   );
 }
+
+const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

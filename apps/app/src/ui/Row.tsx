@@ -41,7 +41,7 @@ export function Row({
         <View style={styles.icon}>{icon !== 'blank' && <Icon name={icon} color={tint} />}</View>
       )}
       <View style={styles.text}>
-        <Text color={tint} numberOfLines={1}>
+        <Text color={tint} numberOfLines={2}>
           {label}
         </Text>
         {!!detail && (

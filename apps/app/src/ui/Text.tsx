@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { useTextAlignment } from '../i18n/direction';
 import { useTheme } from '../theme/theme';
 import { type, type ColorName } from '../theme/tokens';
 
@@ -9,6 +10,8 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: Props): ReactNode {
-  const { colors } = useTheme();
-  return <NativeText {...props} style={[type[variant], { color: colors[color] }, style]} />;
+  const [{ colors }, alignment] = [useTheme(), useTextAlignment()];
+  return (
+    <NativeText {...props} style={[type[variant], { color: colors[color] }, alignment, style]} />
+  );
 }

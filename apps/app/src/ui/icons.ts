@@ -35,7 +35,9 @@ export { default as indent } from 'lucide-react-native/icons/list-indent-increas
 export { default as invite } from 'lucide-react-native/icons/user-plus';
 export { default as italic } from 'lucide-react-native/icons/italic';
 export { default as keyboard } from 'lucide-react-native/icons/keyboard';
+export { default as language } from 'lucide-react-native/icons/languages';
 export { default as later } from 'lucide-react-native/icons/chevron-right';
+export { default as licence } from 'lucide-react-native/icons/scale';
 export { default as link } from 'lucide-react-native/icons/link';
 export { default as list } from 'lucide-react-native/icons/list';
 export { default as lock } from 'lucide-react-native/icons/lock';
@@ -63,6 +65,7 @@ export { default as pin } from 'lucide-react-native/icons/pin';
 export { default as present } from 'lucide-react-native/icons/presentation';
 export { default as preview } from 'lucide-react-native/icons/eye';
 export { default as previous } from 'lucide-react-native/icons/chevron-left';
+export { default as qrCode } from 'lucide-react-native/icons/qr-code';
 export { default as quote } from 'lucide-react-native/icons/text-quote';
 export { default as redo } from 'lucide-react-native/icons/redo-2';
 export { default as reminder } from 'lucide-react-native/icons/bell';

@@ -1,15 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { interceptBack } from '../platform/back-button';
 
-/** While `isActive`, Android's Back runs `close` instead of leaving. The latest to start goes first. */
+/** While `isActive`, Android's or the browser's Back runs `close` instead of leaving. */
 export function useBackButton(isActive: boolean, close: () => void): void {
   const onBack = useEffectEvent(close);
-  useEffect(() => {
-    if (!isActive || Platform.OS === 'web') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isActive]);
+  useEffect(() => (isActive ? interceptBack(() => onBack()) : undefined), [isActive]);
 }

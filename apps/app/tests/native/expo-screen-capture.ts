@@ -5,3 +5,6 @@ const hide = (isHidden: boolean) => (): Promise<boolean> =>
 
 export const preventScreenCaptureAsync = hide(true);
 export const allowScreenCaptureAsync = hide(false);
+
+export const enableAppSwitcherProtectionAsync = preventScreenCaptureAsync;
+export const disableAppSwitcherProtectionAsync = allowScreenCaptureAsync;

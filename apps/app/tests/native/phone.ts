@@ -1,4 +1,5 @@
 import type { NotificationRequestInput } from 'expo-notifications';
+import type { SharePayload } from 'expo-sharing';
 import { temporaryFolder } from '../../../../tests/support/folders';
 
 function newPhone() {
@@ -17,6 +18,12 @@ function newPhone() {
     notifications: [] as NotificationRequestInput[],
     /** The files handed to the share sheet. */
     shared: [] as { uri: string; mimeType?: string }[],
+    /** What another app has shared to this one. */
+    received: [] as SharePayload[],
+    /** On the menu of the app's icon. */
+    shortcuts: [] as { id: string; title: string }[],
+    backgroundTasks: new Set<string>(),
+    locale: 'en-US',
     /** Whether the phone has one, and whether whoever holds it knows it. */
     passcode: 'known' as 'known' | 'unknown' | 'none',
     isHiddenFromSwitcher: false,

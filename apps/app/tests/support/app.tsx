@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { join } from 'node:path';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Modal } from 'react-native';
 import { EMAIL, PASSWORD } from '../../../../tests/support/account';
 import type { Bridge } from '../native/PageWebView';
 
@@ -33,8 +33,11 @@ export async function chooseFrom(menu: string, item: string): Promise<void> {
   await press(item, 'menuitem');
 }
 
+/** Android's Back. A modal takes it for itself. */
 export function pressBack(): void {
-  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  if (modal) fireEvent(modal, 'requestClose');
+  else act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 /** Puts the app in the background, and brings it back so much later. */

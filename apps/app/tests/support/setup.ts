@@ -23,6 +23,9 @@ jest.mock('react-native/Libraries/AppState/AppState', () => {
   return { default: { currentState: 'active', addEventListener } };
 });
 
+// Hermes has none, so the app must bring its own.
+Reflect.deleteProperty(Intl, 'PluralRules');
+
 // A phone's networking is native too; Node's takes its place, to reach a real server.
 const node = runInThisContext('globalThis') as typeof globalThis;
 Object.assign(globalThis, {

@@ -61,7 +61,8 @@ export default function Page({ ref, ...props }: PageProps): ReactNode {
   }, [mounted]);
   useImperativeHandle(ref as Ref<unknown>, () => mounted, [mounted]);
 
-  return <div ref={container} style={{ position: 'absolute', inset: 0 }} />;
+  // Each paragraph of a note finds its own direction, whatever the app's language.
+  return <div ref={container} dir="ltr" style={{ position: 'absolute', inset: 0 }} />;
 }
 
 function mount(parent: HTMLElement, text: string, host: PageProps): Mounted {

@@ -24,6 +24,13 @@ export const account = {
     localNotes_other: 'The {{count, number}} notes on this device will be added to that account.',
     submit: 'Sign in',
   },
+  phone: {
+    title: 'Connect a phone',
+    advice:
+      'Install the app, and point the phone’s camera at this code. It fills in the server’s address and your email; the password is not in it.',
+    loopback:
+      'A phone cannot reach this server as localhost. Sign in here by the server’s network address first.',
+  },
   admin: {
     title: 'Admin console',
     intro: 'Sign in as an operator. No notes are brought to this device.',

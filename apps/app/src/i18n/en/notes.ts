@@ -112,3 +112,10 @@ export const trash = {
   retention: 'Deleted notes stay here for {{count}} days.',
   noteIsTrashed: 'This note is in Trash.',
 } as const;
+
+export const capture = {
+  title: 'Save as a note',
+  save: 'Save note',
+  nothing: 'Nothing has arrived',
+  nothingAdvice: 'Share text, a link, a picture or a file from another app, and it appears here.',
+} as const;

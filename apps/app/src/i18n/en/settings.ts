@@ -6,6 +6,12 @@ export const settings = {
   interval: 'Minutes between checks',
   intervalHint: 'Changes normally arrive at once; this check catches any that were missed.',
   intervalInvalid: 'Enter a whole number from {{min}} to {{max}}.',
+  downloads: 'Download attachments',
+  downloadChoices: {
+    always: 'Always',
+    wifi: 'On Wi-Fi, or when opened',
+    'on-demand': 'Only when opened',
+  },
   signOut: 'Sign out',
   signOutKeep: 'Sign out and keep notes here',
   signOutErase: 'Sign out and remove notes',
@@ -17,6 +23,7 @@ export const settings = {
   appearance: 'Appearance',
   theme: 'Theme',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  language: 'Language',
   writing: 'Writing',
   switches: {
     appLock: {
@@ -41,6 +48,11 @@ export const settings = {
   about: 'About',
   aboutText:
     'Self Hosted Notes {{version}} is free software under the MIT licence. It has no ads and no tracking, and talks only to your own server.',
+} as const;
+
+export const licences = {
+  title: 'Licences',
+  intro: 'The app is built with these open-source packages. Choose one to read its licence.',
 } as const;
 
 export const appLock = {

@@ -1,0 +1,1 @@
+export { redirectSystemPath } from '../capture/system-path';

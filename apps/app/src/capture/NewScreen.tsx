@@ -1,0 +1,35 @@
+import { localDate, type Core } from '@shn/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useCore } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
+import { goBack, type Place } from '../shell/places';
+import { Pane } from '../ui/Pane';
+
+async function start({ daily, notes }: Core, kind?: string): Promise<Place> {
+  const day = localDate(new Date());
+  if (kind === 'today') return { id: await daily.open(day), day };
+  return { id: await notes.create({ isTodo: kind === 'todo' }), fresh: '1' };
+}
+
+/** Where a launcher shortcut leads. It gives way to the note, so that Back starts no second one. */
+export function NewScreen(): ReactNode {
+  const [core, attempt, { kind }] = [
+    useCore(),
+    useAttempt(),
+    useLocalSearchParams<{ kind?: string }>(),
+  ];
+  const begin = useEffectEvent(() =>
+    attempt(() =>
+      start(core, kind).then(
+        (params) => router.replace({ pathname: '/note', params }),
+        (error: unknown) => {
+          goBack();
+          throw error;
+        },
+      ),
+    ),
+  );
+  useEffect(() => begin(), []);
+  return <Pane>{null}</Pane>;
+}

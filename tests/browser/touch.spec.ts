@@ -1,0 +1,105 @@
+import type { App } from './support/app';
+import { expect, PHONE, test } from './support/fixtures';
+
+async function swipe({ page }: App, row: ReturnType<App['row']>, distance: number) {
+  const { y = 0 } = (await row.boundingBox()) ?? {};
+  const finger = await page.context().newCDPSession(page);
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...xs: number[]) =>
+    finger.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: xs.map((x) => ({ x, y: y + 20 })),
+    });
+  await touch('touchStart', 200);
+  for (let step = 1; step <= 8; step++) await touch('touchMove', 200 + (distance * step) / 8);
+  await touch('touchEnd');
+}
+
+test('Back closes the dialog, the drawer and the selection, then leaves note by note', async ({
+  openDevice,
+}) => {
+  const app = await openDevice(PHONE);
+  const back = () => app.page.goBack();
+  await app.page.goto(`${app.url}/api/ping`);
+  await app.useLocally();
+  await app.inSidebar('New notebook');
+  await expect(app.field('Name')).toBeVisible();
+
+  await back();
+  await expect(app.field('Name')).toBeHidden();
+  await expect(app.button('New notebook')).toBeVisible();
+  await back();
+  await expect(app.button('New notebook')).toBeHidden();
+
+  await app.startNote('First', 'See [[Second]]');
+  await app.setMode('Preview');
+  await app.preview.getByText('Second').tap();
+  await expect(app.field('Title')).toHaveValue('Second');
+  await app.menu('Note actions', 'Present');
+  await expect(app.page).toHaveURL(/slides=1/);
+  await expect(app.button('Next slide')).toBeVisible();
+  await back();
+  await expect(app.button('Next slide')).toBeHidden();
+  await expect(app.field('Title')).toHaveValue('Second');
+  await back();
+  await expect(app.field('Title')).toHaveValue('First');
+  await back();
+
+  await app.menu('List actions', 'Select notes');
+  await expect(app.button('Stop selecting')).toBeVisible();
+  await back();
+  await expect(app.button('Stop selecting')).toBeHidden();
+  await expect(app.row('First')).toBeVisible();
+  await back();
+  await expect(app.page).toHaveURL(/ping$/);
+});
+
+test('a swipe pins a note or trashes it, and a short one does nothing', async ({ openDevice }) => {
+  const app = await openDevice(PHONE);
+  await app.useLocally();
+  await app.addNote('Keep');
+
+  await swipe(app, app.row('Keep'), -50);
+  await swipe(app, app.row('Keep'), 140);
+  await expect(app.page.getByRole('img', { name: 'Pinned' })).toBeVisible();
+  await swipe(app, app.row('Keep'), -140);
+  await expect(app.row('Keep')).toBeHidden();
+
+  await app.button('Undo').tap();
+  await expect(app.row('Keep')).toBeVisible();
+});
+
+test('the installed app takes a share offline, and has shortcuts', async ({ openDevice }) => {
+  const app = await openDevice(PHONE);
+  const { page } = app;
+  await app.useLocally();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  const manifest = (await (await page.request.get(`${app.url}/manifest.webmanifest`)).json()) as {
+    share_target: { action: string; method: string; enctype: string };
+    shortcuts: { url: string }[];
+  };
+  await page.context().setOffline(true);
+
+  // What the system does for a share.
+  await page.goto('about:blank');
+  await page.evaluate(
+    ({ action, method, enctype }) => {
+      const form = Object.assign(document.createElement('form'), { action, method, enctype });
+      form.onformdata = ({ formData }) => {
+        formData.append('title', 'Soup');
+        formData.append('url', 'https://example.org/soup');
+        formData.append('files', new File(['leeks'], 'list.txt'));
+      };
+      document.body.append(form);
+      form.submit();
+    },
+    { ...manifest.share_target, action: `${app.url}/${manifest.share_target.action}` },
+  );
+  await app.button('Save note').tap();
+
+  await expect(app.field('Title')).toHaveValue('Soup');
+  await expect(app.body).toContainText(/example\.org\/soup.*list\.txt/);
+  await page.goto(`${app.url}/capture`);
+  await expect(app.text('Nothing has arrived')).toBeVisible();
+  await page.goto(`${app.url}/${manifest.shortcuts[1]?.url}`);
+  await expect(page.getByRole('checkbox', { name: 'Done: Untitled' })).toBeVisible();
+});
