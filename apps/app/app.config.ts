@@ -1,11 +1,26 @@
 import type { ExpoConfig } from 'expo/config';
+import reasons from './assets/permission-reasons.json';
 import manifest from './package.json';
 
 const APP_ID = 'org.selfhostednotes.app';
 const BRAND = '#B4451F';
-const LANGUAGES = ['en', 'de', 'es', 'fr', 'ar', 'ja', 'zh-Hans'];
 const MOST_SHARED_FILES = 50;
-const FACE_ID = 'To unlock your notes.';
+const { faceId, photos, network } = reasons.en;
+
+/** iOS shows these itself, so they cannot come from the app's translations. */
+const locales = Object.fromEntries(
+  Object.entries(reasons).map(([language, reason]) => [
+    language,
+    {
+      ios: {
+        NSFaceIDUsageDescription: reason.faceId,
+        NSCameraUsageDescription: reason.photos,
+        NSPhotoLibraryUsageDescription: reason.photos,
+        NSLocalNetworkUsageDescription: reason.network,
+      },
+    },
+  ]),
+);
 
 const config: ExpoConfig = {
   name: 'Self Hosted Notes',
@@ -13,13 +28,14 @@ const config: ExpoConfig = {
   scheme: 'shn',
   version: manifest.version,
   icon: './assets/icon.png',
+  locales,
   orientation: 'default',
   updates: { enabled: false },
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: { NSLocalNetworkUsageDescription: 'To sync with a server on your own network.' },
+    infoPlist: { NSLocalNetworkUsageDescription: network },
   },
   android: {
     package: APP_ID,
@@ -46,14 +62,14 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         microphonePermission: false,
-        cameraPermission: 'To put a photo in a note.',
-        photosPermission: 'To put a photo in a note.',
+        cameraPermission: photos,
+        photosPermission: photos,
       },
     ],
-    ['expo-secure-store', { faceIDPermission: FACE_ID }],
-    ['expo-local-authentication', { faceIDPermission: FACE_ID }],
+    ['expo-secure-store', { faceIDPermission: faceId }],
+    ['expo-local-authentication', { faceIDPermission: faceId }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BRAND }],
-    ['expo-localization', { supportedLocales: LANGUAGES }],
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
     'expo-background-task',
     [
       'expo-sharing',

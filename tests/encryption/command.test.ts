@@ -1,9 +1,10 @@
-import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { EMAIL } from '../support/account';
 import { newProfile, serve, shn, type ServerProcess } from '../support/command';
 import { temporaryFolder } from '../support/folders';
+import { wordsOnDisk } from '../support/server-bytes';
 
 let server: ServerProcess;
 beforeAll(async () => {
@@ -16,11 +17,8 @@ const WORDS = ['Tangerine', 'Bergamot', 'Nectarine', 'Tamarind', 'Fennel', 'Card
 
 /** Searches the bytes of every file of the running server, and its log. */
 function wordsOnServer(): string[] {
-  const stored = readdirSync(server.dataFolder, { recursive: true, encoding: 'utf8' })
-    .map((name) => join(server.dataFolder, name))
-    .map((path) => (statSync(path).isFile() ? path + readFileSync(path, 'latin1') : ''));
-  const everything = stored.join() + server.log();
-  return WORDS.filter((word) => everything.includes(word));
+  const stored = wordsOnDisk(server.dataFolder, WORDS);
+  return WORDS.filter((word) => stored.includes(word) || server.log().includes(word));
 }
 
 test('once the converting sync returns, no word is left anywhere on the server', async () => {

@@ -56,6 +56,10 @@ assert.match(infoPlist, /<key>UIBackgroundModes<\/key>[^]*<string>processing</);
 assert.match(infoPlist, /<key>CFBundleLocalizations<\/key>[^]*<string>ar</);
 assert.match(read('ios/SelfHostedNotes/AppDelegate.swift'), /isExcludedFromBackup = true/);
 assert.match(read('ios/expo-sharing-extension/Info.plist'), /NSExtensionActivationSupportsText/);
+assert.match(
+  read('ios/SelfHostedNotes/Supporting/de.lproj/InfoPlist.strings'),
+  /NSFaceID.*Notizen/,
+);
 assert.doesNotMatch(infoPlist, /NSMicrophoneUsageDescription/);
 
 rmSync(COPY, { recursive: true });

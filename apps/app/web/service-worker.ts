@@ -1,6 +1,12 @@
 // Keeps the whole app on the device, so that it starts offline. Stored notes never pass through here.
 
-import { pushed } from '../src/i18n/en/server';
+import { pushed as en } from '../src/i18n/en/server';
+import { pushed as ar } from '../src/i18n/translations/ar.json';
+import { pushed as de } from '../src/i18n/translations/de.json';
+import { pushed as es } from '../src/i18n/translations/es.json';
+import { pushed as fr } from '../src/i18n/translations/fr.json';
+import { pushed as ja } from '../src/i18n/translations/ja.json';
+import { pushed as zh } from '../src/i18n/translations/zh.json';
 
 declare const self: ServiceWorkerGlobalScope;
 /** Filled in by the build: every file of the app, and a hash of them all. */
@@ -10,6 +16,7 @@ const { scope } = self.registration;
 const cacheName = `${scope} ${BUILD.hash}`;
 const appFiles = new Set(BUILD.files.map((file) => new URL(file, scope).href));
 const SHARE_TARGET = `${scope}capture`;
+const PUSHED: Record<string, { title: string; body: string }> = { ar, de, es, fr, ja, zh };
 const SCREEN = /^[a-z-]*$/;
 
 // A new version waits until the old one's tabs are closed, so a running app keeps its own files.
@@ -55,6 +62,8 @@ async function keepShared(request: Request): Promise<Response> {
 async function showReminder(): Promise<void> {
   const windows = await self.clients.matchAll({ type: 'window' });
   if (windows.some(({ visibilityState }) => visibilityState === 'visible')) return;
+  // The app's own choice of language is in its database, which a worker cannot open.
+  const pushed = PUSHED[navigator.language.slice(0, 2)] ?? en;
   await self.registration.showNotification(pushed.title, {
     body: pushed.body,
     requireInteraction: true,

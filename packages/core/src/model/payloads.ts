@@ -84,7 +84,6 @@ export type Payloads = { [Type in ItemType]: z.infer<(typeof payloadSchemas)[Typ
 export type Payload = Payloads[ItemType];
 export type NotePayload = Payloads['note'];
 export type FilingPayload = Payloads['filing'];
-export type NotebookPayload = Payloads['notebook'];
 export type LiveState = z.infer<typeof liveSchema>;
 export type NoteFile = z.infer<typeof fileSchema>;
 
