@@ -1,8 +1,13 @@
 import type { Core } from '@shn/core';
-import type { Command } from 'commander';
+import { Option, type Command } from 'commander';
 import { withProfile } from '../profile';
 import { HOLDS, listWarnings } from '../terminal/encryption-report';
 import { readSecret } from '../terminal/input';
+
+interface SyncOptions {
+  acceptDeletes?: true;
+  keepNotes?: true;
+}
 
 export function addSyncCommands(program: Command): void {
   program
@@ -27,10 +32,21 @@ export function addSyncCommands(program: Command): void {
   program
     .command('sync')
     .description('sync until nothing is pending, attachments included')
-    .action(() => withProfile(program, syncEverything));
+    .addOption(
+      new Option('--accept-deletes', 'go along if most notes were deleted elsewhere').conflicts(
+        'keepNotes',
+      ),
+    )
+    .option('--keep-notes', 'put those notes back on the server instead')
+    .action((options: SyncOptions) =>
+      withProfile(program, (core) => syncEverything(core, options)),
+    );
 }
 
-async function syncEverything({ sync, attachments, encryption }: Core): Promise<void> {
+async function syncEverything(
+  { sync, attachments, encryption }: Core,
+  { acceptDeletes, keepNotes }: SyncOptions,
+): Promise<void> {
   const showProgress = () => {
     const { progress } = sync.getActivity();
     const { remaining } = attachments.getActivity();
@@ -41,8 +57,12 @@ async function syncEverything({ sync, attachments, encryption }: Core): Promise<
   sync.subscribe(showProgress);
   attachments.subscribe(showProgress);
   await sync.withFiles();
+  if (acceptDeletes ?? keepNotes) {
+    await sync.decideDeletions(acceptDeletes ? 'accept' : 'keep');
+    await sync.withFiles();
+  }
 
-  const { pending, pendingFiles, problems } = await sync.standing();
+  const { pending, pendingFiles, heldDeletions, problems } = await sync.standing();
   const stepped = [
     ...problems.map(({ id, problem }) => `${id} (${problem})`),
     ...(await attachments.listProblems()).map(({ id, state }) => `${id} (${state})`),
@@ -53,6 +73,11 @@ async function syncEverything({ sync, attachments, encryption }: Core): Promise<
   for (const warning of listWarnings(status)) console.error(`shn: ${warning}`);
   if (hold && unsent > 0) throw new Error(hold);
   if (hold) console.error(`shn: ${hold}`);
+  if (heldDeletions > 0) {
+    throw new Error(
+      `Notes deleted for good elsewhere are still here (${heldDeletions}); sync with --accept-deletes to delete them, or --keep-notes to put them back`,
+    );
+  }
   if (unsent > 0) throw new Error(`Still pending: ${stepped || `${unsent} changes`}`);
   if (stepped) console.error(`shn: Synced, but set aside: ${stepped}`);
 }

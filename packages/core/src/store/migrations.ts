@@ -37,6 +37,12 @@ const MIGRATIONS = [
     item TEXT NOT NULL
   );
   CREATE INDEX set_aside_by_problem ON set_aside (problem, note_updated_at);
+  -- What other devices have lately deleted for good, in case it turns out to be most of the notes.
+  CREATE TABLE recent_deletions (
+    item_id TEXT PRIMARY KEY,
+    arrived_at TEXT NOT NULL,
+    payload TEXT NOT NULL
+  );
 
   -- For each note that is or was shared, how the account with this user_id stands to it.
   CREATE TABLE rosters (
@@ -84,6 +90,8 @@ const MIGRATIONS = [
     is_local INTEGER NOT NULL DEFAULT 0,
     -- 'plain', 'sealed' or 'absent', when the server was last asked.
     on_server TEXT,
+    -- Since when neither this device nor the server has had it.
+    absent_since TEXT,
     problem TEXT,
     unused_since TEXT,
     -- The note that listed it first on this device.

@@ -5,7 +5,7 @@ import { CoreError } from '../errors';
 import { DeviceValue } from '../store/device-value';
 import type { Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
-import { offerAgain } from './outbox';
+import { offerAgain, retryRefused } from './outbox';
 
 const stored = new DeviceValue<string>('cursor');
 
@@ -36,7 +36,7 @@ export async function advanceCursor(tx: Transaction, from: string, to: string): 
 export async function startOver(tx: Transaction): Promise<void> {
   await stored.set(tx, '');
   await tx.run(sql`UPDATE items SET revision = 0, stored_at = NULL, key_id = NULL`);
-  await tx.run(sql`UPDATE outbox SET problem = NULL`);
+  await retryRefused(tx);
   await tx.run(sql`DELETE FROM set_aside`);
   await tx.run(sql`DELETE FROM public_links WHERE state = 'live'`);
   await tx.run(sql`

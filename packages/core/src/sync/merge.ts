@@ -58,8 +58,10 @@ function mergeNote(fields: NotePayload, { base, mine, theirs }: Sides<NotePayloa
   const files = [
     ...new Map([...mine.files, ...theirs.files].map((file) => [file.id, file])).values(),
   ];
+  const folded = mine.foldedIds &&
+    theirs.foldedIds && { foldedIds: [...new Set([...theirs.foldedIds, ...mine.foldedIds])] };
   return {
-    payload: { ...fields, title, body, updatedAt, files },
+    payload: { ...fields, ...folded, title, body, updatedAt, files },
     losesMyText: !isUnchanged(mine) && !isUnchanged(theirs) && !sameText(mine, theirs),
   };
 }

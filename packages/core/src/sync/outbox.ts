@@ -9,6 +9,9 @@ import type { Transaction } from '../store/transaction';
 /** Why the server will not take an item. Editing the item, or a restart, tries it again. */
 export type SendProblem = Refusal;
 
+/** In place of a problem, on an item that the deletion guard keeps until the user decides. */
+export const HELD = 'held';
+
 /** An earlier version that the server has or may have. */
 export interface Base {
   writeId: WriteId;
@@ -107,6 +110,10 @@ export async function markRefused(
 ): Promise<void> {
   await tx.run(sql`UPDATE outbox SET problem = ${problem} WHERE item_id = ${id} AND was_sent`);
   tx.announce('sync');
+}
+
+export function retryRefused(tx: Transaction): Promise<void> {
+  return tx.run(sql`UPDATE outbox SET problem = NULL WHERE problem != ${HELD}`);
 }
 
 /** Queues versions that came from the server but that it no longer has, or has in another form. */

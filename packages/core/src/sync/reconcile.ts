@@ -8,6 +8,7 @@ import { takeInRosters } from '../sharing/arrivals';
 import { loadVersions } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
 import type { Incoming } from './codec';
+import { guardDeletions } from './deletion-guard';
 import { loadPending, markSynced, offerAgain, rebase, recordReceipts } from './outbox';
 import { findBase, isStepBack, relate, type Relation } from './relation';
 import { replaceSetAside } from './set-aside';
@@ -64,6 +65,8 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
 
   await replaceSetAside(tx, ids, await handleSuspects(tx, suspects, keys));
   if (rolledBack.length > 0) await reportIncident(tx, 'rolled-back', rolledBack);
+  const borrowed = new Set(incoming.filter((it) => it.isBorrowed).map(({ item }) => item.id));
+  by.newer = await guardDeletions(tx, by.newer, local, borrowed);
   await tx.replace([...by.newer, ...merged.map(({ version }) => version)], local, 'received');
   await recordReceipts(tx, by.same);
   await markSynced(
@@ -71,7 +74,6 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
     [...by.same, ...by.newer].map(({ id }) => id).filter((id) => pending.has(id)),
   );
   await rebase(tx, [...by.older, ...merged.map(({ theirs }) => theirs)]);
-  const borrowed = new Set(incoming.filter((it) => it.isBorrowed).map(({ item }) => item.id));
   const inOldForm = [...by.same, ...by.newer].filter(
     ({ id, keyId }) => keys.outgoing && keyId !== keys.outgoing.keyId && !borrowed.has(id),
   );

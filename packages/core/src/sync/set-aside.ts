@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { setOf, type Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
 import type { ReadProblem } from './codec';
-import type { SendProblem } from './outbox';
+import { HELD, type SendProblem } from './outbox';
 
 export interface SetAsideItem {
   item: Item;
@@ -72,6 +72,6 @@ export function listProblems(db: Queries): Promise<SyncProblem[]> {
   return db.all(sql`
     SELECT item_id AS id, title, problem FROM (
       SELECT item_id, problem FROM set_aside WHERE problem IN ('newer-version', 'unreadable')
-      UNION ALL SELECT item_id, problem FROM outbox WHERE problem IS NOT NULL
+      UNION ALL SELECT item_id, problem FROM outbox WHERE problem != ${HELD}
     ) LEFT JOIN notes ON notes.id = item_id ORDER BY item_id`);
 }

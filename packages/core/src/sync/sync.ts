@@ -13,6 +13,8 @@ import { DeviceValue } from '../store/device-value';
 import type { Store } from '../store/store';
 import { tally } from '../store/tallies';
 import type { Trash } from '../trash/trash';
+import { countHeldNotes, decideDeletions, forgetOldDeletions } from './deletion-guard';
+import { HELD, retryRefused } from './outbox';
 import { reopen } from './reopen';
 import { inRounds, runSync, type Progress, type SyncRun } from './run';
 import { listProblems, type SyncProblem } from './set-aside';
@@ -30,6 +32,8 @@ export interface SyncStanding {
   pending: number;
   /** Attachments that the server has yet to confirm. */
   pendingFiles: number;
+  /** Notes that were deleted for good elsewhere, and stay until `decideDeletions`. */
+  heldDeletions: number;
   lastSyncAt: string | null;
   problems: SyncProblem[];
 }
@@ -57,8 +61,11 @@ export class Sync {
 
   standing(): Promise<SyncStanding> {
     return this.store.read(async (db) => ({
-      pending: await db.count(sql`SELECT ${tally('unsent')}`),
+      pending: await db.count(sql`
+        SELECT ${tally('unsent')} - count(*) FROM outbox AS held WHERE problem = ${HELD}
+          AND NOT EXISTS (SELECT 1 FROM outbox WHERE item_id = 'filing-' || held.item_id)`),
       pendingFiles: await countUnsentFiles(db),
+      heldDeletions: await countHeldNotes(db),
       lastSyncAt: await lastSyncAt.get(db),
       problems: await listProblems(db),
     }));
@@ -73,6 +80,11 @@ export class Sync {
   async withFiles(): Promise<void> {
     await this.now();
     await this.transfers.run();
+  }
+
+  /** Lets the held notes go, or has the next sync put them back on the server. */
+  decideDeletions(choice: 'accept' | 'keep'): Promise<void> {
+    return this.store.write((tx) => decideDeletions(tx, choice));
   }
 
   /** For changes of key, which talk to the server while no sync does. With no server, `run` is null. */
@@ -116,6 +128,9 @@ export class Sync {
       const run = await this.prepare(server);
       this.update({ isRunning: true });
       await this.retryProblemsOnce();
+      await this.store.write(async (tx) =>
+        forgetOldDeletions(tx, (await lastSyncAt.get(tx)) ?? ''),
+      );
       await runSync(run);
       await this.store.write(async (tx) => {
         await lastSyncAt.set(tx, tx.now);
@@ -133,9 +148,7 @@ export class Sync {
   /** The app or the server may have been updated since an item was stepped over. */
   private async retryProblemsOnce(): Promise<void> {
     if (this.hasRetriedProblems) return;
-    await this.store.write((tx) =>
-      tx.run(sql`UPDATE outbox SET problem = NULL WHERE problem IS NOT NULL`),
-    );
+    await this.store.write(retryRefused);
     const keys = await this.keychain.current();
     if (keys.outgoing) {
       // These were trusted when they came, whether or not encryption has been turned on since.
