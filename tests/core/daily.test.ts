@@ -54,6 +54,19 @@ test.each([twoDevicesWithNote, twoEncryptedDevices])(
   },
 );
 
+test('a note that an edit brings back after it was folded adds only what is new', async () => {
+  const { phone, laptop } = await twoDevicesWithNote();
+  const [first, second] = [await writeDay(phone, 'Ran'), await writeDay(laptop, 'Swam')];
+  const [slow, quick, foldedId] = first > second ? [phone, laptop, first] : [laptop, phone, second];
+  await syncInTurn(slow, quick);
+
+  await slow.edit(foldedId, `Woke\n${await slow.bodyOf(foldedId)}\nSlept`);
+  await syncInTurn(slow, quick);
+
+  const body = await quick.bodyOf(await quick.core.daily.open(DAY));
+  expect(body.match(/\w+/g)?.sort()).toEqual(['Ran', 'Slept', 'Swam', 'Woke']);
+});
+
 test('an imported daily note folds into the one that is here', async () => {
   const [old, device] = [await Device.local(), await Device.local()];
   await writeDay(old, 'Ran');

@@ -32,10 +32,13 @@ async function foldInto(tx: Transaction, keptId: string, id: string): Promise<vo
   const filing = await loadPayload(tx, 'filing', filingIdOf(id));
   await editItems(tx, 'note', [keptId], (kept) => {
     const hasOwnTitle = ![kept.title, other.dailyDate, ''].includes(other.title);
-    kept.body = joinTexts(
-      kept.body,
-      hasOwnTitle ? `# ${other.title}\n\n${other.body}` : other.body,
-    );
+    const text = hasOwnTitle ? `# ${other.title}\n\n${other.body}` : other.body;
+    // An edit that did not see a fold brings its note back, with all the text that was folded.
+    const sources = [keptId, ...(kept.foldedIds ?? []), id, ...(other.foldedIds ?? [])];
+    const distinct = new Set(sources);
+    const wasFolded = distinct.size < sources.length;
+    kept.body = joinTexts(kept.body, wasFolded ? linesNotIn(kept.body, text) : text);
+    kept.foldedIds = [...distinct].filter((it) => it !== keptId).sort();
     kept.files.push(...other.files.filter((file) => !kept.files.some(({ id }) => id === file.id)));
     if (other.updatedAt > kept.updatedAt) kept.updatedAt = other.updatedAt;
   });
@@ -45,6 +48,18 @@ async function foldInto(tx: Transaction, keptId: string, id: string): Promise<vo
     kept.pinned ||= filing?.pinned ?? false;
   });
   await deleteItems(tx, 'note', [id]);
+}
+
+/** `other` without the lines that `kept` has, each as many times as it has it. */
+function linesNotIn(kept: string, other: string): string {
+  const counts = new Map<string, number>();
+  for (const line of kept.split('\n')) counts.set(line, (counts.get(line) ?? 0) + 1);
+  const isNew = (line: string) => {
+    const count = counts.get(line) ?? 0;
+    counts.set(line, count - 1);
+    return !line || count <= 0;
+  };
+  return other.split('\n').filter(isNew).join('\n');
 }
 
 /** Both texts, without repeating the lines that they start with alike, such as a template's. */

@@ -37,6 +37,8 @@ export const payloadSchemas = {
     recurrence: optionalText,
     /** YYYY-MM-DD, on a daily note. */
     dailyDate: optionalText,
+    /** On a daily note, the other notes of its day that have been folded into it. */
+    foldedIds: z.array(z.string()).optional(),
     /** On a conflict copy, the note that it split from. */
     conflictOf: optionalText,
     /** On a conflict copy, the text that it shares with that note, for merging the two. */
