@@ -55,6 +55,19 @@ describe.each(FORMS)('a file in a %s note', (form) => {
     expect(await owner.bytesOf(photoId)).toEqual(PHOTO);
   });
 
+  test('that ceases to be shared as its download begins is no failure', async () => {
+    const { owner, ben, noteId } = await company(form, { ben: 'read' });
+    await owner.attach(noteId, PHOTO);
+    await owner.sync();
+    ben.network.once('/resources/states', async (_request, deliver) => {
+      const answer = await deliver();
+      await owner.core.sharing.unshare(noteId, BEN);
+      return answer;
+    });
+
+    await expect(ben.sync()).resolves.toBeUndefined();
+  });
+
   test('joins a shared note by its owner’s link, and never by an editor’s', async () => {
     const { owner, ben, noteId } = await company(form, { ben: 'edit' });
     const diaryId = await owner.add('Diary');

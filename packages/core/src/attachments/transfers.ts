@@ -35,6 +35,8 @@ export class Transfers {
   private readonly partSize: PartSize;
   private firstNoteId: string | null = null;
   private readonly askedFor = new Set<string>();
+  /** Files that the server said it had, in this pass, and then had not. */
+  private readonly vanished = new Set<string>();
   /** A backup can lack files that came after its last note, and then no cursor gives it away. */
   private hasCheckedEverything = false;
   /** Something may have become more urgent, so the queue is to be made afresh. */
@@ -80,6 +82,7 @@ export class Transfers {
 
   private async pass(): Promise<void> {
     this.isCancelled = false;
+    this.vanished.clear();
     try {
       const server = await this.account.authorised();
       if (!(await this.ports.network.isOnline())) throw new CoreError('offline');
@@ -158,6 +161,11 @@ export class Transfers {
       if (!(await (isUpload ? upload : download)(transfer))) return;
       arrivals.add(job);
     } catch (error) {
+      // Another device has had the file converted, or a share has ended. The next plan will know.
+      if (hasCode(error, 'not-found') && !this.vanished.has(file.id)) {
+        this.vanished.add(file.id);
+        return;
+      }
       if (!hasCode(error, 'too-large', 'file-damaged')) throw error;
       if (!isUpload) await this.discardDownload(file.id, name);
       await this.recordProblem(file.id, error.code === 'too-large' ? 'too-large' : 'damaged');

@@ -65,6 +65,11 @@ export class Http {
       headers,
       responseType: 'arrayBuffer',
       isFilePart: true,
+    }).catch((error: unknown) => {
+      // The refusal came as bytes too, so only its status has been read.
+      const { cause } = error as CoreError;
+      const isGone = cause instanceof FetchError && cause.status === 404;
+      throw isGone ? new CoreError('not-found', { cause }) : error;
     });
     return new Uint8Array(answer as ArrayBuffer);
   }
