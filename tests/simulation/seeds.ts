@@ -1,9 +1,5 @@
-/**
- * From 1 to `usual`, and those that once failed, unless `SHN_SEEDS=1-2000` asks for more stories or
- * `SHN_SEEDS=417` for one.
- */
-export function seedsUpTo(usual: number, onceFailed: number[] = []): number[] {
-  const [first = 1, last = first] = (process.env.SHN_SEEDS ?? `1-${usual}`).split('-').map(Number);
-  const seeds = Array.from({ length: last - first + 1 }, (_, index) => first + index);
-  return process.env.SHN_SEEDS ? seeds : [...seeds, ...onceFailed];
-}
+/** What every run of the tests covers: the first seeds, and each one that has ever failed. */
+export const QUICK_SEEDS = [
+  ...Array.from({ length: 50 }, (_, index) => index + 1),
+  ...[55, 62, 69, 95, 208, 223, 227, 282, 317],
+];

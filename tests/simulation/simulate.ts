@@ -1,97 +1,69 @@
-import type { NoteScope } from '@shn/core';
-import assert from 'node:assert/strict';
+import { hasCode, type CoreError } from '@shn/core';
 import { MASTER_PASSWORD } from '../support/account';
 import type { Device } from '../support/device';
-import { ALL_ACTIONS, PLAIN_ACTIONS } from './actions';
+import type { Actions } from './actions/action';
+import { FILING } from './actions/filing';
+import { KEYS } from './actions/keys';
+import { MISHAPS, SYNCING } from './actions/mishaps';
+import { SHARING, TYPING } from './actions/sharing';
+import { WRITING } from './actions/writing';
+import { checkPromises } from './checks/promises';
+import { settle } from './settle';
 import { World } from './world';
 
-const STEPS = 120;
+const STEPS = 150;
+
+/** What a user is told when they try something that the note or the moment does not allow. */
+function isRefusal(error: unknown): error is CoreError {
+  return (
+    hasCode(error, 'unreachable', 'note-not-found', 'notebook-cycle', 'board-changed') ||
+    hasCode(error, 'read-only', 'not-owner', 'not-a-member', 'cannot-share', 'no-link') ||
+    hasCode(error, 'recipient-has-no-key', 'recipient-key-changed', 'file-not-here') ||
+    hasCode(error, 'already-encrypted', 'not-encrypted', 'locked', 'locked-notes', 'keys-changed')
+  );
+}
+
+/** The name of each action, as many times as its weight. */
+const byWeight = (actions: Actions) =>
+  Object.entries(actions).flatMap(([name, [weight]]) => Array<string>(weight).fill(name));
 
 /** Runs one random story, lets the devices settle, and throws if a promise was broken. */
-export async function simulate(seed: number): Promise<void> {
-  const world = await World.create(seed);
-  const { random, devices } = world;
-  // In half of the stories, encryption comes into play part-way.
-  const plainSteps = random.chance(50) ? STEPS : random.below(STEPS / 2);
+export async function simulate(seed: number, log?: (line: string) => void): Promise<void> {
+  const world = await World.create(seed, log);
+  try {
+    await tellStory(world);
+    log?.('Settling');
+    await settle(world);
+    await checkPromises(world);
+  } finally {
+    await world.close();
+  }
+}
+
+async function tellStory(world: World): Promise<void> {
+  const { random, accounts, devices, log } = world;
+  const plain = { ...WRITING, ...FILING, ...SYNCING, ...MISHAPS, ...TYPING };
+  if (accounts.size > 1) Object.assign(plain, SHARING);
+  const actions = { ...plain, ...KEYS };
+  // Encryption is there from the start, comes into play part-way, or never does.
+  const plainSteps = random.pick([0, random.below(STEPS / 2), STEPS]) ?? 0;
+  if (plainSteps === 0) {
+    for (const [first] of accounts.values()) await first?.core.encryption.enable(MASTER_PASSWORD);
+    await settle(world);
+  }
+
+  const [plainNames, allNames] = [byWeight(plain), byWeight(actions)];
   for (let step = 0; step < STEPS; step++) {
-    const actions = step < plainSteps ? PLAIN_ACTIONS : ALL_ACTIONS;
-    await random.pick(actions)?.(world, random.pick(devices) as Device);
+    const name = random.pick(step < plainSteps ? plainNames : allNames) as string;
+    const device = random.pick(world.atHand) as Device;
+    log?.(`${step}: device ${devices.indexOf(device)} (${world.emailOf(device)}) ${name}`);
+    if (!(name in TYPING || name in SYNCING)) await world.closeWindow(device);
+    await actions[name]?.[1](world, device).catch((error: unknown) => {
+      if (!isRefusal(error)) throw error;
+      log?.(`  refused: ${error.code}`);
+    });
+    device.network.interceptor = null;
+    await world.finishStep();
   }
-  for (const device of [...devices, ...devices, ...devices, ...devices]) await settle(device);
-
-  const [first, ...others] = await Promise.all(devices.map(whatTheUserSees));
-  for (const other of others) assert.deepEqual(other, first, 'Devices disagree');
-
-  checkNothingIsLost(world, first?.bodies ?? []);
-
-  for (const device of devices) {
-    device.network.requests.length = 0;
-    await device.sync();
-    assert.deepEqual(device.network.requests, ['GET /api/items/delta'], 'Sync did not go quiet');
-  }
-  await checkEncryption(world);
-  await world.close();
-}
-
-export function checkNothingIsLost({ savedWords }: World, bodies: string[]): void {
-  const words = new Set(bodies.flatMap((body) => body.split(/\s/)));
-  const lost = [...savedWords].filter((word) => !words.has(word));
-  assert.deepEqual(lost, [], 'Saved text was lost');
-}
-
-/** Syncs, as a user who answers whatever the device asks. */
-export async function settle(device: Device): Promise<void> {
-  const { encryption } = device.core;
-  await device.sync();
-  const { mode, lockedNotes } = await encryption.status();
-  if (mode === 'off' && lockedNotes === 0) return;
-  if (mode === 'locked' || lockedNotes > 0) await encryption.unlock(MASTER_PASSWORD);
-  await encryption.confirmDecrypt();
-  await device.sync();
-}
-
-async function checkEncryption({ server, devices, wasRolledBack }: World): Promise<void> {
-  for (const device of devices) {
-    const { key, conversion, unverifiedItems } = await device.encryptionStatus();
-    const strays = (await server.keysInUse()).filter((keyId) => keyId !== (key?.id ?? null));
-    assert.deepEqual([strays, conversion, unverifiedItems], [[], null, 0], 'Conversion is stuck');
-    if (!wasRolledBack) assert.deepEqual(await device.incidents(), [], 'A false alarm');
-  }
-}
-
-export async function whatTheUserSees(
-  device: Device,
-): Promise<{ bodies: string[]; [part: string]: unknown }> {
-  const { notes, notebooks, tags } = device.core;
-  const listed = [
-    ...(await notes.list({ scope: { kind: 'all' } })),
-    ...(await notes.list({ scope: { kind: 'trash' } })),
-  ];
-  await checkCounts(device);
-  const ids = listed.map(({ id }) => id).sort();
-  const details = await notes.describe(ids);
-  return {
-    notes: details.map((note) => ({ ...note, conflictCopyIds: note.conflictCopyIds.sort() })),
-    bodies: await Promise.all(ids.map((id) => device.bodyOf(id))),
-    files: await Promise.all(
-      details.flatMap(({ files }) => files.map(({ id }) => device.bytesOf(id))),
-    ),
-    notebooks: await notebooks.list(),
-    tags: await tags.list(),
-  };
-}
-
-/** Counts are kept as notes change, and a first page may be found another way than a whole list. */
-async function checkCounts({ core: { notes, notebooks, tags } }: Device): Promise<void> {
-  const shown = [
-    ...(await notebooks.list()).map((it) => [{ kind: 'notebook', id: it.id }, it.noteCount]),
-    ...(await tags.list()).map((it) => [{ kind: 'tag', id: it.id }, it.noteCount]),
-    [{ kind: 'all' }],
-    [{ kind: 'unfiled' }],
-  ] as [NoteScope, number?][];
-  for (const [scope, inSidebar] of shown) {
-    const [whole, count] = [await notes.list({ scope }), await notes.count(scope)];
-    assert.deepEqual([count, inSidebar ?? count], [whole.length, whole.length], 'A count is wrong');
-    assert.deepEqual(await notes.list({ scope, limit: 1 }), whole.slice(0, 1), 'A page is wrong');
-  }
+  for (const device of devices) await world.closeWindow(device);
 }

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { seedsUpTo } from './seeds';
+import { QUICK_SEEDS } from './seeds';
 import { simulate } from './simulate';
 
-test.each(seedsUpTo(60))('seed %i converges with no saved text lost', async (seed) => {
+test.each(QUICK_SEEDS)('seed %i keeps every promise', async (seed) => {
   await expect(simulate(seed)).resolves.toBeUndefined();
 });

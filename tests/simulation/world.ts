@@ -1,61 +1,166 @@
-import { Device } from '../support/device';
+import { keyStoreIn, type LiveSession, type NoteDraft } from '@shn/core';
+import { Mutex } from 'async-mutex';
+import assert from 'node:assert/strict';
+import { rmSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
+import { EMAIL } from '../support/account';
+import { TestClock } from '../support/clock';
+import { Device, secretsInMemory } from '../support/device';
 import { quickCrypto } from '../support/quick-crypto';
 import { TestServer } from '../support/server';
+import { Ledger } from './ledger';
+import type { Stored } from './past';
+import { filesInMemory, SimulatedNetwork, WatchedDatabase } from './ports';
 import { Random } from './random';
 
-/** Devices, their server, and a ledger of what their user has written and deleted. */
+const EMAILS = [EMAIL, 'ben@example.org', 'cleo@example.org'];
+/** The number of devices of each account. */
+const CASTS = [[2], [3], [5], [2, 1], [1, 1, 1], [2, 1, 1], [2, 2, 1], [2, 2, 1], [3, 1, 1]];
+
+/** Accounts, their devices, their server, and a ledger of what their users have done. */
 export class World {
-  /** Words that were saved and that the user has not deleted since. */
-  readonly savedWords = new Set<string>();
+  readonly ledger = new Ledger();
+  /** By email address. */
+  readonly accounts = new Map<string, Device[]>();
+  readonly devices: Device[] = [];
   /** Requests that the network is still holding. */
   readonly delayed: (() => Promise<unknown>)[] = [];
-  restoreBackup: (() => Promise<void>) | null = null;
+  /** The note that each device has open, with others or not. */
+  readonly windows = new Map<Device, { draft: NoteDraft; session: LiveSession | null }>();
+  /** Devices that lie in a drawer. */
+  readonly away = new Set<Device>();
+  restoreBackup: ((withFiles: boolean) => Promise<void>) | null = null;
   wasRolledBack = false;
-  private wordCount = 0;
+  /** The server's disk finishes work in any order, so it is given one request at a time. */
+  private readonly turn = new Mutex();
+  private readonly asideTurn = new Mutex();
+  private readonly asides: Promise<unknown>[] = [];
 
   private constructor(
     readonly random: Random,
     readonly server: TestServer,
-    readonly devices: Device[],
+    readonly log?: (line: string) => void,
   ) {}
 
-  static async create(seed: number): Promise<World> {
-    const random = new Random(seed);
-    const world = new World(random, await TestServer.start(), []);
-    for (let count = 2 + random.below(3); count > 0; count--) await world.addDevice();
+  static async create(seed: number, log?: (line: string) => void): Promise<World> {
+    const world = new World(new Random(seed), await TestServer.start(), log);
+    const cast = world.random.pick(CASTS) ?? [];
+    for (const [index, email] of EMAILS.slice(0, cast.length).entries()) {
+      if (email !== EMAIL) await world.server.addUser(email);
+      for (let count = cast[index] ?? 0; count > 0; count--) await world.addDevice(email);
+    }
     return world;
   }
 
-  async addDevice(email?: string): Promise<Device> {
-    const device = await Device.local({ randomUuid: this.random.uuid, crypto: quickCrypto });
+  async addDevice(email: string): Promise<Device> {
+    const [database, secrets] = [new WatchedDatabase(), secretsInMemory()];
+    const device = await Device.on({
+      database,
+      secrets,
+      files: filesInMemory(),
+      crypto: quickCrypto,
+      keyStore: keyStoreIn(secrets, quickCrypto),
+      network: new SimulatedNetwork(this.server.app),
+      clock: new TestClock(),
+      randomUuid: this.random.uuid,
+      deviceName: `Device ${this.devices.length}`,
+    });
+    database.watch((stored) => {
+      this.log?.(`    device ${this.devices.indexOf(device)} stores ${describeStored(stored)}`);
+      this.ledger.observe({ ...stored, email });
+    });
     await device.signIn(this.server, email);
+    device.network.server = {
+      fetch: (input, init) => this.turn.runExclusive(() => this.server.fetch(input, init)),
+    };
     this.devices.push(device);
+    this.accounts.set(email, [...(this.accounts.get(email) ?? []), device]);
     return device;
   }
 
-  /** A word that no other text holds. The caller must save it. */
-  newWord(): string {
-    const word = `w${++this.wordCount}`;
-    this.savedWords.add(word);
-    return word;
+  /** The devices that someone may pick up. */
+  get atHand(): Device[] {
+    return this.devices.filter((device) => !this.away.has(device));
   }
 
-  /** The user saw this text and chose to delete it. */
-  forget(text: string): void {
-    for (const word of text.split(/\s/)) this.savedWords.delete(word);
+  emailOf(device: Device): string {
+    return [...this.accounts].find(([, devices]) => devices.includes(device))?.[0] ?? '';
   }
 
-  async pickNote(device: Device, kind: 'all' | 'trash' = 'all'): Promise<string | undefined> {
-    const notes = await device.core.notes.list({ scope: { kind } });
-    return this.random.pick(notes.map(({ id }) => id).sort());
+  /** Favours shared notes, so that people meet in them. */
+  async pickNote({ core }: Device, kind: 'all' | 'trash' = 'all'): Promise<string | undefined> {
+    const notes = await core.notes.list({ scope: { kind } });
+    const shared = notes.filter(({ isShared }) => isShared);
+    const choice = shared.length > 0 && this.random.chance(50) ? shared : notes;
+    return this.random.pick(choice.map(({ id }) => id).sort());
   }
 
   async pickNotebook(device: Device): Promise<string | undefined> {
     return this.random.pick(await device.core.notebooks.list())?.id;
   }
 
+  /** Runs work in the middle of a request, where the device would take a failure for the network's. */
+  async aside(work: () => Promise<unknown>): Promise<void> {
+    const done = this.asideTurn.runExclusive(work);
+    this.asides.push(done);
+    await done.catch(() => undefined);
+  }
+
+  /** Waits for what a step has left under way, and throws if any of it failed. */
+  async finishStep(): Promise<void> {
+    while (this.asides.length > 0 || this.turn.isLocked()) {
+      await Promise.all([...this.asides.splice(0), this.turn.waitForUnlock()]);
+    }
+    if (this.windows.size > 0)
+      await this.carryFrames(this.devices.filter(() => this.random.chance(70)));
+  }
+
+  /** Lets the sockets of these devices say all that they have to. */
+  async carryFrames(devices: Device[] = this.devices): Promise<void> {
+    do await setImmediate().then(() => setImmediate());
+    while (devices.filter((device) => socketsOf(device).letFramesIn()).length > 0);
+  }
+
+  async save({ core }: Device, draft: NoteDraft): Promise<void> {
+    const { noteId, loaded } = draft.getState();
+    const stored = await core.notes.read(noteId).catch(() => loaded);
+    assert(await draft.flush(), draft.getState().saveError ?? undefined);
+    if (stored.title !== loaded.title || stored.body !== loaded.body)
+      this.ledger.typedBlind.add(draft.getState().noteId);
+  }
+
+  async closeWindow(device: Device): Promise<void> {
+    const open = this.windows.get(device);
+    if (!open) return;
+    this.windows.delete(device);
+    open.session?.leave();
+    await this.save(device, open.draft);
+    await open.draft.close();
+  }
+
   async close(): Promise<void> {
+    for (const device of this.devices) socketsOf(device).dropSockets();
+    await setImmediate();
     for (const device of this.devices) await device.core.close();
     await this.server.close();
+    rmSync(dirname(this.server.context.filesFolder), { recursive: true });
   }
+}
+
+function describeStored({ noteId, lineage: [writeId], after }: Omit<Stored, 'email'>): string {
+  const { title, body, conflictOf, deletedAt, live, dailyDate } = after ?? {};
+  const marks = [
+    conflictOf && `copy of ${conflictOf.slice(0, 4)}`,
+    deletedAt && 'trashed',
+    live && `live ${live.id.slice(0, 4)}`,
+    dailyDate && 'daily',
+  ];
+  const content = after ? JSON.stringify([title, body, ...marks.filter(Boolean)]) : 'deleted';
+  return `${noteId.slice(0, 4)} (write ${writeId.slice(0, 4)}.${writeId.slice(-2)}) ${content}`;
+}
+
+export function socketsOf({ network }: Device): SimulatedNetwork {
+  assert(network instanceof SimulatedNetwork);
+  return network;
 }

@@ -19,7 +19,7 @@ import { TestServer } from './server';
 
 export const SERVER_URL = 'https://notes.example.org';
 
-function secretsInMemory(): Ports['secrets'] {
+export function secretsInMemory(): Ports['secrets'] {
   const secrets = new Map<string, string>();
   return {
     get: (name) => Promise.resolve(secrets.get(name) ?? null),
@@ -38,13 +38,16 @@ export class Device {
   static async local(
     overrides: Partial<Pick<Ports, 'randomUuid' | 'crypto'>> = {},
   ): Promise<Device> {
-    const ports = {
+    return Device.on({
       ...openPorts(temporaryFolder(), openDatabase(':memory:')),
       secrets: secretsInMemory(),
       network: new TestNetwork(null),
       clock: new TestClock(),
       ...overrides,
-    };
+    });
+  }
+
+  static async on(ports: Device['ports']): Promise<Device> {
     return new Device(await createCore(ports), ports);
   }
 

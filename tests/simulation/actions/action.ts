@@ -1,0 +1,30 @@
+import type { Device } from '../../support/device';
+import type { World } from '../world';
+
+export type Action = (world: World, device: Device) => Promise<unknown>;
+
+export type Actions = Record<string, [weight: number, Action]>;
+
+/** What can happen, by name, each with its weight. */
+export const weighted = (actions: Actions): Actions => actions;
+
+type Act = (id: string, device: Device, world: World) => Promise<unknown>;
+
+/** An action on one of the device's notes, if it has any. */
+export function onNote(act: Act, from: 'all' | 'trash' = 'all'): Action {
+  return async (world, device) => {
+    const id = await world.pickNote(device, from);
+    if (id) await act(id, device, world);
+  };
+}
+
+export function onNotebook(act: Act): Action {
+  return async (world, device) => {
+    const id = await world.pickNotebook(device);
+    if (id) await act(id, device, world);
+  };
+}
+
+export const addLine = onNote(async (id, device, { ledger }) =>
+  device.edit(id, `${await device.bodyOf(id)}\n${ledger.newWord()}`),
+);

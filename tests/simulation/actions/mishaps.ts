@@ -1,0 +1,115 @@
+import { cpSync, mkdirSync, rmSync } from 'node:fs';
+import { purgeFiles } from '../../../apps/server/src/jobs/purge-files';
+import { purgeTrash } from '../../../apps/server/src/jobs/purge-trash';
+import { DAY } from '../../support/clock';
+import type { Device } from '../../support/device';
+import { loseAnswer, loseRequest, type Interceptor } from '../../support/network';
+import type { World } from '../world';
+import { addLine, weighted } from './action';
+import { textInTrash } from './filing';
+
+/** Each request may be lost, go unanswered, arrive twice or late, or be overtaken by other work. */
+export function unreliable(world: World, device: Device): Interceptor {
+  const { random } = world;
+  const workElsewhere = async () => {
+    const other = random.pick(world.atHand.filter((it) => it !== device));
+    if (other && random.chance(50)) await addLine(world, other);
+    await other?.sync();
+  };
+  const answerAfter =
+    (work: () => Promise<unknown>): Interceptor =>
+    async (_request, deliver) => {
+      const answer = await deliver();
+      await world.aside(work);
+      return answer;
+    };
+  const faults: Interceptor[] = [
+    loseRequest,
+    loseAnswer,
+    (_request, deliver) => deliver().then(deliver),
+    (request, deliver) => {
+      world.delayed.push(deliver);
+      return loseRequest(request, deliver);
+    },
+    (_request, deliver) => {
+      world.delayed.push(deliver);
+      return deliver();
+    },
+    (_request, deliver) => world.aside(workElsewhere).then(deliver),
+    answerAfter(workElsewhere),
+    answerAfter(() => addLine(world, device)),
+  ];
+  return (request, deliver) => {
+    const fault = random.chance(35) ? random.pick(faults) : undefined;
+    return fault ? fault(request, deliver) : deliver();
+  };
+}
+
+async function backUp({ server }: World): Promise<(withFiles: boolean) => Promise<void>> {
+  const [restoreDatabase, { filesFolder }] = [await server.backUp(), server.context];
+  const copy = `${filesFolder}-backup`;
+  const replace = (from: string, to: string) => {
+    mkdirSync(from, { recursive: true });
+    rmSync(to, { recursive: true, force: true });
+    cpSync(from, to, { recursive: true });
+  };
+  replace(filesFolder, copy);
+  return async (withFiles) => {
+    await restoreDatabase();
+    if (withFiles) replace(copy, filesFolder);
+  };
+}
+
+/** What lies in Trash expires meanwhile, as the user was told that it would. */
+async function letMonthsPass(world: World): Promise<void> {
+  const { server, devices, ledger, random } = world;
+  const time = (35 + random.below(150)) * DAY;
+  for (const device of devices) ledger.forget(await textInTrash(device));
+  for (const { clock } of [server, ...devices]) clock.skew(time);
+  await purgeTrash(server.context);
+  await purgeFiles(server.context);
+}
+
+export const SYNCING = weighted({
+  sync: [14, (_world, device) => device.sync()],
+  syncTextOnly: [3, (_world, { core }) => core.sync.now()],
+  syncUnreliably: [
+    12,
+    (world, device) => {
+      device.network.interceptor = unreliable(world, device);
+      return device.sync();
+    },
+  ],
+  deliverLate: [
+    3,
+    async ({ delayed, random }) => delayed.splice(random.below(delayed.length || 1), 1)[0]?.(),
+  ],
+});
+
+export const MISHAPS = weighted({
+  restart: [2, (_world, device) => device.restart()],
+  skewClock: [
+    1,
+    ({ random }, { clock }) =>
+      Promise.resolve().then(() => clock.skew((random.below(200) - 100) * DAY)),
+  ],
+  goAwayOrReturn: [
+    1,
+    async (world, device) => {
+      const wasAway = world.away.size > 0;
+      if (wasAway) world.away.clear();
+      else world.away.add(device);
+      if (wasAway) await letMonthsPass(world);
+    },
+  ],
+  backUpOrRollBack: [
+    2,
+    async (world) => {
+      if (world.restoreBackup && world.random.chance(60)) {
+        world.log?.('  rolled back');
+        world.wasRolledBack = true;
+        await world.restoreBackup(world.random.chance(70));
+      } else world.restoreBackup = await backUp(world);
+    },
+  ],
+});

@@ -1,0 +1,80 @@
+import type { Device } from '../../support/device';
+import { socketsOf, type World } from '../world';
+import { onNote, type Action, weighted } from './action';
+import { unreliable } from './mishaps';
+
+/** A change of who sees a note, on a network that is sound or not. */
+function onAudience(
+  change: (id: string, email: string, device: Device, world: World) => Promise<unknown>,
+): Action {
+  return onNote((id, device, world) => {
+    const others = [...world.accounts.keys()].filter((email) => email !== world.emailOf(device));
+    if (world.random.chance(20)) device.network.interceptor = unreliable(world, device);
+    return change(id, world.random.pick(others) ?? '', device, world);
+  });
+}
+
+export const SHARING = weighted({
+  share: [
+    18,
+    onAudience(async (id, email, device, world) => {
+      if (world.ledger.notes.get(id)?.owner === world.emailOf(device))
+        world.ledger.invite(id, email);
+      await device.core.sharing.share(id, email, world.random.chance(80) ? 'edit' : 'read');
+    }),
+  ],
+  revoke: [
+    7,
+    onAudience(async (id, email, { core }, { ledger }) => {
+      await core.sharing.unshare(id, email);
+      ledger.revoke(id, email);
+    }),
+  ],
+  leave: [
+    1,
+    onAudience(async (id, _email, { core }, { restoreBackup }) => {
+      // What only the server and the leaver hold is rightly lost if the server is then rolled back.
+      if (!restoreBackup) await core.sharing.leave(id);
+    }),
+  ],
+  publish: [1, onAudience((id, _email, { core }) => core.publishing.publish(id))],
+  unpublish: [1, onAudience((id, _email, { core }) => core.publishing.unpublish(id))],
+});
+
+async function openWindow(id: string, device: Device, world: World): Promise<void> {
+  await world.closeWindow(device);
+  const draft = await device.core.notes.open(id);
+  world.windows.set(device, { draft, session: await device.core.joinLive(draft) });
+}
+
+/** What happens with a note open. Each other action, syncing aside, takes the user out of it. */
+export const TYPING = weighted({
+  open: [8, onNote(openWindow)],
+  joinSomeone: [
+    5,
+    async (world, device) => {
+      const id = world.random.pick([...world.windows.values()])?.draft.getState().noteId;
+      if (id) await openWindow(id, device, world);
+    },
+  ],
+  type: [
+    14,
+    async (world) => {
+      const open = world.random.pick([...world.windows]);
+      if (!open) return;
+      const [device, { draft }] = open;
+      const { incoming } = draft.getState();
+      if (incoming && !draft.unsaved && world.random.chance(70)) draft.follow(incoming);
+      draft.edit({ body: `${draft.getState().text.body}\n${world.ledger.newWord()}` });
+      if (world.random.chance(50)) await world.save(device, draft);
+    },
+  ],
+  dropSockets: [
+    2,
+    async (world, device) => {
+      socketsOf(device).dropSockets();
+      await world.carryFrames([]);
+      device.network.setOnline(true);
+    },
+  ],
+});

@@ -1,0 +1,134 @@
+import assert from 'node:assert/strict';
+import { buffer } from 'node:stream/consumers';
+import type { Device } from '../../support/device';
+import { wordsIn } from '../ledger';
+import { settle } from '../settle';
+import type { World } from '../world';
+import { whatTheUserSees, type SeenNote } from './view';
+
+/** Each account's notes, by email address. */
+type Holdings = Map<string, SeenNote[]>;
+
+const none = (found: unknown[], broken: string) => assert.deepEqual(found, [], broken);
+
+/** Throws if devices that have settled break any promise. */
+export async function checkPromises(world: World): Promise<void> {
+  const holdings: Holdings = new Map();
+  for (const [email, devices] of world.accounts) {
+    const [first, ...others] = await Promise.all(devices.map(whatTheUserSees));
+    for (const other of others) assert.deepEqual(other, first, 'Devices disagree');
+    holdings.set(email, first?.notes ?? []);
+  }
+  checkNothingIsLost(world, holdings);
+  checkNothingIsDoubled(world, holdings);
+  checkCopiesHaveCauses(world);
+  checkNobodyReadsTooMuch(world, holdings);
+  await checkMembersSeeWhatOwnersDo(world, holdings);
+  await checkEncryption(world);
+  await checkFiles(world, holdings);
+  await checkSyncIsQuiet(world);
+}
+
+function checkNothingIsLost({ ledger }: World, holdings: Holdings): void {
+  const words = new Set([...holdings.values()].flat().flatMap(({ body }) => wordsIn(body)));
+  none(
+    [...ledger.saved].filter((word) => !words.has(word)),
+    'Saved text was lost',
+  );
+}
+
+/** A word stands once in a note, and in one note but for conflict copies and members' own copies. */
+function checkNothingIsDoubled({ ledger }: World, holdings: Holdings): void {
+  const twice = (notes: SeenNote[]) =>
+    notes
+      .flatMap(({ body }) => wordsIn(body))
+      .filter((word, index, all) => all.indexOf(word) < index && !ledger.repeated.has(word));
+  for (const [email, notes] of holdings) {
+    for (const note of notes) none(twice([note]), 'Text was doubled in a note');
+    const originals = notes.filter(({ conflictOf, role }) => !conflictOf && role === 'owner');
+    none(
+      twice(originals).filter((word) => !ledger.wasLentTo(word, email)),
+      'Text was doubled in another note',
+    );
+  }
+}
+
+/** A copy that sync makes has the id of the write that it keeps. */
+function checkCopiesHaveCauses({ ledger, wasRolledBack }: World): void {
+  // A restored server has lost the version that would tell which side changed the text.
+  const kind = wasRolledBack ? 'any' : 'text';
+  const needless = [...ledger.copies].filter(
+    ([id, noteId]) =>
+      !ledger.typedBlind.has(id) && !ledger.notes.get(noteId)?.past.hasRival(id, kind),
+  );
+  none(needless, 'A conflict copy has no cause');
+}
+
+function checkNobodyReadsTooMuch({ ledger }: World, holdings: Holdings): void {
+  const kept = [...holdings].flatMap(([email, notes]) =>
+    notes.filter(({ id }) => ledger.notes.get(id)?.revoked.has(email)).map(({ id }) => id),
+  );
+  none([...ledger.leaks, ...kept], 'Someone holds what they may not read');
+}
+
+async function checkMembersSeeWhatOwnersDo({ accounts }: World, holdings: Holdings) {
+  const [lent, borrowed]: [string[], string[]] = [[], []];
+  for (const [email, [device]] of accounts) {
+    for (const { id, role, title, body, deletedAt } of holdings.get(email) ?? []) {
+      if (deletedAt) continue;
+      const line = (member: string, right: string) => `${id} ${member} ${right} ${title} ${body}`;
+      const { members } = await (device as Device).core.sharing.describe(id);
+      if (role !== 'owner') borrowed.push(line(email, role));
+      else lent.push(...members.map((member) => line(member.email, member.permission)));
+    }
+  }
+  assert.deepEqual(borrowed.sort(), lent.sort(), 'Members and owners disagree');
+}
+
+async function checkEncryption({ server, accounts, wasRolledBack }: World): Promise<void> {
+  const rows = await server.context.db
+    .selectFrom('items')
+    .innerJoin('users', 'users.id', 'owner_id')
+    .select(['email', 'items.id', 'key_id'])
+    .execute();
+  for (const [email, devices] of accounts) {
+    for (const device of devices) {
+      const { key, conversion, unverifiedItems } = await device.encryptionStatus();
+      const strays = rows.filter((row) => row.email === email && row.key_id !== (key?.id ?? null));
+      assert.deepEqual([strays, conversion, unverifiedItems], [[], null, 0], 'Conversion is stuck');
+      if (!wasRolledBack) none(await device.incidents(), 'A false alarm');
+    }
+  }
+}
+
+/** Every file of every note opens on every device, and no file whose link stands is gone. */
+async function checkFiles(world: World, holdings: Holdings): Promise<void> {
+  const { ledger, accounts } = world;
+  for (const { core } of world.devices) await core.settings.update({ downloads: 'always' });
+  await settle(world);
+  const opened = new Set<string>();
+  for (const [email, devices] of accounts) {
+    for (const { id, filename } of (holdings.get(email) ?? []).flatMap(({ files }) => files)) {
+      for (const device of devices) {
+        assert.equal(await device.stateOf(id), 'synced', `A file is missing: ${filename} ${email}`);
+        const content = (await buffer(device.core.attachments.read(id))).toString();
+        assert.equal(content, ledger.files.get(id) ?? 'map', 'A file has changed');
+        opened.add(content);
+      }
+    }
+  }
+  none(
+    [...ledger.files.values()].filter((word) => ledger.saved.has(word) && !opened.has(word)),
+    'A file was lost',
+  );
+}
+
+async function checkSyncIsQuiet({ devices }: World): Promise<void> {
+  for (const device of devices) {
+    device.network.requests.length = 0;
+    await device.sync();
+    assert.deepEqual(device.network.requests, ['GET /api/items/delta'], 'Sync did not go quiet');
+    const { pending, pendingFiles, problems } = await device.core.sync.standing();
+    assert.deepEqual([pending, pendingFiles, problems], [0, 0, []], 'Sync is stuck');
+  }
+}

@@ -1,0 +1,90 @@
+import { Past, type Stored } from './past';
+
+/** Two people who type at one spot may leave no space between their words. */
+export const wordsIn = (text: string): string[] => text.match(/w\d+/g) ?? [];
+
+interface NoteRecord {
+  owner: string;
+  past: Past;
+  invited: Set<string>;
+  /** Those whose share has been ended for certain, and how many writes had been made by then. */
+  revoked: Map<string, number>;
+}
+
+/** What the users have done, kept apart from all that the product believes. */
+export class Ledger {
+  /** Words that were saved and that nobody has deleted since. */
+  readonly saved = new Set<string>();
+  /** Words that a user has put in a second time, as by moving a card or merging a copy. */
+  readonly repeated = new Set<string>();
+  readonly notes = new Map<string, NoteRecord>();
+  /** For each conflict copy, the note that it split from. */
+  readonly copies = new Map<string, string>();
+  /** Notes that took the typing of an editor which had not seen their note's latest text. */
+  readonly typedBlind = new Set<string>();
+  /** For each file, the word that is its content. */
+  readonly files = new Map<string, string>();
+  /** Versions that reached someone who had no right to them. */
+  readonly leaks: string[] = [];
+  /** Each word that an account has had in someone else's note, as `word email`. */
+  private readonly lent = new Set<string>();
+  private wordCount = 0;
+
+  /** A word that no other text holds. The caller must save it. */
+  newWord(): string {
+    const word = `w${++this.wordCount}`;
+    this.saved.add(word);
+    return word;
+  }
+
+  /** Saves a new word by an action that may be refused. */
+  async withWord<Result>(save: (word: string) => Promise<Result>): Promise<Result> {
+    const word = this.newWord();
+    return save(word).catch((error: unknown) => {
+      this.forget(word);
+      throw error;
+    });
+  }
+
+  /** The user saw this text and chose to delete it. */
+  forget(text: string): void {
+    for (const word of wordsIn(text)) this.saved.delete(word);
+  }
+
+  repeat(text: string): void {
+    for (const word of wordsIn(text)) this.repeated.add(word);
+  }
+
+  /** Call before asking the server, which may act even if no answer comes. */
+  invite(noteId: string, email: string): void {
+    this.notes.get(noteId)?.invited.add(email);
+    this.notes.get(noteId)?.revoked.delete(email);
+  }
+
+  revoke(noteId: string, email: string): void {
+    const note = this.notes.get(noteId);
+    note?.revoked.set(email, note.past.length);
+  }
+
+  wasLentTo(word: string, email: string): boolean {
+    return this.lent.has(`${word} ${email}`);
+  }
+
+  /** Hears of every version that any device stores. */
+  observe(stored: Stored): void {
+    const { email, noteId, lineage, after } = stored;
+    const note: NoteRecord = this.notes.get(noteId) ?? {
+      ...{ owner: email, past: new Past() },
+      ...{ invited: new Set(), revoked: new Map() },
+    };
+    if (!this.notes.has(noteId) && after?.conflictOf) this.copies.set(noteId, after.conflictOf);
+    this.notes.set(noteId, note);
+
+    const order = note.past.orderOf(lineage[0]);
+    if (order === undefined) note.past.add(stored);
+    if (email === note.owner || !after) return;
+    for (const word of wordsIn(after.body)) this.lent.add(`${word} ${email}`);
+    const isTooNew = order !== undefined && order >= (note.revoked.get(email) ?? Infinity);
+    if (!note.invited.has(email) || isTooNew) this.leaks.push(`${noteId} to ${email}`);
+  }
+}

@@ -1,0 +1,35 @@
+import { availableParallelism } from 'node:os';
+import { parseArgs } from 'node:util';
+import { runSeeds } from './pool';
+
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { processes: { type: 'string', default: String(availableParallelism()) } },
+});
+
+/** Each is one seed, or a range such as `1-2000`. */
+const seeds = (positionals.length > 0 ? positionals : ['1-10000']).flatMap((range) => {
+  const [first = NaN, last = first] = range.split('-').map(Number);
+  if (!(first <= last)) throw new Error(`Not a seed or a range of seeds: ${range}`);
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+});
+
+const [total, startedAt] = [seeds.length, Date.now()];
+let [done, failed] = [0, 0];
+await runSeeds({
+  seeds,
+  processes: Math.min(Number(values.processes), total),
+  isTraced: total === 1,
+  onOutcome({ seed, failure }) {
+    done++;
+    if (failure) {
+      failed++;
+      console.log(`Seed ${seed}: ${total === 1 ? failure.details : failure.promise}`);
+    }
+    if (done % 100 === 0 || done === total) {
+      const seconds = Math.round((Date.now() - startedAt) / 1000);
+      console.log(`${done} of ${total} seeds in ${seconds} s, ${failed} failed`);
+    }
+  },
+});
+process.exitCode = failed > 0 || done < total ? 1 : 0;

@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { MASTER_PASSWORD } from '../support/account';
+import type { Device } from '../support/device';
+import type { World } from './world';
+
+const MOST_ROUNDS = 12;
+
+/** Syncs each device in turn, on a sound network, until a whole round only asks and changes nothing. */
+export async function settle({ devices }: World): Promise<void> {
+  await untilQuiet(devices);
+  for (const device of devices) if (await vouchForMembers(device)) await untilQuiet(devices);
+}
+
+async function untilQuiet(devices: Device[]): Promise<void> {
+  for (let round = 0; round < MOST_ROUNDS; round++) {
+    const work: string[] = [];
+    for (const device of devices) {
+      const stop = device.core.onChange(({ itemIds }) => work.push(...itemIds));
+      device.network.requests.length = 0;
+      await syncAndAnswer(device);
+      work.push(...device.network.requests.filter((it) => !/(delta|states)$/.test(it)));
+      stop();
+    }
+    if (work.length === 0) return;
+  }
+  assert.fail('Sync did not go quiet');
+}
+
+/** Syncs, as a user who answers whatever the device asks. */
+async function syncAndAnswer(device: Device): Promise<void> {
+  const { encryption, sync } = device.core;
+  await device.sync();
+  await sync.decideDeletions('accept');
+  const { mode, lockedNotes } = await encryption.status();
+  if (mode === 'locked' || lockedNotes > 0) await encryption.unlock(MASTER_PASSWORD);
+  else if (mode !== 'decrypt-requested') return;
+  await encryption.confirmDecrypt();
+  await device.sync();
+}
+
+/**
+ * A member's last edit in the clear can miss every device of an owner who turns encryption on. Then
+ * nothing but the owner's word vouches for it. Returns whether the device asked for that.
+ */
+async function vouchForMembers({ core, ports }: Device): Promise<boolean> {
+  const asked = await ports.database.query(
+    `SELECT item ->> 'roster' IS NOT NULL AND item ->> 'cipherText' IS NULL AS isPlainShare
+     FROM set_aside WHERE problem = 'unverified'`,
+    [],
+  );
+  for (const item of asked) assert.deepEqual(item, { isPlainShare: 1 }, 'Conversion is stuck');
+  if (asked.length > 0) await core.encryption.acceptUnverified();
+  return asked.length > 0;
+}
