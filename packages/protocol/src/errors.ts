@@ -19,6 +19,7 @@ export const ERROR_STATUS = {
   'rate-limited': 429,
   internal: 500,
   'quota-exceeded': 507,
+  'disk-full': 507,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

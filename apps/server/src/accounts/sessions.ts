@@ -41,7 +41,10 @@ export async function createSession(
   return { token, userId };
 }
 
-export async function findCaller({ db, now }: Context, token: string): Promise<Caller | undefined> {
+export async function findCaller(
+  { db, now, log }: Context,
+  token: string,
+): Promise<Caller | undefined> {
   const session = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
@@ -52,11 +55,13 @@ export async function findCaller({ db, now }: Context, token: string): Promise<C
   const time = now();
   if (!session || (session.expires_at && new Date(session.expires_at) < time)) return undefined;
   if (time.getTime() - Date.parse(session.last_seen_at) > SEEN_PRECISION_MS) {
+    // A server whose disk is full can still be read from.
     await db
       .updateTable('sessions')
       .set({ last_seen_at: time.toISOString() })
       .where('id', '=', session.id)
-      .execute();
+      .execute()
+      .catch((err: unknown) => log.warn({ err }, "A session's last use could not be stored"));
   }
   return { sessionId: session.id, userId: session.user_id };
 }

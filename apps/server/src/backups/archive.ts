@@ -7,7 +7,7 @@ import { pipeline } from 'node:stream/promises';
 import { recountFiles } from '../accounts/quota';
 import type { Context } from '../context';
 import { copyDatabase } from '../database/copy';
-import { openDatabase } from '../database/open';
+import { NewerDataError, openDatabase } from '../database/open';
 import { GAP_TOPIC } from '../events/bus';
 
 // A backup is a data folder in a tar file, whichever database it came from.
@@ -45,6 +45,7 @@ export async function restoreBackup(context: Context, file: string): Promise<voi
   const { db, bus, filesFolder } = context;
   await withScratchIn(dirname(filesFolder), async (scratch) => {
     await unpack(file, scratch).catch((cause: unknown) => {
+      if (cause instanceof NewerDataError) throw new NewerDataError(file);
       const reason = (cause as Error).message;
       throw new Error(`${file} is not a whole backup, so nothing was changed (${reason})`, {
         cause,

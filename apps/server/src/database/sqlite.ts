@@ -9,15 +9,24 @@ export function sqliteDialect(file: string): Dialect {
   database.pragma('synchronous = FULL');
 
   const dialect = new SqliteDialect({ database });
-  dialect.createDriver = () => new WriteLockingDriver({ database });
+  dialect.createDriver = () => new WriteLockingDriver(database);
   dialect.createAdapter = () => new AtomicMigrationsAdapter();
   return dialect;
 }
 
-/** A plain BEGIN fails, where it should wait, when `shn admin` writes at the same moment. */
 class WriteLockingDriver extends SqliteDriver {
+  constructor(private readonly database: Sqlite.Database) {
+    super({ database });
+  }
+
+  /** A plain BEGIN fails, where it should wait, when `shn admin` writes at the same moment. */
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('BEGIN IMMEDIATE'));
+  }
+
+  /** On a full disk SQLite has rolled back already, and a second try would hide the cause. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 

@@ -63,7 +63,8 @@ const uploadRoute: FastifyPluginCallbackZod<Context> = (app, context, done) => {
     const files = new FileStore(context.filesFolder, caller.userId);
     const size = query.size ?? Number(headers['content-length'] ?? sizeLimitOf(id));
     const state = await withinQuota(context, caller.userId, { id, size }, () =>
-      files.receive(id, query, body),
+      // A body that is left half read would block the next request on its connection.
+      files.receive(id, query, body).finally(() => raw.resume()),
     );
     // Other devices have the note already, and are waiting for its file.
     if (state.complete) {

@@ -31,8 +31,10 @@ export class Store {
 
   static async open(ports: StorePorts): Promise<Store> {
     const store = new Store(ports);
+    // Asked first, so that not even a setting is changed in a newer version's database.
+    const isOutdated = await needsMigration(ports.database);
     await ports.database.exec(CONNECTION_SETTINGS);
-    if (await needsMigration(ports.database)) await store.write(() => migrate(ports.database));
+    if (isOutdated) await store.write(() => migrate(ports.database));
     return store;
   }
 
@@ -85,6 +87,8 @@ export class Store {
 }
 
 export function explainDiskFull(error: unknown): unknown {
+  // It may tell of the server's disk.
+  if (error instanceof CoreError) return error;
   const isDiskFull = /disk is full|SQLITE_FULL|ENOSPC|QuotaExceeded/.test(String(error));
   return isDiskFull ? new CoreError('storage-full', { cause: error }) : error;
 }
