@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { join, resolve } from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -22,6 +22,9 @@ interface Options {
   masterPassword?: string;
   nodeArgs?: string[];
   env?: Environment;
+  /** A program and its arguments, which goes on to run the command. */
+  under?: string[];
+  onStart?: (child: ChildProcess) => void;
 }
 
 /** Runs the built command. */
@@ -33,11 +36,15 @@ export async function shn(
     masterPassword = MASTER_PASSWORD,
     nodeArgs = [],
     env,
+    under = [],
+    onStart,
   }: Options = {},
 ): Promise<Outcome> {
-  const child = spawn(process.execPath, [...nodeArgs, SHN, ...args], {
+  const [program = '', ...rest] = [...under, process.execPath, ...nodeArgs, SHN, ...args];
+  const child = spawn(program, rest, {
     env: { ...process.env, SHN_PASSWORD: password, SHN_MASTER_PASSWORD: masterPassword, ...env },
   });
+  onStart?.(child);
   child.stdin.on('error', () => undefined).end(input);
   const [stdout, stderr] = await Promise.all([
     text(child.stdout),
@@ -88,8 +95,10 @@ export interface ServerProcess {
 export async function serve(
   dataFolder: string = temporaryFolder(),
   env: Environment = {},
+  under: string[] = [],
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [SHN, 'serve', '--data', dataFolder], {
+  const [program, ...args] = [...under, process.execPath, SHN, 'serve', '--data', dataFolder];
+  const child = spawn(program, args, {
     env: { ...process.env, SHN_PORT: '0', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });

@@ -7,7 +7,9 @@ import which from 'which';
 
 export interface Service {
   port: number;
-  stop(): Promise<void>;
+  stop(signal?: NodeJS.Signals): Promise<void>;
+  /** Once stopped: the same program, on the same port and data. */
+  startAgain(): Promise<Service>;
 }
 
 /** Debian keeps servers where an ordinary user's PATH does not look. */
@@ -35,10 +37,11 @@ export async function startService(name: string, args: string[], port: number): 
   }
   return {
     port,
-    async stop() {
-      child.kill();
+    async stop(signal) {
+      child.kill(signal);
       await exited;
     },
+    startAgain: () => startService(name, args, port),
   };
 }
 

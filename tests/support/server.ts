@@ -26,7 +26,10 @@ export class TestServer {
   ) {}
 
   /** Starts with one account, `EMAIL`. */
-  static async start(given: Partial<Context> = {}): Promise<TestServer> {
+  static async start(
+    given: Partial<Context> = {},
+    options: { webFolder?: string } = {},
+  ): Promise<TestServer> {
     const clock = new TestClock();
     const databaseLocation = given.databaseLocation ?? (await newMariaDatabase()) ?? ':memory:';
     const context = createContext({
@@ -37,7 +40,7 @@ export class TestServer {
       passwordCost: 4,
       ...given,
     });
-    const server = new TestServer(await buildApp(context, {}), context, clock);
+    const server = new TestServer(await buildApp(context, options), context, clock);
     await server.addUser(EMAIL);
     return server;
   }
