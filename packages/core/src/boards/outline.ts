@@ -77,7 +77,8 @@ function findProse(lines: string[]): { prose: Set<number>; end: number } {
     if (fence) fence = line.startsWith(fence) ? undefined : fence;
     else if (BOARD_END.test(line)) break;
     else if (!(fence = FENCE.exec(line)?.[0])) prose.add(at);
-    end = at + 1;
+    // Code that never closes is no part of the board, or it would swallow what is put after it.
+    if (!fence) end = at + 1;
   }
   return { prose, end };
 }
