@@ -7,6 +7,7 @@ const MESSAGES = {
   'note-not-found': 'There is no such note',
   'notebook-not-found': 'There is no such notebook',
   'notebook-cycle': 'A notebook cannot be moved into itself',
+  'notebook-too-deep': `Notebooks may be nested up to ${LIMITS.notebookDepth} deep`,
   'board-changed': 'That card or column is no longer on the board',
   'tag-in-other-group': 'That tag belongs to another group',
   'not-a-todo': 'That note is not a to-do',

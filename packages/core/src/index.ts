@@ -41,7 +41,7 @@ export type * from './ports';
 export type { PublicLink } from './publishing/publishing';
 export type { Alarm } from './reminders/reminders';
 export { completeQuery } from './search/completion';
-export { termsOf } from './search/query';
+export { isQueryCutShort, termsOf } from './search/query';
 export type { SavedSearch } from './search/search';
 export { parseServerAddress } from './server/address';
 export { DOWNLOAD_CHOICES, SYNC_INTERVAL_MINUTES, type SettingsValues } from './settings/settings';

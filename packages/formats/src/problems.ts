@@ -6,6 +6,8 @@ const GB = 1024 ** 3;
 export const IMPORT_LIMITS = {
   /** The text of one note, as its source holds it. */
   noteBytes: 50 * MB,
+  /** Lists and quotes inside each other, in HTML. Of what lies deeper, the words are kept. */
+  nesting: 50,
   entries: 1_000_000,
   unpackedBytes: 100 * GB,
   /** An archive that unpacks to more than `aboveBytes` may grow by this factor at most. */

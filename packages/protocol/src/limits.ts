@@ -11,6 +11,11 @@ export const LIMITS = {
   /** Room for the largest item in base64, so that whatever synced in the clear can be sealed. */
   cipherTextBytes: 17 * MB,
   requestBytes: 18 * MB,
+  notebookDepth: 100,
+  /** A search ignores what follows. SQLite limits the depth of an expression. */
+  query: { characters: 2000, terms: 64 },
+  /** `occurrences` are counted from the start of a series to its due time. */
+  recurrence: { characters: 500, timesPerDay: 288, occurrences: 200_000 },
   linksPerNote: 20,
   membersPerNote: 100,
   filesPerNote: 10_000,
@@ -23,5 +28,7 @@ export const LIMITS = {
   /** Writers that an item's lineage remembers. */
   lineageLength: 32,
   passwordLength: { min: 8, max: 1024 },
+  /** Wrong passwords that are answered in one period. */
+  guesses: { perAccount: 10, perAddress: 50, minutes: 5 },
   trashDays: 30,
 } as const;

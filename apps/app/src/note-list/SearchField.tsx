@@ -1,3 +1,4 @@
+import { isQueryCutShort } from '@shn/core';
 import { usePathname } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { usePrompt } from '../dialogs/prompt';
 import { Completions } from '../search/Completions';
 import { useSavedSearches } from '../search/queries';
 import { SearchBox } from '../search/SearchBox';
+import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { useBackButton } from '../ui/use-back-button';
 
@@ -61,6 +63,7 @@ export function SearchField({
           <IconButton icon="close" label={t('list.clearSearch')} onPress={clear} />
         )}
       </SearchBox>
+      {isQueryCutShort(text) && <Banner icon="search" message={t('search.cutShort')} />}
       {isInUse && <Completions text={text} onChoose={complete} />}
     </>
   );

@@ -15,7 +15,10 @@ export function addSearchCommand(program: Command): void {
     .option('--json', 'print an array with every field')
     .action((words: string[], { limit, json }: { limit?: number; json?: boolean }) =>
       withProfile(program, async ({ notes }) => {
-        const found = await notes.list({ scope: { kind: 'search', text: words.join(' ') }, limit });
+        const text = words.join(' ');
+        if ((await import('@shn/core')).isQueryCutShort(text))
+          console.error('shn: That query is too long; only its start was searched for');
+        const found = await notes.list({ scope: { kind: 'search', text }, limit });
         printNotes(await notes.describe(found.map(({ id }) => id)), { json });
       }),
     );

@@ -1,12 +1,13 @@
+import { LIMITS } from '@shn/protocol';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { ApiError } from '../http/api-error';
 
-const WINDOW_SECONDS = 5 * 60;
+const { perAccount, perAddress, minutes } = LIMITS.guesses;
 
 /** Limits wrong passwords, both against one account and from one address. Right ones are free. */
 export class GuessLimiter {
-  #perAccount = new RateLimiterMemory({ points: 10, duration: WINDOW_SECONDS });
-  #perAddress = new RateLimiterMemory({ points: 50, duration: WINDOW_SECONDS });
+  #perAccount = new RateLimiterMemory({ points: perAccount, duration: minutes * 60 });
+  #perAddress = new RateLimiterMemory({ points: perAddress, duration: minutes * 60 });
 
   /** Runs `guess`, which gives nothing, or false, when it was wrong. */
   async attempt<T>(address: string, email: string, guess: () => Promise<T>): Promise<T> {

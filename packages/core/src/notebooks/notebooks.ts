@@ -1,3 +1,4 @@
+import { LIMITS } from '@shn/protocol';
 import sql, { type Sql } from 'sql-template-tag';
 import { CoreError } from '../errors';
 import type { Content } from '../model/items';
@@ -32,6 +33,7 @@ export class Notebooks {
   create(title: string, parentId: string | null = null): Promise<string> {
     return this.store.write(async (tx) => {
       await requireNotebook(tx, parentId);
+      if (parentId) checkDepth(depthOf(await loadLiveTree(tx), [parentId]) + 1);
       const notebook = newNotebook(tx, tx.newId(), title, parentId);
       await tx.put([notebook]);
       return notebook.id;
@@ -50,12 +52,26 @@ export class Notebooks {
     return this.store.write(async (tx) => {
       await requireNotebook(tx, id);
       await requireNotebook(tx, parentId);
-      if (parentId && subtreeOf(await loadLiveTree(tx), id).includes(parentId)) {
-        throw new CoreError('notebook-cycle');
+      if (parentId) {
+        const tree = await loadLiveTree(tx);
+        const moved = subtreeOf(tree, id);
+        if (moved.includes(parentId)) throw new CoreError('notebook-cycle');
+        const levels = depthOf(tree, moved) - depthOf(tree, [id]) + 1;
+        checkDepth(depthOf(tree, [parentId]) + levels);
       }
       await editItems(tx, 'notebook', [id], (notebook) => (notebook.parentId = parentId));
     });
   }
+}
+
+/** Of the deepest of these notebooks. One at the top level has depth 1. */
+function depthOf(tree: PlacedNotebook[], ids: string[]): number {
+  const wanted = new Set(ids);
+  return tree.reduce((most, { id, path }) => Math.max(most, wanted.has(id) ? path.length : 0), 0);
+}
+
+function checkDepth(depth: number): void {
+  if (depth > LIMITS.notebookDepth) throw new CoreError('notebook-too-deep');
 }
 
 export function newNotebook(
@@ -79,6 +95,7 @@ export async function requireNotebook(db: Queries, id: string | null): Promise<v
 
 /** The notebook at this path of titles, with whatever is missing created. */
 export async function ensureNotebookPath(tx: Transaction, path: string[]): Promise<string | null> {
+  checkDepth(path.length);
   const tree = await loadLiveTree(tx);
   let parentId: string | null = null;
   for (const title of path) {

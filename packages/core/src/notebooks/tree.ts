@@ -1,3 +1,4 @@
+import { LIMITS } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import type { Queries } from '../store/sql';
 
@@ -25,8 +26,8 @@ export async function loadLiveTree(db: Queries): Promise<PlacedNotebook[]> {
 
 /**
  * Notebooks in reading order, each after its parent. Offline moves can leave a notebook with no
- * parent, or a cycle; the orphan, or the cycle's lowest id, is shown at the top level. Nothing is
- * written, so devices never fight over a repair.
+ * parent, in a cycle, or too deep; the orphan, the cycle's lowest id or the first that is too deep is
+ * shown at the top level. Nothing is written, so devices never fight over a repair.
  */
 export function arrange(notebooks: NotebookRow[]): PlacedNotebook[] {
   const parents = repairedParents(notebooks);
@@ -42,12 +43,18 @@ export function arrange(notebooks: NotebookRow[]): PlacedNotebook[] {
     children.set(parentId, siblings);
   }
 
-  const below = (parentId: string | null, above: string[]): PlacedNotebook[] =>
-    (children.get(parentId) ?? []).flatMap((notebook) => {
-      const path = [...above, notebook.title];
-      return [{ ...notebook, path }, ...below(notebook.id, path)];
-    });
-  return below(null, []);
+  const placed: PlacedNotebook[] = [];
+  const roots = children.get(null) ?? [];
+  const place = (notebook: NotebookRow, above: string[]) => {
+    const path = [...above, notebook.title];
+    placed.push({ ...notebook, path });
+    for (const child of children.get(notebook.id) ?? []) {
+      if (path.length < LIMITS.notebookDepth) place(child, path);
+      else roots.push({ ...child, parentId: null });
+    }
+  };
+  for (const root of roots) place(root, []);
+  return placed;
 }
 
 function repairedParents(notebooks: NotebookRow[]): Map<string, string | null> {
@@ -55,10 +62,16 @@ function repairedParents(notebooks: NotebookRow[]): Map<string, string | null> {
   const parents = new Map(
     notebooks.map(({ id, parentId }) => [id, parentId && ids.has(parentId) ? parentId : null]),
   );
-  for (const id of [...ids].sort()) {
-    const above = new Set<string>();
-    for (let at = parents.get(id); at && !above.has(at); at = parents.get(at)) above.add(at);
-    if (above.has(id)) parents.set(id, null);
+  const climbed = new Set<string>();
+  for (const id of ids) {
+    const trail: string[] = [];
+    let at: string | null | undefined = id;
+    for (; at && !climbed.has(at); at = parents.get(at)) {
+      climbed.add(at);
+      trail.push(at);
+    }
+    const [lowest] = at && trail.includes(at) ? trail.slice(trail.indexOf(at)).sort() : [];
+    if (lowest) parents.set(lowest, null);
   }
   return parents;
 }

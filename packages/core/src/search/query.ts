@@ -1,4 +1,5 @@
 import type { SearchTerm } from '@shn/markdown/text';
+import { LIMITS } from '@shn/protocol';
 
 export const SEARCH_FILTERS = ['notebook', 'tag', 'type', 'done', 'created', 'updated'] as const;
 export type SearchFilter = (typeof SEARCH_FILTERS)[number];
@@ -11,9 +12,6 @@ export interface Clause extends SearchTerm {
 
 /** Every group must hold, and a group holds if any of its clauses does. */
 export type SearchQuery = Clause[][];
-
-/** SQLite limits the depth of an expression. A pasted page is told apart long before this. */
-const MOST_CLAUSES = 64;
 
 const TOKEN = new RegExp(
   `(?<minus>-?)(?:(?<name>${SEARCH_FILTERS.join('|')}):)?(?:["“„](?<quoted>[^"“”]*)(?<closing>["“”]?)|(?<bare>\\S+))`,
@@ -37,11 +35,17 @@ export function tokenise(typed: string): Token[] {
   });
 }
 
+const termsIn = (typed: string) =>
+  tokenise(typed).filter(({ filter, text }) => (filter ? text.trim() : /[\p{L}\p{N}]/u.test(text)));
+
+/** Whether a search for this ignores its end. A pasted page is told apart long before that. */
+export function isQueryCutShort(typed: string): boolean {
+  return typed.length > LIMITS.query.characters || termsIn(typed).length > LIMITS.query.terms;
+}
+
 /** Never fails: what is not syntax is text, and a filter with no value yet is left out. */
 export function parseQuery(typed: string): SearchQuery {
-  const tokens = tokenise(typed)
-    .filter(({ filter, text }) => (filter ? text.trim() : /[\p{L}\p{N}]/u.test(text)))
-    .slice(0, MOST_CLAUSES);
+  const tokens = termsIn(typed.slice(0, LIMITS.query.characters)).slice(0, LIMITS.query.terms);
   const groups: SearchQuery = [];
   let isAlternative = false;
   for (const token of tokens) {

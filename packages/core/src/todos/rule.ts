@@ -1,3 +1,4 @@
+import { LIMITS } from '@shn/protocol';
 import { CoreError } from '../errors';
 
 /** An RRULE's parts by name, such as `{ FREQ: 'WEEKLY', BYDAY: 'MO,TH' }`. */
@@ -35,6 +36,8 @@ export function refuseRule(detail: string): never {
 
 /** Throws `invalid-rule`, naming the part at fault. */
 export function parseRule(text: string): Rule {
+  const { characters, timesPerDay } = LIMITS.recurrence;
+  if (text.length > characters) refuseRule(`it may have up to ${characters} characters`);
   const rule: Rule = {};
   const parts = text
     .trim()
@@ -46,10 +49,12 @@ export function parseRule(text: string): Rule {
     if (!PARTS[name]?.test(value) || name in rule) refuseRule(part || 'it is empty');
     rule[name] = value;
   }
-  const { FREQ, COUNT, UNTIL } = rule;
+  const { FREQ, COUNT, UNTIL, BYHOUR = '', BYMINUTE = '' } = rule;
   if (!FREQ) refuseRule('FREQ is missing');
   if (COUNT && UNTIL) refuseRule('COUNT and UNTIL exclude each other');
   if (UNTIL) parseStamp(UNTIL);
+  if (BYHOUR.split(',').length * BYMINUTE.split(',').length > timesPerDay)
+    refuseRule(`it may name up to ${timesPerDay} times of day`);
   const misfit = Object.keys(rule).find((name) =>
     FREQ === 'HOURLY'
       ? name.startsWith('BY')

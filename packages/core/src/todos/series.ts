@@ -1,3 +1,4 @@
+import { LIMITS } from '@shn/protocol';
 import * as library from 'rrule';
 import { DAY_MS } from '../model/dates';
 import { parseRule, parseStamp, printRule, printStamp, refuseRule, type Rule } from './rule';
@@ -39,6 +40,15 @@ export function ruleOf(recurrence: string): string {
   return recurrence.replace(START, '').replace(/^RRULE:/i, '');
 }
 
+/**
+ * The library looks for a day that fits until the year 9999. The calendar repeats every 400 years,
+ * so a series that is moved by whole cycles keeps its days, and is given up on after 100 to 500 years.
+ */
+function shiftTowardsEnd(latest: number): number {
+  const cycles = Math.floor((9899 - new Date(latest).getUTCFullYear()) / 400);
+  return Math.max(0, cycles) * 146_097 * DAY_MS;
+}
+
 /** The first occurrence after `dueAt`, or null where the series ends. */
 export function nextOccurrence({ rule, start, zone }: Series, dueAt: string): string | null {
   const { COUNT, UNTIL, ...endless } = rule;
@@ -46,10 +56,11 @@ export function nextOccurrence({ rule, start, zone }: Series, dueAt: string): st
   const wallDue = toWallClock(due.getTime(), zone);
   const days = daysOfMonth(rule, new Date(start));
   const isYearlyOnStart = rule.FREQ === 'YEARLY' && !rule.BYMONTH && !rule.BYMONTHDAY;
+  const shift = shiftTowardsEnd(Math.max(start, wallDue));
   const dates = new RRule(
     {
       ...RRule.parseString(printRule(endless)),
-      dtstart: new Date(start),
+      dtstart: new Date(start + shift),
       // The library skips a month that lacks the day, so it is asked for each last day too.
       ...(days && { bymonthday: [...days, -1] }),
       ...(days && isYearlyOnStart && { bymonth: new Date(start).getUTCMonth() + 1 }),
@@ -59,8 +70,10 @@ export function nextOccurrence({ rule, start, zone }: Series, dueAt: string): st
 
   const found: number[] = [];
   let left = Number(COUNT ?? Infinity) - 1;
-  dates.all((date) => {
-    const wall = date.getTime();
+  const { occurrences } = LIMITS.recurrence;
+  dates.all((date, passed) => {
+    if (passed > occurrences) refuseRule(`it may run for up to ${occurrences} occurrences`);
+    const wall = date.getTime() - shift;
     if (wall <= start || (days && !fallsOn(days, date))) return true;
     if (left-- <= 0) return false;
     if (wall > wallDue) found.push(wall);

@@ -1,4 +1,5 @@
 import type { PlainNotebook } from '@shn/formats';
+import { LIMITS } from '@shn/protocol';
 import type { Content } from '../model/items';
 import { nameKey, shortenTitle } from '../model/names';
 import { PAYLOAD_VERSION } from '../model/payloads';
@@ -42,13 +43,13 @@ export class NotebookPlacer {
     }
   }
 
-  place(sourceId: string | undefined): string | null {
+  place(sourceId: string | undefined, climbed = 1): string | null {
     const notebook = sourceId === undefined ? undefined : this.incoming.get(sourceId);
-    if (!notebook) return null;
+    if (!notebook || climbed > LIMITS.notebookDepth) return null;
     if (!this.placed.has(notebook.id)) {
       // Ends the climb if notebooks are each other's parents.
       this.placed.set(notebook.id, null);
-      this.placed.set(notebook.id, this.findOrCreate(notebook));
+      this.placed.set(notebook.id, this.findOrCreate(notebook, climbed));
     }
     return this.placed.get(notebook.id) ?? null;
   }
@@ -66,11 +67,14 @@ export class NotebookPlacer {
     return created;
   }
 
-  private findOrCreate({ id: sourceId, trashed, ...notebook }: PlainNotebook): string {
+  private findOrCreate(
+    { id: sourceId, trashed, ...notebook }: PlainNotebook,
+    climbed: number,
+  ): string {
     const known = this.existing.get(this.identities.inward.get(sourceId) ?? '');
     if (known && (trashed || !known.deletedAt)) return known.id;
 
-    const parentId = this.place(notebook.parentId);
+    const parentId = this.place(notebook.parentId, climbed + 1);
     const title = shortenTitle(notebook.title.trim()).trim() || 'Untitled';
     const namesake = trashed ? undefined : this.unclaimed.get(placeOf(parentId, title));
     if (namesake) {

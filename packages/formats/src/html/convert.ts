@@ -11,6 +11,7 @@ import {
   quoted,
   table,
 } from '../markdown/write';
+import { IMPORT_LIMITS } from '../problems';
 import { codeOf, find, marksWithin, styleOf, textOf } from './dom';
 import { Flow } from './flow';
 import type { Marks } from './runs';
@@ -50,17 +51,27 @@ export function toMarkdown(nodes: AnyNode[], dialect: Dialect = {}): string {
   } catch (error) {
     // Elements can nest more deeply than the stack allows. The words still count.
     if (!(error instanceof RangeError)) throw error;
-    const texts = DomUtils.filter(isText, nodes).filter(isText);
-    return fromPlainText(texts.map(({ data }) => data).join('\n'));
+    return wordsOf(nodes);
   }
 }
 
+function wordsOf(nodes: AnyNode[]): string {
+  const texts = DomUtils.filter(isText, nodes).filter(isText);
+  return fromPlainText(texts.map(({ data }) => data).join('\n'));
+}
+
 class Converter {
+  private depth = 0;
+
   constructor(private readonly dialect: Dialect) {}
 
   render(nodes: AnyNode[], marks: Marks): string {
+    // Each level indents all that lies below it once more.
+    if (this.depth === IMPORT_LIMITS.nesting) return wordsOf(nodes);
     const flow = new Flow();
+    this.depth++;
     this.write(nodes, flow, marks);
+    this.depth--;
     return flow.finish();
   }
 

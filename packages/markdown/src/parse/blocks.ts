@@ -1,5 +1,6 @@
-import { Lexer, type Links, type MarkedToken, type Token } from 'marked';
+import type { Links, MarkedToken, Token } from 'marked';
 import { createParser } from '../syntax/extensions';
+import { BoundedLexer } from '../syntax/lexer';
 import { FRONT_MATTER } from '../syntax/patterns';
 
 /** A top-level piece of a note, which can be rendered without its neighbours. */
@@ -76,7 +77,7 @@ function lexBlocks(markdown: string, from: number, stopAt: (position: number) =>
       starts.push({ position, index: tokens.length });
     },
   });
-  new Lexer(defaults).blockTokens(markdown.slice(from), tokens);
+  new BoundedLexer(defaults).blockTokens(markdown.slice(from), tokens);
 
   return starts
     .filter(({ index }) => index < tokens.length)
@@ -101,11 +102,5 @@ export function readBlocks(
       plainBlock('front-matter', 0, frontMatter),
       ...readBlocks(markdown, frontMatter.length, stopAt),
     ];
-  try {
-    return lexBlocks(markdown, from, stopAt);
-  } catch (error) {
-    // Text can nest more deeply than the stack allows.
-    if (!(error instanceof RangeError)) throw error;
-    return [plainBlock('other', from, markdown.slice(from))];
-  }
+  return lexBlocks(markdown, from, stopAt);
 }

@@ -6,10 +6,17 @@ import { changeBetween } from './change';
 /** All that one block needs to know of the others. */
 export interface Definitions {
   links: Links;
-  /** The labels of the footnotes, in the order in which they are first cited. */
-  footnotes: string[];
+  /** The footnotes' numbers by label, in the order in which they are first cited. */
+  footnotes: Lookup<number>;
   /** The headings that the note links to. */
-  anchors: string[];
+  anchors: Lookup<true>;
+}
+
+/** Unlike a Map, it can be compared as JSON. With no prototype, `constructor` is a name like any. */
+type Lookup<Value> = Partial<Record<string, Value>>;
+
+function lookupOf<Value>(entries: [string, Value][]): Lookup<Value> {
+  return Object.setPrototypeOf(Object.fromEntries(entries), null) as Lookup<Value>;
 }
 
 export interface ParsedNote {
@@ -31,10 +38,12 @@ function definitionsIn(blocks: Block[]): Definitions {
   for (const block of blocks) {
     if (block.links) for (const [label, link] of Object.entries(block.links)) links[label] ??= link;
   }
+  const numbered = [...new Set(cited)].filter((label) => defined.has(label));
+  const linked = blocks.flatMap(({ fragments }) => fragments);
   return {
     links,
-    footnotes: [...new Set(cited)].filter((label) => defined.has(label)),
-    anchors: blocks.flatMap(({ fragments }) => fragments.map(slugOf)),
+    footnotes: lookupOf(numbered.map((label, index) => [label, index + 1])),
+    anchors: lookupOf(linked.map((fragment) => [slugOf(fragment), true])),
   };
 }
 
@@ -79,8 +88,8 @@ export function parseNote(markdown: string, previous?: ParsedNote): ParsedNote {
 }
 
 /** Footnotes move to the end, in the order of their numbers. */
-export function inReadingOrder(blocks: Block[], { footnotes: labels }: Definitions): Block[] {
-  const numberOf = ({ footnotes }: Block) => labels.indexOf(footnotes[0] ?? '');
+export function inReadingOrder(blocks: Block[], { footnotes: numbers }: Definitions): Block[] {
+  const numberOf = ({ footnotes }: Block) => numbers[footnotes[0] ?? ''] ?? 0;
   const footnotes = blocks
     .filter(({ kind }) => kind === 'footnote')
     .sort((a, b) => numberOf(a) - numberOf(b));

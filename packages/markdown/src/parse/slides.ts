@@ -18,13 +18,15 @@ export function splitSlides({ blocks, definitions }: ParsedNote): Block[][] {
       slides.at(-1)?.push(block);
     }
   }
-  const footnotes = blocks.filter(({ kind }) => kind === 'footnote');
+  const footnotes = new Map(
+    blocks.filter(({ kind }) => kind === 'footnote').map((block) => [block.footnotes[0], block]),
+  );
   return slides
     .filter((slide) => slide.length > 0)
     .map((slide) => {
       const cited = new Set(slide.flatMap((block) => block.footnotes));
       return inReadingOrder(
-        [...slide, ...footnotes.filter((block) => cited.has(block.footnotes[0] ?? ''))],
+        [...slide, ...[...cited].flatMap((label) => footnotes.get(label) ?? [])],
         definitions,
       );
     });

@@ -1,5 +1,6 @@
 import type { MarkedToken } from 'marked';
 import { createParser } from '../syntax/extensions';
+import { BoundedLexer } from '../syntax/lexer';
 import type { Block } from './blocks';
 
 /**
@@ -13,7 +14,7 @@ export function taskPosition({ source, from }: Block, index: number): number | u
   );
   const parser = createParser();
   const positions: number[] = [];
-  void parser.walkTokens(parser.lexer(stamped), (token) => {
+  void parser.walkTokens(new BoundedLexer(parser.defaults).lex(stamped), (token) => {
     const item = token as MarkedToken;
     if (item.type === 'list_item' && item.task)
       positions.push(Number(/\] @(\d+)@/.exec(item.raw)?.[1]));

@@ -22,6 +22,7 @@ import swift from 'highlight.js/lib/languages/swift';
 import typescript from 'highlight.js/lib/languages/typescript';
 import xml from 'highlight.js/lib/languages/xml';
 import yaml from 'highlight.js/lib/languages/yaml';
+import { MARKDOWN_LIMITS } from '../syntax/limits';
 import { escapeHtml } from './escape';
 
 const LANGUAGES = {
@@ -49,8 +50,6 @@ const LANGUAGES = {
   xml,
   yaml,
 };
-/** Longer code, such as a pasted log, is shown without colour so that it cannot stall the page. */
-const LONGEST_HIGHLIGHTED = 20_000;
 
 const highlighter = core.newInstance();
 for (const [name, language] of Object.entries(LANGUAGES))
@@ -59,7 +58,7 @@ highlighter.registerAliases(['shell', 'console'], { languageName: 'bash' });
 
 /** Code as HTML, with `hljs-` spans if the language is known. */
 export function highlightCode(code: string, language: string): string {
-  if (code.length > LONGEST_HIGHLIGHTED || !highlighter.getLanguage(language))
+  if (code.length > MARKDOWN_LIMITS.colouredCodeLength || !highlighter.getLanguage(language))
     return escapeHtml(code);
   return highlighter.highlight(code, { language }).value;
 }

@@ -1,7 +1,7 @@
-import { Lexer, type Links } from 'marked';
 import type { Block } from '../parse/blocks';
 import { type Definitions, inReadingOrder, parseNote } from '../parse/note';
 import { createParser } from '../syntax/extensions';
+import { BoundedLexer } from '../syntax/lexer';
 import { FRONT_MATTER } from '../syntax/patterns';
 import { escapeHtml, unescapeHtml } from './escape';
 import { markupFor } from './markup';
@@ -34,17 +34,13 @@ function frontMatterHtml(source: string): string {
 
 function unsafeHtml({ kind, source }: Block, definitions: Definitions): string {
   if (kind === 'front-matter') return frontMatterHtml(source);
-  try {
-    const parser = createParser().use(markupFor(definitions));
-    const lexer = new Lexer(parser.defaults);
-    // Inherited, so that nothing is copied and the note's own list is never added to.
-    lexer.tokens.links = Object.create(definitions.links) as Links;
-    return parser.parser(lexer.lex(source));
-  } catch (error) {
-    // Text can nest more deeply than the stack allows.
-    if (!(error instanceof RangeError)) throw error;
-    return `<pre>${escapeHtml(source)}</pre>\n`;
-  }
+  const parser = createParser().use(markupFor(definitions));
+  const lexer = new BoundedLexer(parser.defaults);
+  // The note's own list is looked up, but never copied, walked or added to.
+  lexer.tokens.links = new Proxy(lexer.tokens.links, {
+    get: (own, label: string) => own[label] ?? definitions.links[label],
+  });
+  return parser.parser(lexer.lex(source));
 }
 
 /** Some of a note's blocks as HTML that is safe to put in a page. */

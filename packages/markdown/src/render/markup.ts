@@ -1,6 +1,7 @@
 import { type MarkedExtension, type Parser, Renderer, type RendererExtension } from 'marked';
 import type { Definitions } from '../parse/note';
 import type { NoteTokens } from '../syntax/extensions';
+import { MARKDOWN_LIMITS } from '../syntax/limits';
 import { calloutHue, slugOf } from '../syntax/patterns';
 import { percentDecoded } from '../text/percent';
 import { snippetOf } from '../text/snippet';
@@ -20,6 +21,7 @@ function rendererOf<Type extends keyof NoteTokens>(
 }
 
 function formula({ tex, isDisplay }: NoteTokens['formula']): string {
+  if (tex.length > MARKDOWN_LIMITS.formulaLength) return `<code>${escapeHtml(tex)}</code>`;
   return `<span class="formula${isDisplay ? ' formula-display' : ''}">${escapeHtml(tex.trim())}</span>`;
 }
 
@@ -37,7 +39,7 @@ function callout({ kind, fold, title, tokens }: NoteTokens['callout'], parser: P
 
 /** How one block's tokens become HTML, which has yet to be sanitised. */
 export function markupFor({ footnotes, anchors }: Definitions): MarkedExtension {
-  const numberOf = (label: string) => footnotes.indexOf(label) + 1;
+  const numberOf = (label: string) => footnotes[label] ?? 0;
   let tasks = 0;
   return {
     extensions: [
@@ -66,7 +68,7 @@ export function markupFor({ footnotes, anchors }: Definitions): MarkedExtension 
       },
       heading({ depth, text, tokens }) {
         const slug = slugOf(snippetOf(`# ${text}`));
-        const id = anchors.includes(slug) ? ` id="note-${slug}"` : '';
+        const id = anchors[slug] ? ` id="note-${slug}"` : '';
         return `<h${depth}${id}>${this.parser.parseInline(tokens)}</h${depth}>\n`;
       },
       link({ href, tokens }) {

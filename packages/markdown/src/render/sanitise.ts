@@ -58,20 +58,22 @@ function address(name: 'href' | 'src', value: string, urlOf?: UrlOf): string {
  */
 export function sanitise(html: string, urlOf?: UrlOf): string {
   const open: string[] = [];
-  const closeFrom = (depth: number) =>
-    open
-      .splice(depth)
-      .reverse()
-      .map((tag) => `</${tag}>`)
-      .join('');
+  const counts = new Map<string, number>();
+  const count = (tag: string, by: number) => counts.set(tag, (counts.get(tag) ?? 0) + by);
+  const closeFrom = (depth: number) => {
+    const closed = open.splice(depth).reverse();
+    for (const tag of closed) count(tag, -1);
+    return closed.map((tag) => `</${tag}>`).join('');
+  };
   const filter = new FilterXSS({
     allowList: ALLOW_LIST,
     css: { whiteList: STYLES },
     onTag(tag, source, { isWhite, isClosing }) {
       if (tag === 'input' && !/^<input type="checkbox"/.test(source)) return '';
       if (!isWhite || VOID_TAGS.has(tag)) return;
-      if (isClosing) return open.includes(tag) ? closeFrom(open.lastIndexOf(tag)) : '';
+      if (isClosing) return counts.get(tag) ? closeFrom(open.lastIndexOf(tag)) : '';
       open.push(tag);
+      count(tag, 1);
     },
     onIgnoreTagAttr(tag, name, value) {
       if (name === 'class')

@@ -1,4 +1,5 @@
 import { Marked, type Token, type TokenizerExtension, Tokenizer } from 'marked';
+import { MARKDOWN_LIMITS } from './limits';
 import {
   CALLOUT_HEAD,
   COMMENT,
@@ -129,6 +130,12 @@ export function createParser(...first: TokenizerExtension[]): Marked {
         return source.startsWith('~~')
           ? Tokenizer.prototype.del.call(this, source, ...rest)
           : undefined;
+      },
+      table(source) {
+        const [text = '', , rule = ''] = this.rules.block.table.exec(source) ?? [];
+        const cells = (rule.match(/-+/g)?.length ?? 0) * text.split('\n').length;
+        // False hands over to the usual reader.
+        return cells > text.length * MARKDOWN_LIMITS.cellsPerCharacter ? undefined : false;
       },
     },
   });

@@ -7,7 +7,7 @@ export interface Links {
   titles: string[];
 }
 
-const WIKI_LINK = String.raw`\[\[(?<title>[^[\]|#\n]+)[^[\]\n]*\]\]`;
+const WIKI_LINK = String.raw`\[\[(?<title>[^[\]|#\n]+)(?:[|#][^[\]\n]*)?\]\]`;
 const ID_LINK = String.raw`(?:\]\(<?|\]: |["']):/(?<id>[0-9a-z-]+)`;
 const SCAN = outsideCode(WIKI_LINK, ID_LINK);
 

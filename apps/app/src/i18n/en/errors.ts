@@ -6,6 +6,7 @@ export const errors = {
   'note-not-found': 'That note has been deleted.',
   'notebook-not-found': 'That notebook has been deleted. Choose another.',
   'notebook-cycle': 'A notebook cannot be moved into itself.',
+  'notebook-too-deep': 'Notebooks may be nested up to 100 deep. Choose one that is higher up.',
   'board-changed': 'The board has just changed, so nothing was moved. Try again.',
   'tag-in-other-group': 'That tag is a column of another board. Choose another name.',
   'invalid-rule': 'That rule cannot be followed. Check its parts and its last day.',

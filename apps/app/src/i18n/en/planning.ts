@@ -1,5 +1,6 @@
 export const search = {
   filters: 'Search filters',
+  cutShort: 'That is too long. Only its start is searched for.',
   save: 'Save this search',
   saved: 'Saved searches',
   remove: 'Delete saved search',
