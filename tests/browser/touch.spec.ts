@@ -103,3 +103,35 @@ test('the installed app takes a share offline, and has shortcuts', async ({ open
   await page.goto(`${app.url}/${manifest.shortcuts[1]?.url}`);
   await expect(page.getByRole('checkbox', { name: 'Done: Untitled' })).toBeVisible();
 });
+
+test('the keyboard leaves the cursor and the toolbar in view, in landscape too', async ({
+  openDevice,
+}) => {
+  const app = await openDevice(PHONE);
+  await app.useLocally();
+  await app.startNote('Long', `${'Line\n'.repeat(18)}Last`);
+
+  // A keyboard takes its room from the window.
+  for (const size of [
+    { width: 360, height: 340 },
+    { width: 640, height: 180 },
+  ]) {
+    await app.page.setViewportSize(size);
+    await expect(app.body.getByText('Last')).toBeInViewport({ ratio: 0.9 });
+    await expect(app.button('Bold')).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('Settings shows a code that signs a phone in to this server', async ({
+  openDevice,
+  server,
+}) => {
+  const app = await openDevice({ url: server.url.replace('localhost', 'notes.localhost') });
+  await app.connect();
+  await app.button('Settings').click();
+
+  await app.button('Connect a phone').click();
+
+  const name = `shn://connect?url=${encodeURIComponent(app.url)}&email=`;
+  await expect(app.page.getByRole('img', { name })).toBeVisible();
+});

@@ -28,6 +28,7 @@
       }
       * {
         scrollbar-width: thin;
+        scrollbar-color: #8886 transparent;
       }
       :focus-visible {
         outline: 2px solid var(--accent);

@@ -1,7 +1,7 @@
 import type { NoteDetails, NoteDraft } from '@shn/core';
 import type { EditorMode } from '@shn/editor/contract';
 import { LIMITS } from '@shn/protocol';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useGutter } from '../editor/use-editor-options';
@@ -22,17 +22,28 @@ interface Props {
   place: Place;
   mode: EditorMode;
   words?: number;
+  /** The text needs all the room, so the heading shows only while its title is being typed. */
+  isCramped: boolean;
   onTitleDone: () => void;
 }
 
 /** Everything above a note's text, lined up with it. */
-export function NoteHeading({ note, draft, place, mode, words, onTitleDone }: Props): ReactNode {
+export function NoteHeading({
+  note,
+  draft,
+  place,
+  mode,
+  words,
+  isCramped,
+  onTitleDone,
+}: Props): ReactNode {
   const [styles, { colors }, { t }, gutter] = [
     useStyles(),
     useTheme(),
     useTranslation(),
     useGutter(),
   ];
+  const [isTyping, setTyping] = useState(false);
   const renaming = useRenaming(draft);
   const title = useSyncExternalStore(draft.subscribe, () => draft.getState().text.title);
 
@@ -45,7 +56,7 @@ export function NoteHeading({ note, draft, place, mode, words, onTitleDone }: Pr
       ]}
     >
       <NoteNotices note={note} draft={draft} place={place} />
-      <View style={styles.titleLine}>
+      <View style={[styles.titleLine, isCramped && !isTyping && styles.hidden]}>
         {note.isTodo && <TodoBox note={note} style={styles.box} />}
         <TextInput
           aria-label={t('note.title')}
@@ -53,7 +64,11 @@ export function NoteHeading({ note, draft, place, mode, words, onTitleDone }: Pr
           placeholderTextColor={colors.muted}
           value={title}
           onChangeText={(text) => renaming.type(text.replace(/[\r\n]+/g, ' '))}
-          onBlur={renaming.finish}
+          onFocus={() => setTyping(true)}
+          onBlur={() => {
+            setTyping(false);
+            renaming.finish();
+          }}
           onSubmitEditing={onTitleDone}
           maxLength={LIMITS.titleLength}
           readOnly={isReadOnly(note)}
@@ -71,8 +86,8 @@ export function NoteHeading({ note, draft, place, mode, words, onTitleDone }: Pr
           {t('note.titleFull', { count: LIMITS.titleLength })}
         </Text>
       )}
-      <NotePlans note={note} />
-      <NoteFacts note={note} words={words} />
+      {!isCramped && <NotePlans note={note} />}
+      {!isCramped && <NoteFacts note={note} words={words} />}
     </View>
   );
 }
@@ -80,6 +95,7 @@ export function NoteHeading({ note, draft, place, mode, words, onTitleDone }: Pr
 const useStyles = themedStyles((colors) => ({
   heading: { width: '100%', alignSelf: 'center' },
   titleLine: { flexDirection: 'row', alignItems: 'flex-start' },
+  hidden: { display: 'none' },
   box: { marginStart: -space.md },
   title: {
     ...type.display,

@@ -3,6 +3,7 @@ import type { Overview } from '@shn/editor/contract';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../core/hooks';
 import { menuGroup, useMenu, type MenuItem } from '../dialogs/menu';
 import { NoteEditor } from '../editor/NoteEditor';
@@ -20,11 +21,15 @@ interface Props {
   place: Place;
 }
 
+/** Less height than this is left above a phone's keyboard, in landscape or on a small screen. */
+const CRAMPED = 330;
+
 export function OpenNote({ note, draft, place }: Props): ReactNode {
   const [{ t }, { editorMode }, menu] = [useTranslation(), useSettings(), useMenu()];
   const exportItem = useExportItem();
   const editor = useRef<EditorHandle>(null);
   const [overview, setOverview] = useState<Overview>();
+  const [isCramped, setCramped] = useState(false);
   const mode = isReadOnly(note) ? 'preview' : editorMode;
 
   const listTools = (): MenuItem[] => {
@@ -73,10 +78,13 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
   };
 
   return (
-    <>
+    <View
+      style={styles.note}
+      onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < CRAMPED)}
+    >
       <NoteBar {...{ note, place, mode, listTools }} />
       <NoteHeading
-        {...{ note, draft, place, mode }}
+        {...{ note, draft, place, mode, isCramped }}
         words={overview?.words}
         onTitleDone={() => editor.current?.focus()}
       />
@@ -88,6 +96,8 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
           close={() => router.setParams({ slides: undefined })}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ note: { flex: 1 } });

@@ -25,14 +25,13 @@ export function Completions({ text, onChoose }: Props): ReactNode {
   const completions = fitting.length > 0 ? fitting : completeQuery(`${text} `, names);
   return (
     <ScrollView
-      horizontal
+      horizontal={!isWide}
       role="toolbar"
       aria-label={t('search.filters')}
       keyboardShouldPersistTaps="always"
-      // A mouse cannot swipe.
-      showsHorizontalScrollIndicator={isWide}
-      style={styles.strip}
-      contentContainerStyle={styles.completions}
+      showsHorizontalScrollIndicator={false}
+      style={[styles.strip, isWide && styles.twoLines]}
+      contentContainerStyle={[styles.completions, isWide && styles.wrapped]}
     >
       {completions.map(({ label, text: completed }) => (
         <Button key={label} kind="quiet" label={label} onPress={() => onChoose(completed)} />
@@ -43,5 +42,8 @@ export function Completions({ text, onChoose }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, minHeight: size.target },
+  // A mouse cannot swipe sideways.
+  twoLines: { height: 2 * size.target, flexShrink: 0 },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   completions: { paddingHorizontal: space.sm },
 });

@@ -9,6 +9,7 @@ function formatSize(bytes: number): string {
   return (bytes / 1000 ** step).toLocaleString(undefined, {
     style: 'unit',
     unit: SIZE_UNITS[step],
+    unitDisplay: step === 0 ? 'long' : 'short',
     maximumSignificantDigits: 3,
   });
 }

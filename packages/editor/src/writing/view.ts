@@ -6,6 +6,7 @@ import type { EditorHost, EditorOptions, LinkTarget } from '../contract';
 import { shortcuts } from './commands/index';
 import { noteCompletion } from './completion';
 import { compositionQueue } from './composition';
+import { cursorInView } from './cursor-in-view';
 import { findAndReplace } from './find';
 import { noteLanguage } from './language';
 import { liveMarkdown } from './live/index';
@@ -63,6 +64,7 @@ export function createSourceView(parent: HTMLElement, setup: SourceSetup): Edito
       dropCursor(),
       settings.of(configured(setup)),
       EditorView.lineWrapping,
+      cursorInView,
       EditorView.scrollMargins.of(() => ({ bottom: 32 })),
       EditorView.updateListener.of(({ docChanged }) => {
         if (docChanged) setup.onChange();

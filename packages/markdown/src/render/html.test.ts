@@ -109,3 +109,8 @@ test('a picture takes its width from its name, and an escaped anchor finds its h
     'href="#note-caf\u00e9-bar"',
   );
 });
+
+test('a property links to notes, and is otherwise text', () => {
+  const html = renderHtml('---\ncast:\n  - "[[Ripley]]"\n  - "*Jones* <b>"\n---\n');
+  expect(html).toMatch(/<dd><a [^>]+>Ripley<\/a>, \*Jones\* &lt;b&gt;<\/dd>/);
+});

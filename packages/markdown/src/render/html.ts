@@ -2,8 +2,8 @@ import type { Block } from '../parse/blocks';
 import { type Definitions, inReadingOrder, parseNote } from '../parse/note';
 import { createParser } from '../syntax/extensions';
 import { BoundedLexer } from '../syntax/lexer';
-import { FRONT_MATTER } from '../syntax/patterns';
-import { escapeHtml, unescapeHtml } from './escape';
+import { unescapeHtml } from './escape';
+import { frontMatterHtml } from './front-matter';
 import { markupFor } from './markup';
 import { sanitise, type UrlOf } from './sanitise';
 
@@ -17,24 +17,10 @@ const FORMULA = /(<span class="formula( formula-display)?">)([^<]*)(?=<\/span>)/
 const RIGHT_TO_LEFT =
   /^(?:\P{L}|\[x\])*[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Syriac}\p{sc=Thaana}\p{sc=Nko}]/u;
 
-function frontMatterHtml(source: string): string {
-  const fields = (FRONT_MATTER.exec(source)?.groups?.fields ?? '').split(/\n(?=[^\s-])/);
-  const rows = fields.map((field) => {
-    const [name = '', ...value] = field.split(':');
-    const items = value
-      .join(':')
-      .replace(/^ *(?:\[([^[\]]*)\]|"(.*)") *$/, '$1$2')
-      .split(/\n\s*- /)
-      .map((item) => item.trim())
-      .filter(Boolean);
-    return `<dt>${escapeHtml(name)}</dt><dd>${escapeHtml(items.join(', '))}</dd>`;
-  });
-  return `<dl class="front-matter">${rows.join('')}</dl>\n`;
-}
-
 function unsafeHtml({ kind, source }: Block, definitions: Definitions): string {
-  if (kind === 'front-matter') return frontMatterHtml(source);
   const parser = createParser().use(markupFor(definitions));
+  if (kind === 'front-matter')
+    return frontMatterHtml(source, (link) => parser.parseInline(link, { async: false }));
   const lexer = new BoundedLexer(parser.defaults);
   // The note's own list is looked up, but never copied, walked or added to.
   lexer.tokens.links = new Proxy(lexer.tokens.links, {
