@@ -25,7 +25,7 @@ export async function handleSuspects(
   suspects: Suspect[],
   keys: Keys,
 ): Promise<SetAsideItem[]> {
-  if (keys.mode !== 'on') return suspects;
+  if (!keys.outgoing) return suspects;
   const judged = suspects.map((suspect) => ({ ...suspect, ...judge(suspect, keys) }));
   const given = (...remedies: Remedy[]) => judged.filter(({ remedy }) => remedies.includes(remedy));
 
@@ -56,14 +56,17 @@ export async function handleSuspects(
 
 function judge(
   { item, problem, mine, hasUnsentEdit, isBorrowed }: Suspect,
-  { state }: Keys,
+  { mode, state }: Keys,
 ): { remedy: Remedy; incident?: IncidentKind } {
+  const remedy = mine && buildsOn(mine.lineage, item.lineage[0]) ? 'send-mine' : 'set-aside';
+  // A restored backup can hold items under a key that the account has given up since.
+  if (mode !== 'on') return { remedy: problem === 'unverified' ? remedy : 'set-aside' };
+
   const putBack = mine && !isBorrowed ? 'overwrite' : 'set-aside';
   if (problem === 'tampered') return { remedy: putBack, incident: 'tampered-item' };
   if (problem === 'outdated') return { remedy: putBack, incident: 'rolled-back' };
   if (problem !== 'unverified') return { remedy: 'set-aside' };
 
-  const remedy = mine && buildsOn(mine.lineage, item.lineage[0]) ? 'send-mine' : 'set-aside';
   // The device that began the conversion holds this version, and will seal it.
   if (state.isConverting) return { remedy };
   if (!item.deleted) return { remedy, incident: item.keyId ? 'tampered-item' : 'plain-item' };

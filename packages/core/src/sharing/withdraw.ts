@@ -33,9 +33,10 @@ export async function withdraw(tx: Transaction, noteIds: string[]): Promise<void
       SELECT 1 FROM note_files JOIN notes ON row = note_row
       WHERE file_id = files.id AND notes.id NOT IN ${setOf(ids)})`);
 
-  for (const { id, payload } of notes) {
+  for (const { id, payload, revision } of notes) {
     const bases = standings.get(id)?.role === 'edit' ? pending.get(id) : undefined;
-    const base = bases?.[0]?.payload as NotePayload | null | undefined;
+    // With no revision, the server has been restored and may lack the base too.
+    const base = (revision > 0 ? bases?.[0]?.payload : null) as NotePayload | null | undefined;
     if (!payload) continue;
     if (bases && !(base && sameText(base, payload))) await keepPrivately(tx, id, payload);
     else await keepUnsentFiles(tx, id, payload);
