@@ -198,3 +198,13 @@ describe('the relay', () => {
     expect(isDropped()).toBe(true);
   });
 });
+
+test('a word that replaces another stays whole beside what an editor adds', async () => {
+  const { owner, ben, noteId } = await company('plain', { ben: 'edit' });
+  await owner.edit(noteId, 'Take the tram');
+  await syncInTurn(owner, ben);
+  await owner.edit(noteId, 'Take the train');
+  await ben.edit(noteId, 'Take the');
+  await syncInTurn(owner, ben, owner);
+  expect(await owner.bodyOf(noteId)).toMatch(/^Take the ?train$/);
+});

@@ -7,6 +7,11 @@ import { findHunks } from '../diff/hunks';
 import type { LiveState } from '../model/payloads';
 import { withUnixLineEnds } from '../model/text';
 
+type Change = ReturnType<typeof changeBetween>;
+
+/** Digits, and the letters of the alphabets from Latin to Arabic, which put spaces between words. */
+const IN_WORD = /[0-9A-Za-z\u00c0-\u06ff]/;
+
 /** A note's body as a document whose copies can be edited apart and always merge. Updates are base64. */
 export class LiveDocument {
   private readonly doc = new Y.Doc();
@@ -89,17 +94,31 @@ function changesBetween(before: string, after: string) {
   return findHunks(lines, linesOf(after)).map((hunk) => {
     for (; line < hunk.start; line++) offset += lines[line]?.length ?? 0;
     const old = lines.slice(hunk.start, hunk.end).join('');
-    const { from, to, insert } = atWordStart(old, changeBetween(old, hunk.lines.join('')));
+    const change = changeBetween(old, hunk.lines.join(''));
+    const { from, to, insert } = inWholeWords(old, atWordStart(old, change));
     return { from: offset + from, to: offset + to, insert };
   });
 }
 
 /** Putting "there " before "then" must not count as typing inside "then", where others may type too. */
-function atWordStart(old: string, change: ReturnType<typeof changeBetween>) {
+function atWordStart(old: string, change: Change) {
   const { from, to, insert } = change;
   let start = from;
   while (start > 0 && /\S/.test(old.charAt(start - 1))) start--;
   const stem = old.slice(start, from);
   if (from !== to || !stem || /^\s/.test(insert) || !insert.endsWith(stem)) return change;
   return { from: start, to: start, insert: stem + insert.slice(0, -stem.length) };
+}
+
+/** A new word must not borrow letters from an old one, which others may delete or type beside. */
+function inWholeWords(old: string, change: Change): Change {
+  const { from, to, insert } = change;
+  const changed = old.slice(0, from) + insert + old.slice(to);
+  const splitsWord = (text: string, at: number) =>
+    IN_WORD.test(text.charAt(at - 1)) && IN_WORD.test(text.charAt(at));
+  const growth = changed.length - old.length;
+  let [start, end] = [from, to];
+  while (splitsWord(old, start) || splitsWord(changed, start)) start--;
+  while (splitsWord(old, end) || splitsWord(changed, end + growth)) end++;
+  return { from: start, to: end, insert: changed.slice(start, end + growth) };
 }
