@@ -1,5 +1,9 @@
+import type { Item } from '@shn/protocol';
 import { randomBytes } from 'node:crypto';
+import { rmSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
+import { signedInApi } from '../support/api';
+import { DAY } from '../support/clock';
 import { syncInTurn, type Device } from '../support/device';
 import { anotherDevice, BEN, company, FORMS, type Form } from './support';
 
@@ -55,6 +59,53 @@ describe.each(FORMS)('a file in a %s note', (form) => {
     expect(await owner.bytesOf(photoId)).toEqual(PHOTO);
   });
 
+  test('still comes from its owner when an editor gives it back to a restored server', async () => {
+    const { server, owner, ben, noteId } = await company(form, { ben: 'edit' });
+    const restore = await server.backUp();
+    const photoId = await owner.attach(noteId, PHOTO);
+    await owner.sync();
+    await ben.core.sync.now();
+
+    await restore();
+    await syncInTurn(ben, owner, ben);
+
+    expect(await ben.bytesOf(photoId)).toEqual(PHOTO);
+  });
+
+  test('is given up as missing if a restore leaves it with a revoked member alone', async () => {
+    const { server, owner, ben, noteId } = await company(form, { ben: 'edit' });
+    const restore = await server.backUp();
+    const photoId = await ben.attach(noteId, PHOTO);
+    await ben.core.sync.now();
+    await owner.sync();
+    await restore();
+    await owner.core.sharing.unshare(noteId, BEN);
+    await syncInTurn(ben, owner);
+    expect([await owner.stateOf(photoId), await ben.bytesOf(photoId)]).toEqual([
+      'elsewhere',
+      PHOTO,
+    ]);
+
+    owner.clock.skew(2 * DAY);
+    await owner.sync();
+    owner.network.requests.length = 0;
+    await owner.sync();
+
+    expect(await owner.stateOf(photoId)).toBe('missing');
+    expect(owner.network.requests).toEqual(['GET /api/items/delta']);
+  });
+
+  test('that was given up still comes if its device returns', async () => {
+    const { owner, ben, noteId } = await company(form, { ben: 'edit' });
+    const photoId = await ben.attach(noteId, PHOTO);
+    await ben.core.sync.now();
+    for (const device of [owner, owner, ben, owner]) {
+      await device.sync();
+      owner.clock.skew(2 * DAY);
+    }
+    expect([await owner.stateOf(photoId), await owner.bytesOf(photoId)]).toEqual(['synced', PHOTO]);
+  });
+
   test('that ceases to be shared as its download begins is no failure', async () => {
     const { owner, ben, noteId } = await company(form, { ben: 'read' });
     await owner.attach(noteId, PHOTO);
@@ -84,4 +135,38 @@ describe.each(FORMS)('a file in a %s note', (form) => {
 
     expect([await fileIdsIn(ben, noteId), await ben.bytesOf(photoId)]).toEqual([[photoId], PHOTO]);
   });
+});
+
+test.each([
+  { to: 'the server', inHeader: true, inContent: false },
+  { to: 'the owner’s devices', inHeader: false, inContent: true },
+  { to: 'both', inHeader: true, inContent: true },
+])('an editor who names a private file to $to never gets it', async ({ inHeader, inContent }) => {
+  const { server, owner, noteId } = await company('plain', { ben: 'edit' });
+  const secretId = await owner.attach(await owner.add('Diary'), PHOTO);
+  await owner.sync();
+  const ben = await signedInApi(server, BEN);
+  const { content, revision, updatedAt } = (await ben('GET', `/items/${noteId}`)).json<Item>();
+  const guess = {
+    id: secretId,
+    filename: 'a.png',
+    mime: 'image/png',
+    size: 10,
+    sha256: '',
+    key: randomBytes(32).toString('base64'),
+  };
+  const answer = await ben('PUT', `/items/${noteId}`, {
+    ...{ type: 'note', revision, updatedAt, fileIds: inHeader ? [secretId] : [] },
+    content: { ...(content as object), files: inContent ? [guess] : [] },
+  });
+  expect(answer.statusCode).toBe(200);
+
+  await owner.sync();
+  await owner.edit(noteId, 'Go now');
+  rmSync(server.context.filesFolder, { recursive: true });
+  await owner.restart();
+  await owner.sync();
+
+  expect(await (await anotherDevice(server)).bytesOf(secretId)).toEqual(PHOTO);
+  expect((await ben('GET', `/resources/${secretId}`)).statusCode).toBe(404);
 });

@@ -112,7 +112,7 @@ const CASES: Case[] = [
   { route: 'POST /api/shares', as: 'by link', request: ({ link }) => ({ url: '/api/shares', body: link }),
     expected: [201, 403, 403, 404, 404, ...OUT] },
   { route: 'POST /api/shares/files', request: ({ noteId, item }) => ({ url: '/api/shares/files', body: { noteId, fileIds: item.fileIds } }),
-    expected: [403, 204, 403, 403, 403, ...OUT] },
+    expected: [204, 204, 403, 403, 403, ...OUT] },
   { route: 'DELETE /api/shares/:id', as: 'of the reader', only: 'plain', request: (it) => ({ url: `/api/shares/${it.readersShareId}` }),
     expected: [204, 404, 204, 404, 404, ...OUT] },
   { route: 'DELETE /api/shares/:id', as: 'of the reader', only: 'encrypted', request: (it) => ({ url: `/api/shares/${it.readersShareId}` }),

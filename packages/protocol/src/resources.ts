@@ -23,6 +23,8 @@ const byteCount = z.coerce.number().int().min(0);
 export const uploadQuerySchema = z.object({
   offset: byteCount.default(0),
   size: byteCount.optional(),
+  /** Shared notes of the uploader's, separated by commas, whose members may read this copy. */
+  sharedIn: z.string().optional(),
 });
 export type UploadPart = z.infer<typeof uploadQuerySchema>;
 

@@ -68,7 +68,8 @@ const uploadRoute: FastifyPluginCallbackZod<Context> = (app, context, done) => {
     );
     // Other devices have the note already, and are waiting for its file.
     if (state.complete) {
-      const members = await noteUpload(context.db, caller.userId, parseResourceId(id).fileId);
+      const [{ fileId }, noteIds] = [parseResourceId(id), query.sharedIn?.split(',') ?? []];
+      const members = await noteUpload(context.db, caller.userId, fileId, noteIds);
       context.changes.announceChange(new Set([caller.userId, ...members]), caller);
     }
     return state;

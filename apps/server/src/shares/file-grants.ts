@@ -41,22 +41,29 @@ export function findLenders(
 }
 
 /**
- * A user has uploaded a file. Their own notes take it from them from now on, so that these do not
- * depend on a member who may leave. Returns the members who may be waiting for it.
+ * A user has uploaded a file. Those of their notes that they name take it from them from now on, so
+ * as not to depend on a member who may leave. A note's own list would not do: an editor can put any
+ * id there. Returns the members who may be waiting for the file.
  */
-export async function noteUpload(db: Db, userId: string, fileId: string): Promise<string[]> {
+export async function noteUpload(
+  db: Db,
+  userId: string,
+  fileId: string,
+  noteIds: string[],
+): Promise<string[]> {
   const members = await grantsToMembers(db)
     .select('user_id')
     .distinct()
     .where('file_id', '=', fileId)
     .execute();
-  if (members.length === 0) return [];
-  await db
-    .updateTable('file_grants')
-    .set({ holder_id: userId })
-    .where('file_id', '=', fileId)
-    .where('owner_id', '=', userId)
-    .execute();
+  if (members.length > 0 && noteIds.length > 0)
+    await db
+      .updateTable('file_grants')
+      .set({ holder_id: userId })
+      .where('file_id', '=', fileId)
+      .where('owner_id', '=', userId)
+      .where('item_id', 'in', noteIds)
+      .execute();
   return members.map(({ user_id }) => user_id);
 }
 

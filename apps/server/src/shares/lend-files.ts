@@ -6,7 +6,7 @@ import { itemsVisibleTo } from '../items/access';
 import { FileStore } from '../resources/file-store';
 import { membersOf } from './members';
 
-/** Has a note's members look in an editor's folder for those of these files that they cannot find. */
+/** Has a note's members look in a writer's folder for those of these files that they cannot find. */
 export async function lendFiles(
   { db, filesFolder, changes }: Context,
   caller: Caller,
@@ -16,9 +16,9 @@ export async function lendFiles(
   const note = await itemsVisibleTo(db, caller.userId)
     .select(['items.id', 'items.owner_id', 'roster', 'left_share_ids'])
     .where('item_id', '=', noteId)
-    .where('memberships.role', '=', 'edit')
+    .where('memberships.role', '!=', 'read')
     .executeTakeFirst();
-  if (!note) throw new ApiError('forbidden', 'Only an editor of a note lends it files');
+  if (!note) throw new ApiError('forbidden', 'Only those who write a note lend it files');
 
   const grant = { owner_id: note.owner_id, item_id: noteId };
   for (const file_id of fileIds) {

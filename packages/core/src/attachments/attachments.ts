@@ -65,7 +65,7 @@ export class Attachments {
     });
   }
 
-  /** Files in use that are too large for the server, or damaged. */
+  /** Files in use that are too large for the server, damaged or missing. */
   listProblems(): Promise<Attachment[]> {
     return this.store.read(async (db) =>
       describeRows(db, await findFiles(db, sql`problem IS NOT NULL AND ${IS_LISTED}`)),

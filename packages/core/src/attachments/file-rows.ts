@@ -4,7 +4,7 @@ import type { NoteFile } from '../model/payloads';
 import { setOf, type Queries } from '../store/sql';
 
 /** Why a file has stopped moving. A restart, or `Attachments.retry`, tries it again. */
-export type FileProblem = 'too-large' | 'damaged';
+export type FileProblem = 'too-large' | 'damaged' | 'missing';
 
 export interface FileRow {
   file: NoteFile;
@@ -12,6 +12,8 @@ export interface FileRow {
   isLocal: boolean;
   /** Null until the server has been asked. `borrowed` is in another account, by way of a share. */
   onServer: FileForm | 'borrowed' | 'absent' | null;
+  /** Since when neither this device nor the server has had it. */
+  absentSince: string | null;
   problem: FileProblem | null;
   /** Null until a note has listed it. */
   firstNoteId: string | null;
@@ -64,7 +66,7 @@ export function registerFiles(db: Queries, listings: Listing[]): Promise<void> {
 export async function findFiles(db: Queries, condition: Sql): Promise<FileRow[]> {
   const rows = await db.all<Omit<FileRow, 'file' | 'isLocal'> & { file: string; isLocal: number }>(
     sql`SELECT file, name, is_local AS isLocal, on_server AS onServer, problem,
-          first_note_id AS firstNoteId
+          first_note_id AS firstNoteId, absent_since AS absentSince
         FROM files WHERE file IS NOT NULL AND ${condition}`,
   );
   return rows.map((row) => ({

@@ -1,42 +1,54 @@
 import sql from 'sql-template-tag';
 import { reportIncident } from '../encryption/incidents';
-import { setOf } from '../store/sql';
+import type { NoteFile } from '../model/payloads';
+import type { Role } from '../sharing/standing';
+import { setOf, type Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
+import { ofType, type Version } from '../model/items';
 import { loadFiles, type Listing } from './file-rows';
 
+const isSameFile = (a: NoteFile, b: NoteFile) => a.key === b.key && a.sha256 === b.sha256;
+
 /**
- * Anyone can share a note, and the server knows the id of every file. So where someone else's note
- * gives an id another key or content, it neither counts as using that file nor stands in for it.
- * Returns the listings that hold.
+ * Anyone can share a note, editors write the whole of one, and the server knows the id of every
+ * file. So where a note that others write gives an id another key or content, it neither counts as
+ * using that file nor stands in for it. Returns the listings that hold.
  */
 export async function screenListings<Entry extends Listing>(
   tx: Transaction,
   listings: Entry[],
 ): Promise<Entry[]> {
   if (listings.length === 0) return listings;
-  const others = new Set<string | null>(
-    await tx.column<string>(sql`SELECT note_id FROM rosters WHERE role != 'owner'`),
+  const shared = await tx.all<{ id: string; role: Role }>(
+    sql`SELECT note_id AS id, role FROM rosters`,
   );
-  if (others.size === 0) return listings;
-  const known: Map<string, Pick<Listing, 'file'> & { firstNoteId: string | null }> =
-    await loadFiles(
-      tx,
-      listings.map(({ file }) => file.id),
-    );
+  if (shared.length === 0) return listings;
+  const roles = new Map<string | null, Role>(shared.map(({ id, role }) => [id, role]));
+  /** Lowest for a private note, and highest for someone else's. */
+  const doubtOf = (noteId: string | null) =>
+    !roles.has(noteId) ? 0 : roles.get(noteId) === 'owner' ? 1 : 2;
+  const known: Map<
+    string,
+    Pick<Listing, 'file'> & { firstNoteId: string | null; isLocal?: boolean }
+  > = await loadFiles(
+    tx,
+    listings.map(({ file }) => file.id),
+  );
 
   const [held, disputed, displaced]: [Entry[], string[], string[]] = [[], [], []];
-  const ownFirst = [false, true].flatMap((isOthers) =>
-    listings.filter(({ noteId }) => others.has(noteId) === isOthers),
-  );
+  const ownFirst = [...listings].sort((a, b) => doubtOf(a.noteId) - doubtOf(b.noteId));
   for (const listing of ownFirst) {
     const { noteId, file } = listing;
     const first = known.get(file.id);
-    const differs = first && (first.file.key !== file.key || first.file.sha256 !== file.sha256);
-    const isDisputed = differs && (others.has(noteId) || others.has(first.firstNoteId));
-    if (isDisputed) disputed.push(file.id);
-    if (isDisputed && others.has(noteId)) continue;
-    if (isDisputed) displaced.push(file.id);
-    if (isDisputed || !first) known.set(file.id, { file, firstNoteId: noteId });
+    const differs = first && !isSameFile(first.file, file);
+    if (differs) {
+      disputed.push(file.id);
+      // A private note can be a conflict copy of what an editor wrote.
+      const isProven = first.isLocal && doubtOf(first.firstNoteId) < 2;
+      if (isProven || doubtOf(noteId) >= doubtOf(first.firstNoteId)) continue;
+      displaced.push(file.id);
+    }
+    if (differs || !first) known.set(file.id, { file, firstNoteId: noteId });
     held.push(listing);
   }
 
@@ -46,4 +58,18 @@ export async function screenListings<Entry extends Listing>(
     await reportIncident(tx, 'damaged-file', disputed);
   }
   return held;
+}
+
+/**
+ * The files to tell the server of, which lets a note's members read them from the writer's folder.
+ * An entry that an editor has made up must not pass for the writer's own file of that id.
+ */
+export async function findVouchedFiles(db: Queries, versions: Version[]): Promise<Set<NoteFile>> {
+  const files = ofType(versions, 'note').flatMap(({ payload }) => payload?.files ?? []);
+  if (files.length === 0) return new Set();
+  const known = await loadFiles(
+    db,
+    files.map(({ id }) => id),
+  );
+  return new Set(files.filter((file) => isSameFile(known.get(file.id)?.file ?? file, file)));
 }

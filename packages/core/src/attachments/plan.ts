@@ -1,6 +1,8 @@
 import { LIMITS, resourceIdOf, uploadStatesSchema } from '@shn/protocol';
 import type { FileForm, UploadState } from '@shn/protocol';
 import sql, { type Sql } from 'sql-template-tag';
+import { DAY_MS } from '../model/dates';
+import type { SqlValue } from '../ports';
 import type { Http } from '../server/http';
 import { setOf, type Queries } from '../store/sql';
 import type { Store } from '../store/store';
@@ -13,26 +15,35 @@ export interface Job {
   row: FileRow;
   form: FileForm;
   remote: UploadState;
+  sharedIn: string[];
 }
 
 const FORMS = ['plain', 'sealed'] as const;
 const FILES_AT_ONCE = LIMITS.batchItems / FORMS.length;
+/** How long a file may be neither here nor on the server before it counts as missing. */
+const PATIENCE_MS = DAY_MS;
+/** As many ids as fit well in an address. Further notes go on using the copy that they had. */
+const NOTES_PER_UPLOAD = 50;
 
 export interface Goal {
   /** The form that the server should hold files in. Null while nothing may leave the device. */
   wanted: FileForm | null;
   firstNoteId: string | null;
+  now: string;
   /** The files to fetch for the device's own use. Others come only if the server needs them back. */
   downloads: 'all' | string[];
   /** Asks also about files that seem settled, and tries those with a problem again. */
   checksEverything: boolean;
+  /** Asks also about files that have been given up as missing. */
+  looksForMissing: boolean;
 }
 
 /** Files that the device lacks, or that the server may lack in the form that it should hold. */
-function isUnsettled({ wanted, downloads }: Goal): Sql {
+function isUnsettled({ wanted, downloads, looksForMissing }: Goal): Sql {
   const needsUpload = wanted ? sql`NOT ${isOnServerAs(wanted)}` : sql`FALSE`;
   const isAskedFor = downloads === 'all' ? sql`TRUE` : sql`files.id IN ${setOf(downloads)}`;
-  return sql`problem IS NULL AND (NOT is_local AND ${isAskedFor} OR ${needsUpload})`;
+  const isMissing = looksForMissing ? sql`problem IS 'missing'` : sql`FALSE`;
+  return sql`(problem IS NULL AND (NOT is_local AND ${isAskedFor} OR ${needsUpload}) OR ${isMissing})`;
 }
 
 /**
@@ -62,7 +73,7 @@ export async function planTransfers(store: Store, server: Http, goal: Goal): Pro
 }
 
 async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
-  const { wanted: usual, downloads } = goal;
+  const { wanted: usual, downloads, now } = goal;
   const ids = rows.flatMap(({ file }) => FORMS.map((form) => resourceIdOf(file.id, form)));
   const states = await server.json('/resources/states', uploadStatesSchema, {
     method: 'POST',
@@ -76,8 +87,10 @@ async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
   };
   const [needSealing, mayBorrow] = [await those(NEEDS_SEALING), await those(MAY_BORROW)];
 
+  const sharedUses = await store.read((db) => findSharedUses(db, fileIds));
+
   const jobs: Job[] = [];
-  const changed: [id: string, onServer: string][] = [];
+  const changed: SqlValue[][] = [];
   for (const row of rows) {
     const wanted = usual && needSealing.has(row.file.id) ? 'sealed' : usual;
     const stateOf = (form: FileForm): UploadState => {
@@ -91,10 +104,23 @@ async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
     const canWait =
       downloads !== 'all' && !downloads.includes(row.file.id) && (isSettled || !wanted);
     const form = row.isLocal ? (isSettled ? null : wanted) : canWait ? null : (held ?? lent);
-    if (form)
-      jobs.push({ direction: row.isLocal ? 'up' : 'down', row, form, remote: stateOf(form) });
+    if (form) {
+      const sharedIn = sharedUses.get(row.file.id)?.slice(0, NOTES_PER_UPLOAD) ?? [];
+      jobs.push({
+        direction: row.isLocal ? 'up' : 'down',
+        row,
+        form,
+        remote: stateOf(form),
+        sharedIn,
+      });
+    }
     const onServer = held ?? (lent ? 'borrowed' : 'absent');
-    if (row.problem || row.onServer !== onServer) changed.push([row.file.id, onServer]);
+    const absentSince = onServer === 'absent' && !row.isLocal ? (row.absentSince ?? now) : null;
+    const isOverdue =
+      absentSince && Math.abs(Date.parse(now) - Date.parse(absentSince)) > PATIENCE_MS;
+    const problem = isOverdue ? 'missing' : null;
+    if (row.problem !== problem || row.onServer !== onServer || row.absentSince !== absentSince)
+      changed.push([row.file.id, onServer, absentSince, problem]);
   }
 
   if (changed.length > 0) {
@@ -102,13 +128,21 @@ async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
       await tx.runBulk(
         changed,
         (values) =>
-          sql`UPDATE files SET on_server = column2, problem = NULL
+          sql`UPDATE files SET on_server = column2, absent_since = column3, problem = column4
             FROM (VALUES ${values}) WHERE id = column1`,
       );
       tx.announce('files');
     });
   }
   return jobs;
+}
+
+async function findSharedUses(db: Queries, fileIds: Sql): Promise<Map<string, string[]>> {
+  const uses = await db.all<{ id: string; noteIds: string }>(sql`
+    SELECT file_id AS id, json_group_array(note_id) AS noteIds
+    FROM note_files JOIN notes ON row = note_row JOIN rosters ON note_id = notes.id
+    WHERE file_id IN ${fileIds} AND role = 'owner' GROUP BY file_id`);
+  return new Map(uses.map(({ id, noteIds }) => [id, JSON.parse(noteIds) as string[]]));
 }
 
 function fileIdsOf(db: Queries, noteId: string | null): Promise<string[]> {

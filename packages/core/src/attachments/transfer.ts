@@ -17,6 +17,8 @@ export interface Transfer {
   form: FileForm;
   /** What the server holds of the file in that form. */
   remote: UploadState;
+  /** For an upload, the account's shared notes that use the file. */
+  sharedIn: string[];
   /** Hears how many of the file's bytes have moved, and answers whether to go on. */
   advance: (bytes: number) => boolean;
   /** The device has left this account, and must store nothing more from it. */
@@ -56,7 +58,7 @@ const damaged = ({ filename }: NoteFile) => new CoreError('file-damaged', { deta
 
 /** Resolves to whether the server now has all of the file. */
 export async function upload(transfer: Transfer): Promise<boolean> {
-  const { ports, server, partSize, row, form, remote, advance } = transfer;
+  const { ports, server, partSize, row, form, remote, sharedIn, advance } = transfer;
   const { file, name } = row;
   const { path, offsetOf, seal } = await layoutOf(ports, file, form);
   if ((await ports.files.size(name)) !== file.size) throw damaged(file);
@@ -67,7 +69,11 @@ export async function upload(transfer: Transfer): Promise<boolean> {
       const plain = await ports.files.read(name, offset, length);
       const state = await server.json(path, uploadStateSchema, {
         method: 'PUT',
-        query: { offset: offsetOf(offset), size: offsetOf(file.size) },
+        query: {
+          offset: offsetOf(offset),
+          size: offsetOf(file.size),
+          sharedIn: sharedIn.join() || undefined,
+        },
         bytes: await seal(offset, plain),
         isFilePart: true,
       });

@@ -7,6 +7,7 @@ import { reportIncident } from '../encryption/incidents';
 import { readKeyState } from '../encryption/key-state';
 import type { Keychain } from '../encryption/keychain';
 import { CoreError, hasCode } from '../errors';
+import { HOUR_MS } from '../model/dates';
 import type { Ports, Stop } from '../ports';
 import type { Http } from '../server/http';
 import { readSettings } from '../settings/settings';
@@ -39,6 +40,8 @@ export class Transfers {
   private readonly vanished = new Set<string>();
   /** A backup can lack files that came after its last note, and then no cursor gives it away. */
   private hasCheckedEverything = false;
+  /** The device that has a missing file may yet come back, so it is asked for now and then. */
+  private lookedForMissingAt = 0;
   /** Something may have become more urgent, so the queue is to be made afresh. */
   private isPlanStale = false;
   private isCancelled = false;
@@ -101,13 +104,18 @@ export class Transfers {
   /** Resolves to whether there may be more to do. */
   private async workThroughPlan(server: Http): Promise<boolean> {
     this.isPlanStale = false;
+    const now = this.ports.clock.now();
+    const looksForMissing = Math.abs(now.getTime() - this.lookedForMissingAt) > HOUR_MS;
     const jobs = await planTransfers(this.store, server, {
+      now: now.toISOString(),
+      looksForMissing,
       wanted: (await this.keychain.current()).outgoing?.fileForm ?? null,
       firstNoteId: this.firstNoteId,
       downloads: (await this.downloadsEverything()) ? 'all' : [...this.askedFor],
       checksEverything: !this.hasCheckedEverything,
     });
     this.hasCheckedEverything = true;
+    if (looksForMissing) this.lookedForMissingAt = now.getTime();
     this.update({ remaining: jobs.length });
 
     const failures: unknown[] = [];

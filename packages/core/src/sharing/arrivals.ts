@@ -27,12 +27,12 @@ export async function takeInRosters(tx: Transaction, incoming: Incoming[]): Prom
     await tx.column(sql`SELECT item_id FROM outbox WHERE item_id IN ${setOf(demoted)}`),
   );
 
-  const wasEditing = (id: string) =>
-    before.get(id)?.role === 'edit' && before.get(id)?.serverSerial;
-  await markRegained(
-    tx,
-    ids.filter((id) => standings.get(id)?.role === 'edit' && !wasEditing(id)),
-  );
+  const isRegained = (id: string) => {
+    const [old, role] = [before.get(id), standings.get(id)?.role];
+    if (role === 'owner') return old?.serverSerial === 0;
+    return role === 'edit' && !(old?.role === 'edit' && old.serverSerial);
+  };
+  await markRegained(tx, ids.filter(isRegained));
   await saveStandings(tx, userId, standings);
   const vouchedFor = [...standings.values()].flatMap(({ role, roster }) => {
     if (!roster?.seal) return [];

@@ -1,14 +1,14 @@
 import { LIMITS } from '@shn/protocol';
 import sql from 'sql-template-tag';
-import { IS_LISTED } from '../attachments/file-rows';
 import { hasCode } from '../errors';
 import { DeviceValue } from '../store/device-value';
 import type { Queries } from '../store/sql';
 import type { SyncRun } from '../sync/run';
+import { BORROWED_NOTES } from './standing';
 
 /**
  * The server looks for a shared note's file with whoever listed it first. After a restore that may
- * be someone who never had it, so an editor who regains a note says which of its files it holds.
+ * be someone who never had it, so a writer who regains a note says which of its files it holds.
  */
 const regained = new DeviceValue<string[]>('regained notes');
 
@@ -23,8 +23,9 @@ export async function lendFilesAgain({ store, server }: SyncRun): Promise<void> 
   for (const noteId of noteIds) {
     const held = await store.read((db) =>
       db.column<string>(sql`
-        SELECT id FROM files WHERE first_note_id = ${noteId} AND is_local
-          AND on_server IS NOT 'borrowed' AND ${IS_LISTED}`),
+        SELECT files.id FROM notes JOIN note_files ON note_row = row JOIN files ON files.id = file_id
+        WHERE notes.id = ${noteId} AND is_local AND on_server IS NOT 'borrowed'
+          AND (first_note_id = notes.id OR notes.id NOT IN ${BORROWED_NOTES})`),
     );
     while (held.length > 0) {
       const json = { noteId, fileIds: held.splice(0, LIMITS.batchItems) };

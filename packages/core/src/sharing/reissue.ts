@@ -3,6 +3,7 @@ import { batchResultSchema, personSchema } from '@shn/protocol';
 import type { Member, Person, Roster } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
+import { findVouchedFiles } from '../attachments/listings';
 import type { Keys } from '../encryption/keychain';
 import { CoreError, hasCode } from '../errors';
 import { seedDocuments } from '../live/in-step';
@@ -59,7 +60,12 @@ export async function reissue(
     members: members.map(({ wrappedKey, ...member }) => member),
   });
   const { roster } = keyed;
-  const { item } = await encodeShared(version, keys, { ...keyed, role: 'owner', serverSerial });
+  const vouched = await store.read((db) => findVouchedFiles(db, [version]));
+  const { item } = await encodeShared(version, vouched, keys, {
+    ...keyed,
+    role: 'owner',
+    serverSerial,
+  });
   const json = { cursor, items: [{ ...item, roster }] };
   const { results } = await server.json('/items/batch', batchResultSchema, {
     method: 'POST',

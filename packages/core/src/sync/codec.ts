@@ -2,10 +2,17 @@ import { inWorkers, JsonCipher, openItem, openSharedNote } from '@shn/crypto';
 import { sealItem, sealSharedNote } from '@shn/crypto';
 import type { KeyedRoster, Opened, OpenFailure } from '@shn/crypto';
 import type { Item, PushedItem } from '@shn/protocol';
+import { findVouchedFiles } from '../attachments/listings';
 import { expectsPlain, type Keys } from '../encryption/keychain';
 import { CoreError } from '../errors';
 import { isFilingId, type Version } from '../model/items';
-import { isItemType, PAYLOAD_VERSION, payloadSchemas, type Payload } from '../model/payloads';
+import {
+  isItemType,
+  PAYLOAD_VERSION,
+  payloadSchemas,
+  type NoteFile,
+  type Payload,
+} from '../model/payloads';
 import { admit, gatherKnowledge, isSomeoneElses, type Admission } from '../sharing/admit';
 import { isGuest, loadStandings, type Standing } from '../sharing/standing';
 import type { Store } from '../store/store';
@@ -49,15 +56,16 @@ export async function encode(store: Store, versions: Version[], keys: Keys): Pro
   if (!outgoing) throw new CoreError('locked');
   const ids = versions.map(({ id }) => id);
   const standings = await store.read((db) => loadStandings(db, ids));
+  const vouched = await store.read((db) => findVouchedFiles(db, versions));
 
   return inWorkers(versions, async (version): Promise<Outgoing> => {
     const standing = standings.get(version.id);
     if (standing?.roster) {
       const isInOldForm = (standing.roster.seal?.keyId ?? null) !== outgoing.keyId;
       if (standing.role === 'owner' && isInOldForm) throw new CoreError('keys-changed');
-      return encodeShared(version, keys, { ...standing, roster: standing.roster });
+      return encodeShared(version, vouched, keys, { ...standing, roster: standing.roster });
     }
-    const header = headerOf(version);
+    const header = headerOf(version, vouched);
     if (mode === 'off') return inTheClear(header, version);
     if (!vault) throw new CoreError('locked');
     const { keyId, cipherText, noteKey } = await sealItem(
@@ -73,11 +81,12 @@ export async function encode(store: Store, versions: Version[], keys: Keys): Pro
 /** Encryption follows the note's owner: its roster decides the form, and not this account's keys. */
 export async function encodeShared(
   version: Version,
+  vouched: Set<NoteFile>,
   { primitives }: Keys,
   { role, roster, noteKey, serverSerial }: KeyedRoster & Pick<Standing, 'role' | 'serverSerial'>,
 ): Promise<Outgoing> {
   const ownerId = role === 'owner' ? undefined : roster.owner.userId;
-  const header = { ...headerOf(version), ownerId, rosterSerial: serverSerial };
+  const header = { ...headerOf(version, vouched), ownerId, rosterSerial: serverSerial };
   if (!roster.seal) return inTheClear(header, version);
   if (!noteKey) throw new CoreError('locked');
   const [{ keyId }, cipher] = [roster.seal, await JsonCipher.of(primitives, noteKey)];
@@ -85,9 +94,10 @@ export async function encodeShared(
   return { item: { ...header, keyId, cipherText }, version: { ...version, keyId, noteKey: null } };
 }
 
-function headerOf(version: Version) {
+function headerOf(version: Version, vouched: Set<NoteFile>) {
   const { id, type, revision, lineage, generation, writtenAt: updatedAt, payload } = version;
-  const files = version.type === 'note' ? (version.payload?.files ?? []) : [];
+  const listed = version.type === 'note' ? (version.payload?.files ?? []) : [];
+  const files = listed.filter((file) => vouched.has(file));
   return {
     id,
     type,
