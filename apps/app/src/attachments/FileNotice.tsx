@@ -57,13 +57,13 @@ function useNotice({ note, copying }: Props): Omit<ComponentProps<typeof Banner>
         progress: bytes / size,
       };
     }
-    if (state === 'too-large' || state === 'damaged') {
+    if (state === 'too-large' || state === 'damaged' || state === 'missing') {
       const actions = [
         { label: t('common.tryAgain'), onPress: () => attempt(() => attachments.retry(id)) },
       ];
       return {
         isError: true,
-        message: t(state === 'damaged' ? 'attachments.damaged' : 'attachments.tooLarge', { name }),
+        message: t(`attachments.${state === 'too-large' ? 'tooLarge' : state}`, { name }),
         actions,
       };
     }

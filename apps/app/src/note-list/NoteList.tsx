@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LockedNotes } from '../encryption/LockedNotes';
 import { listOf, scopeOf, type Place } from '../shell/places';
+import { HeldDeletions } from '../sync/HeldDeletions';
 import { SyncBanner } from '../sync/SyncStatus';
 import { themedStyles, useIsWide } from '../theme/theme';
 import { FLOATING_SHADOW, radius, size, space } from '../theme/tokens';
@@ -73,6 +74,7 @@ function ListOfPlace({ place }: { place: Place }) {
       )}
       {!isTrash && <SearchField text={text} onChange={setText} seek={place.seek} />}
       {!isWide && <SyncBanner />}
+      <HeldDeletions />
       <LockedNotes />
       <View style={styles.rows}>
         {count !== undefined && (

@@ -40,7 +40,7 @@ export function useSyncStatus(): SyncStatus {
     attachments.subscribe,
     () => attachments.getActivity().remaining,
   );
-  const { pending = 0, problems = [], lastSyncAt } = useSyncStanding() ?? {};
+  const { pending = 0, problems = [], heldDeletions, lastSyncAt } = useSyncStanding() ?? {};
   const { mode, incidents = [], unverifiedItems = 0 } = useEncryptionStatus() ?? {};
   const signIn = { label: t('sync.signIn'), onPress: () => router.push('/connect') };
   const details = { label: t('sync.details'), onPress: () => router.navigate('/settings') };
@@ -71,6 +71,10 @@ export function useSyncStatus(): SyncStatus {
   if (error) return { ...failure, text: t('sync.failed'), action: details };
   if (problems.length > 0)
     return { ...failure, text: t('sync.problems', { count: problems.length }), action: details };
+  if (heldDeletions) {
+    const toList = { label: t('sync.details'), onPress: () => router.navigate('/') };
+    return { icon: 'alert', isError: true, text: t('sync.held.status'), action: toList };
+  }
   if (files > 0) return { icon: 'sync', text: t('sync.files', { count: files }), action };
   if (pending > 0) return { icon: 'pending', text: t('sync.pending', { count: pending }), action };
   return lastSyncAt

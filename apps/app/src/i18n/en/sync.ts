@@ -13,6 +13,19 @@ export const sync = {
   signedOut: 'Signed out – changes saved locally',
   problems_one: '{{count}} item could not be synced',
   problems_other: '{{count, number}} items could not be synced',
+  held: {
+    status: 'Deletion on hold',
+    notice_one:
+      '{{count, number}} note was deleted for good on another device. It stays here until you decide.',
+    notice_other:
+      '{{count, number}} notes were deleted for good on another device. They stay here until you decide.',
+    keep: 'Keep notes',
+    kept: 'The notes are going back to your other devices',
+    accept: 'Delete here too',
+    question_one: 'Delete {{count, number}} note for good?',
+    question_other: 'Delete {{count, number}} notes for good?',
+    warning: 'This device may hold the last copy. This cannot be undone.',
+  },
   now: 'Sync now',
   signIn: 'Sign in',
   details: 'Details',

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCore } from '../core/hooks';
+import { useAttempt } from '../core/use-attempt';
+import { useConfirm } from '../dialogs/confirm';
+import { useToast } from '../dialogs/toast';
+import { space } from '../theme/tokens';
+import { Banner } from '../ui/Banner';
+import { useSyncStanding } from './use-sync-status';
+
+/** Above a list: most notes were deleted for good elsewhere, and wait here for the user's word. */
+export function HeldDeletions(): ReactNode {
+  const [{ t }, { sync }, attempt] = [useTranslation(), useCore(), useAttempt()];
+  const [confirm, toast, count] = [useConfirm(), useToast(), useSyncStanding()?.heldDeletions];
+  if (!count) return null;
+
+  const accept = async () => {
+    const isSure = await confirm({
+      title: t('sync.held.question', { count }),
+      message: t('sync.held.warning'),
+      action: t('sync.held.accept'),
+    });
+    if (isSure) await sync.decideDeletions('accept');
+  };
+  const keep = async () => {
+    await sync.decideDeletions('keep');
+    toast({ message: t('sync.held.kept') });
+  };
+  return (
+    <View style={styles.notice}>
+      <Banner
+        isError
+        icon="alert"
+        message={t('sync.held.notice', { count })}
+        actions={[
+          { label: t('sync.held.accept'), onPress: () => attempt(accept) },
+          { label: t('sync.held.keep'), onPress: () => attempt(keep) },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});
