@@ -1,6 +1,6 @@
 import { test } from 'vitest';
 import { Random } from '../simulation/random';
-import { seedsUpTo } from '../simulation/seeds';
+import { parseSeeds } from '../support/seeds';
 import * as client from './client-stories';
 import { tellWithKill } from './killer';
 import * as server from './server-stories';
@@ -20,7 +20,7 @@ const STORIES = Object.entries({
   'the server, migrating': server.migrating,
 });
 
-for (const seed of seedsUpTo(5)) {
+for (const seed of parseSeeds(process.env.SHN_SEEDS ?? '1-5')) {
   const percent = new Random(seed).below(100);
   const [name, story] = STORIES[(seed - 1) % STORIES.length] as (typeof STORIES)[number];
 

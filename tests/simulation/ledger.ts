@@ -22,8 +22,8 @@ export class Ledger {
   readonly copies = new Map<string, string>();
   /** Notes that took the typing of an editor which had not seen their note's latest text. */
   readonly typedBlind = new Set<string>();
-  /** For each file, the word that is its content. */
-  readonly files = new Map<string, string>();
+  /** For each file, the word that is its content, and who attached it to which note. */
+  readonly files = new Map<string, { word: string; email: string; noteId: string }>();
   /** Versions that reached someone who had no right to them. */
   readonly leaks: string[] = [];
   /** Each word that an account has had in someone else's note, as `word email`. */
@@ -64,6 +64,19 @@ export class Ledger {
   revoke(noteId: string, email: string): void {
     const note = this.notes.get(noteId);
     note?.revoked.set(email, note.past.length);
+  }
+
+  /**
+   * Returns what to call on restoring a backup made now. The server then lacks the later revocations,
+   * and cannot act on them until one of the owner's devices has given them back.
+   */
+  backUp(): () => void {
+    const known = new Map([...this.notes].map(([id, { revoked }]) => [id, new Map(revoked)]));
+    return () => {
+      for (const [id, { revoked }] of this.notes)
+        for (const [email, writes] of revoked)
+          if (known.get(id)?.get(email) !== writes) revoked.set(email, Infinity);
+    };
   }
 
   wasLentTo(word: string, email: string): boolean {

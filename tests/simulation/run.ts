@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
+import { parseSeeds } from '../support/seeds';
 import { runSeeds } from './pool';
 
 const { values, positionals } = parseArgs({
@@ -7,13 +8,7 @@ const { values, positionals } = parseArgs({
   options: { processes: { type: 'string', default: String(availableParallelism()) } },
 });
 
-/** Each is one seed, or a range such as `1-2000`. */
-const seeds = (positionals.length > 0 ? positionals : ['1-10000']).flatMap((range) => {
-  const [first = NaN, last = first] = range.split('-').map(Number);
-  if (!(first <= last)) throw new Error(`Not a seed or a range of seeds: ${range}`);
-  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
-});
-
+const seeds = (positionals.length > 0 ? positionals : ['1-10000']).flatMap(parseSeeds);
 const [total, startedAt] = [seeds.length, Date.now()];
 let [done, failed] = [0, 0];
 await runSeeds({

@@ -1,5 +1,7 @@
+import { parseSeeds } from '../support/seeds';
+
 /** What every run of the tests covers: the first seeds, and each one that has ever failed. */
 export const QUICK_SEEDS = [
-  ...Array.from({ length: 50 }, (_, index) => index + 1),
-  ...[55, 62, 69, 95, 208, 223, 227, 282, 317],
+  ...parseSeeds('1-45'),
+  ...[55, 62, 69, 95, 111, 204, 208, 223, 227, 282, 316, 317, 329, 347, 539, 618],
 ];

@@ -45,8 +45,9 @@ export function unreliable(world: World, device: Device): Interceptor {
   };
 }
 
-async function backUp({ server }: World): Promise<(withFiles: boolean) => Promise<void>> {
+async function backUp({ server, ledger }: World): Promise<(withFiles: boolean) => Promise<void>> {
   const [restoreDatabase, { filesFolder }] = [await server.backUp(), server.context];
+  const forgetRevocations = ledger.backUp();
   const copy = `${filesFolder}-backup`;
   const replace = (from: string, to: string) => {
     mkdirSync(from, { recursive: true });
@@ -56,6 +57,7 @@ async function backUp({ server }: World): Promise<(withFiles: boolean) => Promis
   replace(filesFolder, copy);
   return async (withFiles) => {
     await restoreDatabase();
+    forgetRevocations();
     if (withFiles) replace(copy, filesFolder);
   };
 }

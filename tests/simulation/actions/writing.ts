@@ -108,10 +108,11 @@ export const WRITING = weighted({
 
   attach: [
     4,
-    onNote((id, device, { ledger }) =>
-      ledger.withWord(async (word) =>
-        ledger.files.set(await device.attach(id, Buffer.from(word), `${word}.png`), word),
-      ),
+    onNote((noteId, device, world) =>
+      world.ledger.withWord(async (word) => {
+        const id = await device.attach(noteId, Buffer.from(word), `${word}.png`);
+        world.ledger.files.set(id, { word, noteId, email: world.emailOf(device) });
+      }),
     ),
   ],
   pasteFile: [

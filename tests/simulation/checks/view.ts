@@ -4,6 +4,9 @@ import type { Device } from '../../support/device';
 
 export type SeenNote = NoteDetails & Pick<NotePayload, 'body' | 'conflictOf'>;
 
+/** Each account's notes, by email address. */
+export type Holdings = Map<string, SeenNote[]>;
+
 export interface View {
   notes: SeenNote[];
   [part: string]: unknown;

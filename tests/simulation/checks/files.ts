@@ -1,0 +1,39 @@
+import assert from 'node:assert/strict';
+import { buffer } from 'node:stream/consumers';
+import { DAY } from '../../support/clock';
+import { settle } from '../settle';
+import type { World } from '../world';
+import type { Holdings } from './view';
+
+/** Every file of every note opens on every device, and no file whose link stands is gone. */
+export async function checkFiles(world: World, holdings: Holdings): Promise<void> {
+  const { ledger, accounts, devices } = world;
+  for (const { core } of devices) await core.settings.update({ downloads: 'always' });
+  await settle(world);
+  for (const { clock } of devices) clock.skew(2 * DAY);
+  await settle(world);
+
+  const mayWrite = (email: string, noteId: string) =>
+    holdings.get(email)?.some(({ id, role }) => id === noteId && role !== 'read');
+  const opened = new Set<string>();
+  for (const [email, notes] of holdings) {
+    for (const { id, filename } of notes.flatMap(({ files }) => files)) {
+      const file = ledger.files.get(id);
+      // Only a former editor may have it then, and it stays in a note of theirs.
+      const mayBeMissing =
+        world.wasRolledBack && file && file.email !== email && !mayWrite(file.email, file.noteId);
+      for (const device of accounts.get(email) ?? []) {
+        const state = await device.stateOf(id);
+        if (state === 'missing' && mayBeMissing) continue;
+        assert.equal(state, 'synced', `A file is not there\n${filename}, for ${email}`);
+        const content = String(await buffer(device.core.attachments.read(id)));
+        assert.equal(content, file?.word ?? 'map', 'A file has changed');
+        opened.add(content);
+      }
+    }
+  }
+  const lost = [...ledger.files.values()].filter(
+    ({ word }) => ledger.saved.has(word) && !opened.has(word),
+  );
+  assert.deepEqual(lost, [], 'A file was lost');
+}

@@ -1,0 +1,91 @@
+import type { Plugin } from 'esbuild';
+import { readFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { parseSeeds } from '../support/seeds';
+import { runSeeds } from './pool';
+
+// Shows that the simulation can fail. Each safeguard is broken in a bundle, never in the checkout.
+
+interface Safeguard {
+  name: string;
+  file: string;
+  sound: string;
+  broken: string;
+  /** The check that must notice. */
+  caughtBy: string;
+}
+
+const SAFEGUARDS: Safeguard[] = [
+  {
+    name: 'the losing side of a conflict is kept as a copy',
+    file: 'packages/core/src/sync/reconcile.ts',
+    sound: 'if (lost) losers.push(lost);',
+    broken: '',
+    caughtBy: 'Saved text was lost',
+  },
+  {
+    name: 'a restored server is noticed',
+    file: 'apps/server/src/items/feed.ts',
+    sound: 'if (!known) {',
+    broken: 'if (false) {',
+    caughtBy: 'Devices disagree',
+  },
+  {
+    name: 'a merge starts from the last version that both sides had',
+    file: 'packages/core/src/sync/reconcile.ts',
+    sound: 'findBase(theirs, mine, pending.get(item.id) ?? [])',
+    broken: 'null',
+    caughtBy: 'A conflict copy has no cause',
+  },
+  {
+    name: 'a revoked note leaves its former member’s devices',
+    file: 'packages/core/src/sync/pull.ts',
+    sound: 'await withdraw(tx, page.withdrawn ?? []);',
+    broken: '',
+    caughtBy: 'Someone holds what they may not read',
+  },
+  {
+    name: 'a daily note that is folded again adds only what is new',
+    file: 'packages/core/src/daily/fold.ts',
+    sound: 'wasFolded ? linesNotIn(kept.body, text) : text',
+    broken: 'text',
+    caughtBy: 'Text was doubled in a note',
+  },
+];
+
+function breaking({ file, sound, broken }: Safeguard): Plugin {
+  return {
+    name: 'sabotage',
+    setup(build) {
+      build.onLoad({ filter: /\.ts$/ }, async ({ path }) => {
+        if (path !== resolve(file)) return undefined;
+        const source = await readFile(path, 'utf8');
+        if (!source.includes(sound)) throw new Error(`${file} no longer has: ${sound}`);
+        return { contents: source.replace(sound, broken), loader: 'ts' };
+      });
+    },
+  };
+}
+
+const { values } = parseArgs({
+  options: { processes: { type: 'string', default: String(availableParallelism()) } },
+});
+
+for (const safeguard of SAFEGUARDS) {
+  const [seeds, catches] = [parseSeeds('1-300'), [] as number[]];
+  await runSeeds({
+    seeds,
+    processes: Number(values.processes),
+    plugins: [breaking(safeguard)],
+    onOutcome({ seed, failure }) {
+      if (failure?.promise !== safeguard.caughtBy) return;
+      catches.push(seed);
+      seeds.length = 0;
+    },
+  });
+  const verdict = catches[0] ? `"${safeguard.caughtBy}" at seed ${catches[0]}` : 'NOT CAUGHT';
+  console.log(`Unless ${safeguard.name}: ${verdict}`);
+  if (!catches[0]) process.exitCode = 1;
+}
