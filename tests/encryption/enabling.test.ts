@@ -1,4 +1,5 @@
 import { ratePassword } from '@shn/core';
+import { LIMITS } from '@shn/protocol';
 import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { EMAIL, MASTER_PASSWORD, PASSWORD } from '../support/account';
@@ -205,4 +206,27 @@ test.each([
   ['lantern moss quarry violin', 'strong'],
 ])('the password %s is rated %s', (password, strength) => {
   expect(ratePassword(password)).toBe(strength);
+});
+
+test('unlocking during a long first sync opens what has come, without waiting for the rest', async () => {
+  const server = await TestServer.start();
+  const [phone, laptop] = [await Device.signedIn(server), await Device.signedIn(server)];
+  await phone.core.encryption.enable(MASTER_PASSWORD);
+  const count = LIMITS.batchItems + 1;
+  for (let n = 0; n < count; n++) await phone.add(`Note ${n}`);
+  await phone.sync();
+
+  let [pages, resume] = [0, (): void => undefined];
+  const stalled = new Promise<void>((resolve) => (resume = resolve));
+  laptop.network.interceptor = (request, deliver) =>
+    request.url.includes('/items/delta') && pages++ > 0 ? stalled.then(deliver) : deliver();
+  const syncing = laptop.sync();
+  await expect.poll(() => laptop.core.sync.getActivity().progress).not.toBeNull();
+
+  await laptop.core.encryption.unlock(MASTER_PASSWORD);
+  expect(await laptop.titles()).toContain('Note 0');
+  resume();
+  await syncing;
+  expect(await laptop.titles()).toHaveLength(count);
+  expect(await laptop.encryptionStatus()).toMatchObject({ lockedNotes: 0, incidents: [] });
 });

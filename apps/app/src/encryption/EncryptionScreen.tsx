@@ -79,11 +79,11 @@ function Controls({
     );
   }
   if (mode === 'locked' || lockedNotes > 0) {
-    const unlock = async ({ current }: { current: string }) => {
-      await encryption.unlock(current);
-      toast({ message: t('encryption.locked.unlocked') });
-      goBack();
-    };
+    const unlock = ({ current }: { current: string }) =>
+      encryption.unlock(current, () => {
+        toast({ message: t('encryption.locked.unlocked') });
+        goBack();
+      });
     return (
       <Section title={t('encryption.locked.title')}>
         {isKeyReplaced && <Banner icon="alert" message={t('encryption.locked.keyReplaced')} />}

@@ -71,8 +71,11 @@ export class Encryption {
     return recoveryKey;
   }
 
-  /** Keeps the key on this device, and resolves once the locked notes that it holds are open. */
-  async unlock(secret: string): Promise<void> {
+  /**
+   * Keeps the key on this device, and resolves once the locked notes that it holds are open.
+   * `onAccepted` runs before that, as they start to appear.
+   */
+  async unlock(secret: string, onAccepted?: () => void): Promise<void> {
     // The password may have been changed since the last sync.
     await this.changes.fetchKeyring();
     const { state } = await this.keychain.current();
@@ -85,6 +88,7 @@ export class Encryption {
 
     await keyStore.keep(keyId, raw);
     await this.changes.save(state, state.offered ? agreeingOn(state, keyring) : state);
+    onAccepted?.();
     await reopenLocked(this.store, await this.keychain.current());
   }
 

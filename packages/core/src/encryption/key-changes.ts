@@ -25,8 +25,9 @@ export class KeyChanges {
   }
 
   /** Learns the server's keyring, if the server can be reached. */
-  fetchKeyring(): Promise<void> {
-    return this.ifReachable(fetchKeyring);
+  async fetchKeyring(): Promise<void> {
+    // A long sync has just been shown it, and its end may be minutes away.
+    if (!this.sync.getActivity().progress) await this.ifReachable(fetchKeyring);
   }
 
   /** Learns the server's keyring, or gives it this device's, if the server can be reached. */
