@@ -74,9 +74,14 @@ async function buildServiceWorker() {
   });
 }
 
+/** The best compression saves a tenth, and takes ten times as long: it is worth that only for these. */
+const NEEDED_TO_START = /^(index-|__common-|storage-worker|sqlite3)/;
+
 async function compress(file: string) {
   const bytes = await readFile(file);
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  const params = {
+    [constants.BROTLI_PARAM_QUALITY]: NEEDED_TO_START.test(basename(file)) ? 11 : 9,
+  };
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
