@@ -45,8 +45,10 @@ test('titles come first, and a result shows the passage or file that matched', a
 
   expect((await find(device, 'train')).slice(0, 2)).toEqual(['Train', 'On the train']);
   expect(await find(device, 'ticket')).toEqual(['Papers']);
-  expect(await device.core.search.excerpt(deep, 'train')).toMatch(/^…(Filler\. ){1,5}train /);
-  expect(await device.core.search.excerpt(filed, 'ticket')).toContain('train_ticket.pdf');
+  const excerpt = async (id: string, typed: string) =>
+    (await device.core.search.excerpts([deep, filed], typed)).get(id);
+  expect(await excerpt(deep, 'train')).toMatch(/^…(Filler\. ){1,5}train /);
+  expect(await excerpt(filed, 'ticket')).toContain('train_ticket.pdf');
 });
 
 test('the pages of a search hold each note once, scored or not', async () => {

@@ -1,5 +1,10 @@
 import type { Connection, Core, SettingsValues, Topic } from '@shn/core';
-import { keepPreviousData, useQuery, useSuspenseQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  usePrefetchQuery,
+  useQuery,
+  useSuspenseQuery,
+} from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import type { Session } from './session';
 
@@ -36,6 +41,11 @@ export function useLive<Data>(
     ...useOptions(query),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   }).data;
+}
+
+/** Has it ready for a `useLive` that may follow. */
+export function useReadAhead<Data>(query: LiveQuery<Data>): void {
+  usePrefetchQuery(useOptions(query));
 }
 
 /** For what every screen needs. The root waits for these, so nothing below it ever does. */

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Calendar, monthOf } from '../calendar/Calendar';
 import { useCore, useLive } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
+import { useIsEncrypted } from '../encryption/queries';
 import { NoteRow } from '../note-list/NoteRow';
 import { useShowNote, type Place } from '../shell/places';
 import { Screen } from '../shell/Screen';
@@ -18,6 +19,7 @@ import { useOpenDay } from './use-open-day';
 
 export function DailyScreen(): ReactNode {
   const [{ t }, { templates }, attempt] = [useTranslation(), useCore(), useAttempt()];
+  const isEncrypted = useIsEncrypted();
   const [openDay, showNote, { day }] = [useOpenDay(), useShowNote(), useLocalSearchParams<Place>()];
   const [month, setMonth] = useState(() =>
     monthOf(day && Date.parse(day) ? day : localDate(new Date())),
@@ -50,7 +52,11 @@ export function DailyScreen(): ReactNode {
         )}
         <View style={styles.notes}>
           {notes?.map((note) => (
-            <NoteRow key={note.id} note={note} onPress={() => showNote({ id: note.id })} />
+            <NoteRow
+              key={note.id}
+              {...{ note, isEncrypted }}
+              onPress={() => showNote({ id: note.id })}
+            />
           ))}
         </View>
       </Column>

@@ -11,6 +11,7 @@ import { isReadOnly } from '../note/is-read-only';
 import { Backlinks } from '../links/Backlinks';
 import { savePdf } from '../platform/pdf';
 import type { Place } from '../shell/places';
+import { useHandler } from '../ui/use-handler';
 import { DrawingCanvas } from './DrawingCanvas';
 import type { EditorHandle } from './page/bridge';
 import { Surface } from './page/Surface';
@@ -54,11 +55,11 @@ export function NoteEditor({ note, draft, place, mode, editor, onOverview }: Pro
   const insert = (file: Attachment) =>
     editor.current ? editor.current.insertAttachments([file]) : notes.linkFile(note.id, file.id);
 
-  const onTool = (tool: Tool, event: GestureResponderEvent) => {
+  const onTool = useHandler((tool: Tool, event: GestureResponderEvent) => {
     if (tool === 'attachment') attaching.pick(insert, event);
     else if (tool === 'drawing') setDrawing({ svg: '' });
     else editor.current?.run(tool);
-  };
+  });
 
   return (
     <>

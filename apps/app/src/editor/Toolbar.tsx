@@ -1,5 +1,5 @@
 import type { EditorCommand } from '@shn/editor/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type GestureResponderEvent } from 'react-native';
 import { themedStyles, useIsWide } from '../theme/theme';
@@ -22,7 +22,7 @@ const ONLY_FOR_TOUCH: Tool[] = ['indent', 'outdent'];
 /** On the web a press would take the focus, and with it the keyboard, from the text. */
 const KEEP_FOCUS = { onMouseDown: (event: GestureResponderEvent) => event.preventDefault() };
 
-export function Toolbar({
+export const Toolbar = memo(function Toolbar({
   onTool,
 }: {
   onTool: (tool: Tool, event: GestureResponderEvent) => void;
@@ -53,7 +53,7 @@ export function Toolbar({
       </ScrollView>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.line },

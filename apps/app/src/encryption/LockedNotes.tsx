@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/tokens';
-import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { useEncryptionStatus } from './queries';
 
@@ -22,12 +21,6 @@ export function LockedNotes(): ReactNode {
       />
     </View>
   );
-}
-
-/** On a note's row, while what the server holds of it is encrypted. */
-export function EncryptedMark({ size }: { size: number }): ReactNode {
-  const [{ t }, mode] = [useTranslation(), useEncryptionStatus()?.mode];
-  return mode && mode !== 'off' && <Icon name="lock" label={t('encryption.mark')} size={size} />;
 }
 
 const styles = StyleSheet.create({

@@ -8,3 +8,8 @@ export function useEncryptionStatus(): EncryptionStatus | undefined {
     read: (core) => core.encryption.status(),
   });
 }
+
+/** Whether what the server holds of the notes is encrypted. */
+export function useIsEncrypted(): boolean {
+  return (useEncryptionStatus()?.mode ?? 'off') !== 'off';
+}

@@ -9,7 +9,7 @@ import { useMenu, type MenuItem } from '../dialogs/menu';
 import { useNotebooks } from '../notebooks/queries';
 import { useNotebookActions } from '../notebooks/use-notebook-actions';
 import { useSavedSearches } from '../search/queries';
-import { useSavedSearchMenu } from '../search/SavedSearches';
+import { useSavedSearchMenu } from '../search/use-saved-search-menu';
 import { useDrawer } from '../shell/drawer';
 import type { Place } from '../shell/places';
 import { useTags } from '../tags/queries';

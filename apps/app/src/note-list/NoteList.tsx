@@ -1,7 +1,7 @@
 import type { NoteScope } from '@shn/core';
 import { LIMITS } from '@shn/protocol';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LockedNotes } from '../encryption/LockedNotes';
@@ -15,28 +15,34 @@ import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Pane } from '../ui/Pane';
 import { ListBar } from './ListBar';
-import { NoteRows } from './NoteRows';
-import { useNoteCount } from './queries';
+import { NoteRows, OpenNoteContext } from './NoteRows';
+import { useList } from './queries';
 import { SearchField } from './SearchField';
 import { SelectionBar } from './SelectionBar';
 import { useNewNote } from './use-new-note';
 import { useSelection } from './use-selection';
 
 export function NoteList({ place }: { place: Place }): ReactNode {
+  const list = listOf(place);
   // Another list starts at its top, with no search and no selection.
-  return <ListOfPlace key={JSON.stringify(listOf(place))} place={place} />;
+  return (
+    <OpenNoteContext value={place.id}>
+      <ListOfPlace key={JSON.stringify(list)} {...list} seek={place.seek} />
+    </OpenNoteContext>
+  );
 }
 
-function ListOfPlace({ place }: { place: Place }) {
+const ListOfPlace = memo(function ListOfPlace(place: Place) {
   const [styles, { t }, isWide] = [useStyles(), useTranslation(), useIsWide()];
   const [selection, newNote] = [useSelection(), useNewNote(place)];
   const [text, setText] = useState(place.search ?? '');
-  const scope: NoteScope = text.trim()
+  const wanted: NoteScope = text.trim()
     ? { kind: 'search', text }
     : scopeOf({ ...place, search: undefined });
-  const count = useNoteCount(scope);
+  const list = useList(wanted);
+  const scope = list?.listing.scope ?? wanted;
   const isTrash = scope.kind === 'trash';
-  const hasTrash = useTrashedNotebooks().length > 0 || !!count;
+  const hasTrash = useTrashedNotebooks().length > 0 || !!list?.count;
 
   const empty =
     scope.kind === 'search' ? (
@@ -77,9 +83,12 @@ function ListOfPlace({ place }: { place: Place }) {
       <HeldDeletions />
       <LockedNotes />
       <View style={styles.rows}>
-        {count !== undefined && (
+        {list && (
           <NoteRows
-            {...{ place, scope, selection, count, empty }}
+            key={JSON.stringify(list.listing)}
+            listing={list.listing}
+            count={list.count}
+            {...{ place, selection, empty }}
             header={isTrash && hasTrash ? <TrashHeader /> : undefined}
           />
         )}
@@ -96,7 +105,7 @@ function ListOfPlace({ place }: { place: Place }) {
       </View>
     </Pane>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   rows: { flex: 1 },

@@ -2,11 +2,9 @@ import { termsOf, type NoteSummary } from '@shn/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EncryptedMark } from '../encryption/LockedNotes';
 import { shortDate } from '../i18n/dates';
 import { TodoBox } from '../note/TodoBox';
 import { Marked } from '../search/Marked';
-import { useExcerpt } from '../search/queries';
 import { size, space } from '../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -19,11 +17,20 @@ interface Props extends TouchableProps {
   isSelected?: boolean;
   /** The search whose result it is. */
   foundBy?: string;
+  /** What the server holds of it is encrypted. */
+  isEncrypted?: boolean;
 }
 
 const ROW_HEIGHT = 88;
 
-export function NoteRow({ note, isSelected, foundBy, isActive, ...touchable }: Props): ReactNode {
+export function NoteRow({
+  note,
+  isSelected,
+  foundBy,
+  isEncrypted,
+  isActive,
+  ...touchable
+}: Props): ReactNode {
   const { t } = useTranslation();
   if (!note) return <View style={styles.placeholder} />;
 
@@ -58,9 +65,9 @@ export function NoteRow({ note, isSelected, foundBy, isActive, ...touchable }: P
             note.title || t('note.untitled')
           )}
         </Text>
-        {!!(foundBy ?? note.snippet) && (
+        {!!note.snippet && (
           <Text variant="small" color="muted" numberOfLines={2}>
-            {foundBy ? <Excerpt note={note} foundBy={foundBy} /> : note.snippet}
+            {foundBy ? <Marked text={note.snippet} terms={termsOf(foundBy)} /> : note.snippet}
           </Text>
         )}
         <View style={styles.facts}>
@@ -70,7 +77,7 @@ export function NoteRow({ note, isSelected, foundBy, isActive, ...touchable }: P
               ? t('note.due', { date: shortDate(note.dueAt) })
               : shortDate(note.deletedAt ?? note.updatedAt)}
           </Text>
-          <EncryptedMark {...small} />
+          {isEncrypted && <Icon name="lock" label={t('encryption.mark')} {...small} />}
           {note.isTodo && note.recurrence && (
             <Icon name="repeat" label={t('repeat.title')} {...small} />
           )}
@@ -88,10 +95,6 @@ export function NoteRow({ note, isSelected, foundBy, isActive, ...touchable }: P
       {note.isTodo && !isSelecting && <TodoBox note={note} style={styles.box} />}
     </View>
   );
-}
-
-function Excerpt({ note, foundBy }: { note: NoteSummary; foundBy: string }) {
-  return <Marked text={useExcerpt(note, foundBy)} terms={termsOf(foundBy)} />;
 }
 
 const styles = StyleSheet.create({

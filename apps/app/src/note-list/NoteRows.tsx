@@ -1,52 +1,85 @@
 import { FlashList } from '@shopify/flash-list';
-import type { NoteScope } from '@shn/core';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, type GestureResponderEvent } from 'react-native';
-import { useConnection, useSettings } from '../core/hooks';
-import { useMenu } from '../dialogs/menu';
-import { useNoteActions } from '../note/use-note-actions';
-import { listOf, showBoard, useShowNote, type Place } from '../shell/places';
+import type { NoteSummary } from '@shn/core';
+import {
+  createContext,
+  memo,
+  use,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import { useConnection } from '../core/hooks';
+import { useIsEncrypted } from '../encryption/queries';
+import type { Place } from '../shell/places';
 import { useSyncNow } from '../sync/use-sync-status';
 import { size, space } from '../theme/tokens';
 import { secondaryPress } from '../ui/secondary-press';
 import { Swipeable } from '../ui/Swipeable';
 import { NoteRow } from './NoteRow';
-import { useNoteAt } from './queries';
+import { pageSizeOf, useNoteAt, type Listing } from './queries';
+import { useRowActions, type RowActions } from './use-row-actions';
 import type { NoteSelection } from './use-selection';
 
-interface ListProps {
-  place: Place;
-  scope: NoteScope;
-  selection: NoteSelection;
-}
+/** The id of the note that is open. As a prop, it would redraw the whole list when it changed. */
+export const OpenNoteContext = createContext<string | undefined>(undefined);
 
-interface Props extends ListProps {
+/** Long enough for the next key of a search, which makes the rows out of view needless. */
+const SETTLING_MS = 200;
+const A_SCREENFUL = { initialDrawBatchSize: 12 };
+const NO_ANCHOR = { disabled: true };
+
+interface Props {
+  place: Place;
+  listing: Listing;
+  selection: NoteSelection;
   count: number;
   header?: ReactElement;
   empty: ReactElement;
 }
 
 /** The list is only its row numbers; each row in view fetches its own note. */
-export function NoteRows({ count, header, empty, ...list }: Props): ReactNode {
+export function NoteRows({ place, listing, selection, count, header, empty }: Props): ReactNode {
   const [connection, syncNow] = [useConnection(), useSyncNow()];
+  const foundBy = listing.scope.kind === 'search' ? listing.scope.text : undefined;
+  const [actions, isEncrypted] = [useRowActions(place, selection, foundBy), useIsEncrypted()];
   const [isRefreshing, setRefreshing] = useState(false);
-  const positions = useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
   const refresh = () => {
     setRefreshing(true);
     void syncNow().then(() => setRefreshing(false));
   };
 
+  // The rows in view come first. Laying out all the others can wait until those are shown.
+  const [isSettled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), SETTLING_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const length = isSettled ? count : Math.min(count, pageSizeOf(listing));
+  const positions = useMemo(() => Array.from({ length }, (_, index) => index), [length]);
+
+  const selected = selection.ids;
+  const renderRow = useCallback(
+    ({ item }: { item: number }) => (
+      <RowAt index={item} {...{ listing, selected, foundBy, isEncrypted, actions }} />
+    ),
+    [listing, selected, foundBy, isEncrypted, actions],
+  );
+
   return (
     <FlashList
       testID="note-list"
       data={positions}
-      renderItem={({ item }) => <RowAt index={item} {...list} />}
+      renderItem={renderRow}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       contentContainerStyle={count === 0 ? styles.empty : styles.rows}
-      drawDistance={800}
-      maintainVisibleContentPosition={{ disabled: true }}
+      drawDistance={isSettled ? 800 : 0}
+      overrideProps={A_SCREENFUL}
+      maintainVisibleContentPosition={NO_ANCHOR}
       keyboardShouldPersistTaps="handled"
       refreshing={isRefreshing}
       onRefresh={connection ? refresh : undefined}
@@ -54,42 +87,44 @@ export function NoteRows({ count, header, empty, ...list }: Props): ReactNode {
   );
 }
 
-function RowAt({ index, place, scope, selection }: ListProps & { index: number }) {
-  const [{ t }, showNote, menu, actions] = [
-    useTranslation(),
-    useShowNote(),
-    useMenu(),
-    useNoteActions(),
-  ];
-  const note = useNoteAt(scope, useSettings().sort, index);
+interface RowProps {
+  foundBy: string | undefined;
+  isEncrypted: boolean;
+  actions: RowActions;
+}
+
+interface PositionProps extends RowProps {
+  index: number;
+  listing: Listing;
+  selected: NoteSelection['ids'];
+}
+
+function RowAt({ index, listing, selected, ...row }: PositionProps) {
+  const [note, openId] = [useNoteAt(listing, index), use(OpenNoteContext)];
   if (!note) return <NoteRow note={undefined} />;
-
-  const { id } = note;
-  const found = scope.kind === 'search' ? scope.text : undefined;
-  const onPress = ({ nativeEvent }: GestureResponderEvent) => {
-    const { ctrlKey, metaKey, shiftKey } = nativeEvent as Partial<
-      Record<`${'ctrl' | 'meta' | 'shift'}Key`, boolean>
-    >;
-    if (selection.ids || ctrlKey || metaKey || shiftKey) selection.toggle(id);
-    else if (note.isBoard && !note.deletedAt && !found) showBoard({ id });
-    else if (id !== place.id) showNote({ ...listOf(place), id, ...(found && { found }) });
-  };
-  const openMenu = (event: GestureResponderEvent) =>
-    menu(note.title || t('note.untitled'), actions.menuItems([note]), event);
-
   return (
-    <Swipeable {...(!selection.ids && actions.swipes(note))}>
+    <Row {...row} note={note} isActive={note.id === openId} isSelected={selected?.has(note.id)} />
+  );
+}
+
+const Row = memo(function Row({
+  actions,
+  ...row
+}: RowProps & { note: NoteSummary; isActive: boolean; isSelected: boolean | undefined }) {
+  const { note, isSelected } = row;
+  return (
+    <Swipeable {...(isSelected === undefined && actions.swipes(note))}>
       <NoteRow
-        note={note}
-        foundBy={found}
-        isActive={id === place.id}
-        isSelected={selection.ids?.has(id)}
-        onPress={onPress}
-        {...secondaryPress(openMenu, () => selection.toggle(id))}
+        {...row}
+        onPress={(event) => actions.press(note, row.isActive, event)}
+        {...secondaryPress(
+          (event) => actions.openMenu(note, event),
+          () => actions.toggle(note),
+        )}
       />
     </Swipeable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Room for the floating button.

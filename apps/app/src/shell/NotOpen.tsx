@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Opening } from '../core/use-opening';
 import { describeError } from '../i18n/describe-error';
+import { Themed } from '../theme/theme';
 import { EmptyState } from '../ui/EmptyState';
 import { Pane } from '../ui/Pane';
 
@@ -15,27 +16,29 @@ export function NotOpen({ opening, retry }: Props): ReactNode {
   const { t } = useTranslation();
   const { phase } = opening;
   return (
-    <Pane>
-      {(phase === 'insecure' || phase === 'waiting' || phase === 'elsewhere') && (
-        <EmptyState
-          icon={phase === 'insecure' ? 'lock' : 'tabs'}
-          title={t(`opening.${phase}.title`)}
-          advice={t(`opening.${phase}.advice`)}
-          action={
-            phase === 'elsewhere'
-              ? { kind: 'primary', label: t('opening.useHere'), onPress: retry }
-              : undefined
-          }
-        />
-      )}
-      {phase === 'failed' && (
-        <EmptyState
-          icon="alert"
-          title={t('opening.failed')}
-          advice={describeError(t, opening.error)}
-          action={{ label: t('common.tryAgain'), onPress: retry }}
-        />
-      )}
-    </Pane>
+    <Themed scheme="system">
+      <Pane>
+        {(phase === 'insecure' || phase === 'waiting' || phase === 'elsewhere') && (
+          <EmptyState
+            icon={phase === 'insecure' ? 'lock' : 'tabs'}
+            title={t(`opening.${phase}.title`)}
+            advice={t(`opening.${phase}.advice`)}
+            action={
+              phase === 'elsewhere'
+                ? { kind: 'primary', label: t('opening.useHere'), onPress: retry }
+                : undefined
+            }
+          />
+        )}
+        {phase === 'failed' && (
+          <EmptyState
+            icon="alert"
+            title={t('opening.failed')}
+            advice={describeError(t, opening.error)}
+            action={{ label: t('common.tryAgain'), onPress: retry }}
+          />
+        )}
+      </Pane>
+    </Themed>
   );
 }

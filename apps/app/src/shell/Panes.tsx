@@ -18,7 +18,7 @@ import { size } from '../theme/tokens';
 import { Offstage } from '../ui/Offstage';
 import { useBackButton } from '../ui/use-back-button';
 import { useIsMotionReduced } from '../ui/use-reduced-motion';
-import { DrawerContext } from './drawer';
+import { IsDrawerOpenContext, useDrawer } from './drawer';
 import type { Place } from './places';
 
 /** The screens that keep the note list beside them. */
@@ -33,7 +33,7 @@ export function Panes(): ReactNode {
     usePathname(),
   ];
   const place = useGlobalSearchParams<Place>();
-  const [wantsDrawer, setDrawer] = use(DrawerContext);
+  const [wantsDrawer, setDrawer] = [use(IsDrawerOpenContext), useDrawer()];
   const isDrawerOpen = wantsDrawer && !isWide && pathname === '/';
   useBackButton(isDrawerOpen, () => setDrawer(false));
   useAskForKeys();

@@ -11,7 +11,7 @@ import '../i18n/i18n';
 import { host } from '../platform/host';
 import { ThemeChoice } from '../theme/theme';
 import { TransferHost } from '../transfer/job';
-import { DrawerContext } from './drawer';
+import { IsDrawerOpenContext, SetDrawerContext } from './drawer';
 import { NotOpen } from './NotOpen';
 
 export function Root(): ReactNode {
@@ -35,7 +35,7 @@ function Screens() {
   // Read here so that no screen has to wait for it.
   useConnection();
   // Welcome leads to the list of notebooks, which a phone keeps in the drawer.
-  const drawer = useState(!isWelcomed);
+  const [isDrawerOpen, setDrawer] = useState(!isWelcomed);
   useEffect(() => {
     if (isWelcomed) host.settleIn();
   }, [isWelcomed]);
@@ -46,16 +46,18 @@ function Screens() {
         <ToastHost>
           <DialogHost>
             <TransferHost>
-              <DrawerContext value={drawer}>
-                <Stack screenOptions={{ headerShown: false }}>
-                  <Stack.Protected guard={isWelcomed}>
-                    <Stack.Screen name="(notes)" />
-                  </Stack.Protected>
-                  <Stack.Protected guard={!isWelcomed}>
-                    <Stack.Screen name="welcome" />
-                  </Stack.Protected>
-                </Stack>
-              </DrawerContext>
+              <SetDrawerContext value={setDrawer}>
+                <IsDrawerOpenContext value={isDrawerOpen}>
+                  <Stack screenOptions={{ headerShown: false }}>
+                    <Stack.Protected guard={isWelcomed}>
+                      <Stack.Screen name="(notes)" />
+                    </Stack.Protected>
+                    <Stack.Protected guard={!isWelcomed}>
+                      <Stack.Screen name="welcome" />
+                    </Stack.Protected>
+                  </Stack>
+                </IsDrawerOpenContext>
+              </SetDrawerContext>
             </TransferHost>
           </DialogHost>
         </ToastHost>

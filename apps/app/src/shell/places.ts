@@ -1,5 +1,5 @@
 import type { NoteScope } from '@shn/core';
-import { router, usePathname } from 'expo-router';
+import { router, useNavigationContainerRef } from 'expo-router';
 
 /** Where the user is, as it stands in the address. Nothing set means all notes. */
 export type Place = {
@@ -53,8 +53,14 @@ export function goBack(place: Place = {}): void {
 
 /** Opens a note from a list, in place of any that is open. */
 export function useShowNote(): (place: Place & { id: string }) => void {
-  const isNoteOpen = usePathname() === '/note';
-  return (params) => router[isNoteOpen ? 'replace' : 'push']({ pathname: '/note', params });
+  // Asked at the press: `usePathname` would redraw the caller at every step that the user takes.
+  const navigation = useNavigationContainerRef() as {
+    getCurrentRoute(): { name: string } | undefined;
+  };
+  return (params) => {
+    const route = navigation.getCurrentRoute();
+    router[route?.name === 'note' ? 'replace' : 'push']({ pathname: '/note', params });
+  };
 }
 
 /** Opens a note from within another, which Back returns to. */

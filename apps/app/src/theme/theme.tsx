@@ -6,16 +6,11 @@ import { PALETTES, size, type Colors } from './tokens';
 
 type Scheme = keyof typeof PALETTES;
 
-const SchemeContext = createContext<Scheme | 'system'>('system');
-
-function useScheme(): Scheme {
-  const [chosen, system] = [use(SchemeContext), useColorScheme()];
-  if (chosen !== 'system') return chosen;
-  return system === 'dark' ? 'dark' : 'light';
-}
+/** The system is asked once, above the screens: each component that asked would add a listener. */
+const SchemeContext = createContext<Scheme>('light');
 
 export function useTheme(): { colors: Colors; isDark: boolean } {
-  const scheme = useScheme();
+  const scheme = use(SchemeContext);
   return { colors: PALETTES[scheme], isDark: scheme === 'dark' };
 }
 
@@ -33,16 +28,28 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     dark: StyleSheet.create(define(PALETTES.dark)),
   };
   return function useStyles() {
-    return sheets[useScheme()];
+    return sheets[use(SchemeContext)];
   };
 }
 
-export function ThemeChoice(props: { scheme: Scheme | 'system'; children: ReactNode }): ReactNode {
+interface ChoiceProps {
+  scheme: Scheme | 'system';
+  children: ReactNode;
+}
+
+/** Colours what is inside it. */
+export function Themed({ scheme, children }: ChoiceProps): ReactNode {
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <SchemeContext value={scheme === 'system' ? system : scheme}>{children}</SchemeContext>;
+}
+
+/** Colours the system's bars as well. */
+export function ThemeChoice({ scheme, children }: ChoiceProps): ReactNode {
   return (
-    <SchemeContext value={props.scheme}>
+    <Themed scheme={scheme}>
       <SystemBars />
-      {props.children}
-    </SchemeContext>
+      {children}
+    </Themed>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsRtl } from '../i18n/direction';
 import { useTheme } from '../theme/theme';
@@ -21,7 +21,12 @@ const DIRECTED = new Set<IconName>([
   ...(['undo', 'redo', 'indent', 'outdent', 'list', 'task', 'quote'] as const),
 ]);
 
-export function Icon({ name, color = 'muted', size: points = size.icon, label }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  color = 'muted',
+  size: points = size.icon,
+  label,
+}: Props): ReactNode {
   const Drawing = icons[name];
   const isMirrored = useIsRtl() && DIRECTED.has(name);
   return (
@@ -34,6 +39,6 @@ export function Icon({ name, color = 'muted', size: points = size.icon, label }:
       <Drawing color={useTheme().colors[color]} size={points} strokeWidth={1.8} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

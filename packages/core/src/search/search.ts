@@ -1,9 +1,9 @@
-import { excerptAround, findTerms } from '@shn/markdown/text';
+import { excerptAround, findTerms, type SearchTerm } from '@shn/markdown/text';
 import sql from 'sql-template-tag';
 import { checkName } from '../model/names';
-import { PAYLOAD_VERSION } from '../model/payloads';
+import { PAYLOAD_VERSION, type Payloads } from '../model/payloads';
 import { deleteItems, editItems } from '../store/edit';
-import { loadPayload } from '../store/item-rows';
+import { loadPayloads } from '../store/item-rows';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import { termsOf } from './query';
@@ -18,16 +18,11 @@ export interface SavedSearch {
 export class Search {
   constructor(private readonly store: Store) {}
 
-  /** The passage or attachment name for which a note was found. Null if it was neither. */
-  async excerpt(noteId: string, typed: string): Promise<string | null> {
-    const note = await this.store.read((db) => loadPayload(db, 'note', noteId));
-    if (!note) return null;
+  /** By id, the passage or attachment name for which each note was found. Null if it was neither. */
+  async excerpts(noteIds: string[], typed: string): Promise<Map<string, string | null>> {
+    const notes = await this.store.read((db) => loadPayloads(db, 'note', noteIds));
     const terms = termsOf(typed);
-    const [first] = findTerms(note.body, terms, 1);
-    // A passage loses its markup, and with it a term that stood only in an image's name.
-    const passages = first ? [excerptAround(note.body, first.from)] : [];
-    const names = note.files.map(({ filename }) => filename);
-    return [...passages, ...names].find((text) => findTerms(text, terms, 1).length > 0) ?? null;
+    return new Map([...notes].map(([id, note]) => [id, excerptOf(note, terms)]));
   }
 
   saved(): Promise<SavedSearch[]> {
@@ -49,6 +44,14 @@ export class Search {
   remove(id: string): Promise<void> {
     return this.store.write((tx) => deleteItems(tx, 'search', [id]));
   }
+}
+
+function excerptOf({ body, files }: Payloads['note'], terms: SearchTerm[]): string | null {
+  const [first] = findTerms(body, terms, 1);
+  // A passage loses its markup, and with it a term that stood only in an image's name.
+  const passages = first ? [excerptAround(body, first.from)] : [];
+  const names = files.map(({ filename }) => filename);
+  return [...passages, ...names].find((text) => findTerms(text, terms, 1).length > 0) ?? null;
 }
 
 /** Does nothing if the very same one is saved. */

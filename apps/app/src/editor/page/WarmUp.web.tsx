@@ -1,2 +1,10 @@
-/** The web has no second page to start, and `Surface` fetches the editor ahead of need. */
-export const WarmUp = (): null => null;
+import { useQuery } from '@tanstack/react-query';
+import { useList } from '../../note-list/queries';
+import { pageCode } from './page-code.web';
+
+/** Fetches the editor ahead of need, but after the first list, which running it would hold up. */
+export function WarmUp(): null {
+  const enabled = useList({ kind: 'all' }) !== undefined;
+  useQuery({ ...pageCode, enabled, throwOnError: false });
+  return null;
+}

@@ -1,0 +1,43 @@
+import type { NoteSummary } from '@shn/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { GestureResponderEvent } from 'react-native';
+import { useMenu } from '../dialogs/menu';
+import { useNoteActions, type NoteActions } from '../note/use-note-actions';
+import { listOf, showBoard, useShowNote, type Place } from '../shell/places';
+import { useHandler } from '../ui/use-handler';
+import type { NoteSelection } from './use-selection';
+
+export interface RowActions extends Pick<NoteActions, 'swipes'> {
+  press(note: NoteSummary, isOpen: boolean, event: GestureResponderEvent): void;
+  openMenu(note: NoteSummary, event: GestureResponderEvent): void;
+  toggle(note: NoteSummary): void;
+}
+
+/** What a list's rows do: one object for them all, which never changes. */
+export function useRowActions(place: Place, selection: NoteSelection, found?: string): RowActions {
+  const [{ t }, showNote, menu, actions] = [
+    useTranslation(),
+    useShowNote(),
+    useMenu(),
+    useNoteActions(),
+  ];
+
+  const press = useHandler(
+    (note: NoteSummary, isOpen: boolean, { nativeEvent }: GestureResponderEvent) => {
+      const { id } = note;
+      const { ctrlKey, metaKey, shiftKey } = nativeEvent as Partial<
+        Record<`${'ctrl' | 'meta' | 'shift'}Key`, boolean>
+      >;
+      if (selection.ids || ctrlKey || metaKey || shiftKey) selection.toggle(id);
+      else if (note.isBoard && !note.deletedAt && !found) showBoard({ id });
+      else if (!isOpen) showNote({ ...listOf(place), id, ...(found && { found }) });
+    },
+  );
+  const openMenu = useHandler((note: NoteSummary, event: GestureResponderEvent) =>
+    menu(note.title || t('note.untitled'), actions.menuItems([note]), event),
+  );
+  const toggle = useHandler(({ id }: NoteSummary) => selection.toggle(id));
+  const swipes = useHandler((note: NoteSummary) => actions.swipes(note));
+  return useMemo(() => ({ press, openMenu, toggle, swipes }), [press, openMenu, toggle, swipes]);
+}
