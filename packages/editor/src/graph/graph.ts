@@ -19,7 +19,9 @@ const KEY_STEPS: Partial<Record<string, [x: number, y: number, scale: number]>> 
 export function createGraph(parent: HTMLElement, initial: GraphOptions, host: GraphHost): Graph {
   const style =
     'display: block; width: 100%; height: 100%; touch-action: none; outline-offset: -2px';
-  const canvas = parent.appendChild(element('canvas', { role: 'img', tabindex: '0', style }));
+  const canvas = parent.appendChild(
+    element('canvas', { role: 'img', 'aria-label': initial.label, tabindex: '0', style }),
+  );
   const [context, selection] = [canvas.getContext('2d'), select(canvas)];
   let [options, layout] = [initial, layOut(initial, [])];
   let [view, width, height] = [zoomIdentity, 0, 0];
