@@ -78,18 +78,11 @@ export class Encryption {
   async unlock(secret: string, onAccepted?: () => void): Promise<void> {
     // The password may have been changed since the last sync.
     await this.changes.fetchKeyring();
-    const { state } = await this.keychain.current();
-    const keyring = state.offered ?? state.trusted;
-    if (!keyring) throw new CoreError('not-encrypted');
-    const { keyId, raw } = await this.unwrap(keyring, secret);
-    const { crypto, keyStore } = this.ports;
-    if (!(await Vault.open(crypto, keyring, await crypto.importKey(raw))))
-      throw new CoreError('forged-key');
-
-    await keyStore.keep(keyId, raw);
-    await this.changes.save(state, state.offered ? agreeingOn(state, keyring) : state);
-    onAccepted?.();
-    await reopenLocked(this.store, await this.keychain.current());
+    await this.keychain.whileUnlocking(async () => {
+      await this.acceptSecret(secret);
+      onAccepted?.();
+      await reopenLocked(this.store, await this.keychain.current());
+    });
   }
 
   /** Wraps the same key anew, so other devices stay unlocked and the recovery key stays good. */
@@ -175,6 +168,19 @@ export class Encryption {
 
   dismissIncidents(): Promise<void> {
     return this.store.write(clearIncidents);
+  }
+
+  private async acceptSecret(secret: string): Promise<void> {
+    const { state } = await this.keychain.current();
+    const keyring = state.offered ?? state.trusted;
+    if (!keyring) throw new CoreError('not-encrypted');
+    const { keyId, raw } = await this.unwrap(keyring, secret);
+    const { crypto, keyStore } = this.ports;
+    if (!(await Vault.open(crypto, keyring, await crypto.importKey(raw))))
+      throw new CoreError('forged-key');
+
+    await keyStore.keep(keyId, raw);
+    await this.changes.save(state, state.offered ? agreeingOn(state, keyring) : state);
   }
 
   private async requireOn() {

@@ -26,8 +26,8 @@ export class KeyChanges {
 
   /** Learns the server's keyring, if the server can be reached. */
   async fetchKeyring(): Promise<void> {
-    // A long sync has just been shown it, and its end may be minutes away.
-    if (!this.sync.getActivity().progress) await this.ifReachable(fetchKeyring);
+    // A sync that is under way learns it with each page, and its end may be minutes away.
+    if (!this.sync.getActivity().isRunning) await this.ifReachable(fetchKeyring);
   }
 
   /** Learns the server's keyring, or gives it this device's, if the server can be reached. */

@@ -1,5 +1,6 @@
 import { Vault, type Primitives } from '@shn/crypto';
 import type { FileForm, Keyring } from '@shn/protocol';
+import { Mutex } from 'async-mutex';
 import { dequal } from 'dequal';
 import { CoreError } from '../errors';
 import type { Ports } from '../ports';
@@ -34,6 +35,7 @@ export function expectsPlain({ mode, state }: Keys): boolean {
 /** Holds the device's keys, and is the only writer of what it knows about them. */
 export class Keychain {
   private lastOpened: Vault | null = null;
+  private readonly unlocking = new Mutex();
 
   constructor(
     private readonly store: Store,
@@ -60,6 +62,7 @@ export class Keychain {
     keyring: Keyring | undefined,
     confirm: (tx: Transaction) => Promise<void>,
   ): Promise<Keys> {
+    await this.unlocking.waitForUnlock();
     const before = await this.store.read(readKeyState);
     const vault = await this.open(before.trusted);
     const shown = { keyring, isAuthentic: (await this.open(keyring)) !== null };
@@ -71,6 +74,14 @@ export class Keychain {
       });
     }
     return this.current();
+  }
+
+  /**
+   * Holds a pull at its next page until `unlock` is over. It would otherwise take every other turn
+   * at the store, to set aside what it is about to be able to read. `unlock` must not `review`.
+   */
+  whileUnlocking(unlock: () => Promise<void>): Promise<void> {
+    return this.unlocking.runExclusive(unlock);
   }
 
   /** Refuses if the state is no longer `before`, since `after` was worked out from it. */
