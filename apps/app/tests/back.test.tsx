@@ -90,6 +90,7 @@ onAndroid('Back leaves slides, the found note, a selection and the search, in tu
   await startNote('Talk', 'Hello');
   pressBack();
   await type('Search notes', 'hello');
+  await screen.findByTestId('found');
   await press(/^Talk/);
   await chooseFrom('Note actions', 'Present');
   await screen.findByLabelText('Slides page');

@@ -45,6 +45,11 @@ export function useList(scope: NoteScope): { listing: Listing; count: number } |
   return useLive(pageAt({ scope, sort: useSettings().sort }, 0), { keepPrevious: true });
 }
 
+/** Starts reading a list before it is drawn. Reads take turns, so it is then not behind others. */
+export function useListAhead(scope: NoteScope): void {
+  useReadAhead(pageAt({ scope, sort: useSettings().sort }, 0));
+}
+
 /** One row of a list. Rows share pages, so only the pages in view are loaded and kept fresh. */
 export function useNoteAt(listing: Listing, index: number): NoteSummary | undefined {
   const size = pageSizeOf(listing);

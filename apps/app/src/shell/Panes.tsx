@@ -10,6 +10,7 @@ import { useAskForKeys } from '../encryption/use-ask-for-keys';
 import { useIsRtl } from '../i18n/direction';
 import { useCommands } from '../keyboard/use-commands';
 import { NoteList } from '../note-list/NoteList';
+import { useListAhead } from '../note-list/queries';
 import { useNotifications } from '../reminders/use-notifications';
 import { Sidebar } from '../sidebar/Sidebar';
 import { useBackgroundSync } from '../sync/background';
@@ -19,7 +20,7 @@ import { Offstage } from '../ui/Offstage';
 import { useBackButton } from '../ui/use-back-button';
 import { useIsMotionReduced } from '../ui/use-reduced-motion';
 import { IsDrawerOpenContext, useDrawer } from './drawer';
-import type { Place } from './places';
+import { scopeOf, type Place } from './places';
 
 /** The screens that keep the note list beside them. */
 const ABOUT_NOTES = ['/', '/note', '/history', '/conflict'];
@@ -33,6 +34,7 @@ export function Panes(): ReactNode {
     usePathname(),
   ];
   const place = useGlobalSearchParams<Place>();
+  useListAhead(scopeOf(place));
   const [wantsDrawer, setDrawer] = [use(IsDrawerOpenContext), useDrawer()];
   const isDrawerOpen = wantsDrawer && !isWide && pathname === '/';
   useBackButton(isDrawerOpen, () => setDrawer(false));

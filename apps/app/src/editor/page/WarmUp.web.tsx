@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { useList } from '../../note-list/queries';
+import { useNoteCount } from '../../note-list/queries';
 import { pageCode } from './page-code.web';
 
 /** Fetches the editor ahead of need, but after the first list, which running it would hold up. */
 export function WarmUp(): null {
-  const enabled = useList({ kind: 'all' }) !== undefined;
+  // This is read after the list.
+  const enabled = useNoteCount({ kind: 'all' }) !== undefined;
   useQuery({ ...pageCode, enabled, throwOnError: false });
   return null;
 }
