@@ -1,5 +1,7 @@
+import type { Item } from '@shn/protocol';
 import { afterEach, expect, test, vi } from 'vitest';
 import { BEN, company } from '../sharing/support';
+import { signedInApi } from '../support/api';
 import { Device, syncInTurn, twoDevicesWithNote, twoEncryptedDevices } from '../support/device';
 import { exportFrom, file, importInto } from '../transfer/support';
 
@@ -99,4 +101,20 @@ test('a shared day is not its reader’s day, and is folded into nothing', async
   await syncInTurn(ben, owner);
 
   expect([await ben.bodyOf(own), await owner.bodyOf(shared)]).toEqual(['Private', 'Ours']);
+});
+
+test('an editor cannot make a shared note its owner’s page for the day', async () => {
+  const { server, owner, noteId } = await company('plain', { ben: 'edit' });
+  const ben = await signedInApi(server, BEN);
+  const { content, revision, updatedAt } = (await ben('GET', `/items/${noteId}`)).json<Item>();
+  const marked = { ...(content as object), dailyDate: DAY };
+  await ben('PUT', `/items/${noteId}`, { type: 'note', revision, updatedAt, content: marked });
+  await owner.sync();
+  expect((await owner.core.notes.read(noteId)).dailyDate).toBe(DAY);
+
+  const own = await owner.core.daily.open(DAY);
+  await owner.core.sharing.share(own, BEN, 'edit');
+
+  expect(own).not.toBe(noteId);
+  expect(await owner.core.daily.open(DAY)).toBe(own);
 });

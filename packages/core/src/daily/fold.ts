@@ -7,9 +7,20 @@ import { deleteItems, editItems } from '../store/edit';
 import { loadPayload } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
 
-/** This user's own: someone else's day may be shared with them. */
+/**
+ * This user's own. Someone else's day may be shared with them, and an editor must not be able to
+ * pass off a shared note as the page for today's diary.
+ */
 export const DAILY_NOTES = sql`FROM notes
-  WHERE daily_date IS NOT NULL AND +state = 'live' AND id NOT IN ${BORROWED_NOTES}`;
+  WHERE daily_date IS NOT NULL AND +state = 'live' AND id NOT IN ${BORROWED_NOTES}
+    AND (id NOT IN (SELECT note_id FROM rosters WHERE roster != 'null') OR daily_date =
+      (SELECT payload ->> 'sharedDay' FROM items WHERE items.id = 'filing-' || notes.id))`;
+
+/** Call before a note is first shared, while only its owner can have written it. */
+export async function vouchForDay(tx: Transaction, noteId: string): Promise<void> {
+  const day = (await loadPayload(tx, 'note', noteId))?.dailyDate;
+  if (day) await editFilings(tx, [noteId], (filing) => (filing.sharedDay = day));
+}
 
 /**
  * Folds the notes of one day into that with the lowest id. The outcome depends on the notes alone,

@@ -60,6 +60,8 @@ export const payloadSchemas = {
     reminderAt: optionalTime,
     /** By the key of a tag group, its place on that group's board. Lower comes first. */
     boardRanks: z.record(z.string(), z.number()).optional(),
+    /** The note's `dailyDate` when its owner first shared it. Editors can write that, but not this. */
+    sharedDay: z.string().optional(),
     /** On an imported note, its id in the export that it came from. */
     sourceId: z.string().optional(),
   }),

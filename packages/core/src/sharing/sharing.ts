@@ -3,6 +3,7 @@ import { emailSchema, LIMITS, type Member, type Permission, type Person } from '
 import { dequal } from 'dequal';
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
+import { vouchForDay } from '../daily/fold';
 import type { Keys } from '../encryption/keychain';
 import { CoreError, hasCode } from '../errors';
 import { seedDocuments } from '../live/in-step';
@@ -160,6 +161,7 @@ export class Sharing {
       const before = await remainingMembers(run, keys, standing);
       const after = await change(before, run, keys);
       if (dequal(after, membersOf(standing)) && !standing?.isStale) return after;
+      if (!standing?.roster) await this.store.write((tx) => vouchForDay(tx, noteId));
       const roster = await reissue(run, keys, noteId, after);
       if (roster === 'behind') return roster;
       await pull(run);
