@@ -19,7 +19,7 @@ export function HeldDeletions(): ReactNode {
     const isSure = await confirm({
       title: t('sync.held.question', { count }),
       message: t('sync.held.warning'),
-      action: t('sync.held.accept'),
+      action: t('trash.deleteForever'),
     });
     if (isSure) await sync.decideDeletions('accept');
   };

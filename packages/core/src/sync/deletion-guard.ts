@@ -24,13 +24,13 @@ interface Deletion {
   payload: Payload | null;
 }
 
-/** Of versions that would replace the device's own, returns those that may do so now. */
-export async function guardDeletions(
+/** Of versions that would replace the device's own, the deletions that must be held instead. */
+export async function screenDeletions(
   tx: Transaction,
   arriving: Version[],
   local: Map<string, Version>,
   borrowed: Set<string>,
-): Promise<Version[]> {
+): Promise<Deletion[]> {
   const known = arriving.filter(
     ({ id, type }) => local.has(id) && !borrowed.has(id) && ['note', 'notebook'].includes(type),
   );
@@ -43,18 +43,12 @@ export async function guardDeletions(
     const payload = local.get(tombstone.id)?.payload;
     return payload && !tombstone.payload ? [{ tombstone, payload }] : [];
   });
-  if (deletions.length === 0) return arriving;
-
-  if (!(await wouldTakeMost(tx, deletions))) {
-    await tx.runBulk(
-      deletions.map(({ tombstone, payload }) => [tombstone.id, tx.now, printPayload(payload)]),
-      (values) => sql`REPLACE INTO recent_deletions VALUES ${values}`,
-    );
-    return arriving;
-  }
-  await hold(tx, [...(await takeRecent(tx)), ...deletions], local);
-  const held = new Set(deletions.map(({ tombstone }) => tombstone));
-  return arriving.filter((version) => !held.has(version));
+  if (deletions.length === 0 || (await wouldTakeMost(tx, deletions))) return deletions;
+  await tx.runBulk(
+    deletions.map(({ tombstone, payload }) => [tombstone.id, tx.now, printPayload(payload)]),
+    (values) => sql`REPLACE INTO recent_deletions VALUES ${values}`,
+  );
+  return [];
 }
 
 async function wouldTakeMost(db: Queries, deletions: Deletion[]): Promise<boolean> {
@@ -84,10 +78,18 @@ async function takeRecent(tx: Transaction): Promise<Deletion[]> {
   });
 }
 
-async function hold(tx: Transaction, deletions: Deletion[], local: Map<string, Version>) {
-  const asKept = deletions.map(({ tombstone, payload }) => ({ ...tombstone, payload }) as Version);
+/** Call once the rest of a page is stored. The deletions that led up to these are undone and held too. */
+export async function holdDeletions(tx: Transaction, deletions: Deletion[]): Promise<void> {
+  if (deletions.length === 0) return;
+  const asKept = [...(await takeRecent(tx)), ...deletions].map(
+    ({ tombstone, payload }) => ({ ...tombstone, payload }) as Version,
+  );
   const versions = asKept.map((version) => tx.newVersion(version, [version]));
-  await tx.replace(versions, local, 'received');
+  const before = await loadVersions(
+    tx,
+    versions.map(({ id }) => id),
+  );
+  await tx.replace(versions, before, 'received');
   // Being held is no edit, so whatever another device writes next replaces it without a conflict.
   await rebase(tx, asKept);
   await tx.runBulk(

@@ -8,7 +8,7 @@ import { takeInRosters } from '../sharing/arrivals';
 import { loadVersions } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
 import type { Incoming } from './codec';
-import { guardDeletions } from './deletion-guard';
+import { holdDeletions, screenDeletions } from './deletion-guard';
 import { loadPending, markSynced, offerAgain, rebase, recordReceipts } from './outbox';
 import { findBase, isStepBack, relate, type Relation } from './relation';
 import { replaceSetAside } from './set-aside';
@@ -66,7 +66,9 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
   await replaceSetAside(tx, ids, await handleSuspects(tx, suspects, keys));
   if (rolledBack.length > 0) await reportIncident(tx, 'rolled-back', rolledBack);
   const borrowed = new Set(incoming.filter((it) => it.isBorrowed).map(({ item }) => item.id));
-  by.newer = await guardDeletions(tx, by.newer, local, borrowed);
+  const held = await screenDeletions(tx, by.newer, local, borrowed);
+  const tombstones = new Set(held.map(({ tombstone }) => tombstone));
+  by.newer = by.newer.filter((version) => !tombstones.has(version));
   await tx.replace([...by.newer, ...merged.map(({ version }) => version)], local, 'received');
   await recordReceipts(tx, by.same);
   await markSynced(
@@ -81,6 +83,7 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
     tx,
     [...by.older, ...inOldForm].map(({ id }) => id),
   );
+  await holdDeletions(tx, held);
 
   // Copies go into the outbox first, so that no device sees the merge before the text it displaced.
   const existing = await loadVersions(

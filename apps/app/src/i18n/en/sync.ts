@@ -16,14 +16,14 @@ export const sync = {
   held: {
     status: 'Deletion on hold',
     notice_one:
-      '{{count, number}} note was deleted for good on another device. It stays here until you decide.',
+      '{{count, number}} note was permanently deleted on another device. It stays here until you decide.',
     notice_other:
-      '{{count, number}} notes were deleted for good on another device. They stay here until you decide.',
+      '{{count, number}} notes were permanently deleted on another device. They stay here until you decide.',
     keep: 'Keep notes',
     kept: 'The notes are going back to your other devices',
     accept: 'Delete here too',
-    question_one: 'Delete {{count, number}} note for good?',
-    question_other: 'Delete {{count, number}} notes for good?',
+    question_one: 'Delete {{count, number}} note permanently?',
+    question_other: 'Delete {{count, number}} notes permanently?',
     warning: 'This device may hold the last copy. This cannot be undone.',
   },
   now: 'Sync now',
