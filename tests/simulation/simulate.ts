@@ -12,6 +12,7 @@ import { settle } from './settle';
 import { World } from './world';
 
 const STEPS = 150;
+const MOST_DEVICES = 5;
 
 /** What a user is told when they try something that the note or the moment does not allow. */
 function isRefusal(error: unknown): error is CoreError {
@@ -23,6 +24,11 @@ function isRefusal(error: unknown): error is CoreError {
   );
 }
 
+function unlessRefusal(error: unknown): string {
+  if (!isRefusal(error)) throw error;
+  return error.code;
+}
+
 /** The name of each action, as many times as its weight. */
 const byWeight = (actions: Actions) =>
   Object.entries(actions).flatMap(([name, [weight]]) => Array<string>(weight).fill(name));
@@ -32,6 +38,7 @@ export async function simulate(seed: number, log?: (line: string) => void): Prom
   const world = await World.create(seed, log);
   try {
     await tellStory(world);
+    await changeCast(world);
     log?.('Settling');
     await settle(world);
     await checkPromises(world);
@@ -58,12 +65,26 @@ async function tellStory(world: World): Promise<void> {
     const device = random.pick(world.atHand) as Device;
     log?.(`${step}: device ${devices.indexOf(device)} (${world.emailOf(device)}) ${name}`);
     if (!(name in TYPING || name in SYNCING)) await world.closeWindow(device);
-    await actions[name]?.[1](world, device).catch((error: unknown) => {
-      if (!isRefusal(error)) throw error;
-      log?.(`  refused: ${error.code}`);
-    });
+    const refusal = await actions[name]?.[1](world, device).then(() => null, unlessRefusal);
+    if (refusal) log?.(`  refused: ${refusal}`);
     device.network.interceptor = null;
     await world.finishStep();
   }
   for (const device of devices) await world.closeWindow(device);
+}
+
+/** One device signs out and in again, one may refuse to decrypt, and one may be new. */
+async function changeCast(world: World): Promise<void> {
+  const { random, devices, server, ledger } = world;
+  const device = random.pick(devices) as Device;
+  const [email, link] = [world.emailOf(device), device.network.server];
+  await device.core.account.signOut();
+  await device.add('Note', { body: ledger.newWord() });
+  await device.signIn(server, email);
+  device.network.server = link;
+
+  const { mode } = await device.encryptionStatus();
+  if (mode === 'decrypt-requested')
+    await device.core.encryption.keepEncrypted().catch(unlessRefusal);
+  if (devices.length < MOST_DEVICES) await world.addDevice(email);
 }
