@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { createInstance } from 'i18next';
 import { createRequire } from 'node:module';
 import { EMAIL, PASSWORD } from '../../support/account';
-import { newProfile, type ServerProcess } from '../../support/command';
+import { newProfile, shn, type ServerProcess } from '../../support/command';
 import type { App } from './app';
 
 const loadStrings = createRequire(new URL('../../../apps/app/src/i18n/', import.meta.url));
@@ -149,10 +149,24 @@ export async function tour(
   await look('trash');
   for (const [screen, sign] of [
     ['capture', 'capture.nothing'],
+    ['setup', 'account.setup.title'],
     ['admin', 'admin.title'],
   ] as const) {
     await page.goto(`${app.url}/${screen}`);
     await expect(page.getByText(t(sign)).first()).toBeVisible();
     await look(screen);
+  }
+  await shn(['admin', 'promote', EMAIL, '--data', server.dataFolder]);
+  await app.field(t('account.email')).fill(EMAIL);
+  await app.field(t('account.password')).fill(PASSWORD);
+  await tap('account.admin.submit');
+  for (const [tab, sign] of [
+    ['accounts', 'admin.add'],
+    ['jobs', 'admin.jobs.run'],
+    ['backups', 'admin.backups.run'],
+  ] as const) {
+    await tap(`admin.tabs.${tab}`, 'radio');
+    await expect(control(sign)).toBeVisible();
+    await look(`admin ${tab}`);
   }
 }

@@ -2,6 +2,7 @@ import { sealItem } from '@shn/crypto';
 import { batchResultSchema } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { IS_LISTED, isOnServerAs } from '../attachments/file-rows';
+import { MINUTE_MS } from '../model/dates';
 import { BORROWED_NOTES } from '../sharing/standing';
 import type { Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
@@ -56,6 +57,9 @@ export async function measureConversion(
   return progress as Progress;
 }
 
+/** The server rewrites its whole database. */
+const SWEEP_TIMEOUT_MS = 10 * MINUTE_MS;
+
 /** Once everything is in its new form, has the server destroy what is left of the old. */
 export async function finishConversion({
   store,
@@ -67,7 +71,7 @@ export async function finishConversion({
   const { done, total } = await store.read((db) => measureConversion(db, outgoing));
   if (done < total) return;
 
-  await server.send('/keyring/sweep', { method: 'POST' });
+  await server.send('/keyring/sweep', { method: 'POST', timeoutMs: SWEEP_TIMEOUT_MS });
   await store.write(async (tx) => {
     const latest = await readKeyState(tx);
     if (latest.trusted?.secrets !== state.trusted?.secrets) return;

@@ -38,6 +38,8 @@ export type Request = Pick<FetchOptions, 'method' | 'query' | 'responseType'> & 
   bytes?: Bytes;
   /** A part of a file gets the plain timeout for all of it: its arrival is the sign of progress. */
   isFilePart?: boolean;
+  /** For work that takes the server longer the more it holds. */
+  timeoutMs?: number;
 };
 
 /** Calls one server, and turns every way that can fail into a `CoreError`. Never retries. */
@@ -75,14 +77,14 @@ export class Http {
   }
 
   async send(path: string, request: Request): Promise<unknown> {
-    const { json, bytes, isFilePart, headers, ...options } = request;
+    const { json, bytes, isFilePart, timeoutMs = TIMEOUT_MS, headers, ...options } = request;
     const { network, clock } = this.ports;
     const body = json && JSON.stringify(json);
     const controller = new AbortController();
     const giveUpAfter = (milliseconds: number) =>
       clock.after(milliseconds, () => controller.abort());
     let stopWaiting = giveUpAfter(
-      TIMEOUT_MS + Math.floor((body?.length ?? 0) / SLOW_LINK_BYTES_PER_MS),
+      timeoutMs + Math.floor((body?.length ?? 0) / SLOW_LINK_BYTES_PER_MS),
     );
 
     const ofetch = createFetch({
