@@ -83,3 +83,13 @@ test('on a full disk the failure is shown, and the text stays until it can be sa
   await expect(app.row('Trip')).toContainText('Go now', { timeout: 30_000 });
   await expect(app.page.getByRole('alert')).toBeHidden();
 });
+
+test('a start that failed can be tried again in the same tab', async ({ openDevice }) => {
+  const app = await openDevice();
+  await app.page.context().route('**/storage-worker.js', (route) => route.abort(), { times: 1 });
+  await app.page.goto(app.url);
+
+  await app.button('Try again').click();
+
+  await expect(app.button('Use locally')).toBeVisible();
+});

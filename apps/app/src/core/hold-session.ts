@@ -4,7 +4,7 @@ import { startSession, type Session } from './session';
 
 export interface Hold {
   session: Promise<Session>;
-  /** Refuses, with false, while some typed text cannot be stored. Safe to call twice. */
+  /** Whether the notes are closed: not while another holds them, or typed text cannot be stored. */
   release: () => Promise<boolean>;
 }
 
@@ -22,11 +22,17 @@ export function holdSession(handover: Handover = NO_HANDOVER): Hold {
   const session = latest.then(async (open) => open ?? startSession(await openPorts(handover)));
   latest = session.catch(() => null);
 
-  const release = async () => {
+  // An answer is kept, since the next opening may be waiting for it.
+  let closing: Promise<boolean> | undefined;
+  const release = () => {
     holds.delete(hold);
     const isLast = holds.size === 0;
+    if (closing) return closing;
     latest = latest.then(async (open) => (isLast && (await open?.end()) ? null : open));
-    return (await latest) === null || !isLast;
+    return (closing = latest.then((open) => {
+      if (open) closing = undefined;
+      return !open;
+    }));
   };
   const hold = { session, release };
   holds.add(hold);

@@ -31,10 +31,10 @@ export const Toolbar = memo(function Toolbar({
   return (
     <View role="toolbar" aria-label={t('editor.toolbar')} style={styles.bar} {...KEEP_FOCUS}>
       <ScrollView
-        horizontal
+        horizontal={!isWide}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tools}
+        contentContainerStyle={[styles.tools, isWide && styles.wrapped]}
       >
         {GROUPS.map((tools) => (
           <View key={tools[0]} style={styles.group}>
@@ -58,5 +58,7 @@ export const Toolbar = memo(function Toolbar({
 const useStyles = themedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.line },
   tools: { flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.xs },
+  // A mouse cannot swipe sideways.
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 0, columnGap: 0 },
   group: { flexDirection: 'row' },
 }));
