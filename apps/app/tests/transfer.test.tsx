@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
+import { zipSync } from 'fflate';
+import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { writeVaultFolder, writeVaultZip } from '../../../tests/support/vault';
+import { nativeZips } from '../src/platform/zips';
 import { phone, resetPhone } from './native/phone';
 import { bridge, find, press, startLocally } from './support/app';
 
@@ -75,4 +79,18 @@ test('denied access cancels the import with a message', async () => {
   await importOnNewPhone(/^Evernote/, writeVaultZip());
 
   expect(await screen.findByText(/access to the files was denied/)).toBeOnTheScreen();
+});
+
+test("a zip's entry that unpacks to more than it declared is not read", async () => {
+  const zip = Buffer.from(zipSync({ 'A.md': new Uint8Array(1000) }, { level: 0 }));
+  zip.writeUInt32LE(10, zip.indexOf('PK\x01\x02') + 24);
+  const read = (from: number, length: number) =>
+    Promise.resolve(new Uint8Array(zip.subarray(from, from + length)));
+  const scratch = new Directory(Paths.cache, 'zips');
+  scratch.create();
+
+  const [entry] = await nativeZips(scratch).open({ path: 'a.zip', size: zip.length, read });
+
+  expect(entry?.size).toBe(10);
+  await expect(entry && buffer(entry.chunks())).rejects.toMatchObject({ code: 'cut-off' });
 });

@@ -45,7 +45,10 @@ export function nativeZips(scratch: Directory): Zips {
           size,
           async *chunks() {
             await (unpacking ??= unzip(pathOf(archive), pathOf(folder)).catch(damaged));
-            yield* entryOf(fromPhoneFile(fileAt(folder, path))).chunks();
+            const unpacked = fromPhoneFile(fileAt(folder, path));
+            // Limits were judged by the declared size, to which the native code does not keep.
+            if (unpacked.size !== size) throw new FormatError('cut-off', path);
+            yield* entryOf(unpacked).chunks();
           },
         }));
     },

@@ -6,12 +6,14 @@ const filesIn = async (archive: string) =>
   Object.entries(unzipSync(new Uint8Array(await readFile(archive))));
 
 export async function listContents(archive: string): Promise<object[]> {
-  return (await filesIn(archive)).map(([path, { length }]) => ({
-    path,
-    size: length,
-    isDirectory: path.endsWith('/'),
-    isEncrypted: false,
-  }));
+  const listed: object[] = [];
+  unzipSync(new Uint8Array(await readFile(archive)), {
+    filter({ name: path, originalSize: size }) {
+      listed.push({ path, size, isDirectory: path.endsWith('/'), isEncrypted: false });
+      return false;
+    },
+  });
+  return listed;
 }
 
 export async function unzip(archive: string, folder: string): Promise<void> {
