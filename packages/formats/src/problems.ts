@@ -8,6 +8,8 @@ export const IMPORT_LIMITS = {
   noteBytes: 50 * MB,
   /** Lists and quotes inside each other, in HTML. Of what lies deeper, the words are kept. */
   nesting: 50,
+  /** Of HTML with more elements of any kind open at once, only the words are kept. */
+  openElements: 2000,
   entries: 1_000_000,
   unpackedBytes: 100 * GB,
   /** An archive that unpacks to more than `aboveBytes` may grow by this factor at most. */

@@ -1,10 +1,27 @@
-import { isTag, isText, type AnyNode, type Element } from 'domhandler';
-import { DomUtils, parseDocument } from 'htmlparser2';
+import { DomHandler, isTag, isText, type AnyNode, type Element } from 'domhandler';
+import { DomUtils, Parser } from 'htmlparser2';
+import { IMPORT_LIMITS } from '../problems';
 import type { Marks } from './runs';
+
+/** The parser's cost for each tag grows with the number of elements that are open. */
+class ShallowHandler extends DomHandler {
+  override onopentag(name: string, attributes: Record<string, string>): void {
+    if (this.tagStack.length > IMPORT_LIMITS.openElements) throw new RangeError('Too deep');
+    super.onopentag(name, attributes);
+  }
+}
 
 /** Forgiving, and true to `<en-media/>`, which a browser would leave open. It fetches nothing. */
 export function parseHtml(html: string): AnyNode[] {
-  return parseDocument(html, { recognizeSelfClosing: true, recognizeCDATA: true }).children;
+  const handler = new ShallowHandler();
+  try {
+    new Parser(handler, { recognizeSelfClosing: true, recognizeCDATA: true }).end(html);
+    return handler.root.children;
+  } catch (error) {
+    if (!(error instanceof RangeError)) throw error;
+    // The words still count.
+    return parseHtml(html.replace(/<[^>]*>?/g, '<br>'));
+  }
 }
 
 export function find(nodes: AnyNode[], test: (element: Element) => boolean): Element | undefined {

@@ -1,27 +1,14 @@
 import { IMPORT_LIMITS } from '@shn/formats';
-import { LIMITS, LIVE_LIMITS } from '@shn/protocol';
-import { once } from 'node:events';
+import { LIMITS } from '@shn/protocol';
 import { truncateSync, writeFileSync } from 'node:fs';
-import { request } from 'node:http';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { newServer } from '../crashes/household';
-import { EMAIL } from '../support/account';
-import { itemWrite } from '../support/api';
 import { newProfile, shn } from '../support/command';
 import { temporaryFolder } from '../support/folders';
 import { inProfile } from '../support/on-disk';
-import { Remote } from '../support/remote';
-import { tarred, zipped } from '../transfer/support';
+import { file, imported, tarred, zipped } from '../transfer/support';
 import { AWKWARD_ENML, AWKWARD_MARKDOWN } from './awkward';
-
-/** The system ends the process past 20 s of processor time, and Node past a heap of 192 MB. */
-const CAPPED = [
-  'sh',
-  '-c',
-  'ulimit -t 20 && NODE_OPTIONS=--max-old-space-size=192 exec "$@"',
-  'sh',
-];
+import { CAPPED } from './capped';
 
 const desk = newProfile();
 const capped = (args: string[], { folder } = desk) =>
@@ -86,6 +73,15 @@ test('under a cap, awkward Evernote notes are imported', async () => {
   expect((await capped(['import', enex])).stdout).toContain('Imported 3 notes, skipped 0');
 });
 
+test('of HTML with too many open elements, the words are kept', async () => {
+  const content = '<div>a &amp; b'.repeat(IMPORT_LIMITS.openElements + 1);
+  const enex = `<en-export><note><content><![CDATA[${content}]]></content></note></en-export>`;
+
+  const { notes } = await imported([file('a.enex', enex)]);
+
+  expect(notes[0]?.body.match(/^a & b$/gm)).toHaveLength(IMPORT_LIMITS.openElements + 1);
+});
+
 test('under a cap, an imported chain of 3,000 notebooks is cut into chains that fit', async () => {
   const [idOf, profile] = [(n: number) => `${n}`.padStart(32, '0'), newProfile()];
   const items = Array.from(
@@ -103,36 +99,4 @@ test('under a cap, an imported chain of 3,000 notebooks is cut into chains that 
   const notebooks = await inProfile(profile.folder, (core) => core.notebooks.list());
   expect(notebooks).toHaveLength(3000);
   expect(Math.max(...notebooks.map(({ path }) => path.length))).toBe(LIMITS.notebookDepth);
-});
-
-test('under a cap, the server refuses what is too large or too frequent, and goes on', async () => {
-  const remote = await Remote.signIn((await newServer(CAPPED)).url);
-  const statusOf = async (...request: Parameters<Remote['send']>) =>
-    (await remote.send(...request)).status;
-  const noteOf = (bytes: number) => itemWrite({ content: { body: 'x'.repeat(bytes) } });
-  const items = Array.from({ length: LIMITS.batchItems + 1 }, (_, n) => itemWrite({ id: `${n}` }));
-
-  expect(await statusOf('PUT', '/items/a', noteOf(LIMITS.itemBytes))).toBe(413);
-  expect(await statusOf('POST', '/items/batch', { items })).toBe(400);
-  expect(await statusOf('PUT', `/resources/a?size=${LIMITS.attachmentBytes + 1}`)).toBe(413);
-  // The answer comes before the body is sent.
-  const headers = {
-    authorization: `Bearer ${remote.token}`,
-    'content-type': 'application/json',
-    'content-length': LIMITS.requestBytes + 1,
-  };
-  const huge = request(`${remote.url}/api/items/a`, { method: 'PUT', headers });
-  huge.flushHeaders();
-  expect(await once(huge, 'response')).toMatchObject([{ statusCode: 413 }]);
-  huge.destroy();
-
-  const socket = await remote.listen();
-  socket.send('x'.repeat(LIVE_LIMITS.frameBytes + 1));
-  expect((await once(socket, 'close'))[0]).toBe(1009);
-
-  const guess = () => statusOf('POST', '/sessions', { email: EMAIL, password: 'wrong' });
-  for (let n = 0; n < LIMITS.guesses.perAccount; n++) expect(await guess()).toBe(401);
-  expect(await guess()).toBe(429);
-
-  expect(await statusOf('PUT', '/items/a', noteOf(LIMITS.itemBytes - 100))).toBe(200);
 });
