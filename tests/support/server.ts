@@ -16,6 +16,7 @@ import { temporaryFolder } from './folders';
 import { newMariaDatabase } from './mariadb';
 
 export type ItemRow = Tables['items'];
+type AppOptions = Parameters<typeof buildApp>[1];
 
 /** The real server, reached without a socket: on in-memory SQLite, or the test run's MariaDB. */
 export class TestServer {
@@ -26,10 +27,14 @@ export class TestServer {
   ) {}
 
   /** Starts with one account, `EMAIL`. */
-  static async start(
-    given: Partial<Context> = {},
-    options: { webFolder?: string } = {},
-  ): Promise<TestServer> {
+  static async start(given: Partial<Context> = {}, options: AppOptions = {}): Promise<TestServer> {
+    const server = await TestServer.open(given, options);
+    await server.addUser(EMAIL);
+    return server;
+  }
+
+  /** With whichever accounts its database has. */
+  static async open(given: Partial<Context>, options: AppOptions = {}): Promise<TestServer> {
     const clock = new TestClock();
     const databaseLocation = given.databaseLocation ?? (await newMariaDatabase()) ?? ':memory:';
     const context = createContext({
@@ -40,9 +45,7 @@ export class TestServer {
       passwordCost: 4,
       ...given,
     });
-    const server = new TestServer(await buildApp(context, options), context, clock);
-    await server.addUser(EMAIL);
-    return server;
+    return new TestServer(await buildApp(context, options), context, clock);
   }
 
   addUser(email: string, isAdmin = false): Promise<string> {

@@ -1,0 +1,110 @@
+import { restoreBackup, sqliteFileIn } from '@shn/server';
+import Sqlite from 'better-sqlite3';
+import { packTar, unpackTar } from 'modern-tar/fs';
+import { createHash } from 'node:crypto';
+import { createWriteStream, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { gunzipSync } from 'node:zlib';
+import { describe, expect, test } from 'vitest';
+import manifest from '../../package.json' with { type: 'json' };
+import { EMAIL } from '../support/account';
+import { shn, type Outcome } from '../support/command';
+import { temporaryFolder } from '../support/folders';
+import { inDataFolder } from '../support/on-disk';
+import type { TestServer } from '../support/server';
+import { deviceIn, FIXTURES, historyOf, notesOf, serverIn, signIn, type Contents } from './places';
+
+const tarOf = (version: string, name: string) =>
+  gunzipSync(readFileSync(join(FIXTURES, version, `${name}.tar.gz`)));
+
+async function unpacked(version: string, name: string): Promise<string> {
+  const folder = temporaryFolder();
+  await pipeline([tarOf(version, name)], unpackTar(folder));
+  return folder;
+}
+
+describe.each(readdirSync(FIXTURES))('what version %s stored', (version) => {
+  const contents = JSON.parse(
+    readFileSync(join(FIXTURES, version, 'contents.json'), 'utf8'),
+  ) as Contents;
+
+  async function expectWhole(server: TestServer): Promise<void> {
+    for (const [email, notes] of Object.entries(contents.accounts))
+      expect(await notesOf(await signIn(server, email))).toMatchObject(notes);
+    for (const [url, text] of Object.entries(contents.pages)) {
+      const page = await server.fetch(url);
+      expect([page.status, await page.text()]).toEqual([200, expect.stringContaining(text)]);
+    }
+
+    // The old device is still signed in and unlocked, and its waiting edit meets no conflict.
+    await (await deviceIn(await unpacked(version, 'profile'), server)).sync.withFiles();
+    expect(await notesOf(await signIn(server, EMAIL))).toMatchObject(contents.profile.notes);
+  }
+
+  test('the profile opens whole, with no server', async () => {
+    const core = await deviceIn(await unpacked(version, 'profile'), null);
+
+    expect(await notesOf(core)).toMatchObject(contents.profile.notes);
+    expect(await historyOf(core)).toEqual(contents.profile.history);
+    expect(
+      await core.notes.list({ scope: { kind: 'search', text: '東京 tag:spring' } }),
+    ).toMatchObject([{ title: 'Trip' }]);
+  });
+
+  test("the server's data folder opens whole", async () => {
+    await expectWhole(await serverIn(await unpacked(version, 'server')));
+  });
+
+  test('the backup is restored whole', async () => {
+    const [folder, backup] = [temporaryFolder(), join(temporaryFolder(), 'backup.tar')];
+    writeFileSync(backup, tarOf(version, 'backup'));
+    await inDataFolder(folder, (context) => restoreBackup(context, backup));
+
+    await expectWhole(await serverIn(folder));
+  });
+});
+
+describe('what a newer version stored is refused untouched', () => {
+  const NEWER_SERVER = "INSERT INTO kysely_migration VALUES ('999-later', '2099-01-01T00:00:00Z')";
+
+  const digestsOf = (folder: string) =>
+    readdirSync(folder, { recursive: true, withFileTypes: true })
+      .filter((entry) => entry.isFile())
+      .map(({ parentPath, name }) => join(parentPath, name))
+      .map((path) => `${path} ${createHash('sha256').update(readFileSync(path)).digest('hex')}`);
+
+  async function expectRefused(folder: string, run: () => Promise<Outcome>): Promise<void> {
+    const before = digestsOf(folder);
+    const { status, stderr } = await run();
+    expect([status, stderr]).toEqual([
+      1,
+      expect.stringMatching(/^shn: .* by a newer version.*\n$/),
+    ]);
+    expect(digestsOf(folder)).toEqual(before);
+  }
+
+  test('a profile', async () => {
+    const folder = await unpacked(manifest.version, 'profile');
+    new Sqlite(join(folder, 'notes.sqlite')).exec('PRAGMA user_version = 999').close();
+
+    await expectRefused(folder, () => shn(['--profile', folder, 'add', 'Trip']));
+  });
+
+  test("a server's data folder", async () => {
+    const folder = await unpacked(manifest.version, 'server');
+    new Sqlite(sqliteFileIn(folder)).exec(NEWER_SERVER).close();
+
+    await expectRefused(folder, () => shn(['serve', '--data', folder, '--port', '0']));
+  });
+
+  test('a backup, and with it the server that it would replace', async () => {
+    const newer = await unpacked(manifest.version, 'backup');
+    new Sqlite(sqliteFileIn(newer)).exec(NEWER_SERVER).close();
+    const folder = await unpacked(manifest.version, 'server');
+    const backup = join(folder, 'newer.tar');
+    await pipeline(packTar(newer), createWriteStream(backup));
+
+    await expectRefused(folder, () => shn(['admin', 'restore', backup, '--data', folder]));
+  });
+});
