@@ -1,11 +1,20 @@
 import { expect } from '@playwright/test';
 import { createInstance } from 'i18next';
-import { createRequire } from 'node:module';
+import { execFileSync } from 'node:child_process';
 import { EMAIL, PASSWORD } from '../../support/account';
 import { newProfile, shn, type ServerProcess } from '../../support/command';
 import type { App } from './app';
 
-const loadStrings = createRequire(new URL('../../../apps/app/src/i18n/', import.meta.url));
+/** In a process of its own: the app is CommonJS, which Playwright cannot mix with our ES modules. */
+function loadStrings(language: string): object {
+  const file = `./apps/app/src/i18n/${language === 'en' ? 'en' : `translations/${language}.json`}`;
+  const script = 'JSON.stringify(require(process.argv[1]))';
+  return JSON.parse(
+    execFileSync(process.execPath, ['--require', 'tsx/cjs', '--print', script, file], {
+      encoding: 'utf8',
+    }),
+  ) as object;
+}
 
 const MEETING = `# Budget
 
@@ -31,9 +40,7 @@ export async function tour(
   look: (screen: string) => Promise<void>,
 ): Promise<void> {
   const { page } = app;
-  const translation = loadStrings(
-    language === 'en' ? './en' : `./translations/${language}.json`,
-  ) as object;
+  const translation = loadStrings(language);
   const i18n = createInstance({ lng: language, resources: { [language]: { translation } } });
   const t = (await i18n.init()) as (key: string, values?: object) => string;
   const control = (key: string, role: 'button' | 'menuitem' | 'radio' = 'button') =>
