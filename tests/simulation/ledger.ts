@@ -6,6 +6,8 @@ export const wordsIn = (text: string): string[] => text.match(/w\d+/g) ?? [];
 interface NoteRecord {
   owner: string;
   past: Past;
+  /** Every file that it has ever listed. */
+  fileIds: Set<string>;
   invited: Set<string>;
   /** Those whose share has been ended for certain, and how many writes had been made by then. */
   revoked: Map<string, number>;
@@ -79,6 +81,14 @@ export class Ledger {
     };
   }
 
+  /** Whether any note that this account owns, or was ever invited to, has listed the file. */
+  mayReadFile(fileId: string, email: string): boolean {
+    return [...this.notes.values()].some(
+      ({ owner, invited, fileIds }) =>
+        fileIds.has(fileId) && (owner === email || invited.has(email)),
+    );
+  }
+
   wasLentTo(word: string, email: string): boolean {
     return this.lent.has(`${word} ${email}`);
   }
@@ -87,12 +97,13 @@ export class Ledger {
   observe(stored: Stored): void {
     const { email, noteId, lineage, after } = stored;
     const note: NoteRecord = this.notes.get(noteId) ?? {
-      ...{ owner: email, past: new Past() },
+      ...{ owner: email, past: new Past(), fileIds: new Set() },
       ...{ invited: new Set(), revoked: new Map() },
     };
     if (!this.notes.has(noteId) && after?.conflictOf) this.copies.set(noteId, after.conflictOf);
     this.notes.set(noteId, note);
 
+    for (const { id } of after?.files ?? []) note.fileIds.add(id);
     const order = note.past.orderOf(lineage[0]);
     if (order === undefined) note.past.add(stored);
     if (email === note.owner || !after) return;

@@ -1,5 +1,7 @@
+import { resourceIdOf, type UploadState } from '@shn/protocol';
 import assert from 'node:assert/strict';
 import { buffer } from 'node:stream/consumers';
+import { signedInApi } from '../../support/api';
 import { DAY } from '../../support/clock';
 import { settle } from '../settle';
 import type { World } from '../world';
@@ -36,4 +38,18 @@ export async function checkFiles(world: World, holdings: Holdings): Promise<void
     ({ word }) => ledger.saved.has(word) && !opened.has(word),
   );
   assert.deepEqual(lost, [], 'A file was lost');
+}
+
+/** Neither a device nor the server hands anyone a file from a note that was never theirs to read. */
+export async function checkFilesArePrivate({ ledger, accounts, server }: World): Promise<void> {
+  for (const [email, devices] of accounts) {
+    const foreign = [...ledger.files.keys()].filter((id) => !ledger.mayReadFile(id, email));
+    if (foreign.length === 0) continue;
+    const api = await signedInApi(server, email);
+    const ids = foreign.flatMap((id) => [resourceIdOf(id, 'plain'), resourceIdOf(id, 'sealed')]);
+    const states = (await api('POST', '/resources/states', { ids })).json<UploadState[]>();
+    const known = await Promise.all(devices.map(({ core }) => core.attachments.describe(foreign)));
+    const offered = states.filter(({ complete, borrowedBytes }) => complete || borrowedBytes);
+    assert.deepEqual([...offered, ...known.flat()], [], 'Someone holds what they may not read');
+  }
 }

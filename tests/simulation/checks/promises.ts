@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import type { Device } from '../../support/device';
 import { wordsIn } from '../ledger';
 import type { World } from '../world';
-import { checkFiles } from './files';
+import { checkFiles, checkFilesArePrivate } from './files';
 import { whatTheUserSees, type Holdings, type SeenNote } from './view';
 
 const none = (found: unknown[], broken: string) => assert.deepEqual(found, [], broken);
@@ -22,6 +22,7 @@ export async function checkPromises(world: World): Promise<void> {
   await checkMembersSeeWhatOwnersDo(world, holdings);
   await checkEncryption(world);
   await checkFiles(world, holdings);
+  await checkFilesArePrivate(world);
   await checkSyncIsQuiet(world);
 }
 
