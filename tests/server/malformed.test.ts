@@ -4,6 +4,7 @@ import type { FastifyInstance, InjectOptions, RouteOptions } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
 import { once } from 'node:events';
+import { parse } from 'node:querystring';
 import { afterAll, expect, test } from 'vitest';
 import { WebSocket } from 'ws';
 import type { ZodObject, ZodType } from 'zod';
@@ -77,7 +78,7 @@ async function misusesOf(method: string, { url: pattern, schema = {} }: RouteOpt
   }
   for (const name of Object.keys(querySchema?.shape ?? { unknown: null })) {
     for (const value of [...ODD_QUERY_VALUES, `1&${name}=2`]) {
-      const isMalformed = !!querySchema && value.length > 200;
+      const isMalformed = querySchema?.safeParse(parse(`${name}=${value}`)).success === false;
       misuses.push({ ...usual, url: `${url}?${name}=${value}`, isMalformed });
     }
   }
