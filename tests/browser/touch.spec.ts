@@ -1,3 +1,6 @@
+import { fillProfile } from '../../bench/corpus';
+import { EMAIL } from '../support/account';
+import { newProfile } from '../support/command';
 import type { App } from './support/app';
 import { expect, PHONE, test } from './support/fixtures';
 
@@ -134,4 +137,23 @@ test('Settings shows a code that signs a phone in to this server', async ({
 
   const name = `shn://connect?url=${encodeURIComponent(app.url)}&email=`;
   await expect(app.page.getByRole('img', { name })).toBeVisible();
+});
+
+test('a list behind an open note draws no more rows than it did', async ({
+  openDevice,
+  server,
+}) => {
+  const source = newProfile();
+  await fillProfile(source.folder, 100);
+  await source.ok(['login', server.url, EMAIL]);
+  await source.ok(['sync']);
+  const app = await openDevice(PHONE);
+  await app.connect();
+
+  await app.row('.* 99').tap();
+  await expect(app.body).toBeVisible();
+  await app.button('Back').tap();
+
+  await expect(app.row('.* 99')).toBeVisible();
+  expect(await app.page.locator('[data-testid=note-list] button').count()).toBeLessThan(40);
 });

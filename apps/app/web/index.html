@@ -26,6 +26,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout. A list whose rows had no height would draw them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       * {
         scrollbar-width: thin;
         scrollbar-color: #8886 transparent;
