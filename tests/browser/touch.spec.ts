@@ -14,6 +14,8 @@ async function swipe({ page }: App, row: ReturnType<App['row']>, distance: numbe
     });
   await touch('touchStart', 200);
   for (let step = 1; step <= 8; step++) await touch('touchMove', 200 + (distance * step) / 8);
+  // A finger lifted while it moves is a fling, and Chromium takes the next tap only as its end.
+  await page.waitForTimeout(150);
   await touch('touchEnd');
 }
 
