@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { EMAIL, MASTER_PASSWORD } from '../support/account';
-import { signedInApi } from '../support/api';
+import { itemWrite, signedInApi } from '../support/api';
 import { DAY } from '../support/clock';
 import { syncInTurn } from '../support/device';
 import { loseAnswer } from '../support/network';
@@ -292,4 +292,14 @@ test('a script shares, edits and revokes a plain note through the API', async ()
   await api('DELETE', `/shares/${created.json<{ id: string }>().id}`);
   await ben.sync();
   expect(await ben.titles()).toEqual([]);
+});
+
+test('a note whose latest version is set aside says so when its members are changed', async () => {
+  const { server, owner, noteId } = await company('plain');
+  const api = await signedInApi(server);
+  await api('PUT', `/items/${noteId}`, itemWrite({ revision: 1, content: { v: 2 } }));
+
+  await expect(owner.core.sharing.share(noteId, BEN, 'read')).rejects.toMatchObject({
+    code: 'note-set-aside',
+  });
 });

@@ -19,7 +19,13 @@ function isRefusal(error: unknown): error is CoreError {
   return (
     hasCode(error, 'unreachable', 'note-not-found', 'notebook-cycle', 'board-changed') ||
     hasCode(error, 'read-only', 'not-owner', 'not-a-member', 'cannot-share', 'no-link') ||
-    hasCode(error, 'recipient-has-no-key', 'recipient-key-changed', 'file-not-here') ||
+    hasCode(
+      error,
+      'note-set-aside',
+      'recipient-has-no-key',
+      'recipient-key-changed',
+      'file-not-here',
+    ) ||
     hasCode(error, 'already-encrypted', 'not-encrypted', 'locked', 'locked-notes', 'keys-changed')
   );
 }

@@ -41,6 +41,8 @@ const MESSAGES = {
   'recipient-key-changed':
     "That person's key is not the one that this device knows; compare fingerprints with them",
   'too-many-members': `A note may be shared with up to ${LIMITS.membersPerNote} people`,
+  'note-set-aside':
+    'The server has a version of this note that this device cannot read or trust; see the warnings of sync',
   'cannot-share': 'That account has this note already, from somewhere else; share a copy',
   'no-link': 'This note has no public link',
   'not-a-member': 'There is no such share',

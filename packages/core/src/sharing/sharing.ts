@@ -157,6 +157,9 @@ export class Sharing {
         throw new CoreError('note-not-found', { detail: noteId });
       if (standing && standing.role !== 'owner') throw new CoreError('not-owner');
       if (!keys.outgoing) throw new CoreError('locked');
+      // A new roster goes with the note's text, and must not overwrite a version that waits.
+      const waiting = sql`SELECT count(*) FROM set_aside WHERE item_id = ${noteId}`;
+      if (await this.store.read((db) => db.count(waiting))) throw new CoreError('note-set-aside');
 
       const before = await remainingMembers(run, keys, standing);
       const after = await change(before, run, keys);
