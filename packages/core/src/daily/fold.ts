@@ -4,7 +4,7 @@ import type { NotePayload } from '../model/payloads';
 import { editFilings } from '../notes/filing';
 import { BORROWED_NOTES } from '../sharing/standing';
 import { deleteItems, editItems } from '../store/edit';
-import { loadPayload } from '../store/item-rows';
+import { loadPayload, loadPayloads } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
 
 /**
@@ -36,6 +36,31 @@ export async function foldDailyNotes(tx: Transaction): Promise<void> {
     const [keptId = '', ...others] = (JSON.parse(day) as string[]).sort();
     for (const id of others) await foldInto(tx, keptId, id);
   }
+  await markRepeats(tx);
+}
+
+const sourcesOf = (id: string, { foldedIds = [] }: Pick<NotePayload, 'foldedIds'>) => [
+  id,
+  ...foldedIds,
+];
+
+/** A folded note that has come back, but must stay apart, repeats the other: it is a conflict copy. */
+async function markRepeats(tx: Transaction): Promise<void> {
+  const days = await tx.column<string>(sql`
+    SELECT json_group_array(id) FROM notes
+    WHERE daily_date IS NOT NULL AND id NOT IN ${BORROWED_NOTES}
+    GROUP BY daily_date HAVING count(*) > 1`);
+  for (const day of days) {
+    const ids = (JSON.parse(day) as string[]).sort();
+    const notes = await loadPayloads(tx, 'note', ids);
+    const holders = new Map<string, string>();
+    for (const id of ids) {
+      const sources = sourcesOf(id, notes.get(id) ?? {});
+      const first = sources.map((source) => holders.get(source)).find(Boolean);
+      if (first) await editItems(tx, 'note', [id], (note) => (note.conflictOf ??= first));
+      for (const source of sources) holders.set(source, first ?? id);
+    }
+  }
 }
 
 async function foldInto(tx: Transaction, keptId: string, id: string): Promise<void> {
@@ -45,7 +70,7 @@ async function foldInto(tx: Transaction, keptId: string, id: string): Promise<vo
     const hasOwnTitle = ![kept.title, other.dailyDate, ''].includes(other.title);
     const text = hasOwnTitle ? `# ${other.title}\n\n${other.body}` : other.body;
     // An edit that did not see a fold brings its note back, with all the text that was folded.
-    const sources = [keptId, ...(kept.foldedIds ?? []), id, ...(other.foldedIds ?? [])];
+    const sources = [...sourcesOf(keptId, kept), ...sourcesOf(id, other)];
     const distinct = new Set(sources);
     const wasFolded = distinct.size < sources.length;
     kept.body = joinTexts(kept.body, wasFolded ? linesNotIn(kept.body, text) : text);
