@@ -43,12 +43,14 @@ export function writeKeyState(db: Queries, state: KeyState): Promise<void> {
 /** The state once `keyring` has proved authentic. */
 export function trusting(state: KeyState, keyring: Keyring): KeyState {
   const changesForm = keyring.keyId !== state.trusted?.keyId || keyring.isOn !== state.trusted.isOn;
+  // In the keyrings that it missed, encryption may have been turned off and on again.
+  const missedSome = keyring.serial > (state.trusted?.serial ?? 0) + 1;
   return {
     ...state,
     trusted: keyring,
     offered: null,
     isRequired: state.isRequired || keyring.isOn,
-    isConverting: state.isConverting || changesForm,
+    isConverting: state.isConverting || changesForm || missedSome,
   };
 }
 
