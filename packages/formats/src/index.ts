@@ -1,7 +1,7 @@
 export { entryOf, readBytes } from './archives/entries';
 export type { Entry, InputFile, Sink, Zips } from './archives/entries';
 export { Spool } from './archives/spool';
-export { groupBy } from './collections';
+export { detached, groupBy } from './collections';
 export { writeExport, type ExportFormat } from './export';
 export { openExport } from './import';
 export type { Receiver } from './importer';

@@ -1,4 +1,11 @@
-import { fromPlainText, mapIds, skipped, type PlainNote, type PlainTag } from '@shn/formats';
+import {
+  detached,
+  fromPlainText,
+  mapIds,
+  skipped,
+  type PlainNote,
+  type PlainTag,
+} from '@shn/formats';
 import { filingIdOf, type Content } from '../model/items';
 import { nameKey, shortenTitle } from '../model/names';
 import {
@@ -124,7 +131,8 @@ export class NoteWriter {
   /** A note that was deleted for good gets its old id back, so that links to it work again. */
   private idFor(sourceId: string): string {
     const id = this.identities.inward.get(sourceId) ?? this.job.idOf(sourceId);
-    this.identities.inward.set(sourceId, id);
+    // The id may be a slice of a note's text, which this map would then keep to the end.
+    this.identities.inward.set(detached(sourceId), id);
     return id;
   }
 
