@@ -8,7 +8,9 @@ import { freePort, startService, type Service } from './programs';
 /** Starts a MariaDB for `newMariaDatabase`, here and in child processes. Its default is latin1. */
 export async function startMariaDb(settings: string[] = []): Promise<Service> {
   const [folder, port] = [temporaryFolder(), await freePort()];
-  const common = ['--no-defaults', `--datadir=${folder}`, `--user=${userInfo().username}`];
+  // A server that starts clears its temporary folder, so no two may share one.
+  const folders = [`--datadir=${folder}`, `--tmpdir=${temporaryFolder()}`];
+  const common = ['--no-defaults', ...folders, `--user=${userInfo().username}`];
   const root = ['--auth-root-authentication-method=normal', '--skip-test-db'];
   execFileSync('mariadb-install-db', [...common, ...root], { stdio: 'pipe' });
   const address = ['--bind-address=127.0.0.1', `--port=${port}`, `--socket=${join(folder, 's')}`];
