@@ -76,6 +76,8 @@ export const deltaSchema = z.object({
   items: z.array(itemSchema),
   /** Other people's notes that this account may no longer see. */
   withdrawn: z.array(idSchema).optional(),
+  /** The lineage of each as it was withdrawn, which tells a member whether their edits are in it. */
+  withdrawnAt: z.record(idSchema, lineageSchema).optional(),
   /** All the public links of this account's own notes on the page. */
   links: z.array(linkSchema).optional(),
   cursor: cursorSchema,

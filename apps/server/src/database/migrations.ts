@@ -94,6 +94,7 @@ export const MIGRATIONS: Record<string, Migration> = {
         await schema.alterTable('items').addColumn(column, 'text').execute();
       }
       await schema.alterTable('memberships').addColumn('share_id', 'varchar(36)').execute();
+      await schema.alterTable('memberships').addColumn('last_lineage', 'text').execute();
       await schema.createIndex('memberships_share').on('memberships').column('share_id').execute();
 
       await schema

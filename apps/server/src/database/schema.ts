@@ -80,6 +80,8 @@ export interface Tables {
     /** `revoked` stays in the feed, to tell the user's devices. */
     role: 'owner' | 'edit' | 'read' | 'revoked';
     share_id: string | null;
+    /** For `revoked`, the JSON of the note's lineage at that moment. */
+    last_lineage: string | null;
     position: number;
     /** The item's size, so that a page can be measured without loading it. */
     bytes: number;

@@ -1,3 +1,4 @@
+import type { Insertable } from 'kysely';
 import { randomBytes } from 'node:crypto';
 import type { Db, Tables } from '../database/schema';
 import { ApiError } from '../http/api-error';
@@ -8,7 +9,7 @@ export interface FeedHead {
   mark: string;
 }
 
-export type Membership = Omit<Tables['memberships'], 'position'>;
+export type Membership = Omit<Insertable<Tables['memberships']>, 'position'>;
 
 /**
  * A cursor says how far a device has read, and the newest head that it has heard of. The second

@@ -1,4 +1,4 @@
-import { LIMITS, type Delta, type DeltaQuery } from '@shn/protocol';
+import { LIMITS, type Delta, type DeltaQuery, type Lineage } from '@shn/protocol';
 import type { Context } from '../context';
 import type { Db, Tables } from '../database/schema';
 import { readKeyring } from '../encryption/keyring';
@@ -27,7 +27,7 @@ export async function readDeltaJson(
   const noteIds = rows.filter(({ type }) => type === 'note').map(({ id }) => id);
   const links = await listLinks(db, userId, noteIds);
   const page: Omit<Delta, 'items'> = {
-    withdrawn: await findWithdrawn(db, userId, after, end),
+    ...(await findWithdrawn(db, userId, after, end)),
     links: links.length > 0 ? links : undefined,
     cursor: formatCursor(end, head),
     hasMore: end < head.position,
@@ -51,13 +51,20 @@ export async function readItemJson(db: Db, userId: string, id: string): Promise<
 async function findWithdrawn(db: Db, userId: string, after: number, end: number) {
   const rows = await db
     .selectFrom('memberships')
-    .select('item_id')
+    .select(['item_id', 'last_lineage'])
     .where('user_id', '=', userId)
     .where('position', '>', after)
     .where('position', '<=', end)
     .where('role', '=', 'revoked')
     .execute();
-  return rows.length > 0 ? rows.map(({ item_id }) => item_id) : undefined;
+  if (rows.length === 0) return {};
+  const lineages = rows.flatMap(({ item_id, last_lineage }) =>
+    last_lineage ? [[item_id, JSON.parse(last_lineage) as Lineage] as const] : [],
+  );
+  return {
+    withdrawn: rows.map(({ item_id }) => item_id),
+    withdrawnAt: Object.fromEntries(lineages),
+  };
 }
 
 async function findPageEnd(db: Db, userId: string, after: number, head: number, scale: number) {

@@ -54,7 +54,7 @@ export async function withRoster<Item extends Audience>(
 /** Enters items in the feeds of all who see them, or have just ceased to. Returns those users. */
 export async function tellMembers(
   tx: Db,
-  items: { row: Audience; bytes: number }[],
+  items: { row: Audience & { lineage?: string }; bytes: number }[],
 ): Promise<string[]> {
   const feeds = new Map<string, Membership[]>();
   for (const { row, bytes } of items) {
@@ -73,7 +73,8 @@ export async function tellMembers(
     ];
     for (const member of everyone) {
       const feed = feeds.get(member.user_id) ?? [];
-      feed.push({ ...member, item_id: row.id, owner_id: row.owner_id, bytes });
+      const last_lineage = member.role === 'revoked' ? row.lineage : undefined;
+      feed.push({ ...member, item_id: row.id, owner_id: row.owner_id, last_lineage, bytes });
       feeds.set(member.user_id, feed);
     }
   }

@@ -1,4 +1,5 @@
 import { linkToFile } from '@shn/markdown/text';
+import { buildsOn, type Lineage } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
 import { findFiles, IS_LISTED, IS_ON_LOAN, IS_UNSENT, loadFiles } from '../attachments/file-rows';
@@ -14,8 +15,15 @@ import { BORROWED_NOTES, findStandings } from './standing';
 
 const LONG_AGO = new Date(0).toISOString();
 
-/** Removes other people's notes from this device. What it had yet to send stays, privately. */
-export async function withdraw(tx: Transaction, noteIds: string[]): Promise<void> {
+/**
+ * Removes other people's notes from this device. What it had yet to send stays, privately, and so
+ * does what a restored server accepted from a former editor and the owner then refused.
+ */
+export async function withdraw(
+  tx: Transaction,
+  noteIds: string[],
+  lastLineages: Record<string, Lineage> = {},
+): Promise<void> {
   if (noteIds.length === 0) return;
   const standings = await findStandings(
     tx,
@@ -33,12 +41,16 @@ export async function withdraw(tx: Transaction, noteIds: string[]): Promise<void
       SELECT 1 FROM note_files JOIN notes ON row = note_row
       WHERE file_id = files.id AND notes.id NOT IN ${setOf(ids)})`);
 
-  for (const { id, payload, revision } of notes) {
-    const bases = standings.get(id)?.role === 'edit' ? pending.get(id) : undefined;
+  for (const { id, payload, revision, lineage } of notes) {
+    const isEditor = standings.get(id)?.role === 'edit';
+    const bases = isEditor ? pending.get(id) : undefined;
     // With no revision, the server has been restored and may lack the base too.
     const base = (revision > 0 ? bases?.[0]?.payload : null) as NotePayload | null | undefined;
     if (!payload) continue;
-    if (bases && !(base && sameText(base, payload))) await keepPrivately(tx, id, payload);
+    const isUnsent = bases && !(base && sameText(base, payload));
+    const last = isEditor && lastLineages[id];
+    const wasRefused = last && !buildsOn(last, bases?.[0]?.writeId ?? lineage[0]);
+    if (isUnsent || wasRefused) await keepPrivately(tx, id, payload);
     else await keepUnsentFiles(tx, id, payload);
   }
 
