@@ -28,6 +28,9 @@ async function stage(form: Form) {
   const fileId = await owner.attach(noteId, Buffer.from('photo'));
   await owner.core.sharing.share(noteId, REVOKED, 'edit');
   await owner.core.sharing.unshare(noteId, REVOKED);
+  // A former member is told which version they lost access at, and must learn of none after it.
+  await owner.core.notes.setTodo(noteId, { isTodo: true });
+  await owner.sync();
   await owner.core.publishing.publish(noteId);
 
   const api = await signedInApi(server);
