@@ -32,6 +32,7 @@ await copyVendorFiles('apps/app/public/vendor');
 
 // The command takes a second to build and the web app a minute, so only the web app is skipped.
 if ((await hashWebSources()) !== (await readFile(STAMP, 'utf8').catch(() => null))) {
+  console.log('Building the web app. This takes a minute or two.');
   await writeNotices();
   const sources = await hashWebSources();
   await buildWebApp();

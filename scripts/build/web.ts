@@ -3,7 +3,7 @@ import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import { basename, join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
-import { run } from '../run';
+import { runQuietly } from '../run';
 import { hashFiles, listFiles } from './files';
 import { copyVendorFiles } from './vendor';
 
@@ -41,7 +41,7 @@ export async function prepareWebPublicFolder(): Promise<void> {
 
 export async function buildWebApp(): Promise<void> {
   await prepareWebPublicFolder();
-  run('expo export --platform web --output-dir dist', APP, {
+  runQuietly('expo export --platform web --output-dir dist', APP, {
     EXPO_PUBLIC_FOLDER: WEB_PUBLIC_FOLDER,
     SHN_RELATIVE_URLS: '1',
   });

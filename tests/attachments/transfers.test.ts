@@ -146,6 +146,17 @@ test('a new server, or one that has lost its files, gets them again', async () =
   expect(await holdsIt(laptop)).toBe(true);
 });
 
+test('a file that the server drops is back within the hour, with no restart', async () => {
+  const { server, phone, laptop, holdsIt } = await phoneWithFile(KB);
+  await phone.sync();
+  await rm(server.context.filesFolder, { recursive: true });
+
+  phone.clock.skew(3601 * SECOND);
+  await syncInTurn(phone, laptop);
+
+  expect(await holdsIt(laptop)).toBe(true);
+});
+
 test('erasing waits for unsent files, and then removes them', async () => {
   const { phone, fileId } = await phoneWithFile(KB);
   await phone.core.sync.now();

@@ -1,6 +1,7 @@
 import { openDatabase } from '@shn/server';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { scrubDatabase } from '../../apps/server/src/database/scrub';
 import { EMAIL } from '../support/account';
 import { itemWrite, signedInApi } from '../support/api';
 import { serve, shn } from '../support/command';
@@ -58,4 +59,24 @@ test('a SQLite server moves to MariaDB, once, and its devices stay signed in', a
   const after = await serve(temporaryFolder(), env);
   expect(await new Remote(after.url, remote.token).readAll()).toEqual(items);
   await after.stop();
+});
+
+test('a scrub that waits for a backup holds up no request', async () => {
+  const server = await TestServer.start();
+  const [{ db }, api] = [server.context, await signedInApi(server)];
+
+  const { scrubbing } = await db.transaction().execute(async (backup) => {
+    await backup.selectFrom('items').select('id').execute();
+    const scrubbing = scrubDatabase(db);
+    const waiting = sql`SELECT 1 FROM information_schema.processlist
+      WHERE db = database() AND state LIKE '%metadata lock'`;
+    await expect
+      .poll(async () => (await waiting.execute(backup)).rows, { timeout: 10_000 })
+      .toHaveLength(1);
+    expect((await api('PUT', '/items/meanwhile', itemWrite())).statusCode).toBe(200);
+    return { scrubbing };
+  });
+
+  await scrubbing;
+  expect(await server.rows()).toHaveLength(1);
 });

@@ -1,15 +1,18 @@
 import { defineConfig } from 'vitest/config';
+import everywhere from '../../vitest.config';
 
 /** The server's tests once more, on MariaDB, and the tests that need more than Node. */
 export default defineConfig({
   test: {
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    ...everywhere.test,
     include: [
       'tests/{server,cluster}/*.test.ts',
       'tests/sync/{servers,conflicts}.test.ts',
       'tests/sharing/links.test.ts',
     ],
+    exclude: [],
+    // A file's connections end with its process, and so does its choice of MariaDB.
+    isolate: true,
     globalSetup: 'tests/cluster/setup.ts',
   },
 });

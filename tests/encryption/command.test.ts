@@ -52,7 +52,8 @@ test('once the converting sync returns, no word is left anywhere on the server',
   await laptop.ok(['sync']);
 
   expect(await laptop.list()).toEqual(await desk.list());
-  const [name = ''] = readdirSync(join(laptop.folder, 'files'));
+  const [name = '', ...copies] = readdirSync(join(laptop.folder, 'files'));
+  expect(copies).toEqual([]);
   expect(readFileSync(join(laptop.folder, 'files', name)).equals(readFileSync(file))).toBe(true);
   expect(await laptop.ok(['encryption', 'status'])).toMatch(
     /^Encryption: on\nKey: .*\nFingerprint: [^\n]*$/,

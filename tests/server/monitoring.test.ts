@@ -1,6 +1,7 @@
 import { configSchema, createLog, readConfig } from '@shn/server';
 import { sql } from 'kysely';
 import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import { expect, test } from 'vitest';
 import { EMAIL, PASSWORD } from '../support/account';
 import { anonymousApi, itemWrite, newToken } from '../support/api';
@@ -44,7 +45,8 @@ test('metrics are off by default, need their token, and name routes by pattern',
   await anonymousApi(server)('GET', '/items/some-id');
   const scrape = { url: '/metrics', headers: { authorization: `Bearer ${token}` } };
 
-  expect((await (await TestServer.start()).app.inject(scrape)).statusCode).toBe(404);
+  const withWebApp = await TestServer.start({}, { webFolder: resolve('apps/app/web') });
+  expect((await withWebApp.app.inject(scrape)).statusCode).toBe(404);
   expect((await server.app.inject('/metrics')).statusCode).toBe(401);
   expect((await server.app.inject(scrape)).body).toContain(
     'shn_request_duration_seconds_count{method="GET",route="/api/items/:id",status="401"} 1',

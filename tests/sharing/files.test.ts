@@ -1,4 +1,4 @@
-import type { Item } from '@shn/protocol';
+import { resourceIdOf, type Item } from '@shn/protocol';
 import { randomBytes } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
@@ -42,6 +42,21 @@ describe.each(FORMS)('a file in a %s note', (form) => {
     await ben.sync();
 
     expect(await (await anotherDevice(server, BEN)).bytesOf(photoId)).toEqual(PHOTO);
+  });
+
+  test('reaches a copy though the shared note loses it before it is uploaded', async () => {
+    const { server, owner, ben, noteId } = await company(form, { ben: 'edit' });
+    const photoId = await ben.attach(noteId, PHOTO);
+    await ben.core.sync.now();
+    await owner.core.sync.now();
+    await owner.core.templates.use(noteId);
+    await owner.edit(noteId, 'Go');
+
+    await syncInTurn(owner, ben, owner);
+
+    expect(await (await anotherDevice(server)).bytesOf(photoId)).toEqual(PHOTO);
+    const upload = `PUT /api/resources/${resourceIdOf(photoId, form === 'plain' ? form : 'sealed')}`;
+    expect(ben.network.requests).toContain(upload);
   });
 
   test('still comes from its editor when the owner gives the note back to a restored server', async () => {
@@ -93,6 +108,21 @@ describe.each(FORMS)('a file in a %s note', (form) => {
 
     expect(await owner.stateOf(photoId)).toBe('missing');
     expect(owner.network.requests).toEqual(['GET /api/items/delta']);
+  });
+
+  test('leaves a revoked reader though the server is restored meanwhile', async () => {
+    const { server, owner, ben, noteId } = await company(form, { ben: 'read' });
+    await owner.attach(noteId, PHOTO);
+    await syncInTurn(owner, ben);
+    const restore = await server.backUp();
+    await ben.add('Mine');
+    await ben.sync();
+    await owner.core.sharing.unshare(noteId, BEN);
+
+    await restore();
+    await syncInTurn(owner, ben);
+
+    expect(await ben.titles()).toEqual(['Mine']);
   });
 
   test('that was given up still comes if its device returns', async () => {
@@ -169,4 +199,21 @@ test.each([
 
   expect(await (await anotherDevice(server)).bytesOf(secretId)).toEqual(PHOTO);
   expect((await ben('GET', `/resources/${secretId}`)).statusCode).toBe(404);
+});
+
+test('a file that passes the quota holds nothing up once it is taken out of a shared note', async () => {
+  const { server, owner, ben, noteId } = await company('plain', { ben: 'edit' });
+  await server.context.db.updateTable('users').set({ quota_bytes: 10_000 }).execute();
+  await owner.attach(noteId, randomBytes(20_000));
+  await expect(owner.sync()).rejects.toMatchObject({ code: 'quota-exceeded' });
+
+  await owner.edit(noteId, 'Go');
+  await syncInTurn(owner, ben);
+  const photoId = await ben.attach(noteId, PHOTO);
+  await syncInTurn(ben, owner);
+
+  expect([await owner.bytesOf(photoId), await fileIdsIn(owner, noteId)]).toEqual([
+    PHOTO,
+    [photoId],
+  ]);
 });

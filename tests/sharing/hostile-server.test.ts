@@ -65,6 +65,25 @@ test('neither storage nor traffic holds the text, even from a member who has dec
   expect(JSON.stringify([sent(), await server.rows(), files])).not.toMatch(/Trip|safe is/);
 });
 
+test('a member who has decrypted sends no file of a share that ends while they ask about it', async () => {
+  const { owner, ben, noteId } = await company('encrypted', { ben: 'read' });
+  await ben.core.encryption.decrypt(MASTER_PASSWORD);
+  await owner.attach(noteId, Buffer.from(SECRET));
+  await syncInTurn(owner, ben);
+  let sent = () => 'The files were not asked about';
+  ben.network.once('/resources/states', async (_request, deliver) => {
+    await owner.core.sharing.unshare(noteId, BEN);
+    await ben.core.sync.now();
+    sent = record(ben);
+    return deliver();
+  });
+
+  await ben.restart();
+  await ben.sync();
+
+  expect(sent()).toBe('');
+});
+
 test('the key of a revoked member opens nothing that is stored afterwards', async () => {
   const { server, owner, ben, noteId } = await company('encrypted', { ben: 'edit' });
   const oldKey = await cipherOn(ben);

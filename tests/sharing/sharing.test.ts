@@ -5,6 +5,7 @@ import { itemWrite, signedInApi } from '../support/api';
 import { DAY } from '../support/clock';
 import { syncInTurn } from '../support/device';
 import { loseAnswer } from '../support/network';
+import { exportFrom, file, importInto } from '../transfer/support';
 import { anotherDevice, BEN, CLEO, company, FORMS, membersOf } from './support';
 
 const failure = (code: string) => ({ code });
@@ -176,6 +177,20 @@ describe.each(FORMS)('a %s note', (form) => {
     expect([await membersOf(laptop, noteId), await ben.titles()]).toEqual([[`${CLEO} read`], []]);
   });
 
+  test('stays revoked after a restore though another device knows of later rosters', async () => {
+    const { server, owner, ben, noteId } = await company(form, { ben: 'edit' });
+    const laptop = await anotherDevice(server);
+    const restore = await server.backUp();
+    await owner.core.sharing.share(noteId, CLEO, 'edit');
+    await owner.core.sharing.share(noteId, CLEO, 'read');
+
+    await restore();
+    await laptop.core.sharing.unshare(noteId, BEN);
+    await syncInTurn(owner, ben);
+
+    expect([await membersOf(owner, noteId), await ben.titles()]).toEqual([[`${CLEO} read`], []]);
+  });
+
   test('never becomes a member’s own, on a server that has lost it', async () => {
     const { server, owner, ben } = await company(form);
     const restore = await server.backUp();
@@ -215,6 +230,35 @@ test('a device that changes account takes neither other people’s notes nor mem
 
   expect(await ben.titles()).toEqual([]);
   expect(await owner.detailsOf(noteId)).toMatchObject({ isShared: false, syncState: 'synced' });
+});
+
+test.each(['trashed', 'revoked'])(
+  'a member’s export of a note that is %s since comes back as a note of their own',
+  async (fate) => {
+    const { owner, ben, noteId } = await company('plain', { ben: 'edit' });
+    const backup = file('notes.jex', await exportFrom(ben, 'jex'));
+    await owner.edit(noteId, 'Go on');
+    if (fate === 'trashed') await owner.core.trash.put({ noteIds: [noteId] });
+    else await owner.core.sharing.unshare(noteId, BEN);
+    await syncInTurn(owner, ben);
+
+    await importInto(ben, [backup]);
+    await syncInTurn(ben, owner);
+
+    expect(await owner.bodyOf(noteId)).toBe('Go on');
+    expect([await ben.titles(), await ben.titles({ kind: 'shared' })]).toEqual([['Trip'], []]);
+  },
+);
+
+test('a shared note and an import of it stay two notes in an export', async () => {
+  const { owner, ben, cleo, noteId } = await company('plain');
+  await importInto(ben, [file('notes.jex', await exportFrom(owner, 'jex'))]);
+  await owner.core.sharing.share(noteId, BEN, 'read');
+  await ben.sync();
+
+  await importInto(cleo, [file('notes.jex', await exportFrom(ben, 'jex'))]);
+
+  expect(await cleo.titles()).toEqual(['Trip', 'Trip']);
 });
 
 test('each refusal of an invitation names its cause', async () => {
@@ -267,6 +311,33 @@ test('a share follows its owner’s encryption on, to a new key, and off', async
   }
   // Cleo has no key.
   expect(await cleo.titles()).toEqual([]);
+});
+
+test('an edit that was refused while its owner briefly had encryption on goes at the next sync', async () => {
+  const { owner, ben, noteId } = await company('plain', { ben: 'edit' });
+  await owner.core.encryption.enable(MASTER_PASSWORD);
+  await ben.edit(noteId, 'Go on');
+  await ben.sync();
+  await owner.core.encryption.decrypt(MASTER_PASSWORD);
+
+  await syncInTurn(owner, ben, owner);
+
+  expect(await owner.bodyOf(noteId)).toBe('Go on');
+});
+
+test('a member keeps what the owner refused after a restore, though their rights are lowered', async () => {
+  const { server, owner, ben, noteId } = await company('encrypted', { ben: 'edit' });
+  const restore = await server.backUp();
+  await owner.core.sharing.share(noteId, CLEO, 'read');
+  await restore();
+  await ben.edit(noteId, 'Go on');
+  await ben.sync();
+
+  await owner.core.sharing.share(noteId, BEN, 'read');
+  await ben.sync();
+
+  const notes = await ben.core.notes.list({ scope: { kind: 'all' } });
+  expect(notes.map(({ snippet }) => snippet).sort()).toEqual(['Go', 'Go on']);
 });
 
 test('a script shares, edits and revokes a plain note through the API', async () => {

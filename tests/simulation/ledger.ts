@@ -26,6 +26,10 @@ export class Ledger {
   readonly typedBlind = new Set<string>();
   /** For each file, the word that is its content, and who attached it to which note. */
   readonly files = new Map<string, { word: string; email: string; noteId: string }>();
+  /** Files that members could fetch until a rollback took that away. */
+  readonly rolledBackFiles = new Set<string>();
+  /** The lineages, in JSON, of the tombstones with which the server has emptied Trash. */
+  readonly writtenByServer = new Set<string>();
   /** Versions that reached someone who had no right to them. */
   readonly leaks: string[] = [];
   /** Each word that an account has had in someone else's note, as `word email`. */

@@ -42,7 +42,7 @@ const SAFEGUARDS: Safeguard[] = [
   {
     name: 'a revoked note leaves its former member’s devices',
     file: 'packages/core/src/sync/pull.ts',
-    sound: 'await withdraw(tx, page.withdrawn ?? [], page.withdrawnAt);',
+    sound: 'await withdraw(tx, page.withdrawn ?? []);',
     broken: '',
     caughtBy: 'Someone holds what they may not read',
   },

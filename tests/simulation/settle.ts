@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
 import { MASTER_PASSWORD } from '../support/account';
 import type { Device } from '../support/device';
+import type { Ledger } from './ledger';
 import type { World } from './world';
 
 const MOST_ROUNDS = 12;
 
 /** Syncs each device in turn, on a sound network, until a whole round only asks and changes nothing. */
-export async function settle({ devices }: World): Promise<void> {
+export async function settle({ devices, ledger }: World): Promise<void> {
   await untilQuiet(devices);
-  for (const device of devices) if (await vouchForMembers(device)) await untilQuiet(devices);
+  for (const device of devices) if (await vouchForOthers(device, ledger)) await untilQuiet(devices);
 }
 
 async function untilQuiet(devices: Device[]): Promise<void> {
@@ -39,17 +40,20 @@ async function syncAndAnswer(device: Device): Promise<void> {
 }
 
 /**
- * A member's last edit in the clear can miss every device of an owner who turns encryption on. Then
- * nothing but the owner's word vouches for it. Returns whether the device asked for that.
+ * What a member or the server last wrote in the clear can miss every device of an owner who turns
+ * encryption on. Then nothing but the owner's word vouches for it. Returns whether the device asked.
  */
-async function vouchForMembers({ core, ports }: Device): Promise<boolean> {
+async function vouchForOthers({ core, ports }: Device, ledger: Ledger): Promise<boolean> {
   const asked = (await ports.database.query(
-    `SELECT item, item ->> 'roster' IS NOT NULL AND item ->> 'cipherText' IS NULL AS isPlainShare
+    `SELECT item, item -> 'lineage' AS lineage,
+       item ->> 'roster' IS NOT NULL AND item ->> 'cipherText' IS NULL AS isPlainShare
      FROM set_aside WHERE problem = 'unverified'`,
     [],
-  )) as { isPlainShare: number }[];
+  )) as { isPlainShare: number; lineage: string }[];
   assert.deepEqual(
-    asked.filter((item) => !item.isPlainShare),
+    asked.filter(
+      ({ isPlainShare, lineage }) => !isPlainShare && !ledger.writtenByServer.has(lineage),
+    ),
     [],
     'Conversion is stuck',
   );

@@ -10,9 +10,9 @@ import { Device, secretsInMemory } from '../support/device';
 import { quickCrypto } from '../support/quick-crypto';
 import { TestServer } from '../support/server';
 import { Ledger } from './ledger';
-import type { Stored } from './past';
 import { filesInMemory, SimulatedNetwork, WatchedDatabase } from './ports';
 import { Random } from './random';
+import { describeStored, watchServer } from './trace';
 
 const EMAILS = [EMAIL, 'ben@example.org', 'cleo@example.org'];
 /** The number of devices of each account. */
@@ -36,12 +36,15 @@ export class World {
   private readonly turn = new Mutex();
   private readonly asideTurn = new Mutex();
   private readonly asides: Promise<unknown>[] = [];
+  private readonly changesOnServer: () => Promise<string[]>;
 
   private constructor(
     readonly random: Random,
     readonly server: TestServer,
     readonly log?: (line: string) => void,
-  ) {}
+  ) {
+    this.changesOnServer = watchServer(server);
+  }
 
   static async create(seed: number, log?: (line: string) => void): Promise<World> {
     const world = new World(new Random(seed), await TestServer.start(), log);
@@ -72,11 +75,16 @@ export class World {
     });
     await device.signIn(this.server, email);
     device.network.server = {
-      fetch: (input, init) => this.turn.runExclusive(() => this.server.fetch(input, init)),
+      fetch: (input, init) =>
+        this.turn.runExclusive(() => this.server.fetch(input, init).finally(() => this.trace())),
     };
     this.devices.push(device);
     this.accounts.set(email, [...(this.accounts.get(email) ?? []), device]);
     return device;
+  }
+
+  private async trace(): Promise<void> {
+    if (this.log) for (const line of await this.changesOnServer()) this.log(`    server: ${line}`);
   }
 
   /** The devices that someone may pick up. */
@@ -112,6 +120,7 @@ export class World {
     while (this.asides.length > 0 || this.turn.isLocked()) {
       await Promise.all([...this.asides.splice(0), this.turn.waitForUnlock()]);
     }
+    await this.trace();
     if (this.windows.size > 0)
       await this.carryFrames(this.devices.filter(() => this.random.chance(70)));
   }
@@ -146,18 +155,6 @@ export class World {
     await this.server.close();
     rmSync(dirname(this.server.context.filesFolder), { recursive: true });
   }
-}
-
-function describeStored({ noteId, lineage: [writeId], after }: Omit<Stored, 'email'>): string {
-  const { title, body, conflictOf, deletedAt, live, dailyDate } = after ?? {};
-  const marks = [
-    conflictOf && `copy of ${conflictOf.slice(0, 4)}`,
-    deletedAt && 'trashed',
-    live && `live ${live.id.slice(0, 4)}`,
-    dailyDate && 'daily',
-  ];
-  const content = after ? JSON.stringify([title, body, ...marks.filter(Boolean)]) : 'deleted';
-  return `${noteId.slice(0, 4)} (write ${writeId.slice(0, 4)}.${writeId.slice(-2)}) ${content}`;
 }
 
 export function socketsOf({ network }: Device): SimulatedNetwork {

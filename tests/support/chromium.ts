@@ -9,6 +9,34 @@ export function findChromium(): string | undefined {
   );
 }
 
-export function chromiumLaunchOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+const DISABLED_FEATURES = [
+  // The address bar's pop-ups are pages of their own, which take half the time of a new window.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Nor need a process stand ready for the next site.
+  'SpareRendererForSitePerProcess',
+  // Chromium heeds only the last such list, so this one repeats Playwright's: what calls other hosts,
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // and what gets in the way of driving a page.
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'PaintHolding',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+];
+
+export function chromiumLaunchOptions(flags: string[] = []): LaunchOptions {
+  const disabled = `--disable-features=${DISABLED_FEATURES.join()}`;
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', disabled, ...flags],
+  };
 }

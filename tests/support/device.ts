@@ -14,6 +14,7 @@ import { buffer } from 'node:stream/consumers';
 import { TestClock } from './clock';
 import { temporaryFolder } from './folders';
 import { TestNetwork } from './network';
+import { rememberingCrypto } from './quick-crypto';
 import { EMAIL, MASTER_PASSWORD, PASSWORD } from './account';
 import { TestServer } from './server';
 
@@ -40,6 +41,7 @@ export class Device {
   ): Promise<Device> {
     return Device.on({
       ...openPorts(temporaryFolder(), openDatabase(':memory:')),
+      crypto: rememberingCrypto,
       secrets: secretsInMemory(),
       network: new TestNetwork(null),
       clock: new TestClock(),

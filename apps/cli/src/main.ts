@@ -1,7 +1,8 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import manifest from '../package.json' with { type: 'json' };
-import { addAdminCommands } from './commands/admin';
+import { addAccountCommands } from './commands/admin/accounts';
+import { addUpkeepCommands } from './commands/admin/upkeep';
 import { addAttachCommand } from './commands/attach';
 import { addEncryptionCommands } from './commands/encryption';
 import { addNoteCommands } from './commands/notes';
@@ -21,7 +22,11 @@ const program = new Command('shn')
   .showSuggestionAfterError(false);
 
 addServerCommands(program.commandsGroup('Server:'));
-addAdminCommands(program);
+const admin = program
+  .command('admin')
+  .description('manage the server, whether or not it is running');
+addAccountCommands(admin);
+addUpkeepCommands(admin);
 addSyncCommands(program.commandsGroup('Sync:'));
 addEncryptionCommands(program);
 addNoteCommands(program.commandsGroup('Notes:'));

@@ -1,11 +1,11 @@
-import { diagramConfig } from '@shn/markdown';
+import { diagramConfig, diagramImage } from '@shn/markdown';
 import { DARK_PALETTE, LIGHT_PALETTE } from '@shn/markdown/palette';
 import type { Mermaid } from 'mermaid';
 
 /** Exists once its script has loaded. */
 declare const mermaid: Mermaid;
 
-/** Each becomes an image, which can run and fetch nothing. One that has an error stays as text. */
+/** One that has an error stays as text. */
 export async function drawDiagrams(article: HTMLElement): Promise<void> {
   const sources = [...article.querySelectorAll('pre.diagram')];
   if (sources.length === 0) return;
@@ -20,8 +20,7 @@ export async function drawDiagrams(article: HTMLElement): Promise<void> {
     const alt = source.textContent;
     const drawn = await mermaid.render('diagram', alt, { config }).catch(() => null);
     if (!drawn) continue;
-    const src = `data:image/svg+xml,${encodeURIComponent(drawn.svg)}`;
-    const width = Number(/viewBox="\S+ \S+ (\S+)/.exec(drawn.svg)?.[1]);
+    const { src, width } = diagramImage(drawn.svg);
     const figure = Object.assign(document.createElement('figure'), { className: 'diagram' });
     figure.append(Object.assign(new Image(width), { alt, src }));
     source.replaceWith(figure);

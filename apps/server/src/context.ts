@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+import { dirname } from 'node:path';
 import { GuessLimiter } from './accounts/guess-limiter';
 import { DEFAULT_PASSWORD_COST } from './accounts/passwords';
 import { SetupCode } from './accounts/setup';
@@ -21,6 +23,7 @@ export interface Context {
   changes: ChangeHub;
   setupCode: SetupCode;
   guesses: GuessLimiter;
+  sweeping: Mutex;
   log: Log;
   now: () => Date;
   /** log2 of scrypt's N for passwords set from now on. */
@@ -37,11 +40,16 @@ export function createContext(
     changes: new ChangeHub(bus),
     setupCode: new SetupCode(given.db),
     guesses: new GuessLimiter(),
+    sweeping: new Mutex(),
     log: createLog('silent'),
     now: () => new Date(),
     passwordCost: DEFAULT_PASSWORD_COST,
     ...given,
   };
+}
+
+export function dataFolderOf({ filesFolder }: Context): string {
+  return dirname(filesFolder);
 }
 
 export async function closeContext({ bus, db }: Context): Promise<void> {

@@ -21,6 +21,7 @@ export interface Receiver {
 export interface Importer {
   /** `entries` holds no wrapping folder and no litter of an operating system. */
   recognises(entries: Entry[]): Promise<boolean>;
+  /** Called once. It may change `entries` and what is in it, which spares copies of a long list. */
   read(entries: Entry[], receiver: Receiver): Promise<void>;
 }
 

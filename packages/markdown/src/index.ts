@@ -4,7 +4,7 @@ export { countWords, outlineOf, sectionOf } from './parse/outline';
 export { splitSlides } from './parse/slides';
 export { taskPosition } from './parse/tasks';
 export { highlightCode } from './render/code';
-export { diagramConfig } from './render/diagram-config';
+export { diagramConfig, diagramImage } from './render/diagrams';
 export { escapeHtml } from './render/escape';
 export { FORMULA_LIMITS } from './render/formula-limits';
 export { renderBlocks, renderHtml, type RenderOptions } from './render/html';

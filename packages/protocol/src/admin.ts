@@ -39,12 +39,12 @@ export const quotaTextSchema = z
 export const DAILY_JOBS = ['purge-trash', 'purge-files', 'backup'] as const;
 export type DailyJob = (typeof DAILY_JOBS)[number];
 
-export type JobKind = DailyJob | 'push' | 'render-page' | 'render-pdf';
+export type JobKind = DailyJob | 'scrub-backups' | 'push' | 'render-page' | 'render-pdf';
 
 export const dailyJobSchema = z.object({ kind: z.enum(DAILY_JOBS) });
 
 /** One kind of job, summed up. */
-export const jobStatusSchema = z.object({
+const jobStatusSchema = z.object({
   kind: z.string(),
   isRunning: z.boolean(),
   nextRunAt: z.string().nullable(),
@@ -56,7 +56,7 @@ export const jobStatusSchema = z.object({
 });
 export type JobStatus = z.infer<typeof jobStatusSchema>;
 
-export const backupSchema = z.object({ name: z.string(), bytes: z.int(), madeAt: z.string() });
+const backupSchema = z.object({ name: z.string(), bytes: z.int(), madeAt: z.string() });
 export type Backup = z.infer<typeof backupSchema>;
 
 export const upkeepSchema = z.object({

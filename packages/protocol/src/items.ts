@@ -49,7 +49,7 @@ export const itemWriteSchema = z
   )
   .refine(({ keyId, cipherText }) => !keyId || cipherText, 'A keyId needs cipherText');
 
-export const pushedItemSchema = itemWriteSchema.safeExtend({ id: idSchema });
+const pushedItemSchema = itemWriteSchema.safeExtend({ id: idSchema });
 export type PushedItem = z.infer<typeof pushedItemSchema>;
 
 export const itemSchema = z.object({
@@ -59,7 +59,7 @@ export const itemSchema = z.object({
   generation: z.int(),
   /** When the server accepted this revision, by the server's clock. */
   storedAt: z.string(),
-  /** Members who are still on the roster but have left. */
+  /** Shares that have ended, even if the roster names them. */
   leftShareIds: z.array(z.string()).optional(),
 });
 export type Item = z.infer<typeof itemSchema>;
@@ -72,12 +72,17 @@ export const deltaQuerySchema = z.object({
 });
 export type DeltaQuery = z.infer<typeof deltaQuerySchema>;
 
+/** Someone else's note that this account may no longer see. */
+const withdrawalSchema = z.object({
+  id: idSchema,
+  /** The note's as it was withdrawn, which tells a member whether their edits are in it. */
+  lineage: lineageSchema.optional(),
+});
+export type Withdrawal = z.infer<typeof withdrawalSchema>;
+
 export const deltaSchema = z.object({
   items: z.array(itemSchema),
-  /** Other people's notes that this account may no longer see. */
-  withdrawn: z.array(idSchema).optional(),
-  /** The lineage of each as it was withdrawn, which tells a member whether their edits are in it. */
-  withdrawnAt: z.record(idSchema, lineageSchema).optional(),
+  withdrawn: z.array(withdrawalSchema).optional(),
   /** All the public links of this account's own notes on the page. */
   links: z.array(linkSchema).optional(),
   cursor: cursorSchema,

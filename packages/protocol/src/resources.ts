@@ -3,7 +3,8 @@ import { idSchema } from './items';
 import { LIMITS } from './limits';
 
 /** How the server holds a file. Each form is a resource of its own. */
-export type FileForm = 'plain' | 'sealed';
+export const FILE_FORMS = ['plain', 'sealed'] as const;
+export type FileForm = (typeof FILE_FORMS)[number];
 
 const SEALED_SUFFIX = '-sealed';
 

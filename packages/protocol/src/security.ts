@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { newPasswordSchema, secondStepSchema, signInSchema } from './accounts';
 
-export const deviceSchema = z.object({
+const deviceSchema = z.object({
   id: z.string(),
   name: z.string().nullable(),
   signedInAt: z.string(),

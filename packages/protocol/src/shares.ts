@@ -5,7 +5,7 @@ import { LIMITS } from './limits';
 
 const short = z.string().max(200);
 
-export const permissionSchema = z.enum(['read', 'edit']);
+const permissionSchema = z.enum(['read', 'edit']);
 export type Permission = z.infer<typeof permissionSchema>;
 
 export const personQuerySchema = z.object({ email: emailSchema });

@@ -1,9 +1,12 @@
-import { cpSync, mkdirSync, rmSync } from 'node:fs';
+import { FILE_FORMS, resourceIdOf } from '@shn/protocol';
+import { cpSync, existsSync, mkdirSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { purgeFiles } from '../../../apps/server/src/jobs/purge-files';
 import { purgeTrash } from '../../../apps/server/src/jobs/purge-trash';
 import { DAY } from '../../support/clock';
 import type { Device } from '../../support/device';
 import { loseAnswer, loseRequest, type Interceptor } from '../../support/network';
+import type { TestServer } from '../../support/server';
 import type { World } from '../world';
 import { addLine, weighted } from './action';
 import { textInTrash } from './filing';
@@ -45,6 +48,14 @@ export function unreliable(world: World, device: Device): Interceptor {
   };
 }
 
+/** The files that some note's members can fetch from the account that lends them. */
+async function listLentFiles({ context: { db, filesFolder } }: TestServer): Promise<string[]> {
+  const grants = await db.selectFrom('file_grants').selectAll().execute();
+  const isThere = (holderId: string, fileId: string) =>
+    FILE_FORMS.some((form) => existsSync(join(filesFolder, holderId, resourceIdOf(fileId, form))));
+  return grants.filter((it) => isThere(it.holder_id, it.file_id)).map(({ file_id }) => file_id);
+}
+
 async function backUp({ server, ledger }: World): Promise<(withFiles: boolean) => Promise<void>> {
   const [restoreDatabase, { filesFolder }] = [await server.backUp(), server.context];
   const forgetRevocations = ledger.backUp();
@@ -56,9 +67,12 @@ async function backUp({ server, ledger }: World): Promise<(withFiles: boolean) =
   };
   replace(filesFolder, copy);
   return async (withFiles) => {
+    const lent = await listLentFiles(server);
     await restoreDatabase();
     forgetRevocations();
     if (withFiles) replace(copy, filesFolder);
+    const stillLent = await listLentFiles(server);
+    for (const id of lent) if (!stillLent.includes(id)) ledger.rolledBackFiles.add(id);
   };
 }
 
@@ -68,7 +82,10 @@ async function letMonthsPass(world: World): Promise<void> {
   const time = (35 + random.below(150)) * DAY;
   for (const device of devices) ledger.forget(await textInTrash(device));
   for (const { clock } of [server, ...devices]) clock.skew(time);
+  const before = new Set((await server.rows()).map(({ lineage }) => lineage));
   await purgeTrash(server.context);
+  for (const { lineage } of await server.rows())
+    if (!before.has(lineage)) ledger.writtenByServer.add(lineage);
   await purgeFiles(server.context);
 }
 

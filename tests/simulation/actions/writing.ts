@@ -185,7 +185,10 @@ export const WRITING = weighted({
         () => board.addColumn(`tag${random.below(5)}`),
         () => board.renameColumn(column.id, `tag${random.below(5)}`),
         async () => card.isDone !== null && board.tickCard(card.id, !card.isDone),
-        () => board.removeCard(card.id).then(() => isNote && ledger.forget(card.id)),
+        () =>
+          board
+            .removeCard(card.id)
+            .then(() => isNote && ledger.forget(`${card.id} ${card.details}`)),
         // In a note, to move is to cut and paste, which two people can both do.
         async () => {
           if (isNote) ledger.repeat((await core.notes.read(ref.id)).body);

@@ -1,5 +1,6 @@
-import { InvalidArgumentError, type Command } from 'commander';
+import type { Command } from 'commander';
 import { withProfile } from '../profile';
+import { parseTime } from '../terminal/arguments';
 import { readStandardInput } from '../terminal/input';
 import { printNotes } from '../terminal/note-listing';
 import { print } from '../terminal/output';
@@ -10,16 +11,6 @@ interface AddOptions {
   todo?: boolean;
   due?: string;
   repeat?: string;
-}
-
-function parseTime(text: string): string {
-  const [, date, time] = /^(\d{4}-\d\d-\d\d)(T.+)?$/.exec(text) ?? [];
-  // A bare date would otherwise mean midnight in UTC, and 30 February would roll into March.
-  const parsed = new Date(`${date}${time ?? 'T00:00'}`);
-  if (date && !Number.isNaN(parsed.getTime()) && new Date(date).toISOString().startsWith(date)) {
-    return parsed.toISOString();
-  }
-  throw new InvalidArgumentError('Expected an ISO date, such as 2027-03-02 or 2027-03-02T09:00Z.');
 }
 
 export function addNoteCommands(program: Command): void {

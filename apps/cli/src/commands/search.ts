@@ -1,17 +1,13 @@
-import { InvalidArgumentError, type Command } from 'commander';
+import type { Command } from 'commander';
 import { withProfile } from '../profile';
+import { parseCount } from '../terminal/arguments';
 import { printNotes } from '../terminal/note-listing';
-
-function parseLimit(text: string): number {
-  if (/^\d{1,9}$/.test(text)) return Number(text);
-  throw new InvalidArgumentError('Expected a whole number.');
-}
 
 export function addSearchCommand(program: Command): void {
   program
     .command('search <query...>')
     .description('find notes, best first; put -- before a query that starts with a dash')
-    .option('--limit <count>', 'print no more than this many', parseLimit)
+    .option('--limit <count>', 'print no more than this many', parseCount)
     .option('--json', 'print an array with every field')
     .action((words: string[], { limit, json }: { limit?: number; json?: boolean }) =>
       withProfile(program, async ({ notes }) => {

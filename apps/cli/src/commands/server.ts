@@ -1,7 +1,8 @@
-import { InvalidArgumentError, Option, type Command } from 'commander';
+import { Option, type Command } from 'commander';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { DATA_HOME } from '../profile';
+import { parsePort } from '../terminal/arguments';
 import { print } from '../terminal/output';
 
 /** The build puts the web app beside the command, into whose main file this one is bundled. */
@@ -13,11 +14,6 @@ export const dataOption = new Option(
 )
   .env('SHN_DATA')
   .default(join(DATA_HOME, 'server'));
-
-function parsePort(text: string): number {
-  if (/^\d+$/.test(text) && Number(text) <= 65_535) return Number(text);
-  throw new InvalidArgumentError('Expected a number from 0 to 65535.');
-}
 
 export function addServerCommands(program: Command): void {
   program

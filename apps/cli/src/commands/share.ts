@@ -1,12 +1,7 @@
-import { InvalidArgumentError, type Command } from 'commander';
+import type { Command } from 'commander';
 import { withProfile } from '../profile';
+import { parseTime } from '../terminal/arguments';
 import { plainLine, print } from '../terminal/output';
-
-function parseTime(text: string): string {
-  const time = /^\d{4}-\d\d-\d\d/.test(text) ? Date.parse(text) : NaN;
-  if (Number.isNaN(time)) throw new InvalidArgumentError('Expected a date, or a date and time.');
-  return new Date(time).toISOString();
-}
 
 export function addShareCommands(program: Command): void {
   program

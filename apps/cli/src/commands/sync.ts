@@ -3,6 +3,7 @@ import { Option, type Command } from 'commander';
 import { withProfile } from '../profile';
 import { HOLDS, listWarnings } from '../terminal/encryption-report';
 import { readSecret } from '../terminal/input';
+import { showProgress } from '../terminal/output';
 
 interface SyncOptions {
   acceptDeletes?: true;
@@ -47,15 +48,14 @@ async function syncEverything(
   { sync, attachments, encryption }: Core,
   { acceptDeletes, keepNotes }: SyncOptions,
 ): Promise<void> {
-  const showProgress = () => {
+  const onActivity = () => {
     const { progress } = sync.getActivity();
     const { remaining } = attachments.getActivity();
     const files = remaining > 0 ? `Attachments to go: ${remaining}` : '';
-    const line = progress ? `Syncing ${progress.done}/${progress.total}` : files;
-    if (process.stderr.isTTY) process.stderr.write(`\r\x1b[K${line}`);
+    showProgress(progress ? `Syncing ${progress.done}/${progress.total}` : files);
   };
-  sync.subscribe(showProgress);
-  attachments.subscribe(showProgress);
+  sync.subscribe(onActivity);
+  attachments.subscribe(onActivity);
   await sync.withFiles();
   if (acceptDeletes ?? keepNotes) {
     await sync.decideDeletions(acceptDeletes ? 'accept' : 'keep');

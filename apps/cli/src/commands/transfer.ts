@@ -2,7 +2,7 @@ import type { Core } from '@shn/core';
 import type { ExportFormat, ExportScope, ImportSummary, Source, Zips } from '@shn/core/transfer';
 import { Option, type Command } from 'commander';
 import { withProfile } from '../profile';
-import { plainLine, print } from '../terminal/output';
+import { plainLine, print, showProgress } from '../terminal/output';
 
 const SOURCES: Source[] = ['joplin', 'obsidian', 'notion', 'evernote', 'keep'];
 const FORMATS: ExportFormat[] = ['jex', 'markdown'];
@@ -68,7 +68,11 @@ export function addTransferCommands(program: Command): void {
 }
 
 /** Only a zip file pays for loading the library. */
-const loadZips = async () => (await import('@shn/core/transfer/zip')).portableZips;
+async function loadZips() {
+  const { zipsWith } = await import('@shn/core/transfer/zip');
+  return zipsWith((await import('node:zlib')).deflateRawSync);
+}
+
 const zips: Zips = {
   open: async (file) => (await loadZips()).open(file),
   write: async (entries, sink) => (await loadZips()).write(entries, sink),
@@ -84,10 +88,6 @@ async function loadTransfer() {
 }
 
 const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
-function showProgress(line: string): void {
-  if (process.stderr.isTTY) process.stderr.write(`\r\x1b[K${line}`);
-}
 
 function report({ source, imported, skipped, failure }: ImportSummary, asJson: boolean): void {
   const problems = skipped.filter(({ reason }) => reason !== 'already-imported');

@@ -1,27 +1,39 @@
 import type { InputFile, Sink } from '@shn/core/transfer';
 import { readdirSync, statSync } from 'node:fs';
 import { open, rename, rm } from 'node:fs/promises';
-import { basename, join, resolve } from 'node:path';
+import { basename, dirname, join, resolve } from 'node:path';
 import { readRange } from './read-range';
 
-/** A file, or every file under a folder. Links inside a folder are followed to files only. */
-export function inputFilesAt(
-  location: string,
-  path: string = basename(resolve(location)),
-): InputFile[] {
-  const stats = statSync(location);
-  if (!stats.isDirectory()) {
-    const { size, mtime } = stats;
-    const read: InputFile['read'] = (offset, length) => readRange(location, offset, length);
-    return [{ path, size, modifiedAt: mtime, read }];
+/** Holds no more than it must, since a folder may have a million files. */
+class FileOnDisk implements InputFile {
+  constructor(
+    private readonly root: string,
+    readonly path: string,
+    readonly size: number,
+    readonly modifiedAt: number,
+  ) {}
+
+  read(offset: number, length: number): ReturnType<InputFile['read']> {
+    return readRange(`${this.root}/${this.path}`, offset, length);
   }
+}
+
+/** A file, or every file under a folder. Links inside a folder are followed to files only. */
+export function inputFilesAt(location: string): InputFile[] {
+  const absolute = resolve(location);
+  return filesUnder(dirname(absolute), basename(absolute));
+}
+
+function filesUnder(root: string, path: string): InputFile[] {
+  const location = join(root, path);
+  const stats = statSync(location);
+  if (!stats.isDirectory()) return [new FileOnDisk(root, path, stats.size, stats.mtimeMs)];
   return readdirSync(location, { withFileTypes: true }).flatMap((child) => {
-    const inside = join(location, child.name);
     const isFile = child.isSymbolicLink()
-      ? statSync(inside, { throwIfNoEntry: false })?.isFile()
+      ? statSync(join(location, child.name), { throwIfNoEntry: false })?.isFile()
       : child.isFile();
     const isWanted = isFile || (child.isDirectory() && child.name !== '.git');
-    return isWanted ? inputFilesAt(inside, `${path}/${child.name}`) : [];
+    return isWanted ? filesUnder(root, `${path}/${child.name}`) : [];
   });
 }
 

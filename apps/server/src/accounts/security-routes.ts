@@ -6,8 +6,8 @@ import {
 } from '@shn/protocol';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { changeAccount } from '../admin/accounts';
 import type { Context } from '../context';
+import { changeAccount } from './change';
 import { revokeSession } from './sessions';
 import { checkPassword } from './sign-in';
 import { summarise } from './summary';

@@ -1,7 +1,6 @@
-import { parseResourceId } from '@shn/protocol';
+import { FILE_FORMS, resourceIdOf } from '@shn/protocol';
 import { randomUUID } from 'node:crypto';
 import { copyFile, mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { recountFiles } from '../accounts/quota';
 import type { Context } from '../context';
 import { lockUsers, transact } from '../database/transaction';
@@ -24,13 +23,12 @@ export async function leaveShares(context: Context, userId: string): Promise<voi
     .where('owner_id', '!=', userId)
     .execute();
   const leaving = new FileStore(filesFolder, userId);
-  for (const id of await leaving.list()) {
-    const heirs = lent.filter(({ file_id }) => file_id === parseResourceId(id).fileId);
-    for (const { owner_id } of heirs) {
-      const heir = new FileStore(filesFolder, owner_id);
+  for (const { owner_id, file_id } of lent) {
+    const heir = new FileStore(filesFolder, owner_id);
+    for (const id of FILE_FORMS.map((form) => resourceIdOf(file_id, form))) {
       if (!(await leaving.state(id)).complete || (await heir.state(id)).complete) continue;
       await mkdir(heir.folder, { recursive: true, mode: 0o700 });
-      await copyFile(join(leaving.folder, id), join(heir.folder, id));
+      await copyFile(leaving.pathOf(id), heir.pathOf(id));
     }
   }
   await db

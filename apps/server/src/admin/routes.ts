@@ -6,6 +6,7 @@ import {
   idSchema,
 } from '@shn/protocol';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import { changeAccount } from '../accounts/change';
 import { revokeSession } from '../accounts/sessions';
 import { createUser, getUser } from '../accounts/users';
 import type { Context } from '../context';
@@ -13,7 +14,7 @@ import { ApiError } from '../http/api-error';
 import { enqueue } from '../jobs/queue';
 import { readUpkeep } from '../jobs/status';
 import { dailyJobsOf } from '../jobs/worker';
-import { changeAccount, deleteAccount, listAccounts } from './accounts';
+import { deleteAccount, listAccounts } from './accounts';
 
 /** For operators. Nothing here reads an item or a file. */
 export const adminRoutes: FastifyPluginCallbackZod<Context> = (app, context, done) => {

@@ -1,29 +1,34 @@
 import { sql } from 'kysely';
 import { packTar, unpackTar, type TarSource } from 'modern-tar/fs';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdir, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, readdir, rename, stat } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { recountFiles } from '../accounts/quota';
-import type { Context } from '../context';
+import { dataFolderOf, type Context } from '../context';
 import { copyDatabase } from '../database/copy';
 import { NewerDataError, openDatabase } from '../database/open';
 import { GAP_TOPIC } from '../events/bus';
+import { withScratchIn } from './scratch';
 
 // A backup is a data folder in a tar file, whichever database it came from.
 const DATABASE = 'server.sqlite';
 const FILES = 'files';
 
-export const SCRATCH_PREFIX = '.shn-unfinished-';
+type Source = Pick<Context, 'databaseLocation' | 'filesFolder'>;
+export type OpenBackup = Pick<Context, 'db' | 'filesFolder'>;
 
 /** Safe while the server runs. `file` appears only when it is whole. */
 export function writeBackup(
-  { databaseLocation, filesFolder }: Context,
+  { databaseLocation, filesFolder }: Source,
   file: string,
 ): Promise<void> {
   return withScratchIn(dirname(file), async (scratch) => {
     const [database, archive] = [join(scratch, DATABASE), join(scratch, 'archive')];
     const copy = await openDatabase(database);
+    // A log would write everything twice, and end in one long wait for the disk.
+    await sql`PRAGMA journal_mode = MEMORY`.execute(copy);
+    await sql`PRAGMA synchronous = OFF`.execute(copy);
     await copyDatabase(databaseLocation, copy).finally(() => copy.destroy());
 
     // Files never change, so those listed now include all that the copied notes had.
@@ -43,14 +48,16 @@ export function writeBackup(
 /** Checks the whole backup before it changes anything. Files that the backup lacks are kept. */
 export async function restoreBackup(context: Context, file: string): Promise<void> {
   const { db, bus, filesFolder } = context;
-  await withScratchIn(dirname(filesFolder), async (scratch) => {
-    await unpack(file, scratch).catch((cause: unknown) => {
-      if (cause instanceof NewerDataError) throw new NewerDataError(file);
-      const reason = (cause as Error).message;
-      throw new Error(`${file} is not a whole backup, so nothing was changed (${reason})`, {
-        cause,
+  await withScratchIn(dataFolderOf(context), async (scratch) => {
+    await unpack(file, scratch)
+      .then(checkDatabase)
+      .catch((cause: unknown) => {
+        if (cause instanceof NewerDataError) throw new NewerDataError(file);
+        const reason = (cause as Error).message;
+        throw new Error(`${file} is not a whole backup, so nothing was changed (${reason})`, {
+          cause,
+        });
       });
-    });
     for (const path of await listFiles(join(scratch, FILES))) {
       await mkdir(dirname(join(filesFolder, path)), { recursive: true, mode: 0o700 });
       await rename(join(scratch, FILES, path), join(filesFolder, path));
@@ -63,11 +70,37 @@ export async function restoreBackup(context: Context, file: string): Promise<voi
   bus.publish(GAP_TOPIC, '');
 }
 
-async function unpack(file: string, folder: string): Promise<void> {
+/**
+ * Packs a backup anew if `amend` says that it has changed something. Its rows are copied to a new
+ * database, so nothing is left of those that were deleted.
+ */
+export function amendBackup(
+  file: string,
+  amend: (backup: OpenBackup) => Promise<boolean>,
+): Promise<void> {
+  return withScratchIn(dirname(file), async (scratch) => {
+    const { mtimeMs } = await stat(file);
+    const [databaseLocation, filesFolder] = [await unpack(file, scratch), join(scratch, FILES)];
+    const db = await openDatabase(databaseLocation);
+    if (!(await amend({ db, filesFolder }).finally(() => db.destroy()))) return;
+
+    const amended = join(scratch, 'amended');
+    await writeBackup({ databaseLocation, filesFolder }, amended);
+    if ((await stat(file)).mtimeMs !== mtimeMs) throw new Error('It was replaced meanwhile');
+    await rename(amended, file);
+  });
+}
+
+/** Returns the path of its database. */
+async function unpack(file: string, folder: string): Promise<string> {
   const filter = ({ type }: { type?: string }) => type === 'file';
   await pipeline(createReadStream(file), unpackTar(folder, { strict: true, filter, fmode: 0o600 }));
   const database = join(folder, DATABASE);
   if (!(await stat(database).catch(() => null))?.size) throw new Error('it holds no database');
+  return database;
+}
+
+async function checkDatabase(database: string): Promise<void> {
   const db = await openDatabase(database);
   const { rows } = await sql<{ quick_check: string }>`PRAGMA quick_check`
     .execute(db)
@@ -82,10 +115,4 @@ async function listFiles(folder: string): Promise<string[]> {
   return entries
     .filter((entry) => entry.isFile())
     .map(({ parentPath, name }) => relative(folder, join(parentPath, name)));
-}
-
-/** Beside the destination, so that what is finished can be renamed into place. */
-async function withScratchIn(folder: string, work: (scratch: string) => Promise<void>) {
-  const scratch = await mkdtemp(join(folder, SCRATCH_PREFIX));
-  await work(scratch).finally(() => rm(scratch, { recursive: true, force: true }));
 }

@@ -1,10 +1,11 @@
 import type { Backup } from '@shn/protocol';
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm, stat, statfs } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import type { Context } from '../context';
-import { DAY_MS, enqueue } from '../jobs/queue';
-import { SCRATCH_PREFIX, writeBackup } from './archive';
+import { join } from 'node:path';
+import { dataFolderOf, type Context } from '../context';
+import { DAY_MS } from '../jobs/queue';
+import { writeBackup } from './archive';
+import { removeScratch } from './scratch';
 
 /** Only files with such a name are ever listed or removed. */
 const NAME = /^notes-(\d{4}-\d\d-\d\d)T(\d\d)(\d\d)(\d\d)Z\.tar$/;
@@ -12,8 +13,8 @@ const NAME = /^notes-(\d{4}-\d\d-\d\d)T(\d\d)(\d\d)(\d\d)Z\.tar$/;
 /** The most that backups in the data folder take of the space that would be free without them. */
 const SHARE_OF_FREE_SPACE = 1 / 4;
 
-export function backupFolderOf({ config, filesFolder }: Context): string {
-  return config.SHN_BACKUP_DIR ?? join(dirname(filesFolder), 'backups');
+export function backupFolderOf(context: Context): string {
+  return context.config.SHN_BACKUP_DIR ?? join(dataFolderOf(context), 'backups');
 }
 
 /** Newest first. */
@@ -47,20 +48,6 @@ export async function backUpNightly(context: Context): Promise<void> {
   for (const { name } of (await listBackups(folder)).slice(keep)) await rm(join(folder, name));
 }
 
-/**
- * Replaces the data folder's backups by a new one, since they hold what a user has just encrypted.
- * Those in a folder that the operator chose are the operator's to remove.
- */
-export async function renewDefaultBackups(context: Context): Promise<void> {
-  const folder = backupFolderOf(context);
-  if (context.config.SHN_BACKUP_DIR || !existsSync(folder)) return;
-  // One that is under way fails by this, on whichever replica, and is tried again.
-  await removeScratch(folder, 0);
-  const backups = await listBackups(folder);
-  for (const { name } of backups) await rm(join(folder, name), { force: true });
-  if (backups.length > 0) await enqueue(context, { kind: 'backup' });
-}
-
 /** How many backups of today's size fit their share of the disk. */
 async function countRoom(context: Context): Promise<number> {
   const [{ db }, folder] = [context, backupFolderOf(context)];
@@ -79,12 +66,4 @@ async function countRoom(context: Context): Promise<number> {
   const { bavail, bsize } = await statfs(folder);
   const room = (bavail * bsize + total(backups)) * SHARE_OF_FREE_SPACE;
   return Math.floor(room / Math.max(1, total(sums.flat())));
-}
-
-async function removeScratch(folder: string, olderThanMs: number): Promise<void> {
-  for (const name of (await readdir(folder)).filter((name) => name.startsWith(SCRATCH_PREFIX))) {
-    const path = join(folder, name);
-    if (olderThanMs === 0 || Date.now() - (await stat(path)).mtimeMs > olderThanMs)
-      await rm(path, { recursive: true, force: true, maxRetries: 3 });
-  }
 }

@@ -2,23 +2,10 @@ import { sql, type Kysely } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
 import { openDatabase } from './open';
 import type { Db } from './schema';
+import { listTables, untyped, type AnyTables, type Row } from './tables';
 import { isMariaDb } from './transaction';
 
-type Row = Record<string, unknown>;
-type AnyTables = Record<string, Row>;
-
-/** For work on every table alike, so that a new one cannot be forgotten. */
-export function untyped(db: Db): Kysely<AnyTables> {
-  return db as unknown as Kysely<AnyTables>;
-}
-
 const BATCH = { rows: 500, characters: 2 ** 20 };
-
-/** The columns of each table, without the migrator's own tables. */
-export async function listTables(db: Db): Promise<Map<string, string[]>> {
-  const tables = await db.introspection.getTables();
-  return new Map(tables.map(({ name, columns }) => [name, columns.map((column) => column.name)]));
-}
 
 /** Makes `target` hold what the database at `source` held at one moment, or changes nothing. */
 export async function copyDatabase(source: string, target: Db): Promise<void> {

@@ -1,15 +1,46 @@
 import { sql } from 'kysely';
+import { setTimeout } from 'node:timers/promises';
+import { rebuildItems } from './rebuild-items';
 import type { Db } from './schema';
+import { BUSY_TIMEOUT_MS } from './sqlite';
 import { isMariaDb } from './transaction';
 
-/** Rewrites the database, so that replaced rows are gone from its free pages and its log too. */
+/** The last step must wait for a backup that is copying the database. */
+const PATIENCE = { tries: 300, milliseconds: 1000 };
+
+/** Rewrites the items, so that nothing is left of their earlier versions. Requests go on meanwhile. */
 export async function scrubDatabase(db: Db): Promise<void> {
-  if (isMariaDb(db)) {
-    // Its logs are beyond a client's reach; docs/self-hosting.md tells the operator.
-    await sql`ALTER TABLE items FORCE`.execute(db);
-    return;
+  if (!isMariaDb(db)) await rebuildItems(db);
+  const finish = isMariaDb(db) ? forceRebuild : emptyLog;
+  for (let tried = 0; tried < PATIENCE.tries; tried++) {
+    if (await finish(db)) return;
+    await setTimeout(PATIENCE.milliseconds);
   }
-  await sql`VACUUM`.execute(db);
-  const { rows } = await sql<{ busy: number }>`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
-  if (rows[0]?.busy) throw new Error('Another process kept the write-ahead log from being emptied');
+  throw new Error('A long reader kept the database from being scrubbed');
+}
+
+/**
+ * False while the table is being read: every other query would queue behind a longer wait. MariaDB's
+ * logs are beyond a client's reach, and docs/self-hosting.md tells the operator so.
+ */
+async function forceRebuild(db: Db): Promise<boolean> {
+  try {
+    await sql`ALTER TABLE items WAIT 1 FORCE`.execute(db);
+    return true;
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ER_LOCK_WAIT_TIMEOUT') return false;
+    throw error;
+  }
+}
+
+/** False while it is being read. SQLite's own waiting would stop the server, and so that reader too. */
+function emptyLog(db: Db): Promise<boolean> {
+  return db.connection().execute(async (held) => {
+    const waitFor = (ms: number) => sql`PRAGMA busy_timeout = ${sql.lit(ms)}`.execute(held);
+    await waitFor(0);
+    const { rows } = await sql<{ busy: number }>`PRAGMA wal_checkpoint(TRUNCATE)`
+      .execute(held)
+      .finally(() => waitFor(BUSY_TIMEOUT_MS));
+    return !rows[0]?.busy;
+  });
 }

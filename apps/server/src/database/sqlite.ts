@@ -2,11 +2,19 @@ import Sqlite from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import type { DatabaseConnection, Dialect } from 'kysely';
 
+/** How long a write waits for another process's. */
+export const BUSY_TIMEOUT_MS = 30_000;
+
 export function sqliteDialect(file: string): Dialect {
-  const database = new Sqlite(file, { timeout: 30_000 });
+  const database = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
+  // Lets a rebuild give its room back. It only takes in a file that is still empty.
+  if (database.pragma('page_count', { simple: true }) === 0)
+    database.pragma('auto_vacuum = INCREMENTAL');
   database.pragma('journal_mode = WAL');
   // An acknowledged write must survive a power cut.
   database.pragma('synchronous = FULL');
+  // Text that has since been encrypted must not linger in free pages.
+  database.pragma('secure_delete = ON');
 
   const dialect = new SqliteDialect({ database });
   dialect.createDriver = () => new WriteLockingDriver(database);

@@ -4,7 +4,9 @@ import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { transact } from '../database/transaction';
 import { ApiError } from '../http/api-error';
+import { itemsVisibleTo } from '../items/access';
 import { advanceFeed, checkCursor, formatCursor, readHead } from '../items/feed';
+import { tellMembers } from '../shares/members';
 
 export async function readKeyring(db: Db, userId: string): Promise<Keyring | undefined> {
   const { keyring } = await db
@@ -35,7 +37,7 @@ export async function writeKeyring(
   { cursor, keyring }: KeyringWrite,
 ): Promise<KeyringResult> {
   const { userId } = caller;
-  const head = await transact(db, async (tx) => {
+  const { head, told } = await transact(db, async (tx) => {
     const readUpTo = await checkCursor(tx, userId, cursor);
     if (readUpTo !== (await advanceFeed(tx, userId, 1)) - 1) {
       throw new ApiError('keys-changed', 'Read the newest changes before replacing the keyring');
@@ -45,8 +47,23 @@ export async function writeKeyring(
       .set({ keyring: JSON.stringify(keyring), needs_scrub: 1 })
       .where('id', '=', userId)
       .execute();
-    return readHead(tx, userId);
+    const head = await readHead(tx, userId);
+    return { head, told: keyring.isOn ? [] : await reopenPlainShares(tx, userId) };
   });
-  changes.announceChange([userId], caller);
+  changes.announceChange(new Set([userId, ...told]), caller);
   return { cursor: formatCursor(head.position, head) };
+}
+
+/** Edits to a share that was never converted were refused meanwhile. Its members are to try again. */
+async function reopenPlainShares(tx: Db, userId: string): Promise<string[]> {
+  const shares = await itemsVisibleTo(tx, userId)
+    .select(['id', 'items.owner_id', 'roster', 'left_share_ids', 'bytes'])
+    .where('role', '=', 'owner')
+    .where('roster', 'is not', null)
+    .where('key_id', 'is', null)
+    .execute();
+  return tellMembers(
+    tx,
+    shares.map((row) => ({ row, bytes: row.bytes })),
+  );
 }

@@ -1,7 +1,6 @@
 import { deltaQuerySchema, keyringWriteSchema, type KeyringAnswer } from '@shn/protocol';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { recountFiles } from '../accounts/quota';
 import type { Context } from '../context';
 import { checkCursor } from '../items/feed';
 import { pruneRenditions } from '../public/renditions';
@@ -27,8 +26,7 @@ export function encryptionRoutes(scope: FastifyInstance, context: Context): void
   });
 
   app.post('/keyring/sweep', async ({ caller }, reply) => {
-    await sweep(context, caller.userId);
-    await recountFiles(context, caller.userId);
+    await context.sweeping.runExclusive(() => sweep(context, caller.userId));
     return reply.status(204).send();
   });
 }

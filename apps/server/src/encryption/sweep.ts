@@ -1,45 +1,41 @@
 import { parseResourceId, resourceIdOf, type FileForm } from '@shn/protocol';
-import { renewDefaultBackups } from '../backups/nightly';
+import { recountFiles } from '../accounts/quota';
+import { getUser } from '../accounts/users';
+import { planScrubbing } from '../backups/scrub';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { scrubDatabase } from '../database/scrub';
 import { FileStore } from '../resources/file-store';
+import { listUsedFiles } from '../resources/used';
 import { readKeyring } from './keyring';
 
 /** Removes what a conversion has left behind: files in the old form, and the remains of old rows. */
 export async function sweep(context: Context, userId: string): Promise<void> {
-  const { db, filesFolder } = context;
+  const { db } = context;
   const keyring = await readKeyring(db, userId);
   if (!keyring) return;
-  const removed = await removeOldForms(
-    db,
-    userId,
-    new FileStore(filesFolder, userId),
-    keyring.isOn ? 'sealed' : 'plain',
-  );
-  if (keyring.isOn && removed > 0) await renewDefaultBackups(context);
+  const removed = await removeOldForms(context, userId, keyring.isOn ? 'sealed' : 'plain');
+  await recountFiles(context, userId);
+  if (!keyring.isOn) return;
 
-  const { needs_scrub } = await db
-    .selectFrom('users')
-    .select('needs_scrub')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const { needs_scrub } = await getUser(db, userId);
+  if (needs_scrub || removed > 0) await planScrubbing(context, userId);
   if (!needs_scrub) return;
+  // Asked first: an item that is converted during the scrub leaves remains of its own.
+  const isConverted = !(await holdsItemsNotUnder(db, userId, keyring.keyId));
   await scrubDatabase(db);
-  if (await holdsItemsNotUnder(db, userId, keyring.isOn ? keyring.keyId : null)) return;
-  if (keyring.isOn) await renewDefaultBackups(context);
-  await db.updateTable('users').set({ needs_scrub: 0 }).where('id', '=', userId).execute();
+  if (!isConverted) return;
+  await db
+    .updateTable('users')
+    .set({ needs_scrub: 0 })
+    .where('id', '=', userId)
+    .where('keyring', '=', JSON.stringify(keyring))
+    .execute();
 }
 
 /** Spares only the sole complete copy of a file that a note uses. Returns how many went. */
-async function removeOldForms(db: Db, userId: string, files: FileStore, wanted: FileForm) {
-  const lists = await db
-    .selectFrom('items')
-    .select('file_ids')
-    .where('owner_id', '=', userId)
-    .where('file_ids', 'is not', null)
-    .execute();
-  const used = new Set(lists.flatMap(({ file_ids }) => JSON.parse(file_ids ?? '[]') as string[]));
+async function removeOldForms({ db, filesFolder }: Context, userId: string, wanted: FileForm) {
+  const [files, used] = [new FileStore(filesFolder, userId), await listUsedFiles(db, userId)];
   // In someone else's note, a file stays in the form that the note's owner needs.
   const lent = await db
     .selectFrom('file_grants')
@@ -65,7 +61,7 @@ async function removeOldForms(db: Db, userId: string, files: FileStore, wanted: 
   return removed;
 }
 
-async function holdsItemsNotUnder(db: Db, userId: string, keyId: string | null): Promise<boolean> {
+async function holdsItemsNotUnder(db: Db, userId: string, keyId: string): Promise<boolean> {
   const keys = await db
     .selectFrom('items')
     .select('key_id')

@@ -1,3 +1,4 @@
+import { LIMITS } from '@shn/protocol';
 import type { Insertable } from 'kysely';
 import { randomBytes } from 'node:crypto';
 import type { Db, Tables } from '../database/schema';
@@ -78,8 +79,7 @@ export async function advanceFeed(tx: Db, userId: string, count: number): Promis
 /** Moves items to the end of one user's feed. */
 export async function appendToFeed(tx: Db, userId: string, entries: Membership[]): Promise<void> {
   const first = (await advanceFeed(tx, userId, entries.length)) - entries.length + 1;
-  await tx
-    .replaceInto('memberships')
-    .values(entries.map((entry, index) => ({ ...entry, position: first + index })))
-    .execute();
+  const rows = entries.map((entry, index) => ({ ...entry, position: first + index }));
+  while (rows.length > 0)
+    await tx.replaceInto('memberships').values(rows.splice(0, LIMITS.batchItems)).execute();
 }

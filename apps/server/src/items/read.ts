@@ -26,8 +26,9 @@ export async function readDeltaJson(
 
   const noteIds = rows.filter(({ type }) => type === 'note').map(({ id }) => id);
   const links = await listLinks(db, userId, noteIds);
+  const withdrawn = await findWithdrawn(db, userId, after, end);
   const page: Omit<Delta, 'items'> = {
-    ...(await findWithdrawn(db, userId, after, end)),
+    withdrawn: withdrawn.length > 0 ? withdrawn : undefined,
     links: links.length > 0 ? links : undefined,
     cursor: formatCursor(end, head),
     hasMore: end < head.position,
@@ -57,14 +58,10 @@ async function findWithdrawn(db: Db, userId: string, after: number, end: number)
     .where('position', '<=', end)
     .where('role', '=', 'revoked')
     .execute();
-  if (rows.length === 0) return {};
-  const lineages = rows.flatMap(({ item_id, last_lineage }) =>
-    last_lineage ? [[item_id, JSON.parse(last_lineage) as Lineage] as const] : [],
-  );
-  return {
-    withdrawn: rows.map(({ item_id }) => item_id),
-    withdrawnAt: Object.fromEntries(lineages),
-  };
+  return rows.map(({ item_id, last_lineage }) => ({
+    id: item_id,
+    lineage: last_lineage ? (JSON.parse(last_lineage) as Lineage) : undefined,
+  }));
 }
 
 async function findPageEnd(db: Db, userId: string, after: number, head: number, scale: number) {

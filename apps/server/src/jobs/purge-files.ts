@@ -1,14 +1,15 @@
 import { LIMITS, parseResourceId } from '@shn/protocol';
 import { recountFiles } from '../accounts/quota';
 import type { Context } from '../context';
-import type { Db } from '../database/schema';
 import { FileStore } from '../resources/file-store';
+import { listUsedFiles } from '../resources/used';
 import { DAY_MS } from './queue';
 
 /** Removes each file, whole or not, that no note has listed for 30 days. */
 export async function purgeFiles(context: Context): Promise<void> {
   const { db, now, filesFolder } = context;
   const cutoff = new Date(now().getTime() - LIMITS.trashDays * DAY_MS).toISOString();
+  // By anyone: a shared note may list a file that another account uploaded.
   const used = await listUsedFiles(db);
 
   for (const { id: user_id } of await db.selectFrom('users').select('id').execute()) {
@@ -39,14 +40,4 @@ export async function purgeFiles(context: Context): Promise<void> {
     }
     await recountFiles(context, user_id);
   }
-}
-
-/** By anyone: a shared note may list a file that another account uploaded. */
-async function listUsedFiles(db: Db): Promise<Set<string>> {
-  const lists = await db
-    .selectFrom('items')
-    .select('file_ids')
-    .where('file_ids', 'is not', null)
-    .execute();
-  return new Set(lists.flatMap(({ file_ids }) => JSON.parse(file_ids ?? '[]') as string[]));
 }

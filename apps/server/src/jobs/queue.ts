@@ -35,6 +35,17 @@ export async function enqueue({ db, bus, now }: Context, job: NewJob): Promise<v
   if (runAt <= now()) bus.publish(JOBS_TOPIC, kind);
 }
 
+/** Whether any replica is at work on a job of one of these kinds. */
+export async function isAnyRunning({ db, now }: Context, kinds: string[]): Promise<boolean> {
+  const running = db
+    .selectFrom('jobs')
+    .select('id')
+    .where('kind', 'in', kinds)
+    .where('state', '=', 'running')
+    .where('run_at', '>', now().toISOString());
+  return (await running.executeTakeFirst()) !== undefined;
+}
+
 /** Runs the job of this kind that has waited longest. False if none is due. */
 export async function runNext(
   context: Context,

@@ -1,5 +1,6 @@
 import { DAILY_JOBS, type DailyJob, type JobKind } from '@shn/protocol';
 import { backUpNightly } from '../backups/nightly';
+import { scrubBackups } from '../backups/scrub';
 import type { Context } from '../context';
 import { renderPage } from '../public/render-page';
 import { renderPdf } from '../public/render-pdf';
@@ -7,21 +8,26 @@ import { pruneRenditions } from '../public/renditions';
 import { sendPush } from '../push/send';
 import { purgeFiles } from './purge-files';
 import { purgeTrash } from './purge-trash';
-import { DAY_MS, enqueue, JOBS_TOPIC, runNext, type JobHandler } from './queue';
+import { DAY_MS, enqueue, isAnyRunning, JOBS_TOPIC, runNext, type JobHandler } from './queue';
 
 const HANDLERS: Record<JobKind, JobHandler> = {
   'purge-trash': purgeTrash,
   'purge-files': purgeFiles,
   backup: backUpNightly,
+  'scrub-backups': scrubBackups,
   push: sendPush,
   'render-page': renderPage,
   'render-pdf': renderPdf,
 };
 
+/** Each of these would pull files from under another, so they take turns, among replicas too. */
+const IN_TURN: JobKind[] = ['purge-files', 'backup', 'scrub-backups'];
+const SIDE_BY_SIDE = (Object.keys(HANDLERS) as JobKind[]).filter((kind) => !IN_TURN.includes(kind));
+
 const POLL_MS = 5000;
 const KEEP_ENDED_MS = 14 * DAY_MS;
 
-/** Runs due jobs. Every replica has one. Kinds run side by side, so that a backup delays nothing. */
+/** Runs due jobs. Every replica has one. A long backup delays no reminder and no page. */
 export class Worker {
   #running = new Map<string, Promise<void>>();
   #plannedNight = '';
@@ -52,12 +58,18 @@ export class Worker {
     await Promise.all([
       this.#alone('planning', () => this.#planNight()),
       this.#alone('pruning', () => pruneRenditions(this.context)),
-      ...Object.entries(HANDLERS).map(([kind, handler]) =>
-        this.#alone(kind, async () => {
-          while (!this.#isStopped && (await runNext(this.context, kind, handler)));
-        }),
-      ),
+      this.#alone('in turn', async () => {
+        for (const kind of IN_TURN) await this.#runAll(kind);
+      }),
+      ...SIDE_BY_SIDE.map((kind) => this.#alone(kind, () => this.#runAll(kind))),
     ]);
+  }
+
+  async #runAll(kind: JobKind): Promise<void> {
+    while (!this.#isStopped) {
+      if (IN_TURN.includes(kind) && (await isAnyRunning(this.context, IN_TURN))) return;
+      if (!(await runNext(this.context, kind, HANDLERS[kind]))) return;
+    }
   }
 
   #alone(name: string, work: () => Promise<void>): Promise<void> {

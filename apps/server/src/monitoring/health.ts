@@ -1,9 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { Context } from '../context';
-
-/** Probes come every few seconds, and would drown the log. */
-export const UNLOGGED = { logLevel: 'warn' } as const;
+import { UNLOGGED } from './log';
 
 export function healthRoutes(app: FastifyInstance, { db, bus, log }: Context): void {
   app.get('/healthz', UNLOGGED, () => ({ status: 'ok' }));

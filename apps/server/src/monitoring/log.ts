@@ -32,6 +32,9 @@ function framesOf(error: unknown): string[] | undefined {
   return error.stack?.replace(error.message, '').match(/(?<=^ {4}at ).*/gm) ?? undefined;
 }
 
+/** Probes come every few seconds, and would drown the log. */
+export const UNLOGGED = { logLevel: 'warn' } as const;
+
 /** Names the route's pattern and never the address, in which a public link has its secret. */
 export function logRequests(app: FastifyInstance): void {
   app.addHook('onResponse', async ({ log, method, routeOptions, ip }, reply) => {

@@ -3,7 +3,7 @@ import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { hashToken } from '../accounts/tokens';
 import type { Context } from '../context';
 import { ApiError } from '../http/api-error';
-import { UNLOGGED } from './health';
+import { UNLOGGED } from './log';
 
 /** Prometheus metrics for whoever holds `token`. No label names a user or an item. */
 export function metricsRoutes(app: FastifyInstance, { bus, db }: Context, token: string): void {

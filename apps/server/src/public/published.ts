@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Context } from '../context';
-import { readActiveKeyId } from '../encryption/keyring';
 import { parseIds } from '../shares/members';
+import { isInForce, linksWithNotes } from './in-force';
 import type { LinkVersion } from './renditions';
 
 const contentSchema = z.object({
@@ -28,23 +28,25 @@ export function imageTypeOf({ mime }: PlainNote['files'][number]): string | unde
 
 /** Null if the link is unknown, revoked or expired, or its note is deleted or in Trash. */
 export async function findPublished(
-  { db, now }: Context,
+  context: Context,
   by: 'token' | 'id',
   value: string,
 ): Promise<Published | null> {
-  const row = await db
-    .selectFrom('links')
-    .innerJoin('items', (join) =>
-      join.onRef('items.owner_id', '=', 'links.owner_id').onRef('items.id', '=', 'links.item_id'),
-    )
-    .select(['links.owner_id', 'item_id', 'links.key_id', 'expires_at', 'snapshot'])
-    .select(['links.id', 'token', 'content', 'file_ids', 'lineage', 'roster'])
+  const { db } = context;
+  const row = await linksWithNotes(db)
+    .select([
+      'links.id',
+      'token',
+      'item_id',
+      'snapshot',
+      'content',
+      'file_ids',
+      'lineage',
+      'roster',
+    ])
     .where(`links.${by}`, '=', value)
-    .where('deleted', '=', 0)
     .executeTakeFirst();
-  if (!row || (row.expires_at && new Date(row.expires_at) <= now())) return null;
-  // A link ends with the key that it was made under, or with the first key if it was plain.
-  if ((row.key_id ?? undefined) !== (await readActiveKeyId(db, row.owner_id))) return null;
+  if (!row || !(await isInForce(context, row))) return null;
 
   const findHolder = async (fileId: string) => {
     if (!parseIds(row.file_ids).includes(fileId)) return undefined;

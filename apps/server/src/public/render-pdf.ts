@@ -58,7 +58,7 @@ function siteOf(context: Context, published: PublishedPlain, webFolder: string):
     const image = note.files.find(({ id }) => path === `/s/${token}/files/${id}`);
     const [type, holder] = image ? [imageTypeOf(image), await findHolder(image.id)] : [];
     if (!image || !type || !holder) return undefined;
-    return { file: join(new FileStore(context.filesFolder, holder).folder, image.id), type };
+    return { file: new FileStore(context.filesFolder, holder).pathOf(image.id), type };
   };
 
   return async (path, response) => {

@@ -3,9 +3,9 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import manifest from '../../package.json' with { type: 'json' };
-import type { Context } from '../context';
-import { readActiveKeyId } from '../encryption/keyring';
+import { dataFolderOf, type Context } from '../context';
 import { enqueue } from '../jobs/queue';
+import { isInForce, linksWithNotes } from './in-force';
 
 // What has been rendered from plain public notes. A name holds the link and the note's version,
 // so a stale file is never served; and all can be made again, so none is backed up.
@@ -20,8 +20,8 @@ export interface LinkVersion {
   version: string;
 }
 
-function folderOf({ filesFolder }: Context): string {
-  return resolve(dirname(filesFolder), 'public');
+function folderOf(context: Context): string {
+  return resolve(dataFolderOf(context), 'public');
 }
 
 export function renditionName({ linkId, version }: LinkVersion): string {
@@ -61,7 +61,7 @@ export async function pruneRenditions(context: Context): Promise<void> {
   const names = existsSync(folder) ? await readdir(folder) : [];
   if (names.length === 0) return;
   const linkIdOf = (name: string) => name.slice(0, name.indexOf('.'));
-  const links = await findPlainLinks(context, names.map(linkIdOf));
+  const links = await findLinksInForce(context, names.map(linkIdOf));
 
   for (const name of names) {
     const link = links.find(({ linkId }) => linkId === linkIdOf(name));
@@ -74,22 +74,12 @@ export async function pruneRenditions(context: Context): Promise<void> {
 }
 
 /** Those of `ids` that are valid, judged without loading their notes. */
-async function findPlainLinks({ db, now }: Context, ids: string[]): Promise<LinkVersion[]> {
-  const rows = await db
-    .selectFrom('links')
-    .innerJoin('items', (join) =>
-      join.onRef('items.owner_id', '=', 'links.owner_id').onRef('items.id', '=', 'links.item_id'),
-    )
-    .select(['links.id as linkId', 'lineage as version', 'links.owner_id', 'expires_at'])
+async function findLinksInForce(context: Context, ids: string[]): Promise<LinkVersion[]> {
+  const rows = await linksWithNotes(context.db)
+    .select(['links.id as linkId', 'lineage as version'])
     .where('links.id', 'in', ids)
-    .where('deleted', '=', 0)
     .execute();
-  const encrypting = new Set<string>();
-  for (const ownerId of new Set(rows.map(({ owner_id }) => owner_id))) {
-    if (await readActiveKeyId(db, ownerId)) encrypting.add(ownerId);
-  }
-  return rows.filter(
-    ({ owner_id, expires_at }) =>
-      !encrypting.has(owner_id) && !(expires_at && new Date(expires_at) <= now()),
-  );
+  const links: LinkVersion[] = [];
+  for (const row of rows) if (await isInForce(context, row)) links.push(row);
+  return links;
 }

@@ -12,8 +12,12 @@ export class FileStore {
     this.folder = join(filesFolder, userId);
   }
 
+  pathOf(id: string): string {
+    return join(this.folder, id);
+  }
+
   async state(id: string): Promise<UploadState> {
-    const size = await sizeOf(join(this.folder, id));
+    const size = await sizeOf(this.pathOf(id));
     if (size !== null) return { id, received: size, complete: true };
     return { id, received: (await sizeOf(this.#partialPath(id))) ?? 0, complete: false };
   }
@@ -50,7 +54,7 @@ export class FileStore {
       await file.close();
     }
     // Another request may have completed the same file a moment ago.
-    if (!(await this.state(id)).complete) await rename(partialPath, join(this.folder, id));
+    if (!(await this.state(id)).complete) await rename(partialPath, this.pathOf(id));
     return { id, received: end, complete: true };
   }
 
@@ -66,12 +70,12 @@ export class FileStore {
   }
 
   async remove(id: string): Promise<void> {
-    await rm(join(this.folder, id), { force: true });
+    await rm(this.pathOf(id), { force: true });
     await rm(this.#partialPath(id), { force: true });
   }
 
   #partialPath(id: string): string {
-    return join(this.folder, `${id}.partial`);
+    return `${this.pathOf(id)}.partial`;
   }
 }
 

@@ -12,16 +12,10 @@ import { withinQuota } from '../accounts/quota';
 import type { Context } from '../context';
 import { keysChanged, readActiveKeyId } from '../encryption/keyring';
 import { ApiError } from '../http/api-error';
+import { INERT_FILE_HEADERS } from '../http/inert-file';
 import { noteUpload } from '../shares/file-grants';
 import { FileStore, sizeLimitOf, tooLarge } from './file-store';
 import { locate } from './locate';
-
-/** Whatever a file holds, a browser that is sent to it must not run it. */
-export const INERT_FILE_HEADERS = {
-  'content-type': 'application/octet-stream',
-  'content-disposition': 'attachment',
-  'content-security-policy': "sandbox; default-src 'none'",
-};
 
 export const resourceRoutes: FastifyPluginAsyncZod<Context> = async (app, context) => {
   await app.register(staticFiles, { serve: false, cacheControl: false, contentType: false });

@@ -1,4 +1,4 @@
-import { resourceIdOf } from '@shn/protocol';
+import { FILE_FORMS, resourceIdOf } from '@shn/protocol';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
 import { ApiError } from '../http/api-error';
@@ -37,7 +37,8 @@ export async function lendFiles(
 }
 
 async function holds(files: FileStore, fileId: string): Promise<boolean> {
-  const forms = ['plain', 'sealed'] as const;
-  const states = await Promise.all(forms.map((form) => files.state(resourceIdOf(fileId, form))));
+  const states = await Promise.all(
+    FILE_FORMS.map((form) => files.state(resourceIdOf(fileId, form))),
+  );
   return states.some(({ complete }) => complete);
 }

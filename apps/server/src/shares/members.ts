@@ -5,6 +5,9 @@ import { appendToFeed, type Membership } from '../items/feed';
 type Row = Tables['items'];
 export type Audience = Pick<Row, 'id' | 'owner_id' | 'roster' | 'left_share_ids'>;
 
+/** How many ended shares a note keeps. Each is sent with the note. */
+const REMEMBERED_SHARES = 500;
+
 export const rosterOf = ({ roster }: Pick<Row, 'roster'>): Roster | null =>
   roster === null ? null : (JSON.parse(roster) as Roster);
 
@@ -21,7 +24,8 @@ export function membersOf(row: Audience): Member[] {
 
 /**
  * The item under a new roster. The server cannot rewrite one that is signed, so a member who has no
- * account, or has something else under this id, counts as having left.
+ * account, or has something else under this id, counts as having left. So does one whose share has
+ * ended before: after a restore, an owner's device may send a roster that is older than it looks.
  */
 export async function withRoster<Item extends Audience>(
   tx: Db,
@@ -41,13 +45,17 @@ export async function withRoster<Item extends Audience>(
     .where('owner_id', '!=', row.owner_id)
     .where('role', '!=', 'revoked')
     .execute();
-  const hadLeft = parseIds(row.left_share_ids);
+  const dropped = membersOf(row).filter(
+    ({ shareId }) => !roster.members.some((member) => member.shareId === shareId),
+  );
+  const ended = [...parseIds(row.left_share_ids), ...dropped.map(({ shareId }) => shareId)];
   const isOut = ({ userId, email, shareId }: Member) =>
     userId === row.owner_id ||
-    hadLeft.includes(shareId) ||
+    ended.includes(shareId) ||
     taken.some(({ user_id }) => user_id === userId) ||
     !users.some((user) => user.id === userId && user.email === email);
-  const left = roster.members.filter(isOut).map(({ shareId }) => shareId);
+  const out = roster.members.filter(isOut).map(({ shareId }) => shareId);
+  const left = [...new Set([...ended.slice(-REMEMBERED_SHARES), ...out])];
   return { ...row, roster: JSON.stringify(roster), left_share_ids: JSON.stringify(left) };
 }
 

@@ -1,6 +1,7 @@
 import staticFiles from '@fastify/static';
 import { WEB_APP_POLICY } from '@shn/protocol';
 import type { FastifyPluginAsync } from 'fastify';
+import { sendNotFound } from '../http/error-handler';
 
 /** These carry a hash of their content in their names. */
 const HASHED_FILE = /[.-][0-9a-f]{32}\./;
@@ -18,5 +19,10 @@ export const webAppRoutes: FastifyPluginAsync<{ folder: string }> = async (app, 
   await app.register(staticFiles, { root: folder, preCompressed: true, cacheControl: false });
 
   // Every screen's address is a single word, which lets one build run under any sub-path.
-  app.get('/:screen(^[a-z-]+$)', (_request, reply) => reply.sendFile('index.html'));
+  // `/metrics` is none, even while that is off: a scraper must not be given the app.
+  app.get<{ Params: { screen: string } }>('/:screen(^[a-z-]+$)', (request, reply) =>
+    request.params.screen === 'metrics'
+      ? sendNotFound(request, reply)
+      : reply.sendFile('index.html'),
+  );
 };

@@ -27,8 +27,8 @@ export async function copyIn(store: Store, ports: Ports, given: NewFile[]): Prom
   // The rows come first, so that what a killed process leaves is cleared like any unused file.
   await store.write((tx) =>
     tx.runBulk(
-      copies.map((copy) => [copy.id, localNameOf(copy), tx.now]),
-      (values) => sql`INSERT INTO files (id, name, unused_since) VALUES ${values}`,
+      copies.map((copy) => [copy.id, localNameOf(copy), tx.now, 1]),
+      (values) => sql`INSERT INTO files (id, name, unused_since, was_added_here) VALUES ${values}`,
     ),
   );
   try {

@@ -31,7 +31,8 @@ const LISTING_NOTES = sql`
   WHERE file_id = files.id`;
 /** Encryption follows the note's owner, even if this account has it off. */
 export const NEEDS_SEALING = sql`EXISTS (
-  SELECT 1 ${LISTING_NOTES} AND role != 'owner' AND note_key IS NOT NULL)`;
+  SELECT 1 FROM rosters WHERE role != 'owner' AND note_key IS NOT NULL AND (
+    note_id IN (SELECT notes.id ${LISTING_NOTES}) OR note_id = first_note_id AND NOT ${IS_LISTED}))`;
 /** One note of someone else's uses it, and nothing more, so this account needs no copy of its own. */
 export const MAY_BORROW = sql`(SELECT count(*) = 1 AND max(role) IS NOT NULL
   AND max(role) != 'owner' ${LISTING_NOTES})`;
@@ -83,6 +84,10 @@ export async function loadFiles(db: Queries, ids: string[]): Promise<Map<string,
 
 /** As far as this device knows, only it has the file. */
 export const IS_UNSENT = sql`is_local AND coalesce(on_server, 'absent') = 'absent'`;
+
+/** A shared note has lost it before it was sent, but a member may have copied it from there. */
+export const IS_OWED = sql`(${IS_UNSENT}
+  AND first_note_id IN (SELECT note_id FROM rosters WHERE role IN ('owner', 'edit')))`;
 
 export function countUnsentFiles(db: Queries): Promise<number> {
   return db.count(sql`

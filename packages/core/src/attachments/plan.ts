@@ -1,4 +1,4 @@
-import { LIMITS, resourceIdOf, uploadStatesSchema } from '@shn/protocol';
+import { FILE_FORMS, LIMITS, resourceIdOf, uploadStatesSchema } from '@shn/protocol';
 import type { FileForm, UploadState } from '@shn/protocol';
 import sql, { type Sql } from 'sql-template-tag';
 import { DAY_MS } from '../model/dates';
@@ -6,7 +6,14 @@ import type { SqlValue } from '../ports';
 import type { Http } from '../server/http';
 import { setOf, type Queries } from '../store/sql';
 import type { Store } from '../store/store';
-import { findFiles, IS_LISTED, isOnServerAs, MAY_BORROW, NEEDS_SEALING } from './file-rows';
+import {
+  findFiles,
+  IS_LISTED,
+  IS_OWED,
+  isOnServerAs,
+  MAY_BORROW,
+  NEEDS_SEALING,
+} from './file-rows';
 import type { FileRow } from './file-rows';
 import { readFilesMark, recordCheckedMark } from './files-mark';
 
@@ -16,10 +23,11 @@ export interface Job {
   form: FileForm;
   remote: UploadState;
   sharedIn: string[];
+  /** No note here lists it, so its user can do nothing about it. */
+  isOwed: boolean;
 }
 
-const FORMS = ['plain', 'sealed'] as const;
-const FILES_AT_ONCE = LIMITS.batchItems / FORMS.length;
+const FILES_AT_ONCE = LIMITS.batchItems / FILE_FORMS.length;
 /** How long a file may be neither here nor on the server before it counts as missing. */
 const PATIENCE_MS = DAY_MS;
 /** As many ids as fit well in an address. Further notes go on using the copy that they had. */
@@ -32,18 +40,18 @@ export interface Goal {
   now: string;
   /** The files to fetch for the device's own use. Others come only if the server needs them back. */
   downloads: 'all' | string[];
-  /** Asks also about files that seem settled, and tries those with a problem again. */
-  checksEverything: boolean;
-  /** Asks also about files that have been given up as missing. */
-  looksForMissing: boolean;
+  /**
+   * Each takes in the one before. `doubtful` adds files that seem settled but may have left the
+   * server, and those given up as missing. `troubled` adds those with any other problem.
+   */
+  asksAbout: 'unsettled' | 'doubtful' | 'troubled';
 }
 
 /** Files that the device lacks, or that the server may lack in the form that it should hold. */
-function isUnsettled({ wanted, downloads, looksForMissing }: Goal): Sql {
+function isUnsettled({ wanted, downloads }: Goal): Sql {
   const needsUpload = wanted ? sql`NOT ${isOnServerAs(wanted)}` : sql`FALSE`;
   const isAskedFor = downloads === 'all' ? sql`TRUE` : sql`files.id IN ${setOf(downloads)}`;
-  const isMissing = looksForMissing ? sql`problem IS 'missing'` : sql`FALSE`;
-  return sql`(problem IS NULL AND (NOT is_local AND ${isAskedFor} OR ${needsUpload}) OR ${isMissing})`;
+  return sql`(problem IS NULL AND (NOT is_local AND ${isAskedFor} OR ${needsUpload}))`;
 }
 
 /**
@@ -53,17 +61,21 @@ function isUnsettled({ wanted, downloads, looksForMissing }: Goal): Sql {
 export async function planTransfers(store: Store, server: Http, goal: Goal): Promise<Job[]> {
   const { mark, isChecked } = await readFilesMark(store);
   // The mark says nothing of other accounts' files.
-  const inDoubt = isChecked
-    ? sql`problem IS NOT NULL OR coalesce(on_server, '') NOT IN ${setOf(FORMS)}`
-    : sql`TRUE`;
-  const condition = sql`(${goal.checksEverything ? inDoubt : sql`FALSE`} OR ${isUnsettled(goal)})`;
-  const rows = await store.read((db) => findFiles(db, sql`${condition} AND ${IS_LISTED}`));
+  const inDoubt = isChecked ? sql`coalesce(on_server, '') NOT IN ${setOf(FILE_FORMS)}` : sql`TRUE`;
+  const condition = {
+    unsettled: isUnsettled(goal),
+    doubtful: sql`(problem IS NULL AND ${inDoubt} OR problem IS 'missing' OR ${isUnsettled(goal)})`,
+    troubled: sql`(problem IS NOT NULL OR ${inDoubt} OR ${isUnsettled(goal)})`,
+  }[goal.asksAbout];
+  const rows = await store.read((db) =>
+    findFiles(db, sql`${condition} AND (${IS_LISTED} OR ${IS_OWED})`),
+  );
   const jobs: Job[] = [];
   for (let start = 0; start < rows.length; start += FILES_AT_ONCE) {
     jobs.push(...(await survey(store, server, rows.slice(start, start + FILES_AT_ONCE), goal)));
   }
   if (jobs.some(({ direction }) => direction === 'up')) await recordCheckedMark(store, null);
-  else if (goal.checksEverything) await recordCheckedMark(store, mark);
+  else if (goal.asksAbout !== 'unsettled') await recordCheckedMark(store, mark);
   if (jobs.length < 2) return jobs;
 
   const first = new Set(await store.read((db) => fileIdsOf(db, goal.firstNoteId)));
@@ -74,7 +86,7 @@ export async function planTransfers(store: Store, server: Http, goal: Goal): Pro
 
 async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
   const { wanted: usual, downloads, now } = goal;
-  const ids = rows.flatMap(({ file }) => FORMS.map((form) => resourceIdOf(file.id, form)));
+  const ids = rows.flatMap(({ file }) => FILE_FORMS.map((form) => resourceIdOf(file.id, form)));
   const states = await server.json('/resources/states', uploadStatesSchema, {
     method: 'POST',
     json: { ids },
@@ -86,20 +98,24 @@ async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
     return new Set(await store.read((db) => db.column<string>(query)));
   };
   const [needSealing, mayBorrow] = [await those(NEEDS_SEALING), await those(MAY_BORROW)];
+  // Asked last: a share that has ended meanwhile no longer says that its files need sealing.
+  const [listed, owed] = [await those(IS_LISTED), await those(IS_OWED)];
 
   const sharedUses = await store.read((db) => findSharedUses(db, fileIds));
 
   const jobs: Job[] = [];
   const changed: SqlValue[][] = [];
-  for (const row of rows) {
+  for (const row of rows.filter(({ file }) => listed.has(file.id) || owed.has(file.id))) {
     const wanted = usual && needSealing.has(row.file.id) ? 'sealed' : usual;
     const stateOf = (form: FileForm): UploadState => {
       const id = resourceIdOf(row.file.id, form);
       return byId.get(id) ?? { id, received: 0, complete: false };
     };
     // Either form will do for a download: the hash in the note vouches for it.
-    const held = [wanted ?? 'sealed', ...FORMS].find((form) => stateOf(form).complete);
-    const lent = held ? undefined : FORMS.find((form) => stateOf(form).borrowedBytes !== undefined);
+    const held = [wanted ?? 'sealed', ...FILE_FORMS].find((form) => stateOf(form).complete);
+    const lent = held
+      ? undefined
+      : FILE_FORMS.find((form) => stateOf(form).borrowedBytes !== undefined);
     const isSettled = lent ? mayBorrow.has(row.file.id) : held === wanted;
     const canWait =
       downloads !== 'all' && !downloads.includes(row.file.id) && (isSettled || !wanted);
@@ -112,6 +128,7 @@ async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
         form,
         remote: stateOf(form),
         sharedIn,
+        isOwed: !listed.has(row.file.id),
       });
     }
     const onServer = held ?? (lent ? 'borrowed' : 'absent');

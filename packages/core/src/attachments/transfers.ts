@@ -16,7 +16,7 @@ import { SharedRun } from '../sync/shared-run';
 import { Arrivals } from './arrivals';
 import type { FileProblem } from './file-rows';
 import { PartSize } from './part-size';
-import { planTransfers, type Job } from './plan';
+import { planTransfers, type Goal, type Job } from './plan';
 import { download, upload } from './transfer';
 
 export interface TransferActivity {
@@ -38,10 +38,11 @@ export class Transfers {
   private readonly askedFor = new Set<string>();
   /** Files that the server said it had, in this pass, and then had not. */
   private readonly vanished = new Set<string>();
-  /** A backup can lack files that came after its last note, and then no cursor gives it away. */
-  private hasCheckedEverything = false;
-  /** The device that has a missing file may yet come back, so it is asked for now and then. */
-  private lookedForMissingAt = 0;
+  /**
+   * No cursor tells that a backup lacks a file, that the server has dropped one that seemed unused,
+   * or that a missing one has come. So the device asks when it starts, and then every hour.
+   */
+  private checkedAt: number | null = null;
   /** Something may have become more urgent, so the queue is to be made afresh. */
   private isPlanStale = false;
   private isCancelled = false;
@@ -105,17 +106,15 @@ export class Transfers {
   private async workThroughPlan(server: Http): Promise<boolean> {
     this.isPlanStale = false;
     const now = this.ports.clock.now();
-    const looksForMissing = Math.abs(now.getTime() - this.lookedForMissingAt) > HOUR_MS;
+    const asksAbout = this.chooseQuestions(now);
     const jobs = await planTransfers(this.store, server, {
       now: now.toISOString(),
-      looksForMissing,
+      asksAbout,
       wanted: (await this.keychain.current()).outgoing?.fileForm ?? null,
       firstNoteId: this.firstNoteId,
       downloads: (await this.downloadsEverything()) ? 'all' : [...this.askedFor],
-      checksEverything: !this.hasCheckedEverything,
     });
-    this.hasCheckedEverything = true;
-    if (looksForMissing) this.lookedForMissingAt = now.getTime();
+    if (asksAbout !== 'unsettled') this.checkedAt = now.getTime();
     this.update({ remaining: jobs.length });
 
     const failures: unknown[] = [];
@@ -131,6 +130,11 @@ export class Transfers {
     await arrivals.record();
     if (failures.length > 0) throw explainDiskFull(failures[0]);
     return jobs.length > 0 && !this.isCancelled;
+  }
+
+  private chooseQuestions(now: Date): Goal['asksAbout'] {
+    if (this.checkedAt === null) return 'troubled';
+    return Math.abs(now.getTime() - this.checkedAt) > HOUR_MS ? 'doubtful' : 'unsettled';
   }
 
   private async downloadsEverything(): Promise<boolean> {
@@ -174,9 +178,11 @@ export class Transfers {
         this.vanished.add(file.id);
         return;
       }
-      if (!hasCode(error, 'too-large', 'file-damaged')) throw error;
+      const isTooLarge =
+        hasCode(error, 'too-large') || (job.isOwed && hasCode(error, 'quota-exceeded'));
+      if (!isTooLarge && !hasCode(error, 'file-damaged')) throw error;
       if (!isUpload) await this.discardDownload(file.id, name);
-      await this.recordProblem(file.id, error.code === 'too-large' ? 'too-large' : 'damaged');
+      await this.recordProblem(file.id, isTooLarge ? 'too-large' : 'damaged');
     } finally {
       const { [file.id]: finished, ...moved } = this.activity.moved;
       this.update({ moved });

@@ -7,6 +7,8 @@ export interface Card {
   id: string;
   /** As plain text. */
   title: string;
+  /** The start of what is indented under it in a note, which moves and goes with it. */
+  details?: string;
   /** The note that it is, or that it links to. */
   noteId: string | null;
   /** Null if it has no checkbox. */
@@ -35,6 +37,8 @@ export interface Board {
   removeCard(cardId: string): Promise<void>;
   addColumn(title: string): Promise<void>;
   renameColumn(columnId: string, title: string): Promise<void>;
+  /** Takes away no more than the heading, or the tag's place in the group. */
+  removeColumn(columnId: string): Promise<void>;
   /** Swaps it with its neighbour. */
   moveColumn(columnId: string, by: -1 | 1): Promise<void>;
 }

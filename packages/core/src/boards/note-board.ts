@@ -29,13 +29,15 @@ export class NoteBoard implements Board {
         WHERE title_key IN ${setOf(titles.map(nameKey))} AND +state = 'live' GROUP BY title_key`);
       const notes = new Map(linked.map(({ name, id }) => [name, id]));
 
-      return outlineOf(body.split('\n')).columns.map((column) => ({
+      const lines = body.split('\n');
+      return outlineOf(lines).columns.map((column) => ({
         id: column.id,
         title: column.text,
-        cards: column.cards.map(({ id, text, isDone }) => {
+        cards: column.cards.map(({ id, text, isDone, from, to }) => {
           const links = findLinks(text);
           const noteId = notes.get(nameKey(links.titles[0] ?? links.ids[0] ?? '')) ?? null;
-          return { id, title: snippetOf(text), noteId, isDone };
+          const details = snippetOf(lines.slice(from + 1, to).join('\n'));
+          return { id, title: snippetOf(text), details, noteId, isDone };
         }),
       }));
     });
@@ -91,6 +93,13 @@ export class NoteBoard implements Board {
   renameColumn(columnId: string, title: string): Promise<void> {
     return this.edit((lines, { columns, hashes }) => {
       lines[withId(columns, columnId).from] = `${hashes} ${checkName(oneLine(title))}`;
+    });
+  }
+
+  removeColumn(columnId: string): Promise<void> {
+    return this.edit((lines, { columns }) => {
+      const { from } = withId(columns, columnId);
+      lines.splice(from, lines[from + 1] === '' ? 2 : 1);
     });
   }
 

@@ -76,6 +76,10 @@ export class TagBoard implements Board {
     await this.store.write((tx) => renameTag(tx, columnId, title));
   }
 
+  removeColumn(columnId: string): Promise<void> {
+    return this.store.write((tx) => editTag(tx, columnId, (tag) => (tag.group = null)));
+  }
+
   moveColumn(columnId: string, by: -1 | 1): Promise<void> {
     return this.store.write(async (tx) => {
       const ids = (await this.loadTags(tx)).map(({ id }) => id);

@@ -6,6 +6,7 @@ import { CoreError } from '../errors';
 import type { Ports } from '../ports';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
+import { judgeAgain } from '../sync/set-aside';
 import { reportIncident } from './incidents';
 import { readKeyState, writeKeyState, type KeyState } from './key-state';
 import { forAccount, review } from './review';
@@ -94,6 +95,7 @@ export class Keychain {
       await along?.(tx);
       if (!dequal(await readKeyState(tx), before)) throw new CoreError('keys-changed');
       await writeKeyState(tx, after);
+      if (after.trusted?.isOn && !before.trusted?.isOn) await judgeAgain(tx);
       tx.announce('encryption');
     });
     const former = before.trusted?.keyId;

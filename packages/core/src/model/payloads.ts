@@ -44,6 +44,8 @@ export const payloadSchemas = {
     /** On a conflict copy, the text that it shares with that note, for merging the two. */
     conflictBase: z.object({ title: z.string(), body: z.string() }).nullish(),
     files: z.array(fileSchema).default([]),
+    /** The last deletion that it came back from, with a text that may be older than the deleted one. */
+    revivedAfter: z.string().optional(),
     /** From when the note is first shared for editing. */
     live: liveSchema.optional(),
     createdAt: time,

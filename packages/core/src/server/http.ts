@@ -55,8 +55,11 @@ export class Http {
     schema: ZodType<Answer>,
     request: Request = {},
   ): Promise<Answer> {
-    const answer = schema.safeParse(await this.send(path, request));
+    const body = await this.send(path, request);
+    const answer = schema.safeParse(body);
     if (answer.success) return answer.data;
+    // JSON that does not parse comes as its text.
+    if (typeof body === 'string' && /^[[{]/.test(body)) throw cutShort();
     throw new CoreError('not-a-notes-server', { cause: answer.error });
   }
 
@@ -73,7 +76,9 @@ export class Http {
       const isGone = cause instanceof FetchError && cause.status === 404;
       throw isGone ? new CoreError('not-found', { cause }) : error;
     });
-    return new Uint8Array(answer as ArrayBuffer);
+    const bytes = new Uint8Array(answer as ArrayBuffer);
+    if (bytes.length < end - start) throw cutShort();
+    return bytes;
   }
 
   async send(path: string, request: Request): Promise<unknown> {
@@ -97,7 +102,7 @@ export class Http {
       },
     });
     try {
-      return await ofetch<unknown, ResponseType>(`${this.url}/api${path}`, {
+      const answer = await ofetch<unknown, ResponseType>(`${this.url}/api${path}`, {
         ...options,
         body: body ?? bytes,
         headers: {
@@ -109,12 +114,19 @@ export class Http {
         retry: false,
         signal: controller.signal,
       });
+      if (controller.signal.aborted) throw cutShort();
+      return answer;
     } catch (error) {
       throw controller.signal.aborted ? new CoreError('timeout') : explain(error);
     } finally {
       stopWaiting();
     }
   }
+}
+
+/** Where a connection ends early or is aborted, Android's `fetch` gives what had come as the whole body. */
+function cutShort(): CoreError {
+  return new CoreError('unreachable', { detail: 'its answer was cut short' });
 }
 
 function explain(cause: unknown): CoreError {

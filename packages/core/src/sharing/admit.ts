@@ -70,7 +70,7 @@ async function admitAsOwner(item: Item, keys: Keys, known?: Standing): Promise<A
     const ended = new Set([
       ...(known?.leftShareIds ?? []),
       ...before.filter((id) => !now.includes(id)),
-      ...now.filter((id) => gone.includes(id)),
+      ...gone,
     ]);
     return {
       ...{ role: 'owner', roster, noteKey, serverSerial: shown?.serial ?? 0 },
@@ -91,13 +91,15 @@ async function admitAsOwner(item: Item, keys: Keys, known?: Standing): Promise<A
   }
 
   if (!vault) return { reading: 'locked' };
-  const noteKey = await openRosterAsOwner(vault, item.id, shown);
-  if (!noteKey) {
-    const hasKey = await vault.findKey(shown.seal.keyId);
-    return { standing: disputed, reading: hasKey ? 'tampered' : 'unverified' };
-  }
   const { keyId } = vault.keyring;
   const isOutdated = isBehind || (mine?.seal?.keyId === keyId && shown.seal.keyId !== keyId);
+  const noteKey = await openRosterAsOwner(vault, item.id, shown);
+  if (!noteKey) {
+    if (await vault.findKey(shown.seal.keyId)) return { standing: disputed, reading: 'tampered' };
+    // A member may have written it, so no device of this account need ever be able to send it again.
+    const isGivenUp = isOutdated && mode === 'on' && vault.follows(shown.seal.keyId);
+    return { standing: disputed, reading: isGivenUp ? 'outdated' : 'unverified' };
+  }
   if (!isOutdated) return { standing: standingOn(shown, noteKey, left), reading: { noteKey } };
   // Someone whose share has been revoked since holds that key.
   return { standing: disputed, reading: mode === 'on' ? 'outdated' : { noteKey } };

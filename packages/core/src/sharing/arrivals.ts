@@ -1,8 +1,11 @@
+import { buildsOn, type Item } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
+import { loadVersions } from '../store/item-rows';
 import { setOf } from '../store/sql';
 import type { Transaction } from '../store/transaction';
 import type { Incoming } from '../sync/codec';
+import { loadPending } from '../sync/outbox';
 import { markRegained } from './lend-again';
 import { pin } from './pins';
 import { loadStandings, saveStandings } from './standing';
@@ -18,13 +21,12 @@ export async function takeInRosters(tx: Transaction, incoming: Incoming[]): Prom
   const ids = [...standings.keys()];
   const before = await loadStandings(tx, ids);
 
-  // What an editor had not sent can no longer be, so the note starts afresh from the server's.
-  const demoted = ids.filter(
-    (id) => standings.get(id)?.role === 'read' && before.get(id)?.role === 'edit',
+  const demoted = incoming.filter(
+    ({ item, standing }) => standing?.role === 'read' && before.get(item.id)?.role === 'edit',
   );
-  await withdraw(
+  await setEditsApart(
     tx,
-    await tx.column(sql`SELECT item_id FROM outbox WHERE item_id IN ${setOf(demoted)}`),
+    demoted.map(({ item }) => item),
   );
 
   const isRegained = (id: string) => {
@@ -45,4 +47,16 @@ export async function takeInRosters(tx: Transaction, incoming: Incoming[]): Prom
     WHERE problem IN ('keys-changed', 'forbidden') AND item_id IN ${setOf(ids)}`);
   for (const id of ids) tx.change.itemIds.add(id);
   tx.announce('note');
+}
+
+/** Edits that these versions lack can no longer join them, so each such note starts afresh. */
+async function setEditsApart(tx: Transaction, items: Item[]): Promise<void> {
+  if (items.length === 0) return;
+  const ids = items.map(({ id }) => id);
+  const [local, pending] = [await loadVersions(tx, ids), await loadPending(tx, ids)];
+  const lacksMyEdits = ({ id, lineage }: Item) => {
+    const mine = local.get(id);
+    return mine && (pending.has(id) || !buildsOn(lineage, mine.lineage[0]));
+  };
+  await withdraw(tx, items.filter(lacksMyEdits));
 }

@@ -1,6 +1,6 @@
 import { sealRoster, signRoster, type KeyedRoster } from '@shn/crypto';
 import { batchResultSchema, personSchema } from '@shn/protocol';
-import type { Member, Person, Roster } from '@shn/protocol';
+import type { Member, Person, Roster, Withdrawal } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
 import { findVouchedFiles } from '../attachments/listings';
@@ -108,8 +108,8 @@ export async function tendRosters(run: SyncRun, keys: Keys): Promise<'done' | 'b
   const { store } = run;
   const stale = await store.write(async (tx) => {
     // A restored server never knew of these shares, so it would not tell of their end either.
-    const forgotten = await tx.column<string>(sql`
-      SELECT note_id FROM rosters WHERE role IN ('edit', 'read') AND server_serial = 0
+    const forgotten = await tx.all<Withdrawal>(sql`
+      SELECT note_id AS id FROM rosters WHERE role IN ('edit', 'read') AND server_serial = 0
         AND note_id NOT IN (SELECT item_id FROM set_aside)`);
     await withdraw(tx, forgotten);
     await tx.run(sql`

@@ -1,5 +1,5 @@
 import { linkToFile } from '@shn/markdown/text';
-import { buildsOn, type Lineage } from '@shn/protocol';
+import { buildsOn, type Withdrawal } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
 import { findFiles, IS_LISTED, IS_ON_LOAN, IS_UNSENT, loadFiles } from '../attachments/file-rows';
@@ -19,12 +19,10 @@ const LONG_AGO = new Date(0).toISOString();
  * Removes other people's notes from this device. What it had yet to send stays, privately, and so
  * does what a restored server accepted from a former editor and the owner then refused.
  */
-export async function withdraw(
-  tx: Transaction,
-  noteIds: string[],
-  lastLineages: Record<string, Lineage> = {},
-): Promise<void> {
-  if (noteIds.length === 0) return;
+export async function withdraw(tx: Transaction, withdrawals: Withdrawal[]): Promise<void> {
+  if (withdrawals.length === 0) return;
+  const lastLineages = new Map(withdrawals.map(({ id, lineage }) => [id, lineage]));
+  const noteIds = [...lastLineages.keys()];
   const standings = await findStandings(
     tx,
     sql`note_id IN ${setOf(noteIds)} AND note_id IN ${BORROWED_NOTES}`,
@@ -48,7 +46,7 @@ export async function withdraw(
     const base = (revision > 0 ? bases?.[0]?.payload : null) as NotePayload | null | undefined;
     if (!payload) continue;
     const isUnsent = bases && !(base && sameText(base, payload));
-    const last = isEditor && lastLineages[id];
+    const last = isEditor && lastLineages.get(id);
     const wasRefused = last && !buildsOn(last, bases?.[0]?.writeId ?? lineage[0]);
     if (isUnsent || wasRefused) await keepPrivately(tx, id, payload);
     else await keepUnsentFiles(tx, id, payload);
@@ -86,7 +84,8 @@ async function listInOwnNotes(tx: Transaction, fileIds: string[]) {
  */
 async function keepUnsentFiles(tx: Transaction, sharedId: string, note: NotePayload) {
   const ids = setOf(note.files.map(({ id }) => id));
-  const files = (await findFiles(tx, sql`id IN ${ids} AND ${IS_UNSENT}`)).map(({ file }) => file);
+  const unsent = await findFiles(tx, sql`id IN ${ids} AND was_added_here AND ${IS_UNSENT}`);
+  const files = unsent.map(({ file }) => file);
   if (files.length === 0) return;
   await keepPrivately(tx, sharedId, { ...note, body: files.map(linkToFile).join('\n\n'), files });
 }
@@ -117,9 +116,9 @@ export async function forgetFormerAccount(tx: Transaction): Promise<void> {
   const userId = (await connection.get(tx))?.userId;
   if (!userId) return;
   const former = sql`user_id != ${userId}`;
-  const ids = await tx.column<string>(sql`SELECT note_id FROM rosters WHERE ${former}`);
-  if (ids.length === 0) return;
-  await withdraw(tx, ids);
+  const notes = await tx.all<Withdrawal>(sql`SELECT note_id AS id FROM rosters WHERE ${former}`);
+  if (notes.length === 0) return;
+  await withdraw(tx, notes);
   await tx.run(sql`DELETE FROM rosters WHERE ${former} AND role = 'owner'`);
   await tx.run(sql`UPDATE rosters SET user_id = ${userId}, roster = 'null' WHERE ${former}`);
   tx.announce('note');

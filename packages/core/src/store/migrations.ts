@@ -88,6 +88,8 @@ const MIGRATIONS = [
     -- As notes list it. Null while it is being copied in.
     file TEXT,
     is_local INTEGER NOT NULL DEFAULT 0,
+    -- Attached or imported on this device, and not downloaded to it.
+    was_added_here INTEGER NOT NULL DEFAULT 0,
     -- 'plain', 'sealed' or 'absent', when the server was last asked.
     on_server TEXT,
     -- Since when neither this device nor the server has had it.

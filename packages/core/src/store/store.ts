@@ -17,6 +17,10 @@ const CONNECTION_SETTINGS = `
   PRAGMA page_size = 8192; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
   PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 8000; PRAGMA journal_size_limit = 67108864;`;
 
+/** As SQLite, Node, browsers, Android and iOS say it. */
+const DISK_FULL =
+  /disk is full|SQLITE_FULL|ENOSPC|QuotaExceeded|No space left|out of space|enough space/;
+
 /** The device's database: one caller at a time, whole transactions, and news after each commit. */
 export class Store {
   private readonly turn = new Mutex();
@@ -89,6 +93,5 @@ export class Store {
 export function explainDiskFull(error: unknown): unknown {
   // It may tell of the server's disk.
   if (error instanceof CoreError) return error;
-  const isDiskFull = /disk is full|SQLITE_FULL|ENOSPC|QuotaExceeded/.test(String(error));
-  return isDiskFull ? new CoreError('storage-full', { cause: error }) : error;
+  return DISK_FULL.test(String(error)) ? new CoreError('storage-full', { cause: error }) : error;
 }

@@ -56,10 +56,11 @@ export class Transaction extends Queries {
 
   /** A version made now from `parents`, to be sent on top of the first one's revision. */
   newVersion({ id, type, payload }: Content, parents: Version[]): Version {
+    const tombstone = type === 'note' && payload && parents.find((parent) => !parent.payload);
     return {
       id,
       type,
-      payload,
+      payload: tombstone ? { ...payload, revivedAfter: tombstone.lineage[0] } : payload,
       lineage: extendLineage(this.nextWriteId(), ...parents.map(({ lineage }) => lineage)),
       generation: Math.max(0, ...parents.map(({ generation }) => generation)) + 1,
       revision: parents[0]?.revision ?? 0,

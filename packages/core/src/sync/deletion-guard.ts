@@ -81,17 +81,21 @@ async function takeRecent(tx: Transaction): Promise<Deletion[]> {
 /** Call once the rest of a page is stored. The deletions that led up to these are undone and held too. */
 export async function holdDeletions(tx: Transaction, deletions: Deletion[]): Promise<void> {
   if (deletions.length === 0) return;
-  const asKept = [...(await takeRecent(tx)), ...deletions].map(
-    ({ tombstone, payload }) => ({ ...tombstone, payload }) as Version,
-  );
-  const versions = asKept.map((version) => tx.newVersion(version, [version]));
+  const held = [...(await takeRecent(tx)), ...deletions].map(({ tombstone, payload }) => {
+    const version = tx.newVersion({ ...tombstone, payload } as Version, [tombstone]);
+    return { version, base: { ...tombstone, payload: version.payload } as Version };
+  });
+  const versions = held.map(({ version }) => version);
   const before = await loadVersions(
     tx,
     versions.map(({ id }) => id),
   );
   await tx.replace(versions, before, 'received');
   // Being held is no edit, so whatever another device writes next replaces it without a conflict.
-  await rebase(tx, asKept);
+  await rebase(
+    tx,
+    held.map(({ base }) => base),
+  );
   await tx.runBulk(
     versions.map(({ id }) => [id, HELD]),
     (values) => sql`REPLACE INTO outbox (item_id, problem) VALUES ${values}`,

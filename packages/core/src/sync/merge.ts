@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import type { Content } from '../model/items';
 import type { FilingPayload, NotePayload, Payload } from '../model/payloads';
-import { sameText } from '../model/text';
+import { sameText, type NoteText } from '../model/text';
 
 /** Two versions of one item, and the one they share. `base` is null when none is known. */
 export interface Sides<Value> {
@@ -51,8 +51,18 @@ function mergeFields({ base, mine, theirs }: Sides<Payload>): Payload {
   return Object.fromEntries(fields.filter(([, value]) => value !== undefined)) as Payload;
 }
 
-function mergeNote(fields: NotePayload, { base, mine, theirs }: Sides<NotePayload>): Merged {
-  const isUnchanged = (side: NotePayload) => base !== null && sameText(base, side);
+/**
+ * The text that both sides started from, if that is known. While I restored a note from Trash, it may
+ * have expired there, and been revived by a device that never had the text which I restored.
+ */
+export function commonText({ base, mine, theirs }: Sides<NotePayload>): NoteText | null {
+  if (!base?.deletedAt || mine.deletedAt || theirs.revivedAfter === base.revivedAfter) return base;
+  return theirs.title.includes(base.title) && theirs.body.includes(base.body) ? base : null;
+}
+
+function mergeNote(fields: NotePayload, sides: Sides<NotePayload>): Merged {
+  const [{ mine, theirs }, start] = [sides, commonText(sides)];
+  const isUnchanged = (side: NotePayload) => start !== null && sameText(start, side);
   const { title, body, updatedAt } = isUnchanged(theirs) ? mine : theirs;
   // Whichever text wins must find its files.
   const files = [

@@ -30,7 +30,7 @@ export async function pull({ store, server, account, keychain, report }: SyncRun
       const incoming = await decode(store, page.items, keys);
       await store.write(async (tx) => {
         await advanceCursor(tx, cursor, page.cursor);
-        await withdraw(tx, page.withdrawn ?? [], page.withdrawnAt);
+        await withdraw(tx, page.withdrawn ?? []);
         await reconcile(tx, incoming, keys);
         await takeInLinks(tx, page);
       });

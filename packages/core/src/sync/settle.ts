@@ -4,7 +4,7 @@ import { mergeDocuments, stateWithBody } from '../live/in-step';
 import type { Version } from '../model/items';
 import type { NotePayload, Payload } from '../model/payloads';
 import type { Transaction } from '../store/transaction';
-import { merge } from './merge';
+import { commonText, merge } from './merge';
 
 /** What an item with two versions becomes, and the text that needs a conflict copy, if any does. */
 export async function settle(
@@ -20,8 +20,8 @@ export async function settle(
   });
   if (winner.type !== 'note' || loser.type !== 'note' || !winner.payload || !loser.payload)
     return { payload };
-  const [start, fields] = [base as NotePayload | null, payload as NotePayload];
-  const [theirs, note] = [winner.payload, loser.payload];
+  const [theirs, note, fields] = [winner.payload, loser.payload, payload as NotePayload];
+  const start = commonText({ base: base as NotePayload | null, mine: note, theirs });
 
   const document = await mergeDocuments(theirs, note);
   if (document) {

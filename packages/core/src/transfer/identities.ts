@@ -1,6 +1,7 @@
 import { fingerprint } from '@shn/formats';
 import sql from 'sql-template-tag';
 import { noteIdOf } from '../model/items';
+import { BORROWED_NOTES } from '../sharing/standing';
 import { DeviceValue } from '../store/device-value';
 import type { Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
@@ -24,7 +25,10 @@ export async function loadIdentities(db: Queries): Promise<Identities> {
   const present = await db.column<string>(
     sql`SELECT id FROM notes WHERE state != 'absent' UNION ALL SELECT id FROM notebooks`,
   );
-  const deleted = await db.column<string>(sql`SELECT id FROM notes WHERE state = 'absent'`);
+  // Someone else's note may be out of sight too, but its id is not this account's to write under.
+  const deleted = await db.column<string>(sql`
+    SELECT id FROM notes JOIN items USING (id)
+    WHERE state = 'absent' AND id NOT IN ${BORROWED_NOTES}`);
   const imported = await db.all<{ id: string; type: string; sourceId: string | null }>(sql`
     SELECT id, type, payload ->> 'sourceId' AS sourceId FROM items
     WHERE type IN ('filing', 'notebook') AND payload IS NOT NULL`);
@@ -33,8 +37,10 @@ export async function loadIdentities(db: Queries): Promise<Identities> {
   );
 
   const [outward, inward] = [new Map<string, string>(), new Map<string, string>()];
-  for (const id of [...present, ...deleted]) {
-    // Two devices may each have imported the same file.
+  const ids = [...present, ...deleted];
+  const isImported = (id: string) => !!sourceIds.get(id);
+  for (const id of [...ids.filter((id) => !isImported(id)), ...ids.filter(isImported)]) {
+    // Two devices may each have imported the same file, or its original may be shared with this account.
     const sourceId = sourceIds.get(id) ?? '';
     const isFree = /^[0-9a-f]{32}$/.test(sourceId) && !inward.has(sourceId);
     const exported = isFree ? sourceId : fingerprint(id);

@@ -8,7 +8,8 @@ export interface InputFile {
   /** Its name, or its path within the folder, with `/` between the parts. */
   path: string;
   size: number;
-  modifiedAt?: Date | undefined;
+  /** Milliseconds since 1970. */
+  modifiedAt?: number | undefined;
   /** Shorter than `length` only at the end of the file. */
   read(offset: number, length: number): Promise<Bytes>;
 }
@@ -17,7 +18,8 @@ export interface InputFile {
 export interface Entry {
   path: string;
   size: number;
-  modifiedAt?: Date | undefined;
+  /** Milliseconds since 1970. */
+  modifiedAt?: number | undefined;
   /** Its place in the archive. Reading in this order is quickest. */
   position?: number | undefined;
   chunks: () => AsyncIterable<Bytes>;
@@ -34,7 +36,7 @@ export interface Zips {
   write(entries: AsyncIterable<Entry>, sink: Sink): Promise<void>;
 }
 
-const CHUNK_BYTES = 1024 * 1024;
+export const CHUNK_BYTES = 1024 * 1024;
 
 export async function* chunksOf(
   file: Pick<InputFile, 'read'>,
@@ -51,21 +53,12 @@ export function entryOf(file: InputFile): Entry {
   return { path, size, modifiedAt, chunks: () => chunksOf(file, 0, size) };
 }
 
-/** Field by field: V8 makes a spread copy five times as large, and there may be a million. */
-export function movedTo(
-  entry: Entry,
-  path: string,
-  position: number | undefined = entry.position,
-): Entry {
-  return { path, size: entry.size, modifiedAt: entry.modifiedAt, position, chunks: entry.chunks };
-}
-
 export function textEntry(path: string, text: string, modifiedAt?: string): Entry {
   const bytes = utf8ToBytes(text);
   return entryOf({
     path,
     size: bytes.length,
-    modifiedAt: modifiedAt ? new Date(modifiedAt) : undefined,
+    modifiedAt: modifiedAt ? Date.parse(modifiedAt) : undefined,
     read: (offset, length) => Promise.resolve(bytes.subarray(offset, offset + length)),
   });
 }

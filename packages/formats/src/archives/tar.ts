@@ -15,11 +15,12 @@ export async function unpackTar(
   const read = readingAhead(spool);
   const decoded = streamOf(archive).pipeThrough(createTarDecoder({ strict: true }));
   for await (const { header, body } of damageNamed(itemsOf(decoded))) {
-    const { name: path, size, mtime: modifiedAt, type } = header;
+    const { name: path, size, mtime, type } = header;
     budget.admit({ path, size });
     const start = spool.size;
     for await (const chunk of damageNamed(itemsOf(body))) await spool.append(chunk as Bytes);
     if (type !== 'file') continue;
+    const modifiedAt = mtime?.getTime();
     entries.push({ path, size, modifiedAt, chunks: () => chunksOf({ read }, start, size) });
   }
   return entries;
@@ -59,13 +60,13 @@ const FIELDS = {
 };
 const LATEST_SECONDS = 8 ** 11 - 1;
 
-function headerOf({ path, size, modifiedAt = new Date() }: Entry): Bytes {
+function headerOf({ path, size, modifiedAt = Date.now() }: Entry): Bytes {
   const header = new Uint8Array(BLOCK_BYTES);
   const put = (at: number, text: string) => {
     for (let index = 0; index < text.length; index++) header[at + index] = text.charCodeAt(index);
   };
   const octal = (value: number, digits: number) => value.toString(8).padStart(digits, '0');
-  const seconds = Math.min(Math.max(0, Math.floor(modifiedAt.getTime() / 1000)), LATEST_SECONDS);
+  const seconds = Math.min(Math.max(0, Math.floor(modifiedAt / 1000)), LATEST_SECONDS);
   put(FIELDS.name, path);
   put(FIELDS.mode, octal(0o644, 7));
   put(FIELDS.uid, octal(0, 7));

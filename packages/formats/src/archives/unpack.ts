@@ -2,7 +2,7 @@ import { Gunzip } from 'fflate';
 import type { Receiver } from '../importer';
 import { extensionOf, nameOf, pathKey, resolvePath } from '../paths';
 import { FormatError } from '../problems';
-import { entryOf, movedTo, type Bytes, type Entry, type InputFile, type Zips } from './entries';
+import { entryOf, type Bytes, type Entry, type InputFile, type Zips } from './entries';
 import { decompress } from './inflate';
 import { UnpackingBudget } from './limits';
 import { unpackTar } from './tar';
@@ -69,10 +69,12 @@ async function open(file: InputFile, zips: Zips, receiver: Receiver): Promise<En
 
 /** Sorted, so that the order in which files were packed or picked changes nothing. */
 function tidy(entries: Entry[]): Entry[] {
+  // Field by field: V8 makes a spread copy five times as large, and there may be a million.
   return entries
-    .map((entry, position) =>
-      movedTo(entry, resolvePath('', entry.path.replaceAll('\\', '/')).normalize('NFC'), position),
-    )
+    .map(({ path, size, modifiedAt, chunks }, position) => {
+      const tidied = resolvePath('', path.replaceAll('\\', '/')).normalize('NFC');
+      return { path: tidied, size, modifiedAt, position, chunks };
+    })
     .filter(({ path }) => !LITTER.test(path))
     .map((entry) => ({ entry, key: pathKey(entry.path) + entry.path }))
     .sort((a, b) => (a.key < b.key ? -1 : 1))

@@ -70,7 +70,7 @@ export async function* jexEntries(library: Library, now: Date): AsyncGenerator<E
       yield {
         path: `resources/${id}.${extension}`,
         size,
-        modifiedAt: now,
+        modifiedAt: now.getTime(),
         chunks: () => file.chunks(),
       };
     }

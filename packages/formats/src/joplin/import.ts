@@ -39,7 +39,8 @@ export const joplin: Importer = {
   },
 
   async read(entries, receiver) {
-    const { notes, tagIds, others } = await survey(entries.filter(isItem), receiver);
+    const blobs = entries.filter(isResource);
+    const { notes, tagIds, others } = await survey(entries, receiver);
     const all = (type: keyof typeof ITEM_TYPES) =>
       others.filter(({ properties }) => properties.type_ === ITEM_TYPES[type]);
 
@@ -53,7 +54,7 @@ export const joplin: Importer = {
     }
     const tagTitles = new Map(all('tag').map(({ properties, title }) => [properties.id, title]));
     const noteIds = new Set(notes.map(({ outline }) => outline.noteId));
-    const files = filesOf(all('resource'), entries.filter(isResource), receiver);
+    const files = filesOf(all('resource'), blobs, receiver);
     const unused = new Set(files.values());
 
     await sendEach(notes, receiver, async ({ entry, kept }) => {
@@ -87,10 +88,14 @@ async function readItem(entry: Entry): Promise<Item> {
   return { ...item, id: idOf(item.properties.id ?? '') };
 }
 
-/** Notes and their taggings are many, so no more is kept of them than other items need. */
+/**
+ * Notes and their taggings are many, so no more is kept of them than other items need. That goes for
+ * `entries` too, which is left empty.
+ */
 async function survey(entries: Entry[], receiver: Receiver) {
   const [tagIds, others] = [new Map<string, string[]>(), [] as Item[]];
-  const notes = await outlineEach(entries, receiver, readItem, (item) => {
+  const items = entries.splice(0).filter(isItem);
+  const notes = await outlineEach(items, receiver, readItem, (item) => {
     const { type_, note_id = '', tag_id = '' } = item.properties;
     if (type_ === ITEM_TYPES.note) return { noteId: item.id };
     if (type_ === ITEM_TYPES.noteTag) {

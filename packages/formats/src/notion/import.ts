@@ -180,6 +180,6 @@ function toNote(page: Page, { noteIds, files, onMissingFile }: Targets): PlainNo
     links: idsIn(body).filter((target) => noteIds.has(target)),
     tags,
     createdAt,
-    updatedAt: updatedAt ?? createdAt ?? timeFromEpoch(entry.modifiedAt?.getTime()),
+    updatedAt: updatedAt ?? createdAt ?? timeFromEpoch(entry.modifiedAt),
   };
 }

@@ -1,4 +1,4 @@
-import { movedTo, readText, type Entry } from '../archives/entries';
+import { readText, type Entry } from '../archives/entries';
 import { fileOf, sendUnusedFiles } from '../files';
 import { attempt, sendEach, type Importer, type Receiver } from '../importer';
 import type { PlainFile } from '../model';
@@ -25,8 +25,8 @@ export function vault(chosen?: Flavour): Importer {
           entries.some((entry) => isMarkdown(entry) && !isHidden(outsideTrash(entry.path))),
       ),
 
-    async read(all, receiver) {
-      const { entries, wrapper } = withoutWrapper(all);
+    async read(entries, receiver) {
+      const wrapper = removeWrapper(entries);
       const manifest = await readManifest(entries, receiver);
       const visible = entries.filter(({ path }) => !isHidden(outsideTrash(path)));
       const { notes, flavour } = await findNotes(
@@ -69,13 +69,11 @@ export function vault(chosen?: Flavour): Importer {
   };
 }
 
-function withoutWrapper(entries: Entry[]): { entries: Entry[]; wrapper: string } {
+/** Takes the folder that holds everything off each path, and returns it. */
+function removeWrapper(entries: Entry[]): string {
   const wrapper = commonFolder(entries.map(({ path }) => path.replace(/(^|\/)\..*/, '$1.')));
-  const start = wrapper ? wrapper.length + 1 : 0;
-  return {
-    wrapper,
-    entries: entries.map((entry) => movedTo(entry, entry.path.slice(start))),
-  };
+  if (wrapper) for (const entry of entries) entry.path = entry.path.slice(wrapper.length + 1);
+  return wrapper;
 }
 
 async function readManifest(entries: Entry[], receiver: Receiver): Promise<Manifest> {

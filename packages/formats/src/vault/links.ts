@@ -1,5 +1,4 @@
 import { percentDecoded } from '@shn/markdown/text';
-import { groupBy } from '../collections';
 import { isImage } from '../files';
 import { labelOf, parseLocalUrl, rewriteLinks, type WikiLink } from '../markdown/links';
 import { anchorTo, destination, escapeInline } from '../markdown/write';
@@ -21,17 +20,18 @@ type Target = LinkableNote | { path: string; file: PlainFile };
 /** Turns links between paths into links by title, where that is unambiguous, or else by id. */
 export class VaultLinks {
   private readonly targets: Targets<Target>;
-  private readonly byTitle: Map<string, LinkableNote[]>;
+  /** How many notes outside Trash have each title, by its key. */
+  private readonly titleCounts = new Map<string, number>();
 
   constructor(notes: LinkableNote[], files: Map<string, PlainFile>) {
     this.targets = new Targets<Target>([
       ...notes,
       ...[...files].map(([path, file]) => ({ path, file })),
     ]);
-    this.byTitle = groupBy(
-      notes.filter(({ trashed }) => !trashed),
-      ({ title }) => pathKey(title.trim()),
-    );
+    for (const { title } of notes.filter(({ trashed }) => !trashed)) {
+      const key = pathKey(title.trim());
+      this.titleCounts.set(key, (this.titleCounts.get(key) ?? 0) + 1);
+    }
   }
 
   resolve(
@@ -58,7 +58,7 @@ export class VaultLinks {
         return literal && urlOf(literal);
       },
       wikiLink: (link) => {
-        if (!link.target || (from.isOwn && this.byTitle.has(pathKey(link.target))))
+        if (!link.target || (from.isOwn && this.titleCounts.has(pathKey(link.target))))
           return undefined;
         const target = this.targets.find(link.target, from.path, 'wiki');
         if (!target) return undefined;
@@ -78,7 +78,7 @@ export class VaultLinks {
     { title }: LinkableNote,
     from: LinkableNote,
   ): string | undefined {
-    const isUnique = from.isOwn || this.byTitle.get(pathKey(title.trim()))?.length === 1;
+    const isUnique = from.isOwn || this.titleCounts.get(pathKey(title.trim())) === 1;
     if (!isUnique || !/^[^[\]|#\n]{1,255}$/.test(title)) return undefined;
     if (pathKey(link.target) === pathKey(title)) return link.source;
     return `${link.isEmbed ? '!' : ''}[[${title}${link.anchor}${link.label}]]`;

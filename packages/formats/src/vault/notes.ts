@@ -101,7 +101,7 @@ export async function readNote(
     ...note,
     body: isHtml(entry) ? htmlToMarkdown(note.body) : note.body,
     tags: [...(note.tags ?? []), ...(flavour === 'obsidian' ? inlineTags(front.content) : [])],
-    updatedAt: note.updatedAt ?? timeFromEpoch(entry.modifiedAt?.getTime()),
+    updatedAt: note.updatedAt ?? timeFromEpoch(entry.modifiedAt),
   };
 }
 

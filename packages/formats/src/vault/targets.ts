@@ -5,13 +5,20 @@ import { folderOf, nameOf, pathKey, resolvePath } from '../paths';
 export class Targets<Target extends { path: string }> {
   /** By the key of their names, those nearest the root first. */
   private readonly byName: Map<string, Target[]>;
-  /** By the key of their paths. A key is shared by files whose names differ only in case. */
-  private readonly byPath: Map<string, Target[]>;
+  /** By the key of their paths. Of files whose names differ only in case, the last one. */
+  private readonly byPathKey = new Map<string, Target>();
+  /** The others of those, by their exact paths. */
+  private readonly eclipsed = new Map<string, Target>();
 
   constructor(targets: Target[]) {
     const sorted = [...targets].sort((a, b) => a.path.length - b.path.length);
-    this.byPath = groupBy(targets, ({ path }) => pathKey(path));
     this.byName = groupBy(sorted, ({ path }) => pathKey(nameOf(path)));
+    for (const target of targets) {
+      const key = pathKey(target.path);
+      const alike = this.byPathKey.get(key);
+      if (alike && !this.eclipsed.has(alike.path)) this.eclipsed.set(alike.path, alike);
+      this.byPathKey.set(key, target);
+    }
   }
 
   /** A Markdown link is relative first, and a wiki link starts at the root first. */
@@ -22,8 +29,8 @@ export class Targets<Target extends { path: string }> {
     for (const folder of folders) {
       for (const spelling of spellings) {
         const path = resolvePath(folder, spelling);
-        const alike = this.byPath.get(pathKey(path));
-        if (alike) return alike.find((target) => target.path === path) ?? alike.at(-1);
+        const found = this.eclipsed.get(path) ?? this.byPathKey.get(pathKey(path));
+        if (found) return found;
       }
     }
     return spellings.map((spelling) => this.bySuffix(pathKey(spelling))).find(Boolean);

@@ -17,6 +17,8 @@ test.each([
   ['# Plan\n\n- [ ] **Book** the [train](https://example.org)', 'Plan Book the train'],
   ['---\ntags: [a]\n---\nSee [[Trip|the trip]] ![](:/ab)', 'See the trip'],
   ['| a | b |\n| - | - |\n| 1 | 2 |', 'a b 1 2'],
+  ['Plan\n```mermaid\ngraph LR\nA --> B\n```\nThen ship', 'Plan Then ship'],
+  ['1\\. [\\<b> my\\_map](:/ab) in C:\\Maps', '1. <b> my_map in C:\\Maps'],
   ['2 * 3 * 4 and snake_case', '2 * 3 * 4 and snake_case'],
 ])('the snippet of %j is plain text', (markdown, snippet) => {
   expect(snippetOf(markdown)).toBe(snippet);

@@ -1,20 +1,8 @@
 import type { AccountChange, AccountSummary } from '@shn/protocol';
-import type * as Server from '@shn/server';
-import { Argument, type Command } from 'commander';
-import { existsSync } from 'node:fs';
-import { readSecret } from '../terminal/input';
-import { plainLine, print } from '../terminal/output';
-import { dataOption } from './server';
-
-interface Admin {
-  server: typeof Server;
-  context: Server.Context;
-  args: [string, string | undefined];
-  options: { admin?: boolean; json?: boolean; yes?: boolean };
-}
-
-/** Only these may start a server's state. For the rest, a missing one is a mistyped `--data`. */
-const MAY_CREATE = ['add-user', 'restore'];
+import type { Command } from 'commander';
+import { readSecret } from '../../terminal/input';
+import { megabytes, print, printRow } from '../../terminal/output';
+import { adderTo, type Admin } from './admin-command';
 
 const SWITCHES: [name: string, description: string, change: AccountChange][] = [
   ['disable', 'sign an account out and keep it from signing in', { isDisabled: true }],
@@ -24,15 +12,8 @@ const SWITCHES: [name: string, description: string, change: AccountChange][] = [
   ['reset-totp', "turn off an account's two-step sign-in", { hasTotp: false }],
 ];
 
-export function addAdminCommands(program: Command): void {
-  const admin = program
-    .command('admin')
-    .description('manage the server, whether or not it is running');
-  const add = (usage: string, description: string, action: (admin: Admin) => Promise<unknown>) => {
-    const command = admin.command(usage).description(description).addOption(dataOption);
-    return command.action(() => run(command, action));
-  };
-
+export function addAccountCommands(group: Command): void {
+  const add = adderTo(group);
   add(
     'add-user <email>',
     'create an account; the password comes from a prompt or SHN_PASSWORD',
@@ -62,46 +43,6 @@ export function addAdminCommands(program: Command): void {
       printRow(id, lastSeenAt, name);
   });
   add('sign-out <email> [device]', 'sign out one device, or all of them', signOut);
-
-  add('jobs', 'show background jobs, their failures, and nightly backups', listJobs).option(
-    '--json',
-    'as JSON',
-  );
-  add('run', 'queue a nightly job for the server to run now', ({ server, context, args: [kind] }) =>
-    server.enqueue(context, { kind }),
-  ).addArgument(new Argument('<job>').choices(['purge-trash', 'purge-files']));
-  add(
-    'backup <file>',
-    'write a consistent copy of the database and files',
-    ({ server, context, args }) => server.writeBackup(context, args[0]),
-  );
-  add('restore <file>', "replace the server's state with a backup", ({ server, context, args }) =>
-    server.restoreBackup(context, args[0]),
-  );
-  add(
-    'move-to-mariadb',
-    'copy the SQLite database to SHN_DATABASE_URL',
-    async ({ server, context }) => {
-      const file = await server.moveToMariaDb(context);
-      print(`Copied. Start the server with SHN_DATABASE_URL set, and then delete ${file}`);
-    },
-  );
-}
-
-async function run(command: Command, action: (admin: Admin) => Promise<unknown>): Promise<void> {
-  const server = await import('@shn/server');
-  const { data, ...options } = command.opts<Admin['options'] & { data: string }>();
-  const config = server.readConfig(process.env);
-  const isThere = existsSync(config.SHN_DATABASE_URL ? data : server.sqliteFileIn(data));
-  if (!isThere && !MAY_CREATE.includes(command.name())) {
-    throw new Error(`There is no server data in ${data}`);
-  }
-  const context = await server.openDataFolder(data, config);
-  try {
-    await action({ server, context, options, args: command.args as Admin['args'] });
-  } finally {
-    await server.closeContext(context);
-  }
 }
 
 async function readNewPassword(): Promise<string> {
@@ -153,30 +94,4 @@ async function listUsers({ server, context, options }: Admin): Promise<void> {
         hasTotp && 'two-step',
       );
     }
-}
-
-async function listJobs({ server, context, options }: Admin): Promise<void> {
-  const upkeep = await server.readUpkeep(context);
-  if (options.json) {
-    print(JSON.stringify(upkeep));
-    return;
-  }
-  for (const { kind, isRunning, lastDoneAt, nextRunAt, failures } of upkeep.jobs) {
-    printRow(
-      kind,
-      isRunning && 'running',
-      `done ${lastDoneAt ?? 'never'}`,
-      nextRunAt && `next ${nextRunAt}`,
-    );
-    for (const { at, error } of failures) printRow(kind, `failed ${at}`, error);
-  }
-  for (const { name, bytes } of upkeep.backups?.files ?? []) printRow(name, megabytes(bytes));
-}
-
-function megabytes(bytes: number): string {
-  return `${(bytes / 2 ** 20).toFixed(1)} MB`;
-}
-
-function printRow(...cells: (string | false | null)[]): void {
-  print(plainLine(cells.filter(Boolean).join('  ')));
 }

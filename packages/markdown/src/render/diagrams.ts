@@ -11,6 +11,14 @@ export function diagramConfig(palette: Palette): object {
   };
 }
 
+/** What Mermaid drew, for an image: as one it can neither run, fetch nor style anything. */
+export function diagramImage(svg: string): { src: string; width: number } {
+  return {
+    src: `data:image/svg+xml,${encodeURIComponent(svg)}`,
+    width: Number(/viewBox="\S+ \S+ (\S+)/.exec(svg)?.[1]),
+  };
+}
+
 function diagramColours({ isDark, page, inset, text, muted, line, accent, accentWash }: Palette) {
   return {
     darkMode: isDark,

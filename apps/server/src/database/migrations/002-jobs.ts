@@ -1,15 +1,16 @@
 import type { Migration } from 'kysely';
+import { required } from './columns';
 
-export const jobsMigration: Migration = {
+export const jobs: Migration = {
   async up({ schema }) {
     await schema
       .createTable('jobs')
       .addColumn('id', 'varchar(200)', (column) => column.primaryKey())
-      .addColumn('kind', 'varchar(32)', (column) => column.notNull())
-      .addColumn('payload', 'text', (column) => column.notNull())
-      .addColumn('state', 'varchar(8)', (column) => column.notNull())
-      .addColumn('attempts', 'integer', (column) => column.notNull())
-      .addColumn('run_at', 'varchar(40)', (column) => column.notNull())
+      .addColumn('kind', 'varchar(32)', required)
+      .addColumn('payload', 'text', required)
+      .addColumn('state', 'varchar(8)', required)
+      .addColumn('attempts', 'integer', required)
+      .addColumn('run_at', 'varchar(40)', required)
       .addColumn('ended_at', 'varchar(40)')
       .addColumn('error', 'text')
       .execute();
@@ -19,14 +20,14 @@ export const jobsMigration: Migration = {
     await schema
       .createTable('server_keys')
       .addColumn('name', 'varchar(32)', (column) => column.primaryKey())
-      .addColumn('pem', 'text', (column) => column.notNull())
+      .addColumn('pem', 'text', required)
       .execute();
 
     await schema
       .createTable('unused_files')
-      .addColumn('user_id', 'varchar(36)', (column) => column.notNull())
-      .addColumn('id', 'varchar(64)', (column) => column.notNull())
-      .addColumn('since', 'varchar(40)', (column) => column.notNull())
+      .addColumn('user_id', 'varchar(36)', required)
+      .addColumn('id', 'varchar(64)', required)
+      .addColumn('since', 'varchar(40)', required)
       .addPrimaryKeyConstraint('unused_files_key', ['user_id', 'id'])
       .execute();
   },

@@ -1,0 +1,47 @@
+import type { AccountChange } from '@shn/protocol';
+import type { Context } from '../context';
+import type { Db } from '../database/schema';
+import { lockUsers, transact } from '../database/transaction';
+import { ApiError } from '../http/api-error';
+import { hashPassword } from './passwords';
+import { revokeAllSessions, type Caller } from './sessions';
+import { TOTP_OFF } from './totp';
+import { getUser } from './users';
+
+/** Disabling, or a new password, signs out every device of the account but `by`. */
+export async function changeAccount(
+  context: Context,
+  userId: string,
+  change: AccountChange,
+  by?: Caller,
+): Promise<void> {
+  const { isAdmin, isDisabled, quotaBytes, password, hasTotp } = change;
+  const columns = {
+    id: userId,
+    is_admin: isAdmin === undefined ? undefined : Number(isAdmin),
+    is_disabled: isDisabled === undefined ? undefined : Number(isDisabled),
+    quota_bytes: quotaBytes,
+    password_hash: password && (await hashPassword(password, context.passwordCost)),
+    ...(hasTotp === false && TOTP_OFF),
+  };
+  await transact(context.db, async (tx) => {
+    await getUser(tx, userId);
+    if (isDisabled || isAdmin === false) await refuseLastOperator(tx, userId);
+    await tx.updateTable('users').set(columns).where('id', '=', userId).execute();
+  });
+  if (isDisabled || password) await revokeAllSessions(context, userId, isDisabled ? undefined : by);
+}
+
+async function refuseLastOperator(tx: Db, userId: string): Promise<void> {
+  const query = tx
+    .selectFrom('users')
+    .select('id')
+    .where('is_admin', '=', 1)
+    .where('is_disabled', '=', 0);
+  const listOperators = async () => (await query.execute()).map(({ id }) => id);
+  // Two operators could otherwise remove each other at the same moment.
+  await lockUsers(tx, [userId, ...(await listOperators())]);
+  if ((await listOperators()).join() === userId) {
+    throw new ApiError('last-operator', 'This is the only operator; make another one first');
+  }
+}

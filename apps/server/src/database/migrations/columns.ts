@@ -1,0 +1,3 @@
+import type { ColumnBuilderCallback } from 'kysely';
+
+export const required: ColumnBuilderCallback = (column) => column.notNull();

@@ -1,0 +1,11 @@
+import type { Migration } from 'kysely';
+import { accountsAndItems } from './001-accounts-and-items';
+import { jobs } from './002-jobs';
+import { sharing } from './003-sharing';
+
+/** Applied in the order of their names. A released migration is never edited. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '001-accounts-and-items': accountsAndItems,
+  '002-jobs': jobs,
+  '003-sharing': sharing,
+};

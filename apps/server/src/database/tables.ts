@@ -1,0 +1,17 @@
+import type { Kysely } from 'kysely';
+import { SPARE_TABLE } from './rebuild-items';
+import type { Db } from './schema';
+
+export type Row = Record<string, unknown>;
+export type AnyTables = Record<string, Row>;
+
+/** For work on every table alike, so that a new one cannot be forgotten. */
+export function untyped(db: Db): Kysely<AnyTables> {
+  return db as unknown as Kysely<AnyTables>;
+}
+
+/** The columns of each table, but for those that hold no data of their own. */
+export async function listTables(db: Db): Promise<Map<string, string[]>> {
+  const tables = (await db.introspection.getTables()).filter(({ name }) => name !== SPARE_TABLE);
+  return new Map(tables.map(({ name, columns }) => [name, columns.map((column) => column.name)]));
+}

@@ -1,0 +1,42 @@
+import { expect, test } from 'vitest';
+import * as Y from 'yjs';
+import { company } from '../sharing/support';
+import { syncInTurn } from '../support/device';
+
+test('deleted text leaves the stored document, though the editor can still undo it', async () => {
+  const { owner, noteId } = await company('plain', { ben: 'edit' });
+  const draft = await owner.core.notes.open(noteId);
+  const [session, editor] = [await owner.core.joinLive(draft), new Y.Doc()];
+  const text = editor.getText('body');
+  Y.applyUpdate(editor, Buffer.from(session?.encode() ?? '', 'base64'));
+  const undo = new Y.UndoManager(text, { captureTimeout: 0 });
+  editor.on('update', (update) => session?.type(Buffer.from(update).toString('base64')));
+  const stored = async () => {
+    await draft.flush();
+    const { live } = await owner.core.notes.read(noteId);
+    return Buffer.from(live?.state ?? '', 'base64').toString();
+  };
+
+  text.insert(2, ' Zanzibar');
+  text.delete(2, 9);
+  expect(await stored()).not.toContain('Zanzibar');
+  undo.undo();
+
+  expect(await stored()).toContain('Zanzibar');
+  session?.leave();
+});
+
+test('a deletion alone is pushed, and a device that adds nothing pushes nothing', async () => {
+  const { owner, ben, noteId } = await company('plain', { ben: 'edit' });
+  await owner.edit(noteId, 'Go west');
+  await syncInTurn(owner, ben);
+  await owner.edit(noteId, 'Now Go west');
+  await ben.edit(noteId, 'Go');
+  await syncInTurn(owner, ben);
+  owner.network.requests.length = 0;
+
+  await owner.sync();
+
+  expect(await owner.bodyOf(noteId)).toBe('Now Go');
+  expect(owner.network.requests).toEqual(['GET /api/items/delta']);
+});

@@ -1,0 +1,135 @@
+import { enqueue, readUpkeep, restoreBackup, runNext } from '@shn/server';
+import { readdir, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { describe, expect, test } from 'vitest';
+import { anotherDevice, BEN, newDevice } from '../sharing/support';
+import { MASTER_PASSWORD } from '../support/account';
+import { itemWrite, signedInApi } from '../support/api';
+import { MINUTE } from '../support/clock';
+import { syncInTurn, type Device } from '../support/device';
+import type { TestServer } from '../support/server';
+import { wordsOnDisk } from '../support/server-bytes';
+import { passDays, serverOnDisk } from './nights';
+
+const SECRETS = ['Zanzibar', 'Timbuktu'];
+
+const dataFolderOf = ({ context }: TestServer) => dirname(context.filesFolder);
+const backupFolderOf = (server: TestServer) => join(dataFolderOf(server), 'backups');
+
+async function encrypt(device: Device): Promise<void> {
+  await device.core.encryption.enable(MASTER_PASSWORD);
+  await device.sync();
+}
+
+/** Two nightly backups of two accounts. Ben has changed his note since the first. */
+async function backedUpTwice() {
+  const server = await serverOnDisk();
+  await server.addUser(BEN);
+  const [phone, ben] = [await newDevice(server), await newDevice(server, BEN)];
+  const noteId = await phone.add('Zanzibar');
+  const fileId = await phone.attach(await phone.add('Maps'), Buffer.from('Timbuktu'));
+  const bensId = await ben.add('Soup', { body: 'Leeks' });
+  const bensFileId = await ben.attach(bensId, Buffer.from('A photo of soup'));
+  await phone.core.sharing.share(noteId, BEN, 'read');
+  await syncInTurn(phone, ben);
+  const [laptop, script] = [await anotherDevice(server), await signedInApi(server)];
+  await passDays(server, 1);
+  await ben.edit(bensId, 'A mistake');
+  await ben.sync();
+  await passDays(server, 1);
+
+  const names = (await readdir(backupFolderOf(server))).sort();
+  const restoreFirst = () =>
+    restoreBackup(server.context, join(backupFolderOf(server), names[0] ?? ''));
+  const ids = { fileId, bensId, bensFileId };
+  return { server, phone, laptop, ben, script, ...ids, names, restoreFirst };
+}
+
+describe('once a user has turned encryption on', () => {
+  test('the backups hold none of their text, and all of the other accounts’ past', async () => {
+    const { server, phone, bensId, bensFileId, names, restoreFirst } = await backedUpTwice();
+    expect(wordsOnDisk(backupFolderOf(server), SECRETS)).toEqual(SECRETS);
+
+    await encrypt(phone);
+    await passDays(server, 0);
+
+    expect(wordsOnDisk(dataFolderOf(server), SECRETS)).toEqual([]);
+    expect([names.length, (await readdir(backupFolderOf(server))).sort()]).toEqual([2, names]);
+    await restoreFirst();
+    const bensNew = await anotherDevice(server, BEN);
+    expect(await bensNew.bodyOf(bensId)).toMatch(/^Leeks/);
+    expect(String(await bensNew.bytesOf(bensFileId))).toBe('A photo of soup');
+  });
+
+  test.each(['phone', 'laptop'] as const)(
+    'a restored server refuses their plain text, and their %s refills it',
+    async (survivor) => {
+      const { server, script, fileId, restoreFirst, ...devices } = await backedUpTwice();
+      await encrypt(devices.phone);
+      await passDays(server, 0);
+
+      await restoreFirst();
+
+      const refusal = await script('PUT', '/items/plain', itemWrite());
+      expect(refusal.json()).toMatchObject({ error: 'keys-changed' });
+      // The laptop last synced before the backup was made, so only the scrub tells it of a loss.
+      await devices[survivor].core.encryption.unlock(MASTER_PASSWORD);
+      await syncInTurn(devices[survivor], devices.ben);
+      const newcomer = await anotherDevice(server);
+      expect(await newcomer.titles()).toEqual(['Maps', 'Zanzibar']);
+      expect(String(await newcomer.bytesOf(fileId))).toBe('Timbuktu');
+      // Ben has no keys, so the share has ended.
+      expect(await devices.ben.titles()).toEqual(['Soup']);
+      expect(wordsOnDisk(dataFolderOf(server), SECRETS)).toEqual([]);
+    },
+  );
+
+  test('a server that is put back to a former key leaves the later backups whole', async () => {
+    const server = await serverOnDisk();
+    const phone = await newDevice(server);
+    await phone.add('Zanzibar');
+    await encrypt(phone);
+    await phone.core.encryption.replaceRecoveryKey(MASTER_PASSWORD);
+    const goBack = await server.backUp();
+    await phone.core.encryption.reencrypt(MASTER_PASSWORD);
+    await phone.add('Timbuktu');
+    await phone.sync();
+    await passDays(server, 1);
+    const [later = ''] = await readdir(backupFolderOf(server));
+
+    await goBack();
+    await anotherDevice(server);
+    await passDays(server, 0);
+    await restoreBackup(server.context, join(backupFolderOf(server), later));
+
+    expect(await (await anotherDevice(server)).titles()).toEqual(['Timbuktu', 'Zanzibar']);
+  });
+
+  test('asking for the sweep again and again plans one scrub', async () => {
+    const { server, phone, script } = await backedUpTwice();
+    await phone.core.encryption.enable(MASTER_PASSWORD);
+
+    for (let count = 0; count < 3; count++) await script('POST', '/keyring/sweep');
+
+    const jobs = server.context.db.selectFrom('jobs').where('kind', '=', 'scrub-backups');
+    expect(await jobs.select('state').execute()).toEqual([{ state: 'waiting' }]);
+  });
+
+  test('the scrub waits for a backup under way, and gets past one that is damaged', async () => {
+    const { server, phone } = await backedUpTwice();
+    const { context, clock } = server;
+    await writeFile(join(backupFolderOf(server), 'notes-2099-01-01T000000Z.tar'), 'Rot');
+    await enqueue(context, { kind: 'backup' });
+    await new Promise((started) => void runNext(context, 'backup', () => new Promise(started)));
+
+    await encrypt(phone);
+    await passDays(server, 0);
+    expect(wordsOnDisk(backupFolderOf(server), SECRETS)).toEqual(SECRETS);
+    await clock.advance(2 * MINUTE);
+    await passDays(server, 0);
+
+    expect(wordsOnDisk(backupFolderOf(server), SECRETS)).toEqual([]);
+    const job = (await readUpkeep(context)).jobs.find(({ kind }) => kind === 'scrub-backups');
+    expect(job?.failures[0]?.error).toMatch(/^notes-2099-01-01T000000Z\.tar: [^;]+$/);
+  });
+});
