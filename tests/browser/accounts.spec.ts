@@ -65,7 +65,7 @@ test('an edit reaches a second open browser within 2 s, untouched', async ({ ope
 test('a failing server is reported, and a refused session leads back to sign-in', async ({
   openDevice,
 }) => {
-  const app = await openDevice({ serviceWorkers: 'block' });
+  const app = await openDevice();
   await app.connect();
   await app.page.route('**/api/items/**', (route) => route.fulfill({ status: 503 }));
   await app.addNote('Unsent');

@@ -42,7 +42,7 @@ test('an operator manages an account and makes a backup, without setting up any 
   await press(page, /guest@home/);
   await press(page, 'Set quota');
   await submit(page, 'Save', { Quota: '2 GB' });
-  await expect(page.getByText('0 KB of 2 GB used')).toBeVisible();
+  await expect(page.getByText('0 B of 2 GB used')).toBeVisible();
   await press(page, /^Sign out ./);
   await expect(page.getByText('No device is signed in.')).toBeVisible();
   expect((await guest.send('GET', '/account')).status).toBe(401);

@@ -47,7 +47,7 @@ test('a finger drags a card past the edge of a Kanban note, which scrolls', asyn
 }) => {
   const app = await openDevice(PHONE);
   await app.useLocally();
-  const columns = '## A\n\n- [ ] One\n- [ ] Two\n\n## B\n\n## C\n\n- [ ] Three\n';
+  const columns = '## A\n\n- [ ] One\n- [ ] Two\n\n## B\n\n## C\n\n- [ ] Three\n  with *notes*\n';
   await app.addNote('Plan', `---\n\nkanban-plugin: board\n\n---\n\n${columns}`);
   await app.row('Plan').click();
   const touch = await touchScreenOf(app.page);
@@ -59,7 +59,10 @@ test('a finger drags a card past the edge of a Kanban note, which scrolls', asyn
   await expect(column(app, 'C')).toBeInViewport({ ratio: 0.99 });
   await touch('touchEnd');
 
-  await expect(cardsIn(app, 'C')).toHaveText(['Three', 'One']);
+  await expect(cardsIn(app, 'C')).toHaveText([/^Three.?with notes$/, 'One']);
+  await app.button('Actions for B').click();
+  await app.choose('Delete');
+  await expect(column(app, 'B')).toHaveCount(0);
   await app.button('Edit as Markdown').click();
   await expect(app.body).toContainText(/Two.*Three.*One/);
 });
@@ -84,4 +87,7 @@ test('a card held at the foot or the head of a long column scrolls it', async ({
   await expect(cardsIn(app, 'A').last()).toHaveText('Card 0');
   await hold('Card 38', 60, 'Card 1');
   await expect(cardsIn(app, 'A').first()).toHaveText('Card 38');
+
+  await app.menu('Note actions', 'Move to Trash');
+  await expect(app.text('No notes yet')).toBeVisible();
 });

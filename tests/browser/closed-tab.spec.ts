@@ -6,7 +6,7 @@ const LONG = 'a long way\n\n'.repeat(40_000);
 test('a tab that is closed, or crashes, in the middle of a write loses nothing saved', async ({
   openDevice,
 }) => {
-  let app = await openDevice({ serviceWorkers: 'block' });
+  let app = await openDevice();
   await app.useLocally();
   await app.addNote('Kept', 'ferry');
 

@@ -37,7 +37,10 @@ test('the same build works under a sub-path: sign-in, sockets, deep links and of
   server,
 }) => {
   const url = await proxyUnderPrefix(server.url);
-  const [proxied, direct] = [await openDevice({ url }), await openDevice()];
+  const [proxied, direct] = [
+    await openDevice({ url, serviceWorkers: 'allow' }),
+    await openDevice(),
+  ];
   await proxied.connect();
   await direct.connect();
   await direct.addNote('Trip', 'Go');
@@ -113,7 +116,7 @@ test('the app is served compressed, cached and under its content policy', async 
 });
 
 test('the app can be installed, and asks for persistent storage', async ({ openDevice }) => {
-  const app = await openDevice();
+  const app = await openDevice({ serviceWorkers: 'allow' });
   await app.page.addInitScript(() => {
     navigator.storage.persist = () => Promise.resolve(!!(document.body.dataset.asked = 'yes'));
   });
@@ -129,7 +132,7 @@ test('over plain HTTP the app explains that it needs HTTPS or localhost', async 
   server,
 }) => {
   const args = ['--host-resolver-rules=MAP notes.test 127.0.0.1', '--no-proxy-server'];
-  const browser = await playwright.chromium.launch({ ...chromiumLaunchOptions(), args });
+  const browser = await playwright.chromium.launch(chromiumLaunchOptions(args));
   const page = await browser.newPage();
 
   await page.goto(server.url.replace('localhost', 'notes.test'));

@@ -87,8 +87,15 @@ test('the palette opens notes and runs commands', async ({ openDevice }) => {
   await keyboard.press('Control+Alt+j');
   await expect(app.field('Title')).toHaveValue(/^\d{4}-/);
 
+  await expect(app.body).toBeFocused();
+
   await viaPalette('lisb');
   await expect(app.field('Title')).toHaveValue('Lisbon');
   await viaPalette('>turn to-do');
   await expect(app.button('Due date')).toBeVisible();
+
+  await app.page.setViewportSize({ width: 1280, height: 800 });
+  await expect(app.button('Redo typing')).toBeInViewport({ ratio: 1 });
+  const topOf = async (tool: string) => (await app.button(tool).boundingBox())?.y;
+  expect(await topOf('Redo typing')).toBe(await topOf('Heading'));
 });

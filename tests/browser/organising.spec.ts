@@ -122,6 +122,10 @@ test('tags are renamed, grouped, merged and deleted, with Undo', async ({ openDe
     await app.field('Find or create a tag').fill(name);
     await app.button('Done').click();
   }
+  await app.row('About fruit').click();
+  await app.button('#fruit').click();
+  await expect(app.page.getByRole('dialog').getByRole('checkbox')).toHaveText(['fruit', 'Äpfel']);
+  await app.button('Done').click();
   const onTag = async (name: string, ...items: string[]) => {
     await app.button(name).click({ button: 'right' });
     for (const item of items) await app.choose(item);

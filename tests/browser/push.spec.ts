@@ -17,7 +17,7 @@ test('the switch gives the server the times of reminders, and a push shows a not
     `/items/filing-${id}`,
     itemWrite({ type: 'filing', content: { reminderAt } }),
   );
-  const app = await openDevice({ permissions: ['notifications'] });
+  const app = await openDevice({ permissions: ['notifications'], serviceWorkers: 'allow' });
   const { page } = app;
   // A real subscription would call the browser maker's service.
   await page.addInitScript((endpoint) => {

@@ -48,7 +48,7 @@ test('text typed just before the page is reloaded is kept', async ({ openDevice 
 test('a second tab takes the notes over, unsaved text included, and can hand them back', async ({
   openDevice,
 }) => {
-  const first = await openDevice();
+  const first = await openDevice({ serviceWorkers: 'allow' });
   await first.useLocally();
   await first.startNote('Trip', 'Go');
   const second = new App(await first.page.context().newPage(), first.url);
@@ -66,7 +66,7 @@ test('a second tab takes the notes over, unsaved text included, and can hand the
 test('on a full disk the failure is shown, and the text stays until it can be saved', async ({
   openDevice,
 }) => {
-  const app = await openDevice({ serviceWorkers: 'block' });
+  const app = await openDevice();
   await app.useLocally();
   await app.addNote('Other');
   await app.addNote('Trip', 'Go');

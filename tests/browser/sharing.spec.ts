@@ -2,6 +2,7 @@ import { EMAIL, MASTER_PASSWORD } from '../support/account';
 import { newProfile, shn } from '../support/command';
 import type { App } from './support/app';
 import { expect, PHONE, test } from './support/fixtures';
+import { inputMethodOf } from './support/input-method';
 
 const BEN = 'ben@example.org';
 
@@ -56,20 +57,14 @@ test('checks 7 and 8: an encrypted note is edited together, and then revoked', a
   await ann.page.keyboard.press('ControlOrMeta+z');
   for (const { body } of [ann, ben]) await expect(body).toHaveText('Go 😀😁');
 
-  const input = await ben.page.context().newCDPSession(ben.page);
-  const compose = (text: string) =>
-    input.send('Input.imeSetComposition', {
-      text,
-      selectionStart: text.length,
-      selectionEnd: text.length,
-    });
-  await compose('に');
+  const input = await inputMethodOf(ben.page);
+  await input.compose('に');
   await expect(ann.body).toHaveText('Go 😀に😁');
   await ann.page.keyboard.press('ControlOrMeta+Home');
   await ann.page.keyboard.type('Now ');
-  await compose('にほん');
+  await input.compose('にほん');
   await expect(ann.body).toHaveText('Now Go 😀にほん😁');
-  await input.send('Input.insertText', { text: '日本' });
+  await input.commit('日本');
   for (const { body } of [ann, ben]) await expect(body).toHaveText('Now Go 😀日本😁');
   await ben.page.unrouteAll();
   await ben.page.reload();

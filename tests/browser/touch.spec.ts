@@ -74,7 +74,7 @@ test('a swipe pins a note or trashes it, and a short one does nothing', async ({
 });
 
 test('the installed app takes a share offline, and has shortcuts', async ({ openDevice }) => {
-  const app = await openDevice(PHONE);
+  const app = await openDevice({ ...PHONE, serviceWorkers: 'allow' });
   const { page } = app;
   await app.useLocally();
   await page.waitForFunction(() => navigator.serviceWorker.controller);

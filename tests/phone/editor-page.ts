@@ -46,10 +46,7 @@ const initialProps = {
   },
 };
 
-const browser = await chromium.launch({
-  ...chromiumLaunchOptions(),
-  args: ['--allow-file-access-from-files'],
-});
+const browser = await chromium.launch(chromiumLaunchOptions(['--allow-file-access-from-files']));
 try {
   const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
   const faults: string[] = [];

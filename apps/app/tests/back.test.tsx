@@ -1,5 +1,8 @@
+import { addDays, localDate } from '@shn/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
+import { dayInWords } from '../src/i18n/dates';
+import { pressNotification } from './native/expo-notifications';
 import { phone } from './native/phone';
 import {
   bridge,
@@ -119,4 +122,23 @@ onAndroid('entered from the share sheet, Back exits without looping', async () =
   pressBack();
 
   expect(exit).toHaveBeenCalledTimes(1);
+});
+
+onAndroid('entered from a notification, Back leads to the list and then exits', async () => {
+  await startAtList();
+  await startNote('Call', 'the plumber');
+  await chooseFrom('Note actions', 'Remind me');
+  await press(dayInWords(addDays(localDate(new Date()), 1)));
+  await press('Save');
+  await waitFor(() => expect(phone.notifications).toHaveLength(1));
+  screen.unmount();
+  pressNotification();
+  launch();
+  await screen.findByDisplayValue('Call');
+
+  pressBack();
+  await find('New note');
+  pressBack();
+
+  expect([exit.mock.calls.length, phone.lastPress]).toEqual([1, null]);
 });

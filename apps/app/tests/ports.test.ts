@@ -1,5 +1,8 @@
 import { PORT_CONTRACT } from '../../../tests/contracts/ports';
+import { network } from '../src/platform/network';
 import { openPorts } from '../src/platform/ports';
+import { shareInbox } from '../src/platform/share-inbox';
+import { phone, setAirplaneMode } from './native/phone';
 
 test.each(Object.entries(PORT_CONTRACT))(
   'the phone adapters: %s',
@@ -9,3 +12,21 @@ test.each(Object.entries(PORT_CONTRACT))(
     expect(await run(ports)).toEqual(expected);
   },
 );
+
+test('a link that is reported again, as for its strength, is no reconnection', () => {
+  const listener = jest.fn();
+  const stop = network.onReconnect(listener);
+
+  for (const isOn of [false, false, false, true, false]) setAirplaneMode(isOn);
+  stop();
+
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
+test('a Markdown file, which Android shares as text, arrives as a file', async () => {
+  phone.received = [
+    { shareType: 'text', mimeType: 'text/markdown', value: `file://${__filename}` },
+  ];
+
+  expect(await shareInbox.read()).toMatchObject({ texts: [], files: [{ mime: 'text/markdown' }] });
+});

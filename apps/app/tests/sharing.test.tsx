@@ -50,7 +50,9 @@ test('checks 7 and 8: a note is shared, edited live by both, and revoked', async
   await ben.ok(['sync']);
   const id = (await ben.list())[0]?.id ?? '';
   // Ben's laptop does not sync from here on, so only the live socket can carry what follows.
-  const laptop = await createCore(openPorts(ben.folder));
+  const ports = openPorts(ben.folder);
+  const network = { ...ports.network, openSocket: (url: string) => new WebSocket(url) };
+  const laptop = await createCore({ ...ports, network });
   const draft = await laptop.notes.open(id);
   session = await laptop.joinLive(draft);
   await screen.findByText(`Here now: ${BEN}`);

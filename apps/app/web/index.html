@@ -26,6 +26,16 @@
       #root {
         display: flex;
       }
+      /* For a first visit on a slow line. A quick start is over before it shows. */
+      #root:empty {
+        background: url(icon.svg) center / 64px no-repeat;
+        animation: appear 300ms 500ms backwards;
+      }
+      @keyframes appear {
+        from {
+          opacity: 0;
+        }
+      }
       /* A covered screen keeps its layout. A list whose rows had no height would draw them all. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;

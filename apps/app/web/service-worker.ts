@@ -17,6 +17,7 @@ const cacheName = `${scope} ${BUILD.hash}`;
 const appFiles = new Set(BUILD.files.map((file) => new URL(file, scope).href));
 const SHARE_TARGET = `${scope}capture`;
 const PUSHED: Record<string, { title: string; body: string }> = { ar, de, es, fr, ja, zh };
+const REPEAT = 'repeat';
 const SCREEN = /^[a-z-]*$/;
 
 // A new version waits until the old one's tabs are closed, so a running app keeps its own files.
@@ -58,16 +59,16 @@ async function keepShared(request: Request): Promise<Response> {
   return Response.redirect(SHARE_TARGET, 303);
 }
 
-/** An app that is in view has shown the reminder itself, with its title. */
 async function showReminder(): Promise<void> {
   const windows = await self.clients.matchAll({ type: 'window' });
-  if (windows.some(({ visibilityState }) => visibilityState === 'visible')) return;
+  // An app that is in view has shown the reminder itself, with its title. But Safari ends the
+  // subscription of a site whose pushes show nothing, so this one is shown and taken back.
+  const isInView = windows.some(({ visibilityState }) => visibilityState === 'visible');
   // The app's own choice of language is in its database, which a worker cannot open.
-  const pushed = PUSHED[navigator.language.slice(0, 2)] ?? en;
-  await self.registration.showNotification(pushed.title, {
-    body: pushed.body,
-    requireInteraction: true,
-  });
+  const { title, body } = PUSHED[navigator.language.slice(0, 2)] ?? en;
+  const options = isInView ? { tag: REPEAT, silent: true } : { requireInteraction: true };
+  await self.registration.showNotification(title, { body, ...options });
+  for (const repeat of await self.registration.getNotifications({ tag: REPEAT })) repeat.close();
 }
 
 async function removeOlderVersions(): Promise<void> {

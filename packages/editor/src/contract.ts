@@ -10,11 +10,9 @@ export { ENGLISH_LABELS, type EditorLabels } from './labels';
 
 export type EditorMode = 'edit' | 'preview' | 'split';
 
-export type EditorPalette = Palette;
-
 /** What the editor, the slides and the drawing canvas all need. */
 export interface Appearance {
-  palette: EditorPalette;
+  palette: Palette;
   /** In pixels; the app scales it with the system's text size. */
   fontSize: number;
   labels: EditorLabels;
@@ -66,7 +64,8 @@ export type FileState =
   | { state: 'too-large'; url?: string }
   | { state: 'missing' };
 
-export type LinkedFile = { kind: 'file'; size: number } & Attachment & FileState;
+/** `size` is as the reader should see it, such as "2.5 MB". */
+export type LinkedFile = { kind: 'file'; size: string } & Attachment & FileState;
 
 export interface LinkedNote {
   kind: 'note';
@@ -88,7 +87,6 @@ export interface Overview {
   /** `position` is for `Editor.reveal`. */
   headings: { level: number; text: string; position: number }[];
   words: number;
-  characters: number;
 }
 
 /** Two Yjs relative positions in base64. */
@@ -187,7 +185,8 @@ export interface Editor {
   reveal(place: number | string): void;
   /** The note as a page that needs no other file, in light colours, for printing. */
   printable(title: string): Promise<string>;
-  focus(): void;
+  /** Unless it is told a place, the cursor stays where it was. */
+  focus(at?: 'end'): void;
   destroy(): void;
 }
 
@@ -213,7 +212,7 @@ export interface Drawing {
 }
 
 export interface GraphOptions {
-  palette: EditorPalette;
+  palette: Palette;
   /** `group` is an index into `colours`; a note without one is grey. */
   nodes: { id: string; title: string; group: number }[];
   /** Pairs of indexes into `nodes`. */

@@ -174,7 +174,10 @@ export function createEditor(
     refresh: (id) => void items.refresh(id, root).then(() => view.requestMeasure()),
     reveal,
     printable: (title) => printableHtml(title, view.state.doc.toString(), context),
-    focus: () => view.focus(),
+    focus(at) {
+      if (at) view.dispatch({ selection: { anchor: view.state.doc.length }, scrollIntoView: true });
+      view.focus();
+    },
     destroy() {
       stopMarking();
       previewing.cancel();

@@ -3,6 +3,8 @@ import { CONTENT_STYLES } from './content/styles';
 const LAYOUT = `
 .shn-editor { container-type: inline-size; }
 .shn-panes { display: flex; height: 100%; --side: max(var(--gutter), (100% - var(--measure)) / 2); }
+/* The title's column is centred as if there were no scroll bar. */
+.shn-editor:not([data-mode=split]) .shn-panes { --side: max(var(--gutter), (100cqw - var(--measure)) / 2); }
 .shn-panes > * { flex: 1 1 0; min-width: 0; min-height: 0; }
 .shn-preview { position: relative; overflow: auto; outline: none; }
 .shn-editor .shn-page, .shn-editor .cm-content.shn-note { padding: 8px var(--side) 96px; }
@@ -62,6 +64,7 @@ const SOURCE = `
 .cm-rendered:not(.cm-rendered-block) > :is(p, [dir]), .cm-rendered:not(.cm-rendered-block) > [dir] > p { display: inline; }
 .cm-rendered-block { display: flow-root; contain: inline-size; }
 .cm-rendered-block > *, .cm-rendered .formula-display { margin-bottom: 0; }
+.cm-rendered-block > .front-matter { margin-bottom: 0.6em; }
 .cm-rendered:has(.shn-embed), .cm-rendered-beside { display: inline-block; width: 100%; vertical-align: top; }
 .cm-content.cm-plain { font-family: var(--mono); font-size: 0.92em; }
 .cm-content.cm-plain * { font-size: 1em; letter-spacing: 0; vertical-align: baseline; }

@@ -39,7 +39,14 @@ test('embeds stop at a cycle, and names stay text', async ({ note }) => {
   await note.open('![[A]] ![](:/odd)', { mode: 'preview' }, [
     { kind: 'note', id: 'a', title: 'A', body: 'in A ![](:/b)' },
     { kind: 'note', id: 'b', title: '<i>B</i>', body: 'in B ![[A]]' },
-    { kind: 'file', id: 'odd', name: '<i>odd</i>', mime: 'image/png', size: 1, state: 'missing' },
+    {
+      kind: 'file',
+      id: 'odd',
+      name: '<i>odd</i>',
+      mime: 'image/png',
+      size: '1 B',
+      state: 'missing',
+    },
   ]);
   await expect(note.preview).toHaveText(
     /^Ain A <i>B<\/i>in B A\s*<i>odd<\/i>Not on this device\s*$/,

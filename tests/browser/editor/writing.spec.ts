@@ -1,4 +1,5 @@
 import { expect, type Locator } from '@playwright/test';
+import { inputMethodOf } from '../support/input-method';
 import { test } from './harness/fixture';
 
 /** Sends a paste or a drop, as the browser would. */
@@ -31,6 +32,17 @@ test("marks show on the cursor's line only, and everywhere in plain source", asy
   await note.configure({ plainSource: true, spellCheck: false });
   await expect(note.source).toHaveText('# Title**bold** $x^2$ ![a](:/harbour)*end*');
   await expect(note.source).toHaveAttribute('spellcheck', 'false');
+});
+
+test('front matter is a table until it is entered, and a footnote is its name', async ({
+  note,
+}) => {
+  await note.write('---\nyear: 1982\n---\nSeen[^a]\n');
+  await expect(note.source.getByRole('definition')).toHaveText('1982');
+  await expect(note.source).not.toContainText(/---|\^/);
+  await note.source.getByRole('definition').click();
+  await note.press('!');
+  await note.expectBody('---\nyear: 1982!\n---\nSeen[^a]\n');
 });
 
 test('tasks tick, links open and tables are entered in place', async ({ note, page }) => {
@@ -83,20 +95,14 @@ test('an offer keeps the cursor, cannot be undone, and is ignored when stale', a
 
 test('a remote edit during composition doubles and loses nothing', async ({ note, page }) => {
   await note.write('- **a** ');
-  const input = await page.context().newCDPSession(page);
-  const compose = (text: string) =>
-    input.send('Input.imeSetComposition', {
-      text,
-      selectionStart: text.length,
-      selectionEnd: text.length,
-    });
-  await compose('に');
+  const input = await inputMethodOf(page);
+  await input.compose('に');
   await note.expectBody('- **a** に');
   await page.evaluate(() =>
     harness.editor.offer({ id: 1, replaces: harness.body, body: `Remote\n${harness.body}` }),
   );
-  await compose('にほん');
-  await input.send('Input.insertText', { text: '日本' });
+  await input.compose('にほん');
+  await input.commit('日本');
   await note.type('!');
   await note.expectBody('- **a** 日本!');
   expect(await page.evaluate(() => harness.followed)).toEqual([]);

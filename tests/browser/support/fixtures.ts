@@ -8,6 +8,7 @@ import { EMAIL } from '../../support/account';
 import { chromiumLaunchOptions } from '../../support/chromium';
 import { serve, type Environment, type ServerProcess } from '../../support/command';
 import { temporaryFolder } from '../../support/folders';
+import { dataFolderWith } from '../../support/on-disk';
 import { App } from './app';
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
@@ -33,8 +34,7 @@ export const test = base.extend<Fixtures>({
   serverSettings: [{}, { option: true }],
 
   async server({ serverSettings }, provide) {
-    const server = await serve(temporaryFolder(), serverSettings);
-    await server.addUser(EMAIL);
+    const server = await serve(await dataFolderWith(EMAIL), serverSettings);
     await provide(server);
     await server.stop();
   },
@@ -44,10 +44,10 @@ export const test = base.extend<Fixtures>({
     const faults: string[] = [];
     await provide(async ({ profile = temporaryFolder(), ...given } = {}) => {
       const { url = server.url, flags = [], ...options } = given;
-      const launch = chromiumLaunchOptions();
       const context = await playwright.chromium.launchPersistentContext(profile, {
-        ...launch,
-        args: [...(launch.args ?? []), ...flags],
+        ...chromiumLaunchOptions(flags),
+        // The worker fetches and compiles the whole build, so only tests that need it allow it.
+        serviceWorkers: 'block',
         ...DESKTOP,
         ...options,
       });

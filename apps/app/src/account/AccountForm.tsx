@@ -9,9 +9,6 @@ import { Pane } from '../ui/Pane';
 import { Text } from '../ui/Text';
 import type { Form } from '../ui/use-form';
 
-/** For addresses, which a keyboard must not improve. */
-export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
-
 interface Props {
   kind: 'connect' | 'setup' | 'admin';
   form: Pick<Form<string>, 'error' | 'isBusy' | 'submit'>;
@@ -30,7 +27,7 @@ export function AccountForm({ kind, form, children }: Props): ReactNode {
         </Text>
         <Text color="muted">{t(`account.${kind}.intro`)}</Text>
         {children}
-        {!!form.error && <Banner isError icon="alert" message={form.error} />}
+        {!!form.error && <Banner isError message={form.error} />}
         <Button
           kind="primary"
           label={t(`account.${kind}.submit`)}

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useCore } from '../core/hooks';
 import { useToast } from '../dialogs/toast';
 import { LinkRow } from '../settings/LinkRow';
-import { Section } from '../settings/Section';
-import { BackButton } from '../shell/BackButton';
+import { Screen } from '../shell/Screen';
 import { size } from '../theme/tokens';
-import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
-import { Pane } from '../ui/Pane';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { Devices } from './Devices';
 import { Fact } from './Fact';
@@ -20,12 +18,10 @@ import { useAsk } from './use-ask';
 import { ReadState, useServerData } from './use-server-data';
 
 export function AccountScreen(): ReactNode {
-  const [{ t }, { security }, ask, toast] = [
-    useTranslation(),
-    useCore().account,
-    useAsk(),
-    useToast(),
-  ];
+  const { t } = useTranslation();
+  const { security } = useCore().account;
+  const ask = useAsk();
+  const toast = useToast();
   const query = useServerData('account', () => security.summary());
   const account = query.data;
 
@@ -42,8 +38,7 @@ export function AccountScreen(): ReactNode {
     });
 
   return (
-    <Pane>
-      <Bar title={t('security.title')} leading={<BackButton />} />
+    <Screen title={t('security.title')} isNested>
       <Column width={size.settings}>
         <ReadState query={query} />
         {account && (
@@ -67,6 +62,6 @@ export function AccountScreen(): ReactNode {
           </>
         )}
       </Column>
-    </Pane>
+    </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { hasCode } from '@shn/core';
+import { hasCode, isLoopback } from '@shn/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +8,9 @@ import { useNoteCount } from '../note-list/queries';
 import { host } from '../platform/host';
 import { Banner } from '../ui/Banner';
 import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
+import { TextField, VERBATIM } from '../ui/TextField';
 import { useForm } from '../ui/use-form';
-import { AccountForm, VERBATIM } from './AccountForm';
-import { leavesDeviceUnencrypted } from './addresses';
+import { AccountForm } from './AccountForm';
 import { checkSignIn, signInFieldAtFault, SignInFields } from './SignInFields';
 import { useEnterApp } from './use-enter-app';
 
@@ -24,17 +23,17 @@ const ABOUT_THE_ADDRESS = [
   'not-a-notes-server',
 ] as const;
 
+const leavesDeviceUnencrypted = (url: string) => /^\s*http:\/\/./i.test(url) && !isLoopback(url);
+
 function fieldAtFault(error: Error) {
   return hasCode(error, ...ABOUT_THE_ADDRESS) ? 'url' : signInFieldAtFault(error);
 }
 
 export function ConnectScreen(): ReactNode {
-  const [{ t }, { account }, connection, enterApp] = [
-    useTranslation(),
-    useCore(),
-    useConnection(),
-    useEnterApp(),
-  ];
+  const { t } = useTranslation();
+  const { account } = useCore();
+  const connection = useConnection();
+  const enterApp = useEnterApp();
   const localNotes = useNoteCount({ kind: 'all' });
   // From the code that another device shows. The web app signs in to its own server.
   const params = useLocalSearchParams<{ url?: string; email?: string }>();
@@ -65,9 +64,7 @@ export function ConnectScreen(): ReactNode {
         {...VERBATIM}
         {...form.field('url')}
       />
-      {leavesDeviceUnencrypted(url) && (
-        <Banner isError icon="alert" message={t('account.plainHttp')} />
-      )}
+      {leavesDeviceUnencrypted(url) && <Banner isError message={t('account.plainHttp')} />}
       <SignInFields field={form.field} />
       {!!localNotes && !isSameAccount && (
         <Text variant="small" color="muted">

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../core/use-attempt';
 import { useToast } from '../dialogs/toast';
 import { shortDate } from '../i18n/dates';
-import { Section } from '../settings/Section';
 import { IconButton } from '../ui/IconButton';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { Fact } from './Fact';
 import { useRefresh } from './use-server-data';
@@ -16,12 +16,10 @@ interface Props {
 }
 
 export function Devices({ devices, signOut }: Props): ReactNode {
-  const [{ t }, attempt, toast, refresh] = [
-    useTranslation(),
-    useAttempt(),
-    useToast(),
-    useRefresh(),
-  ];
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const toast = useToast();
+  const refresh = useRefresh();
   return (
     <Section title={t('security.devices')}>
       {devices.length === 0 && <Text color="muted">{t('security.noDevices')}</Text>}

@@ -6,14 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { useCore } from '../core/hooks';
 import { describeError } from '../i18n/describe-error';
 import { host } from '../platform/host';
-import { TextField } from '../ui/TextField';
+import { TextField, VERBATIM } from '../ui/TextField';
 import { useForm } from '../ui/use-form';
-import { AccountForm, VERBATIM } from './AccountForm';
+import { AccountForm } from './AccountForm';
 import { useEnterApp } from './use-enter-app';
 
 /** Where the one-time link that a new server prints leads. */
 export function SetupScreen(): ReactNode {
-  const [{ t }, { account }, enterApp] = [useTranslation(), useCore(), useEnterApp()];
+  const { t } = useTranslation();
+  const { account } = useCore();
+  const enterApp = useEnterApp();
   const { '#': code = '' } = useLocalSearchParams<{ '#'?: string }>();
   const url = host.ownServerUrl ?? '';
   const passwordHint = t('account.passwordHint', { count: LIMITS.passwordLength.min });

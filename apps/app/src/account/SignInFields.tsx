@@ -3,9 +3,8 @@ import { emailSchema } from '@shn/protocol';
 import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../ui/TextField';
+import { TextField, VERBATIM } from '../ui/TextField';
 import type { Form } from '../ui/use-form';
-import { VERBATIM } from './AccountForm';
 
 type Name = 'email' | 'password' | 'otp';
 

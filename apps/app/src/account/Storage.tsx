@@ -2,9 +2,9 @@ import type { AccountSummary } from '@shn/protocol';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fileSize } from '../i18n/sizes';
-import { Section } from '../settings/Section';
+import { fileSize } from '../i18n/numbers';
 import { ProgressBar } from '../ui/ProgressBar';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
 export function describeStorage(t: TFunction, { usedBytes, quotaBytes }: AccountSummary): string {

@@ -14,12 +14,10 @@ import { QrCode } from './QrCode';
 import { useAsk } from './use-ask';
 
 export function TwoStep({ account }: { account: AccountSummary }): ReactNode {
-  const [{ t }, { security }, ask, attempt] = [
-    useTranslation(),
-    useCore().account,
-    useAsk(),
-    useAttempt(),
-  ];
+  const { t } = useTranslation();
+  const { security } = useCore().account;
+  const ask = useAsk();
+  const attempt = useAttempt();
   const [recoveryCodes, setRecoveryCodes] = useState<string[]>();
   const [title, password] = [t('security.totp.title'), currentPasswordField(t)];
 

@@ -12,7 +12,9 @@ import { Pane } from '../ui/Pane';
 import { Text } from '../ui/Text';
 
 export function WelcomeScreen(): ReactNode {
-  const [{ t }, { settings }, attempt] = [useTranslation(), useCore(), useAttempt()];
+  const { t } = useTranslation();
+  const { settings } = useCore();
+  const attempt = useAttempt();
   return (
     <Pane>
       <Column isCentred>

@@ -5,9 +5,8 @@ import { useShowDialog } from '../dialogs/dialog-host';
 import { DialogForm } from '../dialogs/DialogForm';
 import { describeError } from '../i18n/describe-error';
 import { Banner } from '../ui/Banner';
-import { TextField } from '../ui/TextField';
+import { TextField, VERBATIM } from '../ui/TextField';
 import { useForm } from '../ui/use-form';
-import { VERBATIM } from './AccountForm';
 import { useRefresh } from './use-server-data';
 
 export interface Field extends Omit<TextInputProps, 'value'> {
@@ -34,7 +33,8 @@ type Ask = <Name extends string, Result>(
 
 /** Asks for a change on the server. The dialog stays open, with the reason, until that succeeds. */
 export function useAsk(): Ask {
-  const [show, refresh] = [useShowDialog(), useRefresh()];
+  const show = useShowDialog();
+  const refresh = useRefresh();
   return <Name extends string, Result>(question: Question<Name, Result>) =>
     show<Result>(question, (close) => <QuestionForm {...question} close={close} />).finally(
       () => void refresh(),
@@ -69,7 +69,7 @@ function QuestionForm<Name extends string, Result>(
       {fields.map(([name, { initial, check, explain, ...input }]) => (
         <TextField key={name} {...VERBATIM} {...input} {...form.field(name)} />
       ))}
-      {!!form.error && <Banner isError icon="alert" message={form.error} />}
+      {!!form.error && <Banner isError message={form.error} />}
     </DialogForm>
   );
 }

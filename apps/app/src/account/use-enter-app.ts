@@ -4,7 +4,8 @@ import { showList } from '../shell/places';
 
 /** After signing in: leaves Welcome behind, and shows the notes as soon as their screens exist. */
 export function useEnterApp(): () => Promise<void> {
-  const [{ settings }, { isWelcomed }] = [useCore(), useSettings()];
+  const { settings } = useCore();
+  const { isWelcomed } = useSettings();
   const [isSignedIn, setSignedIn] = useState(false);
   useEffect(() => {
     if (isSignedIn && isWelcomed) showList({});

@@ -31,8 +31,9 @@ export function useRefresh(): () => Promise<void> {
 
 /** Shows that a read is under way or has failed, and otherwise nothing. */
 export function ReadState({ query }: { query: UseQueryResult }): ReactNode {
-  const [{ t }, { colors }] = [useTranslation(), useTheme()];
+  const { t } = useTranslation();
+  const { colors } = useTheme();
   if (!query.error) return query.isPending && <ActivityIndicator color={colors.muted} />;
   const retry = { label: t('common.tryAgain'), onPress: () => void query.refetch() };
-  return <Banner isError icon="alert" message={describeError(t, query.error)} actions={[retry]} />;
+  return <Banner isError message={describeError(t, query.error)} actions={[retry]} />;
 }

@@ -2,7 +2,6 @@ import type { Operator } from '@shn/core';
 import { quotaTextSchema, type AccountChange, type AccountSummary } from '@shn/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Devices } from '../account/Devices';
 import { newPasswordFields } from '../account/fields';
 import { Storage } from '../account/Storage';
@@ -11,8 +10,7 @@ import { useRefresh } from '../account/use-server-data';
 import { useAttempt } from '../core/use-attempt';
 import { useConfirm } from '../dialogs/confirm';
 import { useToast } from '../dialogs/toast';
-import { Section } from '../settings/Section';
-import { size, space } from '../theme/tokens';
+import { size } from '../theme/tokens';
 import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
@@ -20,6 +18,8 @@ import { Column } from '../ui/Column';
 import { IconButton } from '../ui/IconButton';
 import { Pane } from '../ui/Pane';
 import { Row } from '../ui/Row';
+import { Rows } from '../ui/Rows';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { useBackButton } from '../ui/use-back-button';
 
@@ -33,8 +33,12 @@ const asTyped = (bytes: number) =>
   bytes % 2 ** 30 === 0 ? `${bytes / 2 ** 30} GB` : `${Math.ceil(bytes / 2 ** 20)} MB`;
 
 export function AccountDetails({ operator, account, onClose }: Props): ReactNode {
-  const [{ t }, ask, confirm, toast] = [useTranslation(), useAsk(), useConfirm(), useToast()];
-  const [attempt, refresh] = [useAttempt(), useRefresh()];
+  const { t } = useTranslation();
+  const ask = useAsk();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const attempt = useAttempt();
+  const refresh = useRefresh();
   const { id, email, isAdmin, isDisabled, hasTotp, quotaBytes } = account;
   useBackButton(true, onClose);
   const changeTo = (change: AccountChange) => () =>
@@ -43,7 +47,7 @@ export function AccountDetails({ operator, account, onClose }: Props): ReactNode
   const setQuota = () =>
     void ask({
       title: t('admin.setQuota'),
-      action: t('admin.save'),
+      action: t('common.save'),
       fields: {
         quota: {
           label: t('admin.quota'),
@@ -60,7 +64,7 @@ export function AccountDetails({ operator, account, onClose }: Props): ReactNode
   const resetPassword = () =>
     void ask({
       title: t('admin.resetPassword'),
-      action: t('admin.save'),
+      action: t('common.save'),
       intro: <Text color="muted">{t('admin.resetEffect')}</Text>,
       fields: newPasswordFields(t),
       async submit({ newPassword }) {
@@ -92,7 +96,7 @@ export function AccountDetails({ operator, account, onClose }: Props): ReactNode
           signOut={(device) => operator.signOutDevice(id, device)}
         />
         <Section title={t('admin.access')}>
-          <View style={styles.rows}>
+          <Rows>
             <Row icon="lock" label={t('admin.resetPassword')} onPress={resetPassword} />
             {hasTotp && (
               <Row
@@ -113,11 +117,9 @@ export function AccountDetails({ operator, account, onClose }: Props): ReactNode
               onPress={changeTo({ isDisabled: !isDisabled })}
             />
             <Row isDanger icon="trash" label={t('admin.delete')} onPress={() => attempt(remove)} />
-          </View>
+          </Rows>
         </Section>
       </Column>
     </Pane>
   );
 }
-
-const styles = StyleSheet.create({ rows: { marginHorizontal: -space.md } });

@@ -2,19 +2,17 @@ import type { Operator } from '@shn/core';
 import type { AccountSummary } from '@shn/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { VERBATIM } from '../account/AccountForm';
 import { Fact } from '../account/Fact';
 import { emailField, newPasswordFields } from '../account/fields';
 import { describeStorage } from '../account/Storage';
 import { useAsk } from '../account/use-ask';
-import { fileSize } from '../i18n/sizes';
-import { space } from '../theme/tokens';
+import { fileSize } from '../i18n/numbers';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
+import { Rows } from '../ui/Rows';
 import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
+import { TextField, VERBATIM } from '../ui/TextField';
 
 const SEARCH_FROM = 10;
 const MOST_SHOWN = 100;
@@ -26,7 +24,8 @@ interface Props {
 }
 
 export function Accounts({ operator, accounts, onOpen }: Props): ReactNode {
-  const [{ t }, ask] = [useTranslation(), useAsk()];
+  const { t } = useTranslation();
+  const ask = useAsk();
   const [search, setSearch] = useState('');
   const found = accounts.filter(({ email }) => email.includes(search.trim().toLowerCase()));
   const used = fileSize(accounts.reduce((sum, { usedBytes }) => sum + usedBytes, 0));
@@ -56,7 +55,7 @@ export function Accounts({ operator, accounts, onOpen }: Props): ReactNode {
       {(accounts.length >= SEARCH_FROM || !!search) && (
         <TextField label={t('admin.find')} value={search} onChangeText={setSearch} {...VERBATIM} />
       )}
-      <View style={styles.rows}>
+      <Rows>
         {found.slice(0, MOST_SHOWN).map((account) => (
           <Row
             key={account.id}
@@ -67,7 +66,7 @@ export function Accounts({ operator, accounts, onOpen }: Props): ReactNode {
             onPress={() => onOpen(account.id)}
           />
         ))}
-      </View>
+      </Rows>
       {found.length === 0 && <Text color="muted">{t('admin.noMatch')}</Text>}
       {found.length > MOST_SHOWN && (
         <Text color="muted">{t('admin.more', { count: found.length - MOST_SHOWN })}</Text>
@@ -75,5 +74,3 @@ export function Accounts({ operator, accounts, onOpen }: Props): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ rows: { marginHorizontal: -space.md } });

@@ -14,7 +14,8 @@ import { Console } from './Console';
 
 /** Uses the device's own session if that is an operator's, and otherwise asks for one. */
 export function AdminScreen(): ReactNode {
-  const [{ account }, connection] = [useCore(), useConnection()];
+  const { account } = useCore();
+  const connection = useConnection();
   const own = useServerData('operator', () => account.asOperator().catch(() => null));
   const [signedIn, setSignedIn] = useState<Operator | null>(null);
   const [operator, url] = [signedIn ?? own.data, connection?.url ?? host.ownServerUrl];
@@ -30,7 +31,8 @@ export function AdminScreen(): ReactNode {
 }
 
 function SignIn({ url, onSignedIn }: { url: string; onSignedIn: (operator: Operator) => void }) {
-  const [{ t }, { account }] = [useTranslation(), useCore()];
+  const { t } = useTranslation();
+  const { account } = useCore();
   const form = useForm({
     initial: { email: '', password: '', otp: '' },
     validate: (values) => checkSignIn(t, values),

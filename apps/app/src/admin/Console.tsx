@@ -25,7 +25,8 @@ export function Console({
   operator: Operator;
   onEnded: () => void;
 }): ReactNode {
-  const [{ t }, attempt] = [useTranslation(), useAttempt()];
+  const { t } = useTranslation();
+  const attempt = useAttempt();
   const [tab, setTab] = useState<(typeof TABS)[number]>('accounts');
   const [openId, setOpenId] = useState<string>();
   const accounts = useServerData('accounts', () => operator.accounts());
@@ -71,7 +72,6 @@ export function Console({
         {isFailing && tab !== 'jobs' && (
           <Banner
             isError
-            icon="alert"
             message={t('admin.jobs.failing')}
             actions={[{ label: t('admin.jobs.show'), onPress: () => setTab('jobs') }]}
           />

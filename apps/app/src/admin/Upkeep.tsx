@@ -12,7 +12,7 @@ import { Fact } from '../account/Fact';
 import { useRefresh } from '../account/use-server-data';
 import { useAttempt } from '../core/use-attempt';
 import { dateAndTime } from '../i18n/dates';
-import { fileSize } from '../i18n/sizes';
+import { fileSize } from '../i18n/numbers';
 import { Banner } from '../ui/Banner';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
@@ -41,7 +41,6 @@ export function Jobs(props: Props): ReactNode {
           <Banner
             key={at}
             isError
-            icon="alert"
             message={t(willRetry ? 'admin.jobs.willRetry' : 'admin.jobs.gaveUp', {
               time: dateAndTime(at),
               error,
@@ -88,7 +87,8 @@ function RunButton({
   label,
   kind,
 }: Props & Pick<ButtonProps, 'label' | 'kind'> & { job: DailyJob }) {
-  const [attempt, refresh] = [useAttempt(), useRefresh()];
+  const attempt = useAttempt();
+  const refresh = useRefresh();
   const isBusy = jobs.some((status) => status.kind === job && status.isRunning);
   return (
     <Button

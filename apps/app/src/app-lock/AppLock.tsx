@@ -9,7 +9,8 @@ import { useLock } from './use-lock';
 
 /** Above every route, so that no link or notification leads past it. */
 export function AppLock({ children }: { children: ReactNode }): ReactNode {
-  const [{ t }, [state, unlock]] = [useTranslation(), useLock()];
+  const { t } = useTranslation();
+  const [state, unlock] = useLock();
   const lockScreen = (
     <Pane>
       <EmptyState

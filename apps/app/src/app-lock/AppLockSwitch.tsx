@@ -6,7 +6,8 @@ import { SettingSwitch } from '../settings/SettingSwitch';
 
 /** Both ways it takes the phone's check, which also proves that the user can pass it. */
 export function AppLockSwitch(): ReactNode {
-  const [{ t }, toast] = [useTranslation(), useToast()];
+  const { t } = useTranslation();
+  const toast = useToast();
   const mayChange = async (isTurningOn: boolean) => {
     const answer = await deviceLock?.ask(t('appLock.confirm'));
     if (answer !== 'not-set-up') return answer === 'passed';

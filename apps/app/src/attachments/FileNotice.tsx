@@ -29,7 +29,9 @@ export function FileNotice(props: Props): ReactNode {
 }
 
 function useNotice({ note, copying }: Props): Omit<ComponentProps<typeof Banner>, 'icon'> | null {
-  const [{ t }, { attachments }, attempt] = [useTranslation(), useCore(), useAttempt()];
+  const { t } = useTranslation();
+  const { attachments } = useCore();
+  const attempt = useAttempt();
   const { moved, error } = useSyncExternalStore(attachments.subscribe, attachments.getActivity);
   const ids = note.files.map(({ id }) => id);
   const files =

@@ -28,13 +28,11 @@ export interface Attaching {
 const ICONS = { files: 'attachment', photos: 'photo', camera: 'camera' } as const;
 
 export function useAttach(): Attaching {
-  const [{ t }, { attachments }, toast, menu, attempt] = [
-    useTranslation(),
-    useCore(),
-    useToast(),
-    useMenu(),
-    useAttempt(),
-  ];
+  const { t } = useTranslation();
+  const { attachments } = useCore();
+  const toast = useToast();
+  const menu = useMenu();
+  const attempt = useAttempt();
   const [copying, setCopying] = useState<Copying | null>(null);
 
   const store: Attaching['store'] = async (file) => {

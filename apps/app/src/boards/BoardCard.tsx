@@ -32,7 +32,8 @@ const pointOf = ({ nativeEvent }: GestureResponderEvent): Point => ({
 
 /** A mouse drags it from anywhere. A finger scrolls the board, and drags by the grip. */
 export const BoardCard = memo(function BoardCard({ card, drag, actions }: Props): ReactNode {
-  const [styles, { t }] = [useStyles(), useTranslation()];
+  const styles = useStyles();
+  const { t } = useTranslation();
   const isLifted = useSyncExternalStore(drag.subscribe, () => drag.getState().card?.id === card.id);
   const origin = useRef<Point>({ x: 0, y: 0 });
   const title = card.title || t('note.untitled');
@@ -79,12 +80,18 @@ export const BoardCard = memo(function BoardCard({ card, drag, actions }: Props)
           />
         )}
         <Touchable
+          isFilled
           onPress={unlessDropped(() => actions.open(card))}
           style={[styles.text, card.isDone === null && styles.unticked]}
         >
           <Text variant="small" color={card.isDone ? 'muted' : 'text'} selectable={false}>
             {title}
           </Text>
+          {!!card.details && (
+            <Text variant="small" color="muted" numberOfLines={3} selectable={false}>
+              {card.details}
+            </Text>
+          )}
         </Touchable>
         <View
           onTouchStart={() => drag.press(true)}

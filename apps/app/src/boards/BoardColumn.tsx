@@ -2,7 +2,7 @@ import type { Column } from '@shn/core';
 import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type GestureResponderEvent } from 'react-native';
-import { inFigures } from '../i18n/sizes';
+import { inFigures } from '../i18n/numbers';
 import { themedStyles } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
 import { Chip } from '../ui/Chip';
@@ -23,7 +23,8 @@ interface Props {
 const CARDS_AT_ONCE = 30;
 
 export function BoardColumn({ column, drag, actions, onAdd, onMenu }: Props): ReactNode {
-  const [styles, { t }] = [useStyles(), useTranslation()];
+  const styles = useStyles();
+  const { t } = useTranslation();
   const [shown, setShown] = useState(CARDS_AT_ONCE);
   const isHeld = useSyncExternalStore(drag.subscribe, () => drag.getState().isHeld);
   const { id, title, cards } = column;
@@ -48,6 +49,7 @@ export function BoardColumn({ column, drag, actions, onAdd, onMenu }: Props): Re
           const isNearEnd = contentOffset.y + 1.5 * layoutMeasurement.height > contentSize.height;
           if (isNearEnd && shown < cards.length) setShown(shown + CARDS_AT_ONCE);
         }}
+        style={styles.scroller}
         contentContainerStyle={styles.cards}
       >
         {cards.slice(0, shown).map((card) => (
@@ -76,5 +78,7 @@ const useStyles = themedStyles((colors) => ({
   },
   title: { flexShrink: 1 },
   count: { flexGrow: 1 },
+  // The button that adds a card follows the last one.
+  scroller: { flexGrow: 0 },
   cards: { paddingHorizontal: space.sm },
 }));

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCore, useLive } from '../core/hooks';
 import { Direction } from '../i18n/direction';
+import { NoteMenuButton } from '../note/NoteMenuButton';
 import { useNoteDetails } from '../note/queries';
 import { followToNote } from '../shell/places';
 import { Screen } from '../shell/Screen';
@@ -18,10 +19,12 @@ import { useBoardActions } from './use-board-actions';
 
 /** The board of the note or the tag group in the address. */
 export function BoardScreen(): ReactNode {
-  const [{ t }, { boards }] = [useTranslation(), useCore()];
+  const { t } = useTranslation();
+  const { boards } = useCore();
   const { id = '', group } = useLocalSearchParams<{ id?: string; group?: string }>();
   const ref: BoardRef = group ? { kind: 'tags', group } : { kind: 'note', id };
-  const [board, note] = [boards.open(ref), useNoteDetails(id)];
+  const board = boards.open(ref);
+  const note = useNoteDetails(id);
   const columns = useLive({
     key: ['board', ref],
     topics: ['note', 'filing', 'tag'],
@@ -48,6 +51,7 @@ export function BoardScreen(): ReactNode {
             />
           )}
           <IconButton icon="add" {...addColumn} />
+          {note && <NoteMenuButton note={note} />}
         </>
       }
     >

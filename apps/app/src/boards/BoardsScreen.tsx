@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type GestureResponderEvent } from 'react-native';
+import { type GestureResponderEvent } from 'react-native';
 import { useCore, useLive } from '../core/hooks';
 import { useMenu } from '../dialogs/menu';
 import { usePrompt } from '../dialogs/prompt';
@@ -11,9 +11,13 @@ import { Column } from '../ui/Column';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
+import { Rows } from '../ui/Rows';
 
 export function BoardsScreen(): ReactNode {
-  const [{ t }, core, menu, prompt] = [useTranslation(), useCore(), useMenu(), usePrompt()];
+  const { t } = useTranslation();
+  const core = useCore();
+  const menu = useMenu();
+  const prompt = usePrompt();
   const boards = useLive({
     key: ['boards'],
     topics: ['note', 'tag'],
@@ -23,7 +27,7 @@ export function BoardsScreen(): ReactNode {
   const askName = (submit: (name: string) => Promise<void>) =>
     prompt({
       title: t('boards.new'),
-      label: t('notebooks.name'),
+      label: t('common.name'),
       action: t('common.create'),
       submit,
     });
@@ -58,7 +62,7 @@ export function BoardsScreen(): ReactNode {
         />
       ) : (
         <Column width={size.settings}>
-          <View>
+          <Rows>
             {boards?.map((board) => (
               <Row
                 key={JSON.stringify(board)}
@@ -70,7 +74,7 @@ export function BoardsScreen(): ReactNode {
                 }
               />
             ))}
-          </View>
+          </Rows>
         </Column>
       )}
     </Screen>

@@ -1,5 +1,5 @@
-import { NoteBoard, type Board, type Card, type Column } from '@shn/core';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { NoteBoard, type Board, type Card, type CardPlace, type Column } from '@shn/core';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GestureResponderEvent } from 'react-native';
 import { useAttempt } from '../core/use-attempt';
@@ -7,6 +7,7 @@ import { useConfirm } from '../dialogs/confirm';
 import { useMenu, type MenuItem } from '../dialogs/menu';
 import { usePrompt } from '../dialogs/prompt';
 import { followToNote } from '../shell/places';
+import { useHandler } from '../ui/use-handler';
 import type { CardActions } from './BoardCard';
 
 interface BoardActions {
@@ -18,17 +19,21 @@ interface BoardActions {
 }
 
 export function useBoardActions(board: Board, columns: Column[]): BoardActions {
-  const [{ t }, attempt, confirm] = [useTranslation(), useAttempt(), useConfirm()];
-  const [menu, prompt] = [useMenu(), usePrompt()];
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const menu = useMenu();
+  const prompt = usePrompt();
   const ask = (title: string, submit: (text: string) => Promise<void>, initial?: string) =>
-    prompt({ title, label: t('boards.text'), action: t('calendar.save'), initial, submit });
+    prompt({ title, label: t('boards.text'), action: t('common.save'), initial, submit });
 
   const edit = ({ id }: Card) => {
     if (board instanceof NoteBoard)
       ask(t('boards.editCard'), (text) => board.editCard(id, text), NoteBoard.textOf(id));
   };
-  const remove = async ({ id, title }: Card) => {
-    const question = { title: t('boards.deleteCard'), message: title, action: t('boards.delete') };
+  const remove = async ({ id, title, details }: Card) => {
+    const message = [title, details].filter(Boolean).join('\n');
+    const question = { title: t('boards.deleteCard'), message, action: t('boards.delete') };
     if (!(board instanceof NoteBoard) || (await confirm(question))) await board.removeCard(id);
   };
 
@@ -43,46 +48,36 @@ export function useBoardActions(board: Board, columns: Column[]): BoardActions {
       return [...(index > 0 ? [up] : []), ...(index < cards.length - 1 ? [down] : [])];
     });
 
-  const current: CardActions = {
-    open: (card) => (card.noteId ? followToNote({}, card.noteId) : edit(card)),
-    tick: ({ id, isDone }) => attempt(() => board.tickCard(id, !isDone)),
-    drop: ({ id }, to) => attempt(() => board.moveCard(id, to)),
-    openMenu(card, event) {
-      const isLine = board instanceof NoteBoard;
-      const removal = t(isLine ? 'boards.deleteCard' : 'boards.removeCard');
-      menu(
-        card.title,
-        [
-          ...movesOf(card),
-          isLine && { label: t('boards.editCard'), icon: 'edit', run: () => edit(card) },
-          { label: removal, icon: 'trash', isDanger: true, run: () => remove(card) },
-        ],
-        event,
-      );
-    },
-  };
-  const latest = useRef(current);
-  useLayoutEffect(() => {
-    latest.current = current;
+  const open = useHandler((card: Card) =>
+    card.noteId ? followToNote({}, card.noteId) : edit(card),
+  );
+  const tick = useHandler(({ id, isDone }: Card) => attempt(() => board.tickCard(id, !isDone)));
+  const drop = useHandler(({ id }: Card, to: CardPlace) => attempt(() => board.moveCard(id, to)));
+  const openMenu = useHandler((card: Card, event: GestureResponderEvent) => {
+    const isLine = board instanceof NoteBoard;
+    const removal = t(isLine ? 'boards.deleteCard' : 'boards.removeCard');
+    menu(
+      card.title,
+      [
+        ...movesOf(card),
+        isLine && { label: t('boards.editCard'), icon: 'edit', run: () => edit(card) },
+        { label: removal, icon: 'trash', isDanger: true, run: () => remove(card) },
+      ],
+      event,
+    );
   });
-  const [cards] = useState<CardActions>(() => ({
-    open: (card) => latest.current.open(card),
-    tick: (card) => latest.current.tick(card),
-    drop: (card, to) => latest.current.drop(card, to),
-    openMenu: (card, event) => latest.current.openMenu(card, event),
-  }));
+  const cards = useMemo(() => ({ open, tick, drop, openMenu }), [open, tick, drop, openMenu]);
 
   return {
     cards,
     addCard: ({ id }) => ask(t('boards.addCard'), (text) => board.addCard(id, text)),
     addColumn: () => ask(t('boards.addColumn'), (title) => board.addColumn(title)),
-    openColumnMenu({ id, title }, event) {
-      const rename = () =>
-        ask(t('notebooks.rename'), (name) => board.renameColumn(id, name), title);
+    openColumnMenu({ id, title, cards }, event) {
+      const rename = () => ask(t('common.rename'), (name) => board.renameColumn(id, name), title);
       menu(
         title,
         [
-          { label: t('notebooks.rename'), icon: 'edit', run: rename },
+          { label: t('common.rename'), icon: 'edit', run: rename },
           id !== columns[0]?.id && {
             label: t('boards.left'),
             icon: 'earlier',
@@ -93,6 +88,13 @@ export function useBoardActions(board: Board, columns: Column[]): BoardActions {
             icon: 'later',
             run: () => board.moveColumn(id, 1),
           },
+          cards.length === 0 &&
+            columns.length > 1 && {
+              label: t('boards.delete'),
+              icon: 'trash',
+              isDanger: true,
+              run: () => board.removeColumn(id),
+            },
         ],
         event,
       );

@@ -22,7 +22,8 @@ interface Props {
 export const monthOf = (day: string): string => day.slice(0, 7);
 
 export function Calendar({ month, onMonth, chosen, marked = [], onPick }: Props): ReactNode {
-  const [styles, { t }] = [useStyles(), useTranslation()];
+  const styles = useStyles();
+  const { t } = useTranslation();
   const [first, today] = [`${month}-01`, localDate(new Date())];
   const monday = addDays(first, -((startOfDay(first).getDay() + 6) % 7));
   // Always six weeks, so that the arrows stay under the finger from month to month.

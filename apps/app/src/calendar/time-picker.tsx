@@ -46,7 +46,8 @@ function nextHour(): Date {
 }
 
 function TimePicker({ initial, removal, save, close }: Request & { close: () => void }): ReactNode {
-  const [{ t }, attempt] = [useTranslation(), useAttempt()];
+  const { t } = useTranslation();
+  const attempt = useAttempt();
   const [start] = useState(() => (initial ? new Date(initial) : nextHour()));
   const [day, setDay] = useState(localDate(start));
   const [month, setMonth] = useState(monthOf(day));
@@ -58,7 +59,7 @@ function TimePicker({ initial, removal, save, close }: Request & { close: () => 
   });
 
   return (
-    <DialogForm submit={{ label: t('calendar.save'), onPress: form.submit }} onCancel={close}>
+    <DialogForm submit={{ label: t('common.save'), onPress: form.submit }} onCancel={close}>
       <Calendar month={month} onMonth={setMonth} chosen={day} onPick={setDay} />
       <TextField
         label={t('calendar.time')}

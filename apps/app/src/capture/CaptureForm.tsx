@@ -6,7 +6,7 @@ import { useAttach } from '../attachments/use-attach';
 import { useCore } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import { describeError } from '../i18n/describe-error';
-import { fileSize } from '../i18n/sizes';
+import { fileSize } from '../i18n/numbers';
 import { shareInbox } from '../platform/share-inbox';
 import type { Received } from '../platform/types';
 import { goBack } from '../shell/places';
@@ -21,7 +21,9 @@ import { useForm } from '../ui/use-form';
 import { suggestTitle } from './suggest-title';
 
 export function CaptureForm({ received }: { received: Received }): ReactNode {
-  const [{ t }, { notes }, attempt] = [useTranslation(), useCore(), useAttempt()];
+  const { t } = useTranslation();
+  const { notes } = useCore();
+  const attempt = useAttempt();
   const { store, copying } = useAttach();
   const body = received.texts.join('\n\n');
   const form = useForm({
@@ -54,7 +56,7 @@ export function CaptureForm({ received }: { received: Received }): ReactNode {
           progress={copying?.name === filename ? copying.progress : undefined}
         />
       ))}
-      {!!form.error && <Banner isError icon="alert" message={form.error} />}
+      {!!form.error && <Banner isError message={form.error} />}
       <Buttons>
         <Button
           kind="primary"

@@ -14,11 +14,9 @@ async function start({ daily, notes }: Core, kind?: string): Promise<Place> {
 
 /** Where a launcher shortcut leads. It gives way to the note, so that Back starts no second one. */
 export function NewScreen(): ReactNode {
-  const [core, attempt, { kind }] = [
-    useCore(),
-    useAttempt(),
-    useLocalSearchParams<{ kind?: string }>(),
-  ];
+  const core = useCore();
+  const attempt = useAttempt();
+  const { kind } = useLocalSearchParams<{ kind?: string }>();
   const begin = useEffectEvent(() =>
     attempt(() =>
       start(core, kind).then(

@@ -19,12 +19,10 @@ import { Pane } from '../ui/Pane';
 
 /** A conflict copy beside its note, and the ways to make one note of them. */
 export function ConflictScreen(): ReactNode {
-  const [{ t }, { conflicts }, attempt, toast] = [
-    useTranslation(),
-    useCore(),
-    useAttempt(),
-    useToast(),
-  ];
+  const { t } = useTranslation();
+  const { conflicts } = useCore();
+  const attempt = useAttempt();
+  const toast = useToast();
   const place = useLocalSearchParams<Place>();
   const copyId = place.id ?? '';
   const conflict = useLive({
@@ -54,7 +52,7 @@ export function ConflictScreen(): ReactNode {
         <>
           {isMerging && conflict.merged.overlaps && (
             <View style={styles.notice}>
-              <Banner icon="alert" message={t('conflict.overlaps')} />
+              <Banner message={t('conflict.overlaps')} />
             </View>
           )}
           <DiffView

@@ -4,7 +4,8 @@ import { describeError } from '../i18n/describe-error';
 
 /** Runs something that the user asked for, and tells them if it fails. No failure is silent. */
 export function useAttempt(): (action: () => unknown) => void {
-  const [toast, { t }] = [useToast(), useTranslation()];
+  const toast = useToast();
+  const { t } = useTranslation();
   return (action) => {
     new Promise((resolve) => resolve(action())).catch((error: unknown) =>
       toast({ message: describeError(t, error) }),

@@ -18,9 +18,13 @@ import { Text } from '../ui/Text';
 import { useOpenDay } from './use-open-day';
 
 export function DailyScreen(): ReactNode {
-  const [{ t }, { templates }, attempt] = [useTranslation(), useCore(), useAttempt()];
+  const { t } = useTranslation();
+  const { templates } = useCore();
+  const attempt = useAttempt();
   const isEncrypted = useIsEncrypted();
-  const [openDay, showNote, { day }] = [useOpenDay(), useShowNote(), useLocalSearchParams<Place>()];
+  const openDay = useOpenDay();
+  const showNote = useShowNote();
+  const { day } = useLocalSearchParams<Place>();
   const [month, setMonth] = useState(() =>
     monthOf(day && Date.parse(day) ? day : localDate(new Date())),
   );

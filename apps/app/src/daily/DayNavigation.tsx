@@ -10,7 +10,8 @@ import { useOpenDay } from './use-open-day';
 
 /** Leafs through the days that have a note, and leads to the calendar for those that have none. */
 export function DayNavigation({ day }: { day: string }): ReactNode {
-  const [{ t }, openDay] = [useTranslation(), useOpenDay()];
+  const { t } = useTranslation();
+  const openDay = useOpenDay();
   const around = useLive({
     key: ['days around', day],
     topics: ['note'],

@@ -5,7 +5,9 @@ import { useShowNote } from '../shell/places';
 
 /** Opens a day's note, or today's, and starts it if need be. */
 export function useOpenDay(): (day?: string) => void {
-  const [{ core, drafts }, attempt, showNote] = [useSession(), useAttempt(), useShowNote()];
+  const { core, drafts } = useSession();
+  const attempt = useAttempt();
+  const showNote = useShowNote();
   return (day = localDate(new Date())) =>
     attempt(async () => {
       // The open note may be the template.

@@ -7,14 +7,12 @@ const VARIABLES = '{{date}} {{time}}\n\n';
 
 /** The menu item that starts a note from a template, in the list at `place`. */
 export function useTemplateMenu(place: Place): MenuItem {
-  const [
-    { t },
-    {
-      core: { templates },
-      drafts,
-    },
-    menu,
-  ] = [useTranslation(), useSession(), useMenu()];
+  const { t } = useTranslation();
+  const {
+    core: { templates },
+    drafts,
+  } = useSession();
+  const menu = useMenu();
   const showNote = useShowNote();
   const open = (id: string) => showNote({ ...listOf(place), id, fresh: '1' });
   return {

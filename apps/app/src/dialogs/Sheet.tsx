@@ -32,8 +32,11 @@ interface Props extends SheetFrame {
 
 /** Rises from the bottom of a phone; on a wide screen, a centred dialog or a popover. */
 export function Sheet({ title, anchor, onClose, children }: Props): ReactNode {
-  const [styles, { t }, isWide] = [useStyles(), useTranslation(), useIsWide()];
-  const [window, insets] = [useWindowDimensions(), useSafeAreaInsets()];
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   useBackButton(true, onClose);
   const popover = isWide && anchor;
   // A popover opens towards the middle of the window, where there is most room.
@@ -48,6 +51,8 @@ export function Sheet({ title, anchor, onClose, children }: Props): ReactNode {
         styles.bottom,
         {
           paddingBottom: insets.bottom + space.sm,
+          // Enough of the screen stays in view to tap, which closes the sheet.
+          marginTop: insets.top + size.bar,
           marginLeft: insets.left,
           marginRight: insets.right,
         },
@@ -88,18 +93,25 @@ export function Sheet({ title, anchor, onClose, children }: Props): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   layer: { flex: 1, justifyContent: 'flex-end' },
-  centred: { justifyContent: 'center', alignItems: 'center' },
+  // From the top, so that its fields stay put when a list below them grows or shrinks.
+  centred: { justifyContent: 'flex-start', alignItems: 'center' },
   scrim: { backgroundColor: colors.scrim },
   sheet: {
     zIndex: 1,
-    maxHeight: '85%',
+    flexShrink: 1,
     padding: space.sm,
     backgroundColor: colors.page,
     borderColor: colors.line,
     boxShadow: FLOATING_SHADOW,
   },
   bottom: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
-  dialog: { width: size.form + 2 * space.xl, borderRadius: radius.lg, borderWidth: 1 },
+  dialog: {
+    top: '10%',
+    maxHeight: '80%',
+    width: size.form + 2 * space.xl,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+  },
   popover: {
     position: 'absolute',
     width: size.sidebar,

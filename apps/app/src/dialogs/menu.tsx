@@ -27,7 +27,8 @@ export type OpenMenu = (
 ) => void;
 
 export function useMenu(): OpenMenu {
-  const [show, attempt] = [useShowDialog(), useAttempt()];
+  const show = useShowDialog();
+  const attempt = useAttempt();
   return (title, items, from) => {
     // A key press has no position.
     const { pageX: x, pageY: y } = from?.nativeEvent ?? {};

@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { themedStyles, useIsWide } from '../theme/theme';
+import { themedStyles } from '../theme/theme';
 import { FLOATING_SHADOW, radius, size, space } from '../theme/tokens';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -21,7 +21,9 @@ export function useToast(): (toast: Toast) => void {
 }
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
-  const [styles, insets, isWide] = [useStyles(), useSafeAreaInsets(), useIsWide()];
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
   const [toast, setToast] = useState<Toast | null>(null);
   useEffect(() => {
     if (!toast) return;
@@ -29,8 +31,8 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  // On a phone it stays clear of the floating button.
-  const bottom = insets.bottom + space.xl + (isWide ? 0 : size.bar + space.sm);
+  // It stays clear of the editor's toolbar, and of a phone's floating button.
+  const bottom = insets.bottom + space.xl + size.bar + space.sm;
   return (
     <ToastContext value={setToast}>
       {children}

@@ -17,7 +17,8 @@ const asOneText = ({ title, body }: NoteText) => `${title}\n\n${body}`;
 
 /** Two versions of a note: side by side where there is room, and else line under line. */
 export function DiffView(versions: Props): ReactNode {
-  const [styles, { t }] = [useStyles(), useTranslation()];
+  const styles = useStyles();
+  const { t } = useTranslation();
   const [before, after] = [asOneText(versions.before), asOneText(versions.after)];
   const rows = useMemo(() => compareTexts(before, after), [before, after]);
   return (
@@ -45,7 +46,9 @@ export function DiffView(versions: Props): ReactNode {
 }
 
 function Line({ row }: { row: DiffRow }) {
-  const [styles, { t }, isWide] = [useStyles(), useTranslation(), useIsWide()];
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isWide = useIsWide();
   if (row.kind === 'skipped') {
     return (
       <Text variant="caption" color="muted" style={styles.aside}>

@@ -15,7 +15,9 @@ interface Props {
 }
 
 export function DrawingCanvas({ svg, onSaved, close }: Props): ReactNode {
-  const [{ t }, { attachments }, options] = [useTranslation(), useCore(), useContentOptions()];
+  const { t } = useTranslation();
+  const { attachments } = useCore();
+  const options = useContentOptions();
   const canvas = useRef<DrawingHandle>(null);
   return (
     <FullScreen label={t('editor.tools.drawing')} onBack={() => canvas.current?.requestClose()}>

@@ -1,4 +1,4 @@
-import { termsOf, type NoteDetails, type NoteDraft } from '@shn/core';
+import { localDate, termsOf, type NoteDetails, type NoteDraft } from '@shn/core';
 import type { Attachment, EditorMode, Overview } from '@shn/editor/contract';
 import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { useCore } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import { isReadOnly } from '../note/is-read-only';
 import { Backlinks } from '../links/Backlinks';
+import { host } from '../platform/host';
 import { savePdf } from '../platform/pdf';
 import type { Place } from '../shell/places';
 import { useHandler } from '../ui/use-handler';
@@ -33,17 +34,16 @@ interface Props {
 
 /** A note's text and its toolbar. */
 export function NoteEditor({ note, draft, place, mode, editor, onOverview }: Props): ReactNode {
-  const [{ t }, { notes, attachments }, attempt, attaching] = [
-    useTranslation(),
-    useCore(),
-    useAttempt(),
-    useAttach(),
-  ];
+  const { t } = useTranslation();
+  const { notes, attachments } = useCore();
+  const attempt = useAttempt();
+  const attaching = useAttach();
   const [drawing, setDrawing] = useState<{ id?: string; svg: string } | null>(null);
   const session = useLiveSession(draft);
   const notebookId = note.notebook?.id;
   const options = useEditorOptions(mode, isReadOnly(note));
-  const [bodySync, liveSync] = [useBodySync(draft), useLiveSync(session, editor)];
+  const bodySync = useBodySync(draft);
+  const liveSync = useLiveSync(session, editor);
   const contentHost = useContentHost({
     place,
     notebookId,
@@ -74,6 +74,8 @@ export function NoteEditor({ note, draft, place, mode, editor, onOverview }: Pro
               searchTerms: termsOf(place.found ?? ''),
             }}
             heading={place.heading}
+            // Today's note is opened to add to it. On a phone, the keyboard would cover it unasked.
+            autoFocus={host.hasMouse && place.day === localDate(new Date())}
             {...{ ...bodySync, ...liveSync, ...contentHost }}
             findNotes={(typed) => notes.suggestTitles(typed)}
             createNote={async (title) => {

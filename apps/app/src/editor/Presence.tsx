@@ -9,7 +9,8 @@ import { Text } from '../ui/Text';
 
 /** Who else has the note open. */
 export function Presence({ session }: { session: LiveSession }): ReactNode {
-  const [{ t }, ownEmail] = [useTranslation(), useConnection()?.email.toLowerCase()];
+  const { t } = useTranslation();
+  const ownEmail = useConnection()?.email.toLowerCase();
   const nameOf = (email: string) => (email === ownEmail ? t('sharing.otherDevice') : email);
   const people = useSyncExternalStore(session.subscribe, () =>
     [...new Set(session.getPeers().map(({ email }) => nameOf(email)))].join(', '),

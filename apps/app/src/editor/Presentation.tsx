@@ -18,7 +18,8 @@ export function Presentation({
   place: Place;
   close: () => void;
 }): ReactNode {
-  const [{ t }, options] = [useTranslation(), useContentOptions()];
+  const { t } = useTranslation();
+  const options = useContentOptions();
   const slides = useRef<SlidesHandle>(null);
   const content = useContentHost({ place, refresh: (id) => slides.current?.refresh(id) });
   useEffect(() => host.enterFullScreen(), []);

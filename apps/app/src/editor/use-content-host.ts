@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Linking } from 'react-native';
 import { useSession } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
+import { fileSize } from '../i18n/numbers';
 import { followToNote, type Place } from '../shell/places';
 
 interface Needs {
@@ -16,7 +17,8 @@ interface Needs {
 
 /** Answers the editor and the slides about what a note links to, and keeps the answers fresh. */
 export function useContentHost({ place, notebookId, refresh }: Needs): ContentHost {
-  const [{ core, fileAccess }, attempt] = [useSession(), useAttempt()];
+  const { core, fileAccess } = useSession();
+  const attempt = useAttempt();
   const { notes, attachments } = core;
   // Notes that were asked about, and files that had yet to settle. Others need no watching.
   const [watched] = useState(() => ({ notes: new Set<string>(), files: new Set<string>() }));
@@ -66,7 +68,7 @@ export function useContentHost({ place, notebookId, refresh }: Needs): ContentHo
         id: file.id,
         name: file.filename,
         mime: file.mime,
-        size: file.size,
+        size: fileSize(file.size),
         ...(await stateOf(file)),
       };
     const id = await findNote(target);

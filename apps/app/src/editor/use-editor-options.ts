@@ -11,11 +11,9 @@ export function useGutter(): number {
 }
 
 export function useContentOptions(): ContentOptions {
-  const [{ t }, { colors, isDark }, { fontScale }] = [
-    useTranslation(),
-    useTheme(),
-    useWindowDimensions(),
-  ];
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return {
     palette: { ...colors, isDark },
     fontSize: (type.body.fontSize + (useIsWide() ? 0 : 1)) * fontScale,

@@ -4,17 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useCore } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import { useToast } from '../dialogs/toast';
-import { Section } from '../settings/Section';
 import { AffectedShares } from '../sharing/AffectedShares';
-import { BackButton } from '../shell/BackButton';
+import { Screen } from '../shell/Screen';
 import { goBack } from '../shell/places';
 import { size } from '../theme/tokens';
 import { Banner } from '../ui/Banner';
-import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
 import { Column } from '../ui/Column';
-import { Pane } from '../ui/Pane';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { Conversion } from './Conversion';
 import { KeyControls } from './KeyControls';
@@ -24,11 +22,11 @@ import { RecoveryKey } from './RecoveryKey';
 import { Warnings } from './Warnings';
 
 export function EncryptionScreen(): ReactNode {
-  const [{ t }, status] = [useTranslation(), useEncryptionStatus()];
+  const { t } = useTranslation();
+  const status = useEncryptionStatus();
   const [recoveryKey, setRecoveryKey] = useState<string | null>(null);
   return (
-    <Pane>
-      <Bar title={t('encryption.title')} leading={<BackButton />} />
+    <Screen title={t('encryption.title')} isNested>
       {status && (
         <Column width={size.settings}>
           <Conversion status={status} />
@@ -40,7 +38,7 @@ export function EncryptionScreen(): ReactNode {
           )}
         </Column>
       )}
-    </Pane>
+    </Screen>
   );
 }
 
@@ -51,12 +49,10 @@ function Controls({
   status: EncryptionStatus;
   onRecoveryKey: (key: string) => void;
 }) {
-  const [{ t }, { encryption }, attempt, toast] = [
-    useTranslation(),
-    useCore(),
-    useAttempt(),
-    useToast(),
-  ];
+  const { t } = useTranslation();
+  const { encryption } = useCore();
+  const attempt = useAttempt();
+  const toast = useToast();
   const { mode, key, lockedNotes, isKeyReplaced } = status;
 
   if (mode === 'on' && key) return <KeyControls masterKey={key} onRecoveryKey={onRecoveryKey} />;
@@ -86,7 +82,7 @@ function Controls({
       });
     return (
       <Section title={t('encryption.locked.title')}>
-        {isKeyReplaced && <Banner icon="alert" message={t('encryption.locked.keyReplaced')} />}
+        {isKeyReplaced && <Banner message={t('encryption.locked.keyReplaced')} />}
         <Text color="muted">{t('encryption.locked.advice')}</Text>
         <PasswordForm
           asks="passwordOrKey"

@@ -1,14 +1,14 @@
 import type { EncryptionStatus } from '@shn/core';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useCore } from '../core/hooks';
 import { useToast } from '../dialogs/toast';
 import { dateAndTime } from '../i18n/dates';
-import { Section } from '../settings/Section';
-import { space } from '../theme/tokens';
 import { Code } from '../ui/Code';
+import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
+import { Rows } from '../ui/Rows';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { useBackButton } from '../ui/use-back-button';
 import { PasswordForm } from './PasswordForm';
@@ -23,7 +23,9 @@ interface Props {
 
 /** With encryption on and unlocked: the key, and what can be done with it. */
 export function KeyControls({ masterKey, onRecoveryKey }: Props): ReactNode {
-  const [{ t }, { encryption }, toast] = [useTranslation(), useCore(), useToast()];
+  const { t } = useTranslation();
+  const { encryption } = useCore();
+  const toast = useToast();
   const [task, setTask] = useState<Task | null>(null);
   const close = () => setTask(null);
   useBackButton(task !== null, close);
@@ -74,18 +76,17 @@ export function KeyControls({ masterKey, onRecoveryKey }: Props): ReactNode {
         <Text variant="label">{t('encryption.fingerprint')}</Text>
         <Code testID="fingerprint">{masterKey.fingerprint}</Code>
       </Section>
-      <View style={styles.rows}>
+      <Rows>
         {TASKS.map((name) => (
           <Row
             key={name}
             {...t(`encryption.tasks.${name}`, { returnObjects: true })}
             isDanger={name === 'decrypt'}
+            trailing={<Icon name="next" />}
             onPress={() => setTask(name)}
           />
         ))}
-      </View>
+      </Rows>
     </>
   );
 }
-
-const styles = StyleSheet.create({ rows: { marginHorizontal: -space.md } });

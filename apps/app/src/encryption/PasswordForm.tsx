@@ -5,7 +5,7 @@ import { describeError } from '../i18n/describe-error';
 import { Banner } from '../ui/Banner';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
-import { TextField } from '../ui/TextField';
+import { TextField, VERBATIM } from '../ui/TextField';
 import { useForm } from '../ui/use-form';
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
   onCancel?: () => void;
 }
 
-const SECRET = { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false } as const;
+const SECRET = { secureTextEntry: true, ...VERBATIM };
 
 /** The fields and button of anything that takes the master password, or sets it. */
 export function PasswordForm({ asks, choosesNew, action, submit, onCancel }: Props): ReactNode {
@@ -69,7 +69,7 @@ export function PasswordForm({ asks, choosesNew, action, submit, onCancel }: Pro
           />
         </>
       )}
-      {!!form.error && <Banner isError icon="alert" message={form.error} />}
+      {!!form.error && <Banner isError message={form.error} />}
       <Buttons>
         <Button kind="primary" {...action} isBusy={form.isBusy} onPress={form.submit} />
         {onCancel && <Button label={t('common.cancel')} onPress={onCancel} />}

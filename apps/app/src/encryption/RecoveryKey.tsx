@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../core/use-attempt';
 import { useToast } from '../dialogs/toast';
-import { Section } from '../settings/Section';
 import { Button } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
 import { Code } from '../ui/Code';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
 export function RecoveryKey({
@@ -16,7 +16,9 @@ export function RecoveryKey({
   recoveryKey: string;
   onSaved: () => void;
 }): ReactNode {
-  const [{ t }, attempt, toast] = [useTranslation(), useAttempt(), useToast()];
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const toast = useToast();
   const copy = async () =>
     toast({
       message: t(

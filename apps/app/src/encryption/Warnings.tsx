@@ -5,10 +5,10 @@ import { useCore } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import { useConfirm } from '../dialogs/confirm';
 import { dateAndTime } from '../i18n/dates';
-import { Section } from '../settings/Section';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
+import { Section } from '../ui/Section';
 
 /** What the server has done that it should not have. */
 export function Warnings({
@@ -16,12 +16,10 @@ export function Warnings({
 }: {
   status: EncryptionStatus;
 }): ReactNode {
-  const [{ t }, { encryption }, attempt, confirm] = [
-    useTranslation(),
-    useCore(),
-    useAttempt(),
-    useConfirm(),
-  ];
+  const { t } = useTranslation();
+  const { encryption } = useCore();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
   if (incidents.length === 0 && unverifiedItems === 0) return null;
 
   const decision = (choice: 'accept' | 'discard', act: () => Promise<void>) => {
@@ -42,13 +40,11 @@ export function Warnings({
         <Banner
           key={kind}
           isError
-          icon="alert"
           message={`${t(`encryption.incidents.${kind}`)} (${dateAndTime(lastAt)})`}
         />
       ))}
       {unverifiedItems > 0 && (
         <Banner
-          icon="alert"
           message={t('encryption.unverified.count', { count: unverifiedItems })}
           actions={mode === 'on' ? decisions : []}
         />

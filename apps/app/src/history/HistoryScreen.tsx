@@ -18,13 +18,11 @@ import { IconButton } from '../ui/IconButton';
 import { Pane } from '../ui/Pane';
 
 export function HistoryScreen(): ReactNode {
-  const [{ t }, { history }, attempt, menu, toast] = [
-    useTranslation(),
-    useCore(),
-    useAttempt(),
-    useMenu(),
-    useToast(),
-  ];
+  const { t } = useTranslation();
+  const { history } = useCore();
+  const attempt = useAttempt();
+  const menu = useMenu();
+  const toast = useToast();
   const place = useLocalSearchParams<Place>();
   const noteId = place.id ?? '';
   const versions = useLive({

@@ -11,6 +11,10 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
+/** Among words that run from right to left, a path, an address or a size keeps its own order. */
+const isolate = (value: string) =>
+  i18n.dir() === 'rtl' && /[a-z]/i.test(value) ? `\u2068${value}\u2069` : value;
+
 void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
@@ -18,6 +22,6 @@ void i18n.use(initReactI18next).init({
   load: 'languageOnly',
   resources: { en: { translation: { ...en } } },
   initAsync: false,
-  // React shows text as text already.
-  interpolation: { escapeValue: false },
+  // React shows text as text already, so nothing else needs escaping.
+  interpolation: { escape: isolate },
 });

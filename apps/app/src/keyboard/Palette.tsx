@@ -27,7 +27,9 @@ const STEPS: Partial<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 };
 
 /** Finds notes by title and commands by name. A leading > leaves the notes out. */
 export function Palette({ commands, openNote, close }: Props): ReactNode {
-  const [{ t }, { notes }, attempt] = [useTranslation(), useCore(), useAttempt()];
+  const { t } = useTranslation();
+  const { notes } = useCore();
+  const attempt = useAttempt();
   const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState(0);
 

@@ -21,8 +21,11 @@ import { ShortcutList } from './ShortcutList';
 
 /** Gives the app its shortcuts, and the palette that offers every command by name. */
 export function useCommands(): void {
-  const [{ t }, show, attempt] = [useTranslation(), useShowDialog(), useAttempt()];
-  const [place, showNote] = [useGlobalSearchParams<Place>(), useShowNote()];
+  const { t } = useTranslation();
+  const show = useShowDialog();
+  const attempt = useAttempt();
+  const place = useGlobalSearchParams<Place>();
+  const showNote = useShowNote();
   const openPalette = () =>
     show({ title: t('keys.palette') }, (close) => (
       <Palette
@@ -50,10 +53,16 @@ export function useCommands(): void {
 }
 
 function useGeneralCommands(place: Place): Command[] {
-  const [{ t }, { settings }, { editorMode }] = [useTranslation(), useCore(), useSettings()];
+  const { t } = useTranslation();
+  const { settings } = useCore();
+  const { editorMode } = useSettings();
   const list = place.view === 'trash' ? {} : listOf(place);
-  const [newNote, openDay, syncNow] = [useNewNote(list), useOpenDay(), useSyncNow()];
-  const [isWide, pathname, fromTemplate] = [useIsWide(), usePathname(), useTemplateMenu(list)];
+  const newNote = useNewNote(list);
+  const openDay = useOpenDay();
+  const syncNow = useSyncNow();
+  const isWide = useIsWide();
+  const pathname = usePathname();
+  const fromTemplate = useTemplateMenu(list);
   const seek = () => {
     const params = { ...list, seek: String(Number(place.seek ?? 0) + 1) };
     if (isWide && pathname === '/note' && !place.view) router.setParams(params);
@@ -73,11 +82,9 @@ function useGeneralCommands(place: Place): Command[] {
 }
 
 function useNoteCommands(place: Place): Command[] {
-  const [note, actions, pathname] = [
-    useNoteDetails(place.id ?? ''),
-    useNoteActions(),
-    usePathname(),
-  ];
+  const note = useNoteDetails(place.id ?? '');
+  const actions = useNoteActions();
+  const pathname = usePathname();
   if (!note || note.id !== place.id || pathname !== '/note') return [];
   return actions.menuItems([note], (to) => {
     if (to === 'elsewhere') goBack(place);
@@ -85,15 +92,19 @@ function useNoteCommands(place: Place): Command[] {
 }
 
 function usePlaceCommands(): Command[] {
-  const [{ t }, notebooks = [], tags = []] = [useTranslation(), useNotebooks(), useTags()];
+  const { t } = useTranslation();
+  const notebooks = useNotebooks() ?? [];
+  const tags = useTags() ?? [];
   const toList = (label: string, icon: Command['icon'], to: Place): Command => ({
-    ...{ label, icon },
+    label,
+    icon,
     run: () => showList(to),
   });
   return [
     toList(t('places.all'), 'allNotes', {}),
     ...[...SCREENS, { name: 'settings', icon: 'settings' } as const].map(({ name, icon }) => ({
-      ...{ label: t(`${name}.title`), icon },
+      label: t(`${name}.title`),
+      icon,
       run: () => router.navigate(`/${name}`),
     })),
     toList(t('places.trash'), 'trash', { view: 'trash' }),

@@ -18,7 +18,8 @@ async function loadLicences() {
 }
 
 export function LicencesScreen(): ReactNode {
-  const [{ t }, show] = [useTranslation(), useShowDialog()];
+  const { t } = useTranslation();
+  const show = useShowDialog();
   const licences = useLive({ key: ['licences'], topics: [], read: loadLicences });
   const showText = (title: string, text: string) =>
     void show({ title }, (close) => (

@@ -11,7 +11,8 @@ import { Row } from '../ui/Row';
 
 /** Under a note: the notes that link to it. One line until it is opened, and nothing if none do. */
 export function Backlinks({ id, place }: { id: string; place: Place }): ReactNode {
-  const [styles, { t }] = [useStyles(), useTranslation()];
+  const styles = useStyles();
+  const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const found = useLive(
     {

@@ -15,8 +15,10 @@ import { Text } from '../ui/Text';
 
 /** Every note and link; or, with a note's id in the address, those around it. */
 export function GraphScreen(): ReactNode {
-  const [{ t }, { colors, isDark }] = [useTranslation(), useTheme()];
-  const [{ id: around }, isFocused] = [useLocalSearchParams<Place>(), useIsFocused()];
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const { id: around } = useLocalSearchParams<Place>();
+  const isFocused = useIsFocused();
   const [filter, setFilter] = useState('');
   const [hidesOrphans, setHidesOrphans] = useState(false);
   const graph = useLive(
@@ -31,6 +33,7 @@ export function GraphScreen(): ReactNode {
   const { nodes = [], edges = [], notebooks = [] } = graph ?? {};
   const hues = NOTEBOOK_HUES[isDark ? 'dark' : 'light'];
   const colours = notebooks.map((_, index) => hues[index % hues.length] ?? colors.muted);
+  const shownGroups = new Set(nodes.map(({ group }) => group));
   const counts = [
     t('graph.notes', { count: nodes.length }),
     t('graph.links', { count: edges.length }),
@@ -61,7 +64,10 @@ export function GraphScreen(): ReactNode {
             load={() => Promise.resolve('')}
             options={{
               nodes: nodes.map((node) => ({ ...node, title: node.title || t('note.untitled') })),
-              ...{ edges, colours, centreId: around, palette: { ...colors, isDark } },
+              edges,
+              colours,
+              centreId: around,
+              palette: { ...colors, isDark },
               label: t('graph.label', { counts: counts.join(', ') }),
             }}
             openNote={(id) => followToNote({}, id)}
@@ -72,12 +78,15 @@ export function GraphScreen(): ReactNode {
         <Text variant="caption" color="muted">
           {counts.join(' · ')}
         </Text>
-        {notebooks.map((title, index) => (
-          <View key={title} style={styles.notebook}>
-            <View style={[styles.swatch, { backgroundColor: colours[index] }]} />
-            <Text variant="caption">{title}</Text>
-          </View>
-        ))}
+        {notebooks.map(
+          (title, index) =>
+            shownGroups.has(index) && (
+              <View key={title} style={styles.notebook}>
+                <View style={[styles.swatch, { backgroundColor: colours[index] }]} />
+                <Text variant="caption">{title}</Text>
+              </View>
+            ),
+        )}
       </ScrollView>
     </Screen>
   );

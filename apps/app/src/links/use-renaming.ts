@@ -12,7 +12,8 @@ interface Renaming {
 
 /** Edits a note's title, and has the links to it follow once the typing is over. */
 export function useRenaming(draft: NoteDraft): Renaming {
-  const [{ links }, attempt] = [useCore(), useAttempt()];
+  const { links } = useCore();
+  const attempt = useAttempt();
   const before = useRef<{ noteId: string; title: string }>(null);
 
   const finish = () => {

@@ -21,22 +21,21 @@ import { IconButton } from '../ui/IconButton';
 import { useNewNote } from './use-new-note';
 
 export function ListBar({ place, onSelect }: { place: Place; onSelect: () => void }): ReactNode {
-  const [{ t }, { settings }, { sort }, isWide] = [
-    useTranslation(),
-    useCore(),
-    useSettings(),
-    useIsWide(),
-  ];
-  const [menu, setDrawer, newNote] = [useMenu(), useDrawer(), useNewNote(place)];
-  const [trash, notebookActions] = [useTrashActions(), useNotebookActions()];
+  const { t } = useTranslation();
+  const { settings } = useCore();
+  const { sort } = useSettings();
+  const isWide = useIsWide();
+  const menu = useMenu();
+  const setDrawer = useDrawer();
+  const newNote = useNewNote(place);
+  const trash = useTrashActions();
+  const notebookActions = useNotebookActions();
   const notebook = useNotebooks()?.find(({ id }) => id === place.notebook);
   const tag = useTags()?.find(({ id }) => id === place.tag);
   const saved = useSavedSearches().find(({ query }) => query === place.search);
-  const [savedMenu, fromTemplate, openDay] = [
-    useSavedSearchMenu(),
-    useTemplateMenu(place),
-    useOpenDay(),
-  ];
+  const savedMenu = useSavedSearchMenu();
+  const fromTemplate = useTemplateMenu(place);
+  const openDay = useOpenDay();
   const tagMenu = useTagMenu();
   const isTrash = place.view === 'trash';
   const title =

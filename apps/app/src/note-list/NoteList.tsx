@@ -1,20 +1,16 @@
 import type { NoteScope } from '@shn/core';
-import { LIMITS } from '@shn/protocol';
-import { router } from 'expo-router';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LockedNotes } from '../encryption/LockedNotes';
 import { listOf, scopeOf, type Place } from '../shell/places';
-import { HeldDeletions } from '../sync/HeldDeletions';
-import { SyncBanner } from '../sync/SyncStatus';
 import { themedStyles, useIsWide } from '../theme/theme';
 import { FLOATING_SHADOW, radius, size, space } from '../theme/tokens';
 import { TrashHeader, useTrashedNotebooks } from '../trash/TrashHeader';
-import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Pane } from '../ui/Pane';
+import { EmptyList } from './EmptyList';
 import { ListBar } from './ListBar';
+import { ListNotices } from './ListNotices';
 import { NoteRows, OpenNoteContext } from './NoteRows';
 import { useList } from './queries';
 import { SearchField } from './SearchField';
@@ -33,8 +29,11 @@ export function NoteList({ place }: { place: Place }): ReactNode {
 }
 
 const ListOfPlace = memo(function ListOfPlace(place: Place) {
-  const [styles, { t }, isWide] = [useStyles(), useTranslation(), useIsWide()];
-  const [selection, newNote] = [useSelection(), useNewNote(place)];
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const selection = useSelection();
+  const newNote = useNewNote(place);
   const [text, setText] = useState(place.search ?? '');
   const wanted: NoteScope = text.trim()
     ? { kind: 'search', text }
@@ -44,32 +43,12 @@ const ListOfPlace = memo(function ListOfPlace(place: Place) {
   const isTrash = scope.kind === 'trash';
   const hasTrash = useTrashedNotebooks().length > 0 || !!list?.count;
 
-  const empty =
-    scope.kind === 'search' ? (
-      <EmptyState icon="search" title={t('list.noResults')} advice={t('list.noResultsAdvice')} />
-    ) : scope.kind === 'shared' ? (
-      <EmptyState icon="people" title={t('sharing.empty')} advice={t('sharing.emptyAdvice')} />
-    ) : !isTrash ? (
-      <EmptyState
-        icon="newNote"
-        title={t('list.empty')}
-        advice={t('list.emptyAdvice')}
-        action={{ label: t('list.firstNote'), onPress: () => newNote('note') }}
-        alternative={
-          scope.kind === 'all'
-            ? { label: t('list.import'), onPress: () => router.push('/transfer') }
-            : undefined
-        }
-      />
-    ) : hasTrash ? (
-      <View />
-    ) : (
-      <EmptyState
-        icon="trash"
-        title={t('trash.isEmpty')}
-        advice={t('trash.retention', { count: LIMITS.trashDays })}
-      />
-    );
+  const header = isTrash && hasTrash ? <TrashHeader /> : undefined;
+  const empty = header ? (
+    <View />
+  ) : (
+    <EmptyList kind={scope.kind} onNewNote={() => newNote('note')} />
+  );
 
   return (
     <Pane>
@@ -79,17 +58,14 @@ const ListOfPlace = memo(function ListOfPlace(place: Place) {
         <ListBar place={place} onSelect={() => selection.set([])} />
       )}
       {!isTrash && <SearchField text={text} onChange={setText} seek={place.seek} />}
-      {!isWide && <SyncBanner />}
-      <HeldDeletions />
-      <LockedNotes />
+      <ListNotices query={text} />
       <View style={styles.rows}>
         {list && (
           <NoteRows
             key={JSON.stringify(list.listing)}
             listing={list.listing}
             count={list.count}
-            {...{ place, selection, empty }}
-            header={isTrash && hasTrash ? <TrashHeader /> : undefined}
+            {...{ place, selection, header, empty }}
           />
         )}
         {!isWide && !isTrash && !selection.ids && (

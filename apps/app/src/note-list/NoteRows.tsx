@@ -43,9 +43,11 @@ interface Props {
 
 /** The list is only its row numbers; each row in view fetches its own note. */
 export function NoteRows({ place, listing, selection, count, header, empty }: Props): ReactNode {
-  const [connection, syncNow] = [useConnection(), useSyncNow()];
+  const connection = useConnection();
+  const syncNow = useSyncNow();
   const foundBy = listing.scope.kind === 'search' ? listing.scope.text : undefined;
-  const [actions, isEncrypted] = [useRowActions(place, selection, foundBy), useIsEncrypted()];
+  const actions = useRowActions(place, selection, foundBy);
+  const isEncrypted = useIsEncrypted();
   const [isRefreshing, setRefreshing] = useState(false);
   const refresh = () => {
     setRefreshing(true);
@@ -100,7 +102,8 @@ interface PositionProps extends RowProps {
 }
 
 function RowAt({ index, listing, selected, ...row }: PositionProps) {
-  const [note, openId] = [useNoteAt(listing, index), use(OpenNoteContext)];
+  const note = useNoteAt(listing, index);
+  const openId = use(OpenNoteContext);
   if (!note) return <NoteRow note={undefined} />;
   return (
     <Row {...row} note={note} isActive={note.id === openId} isSelected={selected?.has(note.id)} />

@@ -1,4 +1,3 @@
-import { isQueryCutShort } from '@shn/core';
 import { usePathname } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,6 @@ import { usePrompt } from '../dialogs/prompt';
 import { Completions } from '../search/Completions';
 import { useSavedSearches } from '../search/queries';
 import { SearchBox } from '../search/SearchBox';
-import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { useBackButton } from '../ui/use-back-button';
 
@@ -23,7 +21,9 @@ export function SearchField({
   onChange: (text: string) => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const [{ search }, prompt, saved] = [useCore(), usePrompt(), useSavedSearches()];
+  const { search } = useCore();
+  const prompt = usePrompt();
+  const saved = useSavedSearches();
   const input = useRef<TextInput>(null);
   // It stays after a blur, since pressing a completion or a result is one.
   const [isInUse, setInUse] = useState(false);
@@ -33,7 +33,9 @@ export function SearchField({
   const canSave = !!text.trim() && !saved.some(({ query }) => query === text.trim());
   const save = () =>
     prompt({
-      ...{ title: t('search.save'), label: t('notebooks.name'), action: t('calendar.save') },
+      title: t('search.save'),
+      label: t('common.name'),
+      action: t('common.save'),
       initial: text.trim(),
       submit: (title) => search.save(title, text),
     });
@@ -63,7 +65,6 @@ export function SearchField({
           <IconButton icon="close" label={t('list.clearSearch')} onPress={clear} />
         )}
       </SearchBox>
-      {isQueryCutShort(text) && <Banner icon="search" message={t('search.cutShort')} />}
       {isInUse && <Completions text={text} onChoose={complete} />}
     </>
   );

@@ -16,8 +16,11 @@ export function SelectionBar({
   scope: NoteScope;
   selection: NoteSelection;
 }): ReactNode {
-  const [{ t }, core, attempt] = [useTranslation(), useCore(), useAttempt()];
-  const [menu, actions] = [useMenu(), useNoteActions()];
+  const { t } = useTranslation();
+  const core = useCore();
+  const attempt = useAttempt();
+  const menu = useMenu();
+  const actions = useNoteActions();
   const ids = [...(selection.ids ?? [])];
   const notes = useLive({
     key: ['selection', ids],

@@ -5,7 +5,9 @@ import { useTags } from '../tags/queries';
 
 /** Starts a note that belongs in the list at `place`, and opens it. */
 export function useNewNote(place: Place): (kind: 'note' | 'todo') => void {
-  const [{ notes }, attempt, showNote] = [useCore(), useAttempt(), useShowNote()];
+  const { notes } = useCore();
+  const attempt = useAttempt();
+  const showNote = useShowNote();
   const tag = useTags()?.find(({ id }) => id === place.tag);
   return (kind) =>
     attempt(async () => {

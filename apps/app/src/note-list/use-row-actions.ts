@@ -16,12 +16,10 @@ export interface RowActions extends Pick<NoteActions, 'swipes'> {
 
 /** What a list's rows do: one object for them all, which never changes. */
 export function useRowActions(place: Place, selection: NoteSelection, found?: string): RowActions {
-  const [{ t }, showNote, menu, actions] = [
-    useTranslation(),
-    useShowNote(),
-    useMenu(),
-    useNoteActions(),
-  ];
+  const { t } = useTranslation();
+  const showNote = useShowNote();
+  const menu = useMenu();
+  const actions = useNoteActions();
 
   const press = useHandler(
     (note: NoteSummary, isOpen: boolean, { nativeEvent }: GestureResponderEvent) => {

@@ -2,13 +2,13 @@ import type { NoteDetails } from '@shn/core';
 import type { EditorMode } from '@shn/editor/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type GestureResponderEvent } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCore } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
-import { menuGroup, useMenu, type MenuItem } from '../dialogs/menu';
+import { type MenuItem } from '../dialogs/menu';
 import { useShareSheet } from '../sharing/share-sheet';
 import { BackButton } from '../shell/BackButton';
-import { goBack, type Place } from '../shell/places';
+import { type Place } from '../shell/places';
 import { useIsWide } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { Bar } from '../ui/Bar';
@@ -17,6 +17,7 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { NoteMenuButton } from './NoteMenuButton';
 import { isReadOnly } from './is-read-only';
 import { useNoteActions } from './use-note-actions';
 
@@ -31,26 +32,15 @@ interface Props {
 }
 
 export function NoteBar({ note, place, mode, listTools }: Props): ReactNode {
-  const [{ t }, { settings }, isWide] = [useTranslation(), useCore(), useIsWide()];
-  const [attempt, menu, actions] = [useAttempt(), useMenu(), useNoteActions()];
+  const { t } = useTranslation();
+  const { settings } = useCore();
+  const isWide = useIsWide();
+  const attempt = useAttempt();
+
+  const actions = useNoteActions();
   const share = useShareSheet();
   const path = note.notebook?.path.slice(isWide ? 0 : -1).join(' / ') ?? t('notebooks.noNotebook');
   const isLive = note.deletedAt === null;
-
-  const openMenu = (event: GestureResponderEvent) => {
-    const items = actions.menuItems([note], (to) => {
-      if (to === 'elsewhere') goBack(place);
-    });
-    menu(
-      note.title || t('note.untitled'),
-      [
-        ...menuGroup(items.filter(({ isDanger }) => !isDanger)),
-        ...listTools(),
-        ...items.filter(({ isDanger }) => isDanger),
-      ],
-      event,
-    );
-  };
 
   return (
     <Bar
@@ -88,7 +78,7 @@ export function NoteBar({ note, place, mode, listTools }: Props): ReactNode {
           onPress={() => share(note)}
         />
       )}
-      <IconButton icon="more" label={t('note.actions')} onPress={openMenu} />
+      <NoteMenuButton {...{ note, place, listTools }} />
     </Bar>
   );
 }

@@ -12,7 +12,9 @@ import { Touchable } from '../ui/Touchable';
 
 /** The line under the title: tags, length, the last edit, and whether the server has it. */
 export function NoteFacts({ note, words }: { note: NoteDetails; words?: number }): ReactNode {
-  const [styles, { t }, pickTags] = [useStyles(), useTranslation(), useTagPicker()];
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const pickTags = useTagPicker();
   const hasTags = note.tags.length > 0;
   return (
     <View style={styles.facts}>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useGutter } from '../editor/use-editor-options';
 import { useRenaming } from '../links/use-renaming';
+import { SharedBy } from '../sharing/SharedBy';
 import type { Place } from '../shell/places';
 import { themedStyles, useTheme } from '../theme/theme';
 import { size, space, type } from '../theme/tokens';
@@ -37,12 +38,10 @@ export function NoteHeading({
   isCramped,
   onTitleDone,
 }: Props): ReactNode {
-  const [styles, { colors }, { t }, gutter] = [
-    useStyles(),
-    useTheme(),
-    useTranslation(),
-    useGutter(),
-  ];
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const gutter = useGutter();
   const [isTyping, setTyping] = useState(false);
   const renaming = useRenaming(draft);
   const title = useSyncExternalStore(draft.subscribe, () => draft.getState().text.title);
@@ -86,6 +85,7 @@ export function NoteHeading({
           {t('note.titleFull', { count: LIMITS.titleLength })}
         </Text>
       )}
+      {!isCramped && <SharedBy noteId={note.id} />}
       {!isCramped && <NotePlans note={note} />}
       {!isCramped && <NoteFacts note={note} words={words} />}
     </View>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../core/use-attempt';
 import { describeError } from '../i18n/describe-error';
-import { useNoteSharing } from '../sharing/queries';
 import { followToNote, goBack, showAboutNote, type Place } from '../shell/places';
 import { space } from '../theme/tokens';
 import { useTrashActions } from '../trash/use-trash-actions';
@@ -29,19 +28,20 @@ export function NoteNotices(props: Props): ReactNode {
 }
 
 function useNotice({ note, draft, place }: Props): ComponentProps<typeof Banner> | null {
-  const [{ t }, attempt, trash] = [useTranslation(), useAttempt(), useTrashActions()];
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const trash = useTrashActions();
   const saveError = useSyncExternalStore(draft.subscribe, () => draft.getState().saveError);
   const compareOrOpen = (copyId: string, label: string, otherId: string) => [
     { label: t('conflict.compare'), onPress: () => showAboutNote('/conflict', place, copyId) },
     { label, onPress: () => followToNote(place, otherId) },
   ];
-  const shared = useNoteSharing(note.id);
+
   const [copyId] = note.conflictCopyIds;
 
   if (saveError) {
     const message = t('note.saveFailed', { reason: describeError(t, saveError) });
     return {
-      icon: 'alert',
       isError: true,
       message,
       actions: [{ label: t('common.tryAgain'), onPress: () => void draft.flush() }],
@@ -65,11 +65,6 @@ function useNotice({ note, draft, place }: Props): ComponentProps<typeof Banner>
       message: t('note.hasConflictCopy'),
       actions: compareOrOpen(copyId, t('note.openCopy'), copyId),
     };
-  if (shared?.owner && shared.role !== 'owner') {
-    const from = t(`sharing.from.${shared.role}`, { email: shared.owner.email });
-    const message = shared.isEncrypted ? from : `${from} ${t('sharing.notEncrypted')}`;
-    return { icon: 'people', message };
-  }
   return null;
 }
 

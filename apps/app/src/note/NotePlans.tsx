@@ -13,7 +13,9 @@ import { isReadOnly } from './is-read-only';
 
 /** What ties a note to a time: its day, due date, recurrence and reminder. */
 export function NotePlans({ note }: { note: NoteSummary }): ReactNode {
-  const [{ t }, schedule, reminders] = [useTranslation(), useSchedule(note), useReminderActions()];
+  const { t } = useTranslation();
+  const schedule = useSchedule(note);
+  const reminders = useReminderActions();
   const { isTodo, dueAt, recurrence, reminderAt, dailyDate } = note;
   if (note.deletedAt) return null;
   const colorOf = (time: string | null) =>

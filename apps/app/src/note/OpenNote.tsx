@@ -25,7 +25,9 @@ interface Props {
 const CRAMPED = 330;
 
 export function OpenNote({ note, draft, place }: Props): ReactNode {
-  const [{ t }, { editorMode }, menu] = [useTranslation(), useSettings(), useMenu()];
+  const { t } = useTranslation();
+  const { editorMode } = useSettings();
+  const menu = useMenu();
   const exportItem = useExportItem();
   const editor = useRef<EditorHandle>(null);
   const [overview, setOverview] = useState<Overview>();

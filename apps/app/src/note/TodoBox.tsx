@@ -16,8 +16,10 @@ export function TodoBox({
   note: NoteSummary;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
-  const [{ t }, { core, drafts }] = [useTranslation(), useSession()];
-  const [attempt, toast] = [useAttempt(), useToast()];
+  const { t } = useTranslation();
+  const { core, drafts } = useSession();
+  const attempt = useAttempt();
+  const toast = useToast();
   const { id, title, todoDone } = note;
   const tick = async () => {
     // A repeating to-do logs the tick in its text, which must not meet unsaved typing.

@@ -11,12 +11,10 @@ import { describeError } from '../i18n/describe-error';
  * no such note. A fresh note that is left blank is discarded.
  */
 export function useDraft(id: string, isFresh: boolean): NoteDraft | null | undefined {
-  const [{ core, drafts }, { t }, toast, attempt] = [
-    useSession(),
-    useTranslation(),
-    useToast(),
-    useAttempt(),
-  ];
+  const { core, drafts } = useSession();
+  const { t } = useTranslation();
+  const toast = useToast();
+  const attempt = useAttempt();
   const [draft, setDraft] = useState<NoteDraft | null>();
 
   const leave = useEffectEvent((open: NoteDraft) =>

@@ -19,13 +19,15 @@ export interface NoteActions {
 }
 
 export function useNoteActions(): NoteActions {
-  const [{ t }, core, trash] = [useTranslation(), useCore(), useTrashActions()];
-  const [notebooks, pickTags, reminders] = [
-    useNotebookActions(),
-    useTagPicker(),
-    useReminderActions(),
-  ];
-  const [share, leaveItem, attempt] = [useShareSheet(), useLeaveItem(), useAttempt()];
+  const { t } = useTranslation();
+  const core = useCore();
+  const trash = useTrashActions();
+  const notebooks = useNotebookActions();
+  const pickTags = useTagPicker();
+  const reminders = useReminderActions();
+  const share = useShareSheet();
+  const leaveItem = useLeaveItem();
+  const attempt = useAttempt();
 
   const move: NoteActions['move'] = (ids, currentId, onMoved) =>
     notebooks.pick({

@@ -26,10 +26,14 @@ export interface NotebookActions {
 }
 
 export function useNotebookActions(): NotebookActions {
-  const [{ t }, { notebooks }, trash] = [useTranslation(), useCore(), useTrashActions()];
-  const [prompt, menu, setDrawer] = [usePrompt(), useMenu(), useDrawer()];
+  const { t } = useTranslation();
+  const { notebooks } = useCore();
+  const trash = useTrashActions();
+  const prompt = usePrompt();
+  const menu = useMenu();
+  const setDrawer = useDrawer();
   const exportItem = useExportItem();
-  const label = t('notebooks.name');
+  const label = t('common.name');
 
   const create: NotebookActions['create'] = (parentId) =>
     prompt({
@@ -66,13 +70,13 @@ export function useNotebookActions(): NotebookActions {
   const menuItems: NotebookActions['menuItems'] = ({ id, title, parentId }) => [
     { label: t('notebooks.newInside'), icon: 'newNotebook', run: () => create(id) },
     {
-      label: t('notebooks.rename'),
+      label: t('common.rename'),
       icon: 'edit',
       run: () =>
         prompt({
-          title: t('notebooks.rename'),
+          title: t('common.rename'),
           label,
-          action: t('notebooks.rename'),
+          action: t('common.rename'),
           initial: title,
           submit: (name) => notebooks.rename(id, name),
         }),

@@ -13,6 +13,7 @@ function onActivity(isActive: boolean, listener: () => void) {
 export const host: Host = {
   ownServerUrl: null,
   isSecure: true,
+  hasMouse: false,
   applyTheme: ({ page }) => void setBackgroundColorAsync(page),
   applyLanguage({ isRtl, mayRestart }) {
     I18nManager.allowRTL(isRtl);

@@ -15,6 +15,7 @@ function onVisibility(isVisible: boolean, listener: () => void) {
 export const host: Host = {
   ownServerUrl: process.env.EXPO_PUBLIC_DEV_SERVER ?? APP_URL.href.replace(/\/$/, ''),
   isSecure: isSecureContext,
+  hasMouse: matchMedia('(pointer: fine)').matches,
 
   applyTheme({ isDark, page, accent }) {
     const { style } = document.documentElement;

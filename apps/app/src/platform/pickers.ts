@@ -12,7 +12,7 @@ import type { PickedFile, Pickers } from './types';
 export function fromPhoneFile(file: File, path: string = file.name, mime?: string): PickedFile {
   const read = (offset: number, length: number) => readRange(file, offset, length);
   const { size, lastModified } = file;
-  const modifiedAt = lastModified ? new Date(lastModified) : undefined;
+  const modifiedAt = lastModified || undefined;
   return { path, filename: path, mime, size, modifiedAt, read, content: read };
 }
 

@@ -10,7 +10,7 @@ export function fromBrowserFile(file: FileWithPath): PickedFile {
     filename: file.name,
     mime: file.type,
     size: file.size,
-    modifiedAt: new Date(file.lastModified),
+    modifiedAt: file.lastModified,
     read,
     content: read,
   };

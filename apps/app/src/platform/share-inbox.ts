@@ -10,12 +10,14 @@ import type { ShareInbox } from './types';
 
 type Payload = SharePayload & { contentUri?: string | null; originalName?: string | null };
 
-const isText = ({ shareType }: Payload) => shareType === 'text' || shareType === 'url';
+/** Android also calls a file text if its type starts with `text/`, and gives its address as the value. */
+const isText = ({ shareType, value }: Payload) =>
+  shareType === 'url' || (shareType === 'text' && !/^(content|file):\/\/\S+$/.test(value));
 
 export const shareInbox: ShareInbox = {
   async read() {
     const given = getSharedPayloads();
-    // Only resolving gives Android's files their names, but it would also call a link's host.
+    // Only resolving makes Android's files readable, but it would also call a link's host.
     const payloads: Payload[] = given.some(isText) ? given : await getResolvedSharedPayloadsAsync();
     return {
       texts: payloads.filter(isText).map(({ value }) => value),

@@ -21,6 +21,8 @@ export interface Host {
   ownServerUrl: string | null;
   /** False on a page served over plain HTTP, which browsers give no private storage. */
   isSecure: boolean;
+  /** It points more finely than a finger, and cannot swipe. */
+  hasMouse: boolean;
   /** Makes what the system draws, such as scroll bars, match the theme. */
   applyTheme(theme: { isDark: boolean; page: string; accent: string }): void;
   /**

@@ -23,8 +23,12 @@ import { useReminderActions } from './use-reminder-actions';
 const REFRESH_MS = 30_000;
 
 export function RemindersScreen(): ReactNode {
-  const [{ t }, lists, permission] = [useTranslation(), useReminderLists(), usePermission()];
-  const [actions, attempt, client] = [useReminderActions(), useAttempt(), useQueryClient()];
+  const { t } = useTranslation();
+  const lists = useReminderLists();
+  const permission = usePermission();
+  const actions = useReminderActions();
+  const attempt = useAttempt();
+  const client = useQueryClient();
   useEffect(() => {
     const refresh = () => void refreshReminders(client);
     const timer = setInterval(refresh, REFRESH_MS);
@@ -44,11 +48,13 @@ export function RemindersScreen(): ReactNode {
     <Screen title={t('reminders.title')}>
       <View style={styles.column}>
         {permission && permission !== 'granted' && (
-          <Banner
-            icon="reminderOff"
-            message={t(`reminders.${permission}`)}
-            actions={permission === 'unasked' ? [allow] : []}
-          />
+          <View style={styles.notice}>
+            <Banner
+              icon="reminderOff"
+              message={t(`reminders.${permission}`)}
+              actions={permission === 'unasked' ? [allow] : []}
+            />
+          </View>
         )}
         {lists && rows.length === 0 ? (
           <EmptyState icon="reminder" title={t('reminders.none')} advice={t('reminders.advice')} />
@@ -69,7 +75,8 @@ export function RemindersScreen(): ReactNode {
 }
 
 function Reminder({ note }: { note: NoteSummary }) {
-  const [{ t }, actions] = [useTranslation(), useReminderActions()];
+  const { t } = useTranslation();
+  const actions = useReminderActions();
   const { id, isTodo, dueAt, reminderAt, recurrence } = note;
   const title = note.title || t('note.untitled');
   const facts = [
@@ -103,6 +110,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: space.sm,
   },
+  notice: { paddingHorizontal: space.sm },
   reminder: { flexDirection: 'row', alignItems: 'center' },
   mark: { width: size.target, alignItems: 'center' },
   note: { flex: 1 },

@@ -10,11 +10,9 @@ const LONGEST_RETRY_MS = 10 * 60_000;
 
 /** While the user wants it, keeps the server's list of times equal to the next reminders. */
 export function useReminderPush(): void {
-  const [{ push }, connection, { pushReminders }] = [
-    useCore().account,
-    useConnection(),
-    useSettings(),
-  ];
+  const { push } = useCore().account;
+  const connection = useConnection();
+  const { pushReminders } = useSettings();
   const times = useAlarms()?.map(({ at }) => at);
   useQuery({
     queryKey: ['push', connection, times],
@@ -33,7 +31,9 @@ export function useReminderPush(): void {
 
 /** Shown only where it can work: in a browser with Web Push, connected to a server. */
 export function PushSwitch(): ReactNode {
-  const [{ push }, connection, browser] = [useCore().account, useConnection(), webPush];
+  const { push } = useCore().account;
+  const connection = useConnection();
+  const browser = webPush;
   if (!browser || !connection) return null;
 
   const mayChange = async (isTurningOn: boolean) => {

@@ -15,9 +15,13 @@ import { SNOOZES } from './use-reminder-actions';
 
 /** Keeps the system's notifications equal to the next reminders, and acts on what is done with them. */
 export function useNotifications(): void {
-  const [{ t }, { reminders }, attempt] = [useTranslation(), useCore(), useAttempt()];
-  const [alarms, permission] = [useAlarms(), usePermission()];
-  const [client, toast] = [useQueryClient(), useToast()];
+  const { t } = useTranslation();
+  const { reminders } = useCore();
+  const attempt = useAttempt();
+  const alarms = useAlarms();
+  const permission = usePermission();
+  const client = useQueryClient();
+  const toast = useToast();
   useReminderPush();
 
   const schedule = useEffectEvent((next: Alarm[]) => attempt(() => scheduleAlarms(t, next)));

@@ -18,8 +18,11 @@ interface ReminderActions {
 }
 
 export function useReminderActions(): ReminderActions {
-  const [{ t }, { reminders }, pickTime] = [useTranslation(), useCore(), useTimePicker()];
-  const [menu, client] = [useMenu(), useQueryClient()];
+  const { t } = useTranslation();
+  const { reminders } = useCore();
+  const pickTime = useTimePicker();
+  const menu = useMenu();
+  const client = useQueryClient();
   const askPermission = () => notifications.ask().then(() => refreshReminders(client));
 
   const pick: ReminderActions['pick'] = ({ id, reminderAt, dueAt }) =>

@@ -15,7 +15,9 @@ interface Props {
 
 /** The filters, or a filter's values, that could come next. It keeps its height, so results stay put. */
 export function Completions({ text, onChoose }: Props): ReactNode {
-  const [{ t }, notebooks = [], tags = []] = [useTranslation(), useNotebooks(), useTags()];
+  const { t } = useTranslation();
+  const notebooks = useNotebooks() ?? [];
+  const tags = useTags() ?? [];
   const isWide = useIsWide();
   const names = {
     notebook: notebooks.map(({ path }) => path.join('/')),

@@ -4,6 +4,7 @@ import { useIsRtl } from '../i18n/direction';
 import { themedStyles, useTheme } from '../theme/theme';
 import { radius, size, space, type } from '../theme/tokens';
 import { Icon } from '../ui/Icon';
+import { VERBATIM } from '../ui/TextField';
 
 interface Props extends TextInputProps {
   label: string;
@@ -12,7 +13,9 @@ interface Props extends TextInputProps {
 
 /** Its children are buttons at the far end. */
 export function SearchBox({ label, children, ...input }: Props): ReactNode {
-  const [styles, { colors }, isRtl] = [useStyles(), useTheme(), useIsRtl()];
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isRtl = useIsRtl();
   return (
     <View style={styles.field}>
       <Icon name="search" />
@@ -21,8 +24,7 @@ export function SearchBox({ label, children, ...input }: Props): ReactNode {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.muted}
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...VERBATIM}
         enterKeyHint="search"
         {...input}
         style={[styles.input, isRtl && styles.atRight]}

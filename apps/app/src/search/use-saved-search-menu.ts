@@ -7,17 +7,20 @@ import { usePrompt } from '../dialogs/prompt';
 import { useToast } from '../dialogs/toast';
 
 export function useSavedSearchMenu(): (saved: SavedSearch) => MenuItem[] {
-  const [{ t }, { search }, prompt] = [useTranslation(), useCore(), usePrompt()];
-  const [toast, attempt] = [useToast(), useAttempt()];
+  const { t } = useTranslation();
+  const { search } = useCore();
+  const prompt = usePrompt();
+  const toast = useToast();
+  const attempt = useAttempt();
   return ({ id, title, query }) => [
     {
-      label: t('notebooks.rename'),
+      label: t('common.rename'),
       icon: 'edit',
       run: () =>
         prompt({
-          title: t('notebooks.rename'),
-          label: t('notebooks.name'),
-          action: t('notebooks.rename'),
+          title: t('common.rename'),
+          label: t('common.name'),
+          action: t('common.rename'),
           initial: title,
           submit: (name) => search.rename(id, name),
         }),

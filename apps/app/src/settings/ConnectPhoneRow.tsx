@@ -1,7 +1,7 @@
 import type { Connection } from '@shn/core';
+import { isLoopback } from '@shn/core';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isLoopback } from '../account/addresses';
 import { useShowDialog } from '../dialogs/dialog-host';
 import { DialogForm } from '../dialogs/DialogForm';
 import { Banner } from '../ui/Banner';
@@ -16,14 +16,15 @@ export function ConnectPhoneRow({
 }: {
   connection: Connection;
 }): ReactNode {
-  const [{ t }, show] = [useTranslation(), useShowDialog()];
+  const { t } = useTranslation();
+  const show = useShowDialog();
   const title = t('account.phone.title');
   const link = `shn://connect?url=${encodeURIComponent(url)}&email=${encodeURIComponent(email)}`;
   const showCode = () =>
     void show({ title }, (close) => (
       <DialogForm submit={{ label: t('common.done'), onPress: () => close() }}>
         {isLoopback(url) ? (
-          <Banner icon="alert" message={t('account.phone.loopback')} />
+          <Banner message={t('account.phone.loopback')} />
         ) : (
           <>
             <Suspense>

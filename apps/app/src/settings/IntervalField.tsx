@@ -9,7 +9,9 @@ const { min, max } = SYNC_INTERVAL_MINUTES;
 const isValid = (text: string) => /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
 
 export function IntervalField(): ReactNode {
-  const [{ t }, { settings }, attempt] = [useTranslation(), useCore(), useAttempt()];
+  const { t } = useTranslation();
+  const { settings } = useCore();
+  const attempt = useAttempt();
   const [text, setText] = useState(String(useSettings().syncIntervalMinutes));
   return (
     <TextField

@@ -6,7 +6,8 @@ import { speak } from '../i18n/speak';
 import { MenuRow } from './MenuRow';
 
 export function LanguageRow(): ReactNode {
-  const [{ t }, { settings }] = [useTranslation(), useCore()];
+  const { t } = useTranslation();
+  const { settings } = useCore();
   return (
     <MenuRow
       icon="language"

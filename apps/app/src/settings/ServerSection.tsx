@@ -13,17 +13,18 @@ import { useSyncNow, useSyncStanding, useSyncStatus } from '../sync/use-sync-sta
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { ConnectPhoneRow } from './ConnectPhoneRow';
 import { IntervalField } from './IntervalField';
 import { LinkRow } from './LinkRow';
 import { MenuRow } from './MenuRow';
-import { Section } from './Section';
 
 const connect = () => router.push('/connect');
 
 export function ServerSection(): ReactNode {
-  const [{ t }, connection] = [useTranslation(), useConnection()];
+  const { t } = useTranslation();
+  const connection = useConnection();
   return (
     <Section title={t('settings.server')}>
       {connection ? (
@@ -41,13 +42,13 @@ export function ServerSection(): ReactNode {
 }
 
 function Connected({ connection }: { connection: Connection }) {
-  const [{ t }, { account, settings, sync }, menu, confirm] = [
-    useTranslation(),
-    useCore(),
-    useMenu(),
-    useConfirm(),
-  ];
-  const [status, standing, syncNow] = [useSyncStatus(), useSyncStanding(), useSyncNow()];
+  const { t } = useTranslation();
+  const { account, settings, sync } = useCore();
+  const menu = useMenu();
+  const confirm = useConfirm();
+  const status = useSyncStatus();
+  const standing = useSyncStanding();
+  const syncNow = useSyncNow();
   const { downloads } = useSettings();
   const { error, isRunning } = useSyncExternalStore(sync.subscribe, sync.getActivity);
 

@@ -1,11 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { space } from '../theme/tokens';
 import { Row } from '../ui/Row';
+import { Rows } from '../ui/Rows';
 
-/** A row whose text lines up with the text around it. */
+/** A row that stands alone among text and fields. */
 export function SettingRow(props: ComponentProps<typeof Row>): ReactNode {
-  return <Row {...props} style={styles.row} />;
+  return (
+    <Rows>
+      <Row {...props} />
+    </Rows>
+  );
 }
-
-const styles = StyleSheet.create({ row: { marginHorizontal: -space.md } });

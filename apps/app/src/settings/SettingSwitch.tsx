@@ -14,12 +14,10 @@ interface Props {
 }
 
 export function SettingSwitch({ name, mayChange }: Props): ReactNode {
-  const [{ t }, { settings }, attempt, { colors }] = [
-    useTranslation(),
-    useCore(),
-    useAttempt(),
-    useTheme(),
-  ];
+  const { t } = useTranslation();
+  const { settings } = useCore();
+  const attempt = useAttempt();
+  const { colors } = useTheme();
   const isOn = useSettings()[name];
   const toggle = async () => {
     if (!mayChange || (await mayChange(!isOn))) await settings.update({ [name]: !isOn });

@@ -5,32 +5,27 @@ import { AppLockSwitch } from '../app-lock/AppLockSwitch';
 import { useCore, useSettings } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import { useEncryptionStatus } from '../encryption/queries';
-import { BackButton } from '../shell/BackButton';
+import { Screen } from '../shell/Screen';
 import { size } from '../theme/tokens';
-import { Bar } from '../ui/Bar';
 import { Choice } from '../ui/Choice';
 import { Column } from '../ui/Column';
-import { Pane } from '../ui/Pane';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { LanguageRow } from './LanguageRow';
 import { LinkRow } from './LinkRow';
-import { Section } from './Section';
 import { ServerSection } from './ServerSection';
 import { SettingSwitch } from './SettingSwitch';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 
 export function SettingsScreen(): ReactNode {
-  const [{ t }, { settings }, values, attempt] = [
-    useTranslation(),
-    useCore(),
-    useSettings(),
-    useAttempt(),
-  ];
+  const { t } = useTranslation();
+  const { settings } = useCore();
+  const values = useSettings();
+  const attempt = useAttempt();
   const mode = useEncryptionStatus()?.mode;
   return (
-    <Pane>
-      <Bar title={t('settings.title')} leading={<BackButton />} />
+    <Screen title={t('settings.title')} isNested>
       <Column width={size.settings}>
         <ServerSection />
         <Section title={t('settings.notes')}>
@@ -69,6 +64,6 @@ export function SettingsScreen(): ReactNode {
           <LinkRow icon="licence" label={t('licences.title')} to="/licences" />
         </Section>
       </Column>
-    </Pane>
+    </Screen>
   );
 }

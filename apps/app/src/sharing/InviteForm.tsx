@@ -9,14 +9,15 @@ import { Button } from '../ui/Button';
 import { Choice } from '../ui/Choice';
 import { Code } from '../ui/Code';
 import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
+import { TextField, VERBATIM } from '../ui/TextField';
 import { useForm } from '../ui/use-form';
 import { describeSharingError } from './queries';
 
 export const PERMISSIONS = ['edit', 'read'] as const;
 
 export function InviteForm({ noteId }: { noteId: string }): ReactNode {
-  const [{ t }, { sharing }] = [useTranslation(), useCore()];
+  const { t } = useTranslation();
+  const { sharing } = useCore();
   const [permission, setPermission] = useState<Permission>('edit');
   const [changedKey, setChangedKey] = useState<{ email: string; fingerprint: string }>();
 
@@ -47,8 +48,7 @@ export function InviteForm({ noteId }: { noteId: string }): ReactNode {
         label={t('sharing.email')}
         hint={t('sharing.emailHint')}
         inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...VERBATIM}
       />
       {isAsking && (
         <>

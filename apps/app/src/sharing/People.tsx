@@ -8,6 +8,7 @@ import { Button } from '../ui/Button';
 import { Choice } from '../ui/Choice';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
+import { Rows } from '../ui/Rows';
 import { Text } from '../ui/Text';
 import { Failure } from './Failure';
 import { PERMISSIONS } from './InviteForm';
@@ -15,7 +16,9 @@ import { useChange } from './use-change';
 
 /** Who can see a note. Each row opens to a fingerprint and, for the owner, to what can be changed. */
 export function People({ noteId, shared }: { noteId: string; shared: NoteSharing }): ReactNode {
-  const [{ t }, { sharing }, change] = [useTranslation(), useCore(), useChange()];
+  const { t } = useTranslation();
+  const { sharing } = useCore();
+  const change = useChange();
   const [opened, setOpened] = useState<string | null>(null);
   const { owner, members, isEncrypted } = shared;
   const people: (Contact & { permission: NoteSharing['role'] })[] = owner
@@ -35,14 +38,15 @@ export function People({ noteId, shared }: { noteId: string; shared: NoteSharing
         const [isOpen, canOpen] = [opened === email, !owner || !!fingerprint];
         return (
           <Fragment key={email}>
-            <Row
-              label={email}
-              detail={t(`sharing.roles.${permission}`)}
-              aria-expanded={canOpen ? isOpen : undefined}
-              trailing={canOpen && <Icon name={isOpen ? 'expanded' : 'collapsed'} />}
-              onPress={() => setOpened(isOpen ? null : email)}
-              style={styles.row}
-            />
+            <Rows>
+              <Row
+                label={email}
+                detail={t(`sharing.roles.${permission}`)}
+                aria-expanded={canOpen ? isOpen : undefined}
+                trailing={canOpen && <Icon name={isOpen ? 'expanded' : 'collapsed'} />}
+                onPress={() => setOpened(isOpen ? null : email)}
+              />
+            </Rows>
             {isOpen && fingerprint && (
               <Text variant="small" color="muted" selectable>
                 {t('sharing.fingerprint', { fingerprint })}
@@ -76,6 +80,6 @@ export function People({ noteId, shared }: { noteId: string; shared: NoteSharing
 
 const styles = StyleSheet.create({
   people: { gap: space.xs, marginTop: space.sm },
-  row: { marginHorizontal: -space.md },
+
   controls: { gap: space.sm, marginVertical: space.xs },
 });

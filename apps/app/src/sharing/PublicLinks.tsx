@@ -44,7 +44,9 @@ export function PublicLinks({ noteId }: { noteId: string }): ReactNode {
 }
 
 function NewLink({ noteId }: { noteId: string }) {
-  const [{ t }, { core, drafts }, change] = [useTranslation(), useSession(), useChange()];
+  const { t } = useTranslation();
+  const { core, drafts } = useSession();
+  const change = useChange();
   const [expiry, setExpiry] = useState<Expiry>('never');
   const create = async () => {
     await drafts.saveAll();
@@ -81,7 +83,9 @@ function ExistingLink({
   noteId: string;
   link: PublicLink;
 }) {
-  const [{ t }, { publishing }, change] = [useTranslation(), useCore(), useChange()];
+  const { t } = useTranslation();
+  const { publishing } = useCore();
+  const change = useChange();
   const [isCopied, setCopied] = useState<boolean>();
   const hasExpired = expiresAt !== null && new Date(expiresAt) < new Date();
   const copy = (text: string) => void setStringAsync(text).then(setCopied, () => setCopied(false));

@@ -14,7 +14,8 @@ import { useNoteSharing } from './queries';
 type Note = Pick<NoteSummary, 'id' | 'title'>;
 
 export function useShareSheet(): (note: Note) => void {
-  const [show, { t }] = [useShowDialog(), useTranslation()];
+  const show = useShowDialog();
+  const { t } = useTranslation();
   return ({ id, title }) =>
     void show({ title: t('sharing.title', { title: title || t('note.untitled') }) }, (close) => (
       <ShareSheet noteId={id} close={() => close()} />
@@ -23,7 +24,9 @@ export function useShareSheet(): (note: Note) => void {
 
 /** What takes the place of Trash in the menu of someone else's note. */
 export function useLeaveItem(): (noteIds: string[], onLeft: () => void) => MenuItem {
-  const [{ t }, { sharing }, confirm] = [useTranslation(), useCore(), useConfirm()];
+  const { t } = useTranslation();
+  const { sharing } = useCore();
+  const confirm = useConfirm();
   const { label, ...question } = t('sharing.leave', { returnObjects: true });
   return (noteIds, onLeft) => ({
     label,
@@ -38,7 +41,9 @@ export function useLeaveItem(): (noteIds: string[], onLeft: () => void) => MenuI
 }
 
 function ShareSheet({ noteId, close }: { noteId: string; close: () => void }) {
-  const [{ t }, connection, shared] = [useTranslation(), useConnection(), useNoteSharing(noteId)];
+  const { t } = useTranslation();
+  const connection = useConnection();
+  const shared = useNoteSharing(noteId);
   const canShare = connection && shared?.role === 'owner';
   return (
     <DialogForm submit={{ kind: 'secondary', label: t('common.done'), onPress: close }}>

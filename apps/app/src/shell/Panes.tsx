@@ -27,15 +27,14 @@ const ABOUT_NOTES = ['/', '/note', '/history', '/conflict'];
 
 /** One column under a drawer on a phone; notebooks, notes and the open screen side by side when wide. */
 export function Panes(): ReactNode {
-  const [styles, { t }, isWide, pathname] = [
-    useStyles(),
-    useTranslation(),
-    useIsWide(),
-    usePathname(),
-  ];
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const pathname = usePathname();
   const place = useGlobalSearchParams<Place>();
   useListAhead(scopeOf(place));
-  const [wantsDrawer, setDrawer] = [use(IsDrawerOpenContext), useDrawer()];
+  const wantsDrawer = use(IsDrawerOpenContext);
+  const setDrawer = useDrawer();
   const isDrawerOpen = wantsDrawer && !isWide && pathname === '/';
   useBackButton(isDrawerOpen, () => setDrawer(false));
   useAskForKeys();

@@ -19,12 +19,11 @@ interface Props {
 /** The top of the sidebar, down to the heading of the notebooks. */
 export const FixedPlaces = memo(function FixedPlaces({ current }: Props): ReactNode {
   const { t } = useTranslation();
-  const [notebooks, notebookActions] = [useNotebooks(), useNotebookActions()];
-  const [all, unfiled, trashed] = [
-    useNoteCount({ kind: 'all' }),
-    useNoteCount({ kind: 'unfiled' }),
-    useNoteCount({ kind: 'trash' }),
-  ];
+  const notebooks = useNotebooks();
+  const notebookActions = useNotebookActions();
+  const all = useNoteCount({ kind: 'all' });
+  const unfiled = useNoteCount({ kind: 'unfiled' });
+  const trashed = useNoteCount({ kind: 'trash' });
   const shared = useNoteCount({ kind: 'shared' });
 
   return (

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { inFigures } from '../i18n/sizes';
+import { inFigures } from '../i18n/numbers';
 import { useDrawer } from '../shell/drawer';
 import { showList, type Place } from '../shell/places';
 import { Row } from '../ui/Row';
@@ -13,7 +13,8 @@ interface Props extends Omit<ComponentProps<typeof Row>, 'label'> {
 }
 
 export function PlaceRow({ to, title, count = 0, ...row }: Props): ReactNode {
-  const [{ t }, setDrawer] = [useTranslation(), useDrawer()];
+  const { t } = useTranslation();
+  const setDrawer = useDrawer();
   return (
     <Row
       {...row}

@@ -17,14 +17,15 @@ import { ActiveLineContext, SidebarLine } from './SidebarLine';
 
 /** There may be thousands of notebooks and tags, so only those near the view are drawn. */
 export function Places({ place }: { place: Place | null }): ReactNode {
-  const [{ t }, { settings }, searches] = [useTranslation(), useCore(), useSavedSearches()];
+  const { t } = useTranslation();
+  const { settings } = useCore();
+  const searches = useSavedSearches();
   const { collapsedNotebookIds } = useSettings();
-  const [notebookActions, searchMenu, tagMenu] = [
-    useNotebookActions(),
-    useSavedSearchMenu(),
-    useTagMenu(),
-  ];
-  const [menu, attempt] = [useMenu(), useAttempt()];
+  const notebookActions = useNotebookActions();
+  const searchMenu = useSavedSearchMenu();
+  const tagMenu = useTagMenu();
+  const menu = useMenu();
+  const attempt = useAttempt();
   const [current, tagId] = [place && scopeOf(place).kind, place?.tag];
   const saved = searches.find(({ query }) => query === place?.search);
   const header = useMemo(() => <FixedPlaces current={current} />, [current]);

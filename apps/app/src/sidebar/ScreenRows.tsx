@@ -8,8 +8,10 @@ import { Row } from '../ui/Row';
 
 /** The sidebar's ways to what is not a list of notes. */
 export function ScreenRows(): ReactNode {
-  const [{ t }, setDrawer] = [useTranslation(), useDrawer()];
-  const [openDay, current] = [useOpenDay(), usePathname()];
+  const { t } = useTranslation();
+  const setDrawer = useDrawer();
+  const openDay = useOpenDay();
+  const current = usePathname();
   const leavingDrawer = (go: () => void) => () => {
     setDrawer(false);
     go();

@@ -25,7 +25,8 @@ export function Sidebar({ place }: { place: Place | null }): ReactNode {
 }
 
 const Brand = memo(function Brand() {
-  const [styles, { t }] = [useStyles(), useTranslation()];
+  const styles = useStyles();
+  const { t } = useTranslation();
   return (
     <View style={styles.brand}>
       <Logo size={space.xl} />
@@ -35,7 +36,9 @@ const Brand = memo(function Brand() {
 });
 
 const Footer = memo(function Footer() {
-  const [styles, { t }, setDrawer] = [useStyles(), useTranslation(), useDrawer()];
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const setDrawer = useDrawer();
   return (
     <View style={styles.footer}>
       <SyncStatusButton />

@@ -72,7 +72,8 @@ function FoldButton({
   isActive,
   onFold,
 }: PropsOf<'notebook'>) {
-  const [{ t }, isCollapsed] = [useTranslation(), fold === 'collapsed'];
+  const { t } = useTranslation();
+  const isCollapsed = fold === 'collapsed';
   return (
     <IconButton
       icon={isCollapsed ? 'collapsed' : 'expanded'}
@@ -109,7 +110,8 @@ function Heading({ of }: PropsOf<'heading'>) {
 }
 
 function GroupHeading({ group }: PropsOf<'group'>) {
-  const [{ t }, setDrawer] = [useTranslation(), useDrawer()];
+  const { t } = useTranslation();
+  const setDrawer = useDrawer();
   const openBoard = () => {
     setDrawer(false);
     showBoard({ group });

@@ -1,4 +1,4 @@
-import type { Notebook, SavedSearch, Tag } from '@shn/core';
+import { CONFLICTS_NOTEBOOK_ID, type Notebook, type SavedSearch, type Tag } from '@shn/core';
 import { useMemo } from 'react';
 import { useSettings } from '../core/hooks';
 import { useNotebooks } from '../notebooks/queries';
@@ -31,7 +31,7 @@ export function useLines(shownTagId: string | undefined): Line[] {
   );
 }
 
-/** Those that no collapsed notebook hides. */
+/** Those that no collapsed notebook hides. Conflicts goes once it is empty. */
 function notebookLines(notebooks: Notebook[], collapsedIds: string[]): Line[] {
   const collapsed = new Set(collapsedIds);
   const parents = new Set(notebooks.map(({ parentId }) => parentId));
@@ -41,6 +41,7 @@ function notebookLines(notebooks: Notebook[], collapsedIds: string[]): Line[] {
   }
   return notebooks
     .filter(({ id }) => !hidden.has(id))
+    .filter(({ id, noteCount }) => id !== CONFLICTS_NOTEBOOK_ID || noteCount > 0 || parents.has(id))
     .map((notebook) => {
       const { id } = notebook;
       const fold = parents.has(id) ? (collapsed.has(id) ? 'collapsed' : 'expanded') : undefined;

@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useCore } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import { useConfirm } from '../dialogs/confirm';
 import { useToast } from '../dialogs/toast';
-import { space } from '../theme/tokens';
 import { Banner } from '../ui/Banner';
 import { useSyncStanding } from './use-sync-status';
 
 /** Above a list: most notes were deleted for good elsewhere, and wait here for the user's word. */
 export function HeldDeletions(): ReactNode {
-  const [{ t }, { sync }, attempt] = [useTranslation(), useCore(), useAttempt()];
-  const [confirm, toast, count] = [useConfirm(), useToast(), useSyncStanding()?.heldDeletions];
+  const { t } = useTranslation();
+  const { sync } = useCore();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const count = useSyncStanding()?.heldDeletions;
   if (!count) return null;
 
   const accept = async () => {
@@ -28,20 +30,13 @@ export function HeldDeletions(): ReactNode {
     toast({ message: t('sync.held.kept') });
   };
   return (
-    <View style={styles.notice}>
-      <Banner
-        isError
-        icon="alert"
-        message={t('sync.held.notice', { count })}
-        actions={[
-          { label: t('sync.held.accept'), onPress: () => attempt(accept) },
-          { label: t('sync.held.keep'), onPress: () => attempt(keep) },
-        ]}
-      />
-    </View>
+    <Banner
+      isError
+      message={t('sync.held.notice', { count })}
+      actions={[
+        { label: t('sync.held.accept'), onPress: () => attempt(accept) },
+        { label: t('sync.held.keep'), onPress: () => attempt(keep) },
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-});

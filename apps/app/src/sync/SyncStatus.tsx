@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../theme/tokens';
 import { Banner } from '../ui/Banner';
 import { Icon } from '../ui/Icon';
@@ -31,11 +31,7 @@ export function SyncStatusButton(): ReactNode {
 export function SyncBanner(): ReactNode {
   const { icon, text, isNotable, isError, action } = useSyncStatus();
   if (!isNotable) return null;
-  return (
-    <View style={styles.banner}>
-      <Banner icon={icon} message={text} isError={isError} actions={isError ? [action] : []} />
-    </View>
-  );
+  return <Banner icon={icon} message={text} isError={isError} actions={isError ? [action] : []} />;
 }
 
 const styles = StyleSheet.create({
@@ -47,5 +43,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   text: { flex: 1 },
-  banner: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

@@ -21,6 +21,14 @@ export function useSyncStanding(): SyncStanding | undefined {
   return useLive({ key: ['sync'], topics: ['sync'], read: (core) => core.sync.standing() });
 }
 
+/** Signed in, and still waiting for the account's notes. */
+export function useIsFirstSync(): boolean {
+  const { sync } = useCore();
+  const isRunning = useSyncExternalStore(sync.subscribe, () => sync.getActivity().isRunning);
+  const isSignedIn = useConnection() !== null;
+  return useSyncStanding()?.lastSyncAt === null && isSignedIn && isRunning;
+}
+
 /** Resolves when the sync is over; the status then says how it went. */
 export function useSyncNow(): () => Promise<void> {
   const { sync } = useCore();
@@ -29,12 +37,10 @@ export function useSyncNow(): () => Promise<void> {
 
 /** The one thing about sync that the user most needs to know. */
 export function useSyncStatus(): SyncStatus {
-  const [{ t }, { sync, attachments }, connection, syncNow] = [
-    useTranslation(),
-    useCore(),
-    useConnection(),
-    useSyncNow(),
-  ];
+  const { t } = useTranslation();
+  const { sync, attachments } = useCore();
+  const connection = useConnection();
+  const syncNow = useSyncNow();
   const { error, progress } = useSyncExternalStore(sync.subscribe, sync.getActivity);
   const files = useSyncExternalStore(
     attachments.subscribe,
@@ -49,7 +55,10 @@ export function useSyncStatus(): SyncStatus {
 
   if (!connection) return { icon: 'device', text: t('sync.local'), action: signIn };
   if (connection.isExpired) return { ...failure, text: t('sync.signedOut'), action: signIn };
-  const toKeys = { label: t('encryption.title'), onPress: () => router.navigate('/encryption') };
+  const toKeys = {
+    label: t(mode === 'locked' ? 'encryption.locked.unlock' : 'sync.details'),
+    onPress: () => router.navigate('/encryption'),
+  };
   if (mode === 'locked' || mode === 'decrypt-requested') {
     return { ...failure, icon: 'lock', text: t(`encryption.status.${mode}`), action: toKeys };
   }

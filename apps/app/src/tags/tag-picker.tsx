@@ -1,13 +1,12 @@
-import { nameKey } from '@shn/core';
+import { nameKey, type Tag } from '@shn/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useCore, useLive } from '../core/hooks';
 import { useShowDialog } from '../dialogs/dialog-host';
 import { DialogForm } from '../dialogs/DialogForm';
 import { describeError } from '../i18n/describe-error';
-import { space } from '../theme/tokens';
 import { Row } from '../ui/Row';
+import { Rows } from '../ui/Rows';
 import { TextField } from '../ui/TextField';
 import { useTags } from './queries';
 
@@ -15,7 +14,8 @@ import { useTags } from './queries';
 const MOST_SHOWN = 50;
 
 export function useTagPicker(): (noteIds: string[]) => void {
-  const [show, { t }] = [useShowDialog(), useTranslation()];
+  const show = useShowDialog();
+  const { t } = useTranslation();
   return (noteIds) =>
     void show({ title: t('tags.heading') }, (close) => (
       <TagPicker noteIds={noteIds} close={() => close()} />
@@ -23,7 +23,9 @@ export function useTagPicker(): (noteIds: string[]) => void {
 }
 
 function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void }): ReactNode {
-  const [{ t }, { tags }, all = []] = [useTranslation(), useCore(), useTags()];
+  const { t } = useTranslation();
+  const { tags } = useCore();
+  const all = useTags() ?? [];
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const notes = useLive({
@@ -34,8 +36,16 @@ function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void })
   const isOnAll = (id: string) =>
     notes?.every((note) => note.tags.some((tag) => tag.id === id)) ?? false;
 
+  // The notes' own tags lead, as do those typed since. A tick moves no row from under the finger.
+  const [leading, setLeading] = useState<Set<string>>();
+  if (notes && !leading)
+    setLeading(new Set(notes.flatMap((note) => note.tags.map(({ title }) => nameKey(title)))));
+  const leads = ({ title }: Tag) => Number(leading?.has(nameKey(title)) ?? false);
+
   const key = nameKey(typed);
-  const matching = all.filter(({ title }) => nameKey(title).includes(key));
+  const matching = all
+    .filter(({ title }) => nameKey(title).includes(key))
+    .sort((a, b) => leads(b) - leads(a));
   const isNew = key !== '' && !matching.some(({ title }) => nameKey(title) === key);
   const change = (work: Promise<void>, then?: () => void) => {
     setTyped('');
@@ -45,7 +55,10 @@ function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void })
       setError(describeError(t, failure));
     });
   };
-  const addTyped = (then?: () => void) => change(tags.add(noteIds, typed), then);
+  const addTyped = (then?: () => void) => {
+    setLeading(leading && new Set(leading).add(key));
+    change(tags.add(noteIds, typed), then);
+  };
 
   return (
     <DialogForm
@@ -63,7 +76,7 @@ function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void })
         autoCapitalize="none"
         autoFocus
       />
-      <View style={styles.tags}>
+      <Rows>
         {isNew && (
           <Row
             icon="add"
@@ -84,9 +97,7 @@ function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void })
             />
           );
         })}
-      </View>
+      </Rows>
     </DialogForm>
   );
 }
-
-const styles = StyleSheet.create({ tags: { marginHorizontal: -space.md } });

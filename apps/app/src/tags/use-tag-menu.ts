@@ -10,8 +10,13 @@ import { showList, type Place } from '../shell/places';
 import { groupsOf, useTags } from './queries';
 
 export function useTagMenu(): (tag: Tag) => MenuItem[] {
-  const [{ t }, { tags }, all = []] = [useTranslation(), useCore(), useTags()];
-  const [menu, prompt, toast, attempt] = [useMenu(), usePrompt(), useToast(), useAttempt()];
+  const { t } = useTranslation();
+  const { tags } = useCore();
+  const all = useTags() ?? [];
+  const menu = useMenu();
+  const prompt = usePrompt();
+  const toast = useToast();
+  const attempt = useAttempt();
   const shownId = useGlobalSearchParams<Place>().tag;
 
   return ({ id, title, group }) => {
@@ -23,8 +28,8 @@ export function useTagMenu(): (tag: Tag) => MenuItem[] {
     const ask = (heading: string, submit: (name: string) => Promise<void>, initial?: string) =>
       prompt({
         title: heading,
-        label: t('notebooks.name'),
-        action: t('calendar.save'),
+        label: t('common.name'),
+        action: t('common.save'),
         initial,
         submit,
       });

@@ -35,7 +35,9 @@ export function RepeatForm({ recurrence, save, close }: Props): ReactNode {
   type Values = Record<'interval' | 'count' | 'until', string>;
   const ruleFrom = ({ interval, count, until }: Values) =>
     fromPlainRule({
-      ...{ unit, weekdays, interval: Number(interval) },
+      unit,
+      weekdays,
+      interval: Number(interval),
       count: ending === 'count' ? Number(count) : null,
       until: ending === 'until' ? until.trim() : null,
     });
@@ -75,7 +77,7 @@ export function RepeatForm({ recurrence, save, close }: Props): ReactNode {
   };
 
   return (
-    <DialogForm submit={{ label: t('calendar.save'), onPress: form.submit }} onCancel={close}>
+    <DialogForm submit={{ label: t('common.save'), onPress: form.submit }} onCancel={close}>
       <TextField label={t('repeat.interval')} inputMode="numeric" {...form.field('interval')} />
       <Choice
         label={t('repeat.unit')}

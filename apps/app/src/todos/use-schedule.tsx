@@ -23,8 +23,12 @@ interface Pickers {
 }
 
 export function useSchedule({ id, dueAt, recurrence }: NoteSummary): Pickers {
-  const [{ t }, { todos }, pickTime] = [useTranslation(), useCore(), useTimePicker()];
-  const [menu, show, prompt] = [useMenu(), useShowDialog(), usePrompt()];
+  const { t } = useTranslation();
+  const { todos } = useCore();
+  const pickTime = useTimePicker();
+  const menu = useMenu();
+  const show = useShowDialog();
+  const prompt = usePrompt();
   const rule = recurrence && ruleOf(recurrence);
   const repeat = (chosen: string | null) => todos.schedule(id, { recurrence: chosen });
   const title = t('repeat.title');
@@ -58,7 +62,9 @@ export function useSchedule({ id, dueAt, recurrence }: NoteSummary): Pickers {
             label: t('repeat.written'),
             run: () =>
               prompt({
-                ...{ title, label: t('repeat.rrule'), action: t('calendar.save') },
+                title,
+                label: t('repeat.rrule'),
+                action: t('common.save'),
                 initial: rule ?? 'FREQ=MONTHLY;BYDAY=-1FR',
                 submit: repeat,
               }),

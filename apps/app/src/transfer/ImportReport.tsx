@@ -14,7 +14,8 @@ import { useTransfers } from './job';
 
 /** What came in, and each thing that did not with its reason. */
 export function ImportReport({ summary }: { summary: ImportSummary }): ReactNode {
-  const [{ t }, transfers] = [useTranslation(), useTransfers()];
+  const { t } = useTranslation();
+  const transfers = useTransfers();
   const { status, imported, failure } = summary;
   // After a second import of one file, the few real problems would otherwise be lost in the crowd.
   const isKnown = ({ reason }: ImportSummary['skipped'][number]) => reason === 'already-imported';
@@ -25,7 +26,7 @@ export function ImportReport({ summary }: { summary: ImportSummary }): ReactNode
 
   const header = (
     <View style={styles.header}>
-      {failure && <Banner isError icon="alert" message={describeError(t, failure)} />}
+      {failure && <Banner isError message={describeError(t, failure)} />}
       {status === 'cancelled' && <Banner icon="close" message={t('transfer.cancelled')} />}
       {(!failure || imported > 0) && (
         <Text variant="heading" role="heading">

@@ -10,7 +10,8 @@ import { useTransfers, type Job } from './job';
 
 /** An import or export: about to start, under way, or over. */
 export function JobView({ job }: { job: Job }): ReactNode {
-  const [{ t }, transfers] = [useTranslation(), useTransfers()];
+  const { t } = useTranslation();
+  const transfers = useTransfers();
   if (job.state === 'imported') return <ImportReport summary={job.summary} />;
   const dismiss = (label: string) => ({ label, onPress: () => transfers.dismiss() });
 
@@ -47,16 +48,11 @@ export function JobView({ job }: { job: Job }): ReactNode {
         />
       )}
       {job.state === 'exported' && job.summary.unreadable > 0 && (
-        <Banner
-          isError
-          icon="alert"
-          message={t('transfer.unreadable', { count: job.summary.unreadable })}
-        />
+        <Banner isError message={t('transfer.unreadable', { count: job.summary.unreadable })} />
       )}
       {job.state === 'failed' && (
         <Banner
           isError
-          icon="alert"
           message={describeError(t, job.error)}
           actions={[dismiss(t('common.done'))]}
         />

@@ -2,17 +2,17 @@ import { localDate } from '@shn/core';
 import type { Source } from '@shn/core/transfer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { type GestureResponderEvent } from 'react-native';
 import { useMenu } from '../dialogs/menu';
 import { useToast } from '../dialogs/toast';
+import { host } from '../platform/host';
 import { pickers } from '../platform/pickers';
-import { Section } from '../settings/Section';
-import { BackButton } from '../shell/BackButton';
-import { size, space } from '../theme/tokens';
-import { Bar } from '../ui/Bar';
+import { Screen } from '../shell/Screen';
+import { size } from '../theme/tokens';
 import { Column } from '../ui/Column';
-import { Pane } from '../ui/Pane';
 import { Row } from '../ui/Row';
+import { Rows } from '../ui/Rows';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { useTransfers } from './job';
 import { JobView } from './JobView';
@@ -21,17 +21,20 @@ import { EXPORT_FORMATS } from './use-export-item';
 const SOURCES: Source[] = ['joplin', 'obsidian', 'notion', 'evernote', 'keep'];
 
 export function TransferScreen(): ReactNode {
-  const [{ t }, { job }] = [useTranslation(), useTransfers()];
+  const { t } = useTranslation();
+  const { job } = useTransfers();
   return (
-    <Pane>
-      <Bar title={t('transfer.title')} leading={<BackButton />} />
+    <Screen title={t('transfer.title')} isNested>
       {job ? <JobView job={job} /> : <Choices />}
-    </Pane>
+    </Screen>
   );
 }
 
 function Choices() {
-  const [{ t }, transfers, menu, toast] = [useTranslation(), useTransfers(), useMenu(), useToast()];
+  const { t } = useTranslation();
+  const transfers = useTransfers();
+  const menu = useMenu();
+  const toast = useToast();
 
   const importFrom = async (source: Source, kind: 'files' | 'folder') => {
     const files = await pickers[kind]().catch(() => toast({ message: t('transfer.denied') }));
@@ -55,9 +58,9 @@ function Choices() {
     <Column width={size.settings}>
       <Section title={t('transfer.import')}>
         <Text variant="small" color="muted">
-          {t('transfer.importHint')} {pickers.onDrop && t('transfer.dropHint')}
+          {t('transfer.importHint')} {host.hasMouse && t('transfer.dropHint')}
         </Text>
-        <View style={styles.rows}>
+        <Rows>
           {SOURCES.map((source) => (
             <Row
               key={source}
@@ -66,10 +69,10 @@ function Choices() {
               onPress={(event) => choose(source, event)}
             />
           ))}
-        </View>
+        </Rows>
       </Section>
       <Section title={t('transfer.exportAll')}>
-        <View style={styles.rows}>
+        <Rows>
           {EXPORT_FORMATS.map((format) => (
             <Row
               key={format}
@@ -79,15 +82,13 @@ function Choices() {
                 transfers.startExport(
                   format,
                   { kind: 'all' },
-                  t('transfer.fileName', { date: localDate(new Date()) }),
+                  `${t('transfer.fileName')} ${localDate(new Date())}`,
                 )
               }
             />
           ))}
-        </View>
+        </Rows>
       </Section>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ rows: { marginHorizontal: -space.md } });

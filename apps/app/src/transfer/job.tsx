@@ -52,7 +52,9 @@ export function useTransfers(): Transfers {
 
 /** Runs one import or export at a time, above the screens, so that the user can go on working. */
 export function TransferHost({ children }: { children: ReactNode }): ReactNode {
-  const [{ core, drafts }, { t }, toast] = [useSession(), useTranslation(), useToast()];
+  const { core, drafts } = useSession();
+  const { t } = useTranslation();
+  const toast = useToast();
   const [job, setJob] = useState<Job | null>(null);
 
   /** Shows the screen, and says whether a job can begin. */

@@ -7,7 +7,9 @@ export const EXPORT_FORMATS = ['markdown', 'jex'] as const;
 
 /** The item that exports one notebook or note, to a file named after it. */
 export function useExportItem(): (scope: ExportScope, name: string) => MenuItem {
-  const [{ t }, menu, transfers] = [useTranslation(), useMenu(), useTransfers()];
+  const { t } = useTranslation();
+  const menu = useMenu();
+  const transfers = useTransfers();
   return (scope, name) => ({
     label: t('transfer.export'),
     icon: 'export',

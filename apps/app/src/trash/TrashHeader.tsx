@@ -23,7 +23,9 @@ export function useTrashedNotebooks(): Awaited<ReturnType<Core['trash']['listNot
 
 /** Above the notes in Trash: how long they stay, and the notebooks that are there. */
 export function TrashHeader(): ReactNode {
-  const [{ t }, menu, trash] = [useTranslation(), useMenu(), useTrashActions()];
+  const { t } = useTranslation();
+  const menu = useMenu();
+  const trash = useTrashActions();
   return (
     <View style={styles.header}>
       <Text variant="small" color="muted" style={styles.note}>

@@ -14,8 +14,11 @@ export interface TrashActions {
 }
 
 export function useTrashActions(): TrashActions {
-  const [{ t }, { core, drafts }] = [useTranslation(), useSession()];
-  const [toast, confirm, attempt] = [useToast(), useConfirm(), useAttempt()];
+  const { t } = useTranslation();
+  const { core, drafts } = useSession();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const attempt = useAttempt();
   const { trash } = core;
 
   return {

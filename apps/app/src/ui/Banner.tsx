@@ -8,7 +8,7 @@ import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 
 interface Props {
-  icon: IconName;
+  icon?: IconName;
   message: string;
   isError?: boolean;
   /** From 0 to 1. */
@@ -17,7 +17,13 @@ interface Props {
 }
 
 /** Something about the current state that stays in view for as long as it is true. */
-export function Banner({ icon, message, isError, progress, actions = [] }: Props): ReactNode {
+export function Banner({
+  icon = 'alert',
+  message,
+  isError,
+  progress,
+  actions = [],
+}: Props): ReactNode {
   const styles = useStyles();
   return (
     <View role={isError ? 'alert' : 'status'} style={[styles.banner, isError && styles.error]}>

@@ -27,7 +27,8 @@ export function Button({
   isBusy,
   disabled,
 }: ButtonProps): ReactNode {
-  const [styles, { colors }] = [useStyles(), useTheme()];
+  const styles = useStyles();
+  const { colors } = useTheme();
   const color = LABEL_COLORS[kind];
   return (
     <Touchable

@@ -5,7 +5,8 @@ import { radius, space } from '../theme/tokens';
 
 /** `done` runs from 0 to 1. */
 export function ProgressBar({ label, done }: { label: string; done: number }): ReactNode {
-  const [styles, percent] = [useStyles(), Math.floor(100 * Math.min(done, 1)) || 0];
+  const styles = useStyles();
+  const percent = Math.floor(100 * Math.min(done, 1)) || 0;
   return (
     <View
       role="progressbar"

@@ -10,7 +10,8 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: Props): ReactNode {
-  const [{ colors }, alignment] = [useTheme(), useTextAlignment()];
+  const { colors } = useTheme();
+  const alignment = useTextAlignment();
   return (
     <NativeText {...props} style={[type[variant], { color: colors[color] }, alignment, style]} />
   );

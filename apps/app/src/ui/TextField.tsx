@@ -4,6 +4,9 @@ import { themedStyles, useTheme } from '../theme/theme';
 import { radius, size, space, type } from '../theme/tokens';
 import { Text } from './Text';
 
+/** For addresses, passwords and queries, which a keyboard must not improve. */
+export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
+
 interface Props extends TextInputProps {
   label: string;
   hint?: string;
@@ -12,7 +15,8 @@ interface Props extends TextInputProps {
 }
 
 export function TextField({ label, hint, error, ...props }: Props): ReactNode {
-  const [styles, { colors }] = [useStyles(), useTheme()];
+  const styles = useStyles();
+  const { colors } = useTheme();
   const [isFocused, setFocused] = useState(false);
   const note = error ?? hint;
   return (
@@ -50,5 +54,6 @@ const useStyles = themedStyles((colors) => ({
     color: colors.text,
   },
   focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.danger },
+  // The border alone would look much like focus.
+  invalid: { borderColor: colors.danger, backgroundColor: colors.dangerWash },
 }));

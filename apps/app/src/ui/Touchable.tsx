@@ -31,7 +31,8 @@ export function Touchable({ style, isActive, isFilled, ...props }: TouchableProp
         hovered && (isFilled ? styles.dimmed : styles.hovered),
         isActive && styles.active,
         pressed && (isFilled ? styles.faded : styles.pressed),
-        props.disabled && styles.faded,
+        // A busy control shows a spinner instead, and stays readable.
+        props.disabled && !props['aria-busy'] && styles.faded,
       ]}
     />
   );

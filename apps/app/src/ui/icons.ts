@@ -28,7 +28,6 @@ export { default as formula } from 'lucide-react-native/icons/sigma';
 export { default as graph } from 'lucide-react-native/icons/waypoints';
 export { default as grip } from 'lucide-react-native/icons/grip-vertical';
 export { default as heading } from 'lucide-react-native/icons/heading';
-export { default as highlight } from 'lucide-react-native/icons/highlighter';
 export { default as history } from 'lucide-react-native/icons/history';
 export { default as import } from 'lucide-react-native/icons/import';
 export { default as indent } from 'lucide-react-native/icons/list-indent-increase';

@@ -1,11 +1,11 @@
 import { phone } from './phone';
 
-type State = { isConnected: boolean };
+type State = { type: string };
 
-export const NetworkStateType = { CELLULAR: 'CELLULAR' };
+export const NetworkStateType = { CELLULAR: 'CELLULAR', NONE: 'NONE' };
 
 export const getNetworkStateAsync = (): Promise<State> =>
-  Promise.resolve({ isConnected: phone.isConnected });
+  Promise.resolve({ type: phone.isConnected ? 'WIFI' : 'NONE' });
 
 export function addNetworkStateListener(listener: (state: State) => void): { remove(): void } {
   phone.networkListeners.add(listener);

@@ -10,9 +10,10 @@ export const AndroidImportance = { HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 export { done as dismissNotificationAsync, done as requestPermissionsAsync };
 export { done as setNotificationCategoryAsync, done as setNotificationChannelAsync };
-export { done as clearLastNotificationResponse, done as setNotificationHandler };
+export { done as setNotificationHandler };
 
-export const getLastNotificationResponse = (): null => null;
+export const getLastNotificationResponse = (): NotificationResponse | null => phone.lastPress;
+export const clearLastNotificationResponse = (): void => void (phone.lastPress = null);
 export const getPermissionsAsync = (): Promise<object> =>
   Promise.resolve({ granted: phone.allowsNotifications, canAskAgain: false });
 export const getAllScheduledNotificationsAsync = (): Promise<NotificationRequestInput[]> =>
@@ -38,5 +39,6 @@ export function addNotificationResponseReceivedListener(
 /** The user presses the first pending notification, or one of its buttons. */
 export function pressNotification(actionIdentifier = 'default'): void {
   const response = { actionIdentifier, notification: { request: phone.notifications[0] } };
+  phone.lastPress = response as NotificationResponse;
   for (const listener of listeners) listener(response as NotificationResponse);
 }

@@ -1,4 +1,4 @@
-import type { NotificationRequestInput } from 'expo-notifications';
+import type { NotificationRequestInput, NotificationResponse } from 'expo-notifications';
 import type { SharePayload } from 'expo-sharing';
 import { temporaryFolder } from '../../../../tests/support/folders';
 
@@ -16,6 +16,8 @@ function newPhone() {
     allowsNotifications: true,
     /** Those that are waiting for their time. */
     notifications: [] as NotificationRequestInput[],
+    /** The last press on one, which the system repeats to an app that starts. */
+    lastPress: null as NotificationResponse | null,
     /** The files handed to the share sheet. */
     shared: [] as { uri: string; mimeType?: string }[],
     /** What another app has shared to this one. */
@@ -33,7 +35,7 @@ function newPhone() {
 /** The state behind the stand-ins for native modules. It outlives the app, as a phone does. */
 export const phone = {
   ...newPhone(),
-  networkListeners: new Set<(state: { isConnected: boolean }) => void>(),
+  networkListeners: new Set<(state: { type: string }) => void>(),
 };
 
 export function resetPhone(): void {
@@ -42,5 +44,5 @@ export function resetPhone(): void {
 
 export function setAirplaneMode(isOn: boolean): void {
   phone.isConnected = !isOn;
-  for (const listener of phone.networkListeners) listener({ isConnected: !isOn });
+  for (const listener of phone.networkListeners) listener({ type: isOn ? 'NONE' : 'WIFI' });
 }

@@ -1,4 +1,4 @@
-import { diagramConfig, FORMULA_LIMITS } from '@shn/markdown';
+import { diagramConfig, diagramImage, FORMULA_LIMITS } from '@shn/markdown';
 import type Katex from 'katex';
 import type { Mermaid } from 'mermaid';
 import type { ContentOptions } from '../contract';
@@ -36,7 +36,6 @@ export async function showFormula(
   }
 }
 
-/** The diagram is shown as an image, so that it can neither run, fetch nor style anything. */
 export async function showDiagram(
   slot: HTMLElement,
   { vendorUrl, labels, palette }: ContentOptions,
@@ -45,10 +44,10 @@ export async function showDiagram(
   try {
     await loadVendorFile(`${vendorUrl}mermaid.js`);
     const { svg } = await mermaid.render('diagram', source, { config: diagramConfig(palette) });
-    const width = Number(/viewBox="\S+ \S+ (\S+)/.exec(svg)?.[1]);
+    const { src, width } = diagramImage(svg);
     const image = element('img', {
       alt: source,
-      src: `data:image/svg+xml,${encodeURIComponent(svg)}`,
+      src,
       style: `width: ${width / DIAGRAM_FONT_SIZE}em`,
     });
     await image.decode();

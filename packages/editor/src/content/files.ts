@@ -2,18 +2,6 @@ import type { EditorLabels, LinkedFile } from '../contract';
 import { icon, type IconName } from '../ui/controls';
 import { element } from '../ui/element';
 
-const SIZE_UNITS = ['byte', 'kilobyte', 'megabyte', 'gigabyte'];
-
-function formatSize(bytes: number): string {
-  const step = Math.min(SIZE_UNITS.length - 1, Math.floor(Math.log10(Math.max(bytes, 1)) / 3));
-  return (bytes / 1000 ** step).toLocaleString(undefined, {
-    style: 'unit',
-    unit: SIZE_UNITS[step],
-    unitDisplay: step === 0 ? 'long' : 'short',
-    maximumSignificantDigits: 3,
-  });
-}
-
 /** A small card that stands in for something that is not shown. */
 export function chip(face: IconName, name: string, ...details: (Node | string)[]): HTMLElement {
   return element(
@@ -28,7 +16,7 @@ export function chip(face: IconName, name: string, ...details: (Node | string)[]
 function stateOf(file: LinkedFile, labels: EditorLabels): (Node | string)[] {
   switch (file.state) {
     case 'ready':
-      return [formatSize(file.size)];
+      return [file.size];
     case 'downloading':
       return [
         labels.downloading,

@@ -11,8 +11,13 @@ const REACH = 22;
 /** How far from the middle the whole graph reaches at first, as a part of the canvas's size. */
 const FILLED = 0.42;
 const KEY_STEPS: Partial<Record<string, [x: number, y: number, scale: number]>> = {
-  ...{ ArrowLeft: [60, 0, 1], ArrowRight: [-60, 0, 1], ArrowUp: [0, 60, 1] },
-  ...{ ArrowDown: [0, -60, 1], '+': [0, 0, 1.4], '=': [0, 0, 1.4], '-': [0, 0, 0.7] },
+  ArrowLeft: [60, 0, 1],
+  ArrowRight: [-60, 0, 1],
+  ArrowUp: [0, 60, 1],
+  ArrowDown: [0, -60, 1],
+  '+': [0, 0, 1.4],
+  '=': [0, 0, 1.4],
+  '-': [0, 0, 0.7],
 };
 
 /** Fills `parent` with a canvas of notes and links that can be panned, zoomed and pinched. */

@@ -14,8 +14,11 @@ interface Scene extends Layout {
 const LABEL = { size: 12, width: 130, height: 18, length: 22, most: 150 };
 /** A note is named once it is drawn this large, so the best connected are named first. */
 const NAMED_RADIUS = 3.5;
-/** Below this, a square looks the same as a circle and is much quicker to fill. */
+/** The first few are named sooner still, so that the whole graph has some names on a phone. */
+const LANDMARKS = { count: 12, radius: 2.4 };
+/** In a crowd, dots below this size are squares, which are much quicker to fill. */
 const ROUND_RADIUS = 2.5;
+const CROWD = 500;
 
 export function paint(context: CanvasRenderingContext2D, scene: Scene): void {
   const { dots, lines, options, view, width, height, focus } = scene;
@@ -32,7 +35,7 @@ export function paint(context: CanvasRenderingContext2D, scene: Scene): void {
   function stroke(some: Layout['lines'], colour: string, alpha: number): void {
     Object.assign(context, { strokeStyle: colour, globalAlpha: alpha });
     // Lines of one device pixel take the rasteriser's quick way.
-    context.lineWidth = some.length > 500 ? 1 / devicePixelRatio : 1;
+    context.lineWidth = some.length > CROWD ? 1 / devicePixelRatio : 1;
     context.beginPath();
     for (const { source, target } of some) {
       if (beyond(source) & beyond(target)) continue;
@@ -54,7 +57,8 @@ export function paint(context: CanvasRenderingContext2D, scene: Scene): void {
     const [x, y, radius] = [xOf(dot), yOf(dot), radiusOf(dot)];
     const colour = dot === focus ? palette.accent : (options.colours[dot.group] ?? palette.muted);
     if (colour !== fill) context.fillStyle = fill = colour;
-    if (radius < ROUND_RADIUS) context.fillRect(x - radius, y - radius, 2 * radius, 2 * radius);
+    if (radius < ROUND_RADIUS && visible.length > CROWD)
+      context.fillRect(x - radius, y - radius, 2 * radius, 2 * radius);
     else {
       context.beginPath();
       context.arc(x, y, radius, 0, 2 * Math.PI);
@@ -64,19 +68,24 @@ export function paint(context: CanvasRenderingContext2D, scene: Scene): void {
 
   context.font = `${LABEL.size}px -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif`;
   Object.assign(context, { textAlign: 'center', textBaseline: 'top', fillStyle: palette.text });
+  Object.assign(context, { strokeStyle: palette.page, lineWidth: 3, lineJoin: 'round' });
   const named: Dot[] = [];
   const crowds = (a: Dot, b: Dot) =>
     Math.abs(xOf(a) - xOf(b)) < (widthOf(a) + widthOf(b)) / 2 &&
     Math.abs(yOf(a) - yOf(b)) < LABEL.height;
-  for (const dot of focus ? [focus, ...visible] : visible) {
-    if (named.length >= LABEL.most || (dot !== focus && radiusOf(dot) < NAMED_RADIUS)) break;
+  for (const [rank, dot] of (focus ? [focus, ...visible] : visible).entries()) {
+    const leastRadius = rank < LANDMARKS.count ? LANDMARKS.radius : NAMED_RADIUS;
+    if (named.length >= LABEL.most || (dot !== focus && radiusOf(dot) < leastRadius)) break;
     if (named.some((other) => crowds(dot, other))) continue;
     named.push(dot);
-    context.fillText(
+    const label = [
       dot === focus ? dot.title : shortened(dot),
       xOf(dot),
       yOf(dot) + radiusOf(dot) + 4,
-    );
+    ] as const;
+    // An outline in the page's colour keeps it legible over links and other notes.
+    if (visible.length <= CROWD) context.strokeText(...label);
+    context.fillText(...label);
   }
 }
 

@@ -12,7 +12,6 @@ export function createOverviewer(): (note: ParsedNote) => Overview {
     return {
       headings: outlineOf(note),
       words: counted.reduce((sum, [, words]) => sum + words, 0),
-      characters: note.source.length,
     };
   };
 }

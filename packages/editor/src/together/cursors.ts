@@ -19,7 +19,7 @@ function hueOf(email: string): string {
 export const CURSOR_STYLES = `
 .cm-peer-selection { background: color-mix(in srgb, var(--hue) 22%, transparent); }
 .cm-peer { position: relative; margin-inline: -1px; border-inline: 1px solid var(--hue); pointer-events: none; }
-.cm-peer::after { content: attr(data-name); position: absolute; z-index: 1; top: -11px; inset-inline-start: -1px; max-width: 10em; padding: 0 4px; overflow: hidden; border-radius: 4px 4px 4px 0; background: var(--hue); color: var(--page); font: 600 11px/14px system-ui, sans-serif; text-indent: 0; text-overflow: ellipsis; white-space: nowrap; }
+.cm-peer::after { content: attr(data-name); position: absolute; z-index: 1; top: -11px; inset-inline-start: -1px; max-width: 10em; padding: 0 4px; overflow: hidden; border-radius: 4px 4px 4px 0; background: var(--hue); color: var(--page); font-size: 11px; font-style: normal; font-weight: 600; line-height: 14px; text-indent: 0; text-overflow: ellipsis; white-space: nowrap; }
 `;
 
 class Caret extends WidgetType {

@@ -75,7 +75,7 @@ class Harness {
     this.items.push({
       kind: 'file',
       ...attachment,
-      size: file.size,
+      size: `${file.size} B`,
       state: 'ready',
       url: URL.createObjectURL(file),
     });

@@ -81,6 +81,7 @@ function mount(parent: HTMLElement, text: string, host: PageProps): Mounted {
 function mountEditor(parent: HTMLElement, text: string, host: EditorPageProps) {
   const editor = createEditor(parent, host.isLive ? { liveState: text } : text, host.options, host);
   if (host.heading) editor.reveal(host.heading);
+  if (host.autoFocus) editor.focus('end');
   return Object.assign(editor, {
     preparePrint(title: string) {
       editor.printable(title).then(

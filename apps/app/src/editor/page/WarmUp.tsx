@@ -9,7 +9,8 @@ import { Surface } from './Surface';
  * second. This one does that out of sight while the list is being read, and then goes.
  */
 export function WarmUp(): ReactNode {
-  const [[isWarm, setWarm], options] = [useState(false), useContentOptions()];
+  const [isWarm, setWarm] = useState(false);
+  const options = useContentOptions();
   const finish = () => Promise.resolve(true).then(setWarm);
   if (isWarm) return null;
   return (

@@ -53,6 +53,8 @@ export interface EditorPageProps extends Page<'editor', EditorOptions, EditorHan
   loadLive(): Promise<LiveNews & { update: string }>;
   /** A heading to scroll to on opening. */
   heading?: string;
+  /** Opens with the cursor at the end of the text. */
+  autoFocus: boolean;
   onPrintable(result: { html: string } | { failure: string }): void;
 }
 export type SlidesPageProps = Page<'slides', ContentOptions, SlidesHandle> & SlidesHost;

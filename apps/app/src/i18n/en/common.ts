@@ -5,7 +5,10 @@ export const common = {
   close: 'Close',
   create: 'Create',
   done: 'Done',
+  name: 'Name',
   open: 'Open',
+  rename: 'Rename',
+  save: 'Save',
   tryAgain: 'Try again',
   undo: 'Undo',
 } as const;

@@ -45,7 +45,7 @@ export const attachments = {
   paused: 'Sending {{name}} has stopped. It is safe here, and resumes by itself.',
   tooLarge: '{{name}} is too large for the server. It stays on this device.',
   damaged: '{{name}} arrived damaged, and is not shown.',
-  missing: '{{name}} is missing. The server does not have it; whoever added it may.',
+  missing: '{{name}} is missing from the server. The device that added it may still have it.',
 } as const;
 
 export const history = {

@@ -1,5 +1,6 @@
 export const keys = {
   title: 'Keyboard shortcuts',
+  hint: '{{palette}} finds anything, and {{list}} lists the keys.',
   everywhere: 'Everywhere',
   writing: 'While writing',
   palette: 'Go to a note or command',

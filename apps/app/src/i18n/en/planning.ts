@@ -12,7 +12,6 @@ export const calendar = {
   next: 'Next month',
   time: 'Time',
   badTime: 'Enter a time, such as 08:30 or 5:15 pm.',
-  save: 'Save',
 } as const;
 
 export const todo = {
@@ -88,7 +87,7 @@ export const reminders = {
   snoozeSoon: 'Snooze 10 minutes',
   snoozes: { soon: 'In 10 minutes', hour: 'In an hour', day: 'This time tomorrow' },
   allow: 'Allow',
-  unasked: 'Allow notifications to be told when a reminder is due.',
+  unasked: 'To be told when a reminder is due, allow notifications.',
   denied:
     'Notifications are turned off for this app. Your reminders are kept; turn notifications on in your device’s or browser’s settings to be told of them.',
 } as const;

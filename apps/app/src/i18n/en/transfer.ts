@@ -46,7 +46,7 @@ export const transfer = {
     },
     jex: { label: 'JEX', detail: 'One archive, which Joplin can read too' },
   },
-  fileName: 'Notes {{date}}',
+  fileName: 'Notes',
   unreadable_one:
     '{{count}} item that this version cannot read is not in the export. Settings lists it.',
   unreadable_other:

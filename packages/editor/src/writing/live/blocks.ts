@@ -9,18 +9,23 @@ const FIGURE_FENCE = /^(?:`{3,}|~{3,})\s*(?:mermaid|math)\s*$/i;
 
 function renderedBlocks(state: EditorState): DecorationSet {
   const context = state.facet(liveContent);
-  const cursor = syntaxTree(state).cursor();
-  if (!context || !cursor.childAfter(frontMatterEnd(state))) return Decoration.none;
+  if (!context) return Decoration.none;
   const ranges: Range<Decoration>[] = [];
-  do {
+  const render = (from: number, to: number) => {
+    if (isRevealed(state, from, to)) return;
+    const widget = new RenderedWidget(state.sliceDoc(from, to), context, 'block');
+    ranges.push(Decoration.replace({ widget, block: true }).range(from, to));
+  };
+
+  const bodyStart = frontMatterEnd(state);
+  if (bodyStart > 0) render(0, bodyStart);
+  const cursor = syntaxTree(state).cursor();
+  for (let hasNode = cursor.childAfter(bodyStart); hasNode; hasNode = cursor.nextSibling()) {
     const { name, to } = cursor;
     if (name !== 'Table' && name !== 'FormulaBlock' && name !== 'FencedCode') continue;
     const { from, text } = state.doc.lineAt(cursor.from);
-    if (isRevealed(state, from, to) || (name === 'FencedCode' && !FIGURE_FENCE.test(text)))
-      continue;
-    const widget = new RenderedWidget(state.sliceDoc(from, to), context, 'block');
-    ranges.push(Decoration.replace({ widget, block: true }).range(from, to));
-  } while (cursor.nextSibling());
+    if (from >= bodyStart && (name !== 'FencedCode' || FIGURE_FENCE.test(text))) render(from, to);
+  }
   return Decoration.set(ranges);
 }
 
@@ -48,7 +53,7 @@ const enterBlock =
     return true;
   };
 
-/** Tables, display formulas and diagrams, rendered while the cursor is elsewhere. */
+/** Front matter, tables, display formulas and diagrams, rendered while the cursor is elsewhere. */
 export const liveBlocks: Extension = [
   blocks,
   keymap.of([

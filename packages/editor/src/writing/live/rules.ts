@@ -155,7 +155,11 @@ export const RULES: Record<string, Rule | undefined> = {
   URL: (node, painter) =>
     node.parent?.name !== 'Link' &&
     painter.style(node, 'cm-link', { ...linkAttributes(node, painter), ...NO_SPELLING }),
-  FootnoteReference: styled('cm-footnote', NO_SPELLING),
+  FootnoteReference({ from, to }, painter) {
+    painter.style({ from, to }, 'cm-footnote', NO_SPELLING);
+    painter.mark({ from, to: from + 2 });
+    painter.mark({ from: to - 1, to });
+  },
   Formula: (node, painter) => render(node, painter) || painter.style(node, 'cm-tex', NO_SPELLING),
   HTMLTag: styled('cm-mark', NO_SPELLING),
   FencedCode: paintFencedCode,

@@ -10,7 +10,7 @@ function clickedPosition(view: EditorView, from: number, source: string, target:
   const cell = target.closest('td, th');
   const row = cell?.closest('tr');
   if (!(cell instanceof HTMLTableCellElement) || !row || cell.closest('.shn-embed')) {
-    return from + source.replace(/\n(?:\$\$|`{3,}|~{3,})\s*$/, '').length;
+    return from + source.replace(/\n(?:\$\$|`{3,}|~{3,}|---)\s*$/, '').length;
   }
   // The source has a row of dashes after the heading.
   const { doc } = view.state;

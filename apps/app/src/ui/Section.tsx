@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../theme/theme';
 import { space } from '../theme/tokens';
-import { Text } from '../ui/Text';
+import { Text } from './Text';
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const styles = useStyles();

@@ -1,11 +1,11 @@
 import { perLocale } from './per-locale';
 
 const NUMBER = perLocale((locale) => new Intl.NumberFormat(locale, { maximumFractionDigits: 1 }));
-const UNITS = ['KB', 'MB', 'GB', 'TB'];
+const UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
 
 export const inFigures = (number: number): string => NUMBER().format(number);
 
 export function fileSize(bytes: number): string {
-  const power = UNITS.filter((_, index) => index > 0 && bytes >= 1024 ** (index + 1)).length;
-  return `${inFigures(bytes / 1024 ** (power + 1))} ${UNITS[power]}`;
+  const power = UNITS.filter((_, index) => index > 0 && bytes >= 1024 ** index).length;
+  return `${inFigures(bytes / 1024 ** power)}\u00a0${UNITS[power]}`;
 }

@@ -1,0 +1,59 @@
+import type { NoteScope } from '@shn/core';
+import { LIMITS } from '@shn/protocol';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEncryptionStatus } from '../encryption/queries';
+import { useIsFirstSync } from '../sync/use-sync-status';
+import { EmptyState } from '../ui/EmptyState';
+
+interface Props {
+  kind: NoteScope['kind'];
+  onNewNote: () => void;
+}
+
+/** Why a list has no notes, and what to do about it. */
+export function EmptyList({ kind, onNewNote }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isFirstSync = useIsFirstSync();
+  // The notice above the list then says where the notes are.
+  if (useEncryptionStatus()?.lockedNotes) return null;
+  if (isFirstSync)
+    return <EmptyState icon="sync" title={t('sync.syncing')} advice={t('list.arriving')} />;
+
+  switch (kind) {
+    case 'search':
+      return (
+        <EmptyState icon="search" title={t('list.noResults')} advice={t('list.noResultsAdvice')} />
+      );
+    case 'shared':
+      return (
+        <EmptyState icon="people" title={t('sharing.empty')} advice={t('sharing.emptyAdvice')} />
+      );
+    case 'trash':
+      return (
+        <EmptyState
+          icon="trash"
+          title={t('trash.isEmpty')}
+          advice={t('trash.retention', { count: LIMITS.trashDays })}
+        />
+      );
+    case 'all':
+    case 'notebook':
+    case 'tag':
+    case 'unfiled':
+      return (
+        <EmptyState
+          icon="newNote"
+          title={t('list.empty')}
+          advice={t('list.emptyAdvice')}
+          action={{ label: t('list.firstNote'), onPress: onNewNote }}
+          alternative={
+            kind === 'all'
+              ? { label: t('list.import'), onPress: () => router.push('/transfer') }
+              : undefined
+          }
+        />
+      );
+  }
+}

@@ -1,0 +1,32 @@
+import { isQueryCutShort } from '@shn/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LockedNotes } from '../encryption/LockedNotes';
+import { useEncryptionStatus } from '../encryption/queries';
+import { HeldDeletions } from '../sync/HeldDeletions';
+import { SyncBanner } from '../sync/SyncStatus';
+import { useIsWide } from '../theme/theme';
+import { space } from '../theme/tokens';
+import { Banner } from '../ui/Banner';
+
+/** Whatever must be said above a list. */
+export function ListNotices({ query }: { query: string }): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const { mode, lockedNotes = 0 } = useEncryptionStatus() ?? {};
+  // The sidebar shows the state of sync, and the locked notes' row says why it waits.
+  const isSyncExplained = isWide || (mode === 'locked' && lockedNotes > 0);
+  return (
+    <View style={styles.notices}>
+      {isQueryCutShort(query) && <Banner message={t('search.cutShort')} />}
+      {!isSyncExplained && <SyncBanner />}
+      <HeldDeletions />
+      {lockedNotes > 0 && <LockedNotes count={lockedNotes} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
+});
