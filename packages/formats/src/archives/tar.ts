@@ -62,8 +62,12 @@ const LATEST_SECONDS = 8 ** 11 - 1;
 
 function headerOf({ path, size, modifiedAt = Date.now() }: Entry): Bytes {
   const header = new Uint8Array(BLOCK_BYTES);
+  let checksum = 0;
   const put = (at: number, text: string) => {
-    for (let index = 0; index < text.length; index++) header[at + index] = text.charCodeAt(index);
+    for (let index = 0; index < text.length; index++) {
+      header[at + index] = text.charCodeAt(index);
+      checksum += text.charCodeAt(index);
+    }
   };
   const octal = (value: number, digits: number) => value.toString(8).padStart(digits, '0');
   const seconds = Math.min(Math.max(0, Math.floor(modifiedAt / 1000)), LATEST_SECONDS);
@@ -77,8 +81,6 @@ function headerOf({ path, size, modifiedAt = Date.now() }: Entry): Bytes {
   put(FIELDS.magic, 'ustar\x0000');
   // The checksum counts its own field as spaces.
   put(FIELDS.checksum, ' '.repeat(8));
-  let checksum = 0;
-  for (const byte of header) checksum += byte;
   put(FIELDS.checksum, `${octal(checksum, 6)}\0`);
   return header;
 }

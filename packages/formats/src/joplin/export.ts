@@ -31,6 +31,7 @@ export async function* jexEntries(library: Library, now: Date): AsyncGenerator<E
   for (const { id, title, parentId = '', trashed } of notebooks) {
     yield item('notebook', title, { id, parent_id: parentId, deleted_time: deletedTime(trashed) });
   }
+  const tagIds = new Map(library.tags.map(({ title }) => [title, tagIdOf(title)]));
   for (const { title, group, position, query } of library.tags) {
     yield item('tag', title, {
       id: query ? fingerprint('search', title, query) : tagIdOf(title),
@@ -52,7 +53,7 @@ export async function* jexEntries(library: Library, now: Date): AsyncGenerator<E
       yield item('noteTag', '', {
         id: fingerprint(note.id, tag),
         note_id: note.id,
-        tag_id: tagIdOf(tag),
+        tag_id: tagIds.get(tag) ?? tagIdOf(tag),
       });
     }
     for (const file of note.files ?? []) {
