@@ -26,13 +26,17 @@ export interface Listing {
 
 export const IS_LISTED = sql`EXISTS (SELECT 1 FROM note_files WHERE file_id = files.id)`;
 
-const LISTING_NOTES = sql`
+export const LISTING_NOTES = sql`
   FROM note_files JOIN notes ON row = note_row LEFT JOIN rosters ON note_id = notes.id
   WHERE file_id = files.id`;
-/** Encryption follows the note's owner, even if this account has it off. */
-export const NEEDS_SEALING = sql`EXISTS (
-  SELECT 1 FROM rosters WHERE role != 'owner' AND note_key IS NOT NULL AND (
-    note_id IN (SELECT notes.id ${LISTING_NOTES}) OR note_id = first_note_id AND NOT ${IS_LISTED}))`;
+const SEALED_BY_OTHERS = sql`(SELECT note_id FROM rosters WHERE role != 'owner' AND note_key IS NOT NULL)`;
+/**
+ * Encryption follows the note's owner, even if this account has it off. Every sync asks this of
+ * every file, so the sets do not depend on the file, and SQLite makes them once.
+ */
+export const NEEDS_SEALING = sql`(files.id IN (
+    SELECT file_id FROM notes CROSS JOIN note_files ON row = note_row WHERE notes.id IN ${SEALED_BY_OTHERS})
+  OR first_note_id IN ${SEALED_BY_OTHERS} AND NOT ${IS_LISTED}) IS TRUE`;
 /** One note of someone else's uses it, and nothing more, so this account needs no copy of its own. */
 export const MAY_BORROW = sql`(SELECT count(*) = 1 AND max(role) IS NOT NULL
   AND max(role) != 'owner' ${LISTING_NOTES})`;

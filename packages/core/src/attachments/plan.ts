@@ -11,6 +11,7 @@ import {
   IS_LISTED,
   IS_OWED,
   isOnServerAs,
+  LISTING_NOTES,
   MAY_BORROW,
   NEEDS_SEALING,
 } from './file-rows';
@@ -32,6 +33,7 @@ const FILES_AT_ONCE = LIMITS.batchItems / FILE_FORMS.length;
 const PATIENCE_MS = DAY_MS;
 /** As many ids as fit well in an address. Further notes go on using the copy that they had. */
 const NOTES_PER_UPLOAD = 50;
+const IS_IN_USE = sql`(${IS_LISTED} OR ${IS_OWED})`;
 
 export interface Goal {
   /** The form that the server should hold files in. Null while nothing may leave the device. */
@@ -67,9 +69,7 @@ export async function planTransfers(store: Store, server: Http, goal: Goal): Pro
     doubtful: sql`(problem IS NULL AND ${inDoubt} OR problem IS 'missing' OR ${isUnsettled(goal)})`,
     troubled: sql`(problem IS NOT NULL OR ${inDoubt} OR ${isUnsettled(goal)})`,
   }[goal.asksAbout];
-  const rows = await store.read((db) =>
-    findFiles(db, sql`${condition} AND (${IS_LISTED} OR ${IS_OWED})`),
-  );
+  const rows = await store.read((db) => findFiles(db, sql`${condition} AND ${IS_IN_USE}`));
   const jobs: Job[] = [];
   for (let start = 0; start < rows.length; start += FILES_AT_ONCE) {
     jobs.push(...(await survey(store, server, rows.slice(start, start + FILES_AT_ONCE), goal)));
@@ -92,21 +92,14 @@ async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
     json: { ids },
   });
   const byId = new Map(states.map((state) => [state.id, state]));
-  const fileIds = setOf(rows.map(({ file }) => file.id));
-  const those = async (condition: Sql) => {
-    const query = sql`SELECT id FROM files WHERE id IN ${fileIds} AND ${condition}`;
-    return new Set(await store.read((db) => db.column<string>(query)));
-  };
-  const [needSealing, mayBorrow] = [await those(NEEDS_SEALING), await those(MAY_BORROW)];
-  // Asked last: a share that has ended meanwhile no longer says that its files need sealing.
-  const [listed, owed] = [await those(IS_LISTED), await those(IS_OWED)];
-
-  const sharedUses = await store.read((db) => findSharedUses(db, fileIds));
+  const uses = await store.read((db) => findUses(db, rows));
 
   const jobs: Job[] = [];
   const changed: SqlValue[][] = [];
-  for (const row of rows.filter(({ file }) => listed.has(file.id) || owed.has(file.id))) {
-    const wanted = usual && needSealing.has(row.file.id) ? 'sealed' : usual;
+  for (const row of rows) {
+    const use = uses.get(row.file.id);
+    if (!use) continue;
+    const wanted = usual && use.needsSealing ? 'sealed' : usual;
     const stateOf = (form: FileForm): UploadState => {
       const id = resourceIdOf(row.file.id, form);
       return byId.get(id) ?? { id, received: 0, complete: false };
@@ -116,19 +109,18 @@ async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
     const lent = held
       ? undefined
       : FILE_FORMS.find((form) => stateOf(form).borrowedBytes !== undefined);
-    const isSettled = lent ? mayBorrow.has(row.file.id) : held === wanted;
+    const isSettled = lent ? use.mayBorrow : held === wanted;
     const canWait =
       downloads !== 'all' && !downloads.includes(row.file.id) && (isSettled || !wanted);
     const form = row.isLocal ? (isSettled ? null : wanted) : canWait ? null : (held ?? lent);
     if (form) {
-      const sharedIn = sharedUses.get(row.file.id)?.slice(0, NOTES_PER_UPLOAD) ?? [];
       jobs.push({
         direction: row.isLocal ? 'up' : 'down',
         row,
         form,
         remote: stateOf(form),
-        sharedIn,
-        isOwed: !listed.has(row.file.id),
+        sharedIn: (JSON.parse(use.sharedIn) as string[]).slice(0, NOTES_PER_UPLOAD),
+        isOwed: !use.isListed,
       });
     }
     const onServer = held ?? (lent ? 'borrowed' : 'absent');
@@ -154,12 +146,19 @@ async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
   return jobs;
 }
 
-async function findSharedUses(db: Queries, fileIds: Sql): Promise<Map<string, string[]>> {
-  const uses = await db.all<{ id: string; noteIds: string }>(sql`
-    SELECT file_id AS id, json_group_array(note_id) AS noteIds
-    FROM note_files JOIN notes ON row = note_row JOIN rosters ON note_id = notes.id
-    WHERE file_id IN ${fileIds} AND role = 'owner' GROUP BY file_id`);
-  return new Map(uses.map(({ id, noteIds }) => [id, JSON.parse(noteIds) as string[]]));
+type Use = Record<'isListed' | 'needsSealing' | 'mayBorrow', number> & {
+  id: string;
+  /** JSON: the ids of this account's shared notes that list the file. */
+  sharedIn: string;
+};
+
+/** Leaves out files that have fallen out of use while the server was being asked. */
+async function findUses(db: Queries, rows: FileRow[]): Promise<Map<string, Use>> {
+  const uses = await db.all<Use>(sql`
+    SELECT id, ${IS_LISTED} AS isListed, ${NEEDS_SEALING} AS needsSealing, ${MAY_BORROW} AS mayBorrow,
+      (SELECT json_group_array(note_id) ${LISTING_NOTES} AND role = 'owner') AS sharedIn
+    FROM files WHERE id IN ${setOf(rows.map(({ file }) => file.id))} AND ${IS_IN_USE}`);
+  return new Map(uses.map((use) => [use.id, use]));
 }
 
 function fileIdsOf(db: Queries, noteId: string | null): Promise<string[]> {
