@@ -13,6 +13,11 @@ export function sqliteDialect(file: string): Dialect {
   database.pragma('journal_mode = WAL');
   // An acknowledged write must survive a power cut.
   database.pragma('synchronous = FULL');
+  // Ids are random, so a batch touches index pages all over a large table. A longer log lets several
+  // batches share the copying of those pages into the database.
+  database.pragma('wal_autocheckpoint = 8000');
+  // Otherwise each of those pages is also written to a temporary file, in case the statement fails.
+  database.pragma('temp_store = MEMORY');
   // Text that has since been encrypted must not linger in free pages.
   database.pragma('secure_delete = ON');
 
