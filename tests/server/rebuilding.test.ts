@@ -3,9 +3,13 @@ import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { statSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { scrubDatabase } from '../../apps/server/src/database/scrub';
+import { newDevice } from '../sharing/support';
+import { MASTER_PASSWORD } from '../support/account';
 import { temporaryFolder } from '../support/folders';
+import { TestServer } from '../support/server';
 import { wordsOnDisk } from '../support/server-bytes';
 
 const COUNT = 1500;
@@ -89,4 +93,21 @@ test('a scrub waits for a backup that is reading, without stopping it', async ()
   await Promise.all([scrubDatabase(db), setTimeout(500).then(() => backup.close())]);
 
   expect(wordsOnDisk(folder, ['Secret'])).toEqual([]);
+});
+
+test.each([
+  ['spares the table if the account is empty', false],
+  ['rebuilds the table if the account has notes', true],
+])('turning on encryption %s', async (_, hasSynced) => {
+  const server = await TestServer.start({ databaseLocation: sqliteFileIn(temporaryFolder()) });
+  const tableChanges = () => sql`PRAGMA schema_version`.execute(server.context.db);
+  const [phone, before] = [await newDevice(server), await tableChanges()];
+  await phone.add('Zanzibar');
+  if (hasSynced) await phone.sync();
+
+  await phone.core.encryption.enable(MASTER_PASSWORD);
+  await phone.sync();
+
+  expect(phone.network.requests.some((request) => request.endsWith('/sweep'))).toBe(true);
+  expect(!isDeepStrictEqual(await tableChanges(), before)).toBe(hasSynced);
 });

@@ -105,6 +105,22 @@ describe('once a user has turned encryption on', () => {
     expect(await (await anotherDevice(server)).titles()).toEqual(['Timbuktu', 'Zanzibar']);
   });
 
+  test('nothing is left of what their account held before a restore emptied it', async () => {
+    const server = await serverOnDisk();
+    await passDays(server, 1);
+    const [empty = ''] = await readdir(backupFolderOf(server));
+    const phone = await newDevice(server);
+    await phone.add('Zanzibar');
+    await phone.sync();
+    await passDays(server, 1);
+    await restoreBackup(server.context, join(backupFolderOf(server), empty));
+
+    await encrypt(await newDevice(server));
+    await passDays(server, 0);
+
+    expect(wordsOnDisk(dataFolderOf(server), SECRETS)).toEqual([]);
+  });
+
   test('asking for the sweep again and again plans one scrub', async () => {
     const { server, phone, script } = await backedUpTwice();
     await phone.core.encryption.enable(MASTER_PASSWORD);

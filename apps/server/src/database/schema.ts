@@ -20,8 +20,11 @@ export interface Tables {
     feed_head: number;
     /** JSON. Null if the user has never turned encryption on. */
     keyring: string | null;
-    /** Whether the database's files may hold remains of what was there before the present keyring. */
-    needs_scrub: Generated<number>;
+    /**
+     * Where something may remain of what was there before the present keyring. `copies` is the
+     * database's log and the backups; `everywhere` adds the pages of the items' table.
+     */
+    remains: 'copies' | 'everywhere' | null;
     created_at: string;
   };
   sessions: {

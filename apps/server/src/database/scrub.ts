@@ -8,9 +8,12 @@ import { isMariaDb } from './transaction';
 /** The last step must wait for a backup that is copying the database. */
 const PATIENCE = { tries: 300, milliseconds: 1000 };
 
-/** Rewrites the items, so that nothing is left of their earlier versions. Requests go on meanwhile. */
-export async function scrubDatabase(db: Db): Promise<void> {
-  if (!isMariaDb(db)) await rebuildItems(db);
+/**
+ * Rewrites the items, so that nothing is left of their earlier versions. Requests go on meanwhile.
+ * SQLite can be spared that for rows that a restore deleted, since it zeroed all of their pages.
+ */
+export async function scrubDatabase(db: Db, { hadRows = true } = {}): Promise<void> {
+  if (hadRows && !isMariaDb(db)) await rebuildItems(db);
   const finish = isMariaDb(db) ? forceRebuild : emptyLog;
   for (let tried = 0; tried < PATIENCE.tries; tried++) {
     if (await finish(db)) return;

@@ -42,9 +42,11 @@ export async function writeKeyring(
     if (readUpTo !== (await advanceFeed(tx, userId, 1)) - 1) {
       throw new ApiError('keys-changed', 'Read the newest changes before replacing the keyring');
     }
+    // An account with an empty feed has no rows, though it may have had some before a restore.
+    const remains = readUpTo === 0 ? 'copies' : 'everywhere';
     await tx
       .updateTable('users')
-      .set({ keyring: JSON.stringify(keyring), needs_scrub: 1 })
+      .set({ keyring: JSON.stringify(keyring), remains })
       .where('id', '=', userId)
       .execute();
     const head = await readHead(tx, userId);

@@ -18,16 +18,16 @@ export async function sweep(context: Context, userId: string): Promise<void> {
   await recountFiles(context, userId);
   if (!keyring.isOn) return;
 
-  const { needs_scrub } = await getUser(db, userId);
-  if (needs_scrub || removed > 0) await planScrubbing(context, userId);
-  if (!needs_scrub) return;
+  const { remains } = await getUser(db, userId);
+  if (remains || removed > 0) await planScrubbing(context, userId);
+  if (!remains) return;
   // Asked first: an item that is converted during the scrub leaves remains of its own.
   const isConverted = !(await holdsItemsNotUnder(db, userId, keyring.keyId));
-  await scrubDatabase(db);
+  await scrubDatabase(db, { hadRows: remains === 'everywhere' });
   if (!isConverted) return;
   await db
     .updateTable('users')
-    .set({ needs_scrub: 0 })
+    .set({ remains: null })
     .where('id', '=', userId)
     .where('keyring', '=', JSON.stringify(keyring))
     .execute();

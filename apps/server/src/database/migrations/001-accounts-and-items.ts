@@ -17,7 +17,7 @@ export const accountsAndItems: Migration = {
       .addColumn('recovery_hashes', 'text')
       .addColumn('feed_head', 'bigint', required)
       .addColumn('keyring', 'text')
-      .addColumn('needs_scrub', 'integer', (column) => column.notNull().defaultTo(0))
+      .addColumn('remains', 'varchar(16)')
       .addColumn('created_at', 'varchar(40)', required)
       .execute();
 
