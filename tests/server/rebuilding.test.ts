@@ -53,6 +53,17 @@ test('a scrub removes the stray copies that secure deletion leaves, and changes 
   expect(statSync(file).size).toBeLessThanOrEqual(bytes);
 });
 
+test('a scrub that needs no rebuild still removes what a crashed one left', async () => {
+  const folder = temporaryFolder();
+  const db = await openDatabase(sqliteFileIn(folder));
+  onTestFinished(() => db.destroy());
+  await sql`CREATE TABLE spare_items AS SELECT 'Secret' AS content`.execute(db);
+
+  await scrubDatabase(db, { hadRows: false });
+
+  expect(wordsOnDisk(folder, ['Secret'])).toEqual([]);
+});
+
 test('what is written during a scrub is kept', async () => {
   const write = async ({ db, put }: Awaited<ReturnType<typeof converted>>) => {
     for (let n = 0; n < 20; n++) {

@@ -64,7 +64,7 @@ async function dropMirrors(db: Db): Promise<void> {
   for (const { name } of MIRRORS) await sql`DROP TRIGGER IF EXISTS ${name}`.execute(db);
 }
 
-async function dropSpare(db: Db): Promise<void> {
+export async function dropSpare(db: Db): Promise<void> {
   if (!(await valueOf(db, sql`SELECT 1 FROM sqlite_schema WHERE name = ${SPARE_TABLE}`))) return;
   await inSlices(db, async (tx) => {
     const some = sql`SELECT rowid FROM ${spare} ORDER BY rowid LIMIT ${ROWS_AT_ONCE}`;

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { setTimeout } from 'node:timers/promises';
-import { rebuildItems } from './rebuild-items';
+import { dropSpare, rebuildItems } from './rebuild-items';
 import type { Db } from './schema';
 import { BUSY_TIMEOUT_MS } from './sqlite';
 import { isMariaDb } from './transaction';
@@ -13,7 +13,7 @@ const PATIENCE = { tries: 300, milliseconds: 1000 };
  * SQLite can be spared that for rows that a restore deleted, since it zeroed all of their pages.
  */
 export async function scrubDatabase(db: Db, { hadRows = true } = {}): Promise<void> {
-  if (hadRows && !isMariaDb(db)) await rebuildItems(db);
+  if (!isMariaDb(db)) await (hadRows ? rebuildItems(db) : dropSpare(db));
   const finish = isMariaDb(db) ? forceRebuild : emptyLog;
   for (let tried = 0; tried < PATIENCE.tries; tried++) {
     if (await finish(db)) return;
