@@ -167,6 +167,39 @@ test.each([
     expect(await stateOf(device)).toEqual([20, 0]);
 });
 
+test.each(['editor', 'keeper'] as const)(
+  'of notes that two devices keep, only one that both edit has a conflict; the %s syncs first',
+  async (first) => {
+    const { server, phone, laptop: editor, ids } = await twoDevices(20);
+    const [keeper, [one = '', both = '']] = [await anotherDevice(server), ids];
+    await erase(phone, ids);
+    await syncInTurn(phone, editor, keeper);
+    for (const { core } of [editor, keeper]) await core.sync.decideDeletions('keep');
+    for (const id of [one, both]) await editor.edit(id, 'Rewritten');
+    await keeper.edit(both, 'Otherwise');
+
+    await syncInTurn({ editor, keeper }[first], editor, keeper, editor, phone);
+
+    expect([await phone.bodyOf(one), await stateOf(phone)]).toEqual(['Rewritten', [21, 0]]);
+  },
+);
+
+test('a note that comes back with two different texts keeps both', async () => {
+  const { server, phone, laptop, ids } = await twoDevices(20);
+  const [behind, [id = '']] = [await anotherDevice(server), ids];
+  await laptop.edit(id, 'Later');
+  await syncInTurn(laptop, phone);
+  await erase(phone, ids);
+  await syncInTurn(phone, laptop, behind);
+  for (const { core } of [laptop, behind]) await core.sync.decideDeletions('keep');
+  await behind.edit(id, 'Made without the later text');
+
+  await syncInTurn(behind, laptop, phone);
+
+  const bodies = await Promise.all((await idsOn(phone)).map((id) => phone.bodyOf(id)));
+  expect(bodies).toEqual(expect.arrayContaining(['Later', 'Made without the later text']));
+});
+
 test('a restored server does not decide for the user', async () => {
   const { server, phone, laptop, ids } = await twoDevices(20);
   const restore = await server.backUp();

@@ -16,10 +16,14 @@ export interface Merged {
   losesMyText: boolean;
 }
 
-/** Combines two versions that were made without knowledge of each other. Uses no clock. */
+/**
+ * Combines two versions that were made without knowledge of each other. Uses no clock. For notes,
+ * `start` is the text that both began with.
+ */
 export function merge(
   type: Content['type'],
   { base, mine, theirs }: Sides<Payload | null>,
+  start: NoteText | null,
 ): Merged {
   if (!mine || !theirs) {
     const survivor = mine ?? theirs;
@@ -32,7 +36,7 @@ export function merge(
   const isKept = (side: Payload) => !side.deletedAt && wasEdited(base, side);
   if (payload.deletedAt && (isKept(mine) || isKept(theirs))) payload.deletedAt = null;
 
-  if (type === 'note') return mergeNote(payload as NotePayload, sides as Sides<NotePayload>);
+  if (type === 'note') return mergeNote(payload as NotePayload, sides as Sides<NotePayload>, start);
   if (type === 'filing') payload.tagIds = mergeTags(sides as Sides<FilingPayload>);
   return { payload, losesMyText: false };
 }
@@ -51,17 +55,11 @@ function mergeFields({ base, mine, theirs }: Sides<Payload>): Payload {
   return Object.fromEntries(fields.filter(([, value]) => value !== undefined)) as Payload;
 }
 
-/**
- * The text that both sides started from, if that is known. While I restored a note from Trash, it may
- * have expired there, and been revived by a device that never had the text which I restored.
- */
-export function commonText({ base, mine, theirs }: Sides<NotePayload>): NoteText | null {
-  if (!base?.deletedAt || mine.deletedAt || theirs.revivedAfter === base.revivedAfter) return base;
-  return theirs.title.includes(base.title) && theirs.body.includes(base.body) ? base : null;
-}
-
-function mergeNote(fields: NotePayload, sides: Sides<NotePayload>): Merged {
-  const [{ mine, theirs }, start] = [sides, commonText(sides)];
+function mergeNote(
+  fields: NotePayload,
+  { mine, theirs }: Sides<NotePayload>,
+  start: NoteText | null,
+): Merged {
   const isUnchanged = (side: NotePayload) => start !== null && sameText(start, side);
   const { title, body, updatedAt } = isUnchanged(theirs) ? mine : theirs;
   // Whichever text wins must find its files.
