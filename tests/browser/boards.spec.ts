@@ -7,7 +7,7 @@ const cardsIn = (app: App, name: string) => column(app, name).getByTestId('card'
 
 async function answer(app: App, button: string, text: string) {
   await app.button(button).click();
-  await app.field('Text').fill(text);
+  await app.field(button === 'Add column' ? 'Name' : 'Text').fill(text);
   await app.button('Save').click();
 }
 
@@ -40,6 +40,17 @@ test('a mouse drags a card to another tag, and the menu moves it too', async ({ 
   await app.choose('Merge into');
   await app.choose('Shut');
   await expect(app.page.getByRole('group')).toHaveCount(1);
+
+  await app.button('One').click();
+  await app.menu('Note actions', 'Turn into a to-do');
+  await app.button('Due date').click();
+  await app.button('Save').click();
+  await app.menu('Note actions', 'Edit tags');
+  await app.field('Find or create a tag').fill('home');
+  await app.page.keyboard.press('Enter');
+  await app.button('Done').click();
+  await app.page.goBack();
+  await expect(cardsIn(app, 'Shut').last()).toHaveText(/^One.?Due [^#]+#home$/);
 });
 
 test('a finger drags a card past the edge of a Kanban note, which scrolls', async ({
@@ -63,6 +74,11 @@ test('a finger drags a card past the edge of a Kanban note, which scrolls', asyn
   await app.button('Actions for B').click();
   await app.choose('Delete');
   await expect(column(app, 'B')).toHaveCount(0);
+  await app.button('Actions for A').click();
+  await expect(app.page.getByRole('menuitem', { name: /^Delete.*cards out/ })).toBeDisabled();
+  await app.page.goBack();
+  await answer(app, 'Add column', 'D');
+  await expect(column(app, 'D')).toBeInViewport({ ratio: 0.99 });
   await app.button('Edit as Markdown').click();
   await expect(app.body).toContainText(/Two.*Three.*One/);
 });

@@ -1,4 +1,4 @@
-import type { Card, CardPlace } from '@shn/core';
+import type { Card, CardPlace, NoteDetails } from '@shn/core';
 import { memo, useRef, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
@@ -7,6 +7,7 @@ import { FLOATING_SHADOW, radius, size, space } from '../theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { CardFacts } from './CardFacts';
 import type { BoardDrag, Point } from './drag';
 
 export interface CardActions {
@@ -18,6 +19,10 @@ export interface CardActions {
 
 interface Props {
   card: Card;
+  /** The note that the card is, or links to. */
+  note: NoteDetails | undefined;
+  /** The title of its column. */
+  column: string;
   drag: BoardDrag;
   actions: CardActions;
 }
@@ -31,7 +36,13 @@ const pointOf = ({ nativeEvent }: GestureResponderEvent): Point => ({
 });
 
 /** A mouse drags it from anywhere. A finger scrolls the board, and drags by the grip. */
-export const BoardCard = memo(function BoardCard({ card, drag, actions }: Props): ReactNode {
+export const BoardCard = memo(function BoardCard({
+  card,
+  note,
+  column,
+  drag,
+  actions,
+}: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const isLifted = useSyncExternalStore(drag.subscribe, () => drag.getState().card?.id === card.id);
@@ -92,6 +103,7 @@ export const BoardCard = memo(function BoardCard({ card, drag, actions }: Props)
               {card.details}
             </Text>
           )}
+          {note && <CardFacts note={note} column={column} />}
         </Touchable>
         <View
           onTouchStart={() => drag.press(true)}

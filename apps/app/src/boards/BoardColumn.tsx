@@ -2,6 +2,7 @@ import type { Column } from '@shn/core';
 import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type GestureResponderEvent } from 'react-native';
+import { useLive } from '../core/hooks';
 import { inFigures } from '../i18n/numbers';
 import { themedStyles } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
@@ -28,6 +29,18 @@ export function BoardColumn({ column, drag, actions, onAdd, onMenu }: Props): Re
   const [shown, setShown] = useState(CARDS_AT_ONCE);
   const isHeld = useSyncExternalStore(drag.subscribe, () => drag.getState().isHeld);
   const { id, title, cards } = column;
+  const drawn = cards.slice(0, shown);
+  // Sorted, so that a move within the column asks nothing new.
+  const noteIds = [...new Set(drawn.flatMap(({ noteId }) => noteId ?? []))].sort();
+  const notes = useLive(
+    {
+      key: ['card notes', noteIds],
+      topics: ['note', 'filing', 'tag'],
+      read: async (core) => (noteIds.length > 0 ? core.notes.describe(noteIds) : []),
+    },
+    { keepPrevious: true },
+  );
+  const noteById = new Map(notes?.map((note) => [note.id, note]));
 
   return (
     <View role="group" aria-label={title} style={styles.column}>
@@ -52,8 +65,13 @@ export function BoardColumn({ column, drag, actions, onAdd, onMenu }: Props): Re
         style={styles.scroller}
         contentContainerStyle={styles.cards}
       >
-        {cards.slice(0, shown).map((card) => (
-          <BoardCard key={card.id} {...{ card, drag, actions }} />
+        {drawn.map((card) => (
+          <BoardCard
+            key={card.id}
+            note={noteById.get(card.noteId ?? '')}
+            column={title}
+            {...{ card, drag, actions }}
+          />
         ))}
         <DropLine drag={drag} columnId={id} beforeId={null} />
       </ScrollView>

@@ -1,6 +1,6 @@
 import type { BoardRef } from '@shn/core';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCore, useLive } from '../core/hooks';
@@ -30,8 +30,10 @@ export function BoardScreen(): ReactNode {
     topics: ['note', 'filing', 'tag'],
     read: () => board.columns(),
   });
-  const actions = useBoardActions(board, columns ?? []);
   const [drag] = useState(() => new BoardDrag());
+  // A new column goes last, which may be out of sight. It can be shown only once it is laid out.
+  const awaitsColumn = useRef(false);
+  const actions = useBoardActions(board, columns ?? [], () => (awaitsColumn.current = true));
   const isHeld = useSyncExternalStore(drag.subscribe, () => drag.getState().isHeld);
   useEffect(() => drag.setColumns(columns ?? []), [drag, columns]);
   useEffect(() => () => void drag.end(), [drag]);
@@ -74,6 +76,10 @@ export function BoardScreen(): ReactNode {
               onScroll={({ nativeEvent }) =>
                 drag.setScroller(null, { offset: nativeEvent.contentOffset.x })
               }
+              onContentSizeChange={() => {
+                if (awaitsColumn.current) drag.showLastColumn();
+                awaitsColumn.current = false;
+              }}
               contentContainerStyle={styles.columns}
             >
               {columns?.map((column) => (

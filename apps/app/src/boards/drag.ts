@@ -71,6 +71,10 @@ export class BoardDrag {
     this.scrollers.set(columnId, { offset: 0, ...this.scrollers.get(columnId), ...known });
   }
 
+  showLastColumn(): void {
+    this.scrollers.get(null)?.view?.scrollToEnd({ animated: false });
+  }
+
   /** The board is measured now, so that the answer is in before a drag can start. */
   press(isGrip: boolean): void {
     this.board?.measure((_x, _y, width, height, x, y) => (this.frame = { x, y, width, height }));

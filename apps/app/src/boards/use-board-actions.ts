@@ -18,7 +18,11 @@ interface BoardActions {
   openColumnMenu(column: Column, event: GestureResponderEvent): void;
 }
 
-export function useBoardActions(board: Board, columns: Column[]): BoardActions {
+export function useBoardActions(
+  board: Board,
+  columns: Column[],
+  onColumnAdded: () => void,
+): BoardActions {
   const { t } = useTranslation();
   const attempt = useAttempt();
   const confirm = useConfirm();
@@ -26,6 +30,8 @@ export function useBoardActions(board: Board, columns: Column[]): BoardActions {
   const prompt = usePrompt();
   const ask = (title: string, submit: (text: string) => Promise<void>, initial?: string) =>
     prompt({ title, label: t('boards.text'), action: t('common.save'), initial, submit });
+  const askName: typeof ask = (title, submit, initial) =>
+    prompt({ title, label: t('common.name'), action: t('common.save'), initial, submit });
 
   const edit = ({ id }: Card) => {
     if (board instanceof NoteBoard)
@@ -71,9 +77,11 @@ export function useBoardActions(board: Board, columns: Column[]): BoardActions {
   return {
     cards,
     addCard: ({ id }) => ask(t('boards.addCard'), (text) => board.addCard(id, text)),
-    addColumn: () => ask(t('boards.addColumn'), (title) => board.addColumn(title)),
+    addColumn: () =>
+      askName(t('boards.addColumn'), (title) => board.addColumn(title).then(onColumnAdded)),
     openColumnMenu({ id, title, cards }, event) {
-      const rename = () => ask(t('common.rename'), (name) => board.renameColumn(id, name), title);
+      const rename = () =>
+        askName(t('common.rename'), (name) => board.renameColumn(id, name), title);
       menu(
         title,
         [
@@ -88,13 +96,13 @@ export function useBoardActions(board: Board, columns: Column[]): BoardActions {
             icon: 'later',
             run: () => board.moveColumn(id, 1),
           },
-          cards.length === 0 &&
-            columns.length > 1 && {
-              label: t('boards.delete'),
-              icon: 'trash',
-              isDanger: true,
-              run: () => board.removeColumn(id),
-            },
+          columns.length > 1 && {
+            label: t('boards.delete'),
+            ...(cards.length > 0 && { disabled: true, detail: t('boards.emptyFirst') }),
+            icon: 'trash',
+            isDanger: true,
+            run: () => board.removeColumn(id),
+          },
         ],
         event,
       );

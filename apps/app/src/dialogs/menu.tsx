@@ -10,7 +10,10 @@ import { useShowDialog } from './dialog-host';
 export interface MenuItem {
   label: string;
   icon?: IconName;
+  detail?: string;
   depth?: number;
+  /** Say why in `detail`. */
+  disabled?: boolean;
   isChecked?: boolean;
   isDanger?: boolean;
   /** Draws a line under it. */

@@ -25,6 +25,7 @@ export const boards = {
   editCard: 'Edit card',
   deleteCard: 'Delete card',
   delete: 'Delete',
+  emptyFirst: 'Move its cards out first.',
   removeCard: 'Take off the board',
   move: 'Move {{title}}',
   moveTo: 'Move to {{title}}',
