@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { middleOf, touchScreenOf } from '../support/touch';
 import { test } from './harness/fixture';
 
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
@@ -37,6 +38,20 @@ test('a drawing is saved, reopened, changed and saved as a new attachment', asyn
   await press(page, 'Done');
   await note.expectBody('![Drawing.svg](:/f5)\n');
   await expect(note.source.getByRole('img', { name: 'Drawing.svg' })).toBeVisible();
+});
+
+test('a tool answers a tap that comes straight after a quick stroke', async ({ note, page }) => {
+  await note.open('');
+  await page.evaluate(() => harness.draw(null));
+  const eraser = page.getByRole('button', { name: 'Eraser' });
+  const [touch, tool] = [await touchScreenOf(page), await middleOf(eraser)];
+  await touch('touchStart', { x: 100, y: 200 });
+  for (let x = 150; x <= 600; x += 50) await touch('touchMove', { x, y: 200 });
+  await touch('touchEnd');
+  await touch('touchStart', tool);
+  await touch('touchEnd');
+  await expect(strokes(page)).toHaveCount(1);
+  await expect(eraser).toHaveAttribute('aria-pressed', 'true');
 });
 
 test('pressing a stylus harder draws a thicker line', async ({ note, page }) => {

@@ -33,6 +33,8 @@ export class Canvas {
     this.element.addEventListener('pointerdown', (event) => this.begin(event));
     this.element.addEventListener('pointermove', (event) => this.extend(event));
     this.element.addEventListener('lostpointercapture', (event) => this.end(event));
+    // Chromium takes a quick stroke for a fling, and then spends the next tap on stopping it.
+    this.element.addEventListener('touchstart', (event) => event.preventDefault());
   }
 
   get strokes(): readonly Stroke[] {
