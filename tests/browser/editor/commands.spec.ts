@@ -81,6 +81,15 @@ test('Tab moves through a table and adds a row, and elsewhere leaves the editor'
   await expect(note.source).not.toBeFocused();
 });
 
+test('Enter fills in a table cell by cell, and ends it on an empty row', async ({ note }) => {
+  await note.write('');
+  await note.run('table');
+  await note.press('a', 'Enter', 'b', 'Enter', 'c', 'Enter', 'd', 'End', 'Enter');
+  await note.type('| e | f |');
+  await note.press('ArrowLeft', 'Enter', 'Enter', 'g');
+  await note.expectBody('| a | b |\n| --- | --- |\n| c | d |\n| e | f |\n\ng\n');
+});
+
 test('[[ completes a title, or creates the note', async ({ note, page }) => {
   await note.write('');
   await note.type('[[pac');

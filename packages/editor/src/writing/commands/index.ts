@@ -25,7 +25,7 @@ import {
   toggleQuote,
   toggleTask,
 } from './lines';
-import { insertTable, moveInTable } from './table';
+import { continueTable, insertTable, moveInTable } from './table';
 
 /** Outside code, tables and lists, Tab is left to move the focus. */
 const tab =
@@ -71,6 +71,7 @@ export function shortcuts(labels: EditorLabels): Extension {
   const scope = 'editor search-panel';
   return keymap.of([
     ...Object.entries(EDITOR_SHORTCUTS).map(([key, name]) => ({ key, run: commands[name] })),
+    { key: 'Enter', run: continueTable },
     { key: 'Enter', run: continueMarkup },
     { key: 'Backspace', run: deleteMarkupBackward },
     { key: 'Mod-f', run: commands.find, scope },

@@ -63,3 +63,24 @@ export function moveInTable(step: 1 | -1): Command {
     };
   });
 }
+
+/**
+ * Enter inside a cell, where a line break would split the row, and where a phone has no Tab. It goes
+ * to the next cell, or ends the table from the start of an empty last row.
+ */
+export const continueTable: Command = (view) => {
+  const { state } = view;
+  const { head } = state.selection.main;
+  const [table, line] = [enclosing(state, head, 'Table'), state.doc.lineAt(head)];
+  const cells = cellsOf(line);
+  const [first] = cells;
+  const isInside = head > line.from && head < line.from + line.text.trimEnd().length;
+  if (!table || !first || !isInside) return false;
+  const isEnding =
+    line.to >= table.to && head <= first.end && cells.every(({ from, to }) => from === to);
+  if (!isEnding) return moveInTable(1)(view);
+  return editCommand(() => ({
+    changes: { from: line.from, to: line.to, insert: '\n' },
+    selection: { anchor: line.from + 1 },
+  }))(view);
+};
