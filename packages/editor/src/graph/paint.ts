@@ -70,8 +70,14 @@ export function paint(context: CanvasRenderingContext2D, scene: Scene): void {
   Object.assign(context, { textAlign: 'center', textBaseline: 'top', fillStyle: palette.text });
   Object.assign(context, { strokeStyle: palette.page, lineWidth: 3, lineJoin: 'round' });
   const named: Dot[] = [];
+  /** A note in sight keeps its whole name in sight. */
+  const labelXOf = (dot: Dot) => {
+    const [x, half] = [xOf(dot), Math.min(widthOf(dot), width) / 2];
+    const overhang = Math.min(0, x - half) + Math.max(0, x + half - width);
+    return x - Math.max(-half, Math.min(overhang, half));
+  };
   const crowds = (a: Dot, b: Dot) =>
-    Math.abs(xOf(a) - xOf(b)) < (widthOf(a) + widthOf(b)) / 2 &&
+    Math.abs(labelXOf(a) - labelXOf(b)) < (widthOf(a) + widthOf(b)) / 2 &&
     Math.abs(yOf(a) - yOf(b)) < LABEL.height;
   for (const [rank, dot] of (focus ? [focus, ...visible] : visible).entries()) {
     const leastRadius = rank < LANDMARKS.count ? LANDMARKS.radius : NAMED_RADIUS;
@@ -80,7 +86,7 @@ export function paint(context: CanvasRenderingContext2D, scene: Scene): void {
     named.push(dot);
     const label = [
       dot === focus ? dot.title : shortened(dot),
-      xOf(dot),
+      labelXOf(dot),
       yOf(dot) + radiusOf(dot) + 4,
     ] as const;
     // An outline in the page's colour keeps it legible over links and other notes.
