@@ -85,6 +85,9 @@ test('a user changes their password and turns on two-step sign-in, which a new d
   const { page } = phone;
   await phone.connect();
   await phone.inSidebar('Settings');
+  await press(page, /^Admin console/);
+  await expect(phone.button('Add account')).toBeVisible();
+  await page.goBack();
   await press(page, /^Account/);
   const renewed = 'a better password';
 

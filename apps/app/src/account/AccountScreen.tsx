@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCore } from '../core/hooks';
 import { useToast } from '../dialogs/toast';
-import { LinkRow } from '../settings/LinkRow';
 import { Screen } from '../shell/Screen';
 import { size } from '../theme/tokens';
 import { Button } from '../ui/Button';
@@ -51,14 +50,6 @@ export function AccountScreen(): ReactNode {
             </Section>
             <Devices devices={account.devices} signOut={(id) => security.signOutDevice(id)} />
             <Storage account={account} />
-            {account.isAdmin && (
-              <LinkRow
-                icon="server"
-                label={t('admin.title')}
-                detail={t('admin.settingsDetail')}
-                to="/admin"
-              />
-            )}
           </>
         )}
       </Column>

@@ -15,6 +15,7 @@ import { Button } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { AdminRow } from './AdminRow';
 import { ConnectPhoneRow } from './ConnectPhoneRow';
 import { IntervalField } from './IntervalField';
 import { LinkRow } from './LinkRow';
@@ -108,6 +109,7 @@ function Connected({ connection }: { connection: Connection }) {
           to="/account"
         />
       )}
+      {!connection.isExpired && <AdminRow />}
       <ConnectPhoneRow connection={connection} />
       <MenuRow
         icon="attachment"
