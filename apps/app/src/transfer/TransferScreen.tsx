@@ -72,6 +72,9 @@ function Choices() {
         </Rows>
       </Section>
       <Section title={t('transfer.exportAll')}>
+        <Text variant="small" color="muted">
+          {t('transfer.exportOne')}
+        </Text>
         <Rows>
           {EXPORT_FORMATS.map((format) => (
             <Row

@@ -64,7 +64,8 @@ export const note = {
   noneOpen: 'No note is open',
   noneOpenAdvice: 'Choose one from the list, or start a new one.',
   missing: 'This note is not here',
-  missingAdvice: 'It has been deleted, or has yet to be synced to this device.',
+  missingAdvice:
+    'It has been deleted, is no longer shared with you, or has yet to be synced to this device.',
   actions: 'Note actions',
   pin: 'Pin',
   unpin: 'Unpin',

@@ -13,7 +13,7 @@ export const sharing = {
   revoke: 'Revoke access',
   needsServer: 'Sharing goes through your server. Connect one in Settings first.',
   offline: 'Sharing needs a connection to your server. Try again when you are online.',
-  encrypted: 'End-to-end encrypted. Only these people can read it.',
+  encrypted: 'End-to-end encrypted. Whoever runs the server cannot read it.',
   plain: 'Not encrypted. Whoever runs the server can read it too.',
   changedKey: {
     advice:

@@ -39,6 +39,7 @@ export const transfer = {
   },
   export: 'Export',
   exportAll: 'Export everything',
+  exportOne: 'To export one note, also as a PDF, use its own menu.',
   formats: {
     markdown: {
       label: 'Markdown zip',
