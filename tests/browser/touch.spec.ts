@@ -127,6 +127,23 @@ test('the keyboard leaves the cursor and the toolbar in view, in landscape too',
   }
 });
 
+test('the title makes way for a long text, and comes back at its start', async ({ openDevice }) => {
+  const app = await openDevice(PHONE);
+  await app.useLocally();
+  await app.startNote('Long', `First\n${'Line\n'.repeat(60)}Last`);
+  await expect(app.field('Title')).toBeHidden();
+
+  await app.button('Long').tap();
+  await expect(app.field('Title')).toBeInViewport({ ratio: 1 });
+
+  // The cursor, which stays at the end, must not pull the text back.
+  await app.typeAtEnd('!');
+  await expect(app.field('Title')).toBeHidden();
+  await app.page.mouse.wheel(0, -5000);
+  await expect(app.field('Title')).toBeInViewport({ ratio: 1 });
+  await expect(app.body.getByText('First')).toBeInViewport();
+});
+
 test('Settings shows a code that signs a phone in to this server', async ({
   openDevice,
   server,

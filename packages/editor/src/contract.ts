@@ -34,6 +34,8 @@ export interface EditorOptions extends ContentOptions {
   gutter: number;
   /** What the note was found by. It opens at the first of them, and all are marked. */
   searchTerms?: SearchTerm[];
+  /** Of what the app shows above the text, if it wants `onScrolledAway`. */
+  headingHeight?: number;
 }
 
 /** A newer body from elsewhere. It applies only while the editor holds exactly `replaces`. */
@@ -119,6 +121,8 @@ export interface EditorHost extends ContentHost, LiveHost {
   onFollow(offerId: number): void;
   /** Called after opening, and whenever typing pauses. */
   onOverview(overview: Overview): void;
+  /** True once the text has scrolled past `headingHeight`, and false when it is back at its start. */
+  onScrolledAway(isAway: boolean): void;
   /** The notes to offer after `[[`, best first. The query may be empty. */
   findNotes(query: string): Promise<{ id: string; title: string }[]>;
   createNote(title: string): Promise<void>;

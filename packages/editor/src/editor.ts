@@ -5,6 +5,7 @@ import { Items } from './content/items';
 import { interceptLinks } from './content/links';
 import { markTerms, SEARCH_MARK_STYLES } from './content/search-marks';
 import type { Editor, EditorHost, EditorMode, EditorOptions, LinkTarget } from './contract';
+import { watchHeading } from './preview/heading-watch';
 import { createOverviewer } from './preview/overview';
 import { Pacer } from './preview/pacer';
 import { Preview } from './preview/preview';
@@ -85,6 +86,15 @@ export function createEditor(
   const view = createSourceView(panes, setup);
   const scrolling = new ScrollSync(view, preview, () => options.mode === 'split');
   panes.append(preview.element);
+  const checkHeading = watchHeading(
+    () => ({
+      scroller: options.mode === 'preview' ? preview.element : view.scrollDOM,
+      headingHeight: options.headingHeight,
+    }),
+    (isAway) => host.onScrolledAway(isAway),
+  );
+  panes.addEventListener('scroll', checkHeading, { capture: true });
+  requestAnimationFrame(checkHeading);
   interceptLinks(root, openLink);
   showPreview();
   scheduleOverview();
@@ -155,6 +165,8 @@ export function createEditor(
       reconfigure(view, setup);
       showPreview();
       if (top !== undefined) reveal(top);
+      // The side now shown may not scroll at all.
+      requestAnimationFrame(checkHeading);
     },
     offer(offer) {
       if (!replica) offerBody(view, offer);

@@ -29,11 +29,23 @@ interface Props {
   place: Place;
   mode: EditorMode;
   editor: RefObject<EditorHandle | null>;
+  /** Given only where the heading should make way for the text. */
+  headingHeight: number | undefined;
   onOverview: (overview: Overview) => void;
+  onScrolledAway: (isAway: boolean) => void;
 }
 
 /** A note's text and its toolbar. */
-export function NoteEditor({ note, draft, place, mode, editor, onOverview }: Props): ReactNode {
+export function NoteEditor({
+  note,
+  draft,
+  place,
+  mode,
+  editor,
+  headingHeight,
+  onOverview,
+  onScrolledAway,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { notes, attachments } = useCore();
   const attempt = useAttempt();
@@ -71,6 +83,7 @@ export function NoteEditor({ note, draft, place, mode, editor, onOverview }: Pro
             ref={editor}
             options={{
               ...options,
+              headingHeight,
               searchTerms: termsOf(place.found ?? ''),
             }}
             heading={place.heading}
@@ -82,6 +95,7 @@ export function NoteEditor({ note, draft, place, mode, editor, onOverview }: Pro
               await notes.create({ title, notebookId });
             }}
             onOverview={onOverview}
+            onScrolledAway={onScrolledAway}
             attach={async (file) => {
               const stored = await attaching.store(file);
               if (stored && !editor.current) attempt(() => insert(stored));

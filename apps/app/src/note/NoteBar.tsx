@@ -1,6 +1,6 @@
-import type { NoteDetails } from '@shn/core';
+import type { NoteDetails, NoteDraft } from '@shn/core';
 import type { EditorMode } from '@shn/editor/contract';
-import type { ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCore } from '../core/hooks';
@@ -25,13 +25,16 @@ const MODES = ['edit', 'split', 'preview'] as const;
 
 interface Props {
   note: NoteDetails;
+  draft: NoteDraft;
   place: Place;
   mode: EditorMode;
   /** What only the open note can do, for the second half of its menu. */
   listTools: () => MenuItem[];
+  /** Given while the title has scrolled away. The bar then shows it, and leads back to it. */
+  onShowStart?: () => void;
 }
 
-export function NoteBar({ note, place, mode, listTools }: Props): ReactNode {
+export function NoteBar({ note, draft, place, mode, listTools, onShowStart }: Props): ReactNode {
   const { t } = useTranslation();
   const { settings } = useCore();
   const isWide = useIsWide();
@@ -40,23 +43,33 @@ export function NoteBar({ note, place, mode, listTools }: Props): ReactNode {
   const actions = useNoteActions();
   const share = useShareSheet();
   const path = note.notebook?.path.slice(isWide ? 0 : -1).join(' / ') ?? t('notebooks.noNotebook');
+  // The stored title lags until typing pauses.
+  const title = useSyncExternalStore(draft.subscribe, () => draft.getState().text.title);
   const isLive = note.deletedAt === null;
 
   return (
     <Bar
       leading={!isWide && <BackButton place={place} />}
       title={
-        <Touchable
-          aria-label={t('note.inNotebook', { path })}
-          disabled={!isLive}
-          onPress={() => attempt(() => actions.move([note.id], note.notebook?.id ?? null))}
-          style={styles.notebook}
-        >
-          <Icon name={note.notebook ? 'notebook' : 'unfiled'} size={space.lg} />
-          <Text variant="small" color="muted" numberOfLines={1} style={styles.path}>
-            {path}
-          </Text>
-        </Touchable>
+        onShowStart ? (
+          <Touchable onPress={onShowStart} style={styles.notebook}>
+            <Text variant="strong" numberOfLines={1} style={styles.path}>
+              {title || t('note.untitled')}
+            </Text>
+          </Touchable>
+        ) : (
+          <Touchable
+            aria-label={t('note.inNotebook', { path })}
+            disabled={!isLive}
+            onPress={() => attempt(() => actions.move([note.id], note.notebook?.id ?? null))}
+            style={styles.notebook}
+          >
+            <Icon name={note.notebook ? 'notebook' : 'unfiled'} size={space.lg} />
+            <Text variant="small" color="muted" numberOfLines={1} style={styles.path}>
+              {path}
+            </Text>
+          </Touchable>
+        )
       }
     >
       {!isReadOnly(note) && (
@@ -75,10 +88,10 @@ export function NoteBar({ note, place, mode, listTools }: Props): ReactNode {
         <IconButton
           icon={note.isShared ? 'people' : 'invite'}
           label={t('sharing.share')}
-          onPress={() => share(note)}
+          onPress={() => share({ ...note, title })}
         />
       )}
-      <NoteMenuButton {...{ note, place, listTools }} />
+      <NoteMenuButton note={{ ...note, title }} {...{ place, listTools }} />
     </Bar>
   );
 }

@@ -10,6 +10,7 @@ import { SharedBy } from '../sharing/SharedBy';
 import type { Place } from '../shell/places';
 import { themedStyles, useTheme } from '../theme/theme';
 import { size, space, type } from '../theme/tokens';
+import { Fold } from '../ui/Fold';
 import { Text } from '../ui/Text';
 import { isReadOnly } from './is-read-only';
 import { NoteFacts } from './NoteFacts';
@@ -25,6 +26,10 @@ interface Props {
   words?: number;
   /** The text needs all the room, so the heading shows only while its title is being typed. */
   isCramped: boolean;
+  /** The text has scrolled, so only the notices stay. */
+  isFolded: boolean;
+  /** Of the part that folds. */
+  onHeight: (height: number) => void;
   onTitleDone: () => void;
 }
 
@@ -36,6 +41,8 @@ export function NoteHeading({
   mode,
   words,
   isCramped,
+  isFolded,
+  onHeight,
   onTitleDone,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -46,49 +53,55 @@ export function NoteHeading({
   const renaming = useRenaming(draft);
   const title = useSyncExternalStore(draft.subscribe, () => draft.getState().text.title);
 
+  const column = [
+    styles.heading,
+    { paddingHorizontal: gutter },
+    mode !== 'split' && { maxWidth: size.measure + 2 * gutter },
+  ];
+
   return (
-    <View
-      style={[
-        styles.heading,
-        { paddingHorizontal: gutter },
-        mode !== 'split' && { maxWidth: size.measure + 2 * gutter },
-      ]}
-    >
-      <NoteNotices note={note} draft={draft} place={place} />
-      <View style={[styles.titleLine, isCramped && !isTyping && styles.hidden]}>
-        {note.isTodo && <TodoBox note={note} style={styles.box} />}
-        <TextInput
-          aria-label={t('note.title')}
-          placeholder={t('note.title')}
-          placeholderTextColor={colors.muted}
-          value={title}
-          onChangeText={(text) => renaming.type(text.replace(/[\r\n]+/g, ' '))}
-          onFocus={() => setTyping(true)}
-          onBlur={() => {
-            setTyping(false);
-            renaming.finish();
-          }}
-          onSubmitEditing={onTitleDone}
-          maxLength={LIMITS.titleLength}
-          readOnly={isReadOnly(note)}
-          autoFocus={!!place.fresh && !title}
-          multiline
-          submitBehavior="blurAndSubmit"
-          // eslint-disable-next-line @typescript-eslint/no-deprecated -- The web knows only this name.
-          blurOnSubmit
-          enterKeyHint="next"
-          style={styles.title}
-        />
+    <>
+      <View style={column}>
+        <NoteNotices note={note} draft={draft} place={place} />
       </View>
-      {title.length >= LIMITS.titleLength && (
-        <Text variant="caption" color="muted" role="status">
-          {t('note.titleFull', { count: LIMITS.titleLength })}
-        </Text>
-      )}
-      {!isCramped && <SharedBy noteId={note.id} />}
-      {!isCramped && <NotePlans note={note} />}
-      {!isCramped && <NoteFacts note={note} words={words} />}
-    </View>
+      <Fold isFolded={isFolded && !isTyping} onHeight={onHeight}>
+        <View style={column}>
+          <View style={[styles.titleLine, isCramped && !isTyping && styles.hidden]}>
+            {note.isTodo && <TodoBox note={note} style={styles.box} />}
+            <TextInput
+              aria-label={t('note.title')}
+              placeholder={t('note.title')}
+              placeholderTextColor={colors.muted}
+              value={title}
+              onChangeText={(text) => renaming.type(text.replace(/[\r\n]+/g, ' '))}
+              onFocus={() => setTyping(true)}
+              onBlur={() => {
+                setTyping(false);
+                renaming.finish();
+              }}
+              onSubmitEditing={onTitleDone}
+              maxLength={LIMITS.titleLength}
+              readOnly={isReadOnly(note)}
+              autoFocus={!!place.fresh && !title}
+              multiline
+              submitBehavior="blurAndSubmit"
+              // eslint-disable-next-line @typescript-eslint/no-deprecated -- The web knows only this name.
+              blurOnSubmit
+              enterKeyHint="next"
+              style={styles.title}
+            />
+          </View>
+          {title.length >= LIMITS.titleLength && (
+            <Text variant="caption" color="muted" role="status">
+              {t('note.titleFull', { count: LIMITS.titleLength })}
+            </Text>
+          )}
+          {!isCramped && <SharedBy noteId={note.id} />}
+          {!isCramped && <NotePlans note={note} />}
+          {!isCramped && <NoteFacts note={note} words={words} />}
+        </View>
+      </Fold>
+    </>
   );
 }
 

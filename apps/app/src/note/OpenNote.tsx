@@ -10,6 +10,7 @@ import { NoteEditor } from '../editor/NoteEditor';
 import type { EditorHandle } from '../editor/page/bridge';
 import { Presentation } from '../editor/Presentation';
 import { showAboutNote, showBoard, type Place } from '../shell/places';
+import { useIsWide } from '../theme/theme';
 import { useExportItem } from '../transfer/use-export-item';
 import { isReadOnly } from './is-read-only';
 import { NoteBar } from './NoteBar';
@@ -32,6 +33,10 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
   const editor = useRef<EditorHandle>(null);
   const [overview, setOverview] = useState<Overview>();
   const [isCramped, setCramped] = useState(false);
+  const [headingHeight, setHeadingHeight] = useState<number>();
+  const [isScrolledAway, setScrolledAway] = useState(false);
+  const isWide = useIsWide();
+  const isFolded = isScrolledAway && !isWide;
   const mode = isReadOnly(note) ? 'preview' : editorMode;
 
   const listTools = (): MenuItem[] => {
@@ -84,13 +89,22 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
       style={styles.note}
       onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < CRAMPED)}
     >
-      <NoteBar {...{ note, place, mode, listTools }} />
+      <NoteBar
+        {...{ note, draft, place, mode, listTools }}
+        onShowStart={isFolded ? () => editor.current?.reveal(0) : undefined}
+      />
       <NoteHeading
-        {...{ note, draft, place, mode, isCramped }}
+        {...{ note, draft, place, mode, isCramped, isFolded }}
+        onHeight={setHeadingHeight}
         words={overview?.words}
         onTitleDone={() => editor.current?.focus()}
       />
-      <NoteEditor {...{ note, draft, place, mode, editor }} onOverview={setOverview} />
+      <NoteEditor
+        {...{ note, draft, place, mode, editor }}
+        headingHeight={isWide ? undefined : headingHeight}
+        onOverview={setOverview}
+        onScrolledAway={setScrolledAway}
+      />
       {!!place.slides && (
         <Presentation
           draft={draft}

@@ -45,6 +45,7 @@ class Harness {
     onFollow: (id) => this.followed.push(id),
     onLiveUpdate: () => undefined,
     onCursor: () => undefined,
+    onScrolledAway: () => undefined,
     onOverview: (overview) => (this.overview = overview),
     openLink: (target) => this.opened.push(target),
     resolve: (target) =>
