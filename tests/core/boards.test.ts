@@ -28,6 +28,16 @@ async function kanban() {
   return { device, id, board: device.core.boards.open({ kind: 'note', id }) };
 }
 
+test('a card shows its Kanban date apart from its title, if there is such a day', async () => {
+  const device = await Device.local();
+  const body = '## To do\n- [ ] Buy @{2027-01-09} paint\n- [ ] Odd @{2027-02-30}';
+  const board = device.core.boards.open({ kind: 'note', id: await device.add('Board', { body }) });
+  expect((await board.columns())[0]?.cards.map(({ title, day }) => [title, day])).toEqual([
+    ['Buy paint', '2027-01-09'],
+    ['Odd @{2027-02-30}', undefined],
+  ]);
+});
+
 test('an Obsidian Kanban note is a board, and a move takes only the lines of its card', async () => {
   const { device, id, board } = await kanban();
   const trip = await device.add('Trip');

@@ -2,6 +2,7 @@ import type { Card, CardPlace, NoteDetails } from '@shn/core';
 import { memo, useRef, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
+import { dayInFigures } from '../i18n/dates';
 import { themedStyles } from '../theme/theme';
 import { FLOATING_SHADOW, radius, size, space } from '../theme/tokens';
 import { IconButton } from '../ui/IconButton';
@@ -101,6 +102,11 @@ export const BoardCard = memo(function BoardCard({
           {!!card.details && (
             <Text variant="small" color="muted" numberOfLines={3} selectable={false}>
               {card.details}
+            </Text>
+          )}
+          {!!card.day && (
+            <Text variant="caption" color="muted" selectable={false}>
+              {dayInFigures(card.day)}
             </Text>
           )}
           {note && <CardFacts note={note} column={column} />}

@@ -9,6 +9,8 @@ export interface Card {
   title: string;
   /** The start of what is indented under it in a note, which moves and goes with it. */
   details?: string;
+  /** YYYY-MM-DD, if its line has a date as Obsidian's Kanban writes them. */
+  day?: string;
   /** The note that it is, or that it links to. */
   noteId: string | null;
   /** Null if it has no checkbox. */

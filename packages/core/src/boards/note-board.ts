@@ -1,12 +1,13 @@
 import { findLinks, snippetOf } from '@shn/markdown/text';
 import sql from 'sql-template-tag';
 import { CoreError } from '../errors';
+import { localDate, startOfDay } from '../model/dates';
 import { checkName, nameKey } from '../model/names';
 import { editItems } from '../store/edit';
 import { loadPayload } from '../store/item-rows';
 import { setOf } from '../store/sql';
 import type { Store } from '../store/store';
-import { required, withId, type Board, type CardPlace, type Column } from './board';
+import { required, withId, type Board, type Card, type CardPlace, type Column } from './board';
 import { CARD_MARKER, outlineOf, type ColumnSpan, type Outline } from './outline';
 
 const oneLine = (text: string) => text.replace(/[\r\n]+/g, ' ').trim();
@@ -37,7 +38,7 @@ export class NoteBoard implements Board {
           const links = findLinks(text);
           const noteId = notes.get(nameKey(links.titles[0] ?? links.ids[0] ?? '')) ?? null;
           const details = snippetOf(lines.slice(from + 1, to).join('\n'));
-          return { id, title: snippetOf(text), details, noteId, isDone };
+          return { id, ...titleAndDay(text), details, noteId, isDone };
         }),
       }));
     });
@@ -131,6 +132,12 @@ export class NoteBoard implements Board {
       }),
     );
   }
+}
+
+function titleAndDay(text: string): Pick<Card, 'title' | 'day'> {
+  const [mark = '', day = ''] = /@\{(\d{4}-\d\d-\d\d)\}/.exec(text) ?? [];
+  const isRealDay = mark && localDate(startOfDay(day)) === day;
+  return isRealDay ? { title: snippetOf(text.replace(mark, '')), day } : { title: snippetOf(text) };
 }
 
 /** The line at which a column's next card goes. The blank line under a bare heading stays above it. */
