@@ -74,6 +74,7 @@ test('a failing server is reported, and a refused session leads back to sign-in'
   await app.page.route('**/api/items/**', (route) => route.fulfill({ status: 401 }));
   await app.button('Server error').click();
   await expect(app.page.getByRole('heading', { name: 'Connect server' })).toBeVisible();
+  await expect(app.text(/^The server has signed this device out/)).toBeVisible();
   await app.page.unrouteAll();
   await app.signIn();
 

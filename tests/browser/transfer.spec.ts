@@ -68,11 +68,16 @@ test('a second import lists what it skipped, and a wrong file says so', async ({
   await expect(app.text('It is already here.')).toHaveCount(3);
   await app.button('Done').click();
 
-  const path = join(temporaryFolder(), 'empty.enex');
+  const path = join(temporaryFolder(), 'Work.enex');
   await writeFile(path, '');
   await importFrom(app, /^Evernote/, path);
 
   await expect(app.page.getByRole('alert')).toHaveText('That file or folder is empty.');
+  await app.button('Done').click();
+
+  await writeFile(path, '<?xml version="1.0"?><en-export><note><title>Cut');
+  await importFrom(app, /^Evernote/, path);
+  await expect(app.page.getByRole('alert')).toHaveText(/^Work\.enex\s+The file is cut off/);
 });
 
 test('a dropped file is recognised, and a long import can be cancelled', async ({ openDevice }) => {

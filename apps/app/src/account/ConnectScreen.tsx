@@ -57,6 +57,7 @@ export function ConnectScreen(): ReactNode {
 
   return (
     <AccountForm kind="connect" form={form}>
+      {connection?.isExpired && <Banner icon="server" message={t('errors.unauthorized')} />}
       <TextField
         label={t('account.url')}
         placeholder={t('account.urlExample')}

@@ -26,7 +26,12 @@ export function ImportReport({ summary }: { summary: ImportSummary }): ReactNode
 
   const header = (
     <View style={styles.header}>
-      {failure && <Banner isError message={describeError(t, failure)} />}
+      {failure && (
+        <Banner
+          isError
+          message={[failure.files, describeError(t, failure)].filter(Boolean).join('\n')}
+        />
+      )}
       {status === 'cancelled' && <Banner icon="close" message={t('transfer.cancelled')} />}
       {(!failure || imported > 0) && (
         <Text variant="heading" role="heading">

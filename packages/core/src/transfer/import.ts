@@ -33,7 +33,8 @@ export interface ImportSummary {
   source: Source | null;
   imported: number;
   skipped: Skipped[];
-  failure: { code: FormatErrorCode | CoreErrorCode; message: string } | null;
+  /** `files` names those at fault, where that is known. */
+  failure: { code: FormatErrorCode | CoreErrorCode; message: string; files?: string } | null;
 }
 
 /**
@@ -113,5 +114,6 @@ export async function importNotes(
 function failureOf(error: unknown): ImportSummary['failure'] {
   const known = explainDiskFull(error);
   if (!(known instanceof FormatError || known instanceof CoreError)) throw error;
-  return { code: known.code, message: known.message };
+  const files = known instanceof FormatError && known.code === 'cut-off' && known.detail;
+  return { code: known.code, message: known.message, ...(files && { files }) };
 }
