@@ -29,6 +29,20 @@ describe.each(FORMS)('a %s note', (form) => {
     });
   });
 
+  test('that came back from a deletion tells a new member nothing of its earlier text', async () => {
+    const { server, owner, ben, noteId } = await company(form);
+    const laptop = await anotherDevice(server);
+    await owner.deleteForever(noteId);
+    await laptop.edit(noteId, 'Ask me');
+    await syncInTurn(owner, laptop);
+
+    await laptop.core.sharing.share(noteId, BEN, 'read');
+    await ben.sync();
+
+    expect((await laptop.core.notes.read(noteId)).revivedFrom).toMatch(/^\w{64}$/);
+    expect(await ben.core.notes.read(noteId)).not.toHaveProperty('revivedFrom');
+  });
+
   test('merges edits made apart, with no conflict copy', async () => {
     const { owner, ben, cleo, noteId } = await company(form, { ben: 'edit', cleo: 'edit' });
     await owner.edit(noteId, 'Go 😀');

@@ -10,10 +10,11 @@ import type {
   NoteScope,
   Ports,
 } from '@shn/core';
+import { rejects } from 'node:assert/strict';
 import { buffer } from 'node:stream/consumers';
 import { TestClock } from './clock';
 import { temporaryFolder } from './folders';
-import { TestNetwork } from './network';
+import { loseRequest, TestNetwork } from './network';
 import { rememberingCrypto } from './quick-crypto';
 import { EMAIL, MASTER_PASSWORD, PASSWORD } from './account';
 import { TestServer } from './server';
@@ -79,6 +80,19 @@ export class Device {
 
   sync(): Promise<void> {
     return this.core.sync.withFiles();
+  }
+
+  /** A sync whose writes are lost once it has read from the server. */
+  async pullOnly(): Promise<void> {
+    let hasRead = false;
+    this.network.interceptor = async (request, deliver) => {
+      if (hasRead && request.method !== 'GET') return loseRequest(request, deliver);
+      const answer = await deliver();
+      hasRead ||= answer.ok && request.url.includes('/delta');
+      return answer;
+    };
+    await rejects(this.sync());
+    this.network.interceptor = null;
   }
 
   add(title: string, note: NewNote = {}): Promise<string> {

@@ -14,6 +14,9 @@ const manyNotes = (count: number) =>
 const idsOn = async ({ core }: Device) =>
   (await core.notes.list({ scope: { kind: 'all' }, sort: 'title' })).map(({ id }) => id);
 
+const bodiesOn = async (device: Device) =>
+  Promise.all((await idsOn(device)).map((id) => device.bodyOf(id)));
+
 async function erase({ core }: Device, noteIds: string[]) {
   await core.trash.put({ noteIds });
   await core.trash.empty();
@@ -196,8 +199,30 @@ test('a note that comes back with two different texts keeps both', async () => {
 
   await syncInTurn(behind, laptop, phone);
 
-  const bodies = await Promise.all((await idsOn(phone)).map((id) => phone.bodyOf(id)));
-  expect(bodies).toEqual(expect.arrayContaining(['Later', 'Made without the later text']));
+  expect(await bodiesOn(phone)).toEqual(
+    expect.arrayContaining(['Later', 'Made without the later text']),
+  );
+});
+
+test('kept text survives another revival that a restore has put on top of it', async () => {
+  const { server, phone, laptop, ids } = await twoDevices(20);
+  const [behind, tablet] = [await anotherDevice(server), await anotherDevice(server)];
+  const [id = ''] = ids;
+  await laptop.edit(id, 'Later');
+  await syncInTurn(laptop, phone, tablet);
+  const restore = await server.backUp();
+  await phone.deleteForever(id);
+  await behind.edit(id, 'Made without the later text');
+  await syncInTurn(phone, behind);
+  await restore();
+  await behind.pullOnly();
+  await erase(tablet, ids);
+  await syncInTurn(tablet, laptop);
+  await laptop.core.sync.decideDeletions('keep');
+
+  await syncInTurn(behind, laptop);
+
+  expect(await bodiesOn(laptop)).toContain('Later');
 });
 
 test('a restored server does not decide for the user', async () => {

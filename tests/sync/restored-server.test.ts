@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { BEN, company } from '../sharing/support';
 import { MASTER_PASSWORD } from '../support/account';
-import { syncInTurn, twoEncryptedDevices } from '../support/device';
+import { syncInTurn, twoDevicesWithNote, twoEncryptedDevices } from '../support/device';
 
 test('an editor keeps text that a restored server has lost along with their share', async () => {
   const { server, owner, ben, noteId } = await company('plain');
@@ -17,6 +17,23 @@ test('an editor keeps text that a restored server has lost along with their shar
 
   const [kept] = await ben.core.notes.list({ scope: { kind: 'all' } });
   expect(await ben.bodyOf(kept?.id ?? '')).toBe('Go by train');
+});
+
+test('a return to the text of the backup is an edit like any other', async () => {
+  const { server, phone, laptop, noteId } = await twoDevicesWithNote();
+  const [restore, first] = [await server.backUp(), await laptop.bodyOf(noteId)];
+  await laptop.edit(noteId, 'Second');
+  await syncInTurn(laptop, phone);
+  await phone.edit(noteId, 'Third');
+  await laptop.edit(noteId, first);
+  await restore();
+
+  await laptop.pullOnly();
+  await syncInTurn(phone, laptop);
+
+  const notes = await laptop.core.notes.list({ scope: { kind: 'all' } });
+  const bodies = await Promise.all(notes.map(({ id }) => laptop.bodyOf(id)));
+  expect(bodies.sort()).toEqual([first, 'Third'].sort());
 });
 
 test('items that a backup holds under a key given up since are replaced', async () => {

@@ -1,4 +1,4 @@
-import { LIMITS, type Refusal, type WriteId } from '@shn/protocol';
+import { buildsOn, LIMITS, type Refusal, type WriteId } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import type { Version } from '../model/items';
 import type { Payload } from '../model/payloads';
@@ -81,8 +81,29 @@ export async function rebase(tx: Transaction, onServer: Version[]): Promise<void
   const ids = onServer.map(({ id }) => id);
   await recordReceipts(tx, onServer);
   await tx.run(sql`DELETE FROM bases WHERE item_id IN ${setOf(ids)}`);
-  await tx.runBulk(
-    onServer.map(({ id, lineage, payload }) => [id, lineage[0], printPayload(payload)]),
+  await addBases(
+    tx,
+    onServer.map(({ id, lineage, payload }) => ({ id, writeId: lineage[0], payload })),
+  );
+}
+
+/** Call after `rebase`. A restored server has lost later versions that other devices still build on. */
+export function keepLaterBases(
+  tx: Transaction,
+  onServer: Version[],
+  pending: Map<string, Base[]>,
+): Promise<void> {
+  const later = onServer.flatMap(({ id, lineage }) =>
+    (pending.get(id) ?? [])
+      .filter(({ writeId }) => !buildsOn(lineage, writeId))
+      .map((base) => ({ id, ...base })),
+  );
+  return addBases(tx, later);
+}
+
+function addBases(tx: Transaction, bases: (Base & { id: string })[]): Promise<void> {
+  return tx.runBulk(
+    bases.map(({ id, writeId, payload }) => [id, writeId, printPayload(payload)]),
     (values) => sql`INSERT INTO bases VALUES ${values}`,
   );
 }

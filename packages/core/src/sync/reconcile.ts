@@ -9,7 +9,14 @@ import { loadVersions } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
 import type { Incoming } from './codec';
 import { holdDeletions, screenDeletions } from './deletion-guard';
-import { loadPending, markSynced, offerAgain, rebase, recordReceipts } from './outbox';
+import {
+  keepLaterBases,
+  loadPending,
+  markSynced,
+  offerAgain,
+  rebase,
+  recordReceipts,
+} from './outbox';
 import { findBase, isStepBack, relate, type Relation } from './relation';
 import { replaceSetAside } from './set-aside';
 import { settle } from './settle';
@@ -59,7 +66,9 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
     if (!lost && dequal(payload, theirs.payload)) by.newer.push(theirs);
     else {
       const content = { id: mine.id, type: mine.type, payload } as Content;
-      merged.push({ version: tx.newVersion(content, [theirs, mine], base?.payload), theirs });
+      // Text that has already come back from a deletion since the base may never have been the base's.
+      const madeFrom = base?.payload?.revivedAfter === payload?.revivedAfter ? base?.payload : null;
+      merged.push({ version: tx.newVersion(content, [theirs, mine], madeFrom), theirs });
     }
   }
 
@@ -76,6 +85,7 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
     [...by.same, ...by.newer].map(({ id }) => id).filter((id) => pending.has(id)),
   );
   await rebase(tx, [...by.older, ...merged.map(({ theirs }) => theirs)]);
+  await keepLaterBases(tx, by.older, pending);
   const inOldForm = [...by.same, ...by.newer].filter(
     ({ id, keyId }) => keys.outgoing && keyId !== keys.outgoing.keyId && !borrowed.has(id),
   );
