@@ -43,7 +43,10 @@ export function merge(
 
 /** Whether `side` changed anything, apart from moving the item to Trash. */
 function wasEdited(base: Payload | null, side: Payload): boolean {
-  return !base || !dequal(base, side.deletedAt ? { ...side, deletedAt: base.deletedAt } : side);
+  if (!base) return true;
+  const edited = side.deletedAt ? { ...side, deletedAt: base.deletedAt } : side;
+  // A shared note travels without `revivedFrom`, so its absence is no change.
+  return !dequal({ ...base, revivedFrom: null }, { ...edited, revivedFrom: null });
 }
 
 /** Each field comes from the side that changed it; if both did, from the one the server has. */
