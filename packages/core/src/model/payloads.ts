@@ -46,8 +46,6 @@ export const payloadSchemas = {
     files: z.array(fileSchema).default([]),
     /** The last deletion that it came back from, with a text that may be older than the deleted one. */
     revivedAfter: z.string().optional(),
-    /** A digest of the text that it came back with, before any edit. Empty if that is unknown. */
-    revivedFrom: z.string().optional(),
     /** From when the note is first shared for editing. */
     live: liveSchema.optional(),
     createdAt: time,

@@ -64,7 +64,7 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
   }
 
   if (sameText(current, text) || sameText(loaded, text)) return asTyped;
-  if (sameText(current, loaded)) return overwrite(tx, id, edited(current), loaded);
+  if (sameText(current, loaded)) return overwrite(tx, id, edited(current));
 
   // Sync may just have moved the loaded text to a conflict copy; the typing belongs with it.
   const copy = await findCopyHolding(tx, id, loaded);
@@ -83,12 +83,7 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
   });
 }
 
-async function overwrite(
-  tx: Transaction,
-  id: string,
-  note: NotePayload,
-  madeFrom?: NotePayload,
-): Promise<SavedText> {
-  await tx.put([{ id, type: 'note', payload: note }], madeFrom);
+async function overwrite(tx: Transaction, id: string, note: NotePayload): Promise<SavedText> {
+  await tx.put([{ id, type: 'note', payload: note }]);
   return { id, note };
 }

@@ -7,7 +7,7 @@ import { migrate, needsMigration } from './migrations';
 import { Queries } from './sql';
 import { Transaction, type Change } from './transaction';
 
-type StorePorts = Pick<Ports, 'database' | 'clock' | 'randomUuid' | 'crypto'>;
+type StorePorts = Pick<Ports, 'database' | 'clock' | 'randomUuid'>;
 
 /**
  * A commit is on disk before it is announced. The page size only takes before the log is turned on;
@@ -48,9 +48,9 @@ export class Store {
 
   /** Runs `work` in one transaction. It must use `tx`: calling the store again would never return. */
   async write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    const { database, clock, randomUuid, crypto } = this.ports;
+    const { database, clock, randomUuid } = this.ports;
     const [result, change] = await this.turn.runExclusive(async () => {
-      const tx = new Transaction(database, clock.now(), randomUuid, this.nextWriteId, crypto);
+      const tx = new Transaction(database, clock.now(), randomUuid, this.nextWriteId);
       try {
         await database.exec('BEGIN IMMEDIATE');
         const result = await work(tx);

@@ -1,12 +1,10 @@
-import { toHex, type Primitives } from '@shn/crypto';
 import { extendLineage, type WriteId } from '@shn/protocol';
 import sql, { raw } from 'sql-template-tag';
 import { withLinkedFiles } from '../attachments/linked-files';
 import { recordHistory } from '../history/record';
 import { withDocumentsInStep } from '../live/in-step';
 import type { Content, Version } from '../model/items';
-import type { ItemType, NotePayload, Payload } from '../model/payloads';
-import type { NoteText } from '../model/text';
+import type { ItemType } from '../model/payloads';
 import type { Database } from '../ports';
 import { checkRights } from '../sharing/rights';
 import { loadVersions, saveVersions } from './item-rows';
@@ -35,14 +33,13 @@ export class Transaction extends Queries {
     readonly time: Date,
     readonly newId: () => string,
     private readonly nextWriteId: () => WriteId,
-    private readonly crypto: Primitives,
   ) {
     super(database);
     this.now = time.toISOString();
   }
 
   /** Saves edits made on this device and queues them for the server. */
-  async put(edits: Content[], madeFrom?: Payload): Promise<void> {
+  async put(edits: Content[]): Promise<void> {
     if (edits.length === 0) return;
     const ids = edits.map(({ id }) => id);
     const before = await loadVersions(this, ids);
@@ -51,30 +48,19 @@ export class Transaction extends Queries {
     const completed = await withDocumentsInStep(await withLinkedFiles(this, edits, before), before);
     const versions = completed.map((edit) => {
       const parent = before.get(edit.id);
-      return this.newVersion(edit, parent ? [parent] : [], madeFrom);
+      return this.newVersion(edit, parent ? [parent] : []);
     });
     await this.replace(versions, before, 'typed');
     await this.enqueue(ids);
   }
 
-  /**
-   * A version made now from `parents`, to be sent on top of the first one's revision. If it outlives
-   * a deletion, `madeFrom` is the note as it was before this device's edits.
-   */
-  newVersion(
-    { id, type, payload }: Content,
-    parents: Version[],
-    madeFrom?: Payload | null,
-  ): Version {
+  /** A version made now from `parents`, to be sent on top of the first one's revision. */
+  newVersion({ id, type, payload }: Content, parents: Version[]): Version {
     const tombstone = type === 'note' && payload && parents.find((parent) => !parent.payload);
-    const revival = tombstone && {
-      revivedAfter: tombstone.lineage[0],
-      revivedFrom: madeFrom ? this.digestOf(madeFrom as NotePayload) : '',
-    };
     return {
       id,
       type,
-      payload: revival ? { ...payload, ...revival } : payload,
+      payload: tombstone ? { ...payload, revivedAfter: tombstone.lineage[0] } : payload,
       lineage: extendLineage(this.nextWriteId(), ...parents.map(({ lineage }) => lineage)),
       generation: Math.max(0, ...parents.map(({ generation }) => generation)) + 1,
       revision: parents[0]?.revision ?? 0,
@@ -105,12 +91,6 @@ export class Transaction extends Queries {
     await this.run(sql`REPLACE INTO outbox (item_id) SELECT value FROM ${setOf(ids)}`);
     this.change.isLocal = true;
     this.announce('sync');
-  }
-
-  digestOf({ title, body }: NoteText): string {
-    const hash = this.crypto.createSha256();
-    hash.update(new TextEncoder().encode(JSON.stringify([title, body])));
-    return toHex(hash.digest());
   }
 
   announce(topic: Topic): void {

@@ -87,12 +87,10 @@ export async function encodeShared(
 ): Promise<Outgoing> {
   const ownerId = role === 'owner' ? undefined : roster.owner.userId;
   const header = { ...headerOf(version, vouched), ownerId, rosterSerial: serverSerial };
-  // A member could guess, from that digest, text that was removed before they came.
-  const payload = version.payload && { ...version.payload, revivedFrom: undefined };
-  if (!roster.seal) return inTheClear(header, version, payload);
+  if (!roster.seal) return inTheClear(header, version);
   if (!noteKey) throw new CoreError('locked');
   const [{ keyId }, cipher] = [roster.seal, await JsonCipher.of(primitives, noteKey)];
-  const cipherText = await sealSharedNote(cipher, header, keyId, payload);
+  const cipherText = await sealSharedNote(cipher, header, keyId, version.payload);
   return { item: { ...header, keyId, cipherText }, version: { ...version, keyId, noteKey: null } };
 }
 
@@ -112,12 +110,8 @@ function headerOf(version: Version, vouched: Set<NoteFile>) {
   };
 }
 
-function inTheClear(
-  header: PushedItem,
-  version: Version,
-  payload: Payload | null = version.payload,
-): Outgoing {
-  const item = { ...header, content: payload ?? undefined };
+function inTheClear(header: PushedItem, version: Version): Outgoing {
+  const item = { ...header, content: version.payload ?? undefined };
   return { item, version: { ...version, keyId: null, noteKey: null } };
 }
 

@@ -82,7 +82,7 @@ async function takeRecent(tx: Transaction): Promise<Deletion[]> {
 export async function holdDeletions(tx: Transaction, deletions: Deletion[]): Promise<void> {
   if (deletions.length === 0) return;
   const held = [...(await takeRecent(tx)), ...deletions].map(({ tombstone, payload }) => {
-    const version = tx.newVersion({ ...tombstone, payload } as Version, [tombstone], payload);
+    const version = tx.newVersion({ ...tombstone, payload } as Version, [tombstone]);
     return { version, base: { ...tombstone, payload: version.payload } as Version };
   });
   const versions = held.map(({ version }) => version);

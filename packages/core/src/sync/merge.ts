@@ -16,14 +16,10 @@ export interface Merged {
   losesMyText: boolean;
 }
 
-/**
- * Combines two versions that were made without knowledge of each other. Uses no clock. For notes,
- * `start` is the text that both began with.
- */
+/** Combines two versions that were made without knowledge of each other. Uses no clock. */
 export function merge(
   type: Content['type'],
   { base, mine, theirs }: Sides<Payload | null>,
-  start: NoteText | null,
 ): Merged {
   if (!mine || !theirs) {
     const survivor = mine ?? theirs;
@@ -36,17 +32,14 @@ export function merge(
   const isKept = (side: Payload) => !side.deletedAt && wasEdited(base, side);
   if (payload.deletedAt && (isKept(mine) || isKept(theirs))) payload.deletedAt = null;
 
-  if (type === 'note') return mergeNote(payload as NotePayload, sides as Sides<NotePayload>, start);
+  if (type === 'note') return mergeNote(payload as NotePayload, sides as Sides<NotePayload>);
   if (type === 'filing') payload.tagIds = mergeTags(sides as Sides<FilingPayload>);
   return { payload, losesMyText: false };
 }
 
 /** Whether `side` changed anything, apart from moving the item to Trash. */
 function wasEdited(base: Payload | null, side: Payload): boolean {
-  if (!base) return true;
-  const edited = side.deletedAt ? { ...side, deletedAt: base.deletedAt } : side;
-  // A shared note travels without `revivedFrom`, so its absence is no change.
-  return !dequal({ ...base, revivedFrom: null }, { ...edited, revivedFrom: null });
+  return !base || !dequal(base, side.deletedAt ? { ...side, deletedAt: base.deletedAt } : side);
 }
 
 /** Each field comes from the side that changed it; if both did, from the one the server has. */
@@ -58,11 +51,17 @@ function mergeFields({ base, mine, theirs }: Sides<Payload>): Payload {
   return Object.fromEntries(fields.filter(([, value]) => value !== undefined)) as Payload;
 }
 
-function mergeNote(
-  fields: NotePayload,
-  { mine, theirs }: Sides<NotePayload>,
-  start: NoteText | null,
-): Merged {
+/**
+ * The text that both sides started from, if that is known. While I restored a note from Trash, it may
+ * have expired there, and been revived by a device that never had the text which I restored.
+ */
+export function commonText({ base, mine, theirs }: Sides<NotePayload>): NoteText | null {
+  if (!base?.deletedAt || mine.deletedAt || theirs.revivedAfter === base.revivedAfter) return base;
+  return theirs.title.includes(base.title) && theirs.body.includes(base.body) ? base : null;
+}
+
+function mergeNote(fields: NotePayload, sides: Sides<NotePayload>): Merged {
+  const [{ mine, theirs }, start] = [sides, commonText(sides)];
   const isUnchanged = (side: NotePayload) => start !== null && sameText(start, side);
   const { title, body, updatedAt } = isUnchanged(theirs) ? mine : theirs;
   // Whichever text wins must find its files.

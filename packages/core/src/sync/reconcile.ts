@@ -58,7 +58,7 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
 
     const base = findBase(theirs, mine, pending.get(item.id) ?? []);
     // The server's side wins a tie, unless it may be so old a version that my lineage forgot it.
-    const mayBeReplay = !trustsServer && !base?.payload && theirs.generation < mine.generation;
+    const mayBeReplay = !trustsServer && !base && theirs.generation < mine.generation;
     const [winner, loser] = mayBeReplay ? [mine, theirs] : [theirs, mine];
     const { payload, lost } = await settle(tx, base, winner, loser);
     if (lost) losers.push(lost);
@@ -66,9 +66,7 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
     if (!lost && dequal(payload, theirs.payload)) by.newer.push(theirs);
     else {
       const content = { id: mine.id, type: mine.type, payload } as Content;
-      // Text that has already come back from a deletion since the base may never have been the base's.
-      const madeFrom = base?.payload?.revivedAfter === payload?.revivedAfter ? base?.payload : null;
-      merged.push({ version: tx.newVersion(content, [theirs, mine], madeFrom), theirs });
+      merged.push({ version: tx.newVersion(content, [theirs, mine]), theirs });
     }
   }
 

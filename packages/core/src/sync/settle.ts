@@ -4,24 +4,24 @@ import { mergeDocuments, stateWithBody } from '../live/in-step';
 import type { Version } from '../model/items';
 import type { NotePayload, Payload } from '../model/payloads';
 import type { Transaction } from '../store/transaction';
-import { commonText } from './common-text';
-import { merge } from './merge';
-import type { Base } from './outbox';
+import { commonText, merge } from './merge';
 
 /** What an item with two versions becomes, and the text that needs a conflict copy, if any does. */
 export async function settle(
   tx: Transaction,
-  base: Base | undefined,
+  base: Payload | null,
   winner: Version,
   loser: Version,
 ): Promise<{ payload: Payload | null; lost?: LosingVersion }> {
-  const sides = { base: base?.payload ?? null, mine: loser.payload, theirs: winner.payload };
+  const { payload, losesMyText } = merge(winner.type, {
+    base,
+    mine: loser.payload,
+    theirs: winner.payload,
+  });
   if (winner.type !== 'note' || loser.type !== 'note' || !winner.payload || !loser.payload)
-    return merge(winner.type, sides, null);
-  const [theirs, note] = [winner.payload, loser.payload];
-  const start = commonText(tx, base, note, theirs);
-  const { payload, losesMyText } = merge('note', sides, start);
-  const fields = payload as NotePayload;
+    return { payload };
+  const [theirs, note, fields] = [winner.payload, loser.payload, payload as NotePayload];
+  const start = commonText({ base: base as NotePayload | null, mine: note, theirs });
 
   const document = await mergeDocuments(theirs, note);
   if (document) {
