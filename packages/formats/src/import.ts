@@ -1,8 +1,22 @@
-import type { InputFile, Zips } from './archives/entries';
+import type { Entry, InputFile, Zips } from './archives/entries';
 import { unpack } from './archives/unpack';
-import type { Receiver } from './importer';
+import { evernote } from './evernote/import';
+import type { Importer, Receiver } from './importer';
+import { joplin } from './joplin/import';
+import { keep } from './keep/import';
 import type { Source } from './model';
+import { notion } from './notion/import';
 import { FormatError } from './problems';
+import { isOwnExport, vault } from './vault/import';
+
+/** The most particular come first, since three of them are folders of Markdown files. */
+const IMPORTERS: [Source, Importer][] = [
+  ['joplin', joplin],
+  ['evernote', evernote],
+  ['keep', keep],
+  ['notion', notion],
+  ['obsidian', vault()],
+];
 
 /** An export that has been opened and recognised. */
 export interface OpenedExport {
@@ -18,8 +32,30 @@ export async function openExport(
 ): Promise<OpenedExport> {
   const entries = await unpack(input, zips, receiver);
   if (entries.length === 0) throw new FormatError('no-notes');
-  // An export has no use for their parsers.
-  const { chooseImporter } = await import('./importers');
-  const [source, importer] = await chooseImporter(entries, chosen);
+  const [source, importer] = await choose(entries, chosen);
   return { source, read: () => importer.read(entries, receiver) };
 }
+
+async function choose(entries: Entry[], chosen: Source | undefined): Promise<[Source, Importer]> {
+  if (isOwnExport(entries)) return ['obsidian', vault('obsidian')];
+  for (const [source, importer] of IMPORTERS) {
+    if (!(await importer.recognises(entries))) continue;
+    if (source === 'obsidian' && (chosen === 'joplin' || chosen === 'obsidian'))
+      return [chosen, vault(chosen)];
+    if (!chosen || chosen === source) return [source, importer];
+    throw new FormatError('wrong-source', `it looks like one from ${SOURCE_NAMES[source]}`);
+  }
+  const isOldTakeout = entries.some(({ path }) => /^Takeout\/.*\.html$/.test(path));
+  throw new FormatError(
+    'unrecognised',
+    isOldTakeout ? 'this Takeout has no Keep notes as JSON; request a new one' : undefined,
+  );
+}
+
+const SOURCE_NAMES: Record<Source, string> = {
+  joplin: 'Joplin',
+  obsidian: 'Obsidian',
+  notion: 'Notion',
+  evernote: 'Evernote',
+  keep: 'Google Keep',
+};
