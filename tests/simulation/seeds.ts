@@ -1,6 +1,6 @@
 import { parseSeeds } from '../support/seeds';
 
-/** What every run of the tests covers: the first seeds, and each one that has ever failed. */
+/** What every run of the tests covers: the first seeds, and each one that has led to a fix. */
 export const QUICK_SEEDS = [
   ...parseSeeds('1-45'),
   ...[
