@@ -1,7 +1,7 @@
 import { findLinks, snippetOf } from '@shn/markdown/text';
 import sql from 'sql-template-tag';
 import { CoreError } from '../errors';
-import { localDate, startOfDay } from '../model/dates';
+import { isRealDay } from '../model/dates';
 import { checkName, nameKey } from '../model/names';
 import { editItems } from '../store/edit';
 import { loadPayload } from '../store/item-rows';
@@ -136,8 +136,8 @@ export class NoteBoard implements Board {
 
 function titleAndDay(text: string): Pick<Card, 'title' | 'day'> {
   const [mark = '', day = ''] = /@\{(\d{4}-\d\d-\d\d)\}/.exec(text) ?? [];
-  const isRealDay = mark && localDate(startOfDay(day)) === day;
-  return isRealDay ? { title: snippetOf(text.replace(mark, '')), day } : { title: snippetOf(text) };
+  if (!mark || !isRealDay(day)) return { title: snippetOf(text) };
+  return { title: snippetOf(text.replace(mark, '')), day };
 }
 
 /** The line at which a column's next card goes. The blank line under a bare heading stays above it. */

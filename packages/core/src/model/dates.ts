@@ -13,6 +13,11 @@ export function startOfDay(day: string): Date {
   return new Date(year, month - 1, date);
 }
 
+/** Whether the calendar has this YYYY-MM-DD. */
+export function isRealDay(day: string): boolean {
+  return localDate(startOfDay(day)) === day;
+}
+
 export function addDays(day: string, count: number): string {
   return new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
 }

@@ -1,4 +1,4 @@
-import { addDays, localDate, startOfDay } from '../model/dates';
+import { addDays, isRealDay, localDate, startOfDay } from '../model/dates';
 
 /** Days on the device's calendar: from the first, up to but not including the second. */
 type Days = [first: string, after: string];
@@ -35,7 +35,7 @@ function parseDays(text: string, today: string): Days | null {
 
   const [, year, month, day] = /^([1-8]\d{3})(?:-?(\d\d)(?:-?(\d\d))?)?$/.exec(text) ?? [];
   const first = `${year}-${month ?? '01'}-${day ?? '01'}`;
-  if (!year || localDate(startOfDay(first)) !== first) return null;
+  if (!year || !isRealDay(first)) return null;
   if (day) return [first, addDays(first, 1)];
   return [first, `${addDays(first, month ? 31 : 366).slice(0, 7)}-01`];
 }
