@@ -36,7 +36,7 @@ const SAFEGUARDS: Safeguard[] = [
     name: 'a merge starts from the last version that both sides had',
     file: 'packages/core/src/sync/reconcile.ts',
     sound: 'findBase(theirs, mine, pending.get(item.id) ?? [])',
-    broken: 'null',
+    broken: 'undefined',
     caughtBy: 'A conflict copy has no cause',
   },
   {

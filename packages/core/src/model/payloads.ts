@@ -46,6 +46,8 @@ export const payloadSchemas = {
     files: z.array(fileSchema).default([]),
     /** The last deletion that it came back from, with a text that may be older than the deleted one. */
     revivedAfter: z.string().optional(),
+    /** A write from before a deletion, whose text it came back with or was edited from. */
+    revivedFrom: z.string().optional(),
     /** From when the note is first shared for editing. */
     live: liveSchema.optional(),
     createdAt: time,

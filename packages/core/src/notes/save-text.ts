@@ -9,6 +9,8 @@ import { isGuest, loadStanding, mayWrite } from '../sharing/standing';
 import { keepPrivately } from '../sharing/withdraw';
 import { loadPayload } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
+import { findJustDeleted } from '../sync/deletion-guard';
+import { revive } from '../sync/origins';
 
 export interface TextEdit {
   id: string;
@@ -64,6 +66,13 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
   }
 
   if (sameText(current, text) || sameText(loaded, text)) return asTyped;
+  if (!stored) {
+    const deleted = await findJustDeleted(tx, id);
+    // An editor that was behind, or long open, came from a write that no other device can name.
+    const writeId = deleted && sameText(deleted.text, loaded) ? deleted.writeId : tx.newId();
+    const origin = { noteId: id, writeId, text: loaded };
+    return overwrite(tx, id, await revive(tx, edited(loaded), origin));
+  }
   if (sameText(current, loaded)) return overwrite(tx, id, edited(current));
 
   // Sync may just have moved the loaded text to a conflict copy; the typing belongs with it.

@@ -1,12 +1,14 @@
+import type { WriteId } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { HOUR_MS } from '../model/dates';
 import type { Version } from '../model/items';
-import type { ItemType, Payload } from '../model/payloads';
+import type { ItemType, NotePayload, Payload } from '../model/payloads';
 import { BORROWED_NOTES } from '../sharing/standing';
 import { deleteItems } from '../store/edit';
 import { loadVersions, parsePayload, printPayload } from '../store/item-rows';
 import { setOf, type Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
+import { keepOrigins, type Origin } from './origins';
 import { HELD, rebase } from './outbox';
 
 // When most of a device's notes are deleted for good elsewhere, it keeps them until its user decides.
@@ -21,6 +23,8 @@ const HELD_ITEMS = sql`(SELECT item_id FROM outbox WHERE problem = ${HELD})`;
 
 interface Deletion {
   tombstone: Version;
+  /** The version that it takes from this device. */
+  writeId: WriteId;
   payload: Payload | null;
 }
 
@@ -40,12 +44,17 @@ export async function screenDeletions(
     await tx.run(sql`DELETE FROM recent_deletions WHERE item_id IN ${ids}`);
   }
   const deletions = known.flatMap((tombstone): Deletion[] => {
-    const payload = local.get(tombstone.id)?.payload;
-    return payload && !tombstone.payload ? [{ tombstone, payload }] : [];
+    const { lineage, payload } = local.get(tombstone.id) as Version;
+    return payload && !tombstone.payload ? [{ tombstone, writeId: lineage[0], payload }] : [];
   });
   if (deletions.length === 0 || (await wouldTakeMost(tx, deletions))) return deletions;
   await tx.runBulk(
-    deletions.map(({ tombstone, payload }) => [tombstone.id, tx.now, printPayload(payload)]),
+    deletions.map(({ tombstone, writeId, payload }) => [
+      tombstone.id,
+      tx.now,
+      writeId,
+      printPayload(payload),
+    ]),
     (values) => sql`REPLACE INTO recent_deletions VALUES ${values}`,
   );
   return [];
@@ -65,26 +74,44 @@ async function wouldTakeMost(db: Queries, deletions: Deletion[]): Promise<boolea
 }
 
 async function takeRecent(tx: Transaction): Promise<Deletion[]> {
-  const rows = await tx.all<{ id: string; payload: string }>(
-    sql`DELETE FROM recent_deletions RETURNING item_id AS id, payload`,
+  const rows = await tx.all<{ id: string; writeId: WriteId; payload: string }>(
+    sql`DELETE FROM recent_deletions RETURNING item_id AS id, write_id AS writeId, payload`,
   );
   const current = await loadVersions(
     tx,
     rows.map(({ id }) => id),
   );
-  return rows.flatMap(({ id, payload }) => {
+  return rows.flatMap(({ id, writeId, payload }) => {
     const tombstone = current.get(id);
-    return tombstone && !tombstone.payload ? { tombstone, payload: parsePayload(payload) } : [];
+    return tombstone && !tombstone.payload
+      ? { tombstone, writeId, payload: parsePayload(payload) }
+      : [];
   });
+}
+
+/** The version of a note that a deletion has just taken from this device. */
+export async function findJustDeleted(db: Queries, noteId: string): Promise<Origin | undefined> {
+  const row = await db.first<{ writeId: WriteId; payload: string }>(
+    sql`SELECT write_id AS writeId, payload FROM recent_deletions WHERE item_id = ${noteId}`,
+  );
+  return row && { noteId, writeId: row.writeId, text: parsePayload(row.payload) as NotePayload };
 }
 
 /** Call once the rest of a page is stored. The deletions that led up to these are undone and held too. */
 export async function holdDeletions(tx: Transaction, deletions: Deletion[]): Promise<void> {
   if (deletions.length === 0) return;
-  const held = [...(await takeRecent(tx)), ...deletions].map(({ tombstone, payload }) => {
-    const version = tx.newVersion({ ...tombstone, payload } as Version, [tombstone]);
+  const undone = [...(await takeRecent(tx)), ...deletions];
+  const held = undone.map(({ tombstone, writeId, payload }) => {
+    const named = tombstone.type === 'note' ? { ...payload, revivedFrom: writeId } : payload;
+    const version = tx.newVersion({ ...tombstone, payload: named } as Version, [tombstone]);
     return { version, base: { ...tombstone, payload: version.payload } as Version };
   });
+  await keepOrigins(
+    tx,
+    undone.flatMap(({ tombstone: { id, type }, writeId, payload }) =>
+      type === 'note' ? { noteId: id, writeId, text: payload as NotePayload } : [],
+    ),
+  );
   const versions = held.map(({ version }) => version);
   const before = await loadVersions(
     tx,

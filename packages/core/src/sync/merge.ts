@@ -10,21 +10,24 @@ export interface Sides<Value> {
   theirs: Value;
 }
 
-export interface Merged {
-  payload: Payload | null;
-  /** Both sides changed the text: `payload` has theirs, and mine needs a conflict copy. */
+export interface MergedNote {
+  note: NotePayload;
+  /** Both sides changed the text: `note` has theirs, and mine needs a conflict copy. */
   losesMyText: boolean;
 }
 
-/** Combines two versions that were made without knowledge of each other. Uses no clock. */
+/**
+ * Combines two versions that were made without knowledge of each other. Uses no clock. A note's text
+ * and files are left to `mergeNote`.
+ */
 export function merge(
   type: Content['type'],
   { base, mine, theirs }: Sides<Payload | null>,
-): Merged {
+): Payload | null {
   if (!mine || !theirs) {
     const survivor = mine ?? theirs;
     // An edit beats a delete that did not see it.
-    return { payload: survivor && wasEdited(base, survivor) ? survivor : null, losesMyText: false };
+    return survivor && wasEdited(base, survivor) ? survivor : null;
   }
 
   const sides = { base, mine, theirs };
@@ -32,9 +35,8 @@ export function merge(
   const isKept = (side: Payload) => !side.deletedAt && wasEdited(base, side);
   if (payload.deletedAt && (isKept(mine) || isKept(theirs))) payload.deletedAt = null;
 
-  if (type === 'note') return mergeNote(payload as NotePayload, sides as Sides<NotePayload>);
   if (type === 'filing') payload.tagIds = mergeTags(sides as Sides<FilingPayload>);
-  return { payload, losesMyText: false };
+  return payload;
 }
 
 /** Whether `side` changed anything, apart from moving the item to Trash. */
@@ -55,13 +57,20 @@ function mergeFields({ base, mine, theirs }: Sides<Payload>): Payload {
  * The text that both sides started from, if that is known. While I restored a note from Trash, it may
  * have expired there, and been revived by a device that never had the text which I restored.
  */
-export function commonText({ base, mine, theirs }: Sides<NotePayload>): NoteText | null {
-  if (!base?.deletedAt || mine.deletedAt || theirs.revivedAfter === base.revivedAfter) return base;
+export function commonText(
+  base: NotePayload,
+  mine: NotePayload,
+  theirs: NotePayload,
+): NoteText | null {
+  if (!base.deletedAt || mine.deletedAt || theirs.revivedAfter === base.revivedAfter) return base;
   return theirs.title.includes(base.title) && theirs.body.includes(base.body) ? base : null;
 }
 
-function mergeNote(fields: NotePayload, sides: Sides<NotePayload>): Merged {
-  const [{ mine, theirs }, start] = [sides, commonText(sides)];
+/** Completes a note's merged fields. `start` is the text that both sides began with, if it is known. */
+export function mergeNote(
+  fields: NotePayload,
+  { start, mine, theirs }: { start: NoteText | null; mine: NotePayload; theirs: NotePayload },
+): MergedNote {
   const isUnchanged = (side: NotePayload) => start !== null && sameText(start, side);
   const { title, body, updatedAt } = isUnchanged(theirs) ? mine : theirs;
   // Whichever text wins must find its files.
@@ -71,7 +80,7 @@ function mergeNote(fields: NotePayload, sides: Sides<NotePayload>): Merged {
   const folded = mine.foldedIds &&
     theirs.foldedIds && { foldedIds: [...new Set([...theirs.foldedIds, ...mine.foldedIds])] };
   return {
-    payload: { ...fields, ...folded, title, body, updatedAt, files },
+    note: { ...fields, ...folded, title, body, updatedAt, files },
     losesMyText: !isUnchanged(mine) && !isUnchanged(theirs) && !sameText(mine, theirs),
   };
 }

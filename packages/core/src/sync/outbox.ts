@@ -72,6 +72,7 @@ export async function markSynced(tx: Transaction, ids: string[]): Promise<void> 
   if (ids.length === 0) return;
   await tx.run(sql`DELETE FROM outbox WHERE item_id IN ${setOf(ids)}`);
   await tx.run(sql`DELETE FROM bases WHERE item_id IN ${setOf(ids)}`);
+  await tx.run(sql`DELETE FROM origins WHERE note_id IN ${setOf(ids)}`);
   tx.announce('sync');
 }
 

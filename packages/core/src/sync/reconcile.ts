@@ -58,7 +58,7 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
 
     const base = findBase(theirs, mine, pending.get(item.id) ?? []);
     // The server's side wins a tie, unless it may be so old a version that my lineage forgot it.
-    const mayBeReplay = !trustsServer && !base && theirs.generation < mine.generation;
+    const mayBeReplay = !trustsServer && !base?.payload && theirs.generation < mine.generation;
     const [winner, loser] = mayBeReplay ? [mine, theirs] : [theirs, mine];
     const { payload, lost } = await settle(tx, base, winner, loser);
     if (lost) losers.push(lost);

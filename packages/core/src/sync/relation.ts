@@ -1,6 +1,5 @@
 import { buildsOn, LIMITS } from '@shn/protocol';
 import type { Version } from '../model/items';
-import type { Payload } from '../model/payloads';
 import type { Base } from './outbox';
 
 /** How a version from the server stands to the device's own. */
@@ -33,8 +32,8 @@ export function isStepBack(
   return relation === 'older' && !bases?.some(({ writeId }) => writeId === theirs.lineage[0]);
 }
 
-export function findBase(theirs: Version, mine: Version, bases: Base[]): Payload | null {
+export function findBase(theirs: Version, mine: Version, bases: Base[]): Base | undefined {
   const named = bases.filter(({ writeId }) => buildsOn(theirs.lineage, writeId)).pop();
   // A long lineage forgets, but the oldest base is the revision that this device last synced.
-  return (named ?? (mine.revision > 0 ? bases[0] : undefined))?.payload ?? null;
+  return named ?? (mine.revision > 0 ? bases[0] : undefined);
 }

@@ -4,39 +4,54 @@ import { mergeDocuments, stateWithBody } from '../live/in-step';
 import type { Version } from '../model/items';
 import type { NotePayload, Payload } from '../model/payloads';
 import type { Transaction } from '../store/transaction';
-import { commonText, merge } from './merge';
+import { commonText, merge, mergeNote } from './merge';
+import { findSharedOrigin, revive } from './origins';
+import type { Base } from './outbox';
 
 /** What an item with two versions becomes, and the text that needs a conflict copy, if any does. */
 export async function settle(
   tx: Transaction,
-  base: Payload | null,
+  base: Base | undefined,
   winner: Version,
   loser: Version,
 ): Promise<{ payload: Payload | null; lost?: LosingVersion }> {
-  const { payload, losesMyText } = merge(winner.type, {
-    base,
-    mine: loser.payload,
-    theirs: winner.payload,
-  });
-  if (winner.type !== 'note' || loser.type !== 'note' || !winner.payload || !loser.payload)
+  const sides = { base: base?.payload ?? null, mine: loser.payload, theirs: winner.payload };
+  const payload = merge(winner.type, sides);
+  if (winner.type !== 'note' || loser.type !== 'note' || !loser.payload || !payload)
     return { payload };
-  const [theirs, note, fields] = [winner.payload, loser.payload, payload as NotePayload];
-  const start = commonText({ base: base as NotePayload | null, mine: note, theirs });
+  const [theirs, mine, shared] = [winner.payload, loser.payload, sides.base as NotePayload | null];
 
-  const document = await mergeDocuments(theirs, note);
-  if (document) {
-    // Of two new titles, history keeps the other.
-    const { title } = theirs.title === start?.title ? note : theirs;
-    const hasMine = document.body !== theirs.body && note.updatedAt > theirs.updatedAt;
-    const { updatedAt } = hasMine ? note : theirs;
-    return { payload: { ...fields, ...document, title, updatedAt } };
+  if (!theirs) {
+    if (!base || !shared || hasComeBackSince(base, mine)) return { payload };
+    const origin = { noteId: loser.id, writeId: base.writeId, text: shared };
+    return { payload: await revive(tx, mine, origin) };
   }
 
-  const both = losesMyText ? await mergeUnasked(tx, start, note, fields) : null;
-  const kept = { ...fields, ...both };
-  const live = theirs.live ?? note.live;
+  const start = shared
+    ? commonText(shared, mine, theirs)
+    : await findSharedOrigin(tx, loser.id, [mine, theirs]);
+  const { note, losesMyText } = mergeNote(payload as NotePayload, { start, mine, theirs });
+
+  const document = await mergeDocuments(theirs, mine);
+  if (document) {
+    // Of two new titles, history keeps the other.
+    const { title } = theirs.title === start?.title ? mine : theirs;
+    const hasMine = document.body !== theirs.body && mine.updatedAt > theirs.updatedAt;
+    const { updatedAt } = hasMine ? mine : theirs;
+    return { payload: { ...note, ...document, title, updatedAt } };
+  }
+
+  const both = losesMyText ? await mergeUnasked(tx, start, mine, note) : null;
+  const kept = { ...note, ...both };
+  const live = theirs.live ?? mine.live;
   if (live) kept.live = await stateWithBody(live, kept.body);
   if (!losesMyText || both) return { payload: kept };
   // Named after the write that it keeps, so two devices holding that write make one copy.
-  return { payload: kept, lost: { copyId: loser.lineage[0], noteId: loser.id, note, base: start } };
+  const lost = { copyId: loser.lineage[0], noteId: loser.id, note: mine, base: start };
+  return { payload: kept, lost };
+}
+
+/** If so, its text may never have been that write's. A held note's base is the deletion itself. */
+function hasComeBackSince({ writeId, payload }: Base, { revivedAfter }: NotePayload): boolean {
+  return revivedAfter === writeId || revivedAfter !== payload?.revivedAfter;
 }
