@@ -1,8 +1,8 @@
-import { enqueue, readUpkeep, restoreBackup, runNext } from '@shn/server';
+import { deleteAccount, enqueue, readUpkeep, restoreBackup, runNext } from '@shn/server';
 import { readdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { anotherDevice, BEN, newDevice } from '../sharing/support';
+import { anotherDevice, BEN, CLEO, newDevice } from '../sharing/support';
 import { MASTER_PASSWORD } from '../support/account';
 import { itemWrite, signedInApi } from '../support/api';
 import { MINUTE } from '../support/clock';
@@ -148,4 +148,28 @@ describe('once a user has turned encryption on', () => {
     const job = (await readUpkeep(context)).jobs.find(({ kind }) => kind === 'scrub-backups');
     expect(job?.failures[0]?.error).toMatch(/^notes-2099-01-01T000000Z\.tar: [^;]+$/);
   });
+});
+
+test('deleting accounts leaves none of their text in the database, after one rewrite', async () => {
+  const server = await serverOnDisk({ SHN_BACKUP_KEEP: '0' });
+  const stays = await newDevice(server);
+  await stays.add('Soup');
+  await stays.sync();
+  for (const [email, secret] of [
+    [BEN, 'Zanzibar'],
+    [CLEO, 'Timbuktu'],
+  ] as const) {
+    await server.addUser(email);
+    const device = await newDevice(server, email);
+    await device.add(secret);
+    await device.sync();
+    await deleteAccount(server.context, (await device.core.account.security.summary()).id);
+  }
+
+  await passDays(server, 0);
+
+  expect(wordsOnDisk(dataFolderOf(server), SECRETS)).toEqual([]);
+  expect(await (await anotherDevice(server)).titles()).toEqual(['Soup']);
+  const jobs = server.context.db.selectFrom('jobs').where('kind', '=', 'scrub-database');
+  expect(await jobs.select('state').execute()).toEqual([{ state: 'done' }]);
 });

@@ -39,7 +39,8 @@ export const quotaTextSchema = z
 export const DAILY_JOBS = ['purge-trash', 'purge-files', 'backup'] as const;
 export type DailyJob = (typeof DAILY_JOBS)[number];
 
-export type JobKind = DailyJob | 'scrub-backups' | 'push' | 'render-page' | 'render-pdf';
+export type JobKind =
+  DailyJob | 'scrub-backups' | 'scrub-database' | 'push' | 'render-page' | 'render-pdf';
 
 export const dailyJobSchema = z.object({ kind: z.enum(DAILY_JOBS) });
 

@@ -6,6 +6,7 @@ import { summarise } from '../accounts/summary';
 import type { Context } from '../context';
 import { listTables, untyped } from '../database/tables';
 import { transact } from '../database/transaction';
+import { enqueueOnce } from '../jobs/queue';
 import { FileStore } from '../resources/file-store';
 import { dismissGuests, leaveShares } from './leave-shares';
 
@@ -35,4 +36,5 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
       }
     }
   });
+  await enqueueOnce(context, { kind: 'scrub-database' });
 }

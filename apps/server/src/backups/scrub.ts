@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { inSlices } from '../database/transaction';
 import { advanceFeed } from '../items/feed';
-import { enqueue, type JobHandler } from '../jobs/queue';
+import { enqueueOnce, type JobHandler } from '../jobs/queue';
 import { describeSafely } from '../monitoring/log';
 import { FileStore } from '../resources/file-store';
 import { amendBackup, type OpenBackup } from './archive';
@@ -32,14 +32,8 @@ function hasDefaultBackups(context: Context): boolean {
 
 export async function planScrubbing(context: Context, userId: string): Promise<void> {
   if (!hasDefaultBackups(context)) return;
-  const kind = 'scrub-backups';
   // Each unpacks every backup, and the nightly one waits meanwhile.
-  const planned = await context.db
-    .selectFrom('jobs')
-    .select('id')
-    .where((is) => is.and({ kind, payload: JSON.stringify(userId), attempts: 0 }))
-    .executeTakeFirst();
-  if (!planned) await enqueue(context, { kind, payload: userId });
+  await enqueueOnce(context, { kind: 'scrub-backups', payload: userId });
 }
 
 /** Its payload is a user's id. One backup that cannot be read does not keep it from the others. */

@@ -35,6 +35,19 @@ export async function enqueue({ db, bus, now }: Context, job: NewJob): Promise<v
   if (runAt <= now()) bus.publish(JOBS_TOPIC, kind);
 }
 
+/** Does nothing if the same job is yet to start. */
+export async function enqueueOnce(
+  context: Context,
+  { kind, payload = null }: Pick<NewJob, 'kind' | 'payload'>,
+): Promise<void> {
+  const planned = await context.db
+    .selectFrom('jobs')
+    .select('id')
+    .where((is) => is.and({ kind, payload: JSON.stringify(payload), attempts: 0 }))
+    .executeTakeFirst();
+  if (!planned) await enqueue(context, { kind, payload });
+}
+
 /** Whether any replica is at work on a job of one of these kinds. */
 export async function isAnyRunning({ db, now }: Context, kinds: string[]): Promise<boolean> {
   const running = db

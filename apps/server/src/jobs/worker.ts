@@ -9,12 +9,14 @@ import { sendPush } from '../push/send';
 import { purgeFiles } from './purge-files';
 import { purgeTrash } from './purge-trash';
 import { DAY_MS, enqueue, isAnyRunning, JOBS_TOPIC, runNext, type JobHandler } from './queue';
+import { scrubDeletedRows } from './scrub-database';
 
 const HANDLERS: Record<JobKind, JobHandler> = {
   'purge-trash': purgeTrash,
   'purge-files': purgeFiles,
   backup: backUpNightly,
   'scrub-backups': scrubBackups,
+  'scrub-database': scrubDeletedRows,
   push: sendPush,
   'render-page': renderPage,
   'render-pdf': renderPdf,

@@ -77,6 +77,7 @@ export const admin = {
       'purge-files': 'Remove unused files',
       backup: 'Back up',
       'scrub-backups': 'Remove newly encrypted notes from old backups',
+      'scrub-database': 'Erase what deleted accounts left in the database',
       push: 'Push reminders',
       'render-page': 'Render public pages',
       'render-pdf': 'Make PDFs of public notes',
