@@ -147,6 +147,18 @@ export class Device {
     return (await this.core.notebooks.list()).map(({ path }) => path.join('/'));
   }
 
+  /** The names of the tables in whose rows this text stands. */
+  async tablesHolding(text: string): Promise<string[]> {
+    const { database } = this.ports;
+    const tables = await database.query("SELECT name FROM sqlite_schema WHERE type = 'table'", []);
+    const found = [];
+    for (const { name } of tables as { name: string }[]) {
+      if (JSON.stringify(await database.query(`SELECT * FROM ${name}`, [])).includes(text))
+        found.push(name);
+    }
+    return found;
+  }
+
   encryptionStatus(): Promise<EncryptionStatus> {
     return this.core.encryption.status();
   }

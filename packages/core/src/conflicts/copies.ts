@@ -6,6 +6,7 @@ import type { NotePayload } from '../model/payloads';
 import type { NoteText } from '../model/text';
 import { isLiveNotebook, newNotebook } from '../notebooks/notebooks';
 import { UNFILED } from '../notes/filing';
+import { editItems } from '../store/edit';
 import { loadPayloads } from '../store/item-rows';
 import type { Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
@@ -49,6 +50,11 @@ export async function createConflictCopy(
   }
   await tx.put(items);
   return { id, note: copy };
+}
+
+/** Call before sharing a note. A copy's base may hold text that has been removed since. */
+export function forgetConflictBase(tx: Transaction, noteId: string): Promise<void> {
+  return editItems(tx, 'note', [noteId], (note) => (note.conflictBase &&= null));
 }
 
 /** Takes the suffix off a copy's title. What had to be cut to fit it comes back from the note's. */

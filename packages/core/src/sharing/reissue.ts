@@ -4,6 +4,7 @@ import type { Member, Person, Roster, Withdrawal } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
 import { findVouchedFiles } from '../attachments/listings';
+import { forgetConflictBase } from '../conflicts/copies';
 import type { Keys } from '../encryption/keychain';
 import { CoreError, hasCode } from '../errors';
 import { seedDocuments } from '../live/in-step';
@@ -40,6 +41,7 @@ export async function reissue(
   members: Member[],
 ): Promise<Roster | 'behind'> {
   const { version, standing, account, cursor } = await store.write(async (tx) => {
+    await forgetConflictBase(tx, noteId);
     await tx.run(sql`
       INSERT INTO outbox (item_id, was_sent) SELECT id, 1 FROM items WHERE id = ${noteId}
       ON CONFLICT DO UPDATE SET was_sent = 1`);
