@@ -41,13 +41,13 @@ export const payloadSchemas = {
     foldedIds: z.array(z.string()).optional(),
     /** On a conflict copy, the note that it split from. */
     conflictOf: optionalText,
-    /** On a conflict copy, the text that it shares with that note, for merging the two. */
+    /** On a conflict copy that was never shared, the text that it and that note both began with. */
     conflictBase: z.object({ title: z.string(), body: z.string() }).nullish(),
     files: z.array(fileSchema).default([]),
     /** The last deletion that it came back from, with a text that may be older than the deleted one. */
     revivedAfter: z.string().optional(),
-    /** A write from before a deletion, whose text it came back with or was edited from. */
-    revivedFrom: z.string().optional(),
+    /** Writes from before a deletion, which had the text that this one is, or was edited from. */
+    revivedFrom: z.array(z.string()).optional(),
     /** From when the note is first shared for editing. */
     live: liveSchema.optional(),
     createdAt: time,

@@ -10,7 +10,7 @@ import { keepPrivately } from '../sharing/withdraw';
 import { loadPayload } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
 import { findJustDeleted } from '../sync/deletion-guard';
-import { revive } from '../sync/origins';
+import { revive, type Origin } from '../sync/origins';
 
 export interface TextEdit {
   id: string;
@@ -44,6 +44,8 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
     updatedAt: tx.now,
     deletedAt: loaded.deletedAt && note.deletedAt,
   });
+  const save = async (note: NotePayload) =>
+    overwrite(tx, id, stored ? note : await revive(tx, note, await originOf(tx, edit)));
 
   // What the editor shows. If the stored text differs from it, the draft is offered that next.
   const asTyped = { id, note: { ...loaded, ...text } };
@@ -61,19 +63,12 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
     const ownLinks = edit.live ? edit.ownLinks : newLinks(loaded.body, text.body);
     if (ownLinks && !isGuest(standing)) merged.files = await filesWith(tx, merged, ownLinks);
     const isNew = merged.live !== current.live || title !== current.title;
-    if (isNew || !stored) await overwrite(tx, id, merged);
+    if (isNew || !stored) await save(merged);
     return { id, note: typed };
   }
 
   if (sameText(current, text) || sameText(loaded, text)) return asTyped;
-  if (!stored) {
-    const deleted = await findJustDeleted(tx, id);
-    // An editor that was behind, or long open, came from a write that no other device can name.
-    const writeId = deleted && sameText(deleted.text, loaded) ? deleted.writeId : tx.newId();
-    const origin = { noteId: id, writeId, text: loaded };
-    return overwrite(tx, id, await revive(tx, edited(loaded), origin));
-  }
-  if (sameText(current, loaded)) return overwrite(tx, id, edited(current));
+  if (sameText(current, loaded)) return save(edited(current));
 
   // Sync may just have moved the loaded text to a conflict copy; the typing belongs with it.
   const copy = await findCopyHolding(tx, id, loaded);
@@ -90,6 +85,13 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
     note: edited(loaded),
     base: loaded,
   });
+}
+
+/** An editor that was behind, or stayed open for long, came from a write that this device cannot name. */
+async function originOf(tx: Transaction, { id, loaded }: TextEdit): Promise<Origin> {
+  const deleted = await findJustDeleted(tx, id);
+  if (deleted && sameText(deleted.text, loaded)) return deleted;
+  return { noteId: id, writeId: tx.newId(), text: loaded };
 }
 
 async function overwrite(tx: Transaction, id: string, note: NotePayload): Promise<SavedText> {

@@ -28,13 +28,15 @@ const MIGRATIONS = [
   -- For items in the outbox, earlier versions that the server has or may have: bases for merging.
   CREATE TABLE bases (item_id TEXT NOT NULL, write_id TEXT NOT NULL, payload TEXT);
   CREATE INDEX bases_by_item ON bases (item_id);
-  -- For notes in the outbox that came back from a deletion, the version that they came back from.
+  -- For notes in the outbox that came back from a deletion, the text that they came back from.
   CREATE TABLE origins (
     note_id TEXT PRIMARY KEY,
-    write_id TEXT NOT NULL,
+    write_ids TEXT NOT NULL,
     title TEXT NOT NULL,
     body TEXT NOT NULL
   );
+  -- For a note, the latest run of writes that all had one text.
+  CREATE TABLE same_texts (note_id TEXT PRIMARY KEY, write_ids TEXT NOT NULL);
   -- Items from the server that this app cannot read or trust, exactly as they came.
   CREATE TABLE set_aside (
     item_id TEXT PRIMARY KEY,

@@ -7,6 +7,8 @@ import type { Content, Version } from '../model/items';
 import type { ItemType } from '../model/payloads';
 import type { Database } from '../ports';
 import { checkRights } from '../sharing/rights';
+import { forgetOrigins } from '../sync/origins';
+import { recordSameTexts } from '../sync/same-texts';
 import { loadVersions, saveVersions } from './item-rows';
 import { project } from './projections';
 import { Queries, setOf } from './sql';
@@ -80,6 +82,8 @@ export class Transaction extends Queries {
     await saveVersions(this, versions);
     await project(this, versions, before);
     await recordHistory(this, versions, before, cause);
+    await recordSameTexts(this, versions, before);
+    await forgetOrigins(this, versions);
     for (const { id, type } of versions) {
       this.change.itemIds.add(id);
       this.announce(type);

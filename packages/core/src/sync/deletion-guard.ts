@@ -101,17 +101,17 @@ export async function findJustDeleted(db: Queries, noteId: string): Promise<Orig
 export async function holdDeletions(tx: Transaction, deletions: Deletion[]): Promise<void> {
   if (deletions.length === 0) return;
   const undone = [...(await takeRecent(tx)), ...deletions];
-  const held = undone.map(({ tombstone, writeId, payload }) => {
-    const named = tombstone.type === 'note' ? { ...payload, revivedFrom: writeId } : payload;
-    const version = tx.newVersion({ ...tombstone, payload: named } as Version, [tombstone]);
-    return { version, base: { ...tombstone, payload: version.payload } as Version };
-  });
-  await keepOrigins(
+  const names = await keepOrigins(
     tx,
     undone.flatMap(({ tombstone: { id, type }, writeId, payload }) =>
       type === 'note' ? { noteId: id, writeId, text: payload as NotePayload } : [],
     ),
   );
+  const held = undone.map(({ tombstone, payload }) => {
+    const revived = { ...payload, revivedFrom: names.get(tombstone.id) };
+    const version = tx.newVersion({ ...tombstone, payload: revived } as Version, [tombstone]);
+    return { version, base: { ...tombstone, payload: version.payload } as Version };
+  });
   const versions = held.map(({ version }) => version);
   const before = await loadVersions(
     tx,

@@ -68,11 +68,13 @@ export function commonText(
 
 /** Completes a note's merged fields. `start` is the text that both sides began with, if it is known. */
 export function mergeNote(
-  fields: NotePayload,
+  { revivedFrom: _, ...fields }: NotePayload,
   { start, mine, theirs }: { start: NoteText | null; mine: NotePayload; theirs: NotePayload },
 ): MergedNote {
   const isUnchanged = (side: NotePayload) => start !== null && sameText(start, side);
   const { title, body, updatedAt } = isUnchanged(theirs) ? mine : theirs;
+  // It tells where a text came from, so it goes with that text.
+  const { revivedFrom } = sameText({ title, body }, theirs) ? theirs : mine;
   // Whichever text wins must find its files.
   const files = [
     ...new Map([...mine.files, ...theirs.files].map((file) => [file.id, file])).values(),
@@ -80,7 +82,15 @@ export function mergeNote(
   const folded = mine.foldedIds &&
     theirs.foldedIds && { foldedIds: [...new Set([...theirs.foldedIds, ...mine.foldedIds])] };
   return {
-    note: { ...fields, ...folded, title, body, updatedAt, files },
+    note: {
+      ...fields,
+      ...folded,
+      ...(revivedFrom && { revivedFrom }),
+      title,
+      body,
+      updatedAt,
+      files,
+    },
     losesMyText: !isUnchanged(mine) && !isUnchanged(theirs) && !sameText(mine, theirs),
   };
 }
