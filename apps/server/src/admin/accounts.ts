@@ -35,6 +35,6 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
         await untyped(tx).deleteFrom(table).where(column, '=', userId).execute();
       }
     }
+    await enqueueOnce({ ...context, db: tx }, { kind: 'scrub-database' });
   });
-  await enqueueOnce(context, { kind: 'scrub-database' });
 }
