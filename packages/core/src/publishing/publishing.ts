@@ -8,6 +8,7 @@ import { isGuest, loadStanding } from '../sharing/standing';
 import { loadPayload } from '../store/item-rows';
 import type { Store } from '../store/store';
 import { pull } from '../sync/pull';
+import { refuseIfStuck } from '../sync/set-aside';
 import type { Sync } from '../sync/sync';
 import { findLinks } from './link-rows';
 
@@ -80,7 +81,11 @@ export class Publishing {
       throw new CoreError('not-owner');
     const link = { noteId, type: 'public', expiresAt } as const;
     const { mode, vault } = await this.keychain.current();
-    if (mode === 'off') return link;
+    if (mode === 'off') {
+      // The page shows the server's version, which must not be one that the user has not seen here.
+      await this.store.read((db) => refuseIfStuck(db, noteId));
+      return link;
+    }
     if (mode !== 'on' || !vault) throw new CoreError('locked');
     const { key, seal } = await createLinkKey(vault, link);
     return { ...link, seal, snapshot: await sealSnapshot(vault.primitives, key, note) };

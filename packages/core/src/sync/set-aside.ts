@@ -1,5 +1,6 @@
 import type { Item } from '@shn/protocol';
 import sql from 'sql-template-tag';
+import { CoreError } from '../errors';
 import { setOf, type Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
 import type { ReadProblem } from './codec';
@@ -71,6 +72,20 @@ export async function findStillSetAside(db: Queries, items: Item[]): Promise<Set
   return new Set(
     rows.filter(({ id, writeId }) => writeIds.get(id) === writeId).map(({ id }) => id),
   );
+}
+
+export async function refuseIfSetAside(db: Queries, noteId: string): Promise<void> {
+  const waiting = await db.count(sql`SELECT count(*) FROM set_aside WHERE item_id = ${noteId}`);
+  if (waiting > 0) throw new CoreError('note-set-aside');
+}
+
+/** Throws whatever keeps the server from holding this device's version of a note. */
+export async function refuseIfStuck(db: Queries, noteId: string): Promise<void> {
+  await refuseIfSetAside(db, noteId);
+  const [problem] = await db.column<SendProblem>(
+    sql`SELECT problem FROM outbox WHERE item_id = ${noteId} AND problem != ${HELD}`,
+  );
+  if (problem) throw new CoreError(problem);
 }
 
 /** Encryption reports on its own what it holds back. */

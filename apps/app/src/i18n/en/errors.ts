@@ -63,6 +63,7 @@ export const errors = {
     'Some notes are locked, so nothing was exported. Enter the master password first.',
   'already-encrypted':
     'Another device has already turned encryption on. Unlock it with that master password.',
+  'too-large': 'That is larger than the server accepts. It is safe on this device.',
   'keys-changed': 'Another device has just changed the encryption of this account. Try again.',
 
   empty: 'That file or folder is empty.',
