@@ -40,3 +40,19 @@ test('a deletion alone is pushed, and a device that adds nothing pushes nothing'
   expect(await owner.bodyOf(noteId)).toBe('Now Go');
   expect(owner.network.requests).toEqual(['GET /api/items/delta']);
 });
+
+test('a replaced word stays between what others add at its ends, whichever writer ranks first', async () => {
+  const { owner, ben, noteId } = await company('plain', { ben: 'edit' });
+  // Each round has other writers' numbers.
+  for (let round = 0; round < 12; round++) {
+    await owner.edit(noteId, '😀Go');
+    await syncInTurn(owner, ben);
+    await owner.edit(noteId, 'Now 😀Go');
+    await owner.edit(noteId, 'Now 😀Go west');
+    await ben.edit(noteId, 'Run');
+
+    await syncInTurn(owner, ben, owner);
+
+    expect(await owner.bodyOf(noteId)).toBe('Now Run west');
+  }
+});

@@ -16,6 +16,12 @@ export function newLinks(before: string, after: string): string[] {
   return [...mentionedIds(after)].filter((id) => !old.has(id));
 }
 
+/** The note without the files that it has no link to, and that these other texts of it do link to. */
+export function withoutUnlinked(note: NotePayload, ...others: { body: string }[]): NotePayload {
+  const unlinked = new Set(others.flatMap(({ body }) => newLinks(note.body, body)));
+  return { ...note, files: note.files.filter(({ id }) => !unlinked.has(id)) };
+}
+
 /** The note's files, and those of `ids` that it links to and this device knows. */
 export async function filesWith(
   db: Queries,

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { localDate } from '../model/dates';
 import { filingIdOf, type Content } from '../model/items';
 import { shortenTitle } from '../model/names';
@@ -52,9 +52,15 @@ export async function createConflictCopy(
   return { id, note: copy };
 }
 
-/** Call before sharing a note. A copy's base may hold text that has been removed since. */
-export function forgetConflictBase(tx: Transaction, noteId: string): Promise<void> {
-  return editItems(tx, 'note', [noteId], (note) => (note.conflictBase &&= null));
+/**
+ * Call before notes go to their members: a copy's base may hold text that has been removed since.
+ * `noteIds` is a set for `IN`.
+ */
+export async function forgetConflictBases(tx: Transaction, noteIds: Sql): Promise<void> {
+  const ids = await tx.column<string>(
+    sql`SELECT id FROM items WHERE id IN ${noteIds} AND payload ->> 'conflictBase' IS NOT NULL`,
+  );
+  await editItems(tx, 'note', ids, (note) => (note.conflictBase = null));
 }
 
 /** Takes the suffix off a copy's title. What had to be cut to fit it comes back from the note's. */

@@ -1,7 +1,7 @@
 // The only importer of Yjs in the core. Get it through `loadLiveDocument`.
 import { base64 } from '@scure/base';
 import { changeBetween } from '@shn/markdown/text';
-import { fingerprint, StandardIrreducible32 } from 'lib0/hash/rabin';
+import { digest as sha256 } from 'lib0/hash/sha256';
 import * as Y from 'yjs';
 import { findHunks } from '../diff/hunks';
 import type { LiveState } from '../model/payloads';
@@ -56,24 +56,38 @@ export class LiveDocument {
   rewrite(body: string, state: string = this.encode()): string | null {
     const [before, after] = [this.body, withUnixLineEnds(body)];
     if (before === after) return null;
-    const digest = fingerprint(StandardIrreducible32, new TextEncoder().encode(state + after));
-    const own = this.doc.clientID;
-    this.doc.clientID = digest.reduce((number, byte) => number * 256 + byte, 0);
-    const update = this.record(() => {
-      this.doc.transact(() => {
-        for (const { from, to, insert } of changesBetween(before, after).reverse()) {
-          this.text.delete(from, to - from);
-          this.text.insert(from, insert);
-        }
-      });
+    return this.writeAs(state + after, () => {
+      for (const { from, to, insert } of changesBetween(before, after).reverse()) {
+        // Inside the old text, the new one stays between whatever others add at its two ends.
+        const [first = ''] = before.slice(from, to);
+        this.text.insert(from + first.length, insert);
+        this.text.delete(from + first.length + insert.length, to - from - first.length);
+        this.text.delete(from, first.length);
+      }
     });
-    this.doc.clientID = own;
-    return update;
+  }
+
+  /**
+   * A writer's number would confirm a guess at text that has been removed since, but for the salt
+   * in the state that it derives from. A new salt leaves no trace of the one before.
+   */
+  salt(random: string): void {
+    this.writeAs(random, () => this.doc.getMap('salt').set('salt', random));
   }
 
   /** Deletes these parts of the text, which are in order. */
   remove(spans: { from: number; to: number }[]): void {
     for (const { from, to } of [...spans].reverse()) this.text.delete(from, to - from);
+  }
+
+  /** Makes a change under the writer's number that `identity` gives. */
+  private writeAs(identity: string, change: () => void): string | null {
+    const own = this.doc.clientID;
+    const hash = sha256(new TextEncoder().encode(identity));
+    this.doc.clientID = hash.subarray(0, 4).reduce((number, byte) => number * 256 + byte, 0);
+    const update = this.record(() => this.doc.transact(change));
+    this.doc.clientID = own;
+    return update;
   }
 
   private record(change: () => void): string | null {

@@ -1,7 +1,7 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Content } from '../model/items';
 import type { LiveState, NotePayload } from '../model/payloads';
-import { loadPayloads } from '../store/item-rows';
+import { loadPayload, loadPayloads } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
 import { findDoubledCompletions } from '../todos/completions';
 import type { LiveDocument } from './document';
@@ -24,9 +24,26 @@ export async function seedDocuments(tx: Transaction, noteIds: Sql): Promise<void
       AND payload ->> 'live' IS NULL AND payload ->> 'deletedAt' IS NULL`);
   if (ids.length === 0) return;
   for (const [id, note] of await loadPayloads(tx, 'note', ids)) {
-    const live = await stateWithBody({ id: tx.newId(), state: '' }, note.body);
+    const live = await stateWithBody(
+      await salted(tx, { id: tx.newId(), state: '' }, ''),
+      note.body,
+    );
     await tx.put([{ id, type: 'note', payload: { ...note, live } }]);
   }
+}
+
+/** Call before inviting someone, so that the note's document tells them nothing of removed text. */
+export async function saltDocument(tx: Transaction, id: string): Promise<void> {
+  const note = await loadPayload(tx, 'note', id);
+  if (!note?.live) return;
+  const live = await salted(tx, note.live, note.body);
+  await tx.put([{ id, type: 'note', payload: { ...note, live } }]);
+}
+
+async function salted(tx: Transaction, live: LiveState, body: string): Promise<LiveState> {
+  const document = await openDocument(live, body);
+  document.salt(tx.newId());
+  return { id: live.id, state: document.encode() };
 }
 
 /** Carries a change of body into the note's document. A copy of a note starts without one. */

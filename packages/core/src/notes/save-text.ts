@@ -1,4 +1,4 @@
-import { filesWith, newLinks } from '../attachments/linked-files';
+import { filesWith, newLinks, withoutUnlinked } from '../attachments/linked-files';
 import { mergeUnasked } from '../conflicts/auto-merge';
 import { createConflictCopy, findCopyHolding } from '../conflicts/copies';
 import { mergeDocuments, stateWithBody } from '../live/in-step';
@@ -44,15 +44,17 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
     updatedAt: tx.now,
     deletedAt: loaded.deletedAt && note.deletedAt,
   });
+  // With no stored version under it, nothing else would notice a link that this edit has removed.
+  const apart = (note: NotePayload) => withoutUnlinked(note, loaded);
   const save = async (note: NotePayload) =>
-    overwrite(tx, id, stored ? note : await revive(tx, note, await originOf(tx, edit)));
+    overwrite(tx, id, stored ? note : await revive(tx, apart(note), await originOf(tx, edit)));
 
   // What the editor shows. If the stored text differs from it, the draft is offered that next.
   const asTyped = { id, note: { ...loaded, ...text } };
   if (sameText(loaded, text) && !edit.live) return asTyped;
   const standing = await loadStanding(tx, id);
   if (!mayWrite(standing)) {
-    return sameText(loaded, text) ? asTyped : keepPrivately(tx, id, edited(loaded));
+    return sameText(loaded, text) ? asTyped : keepPrivately(tx, id, apart(edited(loaded)));
   }
 
   const read = edit.live ?? loaded.live;
@@ -82,7 +84,7 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
   return createConflictCopy(tx, {
     copyId: tx.newId(),
     noteId: id,
-    note: edited(loaded),
+    note: apart(edited(loaded)),
     base: loaded,
   });
 }

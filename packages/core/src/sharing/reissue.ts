@@ -4,12 +4,13 @@ import type { Member, Person, Roster, Withdrawal } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
 import { findVouchedFiles } from '../attachments/listings';
-import { forgetConflictBase } from '../conflicts/copies';
+import { forgetConflictBases } from '../conflicts/copies';
 import type { Keys } from '../encryption/keychain';
 import { CoreError, hasCode } from '../errors';
 import { seedDocuments } from '../live/in-step';
 import type { Http } from '../server/http';
 import { loadVersions } from '../store/item-rows';
+import { setOf } from '../store/sql';
 import { encodeShared } from '../sync/codec';
 import { readCursor } from '../sync/cursor';
 import { markRefused } from '../sync/outbox';
@@ -41,7 +42,7 @@ export async function reissue(
   members: Member[],
 ): Promise<Roster | 'behind'> {
   const { version, standing, account, cursor } = await store.write(async (tx) => {
-    await forgetConflictBase(tx, noteId);
+    await forgetConflictBases(tx, setOf([noteId]));
     await tx.run(sql`
       INSERT INTO outbox (item_id, was_sent) SELECT id, 1 FROM items WHERE id = ${noteId}
       ON CONFLICT DO UPDATE SET was_sent = 1`);

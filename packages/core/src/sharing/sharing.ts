@@ -6,7 +6,7 @@ import { connection } from '../account/connection';
 import { vouchForDay } from '../daily/fold';
 import type { Keys } from '../encryption/keychain';
 import { CoreError, hasCode } from '../errors';
-import { seedDocuments } from '../live/in-step';
+import { saltDocument, seedDocuments } from '../live/in-step';
 import type { Ports } from '../ports';
 import { PUBLISHED_NOTES } from '../publishing/link-rows';
 import { loadPayload } from '../store/item-rows';
@@ -15,6 +15,7 @@ import type { Store } from '../store/store';
 import { pull } from '../sync/pull';
 import { reopen } from '../sync/reopen';
 import type { SyncRun } from '../sync/run';
+import { refuseIfSetAside } from '../sync/set-aside';
 import type { Sync } from '../sync/sync';
 import { describeSharing, type NoteSharing } from './overview';
 import { hasChangedKeys, loadPins, pin } from './pins';
@@ -61,11 +62,13 @@ export class Sharing {
         members.find((it) => it.email === email) ?? (await this.invite(run, keys, email));
       const others = members.filter((it) => it !== member);
       if (others.length >= LIMITS.membersPerNote) throw new CoreError('too-many-members');
-      if (permission === 'edit') await this.store.write((tx) => seedDocuments(tx, setOf([noteId])));
+      const isNew = others.length === members.length;
+      await this.store.write(async (tx) => {
+        if (isNew) await saltDocument(tx, noteId);
+        if (permission === 'edit') await seedDocuments(tx, setOf([noteId]));
+      });
       const changed = { ...member, permission };
-      return members.length > others.length
-        ? members.map((it) => (it === member ? changed : it))
-        : [...members, changed];
+      return isNew ? [...members, changed] : members.map((it) => (it === member ? changed : it));
     });
     if (!members.some((it) => it.email === email)) throw new CoreError('cannot-share');
   }
@@ -158,8 +161,7 @@ export class Sharing {
       if (standing && standing.role !== 'owner') throw new CoreError('not-owner');
       if (!keys.outgoing) throw new CoreError('locked');
       // A new roster goes with the note's text, and must not overwrite a version that waits.
-      const waiting = sql`SELECT count(*) FROM set_aside WHERE item_id = ${noteId}`;
-      if (await this.store.read((db) => db.count(waiting))) throw new CoreError('note-set-aside');
+      await this.store.read((db) => refuseIfSetAside(db, noteId));
 
       const before = await remainingMembers(run, keys, standing);
       const after = await change(before, run, keys);

@@ -1,5 +1,6 @@
 import { buildsOn, LIMITS, type Refusal, type WriteId } from '@shn/protocol';
 import sql from 'sql-template-tag';
+import { forgetConflictBases } from '../conflicts/copies';
 import type { Version } from '../model/items';
 import type { Payload } from '../model/payloads';
 import { loadVersions, parsePayload, printPayload } from '../store/item-rows';
@@ -38,6 +39,11 @@ export function countSendable(db: Queries): Promise<number> {
 
 /** The oldest unsent versions, up to `maxBytes` but at least one, marked as having left. */
 export async function takeBatch(tx: Transaction, maxBytes: number): Promise<Version[]> {
+  // This device may have written to a note before it heard that another had shared it.
+  await forgetConflictBases(
+    tx,
+    sql`(SELECT note_id FROM rosters CROSS JOIN outbox ON item_id = note_id WHERE ${SENDABLE})`,
+  );
   const queue = await tx.all<{ id: string; bytes: number | null }>(sql`
     SELECT id, octet_length(payload) AS bytes FROM outbox CROSS JOIN items ON id = item_id
     WHERE ${SENDABLE} ORDER BY outbox.rowid LIMIT ${LIMITS.batchItems}`);

@@ -1,3 +1,4 @@
+import { withoutUnlinked } from '../attachments/linked-files';
 import { mergeUnasked } from '../conflicts/auto-merge';
 import type { LosingVersion } from '../conflicts/copies';
 import { mergeDocuments, stateWithBody } from '../live/in-step';
@@ -38,11 +39,11 @@ export async function settle(
     const { title } = theirs.title === start?.title ? mine : theirs;
     const hasMine = document.body !== theirs.body && mine.updatedAt > theirs.updatedAt;
     const { updatedAt } = hasMine ? mine : theirs;
-    return { payload: { ...note, ...document, title, updatedAt } };
+    return { payload: withoutUnlinked({ ...note, ...document, title, updatedAt }, mine, theirs) };
   }
 
   const both = losesMyText ? await mergeUnasked(tx, start, mine, note) : null;
-  const kept = { ...note, ...both };
+  const kept = withoutUnlinked({ ...note, ...both }, mine, theirs);
   const live = theirs.live ?? mine.live;
   if (live) kept.live = await stateWithBody(live, kept.body);
   if (!losesMyText || both) return { payload: kept };
