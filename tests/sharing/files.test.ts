@@ -74,6 +74,22 @@ describe.each(FORMS)('a file in a %s note', (form) => {
     expect(await owner.bytesOf(photoId)).toEqual(PHOTO);
   });
 
+  test('still comes from its editor if they regain the note in a version from before it', async () => {
+    const { server, owner, ben, noteId } = await company(form);
+    const restore = await server.backUp();
+    await owner.core.sharing.share(noteId, BEN, 'edit');
+    const behind = await anotherDevice(server);
+    await ben.sync();
+    const photoId = await ben.attach(noteId, PHOTO);
+    await ben.core.sync.now();
+    await owner.sync();
+
+    await restore();
+    await syncInTurn(ben, behind, ben, owner, ben, owner);
+
+    expect(await owner.bytesOf(photoId)).toEqual(PHOTO);
+  });
+
   test('still comes from its owner when an editor gives it back to a restored server', async () => {
     const { server, owner, ben, noteId } = await company(form, { ben: 'edit' });
     const restore = await server.backUp();

@@ -1,8 +1,10 @@
 import { LIMITS } from '@shn/protocol';
 import sql from 'sql-template-tag';
+import { LISTING_NOTES } from '../attachments/file-rows';
 import { hasCode } from '../errors';
+import { ofType, type Version } from '../model/items';
 import { DeviceValue } from '../store/device-value';
-import type { Queries } from '../store/sql';
+import { setOf, type Queries } from '../store/sql';
 import type { SyncRun } from '../sync/run';
 import { BORROWED_NOTES } from './standing';
 
@@ -15,6 +17,18 @@ const regained = new DeviceValue<string[]>('regained notes');
 export async function markRegained(db: Queries, noteIds: string[]): Promise<void> {
   if (noteIds.length === 0) return;
   await regained.set(db, [...new Set([...((await regained.get(db)) ?? []), ...noteIds])]);
+}
+
+/** Call before storing these. A note may be regained in a version from before it listed a file. */
+export async function markRelisting(db: Queries, borrowed: Version[]): Promise<void> {
+  const files = ofType(borrowed, 'note').flatMap(({ payload }) => payload?.files ?? []);
+  if (files.length === 0) return;
+  const noteIds = await db.column<string>(sql`
+    SELECT DISTINCT first_note_id FROM files
+    WHERE id IN ${setOf(files.map(({ id }) => id))} AND is_local
+      AND first_note_id IN (SELECT note_id FROM rosters WHERE role = 'edit')
+      AND NOT EXISTS (SELECT 1 ${LISTING_NOTES} AND notes.id = first_note_id)`);
+  await markRegained(db, noteIds);
 }
 
 export async function lendFilesAgain({ store, server }: SyncRun): Promise<void> {

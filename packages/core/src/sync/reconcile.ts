@@ -5,6 +5,7 @@ import type { Keys } from '../encryption/keychain';
 import { handleSuspects, type Suspect } from '../encryption/suspects';
 import type { Content, Version } from '../model/items';
 import { takeInRosters } from '../sharing/arrivals';
+import { markRelisting } from '../sharing/lend-again';
 import { loadVersions } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
 import type { Incoming } from './codec';
@@ -76,7 +77,12 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
   const held = await screenDeletions(tx, by.newer, local, borrowed);
   const tombstones = new Set(held.map(({ tombstone }) => tombstone));
   by.newer = by.newer.filter((version) => !tombstones.has(version));
-  await tx.replace([...by.newer, ...merged.map(({ version }) => version)], local, 'received');
+  const next = [...by.newer, ...merged.map(({ version }) => version)];
+  await markRelisting(
+    tx,
+    next.filter(({ id }) => borrowed.has(id)),
+  );
+  await tx.replace(next, local, 'received');
   await recordReceipts(tx, by.same);
   await markSynced(
     tx,
