@@ -1,7 +1,14 @@
 import { expect, test } from 'vitest';
 import * as Y from 'yjs';
 import { company } from '../sharing/support';
-import { syncInTurn } from '../support/device';
+import { rewriteByScript } from '../support/api';
+import { MINUTE } from '../support/clock';
+import { syncInTurn, type Device } from '../support/device';
+
+async function restoreOlder({ core }: Device, noteId: string): Promise<void> {
+  for (const { id } of await core.history.list(noteId))
+    if ((await core.history.read(id))?.body === 'Go west now') await core.history.restore(id);
+}
 
 test('deleted text leaves the stored document, though the editor can still undo it', async () => {
   const { owner, noteId } = await company('plain', { ben: 'edit' });
@@ -55,4 +62,35 @@ test('a replaced word stays between what others add at its ends, whichever write
 
     expect(await owner.bodyOf(noteId)).toBe('Now Run west');
   }
+});
+
+test('a line that is added between two replaced lines stays a line', async () => {
+  const { owner, ben, noteId } = await company('plain', { ben: 'edit' });
+  await owner.edit(noteId, 'milk\neggs\ntea');
+  await syncInTurn(owner, ben);
+  await owner.edit(noteId, 'Milk\nButter\ntea');
+  await ben.edit(noteId, 'milk\nbread\neggs\ntea');
+
+  await syncInTurn(owner, ben, owner);
+
+  expect(await owner.bodyOf(noteId)).toBe('bread\nMilk\nButter\ntea');
+});
+
+test.each([
+  ['a save', (owner: Device, id: string) => owner.edit(id, 'Go west now')],
+  ['a restored version', restoreOlder],
+])('what a script wrote is not doubled by %s on top of it', async (_, write) => {
+  const { server, owner, ben, noteId } = await company('plain', { ben: 'edit' });
+  await owner.edit(noteId, 'Go west now');
+  await owner.clock.advance(10 * MINUTE);
+  await owner.edit(noteId, 'Go');
+  await owner.sync();
+  await rewriteByScript(server, noteId, { body: 'Go west' });
+  await syncInTurn(owner, ben);
+
+  await write(owner, noteId);
+  await ben.edit(noteId, 'So Go west');
+  await syncInTurn(owner, ben, owner);
+
+  expect(await owner.bodyOf(noteId)).toBe('So Go west now');
 });

@@ -116,6 +116,30 @@ describe.each(FORMS)('in a live %s note', (form) => {
     expect((await owner.detailsOf(noteId)).files).toMatchObject([{ id: photoId }]);
   });
 
+  test('a file stays when its link is cut before it has synced, and then pasted', async () => {
+    const { owner, ben, noteId, windows } = await together(form);
+    const [mine, bens] = windows;
+    const content = [Buffer.from('Map')];
+    const { id } = await ben.core.attachments.add({
+      filename: 'map.png',
+      mime: 'image/png',
+      content,
+    });
+    append(bens, ` ![](:/${id})`);
+    await bens.draft.flush();
+    await until(() => expect(bodyIn(mine)).toContain(id));
+    mine.draft.edit({ body: 'Go' });
+    await mine.draft.flush();
+    await syncInTurn(owner, ben, owner);
+
+    mine.draft.edit({ body: `![](:/${id}) Go` });
+    await mine.draft.flush();
+    await syncInTurn(owner, ben, owner);
+
+    expect((await owner.detailsOf(noteId)).files).toMatchObject([{ id }]);
+    expect(String(await owner.bytesOf(id))).toBe('Map');
+  });
+
   test('deleting the owner’s account ends it, and members keep what they had not sent', async () => {
     const { server, owner, ben, cleo, windows } = await together(form);
     const [, bens, cleos] = windows;

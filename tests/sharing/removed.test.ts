@@ -1,10 +1,10 @@
 // What an owner took out of a note before sharing or publishing it stays theirs.
 import { CONFLICTS_NOTEBOOK_ID } from '@shn/core';
-import { LIMITS, type Item } from '@shn/protocol';
+import { LIMITS } from '@shn/protocol';
 import { createHash } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import * as Y from 'yjs';
-import { signedInApi } from '../support/api';
+import { rewriteByScript } from '../support/api';
 import { syncInTurn, type Device } from '../support/device';
 import { anotherDevice, BEN, CLEO, company, FORMS, type Form } from './support';
 
@@ -127,10 +127,7 @@ describe.each(FORMS)('a member of a %s note does not get', (form) => {
 
 test('a member does not get text that a script removed from a note with a document', async () => {
   const { server, id, shownToCleo } = await withDocument('plain');
-  const api = await signedInApi(server);
-  const { type, revision, updatedAt, content } = (await api('GET', `/items/${id}`)).json<Item>();
-  const write = { type, revision, updatedAt, content: { ...(content as object), body: 'Ask me' } };
-  await api('PUT', `/items/${id}`, write);
+  await rewriteByScript(server, id, { body: 'Ask me' });
 
   expect((await shownToCleo()).includes('4711')).toBe(false);
 });

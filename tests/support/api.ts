@@ -1,5 +1,6 @@
-import type { Session } from '@shn/protocol';
+import type { Item, Session } from '@shn/protocol';
 import type { InjectOptions, LightMyRequestResponse } from 'fastify';
+import { equal } from 'node:assert/strict';
 import { EMAIL, PASSWORD } from './account';
 import type { TestServer } from './server';
 
@@ -28,6 +29,26 @@ export async function newToken(server: TestServer, email: string = EMAIL): Promi
 
 export async function signedInApi(server: TestServer, email?: string): Promise<Api> {
   return anonymousApi(server, await newToken(server, email));
+}
+
+/** Changes some of a plain note's fields and keeps the rest, as a script would. */
+export async function rewriteByScript(
+  server: TestServer,
+  id: string,
+  fields: object,
+): Promise<void> {
+  const api = await signedInApi(server);
+  const { type, revision, updatedAt, fileIds, content } = (
+    await api('GET', `/items/${id}`)
+  ).json<Item>();
+  const write = {
+    type,
+    revision,
+    updatedAt,
+    fileIds,
+    content: { ...(content as object), ...fields },
+  };
+  equal((await api('PUT', `/items/${id}`, write)).statusCode, 200);
 }
 
 /** A valid body for `PUT /api/items/:id`. */

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { rewriteByScript } from '../support/api';
 import { purgeTrash } from '../../apps/server/src/jobs/purge-trash';
 import { DAY } from '../support/clock';
 import { Device, syncInTurn, twoDevicesWithNote } from '../support/device';
@@ -195,4 +196,18 @@ test('a device that was away for more writers than a lineage holds still merges 
     todoDone: true,
     conflictCopyIds: [],
   });
+});
+
+test('a file that has no link stays with its note when the side that linked it loses', async () => {
+  const { server, phone, laptop, noteId } = await twoDevicesWithNote();
+  const id = await phone.attach(noteId, Buffer.from('Scan'));
+  await phone.sync();
+  await rewriteByScript(server, noteId, { body: 'Go' });
+  await syncInTurn(phone, laptop);
+  await phone.edit(noteId, 'Go west');
+  await laptop.edit(noteId, `Go ![](:/${id})`);
+
+  await syncInTurn(phone, laptop, phone);
+
+  expect(await phone.core.notes.read(noteId)).toMatchObject({ body: 'Go west', files: [{ id }] });
 });

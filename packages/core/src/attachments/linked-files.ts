@@ -16,9 +16,16 @@ export function newLinks(before: string, after: string): string[] {
   return [...mentionedIds(after)].filter((id) => !old.has(id));
 }
 
-/** The note without the files that it has no link to, and that these other texts of it do link to. */
-export function withoutUnlinked(note: NotePayload, ...others: { body: string }[]): NotePayload {
-  const unlinked = new Set(others.flatMap(({ body }) => newLinks(note.body, body)));
+/**
+ * The note without the files whose links it has lost since these versions. A file that one of them
+ * lists with no link stays.
+ */
+export function withoutUnlinked(note: NotePayload, ...versions: NotePayload[]): NotePayload {
+  const unlinked = new Set(versions.flatMap(({ body }) => newLinks(note.body, body)));
+  for (const { body, files } of versions) {
+    const linked = mentionedIds(body);
+    for (const { id } of files) if (!linked.has(id)) unlinked.delete(id);
+  }
   return { ...note, files: note.files.filter(({ id }) => !unlinked.has(id)) };
 }
 

@@ -59,10 +59,11 @@ export class LiveDocument {
     return this.writeAs(state + after, () => {
       for (const { from, to, insert } of changesBetween(before, after).reverse()) {
         // Inside the old text, the new one stays between whatever others add at its two ends.
-        const [first = ''] = before.slice(from, to);
-        this.text.insert(from + first.length, insert);
-        this.text.delete(from + first.length + insert.length, to - from - first.length);
-        this.text.delete(from, first.length);
+        const [last = ''] = Array.from(before.slice(from, to)).slice(-1);
+        const at = to - last.length;
+        this.text.insert(at, insert);
+        this.text.delete(at + insert.length, to - at);
+        this.text.delete(from, at - from);
       }
     });
   }

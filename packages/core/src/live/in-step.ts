@@ -17,6 +17,17 @@ export async function stateWithBody(live: LiveState, body: string): Promise<Live
   return { id: live.id, state: (await openDocument(live, body)).encode() };
 }
 
+/** The same, for an edit of `before`, which a script may have written without the document. */
+export async function stateAfterEdit(
+  live: LiveState,
+  before: string,
+  after: string,
+): Promise<LiveState> {
+  const document = await openDocument(live, before);
+  document.rewrite(after);
+  return { id: live.id, state: document.encode() };
+}
+
 /** Gives a document to each of these notes that has none. `noteIds` is a set for `IN`. */
 export async function seedDocuments(tx: Transaction, noteIds: Sql): Promise<void> {
   const ids = await tx.column<string>(sql`
@@ -57,7 +68,7 @@ export function withDocumentsInStep(
     if (!before.has(edit.id)) return { ...edit, payload: note };
     const old = before.get(edit.id)?.payload as NotePayload | null;
     if (old?.body === note.body || old?.live?.state !== live.state) return edit;
-    return { ...edit, payload: { ...note, live: await stateWithBody(live, note.body) } };
+    return { ...edit, payload: { ...note, live: await stateAfterEdit(live, old.body, note.body) } };
   };
   return Promise.all(edits.map(inStep));
 }

@@ -1,7 +1,7 @@
 import { filesWith, newLinks, withoutUnlinked } from '../attachments/linked-files';
 import { mergeUnasked } from '../conflicts/auto-merge';
 import { createConflictCopy, findCopyHolding } from '../conflicts/copies';
-import { mergeDocuments, stateWithBody } from '../live/in-step';
+import { mergeDocuments, stateAfterEdit } from '../live/in-step';
 import { checkTitle } from '../model/names';
 import type { LiveState, NotePayload } from '../model/payloads';
 import { sameText, withUnixLineEnds, type NoteText } from '../model/text';
@@ -59,7 +59,8 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
 
   const read = edit.live ?? loaded.live;
   if (read && read.id === current.live?.id) {
-    const typed = { ...asTyped.note, live: await stateWithBody(read, text.body) };
+    const live = await stateAfterEdit(read, edit.live ? text.body : loaded.body, text.body);
+    const typed = { ...asTyped.note, live };
     const title = text.title === loaded.title ? current.title : text.title;
     const merged = { ...edited(current), ...(await mergeDocuments(current, typed)), title };
     const ownLinks = edit.live ? edit.ownLinks : newLinks(loaded.body, text.body);

@@ -1,7 +1,7 @@
 import { withoutUnlinked } from '../attachments/linked-files';
 import { mergeUnasked } from '../conflicts/auto-merge';
 import type { LosingVersion } from '../conflicts/copies';
-import { mergeDocuments, stateWithBody } from '../live/in-step';
+import { mergeDocuments, stateAfterEdit } from '../live/in-step';
 import type { Version } from '../model/items';
 import type { NotePayload, Payload } from '../model/payloads';
 import type { Transaction } from '../store/transaction';
@@ -39,13 +39,15 @@ export async function settle(
     const { title } = theirs.title === start?.title ? mine : theirs;
     const hasMine = document.body !== theirs.body && mine.updatedAt > theirs.updatedAt;
     const { updatedAt } = hasMine ? mine : theirs;
-    return { payload: withoutUnlinked({ ...note, ...document, title, updatedAt }, mine, theirs) };
+    const merged = { ...note, ...document, title, updatedAt };
+    // A link can be cut as soon as it is seen live. Its file must arrive all the same, to be pasted.
+    return { payload: shared ? withoutUnlinked(merged, shared) : merged };
   }
 
   const both = losesMyText ? await mergeUnasked(tx, start, mine, note) : null;
   const kept = withoutUnlinked({ ...note, ...both }, mine, theirs);
-  const live = theirs.live ?? mine.live;
-  if (live) kept.live = await stateWithBody(live, kept.body);
+  const { live, body } = theirs.live ? theirs : mine;
+  if (live) kept.live = await stateAfterEdit(live, body, kept.body);
   if (!losesMyText || both) return { payload: kept };
   // Named after the write that it keeps, so two devices holding that write make one copy.
   const lost = { copyId: loser.lineage[0], noteId: loser.id, note: mine, base: start };
