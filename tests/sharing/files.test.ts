@@ -90,6 +90,23 @@ describe.each(FORMS)('a file in a %s note', (form) => {
     expect(await owner.bytesOf(photoId)).toEqual(PHOTO);
   });
 
+  test('is not offered again when another note that it has moved to changes', async () => {
+    const { owner, ben, noteId } = await company(form, { ben: 'edit' });
+    const otherId = await owner.add('Other');
+    await owner.core.sharing.share(otherId, BEN, 'read');
+    const [stays, moves] = [await ben.attach(noteId, PHOTO), await ben.attach(noteId, PHOTO)];
+    await syncInTurn(ben, owner);
+    await owner.edit(otherId, `![](:/${moves})`);
+    await owner.edit(noteId, `![](:/${stays})`);
+    await syncInTurn(owner, ben, ben);
+    await owner.edit(otherId, `![](:/${moves}) A map`);
+    ben.network.requests.length = 0;
+
+    await syncInTurn(owner, ben, ben);
+
+    expect(ben.network.requests).not.toContain('POST /api/shares/files');
+  });
+
   test('still comes from its owner when an editor gives it back to a restored server', async () => {
     const { server, owner, ben, noteId } = await company(form, { ben: 'edit' });
     const restore = await server.backUp();

@@ -21,11 +21,14 @@ export async function markRegained(db: Queries, noteIds: string[]): Promise<void
 
 /** Call before storing these. A note may be regained in a version from before it listed a file. */
 export async function markRelisting(db: Queries, borrowed: Version[]): Promise<void> {
-  const files = ofType(borrowed, 'note').flatMap(({ payload }) => payload?.files ?? []);
-  if (files.length === 0) return;
+  const listings = ofType(borrowed, 'note').flatMap(
+    ({ id: noteId, payload }) => payload?.files.map(({ id }) => ({ id, noteId })) ?? [],
+  );
+  if (listings.length === 0) return;
   const noteIds = await db.column<string>(sql`
     SELECT DISTINCT first_note_id FROM files
-    WHERE id IN ${setOf(files.map(({ id }) => id))} AND is_local
+    WHERE id IN ${setOf(listings.map(({ id }) => id))} AND is_local
+      AND first_note_id || id IN ${setOf(listings.map(({ id, noteId }) => noteId + id))}
       AND first_note_id IN (SELECT note_id FROM rosters WHERE role = 'edit')
       AND NOT EXISTS (SELECT 1 ${LISTING_NOTES} AND notes.id = first_note_id)`);
   await markRegained(db, noteIds);
