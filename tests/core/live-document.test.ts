@@ -48,33 +48,48 @@ test('a deletion alone is pushed, and a device that adds nothing pushes nothing'
   expect(owner.network.requests).toEqual(['GET /api/items/delta']);
 });
 
-test('a replaced word stays between what others add at its ends, whichever writer ranks first', async () => {
-  const { owner, ben, noteId } = await company('plain', { ben: 'edit' });
-  // Each round has other writers' numbers.
-  for (let round = 0; round < 12; round++) {
-    await owner.edit(noteId, '😀Go');
-    await syncInTurn(owner, ben);
-    await owner.edit(noteId, 'Now 😀Go');
-    await owner.edit(noteId, 'Now 😀Go west');
-    await ben.edit(noteId, 'Run');
+test.each([
+  {
+    text: 'So 😀Go',
+    mine: 'So Run',
+    bens: ['So now 😀Go', 'So now 😀Go west'],
+    merged: 'So now Run west',
+  },
+  {
+    text: 'tea\n2 eggs',
+    mine: 'tea\n3 eggs',
+    bens: ['tea\njam\n2 eggs'],
+    merged: 'tea\njam\n3 eggs',
+  },
+  {
+    text: 'milk\neggs\ntea',
+    mine: 'Oil\nRice\ntea',
+    bens: ['milk\njam\neggs\ntea'],
+    merged: 'Oil\njam\nRice\ntea',
+  },
+  {
+    text: 'milk\neggs\ntea',
+    mine: 'Oil\ntea',
+    bens: ['milk\njam\neggs\ntea'],
+    merged: 'jam\nOil\ntea',
+  },
+])(
+  'what replaces some of $text keeps clear of what another adds',
+  async ({ text, mine, bens, merged }) => {
+    const { owner, ben, noteId } = await company('plain', { ben: 'edit' });
+    // The writers' numbers, which break ties, differ in each round.
+    for (let round = 0; round < 12; round++) {
+      await owner.edit(noteId, text);
+      await syncInTurn(owner, ben);
+      await owner.edit(noteId, mine);
+      for (const body of bens) await ben.edit(noteId, body);
 
-    await syncInTurn(owner, ben, owner);
+      await syncInTurn(owner, ben, owner);
 
-    expect(await owner.bodyOf(noteId)).toBe('Now Run west');
-  }
-});
-
-test('a line that is added between two replaced lines stays a line', async () => {
-  const { owner, ben, noteId } = await company('plain', { ben: 'edit' });
-  await owner.edit(noteId, 'milk\neggs\ntea');
-  await syncInTurn(owner, ben);
-  await owner.edit(noteId, 'Milk\nButter\ntea');
-  await ben.edit(noteId, 'milk\nbread\neggs\ntea');
-
-  await syncInTurn(owner, ben, owner);
-
-  expect(await owner.bodyOf(noteId)).toBe('bread\nMilk\nButter\ntea');
-});
+      expect(await owner.bodyOf(noteId)).toBe(merged);
+    }
+  },
+);
 
 test.each([
   ['a save', (owner: Device, id: string) => owner.edit(id, 'Go west now')],

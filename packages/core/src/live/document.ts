@@ -3,7 +3,7 @@ import { base64 } from '@scure/base';
 import { changeBetween } from '@shn/markdown/text';
 import { digest as sha256 } from 'lib0/hash/sha256';
 import * as Y from 'yjs';
-import { findHunks } from '../diff/hunks';
+import { findHunks, type Hunk } from '../diff/hunks';
 import type { LiveState } from '../model/payloads';
 import { withUnixLineEnds } from '../model/text';
 
@@ -58,9 +58,7 @@ export class LiveDocument {
     if (before === after) return null;
     return this.writeAs(state + after, () => {
       for (const { from, to, insert } of changesBetween(before, after).reverse()) {
-        // Inside the old text, the new one stays between whatever others add at its two ends.
-        const [last = ''] = Array.from(before.slice(from, to)).slice(-1);
-        const at = to - last.length;
+        const at = from + placeIn(before.slice(from, to));
         this.text.insert(at, insert);
         this.text.delete(at + insert.length, to - at);
         this.text.delete(from, at - from);
@@ -101,18 +99,40 @@ export class LiveDocument {
   }
 }
 
+/**
+ * Where in `old` the text goes that replaces it. Inside a phrase, it stays between whatever others add
+ * at the two ends. Inside several lines, it would join a line that they add there.
+ */
+function placeIn(old: string): number {
+  const [first = ''] = old;
+  return old.includes('\n') ? old.length : first.length;
+}
+
 /** Small changes, in order, so that what others wrote between them keeps its place. */
 function changesBetween(before: string, after: string) {
   const linesOf = (text: string): string[] => text.match(/[^\n]*\n|[^\n]+/g) ?? [];
   const lines = linesOf(before);
   let [line, offset] = [0, 0];
-  return findHunks(lines, linesOf(after)).map((hunk) => {
-    for (; line < hunk.start; line++) offset += lines[line]?.length ?? 0;
-    const old = lines.slice(hunk.start, hunk.end).join('');
-    const change = changeBetween(old, hunk.lines.join(''));
-    const { from, to, insert } = inWholeWords(old, atWordStart(old, change));
-    return { from: offset + from, to: offset + to, insert };
-  });
+  return findHunks(lines, linesOf(after))
+    .flatMap(lineByLine)
+    .map((hunk) => {
+      for (; line < hunk.start; line++) offset += lines[line]?.length ?? 0;
+      const old = lines.slice(hunk.start, hunk.end).join('');
+      const change = changeBetween(old, hunk.lines.join(''));
+      const { from, to, insert } = inWholeWords(old, atWordStart(old, change));
+      return { from: offset + from, to: offset + to, insert };
+    });
+}
+
+/** Lines that give way to as many others keep their line ends, and so any line that is added among them. */
+function lineByLine(hunk: Hunk): Hunk[] {
+  const { start, end, lines } = hunk;
+  if (lines.length !== end - start) return [hunk];
+  return lines.map((line, index) => ({
+    start: start + index,
+    end: start + index + 1,
+    lines: [line],
+  }));
 }
 
 /** Putting "there " before "then" must not count as typing inside "then", where others may type too. */
