@@ -1,43 +1,33 @@
-import { openSnapshot } from '@shn/crypto';
 import { describe, expect, test } from 'vitest';
 import { MASTER_PASSWORD } from '../support/account';
 import { DAY } from '../support/clock';
 import { syncInTurn } from '../support/device';
-import { quickCrypto } from '../support/quick-crypto';
-import type { TestServer } from '../support/server';
+import { readLink } from './read-link';
 import { anotherDevice, company, FORMS } from './support';
-
-/** What a browser would make of the link, or the status that it gets instead. */
-async function read(server: TestServer, url: string): Promise<string | number> {
-  const response = await server.fetch(url);
-  const html = await response.text();
-  const box = /data-snapshot="(.*?)"/.exec(html)?.[1];
-  if (!response.ok) return response.status;
-  return box
-    ? JSON.stringify(await openSnapshot(quickCrypto, new URL(url).hash.slice(1), box))
-    : html;
-}
 
 describe.each(FORMS)('the link of a %s note', (form) => {
   test('works at once, follows edits from any device or member, and ends when revoked', async () => {
     const { server, owner, ben, noteId } = await company(form, { ben: 'edit' });
     await owner.edit(noteId, 'Unsynced words');
     const url = await owner.core.publishing.publish(noteId);
-    expect(await read(server, url)).toContain('Unsynced words');
+    expect(await readLink(server, url)).toContain('Unsynced words');
     expect(await owner.core.publishing.publish(noteId)).toBe(url);
 
     const laptop = await anotherDevice(server);
     await ben.sync();
     await ben.edit(noteId, 'Later words');
     await syncInTurn(ben, laptop);
-    expect(await read(server, url)).toContain('Later words');
+    expect(await readLink(server, url)).toContain('Later words');
     expect(await laptop.core.publishing.list(noteId)).toMatchObject([{ url }]);
     expect(await ben.core.publishing.list(noteId)).toEqual([]);
     await expect(ben.core.publishing.publish(noteId)).rejects.toMatchObject({ code: 'not-owner' });
 
     await laptop.core.publishing.unpublish(noteId);
     await owner.sync();
-    expect([await read(server, url), await owner.core.publishing.list(noteId)]).toEqual([404, []]);
+    expect([await readLink(server, url), await owner.core.publishing.list(noteId)]).toEqual([
+      404,
+      [],
+    ]);
   });
 
   test('gives its own files, and nothing that the note links to or embeds', async () => {
@@ -52,7 +42,7 @@ describe.each(FORMS)('the link of a %s note', (form) => {
     const statusOf = async (id: string) =>
       (await server.fetch(`${url.replace(/#.*/, '')}/files/${id}${suffix}`)).status;
     expect(await Promise.all([shown, hidden, diaryId].map(statusOf))).toEqual([200, 404, 404]);
-    expect(await read(server, url)).not.toContain('Secret');
+    expect(await readLink(server, url)).not.toContain('Secret');
     expect((await owner.detailsOf(noteId)).isShared).toBe(true);
   });
 
@@ -62,12 +52,12 @@ describe.each(FORMS)('the link of a %s note', (form) => {
     const url = await owner.core.publishing.publish(noteId, expiresAt);
     await owner.core.trash.put({ noteIds: [noteId] });
     await owner.sync();
-    expect(await read(server, url)).toBe(404);
+    expect(await readLink(server, url)).toBe(404);
     await owner.core.trash.restore({ noteIds: [noteId] });
     await owner.sync();
-    expect(await read(server, url)).toContain('Trip');
+    expect(await readLink(server, url)).toContain('Trip');
     server.clock.skew(DAY);
-    expect(await read(server, url)).toBe(404);
+    expect(await readLink(server, url)).toBe(404);
   });
 
   test('stays revoked when the server is restored from before that', async () => {
@@ -77,14 +67,14 @@ describe.each(FORMS)('the link of a %s note', (form) => {
     await owner.core.publishing.unpublish(noteId);
     await restore();
     await owner.sync();
-    expect(await read(server, url)).toBe(404);
+    expect(await readLink(server, url)).toBe(404);
   });
 
   test('ends when the owner’s encryption changes', async () => {
     const { server, owner, noteId } = await company(form);
     const url = await owner.core.publishing.publish(noteId);
     await owner.core.encryption[form === 'plain' ? 'enable' : 'decrypt'](MASTER_PASSWORD);
-    expect(await read(server, url)).toBe(404);
+    expect(await readLink(server, url)).toBe(404);
     await owner.sync();
     expect(await owner.core.publishing.list(noteId)).toEqual([]);
   });

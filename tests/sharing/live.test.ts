@@ -5,6 +5,7 @@ import { once } from 'node:events';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { EMAIL } from '../support/account';
 import { syncInTurn, type Device } from '../support/device';
+import { readLink } from './read-link';
 import { BEN, CLEO, company, FORMS, joinRelay, listen, type Form } from './support';
 
 interface Window {
@@ -116,9 +117,10 @@ describe.each(FORMS)('in a live %s note', (form) => {
     expect((await owner.detailsOf(noteId)).files).toMatchObject([{ id: photoId }]);
   });
 
-  test('a file stays when its link is cut before it has synced, and then pasted', async () => {
-    const { owner, ben, noteId, windows } = await together(form);
-    const [mine, bens] = windows;
+  /** Ben attaches a file, and the owner cuts its link before it has synced. */
+  async function cutEarly() {
+    const { windows, ...people } = await together(form);
+    const [{ owner, ben }, [mine, bens]] = [people, windows];
     const content = [Buffer.from('Map')];
     const { id } = await ben.core.attachments.add({
       filename: 'map.png',
@@ -131,6 +133,31 @@ describe.each(FORMS)('in a live %s note', (form) => {
     mine.draft.edit({ body: 'Go' });
     await mine.draft.flush();
     await syncInTurn(owner, ben, owner);
+    return { ...people, mine, id };
+  }
+
+  test('a file whose link is cut before it has synced does not reach a later member', async () => {
+    const { owner, cleo, noteId } = await cutEarly();
+    await owner.core.sharing.unshare(noteId, CLEO);
+
+    await owner.core.sharing.share(noteId, CLEO, 'read');
+    await cleo.sync();
+
+    expect(await cleo.core.notes.read(noteId)).toMatchObject({ body: 'Go', files: [] });
+  });
+
+  test('nor does that file reach the readers of a public link', async () => {
+    const { server, owner, noteId } = await cutEarly();
+
+    const shown = String(await readLink(server, await owner.core.publishing.publish(noteId)));
+
+    expect([shown.includes('Trip'), shown.includes('map.png')]).toEqual([true, false]);
+  });
+
+  test('that file is back when its link is pasted, though other text is saved first', async () => {
+    const { owner, ben, noteId, mine, id } = await cutEarly();
+    append(mine, ' west');
+    await mine.draft.flush();
 
     mine.draft.edit({ body: `![](:/${id}) Go` });
     await mine.draft.flush();

@@ -24,9 +24,22 @@ export function withoutUnlinked(note: NotePayload, ...versions: NotePayload[]): 
   const unlinked = new Set(versions.flatMap(({ body }) => newLinks(note.body, body)));
   for (const { body, files } of versions) {
     const linked = mentionedIds(body);
-    for (const { id } of files) if (!linked.has(id)) unlinked.delete(id);
+    for (const { id, isCut } of files) if (!linked.has(id) && !isCut) unlinked.delete(id);
   }
   return { ...note, files: note.files.filter(({ id }) => !unlinked.has(id)) };
+}
+
+/** The same, but those files stay, marked. A link that is cut as soon as it is seen live may be pasted. */
+export function markingUnlinked(note: NotePayload, ...versions: NotePayload[]): NotePayload {
+  const wanted = new Set(withoutUnlinked(note, ...versions).files);
+  const files = note.files.map((file) => (wanted.has(file) ? file : { ...file, isCut: true }));
+  return { ...note, files };
+}
+
+/** The note as its next save will leave it, without the marked files that still have no link. */
+export function withoutCut(note: NotePayload): NotePayload {
+  const linked = mentionedIds(note.body);
+  return { ...note, files: note.files.filter(({ id, isCut }) => linked.has(id) || !isCut) };
 }
 
 /** The note's files, and those of `ids` that it links to and this device knows. */
@@ -78,7 +91,9 @@ export async function withLinkedFiles(
     const isOwnLink = (id: string) =>
       !isBorrowed && !(old?.live && (isMerged || wasLinked.has(id)));
 
-    const kept = edit.payload.files.filter(({ id }) => linked.has(id) || !wasLinked.has(id));
+    const kept = edit.payload.files.filter(
+      ({ id, isCut }) => linked.has(id) || !(isCut || wasLinked.has(id)),
+    );
     const keptIds = new Set(kept.map(({ id }) => id));
     const added = [...linked].flatMap((id) => {
       const row = keptIds.has(id) ? undefined : known.get(id);

@@ -21,6 +21,8 @@ const fileSchema = z.looseObject({
   sha256: z.string(),
   /** Seals the file while encryption is on. Made with the file, so that converting edits no note. */
   key: z.string().regex(/^[A-Za-z0-9+/]{43}=$/),
+  /** Its link was cut before it had synced. It is listed only until the note is next saved. */
+  isCut: z.boolean().optional(),
 });
 
 /** A Yjs document in base64, whose text is the body. Versions with one `id` always merge. */

@@ -2,6 +2,7 @@ import { createLinkKey, openLinkKey, sealSnapshot } from '@shn/crypto';
 import { linkSchema, type NewLink } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
+import { withoutCut } from '../attachments/linked-files';
 import type { Keychain } from '../encryption/keychain';
 import { CoreError } from '../errors';
 import { isGuest, loadStanding } from '../sharing/standing';
@@ -88,6 +89,6 @@ export class Publishing {
     }
     if (mode !== 'on' || !vault) throw new CoreError('locked');
     const { key, seal } = await createLinkKey(vault, link);
-    return { ...link, seal, snapshot: await sealSnapshot(vault.primitives, key, note) };
+    return { ...link, seal, snapshot: await sealSnapshot(vault.primitives, key, withoutCut(note)) };
   }
 }

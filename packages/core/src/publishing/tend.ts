@@ -1,5 +1,6 @@
 import { openLinkKey, sealSnapshot } from '@shn/crypto';
 import sql from 'sql-template-tag';
+import { withoutCut } from '../attachments/linked-files';
 import type { Keys } from '../encryption/keychain';
 import { hasCode } from '../errors';
 import type { Version } from '../model/items';
@@ -55,7 +56,9 @@ async function refreshSnapshots({ store, server }: SyncRun, { mode, vault }: Key
       link.expiresAt && new Date(link.expiresAt) < new Date(version?.writtenAt ?? 0);
     if (key && !hasExpired) {
       const snapshot =
-        note && !note.deletedAt ? await sealSnapshot(vault.primitives, key, note) : null;
+        note && !note.deletedAt
+          ? await sealSnapshot(vault.primitives, key, withoutCut(note))
+          : null;
       await server
         .send(`/shares/${link.id}/snapshot`, { method: 'PUT', json: { snapshot } })
         .catch(passOver);

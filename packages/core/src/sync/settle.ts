@@ -1,4 +1,4 @@
-import { withoutUnlinked } from '../attachments/linked-files';
+import { markingUnlinked, withoutUnlinked } from '../attachments/linked-files';
 import { mergeUnasked } from '../conflicts/auto-merge';
 import type { LosingVersion } from '../conflicts/copies';
 import { mergeDocuments, stateAfterEdit } from '../live/in-step';
@@ -40,8 +40,8 @@ export async function settle(
     const hasMine = document.body !== theirs.body && mine.updatedAt > theirs.updatedAt;
     const { updatedAt } = hasMine ? mine : theirs;
     const merged = { ...note, ...document, title, updatedAt };
-    // A link can be cut as soon as it is seen live. Its file must arrive all the same, to be pasted.
-    return { payload: shared ? withoutUnlinked(merged, shared) : merged };
+    const pruned = shared ? withoutUnlinked(merged, shared) : merged;
+    return { payload: markingUnlinked(pruned, mine, theirs) };
   }
 
   const both = losesMyText ? await mergeUnasked(tx, start, mine, note) : null;
