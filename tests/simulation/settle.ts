@@ -1,3 +1,4 @@
+import { hasCode } from '@shn/core';
 import assert from 'node:assert/strict';
 import { MASTER_PASSWORD } from '../support/account';
 import type { Device } from '../support/device';
@@ -7,18 +8,23 @@ import type { World } from './world';
 const MOST_ROUNDS = 12;
 
 /** Syncs each device in turn, on a sound network, until a whole round only asks and changes nothing. */
-export async function settle({ devices, ledger }: World): Promise<void> {
-  await untilQuiet(devices);
-  for (const device of devices) if (await vouchForOthers(device, ledger)) await untilQuiet(devices);
+export async function settle(world: World): Promise<void> {
+  await untilQuiet(world);
+  for (const device of world.devices)
+    if (await vouchForOthers(device, world.ledger)) await untilQuiet(world);
 }
 
-async function untilQuiet(devices: Device[]): Promise<void> {
+async function untilQuiet({ devices, wasRolledBack }: World): Promise<void> {
   for (let round = 0; round < MOST_ROUNDS; round++) {
     const work: string[] = [];
     for (const device of devices) {
       const stop = device.core.onChange(({ itemIds }) => work.push(...itemIds));
       device.network.requests.length = 0;
-      await syncAndAnswer(device);
+      await syncAndAnswer(device).catch((error: unknown) => {
+        // A sealed share can arrive before another device has given a restored server the account's
+        // key back. The attempt to unlock counts as work, so a later round must succeed.
+        if (!wasRolledBack || !hasCode(error, 'not-encrypted')) throw error;
+      });
       work.push(...device.network.requests.filter((it) => !/(delta|states)$/.test(it)));
       stop();
     }
