@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import * as Y from 'yjs';
-import { company } from '../sharing/support';
+import { anotherDevice, BEN, company } from '../sharing/support';
 import { rewriteByScript } from '../support/api';
 import { MINUTE } from '../support/clock';
 import { syncInTurn, type Device } from '../support/device';
@@ -108,4 +108,21 @@ test.each([
   await syncInTurn(owner, ben, owner);
 
   expect(await owner.bodyOf(noteId)).toBe('So Go west now');
+});
+
+test('text that a restored server took with no document is not doubled by two who have one', async () => {
+  const { server, owner, noteId } = await company('plain');
+  const [behind, restore] = [await anotherDevice(server), await server.backUp()];
+  await owner.core.sharing.share(noteId, BEN, 'edit');
+  const laptop = await anotherDevice(server);
+  await laptop.edit(noteId, 'So Go');
+  await restore();
+  await behind.edit(noteId, 'Go west');
+  await behind.sync();
+  await laptop.pullOnly();
+
+  await syncInTurn(owner, laptop, owner);
+
+  expect(await owner.bodyOf(noteId)).toBe('Go west');
+  expect(await owner.conflictBodies()).toContain('So Go');
 });

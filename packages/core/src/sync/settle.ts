@@ -46,8 +46,10 @@ export async function settle(
 
   const both = losesMyText ? await mergeUnasked(tx, start, mine, note) : null;
   const kept = withoutUnlinked({ ...note, ...both }, mine, theirs);
-  const { live, body } = theirs.live ? theirs : mine;
-  if (live) kept.live = await stateAfterEdit(live, body, kept.body);
+  if (theirs.live) kept.live = await stateAfterEdit(theirs.live, theirs.body, kept.body);
+  // Every device that still has my document would write their text into it, and so double that.
+  else if (kept.body !== mine.body) delete kept.live;
+  else if (mine.live) kept.live = mine.live;
   if (!losesMyText || both) return { payload: kept };
   // Named after the write that it keeps, so two devices holding that write make one copy.
   const lost = { copyId: loser.lineage[0], noteId: loser.id, note: mine, base: start };
