@@ -374,3 +374,22 @@ test('a note whose latest version is set aside says so when its members are chan
     code: 'note-set-aside',
   });
 });
+
+test('a member whose account starts again with new keys leaves, and keeps their unsent text', async () => {
+  const { server, owner, ben, noteId } = await company('plain', { ben: 'edit' });
+  const [bensLost, restore] = [await anotherDevice(server, BEN), await server.backUp()];
+  for (const device of [bensLost, owner]) {
+    await device.core.encryption.enable(MASTER_PASSWORD);
+    await device.sync();
+  }
+  await restore();
+  await ben.core.encryption.enable(MASTER_PASSWORD);
+  await ben.edit(noteId, 'Go west');
+
+  await syncInTurn(owner, ben, owner, ben);
+
+  expect((await owner.core.sharing.describe(noteId)).members).toEqual([]);
+  const [kept] = await ben.core.notes.list({ scope: { kind: 'all' } });
+  expect([await ben.titles({ kind: 'shared' }), await ben.pending()]).toEqual([[], 0]);
+  expect(await ben.bodyOf(kept?.id ?? '')).toBe('Go west');
+});

@@ -10,8 +10,10 @@ const MOST_ROUNDS = 12;
 /** Syncs each device in turn, on a sound network, until a whole round only asks and changes nothing. */
 export async function settle(world: World): Promise<void> {
   await untilQuiet(world);
-  for (const device of world.devices)
+  for (const device of world.devices) {
     if (await vouchForOthers(device, world.ledger)) await untilQuiet(world);
+    if (world.wasRolledBack && (await trustNewKeys(device, world))) await untilQuiet(world);
+  }
 }
 
 async function untilQuiet({ devices, wasRolledBack }: World): Promise<void> {
@@ -65,4 +67,21 @@ async function vouchForOthers({ core, ports }: Device, ledger: Ledger): Promise<
   );
   if (asked.length > 0) await core.encryption.acceptUnverified();
   return asked.length > 0;
+}
+
+/**
+ * A restore can make an owner's account start again with new keys, which stops their shares until each
+ * member has compared the fingerprint with the owner's own. Returns whether the device asked.
+ */
+async function trustNewKeys({ core, ports }: Device, { accounts }: World): Promise<boolean> {
+  const owners = (await ports.database.query(
+    `SELECT DISTINCT item ->> '$.roster.owner.email' AS email FROM set_aside
+     WHERE problem = 'tampered' AND email IS NOT NULL`,
+    [],
+  )) as { email: string }[];
+  for (const { email } of owners) {
+    const status = await accounts.get(email)?.[0]?.encryptionStatus();
+    await core.sharing.trustKeys(email, status?.key?.fingerprint ?? '');
+  }
+  return owners.length > 0;
 }

@@ -1,5 +1,6 @@
 import { isRosterSigned, openRosterAsMember, openRosterAsOwner } from '@shn/crypto';
 import type { Item, Roster } from '@shn/protocol';
+import { dequal } from 'dequal';
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
 import { expectsPlain, type Keys } from '../encryption/keychain';
@@ -138,6 +139,7 @@ async function admitAsGuest(
     return { standing: { ...standing, noteKey: null }, reading: 'plain' };
   }
   if (!vault) return { reading: 'locked' };
+  if (!dequal(me.publicKeys, vault.keyring.publicKeys)) return { reading: 'other-keys' };
   const noteKey = await openRosterAsMember(vault, id, roster, me);
   if (!noteKey) return { reading: 'tampered' };
   return { standing: { ...standing, noteKey }, reading: { noteKey } };

@@ -16,6 +16,7 @@ import { readCursor } from '../sync/cursor';
 import { markRefused } from '../sync/outbox';
 import { pull } from '../sync/pull';
 import type { SyncRun } from '../sync/run';
+import { leaveSharesForOtherKeys } from './leave';
 import { lendFilesAgain } from './lend-again';
 import { hasChangedKeys, loadPins } from './pins';
 import { findStandings, loadStanding, membersOf, type Standing } from './standing';
@@ -109,6 +110,7 @@ export async function remainingMembers(
 /** Renews each roster that is disputed, names someone who has left, or is under a former key. */
 export async function tendRosters(run: SyncRun, keys: Keys): Promise<'done' | 'behind'> {
   const { store } = run;
+  await leaveSharesForOtherKeys(run);
   const stale = await store.write(async (tx) => {
     // A restored server never knew of these shares, so it would not tell of their end either.
     const forgotten = await tx.all<Withdrawal>(sql`

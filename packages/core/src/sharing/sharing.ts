@@ -5,7 +5,7 @@ import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
 import { vouchForDay } from '../daily/fold';
 import type { Keys } from '../encryption/keychain';
-import { CoreError, hasCode } from '../errors';
+import { CoreError } from '../errors';
 import { saltDocument, seedDocuments } from '../live/in-step';
 import type { Ports } from '../ports';
 import { PUBLISHED_NOTES } from '../publishing/link-rows';
@@ -17,6 +17,7 @@ import { reopen } from '../sync/reopen';
 import type { SyncRun } from '../sync/run';
 import { refuseIfSetAside } from '../sync/set-aside';
 import type { Sync } from '../sync/sync';
+import { leaveShare } from './leave';
 import { describeSharing, type NoteSharing } from './overview';
 import { hasChangedKeys, loadPins, pin } from './pins';
 import { findPerson, reissue, remainingMembers } from './reissue';
@@ -93,11 +94,7 @@ export class Sharing {
       if (standing?.role === 'revoked') return;
       const me = isGuest(standing) && membersOf(standing).find((it) => it.userId === userId);
       if (!me) throw new CoreError('not-a-member');
-      await run.server
-        .send(`/shares/${me.shareId}`, { method: 'DELETE' })
-        .catch((error: unknown) => {
-          if (!hasCode(error, 'not-found')) throw error;
-        });
+      await leaveShare(run.server, me.shareId);
       await pull(run);
     });
   }

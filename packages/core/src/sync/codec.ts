@@ -20,10 +20,10 @@ import type { Store } from '../store/store';
 /**
  * Why an item from the server had to be set aside. `unverified` is one that no key of this device
  * vouches for while encryption is on; `tampered` is one that its key disowns; `outdated` is a shared
- * note under a roster that has been replaced.
+ * note under a roster that has been replaced; `other-keys` is one shared with this account's former keys.
  */
 export type ReadProblem =
-  'newer-version' | 'unreadable' | 'locked' | 'unverified' | 'tampered' | 'outdated';
+  'newer-version' | 'unreadable' | 'locked' | 'unverified' | 'tampered' | 'outdated' | 'other-keys';
 
 export interface Outgoing {
   item: PushedItem;

@@ -41,7 +41,8 @@ export async function replaceSetAside(
 /** A device that may not send can remedy nothing, so what it doubted then is opened once more. */
 export function judgeAgain(db: Queries): Promise<void> {
   return db.run(sql`
-    UPDATE set_aside SET problem = 'locked' WHERE problem IN ('unverified', 'tampered', 'outdated')`);
+    UPDATE set_aside SET problem = 'locked'
+    WHERE problem IN ('unverified', 'tampered', 'outdated', 'other-keys')`);
 }
 
 /** Their ids, in the order that they came, in which a note is next to its filing. */
