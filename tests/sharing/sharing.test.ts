@@ -393,3 +393,34 @@ test('a member whose account starts again with new keys leaves, and keeps their 
   expect([await ben.titles({ kind: 'shared' }), await ben.pending()]).toEqual([[], 0]);
   expect(await ben.bodyOf(kept?.id ?? '')).toBe('Go west');
 });
+
+test('a device that still has an account’s former keys leaves nothing', async () => {
+  const { server, owner, ben, noteId } = await company('plain');
+  const [old, restore] = [await anotherDevice(server, BEN), await server.backUp()];
+  await old.core.encryption.enable(MASTER_PASSWORD);
+  await old.core.encryption.decrypt(MASTER_PASSWORD);
+  await old.sync();
+  await restore();
+  for (const device of [ben, owner]) await device.core.encryption.enable(MASTER_PASSWORD);
+  await owner.core.sharing.share(noteId, BEN, 'edit');
+  await ben.core.encryption.decrypt(MASTER_PASSWORD);
+
+  await syncInTurn(ben, old, owner);
+
+  expect(await membersOf(owner, noteId)).toEqual([`${BEN} edit`]);
+});
+
+test('leaving a note ends no other share or link, whatever id its owner has given', async () => {
+  const { server, ben, noteId } = await company('plain', { ben: 'edit' });
+  const bensId = await ben.add('Soup');
+  await ben.core.sharing.share(bensId, CLEO, 'read');
+  await ben.core.publishing.publish(bensId);
+  const api = await signedInApi(server, BEN);
+  const list = async () => (await api('GET', `/shares?noteId=${bensId}`)).json<{ id: string }[]>();
+  const shares = await list();
+
+  for (const { id } of shares)
+    expect((await api('DELETE', `/shares/${id}?leave=${noteId}`)).statusCode).toBe(404);
+
+  expect([shares.length, await list()]).toEqual([2, shares]);
+});

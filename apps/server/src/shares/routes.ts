@@ -42,10 +42,17 @@ export function shareRoutes(scope: FastifyInstance, context: Context): void {
   });
 
   const params = idParamsSchema;
-  app.delete('/shares/:id', { schema: { params } }, async ({ caller, params: { id } }, reply) => {
-    if (!(await revokeLink(context, caller, id))) await endUserShare(context, caller, id);
-    return reply.status(204).send();
-  });
+  // A note's owner chooses its shares' ids, so a member who leaves also names the note.
+  const ending = { params, querystring: z.object({ leave: idSchema.optional() }) };
+  app.delete(
+    '/shares/:id',
+    { schema: ending },
+    async ({ caller, params: { id }, query }, reply) => {
+      if (query.leave || !(await revokeLink(context, caller, id)))
+        await endUserShare(context, caller, id, query.leave);
+      return reply.status(204).send();
+    },
+  );
 
   const schema = { params, body: snapshotWriteSchema };
   app.put('/shares/:id/snapshot', { schema }, async ({ caller, params: { id }, body }, reply) => {

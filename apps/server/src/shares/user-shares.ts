@@ -73,14 +73,23 @@ export async function shareWithUser(
 }
 
 /** The owner revokes a share of a plain note, or the recipient of any note leaves it. */
-export function endUserShare(context: Context, caller: Caller, shareId: string): Promise<void> {
+export function endUserShare(
+  context: Context,
+  caller: Caller,
+  shareId: string,
+  leftNoteId?: string,
+): Promise<void> {
   const { userId } = caller;
   return changeNote(context, caller, async (tx) => {
     const share = await tx
       .selectFrom('memberships')
       .select(['item_id', 'owner_id'])
       .where('share_id', '=', shareId)
-      .where((is) => is.or([is('user_id', '=', userId), is('owner_id', '=', userId)]))
+      .where((is) =>
+        leftNoteId
+          ? is.and({ user_id: userId, item_id: leftNoteId })
+          : is.or([is('user_id', '=', userId), is('owner_id', '=', userId)]),
+      )
       .executeTakeFirst();
     if (!share) throw new ApiError('not-found', 'There is no such share');
     await lockUsers(tx, [share.owner_id]);

@@ -95,7 +95,8 @@ export class Keychain {
       await along?.(tx);
       if (!dequal(await readKeyState(tx), before)) throw new CoreError('keys-changed');
       await writeKeyState(tx, after);
-      if (after.trusted?.isOn && !before.trusted?.isOn) await judgeAgain(tx);
+      const hasNewKeys = !dequal(after.trusted?.publicKeys, before.trusted?.publicKeys);
+      if (hasNewKeys || (after.trusted?.isOn && !before.trusted?.isOn)) await judgeAgain(tx);
       tx.announce('encryption');
     });
     const former = before.trusted?.keyId;

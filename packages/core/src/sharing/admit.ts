@@ -139,7 +139,9 @@ async function admitAsGuest(
     return { standing: { ...standing, noteKey: null }, reading: 'plain' };
   }
   if (!vault) return { reading: 'locked' };
-  if (!dequal(me.publicKeys, vault.keyring.publicKeys)) return { reading: 'other-keys' };
+  // The account's keys may be those on offer, which this device has yet to unlock.
+  if (!dequal(me.publicKeys, vault.keyring.publicKeys))
+    return { reading: state.offered ? 'locked' : 'other-keys' };
   const noteKey = await openRosterAsMember(vault, id, roster, me);
   if (!noteKey) return { reading: 'tampered' };
   return { standing: { ...standing, noteKey }, reading: { noteKey } };

@@ -5,10 +5,14 @@ import type { Http } from '../server/http';
 import type { SyncRun } from '../sync/run';
 import { withdraw } from './withdraw';
 
-export async function leaveShare(server: Http, shareId: string): Promise<void> {
-  await server.send(`/shares/${shareId}`, { method: 'DELETE' }).catch((error: unknown) => {
-    if (!hasCode(error, 'not-found')) throw error;
-  });
+export async function leaveShare(server: Http, noteId: string, shareId: string): Promise<void> {
+  await server
+    .send(`/shares/${encodeURIComponent(shareId)}?leave=${encodeURIComponent(noteId)}`, {
+      method: 'DELETE',
+    })
+    .catch((error: unknown) => {
+      if (!hasCode(error, 'not-found')) throw error;
+    });
 }
 
 /**
@@ -23,7 +27,7 @@ export async function leaveSharesForOtherKeys({ store, server }: SyncRun): Promi
       WHERE problem = 'other-keys' AND value ->> 'userId' = ${(await connection.get(db))?.userId ?? null}`),
   );
   for (const { id, shareId } of shares) {
-    await leaveShare(server, shareId);
+    await leaveShare(server, id, shareId);
     await store.write((tx) => withdraw(tx, [{ id }]));
   }
 }

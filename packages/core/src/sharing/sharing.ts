@@ -94,7 +94,7 @@ export class Sharing {
       if (standing?.role === 'revoked') return;
       const me = isGuest(standing) && membersOf(standing).find((it) => it.userId === userId);
       if (!me) throw new CoreError('not-a-member');
-      await leaveShare(run.server, me.shareId);
+      await leaveShare(run.server, noteId, me.shareId);
       await pull(run);
     });
   }
