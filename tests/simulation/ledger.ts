@@ -4,6 +4,8 @@ import { Past, type Stored } from './past';
 export const wordsIn = (text: string): string[] => text.match(/w\d+/g) ?? [];
 
 interface NoteRecord {
+  /** How stories know it: `12.0` is the first note that was made on line 12. */
+  name: string;
   owner: string;
   past: Past;
   /** Every file that it has ever listed. */
@@ -35,6 +37,11 @@ export class Ledger {
   /** Each word that an account has had in someone else's note, as `word email`. */
   private readonly lent = new Set<string>();
   private wordCount = 0;
+  private step = { line: 0, notesBefore: 0 };
+
+  startStep(): void {
+    this.step = { line: this.step.line + 1, notesBefore: this.notes.size };
+  }
 
   /** A word that no other text holds. The caller must save it. */
   newWord(): string {
@@ -101,6 +108,7 @@ export class Ledger {
   observe(stored: Stored): void {
     const { email, noteId, lineage, after } = stored;
     const note: NoteRecord = this.notes.get(noteId) ?? {
+      name: `${this.step.line}.${this.notes.size - this.step.notesBefore}`,
       ...{ owner: email, past: new Past(), fileIds: new Set() },
       ...{ invited: new Set(), revoked: new Map() },
     };

@@ -3,17 +3,16 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Outcome } from './worker';
+import type { Order, Outcome } from './worker';
 
 /** A story that takes this long is stuck. */
 const LONGEST_STORY_MS = 60_000;
 
-export interface Run {
+export interface Run extends Omit<Order, 'seed'> {
   /** Taken from the front as they run. Empty it to stop. */
-  seeds: number[];
+  seeds: Order['seed'][];
   processes: number;
   onOutcome: (outcome: Outcome) => void;
-  isTraced?: boolean;
   plugins?: Plugin[];
 }
 
@@ -42,11 +41,11 @@ export async function runSeeds(run: Run): Promise<void> {
   }
 }
 
-async function work(bundle: string, { seeds, isTraced, onOutcome }: Run): Promise<void> {
+async function work(bundle: string, { seeds, isTraced, saveAs, onOutcome }: Run): Promise<void> {
   const start = () => fork(bundle, { execArgv: ['--max-semi-space-size=64'] });
   let child = start();
   for (let seed; (seed = seeds.shift()) !== undefined;) {
-    child.send({ seed, isTraced });
+    child.send({ seed, isTraced, saveAs });
     try {
       const signal = AbortSignal.timeout(LONGEST_STORY_MS);
       onOutcome(((await once(child, 'message', { signal })) as [Outcome])[0]);

@@ -1,14 +1,14 @@
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
-/** Every choice in a simulation, ids included, comes from here, so a seed replays exactly. */
+/** Seeded randomness. The streams of one seed never overlap. */
 export class Random {
   private readonly generator;
 
-  constructor(seed: number) {
+  constructor(seed: number, stream = 0) {
     this.generator = xoroshiro128plus(seed);
-    // The first outputs for neighbouring seeds are alike.
-    this.generator.jump();
+    // Even the first stream jumps, since the first outputs for neighbouring seeds are alike.
+    for (let jumps = 0; jumps <= stream; jumps++) this.generator.jump();
   }
 
   below(limit: number): number {

@@ -5,6 +5,7 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { parseSeeds } from '../support/seeds';
 import { runSeeds } from './pool';
+import type { Outcome } from './worker';
 
 // Shows that the simulation can fail. Each safeguard is broken in a bundle, never in the checkout.
 
@@ -74,7 +75,7 @@ const { values } = parseArgs({
 });
 
 for (const safeguard of SAFEGUARDS) {
-  const [seeds, catches] = [parseSeeds('1-300'), [] as number[]];
+  const [seeds, catches] = [parseSeeds('1-300'), [] as Outcome['seed'][]];
   await runSeeds({
     seeds,
     processes: Number(values.processes),

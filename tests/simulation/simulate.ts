@@ -8,6 +8,7 @@ import { MISHAPS, SYNCING } from './actions/mishaps';
 import { SHARING, TYPING } from './actions/sharing';
 import { WRITING } from './actions/writing';
 import { checkPromises } from './checks/promises';
+import type { Narrator } from './narrators';
 import { settle } from './settle';
 import { World } from './world';
 
@@ -39,13 +40,15 @@ function unlessRefusal(error: unknown): string {
 const byWeight = (actions: Actions) =>
   Object.entries(actions).flatMap(([name, [weight]]) => Array<string>(weight).fill(name));
 
-/** Runs one random story, lets the devices settle, and throws if a promise was broken. */
-export async function simulate(seed: number, log?: (line: string) => void): Promise<void> {
-  const world = await World.create(seed, log);
+/** Runs one story, lets the devices settle, and throws if a promise was broken. */
+export async function simulate(narrator: Narrator, log?: (line: string) => void): Promise<void> {
+  const world = await World.create(narrator, log);
   try {
     await tellStory(world);
+    world.startStep();
     await changeCast(world);
     log?.('Settling');
+    world.startStep();
     await settle(world);
     await checkPromises(world);
   } finally {
@@ -59,7 +62,8 @@ async function tellStory(world: World): Promise<void> {
   if (accounts.size > 1) Object.assign(plain, SHARING);
   const actions = { ...plain, ...KEYS };
   // Encryption is there from the start, comes into play part-way, or never does.
-  const plainSteps = random.pick([0, random.below(STEPS / 2), STEPS]) ?? 0;
+  const timing = random.about('plainSteps');
+  const plainSteps = timing.pick([0, timing.below(STEPS / 2), STEPS]) ?? 0;
   if (plainSteps === 0) {
     for (const [first] of accounts.values()) await first?.core.encryption.enable(MASTER_PASSWORD);
     await settle(world);
@@ -67,8 +71,9 @@ async function tellStory(world: World): Promise<void> {
 
   const [plainNames, allNames] = [byWeight(plain), byWeight(actions)];
   for (let step = 0; step < STEPS; step++) {
-    const name = random.pick(step < plainSteps ? plainNames : allNames) as string;
-    const device = random.pick(world.atHand) as Device;
+    world.startStep();
+    const name = random.about('action').pick(step < plainSteps ? plainNames : allNames) as string;
+    const device = world.pickDevice(world.atHand, random.about('device')) as Device;
     log?.(`${step}: device ${devices.indexOf(device)} (${world.emailOf(device)}) ${name}`);
     if (!(name in TYPING || name in SYNCING)) await world.closeWindow(device);
     const refusal = await actions[name]?.[1](world, device).then(() => null, unlessRefusal);
@@ -81,8 +86,8 @@ async function tellStory(world: World): Promise<void> {
 
 /** One device signs out and in again, one may refuse to decrypt, and one may be new. */
 async function changeCast(world: World): Promise<void> {
-  const { random, devices, server, ledger } = world;
-  const device = random.pick(devices) as Device;
+  const { devices, server, ledger } = world;
+  const device = world.pickDevice(devices) as Device;
   const [email, link] = [world.emailOf(device), device.network.server];
   await device.core.account.signOut();
   await device.add('Note', { body: ledger.newWord() });

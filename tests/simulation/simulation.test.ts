@@ -1,7 +1,39 @@
 import { expect, test } from 'vitest';
-import { QUICK_SEEDS } from './seeds';
+import { parseSeeds } from '../support/seeds';
+import { Improviser, Replayer, type Narrator } from './narrators';
 import { simulate } from './simulate';
+import { readStory, savedStories } from './story';
 
-test.each(QUICK_SEEDS)('seed %i keeps every promise', async (seed) => {
-  await expect(simulate(seed)).resolves.toBeUndefined();
+test.each(parseSeeds('1-45'))('seed %i keeps every promise', async (seed) => {
+  await expect(simulate(new Improviser(seed))).resolves.toBeUndefined();
+});
+
+test.each(savedStories())('the story %s, which once failed, keeps every promise', async (name) => {
+  await expect(simulate(new Replayer(readStory(name)))).resolves.toBeUndefined();
+});
+
+/** Each step, and the text of each version that is stored. Within a batch, ids decide the order. */
+async function tell(narrator: Narrator): Promise<string[]> {
+  const lines: string[] = [];
+  await simulate(narrator, (line) => lines.push(line));
+  return lines
+    .filter((line) => /^\d+:| stores /.test(line))
+    .map((line) => line.replace(/\w{4}\.\w\w|:\/[\w-]+/g, ''))
+    .sort();
+}
+
+test('a story is told alike when the product takes further ids', async () => {
+  const improviser = new Improviser(3);
+  const told = await tell(improviser);
+  const withOtherIds = improviser.story.map((step) => ({ ...step, ids: step.ids?.slice(1) }));
+
+  expect(await tell(new Replayer(withOtherIds))).toEqual(told);
+});
+
+test('a story that can no longer be told fails, and does not turn into another', async () => {
+  const story = readStory('past-55').map((step) =>
+    step.action?.[0] === 'create' ? { ...step, action: ['sync'] } : step,
+  );
+
+  await expect(simulate(new Replayer(story))).rejects.toThrow('no longer fits, on line 15');
 });

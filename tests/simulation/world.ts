@@ -9,9 +9,10 @@ import { TestClock } from '../support/clock';
 import { Device, secretsInMemory } from '../support/device';
 import { quickCrypto } from '../support/quick-crypto';
 import { TestServer } from '../support/server';
+import { Choices } from './choices';
 import { Ledger } from './ledger';
+import type { Narrator } from './narrators';
 import { filesInMemory, SimulatedNetwork, WatchedDatabase } from './ports';
-import { Random } from './random';
 import { describeStored, watchServer } from './trace';
 
 const EMAILS = [EMAIL, 'ben@example.org', 'cleo@example.org'];
@@ -21,6 +22,7 @@ const CASTS = [[2], [3], [5], [2, 1], [1, 1, 1], [2, 1, 1], [2, 2, 1], [2, 2, 1]
 /** Accounts, their devices, their server, and a ledger of what their users have done. */
 export class World {
   readonly ledger = new Ledger();
+  readonly random: Choices;
   /** By email address. */
   readonly accounts = new Map<string, Device[]>();
   readonly devices: Device[] = [];
@@ -39,16 +41,18 @@ export class World {
   private readonly changesOnServer: () => Promise<string[]>;
 
   private constructor(
-    readonly random: Random,
+    private readonly narrator: Narrator,
     readonly server: TestServer,
     readonly log?: (line: string) => void,
   ) {
+    this.random = new Choices(narrator);
     this.changesOnServer = watchServer(server);
   }
 
-  static async create(seed: number, log?: (line: string) => void): Promise<World> {
-    const world = new World(new Random(seed), await TestServer.start(), log);
-    const cast = world.random.pick(CASTS) ?? [];
+  static async create(narrator: Narrator, log?: (line: string) => void): Promise<World> {
+    const world = new World(narrator, await TestServer.start(), log);
+    world.startStep();
+    const cast = world.random.about('cast').pick(CASTS, String) ?? [];
     for (const [index, email] of EMAILS.slice(0, cast.length).entries()) {
       if (email !== EMAIL) await world.server.addUser(email);
       for (let count = cast[index] ?? 0; count > 0; count--) await world.addDevice(email);
@@ -66,7 +70,7 @@ export class World {
       keyStore: keyStoreIn(secrets, quickCrypto),
       network: new SimulatedNetwork(this.server.app),
       clock: new TestClock(),
-      randomUuid: this.random.uuid,
+      randomUuid: () => this.narrator.uuid(),
       deviceName: `Device ${this.devices.length}`,
     });
     database.watch((stored) => {
@@ -96,12 +100,18 @@ export class World {
     return [...this.accounts].find(([, devices]) => devices.includes(device))?.[0] ?? '';
   }
 
+  pickDevice(from: Device[], choices = this.random): Device | undefined {
+    return choices.pick(from, (device) => this.devices.indexOf(device));
+  }
+
   /** Favours shared notes, so that people meet in them. */
   async pickNote({ core }: Device, kind: 'all' | 'trash' = 'all'): Promise<string | undefined> {
     const notes = await core.notes.list({ scope: { kind } });
     const shared = notes.filter(({ isShared }) => isShared);
     const choice = shared.length > 0 && this.random.chance(50) ? shared : notes;
-    return this.random.pick(choice.map(({ id }) => id).sort());
+    const ids = new Set(choice.map(({ id }) => id));
+    const oldestFirst = [...this.ledger.notes].filter(([id]) => ids.has(id));
+    return this.random.pick(oldestFirst, ([, { name }]) => name)?.[0];
   }
 
   async pickNotebook(device: Device): Promise<string | undefined> {
@@ -115,6 +125,11 @@ export class World {
     await done.catch(() => undefined);
   }
 
+  startStep(): void {
+    this.narrator.startStep();
+    this.ledger.startStep();
+  }
+
   /** Waits for what a step has left under way, and throws if any of it failed. */
   async finishStep(): Promise<void> {
     while (this.asides.length > 0 || this.turn.isLocked()) {
@@ -122,7 +137,7 @@ export class World {
     }
     await this.trace();
     if (this.windows.size > 0)
-      await this.carryFrames(this.devices.filter(() => this.random.chance(70)));
+      await this.carryFrames(this.devices.filter(() => this.random.about('frames').chance(70)));
   }
 
   /** Lets the sockets of these devices say all that they have to. */

@@ -15,7 +15,7 @@ import { textInTrash } from './filing';
 export function unreliable(world: World, device: Device): Interceptor {
   const { random } = world;
   const workElsewhere = async () => {
-    const other = random.pick(world.atHand.filter((it) => it !== device));
+    const other = world.pickDevice(world.atHand.filter((it) => it !== device));
     if (other && random.chance(50)) await addLine(world, other);
     await other?.sync();
   };
@@ -26,27 +26,32 @@ export function unreliable(world: World, device: Device): Interceptor {
       await world.aside(work);
       return answer;
     };
-  const faults: Interceptor[] = [
+  const faults: Record<string, Interceptor> = {
     loseRequest,
     loseAnswer,
-    (_request, deliver) => deliver().then(deliver),
-    (request, deliver) => {
+    deliverTwice: (_request, deliver) => deliver().then(deliver),
+    deliverLate: (request, deliver) => {
       world.delayed.push(deliver);
       return loseRequest(request, deliver);
     },
-    (_request, deliver) => {
+    deliverAgainLate: (_request, deliver) => {
       world.delayed.push(deliver);
       return deliver();
     },
-    (_request, deliver) => world.aside(workElsewhere).then(deliver),
-    answerAfter(workElsewhere),
-    answerAfter(() => addLine(world, device)),
-  ];
+    workElsewhereFirst: (_request, deliver) => world.aside(workElsewhere).then(deliver),
+    workElsewhereMeanwhile: answerAfter(workElsewhere),
+    typeMeanwhile: answerAfter(() => addLine(world, device)),
+  };
   return (request, deliver) => {
-    const fault = random.chance(35) ? random.pick(faults) : undefined;
+    const luck = random.about(routeOf(request));
+    const fault = luck.chance(35) ? luck.pickByName(faults) : undefined;
     return fault ? fault(request, deliver) : deliver();
   };
 }
+
+/** Such as `PUT /api/resources/:id`. */
+const routeOf = ({ method, url }: Request) =>
+  `${method} ${new URL(url).pathname.replace(/\/[^/]{20,}/g, '/:id')}`;
 
 /** The files that some note's members can fetch from the account that lends them. */
 async function listLentFiles({ context: { db, filesFolder } }: TestServer): Promise<string[]> {

@@ -180,22 +180,22 @@ export const WRITING = weighted({
           ? ledger.withWord((word) => board.addCard(column.id, word))
           : board.addCard(column.id, 'Card');
       if (!card) return addCard();
-      await random.pick([
+      await random.pickByName<() => Promise<unknown>>({
         addCard,
-        () => board.addColumn(`tag${random.below(5)}`),
-        () => board.renameColumn(column.id, `tag${random.below(5)}`),
-        async () => card.isDone !== null && board.tickCard(card.id, !card.isDone),
-        () =>
+        addColumn: () => board.addColumn(`tag${random.below(5)}`),
+        renameColumn: () => board.renameColumn(column.id, `tag${random.below(5)}`),
+        tick: async () => card.isDone !== null && board.tickCard(card.id, !card.isDone),
+        remove: () =>
           board
             .removeCard(card.id)
             .then(() => isNote && ledger.forget(`${card.id} ${card.details}`)),
         // In a note, to move is to cut and paste, which two people can both do.
-        async () => {
+        move: async () => {
           if (isNote) ledger.repeat((await core.notes.read(ref.id)).body);
           if (random.chance(30)) await board.moveColumn(column.id, 1);
           else await board.moveCard(card.id, { columnId: column.id, beforeId: null });
         },
-      ])?.();
+      })?.();
     },
   ],
 
