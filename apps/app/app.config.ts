@@ -5,7 +5,7 @@ import manifest from './package.json';
 const APP_ID = 'org.selfhostednotes.app';
 const BRAND = '#B4451F';
 const MOST_SHARED_FILES = 50;
-const { faceId, photos, network } = reasons.en;
+const { faceId, photos, savePhoto, network } = reasons.en;
 
 /** iOS shows these itself, so they cannot come from the app's translations. */
 const locales = Object.fromEntries(
@@ -16,6 +16,7 @@ const locales = Object.fromEntries(
         NSFaceIDUsageDescription: reason.faceId,
         NSCameraUsageDescription: reason.photos,
         NSPhotoLibraryUsageDescription: reason.photos,
+        NSPhotoLibraryAddUsageDescription: reason.savePhoto,
         NSLocalNetworkUsageDescription: reason.network,
       },
     },
@@ -35,7 +36,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: { NSLocalNetworkUsageDescription: network },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: network,
+      // The share sheet's Save Image runs under this app's name.
+      NSPhotoLibraryAddUsageDescription: savePhoto,
+    },
   },
   android: {
     package: APP_ID,
@@ -46,16 +51,18 @@ const config: ExpoConfig = {
       backgroundColor: BRAND,
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // `tests/phone/permissions.ts` says why no linked code needs each of these.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'com.google.android.c2dm.permission.RECEIVE',
       'android.permission.READ_MEDIA_IMAGES',
-      'android.permission.DETECT_SCREEN_CAPTURE',
     ],
   },
   web: { output: 'single' },
   plugins: [
     './plugins/without-push',
+    // An app that is built with Xcode 27 does not launch without it.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
     [
@@ -87,6 +94,8 @@ const config: ExpoConfig = {
         },
       },
     ],
+    './plugins/background-launch',
+    './plugins/entry-points',
     './plugins/home-servers',
     './plugins/without-cloud-backup',
   ],

@@ -3,6 +3,8 @@ import assert from 'node:assert/strict';
 import { cpSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { run } from '../../scripts/run';
+import { linkedModules } from './linked-modules';
+import { checkPermissions, checkUsageDescriptions } from './permissions';
 
 const COPY = 'apps/app/.expo/prebuild';
 
@@ -25,42 +27,59 @@ assert.match(manifest, /android:supportsRtl="true"/);
 assert.match(manifest, /android:screenOrientation="unspecified"/);
 assert.match(manifest, /android:enableOnBackInvokedCallback="false"/);
 assert.match(manifest, /action\.SEND"[^]*action\.SEND_MULTIPLE"/);
-assert.deepEqual(
-  Array.from(
-    manifest.matchAll(/<uses-permission android:name="[\w.]+\.(\w+)"(?![^>]*"remove")/g),
-    ([, name]) => name,
-  ),
-  [
-    'INTERNET',
-    'READ_EXTERNAL_STORAGE',
-    'SCHEDULE_EXACT_ALARM',
-    'USE_BIOMETRIC',
-    'USE_FINGERPRINT',
-    'VIBRATE',
-    'WRITE_EXTERNAL_STORAGE',
-  ],
-);
+assert.deepEqual(checkPermissions(manifest), [
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'CAMERA',
+  'DETECT_SCREEN_CAPTURE',
+  'INTERNET',
+  'POST_NOTIFICATIONS',
+  'READ_EXTERNAL_STORAGE',
+  'RECEIVE_BOOT_COMPLETED',
+  'SCHEDULE_EXACT_ALARM',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+]);
 assert.match(manifest, /FirebaseInitProvider" tools:node="remove"/);
+
+const activity = read('android/app/src/main/java/org/selfhostednotes/app/MainActivity.kt');
+assert.ok(linkedModules('android').some(({ name }) => name === 'android-system'));
+assert.match(activity, /incoming\.onCreate\(savedInstanceState\)[^}]*super\.onCreate/);
+assert.match(activity, /incoming\.onNewIntent\(intent\)\s+super\.onNewIntent/);
+
 assert.doesNotMatch(read('ios/SelfHostedNotes/SelfHostedNotes.entitlements'), /aps-environment/);
 
 const infoPlist = read('ios/SelfHostedNotes/Info.plist');
-for (const key of [
-  'NSFaceIDUsageDescription',
-  'NSCameraUsageDescription',
-  'NSLocalNetworkUsageDescription',
-]) {
+checkUsageDescriptions(infoPlist);
+// The system reads these, and no module's source names them.
+for (const key of ['NSPhotoLibraryAddUsageDescription', 'NSLocalNetworkUsageDescription']) {
   assert.match(infoPlist, new RegExp(`<key>${key}</key>`));
 }
 assert.match(infoPlist, /<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/);
 assert.match(infoPlist, /<key>UIBackgroundModes<\/key>[^]*<string>processing</);
 assert.match(infoPlist, /<key>CFBundleLocalizations<\/key>[^]*<string>ar</);
-assert.match(read('ios/SelfHostedNotes/AppDelegate.swift'), /isExcludedFromBackup = true/);
+assert.match(
+  infoPlist,
+  /<key>BGTaskSchedulerPermittedIdentifiers<\/key>[^]*backgroundtask\.processing</,
+);
+assert.match(infoPlist, /<key>ExpoShareIntoAppGroupId<\/key>\s*<string>group\./);
+assert.match(infoPlist, /<key>UIApplicationSceneManifest<\/key>[^]*>EXExpoAppSceneDelegate</);
 assert.match(read('ios/expo-sharing-extension/Info.plist'), /NSExtensionActivationSupportsText/);
 assert.match(
   read('ios/SelfHostedNotes/Supporting/de.lproj/InfoPlist.strings'),
   /NSFaceID.*Notizen/,
 );
 assert.doesNotMatch(infoPlist, /NSMicrophoneUsageDescription/);
+
+// Expo's scene delegate makes the window and starts React Native, and stops the app without a factory.
+const appDelegate = read('ios/SelfHostedNotes/AppDelegate.swift');
+assert.match(appDelegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+assert.doesNotMatch(appDelegate, /UIWindow\(frame|startReactNative/);
+assert.match(appDelegate, /connectedScenes\.isEmpty[^]*initializeReactHost/);
+assert.match(appDelegate, /performActionFor shortcutItem[^]*"shn:\/\/new\?kind="/);
+assert.match(appDelegate, /didFinishLaunchingWithOptions[^]*isExcludedFromBackup = true/);
 
 rmSync(COPY, { recursive: true });
 console.log('The native projects are as they should be.');
