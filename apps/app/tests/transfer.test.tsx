@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { writeVaultFolder, writeVaultZip } from '../../../tests/support/vault';
 import { nativeZips } from '../src/platform/zips';
 import { phone, resetPhone } from './native/phone';
+import { filesIn } from './support/files';
 import { bridge, find, press, startLocally } from './support/app';
 
 async function importOnNewPhone(source: RegExp, path: string, picker = 'Choose files') {
@@ -72,6 +73,16 @@ test.each([
     expect(await sidebarCounts()).toEqual(counts);
   },
 );
+
+test('an import leaves no copy of what was picked, and the folder as it was', async () => {
+  const folder = writeVaultFolder();
+  const before = filesIn(folder);
+
+  await importOnNewPhone(/^Obsidian/, folder, 'Choose a folder');
+
+  await find('Show notes');
+  expect([filesIn(phone.cache), filesIn(folder)]).toEqual([[], before]);
+});
 
 test('denied access cancels the import with a message', async () => {
   phone.allowsFiles = false;

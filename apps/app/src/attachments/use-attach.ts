@@ -9,6 +9,7 @@ import { useMenu, type MenuItem } from '../dialogs/menu';
 import { useToast } from '../dialogs/toast';
 import { describeError } from '../i18n/describe-error';
 import { pickers } from '../platform/pickers';
+import type { PickedFile } from '../platform/types';
 
 /** A file that is being copied onto the device. */
 export interface Copying {
@@ -20,7 +21,7 @@ export interface Copying {
 export interface Attaching {
   copying: Copying | null;
   /** Null if it was cancelled, or failed and the user has been told why. */
-  store: (file: NewFile) => Promise<Attachment | null>;
+  store: (file: NewFile & Pick<PickedFile, 'discard'>) => Promise<Attachment | null>;
   /** Lets the user choose files, and passes each to `insert` once it is stored. */
   pick: (insert: (file: Attachment) => unknown, from: GestureResponderEvent) => void;
 }
@@ -55,6 +56,7 @@ export function useAttach(): Attaching {
       return null;
     } finally {
       setCopying(null);
+      file.discard?.();
     }
   };
 

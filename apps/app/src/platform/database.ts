@@ -1,9 +1,9 @@
 import type { Database } from '@shn/core';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-export async function openDatabase(): Promise<Database> {
+export async function openDatabase(name = 'notes.sqlite'): Promise<Database> {
   // FTS5 finalises its own statements on close; Expo doing so as well would free them twice.
-  const db = await openDatabaseAsync('notes.sqlite', {
+  const db = await openDatabaseAsync(name, {
     finalizeUnusedStatementsBeforeClosing: false,
   });
   return {

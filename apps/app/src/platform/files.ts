@@ -2,10 +2,23 @@
 import type { Bytes, Files } from '@shn/core';
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 
-const folder = () => new Directory(Paths.document, 'files');
+const attachments = () => new Directory(Paths.document, 'files');
 
 export function storedFile(name: string): File {
-  return new File(folder(), name);
+  return new File(attachments(), name);
+}
+
+/**
+ * For a path that we did not choose. `new File(folder, path)` leaves `[`, `]` and `|` unescaped in
+ * the address, which Android then refuses.
+ */
+export function fileAt(folder: Directory, path: string): File {
+  const escaped = path.split('/').map(encodeURIComponent).join('/');
+  return new File(`${folder.uri.replace(/\/$/, '')}/${escaped}`);
+}
+
+export function removeIfThere(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
 }
 
 function atOffset<Result>(
@@ -25,23 +38,21 @@ export async function readRange(file: File, offset: number, length: number): Pro
   return atOffset(file.open(FileMode.ReadOnly), offset, (handle) => handle.readBytes(length));
 }
 
-export function openFiles(): Files {
-  folder().create({ idempotent: true });
+export function openFiles(folder: Directory = attachments()): Files {
+  const named = (name: string) => new File(folder, name);
+  folder.create({ idempotent: true });
   return {
     async size(name) {
-      const file = storedFile(name);
+      const file = named(name);
       return file.exists ? file.size : null;
     },
-    read: (name, offset, length) => readRange(storedFile(name), offset, length),
+    read: (name, offset, length) => readRange(named(name), offset, length),
     async write(name, offset, bytes) {
-      const file = storedFile(name);
+      const file = named(name);
       if (!file.exists) file.create();
       atOffset(file.open(), offset, (handle) => handle.writeBytes(bytes));
     },
-    async remove(name) {
-      const file = storedFile(name);
-      if (file.exists) file.delete();
-    },
+    remove: async (name) => removeIfThere(named(name)),
   };
 }
 

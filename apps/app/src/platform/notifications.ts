@@ -1,11 +1,17 @@
 import type { Alarm } from '@shn/core';
+import { startActivityAsync } from 'expo-intent-launcher';
 import * as system from 'expo-notifications';
+import { androidSystem } from './android-system';
 import type { Notifications } from './types';
 
 // Local notifications only. Nothing here may ask for a push token, which would call Google or Apple.
 
 const KIND = 'reminder';
 const SNOOZE = 'snooze';
+/** Android may deliver an alarm this late, so one that has fallen due is left to arrive. */
+const LONGEST_DELAY_MS = 24 * 60 * 60_000;
+/** iOS rounds a time down to the second. */
+const SHORTEST_NOTICE_MS = 1000;
 
 const identify = ({ noteId, at, title }: Alarm) => `${noteId} ${at} ${title}`;
 const noteOf = ({ request }: system.Notification) => request.identifier.split(' ')[0] ?? '';
@@ -14,22 +20,24 @@ const noteOf = ({ request }: system.Notification) => request.identifier.split(' 
 let lastChange: Promise<unknown> = Promise.resolve();
 
 const replacePending: Notifications['schedule'] = async (alarms, labels) => {
-  const pending = (await system.getAllScheduledNotificationsAsync()).map((one) => one.identifier);
   const wanted = alarms.map(identify);
-  for (const id of pending.filter((one) => !wanted.includes(one))) {
-    // Android may deliver minutes late; what has just fallen due is left to arrive.
-    const isDue = Date.parse(id.split(' ')[1] ?? '') <= Date.now();
-    if (!isDue) await system.cancelScheduledNotificationAsync(id);
+  for (const { identifier: id } of await system.getAllScheduledNotificationsAsync()) {
+    const lateness = Date.now() - Date.parse(id.split(' ')[1] ?? '');
+    const mayStillArrive = lateness >= 0 && lateness < LONGEST_DELAY_MS;
+    if (!wanted.includes(id) && !mayStillArrive) await system.cancelScheduledNotificationAsync(id);
   }
-  const missing = alarms.filter((alarm) => !pending.includes(identify(alarm)));
-  if (missing.length === 0 || (await notifications.permission()) !== 'granted') return;
+  if (alarms.length === 0 || !(await system.getPermissionsAsync()).granted) return;
 
   const importance = system.AndroidImportance.HIGH;
   await system.setNotificationChannelAsync(KIND, { name: labels.kind, importance });
   await system.setNotificationCategoryAsync(KIND, [
     { identifier: SNOOZE, buttonTitle: labels.snooze, options: { opensAppToForeground: true } },
   ]);
-  for (const alarm of missing) {
+  // Those that are listed are set again too. Android lists an alarm that a force-stop has cancelled,
+  // and one that was set before exact times were allowed stays inexact.
+  for (const alarm of alarms) {
+    // For a time that has passed, iOS throws, and Android drops the alarm that is on its way.
+    if (Date.parse(alarm.at) - Date.now() < SHORTEST_NOTICE_MS) continue;
     await system.scheduleNotificationAsync({
       identifier: identify(alarm),
       content: { title: alarm.title, body: labels.kind, categoryIdentifier: KIND, sound: true },
@@ -45,10 +53,15 @@ const replacePending: Notifications['schedule'] = async (alarms, labels) => {
 export const notifications: Notifications = {
   async permission() {
     const { granted, canAskAgain } = await system.getPermissionsAsync();
-    return granted ? 'granted' : canAskAgain ? 'unasked' : 'denied';
+    if (!granted) return canAskAgain ? 'unasked' : 'denied';
+    return androidSystem?.canScheduleExactAlarms() === false ? 'inexact' : 'granted';
   },
   async ask() {
     await system.requestPermissionsAsync();
+  },
+  async askForExactTimes() {
+    const data = `package:${androidSystem?.packageName}`;
+    await startActivityAsync('android.settings.REQUEST_SCHEDULE_EXACT_ALARM', { data });
   },
 
   schedule(alarms, labels) {

@@ -9,6 +9,8 @@ const MARGIN = 54;
 export const savePdf: SavePdf = async (html, title) => {
   const { uri } = await printToFileAsync({
     html,
+    // Else Android prints at the phone's text size.
+    textZoom: 100,
     margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN },
   });
   const printed = new File(uri);

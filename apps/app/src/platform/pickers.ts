@@ -4,17 +4,25 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode as Representation,
   type ImagePickerResult,
 } from 'expo-image-picker';
-import { readRange } from './files';
+import { androidSystem } from './android-system';
+import { removeIfThere } from './files';
+import { fromDocument, fromPhoneFile, fromUri } from './picked-files';
 import type { PickedFile, Pickers } from './types';
 
-export function fromPhoneFile(file: File, path: string = file.name, mime?: string): PickedFile {
-  const read = (offset: number, length: number) => readRange(file, offset, length);
-  const { size, lastModified } = file;
-  const modifiedAt = lastModified || undefined;
-  return { path, filename: path, mime, size, modifiedAt, read, content: read };
+/** A `file:` address from one of these pickers is a copy that it made, and never removes. */
+async function fromPicker(uri: string, name?: string, mime?: string): Promise<PickedFile> {
+  return { discard: () => removeIfThere(new File(uri)), ...(await fromUri(uri, name, mime)) };
 }
+
+const fromMedia = ({ assets }: ImagePickerResult) =>
+  Promise.all(
+    (assets ?? []).map(({ uri, fileName, mimeType }) =>
+      fromPicker(uri, fileName ?? undefined, mimeType),
+    ),
+  );
 
 function filesUnder(folder: Directory, path: string): PickedFile[] {
   return folder.list().flatMap((entry) => {
@@ -23,34 +31,33 @@ function filesUnder(folder: Directory, path: string): PickedFile[] {
   });
 }
 
-function fromMedia({ assets }: ImagePickerResult): PickedFile[] {
-  return (assets ?? []).map(({ uri, fileName, mimeType }) =>
-    fromPhoneFile(new File(uri), fileName ?? undefined, mimeType),
-  );
+async function fromFolder(folder: Directory): Promise<PickedFile[]> {
+  if (!androidSystem) return filesUnder(folder, folder.name);
+  const documents = await androidSystem.listDocuments(folder.uri);
+  return Promise.all(documents.map((document) => fromDocument(document)));
 }
 
 export const pickers: Pickers = {
   async files() {
-    // Read where it lies, so that one that is too large is refused before any copying.
+    // The picker's own copy would be made before a file could be refused as too large.
     const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
-    return (assets ?? []).map(({ uri, name, mimeType }) =>
-      fromPhoneFile(new File(uri), name, mimeType),
+    return Promise.all(
+      (assets ?? []).map(({ uri, name, mimeType }) => fromPicker(uri, name, mimeType)),
     );
   },
   folder: () =>
-    Directory.pickDirectoryAsync().then(
-      (folder) => filesUnder(folder, folder.name),
-      (error: unknown) => {
-        // Unlike the other pickers, this one rejects when the user cancels.
-        if (/cancel/i.test(String(error))) return [];
-        throw error;
-      },
-    ),
+    Directory.pickDirectoryAsync().then(fromFolder, (error: unknown) => {
+      // Unlike the other pickers, this one rejects when the user cancels.
+      if (/cancel/i.test(String(error))) return [];
+      throw error;
+    }),
   // The system's own picker needs no permission.
   photos: () =>
     launchImageLibraryAsync({
       mediaTypes: ['images', 'videos'],
       allowsMultipleSelection: true,
+      // Else an iPhone hands over HEIC, which most other devices cannot show.
+      preferredAssetRepresentationMode: Representation.Compatible,
     }).then(fromMedia),
   async camera() {
     if (!(await requestCameraPermissionsAsync()).granted) return 'denied';

@@ -1,6 +1,6 @@
 import { exportNotes, importNotes } from '@shn/core/transfer';
 import { Directory, File, Paths } from 'expo-file-system';
-import { writeFile } from './files';
+import { removeIfThere, writeFile } from './files';
 import { shareFile } from './share-file';
 import type { WithTransferTools } from './types';
 import { nativeZips } from './zips';
@@ -8,7 +8,7 @@ import { nativeZips } from './zips';
 export const withTransferTools: WithTransferTools = async (job) => {
   const scratch = new Directory(Paths.cache, 'transfer');
   // A job that the system ended has left its files behind.
-  if (scratch.exists) scratch.delete();
+  removeIfThere(scratch);
   scratch.create();
   try {
     return await job({

@@ -65,11 +65,8 @@ export interface ShareInbox {
   clear(): Promise<void>;
 }
 
-/** Puts these, with their titles, on the menu of the app's icon. */
-export type OfferShortcuts = (
-  titles: Record<'note' | 'todo' | 'today', string>,
-  onChoose: (kind: string) => void,
-) => Stop;
+/** Puts these, with their titles, on the menu of the app's icon. Each leads to `/new?kind=`. */
+export type OfferShortcuts = (titles: Record<'note' | 'todo' | 'today', string>) => void;
 
 type Shown = Pick<Attachment, 'filename' | 'mime'> & { localName: string };
 
@@ -77,12 +74,16 @@ type Shown = Pick<Attachment, 'filename' | 'mime'> & { localName: string };
 export interface FileAccess {
   /** For an image, sound or film in the editor's page. */
   url(file: Shown): Promise<string>;
-  /** Lets the user open it in another app, or save it. */
+  /** Opens it in another app, or lets the user save it. */
   open(file: Shown): Promise<void>;
 }
 
 /** Fit to be attached, and to be imported. */
-export type PickedFile = NewFile & InputFile;
+export type PickedFile = NewFile &
+  InputFile & {
+    /** Removes any copy that was made to read it from. Call when done with it. */
+    discard?: () => void;
+  };
 
 /** Each gives no files if the user cancels. A browser's one picker offers photos and camera itself. */
 export interface Pickers {
@@ -111,7 +112,8 @@ export type WithTransferTools = <Result>(
 
 export type SavePdf = (html: string, title: string) => Promise<void>;
 
-export type NotificationPermission = 'granted' | 'unasked' | 'denied';
+/** With `inexact` they are shown, but Android may hold each back for an hour. */
+export type NotificationPermission = 'granted' | 'inexact' | 'unasked' | 'denied';
 
 export interface NotificationListener {
   /** One has fired while the app is open. */
@@ -124,6 +126,8 @@ export interface Notifications {
   permission(): Promise<NotificationPermission>;
   /** Shows the system's question, unless it has been answered. */
   ask(): Promise<void>;
+  /** Leads to the setting that ends `inexact`. Resolves when the user is back. */
+  askForExactTimes?(): Promise<void>;
   /** Makes these the only ones that are waiting. */
   schedule(alarms: Alarm[], labels: { kind: string; snooze: string }): Promise<void>;
   listen(listener: NotificationListener): Stop;

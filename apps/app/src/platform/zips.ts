@@ -1,15 +1,16 @@
 import { entryOf, FormatError, type Entry, type Zips } from '@shn/core/transfer';
 import { Directory, File } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { listContents, unzip, zip } from 'react-native-zip-archive';
-import { writeFile } from './files';
-import { fromPhoneFile } from './pickers';
+import { fileAt, writeFile } from './files';
+import { fromPhoneFile } from './picked-files';
 
 const pathOf = ({ uri }: File | Directory) =>
   decodeURIComponent(uri.replace(/^file:\/\//, '').replace(/\/$/, ''));
 
-/** Each part is escaped, since a `#` or `%` in a name would otherwise be read as part of a URL. */
-const fileAt = (folder: Directory, path: string) =>
-  new File(`${folder.uri.replace(/\/$/, '')}/${path.split('/').map(encodeURIComponent).join('/')}`);
+/** Where an entry is unpacked to. Android's library also takes `\` for the end of a folder's name. */
+const unpackedPath = (path: string) =>
+  Platform.OS === 'android' ? path.replaceAll('\\', '/') : path;
 
 function copyTo(file: File, entry: Entry): Promise<void> {
   return writeFile(file, async (sink) => {
@@ -45,7 +46,7 @@ export function nativeZips(scratch: Directory): Zips {
           size,
           async *chunks() {
             await (unpacking ??= unzip(pathOf(archive), pathOf(folder)).catch(damaged));
-            const unpacked = fromPhoneFile(fileAt(folder, path));
+            const unpacked = fromPhoneFile(fileAt(folder, unpackedPath(path)));
             // Limits were judged by the declared size, to which the native code does not keep.
             if (unpacked.size !== size) throw new FormatError('cut-off', path);
             yield* entryOf(unpacked).chunks();

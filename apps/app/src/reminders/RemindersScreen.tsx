@@ -39,9 +39,17 @@ export function RemindersScreen(): ReactNode {
   const rows = (['overdue', 'upcoming'] as const).flatMap((name) =>
     lists?.[name].length ? [t(`reminders.${name}`), ...lists[name]] : [],
   );
-  const allow = {
-    label: t('reminders.allow'),
-    onPress: () => attempt(() => actions.askPermission()),
+  const remedies = {
+    unasked: [
+      { label: t('reminders.allow'), onPress: () => attempt(() => actions.askPermission()) },
+    ],
+    inexact: [
+      {
+        label: t('reminders.openSetting'),
+        onPress: () => attempt(() => actions.askForExactTimes()),
+      },
+    ],
+    denied: [],
   };
 
   return (
@@ -52,7 +60,7 @@ export function RemindersScreen(): ReactNode {
             <Banner
               icon="reminderOff"
               message={t(`reminders.${permission}`)}
-              actions={permission === 'unasked' ? [allow] : []}
+              actions={remedies[permission]}
             />
           </View>
         )}

@@ -15,6 +15,7 @@ interface ReminderActions {
   pick(note: NoteSummary): void;
   offerSnooze(note: NoteSummary, event: GestureResponderEvent): void;
   askPermission(): Promise<void>;
+  askForExactTimes(): Promise<void>;
 }
 
 export function useReminderActions(): ReminderActions {
@@ -24,6 +25,10 @@ export function useReminderActions(): ReminderActions {
   const menu = useMenu();
   const client = useQueryClient();
   const askPermission = () => notifications.ask().then(() => refreshReminders(client));
+  const askForExactTimes = async () => {
+    await notifications.askForExactTimes?.();
+    await refreshReminders(client);
+  };
 
   const pick: ReminderActions['pick'] = ({ id, reminderAt, dueAt }) =>
     pickTime({
@@ -55,5 +60,5 @@ export function useReminderActions(): ReminderActions {
       event,
     );
 
-  return { pick, offerSnooze, askPermission };
+  return { pick, offerSnooze, askPermission, askForExactTimes };
 }

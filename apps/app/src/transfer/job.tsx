@@ -3,7 +3,6 @@ import type {
   ExportScope,
   ExportSummary,
   ImportSummary,
-  InputFile,
   Source,
 } from '@shn/core/transfer';
 import { router } from 'expo-router';
@@ -13,7 +12,7 @@ import { useSession } from '../core/hooks';
 import { useToast } from '../dialogs/toast';
 import { pickers } from '../platform/pickers';
 import { withTransferTools } from '../platform/transfer';
-import type { TransferTools } from '../platform/types';
+import type { PickedFile, TransferTools } from '../platform/types';
 
 export type Outcome =
   | { state: 'imported'; summary: ImportSummary }
@@ -23,12 +22,12 @@ export type Outcome =
 export type Job =
   | { state: 'importing' | 'exporting'; progress: number; cancel: () => void }
   /** Files that were dropped on the window, which may have been meant for a note. */
-  | { state: 'offered'; files: InputFile[] }
+  | { state: 'offered'; files: PickedFile[] }
   | Outcome;
 
 export interface Transfers {
   job: Job | null;
-  startImport(files: InputFile[], source?: Source): void;
+  startImport(files: PickedFile[], source?: Source): void;
   /** `name` is the file's, without its ending. */
   startExport(format: ExportFormat, scope: ExportScope, name: string): void;
   dismiss(): void;
@@ -80,7 +79,7 @@ export function TransferHost({ children }: { children: ReactNode }): ReactNode {
     );
   }
 
-  const offer = useEffectEvent((files: InputFile[]) => {
+  const offer = useEffectEvent((files: PickedFile[]) => {
     if (files.length > 0 && isFree()) setJob({ state: 'offered', files });
   });
   useEffect(() => pickers.onDrop?.(offer), []);
@@ -96,7 +95,7 @@ export function TransferHost({ children }: { children: ReactNode }): ReactNode {
           source,
           signal,
           onProgress: ({ fraction }) => report(fraction),
-        }),
+        }).finally(() => files.forEach((file) => file.discard?.())),
       })),
     startExport: (format, scope, name) =>
       start('exporting', async (tools, { signal, report }) => {

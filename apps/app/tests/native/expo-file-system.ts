@@ -1,26 +1,31 @@
 import * as fs from 'node:fs';
-import { basename, dirname, join } from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { dirname, join, posix } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { contentUriOf, isContent, outsideUriOf, pathOf } from './documents';
 import { phone } from './phone';
+import { present } from './view-controllers';
 
 type Part = string | { uri: string };
+
+/** All that the module escapes in a name. */
+const escape = (name: string) => name.replace(/[%\\?#\s]/g, encodeURIComponent);
 
 abstract class Entry {
   readonly uri: string;
 
-  constructor(...parts: Part[]) {
-    const paths = parts.map((part) => (typeof part === 'string' ? part : part.uri));
-    this.uri = pathToFileURL(
-      join(...paths.map((path) => (path.startsWith('file:') ? fileURLToPath(path) : path))),
-    ).href;
+  constructor(base: Part, ...names: string[]) {
+    const url = new URL(typeof base === 'string' ? base : base.uri);
+    url.pathname = posix.join(url.pathname, ...names.map(escape));
+    this.uri = url.href;
   }
 
   protected get path(): string {
-    return fileURLToPath(this.uri);
+    return pathOf(this.uri);
   }
 
+  /** The end of the address, which for a `content:` one is not the file's name. */
   get name(): string {
-    return basename(this.path);
+    return posix.basename(decodeURIComponent(this.uri));
   }
 
   get exists(): boolean {
@@ -36,15 +41,20 @@ export const FileMode = { ReadOnly: 'r', ReadWrite: 'r+' };
 
 export class Directory extends Entry {
   static pickDirectoryAsync(): Promise<Directory> {
-    const [path] = phone.picked;
-    return path
-      ? Promise.resolve(new Directory(path))
-      : Promise.reject(new Error('The file picker was cancelled by the user'));
+    return present(() => {
+      const [path] = phone.picked;
+      return path
+        ? Promise.resolve(new Directory(outsideUriOf(path)))
+        : Promise.reject(new Error('The file picker was cancelled by the user'));
+    });
   }
 
   list(): Entry[] {
-    const entries = fs.readdirSync(this.path, { withFileTypes: true });
-    return entries.map((entry) => new (entry.isFile() ? File : Directory)(this, entry.name));
+    return fs.readdirSync(this.path, { withFileTypes: true }).map((entry) => {
+      const path = join(this.path, entry.name);
+      const uri = isContent(this.uri) ? contentUriOf(path) : pathToFileURL(path).href;
+      return new (entry.isFile() ? File : Directory)(uri);
+    });
   }
 
   create({ idempotent = false } = {}): void {
@@ -55,9 +65,14 @@ export class Directory extends Entry {
 class FileHandle {
   offset = 0;
 
-  constructor(private readonly descriptor: number) {}
+  constructor(
+    private readonly descriptor: number,
+    private readonly isCollectable: boolean,
+  ) {}
 
   readBytes(length: number): Uint8Array {
+    // The collector strikes at random. Here it waits for a file's second read.
+    if (this.isCollectable && this.offset > 0) throw new Error('Bad file descriptor');
     const bytes = new Uint8Array(length);
     const count = fs.readSync(this.descriptor, bytes, 0, length, this.offset);
     this.offset += count;
@@ -74,8 +89,12 @@ class FileHandle {
 }
 
 export class File extends Entry {
-  get size(): number {
-    return fs.statSync(this.path).size;
+  get size(): number | null {
+    return this.exists ? fs.statSync(this.path).size : null;
+  }
+
+  get contentUri(): string {
+    return contentUriOf(this.path);
   }
 
   create({ intermediates = false } = {}): void {
@@ -84,23 +103,26 @@ export class File extends Entry {
   }
 
   get lastModified(): number {
-    return fs.statSync(this.path).mtimeMs;
+    return this.exists ? fs.statSync(this.path).mtimeMs : 0;
   }
 
   copy(target: File): Promise<void> {
+    // It copies as many bytes as the descriptor reports, which for a provider's pipe is none.
+    if (isContent(this.uri) && !phone.providerKnowsSizes)
+      return fs.promises.writeFile(target.path, '');
     return fs.promises.copyFile(this.path, target.path, fs.constants.COPYFILE_EXCL);
   }
 
   open(mode = FileMode.ReadWrite): FileHandle {
-    return new FileHandle(fs.openSync(this.path, mode));
+    return new FileHandle(fs.openSync(this.path, mode), isContent(this.uri));
   }
 }
 
 export const Paths = {
   get document(): Directory {
-    return new Directory(phone.folder);
+    return new Directory(pathToFileURL(phone.folder).href);
   },
   get cache(): Directory {
-    return new Directory(phone.folder);
+    return new Directory(pathToFileURL(phone.cache).href);
   },
 };

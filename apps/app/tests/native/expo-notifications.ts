@@ -1,4 +1,9 @@
-import type { NotificationRequestInput, NotificationResponse } from 'expo-notifications';
+import type {
+  DateTriggerInput,
+  NotificationRequestInput,
+  NotificationResponse,
+} from 'expo-notifications';
+import { Platform } from 'react-native';
 import { phone } from './phone';
 
 // There is nothing here for push tokens, so asking for one fails the test.
@@ -20,13 +25,27 @@ export const getAllScheduledNotificationsAsync = (): Promise<NotificationRequest
   Promise.resolve(phone.notifications);
 
 export function scheduleNotificationAsync(request: NotificationRequestInput): Promise<void> {
+  const { identifier = '', trigger } = request;
+  const isPast = Number((trigger as DateTriggerInput).date) <= Date.now();
+  if (isPast && Platform.OS === 'ios')
+    return Promise.reject(new Error('time interval must be greater than 0'));
+  void cancelScheduledNotificationAsync(identifier);
+  if (isPast) return done();
   phone.notifications = [...phone.notifications, request];
+  const isExact = Platform.OS === 'ios' || phone.allowsExactAlarms;
+  phone.alarms.set(identifier, isExact ? 'exact' : 'inexact');
   return done();
 }
 
 export function cancelScheduledNotificationAsync(id: string): Promise<void> {
   phone.notifications = phone.notifications.filter(({ identifier }) => identifier !== id);
+  phone.alarms.delete(id);
   return done();
+}
+
+/** Android cancels the alarms of an app that is force-stopped. The module goes on listing them. */
+export function forceStop(): void {
+  if (Platform.OS === 'android') phone.alarms.clear();
 }
 
 export function addNotificationResponseReceivedListener(

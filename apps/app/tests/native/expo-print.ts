@@ -4,7 +4,7 @@ import { phone } from './phone';
 
 /** The "PDF" holds the page that it was made from. */
 export async function printToFileAsync({ html }: { html: string }): Promise<{ uri: string }> {
-  const path = join(phone.folder, 'printed.pdf');
+  const path = join(phone.cache, 'printed.pdf');
   await writeFile(path, html);
   return { uri: `file://${path}` };
 }

@@ -1,12 +1,8 @@
-import { DeviceEventEmitter } from 'react-native';
 import { phone } from './phone';
 
-export const initial = undefined;
+// There is no `initial` or listener here: both miss a shortcut that starts the app.
 
 export function setItems(items: typeof phone.shortcuts): Promise<void> {
   phone.shortcuts = items;
   return Promise.resolve();
 }
-
-export const addListener = (listener: () => void): { remove(): void } =>
-  DeviceEventEmitter.addListener('shortcut', listener);

@@ -1,6 +1,7 @@
 import { unzipSync, zipSync } from 'fflate';
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
+import { Platform } from 'react-native';
 
 const filesIn = async (archive: string) =>
   Object.entries(unzipSync(new Uint8Array(await readFile(archive))));
@@ -17,7 +18,8 @@ export async function listContents(archive: string): Promise<object[]> {
 }
 
 export async function unzip(archive: string, folder: string): Promise<void> {
-  for (const [path, bytes] of await filesIn(archive)) {
+  for (const [name, bytes] of await filesIn(archive)) {
+    const path = Platform.OS === 'android' ? name.replaceAll('\\', '/') : name;
     await mkdir(dirname(join(folder, path)), { recursive: true });
     if (!path.endsWith('/')) await writeFile(join(folder, path), bytes);
   }

@@ -88,6 +88,9 @@ export const reminders = {
   snoozes: { soon: 'In 10 minutes', hour: 'In an hour', day: 'This time tomorrow' },
   allow: 'Allow',
   unasked: 'To be told when a reminder is due, allow notifications.',
+  inexact:
+    'Reminders may come up to an hour late. To get them on time, allow “Alarms & reminders” for this app.',
+  openSetting: 'Open settings',
   denied:
     'Notifications are turned off for this app. Your reminders are kept; turn notifications on in your device’s or browser’s settings to be told of them.',
 } as const;
