@@ -1,4 +1,5 @@
 import { PORT_CONTRACT } from '../../../tests/contracts/ports';
+import { openDatabase } from '../src/platform/database';
 import { network } from '../src/platform/network';
 import { openPorts } from '../src/platform/ports';
 import { setAirplaneMode } from './native/phone';
@@ -20,4 +21,12 @@ test('a link that is reported again, as for its strength, is no reconnection', (
   stop();
 
   expect(listener).toHaveBeenCalledTimes(2);
+});
+
+test('the text after a NUL character is kept', async () => {
+  const database = await openDatabase('scratch.sqlite');
+
+  expect(await database.query('SELECT ? AS text', ['before\0after'])).toEqual([
+    { text: 'before\uFFFDafter' },
+  ]);
 });
