@@ -1,87 +1,77 @@
-// Runs the page that a phone loads into its web view, as `expo export` wrote it, in Chromium. This
-// script plays the native side of Expo's bridge.
+// Runs the page that a phone loads into its web view, as `expo export` wrote it, in Chromium.
 import { chromium, expect } from '@playwright/test';
+import { LiveDocument } from '@shn/core/live-document';
 import { ENGLISH_LABELS, LIGHT_PALETTE } from '@shn/editor/contract';
 import { cpSync, readdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { SCRATCH } from '../../apps/app/src/editor/page/scratch';
 import { chromiumLaunchOptions } from '../support/chromium';
+import { openWebView, type WebView } from './web-view';
 
 const exported = resolve(process.argv[2] ?? '');
 const folder = join(exported, 'www.bundle');
 // A native build puts the public folder beside the page.
 cpSync(join(exported, 'vendor'), join(folder, 'vendor'), { recursive: true });
+const html = readdirSync(folder).find((name) => name.endsWith('.html')) ?? '';
 
 const BODY = '# Title\n\n[[Other]] $x^2$ ![](:/icon)\n\n```mermaid\ngraph LR; A-->B\n```\n\nend';
-const icon = {
-  kind: 'file',
-  id: 'icon',
-  name: 'icon.png',
-  mime: 'image/png',
-  size: 1,
-  state: 'ready',
+const LONG_BODY = `# Long\r\n\r\n${'A paragraph of a long note, and 😀 too.\r\n\r\n'.repeat(5000)}`;
+const ICON = {
+  ...{ kind: 'file', id: 'icon', name: 'icon.png', mime: 'image/png', size: '1 B' },
+  ...{ state: 'ready', url: pathToFileURL('apps/app/assets/icon.png').href },
 };
-const iconUrl = pathToFileURL('apps/app/assets/icon.png').href;
-const calls: Record<string, unknown[]> = {};
-const ANSWERS: Record<string, (argument: { kind?: string }) => unknown> = {
-  load: () => BODY,
-  resolve: ({ kind }) => (kind === 'id' ? { ...icon, url: iconUrl } : null),
+const OPTIONS = {
+  ...{ mode: 'edit', readOnly: false, plainSource: false, spellCheck: false },
+  ...{ measure: 720, gutter: 20, fontSize: 17, palette: LIGHT_PALETTE },
+  ...{ labels: ENGLISH_LABELS, vendorUrl: 'vendor/' },
 };
-const initialProps = {
-  names: ['load', 'resolve', 'onChange', 'onOverview', 'onPrintable', 'onFile', 'onPart'],
-  props: {
-    page: 'editor',
-    offer: null,
-    options: {
-      ...{
-        mode: 'split',
-        readOnly: false,
-        plainSource: false,
-        spellCheck: false,
-        measure: 720,
-        gutter: 20,
-      },
-      ...{ palette: LIGHT_PALETTE, fontSize: 17, labels: ENGLISH_LABELS, vendorUrl: 'vendor/' },
-    },
-  },
-};
+const HEARD = [
+  ...['onChange', 'onFollow', 'onOverview', 'onScrolledAway', 'onCursor', 'onPrintable'],
+  ...['onFile', 'onPart', 'onSlide', 'onDrawn', 'save'],
+];
 
 const browser = await chromium.launch(chromiumLaunchOptions(['--allow-file-access-from-files']));
-try {
-  const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
-  const faults: string[] = [];
-  page.on('pageerror', ({ message }) => faults.push(message));
-  await page.exposeFunction('native', (message: string) => {
-    const { type, data } = JSON.parse(message) as {
-      type: string;
-      data: { actionId: string; args: [object] };
-    };
-    if (type !== '$$native_action') return null;
-    calls[data.actionId] = data.args;
-    return {
-      type: '$$native_action_result',
-      data: { ...data, result: ANSWERS[data.actionId]?.(data.args[0]) },
-    };
-  });
-  await page.addInitScript(`window.ReactNativeWebView = {
-    injectedObjectJson: () => ${JSON.stringify(JSON.stringify({ EXPO_DOM_HOST_OS: 'android', initialProps }))},
-    postMessage: (message) => native(message).then((detail) => detail && dispatchEvent(new CustomEvent('$$dom_event', { detail }))),
-  }`);
-  const html = readdirSync(folder).find((name) => name.endsWith('.html')) ?? '';
-  await page.goto(pathToFileURL(join(folder, html)).href);
+const views: WebView[] = [];
 
+/** `calls` has the arguments of the page's last call to each function. */
+async function open(system: 'android' | 'ios', body: string, given: object = {}) {
+  const calls: Record<string, unknown[] | undefined> = {};
+  const propsWith = (more: object) => ({
+    page: 'editor',
+    offer: null,
+    options: { ...OPTIONS },
+    load: () => body,
+    resolve: ({ kind }: { kind: string }) => (kind === 'id' ? ICON : null),
+    ...Object.fromEntries(
+      HEARD.map((name) => [name, (...args: unknown[]) => void (calls[name] = args)]),
+    ),
+    ...given,
+    ...more,
+  });
+  const url = pathToFileURL(join(folder, html)).href;
+  const view = await openWebView(browser, system, url, propsWith({}));
+  views.push(view);
+  const render = (more: object = {}) => view.link.setProps(propsWith(more));
+  return { ...view, calls, render };
+}
+
+async function showsPrintsAndPastes() {
+  const options = { ...OPTIONS, mode: 'split' };
+  const { page, link, calls, seen } = await open('ios', BODY, { options, heading: '"`${a}\\' });
   const preview = page.getByRole('document', { name: ENGLISH_LABELS.preview });
   for (const part of ['h1', 'a[data-title=Other]', '.katex', 'img[src^="file:"]']) {
     await expect(preview.locator(part)).toBeVisible({ timeout: 30_000 });
   }
 
   await page.getByRole('textbox').press('ControlOrMeta+End');
-  await page.evaluate("_domRefProxy.run('task')");
+  link.call('run', ['task']);
   await expect.poll(() => calls.onChange).toEqual([BODY.replace('end', '- [ ] end')]);
+  await expect.poll(() => seen.focusRequests).toBe(1);
 
-  await page.evaluate("_domRefProxy.preparePrint('Title')");
+  link.call('preparePrint', ['Title']);
   await expect
-    .poll(() => JSON.stringify(calls.onPrintable), { timeout: 30_000 })
+    .poll(() => JSON.stringify(calls.onPrintable ?? ''), { timeout: 30_000 })
     .toMatch(/data:image\/png[^]*svg/);
 
   await page.getByRole('textbox').evaluate((editor) => {
@@ -96,14 +86,104 @@ try {
     [3, 'els'],
     [6, ''],
   ] as const) {
-    await page.evaluate(`_domRefProxy.sendPart(0, ${offset}, 100)`);
+    link.call('sendPart', [0, offset, 100]);
     await expect.poll(() => calls.onPart).toEqual([0, btoa(part)]);
   }
 
   await expect(page.addScriptTag({ content: 'window.hasRun = true' })).rejects.toThrow(
     /Content Security Policy/,
   );
-  expect(faults).toEqual([]);
+}
+
+async function sendsKeystrokesAsChanges() {
+  const { page, link, calls, seen, render } = await open('android', LONG_BODY);
+  link.call('focus', ['end']);
+  await expect.poll(() => calls.onOverview, { timeout: 30_000 }).toBeDefined();
+  const offer = { id: 1, replaces: LONG_BODY, body: `From elsewhere\r\n${LONG_BODY}` };
+  const shown = offer.body.replaceAll('\r\n', '\n');
+  calls.onOverview = undefined;
+  render({ offer });
+  await expect.poll(() => calls.onFollow?.[0]).toBe(1);
+  await expect.poll(() => calls.onOverview).toBeDefined();
+
+  calls.onOverview = undefined;
+  seen.bytes = 0;
+  await page.keyboard.type('x');
+  await expect.poll(() => calls.onChange?.[0] === `${shown}x`).toBe(true);
+  render({ offer });
+  await expect.poll(() => calls.onOverview).toBeDefined();
+  console.log(`A keystroke in ${Buffer.byteLength(LONG_BODY)} bytes cost ${seen.bytes}.`);
+  expect(seen.bytes).toBeLessThan(500);
+
+  // An offer in the middle of a composition must lose to it.
+  const keyboard = await page.context().newCDPSession(page);
+  const compose = (text: string) =>
+    keyboard.send('Input.imeSetComposition', { text, selectionStart: 1, selectionEnd: 1 });
+  await compose('に');
+  render({ offer: { id: 2, replaces: `${shown}xに`, body: 'Lost' } });
+  await compose('にほん');
+  await keyboard.send('Input.insertText', { text: '日本' });
+  await expect.poll(() => calls.onChange?.[0] === `${shown}x日本`).toBe(true);
+  expect(calls.onFollow?.[0]).toBe(1);
+}
+
+async function editsLive() {
+  const document = new LiveDocument({ id: 'live', state: '' }, LONG_BODY);
+  const before = document.body;
+  const { page, link, seen, calls } = await open('android', '', {
+    isLive: true,
+    loadLive: () => ({ update: document.encode() }),
+    onLiveUpdate: (update: string) => void document.apply(update),
+  });
+  link.call('receive', [{ update: document.rewrite(`Theirs ${before}`) }]);
+  await expect(page.getByRole('textbox')).toContainText(/^Theirs # ?Long/, { timeout: 30_000 });
+  link.call('focus', ['end']);
+  await expect.poll(() => calls.onOverview && calls.onCursor).toBeDefined();
+
+  seen.bytes = 0;
+  await page.keyboard.type('x');
+  await expect.poll(() => document.body === `Theirs ${before}x`).toBe(true);
+  expect(seen.bytes).toBeLessThan(900);
+}
+
+/** What the phone's own check of the bridge expects of the page, at the size that it gives it. */
+async function passesThePhonesCheck() {
+  const { page, link, calls, seen } = await open('android', SCRATCH.text);
+  await page.setViewportSize({ width: 1, height: 1 });
+  link.call('insertAttachments', [[SCRATCH.file]]);
+  await expect.poll(() => calls.onChange).toEqual([SCRATCH.linkedText]);
+  link.call('preparePrint', ['']);
+  await expect
+    .poll(() => JSON.stringify(calls.onPrintable ?? '').includes(SCRATCH.font), { timeout: 30_000 })
+    .toBe(true);
+  expect(seen.focusRequests).toBe(0);
+}
+
+async function resumesSlidesAndDrawings() {
+  const options = { ...OPTIONS, firstSlide: 1, isUnsaved: true };
+  const slides = await open('android', 'One\n\n---\n\nTwo', { page: 'slides', options });
+  await expect(slides.page.getByRole('document', { name: ENGLISH_LABELS.slides })).toHaveText(
+    'Two',
+  );
+  await slides.page.keyboard.press('ArrowLeft');
+  await expect.poll(() => slides.calls.onSlide).toEqual([0]);
+
+  const first = await open('android', '', { page: 'drawing' });
+  await first.page.getByRole('img', { name: ENGLISH_LABELS.drawing }).click();
+  await expect.poll(() => first.calls.onDrawn?.[0]).toContain('data-points');
+  const svg = first.calls.onDrawn?.[0] as string;
+  const second = await open('ios', svg, { page: 'drawing', options });
+  await second.page.getByRole('button', { name: ENGLISH_LABELS.done }).click();
+  await expect.poll(() => second.calls.save).toMatchObject([{ svg }]);
+}
+
+try {
+  await showsPrintsAndPastes();
+  await sendsKeystrokesAsChanges();
+  await editsLive();
+  await passesThePhonesCheck();
+  await resumesSlidesAndDrawings();
+  expect(views.flatMap(({ faults }) => faults)).toEqual([]);
   console.log("The phone's editor page works in Chromium.");
 } finally {
   await browser.close();

@@ -38,8 +38,10 @@ async function storedContent({ id }: Attachment) {
 test('the toolbar sends its commands to the editor', async () => {
   for (const tool of ['Heading', 'Table', 'Link to note', 'Indent']) await press(tool);
 
-  expect(editorCalls).toEqual(
-    ['heading', 'table', 'noteLink', 'indent'].map((command) => ['run', command]),
+  await waitFor(() =>
+    expect(editorCalls).toEqual(
+      ['heading', 'table', 'noteLink', 'indent'].map((command) => ['run', command]),
+    ),
   );
 });
 

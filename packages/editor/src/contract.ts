@@ -118,7 +118,7 @@ export interface LiveHost {
 export interface EditorHost extends ContentHost, LiveHost {
   onChange(body: string): void;
   /** The editor took an offer. That is not reported as a change, and cannot be undone. */
-  onFollow(offerId: number): void;
+  onFollow(offerId: number, body: string): void;
   /** Called after opening, and whenever typing pauses. */
   onOverview(overview: Overview): void;
   /** True once the text has scrolled past `headingHeight`, and false when it is back at its start. */
@@ -194,7 +194,13 @@ export interface Editor {
   destroy(): void;
 }
 
+export interface SlidesOptions extends ContentOptions {
+  /** The index of the slide to open at. */
+  firstSlide?: number;
+}
+
 export interface SlidesHost extends ContentHost {
+  onSlide(index: number): void;
   close(): void;
 }
 
@@ -203,7 +209,14 @@ export interface Slides {
   destroy(): void;
 }
 
+export interface DrawingOptions extends Appearance {
+  /** The drawing to open is one from `onDrawn`, so Done stores it and Cancel asks first. */
+  isUnsaved?: boolean;
+}
+
 export interface DrawingHost {
+  /** The unfinished drawing, whenever the pen rests. */
+  onDrawn(svg: string): void;
   /** Store it as a new attachment, then close. If this rejects, the canvas says so and stays. */
   save(file: { name: string; mime: string; svg: string }): Promise<void>;
   close(): void;

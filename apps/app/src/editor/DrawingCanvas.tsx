@@ -1,5 +1,5 @@
 import type { Attachment } from '@shn/editor/contract';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCore } from '../core/hooks';
 import { FullScreen } from './FullScreen';
@@ -19,13 +19,16 @@ export function DrawingCanvas({ svg, onSaved, close }: Props): ReactNode {
   const { attachments } = useCore();
   const options = useContentOptions();
   const canvas = useRef<DrawingHandle>(null);
+  // Kept here in case the phone ends the page.
+  const [unsaved, setUnsaved] = useState<string>();
   return (
     <FullScreen label={t('editor.tools.drawing')} onBack={() => canvas.current?.requestClose()}>
       <Surface
         page="drawing"
         ref={canvas}
-        options={options}
-        load={() => Promise.resolve(svg)}
+        options={{ ...options, isUnsaved: unsaved !== undefined }}
+        load={() => Promise.resolve(unsaved ?? svg)}
+        onDrawn={setUnsaved}
         close={close}
         save={async ({ name, mime, svg: drawn }) => {
           const { id } = await attachments.add({

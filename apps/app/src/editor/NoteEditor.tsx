@@ -1,5 +1,5 @@
 import { localDate, termsOf, type NoteDetails, type NoteDraft } from '@shn/core';
-import type { Attachment, EditorMode, Overview } from '@shn/editor/contract';
+import type { EditorMode, Overview } from '@shn/editor/contract';
 import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
@@ -21,6 +21,7 @@ import { Toolbar, type Tool } from './Toolbar';
 import { useBodySync } from './use-body-sync';
 import { useContentHost } from './use-content-host';
 import { useEditorOptions } from './use-editor-options';
+import { useFileLinks } from './use-file-links';
 import { useLiveSession, useLiveSync } from './use-live-session';
 
 interface Props {
@@ -56,6 +57,7 @@ export function NoteEditor({
   const options = useEditorOptions(mode, isReadOnly(note));
   const bodySync = useBodySync(draft);
   const liveSync = useLiveSync(session, editor);
+  const fileLinks = useFileLinks(draft, editor);
   const contentHost = useContentHost({
     place,
     notebookId,
@@ -63,12 +65,8 @@ export function NoteEditor({
   });
   useEffect(() => attachments.putFirst(note.id), [attachments, note.id]);
 
-  // A large file may still be copying when the user leaves the note.
-  const insert = (file: Attachment) =>
-    editor.current ? editor.current.insertAttachments([file]) : notes.linkFile(note.id, file.id);
-
   const onTool = useHandler((tool: Tool, event: GestureResponderEvent) => {
-    if (tool === 'attachment') attaching.pick(insert, event);
+    if (tool === 'attachment') attaching.pick(fileLinks.link, event);
     else if (tool === 'drawing') setDrawing({ svg: '' });
     else editor.current?.run(tool);
   });
@@ -96,11 +94,8 @@ export function NoteEditor({
             }}
             onOverview={onOverview}
             onScrolledAway={onScrolledAway}
-            attach={async (file) => {
-              const stored = await attaching.store(file);
-              if (stored && !editor.current) attempt(() => insert(stored));
-              return stored;
-            }}
+            onStart={fileLinks.onStart}
+            attach={(file) => fileLinks.watch(attaching.store(file))}
             editDrawing={setDrawing}
             onPrintable={(result) =>
               attempt(() => {
@@ -118,9 +113,7 @@ export function NoteEditor({
       {drawing && (
         <DrawingCanvas
           svg={drawing.svg}
-          onSaved={(file) =>
-            drawing.id ? editor.current?.replaceAttachment(drawing.id, file) : void insert(file)
-          }
+          onSaved={(file) => fileLinks.link(file, drawing.id)}
           close={() => setDrawing(null)}
         />
       )}

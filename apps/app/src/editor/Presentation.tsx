@@ -1,5 +1,5 @@
 import type { NoteDraft } from '@shn/core';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { host } from '../platform/host';
 import type { Place } from '../shell/places';
@@ -21,6 +21,8 @@ export function Presentation({
   const { t } = useTranslation();
   const options = useContentOptions();
   const slides = useRef<SlidesHandle>(null);
+  // Kept here in case the phone ends the page.
+  const [slide, setSlide] = useState(0);
   const content = useContentHost({ place, refresh: (id) => slides.current?.refresh(id) });
   useEffect(() => host.enterFullScreen(), []);
   return (
@@ -28,7 +30,8 @@ export function Presentation({
       <Surface
         page="slides"
         ref={slides}
-        options={options}
+        options={{ ...options, firstSlide: slide }}
+        onSlide={setSlide}
         load={() => Promise.resolve(draft.getState().text.body)}
         close={close}
         {...content}

@@ -84,7 +84,8 @@ export function NoteHeading({
               readOnly={isReadOnly(note)}
               autoFocus={!!place.fresh && !title}
               multiline
-              submitBehavior="blurAndSubmit"
+              // Blurring would close the keyboard before the text has taken the focus.
+              submitBehavior="submit"
               // eslint-disable-next-line @typescript-eslint/no-deprecated -- The web knows only this name.
               blurOnSubmit
               enterKeyHint="next"

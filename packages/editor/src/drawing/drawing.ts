@@ -1,4 +1,4 @@
-import type { Appearance, Drawing, DrawingHost } from '../contract';
+import type { Drawing, DrawingHost, DrawingOptions } from '../contract';
 import { iconButton, textButton } from '../ui/controls';
 import { element } from '../ui/element';
 import { applyAppearance, mountSurface } from '../ui/surface';
@@ -7,18 +7,26 @@ import { DRAWING_STYLES } from './styles';
 import { readDrawing, writeDrawing } from './svg';
 import { createToolbar, FIRST_TOOL } from './tools';
 
+const PEN_RESTS_MS = 300;
+
 /** Fills `parent` with a canvas: an empty one, or one that holds a drawing that it saved before. */
 export function createDrawing(
   parent: HTMLElement,
   svg: string | null,
-  options: Appearance,
+  options: DrawingOptions,
   host: DrawingHost,
 ): Drawing {
   const { labels } = options;
   const tool = { ...FIRST_TOOL };
-  const canvas = new Canvas(svg ? readDrawing(svg) : [], tool, showHistory);
+  let restTimer: number | undefined;
+  const canvas = new Canvas(svg ? readDrawing(svg) : [], tool, () => {
+    showHistory();
+    clearTimeout(restTimer);
+    restTimer = window.setTimeout(() => host.onDrawn(writeDrawing(canvas.strokes)), PEN_RESTS_MS);
+  });
   canvas.element.setAttribute('aria-label', labels.drawing);
-  const hasChanges = () => canvas.canStep(-1) && (svg !== null || canvas.strokes.length > 0);
+  const hasChanges = () =>
+    options.isUnsaved || (canvas.canStep(-1) && (svg !== null || canvas.strokes.length > 0));
 
   const undo = iconButton('undo', labels.undo, () => canvas.step(-1));
   const redo = iconButton('redo', labels.redo, () => canvas.step(1));
@@ -85,6 +93,7 @@ export function createDrawing(
   return {
     requestClose,
     destroy() {
+      clearTimeout(restTimer);
       resizing.disconnect();
       document.removeEventListener('keydown', onKey);
       root.remove();

@@ -2,7 +2,7 @@ import { parseNote, renderBlocks, splitSlides } from '@shn/markdown';
 import { showContent } from '../content/content';
 import { Items } from '../content/items';
 import { interceptLinks } from '../content/links';
-import type { ContentOptions, Slides, SlidesHost } from '../contract';
+import type { Slides, SlidesHost, SlidesOptions } from '../contract';
 import { iconButton } from '../ui/controls';
 import { element } from '../ui/element';
 import { applyAppearance, mountSurface } from '../ui/surface';
@@ -39,7 +39,7 @@ function onSwipe(area: HTMLElement, move: (step: number) => void): void {
 export function createSlides(
   parent: HTMLElement,
   body: string,
-  options: ContentOptions,
+  options: SlidesOptions,
   host: SlidesHost,
 ): Slides {
   const { labels } = options;
@@ -47,7 +47,7 @@ export function createSlides(
   const slides = splitSlides(note);
   const last = Math.max(0, slides.length - 1);
   const context = { options, items: new Items(host), allowedImages: new Set<string>() };
-  let index = 0;
+  let index = Math.min(last, options.firstSlide ?? 0);
 
   const slide = element('div', {
     class: 'shn-note shn-slide',
@@ -88,6 +88,7 @@ export function createSlides(
     const wanted = Math.min(last, Math.max(0, index + step));
     if (wanted === index) return;
     index = wanted;
+    host.onSlide(index);
     show();
   }
 

@@ -12,7 +12,7 @@ export function bodySync(host: EditorHost): Extension {
   return EditorView.updateListener.of(({ transactions }) => {
     for (const transaction of transactions) {
       const offerId = transaction.annotation(followedOffer);
-      if (offerId !== undefined) host.onFollow(offerId);
+      if (offerId !== undefined) host.onFollow(offerId, transaction.newDoc.toString());
       else if (transaction.docChanged) host.onChange(transaction.newDoc.toString());
     }
   });

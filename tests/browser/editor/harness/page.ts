@@ -98,6 +98,7 @@ class Harness {
     const modal = openModal();
     const slides = createSlides(modal, this.body, this.options, {
       ...this.host,
+      onSlide: () => undefined,
       close: () => this.close(slides, modal),
     });
   }
@@ -105,6 +106,7 @@ class Harness {
   draw(svg: string | null, replaces?: string): void {
     const modal = openModal();
     const drawing = createDrawing(modal, svg, this.options, {
+      onDrawn: () => undefined,
       close: () => this.close(drawing, modal),
       save: ({ name, mime, svg }) => {
         if (this.isDiskFull) return Promise.reject(new Error('The disk is full'));

@@ -44,7 +44,7 @@ export default function Page({ ref, ...props }: PageProps): ReactNode {
     };
   }, []);
 
-  // Each crossing of the bridge makes new objects, so changes are told by value.
+  // Each render of the app makes new objects, so changes are told by value.
   const options = JSON.stringify(props.options);
   const offerId = props.page === 'editor' && props.offer?.id;
   useEffect(() => {
@@ -60,6 +60,9 @@ export default function Page({ ref, ...props }: PageProps): ReactNode {
       void latest.current.loadLive().then((news) => mounted.receive?.(news));
   }, [mounted]);
   useImperativeHandle(ref as Ref<unknown>, () => mounted, [mounted]);
+  useLayoutEffect(() => {
+    if (mounted) latest.current.onStart?.();
+  }, [mounted]);
 
   // Each paragraph of a note finds its own direction, whatever the app's language.
   return <div ref={container} dir="ltr" style={{ position: 'absolute', inset: 0 }} />;

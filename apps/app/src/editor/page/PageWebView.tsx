@@ -1,34 +1,49 @@
 'use dom';
 
-import { useDOMImperativeHandle, type DOMImperativeFactory, type DOMProps } from 'expo/dom';
-import { useRef, useState, type ReactNode, type Ref } from 'react';
-import { forwardingHandle, type FileRelay, type FileRelayHandle, type PageProps } from './bridge';
+import type { DOMProps } from 'expo/dom';
+import { useRef, useSyncExternalStore, type FC, type RefObject } from 'react';
+import type { WebView } from 'react-native-webview';
+import type { FileRelay, FileRelayHandle, PageProps } from './bridge';
+import { LinkToApp, type Handle } from './link-to-app';
+import { INBOX } from './messages';
 import Page from './Page';
 import './web-view-policy';
 
-type Props = FileRelay & { ref: Ref<DOMImperativeFactory>; dom?: DOMProps };
+declare const ReactNativeWebView: Pick<WebView, 'postMessage'>;
 
-/** The web view's side of the bridge. Its other props are the page's. */
-export default function PageWebView({ ref, onFile, onPart, ...props }: Props): ReactNode {
-  const page = useRef<DOMImperativeFactory>(null);
-  const [files] = useState<File[]>([]);
+const link = new LinkToApp((message) => ReactNativeWebView.postMessage(message));
+Object.assign(window, {
+  [INBOX]: link.receive,
+  // Expo refuses to start without these. It reads them from an object that react-native-webview
+  // gives an Android page only after the page's scripts have run. Nothing here uses their values.
+  $$EXPO_DOM_HOST_OS: 'phone',
+  $$EXPO_INITIAL_PROPS: { names: [], props: {} },
+});
+link.listen();
+
+/** Those that were pasted or dropped, by their id. */
+const files: File[] = [];
+
+/** The web view's whole page. The app gives it only Expo's props: the rest come over the link. */
+const PageWebView: FC<{ ref: RefObject<WebView | null>; dom: DOMProps }> = () => {
+  const props = useSyncExternalStore(link.subscribe, link.getProps) as FileRelay | undefined;
+  const page = useRef<Handle>(null);
+  if (!props) return null;
 
   const sendPart: FileRelayHandle['sendPart'] = (id, offset, length) => {
     const reader = new FileReader();
     reader.onloadend = () =>
-      onPart(
+      props.onPart(
         id,
         typeof reader.result === 'string' ? reader.result.replace(/^data:([^,]*,)?/, '') : null,
       );
     reader.readAsDataURL(files[id]?.slice(offset, offset + length) ?? new Blob());
   };
   const attachFile = (file: File) =>
-    onFile(files.push(file) - 1, { filename: file.name, mime: file.type, size: file.size });
+    props.onFile(files.push(file) - 1, { filename: file.name, mime: file.type, size: file.size });
+  const onStart = () => link.takeCalls({ ...page.current, sendPart } as Handle);
 
-  useDOMImperativeHandle(
-    ref,
-    () => ({ ...forwardingHandle(page), sendPart }) as DOMImperativeFactory,
-    [],
-  );
-  return <Page {...({ ...props, attachFile, ref: page } as unknown as PageProps)} />;
-}
+  return <Page {...({ ...props, attachFile, onStart, ref: page } as unknown as PageProps)} />;
+};
+
+export default PageWebView;

@@ -1,37 +1,90 @@
-import type { DOMImperativeFactory } from 'expo/dom';
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Buffer } from 'react-native-quick-crypto';
-import { forwardingHandle, type FileRelay, type SurfaceProps } from './bridge';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { AppState } from 'react-native';
+import type { WebView } from 'react-native-webview';
+import { useHandler } from '../../ui/use-handler';
+import { HANDLE_METHODS, type FileRelay, type SurfaceProps } from './bridge';
+import { LinkToPage } from './link-to-page';
 import PageWebView from './PageWebView';
+import { PastedFiles } from './pasted-files';
+import { WEB_VIEW_SETTINGS } from './web-view-settings';
 
-const WEB_VIEW = {
-  style: { flex: 1 },
-  scrollEnabled: false,
-  contentInsetAdjustmentBehavior: 'never',
-} as const;
-
-/** The phone's side of the bridge. */
-export function Surface({ ref, ...props }: SurfaceProps): ReactNode {
-  const webView = useRef<DOMImperativeFactory>(null);
-  const [awaitedParts] = useState(() => new Map<number, (base64: string | null) => void>());
-
-  // The web view has its methods only once it has loaded; a call before that has nothing to act on.
-  useImperativeHandle(ref as Ref<unknown>, () => forwardingHandle(webView), []);
-
-  const readPart = async (id: number, offset: number, length: number) => {
-    const base64 = await new Promise<string | null>((resolve) => {
-      awaitedParts.set(id, resolve);
-      webView.current?.sendPart?.(id, offset, length);
+/**
+ * A page in a web view. A phone that needs memory, as for its camera, ends the view's renderer. On
+ * Android such a view can never be used again, so a new one takes its place.
+ */
+export function Surface(props: SurfaceProps): ReactNode {
+  const [view, setView] = useState({ serial: 0, isWanted: true });
+  // In the background, a new renderer would be the next thing to be ended.
+  const replace = () =>
+    setView({ serial: view.serial + 1, isWanted: AppState.currentState !== 'background' });
+  useEffect(() => {
+    const listening = AppState.addEventListener('change', (state) => {
+      if (state === 'active') setView((it) => (it.isWanted ? it : { ...it, isWanted: true }));
     });
-    if (base64 === null) throw new Error('The file could not be read');
-    return Buffer.from(base64, 'base64');
-  };
+    return () => listening.remove();
+  }, []);
+  return view.isWanted && <LivingPage key={view.serial} {...props} onGone={replace} />;
+}
+
+function LivingPage({ ref, onStart, onGone, ...props }: SurfaceProps & { onGone: () => void }) {
+  const reportGone = useHandler(onGone);
+  const [{ webView, link, files, close, dom }] = useState(() => connect(reportGone));
+
   const relay: FileRelay = {
     onFile: async (id, file) =>
-      props.page === 'editor'
-        ? props.attach({ ...file, content: (offset, length) => readPart(id, offset, length) })
-        : null,
-    onPart: (id, base64) => awaitedParts.get(id)?.(base64),
+      props.page === 'editor' ? props.attach({ ...file, content: files.contentOf(id) }) : null,
+    onPart: files.onPart,
   };
-  return <PageWebView {...props} {...relay} ref={webView} dom={WEB_VIEW} />;
+  useLayoutEffect(() => link.setProps({ ...props, ...relay }));
+  useImperativeHandle(ref as Ref<unknown>, () => handleFor(link), [link]);
+  const start = useEffectEvent(() => onStart?.());
+  useLayoutEffect(() => {
+    start();
+    return close;
+  }, [close]);
+
+  // Expo sends the page a message whenever this renders.
+  return useMemo(() => <PageWebView ref={webView} dom={dom} />, [webView, dom]);
 }
+
+/** Everything that lasts as long as one web view does. */
+function connect(onGone: () => void) {
+  const webView: { current: WebView | null } = { current: null };
+  const link = new LinkToPage({
+    injectJavaScript: (script) => webView.current?.injectJavaScript(script),
+    requestFocus: () => webView.current?.requestFocus(),
+    onRestarted: end,
+  });
+  const files = new PastedFiles((...args) => link.call('sendPart', args));
+
+  function close() {
+    link.close();
+    files.close();
+  }
+  function end() {
+    close();
+    onGone();
+  }
+
+  const dom: typeof WEB_VIEW_SETTINGS = {
+    ...WEB_VIEW_SETTINGS,
+    onMessage: ({ nativeEvent }) => link.receive(nativeEvent.data),
+    onRenderProcessGone: end,
+    onContentProcessDidTerminate: end,
+  };
+  return { webView, link, files, close, dom };
+}
+
+const handleFor = (link: LinkToPage) =>
+  Object.fromEntries(
+    HANDLE_METHODS.map((method) => [method, (...args: unknown[]) => link.call(method, args)]),
+  );

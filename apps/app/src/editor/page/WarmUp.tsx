@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Offstage } from '../../ui/Offstage';
 import { useContentOptions } from '../use-editor-options';
 import { Surface } from './Surface';
+import { Unseen } from './Unseen';
 
 /**
  * A phone's first web view has to start the browser engine and compile the editor, which can take a
@@ -14,18 +13,15 @@ export function WarmUp(): ReactNode {
   const finish = () => Promise.resolve(true).then(setWarm);
   if (isWarm) return null;
   return (
-    <Offstage isHidden style={styles.unseen}>
+    <Unseen>
       <Surface
         page="drawing"
         options={options}
         load={() => finish().then(() => '')}
+        onDrawn={() => undefined}
         save={finish}
         close={() => setWarm(true)}
       />
-    </Offstage>
+    </Unseen>
   );
 }
-
-const styles = StyleSheet.create({
-  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
-});

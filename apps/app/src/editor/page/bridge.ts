@@ -2,12 +2,11 @@
 // phone that DOM is a web view: all of this is plain data, and a handle's calls return nothing.
 import type { NewFile } from '@shn/core';
 import type {
-  Appearance,
   Attachment,
   BodyOffer,
-  ContentOptions,
   Drawing,
   DrawingHost,
+  DrawingOptions,
   Editor,
   EditorHost,
   EditorOptions,
@@ -16,6 +15,7 @@ import type {
   LiveNews,
   Slides,
   SlidesHost,
+  SlidesOptions,
 } from '@shn/editor/contract';
 import type { Ref } from 'react';
 
@@ -26,7 +26,7 @@ export type EditorHandle = Omit<Editor, 'configure' | 'offer' | 'printable' | 'd
 export type SlidesHandle = Omit<Slides, 'destroy'>;
 export type DrawingHandle = Omit<Drawing, 'destroy'>;
 
-const HANDLE_METHODS = [
+export const HANDLE_METHODS = [
   'focus',
   'run',
   'receive',
@@ -41,8 +41,10 @@ const HANDLE_METHODS = [
 interface Page<Kind, Options, Handle> {
   page: Kind;
   options: Options;
-  /** Asked each time the page starts: a phone may end a web view and load it again. */
+  /** Asked each time the page starts: a phone may end a web view, and another takes its place. */
   load(): Promise<string>;
+  /** `ref` has a new page's handle. Calls to an earlier page may have been lost with it. */
+  onStart?: () => void;
   ref?: Ref<Handle>;
 }
 
@@ -57,8 +59,8 @@ export interface EditorPageProps extends Page<'editor', EditorOptions, EditorHan
   autoFocus: boolean;
   onPrintable(result: { html: string } | { failure: string }): void;
 }
-export type SlidesPageProps = Page<'slides', ContentOptions, SlidesHandle> & SlidesHost;
-export type DrawingPageProps = Page<'drawing', Appearance, DrawingHandle> & DrawingHost;
+export type SlidesPageProps = Page<'slides', SlidesOptions, SlidesHandle> & SlidesHost;
+export type DrawingPageProps = Page<'drawing', DrawingOptions, DrawingHandle> & DrawingHost;
 export type GraphPageProps = Page<'graph', GraphOptions, unknown> & GraphHost;
 
 /** As the DOM side takes them. */
@@ -81,17 +83,4 @@ export interface FileRelay {
 }
 export interface FileRelayHandle {
   sendPart(id: number, offset: number, length: number): void;
-}
-
-type Methods = Record<string, (...args: never[]) => void>;
-
-/** A handle that passes each call on to whatever `target` holds then, if it can take it. */
-export function forwardingHandle<Target extends Methods>(target: {
-  current: Target | null;
-}): Target {
-  const forward =
-    (name: string) =>
-    (...args: never[]) =>
-      target.current?.[name]?.(...args);
-  return Object.fromEntries(HANDLE_METHODS.map((name) => [name, forward(name)])) as Target;
 }
