@@ -29,6 +29,7 @@ function project(platform) {
     moduleNameMapper: {
       [`^expo-(${STAND_INS.join('|')})$`]: '<rootDir>/tests/native/expo-$1.ts',
       '/android-system$': '<rootDir>/tests/native/android-system.ts',
+      '^react-native-keyboard-controller$': '<rootDir>/tests/native/keyboard-controller.tsx',
       '^react-native-quick-crypto$': '<rootDir>/tests/native/quick-crypto.ts',
       '^react-native-zip-archive$': '<rootDir>/tests/native/zip-archive.ts',
       '^react-native-worklets$': 'react-native-worklets/lib/module/mock',

@@ -3,6 +3,7 @@ import { EMAIL } from '../support/account';
 import { newProfile } from '../support/command';
 import type { App } from './support/app';
 import { expect, PHONE, test } from './support/fixtures';
+import { middleOf, touchScreenOf } from './support/touch';
 
 async function swipe({ page }: App, row: ReturnType<App['row']>, distance: number) {
   const { y = 0 } = (await row.boundingBox()) ?? {};
@@ -71,6 +72,45 @@ test('a swipe pins a note or trashes it, and a short one does nothing', async ({
 
   await app.button('Undo').tap();
   await expect(app.row('Keep')).toBeVisible();
+});
+
+test('a sheet is dragged away by its head, and not by its form', async ({ openDevice }) => {
+  const app = await openDevice(PHONE);
+  await app.useLocally();
+  await app.inSidebar('New notebook');
+  await app.field('Name').fill('Recipes');
+  const touch = await touchScreenOf(app.page);
+  const head = app.page.getByRole('heading', { name: 'New notebook' });
+  const pullDown = async (part: typeof head, distance: number) => {
+    // It has come to rest.
+    await part.hover();
+    const { x, y } = await middleOf(part);
+    await touch('touchStart', { x, y });
+    for (let step = 1; step <= 8; step++)
+      await touch('touchMove', { x, y: y + (distance * step) / 8 });
+    // Or it would be a fling.
+    await app.page.waitForTimeout(150);
+    await touch('touchEnd');
+  };
+
+  await pullDown(app.field('Name'), 110);
+  await pullDown(head, 30);
+  await app.button('Create').hover();
+  await expect(app.field('Name')).toHaveValue('Recipes');
+
+  await pullDown(head, 110);
+  await expect(app.field('Name')).toBeHidden();
+});
+
+test('Present, chosen from a sheet, goes full screen', async ({ openDevice }) => {
+  const app = await openDevice(PHONE);
+  await app.useLocally();
+  await app.startNote('Talk', 'Hello');
+
+  await app.menu('Note actions', 'Present');
+
+  await expect(app.page.getByRole('menu')).toHaveCount(0);
+  await app.page.waitForFunction(() => document.fullscreenElement);
 });
 
 test('the installed app takes a share offline, and has shortcuts', async ({ openDevice }) => {

@@ -1,15 +1,19 @@
-import type { Card, CardPlace, NoteDetails } from '@shn/core';
-import { memo, useRef, useSyncExternalStore, type ReactNode } from 'react';
+import type { Card, CardPlace, Column, NoteDetails } from '@shn/core';
+import { memo, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 import { dayInFigures } from '../i18n/dates';
 import { themedStyles } from '../theme/theme';
 import { FLOATING_SHADOW, radius, size, space } from '../theme/tokens';
 import { IconButton } from '../ui/IconButton';
+import { callOnJsThread, Moving } from '../ui/motion/motion';
+import { Pan } from '../ui/motion/Pan';
+import type { PanEvent, Point } from '../ui/motion/types';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useHandler } from '../ui/use-handler';
 import { CardFacts } from './CardFacts';
-import type { BoardDrag, Point } from './drag';
+import type { BoardDrag } from './drag';
 
 export interface CardActions {
   open: (card: Card) => void;
@@ -28,14 +32,6 @@ interface Props {
   actions: CardActions;
 }
 
-const SLOP = 4;
-/** Keeps a browser from scrolling under a finger on the grip. */
-const OWNS_TOUCHES = { touchAction: 'none' } as ViewStyle;
-const pointOf = ({ nativeEvent }: GestureResponderEvent): Point => ({
-  x: nativeEvent.pageX,
-  y: nativeEvent.pageY,
-});
-
 /** A mouse drags it from anywhere. A finger scrolls the board, and drags by the grip. */
 export const BoardCard = memo(function BoardCard({
   card,
@@ -46,54 +42,46 @@ export const BoardCard = memo(function BoardCard({
 }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const isLifted = useSyncExternalStore(drag.subscribe, () => drag.getState().card?.id === card.id);
-  const origin = useRef<Point>({ x: 0, y: 0 });
+  const { id } = card;
+  const { state, lift, move, end } = drag;
+  const isLifted = useSyncExternalStore(state.subscribe, () => state.get()?.cardId === id);
   const title = card.title || t('note.untitled');
-  const unlessDropped =
-    (act: (event: GestureResponderEvent) => void) => (event: GestureResponderEvent) => {
-      if (!drag.hasJustDropped) act(event);
-    };
-  const letGo = () => {
-    if (!drag.getState().card) drag.end();
+  const drop = useHandler((target: CardPlace) => actions.drop(card, target));
+  const pan = {
+    onStart: (event: PanEvent) => {
+      'worklet';
+      lift(id, event);
+    },
+    onMove: move,
+    onEnd: (_event: PanEvent, isReleased: boolean) => {
+      'worklet';
+      const target = end();
+      if (target && isReleased) callOnJsThread(drop, target);
+    },
   };
 
   return (
-    <View
-      onLayout={({ nativeEvent }) => drag.setHeight(card.id, nativeEvent.layout.height)}
-      onStartShouldSetResponderCapture={(event) => {
-        origin.current = pointOf(event);
-        drag.press(false);
-        return false;
-      }}
-      onMoveShouldSetResponderCapture={(event) => {
-        const { x, y } = pointOf(event);
-        const isMouse = (event.nativeEvent as { type?: string }).type === 'mousemove';
-        const hasMoved = Math.hypot(x - origin.current.x, y - origin.current.y) > SLOP;
-        return hasMoved && (isMouse || drag.getState().isHeld);
-      }}
-      onResponderGrant={() => drag.start(card, origin.current)}
-      onResponderMove={(event) => drag.move(pointOf(event))}
-      onResponderTerminationRequest={() => false}
-      onResponderTerminate={() => void drag.end()}
-      onResponderRelease={() => {
-        const target = drag.end();
-        if (target) actions.drop(card, target);
-      }}
-    >
+    <View onLayout={({ nativeEvent }) => drag.setHeight(id, nativeEvent.layout.height)}>
       <DropLine drag={drag} beforeId={card.id} />
-      <View testID="card" style={[styles.card, isLifted && styles.left]}>
+      <Pan
+        testID="card"
+        kind="free"
+        only="mouse"
+        {...pan}
+        style={[styles.card, isLifted && styles.left]}
+      >
         {card.isDone !== null && (
           <IconButton
             role="checkbox"
             aria-checked={card.isDone}
             icon={card.isDone ? 'checked' : 'unchecked'}
             label={t('note.markDone', { title })}
-            onPress={unlessDropped(() => actions.tick(card))}
+            onPress={() => actions.tick(card)}
           />
         )}
         <Touchable
           isFilled
-          onPress={unlessDropped(() => actions.open(card))}
+          onPress={() => actions.open(card)}
           style={[styles.text, card.isDone === null && styles.unticked]}
         >
           <Text variant="small" color={card.isDone ? 'muted' : 'text'} selectable={false}>
@@ -111,19 +99,14 @@ export const BoardCard = memo(function BoardCard({
           )}
           {note && <CardFacts note={note} column={column} />}
         </Touchable>
-        <View
-          onTouchStart={() => drag.press(true)}
-          onTouchEnd={letGo}
-          onTouchCancel={letGo}
-          style={OWNS_TOUCHES}
-        >
+        <Pan testID={`grip ${title}`} kind="free" only="finger" {...pan}>
           <IconButton
             icon="grip"
             label={t('boards.move', { title })}
-            onPress={unlessDropped((event) => actions.openMenu(card, event))}
+            onPress={(event) => actions.openMenu(card, event)}
           />
-        </View>
-      </View>
+        </Pan>
+      </Pan>
     </View>
   );
 });
@@ -131,8 +114,8 @@ export const BoardCard = memo(function BoardCard({
 /** The gap above a card, or at a column's end, which shows when a drop would land in it. */
 export function DropLine({ drag, ...place }: { drag: BoardDrag } & Partial<CardPlace>): ReactNode {
   const styles = useStyles();
-  const isTarget = useSyncExternalStore(drag.subscribe, () => {
-    const { target } = drag.getState();
+  const isTarget = useSyncExternalStore(drag.state.subscribe, () => {
+    const target = drag.state.get()?.target;
     return (
       !!target &&
       target.beforeId === place.beforeId &&
@@ -142,20 +125,28 @@ export function DropLine({ drag, ...place }: { drag: BoardDrag } & Partial<CardP
   return <View style={[styles.gap, isTarget && styles.target]} />;
 }
 
+function placedAt({ x, y }: Point) {
+  'worklet';
+  return { transform: [{ translateX: x }, { translateY: y }] };
+}
+
 /** The card under the pointer. */
-export function LiftedCard({ drag }: { drag: BoardDrag }): ReactNode {
+export function LiftedCard({ drag, columns }: { drag: BoardDrag; columns: Column[] }): ReactNode {
   const styles = useStyles();
-  const card = useSyncExternalStore(drag.subscribe, () => drag.getState().card);
+  const id = useSyncExternalStore(drag.state.subscribe, () => drag.state.get()?.cardId);
+  const card = id && columns.flatMap(({ cards }) => cards).find((one) => one.id === id);
   if (!card) return null;
   return (
-    <Animated.View
+    <Moving
       aria-hidden
-      style={[styles.card, styles.lifted, { transform: drag.position.getTranslateTransform() }]}
+      value={drag.position}
+      styleAt={placedAt}
+      style={[styles.card, styles.lifted]}
     >
       <Text variant="small" numberOfLines={3}>
         {card.title}
       </Text>
-    </Animated.View>
+    </Moving>
   );
 }
 

@@ -1,13 +1,14 @@
 import type { Column } from '@shn/core';
 import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type GestureResponderEvent } from 'react-native';
+import { View, type GestureResponderEvent, type NativeScrollEvent } from 'react-native';
 import { useLive } from '../core/hooks';
 import { inFigures } from '../i18n/numbers';
 import { themedStyles } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
+import { callOnJsThread, SteeredScrollView } from '../ui/motion/motion';
 import { Text } from '../ui/Text';
 import { BoardCard, DropLine, type CardActions } from './BoardCard';
 import type { BoardDrag } from './drag';
@@ -27,8 +28,19 @@ export function BoardColumn({ column, drag, actions, onAdd, onMenu }: Props): Re
   const styles = useStyles();
   const { t } = useTranslation();
   const [shown, setShown] = useState(CARDS_AT_ONCE);
-  const isHeld = useSyncExternalStore(drag.subscribe, () => drag.getState().isHeld);
   const { id, title, cards } = column;
+  const { state, steer, setOffset } = drag;
+  const isAimedAt = useSyncExternalStore(
+    state.subscribe,
+    () => state.get()?.target?.columnId === id,
+  );
+  const hasMore = shown < cards.length;
+  const onScroll = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) => {
+    'worklet';
+    setOffset(id, contentOffset.y);
+    const isNearEnd = contentOffset.y + 1.5 * layoutMeasurement.height > contentSize.height;
+    if (isNearEnd && hasMore) callOnJsThread(setShown, shown + CARDS_AT_ONCE);
+  };
   const drawn = cards.slice(0, shown);
   // Sorted, so that a move within the column asks nothing new.
   const noteIds = [...new Set(drawn.flatMap(({ noteId }) => noteId ?? []))].sort();
@@ -53,15 +65,13 @@ export function BoardColumn({ column, drag, actions, onAdd, onMenu }: Props): Re
         </Text>
         <IconButton icon="more" label={t('boards.columnActions', { title })} onPress={onMenu} />
       </View>
-      <ScrollView
-        ref={(view) => drag.setScroller(id, { view })}
-        scrollEnabled={!isHeld}
-        scrollEventThrottle={16}
-        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-          drag.setScroller(id, { offset: contentOffset.y });
-          const isNearEnd = contentOffset.y + 1.5 * layoutMeasurement.height > contentSize.height;
-          if (isNearEnd && shown < cards.length) setShown(shown + CARDS_AT_ONCE);
+      <SteeredScrollView
+        isSteered={isAimedAt}
+        steer={() => {
+          'worklet';
+          return steer(id);
         }}
+        onScroll={onScroll}
         style={styles.scroller}
         contentContainerStyle={styles.cards}
       >
@@ -74,7 +84,7 @@ export function BoardColumn({ column, drag, actions, onAdd, onMenu }: Props): Re
           />
         ))}
         <DropLine drag={drag} columnId={id} beforeId={null} />
-      </ScrollView>
+      </SteeredScrollView>
       <Chip
         icon="add"
         label={t('boards.addCard')}

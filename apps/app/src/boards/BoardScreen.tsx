@@ -2,7 +2,7 @@ import type { BoardRef } from '@shn/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useCore, useLive } from '../core/hooks';
 import { Direction } from '../i18n/direction';
 import { NoteMenuButton } from '../note/NoteMenuButton';
@@ -12,9 +12,11 @@ import { Screen } from '../shell/Screen';
 import { space } from '../theme/tokens';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
+import { SteeredScrollView } from '../ui/motion/motion';
+import { BOARD } from './aim';
 import { LiftedCard } from './BoardCard';
 import { BoardColumn } from './BoardColumn';
-import { BoardDrag } from './drag';
+import { createBoardDrag } from './drag';
 import { useBoardActions } from './use-board-actions';
 
 /** The board of the note or the tag group in the address. */
@@ -30,13 +32,15 @@ export function BoardScreen(): ReactNode {
     topics: ['note', 'filing', 'tag'],
     read: () => board.columns(),
   });
-  const [drag] = useState(() => new BoardDrag());
+  const [drag] = useState(createBoardDrag);
+  const { state, steer, setOffset, setFrame } = drag;
+  const frame = useRef<View>(null);
+  const scroller = useRef<ScrollView>(null);
   // A new column goes last, which may be out of sight. It can be shown only once it is laid out.
   const awaitsColumn = useRef(false);
   const actions = useBoardActions(board, columns ?? [], () => (awaitsColumn.current = true));
-  const isHeld = useSyncExternalStore(drag.subscribe, () => drag.getState().isHeld);
+  const isDragging = useSyncExternalStore(state.subscribe, () => state.get() !== null);
   useEffect(() => drag.setColumns(columns ?? []), [drag, columns]);
-  useEffect(() => () => void drag.end(), [drag]);
   const addColumn = { label: t('boards.addColumn'), onPress: actions.addColumn };
 
   return (
@@ -67,17 +71,31 @@ export function BoardScreen(): ReactNode {
       ) : (
         // A drag measures from the left, in every language.
         <Direction is="ltr">
-          <View ref={(view) => drag.setBoard(view)} collapsable={false} style={styles.board}>
-            <ScrollView
+          <View
+            ref={frame}
+            testID="board"
+            onLayout={() =>
+              frame.current?.measure((_x, _y, width, height, x, y) =>
+                setFrame({ x, y, width, height }),
+              )
+            }
+            collapsable={false}
+            style={styles.board}
+          >
+            <SteeredScrollView
               horizontal
-              ref={(view) => drag.setScroller(null, { view })}
-              scrollEnabled={!isHeld}
-              scrollEventThrottle={16}
-              onScroll={({ nativeEvent }) =>
-                drag.setScroller(null, { offset: nativeEvent.contentOffset.x })
-              }
+              ref={scroller}
+              isSteered={isDragging}
+              steer={() => {
+                'worklet';
+                return steer(BOARD);
+              }}
+              onScroll={({ contentOffset }) => {
+                'worklet';
+                setOffset(BOARD, contentOffset.x);
+              }}
               onContentSizeChange={() => {
-                if (awaitsColumn.current) drag.showLastColumn();
+                if (awaitsColumn.current) scroller.current?.scrollToEnd({ animated: false });
                 awaitsColumn.current = false;
               }}
               contentContainerStyle={styles.columns}
@@ -91,8 +109,8 @@ export function BoardScreen(): ReactNode {
                   onMenu={(event) => actions.openColumnMenu(column, event)}
                 />
               ))}
-            </ScrollView>
-            <LiftedCard drag={drag} />
+            </SteeredScrollView>
+            <LiftedCard drag={drag} columns={columns ?? []} />
           </View>
         </Direction>
       )}

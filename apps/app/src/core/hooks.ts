@@ -20,6 +20,12 @@ export function useCore(): Core {
   return useSession().core;
 }
 
+/**
+ * Whether a pane or a dialog above would show a failure. Elsewhere, as where reminders are set and
+ * commands listed, a failed query keeps its last answer until a commit has it read again.
+ */
+export const IsContainedContext = createContext(false);
+
 export interface LiveQuery<Data> {
   key: unknown[];
   /** It is read again after each commit that touches one of these. */
@@ -39,6 +45,7 @@ export function useLive<Data>(
 ): Data | undefined {
   return useQuery({
     ...useOptions(query),
+    throwOnError: use(IsContainedContext),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   }).data;
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/tokens';
 import { Button, type ButtonProps } from '../ui/Button';
+import { FormScrollView } from '../ui/keyboard';
 
 interface Props {
   submit: ButtonProps;
@@ -15,9 +16,7 @@ export function DialogForm({ submit, onCancel, children }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
       <View style={styles.buttons}>
         {onCancel && <Button label={t('common.cancel')} onPress={onCancel} />}
         <Button kind="primary" {...submit} />

@@ -35,7 +35,7 @@ export function useMenu(): OpenMenu {
   return (title, items, from) => {
     // A key press has no position.
     const { pageX: x, pageY: y } = from?.nativeEvent ?? {};
-    void show({ title, anchor: x && y ? { x, y } : undefined }, (close) => (
+    void show({ title, anchor: x && y ? { x, y } : undefined }, (_close, closeThen) => (
       <ScrollView role="menu">
         {items
           .filter((item) => item !== false)
@@ -45,10 +45,7 @@ export function useMenu(): OpenMenu {
                 role="menuitem"
                 {...row}
                 trailing={isChecked && <Icon name="check" color="accent" />}
-                onPress={() => {
-                  close();
-                  attempt(run);
-                }}
+                onPress={() => closeThen(() => attempt(run))}
               />
               {endsGroup && <Separator />}
             </Fragment>

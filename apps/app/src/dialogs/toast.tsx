@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../theme/theme';
 import { FLOATING_SHADOW, radius, size, space } from '../theme/tokens';
+import { RisingWithKeyboard } from '../ui/keyboard';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -36,7 +37,11 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <ToastContext value={setToast}>
       {children}
-      <View aria-live="polite" pointerEvents="box-none" style={[styles.layer, { bottom }]}>
+      <RisingWithKeyboard
+        aria-live="polite"
+        pointerEvents="box-none"
+        style={[styles.layer, { bottom }]}
+      >
         {toast && (
           <View style={styles.toast}>
             <Text variant="small" color="page" style={styles.message}>
@@ -58,7 +63,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
             )}
           </View>
         )}
-      </View>
+      </RisingWithKeyboard>
     </ToastContext>
   );
 }

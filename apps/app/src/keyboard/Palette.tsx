@@ -17,7 +17,7 @@ export type Command = MenuItem & { keys?: string };
 interface Props {
   commands: Command[];
   openNote: (id: string) => void;
-  close: () => void;
+  closeThen: (action: () => void) => void;
 }
 
 /** All of them fit, so the arrow keys never lead out of sight. */
@@ -26,7 +26,7 @@ const NOTE_ROWS = 5;
 const STEPS: Partial<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 };
 
 /** Finds notes by title and commands by name. A leading > leaves the notes out. */
-export function Palette({ commands, openNote, close }: Props): ReactNode {
+export function Palette({ commands, openNote, closeThen }: Props): ReactNode {
   const { t } = useTranslation();
   const { notes } = useCore();
   const attempt = useAttempt();
@@ -50,9 +50,7 @@ export function Palette({ commands, openNote, close }: Props): ReactNode {
   };
   const rows = rowsWith(found ?? []);
   const choose = (command: Command | undefined) => {
-    if (!command) return;
-    close();
-    attempt(command.run);
+    if (command) closeThen(() => attempt(command.run));
   };
 
   return (

@@ -27,11 +27,11 @@ export function useCommands(): void {
   const place = useGlobalSearchParams<Place>();
   const showNote = useShowNote();
   const openPalette = () =>
-    show({ title: t('keys.palette') }, (close) => (
+    show({ title: t('keys.palette') }, (_close, closeThen) => (
       <Palette
         commands={commands.slice(1)}
         openNote={(id) => showNote({ ...listOf(place), id })}
-        close={() => close()}
+        closeThen={closeThen}
       />
     ));
   const listShortcuts = () =>

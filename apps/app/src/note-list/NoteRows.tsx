@@ -116,7 +116,7 @@ const Row = memo(function Row({
 }: RowProps & { note: NoteSummary; isActive: boolean; isSelected: boolean | undefined }) {
   const { note, isSelected } = row;
   return (
-    <Swipeable {...(isSelected === undefined && actions.swipes(note))}>
+    <Swipeable id={note.id} {...(isSelected === undefined && actions.swipes(note))}>
       <NoteRow
         {...row}
         onPress={(event) => actions.press(note, row.isActive, event)}

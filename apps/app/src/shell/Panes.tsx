@@ -16,11 +16,13 @@ import { Sidebar } from '../sidebar/Sidebar';
 import { useBackgroundSync } from '../sync/background';
 import { themedStyles, useIsWide } from '../theme/theme';
 import { size } from '../theme/tokens';
+import { Contained } from '../ui/Contained';
 import { Offstage } from '../ui/Offstage';
 import { useBackButton } from '../ui/use-back-button';
 import { useIsMotionReduced } from '../ui/use-reduced-motion';
+import { containScreen, inPane } from './contain-screen';
 import { IsDrawerOpenContext, useDrawer } from './drawer';
-import { scopeOf, type Place } from './places';
+import { listOf, scopeOf, type Place } from './places';
 
 /** The screens that keep the note list beside them. */
 const ABOUT_NOTES = ['/', '/note', '/history', '/conflict'];
@@ -67,11 +69,13 @@ export function Panes(): ReactNode {
       <View style={styles.panes}>
         {isWide && isAboutNotes && (
           <View style={styles.list}>
-            <NoteList place={place} />
+            <Contained subject={JSON.stringify(listOf(place))} frame={inPane}>
+              <NoteList place={place} />
+            </Contained>
           </View>
         )}
         <View style={styles.screen}>
-          <Stack screenOptions={{ headerShown: false, animation }} />
+          <Stack screenOptions={{ headerShown: false, animation }} screenLayout={containScreen} />
         </View>
         <WarmUp />
       </View>

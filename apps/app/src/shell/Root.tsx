@@ -11,10 +11,20 @@ import '../i18n/i18n';
 import { host } from '../platform/host';
 import { ThemeChoice } from '../theme/theme';
 import { TransferHost } from '../transfer/job';
+import { KeyboardRoot } from '../ui/keyboard';
+import { containScreen } from './contain-screen';
 import { IsDrawerOpenContext, SetDrawerContext } from './drawer';
 import { NotOpen } from './NotOpen';
 
 export function Root(): ReactNode {
+  return (
+    <KeyboardRoot>
+      <Session />
+    </KeyboardRoot>
+  );
+}
+
+function Session() {
   const [opening, retry] = useOpening();
   if (opening.phase !== 'open') return <NotOpen opening={opening} retry={retry} />;
   return (
@@ -48,7 +58,7 @@ function Screens() {
             <TransferHost>
               <SetDrawerContext value={setDrawer}>
                 <IsDrawerOpenContext value={isDrawerOpen}>
-                  <Stack screenOptions={{ headerShown: false }}>
+                  <Stack screenOptions={{ headerShown: false }} screenLayout={containScreen}>
                     <Stack.Protected guard={isWelcomed}>
                       <Stack.Screen name="(notes)" />
                     </Stack.Protected>

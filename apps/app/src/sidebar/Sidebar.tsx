@@ -7,6 +7,7 @@ import type { Place } from '../shell/places';
 import { SyncStatusButton } from '../sync/SyncStatus';
 import { themedStyles } from '../theme/theme';
 import { size, space } from '../theme/tokens';
+import { Contained } from '../ui/Contained';
 import { IconButton } from '../ui/IconButton';
 import { Logo } from '../ui/Logo';
 import { Pane } from '../ui/Pane';
@@ -18,7 +19,9 @@ export function Sidebar({ place }: { place: Place | null }): ReactNode {
   return (
     <Pane ground="inset">
       <Brand />
-      <Places place={place} />
+      <Contained>
+        <Places place={place} />
+      </Contained>
       <Footer />
     </Pane>
   );

@@ -68,4 +68,7 @@ export const size = {
   wide: 900,
 } as const;
 
+/** Of things that slide, in milliseconds. */
+export const duration = { enter: 260, leave: 180 } as const;
+
 export const FLOATING_SHADOW = '0 6px 24px rgba(0, 0, 0, 0.18)';

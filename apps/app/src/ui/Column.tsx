@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { size, space } from '../theme/tokens';
+import { FormScrollView } from './keyboard';
 
 interface Props {
   width?: number;
@@ -11,12 +12,9 @@ interface Props {
 /** A scrolling column of readable width, for forms and settings. */
 export function Column({ width = size.form, isCentred, children }: Props): ReactNode {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.page, isCentred && styles.centred]}
-    >
+    <FormScrollView contentContainerStyle={[styles.page, isCentred && styles.centred]}>
       <View style={[styles.column, { maxWidth: width }]}>{children}</View>
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

@@ -41,7 +41,8 @@ export function EmptyState({ icon, title, advice, action, alternative }: Props):
 
 const useStyles = themedStyles((colors) => ({
   state: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,

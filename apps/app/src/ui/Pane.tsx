@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/theme';
+import { ClearOfKeyboard } from './keyboard';
 
 /** A screen, or one column of it: clear of the system's bars and of the keyboard. */
 export function Pane({
@@ -13,9 +14,9 @@ export function Pane({
 }): ReactNode {
   const backgroundColor = useTheme().colors[ground];
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor }]}>
+    <ClearOfKeyboard style={[styles.fill, { backgroundColor }]}>
       <SafeAreaView style={styles.fill}>{children}</SafeAreaView>
-    </KeyboardAvoidingView>
+    </ClearOfKeyboard>
   );
 }
 

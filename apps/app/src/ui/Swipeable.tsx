@@ -1,15 +1,13 @@
-import { useRef, useState, type ReactNode } from 'react';
-import {
-  Animated,
-  StyleSheet,
-  View,
-  type GestureResponderEvent,
-  type ViewProps,
-} from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useIsRtl } from '../i18n/direction';
 import { useTheme } from '../theme/theme';
-import { size, space } from '../theme/tokens';
+import { duration, size, space } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
+import { callOnJsThread, createShared, glide, Moving } from './motion/motion';
+import { Pan } from './motion/Pan';
+import type { PanEvent } from './motion/types';
+import { useHandler } from './use-handler';
 
 export interface SwipeAction {
   icon: IconName;
@@ -18,82 +16,100 @@ export interface SwipeAction {
 }
 
 interface Props {
+  /** Of what the row shows. A list reuses its rows, and a swipe must not pass to the next item. */
+  id: string;
   /** What a swipe uncovers at each end of the row. Each must also be in a menu. */
   start?: SwipeAction;
   end?: SwipeAction;
   children: ReactNode;
 }
 
-/** A finger that has gone this far, mostly sideways, is swiping and not scrolling. */
-const SLOP = space.lg;
+/** What a row's shift uncovers. */
+interface Uncovered {
+  isAtLeft: boolean;
+  isEnough: boolean;
+}
+
 const ENOUGH = 2 * size.target;
 
+function uncoveredBy(shift: number): Uncovered {
+  'worklet';
+  return { isAtLeft: shift > 0, isEnough: Math.abs(shift) >= ENOUGH };
+}
+
+function shiftedBy(shift: number) {
+  'worklet';
+  return { transform: [{ translateX: shift }] };
+}
+
 /** A row that does something when a finger draws it far enough aside and lets go. */
-export function Swipeable({ start, end, children }: Props): ReactNode {
+export function Swipeable({ id, start, end, children }: Props): ReactNode {
   const { colors } = useTheme();
   const [left, right] = useIsRtl() ? [end, start] : [start, end];
-  const [shift] = useState(() => new Animated.Value(0));
-  const origin = useRef({ pageX: 0, pageY: 0 });
-  const [shown, setShown] = useState<{ isAtLeft: boolean; isEnough: boolean }>();
+  const [{ shift, swipedId }] = useState(() => ({
+    shift: createShared(0),
+    swipedId: createShared(id),
+  }));
+  const [uncovered, setUncovered] = useState<Uncovered>();
+  useEffect(() => shift.set(0), [shift, id]);
 
-  const distance = ({ nativeEvent }: GestureResponderEvent) =>
-    nativeEvent.pageX - origin.current.pageX;
-  const actionAt = (x: number) => (x > 0 ? left : right);
-  const reset = () => {
-    shift.setValue(0);
-    setShown(undefined);
+  const finish = useHandler((swiped: string, { isAtLeft, isEnough }: Uncovered) => {
+    setUncovered({ isAtLeft, isEnough: false });
+    if (isEnough && swiped === id) (isAtLeft ? left : right)?.run();
+  });
+  const [least, most] = [right ? -Infinity : 0, left ? Infinity : 0];
+  const onStart = () => {
+    'worklet';
+    swipedId.set(id);
+    shift.set(0);
   };
-  const gesture: ViewProps = {
-    onStartShouldSetResponderCapture({ nativeEvent: { pageX, pageY } }) {
-      origin.current = { pageX, pageY };
-      return false;
-    },
-    onMoveShouldSetResponderCapture(event) {
-      const [x, y] = [distance(event), event.nativeEvent.pageY - origin.current.pageY];
-      const isMouse = 'type' in event.nativeEvent && event.nativeEvent.type === 'mousemove';
-      return !isMouse && !!actionAt(x) && Math.abs(x) > Math.max(SLOP, 2 * Math.abs(y));
-    },
-    onResponderMove(event) {
-      const x = distance(event);
-      const [isAtLeft, isEnough] = [x > 0, Math.abs(x) >= ENOUGH];
-      shift.setValue(actionAt(x) ? x : 0);
-      if (isAtLeft !== shown?.isAtLeft || isEnough !== shown.isEnough)
-        setShown({ isAtLeft, isEnough });
-    },
-    onResponderRelease(event) {
-      const x = distance(event);
-      if (Math.abs(x) >= ENOUGH) actionAt(x)?.run();
-      reset();
-    },
-    onResponderTerminationRequest: () => false,
-    onResponderTerminate: reset,
+  const onMove = ({ moved }: PanEvent) => {
+    'worklet';
+    if (swipedId.get() !== id) return;
+    const [from, to] = [shift.get(), Math.max(least, Math.min(moved.x, most))];
+    shift.set(to);
+    const now = uncoveredBy(to);
+    if (Math.sign(to) !== Math.sign(from) || now.isEnough !== uncoveredBy(from).isEnough)
+      callOnJsThread(setUncovered, now);
+  };
+  const onEnd = ({ moved }: PanEvent, isReleased: boolean) => {
+    'worklet';
+    const { isAtLeft, isEnough } = uncoveredBy(moved.x);
+    callOnJsThread(finish, swipedId.get(), { isAtLeft, isEnough: isEnough && isReleased });
+    glide(shift, 0, duration.leave);
   };
 
-  const action = shown && (shown.isAtLeft ? left : right);
+  const action = uncovered && (uncovered.isAtLeft ? left : right);
   const tint = action?.isDanger ? 'danger' : 'accent';
   return (
-    <View {...gesture} style={styles.row}>
+    <Pan
+      testID="swipe"
+      kind="sideways"
+      only="finger"
+      isDisabled={!start && !end}
+      style={styles.row}
+      {...{ onStart, onMove, onEnd }}
+    >
       {action && (
         <View
           style={[
             styles.behind,
-            { backgroundColor: colors[shown.isEnough ? tint : 'inset'] },
+            { backgroundColor: colors[uncovered.isEnough ? tint : 'inset'] },
             action === end && styles.atEnd,
           ]}
         >
-          <Icon name={action.icon} color={shown.isEnough ? 'onAccent' : tint} />
+          <Icon name={action.icon} color={uncovered.isEnough ? 'onAccent' : tint} />
         </View>
       )}
-      <Animated.View style={{ backgroundColor: colors.page, transform: [{ translateX: shift }] }}>
+      <Moving value={shift} styleAt={shiftedBy} style={{ backgroundColor: colors.page }}>
         {children}
-      </Animated.View>
-    </View>
+      </Moving>
+    </Pan>
   );
 }
 
 const styles = StyleSheet.create({
-  // A browser would otherwise take a sideways swipe for its own Back.
-  row: { overflow: 'hidden', touchAction: 'pan-y' },
+  row: { overflow: 'hidden' },
   behind: {
     position: 'absolute',
     inset: 0,

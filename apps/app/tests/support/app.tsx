@@ -1,15 +1,17 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { join } from 'node:path';
 import { DeviceEventEmitter, Modal } from 'react-native';
 import { EMAIL, PASSWORD } from '../../../../tests/support/account';
 import type { Bridge } from '../native/PageWebView';
+import { resetViewControllers } from '../native/view-controllers';
 
 type Name = string | RegExp;
 
 /** Starts the whole app. Unlike `renderRouter` it keeps real timers, which a real server needs. */
 export function launch(location = '/'): void {
+  resetViewControllers();
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
   render(
     <ExpoRoot context={getMockContext(join(__dirname, '../../src/app'))} location={location} />,
@@ -17,11 +19,23 @@ export function launch(location = '/'): void {
   );
 }
 
-export const find = (name: Name, role = 'button'): ReturnType<typeof screen.findByRole> =>
-  screen.findByRole(role, { name });
+const isSheetLeaving = () => screen.queryByTestId('leaving sheet') !== null;
 
+/** A sheet that is on its way out still covers the screen. */
+function expectNoSheetLeaving() {
+  if (isSheetLeaving()) throw new Error('A sheet is still leaving');
+}
+
+export const find = (name: Name, role = 'button'): ReturnType<typeof screen.findByRole> =>
+  waitFor(() => {
+    expectNoSheetLeaving();
+    return screen.getByRole(role, { name });
+  });
+
+/** If the press closes a sheet, this waits until that has gone. */
 export async function press(name: Name, role?: string): Promise<void> {
   fireEvent.press(await find(name, role), { nativeEvent: {} });
+  if (isSheetLeaving()) await waitFor(expectNoSheetLeaving, { interval: 10 });
 }
 
 export async function type(label: string, text: string): Promise<void> {

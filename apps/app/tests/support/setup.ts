@@ -1,8 +1,11 @@
 import { configure } from '@testing-library/react-native';
 import { runInThisContext } from 'node:vm';
 import type * as ReactNative from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { WebSocket as NodeSocket } from 'ws';
+import { keyboardHeight } from '../native/keyboard-controller';
 import { phone, resetPhone } from '../native/phone';
+import { resetViewControllers } from '../native/view-controllers';
 
 // Native code lays the list out. These sizes leave room for every row in a test.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -22,6 +25,20 @@ jest.mock('react-native/Libraries/AppState/AppState', () => {
     events.addListener('appState', listener);
   return { default: { currentState: 'active', addEventListener } };
 });
+
+// The preset's own stand-in sends no events, and presents anything over anything.
+jest.mock('react-native/Libraries/Modal/Modal', () =>
+  jest.requireActual<object>('../native/Modal'),
+);
+
+jest.mock('react-native-reanimated', () => jest.requireActual<object>('../native/reanimated'));
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual<object>('expo-linking'),
+  createURL: (path: string) => `shn://${path}`,
+  resolveScheme: () => 'shn',
+  addEventListener: () => ({ remove: () => undefined }),
+}));
 
 // Hermes has none, so the app must bring its own.
 Reflect.deleteProperty(Intl, 'PluralRules');
@@ -58,4 +75,10 @@ console.warn = (...args: unknown[]) => {
 };
 
 configure({ asyncUtilTimeout: 15_000 });
-beforeEach(resetPhone);
+beforeEach(() => {
+  resetPhone();
+  resetViewControllers();
+  keyboardHeight.set(0);
+  // Only the tests of motion wait for sheets to slide.
+  jest.mocked(AccessibilityInfo).isReduceMotionEnabled.mockResolvedValue(true);
+});

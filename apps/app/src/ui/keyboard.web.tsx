@@ -1,0 +1,7 @@
+// A browser takes the keyboard's room from the window, and keeps the focused field in view itself.
+export { Fragment as KeyboardRoot } from 'react';
+export {
+  View as ClearOfKeyboard,
+  ScrollView as FormScrollView,
+  View as RisingWithKeyboard,
+} from 'react-native';
