@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { parseSeeds } from '../support/seeds';
-import { Improviser, Replayer, type Narrator } from './narrators';
+import { Improviser, Recorder, Replayer, type Narrator } from './narrators';
 import { simulate } from './simulate';
 import { readStory, savedStories } from './story';
 
@@ -23,9 +23,9 @@ async function tell(narrator: Narrator): Promise<string[]> {
 }
 
 test('a story is told alike when the product takes further ids', async () => {
-  const improviser = new Improviser(3);
-  const told = await tell(improviser);
-  const withOtherIds = improviser.story.map((step) => ({ ...step, ids: step.ids?.slice(1) }));
+  const recorder = new Recorder(new Improviser(3));
+  const told = await tell(recorder);
+  const withOtherIds = recorder.story.map((step) => ({ ...step, ids: step.ids?.slice(1) }));
 
   expect(await tell(new Replayer(withOtherIds))).toEqual(told);
 });

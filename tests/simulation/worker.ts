@@ -1,5 +1,5 @@
 import { inspect } from 'node:util';
-import { Improviser, Replayer } from './narrators';
+import { Improviser, Recorder, Replayer } from './narrators';
 import { simulate } from './simulate';
 import { readStory, saveStory } from './story';
 
@@ -7,7 +7,7 @@ export interface Order {
   /** Or the name of a saved story. */
   seed: number | string;
   isTraced?: boolean;
-  /** Keeps the story of a seed under this name. */
+  /** Keeps the story under this name. A saved one is mended where it no longer fits. */
   saveAs?: string;
 }
 
@@ -17,9 +17,11 @@ export interface Outcome {
 }
 
 process.on('message', ({ seed, isTraced, saveAs }: Order) => {
-  const narrator = typeof seed === 'number' ? new Improviser(seed) : new Replayer(readStory(seed));
+  const narrator = new Recorder(
+    typeof seed === 'number' ? new Improviser(seed) : new Replayer(readStory(seed), !!saveAs),
+  );
   const answer = (failure: Outcome['failure']) => {
-    if (saveAs && narrator instanceof Improviser) saveStory(saveAs, narrator.story);
+    if (saveAs) saveStory(saveAs, narrator.story);
     process.send?.({ seed, failure });
   };
   simulate(narrator, isTraced ? console.log : undefined).then(

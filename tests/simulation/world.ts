@@ -1,4 +1,4 @@
-import { keyStoreIn, type LiveSession, type NoteDraft } from '@shn/core';
+import { keyStoreIn, neverGivingWay, type LiveSession, type NoteDraft } from '@shn/core';
 import { Mutex } from 'async-mutex';
 import assert from 'node:assert/strict';
 import { rmSync } from 'node:fs';
@@ -70,6 +70,8 @@ export class World {
       keyStore: keyStoreIn(secrets, quickCrypto),
       network: new SimulatedNetwork(this.server.app),
       clock: new TestClock(),
+      giveWay: neverGivingWay,
+      log: { failed: () => () => undefined },
       randomUuid: () => this.narrator.uuid(),
       deviceName: `Device ${this.devices.length}`,
     });
@@ -107,11 +109,12 @@ export class World {
   /** Favours shared notes, so that people meet in them. */
   async pickNote({ core }: Device, kind: 'all' | 'trash' = 'all'): Promise<string | undefined> {
     const notes = await core.notes.list({ scope: { kind } });
-    const shared = notes.filter(({ isShared }) => isShared);
-    const choice = shared.length > 0 && this.random.chance(50) ? shared : notes;
-    const ids = new Set(choice.map(({ id }) => id));
-    const oldestFirst = [...this.ledger.notes].filter(([id]) => ids.has(id));
-    return this.random.pick(oldestFirst, ([, { name }]) => name)?.[0];
+    const byId = new Map(notes.map((note) => [note.id, note]));
+    const oldestFirst = [...this.ledger.notes.keys()].filter((id) => byId.has(id));
+    const shared = oldestFirst.filter((id) => byId.get(id)?.isShared);
+    const favoured = oldestFirst.flatMap((_id, index) => shared[index % shared.length] ?? []);
+    const nameOf = (id: string) => this.ledger.notes.get(id)?.name ?? null;
+    return this.random.pick([...oldestFirst, ...favoured], nameOf);
   }
 
   async pickNotebook(device: Device): Promise<string | undefined> {
