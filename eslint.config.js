@@ -65,7 +65,7 @@ const PHONE_GLOBALS = [
 /** The core reaches these through its ports. */
 const WORLD_GLOBALS = [
   ...['fetch', 'WebSocket', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'],
-  ...['requestAnimationFrame', 'cancelAnimationFrame'],
+  ...['requestAnimationFrame', 'cancelAnimationFrame', 'requestIdleCallback'],
 ];
 const onlyGlobals = (allowed) => [
   'error',
@@ -100,7 +100,7 @@ export default defineConfig(
     languageOptions: { globals: { process: 'readonly', console: 'readonly' } },
   },
   {
-    files: ['apps/app/*.js', 'apps/app/plugins/*.js'],
+    files: ['apps/app/*.js', 'apps/app/plugins/*.js', '**/*.cjs'],
     languageOptions: { sourceType: 'commonjs' },
   },
   ...importRules,
@@ -112,6 +112,7 @@ export default defineConfig(
       'no-restricted-properties': [
         'error',
         { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+        { property: 'matchAll', message: 'On Hermes it gives no `groups`. Use `matchesIn`.' },
       ],
     },
   },

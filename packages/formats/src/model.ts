@@ -1,5 +1,6 @@
 import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { matchesIn } from '@shn/markdown/text';
 import type { Bytes } from './archives/entries';
 
 export const SOURCES = ['joplin', 'obsidian', 'notion', 'evernote', 'keep'] as const;
@@ -84,5 +85,5 @@ export function mapIds(body: string, newIdOf: (id: string) => string | undefined
 }
 
 export function idsIn(body: string): string[] {
-  return [...new Set(Array.from(body.matchAll(ID_REFERENCE), ([, id = '']) => id))];
+  return [...new Set(Array.from(matchesIn(body, ID_REFERENCE), ([, id = '']) => id))];
 }

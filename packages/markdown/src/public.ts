@@ -2,6 +2,7 @@ import { renderFormula } from './formulas';
 import { escapeHtml, unescapeHtml } from './render/escape';
 import { renderHtml } from './render/html';
 import type { UrlOf } from './render/sanitise';
+import { matchesIn } from './text/matches';
 
 interface File {
   id: string;
@@ -16,7 +17,7 @@ interface File {
 export function renderPublicHtml(markdown: string, files: File[], urlOf?: UrlOf): string {
   // The sanitiser leaves no quote or angle bracket inside an attribute's value.
   return renderHtml(markdown, { renderFormula, urlOf }).replace(/<img\b[^>]*>/g, (tag) => {
-    const attributes = [...tag.matchAll(/([\w-]+)="([^"]*)"/g)];
+    const attributes = [...matchesIn(tag, /([\w-]+)="([^"]*)"/g)];
     const [src, id, remote, alt] = ['src', 'data-id', 'data-remote', 'alt'].map(
       (name) => attributes.find((match) => match[1] === name && match[2])?.[2],
     );

@@ -1,4 +1,4 @@
-import type { SearchTerm } from '@shn/markdown/text';
+import { matchesIn, type SearchTerm } from '@shn/markdown/text';
 import { LIMITS } from '@shn/protocol';
 
 export const SEARCH_FILTERS = ['notebook', 'tag', 'type', 'done', 'created', 'updated'] as const;
@@ -25,7 +25,7 @@ export interface Token extends Clause {
 }
 
 export function tokenise(typed: string): Token[] {
-  return [...typed.replaceAll('\0', ' ').matchAll(TOKEN)].map(({ 0: source, index, groups }) => {
+  return [...matchesIn(typed.replaceAll('\0', ' '), TOKEN)].map(({ 0: source, index, groups }) => {
     const { minus, name, quoted, closing, bare = '' } = groups ?? {};
     const named = (name ?? /^(\w+):$/.exec(bare)?.[1])?.toLowerCase();
     const filter = SEARCH_FILTERS.find((known) => known === named) ?? null;

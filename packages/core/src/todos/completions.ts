@@ -1,3 +1,5 @@
+import { matchesIn } from '@shn/markdown/text';
+
 const LINES = /\n{0,3}^(- Completed: due \d{4}-\d\d-\d\d \d\d:\d\d)$/gm;
 
 export interface Span {
@@ -25,7 +27,7 @@ export function findDoubledCompletions(merged: string, sides: string[]): Span[] 
 
 function findRepeats(body: string): (Span & { line: string })[] {
   const seen = new Set<string>();
-  return [...body.matchAll(LINES)].flatMap(({ 0: whole, 1: line = '', index }) => {
+  return [...matchesIn(body, LINES)].flatMap(({ 0: whole, 1: line = '', index }) => {
     if (seen.has(line)) return { line, from: index, to: index + whole.length };
     seen.add(line);
     return [];

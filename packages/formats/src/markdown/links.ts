@@ -1,4 +1,4 @@
-import { outsideCode, percentDecoded } from '@shn/markdown/text';
+import { matchesIn, outsideCode, percentDecoded } from '@shn/markdown/text';
 
 export interface WikiLink {
   /** The whole link as it is written. */
@@ -29,7 +29,7 @@ const LINKS = outsideCode(WIKI_LINK, INLINE_URL, DEFINITION, ATTRIBUTE);
 /** Changes the links that `rewriter` has an answer for, and not one character else. */
 export function rewriteLinks(markdown: string, rewriter: LinkRewriter): string {
   let [result, copiedTo] = ['', 0];
-  for (const { 0: source, index, groups = {} } of markdown.matchAll(LINKS)) {
+  for (const { 0: source, index, groups = {} } of matchesIn(markdown, LINKS)) {
     const written =
       groups.angled ?? groups.bare ?? groups.defined ?? groups.double ?? groups.single;
     let replacement: string | undefined;
@@ -76,7 +76,7 @@ const TAGS = outsideCode(
 /** The `#tags` in a note's text, by Obsidian's rules. */
 export function inlineTags(markdown: string): string[] {
   if (!/#[^\s#]/.test(markdown)) return [];
-  return Array.from(markdown.matchAll(TAGS), ({ groups }) => groups?.tag ?? '').filter((tag) =>
+  return Array.from(matchesIn(markdown, TAGS), ({ groups }) => groups?.tag ?? '').filter((tag) =>
     /\D/.test(tag),
   );
 }

@@ -1,4 +1,4 @@
-import { percentDecoded } from '@shn/markdown/text';
+import { matchesIn, percentDecoded } from '@shn/markdown/text';
 import { escapeInline, indented, link, quoted } from '../markdown/write';
 import type { NoteProperties } from '../model';
 import { nameOf } from '../paths';
@@ -65,7 +65,7 @@ export function cellToMarkdown(value: string): string {
     return paths.map((path) => link(percentDecoded(nameOf(path)), path)).join(', ');
   }
   let [markdown, copiedTo] = ['', 0];
-  for (const { 0: whole, 1: title = '', 2: path = '', index } of value.matchAll(RELATION)) {
+  for (const { 0: whole, 1: title = '', 2: path = '', index } of matchesIn(value, RELATION)) {
     markdown += escapeInline(value.slice(copiedTo, index)) + link(title || 'Untitled', path);
     copiedTo = index + whole.length;
   }

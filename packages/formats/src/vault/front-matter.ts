@@ -1,3 +1,4 @@
+import { matchesIn } from '@shn/markdown/text';
 import { FAILSAFE_SCHEMA, load } from 'js-yaml';
 
 const BLOCK = /^(---[ \t]*\n)((?:[^]*?\n)??)((?:---|\.\.\.)[ \t]*(?:\n|$))/;
@@ -24,7 +25,7 @@ export class FrontMatter {
     this.yaml = yaml;
     this.values = yaml ? parseYaml(yaml) : undefined;
     this.content = text.slice(block.length);
-    for (const { 0: source, 1: name = '', index } of yaml.matchAll(PROPERTY)) {
+    for (const { 0: source, 1: name = '', index } of matchesIn(yaml, PROPERTY)) {
       const key = name.trim().toLowerCase();
       if (!this.properties.has(key)) this.properties.set(key, { source, index });
     }

@@ -2,6 +2,7 @@ import type { Links, MarkedToken, Token } from 'marked';
 import { createParser } from '../syntax/extensions';
 import { BoundedLexer } from '../syntax/lexer';
 import { FRONT_MATTER } from '../syntax/patterns';
+import { matchesIn } from '../text/matches';
 
 /** A top-level piece of a note, which can be rendered without its neighbours. */
 export interface Block {
@@ -27,7 +28,7 @@ const CONTAINER_TAG = /<(\/?)(?:details|div|table|blockquote|center|figure|[oud]
 
 function containersOpenedBy(token: Token | undefined): number {
   if (token?.type !== 'html') return 0;
-  return [...token.raw.matchAll(CONTAINER_TAG)].reduce(
+  return [...matchesIn(token.raw, CONTAINER_TAG)].reduce(
     (sum, [, slash]) => sum + (slash ? -1 : 1),
     0,
   );
@@ -43,7 +44,8 @@ function describe(token: MarkedToken | undefined, from: number, source: string):
   if (token?.type === 'def')
     block.links = { [token.tag]: { href: token.href, title: token.title } };
   if (token?.type === 'code') return block;
-  for (const [, label, fragment] of source.matchAll(
+  for (const [, label, fragment] of matchesIn(
+    source,
     /`[^`\n]+`|\[\^([^\s[\]]+)\]|(?:\]\(|\[\[)#([^()[\]|\n]+)/g,
   )) {
     if (label) block.footnotes.push(label);

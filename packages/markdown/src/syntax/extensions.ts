@@ -10,6 +10,7 @@ import {
   mayOpenAfter,
   WIKI_LINK,
 } from './patterns';
+import { matchesIn } from '../text/matches';
 
 export interface NoteTokens {
   formula: { tex: string; isDisplay: boolean };
@@ -38,7 +39,7 @@ const formulaBlock: TokenizerExtension = {
   level: 'block',
   // Also looks out for footnotes, so that the paragraph is scanned once.
   start(source) {
-    for (const { index } of source.slice(0, LOOKAHEAD).matchAll(/\n(?=\n| {0,3}\$\$|\[\^)/g)) {
+    for (const { index } of matchesIn(source.slice(0, LOOKAHEAD), /\n(?=\n| {0,3}\$\$|\[\^)/g)) {
       const rest = source.slice(index + 1);
       if (rest.startsWith('\n')) return undefined;
       if (FORMULA_BLOCK.test(rest) || FOOTNOTE.test(rest)) return index + 1;

@@ -1,5 +1,6 @@
 import { Lexer, type Token, type TokensList } from 'marked';
 import { MARKDOWN_LIMITS } from './limits';
+import { matchesIn } from '../text/matches';
 
 const { nesting, marksPerParagraph } = MARKDOWN_LIMITS;
 const MARK = /[*_~`<[@$]/g;
@@ -33,7 +34,7 @@ function partsOf(text: string): string[] {
   if (text.length <= marksPerParagraph) return [text];
   const parts: string[] = [];
   let [from, marks] = [0, 0];
-  for (const { index } of text.matchAll(MARK)) {
+  for (const { index } of matchesIn(text, MARK)) {
     if (++marks <= marksPerParagraph) continue;
     const part = text.slice(from, index);
     const end = [part.lastIndexOf('\n'), part.lastIndexOf(' ')].find((at) => at > 0) ?? part.length;

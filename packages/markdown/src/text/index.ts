@@ -3,6 +3,7 @@
 export { changeBetween } from '../parse/change';
 export { linkTo, linkToFile } from './link-text';
 export { findLinks, findLinkSpans, type Links, type LinkSpan } from './links';
+export { matchesIn } from './matches';
 export { percentDecoded } from './percent';
 export { outsideCode } from './scan';
 export { excerptAround, snippetOf } from './snippet';

@@ -1,4 +1,5 @@
 import { outsideCode } from './scan';
+import { matchesIn } from './matches';
 
 export interface Links {
   /** Targets of `[label](:/id)`: notes or attachments. */
@@ -22,13 +23,15 @@ export interface LinkSpan {
 /** Every link of a note, outside its code. */
 export function findLinkSpans(markdown: string): LinkSpan[] {
   if (!markdown.includes('[[') && !markdown.includes(':/')) return [];
-  return [...markdown.matchAll(SCAN)].flatMap(({ 0: source, index: from, groups }): LinkSpan[] => {
+  const spans: LinkSpan[] = [];
+  for (const { 0: source, index: from, groups } of matchesIn(markdown, SCAN)) {
     // Inside a table, the bar before a label is escaped.
     const title = groups?.title?.replace(/\\$/, '').trim();
     const to = from + source.length;
-    if (title) return [{ kind: 'title', target: title, from, to }];
-    return groups?.id ? [{ kind: 'id', target: groups.id, from, to }] : [];
-  });
+    if (title) spans.push({ kind: 'title', target: title, from, to });
+    else if (groups?.id) spans.push({ kind: 'id', target: groups.id, from, to });
+  }
+  return spans;
 }
 
 /** Each distinct link of a note, outside its code. */

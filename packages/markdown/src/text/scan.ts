@@ -5,7 +5,7 @@ const INLINE_CODE = '``[^\\n]{1,1000}?``|`[^`\\n]{1,1000}`';
 const ESCAPED = '\\\\[[\\]`#\\\\]';
 
 /**
- * An expression for `matchAll` that finds these patterns. Code and escapes are matched too, only so
+ * An expression for `matchesIn` that finds these patterns. Code and escapes are matched too, only so
  * that the scan steps over them: tell the matches apart by named groups.
  */
 export function outsideCode(...patterns: string[]): RegExp {

@@ -1,3 +1,5 @@
+import { matchesIn } from './matches';
+
 /** A word or phrase that was searched for. */
 export interface SearchTerm {
   text: string;
@@ -44,7 +46,7 @@ export function searchableText(text: string): string {
 }
 
 function* wordsOf(text: string): Generator<TextRange & { key: string }> {
-  for (const { 0: word, index } of text.matchAll(WORD)) {
+  for (const { 0: word, index } of matchesIn(text, WORD)) {
     yield { from: index, to: index + word.length, key: searchableText(word).trim().toLowerCase() };
   }
 }

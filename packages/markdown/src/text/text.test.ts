@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { findLinks, snippetOf } from './index';
+import { findLinks, matchesIn, snippetOf } from './index';
 
 test('links are found once each, with or without heading and label', () => {
   const markdown = '[[Trip]] ![[Trip#Day 1|first day]] [[Budget\\|costs]] ![map](:/ab-12)';
@@ -30,4 +30,16 @@ test('a snippet never ends in half a character', () => {
 
 test('a snippet drops underscores that are emphasis, and footnote marks', () => {
   expect(snippetOf('Go _early_[^a] to my_old_cabin')).toBe('Go early to my_old_cabin');
+});
+
+test.each([/(?<letter>\w)\d/g, /x*/gu, /(?:)/gu])('%s matches as with matchAll', (pattern) => {
+  const text = 'a1 😀 xx b2';
+  const seen = Array.from(matchesIn(text, pattern), (match) => {
+    // The pattern is in use elsewhere meanwhile.
+    pattern.test(text);
+    return match;
+  });
+  pattern.lastIndex = 0;
+
+  expect(seen).toEqual([...text.matchAll(pattern)]);
 });
