@@ -130,3 +130,13 @@ test('a server prints its setup link until it has an operator', async () => {
 
   expect(restarted.setupUrl).toBeUndefined();
 });
+
+test('log prints why commands failed, without what they were given', async () => {
+  const { folder } = newProfile();
+  await shn(['--profile', folder, 'cat', 'My diary']);
+
+  const { status, stdout } = await shn(['--profile', folder, 'log']);
+
+  expect([status, stdout]).toEqual([0, expect.stringContaining('running a command: ')]);
+  expect(stdout).not.toContain('diary');
+});

@@ -71,7 +71,7 @@ export class World {
       network: new SimulatedNetwork(this.server.app),
       clock: new TestClock(),
       giveWay: neverGivingWay,
-      log: { failed: () => () => undefined },
+      log: { failed: () => () => undefined, read: () => '' },
       randomUuid: () => this.narrator.uuid(),
       deviceName: `Device ${this.devices.length}`,
     });

@@ -52,6 +52,20 @@ describe.each(readdirSync(FIXTURES))('what version %s stored', (version) => {
     ).toMatchObject([{ title: 'Trip' }]);
   });
 
+  test('a profile whose links were never indexed, as on a phone, opens whole', async () => {
+    const folder = await unpacked(version, 'profile');
+    const sqlite = new Sqlite(join(folder, 'notes.sqlite'));
+    const links = sqlite.prepare('SELECT * FROM links');
+    const indexed = links.all();
+    // Later versions index them on every platform.
+    if (version === '1.4.0') sqlite.exec('DELETE FROM links');
+
+    expect(await notesOf(await deviceIn(folder, null))).toMatchObject(contents.profile.notes);
+    expect(indexed).not.toEqual([]);
+    expect(links.all()).toEqual(indexed);
+    sqlite.close();
+  });
+
   test("the server's data folder opens whole", async () => {
     await expectWhole(await serverIn(await unpacked(version, 'server')));
   });

@@ -5,6 +5,7 @@ import { addAccountCommands } from './commands/admin/accounts';
 import { addUpkeepCommands } from './commands/admin/upkeep';
 import { addAttachCommand } from './commands/attach';
 import { addEncryptionCommands } from './commands/encryption';
+import { addLogCommand } from './commands/log';
 import { addNoteCommands } from './commands/notes';
 import { addSearchCommand } from './commands/search';
 import { addServerCommands } from './commands/server';
@@ -35,6 +36,7 @@ addAttachCommand(program);
 addTrashCommands(program);
 addShareCommands(program.commandsGroup('Sharing:'));
 addTransferCommands(program.commandsGroup('Import and export:'));
+addLogCommand(program.commandsGroup('Troubleshooting:'));
 
 // `shn ls | head` closes the pipe early, which is no failure.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {

@@ -10,6 +10,8 @@ export const profileOption = new Option('--profile <dir>', "this device's data f
   .env('SHN_PROFILE')
   .default(join(DATA_HOME, 'profile'));
 
+export const profileOf = (program: Command): string => program.opts<{ profile: string }>().profile;
+
 /** Opens the profile that the command line names, for the length of `work`. */
 export async function withProfile(
   program: Command,
@@ -20,9 +22,13 @@ export async function withProfile(
     import('@shn/core'),
     import('./platform/index'),
   ]);
-  const core = await createCore(openPorts(program.opts<{ profile: string }>().profile));
+  const ports = openPorts(profileOf(program));
+  const core = await createCore(ports);
   try {
     await work(core);
+  } catch (error) {
+    ports.log.failed('running a command')(error);
+    throw error;
   } finally {
     await core.close();
   }

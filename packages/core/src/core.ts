@@ -63,6 +63,7 @@ export interface Core {
 }
 
 export async function createCore(ports: Ports): Promise<Core> {
+  const { log } = ports;
   const store = await Store.open(ports);
   const trash = new Trash(store);
   const settings = new Settings(store);
@@ -74,8 +75,9 @@ export async function createCore(ports: Ports): Promise<Core> {
   let stopAutoSync: Stop | undefined;
 
   // Housekeeping must not keep anyone from their notes, on a full disk for one.
-  if (!(await account.get())) await trash.purgeByDeviceTime().catch(() => undefined);
-  await removeUnusedFiles(store, ports.files).catch(() => undefined);
+  if (!(await account.get()))
+    await trash.purgeByDeviceTime().catch(log.failed('emptying old Trash'));
+  await removeUnusedFiles(store, ports.files).catch(log.failed('removing unused files'));
 
   return {
     notes: new Notes(store, ports.clock),

@@ -13,6 +13,9 @@ export interface Ports {
   keyStore: KeyStore;
   network: Network;
   clock: Clock;
+  /** `takingTurns` on a phone; elsewhere `neverGivingWay`. */
+  giveWay: GiveWay;
+  log: Log;
   randomUuid: () => string;
   /** How this device is named in the account's list of sessions. */
   deviceName: string;
@@ -63,4 +66,19 @@ export interface Socket {
 export interface Clock {
   now(): Date;
   after(milliseconds: number, action: () => void): Stop;
+}
+
+/** Long work awaits this between its steps, so that the screen can draw and hear a press. */
+export type GiveWay = () => Promise<void>;
+
+export interface Log {
+  /**
+   * A handler for `catch` that records the failure, and never throws. `doing` must be a literal, which
+   * keeps the user's text out of the log.
+   */
+  failed: <Doing extends string>(
+    doing: string extends Doing ? never : Doing,
+  ) => (error: unknown) => undefined;
+  /** Oldest first, a line each. */
+  read(): string;
 }

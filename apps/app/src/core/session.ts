@@ -2,6 +2,7 @@ import { createCore, type Core } from '@shn/core';
 import type { QueryClient } from '@tanstack/react-query';
 import { speak } from '../i18n/speak';
 import { host } from '../platform/host';
+import { log } from '../platform/log';
 import type { AppPorts, FileAccess } from '../platform/types';
 import { OpenDrafts } from './open-drafts';
 import { createQueryClient } from './queries';
@@ -25,8 +26,9 @@ export async function startSession(ports: AppPorts): Promise<Session> {
     for (const edit of rescued) await core.notes.saveText(edit);
     rescued = [];
     host.keepRescued([]);
-  } catch {
+  } catch (error) {
     // The disk may still be full: they stay where they are until the next start.
+    log.failed('saving rescued text')(error);
   }
 
   // A translation that cannot be fetched must not keep anyone from their notes.
@@ -34,12 +36,12 @@ export async function startSession(ports: AppPorts): Promise<Session> {
     core.settings
       .get()
       .then(({ language }) => speak(language))
-      .catch(() => undefined);
+      .catch(log.failed('loading a translation'));
   await followLanguage();
 
   const rescue = () => host.keepRescued([...rescued, ...drafts.unsaved]);
   // Out of sight, timers and sockets may be frozen, so neither can be left to start a sync.
-  const syncNow = () => void core.sync.now().catch(() => undefined);
+  const syncNow = () => void core.sync.now().catch(log.failed('syncing'));
   const watchers = [
     host.onReturn(syncNow),
     host.onReturn(() => void followLanguage()),

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { host } from '../platform/host';
+import { log } from '../platform/log';
 import { holdSession } from './hold-session';
 import type { Session } from './session';
 
@@ -28,7 +29,10 @@ export function useOpening(): [Opening, () => void] {
     });
     session.then(
       (open) => setOpening({ phase: 'open', session: open }),
-      (error: unknown) => setOpening({ phase: 'failed', error }),
+      (error: unknown) => {
+        log.failed('opening the notes')(error);
+        setOpening({ phase: 'failed', error });
+      },
     );
     return () => void release();
   }, [attempt]);

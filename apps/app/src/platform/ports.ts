@@ -1,4 +1,4 @@
-import { systemClock } from '@shn/core';
+import { systemClock, takingTurns } from '@shn/core';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
@@ -6,6 +6,7 @@ import { cryptoPorts } from './crypto';
 import { openDatabase } from './database';
 import { fileAccess } from './file-access';
 import { openFiles } from './files';
+import { log } from './log';
 import { network } from './network';
 import { secrets } from './secrets';
 import type { OpenPorts } from './types';
@@ -18,6 +19,9 @@ export const openPorts: OpenPorts = async () => ({
   ...cryptoPorts,
   network,
   clock: systemClock,
+  // Unlike a timer, this goes on firing while Android has the app in the background.
+  giveWay: takingTurns(() => new Promise((resume) => requestIdleCallback(() => resume()))),
+  log,
   randomUuid: randomUUID,
   deviceName: (Constants.deviceName ?? Platform.OS).slice(0, 100),
 });

@@ -1,5 +1,6 @@
-import { systemClock } from '@shn/core';
+import { neverGivingWay, systemClock } from '@shn/core';
 import { cryptoPorts } from './crypto.web';
+import { log } from './log.web';
 import { network } from './network.web';
 import { secrets } from './secrets.web';
 import { openStorage } from './storage.web';
@@ -11,6 +12,8 @@ export const openPorts: OpenPorts = async (handover) => ({
   ...cryptoPorts,
   network,
   clock: systemClock,
+  giveWay: neverGivingWay,
+  log,
   randomUuid: () => crypto.randomUUID(),
   deviceName: 'Web browser',
 });

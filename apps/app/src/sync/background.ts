@@ -3,6 +3,7 @@ import { useConnection } from '../core/hooks';
 import { holdSession } from '../core/hold-session';
 import { i18n } from '../i18n/i18n';
 import { backgroundTask } from '../platform/background-task';
+import { log } from '../platform/log';
 import { scheduleAlarms } from '../reminders/schedule-alarms';
 
 backgroundTask.define(async () => {
@@ -23,6 +24,6 @@ export function useBackgroundSync(): void {
   const isSignedIn = useConnection()?.isExpired === false;
   useEffect(() => {
     // A system that refuses leaves every other way of syncing as it was.
-    backgroundTask.setEnabled(isSignedIn).catch(() => undefined);
+    backgroundTask.setEnabled(isSignedIn).catch(log.failed('asking for background sync'));
   }, [isSignedIn]);
 }

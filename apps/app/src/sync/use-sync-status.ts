@@ -4,6 +4,7 @@ import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection, useCore, useLive } from '../core/hooks';
 import { useEncryptionStatus } from '../encryption/queries';
+import { log } from '../platform/log';
 import type { ButtonProps } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 
@@ -32,7 +33,7 @@ export function useIsFirstSync(): boolean {
 /** Resolves when the sync is over; the status then says how it went. */
 export function useSyncNow(): () => Promise<void> {
   const { sync } = useCore();
-  return () => sync.now().catch(() => undefined);
+  return () => sync.now().catch(log.failed('syncing'));
 }
 
 /** The one thing about sync that the user most needs to know. */

@@ -113,6 +113,14 @@ export class File extends Entry {
     return fs.promises.copyFile(this.path, target.path, fs.constants.COPYFILE_EXCL);
   }
 
+  textSync(): string {
+    return fs.readFileSync(this.path, 'utf8');
+  }
+
+  write(text: string): void {
+    fs.writeFileSync(this.path, text);
+  }
+
   open(mode = FileMode.ReadWrite): FileHandle {
     return new FileHandle(fs.openSync(this.path, mode), isContent(this.uri));
   }

@@ -46,6 +46,7 @@ Reflect.deleteProperty(Intl, 'PluralRules');
 // A phone's networking is native too; Node's takes its place, to reach a real server.
 const node = runInThisContext('globalThis') as typeof globalThis;
 Object.assign(globalThis, {
+  requestIdleCallback: node.setImmediate,
   Headers: node.Headers,
   AbortController: node.AbortController,
   fetch(url: string, init?: RequestInit) {

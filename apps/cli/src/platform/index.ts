@@ -1,10 +1,12 @@
-import { keyStoreIn, nodeStylePrimitives, systemClock, type Database, type Ports } from '@shn/core';
+import { keyStoreIn, neverGivingWay, nodeStylePrimitives, systemClock } from '@shn/core';
+import type { Database, Ports } from '@shn/core';
 import nodeCrypto, { randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { hostname } from 'node:os';
 import { join } from 'node:path';
 import { openDatabase } from './database';
 import { openFiles } from './files';
+import { openLog } from './log';
 import { network } from './network';
 import { openSecrets } from './secrets';
 
@@ -23,6 +25,8 @@ export function openPorts(folder: string, database?: Database): Ports {
     keyStore: keyStoreIn(secrets, crypto),
     network,
     clock: systemClock,
+    giveWay: neverGivingWay,
+    log: openLog(folder),
     randomUuid: randomUUID,
     deviceName: `shn on ${hostname()}`.slice(0, 100),
   };

@@ -79,11 +79,13 @@ export class Account {
 
   /** Keeps the notes, unless `erase` is set; that is refused while any change is unsent. */
   async signOut({ erase = false } = {}): Promise<void> {
-    const server = await this.authorised().catch(() => null);
+    const server = await this.serverIfSignedIn();
     await (erase ? this.erase() : this.save(null));
     await this.ports.secrets.remove(TOKEN);
     // Offline, the session lives on at the server, but nothing holds its token any more.
-    await server?.send('/sessions/current', { method: 'DELETE' }).catch(() => undefined);
+    await server
+      ?.send('/sessions/current', { method: 'DELETE' })
+      .catch(this.ports.log.failed('ending the session'));
   }
 
   /** Calls to the server in this account's name. */
@@ -97,9 +99,13 @@ export class Account {
     return new Http(this.ports, url, token);
   }
 
+  private serverIfSignedIn(): Promise<Http | undefined> {
+    return this.authorised().catch(this.ports.log.failed('finding the session'));
+  }
+
   /** Records that the server refused `token`, unless the user has signed in again since. */
   async expire(token: string | undefined): Promise<void> {
-    const [current, server] = [await this.get(), await this.authorised().catch(() => null)];
+    const [current, server] = [await this.get(), await this.serverIfSignedIn()];
     const isStillInUse = !server || server.token === token;
     if (current && !current.isExpired && isStillInUse)
       await this.save({ ...current, isExpired: true });

@@ -23,7 +23,7 @@ export class Arrivals {
     // If this fails, the same jobs are still there for the next call, whose caller hears of it.
     this.stopWaiting ??= this.clock.after(
       GATHERING_MS,
-      () => void this.record().catch(() => undefined),
+      () => void this.record().catch(this.store.log.failed('recording downloads')),
     );
   }
 

@@ -78,7 +78,7 @@ export class Attachments {
     if (file?.state === 'to-download') {
       this.transfers.askFor(id);
       // Another file's failure is not this one's, so only the outcome counts.
-      await this.sync.withFiles().catch(() => undefined);
+      await this.sync.withFiles().catch(this.store.log.failed('fetching a file'));
       [file] = await this.describe([id]);
     }
     if (!file?.localName) throw new CoreError('file-not-here', { detail: file?.filename ?? id });

@@ -50,7 +50,7 @@ export class Channel {
   private isClosed = false;
 
   constructor(
-    ports: Ports,
+    private readonly ports: Ports,
     findServer: () => Promise<Http>,
     private readonly room: Room,
     private readonly listener: ChannelListener,
@@ -96,12 +96,13 @@ export class Channel {
       if (payload.length < LIVE_LIMITS.frameBytes) this.sendFrame?.(kind + payload);
     };
     // Whatever fails to leave here goes by ordinary sync.
-    if (this.sendFrame) this.sending.runExclusive(send).catch(() => undefined);
+    if (this.sendFrame)
+      this.sending.runExclusive(send).catch(this.ports.log.failed('sending a live edit'));
   }
 
   /** A frame that makes no sense is dropped, like one that was never sent. */
   private inTurn(work: () => Promise<void> | void): void {
-    this.receiving.runExclusive(work).catch(() => undefined);
+    this.receiving.runExclusive(work).catch(this.ports.log.failed('receiving a live edit'));
   }
 
   private async receive(frame: string): Promise<void> {

@@ -182,7 +182,7 @@ export class NoteDraft {
       });
     };
     // A missed look costs nothing: the next save compares versions anyway.
-    this.turn.runExclusive(look).catch(() => undefined);
+    this.turn.runExclusive(look).catch(this.store.log.failed('following an open note'));
   }
 
   /** Resolves to whether the open document has dealt with this version. */

@@ -1,9 +1,14 @@
 import { CoreError } from '../errors';
 import type { Database } from '../ports';
+import { rebuildLinks } from './projections';
 import { TALLIES_SCHEMA } from './tallies';
+import type { Transaction } from './transaction';
+
+/** A script, or work that SQL cannot do. */
+type Migration = string | ((tx: Transaction) => Promise<void>);
 
 /** Applied in order; `user_version` counts those that are done. A released one is never edited. */
-const MIGRATIONS = [
+const MIGRATIONS: Migration[] = [
   `
   -- The truth: the current version of every synced item, tombstones included.
   CREATE TABLE items (
@@ -175,6 +180,8 @@ const MIGRATIONS = [
     ('hashsize', 16000000), ('automerge', 12), ('crisismerge', 24), ('pgsz', 8100);
   ${TALLIES_SCHEMA}
   `,
+  // Version 1.4.0 indexed no link on a phone.
+  rebuildLinks,
 ];
 
 async function countAppliedMigrations(database: Database): Promise<number> {
@@ -187,10 +194,9 @@ export async function needsMigration(database: Database): Promise<boolean> {
   return (await countAppliedMigrations(database)) < MIGRATIONS.length;
 }
 
-/** Call inside a transaction. */
-export async function migrate(database: Database): Promise<void> {
-  for (const script of MIGRATIONS.slice(await countAppliedMigrations(database))) {
-    await database.exec(script);
+export async function migrate(tx: Transaction, database: Database): Promise<void> {
+  for (const migration of MIGRATIONS.slice(await countAppliedMigrations(database))) {
+    await (typeof migration === 'string' ? database.exec(migration) : migration(tx));
   }
   await database.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
 }

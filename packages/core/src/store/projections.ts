@@ -3,11 +3,13 @@ import sql, { raw } from 'sql-template-tag';
 import { registerFiles } from '../attachments/file-rows';
 import { screenListings } from '../attachments/listings';
 import { isBoardNote } from '../boards/outline';
+import { mapInTurns } from '../giving-way';
 import { noteIdOf, ofType, type Content } from '../model/items';
 import { nameKey } from '../model/names';
 import type { NotePayload } from '../model/payloads';
 import type { SqlValue } from '../ports';
 import { BORROWED_NOTES } from '../sharing/standing';
+import { inBatches } from './batches';
 import { setOf, type Queries } from './sql';
 import type { Transaction } from './transaction';
 
@@ -100,15 +102,9 @@ async function projectNoteText(db: Transaction, notes: Content<'note'>[], before
     ]),
     (values) => sql`INSERT INTO search (rowid, title, body, filenames) VALUES ${values}`,
   );
-  await db.runBulk(
-    present.flatMap(({ row, payload }) => {
-      const { ids, titles } = findLinks(payload.body);
-      return [
-        ...ids.map((id) => [row, 'id', id]),
-        ...titles.map((title) => [row, 'title', nameKey(title)]),
-      ];
-    }),
-    (values) => sql`INSERT OR IGNORE INTO links VALUES ${values}`,
+  await insertLinks(
+    db,
+    present.map(({ row, payload: { body } }) => ({ row, body })),
   );
   const listings = await screenListings(
     db,
@@ -121,6 +117,27 @@ async function projectNoteText(db: Transaction, notes: Content<'note'>[], before
     (values) => sql`INSERT OR IGNORE INTO note_files VALUES ${values}`,
   );
   await registerFiles(db, listings);
+}
+
+async function insertLinks(db: Transaction, notes: { row: number; body: string }[]) {
+  const rows = await mapInTurns(db.giveWay, notes, ({ row, body }) => {
+    const { ids, titles } = findLinks(body);
+    return [
+      ...ids.map((id) => [row, 'id', id]),
+      ...titles.map((title) => [row, 'title', nameKey(title)]),
+    ];
+  });
+  await db.runBulk(rows.flat(), (values) => sql`INSERT OR IGNORE INTO links VALUES ${values}`);
+}
+
+export async function rebuildLinks(db: Transaction): Promise<void> {
+  await db.run(sql`DELETE FROM links`);
+  for (const rows of inBatches(await db.column<number>(sql`SELECT row FROM notes`))) {
+    const notes = await db.all<{ row: number; body: string }>(sql`
+      SELECT row, payload ->> 'body' AS body FROM notes JOIN items USING (id)
+      WHERE row IN ${setOf(rows)} AND payload IS NOT NULL`);
+    await insertLinks(db, notes);
+  }
 }
 
 function sameIndexedText(a: NotePayload | null, b: NotePayload | null): boolean {

@@ -2,12 +2,12 @@ import { createWriter, type WriteId } from '@shn/protocol';
 import { Mutex } from 'async-mutex';
 import { createNanoEvents } from 'nanoevents';
 import { CoreError } from '../errors';
-import type { Ports, Stop } from '../ports';
+import type { GiveWay, Log, Ports, Stop } from '../ports';
 import { migrate, needsMigration } from './migrations';
 import { Queries } from './sql';
 import { Transaction, type Change } from './transaction';
 
-type StorePorts = Pick<Ports, 'database' | 'clock' | 'randomUuid'>;
+type StorePorts = Pick<Ports, 'database' | 'clock' | 'randomUuid' | 'giveWay' | 'log'>;
 
 /**
  * A commit is on disk before it is announced. The page size only takes before the log is turned on;
@@ -23,12 +23,16 @@ const DISK_FULL =
 
 /** The device's database: one caller at a time, whole transactions, and news after each commit. */
 export class Store {
+  readonly log: Log;
+  readonly giveWay: GiveWay;
   private readonly turn = new Mutex();
   private readonly events = createNanoEvents<{ change: (change: Change) => void }>();
   private readonly queries: Queries;
   private nextWriteId: () => WriteId;
 
   private constructor(private readonly ports: StorePorts) {
+    this.log = ports.log;
+    this.giveWay = ports.giveWay;
     this.queries = new Queries(ports.database);
     this.nextWriteId = createWriter(ports.randomUuid());
   }
@@ -38,7 +42,7 @@ export class Store {
     // Asked first, so that not even a setting is changed in a newer version's database.
     const isOutdated = await needsMigration(ports.database);
     await ports.database.exec(CONNECTION_SETTINGS);
-    if (isOutdated) await store.write(() => migrate(ports.database));
+    if (isOutdated) await store.write((tx) => migrate(tx, ports.database));
     return store;
   }
 
@@ -50,7 +54,7 @@ export class Store {
   async write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const { database, clock, randomUuid } = this.ports;
     const [result, change] = await this.turn.runExclusive(async () => {
-      const tx = new Transaction(database, clock.now(), randomUuid, this.nextWriteId);
+      const tx = new Transaction(database, clock.now(), randomUuid, this.nextWriteId, this.giveWay);
       try {
         await database.exec('BEGIN IMMEDIATE');
         const result = await work(tx);
@@ -58,7 +62,7 @@ export class Store {
         return [result, tx.change] as const;
       } catch (error) {
         // After some failures, a full disk among them, SQLite has rolled back already.
-        await database.exec('ROLLBACK').catch(() => undefined);
+        await database.exec('ROLLBACK').catch(this.log.failed('rolling back'));
         throw explainDiskFull(error);
       }
     });

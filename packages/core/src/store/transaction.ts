@@ -5,7 +5,7 @@ import { recordHistory } from '../history/record';
 import { withDocumentsInStep } from '../live/in-step';
 import type { Content, Version } from '../model/items';
 import type { ItemType } from '../model/payloads';
-import type { Database } from '../ports';
+import type { Database, GiveWay } from '../ports';
 import { checkRights } from '../sharing/rights';
 import { forgetOrigins } from '../sync/origins';
 import { recordSameTexts } from '../sync/same-texts';
@@ -35,6 +35,7 @@ export class Transaction extends Queries {
     readonly time: Date,
     readonly newId: () => string,
     private readonly nextWriteId: () => WriteId,
+    readonly giveWay: GiveWay,
   ) {
     super(database);
     this.now = time.toISOString();

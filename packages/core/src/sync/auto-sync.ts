@@ -27,7 +27,7 @@ interface Parts {
  * that backs off after failures. A device with no server makes no call at all.
  */
 export function startAutoSync({ store, account, settings, sync, transfers, ports }: Parts): Stop {
-  const { clock, network } = ports;
+  const { clock, network, log } = ports;
   let isStopped = false;
   let retryMs: number | null = null;
   let cancelTimer: Stop | undefined;
@@ -37,7 +37,7 @@ export function startAutoSync({ store, account, settings, sync, transfers, ports
   let stopListening: Stop | undefined;
 
   // Failures reach the user through the sync's activity.
-  const syncNow = () => void sync.now().catch(() => undefined);
+  const syncNow = () => void sync.now().catch(log.failed('syncing'));
 
   async function setTimer() {
     const interval = await settings.get().then(({ syncIntervalMinutes }) => syncIntervalMinutes);
@@ -50,6 +50,7 @@ export function startAutoSync({ store, account, settings, sync, transfers, ports
     transfers.run().then(
       () => (fileRetryMs = null),
       (error: unknown) => {
+        log.failed('moving files')(error);
         cancelFileRetry?.();
         fileRetryMs = nextRetry(fileRetryMs, error);
         if (fileRetryMs && !isStopped) cancelFileRetry = clock.after(fileRetryMs, syncNow);
@@ -71,11 +72,12 @@ export function startAutoSync({ store, account, settings, sync, transfers, ports
       if (isRunning) return;
       retryMs = nextRetry(retryMs, error);
       if (!error) moveFiles();
-      setTimer().catch(() => undefined);
+      setTimer().catch(log.failed('timing the next sync'));
     }),
     store.onChange(({ topics, isLocal }) => {
       if (topics.has('account')) connect();
-      else if (topics.has('settings') && !retryMs) setTimer().catch(() => undefined);
+      else if (topics.has('settings') && !retryMs)
+        setTimer().catch(log.failed('timing the next sync'));
       else if (isLocal && !retryMs) {
         cancelPush?.();
         cancelPush = clock.after(PUSH_DELAY_MS, syncNow);

@@ -14,7 +14,7 @@ export async function pull({ store, server, account, keychain, report }: SyncRun
     const query = { cursor, scale: batchScale(done) };
     const page = server.json('/items/delta', deltaSchema, { query });
     // It may fail while the page before it is being stored; the loop meets the error in its turn.
-    page.catch(() => undefined);
+    page.catch(store.log.failed('fetching changes'));
     return page;
   };
 
