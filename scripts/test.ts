@@ -1,4 +1,5 @@
 import { findChromium } from '../tests/support/chromium';
+import { HERMES, WITHOUT_HERMES } from '../tests/hermes/hermes';
 import { findProgram } from '../tests/support/programs';
 import { succeeds } from './run';
 
@@ -38,4 +39,5 @@ const outcomes = SUITES.map(({ name, command, missing }) => {
 
 console.log();
 for (const { name, result } of outcomes) console.log(`${name}: ${result}`);
+if (!HERMES) console.log(`the core on Hermes: ${WITHOUT_HERMES}`);
 process.exitCode = outcomes.some(({ result }) => result.startsWith('FAILED')) ? 1 : 0;
