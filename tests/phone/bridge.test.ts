@@ -1,5 +1,6 @@
 // Both real ends of the web view's bridge, joined by a channel that delays, loses and dies.
 import { EditorState } from '@codemirror/state';
+import { LiveDocument } from '@shn/core/live-document';
 import type { BodyOffer, EditorHost } from '@shn/editor/contract';
 import fc from 'fast-check';
 import { runInNewContext } from 'node:vm';
@@ -180,6 +181,20 @@ test('the app hears only texts that the page showed, and ends with the one that 
     },
   );
   await fc.assert(story, { seed: 18, numRuns: 400 });
+});
+
+test("a live note's update that goes missing is sent again, and made once", async () => {
+  const newCopy = () => new LiveDocument({ id: 'live', state: '' }, '');
+  const [pages, apps] = [newCopy(), newCopy()];
+  const view = new View();
+  view.app.setProps({ load: () => '', onLiveUpdate: (update: string) => apps.apply(update) });
+  await view.settle();
+
+  for (const body of ['a', 'a b', 'a b c']) view.props.onLiveUpdate(pages.rewrite(body) ?? '');
+  view.toApp.shift();
+  await view.settle();
+
+  expect(apps.body).toBe('a b c');
 });
 
 test('a keystroke is small in both directions, after CRLF was loaded and an offer was taken', async () => {

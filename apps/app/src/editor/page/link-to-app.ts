@@ -13,6 +13,8 @@ export class LinkToApp {
   private onProps: (() => void) | undefined;
   private handle: Handle = {};
   private text: TextSender | undefined;
+  /** By the id of their calls, until the app has answered. */
+  private readonly liveUpdates = new Map<number, unknown[]>();
   private lastId = 0;
   private readonly asked = new Map<number, (answer: ToPage & { kind: 'answer' }) => void>();
 
@@ -51,6 +53,7 @@ export class LinkToApp {
       case 'answer':
         this.asked.get(message.id)?.(message);
         this.asked.delete(message.id);
+        this.repeatLiveUpdatesBefore(message.id);
         break;
       case 'out-of-step':
         this.sendText(this.text?.repair(message.textVersion));
@@ -76,12 +79,24 @@ export class LinkToApp {
 
   private ask(name: string, args: unknown[]): Promise<unknown> {
     const id = ++this.lastId;
+    if (name === 'onLiveUpdate') this.liveUpdates.set(id, args);
     return new Promise((resolve, reject) => {
       this.asked.set(id, ({ result, failure }) =>
         failure === undefined ? resolve(result) : reject(new Error(failure)),
       );
       this.send({ kind: 'call', id, name, args, textVersion: this.text?.version ?? 0 });
     });
+  }
+
+  /**
+   * The app answers a live update at once, so one that a later answer has passed never arrived.
+   * Yjs would hold back all that was typed after it, and takes a repeated update only once.
+   */
+  private repeatLiveUpdatesBefore(answeredId: number): void {
+    for (const [id, args] of [...this.liveUpdates]) {
+      if (id <= answeredId) this.liveUpdates.delete(id);
+      if (id < answeredId) void this.ask('onLiveUpdate', args);
+    }
   }
 
   private sendText(update: TextUpdate | null | undefined, offerId?: number): void {
