@@ -13,8 +13,10 @@ export interface Receiver {
   /** The note's files can be read until this resolves. */
   note(note: PlainNote): Promise<void>;
   skip(skipped: Skipped): void;
-  /** From 0 to 1. Throws once the import is cancelled. */
+  /** From 0 to 1. */
   progress(fraction: number): void;
+  /** Await it between small steps. It lets the screen have a turn, and rejects once cancelled. */
+  giveWay: () => Promise<void>;
   newSpool(): Spool;
 }
 
@@ -51,6 +53,7 @@ export async function readEach<Item>(
   const items = new Map<Entry, Item | undefined>();
   for (const entry of [...entries].sort((a, b) => (a.position ?? 0) - (b.position ?? 0))) {
     receiver.progress((items.size / entries.length) * READING_SHARE);
+    await receiver.giveWay();
     items.set(entry, await attempt(receiver, entry.path, () => parse(entry)));
   }
   return entries.flatMap((entry) => items.get(entry) ?? []);
@@ -94,6 +97,7 @@ export async function sendEach<Item extends { entry: Entry }>(
 ): Promise<void> {
   for (const [index, item] of items.entries()) {
     receiver.progress(READING_SHARE + (index / items.length) * (1 - READING_SHARE));
+    await receiver.giveWay();
     const note = await attempt(receiver, item.entry.path, () => toNote(item));
     if (note) await receiver.note(note);
   }

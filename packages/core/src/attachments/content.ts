@@ -43,10 +43,13 @@ export function readStored(files: Files, name: string): AsyncGenerator<Uint8Arra
 }
 
 export async function hashStored(
-  { files, crypto }: Pick<Ports, 'files' | 'crypto'>,
+  { files, crypto, giveWay }: Pick<Ports, 'files' | 'crypto' | 'giveWay'>,
   name: string,
 ): Promise<string> {
   const hash = crypto.createSha256();
-  for await (const chunk of readStored(files, name)) hash.update(chunk);
+  for await (const chunk of readStored(files, name)) {
+    hash.update(chunk);
+    await giveWay();
+  }
   return toHex(hash.digest());
 }

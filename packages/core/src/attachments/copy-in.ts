@@ -49,13 +49,14 @@ export async function copyIn(store: Store, ports: Ports, given: NewFile[]): Prom
 }
 
 async function writeFile(
-  { files, crypto }: Ports,
+  { files, crypto, giveWay }: Ports,
   copy: NewFile & { id: string },
 ): Promise<NoteFile> {
   const { id, filename, mime, content, onProgress } = copy;
   const hash = crypto.createSha256();
   let size = 0;
   for await (const block of blocksOf(content, copy.size)) {
+    await giveWay();
     checkSize(copy, size + block.length);
     hash.update(block);
     const offset = size;

@@ -1,6 +1,6 @@
 // The only importer of Yjs in the core. Get it through `loadLiveDocument`.
-import { base64 } from '@scure/base';
 import { changeBetween } from '@shn/markdown/text';
+import { fromByteArray, toByteArray } from 'base64-js';
 import { digest as sha256 } from 'lib0/hash/sha256';
 import * as Y from 'yjs';
 import { findHunks, type Hunk } from '../diff/hunks';
@@ -28,21 +28,19 @@ export class LiveDocument {
   }
 
   get vector(): string {
-    return base64.encode(Y.encodeStateVector(this.doc));
+    return fromByteArray(Y.encodeStateVector(this.doc));
   }
 
   /** Everything, or what a copy with this vector lacks. */
   encode(vector?: string): string {
-    return base64.encode(
-      Y.encodeStateAsUpdate(this.doc, vector ? base64.decode(vector) : undefined),
-    );
+    return fromByteArray(Y.encodeStateAsUpdate(this.doc, vector ? toByteArray(vector) : undefined));
   }
 
   /** Returns the part of `update` that was new, if any was. One that is malformed adds nothing. */
   apply(update: string): string | null {
     return this.record(() => {
       try {
-        Y.applyUpdate(this.doc, base64.decode(update));
+        Y.applyUpdate(this.doc, toByteArray(update));
       } catch {
         // It came from someone else, who must not be able to stop this device's sync.
       }
@@ -91,7 +89,7 @@ export class LiveDocument {
 
   private record(change: () => void): string | null {
     let added: string | null = null;
-    const listener = (update: Uint8Array) => (added = base64.encode(update));
+    const listener = (update: Uint8Array) => (added = fromByteArray(update));
     this.doc.on('update', listener);
     change();
     this.doc.off('update', listener);

@@ -55,14 +55,14 @@ const NOTE_COLUMNS: Record<string, (note: NotePayload) => SqlValue> = {
   deleted_at: (note) => note.deletedAt,
 };
 
-function projectNoteRows(db: Queries, notes: Content<'note'>[]): Promise<void> {
+async function projectNoteRows(db: Transaction, notes: Content<'note'>[]): Promise<void> {
   const readers = Object.values(NOTE_COLUMNS);
-  const rows = notes.map(({ id, payload: note }) => [
+  const rows = await mapInTurns(db.giveWay, notes, ({ id, payload: note }) => [
     id,
     note ? (note.deletedAt ? 'trashed' : 'live') : 'absent',
     ...readers.map((read) => note && read(note)),
   ]);
-  return upsertNotes(db, ['state', ...Object.keys(NOTE_COLUMNS)], rows);
+  await upsertNotes(db, ['state', ...Object.keys(NOTE_COLUMNS)], rows);
 }
 
 /** Someone else's note is not in this account's Trash, nor one of its daily notes or conflicts. */
@@ -96,7 +96,7 @@ async function projectNoteText(db: Transaction, notes: Content<'note'>[], before
   // FTS5 writes a new segment whenever a row number is lower than the one before it.
   present.sort((a, b) => a.row - b.row);
   await db.runBulk(
-    present.map(({ row, payload: { title, body, files } }) => [
+    await mapInTurns(db.giveWay, present, ({ row, payload: { title, body, files } }) => [
       row,
       ...[title, body, files.map(({ filename }) => filename).join('\n')].map(searchableText),
     ]),

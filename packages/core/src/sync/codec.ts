@@ -59,6 +59,7 @@ export async function encode(store: Store, versions: Version[], keys: Keys): Pro
   const vouched = await store.read((db) => findVouchedFiles(db, versions));
 
   return inWorkers(versions, async (version): Promise<Outgoing> => {
+    await store.giveWay();
     const standing = standings.get(version.id);
     if (standing?.roster) {
       const isInOldForm = (standing.roster.seal?.keyId ?? null) !== outgoing.keyId;
@@ -123,6 +124,7 @@ export async function decode(
 ): Promise<Incoming[]> {
   const knowledge = await store.read((db) => gatherKnowledge(db, items));
   return inWorkers(items, async (item): Promise<Incoming> => {
+    await store.giveWay();
     const isBorrowed =
       isSomeoneElses(item, knowledge.userId) || isGuest(knowledge.standings.get(item.id));
     if (keys.mode === 'locked') return { item, isBorrowed, version: 'locked' };

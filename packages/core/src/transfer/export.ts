@@ -52,6 +52,7 @@ export async function exportNotes(
       for (const note of await context.store.read((db) =>
         loadNotes(db, batch, selected, context),
       )) {
+        await context.ports.giveWay();
         throwIfCancelled(signal);
         for (const { id } of note.files ?? []) fileIds.add(id);
         notesWritten++;
@@ -69,6 +70,7 @@ export async function exportNotes(
       zips,
       now: context.ports.clock.now(),
       sink: async (chunk) => {
+        await context.ports.giveWay();
         throwIfCancelled(signal);
         await sink(chunk);
       },

@@ -49,6 +49,10 @@ export async function importNotes(
   const { store, ports } = context;
   const now = ports.clock.now().toISOString();
   const skipped: Skipped[] = [];
+  const giveWay = async () => {
+    await ports.giveWay();
+    throwIfCancelled(signal);
+  };
   const job = {
     now,
     idOf: await store.write(idMinter),
@@ -69,14 +73,11 @@ export async function importNotes(
   const receiver: Receiver = {
     notebook: (notebook) => notebooks.declare(notebook),
     tag: (tag) => writer.addTag(tag),
-    note(note) {
-      throwIfCancelled(signal);
-      return writer.add(note);
-    },
+    note: (note) => giveWay().then(() => writer.add(note)),
+    giveWay,
     skip: job.skip,
     newSpool: () => scratch.newSpool(),
     progress(fraction) {
-      throwIfCancelled(signal);
       if (Math.floor(fraction * 100) <= percent) return;
       percent = Math.floor(fraction * 100);
       onProgress?.({ fraction, imported: writer.imported });

@@ -6,6 +6,7 @@ import {
   type PlainNote,
   type PlainTag,
 } from '@shn/formats';
+import { mapInTurns } from '../giving-way';
 import { filingIdOf, type Content } from '../model/items';
 import { nameKey, shortenTitle } from '../model/names';
 import {
@@ -103,7 +104,8 @@ export class NoteWriter {
       );
       await tx.put(this.notebooks.takeCreated());
       for (const part of inBatches(pending, BATCH.notes)) {
-        await tx.put(part.flatMap((one) => this.itemsOf(one, tagIdOf)));
+        const items = await mapInTurns(tx.giveWay, part, (one) => this.itemsOf(one, tagIdOf));
+        await tx.put(items.flat());
       }
     });
     this.imported += pending.length;

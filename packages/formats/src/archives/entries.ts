@@ -48,6 +48,22 @@ export async function* chunksOf(
   }
 }
 
+/** Little enough for a phone to parse or inflate without a noticeable wait. */
+const STEP_BYTES = 32 * 1024;
+
+/** The same bytes in small steps, with `giveWay` awaited before each. */
+export async function* inSteps(
+  chunks: AsyncIterable<Bytes>,
+  giveWay: () => Promise<void>,
+): AsyncGenerator<Bytes> {
+  for await (const chunk of chunks) {
+    for (let start = 0; start < chunk.length; start += STEP_BYTES) {
+      await giveWay();
+      yield chunk.subarray(start, start + STEP_BYTES);
+    }
+  }
+}
+
 export function entryOf(file: InputFile): Entry {
   const { path, size, modifiedAt } = file;
   return { path, size, modifiedAt, chunks: () => chunksOf(file, 0, size) };

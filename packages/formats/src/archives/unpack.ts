@@ -2,7 +2,7 @@ import { Gunzip } from 'fflate';
 import type { Receiver } from '../importer';
 import { extensionOf, nameOf, pathKey, resolvePath } from '../paths';
 import { FormatError } from '../problems';
-import { entryOf, type Bytes, type Entry, type InputFile, type Zips } from './entries';
+import { entryOf, inSteps, type Bytes, type Entry, type InputFile, type Zips } from './entries';
 import { decompress } from './inflate';
 import { UnpackingBudget } from './limits';
 import { unpackTar } from './tar';
@@ -38,15 +38,10 @@ async function open(file: InputFile, zips: Zips, receiver: Receiver): Promise<En
     for (const entry of entries) budget.admit(entry);
     return entries.filter(({ path }) => !LITTER.test(path));
   };
-  async function* cancellably(entry: Entry): AsyncGenerator<Bytes> {
-    for await (const chunk of entry.chunks()) {
-      receiver.progress(0);
-      yield chunk;
-    }
-  }
+  const stepsOf = (entry: Entry) => inSteps(entry.chunks(), receiver.giveWay);
   const openPart = async (part: Entry) => {
     const spool = receiver.newSpool();
-    for await (const chunk of cancellably(part)) await spool.append(chunk);
+    for await (const chunk of stepsOf(part)) await spool.append(chunk);
     const read = (offset: number, length: number) => spool.read(offset, length);
     return openZip({ path: nameOf(part.path), size: spool.size, read });
   };
@@ -59,7 +54,7 @@ async function open(file: InputFile, zips: Zips, receiver: Receiver): Promise<En
     }
     return found.flat();
   }
-  const bytes = cancellably(entryOf(file));
+  const bytes = stepsOf(entryOf(file));
   if (head.startsWith('\x1f\x8b')) {
     return unpackTar(decompress(Gunzip, bytes), receiver.newSpool(), budget);
   }

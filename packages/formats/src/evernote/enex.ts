@@ -25,7 +25,10 @@ export function valueAt(node: EnexNode | undefined, ...path: string[]): string {
   return path.reduce((at, name) => childrenOf(at, name)[0], node)?.text.trim() ?? '';
 }
 
-/** Streams the `note` elements of an ENEX file. Their attachments go to `spool` as they are read. */
+/**
+ * Streams the `note` elements of an ENEX file. Their attachments go to `spool` as they are read. Give it
+ * small chunks: short strings die young, which keeps the heap small however large the file is.
+ */
 export async function* readEnex(
   chunks: AsyncIterable<Bytes>,
   spool: Spool,
@@ -33,19 +36,13 @@ export async function* readEnex(
   const reader = new EnexReader(spool);
   const decoder = new TextDecoder();
   for await (const chunk of chunks) {
-    // Short strings die young, which keeps the heap small however large the file is.
-    for (let start = 0; start < chunk.length; start += STEP_BYTES) {
-      const text = decoder.decode(chunk.subarray(start, start + STEP_BYTES), { stream: true });
-      for (const step of reader.parse(text)) {
-        if (typeof step === 'function') await step();
-        else yield step;
-      }
+    for (const step of reader.parse(decoder.decode(chunk, { stream: true }))) {
+      if (typeof step === 'function') await step();
+      else yield step;
     }
   }
   if (!reader.isComplete) throw new FormatError('cut-off');
 }
-
-const STEP_BYTES = 32 * 1024;
 
 /** A finished note, or work on the spool, which must keep its order among the notes. */
 type Step = EnexNode | (() => Promise<void> | void);

@@ -1,4 +1,4 @@
-import { chunksOf, peekText, type Bytes, type Entry } from '../archives/entries';
+import { chunksOf, inSteps, peekText, type Bytes, type Entry } from '../archives/entries';
 import type { Spool } from '../archives/spool';
 import { mimeOf, withExtension } from '../files';
 import { attempt, type Importer, type Receiver } from '../importer';
@@ -35,7 +35,7 @@ export const evernote: Importer = {
     const totalBytes = files.reduce((sum, { size }) => sum + size, 0);
     let bytesRead = 0;
     async function* counted(file: Entry): AsyncGenerator<Bytes> {
-      for await (const chunk of file.chunks()) {
+      for await (const chunk of inSteps(file.chunks(), receiver.giveWay)) {
         receiver.progress((bytesRead += chunk.length) / totalBytes);
         yield chunk;
       }

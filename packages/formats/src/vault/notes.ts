@@ -57,7 +57,7 @@ export async function findNotes(
 async function noteFilesAmong(entries: Entry[], receiver: Receiver): Promise<Entry[]> {
   const pages = new Set<Entry>();
   for (const entry of entries.filter(isHtml)) {
-    receiver.progress(0);
+    await receiver.giveWay();
     const start = await attempt(receiver, entry.path, () => peekText(entry));
     if (start?.startsWith('---')) pages.add(entry);
   }
