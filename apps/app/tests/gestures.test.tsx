@@ -5,7 +5,10 @@ import { Direction } from '../src/i18n/direction';
 import '../src/i18n/i18n';
 import { speak } from '../src/i18n/speak';
 import { size } from '../src/theme/tokens';
+import { SteeredScrollView } from '../src/ui/motion/motion';
+import type { SteeredScrollProps } from '../src/ui/motion/types';
 import { Swipeable } from '../src/ui/Swipeable';
+import { onUiThread } from './native/ui-thread';
 import { find, press, startLocally, startNote } from './support/app';
 import { drag, putFingerOn } from './support/finger';
 
@@ -60,10 +63,11 @@ describe('a row', () => {
   });
 });
 
-test('a card is dragged past the edge, which scrolls the board, and lands where it is let go', async () => {
+test('a card held at the edge scrolls the board, and lands in the column that comes under it', async () => {
   await startLocally();
   await press(/^All notes, /);
-  await startNote('Plan', '---\nkanban-plugin: board\n---\n\n## A\n\n- One\n\n## B\n\n- Two\n');
+  const columns = '## A\n\n- One\n\n## B\n\n## C\n\n- Two\n';
+  await startNote('Plan', `---\nkanban-plugin: board\n---\n\n${columns}`);
   await press('Back');
   await waitFor(async () => expect(await find(/^Plan/)).toHaveTextContent(/Two/));
   await press(/^Plan/);
@@ -78,8 +82,22 @@ test('a card is dragged past the edge, which scrolls the board, and lands where 
   const finger = await putFingerOn('grip One', { x: 280, y: 100 + 1.5 * size.target });
   await finger.moveBy(105, -20);
   await waitFor(() => expect(jest.mocked(scrollTo).mock.calls.some(([, x]) => x > 0)).toBe(true));
+  for (let frame = 0; frame < 30; frame++) await act(playFrame);
   await finger.lift();
 
-  await waitFor(() => expect(cardsIn('A')).toHaveLength(0));
-  expect(cardsIn('B')[0]).toHaveTextContent('One');
+  await waitFor(() => expect(cardsIn('A').length).toBe(0));
+  expect(cardsIn('C')[0]).toHaveTextContent('One');
 });
+
+/** Each scroll view goes where it is steered, and reports that, as a native one would. */
+async function playFrame() {
+  for (const { props } of screen.UNSAFE_getAllByType(SteeredScrollView)) {
+    const { isSteered, horizontal, steer, onScroll } = props as SteeredScrollProps;
+    const offset = isSteered ? onUiThread(steer)() : null;
+    if (offset === null) continue;
+    const box = { width: 390, height: 700 };
+    const contentOffset = horizontal ? { x: offset, y: 0 } : { x: 0, y: offset };
+    onUiThread(onScroll)({ contentOffset, contentSize: box, layoutMeasurement: box } as never);
+  }
+  await Promise.resolve();
+}

@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { onUiThread } from '../native/ui-thread';
 
 export interface Finger {
   /** From where it came down. */
@@ -24,7 +25,7 @@ export async function putFingerOn(testId: string, from = { x: 0, y: 0 }): Promis
     }) as never;
   const send = (call: (handlers: PanGesture['handlers']) => void) =>
     act(async () => {
-      if (isEnabled) call(gesture().handlers);
+      if (isEnabled) call(onUiThread(gesture().handlers));
       // What a worklet hands to the JS thread arrives a moment later.
       await Promise.resolve();
     });
