@@ -14,7 +14,10 @@ function basePathFromAddress({ template }) {
   };
 }
 
+/** On the web a worklet is an ordinary function, and needs no copy of its source for a UI thread. */
+const expo = ['babel-preset-expo', { web: { worklets: false, reanimated: false } }];
+
 module.exports = (api) => {
   const isWebPage = api.caller((caller) => caller?.platform === 'web' && caller.baseUrl === '.');
-  return { presets: ['babel-preset-expo'], plugins: isWebPage ? [basePathFromAddress] : [] };
+  return { presets: [expo], plugins: isWebPage ? [basePathFromAddress] : [] };
 };

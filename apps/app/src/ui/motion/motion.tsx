@@ -32,13 +32,8 @@ export function Moving<Value>({ value, styleAt, style, ...view }: MovingProps<Va
   return <Animated.View {...view} style={[style, moving]} />;
 }
 
-export function SteeredScrollView({
-  ref,
-  isSteered,
-  steer,
-  onScroll,
-  ...props
-}: SteeredScrollProps): ReactNode {
+export function SteeredScrollView(props: SteeredScrollProps): ReactNode {
+  const { ref, isSteered, steer, onScroll, ...scrollView } = props;
   const view = useAnimatedRef<Animated.ScrollView>();
   useImperativeHandle(ref, () => view.current as ScrollView);
   const { horizontal } = props;
@@ -48,6 +43,6 @@ export function SteeredScrollView({
   }, false);
   useEffect(() => frames.setActive(isSteered), [frames, isSteered]);
   return (
-    <Animated.ScrollView {...props} ref={view} onScroll={useAnimatedScrollHandler(onScroll)} />
+    <Animated.ScrollView {...scrollView} ref={view} onScroll={useAnimatedScrollHandler(onScroll)} />
   );
 }
