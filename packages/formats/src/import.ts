@@ -32,13 +32,19 @@ export async function openExport(
 ): Promise<OpenedExport> {
   const entries = await unpack(input, zips, receiver);
   if (entries.length === 0) throw new FormatError('no-notes');
-  const [source, importer] = await choose(entries, chosen);
+  const [source, importer] = await choose(entries, chosen, receiver);
+  await receiver.giveWay();
   return { source, read: () => importer.read(entries, receiver) };
 }
 
-async function choose(entries: Entry[], chosen: Source | undefined): Promise<[Source, Importer]> {
+async function choose(
+  entries: Entry[],
+  chosen: Source | undefined,
+  { giveWay }: Receiver,
+): Promise<[Source, Importer]> {
   if (isOwnExport(entries)) return ['obsidian', vault('obsidian')];
   for (const [source, importer] of IMPORTERS) {
+    await giveWay();
     if (!(await importer.recognises(entries))) continue;
     if (source === 'obsidian' && (chosen === 'joplin' || chosen === 'obsidian'))
       return [chosen, vault(chosen)];

@@ -56,11 +56,9 @@ export class Http {
     request: Request = {},
   ): Promise<Answer> {
     const body = await this.send(path, request);
-    const answer = schema.safeParse(body);
-    if (answer.success) return answer.data;
     // JSON that does not parse comes as its text.
     if (typeof body === 'string' && /^[[{]/.test(body)) throw cutShort();
-    throw new CoreError('not-a-notes-server', { cause: answer.error });
+    return validated(schema, body);
   }
 
   /** The bytes of a file from `start` up to, but without, `end`. */
@@ -122,6 +120,13 @@ export class Http {
       stopWaiting();
     }
   }
+}
+
+/** An answer, or a part of one, that is as the protocol has it. */
+export function validated<Answer>(schema: ZodType<Answer>, value: unknown): Answer {
+  const answer = schema.safeParse(value);
+  if (answer.success) return answer.data;
+  throw new CoreError('not-a-notes-server', { cause: answer.error });
 }
 
 /** Where a connection ends early or is aborted, Android's `fetch` gives what had come as the whole body. */

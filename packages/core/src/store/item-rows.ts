@@ -1,8 +1,10 @@
 import type { Lineage } from '@shn/protocol';
 import sql from 'sql-template-tag';
+import { mapInTurns } from '../giving-way';
 import type { Version } from '../model/items';
 import type { ItemType, Payload, Payloads } from '../model/payloads';
 import { setOf, type Queries } from './sql';
+import type { Transaction } from './transaction';
 
 type ItemRow = Omit<Version, 'lineage' | 'payload'> & { lineage: string; payload: string | null };
 
@@ -47,9 +49,9 @@ export async function loadPayload<Type extends ItemType>(
   return (await loadPayloads(db, type, [id])).get(id);
 }
 
-export function saveVersions(db: Queries, versions: Version[]): Promise<void> {
-  return db.runBulk(
-    versions.map((version) => [
+export async function saveVersions(db: Transaction, versions: Version[]): Promise<void> {
+  await db.runBulk(
+    await mapInTurns(db.giveWay, versions, (version) => [
       version.id,
       version.type,
       version.revision,

@@ -1,18 +1,24 @@
-import { deltaSchema } from '@shn/protocol';
+import { deltaSchema, itemSchema } from '@shn/protocol';
+import * as z from 'zod';
 import { takeInFilesMark } from '../attachments/files-mark';
+import { mapInTurns } from '../giving-way';
 import { takeInLinks } from '../publishing/link-rows';
 import { withdraw } from '../sharing/withdraw';
+import { validated } from '../server/http';
 import { batchScale } from '../store/batches';
 import { decode } from './codec';
 import { advanceCursor, checkAnswerIsCurrent, readCursor } from './cursor';
 import { reconcile } from './reconcile';
 import type { SyncRun } from './run';
 
+/** Checking all of a page's items at once would hold a phone's thread. */
+const pageSchema = deltaSchema.extend({ items: z.array(z.unknown()) });
+
 /** Takes in everything new from the server. Returns the server's time. */
 export async function pull({ store, server, account, keychain, report }: SyncRun): Promise<Date> {
   const fetchPage = (cursor: string, done: number) => {
     const query = { cursor, scale: batchScale(done) };
-    const page = server.json('/items/delta', deltaSchema, { query });
+    const page = server.json('/items/delta', pageSchema, { query });
     // It may fail while the page before it is being stored; the loop meets the error in its turn.
     page.catch(store.log.failed('fetching changes'));
     return page;
@@ -22,17 +28,18 @@ export async function pull({ store, server, account, keychain, report }: SyncRun
   let next = fetchPage(cursor, 0);
   for (let done = 0; ;) {
     const page = await next;
+    const items = await mapInTurns(store.giveWay, page.items, (it) => validated(itemSchema, it));
     if (page.hasMore) next = fetchPage(page.cursor, done);
     const keys = await keychain.review(account, page.keyring, (tx) =>
       checkAnswerIsCurrent(tx, cursor),
     );
     if (page.cursor !== cursor) {
-      const incoming = await decode(store, page.items, keys);
+      const incoming = await decode(store, items, keys);
       await store.write(async (tx) => {
         await advanceCursor(tx, cursor, page.cursor);
         await withdraw(tx, page.withdrawn ?? []);
         await reconcile(tx, incoming, keys);
-        await takeInLinks(tx, page);
+        await takeInLinks(tx, { ...page, items });
       });
     }
     if (!page.hasMore) {

@@ -27,7 +27,7 @@ export async function unpack(input: InputFile[], zips: Zips, receiver: Receiver)
     const archive = isOpened ? await open(file, zips, receiver) : undefined;
     found.push(archive ?? [entryOf(file)]);
   }
-  return tidy(found.flat());
+  return tidy(found.flat(), receiver);
 }
 
 /** Undefined if the file is no archive. */
@@ -36,6 +36,7 @@ async function open(file: InputFile, zips: Zips, receiver: Receiver): Promise<En
   const openZip = async (zip: InputFile) => {
     const entries = await zips.open(zip);
     for (const entry of entries) budget.admit(entry);
+    await receiver.giveWay();
     return entries.filter(({ path }) => !LITTER.test(path));
   };
   const stepsOf = (entry: Entry) => inSteps(entry.chunks(), receiver.giveWay);
@@ -63,15 +64,16 @@ async function open(file: InputFile, zips: Zips, receiver: Receiver): Promise<En
 }
 
 /** Sorted, so that the order in which files were packed or picked changes nothing. */
-function tidy(entries: Entry[]): Entry[] {
-  // Field by field: V8 makes a spread copy five times as large, and there may be a million.
-  return entries
-    .map(({ path, size, modifiedAt, chunks }, position) => {
-      const tidied = resolvePath('', path.replaceAll('\\', '/')).normalize('NFC');
-      return { path: tidied, size, modifiedAt, position, chunks };
-    })
-    .filter(({ path }) => !LITTER.test(path))
-    .map((entry) => ({ entry, key: pathKey(entry.path) + entry.path }))
-    .sort((a, b) => (a.key < b.key ? -1 : 1))
-    .map(({ entry }) => entry);
+async function tidy(entries: Entry[], { giveWay }: Receiver): Promise<Entry[]> {
+  const keyed: { entry: Entry; key: string }[] = [];
+  for (const [position, { path: given, size, modifiedAt, chunks }] of entries.entries()) {
+    await giveWay();
+    const path = resolvePath('', given.replaceAll('\\', '/')).normalize('NFC');
+    // Field by field: V8 makes a spread copy five times as large, and there may be a million.
+    const entry = { path, size, modifiedAt, position, chunks };
+    if (!LITTER.test(path)) keyed.push({ entry, key: pathKey(path) + path });
+  }
+  keyed.sort((a, b) => (a.key < b.key ? -1 : 1));
+  await giveWay();
+  return keyed.map(({ entry }) => entry);
 }

@@ -29,11 +29,11 @@ function idOf(written: string): string {
 /** JEX, and RAW, which is the same as a folder. */
 export const joplin: Importer = {
   async recognises(entries) {
-    const named = entries.filter(
-      (entry) => isItem(entry) && /^[0-9a-f-]{32,36}\./i.test(nameOf(entry.path)),
-    );
-    for (const entry of named.slice(0, ITEMS_TRIED)) {
+    let tried = 0;
+    for (const entry of entries) {
+      if (!/^[0-9a-f-]{32,36}\./i.test(nameOf(entry.path)) || !isItem(entry)) continue;
       if (parseItem(await readText(entry).catch(() => ''))) return true;
+      if (++tried === ITEMS_TRIED) break;
     }
     return false;
   },
@@ -94,7 +94,11 @@ async function readItem(entry: Entry): Promise<Item> {
  */
 async function survey(entries: Entry[], receiver: Receiver) {
   const [tagIds, others] = [new Map<string, string[]>(), [] as Item[]];
-  const items = entries.splice(0).filter(isItem);
+  const items: Entry[] = [];
+  for (const entry of entries.splice(0)) {
+    await receiver.giveWay();
+    if (isItem(entry)) items.push(entry);
+  }
   const notes = await outlineEach(items, receiver, readItem, (item) => {
     const { type_, note_id = '', tag_id = '' } = item.properties;
     if (type_ === ITEM_TYPES.note) return { noteId: item.id };

@@ -28,6 +28,7 @@ export function vault(chosen?: Flavour): Importer {
     async read(entries, receiver) {
       const wrapper = removeWrapper(entries);
       const manifest = await readManifest(entries, receiver);
+      await receiver.giveWay();
       const visible = entries.filter(({ path }) => !isHidden(outsideTrash(path)));
       const { notes, flavour } = await findNotes(
         visible.filter((entry) => !isResource(entry)),
@@ -35,11 +36,13 @@ export function vault(chosen?: Flavour): Importer {
         chosen ??
           (entries.some(({ path }) => path.startsWith('.obsidian/')) ? 'obsidian' : undefined),
       );
+      await receiver.giveWay();
       const foreign = notes.filter(({ isOwn }) => !isOwn);
       const dailyNotes = new Set(await findDailyNotes(foreign, entries));
 
       const files = filesOf(visible, notes, manifest);
       const unused = new Set([...files].flatMap(([path, file]) => (isHidden(path) ? [] : file)));
+      await receiver.giveWay();
       const links = new VaultLinks(notes, files);
       const notebookAt = sendNotebooks(manifest, receiver);
       // Joplin keeps every note in a notebook, so a folder around loose notes is one.

@@ -55,13 +55,13 @@ export async function findNotes(
 
 /** An HTML file is a note only if it has front matter, as Joplin's do. */
 async function noteFilesAmong(entries: Entry[], receiver: Receiver): Promise<Entry[]> {
-  const pages = new Set<Entry>();
-  for (const entry of entries.filter(isHtml)) {
+  const notes: Entry[] = [];
+  for (const entry of entries) {
     await receiver.giveWay();
-    const start = await attempt(receiver, entry.path, () => peekText(entry));
-    if (start?.startsWith('---')) pages.add(entry);
+    const start = isHtml(entry) ? await attempt(receiver, entry.path, () => peekText(entry)) : '';
+    if (isMarkdown(entry) || start?.startsWith('---')) notes.push(entry);
   }
-  return entries.filter((entry) => isMarkdown(entry) || pages.has(entry));
+  return notes;
 }
 
 async function readFile(entry: Entry): Promise<TextFile> {
