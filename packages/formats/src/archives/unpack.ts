@@ -2,7 +2,7 @@ import { Gunzip } from 'fflate';
 import type { Receiver } from '../importer';
 import { extensionOf, nameOf, pathKey, resolvePath } from '../paths';
 import { FormatError } from '../problems';
-import { entryOf, inSteps, type Bytes, type Entry, type InputFile, type Zips } from './entries';
+import { entryOf, inSteps, type Entry, type InputFile, type Zips } from './entries';
 import { decompress } from './inflate';
 import { UnpackingBudget } from './limits';
 import { unpackTar } from './tar';
