@@ -74,6 +74,16 @@ const onlyGlobals = (allowed) => [
     .map((name) => ({ name, message: 'A phone lacks this, or it must come through a port.' })),
 ];
 
+const REJECTION_HANDLERS = [
+  "CallExpression[callee.property.name='catch'] > .arguments",
+  "CallExpression[callee.property.name='then'] > .arguments:nth-child(2)",
+];
+const DOES_NOTHING = [
+  "[body.type='Identifier'][body.name='undefined']",
+  "[body.raw='null']",
+  '[body.body.length=0]',
+];
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -120,6 +130,18 @@ export default defineConfig(
     files: ['apps/app/src/**'],
     ignores: ON_HERMES.ignores,
     rules: { 'no-restricted-globals': onlyGlobals([...PHONE_GLOBALS, ...WORLD_GLOBALS]) },
+  },
+  {
+    files: ['apps/app/src/**', 'packages/core/src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `:matches(${REJECTION_HANDLERS.join()}):matches(${DOES_NOTHING.join()})`,
+          message: "Leave a trace: `.catch(log.failed('doing something'))`.",
+        },
+      ],
+    },
   },
   { files: ['apps/app/src/**'], extends: [reactHooks.configs.flat.recommended] },
 );

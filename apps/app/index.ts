@@ -1,3 +1,5 @@
 import './src/without-eval';
+import './src/platform/uncaught';
+import './src/platform/leftovers';
 import 'expo-router/entry';
 import './src/sync/background';

@@ -1,10 +1,10 @@
+import { PORT_CONTRACT } from '@shn/core/self-check';
 import { build } from 'esbuild';
-import { PORT_CONTRACT } from '../contracts/ports';
 import { expect, test } from './support/fixtures';
 
 const RUN_CONTRACT = `
   import { openPorts } from './apps/app/src/platform/ports.web';
-  import { PORT_CONTRACT } from './tests/contracts/ports';
+  import { PORT_CONTRACT } from '@shn/core/self-check';
   globalThis.results = openPorts({ onWaiting() {} }).then(async (ports) => {
     const results = {};
     for (const [name, { run }] of Object.entries(PORT_CONTRACT)) results[name] = await run(ports);

@@ -1,4 +1,4 @@
-import { PORT_CONTRACT } from '../../../tests/contracts/ports';
+import { PORT_CONTRACT } from '@shn/core/self-check';
 import { openDatabase } from '../src/platform/database';
 import { network } from '../src/platform/network';
 import { openPorts } from '../src/platform/ports';

@@ -8,6 +8,7 @@ import { useServerData } from '../account/use-server-data';
 import { useConnection, useCore } from '../core/hooks';
 import { describeError } from '../i18n/describe-error';
 import { host } from '../platform/host';
+import { log } from '../platform/log';
 import { Pane } from '../ui/Pane';
 import { useForm } from '../ui/use-form';
 import { Console } from './Console';
@@ -16,7 +17,10 @@ import { Console } from './Console';
 export function AdminScreen(): ReactNode {
   const { account } = useCore();
   const connection = useConnection();
-  const own = useServerData('operator', () => account.asOperator().catch(() => null));
+  const own = useServerData(
+    'operator',
+    async () => (await account.asOperator().catch(log.failed('acting as operator'))) ?? null,
+  );
   const [signedIn, setSignedIn] = useState<Operator | null>(null);
   const [operator, url] = [signedIn ?? own.data, connection?.url ?? host.ownServerUrl];
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSettings } from '../core/hooks';
 import { deviceLock } from '../platform/device-lock';
 import { host } from '../platform/host';
+import { log } from '../platform/log';
 
 const LONGEST_ABSENCE_MS = 5 * 60_000;
 
@@ -16,13 +17,10 @@ export function useLock(): [LockState, () => void] {
   const [state, setState] = useState<LockState>(isOn ? 'closed' : 'open');
 
   const unlock = () =>
-    void deviceLock?.ask(t('appLock.prompt')).then(
-      (answer) => {
-        // Removing the passcode takes the passcode, and must not cost anyone their notes.
-        if (answer !== 'refused') setState('open');
-      },
-      () => undefined,
-    );
+    void deviceLock?.ask(t('appLock.prompt')).then((answer) => {
+      // Removing the passcode takes the passcode, and must not cost anyone their notes.
+      if (answer !== 'refused') setState('open');
+    }, log.failed('asking to unlock'));
   const ask = useEffectEvent(unlock);
   useEffect(() => {
     if (state !== 'open') ask();

@@ -8,6 +8,7 @@ import { useAttempt } from '../core/use-attempt';
 import { useMenu, type MenuItem } from '../dialogs/menu';
 import { useToast } from '../dialogs/toast';
 import { describeError } from '../i18n/describe-error';
+import { log } from '../platform/log';
 import { pickers } from '../platform/pickers';
 import type { PickedFile } from '../platform/types';
 
@@ -52,7 +53,9 @@ export function useAttach(): Attaching {
       const { id, filename, mime } = await attachments.add({ ...file, onProgress });
       return { id, name: filename, mime };
     } catch (error) {
-      if (!controller.signal.aborted) toast({ message: describeError(t, error) });
+      if (controller.signal.aborted) return null;
+      log.failed('attaching a file')(error);
+      toast({ message: describeError(t, error) });
       return null;
     } finally {
       setCopying(null);

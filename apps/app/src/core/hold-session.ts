@@ -1,3 +1,4 @@
+import { log } from '../platform/log';
 import { openPorts } from '../platform/ports';
 import type { Handover } from '../platform/types';
 import { startSession, type Session } from './session';
@@ -12,7 +13,7 @@ const NO_HANDOVER: Handover = { onWaiting: () => undefined, giveUp: () => Promis
 
 const holds = new Set<Hold>();
 /** The session as each opening and closing leaves it. They take turns along this chain. */
-let latest: Promise<Session | null> = Promise.resolve(null);
+let latest: Promise<Session | undefined> = Promise.resolve(undefined);
 
 /**
  * Opens the device's notes, or joins whoever has them open: on a phone, the screens and a
@@ -20,7 +21,7 @@ let latest: Promise<Session | null> = Promise.resolve(null);
  */
 export function holdSession(handover: Handover = NO_HANDOVER): Hold {
   const session = latest.then(async (open) => open ?? startSession(await openPorts(handover)));
-  latest = session.catch(() => null);
+  latest = session.catch(log.failed('opening the notes'));
 
   // An answer is kept, since the next opening may be waiting for it.
   let closing: Promise<boolean> | undefined;
@@ -28,7 +29,7 @@ export function holdSession(handover: Handover = NO_HANDOVER): Hold {
     holds.delete(hold);
     const isLast = holds.size === 0;
     if (closing) return closing;
-    latest = latest.then(async (open) => (isLast && (await open?.end()) ? null : open));
+    latest = latest.then(async (open) => (isLast && (await open?.end()) ? undefined : open));
     return (closing = latest.then((open) => {
       if (open) closing = undefined;
       return !open;

@@ -1,5 +1,5 @@
 import type { Core, Topic } from '@shn/core';
-import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import { log } from '../platform/log';
 
 declare module '@tanstack/react-query' {
@@ -17,7 +17,8 @@ const BULK_PAUSE_MS = 1500;
 export function createQueryClient(core: Core): QueryClient {
   // Everything is read from the device, so neither the network nor time makes it stale.
   const client = new QueryClient({
-    queryCache: new QueryCache({ onError: (error) => log.failed('reading for a screen')(error) }),
+    queryCache: new QueryCache({ onError: log.failed('reading for a screen') }),
+    mutationCache: new MutationCache({ onError: log.failed('submitting a form') }),
     defaultOptions: {
       queries: { staleTime: Infinity, networkMode: 'always', retry: false, throwOnError: true },
       mutations: { networkMode: 'always', gcTime: 0 },

@@ -47,7 +47,7 @@ export async function startSession(ports: AppPorts): Promise<Session> {
     host.onReturn(() => void followLanguage()),
     host.onLeave(() => {
       // A closing tab ends the save half-way, so the text is first put somewhere quicker.
-      void drafts.saveAll().then(rescue).finally(syncNow);
+      void drafts.saveAll().then(rescue).catch(log.failed('saving on leaving')).finally(syncNow);
       rescue();
     }),
   ];

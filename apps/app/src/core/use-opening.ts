@@ -29,12 +29,9 @@ export function useOpening(): [Opening, () => void] {
     });
     session.then(
       (open) => setOpening({ phase: 'open', session: open }),
-      (error: unknown) => {
-        log.failed('opening the notes')(error);
-        setOpening({ phase: 'failed', error });
-      },
+      (error: unknown) => setOpening({ phase: 'failed', error }),
     );
-    return () => void release();
+    return () => void release().catch(log.failed('closing the notes'));
   }, [attempt]);
 
   return [

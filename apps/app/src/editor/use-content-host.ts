@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { useSession } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import { fileSize } from '../i18n/numbers';
+import { log } from '../platform/log';
 import { followToNote, type Place } from '../shell/places';
 
 interface Needs {
@@ -50,7 +51,7 @@ export function useContentHost({ place, notebookId, refresh }: Needs): ContentHo
       return { state: 'ready', url: await fileAccess.url({ ...file, localName }) };
     }
     // Showing a file asks for it. If it cannot come now, a later sync brings it.
-    if (!watched.files.has(id)) attachments.fetch(id).catch(() => undefined);
+    if (!watched.files.has(id)) attachments.fetch(id).catch(log.failed('asking for a file'));
     watched.files.add(id);
     if (state === 'to-download')
       return {

@@ -1,6 +1,7 @@
 import type { LiveSession, NoteDraft } from '@shn/core';
 import { useEffect, useState, useSyncExternalStore, type RefObject } from 'react';
 import { useCore } from '../core/hooks';
+import { log } from '../platform/log';
 import type { EditorHandle, EditorPageProps } from './page/bridge';
 
 /** Null for a note that is not edited live, and undefined while its document is being opened. */
@@ -12,12 +13,12 @@ export function useLiveSession(draft: NoteDraft): LiveSession | null | undefined
   useEffect(() => {
     if (!documentId) return;
     // Without a session the note is edited like any other, and its versions merge all the same.
-    const joining = core.joinLive(draft).catch(() => null);
+    const joining = core.joinLive(draft).catch(log.failed('joining a live note'));
     let isWanted = true;
-    void joining.then((session) => isWanted && setJoined({ documentId, session }));
+    void joining.then((session) => isWanted && setJoined({ documentId, session: session ?? null }));
     return () => {
       isWanted = false;
-      void joining.then((session) => session?.leave());
+      joining.then((session) => session?.leave()).catch(log.failed('leaving a live note'));
     };
   }, [core, draft, documentId]);
 

@@ -5,6 +5,7 @@ import { useSession } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import { useToast } from '../dialogs/toast';
 import { describeError } from '../i18n/describe-error';
+import { log } from '../platform/log';
 
 /**
  * Opens a note for as long as the component lives, and saves it on the way out. Null if there is
@@ -27,13 +28,15 @@ export function useDraft(id: string, isFresh: boolean): NoteDraft | null | undef
   );
   const fail = useEffectEvent((error: unknown) => {
     setDraft(null);
-    if (!hasCode(error, 'note-not-found')) toast({ message: describeError(t, error) });
+    if (hasCode(error, 'note-not-found')) return;
+    log.failed('opening a note')(error);
+    toast({ message: describeError(t, error) });
   });
 
   useEffect(() => {
     const opening = drafts.open(id);
     opening.then(setDraft, fail);
-    return () => void opening.then(leave, () => undefined);
+    return () => void opening.then(leave).catch(log.failed('leaving a note'));
   }, [drafts, id]);
   return draft;
 }

@@ -1,5 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { log } from './log';
 import type { BackgroundTask } from './types';
 
 const NAME = 'sync';
@@ -11,7 +12,10 @@ export const backgroundTask: BackgroundTask = {
     defineTask(NAME, () =>
       work().then(
         () => BackgroundTaskResult.Success,
-        () => BackgroundTaskResult.Failed,
+        (error: unknown) => {
+          log.failed('working in the background')(error);
+          return BackgroundTaskResult.Failed;
+        },
       ),
     ),
   setEnabled: (isEnabled) =>

@@ -1,6 +1,7 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import * as capture from 'expo-screen-capture';
 import { Platform } from 'react-native';
+import { log } from './log';
 import type { DeviceLock } from './types';
 
 export const deviceLock: DeviceLock | null = {
@@ -9,12 +10,13 @@ export const deviceLock: DeviceLock | null = {
     return (await authenticateAsync({ promptMessage })).success ? 'passed' : 'refused';
   },
   hideFromSwitcher() {
+    const failed = log.failed('hiding from the app switcher');
     // Android has one switch for the app switcher and for screenshots.
     if (Platform.OS === 'android') {
-      void capture.preventScreenCaptureAsync();
-      return () => void capture.allowScreenCaptureAsync();
+      capture.preventScreenCaptureAsync().catch(failed);
+      return () => void capture.allowScreenCaptureAsync().catch(failed);
     }
-    void capture.enableAppSwitcherProtectionAsync(1);
-    return () => void capture.disableAppSwitcherProtectionAsync();
+    capture.enableAppSwitcherProtectionAsync(1).catch(failed);
+    return () => void capture.disableAppSwitcherProtectionAsync().catch(failed);
   },
 };

@@ -1,6 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { AppState, I18nManager } from 'react-native';
+import { log } from './log';
 import type { Host } from './types';
 
 function onActivity(isActive: boolean, listener: () => void) {
@@ -14,11 +15,12 @@ export const host: Host = {
   ownServerUrl: null,
   isSecure: true,
   hasMouse: false,
-  applyTheme: ({ page }) => void setBackgroundColorAsync(page),
+  applyTheme: ({ page }) =>
+    void setBackgroundColorAsync(page).catch(log.failed('colouring the window')),
   applyLanguage({ isRtl, mayRestart }) {
     I18nManager.allowRTL(isRtl);
     I18nManager.forceRTL(isRtl);
-    if (mayRestart && isRtl !== I18nManager.isRTL) void reloadAppAsync();
+    if (mayRestart && isRtl !== I18nManager.isRTL) reloadAppAsync().catch(log.failed('restarting'));
   },
   settleIn: () => undefined,
   enterFullScreen: () => () => undefined,

@@ -1,4 +1,5 @@
 import type { TextEdit } from '@shn/core';
+import { log } from './log.web';
 import { APP_URL, STORAGE_NAME } from './page.web';
 import type { Host } from './types';
 
@@ -29,9 +30,12 @@ export const host: Host = {
   },
 
   settleIn() {
-    void navigator.storage.persist();
+    navigator.storage.persist().catch(log.failed('asking to keep the notes'));
     // Private windows may refuse; the app then works for as long as it is open.
-    if (!__DEV__) navigator.serviceWorker.register('service-worker.js').catch(() => undefined);
+    if (!__DEV__)
+      navigator.serviceWorker
+        .register('service-worker.js')
+        .catch(log.failed('installing for offline use'));
   },
 
   onLeave(leave) {
@@ -47,9 +51,10 @@ export const host: Host = {
   enterFullScreen() {
     // An iPhone has no such thing, and any browser may refuse: the slides then fill the window.
     if (document.fullscreenEnabled)
-      document.documentElement.requestFullscreen().catch(() => undefined);
+      document.documentElement.requestFullscreen().catch(log.failed('entering full screen'));
     return () => {
-      if (document.fullscreenElement) void document.exitFullscreen();
+      if (document.fullscreenElement)
+        document.exitFullscreen().catch(log.failed('leaving full screen'));
     };
   },
 

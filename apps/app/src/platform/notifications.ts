@@ -2,16 +2,29 @@ import type { Alarm } from '@shn/core';
 import { startActivityAsync } from 'expo-intent-launcher';
 import * as system from 'expo-notifications';
 import { androidSystem } from './android-system';
+import { log } from './log';
 import type { Notifications } from './types';
 
 // Local notifications only. Nothing here may ask for a push token, which would call Google or Apple.
 
-const KIND = 'reminder';
+export const KIND = 'reminder';
 const SNOOZE = 'snooze';
 /** Android may deliver an alarm this late, so one that has fallen due is left to arrive. */
 const LONGEST_DELAY_MS = 24 * 60 * 60_000;
 /** iOS rounds a time down to the second. */
 const SHORTEST_NOTICE_MS = 1000;
+
+/** Starts the identifier of a notification that tries the system out, and belongs to no note. */
+export const TRIAL = 'trial';
+/** The trials that are under way. One that an ended run has left is cancelled like any stray. */
+export const trials = new Set<string>();
+
+export async function openChannel(name: string): Promise<void> {
+  await system.setNotificationChannelAsync(KIND, {
+    name,
+    importance: system.AndroidImportance.HIGH,
+  });
+}
 
 const identify = ({ noteId, at, title }: Alarm) => `${noteId} ${at} ${title}`;
 const noteOf = ({ request }: system.Notification) => request.identifier.split(' ')[0] ?? '';
@@ -24,12 +37,12 @@ const replacePending: Notifications['schedule'] = async (alarms, labels) => {
   for (const { identifier: id } of await system.getAllScheduledNotificationsAsync()) {
     const lateness = Date.now() - Date.parse(id.split(' ')[1] ?? '');
     const mayStillArrive = lateness >= 0 && lateness < LONGEST_DELAY_MS;
-    if (!wanted.includes(id) && !mayStillArrive) await system.cancelScheduledNotificationAsync(id);
+    const isWanted = wanted.includes(id) || trials.has(id);
+    if (!isWanted && !mayStillArrive) await system.cancelScheduledNotificationAsync(id);
   }
   if (alarms.length === 0 || !(await system.getPermissionsAsync()).granted) return;
 
-  const importance = system.AndroidImportance.HIGH;
-  await system.setNotificationChannelAsync(KIND, { name: labels.kind, importance });
+  await openChannel(labels.kind);
   await system.setNotificationCategoryAsync(KIND, [
     { identifier: SNOOZE, buttonTitle: labels.snooze, options: { opensAppToForeground: true } },
   ]);
@@ -66,14 +79,15 @@ export const notifications: Notifications = {
 
   schedule(alarms, labels) {
     const change = lastChange.then(() => replacePending(alarms, labels));
-    lastChange = change.catch(() => undefined);
+    lastChange = change.catch(log.failed('scheduling reminders'));
     return change;
   },
 
   listen({ onDue, onOpen, onSnooze }) {
     system.setNotificationHandler({
       handleNotification(notification) {
-        onDue({ noteId: noteOf(notification), title: notification.request.content.title ?? '' });
+        const noteId = noteOf(notification);
+        if (noteId !== TRIAL) onDue({ noteId, title: notification.request.content.title ?? '' });
         const shown = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true };
         return Promise.resolve({ ...shown, shouldSetBadge: false });
       },
@@ -81,8 +95,11 @@ export const notifications: Notifications = {
     const respond = ({ actionIdentifier, notification }: system.NotificationResponse) => {
       // Else the same press would open the note again at each start, and Back would loop.
       system.clearLastNotificationResponse();
-      void system.dismissNotificationAsync(notification.request.identifier);
-      (actionIdentifier === SNOOZE ? onSnooze : onOpen)(noteOf(notification));
+      system
+        .dismissNotificationAsync(notification.request.identifier)
+        .catch(log.failed('dismissing a notification'));
+      const noteId = noteOf(notification);
+      if (noteId !== TRIAL) (actionIdentifier === SNOOZE ? onSnooze : onOpen)(noteId);
     };
     const launchedBy = system.getLastNotificationResponse();
     if (launchedBy) respond(launchedBy);

@@ -1,4 +1,5 @@
 import type { Alarm } from '@shn/core';
+import { log } from './log.web';
 import type { NotificationListener, Notifications } from './types';
 
 // A page cannot hand a notification to the browser for later, so these fire while it is open.
@@ -30,8 +31,9 @@ function show({ noteId, title }: Alarm): void {
       notification.close();
       listener?.onOpen(noteId);
     };
-  } catch {
+  } catch (error) {
     // Browsers on Android refuse a page's own notifications. The app has shown its message.
+    log.failed('showing a notification')(error);
   }
 }
 

@@ -1,4 +1,4 @@
-import { systemClock, takingTurns } from '@shn/core';
+import { systemClock, takingTurns, type Ports } from '@shn/core';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
@@ -11,12 +11,9 @@ import { network } from './network';
 import { secrets } from './secrets';
 import type { OpenPorts } from './types';
 
-export const openPorts: OpenPorts = async () => ({
-  database: await openDatabase(),
-  files: openFiles(),
-  fileAccess,
-  secrets,
-  ...cryptoPorts,
+/** The ports that hold none of the user's data. */
+export const systemPorts: Omit<Ports, 'database' | 'files' | 'secrets' | 'keyStore'> = {
+  crypto: cryptoPorts.crypto,
   network,
   clock: systemClock,
   // Unlike a timer, this goes on firing while Android has the app in the background.
@@ -24,4 +21,13 @@ export const openPorts: OpenPorts = async () => ({
   log,
   randomUuid: randomUUID,
   deviceName: (Constants.deviceName ?? Platform.OS).slice(0, 100),
+};
+
+export const openPorts: OpenPorts = async () => ({
+  ...systemPorts,
+  database: await openDatabase(),
+  files: openFiles(),
+  fileAccess,
+  secrets,
+  keyStore: cryptoPorts.keyStore,
 });

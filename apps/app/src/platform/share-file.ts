@@ -4,6 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import sanitize from 'sanitize-filename';
 import { androidSystem } from './android-system';
 import { fileAt, removeIfThere } from './files';
+import { log } from './log';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
@@ -15,11 +16,15 @@ function safeName(name: string): string {
 }
 
 /** The other app may read it long after it was offered, so a copy stays until the next one. */
-async function copyNamed(source: File, name: string): Promise<File> {
+export function placeFor(name: string): File {
   const folder = new Directory(Paths.cache, 'shared');
   removeIfThere(folder);
   folder.create();
-  const copy = fileAt(folder, safeName(name));
+  return fileAt(folder, safeName(name));
+}
+
+async function copyNamed(source: File, name: string): Promise<File> {
+  const copy = placeFor(name);
   await source.copy(copy);
   return copy;
 }
@@ -35,7 +40,8 @@ export async function viewFile(source: File, name: string, mimeType: string): Pr
   const { contentUri: data, uri } = await copyNamed(source, name);
   const intent = { data, type: mimeType, flags: FLAG_GRANT_READ_URI_PERMISSION };
   // With no viewer for its type, the file can still be saved or sent.
-  await startActivityAsync('android.intent.action.VIEW', intent).catch(() =>
-    shareAsync(uri, { mimeType }),
-  );
+  await startActivityAsync('android.intent.action.VIEW', intent).catch((error: unknown) => {
+    log.failed('opening a viewer')(error);
+    return shareAsync(uri, { mimeType });
+  });
 }

@@ -1,4 +1,5 @@
 import { setItems } from 'expo-quick-actions';
+import { log } from './log';
 import type { OfferShortcuts } from './types';
 
 /** Only iOS has icons of its own for these. */
@@ -8,5 +9,7 @@ const ICONS = { note: 'compose', todo: 'task', today: 'date' };
 export const offerShortcuts: OfferShortcuts = (titles) => {
   const kinds = Object.keys(titles) as (keyof typeof titles)[];
   // A launcher may have no room for them.
-  setItems(kinds.map((id) => ({ id, title: titles[id], icon: ICONS[id] }))).catch(() => undefined);
+  setItems(kinds.map((id) => ({ id, title: titles[id], icon: ICONS[id] }))).catch(
+    log.failed('offering shortcuts'),
+  );
 };

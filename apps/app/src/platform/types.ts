@@ -110,6 +110,12 @@ export type WithTransferTools = <Result>(
   job: (tools: TransferTools) => Promise<Result>,
 ) => Promise<Result>;
 
+/** Hands the user a text file: through the share sheet, or as a download. */
+export type ShareText = (text: string, filename: string) => Promise<void>;
+
+/** The system and the JavaScript engine, for a report. Never the device's name. */
+export type DescribeSystem = () => string;
+
 export type SavePdf = (html: string, title: string) => Promise<void>;
 
 /** With `inexact` they are shown, but Android may hold each back for an hour. */

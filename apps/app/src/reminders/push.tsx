@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useConnection, useCore, useSettings } from '../core/hooks';
+import { log } from '../platform/log';
 import { notifications } from '../platform/notifications';
 import { webPush } from '../platform/push';
 import { SettingSwitch } from '../settings/SettingSwitch';
@@ -43,7 +44,7 @@ export function PushSwitch(): ReactNode {
     } else {
       await browser.unsubscribe();
       // A server that cannot be told now hears it from the push service.
-      await push.cancel().catch(() => undefined);
+      await push.cancel().catch(log.failed('cancelling pushed reminders'));
     }
     return true;
   };

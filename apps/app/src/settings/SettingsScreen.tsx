@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AppLockSwitch } from '../app-lock/AppLockSwitch';
 import { useCore, useSettings } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
+import { CheckRow } from '../diagnostics/CheckRow';
+import { ExportLogRow } from '../diagnostics/ExportLogRow';
 import { useEncryptionStatus } from '../encryption/queries';
 import { Screen } from '../shell/Screen';
 import { size } from '../theme/tokens';
@@ -56,6 +58,10 @@ export function SettingsScreen(): ReactNode {
           <SettingSwitch name="plainSource" />
           <SettingSwitch name="spellCheck" />
           <SettingSwitch name="mergeEdits" />
+        </Section>
+        <Section title={t('settings.troubleshooting')}>
+          <CheckRow />
+          <ExportLogRow />
         </Section>
         <Section title={t('settings.about')}>
           <Text color="muted">

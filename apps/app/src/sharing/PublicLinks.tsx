@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCore, useLive, useSession } from '../core/hooks';
 import { dateAndTime } from '../i18n/dates';
+import { log } from '../platform/log';
 import { space } from '../theme/tokens';
 import { Button } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
@@ -88,7 +89,11 @@ function ExistingLink({
   const change = useChange();
   const [isCopied, setCopied] = useState<boolean>();
   const hasExpired = expiresAt !== null && new Date(expiresAt) < new Date();
-  const copy = (text: string) => void setStringAsync(text).then(setCopied, () => setCopied(false));
+  const copy = (text: string) =>
+    void setStringAsync(text).then(setCopied, (error: unknown) => {
+      log.failed('copying a link')(error);
+      setCopied(false);
+    });
   return (
     <>
       <Text variant="small" color="muted">

@@ -1,7 +1,9 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { log } from '../platform/log';
 import { NotOpen } from './NotOpen';
 
 export function Crashed({ error, retry }: ErrorBoundaryProps): ReactNode {
+  useEffect(() => log.failed('drawing the app')(error), [error]);
   return <NotOpen opening={{ phase: 'failed', error }} retry={() => void retry()} />;
 }

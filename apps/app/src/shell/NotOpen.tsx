@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Opening } from '../core/use-opening';
+import { exportLog } from '../diagnostics/export-log';
 import { describeError } from '../i18n/describe-error';
+import { log } from '../platform/log';
 import { Themed } from '../theme/theme';
 import { EmptyState } from '../ui/EmptyState';
 import { Pane } from '../ui/Pane';
@@ -36,6 +38,10 @@ export function NotOpen({ opening, retry }: Props): ReactNode {
             title={t('opening.failed')}
             advice={describeError(t, opening.error)}
             action={{ label: t('common.tryAgain'), onPress: retry }}
+            alternative={{
+              label: t('log.export'),
+              onPress: () => void exportLog().catch(log.failed('exporting the log')),
+            }}
           />
         )}
       </Pane>

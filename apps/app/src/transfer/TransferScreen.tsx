@@ -6,6 +6,7 @@ import { type GestureResponderEvent } from 'react-native';
 import { useMenu } from '../dialogs/menu';
 import { useToast } from '../dialogs/toast';
 import { host } from '../platform/host';
+import { log } from '../platform/log';
 import { pickers } from '../platform/pickers';
 import { Screen } from '../shell/Screen';
 import { size } from '../theme/tokens';
@@ -37,7 +38,10 @@ function Choices() {
   const toast = useToast();
 
   const importFrom = async (source: Source, kind: 'files' | 'folder') => {
-    const files = await pickers[kind]().catch(() => toast({ message: t('transfer.denied') }));
+    const files = await pickers[kind]().catch((error: unknown) => {
+      log.failed('picking files')(error);
+      toast({ message: t('transfer.denied') });
+    });
     if (files?.length) transfers.startImport(files, source);
   };
   const choose = (source: Source, event: GestureResponderEvent) =>

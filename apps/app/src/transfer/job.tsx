@@ -10,6 +10,7 @@ import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../core/hooks';
 import { useToast } from '../dialogs/toast';
+import { log } from '../platform/log';
 import { pickers } from '../platform/pickers';
 import { withTransferTools } from '../platform/transfer';
 import type { PickedFile, TransferTools } from '../platform/types';
@@ -75,7 +76,10 @@ export function TransferHost({ children }: { children: ReactNode }): ReactNode {
     report(0);
     withTransferTools((tools) => work(tools, { signal: controller.signal, report })).then(
       setJob,
-      (error: unknown) => setJob(controller.signal.aborted ? null : { state: 'failed', error }),
+      (error: unknown) => {
+        if (!controller.signal.aborted) log.failed('importing or exporting')(error);
+        setJob(controller.signal.aborted ? null : { state: 'failed', error });
+      },
     );
   }
 

@@ -3,6 +3,7 @@ import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IsContainedContext } from '../core/hooks';
 import { describeError } from '../i18n/describe-error';
+import { log } from '../platform/log';
 import type { ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -31,6 +32,10 @@ export class Contained extends Component<Props, State> {
 
   static getDerivedStateFromError(error: unknown): Partial<State> {
     return { failure: { error } };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    log.failed('drawing a pane')(error);
   }
 
   override render(): ReactNode {

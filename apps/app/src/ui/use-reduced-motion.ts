@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { log } from '../platform/log';
 
 export function useIsMotionReduced(): boolean {
   const [isReduced, setReduced] = useState(false);
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
+    AccessibilityInfo.isReduceMotionEnabled().then(setReduced, log.failed('asking about motion'));
     const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
     return () => subscription.remove();
   }, []);

@@ -1,5 +1,7 @@
 import type {
   DateTriggerInput,
+  Notification,
+  NotificationHandler,
   NotificationRequestInput,
   NotificationResponse,
 } from 'expo-notifications';
@@ -9,13 +11,13 @@ import { phone } from './phone';
 // There is nothing here for push tokens, so asking for one fails the test.
 
 const listeners = new Set<(response: NotificationResponse) => void>();
+let handler: NotificationHandler | undefined;
 const done = (): Promise<void> => Promise.resolve();
 
 export const AndroidImportance = { HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
-export { done as dismissNotificationAsync, done as requestPermissionsAsync };
+export { done as requestPermissionsAsync };
 export { done as setNotificationCategoryAsync, done as setNotificationChannelAsync };
-export { done as setNotificationHandler };
 
 export const getLastNotificationResponse = (): NotificationResponse | null => phone.lastPress;
 export const clearLastNotificationResponse = (): void => void (phone.lastPress = null);
@@ -41,6 +43,22 @@ export function cancelScheduledNotificationAsync(id: string): Promise<void> {
   phone.notifications = phone.notifications.filter(({ identifier }) => identifier !== id);
   phone.alarms.delete(id);
   return done();
+}
+
+export const setNotificationHandler = (given: NotificationHandler): void => void (handler = given);
+export const getPresentedNotificationsAsync = (): Promise<object[]> =>
+  Promise.resolve(phone.presented.map((request) => ({ request })));
+
+export function dismissNotificationAsync(id: string): Promise<void> {
+  phone.presented = phone.presented.filter(({ identifier }) => identifier !== id);
+  return done();
+}
+
+/** Its time comes while the app is open, so it is shown only if the app's handler says so. */
+export async function fire(request: NotificationRequestInput): Promise<void> {
+  await cancelScheduledNotificationAsync(request.identifier ?? '');
+  const behaviour = await handler?.handleNotification({ request } as Notification);
+  if (behaviour?.shouldShowList) phone.presented = [...phone.presented, request];
 }
 
 /** Android cancels the alarms of an app that is force-stopped. The module goes on listing them. */

@@ -27,6 +27,8 @@ function newPhone() {
     notifications: [] as NotificationRequestInput[],
     /** Those that the system will really fire, by identifier. */
     alarms: new Map<string, 'exact' | 'inexact'>(),
+    /** Those that have fired, and are still on show. */
+    presented: [] as NotificationRequestInput[],
     /** The last press on one, which the system repeats to an app that starts. */
     lastPress: null as NotificationResponse | null,
     /** The files handed to the share sheet, or straight to a viewer. */

@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { AppState } from 'react-native';
 import type { WebView } from 'react-native-webview';
+import { log } from '../../platform/log';
 import { useHandler } from '../../ui/use-handler';
 import { HANDLE_METHODS, type FileRelay, type SurfaceProps } from './bridge';
 import { LinkToPage } from './link-to-page';
@@ -63,6 +64,7 @@ function connect(onGone: () => void) {
     injectJavaScript: (script) => webView.current?.injectJavaScript(script),
     requestFocus: () => webView.current?.requestFocus(),
     onRestarted: end,
+    onFailure: log.failed('answering the editor'),
   });
   const files = new PastedFiles((...args) => link.call('sendPart', args));
 

@@ -8,6 +8,8 @@ export interface PageView {
   requestFocus(): void;
   /** The page has started over, and knows nothing of what it was told. */
   onRestarted(): void;
+  /** A function that the page called has thrown. The page is told too. */
+  onFailure?(error: unknown): void;
 }
 
 type Props = Record<string, unknown>;
@@ -82,6 +84,7 @@ export class LinkToPage {
       if (name === 'load') this.text ??= new TextReceiver(result as string);
       this.send({ kind: 'answer', id, result });
     } catch (error) {
+      this.view.onFailure?.(error);
       this.send({ kind: 'answer', id, failure: String(error) });
     }
   }

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './boards';
 export * from './common';
+export * from './diagnostics';
 export * from './editor';
 export * from './encryption';
 export * from './errors';

@@ -45,6 +45,7 @@ export const settings = {
     },
     spellCheck: { label: 'Check spelling', detail: 'With your system’s own checker.' },
   },
+  troubleshooting: 'Troubleshooting',
   about: 'About',
   aboutText:
     'Self Hosted Notes {{version}} is free software under the MIT licence. It has no ads and no tracking, and talks only to your own server.',

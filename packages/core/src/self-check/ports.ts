@@ -1,15 +1,9 @@
-import type { Ports } from '@shn/core';
-
-interface Clause {
-  /** Gives plain data, so that it can also run inside a browser. */
-  run: (ports: Ports) => Promise<unknown>;
-  expected: unknown;
-}
+import type { Ports } from '../ports';
+import type { Contract } from './contract';
 
 const failure = (work: Promise<unknown>) => work.then(() => 'no error', String);
 
-/** What the core relies on. It is run against the Node, phone and web adapters alike. */
-export const PORT_CONTRACT: Record<string, Clause> = {
+export const DATABASE_CONTRACT: Contract<Pick<Ports, 'database'>> = {
   'values come back as they were bound': {
     run: ({ database }) =>
       database.query('SELECT ? AS text, ? AS whole, ? AS absent', ["😀 '; --", 2 ** 40, null]),
@@ -45,6 +39,9 @@ export const PORT_CONTRACT: Record<string, Clause> = {
       (await failure(database.query('SELECT * FROM absent', []))).includes('no such table'),
     expected: true,
   },
+};
+
+export const FILES_CONTRACT: Contract<Pick<Ports, 'files'>> = {
   'a file is written in parts, rewritten in place and read by range': {
     async run({ files }) {
       await files.write('a.bin', 0, Uint8Array.of(1, 2, 3));
@@ -69,6 +66,9 @@ export const PORT_CONTRACT: Record<string, Clause> = {
     },
     expected: [0, null],
   },
+};
+
+export const SECRETS_CONTRACT: Contract<Pick<Ports, 'secrets'>> = {
   'secrets are kept, replaced and removed': {
     async run({ secrets }) {
       await secrets.set('session', 'first');
@@ -80,9 +80,38 @@ export const PORT_CONTRACT: Record<string, Clause> = {
     },
     expected: ['{"é":"😀"}', null],
   },
+};
+
+export const IDS_CONTRACT: Contract<Pick<Ports, 'randomUuid'>> = {
   'ids are lower-case UUIDs, and differ': {
     run: ({ randomUuid }) =>
       Promise.resolve([/^[0-9a-f-]{36}$/.test(randomUuid()), randomUuid() === randomUuid()]),
     expected: [true, false],
+  },
+};
+
+/** What the core relies on. It is run against the Node, phone and web adapters alike. */
+export const PORT_CONTRACT: Contract<Ports> = {
+  ...DATABASE_CONTRACT,
+  ...FILES_CONTRACT,
+  ...SECRETS_CONTRACT,
+  ...IDS_CONTRACT,
+};
+
+/** Work that never gave way in this long has frozen the screen. */
+const LONGEST_WORK_MS = 2000;
+
+/** For a platform that takes turns. */
+export const TURNS_CONTRACT: Contract<Pick<Ports, 'giveWay' | 'clock'>> = {
+  'other work runs in the middle of a long job': {
+    async run({ giveWay, clock }) {
+      const other = { hasRun: false };
+      const stop = clock.after(0, () => (other.hasRun = true));
+      const end = clock.now().getTime() + LONGEST_WORK_MS;
+      while (!other.hasRun && clock.now().getTime() < end) await giveWay();
+      stop();
+      return other.hasRun;
+    },
+    expected: true,
   },
 };

@@ -6,7 +6,7 @@ import { EXPECTED_SHARING, readSharingVectors } from './read-sharing-vectors';
 import vectors from './vectors.json' with { type: 'json' };
 
 /** The vectors were made from docs/security.md with Python's `cryptography`, sharing no code with ours. */
-export const EXPECTED = {
+export const EXPECTED_VECTORS = {
   byPassword: vectors.masterKey,
   byRecoveryKey: vectors.masterKey,
   byWrongPassword: null,

@@ -1,0 +1,2 @@
+/** The check is for phones. */
+export const CheckRow = (): null => null;

@@ -1,0 +1,2 @@
+// A browser makes no scratch data.
+export {};

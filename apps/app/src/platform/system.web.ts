@@ -1,0 +1,3 @@
+import type { DescribeSystem } from './types';
+
+export const describeSystem: DescribeSystem = () => `Browser: ${navigator.userAgent}`;
