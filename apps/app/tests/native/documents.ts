@@ -3,6 +3,9 @@ import { Platform } from 'react-native';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { phone } from './phone';
 
+/** Read now: the log may be written to after a test has ended, when `Platform` cannot be loaded. */
+const isAndroid = Platform.OS === 'android';
+
 const PROVIDER = 'content://downloads/document/';
 
 export const isContent = (uri: string): boolean => uri.startsWith('content:');
@@ -13,7 +16,7 @@ export function contentUriOf(path: string): string {
 
 /** How this platform names a file that lies outside the app. */
 export const outsideUriOf = (path: string): string =>
-  Platform.OS === 'android' ? contentUriOf(path) : pathToFileURL(path).href;
+  isAndroid ? contentUriOf(path) : pathToFileURL(path).href;
 
 /** Where an address leads. Android parses a `file:` one with `java.net.URI`, which is strict. */
 export function pathOf(uri: string): string {
@@ -22,7 +25,6 @@ export function pathOf(uri: string): string {
     if (!path) throw new Error(`No content provider: ${uri}`);
     return path;
   }
-  if (Platform.OS === 'android' && /[[\]|^ ]/.test(uri))
-    throw new Error(`Illegal character in path: ${uri}`);
+  if (isAndroid && /[[\]|^ ]/.test(uri)) throw new Error(`Illegal character in path: ${uri}`);
   return fileURLToPath(uri);
 }
