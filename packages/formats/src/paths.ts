@@ -5,7 +5,18 @@ export const folderOf = (path: string): string => path.slice(0, Math.max(0, path
 export const partsOf = (path: string): string[] => path.split('/').filter(Boolean);
 export const withoutExtension = (path: string): string => path.replace(/(?<=[^/])\.[^./]+$/, '');
 export const stemOf = (path: string): string => withoutExtension(nameOf(path));
-export const isHidden = (path: string): boolean => /(^|\/)\./.test(path);
+
+/** What editors, version control and sync tools keep for themselves, without the leading dot. */
+const CLUTTER = [
+  ...['obsidian[\\w-]*', 'trash', 'self-hosted-notes', 'smart-env', 'makemd', 'space', 'foam'],
+  ...['git', 'gitignore', 'gitattributes', 'gitmodules', 'gitkeep', 'github', 'hg', 'svn'],
+  ...['vscode', 'idea', 'editorconfig', 'stfolder', 'stignore', 'stversions', 'dropbox(\\.cache)?'],
+  ...['Trashes', 'Trash-\\d+', 'Spotlight-V100', 'fseventsd', 'localized', 'directory', 'nomedia'],
+];
+const CLUTTER_PATH = new RegExp(`(^|/)\\.(${CLUTTER.join('|')})(/|$)`);
+
+/** Any other name that starts with a dot, such as `.NET tips.md`, is the user's. */
+export const isClutter = (path: string): boolean => CLUTTER_PATH.test(path);
 
 /** In lower case, without the dot. */
 export function extensionOf(path: string): string {

@@ -5,7 +5,7 @@ import { attempt, type Importer, type Receiver } from '../importer';
 import { paragraphs, sourceLine } from '../markdown/write';
 import { fingerprint, type NoteProperties, type PlainNote } from '../model';
 import { sendNotebookPath } from '../notebooks';
-import { commonFolder, extensionOf, isHidden, partsOf, pathKey, withoutExtension } from '../paths';
+import { commonFolder, extensionOf, isClutter, partsOf, pathKey, withoutExtension } from '../paths';
 import { FormatError, ItemError, skipped } from '../problems';
 import { parseTime, timeFromEpoch } from '../times';
 import { childrenOf, readEnex, valueAt, type EnexNode } from './enex';
@@ -20,7 +20,7 @@ async function enexFilesOf(entries: Entry[]): Promise<Entry[]> {
       /<en-export[\s>]|^<\?xml[^]*<!DOCTYPE en-export/.test(await peekText(only));
     return isEnex ? entries : [];
   }
-  return entries.filter(({ path }) => extensionOf(path) === 'enex' && !isHidden(path));
+  return entries.filter(({ path }) => extensionOf(path) === 'enex' && !isClutter(path));
 }
 
 export const evernote: Importer = {

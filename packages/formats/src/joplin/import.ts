@@ -6,7 +6,7 @@ import { parseHtml } from '../html/dom';
 import { outlineEach, sendEach, type Importer, type Receiver } from '../importer';
 import { paragraphs, sourceLine } from '../markdown/write';
 import { fingerprint, idsIn, mapIds, type PlainFile, type PlainNote } from '../model';
-import { extensionOf, folderOf, isHidden, nameOf } from '../paths';
+import { extensionOf, folderOf, isClutter, nameOf } from '../paths';
 import { ItemError, skipped } from '../problems';
 import { parseTime, timeFromEpoch } from '../times';
 import { parseExtras, UNFILED_NOTEBOOK, withWikiLinks } from './extras';
@@ -19,7 +19,7 @@ type Item = JoplinItem & { id: string };
 
 const isResource = ({ path }: Entry) => nameOf(folderOf(path)) === 'resources';
 const isItem = (entry: Entry) =>
-  extensionOf(entry.path) === 'md' && !isResource(entry) && !isHidden(nameOf(entry.path));
+  extensionOf(entry.path) === 'md' && !isResource(entry) && !isClutter(nameOf(entry.path));
 
 /** Other programs write JEX too, some with ids of another form. */
 function idOf(written: string): string {

@@ -10,7 +10,7 @@ import { sendNotebookPath } from '../notebooks';
 import {
   extensionOf,
   folderOf,
-  isHidden,
+  isClutter,
   nameOf,
   pathKey,
   stemOf,
@@ -44,7 +44,7 @@ type KeepNote = z.infer<typeof noteSchema>;
 const NOTE_FIELD = /"(userEditedTimestampUsec|isTrashed|textContent|listContent)"\s*:/;
 const JSON_FILES_TRIED = 200;
 
-const isJson = ({ path }: Entry) => extensionOf(path) === 'json' && !isHidden(path);
+const isJson = ({ path }: Entry) => extensionOf(path) === 'json' && !isClutter(path);
 
 export const keep: Importer = {
   async recognises(entries) {
@@ -71,7 +71,7 @@ export const keep: Importer = {
     const isTwin = (path: string) =>
       ['json', 'html'].includes(extensionOf(path)) && stems.has(withoutExtension(path));
     const others = entries.filter(
-      ({ path }) => folders.has(folderOf(path)) && !isHidden(path) && !isTwin(path),
+      ({ path }) => folders.has(folderOf(path)) && !isClutter(path) && !isTwin(path),
     );
     const byName = new Map(others.map((entry) => [pathKey(nameOf(entry.path)), entry]));
     const byStem = new Map(others.map((entry) => [pathKey(stemOf(entry.path)), entry]));

@@ -30,7 +30,7 @@ function foldersOf({ path }: Entry): string[] {
 
 export const notion: Importer = {
   recognises(entries) {
-    const visible = entries.filter(({ path }) => !paths.isHidden(path));
+    const visible = entries.filter(({ path }) => !paths.isClutter(path));
     const others = visible.filter(
       (entry) => paths.extensionOf(entry.path) === 'md' && !idOf(entry),
     );
@@ -78,7 +78,7 @@ function withoutWrappers(entries: Entry[]): Entry[] {
       ...entry,
       path: entry.path.replace(/^(.*\/)?Export-[0-9a-f-]{36}[^/]*\//, ''),
     }))
-    .filter(({ path }) => !paths.isHidden(paths.nameOf(path)) || notionIdOf(path));
+    .filter(({ path }) => !paths.isClutter(paths.nameOf(path)) || notionIdOf(path));
   const root = paths.commonFolder(merged.map(({ path }) => path));
   return merged.map((entry) => ({
     ...entry,

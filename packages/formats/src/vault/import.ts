@@ -3,7 +3,7 @@ import { fileOf, sendUnusedFiles } from '../files';
 import { attempt, sendEach, type Importer, type Receiver } from '../importer';
 import type { PlainFile } from '../model';
 import { sendNotebookPath } from '../notebooks';
-import { commonFolder, folderOf, isHidden, partsOf } from '../paths';
+import { commonFolder, folderOf, isClutter, partsOf } from '../paths';
 import { findDailyNotes } from './daily-notes';
 import { VaultLinks } from './links';
 import { emptyManifest, FILES_FOLDER, MANIFEST_PATH, manifestSchema } from './manifest';
@@ -22,14 +22,14 @@ export function vault(chosen?: Flavour): Importer {
     recognises: (entries) =>
       Promise.resolve(
         isOwnExport(entries) ||
-          entries.some((entry) => isMarkdown(entry) && !isHidden(outsideTrash(entry.path))),
+          entries.some((entry) => isMarkdown(entry) && !isClutter(outsideTrash(entry.path))),
       ),
 
     async read(entries, receiver) {
       const wrapper = removeWrapper(entries);
       const manifest = await readManifest(entries, receiver);
       await receiver.giveWay();
-      const visible = entries.filter(({ path }) => !isHidden(outsideTrash(path)));
+      const visible = entries.filter(({ path }) => !isClutter(outsideTrash(path)));
       const { notes, flavour } = await findNotes(
         visible.filter((entry) => !isResource(entry)),
         receiver,
@@ -41,7 +41,7 @@ export function vault(chosen?: Flavour): Importer {
       const dailyNotes = new Set(await findDailyNotes(foreign, entries));
 
       const files = filesOf(visible, notes, manifest);
-      const unused = new Set([...files].flatMap(([path, file]) => (isHidden(path) ? [] : file)));
+      const unused = new Set([...files].flatMap(([path, file]) => (isClutter(path) ? [] : file)));
       await receiver.giveWay();
       const links = new VaultLinks(notes, files);
       const notebookAt = sendNotebooks(manifest, receiver);
