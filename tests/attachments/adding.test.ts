@@ -79,12 +79,14 @@ test('a file leaves the device 30 days after the last note stops using it', asyn
   const used = await device.core.attachments.add({ filename: 'b', content: [randomBytes(1)] });
   await device.edit(noteId, linkToFile(used));
   const after = async (days: number) => {
-    device.clock.skew(days * DAY);
-    await device.restart();
+    for (let day = 0; day < days; day++) {
+      device.clock.skew(DAY);
+      await device.restart();
+    }
     return [await device.ports.files.size(`${fileId}.png`), await device.stateOf(used.id)];
   };
 
-  expect(await after(100)).toEqual([100, 'local']);
-  expect(await after(29)).toEqual([100, 'local']);
+  expect(await after(1)).toEqual([100, 'local']);
+  expect(await after(30)).toEqual([100, 'local']);
   expect(await after(2)).toEqual([null, 'local']);
 });

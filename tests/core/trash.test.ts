@@ -60,15 +60,63 @@ test('deleting for good leaves no text behind, and spares what is not in Trash',
   }
 });
 
-test('without a server, Trash is purged after 30 days', async () => {
+async function useDaily(days: number) {
+  for (let day = 0; day < days; day++) {
+    device.clock.skew(DAY);
+    await device.restart();
+  }
+}
+
+test('without a server, Trash is purged after 30 days of use', async () => {
   await device.core.trash.put({ noteIds: [noteId] });
-  device.clock.skew(29 * DAY);
-  await device.restart();
+  await useDaily(31);
   expect(await device.titles(TRASH)).toEqual(['Plan']);
 
-  device.clock.skew(2 * DAY);
-  await device.restart();
+  await useDaily(2);
   expect(await device.titles(TRASH)).toEqual([]);
+});
+
+test('a run with the clock a year fast purges no note, version or file', async () => {
+  const id = await device.add('Trip', { body: 'Go' });
+  const fileId = await device.attach(id, Buffer.from('map'));
+  for (const body of ['first', 'second', 'third']) await device.edit(id, body);
+  await device.core.trash.put({ noteIds: [noteId] });
+  await useDaily(29);
+  const versions = await device.core.history.list(id);
+
+  device.clock.skew(365 * DAY);
+  await device.restart();
+  await device.edit(id, 'fourth');
+  device.clock.skew(-365 * DAY);
+  await device.restart();
+
+  expect(await device.titles(TRASH)).toEqual(['Plan']);
+  expect(await device.core.history.list(id)).toEqual(expect.arrayContaining(versions));
+  expect(String(await device.bytesOf(fileId))).toBe('map');
+});
+
+test('nor does correcting a clock that was a year slow', async () => {
+  device.clock.skew(-365 * DAY);
+  await device.restart();
+  await device.core.trash.put({ noteIds: [noteId] });
+  await device.restart();
+
+  device.clock.skew(365 * DAY);
+  await device.restart();
+  await useDaily(25);
+
+  expect(await device.titles(TRASH)).toEqual(['Plan']);
+});
+
+test('a note that is restored and trashed again has its 30 days again', async () => {
+  await device.core.trash.put({ noteIds: [noteId] });
+  await useDaily(25);
+  await device.core.trash.restore({ noteIds: [noteId] });
+  await device.core.trash.put({ noteIds: [noteId] });
+
+  await useDaily(25);
+
+  expect(await device.titles(TRASH)).toEqual(['Plan']);
 });
 
 test("with a server, only the server's clock counts the 30 days", async () => {

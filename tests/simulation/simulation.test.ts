@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { parseSeeds } from '../support/seeds';
+import { wordsIn } from './ledger';
 import { Improviser, Recorder, Replayer, type Narrator } from './narrators';
 import { simulate } from './simulate';
 import { readStory, savedStories } from './story';
@@ -12,14 +13,13 @@ test.each(savedStories())('the story %s, which once failed, keeps every promise'
   await expect(simulate(new Replayer(readStory(name)))).resolves.toBeUndefined();
 });
 
-/** Each step, and the text of each version that is stored. Within a batch, ids decide the order. */
+/** Each step, and the words of each version that is stored. Ids decide the order of both. */
 async function tell(narrator: Narrator): Promise<string[]> {
   const lines: string[] = [];
   await simulate(narrator, (line) => lines.push(line));
-  return lines
-    .filter((line) => /^\d+:| stores /.test(line))
-    .map((line) => line.replace(/\w{4}\.\w\w|:\/[\w-]+/g, ''))
-    .sort();
+  const steps = lines.filter((line) => /^\d+:/.test(line));
+  const versions = lines.filter((line) => line.includes(' stores '));
+  return [...steps, ...versions.map((line) => wordsIn(line).sort().join()).sort()];
 }
 
 test('a story is told alike when the product takes further ids', async () => {

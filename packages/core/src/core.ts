@@ -20,6 +20,7 @@ import { Search } from './search/search';
 import { Publishing } from './publishing/publishing';
 import { Settings } from './settings/settings';
 import { Sharing } from './sharing/sharing';
+import { scrubDeletedText } from './store/scrub';
 import { Store } from './store/store';
 import type { Change } from './store/transaction';
 import { startAutoSync } from './sync/auto-sync';
@@ -78,6 +79,7 @@ export async function createCore(ports: Ports): Promise<Core> {
   if (!(await account.get()))
     await trash.purgeByDeviceTime().catch(log.failed('emptying old Trash'));
   await removeUnusedFiles(store, ports.files).catch(log.failed('removing unused files'));
+  const scrubbing = scrubDeletedText(store);
 
   return {
     notes: new Notes(store, ports.clock),
@@ -109,6 +111,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     async close() {
       stopAutoSync?.();
       transfers.cancel();
+      await scrubbing;
       await store.close();
     },
   };

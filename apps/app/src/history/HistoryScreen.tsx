@@ -16,6 +16,7 @@ import { Buttons } from '../ui/Buttons';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Pane } from '../ui/Pane';
+import { landmarksAmong } from './landmarks';
 
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
@@ -44,7 +45,7 @@ export function HistoryScreen(): ReactNode {
     toast({ message: t('history.restored') });
     goBack(place);
   };
-  const everyVersion = (versions ?? []).map(({ id, editedAt }) => ({
+  const everyVersion = landmarksAmong(versions ?? []).map(({ id, editedAt }) => ({
     label: dateAndTime(editedAt),
     isChecked: id === version?.id,
     run: () => choose(id),

@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { CoreError } from '../errors';
 import type { NoteFile } from '../model/payloads';
 import type { Ports } from '../ports';
+import { readSteadyTime } from '../store/steady-time';
 import { explainDiskFull, type Store } from '../store/store';
 import { blocksOf, type FileContent } from './content';
 import { localNameOf } from './file-rows';
@@ -25,12 +26,13 @@ export async function copyIn(store: Store, ports: Ports, given: NewFile[]): Prom
   for (const file of given) checkSize(file, file.size ?? 0);
   const copies = given.map((file) => ({ ...file, id: ports.randomUuid() }));
   // The rows come first, so that what a killed process leaves is cleared like any unused file.
-  await store.write((tx) =>
-    tx.runBulk(
-      copies.map((copy) => [copy.id, localNameOf(copy), tx.now, 1]),
+  await store.write(async (tx) => {
+    const now = await readSteadyTime(tx);
+    await tx.runBulk(
+      copies.map((copy) => [copy.id, localNameOf(copy), now, 1]),
       (values) => sql`INSERT INTO files (id, name, unused_since, was_added_here) VALUES ${values}`,
-    ),
-  );
+    );
+  });
   try {
     const stored = await inWorkers(copies, (copy) => writeFile(ports, copy));
     await store.write(async (tx) => {

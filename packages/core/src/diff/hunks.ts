@@ -10,8 +10,8 @@ export interface Hunk {
 /** Diffing takes time in the square of this. Past it, the whole text counts as replaced. */
 const MOST_EDITS = 2000;
 
-export function findHunks(before: string[], after: string[]): Hunk[] {
-  const changes = diffArrays(before, after, { maxEditLength: MOST_EDITS });
+export function findHunks(before: string[], after: string[], mostEdits = MOST_EDITS): Hunk[] {
+  const changes = diffArrays(before, after, { maxEditLength: mostEdits });
   if (!changes) return [{ start: 0, end: before.length, lines: after }];
 
   const hunks: Hunk[] = [];

@@ -1,14 +1,8 @@
-import sql from 'sql-template-tag';
 import { CoreError } from '../errors';
 import type { NoteText } from '../model/text';
 import { replaceText } from '../notes/replace-text';
-import type { Queries } from '../store/sql';
 import type { Store } from '../store/store';
-
-export interface PastVersion {
-  id: number;
-  editedAt: string;
-}
+import { listVersions, loadVersion, type PastVersion } from './version-rows';
 
 /** The earlier versions of notes that this device has kept. They are never synced. */
 export class History {
@@ -16,16 +10,13 @@ export class History {
 
   /** Newest first. */
   list(noteId: string): Promise<PastVersion[]> {
-    return this.store.read((db) =>
-      db.all(
-        sql`SELECT id, edited_at AS editedAt FROM history WHERE note_id = ${noteId} ORDER BY id DESC`,
-      ),
-    );
+    return this.store.read((db) => listVersions(db, noteId));
   }
 
   /** Null once the version has been thinned out. */
-  read(versionId: number): Promise<NoteText | null> {
-    return this.store.read(async (db) => (await loadVersion(db, versionId)) ?? null);
+  async read(versionId: number): Promise<NoteText | null> {
+    const version = await this.store.read((db) => loadVersion(db, versionId));
+    return version ? { title: version.title, body: version.body } : null;
   }
 
   /** The text that this replaces becomes a version in its turn. */
@@ -36,10 +27,4 @@ export class History {
       await replaceText(tx, version.noteId, version);
     });
   }
-}
-
-function loadVersion(db: Queries, id: number) {
-  return db.first<NoteText & { noteId: string }>(
-    sql`SELECT note_id AS noteId, title, body FROM history WHERE id = ${id}`,
-  );
 }

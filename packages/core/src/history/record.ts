@@ -1,26 +1,21 @@
-import sql from 'sql-template-tag';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../model/dates';
+import { mapInTurns } from '../giving-way';
+import { MINUTE_MS } from '../model/dates';
 import { ofType, type Content } from '../model/items';
 import type { NotePayload } from '../model/payloads';
-import { setOf } from '../store/sql';
+import { sameText, type NoteText } from '../model/text';
+import { readSteadyTime } from '../store/steady-time';
 import type { Transaction } from '../store/transaction';
+import { holdsWhatIsRemoved, removesText } from './removals';
+import { thinOut } from './thinning';
+import * as rows from './version-rows';
 
-/** Typing keeps a version this often. */
+/** Typing that only adds keeps a version this often. */
 const TYPING_GAP_MS = 5 * MINUTE_MS;
-/** An edit that removes this many characters always keeps the version before it. */
-const LARGE_REMOVAL = 200;
 
-/** Of the versions older than `age`, one in each `gap` is kept. */
-const THINNING = [
-  { age: 30 * DAY_MS, gap: 7 * DAY_MS },
-  { age: DAY_MS, gap: DAY_MS },
-  { age: HOUR_MS, gap: HOUR_MS / 2 },
-];
-
-interface Entry {
-  id: number;
+interface Replacement {
   noteId: string;
-  replacedAt: string;
+  old: NotePayload;
+  next: NoteText;
 }
 
 /** Keeps the text that these items replace. A note deleted for good takes its history with it. */
@@ -28,53 +23,57 @@ export async function recordHistory(
   tx: Transaction,
   items: Content[],
   before: ReadonlyMap<string, Content>,
-  cause: 'typed' | 'received',
 ): Promise<void> {
-  const replaced = ofType(items, 'note').flatMap(({ id, payload: next }) => {
+  const [replaced, deleted]: [Replacement[], string[]] = [[], []];
+  for (const { id, payload: next } of ofType(items, 'note')) {
     const old = before.get(id)?.payload as NotePayload | null | undefined;
-    return old && (old.title !== next?.title || old.body !== next.body) ? { id, old, next } : [];
-  });
-  if (replaced.length === 0) return;
-
-  const entries = await tx.all<Entry>(sql`
-    SELECT id, note_id AS noteId, replaced_at AS replacedAt FROM history
-    WHERE note_id IN ${setOf(replaced.map(({ id }) => id))} ORDER BY id`);
-  const ageOf = (time: string) => Math.abs(tx.time.getTime() - Date.parse(time));
-  const lastKept = new Map(entries.map(({ noteId, replacedAt }) => [noteId, replacedAt]));
-
-  const kept = replaced.filter(({ id, old, next }) => {
-    if (!next || !(old.title || old.body)) return false;
-    const last = lastKept.get(id);
-    const isDue = !last || ageOf(last) >= TYPING_GAP_MS;
-    return isDue || cause === 'received' || old.body.length - next.body.length >= LARGE_REMOVAL;
-  });
-  await keepVersions(tx, kept);
-
-  const deleted = new Set(replaced.filter(({ next }) => !next).map(({ id }) => id));
-  const periods = new Set<string>();
-  const dropped = entries.filter(({ noteId, replacedAt }) => {
-    const gap = THINNING.find(({ age }) => ageOf(replacedAt) >= age)?.gap;
-    if (deleted.has(noteId) || !gap) return deleted.has(noteId);
-    const period = `${noteId} ${gap} ${Math.floor(Date.parse(replacedAt) / gap)}`;
-    const isTaken = periods.has(period);
-    periods.add(period);
-    return isTaken;
-  });
-  if (dropped.length > 0) {
-    await tx.run(sql`DELETE FROM history WHERE id IN ${setOf(dropped.map(({ id }) => id))}`);
+    if (old && !next) deleted.push(id);
+    if (old && next && !sameText(old, next)) replaced.push({ noteId: id, old, next });
   }
+  await rows.deleteHistoryOf(tx, deleted);
+  await keepVersions(tx, replaced, TYPING_GAP_MS);
 }
 
-/** A version that is kept already is not kept again. */
-export function keepVersions(
+/**
+ * Keeps each old text, unless the note's last version is younger than `gapMs` and already holds all
+ * that the edit removes. So backspacing through a page keeps one version, and a slip never goes unkept.
+ */
+export async function keepVersions(
   tx: Transaction,
-  versions: { id: string; old: NotePayload }[],
+  replacements: Replacement[],
+  gapMs: number,
 ): Promise<void> {
-  return tx.runBulk(
-    versions.map(({ id, old }) => [id, tx.now, old.updatedAt, old.title, old.body]),
-    (values) => sql`
-      INSERT INTO history (note_id, replaced_at, edited_at, title, body)
-      SELECT * FROM (VALUES ${values}) WHERE NOT EXISTS (
-        SELECT 1 FROM history WHERE note_id = column1 AND edited_at = column3 AND title = column4 AND body = column5)`,
+  const edits = replacements.filter(({ old }) => old.title || old.body);
+  if (edits.length === 0) return;
+  const now = await readSteadyTime(tx);
+  const lastOf = await rows.loadLastVersions(
+    tx,
+    edits.map(({ noteId }) => noteId),
+  );
+
+  const [kept, reliedOn]: [rows.NewVersion[], number[]] = [[], []];
+  await mapInTurns(tx.giveWay, edits, ({ noteId, old, next }) => {
+    const [last, removes] = [lastOf.get(noteId), removesText(old, next)];
+    const isFresh = last && Math.abs(Date.parse(now) - Date.parse(last.replacedAt)) < gapMs;
+    const suffices = isFresh && (!removes || holdsWhatIsRemoved(last, old, next));
+    if (last && (suffices || sameText(last, old))) {
+      if (removes) reliedOn.push(last.id);
+      return;
+    }
+    const { title, body, updatedAt: editedAt } = old;
+    const removedAt = removes ? now : null;
+    kept.push({ noteId, title, body, editedAt, replacedAt: now, removedAt, base: last?.base });
+  });
+  await rows.markRemovedFrom(tx, reliedOn, now);
+  if (kept.length === 0) return;
+
+  await rows.insertVersions(tx, kept);
+  const all = await rows.summariseVersions(
+    tx,
+    kept.map(({ noteId }) => noteId),
+  );
+  await rows.deleteVersions(
+    tx,
+    thinOut(all, now).map(({ id }) => id),
   );
 }

@@ -13,6 +13,6 @@ export async function replaceText(
   const note = await loadPayload(tx, 'note', id);
   if (!note) throw new CoreError('note-not-found');
   if (sameText(note, { title, body })) return;
-  await keepVersions(tx, [{ id, old: note }]);
+  await keepVersions(tx, [{ noteId: id, old: note, next: { title, body } }], 0);
   await tx.put([{ id, type: 'note', payload: { ...note, title, body, updatedAt: tx.now } }]);
 }

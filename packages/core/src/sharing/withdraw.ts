@@ -53,7 +53,7 @@ export async function withdraw(tx: Transaction, withdrawals: Withdrawal[]): Prom
   }
 
   const gone = notes.map((note) => ({ ...note, payload: null }));
-  await tx.replace(gone, versions, 'received');
+  await tx.replace(gone, versions);
   await markSynced(tx, ids);
   await tx.run(sql`DELETE FROM items WHERE id IN ${setOf(ids)}`);
   await tx.run(

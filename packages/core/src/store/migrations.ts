@@ -7,6 +7,10 @@ import type { Transaction } from './transaction';
 /** A script, or work that SQL cannot do. */
 type Migration = string | ((tx: Transaction) => Promise<void>);
 
+const COUNT_UNSCRUBBED = `
+  REPLACE INTO device
+  SELECT 'unscrubbed', coalesce((SELECT value FROM device WHERE key = 'unscrubbed'), 0) + 1;`;
+
 /** Applied in order; `user_version` counts those that are done. A released one is never edited. */
 const MIGRATIONS: Migration[] = [
   `
@@ -182,6 +186,47 @@ const MIGRATIONS: Migration[] = [
   `,
   // Version 1.4.0 indexed no link on a phone.
   rebuildLinks,
+  `
+  -- The whole texts that versions are stored against.
+  CREATE TABLE history_bases (id INTEGER PRIMARY KEY, body TEXT NOT NULL);
+  INSERT INTO history_bases SELECT id, body FROM history;
+  ALTER TABLE history RENAME TO whole_history;
+  -- Its times are steady ones, but for edited_at, which is shown.
+  CREATE TABLE history (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    note_id TEXT NOT NULL,
+    replaced_at TEXT NOT NULL,
+    -- When text that it holds was last removed from the note.
+    removed_at TEXT,
+    edited_at TEXT NOT NULL,
+    title TEXT NOT NULL,
+    length INTEGER NOT NULL,
+    base_id INTEGER NOT NULL,
+    splices TEXT NOT NULL
+  );
+  INSERT INTO history SELECT id, note_id, replaced_at, replaced_at, edited_at, title, length(body), id, '[]'
+    FROM whole_history;
+  DROP TABLE whole_history;
+  CREATE INDEX history_by_note ON history (note_id);
+  CREATE INDEX history_by_base ON history (base_id);
+
+  -- With no server, the steady time at which each item was first seen in Trash.
+  CREATE TABLE trash_arrivals (item_id TEXT PRIMARY KEY, deleted_at TEXT NOT NULL, seen_at TEXT NOT NULL);
+  -- Steady time goes on from the latest time that anything here will expire by.
+  INSERT INTO device SELECT 'steadyTime', json_object('steady', time, 'clock', time) FROM (
+    SELECT max(time) AS time FROM (
+      SELECT replaced_at AS time FROM history UNION ALL SELECT unused_since FROM files))
+    WHERE time IS NOT NULL;
+
+  CREATE TRIGGER text_deleted BEFORE INSERT ON items WHEN new.payload IS NULL AND new.type = 'note'
+    AND (SELECT (payload ->> 'title') || (payload ->> 'body') FROM items WHERE id = new.id) != ''
+    BEGIN ${COUNT_UNSCRUBBED} END;
+  CREATE TRIGGER deleted_base_dropped AFTER DELETE ON bases
+    WHEN (old.payload ->> 'title') || (old.payload ->> 'body') != ''
+    AND (SELECT payload IS NULL AND type = 'note' FROM items WHERE id = old.item_id)
+    BEGIN ${COUNT_UNSCRUBBED} END;
+  CREATE TRIGGER deletion_forgotten AFTER DELETE ON recent_deletions BEGIN ${COUNT_UNSCRUBBED} END;
+  `,
 ];
 
 async function countAppliedMigrations(database: Database): Promise<number> {

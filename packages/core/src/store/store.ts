@@ -10,11 +10,11 @@ import { Transaction, type Change } from './transaction';
 type StorePorts = Pick<Ports, 'database' | 'clock' | 'randomUuid' | 'giveWay' | 'log'>;
 
 /**
- * A commit is on disk before it is announced. The page size only takes before the log is turned on;
- * it fits most notes on one page.
+ * A commit is on disk before it is announced, and what is deleted is overwritten. The page size only
+ * takes before the log is turned on; it fits most notes on one page.
  */
 const CONNECTION_SETTINGS = `
-  PRAGMA page_size = 8192; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+  PRAGMA page_size = 8192; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;
   PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 8000; PRAGMA journal_size_limit = 67108864;`;
 
 /** As SQLite, Node, browsers, Android and iOS say it. */

@@ -53,7 +53,7 @@ export class Transaction extends Queries {
       const parent = before.get(edit.id);
       return this.newVersion(edit, parent ? [parent] : []);
     });
-    await this.replace(versions, before, 'typed');
+    await this.replace(versions, before);
     await this.enqueue(ids);
   }
 
@@ -75,14 +75,10 @@ export class Transaction extends Queries {
   }
 
   /** Makes `versions` current. Features use `put`; sync calls this and tends the outbox itself. */
-  async replace(
-    versions: Version[],
-    before: Map<string, Version>,
-    cause: 'typed' | 'received',
-  ): Promise<void> {
+  async replace(versions: Version[], before: Map<string, Version>): Promise<void> {
     await saveVersions(this, versions);
     await project(this, versions, before);
-    await recordHistory(this, versions, before, cause);
+    await recordHistory(this, versions, before);
     await recordSameTexts(this, versions, before);
     await forgetOrigins(this, versions);
     for (const { id, type } of versions) {

@@ -117,7 +117,7 @@ export async function holdDeletions(tx: Transaction, deletions: Deletion[]): Pro
     tx,
     versions.map(({ id }) => id),
   );
-  await tx.replace(versions, before, 'received');
+  await tx.replace(versions, before);
   // Being held is no edit, so whatever another device writes next replaces it without a conflict.
   await rebase(
     tx,

@@ -82,7 +82,7 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
     tx,
     next.filter(({ id }) => borrowed.has(id)),
   );
-  await tx.replace(next, local, 'received');
+  await tx.replace(next, local);
   await recordReceipts(tx, by.same);
   await markSynced(
     tx,

@@ -10,6 +10,7 @@ import { CoreError, hasCode } from '../errors';
 import type { Ports, Stop } from '../ports';
 import type { Http } from '../server/http';
 import { DeviceValue } from '../store/device-value';
+import { scrubDeletedText } from '../store/scrub';
 import type { Store } from '../store/store';
 import { tally } from '../store/tallies';
 import type { Trash } from '../trash/trash';
@@ -137,6 +138,7 @@ export class Sync {
         tx.announce('sync');
       });
       this.update({ isRunning: false, progress: null, error: null });
+      await scrubDeletedText(this.store);
     } catch (error) {
       const shown = hasCode(error, 'not-connected') ? null : (error as Error);
       this.update({ isRunning: false, progress: null, error: shown });

@@ -5,7 +5,9 @@ import { ancestryOf, arrange, loadLiveTree, loadNotebooks, subtreeOf } from '../
 import type { NotebookRow } from '../notebooks/tree';
 import { BORROWED_NOTES, LENT_NOTES } from '../sharing/standing';
 import { deleteItems, editItems } from '../store/edit';
+import { scrubDeletedText } from '../store/scrub';
 import { setOf, type Queries } from '../store/sql';
+import { readSteadyTime, surelyDaysBefore } from '../store/steady-time';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 
@@ -58,28 +60,32 @@ export class Trash {
   }
 
   /** Only what is in Trash can be deleted for good. */
-  deleteForever(selection: Selection): Promise<void> {
-    return this.store.write(async (tx) => {
+  async deleteForever(selection: Selection): Promise<void> {
+    await this.store.write(async (tx) => {
       await erase(tx, await withCompanions(tx, arrange(await loadNotebooks(tx)), selection));
     });
+    await scrubDeletedText(this.store);
   }
 
-  empty(): Promise<void> {
-    return this.store.write(async (tx) => erase(tx, await findTrashed(tx, sql`TRUE`)));
+  async empty(): Promise<void> {
+    await this.store.write(async (tx) => erase(tx, await findTrashed(tx, sql`TRUE`)));
+    await scrubDeletedText(this.store);
   }
 
-  /** For a device with no server, whose clock is the only one there is. */
+  /** For a device with no server. It counts by steady time, so that a wrong clock purges nothing. */
   purgeByDeviceTime(): Promise<void> {
     return this.store.write(async (tx) => {
-      const cutoff = expiryBefore(tx.time);
-      await erase(
-        tx,
-        await findTrashed(
-          tx,
-          sql`deleted_at < ${cutoff}
-        AND deleted_at IS NOT (SELECT payload ->> 'heldSince' FROM items WHERE id = trashed.id)`,
-        ),
-      );
+      const now = await readSteadyTime(tx);
+      const trashed = sql`
+        SELECT id, deleted_at FROM notes WHERE state = 'trashed'
+        UNION ALL SELECT id, deleted_at FROM notebooks WHERE deleted_at IS NOT NULL`;
+      await tx.run(sql`DELETE FROM trash_arrivals WHERE (item_id, deleted_at) NOT IN (${trashed})`);
+      await tx.run(sql`INSERT OR IGNORE INTO trash_arrivals SELECT *, ${now} FROM (${trashed})`);
+      const expired = sql`
+        (SELECT seen_at FROM trash_arrivals WHERE item_id = trashed.id)
+          < ${surelyDaysBefore(now, LIMITS.trashDays)}
+        AND deleted_at IS NOT (SELECT payload ->> 'heldSince' FROM items WHERE id = trashed.id)`;
+      await erase(tx, await findTrashed(tx, expired));
     });
   }
 
