@@ -4,7 +4,13 @@ import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { EMAIL, MASTER_PASSWORD, PASSWORD } from '../support/account';
 import { itemWrite, signedInApi } from '../support/api';
-import { Device, syncInTurn, twoDevicesWithNote, twoEncryptedDevices } from '../support/device';
+import {
+  answering,
+  Device,
+  syncInTurn,
+  twoDevicesWithNote,
+  twoEncryptedDevices,
+} from '../support/device';
 import { loseAnswer } from '../support/network';
 import { TestServer } from '../support/server';
 
@@ -85,7 +91,7 @@ test('a local user can enable it before connecting, even to an account with note
     return deliver();
   };
 
-  await device.signIn(server);
+  await device.signIn(server, EMAIL, answering('add', true));
   await device.sync();
 
   expect(await device.titles()).toEqual(['Private', 'Trip']);
@@ -181,11 +187,14 @@ test('a new server gets the keyring first, and nothing in the clear', async () =
   const { phone } = await twoEncryptedDevices();
   const server = await TestServer.start();
   phone.network.server = server;
-  await phone.core.account.signIn({
-    url: 'https://new.example.org',
-    email: EMAIL,
-    password: PASSWORD,
-  });
+  await phone.core.account.signIn(
+    {
+      url: 'https://new.example.org',
+      email: EMAIL,
+      password: PASSWORD,
+    },
+    answering('add', true),
+  );
   await phone.sync();
 
   expect(await server.keysInUse()).toEqual([(await phone.encryptionStatus()).key?.id]);

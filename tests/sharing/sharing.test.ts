@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { EMAIL, MASTER_PASSWORD } from '../support/account';
 import { itemWrite, signedInApi } from '../support/api';
 import { DAY } from '../support/clock';
-import { syncInTurn } from '../support/device';
+import { answering, syncInTurn } from '../support/device';
 import { loseAnswer } from '../support/network';
 import { exportFrom, file, importInto } from '../transfer/support';
 import { anotherDevice, BEN, CLEO, company, FORMS, membersOf } from './support';
@@ -224,8 +224,8 @@ describe.each(FORMS)('a %s note', (form) => {
 test('a device that changes account takes neither other people’s notes nor members along', async () => {
   const { server, owner, ben, noteId } = await company('plain', { ben: 'edit' });
   await server.addUser('new@example.org');
-  await ben.signIn(server, CLEO);
-  await owner.signIn(server, 'new@example.org');
+  await ben.signIn(server, CLEO, answering('add'));
+  await owner.signIn(server, 'new@example.org', answering('add'));
   await syncInTurn(ben, owner);
 
   expect(await ben.titles()).toEqual([]);

@@ -66,6 +66,28 @@ describe.each(readdirSync(FIXTURES))('what version %s stored', (version) => {
     sqlite.close();
   });
 
+  test('notes that were set aside in its schema come back whole', async () => {
+    const folder = await unpacked(version, 'profile');
+    const sqlite = new Sqlite(join(folder, 'notes.sqlite'));
+    const tables = sqlite
+      .prepare("SELECT name FROM pragma_table_list WHERE type = 'table'")
+      .pluck();
+    for (const name of (tables.all() as string[]).filter((name) => !name.startsWith('sqlite')))
+      sqlite.exec(`CREATE TABLE "shelf 1 ${name}" AS SELECT * FROM ${name}`);
+    sqlite.exec(`
+      INSERT INTO "shelf 1 device"
+      SELECT 'shelf', value -> 'trusted' FROM device WHERE key = 'keys'
+      UNION ALL SELECT 'shelf schema', user_version FROM pragma_user_version`);
+    sqlite.close();
+    const core = await deviceIn(folder, null);
+    await core.account.signOut({ erase: true, wasWarned: true });
+
+    await core.account.bringBack(1);
+
+    expect(await notesOf(core)).toMatchObject(contents.profile.notes);
+    expect(await historyOf(core)).toEqual(contents.profile.history);
+  });
+
   test("the server's data folder opens whole", async () => {
     await expectWhole(await serverIn(await unpacked(version, 'server')));
   });

@@ -8,7 +8,9 @@ import type {
   NewNote,
   NoteDetails,
   NoteScope,
+  NotesChoice,
   Ports,
+  SignInAnswers,
 } from '@shn/core';
 import { rejects } from 'node:assert/strict';
 import { buffer } from 'node:stream/consumers';
@@ -27,6 +29,14 @@ export function secretsInMemory(): Ports['secrets'] {
     get: (name) => Promise.resolve(secrets.get(name) ?? null),
     set: (name, value) => Promise.resolve(void secrets.set(name, value)),
     remove: (name) => Promise.resolve(void secrets.delete(name)),
+  };
+}
+
+/** Answers to signing in: what becomes of another account's notes, and whether to encrypt this one. */
+export function answering(notes: NotesChoice, encrypts = false): SignInAnswers {
+  return {
+    otherAccount: () => Promise.resolve(notes),
+    encryptAccount: () => Promise.resolve(encrypts),
   };
 }
 
@@ -68,9 +78,9 @@ export class Device {
     return this.ports.clock;
   }
 
-  async signIn(server: TestServer, email: string = EMAIL): Promise<void> {
+  async signIn(server: TestServer, email: string = EMAIL, answers?: SignInAnswers): Promise<void> {
     this.network.server = server;
-    await this.core.account.signIn({ url: SERVER_URL, email, password: PASSWORD });
+    await this.core.account.signIn({ url: SERVER_URL, email, password: PASSWORD }, answers);
   }
 
   /** Forgets everything that was only in memory, as when the process is killed. */

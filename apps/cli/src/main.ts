@@ -6,6 +6,7 @@ import { addUpkeepCommands } from './commands/admin/upkeep';
 import { addAttachCommand } from './commands/attach';
 import { addEncryptionCommands } from './commands/encryption';
 import { addLogCommand } from './commands/log';
+import { addLoginCommands } from './commands/login';
 import { addNoteCommands } from './commands/notes';
 import { addSearchCommand } from './commands/search';
 import { addServerCommands } from './commands/server';
@@ -28,7 +29,8 @@ const admin = program
   .description('manage the server, whether or not it is running');
 addAccountCommands(admin);
 addUpkeepCommands(admin);
-addSyncCommands(program.commandsGroup('Sync:'));
+addLoginCommands(program.commandsGroup('Sync:'));
+addSyncCommands(program);
 addEncryptionCommands(program);
 addNoteCommands(program.commandsGroup('Notes:'));
 addSearchCommand(program);

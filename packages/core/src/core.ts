@@ -68,7 +68,7 @@ export async function createCore(ports: Ports): Promise<Core> {
   const store = await Store.open(ports);
   const trash = new Trash(store);
   const settings = new Settings(store);
-  const account = new Account(store, ports);
+  const account: Account = new Account(store, ports, () => ({ sync, transfers }));
   const keychain = new Keychain(store, ports);
   const transfers = new Transfers(store, account, keychain, ports);
   const sync = new Sync(store, account, trash, keychain, transfers, ports);

@@ -21,6 +21,15 @@ const MESSAGES = {
   'locked-notes': 'Some notes are locked; enter the master password before you export',
   'unsent-changes': 'Some changes have not reached the server yet',
 
+  'other-account': 'The notes on this device belong to another account',
+  'would-encrypt-account':
+    "That account is not encrypted, and would become so under this device's master password",
+  'notes-set-aside': 'That account has notes set aside on this device, so no others can be added',
+
+  'same-password':
+    'The master password must differ from the sign-in password, which the server sees',
+  'key-change-unanswered':
+    'The server did not answer, so the change may or may not have been made; the next sync will tell',
   'empty-password': 'The master password cannot be empty',
   'wrong-master-password': 'Incorrect master password',
   'weak-key': "The server's copy of your key is not protected as it should be, and was refused",

@@ -5,8 +5,10 @@ export {
   webPrimitives,
 } from '@shn/crypto';
 export { findTerms, type SearchTerm } from '@shn/markdown/text';
+export type { SetAsideNotes } from './account/account';
 export type { Connection } from './account/connection';
 export type { Operator } from './account/operator';
+export type { NotesChoice, OtherAccountQuestion, SignInAnswers } from './account/sign-in-plan';
 export type { Attachment, FileState } from './attachments/attachments';
 export type { NewFile } from './attachments/copy-in';
 export type { Board, BoardRef, Card, CardPlace, Column } from './boards/board';
@@ -16,8 +18,9 @@ export { CONFLICTS_NOTEBOOK_ID } from './conflicts/copies';
 export { createCore, type Core } from './core';
 export { RollingLog } from './diagnostics/log';
 export { compareTexts, type DiffRow, type Span } from './diff/compare';
-export type { Encryption } from './encryption/encryption';
+export type { Encryption, KeyNotices } from './encryption/encryption';
 export type { IncidentKind } from './encryption/incidents';
+export type { KeyChange } from './encryption/key-state';
 export type { EncryptionMode } from './encryption/keychain';
 export { ratePassword } from './encryption/password-strength';
 export type { EncryptionStatus } from './encryption/status';

@@ -6,6 +6,7 @@ import { KEY_BYTES, type Bytes, type Primitives } from './primitives';
 /** The upper bound keeps a server from setting a device to work for hours. */
 const ROUNDS = { min: 200_000, max: 10_000_000 };
 const SALT_BYTES = 16;
+const DIGEST_BYTES = 3;
 
 /** A master key in readable form, which lasts only as long as a call that was given the password. */
 export interface MasterKey {
@@ -17,15 +18,27 @@ export function hasSoundRounds({ password: { rounds } }: Keyring): boolean {
   return rounds >= ROUNDS.min && rounds <= ROUNDS.max;
 }
 
+/** Keyboards differ in how they spell an accented letter. */
+const bytesOf = (text: string) => new TextEncoder().encode(text.normalize('NFC'));
+
 async function keyFromPassword(
   primitives: Primitives,
   password: string,
   salt: string,
   rounds: number,
 ) {
-  // Keyboards differ in how they spell an accented letter.
-  const bytes = new TextEncoder().encode(password.normalize('NFC'));
-  return primitives.importKey(await primitives.pbkdf2(bytes, primitives.fromBase64(salt), rounds));
+  const raw = await primitives.pbkdf2(bytesOf(password), primitives.fromBase64(salt), rounds);
+  return primitives.importKey(raw);
+}
+
+/** Recognises a password that is typed again. It is slow, and too short to confirm a guess for certain. */
+export async function digestPassword(
+  primitives: Primitives,
+  password: string,
+  salt: string,
+): Promise<string> {
+  const digest = await primitives.pbkdf2(bytesOf(password), bytesOf(salt), ROUNDS.min);
+  return primitives.toBase64(digest.slice(0, DIGEST_BYTES));
 }
 
 export async function wrapWithPassword(

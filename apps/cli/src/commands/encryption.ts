@@ -1,7 +1,7 @@
 import type { Encryption } from '@shn/core';
 import type { Command } from 'commander';
 import { withProfile } from '../profile';
-import { describeEncryption } from '../terminal/encryption-report';
+import { describeEncryption, reportKeyNotices } from '../terminal/encryption-report';
 import { readSecret } from '../terminal/input';
 import { print } from '../terminal/output';
 
@@ -22,9 +22,10 @@ async function readNewPassword(variable: string): Promise<string> {
   return password;
 }
 
-function printRecoveryKey(recoveryKey: string): void {
+async function printRecoveryKey(encryption: Encryption, recoveryKey: string): Promise<void> {
   console.error('shn: Keep this recovery key somewhere safe. It is not shown again.');
   print(recoveryKey);
+  await encryption.confirmRecoveryKeySaved(recoveryKey);
 }
 
 export function addEncryptionCommands(program: Command): void {
@@ -45,7 +46,7 @@ export function addEncryptionCommands(program: Command): void {
     'enable',
     'turn it on and print the recovery key; `shn sync` then converts the server',
     async (encryption) => {
-      printRecoveryKey(await encryption.enable(await readNewPassword(PASSWORD)));
+      await printRecoveryKey(encryption, await encryption.enable(await readNewPassword(PASSWORD)));
     },
   );
   add('unlock', 'fetch the key and keep it in this profile', async (encryption) => {
@@ -59,6 +60,7 @@ export function addEncryptionCommands(program: Command): void {
       withProfile(program, async ({ encryption }) => {
         const status = await encryption.status();
         print(json ? JSON.stringify(status) : describeEncryption(status));
+        await reportKeyNotices(encryption);
       }),
     );
 
@@ -71,10 +73,19 @@ export function addEncryptionCommands(program: Command): void {
     },
   );
   add('new-recovery-key', 'replace the recovery key and print the new one', async (encryption) => {
-    printRecoveryKey(await encryption.replaceRecoveryKey(await readPasswordOrRecoveryKey()));
+    await printRecoveryKey(
+      encryption,
+      await encryption.replaceRecoveryKey(await readPasswordOrRecoveryKey()),
+    );
+  });
+  add('recovery-key', 'print a recovery key that was made and never shown', async (encryption) => {
+    const { unsavedRecoveryKey } = await encryption.notices();
+    if (!unsavedRecoveryKey)
+      throw new Error('No recovery key is waiting to be shown; `new-recovery-key` makes another');
+    await printRecoveryKey(encryption, unsavedRecoveryKey);
   });
   add('re-encrypt', 'move to a new key and print its recovery key', async (encryption) => {
-    printRecoveryKey(await encryption.reencrypt(await readPassword()));
+    await printRecoveryKey(encryption, await encryption.reencrypt(await readPassword()));
   });
   add('decrypt', 'turn it off, or agree to another device having done so', async (encryption) => {
     if ((await encryption.status()).mode === 'decrypt-requested') await encryption.confirmDecrypt();

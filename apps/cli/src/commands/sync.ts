@@ -1,8 +1,7 @@
 import type { Core } from '@shn/core';
 import { Option, type Command } from 'commander';
 import { withProfile } from '../profile';
-import { HOLDS, listWarnings } from '../terminal/encryption-report';
-import { readSecret } from '../terminal/input';
+import { HOLDS, listWarnings, reportKeyNotices } from '../terminal/encryption-report';
 import { showProgress } from '../terminal/output';
 
 interface SyncOptions {
@@ -11,25 +10,6 @@ interface SyncOptions {
 }
 
 export function addSyncCommands(program: Command): void {
-  program
-    .command('login <url> <email>')
-    .description('connect this profile; the password comes from a prompt or SHN_PASSWORD')
-    .action((url: string, email: string) =>
-      withProfile(program, async ({ account }) => {
-        const credentials = { url, email, password: await readSecret('SHN_PASSWORD', 'Password') };
-        await account.signIn(credentials).catch(async (error: unknown) => {
-          if (!(await import('@shn/core')).hasCode(error, 'code-required')) throw error;
-          const otp = await readSecret('SHN_CODE', 'Code from your authenticator app');
-          await account.signIn({ ...credentials, otp });
-        });
-      }),
-    );
-
-  program
-    .command('logout')
-    .description('disconnect this profile and keep its notes')
-    .action(() => withProfile(program, ({ account }) => account.signOut()));
-
   program
     .command('sync')
     .description('sync until nothing is pending, attachments included')
@@ -71,6 +51,7 @@ async function syncEverything(
   const status = await encryption.status();
   const hold = HOLDS[status.mode];
   for (const warning of listWarnings(status)) console.error(`shn: ${warning}`);
+  await reportKeyNotices(encryption);
   if (hold && unsent > 0) throw new Error(hold);
   if (hold) console.error(`shn: ${hold}`);
   if (heldDeletions > 0) {

@@ -1,4 +1,10 @@
-import type { EncryptionMode, EncryptionStatus, IncidentKind } from '@shn/core';
+import type {
+  Encryption,
+  EncryptionMode,
+  EncryptionStatus,
+  IncidentKind,
+  KeyChange,
+} from '@shn/core';
 
 const INCIDENTS: Record<IncidentKind, string> = {
   'rolled-back': 'The server went back to an earlier state, as after restoring a backup',
@@ -10,6 +16,23 @@ const INCIDENTS: Record<IncidentKind, string> = {
   'forged-key': 'The server sent an altered copy of your key',
   'weak-key': 'The server sent a weakened copy of your key',
 };
+
+const LATE_CHANGES: Record<KeyChange, string> = {
+  password: 'The master password was changed after all; use the new one',
+  'recovery-key': 'The recovery key was replaced after all; the former one no longer works',
+  're-encrypt': 'Re-encrypting went ahead after all; the former recovery key no longer works',
+  decrypt: 'Encryption was turned off after all',
+  keep: 'Encryption was turned on again after all',
+};
+
+/** Tells once of a change whose answer was lost, and of a recovery key until it has been printed. */
+export async function reportKeyNotices(encryption: Encryption): Promise<void> {
+  const { lateChange, unsavedRecoveryKey } = await encryption.notices();
+  if (lateChange) console.error(`shn: ${LATE_CHANGES[lateChange]}`);
+  if (unsavedRecoveryKey)
+    console.error('shn: Your recovery key has not been shown; run `shn encryption recovery-key`');
+  await encryption.dismissLateChange();
+}
 
 /** Why nothing is being sent, in the modes where that is so. */
 export const HOLDS: Partial<Record<EncryptionMode, string>> = {

@@ -1,17 +1,27 @@
 import { pingSchema, sessionSchema, type Setup } from '@shn/protocol';
-import { countUnsentFiles, listFileNames } from '../attachments/file-rows';
-import { readKeyState } from '../encryption/key-state';
+import { Mutex } from 'async-mutex';
+import type { Transfers } from '../attachments/transfers';
+import { readKeyState, writeKeyState } from '../encryption/key-state';
 import { CoreError, hasCode } from '../errors';
 import type { Ports } from '../ports';
 import { parseServerAddress } from '../server/address';
 import { Http } from '../server/http';
 import { forgetFormerAccount } from '../sharing/withdraw';
+import { listShelves } from '../store/shelves';
 import type { Store } from '../store/store';
-import { countUnsent } from '../sync/outbox';
-import { connection, type Connection } from './connection';
+import type { Transaction } from '../store/transaction';
+import type { Sync } from '../sync/sync';
+import { prepareToAdd } from './adding';
+import { addressOf, connection, type Connection } from './connection';
+import { Destination } from './destination';
 import { Operator } from './operator';
+import { describeNotesInUse, disconnect, type NoteSet, type Owner } from './ownership';
 import { ReminderPush } from './push';
+import { confirmServerHoldsAll, refuseIfOnlyHere } from './removal';
+import { changeNotes, replaceNotes } from './replacing';
 import { AccountSecurity } from './security';
+import { forgetSession, keepSession, readSession } from './session';
+import { planSignIn, type SignInAnswers, type SignInPlan } from './sign-in-plan';
 
 export interface Credentials {
   url: string;
@@ -21,41 +31,76 @@ export interface Credentials {
   otp?: string;
 }
 
-const TOKEN = 'session';
+/** Notes that wait on this device, out of sight, for their account to sign in again. */
+export interface SetAsideNotes {
+  id: number;
+  owner: Owner | null;
+  noteCount: number;
+}
 
-/** Which server this device syncs with. Changing that never touches the notes. */
+/** Which server this device syncs with, and which account its notes belong to. */
 export class Account {
-  readonly security = new AccountSecurity(() => this.authorised());
+  readonly security: AccountSecurity;
   readonly push = new ReminderPush(() => this.authorised());
+  private readonly signingOut = new Mutex();
 
   constructor(
     private readonly store: Store,
     private readonly ports: Ports,
-  ) {}
+    /** What talks to the server in this account's name, and so is made after it. */
+    private readonly workers: () => { sync: Sync; transfers: Transfers },
+  ) {
+    this.security = new AccountSecurity(() => this.authorised(), store, ports);
+  }
 
   /** Null on a device that keeps its notes to itself. */
   get(): Promise<Connection | null> {
     return this.store.read((db) => connection.get(db));
   }
 
+  /** Whose the notes are, also after signing out. Null if they have never been in an account. */
+  async owner(): Promise<Owner | null> {
+    return (await this.store.read(describeNotesInUse)).owner;
+  }
+
   /**
-   * Nothing needs resetting for a different server or account: it will not know this device's
-   * cursor, and sync then offers it everything.
+   * Notes that have never been in an account are added to this one. Those of another account, and a
+   * change of this one's encryption, need `answers`.
    */
-  async signIn({ email, password, otp, url: address }: Credentials): Promise<void> {
+  async signIn(
+    { email, password, otp, url: address }: Credentials,
+    answers: SignInAnswers = {},
+  ): Promise<void> {
     const { url } = await this.reach(address);
     const { token, userId } = await new Http(this.ports, url).json('/sessions', sessionSchema, {
       method: 'POST',
       json: { email, password, otp, deviceName: this.ports.deviceName },
     });
-    await this.ports.secrets.set(TOKEN, JSON.stringify({ url, token }));
-    await this.save({ url, email: email.trim(), userId, isExpired: false });
+    const server = new Http(this.ports, url, token);
+    const account = { url, email: email.trim(), userId, isExpired: false };
+    const destination = new Destination(this.store, server, account);
+    const plan = await planSignIn(this.store, destination, answers).catch(
+      async (error: unknown) => {
+        await this.endSession(server);
+        throw error;
+      },
+    );
+
+    if (plan.notes !== 'stay') await this.signOut();
+    await this.whileIdle(async () => {
+      await keepSession(this.ports, account, token, password);
+      await changeNotes(this.store, this.ports, (tx) => this.connect(tx, account, plan));
+    });
+    if (plan.notes === 'remove') await this.store.compact();
   }
 
   /** Creates the operator's account on a new server, and signs in with it. */
-  async setUpServer({ url, ...setup }: Credentials & Setup): Promise<void> {
+  async setUpServer(
+    { url, ...setup }: Credentials & Setup,
+    answers?: SignInAnswers,
+  ): Promise<void> {
     await (await this.reach(url)).send('/setup', { method: 'POST', json: setup });
-    await this.signIn({ url, ...setup });
+    await this.signIn({ url, ...setup }, answers);
   }
 
   /** Manages the server that this device syncs with. Null unless its account is an operator's. */
@@ -77,26 +122,54 @@ export class Account {
     return operator;
   }
 
-  /** Keeps the notes, unless `erase` is set; that is refused while any change is unsent. */
-  async signOut({ erase = false } = {}): Promise<void> {
-    const server = await this.serverIfSignedIn();
-    await (erase ? this.erase() : this.save(null));
-    await this.ports.secrets.remove(TOKEN);
-    // Offline, the session lives on at the server, but nothing holds its token any more.
-    await server
-      ?.send('/sessions/current', { method: 'DELETE' })
-      .catch(this.ports.log.failed('ending the session'));
+  /** Resolves if the server says, now, that it holds every note and file. Otherwise throws why not. */
+  confirmServerHoldsAll(): Promise<void> {
+    return this.workers().sync.between(confirmServerHoldsAll);
+  }
+
+  /**
+   * Keeps the notes, unless `erase` is set. That is refused, and the device stays signed in, unless
+   * the server confirms that it holds them all, or the user `wasWarned` that it may not.
+   */
+  signOut({ erase = false, wasWarned = false } = {}): Promise<void> {
+    return this.signingOut.runExclusive(async () => {
+      const server = await this.serverIfSignedIn();
+      await (erase ? this.erase(wasWarned) : this.store.write(disconnect));
+      await forgetSession(this.ports);
+      if (server) await this.endSession(server);
+    });
+  }
+
+  async listSetAside(): Promise<SetAsideNotes[]> {
+    const shelves = await this.store.read(listShelves<NoteSet>);
+    return shelves.map(({ id, label: { owner, noteCount } }) => ({ id, owner, noteCount }));
+  }
+
+  /**
+   * Opens notes that were set aside, with no need of their server. Signs out, and sets the notes in
+   * use aside in their turn.
+   */
+  async bringBack(id: number): Promise<void> {
+    const isThere = async () => (await this.listSetAside()).some((notes) => notes.id === id);
+    if (await isThere()) await this.signOut();
+    await this.whileIdle(async () => {
+      if (!(await isThere())) return;
+      await changeNotes(this.store, this.ports, (tx) =>
+        replaceNotes(this.store, tx, 'set-aside', id),
+      );
+    });
   }
 
   /** Calls to the server in this account's name. */
   async authorised(): Promise<Http> {
     const current = await this.get();
     if (!current) throw new CoreError('not-connected');
-    const secret = await this.ports.secrets.get(TOKEN);
-    const { url, token } = JSON.parse(secret ?? '{}') as { url?: string; token?: string };
-    // A token goes to the server that issued it and no other, even after a crash in `signIn`.
-    if (current.isExpired || url !== current.url) throw new CoreError('unauthorized');
-    return new Http(this.ports, url, token);
+    const session = await readSession(this.ports);
+    // A token is used for the account that it was issued to and no other, even after a crash in `signIn`.
+    const isItsOwn =
+      session?.url === current.url && (session.userId ?? current.userId) === current.userId;
+    if (current.isExpired || !isItsOwn) throw new CoreError('unauthorized');
+    return new Http(this.ports, session.url, session.token);
   }
 
   private serverIfSignedIn(): Promise<Http | undefined> {
@@ -107,18 +180,46 @@ export class Account {
   async expire(token: string | undefined): Promise<void> {
     const [current, server] = [await this.get(), await this.serverIfSignedIn()];
     const isStillInUse = !server || server.token === token;
-    if (current && !current.isExpired && isStillInUse)
-      await this.save({ ...current, isExpired: true });
+    if (!current || current.isExpired || !isStillInUse) return;
+    await this.store.write(async (tx) => {
+      if ((await connection.get(tx))?.userId !== current.userId) return;
+      await connection.set(tx, { ...current, isExpired: true });
+      tx.announce('account');
+    });
   }
 
-  private async erase(): Promise<void> {
-    const { fileNames, keyId } = await this.store.erase(async (tx) => {
-      const unsent = (await countUnsent(tx)) + (await countUnsentFiles(tx));
-      if (unsent > 0) throw new CoreError('unsent-changes');
-      return { fileNames: await listFileNames(tx), keyId: (await readKeyState(tx)).trusted?.keyId };
+  private async erase(wasWarned: boolean): Promise<void> {
+    const { isEmpty } = await this.store.read(describeNotesInUse);
+    if (!wasWarned && !isEmpty) await this.confirmServerHoldsAll();
+    await changeNotes(this.store, this.ports, async (tx) => {
+      if (!wasWarned) await refuseIfOnlyHere(tx);
+      await this.store.replaceAll(tx);
     });
-    if (keyId) await this.ports.keyStore.forget(keyId);
-    for (const name of fileNames) await this.ports.files.remove(name);
+    await this.store.compact();
+  }
+
+  private async connect(tx: Transaction, account: Connection, plan: SignInPlan): Promise<void> {
+    const address = addressOf(account);
+    if (plan.notes === 'add') await prepareToAdd(tx, address, plan.keyring);
+    else if (plan.notes !== 'stay') await replaceNotes(this.store, tx, plan.notes, plan.shelfId);
+    // What the server has promised about the keys binds it under its other addresses too.
+    await writeKeyState(tx, { ...(await readKeyState(tx)), account: address });
+    await connection.set(tx, account);
+    await forgetFormerAccount(tx);
+    tx.announce('account');
+  }
+
+  /** A sync that began for one account must not go on with another's notes. */
+  private whileIdle(work: () => Promise<void>): Promise<void> {
+    const { sync, transfers } = this.workers();
+    return sync.whileIdle(() => transfers.whileIdle(work));
+  }
+
+  /** Offline, the session lives on at the server, but nothing holds its token any more. */
+  private async endSession(server: Http): Promise<void> {
+    await server
+      .send('/sessions/current', { method: 'DELETE' })
+      .catch(this.ports.log.failed('ending the session'));
   }
 
   private async reach(address: string): Promise<Http> {
@@ -128,13 +229,5 @@ export class Account {
       throw isSomethingElse ? new CoreError('not-a-notes-server', { cause: error }) : error;
     });
     return server;
-  }
-
-  private save(value: Connection | null): Promise<void> {
-    return this.store.write(async (tx) => {
-      await connection.set(tx, value);
-      await forgetFormerAccount(tx);
-      tx.announce('account');
-    });
   }
 }

@@ -9,3 +9,8 @@ export interface Connection {
 }
 
 export const connection = new DeviceValue<Connection>('server');
+
+/** The server and email address as the user gave them, in one string that can be compared. */
+export function addressOf({ url, email }: Pick<Connection, 'url' | 'email'>): string {
+  return `${url} ${email.toLowerCase()}`;
+}

@@ -1,10 +1,21 @@
+import { unwrapWithPassword } from '@shn/crypto';
 import { accountSchema, recoveryCodesSchema, totpOfferSchema } from '@shn/protocol';
 import type { AccountSummary, TotpOffer, TotpSetup } from '@shn/protocol';
+import { readKeyState } from '../encryption/key-state';
+import { CoreError } from '../errors';
+import type { Ports } from '../ports';
 import type { Http } from '../server/http';
+import type { Store } from '../store/store';
+import { connection } from './connection';
+import { keepSession } from './session';
 
 /** How the signed-in account is protected on its server. Needs a connection. */
 export class AccountSecurity {
-  constructor(private readonly server: () => Promise<Http>) {}
+  constructor(
+    private readonly server: () => Promise<Http>,
+    private readonly store: Store,
+    private readonly ports: Ports,
+  ) {}
 
   async summary(): Promise<AccountSummary> {
     return (await this.server()).json('/account', accountSchema);
@@ -12,8 +23,17 @@ export class AccountSecurity {
 
   /** Signs out the account's other devices. The master password is another matter. */
   async changePassword(password: string, newPassword: string): Promise<void> {
-    const json = { password, newPassword };
-    await (await this.server()).send('/account/password', { method: 'PUT', json });
+    const { trusted, isRequired } = await this.store.read(readKeyState);
+    if (
+      trusted &&
+      isRequired &&
+      (await unwrapWithPassword(this.ports.crypto, trusted, newPassword))
+    )
+      throw new CoreError('same-password');
+    const server = await this.server();
+    await server.send('/account/password', { method: 'PUT', json: { password, newPassword } });
+    const account = await this.store.read((db) => connection.get(db));
+    if (account && server.token) await keepSession(this.ports, account, server.token, newPassword);
   }
 
   async signOutDevice(id: string): Promise<void> {

@@ -84,6 +84,12 @@ export class Transfers {
     this.isCancelled = true;
   }
 
+  /** Stops the files that are moving, and runs `work` before any moves again. */
+  whileIdle(work: () => Promise<void>): Promise<void> {
+    this.cancel();
+    return this.passes.between(work);
+  }
+
   private async pass(): Promise<void> {
     this.isCancelled = false;
     this.vanished.clear();

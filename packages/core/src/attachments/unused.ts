@@ -2,6 +2,7 @@ import { LIMITS } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import type { Files } from '../ports';
 import { readSteadyTime, surelyDaysBefore } from '../store/steady-time';
+import { withoutShelvedFiles } from '../store/shelves';
 import type { Store } from '../store/store';
 import { IS_LISTED } from './file-rows';
 
@@ -14,6 +15,6 @@ export function removeUnusedFiles(store: Store, files: Files): Promise<void> {
     const cutoff = surelyDaysBefore(now, LIMITS.trashDays);
     const names = await tx.column<string>(sql`
       DELETE FROM files WHERE unused_since < ${cutoff} AND NOT ${IS_LISTED} RETURNING name`);
-    for (const name of names) await files.remove(name);
+    for (const name of await withoutShelvedFiles(tx, names)) await files.remove(name);
   });
 }

@@ -3,6 +3,7 @@ import { wrapWithNewRecoveryKey, wrapWithPassword, type MasterKey } from '@shn/c
 import type { Keyring } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
+import { isSignInPassword } from '../account/session';
 import { CoreError } from '../errors';
 import type { Ports } from '../ports';
 import { isSomeoneElses } from '../sharing/admit';
@@ -14,11 +15,20 @@ import { loadSetAside, replaceSetAside } from '../sync/set-aside';
 import type { Sync } from '../sync/sync';
 import { clearIncidents } from './incidents';
 import { KeyChanges } from './key-changes';
-import { agreeingOn, trusting } from './key-state';
+import { agreeingOn, trusting, type KeyChange } from './key-state';
 import type { Keychain } from './keychain';
 import { describeEncryption, listLockedNotes } from './status';
 import type { EncryptionStatus, LockedNote } from './status';
 import { overwrite } from './suspects';
+import { findUnsaved, forgetUpTo, keepUntilSaved } from './unsaved-recovery-keys';
+
+/** What the user has yet to be told of their own changes of key. It outlasts a restart. */
+export interface KeyNotices {
+  /** The recovery key that is in force, until `confirmRecoveryKeySaved`. */
+  unsavedRecoveryKey: string | null;
+  /** A change whose answer was lost, and which was made after all. Until `dismissLateChange`. */
+  lateChange: KeyChange | null;
+}
 
 /**
  * End-to-end encryption, as its user sees it. Each call settles the keys and returns; sync then
@@ -42,14 +52,34 @@ export class Encryption {
     return this.store.read((db) => describeEncryption(db, keys));
   }
 
+  async notices(): Promise<KeyNotices> {
+    const { mode, state, vault } = await this.keychain.current();
+    const unsaved = vault && mode !== 'off' ? await findUnsaved(this.store, vault) : null;
+    return {
+      unsavedRecoveryKey: unsaved?.recoveryKey ?? null,
+      lateChange: state.lateChange ?? null,
+    };
+  }
+
+  /** The device forgets `recoveryKey`, and can never show it again. */
+  async confirmRecoveryKeySaved(recoveryKey: string): Promise<void> {
+    const { vault } = await this.keychain.current();
+    const unsaved = vault && (await findUnsaved(this.store, vault));
+    if (unsaved?.recoveryKey === recoveryKey) await forgetUpTo(this.store, unsaved.box);
+  }
+
+  dismissLateChange(): Promise<void> {
+    return this.changes.dismissLateChange();
+  }
+
   /** Most recently written first. */
   listLockedNotes({ offset = 0, limit = -1 } = {}): Promise<LockedNote[]> {
     return this.store.read((db) => listLockedNotes(db, offset, limit));
   }
 
-  /** Returns the recovery key, which is kept nowhere. Works offline, and with no server. */
+  /** Returns the recovery key. Works offline, and with no server. */
   async enable(password: string): Promise<string> {
-    checkPassword(password);
+    await this.checkPassword(password);
     await this.changes.compareWithServer();
     const { mode, state, vault: former } = await this.keychain.current();
     if (mode !== 'off') throw new CoreError('already-encrypted');
@@ -87,8 +117,8 @@ export class Encryption {
 
   /** Wraps the same key anew, so other devices stay unlocked and the recovery key stays good. */
   changePassword(secret: string, newPassword: string): Promise<void> {
-    return this.changes.make(async (vault) => {
-      checkPassword(newPassword);
+    return this.changes.make('password', async (vault) => {
+      await this.checkPassword(newPassword);
       const masterKey = await this.unwrap(vault.keyring, secret);
       const password = await wrapWithPassword(this.ports.crypto, masterKey, newPassword);
       return { vault: await vault.amend({ password }), result: undefined };
@@ -97,17 +127,19 @@ export class Encryption {
 
   /** Returns a new recovery key, in place of the last. */
   replaceRecoveryKey(secret: string): Promise<string> {
-    return this.changes.make(async (vault) => {
+    return this.changes.make('recovery-key', async (vault) => {
       const masterKey = await this.unwrap(vault.keyring, secret);
       const { recovery, recoveryKey } = await wrapWithNewRecoveryKey(this.ports.crypto, masterKey);
-      return { vault: await vault.amend({ recovery }), result: recoveryKey };
+      const amended = await vault.amend({ recovery });
+      await keepUntilSaved(this.store, amended, recoveryKey);
+      return { vault: amended, result: recoveryKey };
     });
   }
 
   /** Moves everything to a new master key, and returns its recovery key. Other devices lock. */
   reencrypt(password: string, newPassword: string = password): Promise<string> {
-    return this.changes.make(async (former) => {
-      checkPassword(newPassword);
+    return this.changes.make('re-encrypt', async (former) => {
+      if (newPassword !== password) await this.checkPassword(newPassword);
       const masterKey = await unwrapWithPassword(this.ports.crypto, former.keyring, password);
       if (!masterKey) throw new CoreError('wrong-master-password');
       const { vault, recoveryKey } = await this.createVault(newPassword, {
@@ -120,7 +152,7 @@ export class Encryption {
 
   /** Turns encryption off. Every other device asks its user before it sends anything in the clear. */
   decrypt(secret: string): Promise<void> {
-    return this.changes.make(async (vault) => {
+    return this.changes.make('decrypt', async (vault) => {
       await this.unwrap(vault.keyring, secret);
       return { vault: await vault.amend({ isOn: false }), result: undefined };
     });
@@ -137,7 +169,7 @@ export class Encryption {
 
   /** Answers no to `decrypt-requested`, which turns encryption on again for every device. */
   keepEncrypted(): Promise<void> {
-    return this.changes.make(async (vault) => ({
+    return this.changes.make('keep', async (vault) => ({
       vault: await vault.amend({ isOn: true }),
       result: undefined,
     }));
@@ -195,7 +227,14 @@ export class Encryption {
     const { crypto, clock, keyStore } = this.ports;
     const created = await Vault.create(crypto, password, clock.now().toISOString(), former);
     await keyStore.keep(created.masterKey.keyId, created.masterKey.raw);
+    await keepUntilSaved(this.store, created.vault, created.recoveryKey);
     return created;
+  }
+
+  private async checkPassword(password: string): Promise<void> {
+    if (!password) throw new CoreError('empty-password');
+    const account = await this.store.read((db) => connection.get(db));
+    if (await isSignInPassword(this.ports, account, password)) throw new CoreError('same-password');
   }
 
   private async unwrap(keyring: Keyring, secret: string): Promise<MasterKey> {
@@ -206,8 +245,4 @@ export class Encryption {
     if (!masterKey) throw new CoreError('wrong-master-password');
     return masterKey;
   }
-}
-
-function checkPassword(password: string): void {
-  if (!password) throw new CoreError('empty-password');
 }

@@ -1,9 +1,11 @@
 import type { Vault } from '@shn/crypto';
+import type { Keyring } from '@shn/protocol';
 import { CoreError, hasCode } from '../errors';
+import { CursorMoved } from '../sync/cursor';
 import { pull } from '../sync/pull';
 import { inRounds, type SyncRun } from '../sync/run';
 import type { Sync } from '../sync/sync';
-import { trusting, type KeyState } from './key-state';
+import { trusting, type KeyChange, type KeyState } from './key-state';
 import type { Keychain } from './keychain';
 import { fetchKeyring, publish } from './server-keyring';
 
@@ -41,9 +43,10 @@ export class KeyChanges {
 
   /**
    * Replaces the keyring. With a server, the change counts only once that has accepted it: two
-   * devices could otherwise each believe in a password of their own.
+   * devices could otherwise each believe in a password of their own. Throws `key-change-unanswered`
+   * if the device cannot find out; a later sync does, and sets `lateChange` if it was made.
    */
-  make<Result>(change: Change<Result>): Promise<Result> {
+  make<Result>(kind: KeyChange, change: Change<Result>): Promise<Result> {
     return this.sync.between(async (run) => {
       if (run) await inRounds(run, () => pull(run));
       const { mode, vault: current } = await this.keychain.current();
@@ -55,17 +58,42 @@ export class KeyChanges {
       const commit = async () => {
         if (run) await pull(run);
         const { state, vault: latest } = await this.keychain.current();
+        if (latest?.keyring.secrets === keyring.secrets) return 'done';
         if (latest?.keyring.secrets !== current.keyring.secrets) return 'overtaken';
-        const choice = { isRequired: keyring.isOn };
-        if (run) await publish(run, state, keyring, choice);
-        else
-          await this.save(state, { ...trusting(state, keyring), ...choice, needsPublishing: true });
+        if (run) await this.send(run, state, kind, keyring);
+        else {
+          const choice = { isRequired: keyring.isOn, needsPublishing: true };
+          await this.save(state, { ...trusting(state, keyring), ...choice });
+        }
         return 'done';
       };
       if ((await (run ? inRounds(run, commit) : commit())) !== 'done')
         throw new CoreError('keys-changed');
+      await this.dismissLateChange();
       return result;
     });
+  }
+
+  async dismissLateChange(): Promise<void> {
+    const { state } = await this.keychain.current();
+    const { lateChange, ...told } = state;
+    if (lateChange) await this.save(state, told);
+  }
+
+  private async send(run: SyncRun, before: KeyState, change: KeyChange, keyring: Keyring) {
+    const state = { ...before, unanswered: { change, secrets: keyring.secrets } };
+    await this.keychain.replace(before, state);
+    try {
+      await publish(run, state, keyring, { lateChange: undefined });
+    } catch (error) {
+      if (error instanceof CursorMoved || hasCode(error, 'keys-changed', 'cursor-unknown'))
+        throw error;
+      // The server may have stored it all the same.
+      await fetchKeyring(run).catch((cause: unknown) => {
+        throw new CoreError('key-change-unanswered', { cause });
+      });
+      if ((await this.keychain.current()).state.trusted?.secrets !== keyring.secrets) throw error;
+    }
   }
 
   private async ifReachable(work: (run: SyncRun) => Promise<unknown>): Promise<void> {

@@ -2,6 +2,8 @@ import type { Keyring } from '@shn/protocol';
 import { DeviceValue } from '../store/device-value';
 import type { Queries } from '../store/sql';
 
+export type KeyChange = 'password' | 'recovery-key' | 're-encrypt' | 'decrypt' | 'keep';
+
 /** What this device knows of its account's encryption. The keys themselves are in the key store. */
 export interface KeyState {
   /** The newest keyring that this device has made or opened. */
@@ -18,9 +20,13 @@ export interface KeyState {
   needsPublishing: boolean;
   /** Items and files in an earlier form may still be on the server, with no foul play. */
   isConverting: boolean;
+  /** A change that the user made and the server was sent, with no answer yet. `secrets` is its keyring's. */
+  unanswered?: { change: KeyChange; secrets: string };
+  /** A change that seemed to fail and has turned out to be made, until the user has been told. */
+  lateChange?: KeyChange;
 }
 
-const NEVER_ENCRYPTED: KeyState = {
+export const NEVER_ENCRYPTED: KeyState = {
   trusted: null,
   offered: null,
   isRequired: false,
@@ -56,5 +62,14 @@ export function trusting(state: KeyState, keyring: Keyring): KeyState {
 
 /** The state once the server is known to hold `keyring`, which is authentic. */
 export function agreeingOn(state: KeyState, keyring: Keyring): KeyState {
-  return { ...trusting(state, keyring), publishedSerial: keyring.serial, needsPublishing: false };
+  const agreed = {
+    ...trusting(state, keyring),
+    publishedSerial: keyring.serial,
+    needsPublishing: false,
+  };
+  const { unanswered, ...answered } = agreed;
+  if (unanswered?.secrets === keyring.secrets)
+    return { ...answered, isRequired: keyring.isOn, lateChange: unanswered.change };
+  // While the keyring is the one that the change was made from, its request may still arrive.
+  return keyring.secrets === state.trusted?.secrets ? agreed : answered;
 }

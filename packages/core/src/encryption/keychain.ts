@@ -6,6 +6,7 @@ import { CoreError } from '../errors';
 import type { Ports } from '../ports';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
+import { readCursor } from '../sync/cursor';
 import { judgeAgain } from '../sync/set-aside';
 import { reportIncident } from './incidents';
 import { readKeyState, writeKeyState, type KeyState } from './key-state';
@@ -71,7 +72,9 @@ export class Keychain {
     if (incident || !dequal(state, before)) {
       await this.replace(before, state, async (tx) => {
         await confirm(tx);
-        if (incident) await reportIncident(tx, incident);
+        // A server that is being read afresh has lost its past, and the keyring is only part of that.
+        const isRestore = incident === 'missing-key' && !!before.trusted && !(await readCursor(tx));
+        if (incident) await reportIncident(tx, isRestore ? 'rolled-back' : incident);
       });
     }
     return this.current();

@@ -48,7 +48,7 @@ export function review(
   if (!keyring) {
     if (!isRequired) return { state: { ...state, offered: null, needsPublishing: false } };
     return trusted
-      ? insist(publishedSerial !== null && 'missing-key')
+      ? insist(publishedSerial !== null && !state.needsPublishing && 'missing-key')
       : { state, incident: 'missing-key' };
   }
   if (dequal(keyring, trusted)) return { state: agreeingOn(state, keyring) };
@@ -61,7 +61,8 @@ export function review(
   const weakness = hasSoundRounds(keyring) ? undefined : 'weak-key';
   if (isSameKey && vault) return insist(weakness ?? 'forged-key');
   // The account was decrypted once, and this device has just turned encryption on again.
-  if (!keyring.isOn && trusted?.isOn && publishedSerial === null) return insist(false);
+  if (!keyring.isOn && trusted?.isOn && publishedSerial === null && !state.offered)
+    return insist(false);
   return {
     state: {
       ...state,

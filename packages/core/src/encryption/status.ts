@@ -1,7 +1,7 @@
 import { fingerprintOf } from '@shn/crypto';
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
-import type { Queries } from '../store/sql';
+import { setOf, type Queries } from '../store/sql';
 import type { Progress } from '../sync/run';
 import { measureConversion } from './conversion';
 import { listIncidents, type Incident } from './incidents';
@@ -9,7 +9,7 @@ import type { EncryptionMode, Keys } from './keychain';
 
 export interface EncryptionStatus {
   mode: EncryptionMode;
-  /** The device is locked because the server has another key than the one that it knew. */
+  /** The device is locked because the server has another key than the one that it had. */
   isKeyReplaced: boolean;
   /** Null unless the key is on this device. */
   key: { id: string; algorithm: string; createdAt: string; fingerprint: string } | null;
@@ -36,9 +36,11 @@ export async function describeEncryption(
   { mode, state, vault, outgoing }: Keys,
 ): Promise<EncryptionStatus> {
   const sending = state.isConverting && (await connection.get(db)) && outgoing;
+  // Whoever turned encryption off holds the key, so items in the clear are then to be expected.
+  const suspect = mode === 'decrypt-requested' ? ['tampered'] : ['unverified', 'tampered'];
   return {
     mode,
-    isKeyReplaced: mode === 'locked' && !!state.trusted && !!state.offered,
+    isKeyReplaced: mode === 'locked' && state.publishedSerial !== null && !!state.offered,
     key:
       vault && mode !== 'off'
         ? {
@@ -51,7 +53,7 @@ export async function describeEncryption(
     conversion: sending ? await measureConversion(db, sending) : null,
     lockedNotes: await db.count(sql`SELECT count(*) ${LOCKED_NOTES}`),
     unverifiedItems: await db.count(
-      sql`SELECT count(*) FROM set_aside WHERE problem IN ('unverified', 'tampered')`,
+      sql`SELECT count(*) FROM set_aside WHERE problem IN ${setOf(suspect)}`,
     ),
     incidents: await listIncidents(db),
   };

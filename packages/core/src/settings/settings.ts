@@ -56,3 +56,10 @@ export class Settings {
 export async function readSettings(db: Queries): Promise<SettingsValues> {
   return settingsSchema.parse((await stored.get(db)) ?? {});
 }
+
+/** The settings are the device's, so they outlast a change of its notes. */
+export async function keepingSettings(db: Queries, replace: () => Promise<void>): Promise<void> {
+  const chosen = await stored.get(db);
+  await replace();
+  await stored.set(db, chosen);
+}

@@ -239,9 +239,13 @@ export async function needsMigration(database: Database): Promise<boolean> {
   return (await countAppliedMigrations(database)) < MIGRATIONS.length;
 }
 
-export async function migrate(tx: Transaction, database: Database): Promise<void> {
-  for (const migration of MIGRATIONS.slice(await countAppliedMigrations(database))) {
+export async function migrate(
+  tx: Transaction,
+  database: Database,
+  version: number = MIGRATIONS.length,
+): Promise<void> {
+  for (const migration of MIGRATIONS.slice(await countAppliedMigrations(database), version)) {
     await (typeof migration === 'string' ? database.exec(migration) : migration(tx));
   }
-  await database.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  await database.exec(`PRAGMA user_version = ${version}`);
 }

@@ -95,13 +95,7 @@ async function projectNoteText(db: Transaction, notes: Content<'note'>[], before
   );
   // FTS5 writes a new segment whenever a row number is lower than the one before it.
   present.sort((a, b) => a.row - b.row);
-  await db.runBulk(
-    await mapInTurns(db.giveWay, present, ({ row, payload: { title, body, files } }) => [
-      row,
-      ...[title, body, files.map(({ filename }) => filename).join('\n')].map(searchableText),
-    ]),
-    (values) => sql`INSERT INTO search (rowid, title, body, filenames) VALUES ${values}`,
-  );
+  await insertSearchRows(db, present);
   await insertLinks(
     db,
     present.map(({ row, payload: { body } }) => ({ row, body })),
@@ -117,6 +111,29 @@ async function projectNoteText(db: Transaction, notes: Content<'note'>[], before
     (values) => sql`INSERT OR IGNORE INTO note_files VALUES ${values}`,
   );
   await registerFiles(db, listings);
+}
+
+async function insertSearchRows(db: Transaction, notes: { row: number; payload: NotePayload }[]) {
+  await db.runBulk(
+    await mapInTurns(db.giveWay, notes, ({ row, payload: { title, body, files } }) => [
+      row,
+      ...[title, body, files.map(({ filename }) => filename).join('\n')].map(searchableText),
+    ]),
+    (values) => sql`INSERT INTO search (rowid, title, body, filenames) VALUES ${values}`,
+  );
+}
+
+export async function rebuildSearch(db: Transaction): Promise<void> {
+  await db.run(sql`INSERT INTO search (search) VALUES ('delete-all')`);
+  for (const rows of inBatches(await db.column<number>(sql`SELECT row FROM notes ORDER BY row`))) {
+    const notes = await db.all<{ row: number; payload: string }>(sql`
+      SELECT row, payload FROM notes JOIN items USING (id)
+      WHERE row IN ${setOf(rows)} AND payload IS NOT NULL ORDER BY row`);
+    await insertSearchRows(
+      db,
+      notes.map(({ row, payload }) => ({ row, payload: JSON.parse(payload) as NotePayload })),
+    );
+  }
 }
 
 async function insertLinks(db: Transaction, notes: { row: number; body: string }[]) {

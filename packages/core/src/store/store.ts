@@ -4,6 +4,7 @@ import { createNanoEvents } from 'nanoevents';
 import { CoreError } from '../errors';
 import type { GiveWay, Log, Ports, Stop } from '../ports';
 import { migrate, needsMigration } from './migrations';
+import { takeFromShelf } from './shelves';
 import { Queries } from './sql';
 import { Transaction, type Change } from './transaction';
 
@@ -70,19 +71,19 @@ export class Store {
     return result;
   }
 
-  /** Empties every table. */
-  async erase<Result>(first: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    const result = await this.write(async (tx) => {
-      const result = await first(tx);
-      await tx.eraseEverything();
-      // A writer's later writes claim to build on its earlier ones, which are now forgotten.
-      this.nextWriteId = createWriter(this.ports.randomUuid());
-      return result;
-    });
-    await this.turn.runExclusive(() =>
+  /** Empties every table in use, and fills them from a shelf if one is named. */
+  async replaceAll(tx: Transaction, shelfId?: number): Promise<void> {
+    await tx.eraseEverything();
+    if (shelfId) await takeFromShelf(tx, shelfId, (to) => migrate(tx, this.ports.database, to));
+    // A writer's later writes claim to build on its earlier ones, which are now forgotten.
+    this.nextWriteId = createWriter(this.ports.randomUuid());
+  }
+
+  /** Rewrites the file, so that nothing that was deleted stays in it. */
+  compact(): Promise<void> {
+    return this.turn.runExclusive(() =>
       this.ports.database.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'),
     );
-    return result;
   }
 
   onChange(listener: (change: Change) => void): Stop {

@@ -11,6 +11,7 @@ import { forgetOrigins } from '../sync/origins';
 import { recordSameTexts } from '../sync/same-texts';
 import { loadVersions, saveVersions } from './item-rows';
 import { project } from './projections';
+import { listTablesInUse } from './shelves';
 import { Queries, setOf } from './sql';
 
 /** What a listener may care about: a type of item, or a part of the device's own state. */
@@ -99,11 +100,7 @@ export class Transaction extends Queries {
   }
 
   async eraseEverything(): Promise<void> {
-    const tables = await this.column<string>(
-      sql`SELECT name FROM pragma_table_list
-          WHERE schema = 'main' AND type = 'table' AND name NOT LIKE 'sqlite%'`,
-    );
-    for (const table of tables) await this.run(sql`DELETE FROM ${raw(table)}`);
+    for (const table of await listTablesInUse(this)) await this.run(sql`DELETE FROM ${raw(table)}`);
     await this.run(sql`INSERT INTO search (search) VALUES ('delete-all')`);
     for (const topic of [
       'note',

@@ -97,6 +97,11 @@ export class Sync {
     });
   }
 
+  /** Runs `work` while no sync does. */
+  whileIdle(work: () => Promise<void>): Promise<void> {
+    return this.runs.between(work);
+  }
+
   /** For what counts only once the server has it. `work` is repeated while it finds itself behind. */
   online<Result>(work: (run: SyncRun) => Promise<Result | 'behind'>): Promise<Result> {
     return this.between(async (run) => {

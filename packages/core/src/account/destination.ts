@@ -1,0 +1,57 @@
+import { deltaSchema, keyringAnswerSchema, type Delta } from '@shn/protocol';
+import sql, { type Sql } from 'sql-template-tag';
+import { hasCode } from '../errors';
+import type { Http } from '../server/http';
+import { setOf } from '../store/sql';
+import type { Store } from '../store/store';
+import { addressOf, type Connection } from './connection';
+import type { NoteSet } from './ownership';
+
+/**
+ * How an account stands to a set of notes. It is the `same` one under any address and after any
+ * restore. A `successor` has taken the place of theirs, as on a reinstalled server.
+ */
+export type Kinship = 'same' | 'successor' | 'other';
+
+/** The account that a device is about to sign in to. Looking at it changes nothing on either side. */
+export class Destination {
+  private page: Promise<Delta> | undefined;
+
+  constructor(
+    private readonly store: Store,
+    private readonly server: Http,
+    readonly connection: Connection,
+  ) {}
+
+  /** Its keyring, and the first of its items. */
+  firstPage(): Promise<Delta> {
+    return (this.page ??= this.server.json('/items/delta', deltaSchema));
+  }
+
+  /** `items` is the table that holds the set's items. */
+  async kinshipWith({ owner, cursor }: NoteSet, items: Sql): Promise<Kinship> {
+    if (!owner) return 'other';
+    if (owner.userId ? owner.userId === this.connection.userId : await this.knows(cursor))
+      return 'same';
+    if (addressOf(owner) !== addressOf(this.connection)) return 'other';
+
+    // The address may have passed to someone else. Then there are items, and none of them is ours.
+    const ids = (await this.firstPage()).items.map(({ id }) => id);
+    const inCommon = await this.store.read((db) =>
+      db.count(sql`SELECT count(*) FROM ${items} WHERE id IN ${setOf(ids)}`),
+    );
+    return ids.length === 0 || inCommon > 0 ? 'successor' : 'other';
+  }
+
+  /** A cursor holds a random mark, which only the account that issued it knows. */
+  private async knows(cursor: string): Promise<boolean> {
+    if (!cursor) return false;
+    try {
+      await this.server.json('/keyring', keyringAnswerSchema, { query: { cursor } });
+      return true;
+    } catch (error) {
+      if (hasCode(error, 'cursor-unknown')) return false;
+      throw error;
+    }
+  }
+}
