@@ -184,13 +184,13 @@ test('the app hears only texts that the page showed, and ends with the one that 
 });
 
 test("a live note's update that goes missing is sent again, and made once", async () => {
-  const newCopy = () => new LiveDocument({ id: 'live', state: '' }, '');
+  const newCopy = () => new LiveDocument();
   const [pages, apps] = [newCopy(), newCopy()];
   const view = new View();
   view.app.setProps({ load: () => '', onLiveUpdate: (update: string) => apps.apply(update) });
   await view.settle();
 
-  for (const body of ['a', 'a b', 'a b c']) view.props.onLiveUpdate(pages.rewrite(body) ?? '');
+  for (const body of ['a', 'a b', 'a b c']) view.props.onLiveUpdate(pages.record(() => pages.rewrite(body)) ?? '');
   view.toApp.shift();
   await view.settle();
 

@@ -128,14 +128,14 @@ async function sendsKeystrokesAsChanges() {
 }
 
 async function editsLive() {
-  const document = new LiveDocument({ id: 'live', state: '' }, LONG_BODY);
+  const document = LiveDocument.of(LONG_BODY, 'salt');
   const before = document.body;
   const { page, link, seen, calls } = await open('android', '', {
     isLive: true,
     loadLive: () => ({ update: document.encode() }),
-    onLiveUpdate: (update: string) => void document.apply(update),
+    onLiveUpdate: (update: string) => document.apply(update),
   });
-  link.call('receive', [{ update: document.rewrite(`Theirs ${before}`) }]);
+  link.call('receive', [{ update: document.record(() => document.rewrite(`Theirs ${before}`)) }]);
   await expect(page.getByRole('textbox')).toContainText(/^Theirs # ?Long/, { timeout: 30_000 });
   link.call('focus', ['end']);
   await expect.poll(() => calls.onOverview && calls.onCursor).toBeDefined();

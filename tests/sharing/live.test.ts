@@ -197,7 +197,7 @@ test('someone who returns sends what they typed offline, though a cursor reaches
   await until(() => expect(owner.heard).toHaveLength(2));
 
   const presence = { documentId: session.documentId, cursor: null };
-  for (const asks of [{}, { vector: 'AA==' }])
+  for (const asks of [{}, { fingerprint: 'AA==' }])
     owner.socket.send(`p${JSON.stringify({ ...presence, ...asks })}`);
 
   await until(() => expect(owner.heard[2]).toContain(session.encode()));

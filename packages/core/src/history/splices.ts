@@ -14,7 +14,7 @@ export function splicesBetween(before: string, after: string): Splice[] {
   const whole = changeBetween(before, after);
   const lines = linesOf(before.slice(whole.from, whole.to));
   let [line, offset] = [0, whole.from];
-  return findHunks(lines, linesOf(whole.insert), MOST_CHANGED_LINES).map((hunk) => {
+  return findHunks(lines, linesOf(whole.insert), { mostEdits: MOST_CHANGED_LINES }).map((hunk) => {
     for (; line < hunk.start; line++) offset += lines[line]?.length ?? 0;
     const old = lines.slice(hunk.start, hunk.end).join('');
     const { from, to, insert } = changeBetween(old, hunk.lines.join(''));

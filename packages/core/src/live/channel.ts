@@ -10,12 +10,17 @@ import { keepSocketOpen } from '../server/socket';
 const cursorSchema = z.object({ anchor: z.string().max(200), head: z.string().max(200) });
 export type Cursor = z.infer<typeof cursorSchema>;
 
-const editSchema = z.object({ documentId: z.string(), update: z.string() });
+const editSchema = z.object({
+  documentId: z.string(),
+  update: z.string(),
+  /** Text that the receiver must have for the update to make sense. Null if it is the whole document. */
+  footing: z.array(z.string()).max(2).nullable(),
+});
 const presenceSchema = z.object({
   documentId: z.string(),
   cursor: cursorSchema.nullable(),
-  /** Asks for the edits that a copy with this state vector lacks. */
-  vector: z.string().optional(),
+  /** Asks for the whole document, from those whose copy has another fingerprint than this. */
+  fingerprint: z.string().optional(),
   /** Asks everyone to present themselves in turn. */
   isNew: z.boolean().optional(),
 });
@@ -32,7 +37,7 @@ export interface Room {
 export interface ChannelListener {
   onJoined(): void;
   onLost(): void;
-  onEdit(edit: Edit): void;
+  onEdit(peerId: string, edit: Edit): void;
   onPresence(peer: { id: string; email: string }, presence: Presence): void;
   onLeft(peerId: string): void;
 }
@@ -116,7 +121,7 @@ export class Channel {
       ? await cipher.open(['live', this.room.noteId, kind], payload)
       : JSON.parse(payload);
     if (this.isClosed) return;
-    if (kind === LIVE_FRAME.edit) this.listener.onEdit(editSchema.parse(message));
+    if (kind === LIVE_FRAME.edit) this.listener.onEdit(id, editSchema.parse(message));
     else this.listener.onPresence({ id, email }, presenceSchema.parse(message));
   }
 }

@@ -1,61 +1,127 @@
-// The only importer of Yjs in the core. Get it through `loadLiveDocument`.
-import { changeBetween } from '@shn/markdown/text';
+// The only way into Yjs in the core. Get it through `loadLiveDocument`.
 import { fromByteArray, toByteArray } from 'base64-js';
+import { dequal } from 'dequal';
 import { digest as sha256 } from 'lib0/hash/sha256';
 import * as Y from 'yjs';
-import { findHunks, type Hunk } from '../diff/hunks';
-import type { LiveState } from '../model/payloads';
+import { changesBetween, type Change } from '../diff/changes';
+import { findMends } from '../diff/weave';
 import { withUnixLineEnds } from '../model/text';
+import { findDoubledCompletions } from '../todos/completions';
+import { readWeave } from './read-weave';
 
-type Change = ReturnType<typeof changeBetween>;
-
-/** Digits, and the letters of the alphabets from Latin to Arabic, which put spaces between words. */
-const IN_WORD = /[0-9A-Za-z\u00c0-\u06ff]/;
-
-/** A note's body as a document whose copies can be edited apart and always merge. Updates are base64. */
+/**
+ * A note's body as a document whose copies can be edited apart and always merge. States and updates
+ * are base64.
+ */
 export class LiveDocument {
   private readonly doc = new Y.Doc();
   private readonly text = this.doc.getText('body');
+  /** The encoded state, until the next change. */
+  private state: string | null = null;
+  private changes = 0;
 
-  /** The document that `live` holds, brought to `body` if that was written from outside it. */
-  constructor(live: LiveState, body: string) {
-    this.apply(live.state);
-    this.rewrite(body, live.state);
+  constructor(state?: string) {
+    if (state && this.read(toBytes(state))) this.state = state;
+    this.doc.on('afterTransaction', ({ beforeState, afterState, deleteSet }) => {
+      if (deleteSet.clients.size > 0 || !dequal(beforeState, afterState)) this.changes++;
+    });
+  }
+
+  /** A document with no past. */
+  static of(body: string, salt: string): LiveDocument {
+    const document = new LiveDocument();
+    document.writeAs(`text ${salt}`, () => document.text.insert(0, withUnixLineEnds(body)));
+    document.salt(salt);
+    return document;
+  }
+
+  /** Merges two edits of `base` that have no document in common, by the rules of those that do. */
+  static mergeBodies(base: string, mine: string, theirs: string): string {
+    const [merged, other] = [LiveDocument.of(base, ''), new LiveDocument()];
+    other.read(Y.encodeStateAsUpdate(merged.doc));
+    merged.rewrite(mine);
+    other.rewrite(theirs);
+    merged.merge(other);
+    return merged.body;
   }
 
   get body(): string {
     return this.text.toJSON();
   }
 
-  get vector(): string {
-    return fromByteArray(Y.encodeStateVector(this.doc));
+  /** The same for two copies exactly if they hold the same edits. */
+  get fingerprint(): string {
+    return fromByteArray(sha256(Y.encodeSnapshot(Y.snapshot(this.doc))));
   }
 
-  /** Everything, or what a copy with this vector lacks. */
-  encode(vector?: string): string {
-    return fromByteArray(Y.encodeStateAsUpdate(this.doc, vector ? toByteArray(vector) : undefined));
+  encode(): string {
+    return (this.state ??= fromByteArray(Y.encodeStateAsUpdate(this.doc)));
   }
 
-  /** Returns the part of `update` that was new, if any was. One that is malformed adds nothing. */
-  apply(update: string): string | null {
-    return this.record(() => {
-      try {
-        Y.applyUpdate(this.doc, toByteArray(update));
-      } catch {
-        // It came from someone else, who must not be able to stop this device's sync.
-      }
+  /** Runs `change`, and returns what it did as one update, if it did anything. */
+  record(change: () => void): string | null {
+    const updates: Uint8Array[] = [];
+    const listener = (update: Uint8Array) => updates.push(update);
+    this.doc.on('update', listener);
+    change();
+    this.doc.off('update', listener);
+    return updates.length > 0 ? fromByteArray(Y.mergeUpdates(updates)) : null;
+  }
+
+  /** Takes an edit as it is. That is right for one that was made to the lines as they stand here. */
+  apply(update: string): void {
+    this.read(toBytes(update));
+  }
+
+  /** Takes in a copy that was edited apart, and mends what the two sides' edits make of each other. */
+  merge(other: LiveDocument): { isMore: boolean; isMended: boolean } {
+    const [sides, before] = [[this.body, other.body], this.changes];
+    const weave = this.doc.transact((transaction) => {
+      this.read(Y.encodeStateAsUpdate(other.doc, Y.encodeStateVector(this.doc)));
+      return readWeave(this.text, transaction, other.doc);
     });
+    if (this.changes === before) return { isMore: false, isMended: false };
+    const unmended = this.changes;
+    this.write(findMends(weave));
+    this.write(findDoubledCompletions(this.body, sides).map((span) => ({ ...span, insert: '' })));
+    return { isMore: true, isMended: this.changes > unmended };
+  }
+
+  /** Edits the text into `body`, and says whether that changed it. */
+  rewrite(body: string): boolean {
+    const [before, after] = [this.body, withUnixLineEnds(body)];
+    if (before !== after) this.write(changesBetween(before, after), before);
+    return before !== after;
   }
 
   /**
-   * Edits the text into `body`. The writer's number derives from the change itself, so two devices
-   * that make the same change to the same state make it once.
+   * A writer's number would confirm a guess at text that has been removed since, but for the salt
+   * that it also derives from. A new salt leaves no trace of the one before.
    */
-  rewrite(body: string, state: string = this.encode()): string | null {
-    const [before, after] = [this.body, withUnixLineEnds(body)];
-    if (before === after) return null;
-    return this.writeAs(state + after, () => {
-      for (const { from, to, insert } of changesBetween(before, after).reverse()) {
+  salt(random: string): void {
+    this.writeAs(random, () => this.doc.getMap('salt').set('salt', random));
+  }
+
+  /** What is malformed adds nothing. It came from someone else, who must not stop this device's sync. */
+  private read(update: Uint8Array): boolean {
+    this.state = null;
+    try {
+      Y.applyUpdate(this.doc, update);
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  /**
+   * The writer's number derives from the state and the changes, so two devices that make the same
+   * changes to the same state make them once.
+   */
+  private write(changes: Change[], before: string = this.body): void {
+    if (changes.length === 0) return;
+    const identity = [this.doc.getMap('salt').get('salt'), this.fingerprint, changes];
+    this.writeAs(JSON.stringify(identity), () => {
+      for (const { from, to, insert } of [...changes].reverse()) {
         const at = from + placeIn(before.slice(from, to));
         this.text.insert(at, insert);
         this.text.delete(at + insert.length, to - at);
@@ -64,37 +130,20 @@ export class LiveDocument {
     });
   }
 
-  /**
-   * A writer's number would confirm a guess at text that has been removed since, but for the salt
-   * in the state that it derives from. A new salt leaves no trace of the one before.
-   */
-  salt(random: string): void {
-    this.writeAs(random, () => this.doc.getMap('salt').set('salt', random));
-  }
-
-  /** Deletes these parts of the text, which are in order. */
-  remove(spans: { from: number; to: number }[]): void {
-    for (const { from, to } of [...spans].reverse()) this.text.delete(from, to - from);
-  }
-
   /** Makes a change under the writer's number that `identity` gives. */
-  private writeAs(identity: string, change: () => void): string | null {
+  private writeAs(identity: string, change: () => void): void {
     const own = this.doc.clientID;
     const hash = sha256(new TextEncoder().encode(identity));
     this.doc.clientID = hash.subarray(0, 4).reduce((number, byte) => number * 256 + byte, 0);
-    const update = this.record(() => this.doc.transact(change));
+    this.state = null;
+    this.doc.transact(change);
     this.doc.clientID = own;
-    return update;
   }
+}
 
-  private record(change: () => void): string | null {
-    let added: string | null = null;
-    const listener = (update: Uint8Array) => (added = fromByteArray(update));
-    this.doc.on('update', listener);
-    change();
-    this.doc.off('update', listener);
-    return added;
-  }
+/** Text that is not base64 gives no bytes, which are no update. */
+function toBytes(base64: string): Uint8Array {
+  return base64.length % 4 === 0 ? toByteArray(base64) : new Uint8Array();
 }
 
 /**
@@ -104,54 +153,4 @@ export class LiveDocument {
 function placeIn(old: string): number {
   const [first = ''] = old;
   return old.includes('\n') ? old.length : first.length;
-}
-
-/** Small changes, in order, so that what others wrote between them keeps its place. */
-function changesBetween(before: string, after: string) {
-  const linesOf = (text: string): string[] => text.match(/[^\n]*\n|[^\n]+/g) ?? [];
-  const lines = linesOf(before);
-  let [line, offset] = [0, 0];
-  return findHunks(lines, linesOf(after))
-    .flatMap(lineByLine)
-    .map((hunk) => {
-      for (; line < hunk.start; line++) offset += lines[line]?.length ?? 0;
-      const old = lines.slice(hunk.start, hunk.end).join('');
-      const change = changeBetween(old, hunk.lines.join(''));
-      const { from, to, insert } = inWholeWords(old, atWordStart(old, change));
-      return { from: offset + from, to: offset + to, insert };
-    });
-}
-
-/** Lines that give way to as many others keep their line ends, and so any line that is added among them. */
-function lineByLine(hunk: Hunk): Hunk[] {
-  const { start, end, lines } = hunk;
-  if (lines.length !== end - start) return [hunk];
-  return lines.map((line, index) => ({
-    start: start + index,
-    end: start + index + 1,
-    lines: [line],
-  }));
-}
-
-/** Putting "there " before "then" must not count as typing inside "then", where others may type too. */
-function atWordStart(old: string, change: Change) {
-  const { from, to, insert } = change;
-  let start = from;
-  while (start > 0 && /\S/.test(old.charAt(start - 1))) start--;
-  const stem = old.slice(start, from);
-  if (from !== to || !stem || /^\s/.test(insert) || !insert.endsWith(stem)) return change;
-  return { from: start, to: start, insert: stem + insert.slice(0, -stem.length) };
-}
-
-/** A new word must not borrow letters from an old one, which others may delete or type beside. */
-function inWholeWords(old: string, change: Change): Change {
-  const { from, to, insert } = change;
-  const changed = old.slice(0, from) + insert + old.slice(to);
-  const splitsWord = (text: string, at: number) =>
-    IN_WORD.test(text.charAt(at - 1)) && IN_WORD.test(text.charAt(at));
-  const growth = changed.length - old.length;
-  let [start, end] = [from, to];
-  while (splitsWord(old, start) || splitsWord(changed, start)) start--;
-  while (splitsWord(old, end) || splitsWord(changed, end + growth)) end++;
-  return { from: start, to: end, insert: changed.slice(start, end + growth) };
 }

@@ -1,23 +1,23 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Content } from '../model/items';
 import type { LiveState, NotePayload } from '../model/payloads';
+import { loadStanding, mayWrite } from '../sharing/standing';
 import { loadPayload, loadPayloads } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
-import { findDoubledCompletions } from '../todos/completions';
 import type { LiveDocument } from './document';
 import { loadLiveDocument } from './load-document';
 
+/** What a state may hold beyond twice its text, in bytes, before its document is started afresh. */
+const SPARE_BYTES = 4096;
+
+/** The document that `live` holds, brought to `body` if that was written from outside it. */
 export async function openDocument(live: LiveState, body: string): Promise<LiveDocument> {
-  const Document = await loadLiveDocument();
-  return new Document(live, body);
+  const document = new (await loadLiveDocument())(live.state);
+  document.rewrite(body);
+  return document;
 }
 
-/** The document after it has been edited into `body`. */
-export async function stateWithBody(live: LiveState, body: string): Promise<LiveState> {
-  return { id: live.id, state: (await openDocument(live, body)).encode() };
-}
-
-/** The same, for an edit of `before`, which a script may have written without the document. */
+/** The document after an edit of `before`, which a script may have written without the document. */
 export async function stateAfterEdit(
   live: LiveState,
   before: string,
@@ -28,6 +28,34 @@ export async function stateAfterEdit(
   return { id: live.id, state: document.encode() };
 }
 
+async function newDocument(tx: Transaction, body: string): Promise<LiveState> {
+  const Document = await loadLiveDocument();
+  return { id: tx.newId(), state: Document.of(body, tx.newId()).encode() };
+}
+
+/** A document keeps a trace of every edit, so in time the traces outweigh the text. */
+function isOvergrown({ state }: LiveState, body: string): boolean {
+  const excess = (state.length * 3) / 4 - SPARE_BYTES;
+  return excess > 2 * body.length && excess > 2 * new TextEncoder().encode(body).length;
+}
+
+/** The same document, or a new one with its text if it is overgrown. Editors reload for a new one. */
+export async function compacted(
+  tx: Transaction,
+  live: LiveState,
+  body: string,
+): Promise<LiveState> {
+  return isOvergrown(live, body) ? newDocument(tx, body) : live;
+}
+
+export async function compactDocument(tx: Transaction, id: string): Promise<void> {
+  const note = await loadPayload(tx, 'note', id);
+  if (!note?.live || !isOvergrown(note.live, note.body)) return;
+  if (!mayWrite(await loadStanding(tx, id))) return;
+  const live = await newDocument(tx, note.body);
+  await tx.put([{ id, type: 'note', payload: { ...note, live } }]);
+}
+
 /** Gives a document to each of these notes that has none. `noteIds` is a set for `IN`. */
 export async function seedDocuments(tx: Transaction, noteIds: Sql): Promise<void> {
   const ids = await tx.column<string>(sql`
@@ -35,10 +63,7 @@ export async function seedDocuments(tx: Transaction, noteIds: Sql): Promise<void
       AND payload ->> 'live' IS NULL AND payload ->> 'deletedAt' IS NULL`);
   if (ids.length === 0) return;
   for (const [id, note] of await loadPayloads(tx, 'note', ids)) {
-    const live = await stateWithBody(
-      await salted(tx, { id: tx.newId(), state: '' }, ''),
-      note.body,
-    );
+    const live = await newDocument(tx, note.body);
     await tx.put([{ id, type: 'note', payload: { ...note, live } }]);
   }
 }
@@ -47,18 +72,15 @@ export async function seedDocuments(tx: Transaction, noteIds: Sql): Promise<void
 export async function saltDocument(tx: Transaction, id: string): Promise<void> {
   const note = await loadPayload(tx, 'note', id);
   if (!note?.live) return;
-  const live = await salted(tx, note.live, note.body);
-  await tx.put([{ id, type: 'note', payload: { ...note, live } }]);
-}
-
-async function salted(tx: Transaction, live: LiveState, body: string): Promise<LiveState> {
-  const document = await openDocument(live, body);
+  const document = await openDocument(note.live, note.body);
   document.salt(tx.newId());
-  return { id: live.id, state: document.encode() };
+  const live = { id: note.live.id, state: document.encode() };
+  await tx.put([{ id, type: 'note', payload: { ...note, live } }]);
 }
 
 /** Carries a change of body into the note's document. A copy of a note starts without one. */
 export function withDocumentsInStep(
+  tx: Transaction,
   edits: Content[],
   before: ReadonlyMap<string, Content>,
 ): Promise<Content[]> {
@@ -68,19 +90,8 @@ export function withDocumentsInStep(
     if (!before.has(edit.id)) return { ...edit, payload: note };
     const old = before.get(edit.id)?.payload as NotePayload | null;
     if (old?.body === note.body || old?.live?.state !== live.state) return edit;
-    return { ...edit, payload: { ...note, live: await stateAfterEdit(live, old.body, note.body) } };
+    const edited = await stateAfterEdit(live, old.body, note.body);
+    return { ...edit, payload: { ...note, live: await compacted(tx, edited, note.body) } };
   };
   return Promise.all(edits.map(inStep));
-}
-
-type Versioned = Pick<NotePayload, 'body' | 'live'>;
-
-/** Both versions' edits, if they are of one document. It is `kept` itself if `other` adds nothing. */
-export async function mergeDocuments(kept: Versioned, other: Versioned): Promise<Versioned | null> {
-  if (!kept.live || kept.live.id !== other.live?.id) return null;
-  const document = await openDocument(kept.live, kept.body);
-  const isMore = document.apply((await stateWithBody(other.live, other.body)).state);
-  if (!isMore) return { body: kept.body, live: kept.live };
-  document.remove(findDoubledCompletions(document.body, [kept.body, other.body]));
-  return { body: document.body, live: { id: kept.live.id, state: document.encode() } };
 }

@@ -7,7 +7,11 @@ import type { Ports, Stop } from '../ports';
 import { loadStanding, mayWrite } from '../sharing/standing';
 import type { Store } from '../store/store';
 import { Channel, type ChannelListener, type Cursor, type Presence, type Room } from './channel';
-import { isOwn, type OpenDocument } from './open-document';
+import { footingOf, hasFooting } from './crossing';
+import { isTyped, type OpenDocument } from './open-document';
+
+/** The fingerprint of no copy, so that everyone answers it. */
+const NO_COPY = '-';
 
 /** Another device that has the note open. */
 export interface Peer {
@@ -37,8 +41,8 @@ export class LiveSession {
   private readonly events = createNanoEvents<{ peers: () => void }>();
   private readonly stops: Stop[];
   private peers: Peer[] = [];
-  /** The peers who have been sent what they lacked. */
-  private readonly caughtUp = new Set<string>();
+  /** The peers whose edits crossed this device's, and wait until their whole document comes. */
+  private readonly awaited = new Set<string>();
   private cursor: Cursor | null = null;
   private room: (Room & { mayEdit: boolean }) | null = null;
   private channel: Channel | null = null;
@@ -50,8 +54,11 @@ export class LiveSession {
     private readonly document: OpenDocument,
   ) {
     this.stops = [
-      document.onUpdate((update, origin) => {
-        if (isOwn(origin)) this.sendEdit(update);
+      document.onUpdate(({ update, origin, before, after }) => {
+        if (isTyped(origin)) this.sendEdit(update, footingOf(before, after));
+        else if (origin === 'mend') this.sendDocument();
+        // A document that is too large for a frame comes by sync.
+        else if (origin === 'store') this.awaited.clear();
       }),
       parts.store.onChange(({ itemIds, topics }) => {
         if (topics.has('account')) this.findRoom({ rejoins: true });
@@ -81,7 +88,7 @@ export class LiveSession {
 
   /** Hears of each update that the editor's copy lacks. */
   onUpdate(listener: (update: string) => void): Stop {
-    return this.document.onUpdate((update, origin) => {
+    return this.document.onUpdate(({ update, origin }) => {
       if (origin !== 'editor') listener(update);
     });
   }
@@ -123,39 +130,52 @@ export class LiveSession {
   }
 
   private readonly listener: ChannelListener = {
-    onJoined: () => this.present({ vector: this.document.content.vector, isNew: true }),
+    onJoined: () => this.present({ fingerprint: this.document.content.fingerprint, isNew: true }),
     onLost: () => this.setPeers([]),
     onLeft: (id) => this.setPeers(this.peers.filter((peer) => peer.id !== id)),
-    onEdit: ({ documentId, update }) => {
-      if (documentId === this.documentId) this.document.apply(update, 'peer');
+    onEdit: (peerId, { documentId, update, footing }) => {
+      if (documentId !== this.documentId) return;
+      if (footing === null) {
+        this.awaited.delete(peerId);
+        this.document.merge(update, 'peer');
+      } else if (this.awaited.has(peerId)) return;
+      else if (hasFooting(this.document.body, footing)) this.document.apply(update, 'peer');
+      else {
+        this.awaited.add(peerId);
+        this.present({ fingerprint: NO_COPY });
+      }
     },
-    onPresence: (sender, { documentId, cursor, vector, isNew }) => {
+    onPresence: (sender, { documentId, cursor, fingerprint, isNew }) => {
       if (documentId !== this.documentId) return;
       const peer = { ...sender, cursor };
       const isKnown = this.peers.some(({ id }) => id === peer.id);
       this.setPeers(
         isKnown ? this.peers.map((it) => (it.id === peer.id ? peer : it)) : [...this.peers, peer],
       );
-      // Those who were here are in step with each other, and need nothing from one another.
-      if (!vector || this.caughtUp.has(peer.id)) return;
-      const { content } = this.document;
-      this.caughtUp.add(peer.id);
-      this.sendEdit(content.encode(vector));
-      if (isNew) this.present({ vector: content.vector });
+      if (!fingerprint) return;
+      const own = this.document.content.fingerprint;
+      if (fingerprint !== own) this.sendDocument();
+      if (isNew) this.present({ fingerprint: own });
     },
   };
 
-  private sendEdit(update: string): void {
-    if (this.room?.mayEdit) this.channel?.sendEdit({ documentId: this.documentId, update });
+  private sendEdit(update: string, footing: string[] | null): void {
+    if (this.room?.mayEdit)
+      this.channel?.sendEdit({ documentId: this.documentId, update, footing });
   }
 
-  private present(asks: Pick<Presence, 'vector' | 'isNew'> = {}): void {
+  private sendDocument(): void {
+    this.sendEdit(this.encode(), null);
+  }
+
+  private present(asks: Pick<Presence, 'fingerprint' | 'isNew'> = {}): void {
     this.channel?.sendPresence({ documentId: this.documentId, cursor: this.cursor, ...asks });
   }
 
   private setPeers(peers: Peer[]): void {
     this.peers = peers;
-    for (const id of this.caughtUp) if (!peers.some((it) => it.id === id)) this.caughtUp.delete(id);
+    this.document.hasCompany = peers.length > 0;
+    for (const id of this.awaited) if (!peers.some((it) => it.id === id)) this.awaited.delete(id);
     this.events.emit('peers');
   }
 }

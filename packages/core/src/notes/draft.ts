@@ -2,8 +2,10 @@ import { Mutex } from 'async-mutex';
 import { produce } from 'immer';
 import { createNanoEvents } from 'nanoevents';
 import { newLinks } from '../attachments/linked-files';
-import { openDocument, stateWithBody } from '../live/in-step';
-import { isOwn, OpenDocument } from '../live/open-document';
+import { compactDocument, openDocument } from '../live/in-step';
+import { loadLiveDocument } from '../live/load-document';
+import { isRewrittenAgain, isSameVersion } from '../live/merge-versions';
+import { isTyped, OpenDocument } from '../live/open-document';
 import type { NotePayload } from '../model/payloads';
 import { sameText, type NoteText } from '../model/text';
 import type { Clock, Stop } from '../ports';
@@ -83,15 +85,18 @@ export class NoteDraft {
     return this.turn.runExclusive(async () => {
       const { live, body } = this.current.loaded;
       if (this.document || !live) return this.document;
-      const document = new OpenDocument(live.id, await openDocument(live, body));
-      let latest = document.content.body;
-      document.onUpdate((_update, origin) => {
-        if (document !== this.document) return;
-        const before = latest;
-        latest = document.content.body;
-        this.update((state) => (state.text.body = latest));
-        if (!isOwn(origin)) return;
-        for (const id of newLinks(before, latest)) this.ownLinks.add(id);
+      const Document = await loadLiveDocument();
+      const document = new OpenDocument(live.id, await openDocument(live, body), Document);
+      document.onUpdate(({ origin, before, after }) => {
+        if (document !== this.document) {
+          // The note has a new document, and this was typed before the editor could reload.
+          if (origin === 'editor')
+            this.edit({ body: Document.mergeBodies(before, this.current.text.body, after) });
+          return;
+        }
+        this.update((state) => (state.text.body = after));
+        if (!isTyped(origin)) return;
+        for (const id of newLinks(before, after)) this.ownLinks.add(id);
         this.ownEdits.made++;
         this.saveSoon();
       });
@@ -140,8 +145,14 @@ export class NoteDraft {
   /** Saves and stops following the note. If the save fails, the draft stays open and keeps trying. */
   async close(): Promise<boolean> {
     const isSaved = await this.flush();
-    if (isSaved) this.stopWatching();
-    return isSaved;
+    if (!isSaved) return false;
+    this.stopWatching();
+    if (this.ownEdits.made > 0 && !this.document?.hasCompany) {
+      await this.store
+        .write((tx) => compactDocument(tx, this.current.noteId))
+        .catch(this.store.log.failed('compacting a shared note'));
+    }
+    return true;
   }
 
   private async save(edit: TextEdit): Promise<void> {
@@ -190,7 +201,11 @@ export class NoteDraft {
     const { document } = this;
     if (!document) return false;
     if (stored.live?.id === document.id) {
-      document.apply((await stateWithBody(stored.live, stored.body)).state, 'store');
+      const { loaded } = this.current;
+      if (!isSameVersion(loaded, stored)) {
+        if (await isRewrittenAgain(loaded, stored)) document.mergeEdit(loaded.body, stored.body);
+        else document.merge(stored.live.state, 'store', stored.body);
+      }
     } else if (this.unsaved) return true;
     else {
       this.document = null;

@@ -1,7 +1,8 @@
 import { filesWith, newLinks, withoutUnlinked } from '../attachments/linked-files';
 import { mergeUnasked } from '../conflicts/auto-merge';
 import { createConflictCopy, findCopyHolding } from '../conflicts/copies';
-import { mergeDocuments, stateAfterEdit } from '../live/in-step';
+import { compacted, stateAfterEdit } from '../live/in-step';
+import { mergeVersions } from '../live/merge-versions';
 import { checkTitle } from '../model/names';
 import type { LiveState, NotePayload } from '../model/payloads';
 import { sameText, withUnixLineEnds, type NoteText } from '../model/text';
@@ -58,14 +59,21 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
   }
 
   const read = edit.live ?? loaded.live;
-  if (read && read.id === current.live?.id) {
-    const live = await stateAfterEdit(read, edit.live ? text.body : loaded.body, text.body);
+  if (read && current.live) {
+    const live = edit.live ?? (await stateAfterEdit(read, loaded.body, text.body));
     const typed = { ...asTyped.note, live };
     const title = text.title === loaded.title ? current.title : text.title;
-    const merged = { ...edited(current), ...(await mergeDocuments(current, typed)), title };
+    const merged = {
+      ...edited(current),
+      ...(await mergeVersions(tx, loaded, current, typed)),
+      title,
+    };
     const ownLinks = edit.live ? edit.ownLinks : newLinks(loaded.body, text.body);
     if (ownLinks && !isGuest(standing)) merged.files = await filesWith(tx, merged, ownLinks);
-    const isNew = merged.live !== current.live || title !== current.title;
+    const isNew = merged.live?.state !== current.live.state || title !== current.title;
+    // An open editor would have to reload, so its draft does this when it closes.
+    if (isNew && merged.live && !edit.live)
+      merged.live = await compacted(tx, merged.live, merged.body);
     if (isNew || !stored) await save(merged);
     return { id, note: typed };
   }

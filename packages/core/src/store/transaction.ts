@@ -49,7 +49,11 @@ export class Transaction extends Queries {
     const before = await loadVersions(this, ids);
     await checkRights(this, edits, before);
     if (before.size > 0) await this.keepAsBases([...before.keys()]);
-    const completed = await withDocumentsInStep(await withLinkedFiles(this, edits, before), before);
+    const completed = await withDocumentsInStep(
+      this,
+      await withLinkedFiles(this, edits, before),
+      before,
+    );
     const versions = completed.map((edit) => {
       const parent = before.get(edit.id);
       return this.newVersion(edit, parent ? [parent] : []);

@@ -61,7 +61,7 @@ export function commonText(
   base: NotePayload,
   mine: NotePayload,
   theirs: NotePayload,
-): NoteText | null {
+): NotePayload | null {
   if (!base.deletedAt || mine.deletedAt || theirs.revivedAfter === base.revivedAfter) return base;
   return theirs.title.includes(base.title) && theirs.body.includes(base.body) ? base : null;
 }

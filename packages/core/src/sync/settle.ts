@@ -1,7 +1,8 @@
 import { markingUnlinked, withoutUnlinked } from '../attachments/linked-files';
 import { mergeUnasked } from '../conflicts/auto-merge';
 import type { LosingVersion } from '../conflicts/copies';
-import { mergeDocuments, stateAfterEdit } from '../live/in-step';
+import { stateAfterEdit } from '../live/in-step';
+import { mergeVersions } from '../live/merge-versions';
 import type { Version } from '../model/items';
 import type { NotePayload, Payload } from '../model/payloads';
 import type { Transaction } from '../store/transaction';
@@ -33,7 +34,7 @@ export async function settle(
     : await findSharedOrigin(tx, loser.id, [mine, theirs]);
   const { note, losesMyText } = mergeNote(payload as NotePayload, { start, mine, theirs });
 
-  const document = await mergeDocuments(theirs, mine);
+  const document = await mergeVersions(tx, start, theirs, mine);
   if (document) {
     // Of two new titles, history keeps the other.
     const { title } = theirs.title === start?.title ? mine : theirs;

@@ -50,7 +50,13 @@ export class Replica {
     });
   }
 
-  private apply(update: string): ChangeSpec[] {
+  /** Records a change that the user made on screen. */
+  type(transaction: Transaction): void {
+    this.doc.transact(() => this.record(transaction), TYPED);
+  }
+
+  /** Takes in someone else's edit, and returns the changes that the screen needs. */
+  apply(update: string): ChangeSpec[] {
     const changes: ChangeSpec[] = [];
     const collect = ({ delta }: Y.YTextEvent) => {
       let from = 0;
@@ -69,7 +75,7 @@ export class Replica {
   private follow(update: ViewUpdate): void {
     const { transactions, state, view } = update;
     const own = transactions.filter((it) => it.docChanged && !it.annotation(Transaction.remote));
-    for (const transaction of own) this.doc.transact(() => this.record(transaction), TYPED);
+    for (const transaction of own) this.type(transaction);
     if (own.length === 0 && !update.selectionSet && !update.focusChanged) return;
     const { anchor, head } = state.selection.main;
     const encode = (index: number) =>

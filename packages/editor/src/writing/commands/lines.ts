@@ -1,6 +1,6 @@
 import { insertNewlineContinueMarkupCommand } from '@codemirror/lang-markdown';
 import type { ChangeSpec, EditorState, Line, TransactionSpec } from '@codemirror/state';
-import type { Command } from '@codemirror/view';
+import type { Command, EditorView } from '@codemirror/view';
 import type { SyntaxNode } from '@lezer/common';
 import { enclosing } from '../language';
 import { editCommand } from './edit';
@@ -126,7 +126,7 @@ export const outdentItems = shiftItems(false);
 const continueOrEnd = insertNewlineContinueMarkupCommand({ nonTightLists: false });
 
 /** Enter starts the next item or quoted line, and on an empty one ends the list or the quote. */
-export const continueMarkup: Command = (view) => {
+export const continueMarkup = (view: Pick<EditorView, 'state' | 'dispatch'>): boolean => {
   if (view.state.readOnly || !continueOrEnd(view)) return false;
   const { doc, selection } = view.state;
   const line = doc.lineAt(selection.main.head);

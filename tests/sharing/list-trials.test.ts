@@ -1,0 +1,87 @@
+import { expect, test } from 'vitest';
+import { Random } from '../simulation/random';
+import { syncInTurn } from '../support/device';
+import { WAYS_TO_DELETE, type ListEditor } from '../support/list-editor';
+import { listOf, openList } from './lists';
+import { BEN, company } from './support';
+
+const [LISTS, ROUNDS] = [20, 50];
+const ITEM = /^- \[[ x]\] w\d+( w\d+)*$/;
+
+const wordsIn = (lines: string[]): string[] => lines.join(' ').match(/w\d+/g) ?? [];
+
+/** A few edits of a list, in which each word that is typed is new, but for an item that both may add. */
+function work(editor: ListEditor, random: Random, newWord: () => string, common: string): void {
+  for (let edits = 1 + random.below(4); edits > 0; edits--) {
+    const { lines } = editor;
+    const line = random.below(lines.length);
+    const choice = random.below(100);
+    if (choice < 30) editor.tick(line);
+    else if (choice < 42) editor.append(line, ` ${newWord()}`);
+    else if (choice < 52) editor.replace(line, wordsIn(lines.slice(line))[0] ?? '', newWord());
+    else if (random.below(10) < lines.length - 2)
+      editor.deleteLine(line, random.pick(WAYS_TO_DELETE));
+    else editor.addAfter(line, newWord());
+  }
+  if (common) editor.addAfter(editor.lines.length - 1, common);
+}
+
+function findDamage(base: string[], sides: string[][], merged: string[]): object {
+  const [old, words] = [wordsIn(base), wordsIn(merged)];
+  const keptByBoth = (item: string, itemsOf: (lines: string[]) => string[]) =>
+    sides.every((side) => itemsOf(side).includes(item));
+  const untouched = base.filter((line) => keptByBoth(line, (lines) => lines));
+  const wanted = sides
+    .flatMap(wordsIn)
+    .filter((it) => !old.includes(it) || keptByBoth(it, wordsIn));
+  const damage = {
+    notItems: merged.filter((line) => !ITEM.test(line)),
+    lost: wanted.filter((word) => !words.includes(word)),
+    doubled: words.filter((word, index) => words.indexOf(word) < index),
+    revived: words.filter((word) => !sides.flatMap(wordsIn).includes(word)),
+    changed: untouched.filter((line) => !merged.includes(line)),
+    reordered: merged.filter((it) => untouched.includes(it)).filter((it, i) => it !== untouched[i]),
+  };
+  return Object.fromEntries(Object.entries(damage).filter(([, found]) => found.length > 0));
+}
+
+test('1,000 trials of two people working one list offline damage none', async () => {
+  const { owner, ben } = await company('plain');
+  const random = new Random(1);
+  let words = 1000;
+  const newWord = () => `w${words++}`;
+  const ids = [];
+  while (ids.length < LISTS) {
+    const id = await owner.add('Shopping', { body: listOf(newWord(), newWord(), newWord()) });
+    await owner.core.sharing.share(id, BEN, 'edit');
+    ids.push(id);
+  }
+  await syncInTurn(owner, ben);
+
+  // Each round starts from the lists that the last one left, so their documents age as real ones do.
+  for (let round = 0; round < ROUNDS; round++) {
+    const [first, second] = random.chance(50) ? [owner, ben] : [ben, owner];
+    const trials = [];
+    for (const id of ids) {
+      const base = (await owner.bodyOf(id)).split('\n');
+      const common = random.chance(20) ? newWord() : '';
+      const lists = [await openList(first, id), await openList(second, id)] as const;
+      for (const { editor } of lists) work(editor, random, newWord, common);
+      trials.push({ id, base, sides: lists.map(({ editor }) => editor.lines), open: lists[1] });
+      await lists[0].close();
+      // What is saved by now merges at sync, and the rest in the open note.
+      if (random.chance(70)) await lists[1].draft.flush();
+    }
+    await syncInTurn(first, second);
+    for (const { open } of trials) await open.close();
+    await syncInTurn(second, first);
+
+    for (const { id, base, sides } of trials) {
+      const merged = (await owner.bodyOf(id)).split('\n');
+      const story = JSON.stringify({ round, base, sides, merged }, null, 1);
+      expect(findDamage(base, sides, merged), story).toEqual({});
+      expect(await ben.bodyOf(id), story).toBe(merged.join('\n'));
+    }
+  }
+  expect([await owner.conflictBodies(), await ben.conflictBodies()]).toEqual([[], []]);
+}, 180_000);
