@@ -190,7 +190,8 @@ test("a live note's update that goes missing is sent again, and made once", asyn
   view.app.setProps({ load: () => '', onLiveUpdate: (update: string) => apps.apply(update) });
   await view.settle();
 
-  for (const body of ['a', 'a b', 'a b c']) view.props.onLiveUpdate(pages.record(() => pages.rewrite(body)) ?? '');
+  for (const body of ['a', 'a b', 'a b c'])
+    view.props.onLiveUpdate(pages.record(() => pages.rewrite(body)) ?? '');
   view.toApp.shift();
   await view.settle();
 

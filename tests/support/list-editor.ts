@@ -1,5 +1,4 @@
 import { EditorState, Transaction, type TransactionSpec } from '@codemirror/state';
-import type { EditorView } from '@codemirror/view';
 import type { LiveSession } from '@shn/core';
 import { Replica } from '../../packages/editor/src/together/replica';
 import { continueMarkup } from '../../packages/editor/src/writing/commands/lines';
@@ -13,7 +12,7 @@ export const WAYS_TO_DELETE = ['with its line end', 'by backspace'] as const;
  * draft (`core.joinLive(draft)`). Lines count from 0.
  */
 export class ListEditor {
-  private state: EditorState;
+  state: EditorState;
   private readonly replica: Replica;
 
   constructor(session: Pick<LiveSession, 'encode' | 'type' | 'onUpdate'>) {
@@ -34,7 +33,7 @@ export class ListEditor {
   /** Ticks the line's checkbox, or clears it. */
   tick(line: number): this {
     const { from, text } = this.state.doc.line(line + 1);
-    tickTask(this.view, from + text.indexOf('[') + 1);
+    tickTask(this, from + text.indexOf('[') + 1);
     return this;
   }
 
@@ -47,7 +46,7 @@ export class ListEditor {
   /** Presses Enter at the end of an item, which starts the next, and types its text. */
   addAfter(line: number, text: string): this {
     this.moveToEndOf(line);
-    continueMarkup(this.view);
+    continueMarkup(this);
     return this.type(text);
   }
 
@@ -81,15 +80,14 @@ export class ListEditor {
     return this;
   }
 
-  private readonly dispatch = (change: Transaction | TransactionSpec): void => {
-    const transaction = change instanceof Transaction ? change : this.state.update(change);
+  /** With `state`, all that the commands use of a view. */
+  readonly dispatch = (
+    ...changes: (Transaction | TransactionSpec | readonly Transaction[])[]
+  ): void => {
+    const [first] = changes;
+    const transaction =
+      first instanceof Transaction ? first : this.state.update(...(changes as TransactionSpec[]));
     this.state = transaction.state;
     if (transaction.docChanged) this.replica.type(transaction);
   };
-
-  /** All that the commands use of a view. */
-  private get view(): EditorView {
-    const view = { dispatch: this.dispatch };
-    return Object.defineProperty(view, 'state', { get: () => this.state }) as EditorView;
-  }
 }

@@ -15,7 +15,11 @@ interface Comparing<Line> {
   isSame?: (old: Line, added: Line) => boolean;
 }
 
-export function findHunks<Line>(before: Line[], after: Line[], { mostEdits = MOST_EDITS, isSame }: Comparing<Line> = {}): Hunk<Line>[] {
+export function findHunks<Line>(
+  before: Line[],
+  after: Line[],
+  { mostEdits = MOST_EDITS, isSame }: Comparing<Line> = {},
+): Hunk<Line>[] {
   const changes = diffArrays(before, after, { maxEditLength: mostEdits, comparator: isSame });
   if (!changes) return [{ start: 0, end: before.length, lines: after }];
 
