@@ -71,7 +71,9 @@ test('a failing server is reported, and a refused session leads back to sign-in'
   await app.addNote('Unsent');
   await expect(app.button('Server error')).toBeVisible();
 
-  await app.page.route('**/api/items/**', (route) => route.fulfill({ status: 401 }));
+  await app.page.route('**/api/items/**', (route) =>
+    route.continue({ headers: { authorization: 'Bearer revoked' } }),
+  );
   await app.button('Server error').click();
   await expect(app.page.getByRole('heading', { name: 'Connect server' })).toBeVisible();
   await expect(app.text(/^The server has signed this device out/)).toBeVisible();

@@ -20,7 +20,7 @@ async function watchedDevices() {
       sent.push(await request.text());
       const answer = await deliver();
       const isPage = request.method === 'GET' && /delta|keyring/.test(request.url) && answer.ok;
-      return isPage ? Response.json(rewrite((await answer.json()) as Delta)) : answer;
+      return isPage ? Response.json(rewrite((await answer.json()) as Delta), answer) : answer;
     };
     return device;
   };

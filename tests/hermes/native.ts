@@ -102,10 +102,10 @@ export class Native {
       if (!this.server) throw new TypeError('There is no server');
       const response = await this.server.fetch(url, request);
       const { status, headers } = response;
-      const type = headers.get('content-type') ?? '';
-      return type.includes('json')
-        ? { status, type, text: await response.text() }
-        : { status, type, bytes: new Uint8Array(await response.arrayBuffer()) };
+      const answered = Object.fromEntries(headers);
+      return headers.get('content-type')?.includes('json')
+        ? { status, answered, text: await response.text() }
+        : { status, answered, bytes: new Uint8Array(await response.arrayBuffer()) };
     },
   };
 

@@ -105,6 +105,9 @@ test('what passes the quota waits on its device, and arrives when there is room'
   expect([await syncOutcome(), await phone.pending()]).toEqual(['quota-exceeded', 0]);
   await phone.edit(noteId, (await phone.bodyOf(noteId)) + 'word '.repeat(3000));
   expect([await syncOutcome(), await phone.pending()]).toEqual(['quota-exceeded', 1]);
+  expect((await phone.core.sync.standing()).problems).toMatchObject([
+    { problem: 'quota-exceeded' },
+  ]);
 
   await change({ quotaBytes: null });
 

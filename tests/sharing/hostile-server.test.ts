@@ -8,6 +8,7 @@ import { MASTER_PASSWORD } from '../support/account';
 import { signedInApi } from '../support/api';
 import { syncInTurn, type Device } from '../support/device';
 import { loseRequest } from '../support/network';
+import { changeAnswer } from '../support/network';
 import { quickCrypto } from '../support/quick-crypto';
 import type { TestServer } from '../support/server';
 import { anotherDevice, BEN, CLEO, company, membersOf } from './support';
@@ -32,9 +33,7 @@ async function show(device: Device, item: Item): Promise<void> {
     [],
   );
   const cursor = (JSON.parse((row as { value: string }).value) as string).replace(/^/, '0');
-  device.network.once('/items/delta', async (_request, deliver) =>
-    Response.json({ ...((await (await deliver()).json()) as Delta), items: [item], cursor }),
-  );
+  device.network.once('/items/delta', changeAnswer({ items: [item], cursor }));
   await device.sync();
 }
 
@@ -177,9 +176,9 @@ test('a substituted public key is refused until its fingerprint has been compare
   const { sharing } = owner.core;
   const [other, known] = [await owner.add('Other'), await sharing.fingerprintOf(BEN)];
   const { publicKeys } = createIdentity(quickCrypto);
-  owner.network.interceptor = async (request, deliver) =>
+  owner.network.interceptor = (request, deliver) =>
     request.url.endsWith('/people/find')
-      ? Response.json({ ...((await (await deliver()).json()) as object), publicKeys })
+      ? changeAnswer({ publicKeys })(request, deliver)
       : deliver();
 
   const refusal = { code: 'recipient-key-changed' };

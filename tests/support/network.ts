@@ -10,6 +10,24 @@ export const loseAnswer: Interceptor = async (_request, deliver) => {
   throw new TypeError('Answer lost');
 };
 
+/** The server itself answers with these fields in place of the true ones. */
+export const changeAnswer =
+  (fields: object): Interceptor =>
+  async (_request, deliver) => {
+    const answer = await deliver();
+    return Response.json({ ...((await answer.json()) as object), ...fields }, answer);
+  };
+
+/** What gateways, captive portals and sign-in proxies say in the server's place. */
+export const PROXY_ANSWERS: Record<string, () => Response> = {
+  'a page': () => new Response('<h1>Welcome</h1>', { headers: { 'content-type': 'text/html' } }),
+  'no content': () => new Response(null, { status: 204 }),
+  'a sign-in page': () => new Response('<h1>Sign in</h1>', { status: 401 }),
+  'a refusal like ours': () =>
+    Response.json({ error: 'unauthorized', message: '' }, { status: 401 }),
+  'a miss like ours': () => Response.json({ error: 'not-found', message: '' }, { status: 404 }),
+};
+
 /** A link that a test can cut, watch and tamper with. It carries sockets once given `socketUrl`. */
 export class TestNetwork implements Network {
   /** Each request so far, as `METHOD /path`. */

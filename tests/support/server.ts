@@ -52,6 +52,11 @@ export class TestServer {
     return createUser(this.context, { email, password: PASSWORD, isAdmin });
   }
 
+  async setQuota(email: string, bytes: number | null): Promise<void> {
+    const { db } = this.context;
+    await db.updateTable('users').set({ quota_bytes: bytes }).where('email', '=', email).execute();
+  }
+
   readonly fetch: typeof fetch = async (input, init) => {
     const request = new Request(input, init);
     const { pathname, search } = new URL(request.url);

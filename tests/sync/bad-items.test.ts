@@ -57,7 +57,7 @@ test('a note that is too large stays on its device until it is shortened', async
   await syncInTurn(phone, laptop);
   expect(await laptop.titles()).toEqual(['Small', 'Trip']);
   expect((await phone.core.sync.standing()).problems).toEqual([
-    { id: huge, title: 'Huge', problem: 'too-large' },
+    { id: huge, title: 'Huge', owner: null, problem: 'too-large' },
   ]);
 
   await phone.edit(huge, 'Shorter');

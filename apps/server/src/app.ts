@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
-import { LIMITS, LIVE_LIMITS, type Ping } from '@shn/protocol';
+import { LIMITS, LIVE_LIMITS, SERVER_HEADER, type Ping } from '@shn/protocol';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import manifest from '../package.json' with { type: 'json' };
@@ -41,10 +41,18 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(sendNotFound);
   app.addHook('onRequest', async (_request, reply) => {
-    reply.headers({ 'x-content-type-options': 'nosniff', 'referrer-policy': 'no-referrer' });
+    reply.headers({
+      'x-content-type-options': 'nosniff',
+      'referrer-policy': 'no-referrer',
+      [SERVER_HEADER]: manifest.version,
+    });
   });
   // Any origin may ask: requests prove themselves with a token, never with a cookie.
-  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 86_400 });
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    exposedHeaders: [SERVER_HEADER],
+    maxAge: 86_400,
+  });
   await app.register(websocket, { options: { maxPayload: LIVE_LIMITS.frameBytes } });
 
   healthRoutes(app, context);

@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './admin';
+export * from './answers';
 export * from './content-policy';
 export * from './errors';
 export * from './events';

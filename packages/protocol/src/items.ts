@@ -110,7 +110,13 @@ export const batchSchema = z.object({
 export type Batch = z.infer<typeof batchSchema>;
 
 /** With `keys-changed`, a shared note has another roster or key by now, or is about to. */
-const refusalSchema = z.enum(['too-large', 'forbidden', 'invalid-request', 'keys-changed']);
+const refusalSchema = z.enum([
+  'too-large',
+  'forbidden',
+  'invalid-request',
+  'keys-changed',
+  'quota-exceeded',
+]);
 export type Refusal = z.infer<typeof refusalSchema>;
 
 export const writeResultSchema = z.discriminatedUnion('status', [

@@ -68,10 +68,10 @@ function primitivesOver({ immediate, deferred }: Bridge): Primitives {
 function fetchOver({ deferred }: Bridge): typeof fetch {
   return async (url, { method = 'GET', headers, body } = {}) => {
     const sent = { method, headers: [...new Headers(headers)].sort(), body };
-    const { status, type, text, bytes } = await deferred.fetch(url as string, sent);
+    const { status, answered, text, bytes } = await deferred.fetch(url as string, sent);
     return {
       status,
-      headers: new Headers({ 'content-type': type }),
+      headers: new Headers(answered),
       body: (text ?? bytes).length ? {} : null,
       text: async () => text,
       arrayBuffer: async () => bytes?.buffer,

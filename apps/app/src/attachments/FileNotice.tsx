@@ -1,4 +1,4 @@
-import type { NoteDetails } from '@shn/core';
+import { hasCode, type NoteDetails } from '@shn/core';
 import { useSyncExternalStore, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -69,7 +69,10 @@ function useNotice({ note, copying }: Props): Omit<ComponentProps<typeof Banner>
         actions,
       };
     }
-    if (state === 'to-upload' && error) return { message: t('attachments.paused', { name }) };
+    if (state === 'to-upload' && error) {
+      const isFull = hasCode(error, 'quota-exceeded');
+      return { message: t(isFull ? 'attachments.noRoom' : 'attachments.paused', { name }) };
+    }
   }
   return null;
 }

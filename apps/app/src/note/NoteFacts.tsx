@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shortDate } from '../i18n/dates';
+import { useHasUnsavedText } from '../sync/queries';
 import { useTagPicker } from '../tags/tag-picker';
 import { themedStyles } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
@@ -15,6 +16,7 @@ export function NoteFacts({ note, words }: { note: NoteDetails; words?: number }
   const styles = useStyles();
   const { t } = useTranslation();
   const pickTags = useTagPicker();
+  const state = useHasUnsavedText() ? 'unsaved' : note.syncState;
   const hasTags = note.tags.length > 0;
   return (
     <View style={styles.facts}>
@@ -38,7 +40,7 @@ export function NoteFacts({ note, words }: { note: NoteDetails; words?: number }
       </Touchable>
       <Text variant="caption" color="muted" testID="note-state">
         {words ? `${t('editor.words', { count: words })} · ` : ''}
-        {shortDate(note.updatedAt)} · {t(`sync.noteState.${note.syncState}`)}
+        {shortDate(note.updatedAt)} · {t(`sync.noteState.${state}`)}
       </Text>
     </View>
   );

@@ -6,7 +6,7 @@ export function useNoteDetails(id: string): NoteDetails | null | undefined {
   return useLive(
     {
       key: ['note', id],
-      topics: ['note', 'filing', 'notebook', 'tag', 'sync', 'account'],
+      topics: ['note', 'filing', 'notebook', 'tag', 'sync', 'files', 'account'],
       read: async (core) => (await core.notes.describe([id]))[0] ?? null,
     },
     { keepPrevious: true },

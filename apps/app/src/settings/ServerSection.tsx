@@ -9,7 +9,9 @@ import { useMenu } from '../dialogs/menu';
 import { dateAndTime } from '../i18n/dates';
 import { describeError } from '../i18n/describe-error';
 import { PushSwitch } from '../reminders/push';
-import { useSyncNow, useSyncStanding, useSyncStatus } from '../sync/use-sync-status';
+import { useSyncStanding } from '../sync/queries';
+import { SyncProblems } from '../sync/SyncProblems';
+import { useSyncNow, useSyncStatus } from '../sync/use-sync-status';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
@@ -51,7 +53,7 @@ function Connected({ connection }: { connection: Connection }) {
   const standing = useSyncStanding();
   const syncNow = useSyncNow();
   const { downloads } = useSettings();
-  const { error, isRunning } = useSyncExternalStore(sync.subscribe, sync.getActivity);
+  const { isRunning } = useSyncExternalStore(sync.subscribe, sync.getActivity);
 
   const erase = async () => {
     const question = {
@@ -83,16 +85,9 @@ function Connected({ connection }: { connection: Connection }) {
       <Banner
         icon={status.icon}
         isError={status.isError}
-        message={error ? describeError(t, error) : status.text}
+        message={status.error ? describeError(t, status.error) : status.text}
       />
-      {standing?.problems.map(({ id, title, problem }) => (
-        <View key={id}>
-          <Text variant="label">{title ?? t('sync.unknownItem')}</Text>
-          <Text variant="small" color="muted">
-            {t(`sync.problem.${problem}`)}
-          </Text>
-        </View>
-      ))}
+      <SyncProblems />
       <Buttons>
         {connection.isExpired ? (
           <Button kind="primary" label={t('sync.signIn')} onPress={connect} />

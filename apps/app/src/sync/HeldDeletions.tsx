@@ -5,7 +5,7 @@ import { useAttempt } from '../core/use-attempt';
 import { useConfirm } from '../dialogs/confirm';
 import { useToast } from '../dialogs/toast';
 import { Banner } from '../ui/Banner';
-import { useSyncStanding } from './use-sync-status';
+import { useSyncStanding } from './queries';
 
 /** Above a list: most notes were deleted for good elsewhere, and wait here for the user's word. */
 export function HeldDeletions(): ReactNode {

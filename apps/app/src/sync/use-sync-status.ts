@@ -1,25 +1,24 @@
-import { hasCode, type SyncStanding } from '@shn/core';
+import { hasCode } from '@shn/core';
 import { router } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConnection, useCore, useLive } from '../core/hooks';
+import { useConnection, useCore } from '../core/hooks';
 import { useEncryptionStatus } from '../encryption/queries';
 import { log } from '../platform/log';
 import type { ButtonProps } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
+import { useHasUnsavedText, useStuckFiles, useSyncStanding } from './queries';
 
 export interface SyncStatus {
   icon: IconName;
   text: string;
+  /** Why syncing has stopped, if it has. */
+  error?: Error;
   /** Worth a banner where the sidebar is out of sight. */
   isNotable?: boolean;
   isError?: boolean;
   /** What the user can do about it. */
   action: ButtonProps;
-}
-
-export function useSyncStanding(): SyncStanding | undefined {
-  return useLive({ key: ['sync'], topics: ['sync'], read: (core) => core.sync.standing() });
 }
 
 /** Signed in, and still waiting for the account's notes. */
@@ -42,17 +41,25 @@ export function useSyncStatus(): SyncStatus {
   const { sync, attachments } = useCore();
   const connection = useConnection();
   const syncNow = useSyncNow();
-  const { error, progress } = useSyncExternalStore(sync.subscribe, sync.getActivity);
-  const files = useSyncExternalStore(
+  const { error: syncError, progress } = useSyncExternalStore(sync.subscribe, sync.getActivity);
+  const fileError = useSyncExternalStore(
+    attachments.subscribe,
+    () => attachments.getActivity().error,
+  );
+  const error = syncError ?? fileError ?? undefined;
+  const moving = useSyncExternalStore(
     attachments.subscribe,
     () => attachments.getActivity().remaining,
   );
-  const { pending = 0, problems = [], heldDeletions, lastSyncAt } = useSyncStanding() ?? {};
+  const standing = useSyncStanding();
+  const { problems = [], pendingFiles = 0, awaitedFiles = 0 } = standing ?? {};
+  const stuck = problems.length + useStuckFiles().length;
+  const pending = Math.max(standing?.pending ?? 0, Number(useHasUnsavedText()));
   const { mode, incidents = [], unverifiedItems = 0 } = useEncryptionStatus() ?? {};
   const signIn = { label: t('sync.signIn'), onPress: () => router.push('/connect') };
   const details = { label: t('sync.details'), onPress: () => router.navigate('/settings') };
   const action = { label: t('sync.now'), onPress: () => void syncNow() };
-  const failure = { icon: 'alert', isNotable: true, isError: true } as const;
+  const failure = { icon: 'alert', isNotable: true, isError: true, error } as const;
 
   if (!connection) return { icon: 'device', text: t('sync.local'), action: signIn };
   if (connection.isExpired) return { ...failure, text: t('sync.signedOut'), action: signIn };
@@ -75,19 +82,23 @@ export function useSyncStatus(): SyncStatus {
     };
   }
   if (hasCode(error, 'offline', 'unreachable', 'unknown-host', 'timeout')) {
-    return { icon: 'offline', text: t('sync.offline'), isNotable: true, action };
+    return { icon: 'offline', text: t('sync.offline'), isNotable: true, error, action };
   }
   if (hasCode(error, 'server-error')) return { ...failure, text: t('sync.serverError'), action };
+  const isFull = problems.some(({ problem, owner }) => problem === 'quota-exceeded' && !owner);
+  if (isFull || hasCode(error, 'quota-exceeded'))
+    return { ...failure, text: t('sync.full'), action: details };
   if (error) return { ...failure, text: t('sync.failed'), action: details };
-  if (problems.length > 0)
-    return { ...failure, text: t('sync.problems', { count: problems.length }), action: details };
-  if (heldDeletions) {
+  if (stuck > 0) return { ...failure, text: t('sync.problems', { count: stuck }), action: details };
+  if (standing?.heldDeletions) {
     const toList = { label: t('sync.details'), onPress: () => router.navigate('/') };
     return { icon: 'alert', isError: true, text: t('sync.held.status'), action: toList };
   }
+  const files = Math.max(moving, pendingFiles);
   if (files > 0) return { icon: 'sync', text: t('sync.files', { count: files }), action };
   if (pending > 0) return { icon: 'pending', text: t('sync.pending', { count: pending }), action };
-  return lastSyncAt
+  if (awaitedFiles > 0) return { icon: 'pending', text: t('sync.awaitedFiles'), action };
+  return standing?.isSynced
     ? { icon: 'synced', text: t('sync.synced'), action }
     : { icon: 'sync', text: t('sync.syncing'), action };
 }

@@ -44,7 +44,9 @@ async function syncEverything(
 
   const { pending, pendingFiles, heldDeletions, problems } = await sync.standing();
   const stepped = [
-    ...problems.map(({ id, problem }) => `${id} (${problem})`),
+    ...problems.map(
+      ({ id, problem, owner }) => `${id} (${problem}${owner ? `, in a note of ${owner}` : ''})`,
+    ),
     ...(await attachments.listProblems()).map(({ id, state }) => `${id} (${state})`),
   ].join(', ');
   const unsent = pending + pendingFiles;

@@ -17,23 +17,19 @@ export async function readItemBytes(db: Db, userId: string): Promise<number> {
   return bytes ?? 0;
 }
 
-/** Throws unless the account can grow by `bytes`. Shrinking is always allowed. */
-export async function requireRoom(
+/** The bytes by which the account may still grow. Negative if it is over its quota. */
+export async function roomOf(
   db: Db,
   userId: string,
-  bytes: number,
   kind: keyof typeof ALLOWANCE,
-): Promise<void> {
-  if (bytes <= 0) return;
+): Promise<number> {
   const { quota_bytes, file_bytes } = await db
     .selectFrom('users')
     .select(['quota_bytes', 'file_bytes'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  if (quota_bytes === null) return;
-  if (file_bytes + (await readItemBytes(db, userId)) + bytes > quota_bytes * ALLOWANCE[kind]) {
-    throw new ApiError('quota-exceeded', 'This account has used all of its storage');
-  }
+  if (quota_bytes === null) return Infinity;
+  return quota_bytes * ALLOWANCE[kind] - file_bytes - (await readItemBytes(db, userId));
 }
 
 /** Runs `upload` if the whole file fits, and adds what arrives to the account's running total. */
@@ -49,8 +45,9 @@ export async function withinQuota<T>(
   // While encryption is turned on or off, a file replaces its other form.
   const replaced = await files.state(resourceIdOf(fileId, form === 'plain' ? 'sealed' : 'plain'));
   const isReplacement = replaced.complete && size <= replaced.received * 1.01 + 1024;
-  if (!before.complete && !isReplacement)
-    await requireRoom(db, userId, size - before.received, 'file');
+  const growth = before.complete || isReplacement ? 0 : size - before.received;
+  if (growth > 0 && growth > (await roomOf(db, userId, 'file')))
+    throw new ApiError('quota-exceeded', 'This account has used all of its storage');
   try {
     return await upload();
   } finally {

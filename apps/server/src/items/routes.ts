@@ -11,6 +11,7 @@ const REFUSALS = {
   forbidden: 'You may not make this change to a note that is someone else’s',
   'invalid-request': 'The content is nested too deeply, or the roster does not fit the item',
   'keys-changed': 'This note has another roster or key; read it again',
+  'quota-exceeded': 'The account that owns this has used all of its storage',
 };
 
 export const itemRoutes: FastifyPluginAsyncZod<Context> = async (app, context) => {

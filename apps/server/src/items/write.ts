@@ -1,7 +1,7 @@
 import { buildsOn, extendLineage, LIMITS } from '@shn/protocol';
 import type { Batch, BatchResult, Lineage, PushedItem, Roster, WriteResult } from '@shn/protocol';
 import { randomUUID } from 'node:crypto';
-import { requireRoom } from '../accounts/quota';
+import { roomOf } from '../accounts/quota';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Db, Tables } from '../database/schema';
@@ -28,6 +28,11 @@ interface Accepted {
   roster?: Roster;
 }
 
+interface Verdict {
+  result: WriteResult;
+  accepted?: Accepted;
+}
+
 /** Stores each item whose revision is the current one, all in one transaction. */
 export async function writeItems(
   context: Context,
@@ -46,9 +51,9 @@ export async function writeItems(
     const own = items.filter((item) => !isSomeoneElses(item, current.get(item.id)));
     if (own.some((item) => item.keyId !== keyId)) throw keysChanged();
 
-    const verdicts = items.map((item) => judge(item, current.get(item.id), userId, storedAt));
+    const judged = items.map((item) => judge(item, current.get(item.id), userId, storedAt));
+    const verdicts = await withinQuotas(tx, judged, current);
     const accepted = verdicts.flatMap((verdict) => verdict.accepted ?? []);
-    await checkQuotas(tx, accepted, current);
     const affectedUsers = await store(tx, userId, accepted);
 
     const head = await readHead(tx, userId);
@@ -106,7 +111,7 @@ function judge(
   current: Current | undefined,
   userId: string,
   now: string,
-): { result: WriteResult; accepted?: Accepted } {
+): Verdict {
   const { id, keyId = null } = item;
   const reason = findRefusal(item, current);
   if (reason) return { result: { id, status: 'refused', reason } };
@@ -163,15 +168,34 @@ function serialise(content: PushedItem['content']): string | null | undefined {
   }
 }
 
-/** An item counts against its owner. A conversion is free: it must not be left half done. */
-async function checkQuotas(tx: Db, accepted: Accepted[], current: Map<string, Current>) {
-  const growth = new Map<string, number>();
-  for (const { row, bytes } of accepted) {
+/**
+ * Refuses each write that its item's owner has no room for, and no other. A conversion is free, since
+ * it must not be left half done.
+ */
+async function withinQuotas(tx: Db, verdicts: Verdict[], current: Map<string, Current>) {
+  const rooms = new Map<string, number>();
+  const fits = async ({ row, bytes }: Accepted) => {
     const before = current.get(row.id);
-    if (before?.revision === row.revision) continue;
-    growth.set(row.owner_id, (growth.get(row.owner_id) ?? 0) + bytes - (before?.bytes ?? 0));
+    const growth = bytes - (before?.bytes ?? 0);
+    const isConversion =
+      before && (before.revision === row.revision || before.key_id !== row.key_id);
+    const room = rooms.get(row.owner_id) ?? (await roomOf(tx, row.owner_id, 'text'));
+    const isAllowed = isConversion || growth <= Math.max(0, room);
+    rooms.set(row.owner_id, isAllowed ? room - growth : room);
+    return isAllowed;
+  };
+  const final: Verdict[] = [];
+  for (const verdict of verdicts) {
+    const {
+      accepted,
+      result: { id },
+    } = verdict;
+    const isRefused = accepted && !(await fits(accepted));
+    final.push(
+      isRefused ? { result: { id, status: 'refused', reason: 'quota-exceeded' } } : verdict,
+    );
   }
-  for (const [ownerId, bytes] of growth) await requireRoom(tx, ownerId, bytes, 'text');
+  return final;
 }
 
 /** Writes the rows and enters them in the feed of each member. Returns those members. */

@@ -26,6 +26,8 @@ export interface Attachment extends Pick<NoteFile, 'id' | 'filename' | 'mime' | 
   localName: string | null;
 }
 
+export type StuckFile = Attachment & { state: FileProblem };
+
 /** Files in notes. A change of state is announced as `files`; progress goes to `subscribe`. */
 export class Attachments {
   constructor(
@@ -66,10 +68,12 @@ export class Attachments {
   }
 
   /** Files in use that are too large for the server, damaged or missing. */
-  listProblems(): Promise<Attachment[]> {
-    return this.store.read(async (db) =>
+  async listProblems(): Promise<StuckFile[]> {
+    const files = await this.store.read(async (db) =>
       describeRows(db, await findFiles(db, sql`problem IS NOT NULL AND ${IS_LISTED}`)),
     );
+    // With no server, nothing is stuck.
+    return files.filter((file): file is StuckFile => !['local', 'elsewhere'].includes(file.state));
   }
 
   /** Resolves once the file is on this device, fetching it now if it was left for later. */

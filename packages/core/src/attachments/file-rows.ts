@@ -99,6 +99,12 @@ export function countUnsentFiles(db: Queries): Promise<number> {
     WHERE ${IS_UNSENT} AND ${IS_LISTED}`);
 }
 
+export function countAwaitedFiles(db: Queries): Promise<number> {
+  return db.count(
+    sql`SELECT count(*) FROM files WHERE NOT is_local AND on_server = 'absent' AND ${IS_LISTED}`,
+  );
+}
+
 export function listFileNames(db: Queries): Promise<string[]> {
   return db.column(sql`SELECT name FROM files`);
 }

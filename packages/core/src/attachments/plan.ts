@@ -44,7 +44,7 @@ export interface Goal {
   downloads: 'all' | string[];
   /**
    * Each takes in the one before. `doubtful` adds files that seem settled but may have left the
-   * server, and those given up as missing. `troubled` adds those with any other problem.
+   * server, and those given up as missing or too large. `troubled` adds those with any other problem.
    */
   asksAbout: 'unsettled' | 'doubtful' | 'troubled';
 }
@@ -66,7 +66,7 @@ export async function planTransfers(store: Store, server: Http, goal: Goal): Pro
   const inDoubt = isChecked ? sql`coalesce(on_server, '') NOT IN ${setOf(FILE_FORMS)}` : sql`TRUE`;
   const condition = {
     unsettled: isUnsettled(goal),
-    doubtful: sql`(problem IS NULL AND ${inDoubt} OR problem IS 'missing' OR ${isUnsettled(goal)})`,
+    doubtful: sql`(problem IS NULL AND ${inDoubt} OR problem IN ('missing', 'too-large') OR ${isUnsettled(goal)})`,
     troubled: sql`(problem IS NOT NULL OR ${inDoubt} OR ${isUnsettled(goal)})`,
   }[goal.asksAbout];
   const rows = await store.read((db) => findFiles(db, sql`${condition} AND ${IS_IN_USE}`));

@@ -38,6 +38,9 @@ export class Transfers {
   private readonly askedFor = new Set<string>();
   /** Files that the server said it had, in this pass, and then had not. */
   private readonly vanished = new Set<string>();
+  /** Files that the server has turned away in this pass. They hold up no other, and the next pass tries again. */
+  private readonly refusals = new Map<string, CoreError>();
+  private noRoomFor = Infinity;
   /**
    * No cursor tells that a backup lacks a file, that the server has dropped one that seemed unused,
    * or that a missing one has come. So the device asks when it starts, and then every hour.
@@ -93,11 +96,15 @@ export class Transfers {
   private async pass(): Promise<void> {
     this.isCancelled = false;
     this.vanished.clear();
+    this.refusals.clear();
+    this.noRoomFor = Infinity;
     try {
       const server = await this.account.authorised();
       if (!(await this.ports.network.isOnline())) throw new CoreError('offline');
       while (await this.workThroughPlan(server));
       await finishConversion({ store: this.store, server, keychain: this.keychain });
+      const [refusal] = this.refusals.values();
+      if (refusal) throw refusal;
       this.update({ remaining: 0, error: null });
     } catch (error) {
       this.update({
@@ -113,7 +120,7 @@ export class Transfers {
     this.isPlanStale = false;
     const now = this.ports.clock.now();
     const asksAbout = this.chooseQuestions(now);
-    const jobs = await planTransfers(this.store, server, {
+    const planned = await planTransfers(this.store, server, {
       now: now.toISOString(),
       asksAbout,
       wanted: (await this.keychain.current()).outgoing?.fileForm ?? null,
@@ -121,6 +128,7 @@ export class Transfers {
       downloads: (await this.downloadsEverything()) ? 'all' : [...this.askedFor],
     });
     if (asksAbout !== 'unsettled') this.checkedAt = now.getTime();
+    const jobs = planned.filter((job) => !this.isHopeless(job));
     this.update({ remaining: jobs.length });
 
     const failures: unknown[] = [];
@@ -128,7 +136,7 @@ export class Transfers {
     const arrivals = new Arrivals(this.store, this.ports.clock);
     await inWorkers(jobs, async (job, index) => {
       // The first always gets a turn, however often the plan changes.
-      if (index > 0 && !goesOn()) return;
+      if ((index > 0 && !goesOn()) || this.isHopeless(job)) return;
       await this.work(server, job, goesOn, arrivals).catch((error: unknown) =>
         failures.push(error),
       );
@@ -136,6 +144,12 @@ export class Transfers {
     await arrivals.record();
     if (failures.length > 0) throw explainDiskFull(failures[0]);
     return jobs.length > 0 && !this.isCancelled;
+  }
+
+  /** Where one file has found no room, no new file of its size or more will. */
+  private isHopeless({ direction, row: { file, onServer } }: Job): boolean {
+    const isNew = direction === 'up' && (onServer ?? 'absent') === 'absent';
+    return this.refusals.has(file.id) || (isNew && file.size >= this.noRoomFor);
   }
 
   private chooseQuestions(now: Date): Goal['asksAbout'] {
@@ -186,6 +200,11 @@ export class Transfers {
       }
       const isTooLarge =
         hasCode(error, 'too-large') || (job.isOwed && hasCode(error, 'quota-exceeded'));
+      if (!isTooLarge && hasCode(error, 'quota-exceeded', 'server-error', 'forbidden')) {
+        if (error.code === 'quota-exceeded') this.noRoomFor = Math.min(this.noRoomFor, file.size);
+        this.refusals.set(file.id, error);
+        return;
+      }
       if (!isTooLarge && !hasCode(error, 'file-damaged')) throw error;
       if (!isUpload) await this.discardDownload(file.id, name);
       await this.recordProblem(file.id, isTooLarge ? 'too-large' : 'damaged');

@@ -53,7 +53,7 @@ export async function measureConversion(
         AND id NOT IN (SELECT item_id FROM set_aside) AND id NOT IN ${BORROWED_NOTES}
       UNION ALL SELECT FALSE FROM set_aside WHERE problem IN ('locked', 'unverified')
       UNION ALL SELECT ${isOnServerAs(fileForm)} FROM files
-      WHERE problem IS NULL AND (is_local OR on_server IS NOT 'absent') AND ${IS_LISTED})`);
+      WHERE problem IS NULL AND on_server IS NOT 'absent' AND ${IS_LISTED})`);
   return progress as Progress;
 }
 

@@ -65,12 +65,18 @@ export class NoteDraft {
   readonly getState = (): DraftState => this.current;
   readonly subscribe = (listener: () => void): Stop => this.events.on('change', listener);
 
+  /** Whether everything typed so far is stored. */
+  get isSaved(): boolean {
+    const { loaded, text } = this.current;
+    if (!this.document) return sameText(text, loaded);
+    return this.ownEdits.made === this.ownEdits.saved && text.title === loaded.title;
+  }
+
   /** What would be lost if the app ended now; `Notes.saveText` can save it later. */
   get unsaved(): TextEdit | null {
+    if (this.isSaved) return null;
     const { noteId: id, loaded, text } = this.current;
-    if (!this.document) return sameText(text, loaded) ? null : { id, loaded, text };
-    const isSaved = this.ownEdits.made === this.ownEdits.saved && text.title === loaded.title;
-    if (isSaved) return null;
+    if (!this.document) return { id, loaded, text };
     return { id, loaded, text, live: this.document.state, ownLinks: [...this.ownLinks] };
   }
 
@@ -98,6 +104,7 @@ export class NoteDraft {
         if (!isTyped(origin)) return;
         for (const id of newLinks(before, after)) this.ownLinks.add(id);
         this.ownEdits.made++;
+        this.events.emit('change');
         this.saveSoon();
       });
       this.document = document;

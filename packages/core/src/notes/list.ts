@@ -1,4 +1,5 @@
 import sql, { raw } from 'sql-template-tag';
+import { IS_UNSENT } from '../attachments/file-rows';
 import { PUBLISHED_NOTES } from '../publishing/link-rows';
 import { matchingNotes } from '../search/match';
 import { bestMatches } from '../search/ranking';
@@ -95,6 +96,8 @@ export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSu
         OR role IS NOT NULL AND (role IN ('edit', 'read') OR notes.id IN ${LENT_NOTES}) AS isShared,
       CASE
         WHEN NOT EXISTS (SELECT 1 FROM outbox WHERE item_id IN (notes.id, 'filing-' || notes.id))
+          AND NOT EXISTS (SELECT 1 FROM note_files CROSS JOIN files ON files.id = file_id
+            WHERE note_row = row AND ${IS_UNSENT})
           THEN iif(conflict_of IS NULL, 'synced', 'conflict')
         WHEN EXISTS (SELECT 1 FROM device WHERE key = 'server' AND value != 'null') THEN 'pending'
         ELSE 'local'

@@ -1,4 +1,4 @@
-import { errorBodySchema } from '@shn/protocol';
+import { deltaSchema, errorBodySchema, pingSchema, SERVER_HEADER } from '@shn/protocol';
 import { createFetch, FetchError, type FetchOptions, type ResponseType } from 'ofetch';
 import type { ZodType } from 'zod';
 import { CoreError, type CoreErrorCode } from '../errors';
@@ -12,6 +12,7 @@ const SLOW_LINK_BYTES_PER_MS = 32;
 const DOWNLOAD_TIMEOUT_MS = 180_000;
 
 const PASSED_ON: CoreErrorCode[] = [
+  'unauthorized',
   'wrong-credentials',
   'code-required',
   'wrong-code',
@@ -25,12 +26,14 @@ const PASSED_ON: CoreErrorCode[] = [
   'offset-mismatch',
   'keys-changed',
 ];
-/** A proxy may send these too, with a body of its own. */
+/** These count from a proxy too: its limits bind like the server's, and believing them loses nothing. */
 const BY_STATUS: Record<number, CoreErrorCode> = {
-  401: 'unauthorized',
   413: 'too-large',
   429: 'rate-limited',
 };
+
+/** What signing in and syncing start with. Without the header, they come from an older server. */
+const FIRST_ANSWERS: ZodType[] = [pingSchema, deltaSchema.pick({ cursor: true, serverTime: true })];
 
 export type Request = Pick<FetchOptions, 'method' | 'query' | 'responseType'> & {
   headers?: Record<string, string>;
@@ -71,7 +74,7 @@ export class Http {
     }).catch((error: unknown) => {
       // The refusal came as bytes too, so only its status has been read.
       const { cause } = error as CoreError;
-      const isGone = cause instanceof FetchError && cause.status === 404;
+      const isGone = cause instanceof FetchError && cause.status === 404 && isOurs(cause.response);
       throw isGone ? new CoreError('not-found', { cause }) : error;
     });
     const bytes = new Uint8Array(answer as ArrayBuffer);
@@ -100,7 +103,7 @@ export class Http {
       },
     });
     try {
-      const answer = await ofetch<unknown, ResponseType>(`${this.url}/api${path}`, {
+      const answer = await ofetch.raw<unknown, ResponseType>(`${this.url}/api${path}`, {
         ...options,
         body: body ?? bytes,
         headers: {
@@ -113,7 +116,9 @@ export class Http {
         signal: controller.signal,
       });
       if (controller.signal.aborted) throw cutShort();
-      return answer;
+      if (isOurs(answer)) return answer._data;
+      const isOlder = FIRST_ANSWERS.some((schema) => schema.safeParse(answer._data).success);
+      throw isOlder ? new CoreError('server-outdated') : answeredByAnother(answer.status);
     } catch (error) {
       throw controller.signal.aborted ? new CoreError('timeout') : explain(error);
     } finally {
@@ -135,16 +140,22 @@ function cutShort(): CoreError {
 }
 
 function explain(cause: unknown): CoreError {
-  const status = cause instanceof FetchError ? cause.status : undefined;
-  if (!status) return explainNoAnswer(cause);
+  if (cause instanceof CoreError) return cause;
+  if (!(cause instanceof FetchError) || !cause.status) return explainNoAnswer(cause);
 
-  const body = errorBodySchema.safeParse((cause as FetchError).data).data;
+  const { status, response } = cause;
+  const body = isOurs(response) ? errorBodySchema.safeParse(cause.data).data : undefined;
   const code = PASSED_ON.find((known) => known === body?.error) ?? BY_STATUS[status];
   if (code) return new CoreError(code, { cause });
   if (body?.error === 'invalid-request') {
     return new CoreError(body.error, { cause, detail: body.message });
   }
-  const isOurs = body !== undefined || status >= 500;
-  const detail = body?.message ?? `HTTP ${status}`;
-  return new CoreError(isOurs ? 'server-error' : 'not-a-notes-server', { cause, detail });
+  if (!isOurs(response) && status < 500) return answeredByAnother(status, cause);
+  return new CoreError('server-error', { cause, detail: body?.message ?? `HTTP ${status}` });
+}
+
+const isOurs = (response: Response | undefined) => response?.headers.has(SERVER_HEADER) ?? false;
+
+function answeredByAnother(status: number, cause?: unknown): CoreError {
+  return new CoreError('not-a-notes-server', { cause, detail: `HTTP ${status}` });
 }

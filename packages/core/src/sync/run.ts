@@ -13,6 +13,7 @@ import type { Http } from '../server/http';
 import { tendRosters } from '../sharing/reissue';
 import type { Store } from '../store/store';
 import { CursorMoved, startOver } from './cursor';
+import { pushWhatHadNoRoom } from './over-quota';
 import { pull } from './pull';
 import { push } from './push';
 import { reopenLocked } from './reopen';
@@ -56,7 +57,7 @@ export async function runSync(run: SyncRun): Promise<void> {
       await sealSetAside(run, keys);
     }
     if ((await tendRosters(run, keys)) === 'behind') return 'behind';
-    const pushed = await push(run);
+    const pushed = (await push(run)) === 'done' ? await pushWhatHadNoRoom(run) : 'behind';
     await tendLinks(run, keys);
     return pushed;
   });

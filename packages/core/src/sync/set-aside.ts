@@ -16,6 +16,8 @@ export interface SyncProblem {
   id: string;
   /** Null unless it is a note that this device has a version of. */
   title: string | null;
+  /** The email address of its owner, if that is someone else. */
+  owner: string | null;
   problem: Extract<ReadProblem, 'newer-version' | 'unreadable'> | SendProblem;
 }
 
@@ -92,7 +94,9 @@ export async function refuseIfStuck(db: Queries, noteId: string): Promise<void> 
 /** Encryption reports on its own what it holds back. */
 export function listProblems(db: Queries): Promise<SyncProblem[]> {
   return db.all(sql`
-    SELECT item_id AS id, title, problem FROM (
+    SELECT item_id AS id, title, problem,
+      (SELECT roster ->> '$.owner.email' FROM rosters WHERE note_id = item_id AND role != 'owner') AS owner
+    FROM (
       SELECT item_id, problem FROM set_aside WHERE problem IN ('newer-version', 'unreadable')
       UNION ALL SELECT item_id, problem FROM outbox WHERE problem != ${HELD}
     ) LEFT JOIN notes ON notes.id = item_id ORDER BY item_id`);

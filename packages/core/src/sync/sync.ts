@@ -1,25 +1,21 @@
 import { produce } from 'immer';
 import { createNanoEvents } from 'nanoevents';
-import sql from 'sql-template-tag';
 import type { Account } from '../account/account';
-import { countUnsentFiles } from '../attachments/file-rows';
 import type { Transfers } from '../attachments/transfers';
 import { foldDailyNotes } from '../daily/fold';
 import type { Keychain } from '../encryption/keychain';
 import { CoreError, hasCode } from '../errors';
 import type { Ports, Stop } from '../ports';
 import type { Http } from '../server/http';
-import { DeviceValue } from '../store/device-value';
 import { scrubDeletedText } from '../store/scrub';
 import type { Store } from '../store/store';
-import { tally } from '../store/tallies';
 import type { Trash } from '../trash/trash';
-import { countHeldNotes, decideDeletions, forgetOldDeletions } from './deletion-guard';
-import { HELD, retryRefused } from './outbox';
+import { decideDeletions, forgetOldDeletions } from './deletion-guard';
+import { retryRefused } from './outbox';
 import { reopen } from './reopen';
 import { inRounds, runSync, type Progress, type SyncRun } from './run';
-import { listProblems, type SyncProblem } from './set-aside';
 import { SharedRun } from './shared-run';
+import { lastSyncAt, readStanding, type SyncStanding } from './standing';
 
 export interface SyncActivity {
   isRunning: boolean;
@@ -27,19 +23,6 @@ export interface SyncActivity {
   /** Why the last run failed. */
   error: Error | null;
 }
-
-export interface SyncStanding {
-  /** Changes that the server has yet to confirm. A note and its filing count as one. */
-  pending: number;
-  /** Attachments that the server has yet to confirm. */
-  pendingFiles: number;
-  /** Notes that were deleted for good elsewhere, and stay until `decideDeletions`. */
-  heldDeletions: number;
-  lastSyncAt: string | null;
-  problems: SyncProblem[];
-}
-
-const lastSyncAt = new DeviceValue<string>('lastSyncAt');
 
 /** Runs one sync at a time and says how it is going. `AutoSync` decides when. */
 export class Sync {
@@ -61,15 +44,7 @@ export class Sync {
   readonly subscribe = (listener: () => void): Stop => this.events.on('activity', listener);
 
   standing(): Promise<SyncStanding> {
-    return this.store.read(async (db) => ({
-      pending: await db.count(sql`
-        SELECT ${tally('unsent')} - count(*) FROM outbox AS held WHERE problem = ${HELD}
-          AND NOT EXISTS (SELECT 1 FROM outbox WHERE item_id = 'filing-' || held.item_id)`),
-      pendingFiles: await countUnsentFiles(db),
-      heldDeletions: await countHeldNotes(db),
-      lastSyncAt: await lastSyncAt.get(db),
-      problems: await listProblems(db),
-    }));
+    return this.store.read(readStanding);
   }
 
   /** Syncs the notes, in a run that begins no earlier than this call. Files follow on their own. */

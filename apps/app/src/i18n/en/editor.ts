@@ -43,6 +43,8 @@ export const attachments = {
   uploading: 'Uploading {{name}}',
   downloading: 'Downloading {{name}}',
   paused: 'Sending {{name}} has stopped. It is safe here, and resumes by itself.',
+  noRoom:
+    'Your storage on the server has no room for {{name}}. It is safe here, and follows once there is.',
   tooLarge: '{{name}} is too large for the server. It stays on this device.',
   damaged: '{{name}} arrived damaged, and is not shown.',
   missing: '{{name}} is missing from the server. The device that added it may still have it.',

@@ -51,6 +51,8 @@ export const errors = {
   'untrusted-certificate':
     'The server’s certificate is expired, made for another name, or from an authority that this device does not trust. For a server at home, install your authority’s certificate on this device.',
   timeout: 'The server took too long to answer. Check your connection.',
+  'server-outdated':
+    'The server is older than this app, and must be updated. Your notes are safe on this device.',
   'server-error': 'Server error. Your notes are safe on this device; try again later.',
   'email-taken': 'There is already an account with this email address.',
 

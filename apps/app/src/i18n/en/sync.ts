@@ -8,6 +8,10 @@ export const sync = {
   pending_one: '{{count}} change pending',
   pending_other: '{{count, number}} changes pending',
   offline: 'Offline – changes saved locally',
+  awaitedFiles: 'Waiting for files from another device',
+  full: 'Storage on the server is full',
+  ownerIsFull:
+    'The storage of {{owner}} is full. Your edit is safe here, and follows once there is room.',
   serverError: 'Server error',
   failed: 'Sync failed',
   signedOut: 'Signed out – changes saved locally',
@@ -30,13 +34,21 @@ export const sync = {
   signIn: 'Sign in',
   details: 'Details',
   last: 'Last synced {{time}}',
-  noteState: { local: 'Saved', pending: 'Pending', synced: 'Synced', conflict: 'Conflict copy' },
+  noteState: {
+    unsaved: 'Editing',
+    local: 'Saved',
+    pending: 'Pending',
+    synced: 'Synced',
+    conflict: 'Conflict copy',
+  },
   unknownItem: 'An item from another device',
   problem: {
     'too-large': 'Too large for the server. It is safe on this device; split it to sync it.',
     forbidden: 'The server does not let you change it. Your version is safe on this device.',
     'keys-changed':
       'Waiting for its owner to give it a new key. Your version is safe on this device.',
+    'quota-exceeded':
+      'Your storage on the server is full. It is safe here, and follows once there is room.',
     'invalid-request': 'The server refused it. It is safe on this device.',
     'newer-version': 'Written by a newer version. Update this app to see it.',
     unreadable: 'It cannot be read. It is kept untouched on the server.',

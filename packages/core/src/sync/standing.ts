@@ -1,0 +1,43 @@
+import sql from 'sql-template-tag';
+import { countAwaitedFiles, countUnsentFiles } from '../attachments/file-rows';
+import { readKeyState } from '../encryption/key-state';
+import { findLinks } from '../publishing/link-rows';
+import { DeviceValue } from '../store/device-value';
+import type { Queries } from '../store/sql';
+import { tally } from '../store/tallies';
+import { countHeldNotes } from './deletion-guard';
+import { HELD } from './outbox';
+import { listProblems, type SyncProblem } from './set-aside';
+
+/** How the device stands to its server. A change of it is announced as `sync` or `files`. */
+export interface SyncStanding {
+  /** As far as this device knows, the server has everything: a new device would get it all. */
+  isSynced: boolean;
+  /** Changes that the server has yet to confirm. A note and its filing count as one. */
+  pending: number;
+  /** Attachments that the server has yet to confirm. */
+  pendingFiles: number;
+  /** Attachments that neither this device nor the server has: another device has yet to send them. */
+  awaitedFiles: number;
+  /** Notes that were deleted for good elsewhere, and stay until `decideDeletions`. */
+  heldDeletions: number;
+  lastSyncAt: string | null;
+  problems: SyncProblem[];
+}
+
+export const lastSyncAt = new DeviceValue<string>('lastSyncAt');
+
+export async function readStanding(db: Queries): Promise<SyncStanding> {
+  const items = await db.count(sql`
+    SELECT ${tally('unsent')} - count(*) FROM outbox AS held WHERE problem = ${HELD}
+      AND NOT EXISTS (SELECT 1 FROM outbox WHERE item_id = 'filing-' || held.item_id)`);
+  const counts = {
+    pending: items + (await findLinks(db, sql`state = 'revoking'`)).length,
+    pendingFiles: await countUnsentFiles(db),
+    awaitedFiles: await countAwaitedFiles(db),
+    heldDeletions: await countHeldNotes(db),
+  };
+  const [last, problems] = [await lastSyncAt.get(db), await listProblems(db)];
+  const isWaiting = Object.values(counts).some(Boolean) || (await readKeyState(db)).needsPublishing;
+  return { ...counts, isSynced: !!last && !isWaiting, lastSyncAt: last, problems };
+}
