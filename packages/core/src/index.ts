@@ -8,6 +8,7 @@ export { findTerms, type SearchTerm } from '@shn/markdown/text';
 export type { SetAsideNotes } from './account/account';
 export type { Connection } from './account/connection';
 export type { Operator } from './account/operator';
+export type { Owner } from './account/ownership';
 export type { NotesChoice, OtherAccountQuestion, SignInAnswers } from './account/sign-in-plan';
 export type { Attachment, FileState, StuckFile } from './attachments/attachments';
 export type { NewFile } from './attachments/copy-in';

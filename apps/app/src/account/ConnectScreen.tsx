@@ -11,8 +11,10 @@ import { Text } from '../ui/Text';
 import { TextField, VERBATIM } from '../ui/TextField';
 import { useForm } from '../ui/use-form';
 import { AccountForm } from './AccountForm';
+import { useOwner } from './queries';
 import { checkSignIn, signInFieldAtFault, SignInFields } from './SignInFields';
 import { useEnterApp } from './use-enter-app';
+import { useSignInAnswers } from './use-sign-in-answers';
 
 const ABOUT_THE_ADDRESS = [
   'invalid-url',
@@ -34,6 +36,8 @@ export function ConnectScreen(): ReactNode {
   const { account } = useCore();
   const connection = useConnection();
   const enterApp = useEnterApp();
+  const answers = useSignInAnswers();
+  const owner = useOwner();
   const localNotes = useNoteCount({ kind: 'all' });
   // From the code that another device shows. The web app signs in to its own server.
   const params = useLocalSearchParams<{ url?: string; email?: string }>();
@@ -49,11 +53,10 @@ export function ConnectScreen(): ReactNode {
       url: !url.trim() && t('errors.invalid-url'),
       ...checkSignIn(t, values),
     }),
-    submit: (credentials) => account.signIn(credentials).then(enterApp),
+    submit: (credentials) => account.signIn(credentials, answers).then(enterApp),
     explain: (error) => ({ [fieldAtFault(error)]: describeError(t, error) }),
   });
-  const { url, email } = form.values;
-  const isSameAccount = connection?.url === url && connection.email === email;
+  const { url } = form.values;
 
   return (
     <AccountForm kind="connect" form={form}>
@@ -67,7 +70,7 @@ export function ConnectScreen(): ReactNode {
       />
       {leavesDeviceUnencrypted(url) && <Banner isError message={t('account.plainHttp')} />}
       <SignInFields field={form.field} />
-      {!!localNotes && !isSameAccount && (
+      {!!localNotes && owner === null && (
         <Text variant="small" color="muted">
           {t('account.connect.localNotes', { count: localNotes })}
         </Text>

@@ -10,12 +10,14 @@ import { TextField, VERBATIM } from '../ui/TextField';
 import { useForm } from '../ui/use-form';
 import { AccountForm } from './AccountForm';
 import { useEnterApp } from './use-enter-app';
+import { useSignInAnswers } from './use-sign-in-answers';
 
 /** Where the one-time link that a new server prints leads. */
 export function SetupScreen(): ReactNode {
   const { t } = useTranslation();
   const { account } = useCore();
   const enterApp = useEnterApp();
+  const answers = useSignInAnswers();
   const { '#': code = '' } = useLocalSearchParams<{ '#'?: string }>();
   const url = host.ownServerUrl ?? '';
   const passwordHint = t('account.passwordHint', { count: LIMITS.passwordLength.min });
@@ -27,7 +29,7 @@ export function SetupScreen(): ReactNode {
       again: again !== password && t('account.passwordsDiffer'),
     }),
     submit: ({ email, password }) =>
-      account.setUpServer({ url, code, email, password }).then(enterApp),
+      account.setUpServer({ url, code, email, password }, answers).then(enterApp),
     explain: (error) => ({
       form: hasCode(error, 'forbidden') ? t('account.setup.spent') : describeError(t, error),
     }),

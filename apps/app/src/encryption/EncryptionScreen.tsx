@@ -1,5 +1,5 @@
 import type { EncryptionStatus } from '@shn/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCore } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
@@ -16,25 +16,27 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { Conversion } from './Conversion';
 import { KeyControls } from './KeyControls';
+import { LateChange } from './KeyReminder';
 import { PasswordForm } from './PasswordForm';
-import { useEncryptionStatus } from './queries';
+import { useEncryptionStatus, useKeyNotices } from './queries';
 import { RecoveryKey } from './RecoveryKey';
 import { Warnings } from './Warnings';
 
 export function EncryptionScreen(): ReactNode {
   const { t } = useTranslation();
   const status = useEncryptionStatus();
-  const [recoveryKey, setRecoveryKey] = useState<string | null>(null);
+  const notices = useKeyNotices();
   return (
     <Screen title={t('encryption.title')} isNested>
-      {status && (
+      {status && notices && (
         <Column width={size.settings}>
           <Conversion status={status} />
           <Warnings status={status} />
-          {recoveryKey ? (
-            <RecoveryKey recoveryKey={recoveryKey} onSaved={() => setRecoveryKey(null)} />
+          {notices.lateChange && <LateChange change={notices.lateChange} />}
+          {notices.unsavedRecoveryKey ? (
+            <RecoveryKey recoveryKey={notices.unsavedRecoveryKey} />
           ) : (
-            <Controls key={status.mode} status={status} onRecoveryKey={setRecoveryKey} />
+            <Controls key={`${status.mode} ${notices.lateChange}`} status={status} />
           )}
         </Column>
       )}
@@ -42,20 +44,14 @@ export function EncryptionScreen(): ReactNode {
   );
 }
 
-function Controls({
-  status,
-  onRecoveryKey,
-}: {
-  status: EncryptionStatus;
-  onRecoveryKey: (key: string) => void;
-}) {
+function Controls({ status }: { status: EncryptionStatus }) {
   const { t } = useTranslation();
   const { encryption } = useCore();
   const attempt = useAttempt();
   const toast = useToast();
   const { mode, key, lockedNotes, isKeyReplaced } = status;
 
-  if (mode === 'on' && key) return <KeyControls masterKey={key} onRecoveryKey={onRecoveryKey} />;
+  if (mode === 'on' && key) return <KeyControls masterKey={key} />;
   if (mode === 'decrypt-requested') {
     return (
       <Section title={t('encryption.requested.title')}>
@@ -100,7 +96,7 @@ function Controls({
       <PasswordForm
         choosesNew
         action={{ label: t('encryption.off.enable') }}
-        submit={({ chosen }) => encryption.enable(chosen).then(onRecoveryKey)}
+        submit={({ chosen }) => encryption.enable(chosen)}
       />
     </Section>
   );

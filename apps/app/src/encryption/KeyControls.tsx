@@ -18,11 +18,10 @@ type Task = (typeof TASKS)[number];
 
 interface Props {
   masterKey: NonNullable<EncryptionStatus['key']>;
-  onRecoveryKey: (recoveryKey: string) => void;
 }
 
 /** With encryption on and unlocked: the key, and what can be done with it. */
-export function KeyControls({ masterKey, onRecoveryKey }: Props): ReactNode {
+export function KeyControls({ masterKey }: Props): ReactNode {
   const { t } = useTranslation();
   const { encryption } = useCore();
   const toast = useToast();
@@ -41,11 +40,11 @@ export function KeyControls({ masterKey, onRecoveryKey }: Props): ReactNode {
     },
     replaceRecoveryKey: {
       asks: 'passwordOrKey',
-      submit: ({ current }) => encryption.replaceRecoveryKey(current).then(onRecoveryKey),
+      submit: ({ current }) => encryption.replaceRecoveryKey(current),
     },
     reencrypt: {
       asks: 'password',
-      submit: ({ current }) => encryption.reencrypt(current).then(onRecoveryKey),
+      submit: ({ current }) => encryption.reencrypt(current),
     },
     decrypt: { asks: 'passwordOrKey', submit: ({ current }) => encryption.decrypt(current) },
   };

@@ -20,6 +20,11 @@ interface Props {
 
 const SECRET = { secureTextEntry: true, ...VERBATIM };
 
+function fieldAtFault(error: Error) {
+  if (hasCode(error, 'same-password')) return 'chosen';
+  return hasCode(error, 'wrong-master-password') ? 'current' : 'form';
+}
+
 /** The fields and button of anything that takes the master password, or sets it. */
 export function PasswordForm({ asks, choosesNew, action, submit, onCancel }: Props): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +38,7 @@ export function PasswordForm({ asks, choosesNew, action, submit, onCancel }: Pro
     submit,
     explain: (error) => ({
       // Unlike an edit, a change of keys cannot wait for the network.
-      [hasCode(error, 'wrong-master-password') ? 'current' : 'form']: hasCode(error, 'offline')
+      [fieldAtFault(error)]: hasCode(error, 'offline')
         ? t('encryption.needsServer')
         : describeError(t, error),
     }),

@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCore } from '../core/hooks';
 import { useAttempt } from '../core/use-attempt';
 import { useToast } from '../dialogs/toast';
 import { Button } from '../ui/Button';
@@ -9,13 +10,8 @@ import { Code } from '../ui/Code';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
-export function RecoveryKey({
-  recoveryKey,
-  onSaved,
-}: {
-  recoveryKey: string;
-  onSaved: () => void;
-}): ReactNode {
+export function RecoveryKey({ recoveryKey }: { recoveryKey: string }): ReactNode {
+  const { encryption } = useCore();
   const { t } = useTranslation();
   const attempt = useAttempt();
   const toast = useToast();
@@ -33,7 +29,11 @@ export function RecoveryKey({
       <Code testID="recovery-key">{recoveryKey}</Code>
       <Buttons>
         <Button label={t('encryption.recovery.copy')} onPress={() => attempt(copy)} />
-        <Button kind="primary" label={t('encryption.recovery.saved')} onPress={onSaved} />
+        <Button
+          kind="primary"
+          label={t('encryption.recovery.saved')}
+          onPress={() => attempt(() => encryption.confirmRecoveryKeySaved(recoveryKey))}
+        />
       </Buttons>
     </Section>
   );

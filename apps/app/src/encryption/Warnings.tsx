@@ -39,7 +39,7 @@ export function Warnings({
       {incidents.map(({ kind, lastAt }) => (
         <Banner
           key={kind}
-          isError
+          isError={kind !== 'rolled-back'}
           message={`${t(`encryption.incidents.${kind}`)} (${dateAndTime(lastAt)})`}
         />
       ))}

@@ -1,4 +1,4 @@
-import type { EncryptionStatus } from '@shn/core';
+import type { EncryptionStatus, KeyNotices } from '@shn/core';
 import { useLive } from '../core/hooks';
 
 export function useEncryptionStatus(): EncryptionStatus | undefined {
@@ -6,6 +6,14 @@ export function useEncryptionStatus(): EncryptionStatus | undefined {
     key: ['encryption'],
     topics: ['encryption', 'sync', 'files', 'account'],
     read: (core) => core.encryption.status(),
+  });
+}
+
+export function useKeyNotices(): KeyNotices | undefined {
+  return useLive({
+    key: ['key notices'],
+    topics: ['encryption'],
+    read: (core) => core.encryption.notices(),
   });
 }
 

@@ -2,6 +2,7 @@ import { isQueryCutShort } from '@shn/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { KeyReminder } from '../encryption/KeyReminder';
 import { LockedNotes } from '../encryption/LockedNotes';
 import { useEncryptionStatus } from '../encryption/queries';
 import { HeldDeletions } from '../sync/HeldDeletions';
@@ -22,6 +23,7 @@ export function ListNotices({ query }: { query: string }): ReactNode {
       {isQueryCutShort(query) && <Banner message={t('search.cutShort')} />}
       {!isSyncExplained && <SyncBanner />}
       <HeldDeletions />
+      <KeyReminder />
       {lockedNotes > 0 && <LockedNotes count={lockedNotes} />}
     </View>
   );

@@ -3,8 +3,10 @@ import { router } from 'expo-router';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useOwner } from '../account/queries';
+import { SetAsideList } from '../account/SetAsideList';
+import { useRemoveNotes } from '../account/use-remove-notes';
 import { useConnection, useCore, useSettings } from '../core/hooks';
-import { useConfirm } from '../dialogs/confirm';
 import { useMenu } from '../dialogs/menu';
 import { dateAndTime } from '../i18n/dates';
 import { describeError } from '../i18n/describe-error';
@@ -28,6 +30,7 @@ const connect = () => router.push('/connect');
 export function ServerSection(): ReactNode {
   const { t } = useTranslation();
   const connection = useConnection();
+  const owner = useOwner();
   return (
     <Section title={t('settings.server')}>
       {connection ? (
@@ -35,11 +38,17 @@ export function ServerSection(): ReactNode {
       ) : (
         <>
           <Text color="muted">{t('settings.notConnected')}</Text>
+          {owner && (
+            <Text color="muted">
+              {t('account.belongTo', { email: owner.email, url: owner.url })}
+            </Text>
+          )}
           <Buttons>
             <Button kind="primary" label={t('welcome.connect')} onPress={connect} />
           </Buttons>
         </>
       )}
+      <SetAsideList />
     </Section>
   );
 }
@@ -48,25 +57,17 @@ function Connected({ connection }: { connection: Connection }) {
   const { t } = useTranslation();
   const { account, settings, sync } = useCore();
   const menu = useMenu();
-  const confirm = useConfirm();
+  const { removeNotes, isRemoving } = useRemoveNotes();
   const status = useSyncStatus();
   const standing = useSyncStanding();
   const syncNow = useSyncNow();
   const { downloads } = useSettings();
   const { isRunning } = useSyncExternalStore(sync.subscribe, sync.getActivity);
 
-  const erase = async () => {
-    const question = {
-      title: t('settings.eraseTitle'),
-      message: t('settings.eraseMessage'),
-      action: t('settings.erase'),
-    };
-    if (await confirm(question)) await account.signOut({ erase: true });
-  };
   const signOut = () =>
     menu(t('settings.signOut'), [
       { label: t('settings.signOutKeep'), icon: 'signOut', run: () => account.signOut() },
-      { label: t('settings.signOutErase'), icon: 'trash', isDanger: true, run: erase },
+      { label: t('settings.signOutErase'), icon: 'trash', isDanger: true, run: removeNotes },
     ]);
 
   return (
@@ -94,7 +95,7 @@ function Connected({ connection }: { connection: Connection }) {
         ) : (
           <Button label={t('sync.now')} isBusy={isRunning} onPress={() => void syncNow()} />
         )}
-        <Button label={t('settings.signOut')} onPress={signOut} />
+        <Button label={t('settings.signOut')} isBusy={isRemoving} onPress={signOut} />
       </Buttons>
       {!connection.isExpired && (
         <LinkRow

@@ -24,6 +24,46 @@ export const account = {
     localNotes_other: 'The {{count, number}} notes on this device will be added to that account.',
     submit: 'Sign in',
   },
+  belongTo: 'The notes on this device belong to {{email}} at {{url}}.',
+  other: {
+    title: 'What about the notes that are here?',
+    inTheWay: 'This account has notes set aside on this device, which will take their place.',
+    'set-aside': {
+      label: 'Set them aside',
+      detail:
+        'They stay on this device, and come back when their account signs in, or from Settings.',
+    },
+    add: {
+      label: 'Add them to this account',
+      detail: 'All of its devices get them. Notes that other people have shared are left out.',
+    },
+    remove: {
+      label: 'Remove them',
+      detail: 'From this device, with their version history.',
+    },
+  },
+  encrypt: {
+    title: 'Encrypt this account?',
+    message:
+      'The notes on this device are encrypted, and this account is not. If you go on, all of its notes are encrypted under this device’s master password, and its other devices lock until they are given that password.',
+    action: 'Encrypt account',
+  },
+  removal: {
+    title: 'This may be the only copy',
+    warning:
+      'The server has not confirmed that it holds all of these notes and files. Whatever it lacks would be lost for good, and so would the version history on this device.',
+    export: 'Export first',
+    anyway: 'Remove anyway',
+  },
+  setAside: {
+    count: 'Notes set aside: {{notes, number}}',
+    bringBack: {
+      title: 'Bring these notes back?',
+      message:
+        'This device signs out, and the notes that it shows now are set aside in their turn.',
+      action: 'Bring back',
+    },
+  },
   phone: {
     title: 'Connect a phone',
     advice:

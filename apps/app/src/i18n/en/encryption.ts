@@ -30,11 +30,22 @@ export const encryption = {
   recovery: {
     title: 'Save your recovery key',
     advice:
-      'It opens your notes if you forget the master password. It is shown only now: keep it in a password manager or on paper.',
+      'It opens your notes if you forget the master password. Keep it in a password manager or on paper: once you have, it is not shown again.',
+    unsaved: 'You have not saved your recovery key yet.',
+    show: 'Show key',
     copy: 'Copy',
     copied: 'Copied',
     notCopied: 'It could not be copied. Select it and copy it by hand.',
     saved: 'I have saved it',
+  },
+  late: {
+    password: 'The master password was changed after all. Use the new one.',
+    'recovery-key': 'The recovery key was replaced after all. The one before no longer works.',
+    're-encrypt':
+      'Re-encrypting went ahead after all. The recovery key from before no longer works.',
+    decrypt: 'Encryption was turned off after all.',
+    keep: 'Encryption was turned on again after all.',
+    dismiss: 'Got it',
   },
   converted: {
     on: '{{done, number}}/{{total, number}} items encrypted',

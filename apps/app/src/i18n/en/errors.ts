@@ -56,6 +56,12 @@ export const errors = {
   'server-error': 'Server error. Your notes are safe on this device; try again later.',
   'email-taken': 'There is already an account with this email address.',
 
+  'other-account': 'You were not signed in, and the notes on this device are as they were.',
+  'would-encrypt-account': 'You were not signed in, and that account was not encrypted.',
+  'same-password':
+    'The master password must differ from the sign-in password, which the server sees.',
+  'key-change-unanswered':
+    'The server did not answer, so the change may or may not have been made. Keep your old password and recovery key. If it was made, the next sync will say so.',
   'empty-password': 'Enter the master password.',
   'wrong-master-password': 'Incorrect master password',
   'weak-key': 'The server’s copy of your key is not protected as it should be, and was refused.',

@@ -1,0 +1,46 @@
+import { CoreError } from '@shn/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../core/hooks';
+import { useConfirm } from '../dialogs/confirm';
+import { describeError } from '../i18n/describe-error';
+import { log } from '../platform/log';
+import { useWarnOfRemoval } from './use-warn-of-removal';
+
+/** Signs out and removes the notes: with a question if the server holds them all, or else a warning. */
+export function useRemoveNotes(): { removeNotes: () => Promise<void>; isRemoving: boolean } {
+  const { t } = useTranslation();
+  const { core, drafts } = useSession();
+  const confirm = useConfirm();
+  const warn = useWarnOfRemoval();
+  const [isRemoving, setRemoving] = useState(false);
+
+  async function removeIfConfirmed() {
+    if (!(await drafts.saveAll())) throw new CoreError('unsent-changes');
+    await core.sync.withFiles().catch(log.failed('syncing'));
+    await core.account.confirmServerHoldsAll();
+    const { unsavedRecoveryKey } = await core.encryption.notices();
+    const aboutKey = unsavedRecoveryKey ? `\n\n${t('encryption.recovery.unsaved')}` : '';
+    const isSure = await confirm({
+      title: t('settings.eraseTitle'),
+      message: t('settings.eraseMessage') + aboutKey,
+      action: t('settings.erase'),
+    });
+    // This asks the server again, since the question may have stood for long.
+    if (isSure) await core.account.signOut({ erase: true });
+  }
+
+  async function removeIfWarned(cause: unknown) {
+    if (!(cause instanceof CoreError)) throw cause;
+    if (await warn(describeError(t, cause)))
+      await core.account.signOut({ erase: true, wasWarned: true });
+  }
+
+  function removeNotes() {
+    setRemoving(true);
+    return removeIfConfirmed()
+      .catch(removeIfWarned)
+      .finally(() => setRemoving(false));
+  }
+  return { removeNotes, isRemoving };
+}
