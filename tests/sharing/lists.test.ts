@@ -125,15 +125,15 @@ describe.each(CASES)('when $name', ({ mine, bens, merged }) => {
   });
 });
 
-test('a line that a merge has put back is not doubled by a third person who ticked it', async () => {
+test('a line that a merge has put back is not doubled by a third person who edited it', async () => {
   const { owner, ben, cleo, noteId } = await sharedList(SHOPPING);
   await workOn(owner, noteId, (list) => list.deleteLine(1));
   await workOn(ben, noteId, (list) => list.append(1, ' 12'));
-  await workOn(cleo, noteId, (list) => list.tick(1));
+  await workOn(cleo, noteId, (list) => list.tick(1).append(1, ' 12'));
 
   await syncInTurn(owner, ben, cleo, owner, ben);
 
-  await expectSettled([owner, ben, cleo], noteId, listOf('milk', 'eggs 12', 'bread'));
+  await expectSettled([owner, ben, cleo], noteId, listOf('milk', 'x eggs 12', 'bread'));
 });
 
 describe('two writes by a script', () => {

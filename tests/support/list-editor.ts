@@ -1,3 +1,4 @@
+import { ensureSyntaxTree } from '@codemirror/language';
 import { EditorState, Transaction, type TransactionSpec } from '@codemirror/state';
 import type { LiveSession } from '@shn/core';
 import { Replica } from '../../packages/editor/src/together/replica';
@@ -45,6 +46,8 @@ export class ListEditor {
 
   /** Presses Enter at the end of an item, which starts the next, and types its text. */
   addAfter(line: number, text: string): this {
+    // Enter needs the parsed list, and on a busy machine the parser's own time limit runs out.
+    ensureSyntaxTree(this.state, this.state.doc.length, Infinity);
     this.moveToEndOf(line);
     continueMarkup(this);
     return this.type(text);

@@ -3,6 +3,7 @@
 // lines or checkboxes, so it is mended wherever both sides were at work.
 import { changeBetween } from '@shn/markdown/text';
 import type { Change } from './changes';
+import { joinPutBack } from './put-back';
 import { mergeLines, type Cell } from './woven-lines';
 
 export interface Strand {
@@ -11,6 +12,8 @@ export interface Strand {
   side: 0 | 1 | null;
   /** That side added it. Otherwise the other side removed it. */
   isNew: boolean;
+  /** It is new, but only because a mend wrote it again. */
+  isPutBack: boolean;
 }
 
 const LINE_END = { text: '\n', at: null };
@@ -60,12 +63,12 @@ function mendPassage(passage: Strand[], start: number, isLast: boolean): Change[
   for (const strand of passage) {
     for (const text of strand.text) {
       const at = isInMerge(strand) ? offset : null;
-      cells.push({ text, side: strand.side, isNew: strand.isNew, order: cells.length, at });
+      cells.push({ ...strand, text, order: cells.length, at });
       if (at !== null) offset += text.length;
     }
   }
 
-  const [plain, lines] = [plainMergeOf(passage), mergeLines(cells)];
+  const [plain, lines] = [plainMergeOf(passage), mergeLines(joinPutBack(cells))];
   if (lines.length === 0) {
     // With no line left, one of the line ends around the passage goes too.
     const to = start + plain.length + (start === 0 && !isLast ? 1 : 0);

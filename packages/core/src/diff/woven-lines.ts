@@ -12,6 +12,7 @@ interface Merged {
 export interface Cell extends Merged {
   side: 0 | 1 | null;
   isNew: boolean;
+  isPutBack: boolean;
   order: number;
 }
 
@@ -110,8 +111,7 @@ function chooseLines(sides: Both<Line[]>): Cell[][] {
   for (const line of lines) {
     const twin = twins.get(line);
     if (!twin) {
-      const isOutdated = edited.some((it) => it.side !== line.side && isCopy(line.cells, it.cells));
-      if (isOutdated || !(line.isWritten || isMargin(line))) dropped.add(line);
+      if (!line.isWritten && !isMargin(line)) dropped.add(line);
     } else if (!dropped.has(line)) {
       const isOneLine = !line.isWritten || !twin.isWritten || line.order === twin.order;
       if (isOneBlock || isOneLine) dropped.add(twin);
@@ -132,16 +132,6 @@ function findTwins(lines: Line[]): Map<Line, Line> {
     waiting.set(line.text, same);
   }
   return twins;
-}
-
-/**
- * Whether `copy` only puts back what its side removed from `original`, as an earlier mend does. The
- * original may have been written in since, and so is the one to keep.
- */
-function isCopy(copy: Cell[], original: Cell[]): boolean {
-  const unticked = (cells: Cell[]) => textOf(cells).replace(/\[[ xX]\]/, '[]');
-  const old = original.filter(({ isNew }) => !isNew);
-  return old.length > 0 && copy.every(({ isNew }) => isNew) && unticked(copy) === unticked(old);
 }
 
 /** Merges lines that share characters, by settling what each side has between those. */
@@ -168,17 +158,13 @@ function settle(cells: Cell[], isInBrackets: boolean): Merged[] {
   const lead = cells[0]?.side;
   const first = cells.filter(({ side }) => side === lead);
   const second = cells.filter(({ side }) => side !== lead);
-  const [firstText, secondText] = [textOf(first), textOf(second)];
-  if (isCopy(first, second)) return firstText === secondText ? first : second;
-  if (isCopy(second, first)) return firstText === secondText ? second : first;
-  if (firstText === secondText) return first;
+  if (isInBrackets && [first, second].every((side) => /^[ xX]$/.test(textOf(side))))
+    return chooseTick(cells);
+  if (textOf(first) === textOf(second)) return first[0]?.isNew ? first : second;
 
   const [early, late] = [added(first), added(second)];
   if (early.length === 0 || late.length === 0) return added(cells);
   const [earlyText, lateText] = [textOf(early), textOf(late)];
-  // A checkbox holds one character, and a tick outweighs a box that was ticked and cleared again.
-  if (isInBrackets && /^[ xX]{2}$/.test(earlyText + lateText))
-    return earlyText === ' ' ? late : early;
   if (`${earlyText} `.startsWith(`${lateText} `)) return early;
   if (lateText.startsWith(`${earlyText} `)) return late;
   // What starts with a space follows a word, and so also what the other side made of that word.
@@ -190,4 +176,11 @@ function settle(cells: Cell[], isInBrackets: boolean): Merged[] {
     const runsOn = before?.isNew && before.side !== cell.side && isLetter(before.text);
     return runsOn && isLetter(cell.text) ? [SPACE, cell] : [cell];
   });
+}
+
+/** A checkbox holds one character: that of the side which changed it, and a tick if both did. */
+function chooseTick(cells: Cell[]): Cell[] {
+  const weight = ({ isNew, isPutBack, text }: Cell) =>
+    (isNew && !isPutBack ? 2 : 0) + (text === ' ' ? 0 : 1);
+  return [cells.reduce((best, cell) => (weight(cell) > weight(best) ? cell : best))];
 }

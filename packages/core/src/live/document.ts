@@ -7,7 +7,7 @@ import { changesBetween, type Change } from '../diff/changes';
 import { findMends } from '../diff/weave';
 import { withUnixLineEnds } from '../model/text';
 import { findDoubledCompletions } from '../todos/completions';
-import { readWeave } from './read-weave';
+import { FIRST_MENDER, readWeave } from './read-weave';
 
 /**
  * A note's body as a document whose copies can be edited apart and always merge. States and updates
@@ -30,7 +30,9 @@ export class LiveDocument {
   /** A document with no past. */
   static of(body: string, salt: string): LiveDocument {
     const document = new LiveDocument();
-    document.writeAs(`text ${salt}`, () => document.text.insert(0, withUnixLineEnds(body)));
+    document.writeAs(writerFor(`text ${salt}`), () =>
+      document.text.insert(0, withUnixLineEnds(body)),
+    );
     document.salt(salt);
     return document;
   }
@@ -82,7 +84,7 @@ export class LiveDocument {
     });
     if (this.changes === before) return { isMore: false, isMended: false };
     const unmended = this.changes;
-    this.write(findMends(weave));
+    this.write(findMends(weave), FIRST_MENDER);
     this.write(findDoubledCompletions(this.body, sides).map((span) => ({ ...span, insert: '' })));
     return { isMore: true, isMended: this.changes > unmended };
   }
@@ -90,7 +92,7 @@ export class LiveDocument {
   /** Edits the text into `body`, and says whether that changed it. */
   rewrite(body: string): boolean {
     const [before, after] = [this.body, withUnixLineEnds(body)];
-    if (before !== after) this.write(changesBetween(before, after), before);
+    if (before !== after) this.write(changesBetween(before, after));
     return before !== after;
   }
 
@@ -99,7 +101,7 @@ export class LiveDocument {
    * that it also derives from. A new salt leaves no trace of the one before.
    */
   salt(random: string): void {
-    this.writeAs(random, () => this.doc.getMap('salt').set('salt', random));
+    this.writeAs(writerFor(random), () => this.doc.getMap('salt').set('salt', random));
   }
 
   /** What is malformed adds nothing. It came from someone else, who must not stop this device's sync. */
@@ -117,10 +119,11 @@ export class LiveDocument {
    * The writer's number derives from the state and the changes, so two devices that make the same
    * changes to the same state make them once.
    */
-  private write(changes: Change[], before: string = this.body): void {
+  private write(changes: Change[], firstWriter = 0): void {
     if (changes.length === 0) return;
+    const before = this.body;
     const identity = [this.doc.getMap('salt').get('salt'), this.fingerprint, changes];
-    this.writeAs(JSON.stringify(identity), () => {
+    this.writeAs(firstWriter + writerFor(JSON.stringify(identity)), () => {
       for (const { from, to, insert } of [...changes].reverse()) {
         const at = from + placeIn(before.slice(from, to));
         this.text.insert(at, insert);
@@ -130,15 +133,18 @@ export class LiveDocument {
     });
   }
 
-  /** Makes a change under the writer's number that `identity` gives. */
-  private writeAs(identity: string, change: () => void): void {
+  private writeAs(writer: number, change: () => void): void {
     const own = this.doc.clientID;
-    const hash = sha256(new TextEncoder().encode(identity));
-    this.doc.clientID = hash.subarray(0, 4).reduce((number, byte) => number * 256 + byte, 0);
+    this.doc.clientID = writer;
     this.state = null;
     this.doc.transact(change);
     this.doc.clientID = own;
   }
+}
+
+function writerFor(identity: string): number {
+  const hash = sha256(new TextEncoder().encode(identity));
+  return hash.subarray(0, 4).reduce((number, byte) => number * 256 + byte, 0);
 }
 
 /** Text that is not base64 gives no bytes, which are no update. */
