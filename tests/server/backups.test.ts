@@ -35,7 +35,11 @@ test("back up, write more, restore onto a new disk, sync: the device's newer wor
   await before.stop();
 
   const replacement = await newServer({ SHN_PORT: new URL(before.url).port });
-  expect((await replacement.admin('restore', file)).stderr).toBe('');
+  const { stdout, stderr } = await replacement.admin('restore', file);
+  expect([stdout, stderr]).toEqual([
+    expect.stringMatching(`passwords.*the backup's.*${EMAIL}`),
+    '',
+  ]);
   const after = await replacement.start();
   const remote = await Remote.signIn(after.url);
   const readFiles = async () => {
@@ -50,6 +54,7 @@ test("back up, write more, restore onto a new disk, sync: the device's newer wor
   ];
   expect(await readFiles()).toEqual([licence]);
 
+  await desk.ok(['login', after.url, EMAIL]);
   await desk.ok(['sync']);
 
   expect(await readFiles()).toEqual([licence, manifest]);
@@ -70,7 +75,7 @@ test('a backup made during writes holds one moment, and a broken one changes not
   expect((await admin('restore', `${file}.cut`)).stderr).toContain('nothing was changed');
   expect(await remote.readAll()).toHaveLength(written);
 
-  await admin('restore', file);
+  expect((await admin('restore', file)).stdout).toMatch(`Kept the present passwords`);
   await remote.send('PUT', '/items/next', itemWrite());
 
   const ids = (await remote.readAll()).map(({ id }) => id);

@@ -1,6 +1,7 @@
 import type { Item, Link, Share } from '@shn/protocol';
 import { SOCKET_FORBIDDEN, SOCKET_UNAUTHORIZED } from '@shn/protocol';
 import type { FastifyInstance } from 'fastify';
+import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
 import { describe, expect, test } from 'vitest';
 import { EMAIL, MASTER_PASSWORD } from '../support/account';
@@ -122,6 +123,8 @@ const CASES: Case[] = [
     expected: [400, 404, 204, 404, 404, ...OUT] },
   { route: 'DELETE /api/shares/:id', as: 'of the link', request: ({ link }) => ({ url: `/api/shares/${link.id}` }),
     expected: [204, 404, 404, 404, 404, ...OUT] },
+  { route: 'PUT /api/shares/:id', request: ({ link }) => ({ url: `/api/shares/${randomUUID()}`, body: { ...link, token: 't'.repeat(43) } }),
+    expected: [200, 403, 403, 404, 404, ...OUT] },
   { route: 'PUT /api/shares/:id/snapshot', only: 'encrypted',
     request: ({ link }) => ({ url: `/api/shares/${link.id}/snapshot`, body: { snapshot: null } }),
     expected: [204, 404, 404, 404, 404, ...OUT] },
@@ -158,7 +161,7 @@ const OTHERS = {
   ],
   account: [
     ...['GET /api/keyring', 'PUT /api/keyring', 'POST /api/keyring/sweep'],
-    ...['PUT /api/resources/:id', 'POST /api/people/find'],
+    ...['PUT /api/resources/:id', 'POST /api/people/find', 'POST /api/shares/reopen'],
     ...['DELETE /api/sessions/current', 'DELETE /api/sessions/:id'],
     ...['GET /api/push/key', 'PUT /api/push', 'DELETE /api/push'],
     ...['GET /api/account', 'PUT /api/account/password', 'PUT /api/account/totp'],

@@ -8,8 +8,9 @@ import { pipeline } from 'node:stream/promises';
 import { gunzipSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
 import manifest from '../../package.json' with { type: 'json' };
-import { EMAIL } from '../support/account';
+import { EMAIL, PASSWORD } from '../support/account';
 import { shn, type Outcome } from '../support/command';
+import { SERVER_URL } from '../support/device';
 import { temporaryFolder } from '../support/folders';
 import { inDataFolder } from '../support/on-disk';
 import type { TestServer } from '../support/server';
@@ -29,7 +30,7 @@ describe.each(readdirSync(FIXTURES))('what version %s stored', (version) => {
     readFileSync(join(FIXTURES, version, 'contents.json'), 'utf8'),
   ) as Contents;
 
-  async function expectWhole(server: TestServer): Promise<void> {
+  async function expectWhole(server: TestServer, { isSignedOut = false } = {}): Promise<void> {
     for (const [email, notes] of Object.entries(contents.accounts))
       expect(await notesOf(await signIn(server, email))).toMatchObject(notes);
     for (const [url, text] of Object.entries(contents.pages)) {
@@ -37,8 +38,11 @@ describe.each(readdirSync(FIXTURES))('what version %s stored', (version) => {
       expect([page.status, await page.text()]).toEqual([200, expect.stringContaining(text)]);
     }
 
-    // The old device is still signed in and unlocked, and its waiting edit meets no conflict.
-    await (await deviceIn(await unpacked(version, 'profile'), server)).sync.withFiles();
+    // The old device is still unlocked, and its waiting edit meets no conflict.
+    const old = await deviceIn(await unpacked(version, 'profile'), server);
+    if (isSignedOut)
+      await old.account.signIn({ url: SERVER_URL, email: EMAIL, password: PASSWORD });
+    await old.sync.withFiles();
     expect(await notesOf(await signIn(server, EMAIL))).toMatchObject(contents.profile.notes);
   }
 
@@ -96,6 +100,18 @@ describe.each(readdirSync(FIXTURES))('what version %s stored', (version) => {
     const [folder, backup] = [temporaryFolder(), join(temporaryFolder(), 'backup.tar')];
     writeFileSync(backup, tarOf(version, 'backup'));
     await inDataFolder(folder, (context) => restoreBackup(context, backup));
+    const server = await serverIn(folder);
+    for (const url of Object.keys(contents.pages))
+      expect((await server.fetch(url)).status).toBe(404);
+    for (const email of Object.keys(contents.accounts)) await signIn(server, email);
+
+    await expectWhole(server, { isSignedOut: true });
+  });
+
+  test('the backup is restored whole over the data folder', async () => {
+    const [folder, backup] = [await unpacked(version, 'server'), join(temporaryFolder(), 'b.tar')];
+    writeFileSync(backup, tarOf(version, 'backup'));
+    await inDataFolder(folder, (context) => restoreBackup(context, backup));
 
     await expectWhole(await serverIn(folder));
   });
@@ -138,6 +154,8 @@ describe('what a newer version stored is refused untouched', () => {
     const newer = await unpacked(manifest.version, 'backup');
     new Sqlite(sqliteFileIn(newer)).exec(NEWER_SERVER).close();
     const folder = await unpacked(manifest.version, 'server');
+    // Any command brings the folder itself up to date, before it looks at a backup.
+    await inDataFolder(folder, () => Promise.resolve());
     const backup = join(folder, 'newer.tar');
     await pipeline(packTar(newer), createWriteStream(backup));
 

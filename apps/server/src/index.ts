@@ -5,6 +5,7 @@ export { createUser, findUser } from './accounts/users';
 export { deleteAccount, listAccounts } from './admin/accounts';
 export { buildApp } from './app';
 export { restoreBackup, writeBackup } from './backups/archive';
+export { restoreDatabase, type RestoreReport } from './backups/restore';
 export { configSchema, readConfig } from './config';
 export { closeContext, createContext, type Context } from './context';
 export { openDataFolder, sqliteFileIn } from './data-folder';

@@ -85,6 +85,8 @@ export const deltaSchema = z.object({
   withdrawn: z.array(withdrawalSchema).optional(),
   /** All the public links of this account's own notes on the page. */
   links: z.array(linkSchema).optional(),
+  /** After a restore, all the notes whose links and shares wait for their owner's sync. */
+  shut: z.array(idSchema).optional(),
   cursor: cursorSchema,
   hasMore: z.boolean(),
   /** Items still to come after this page; an upper bound, for progress bars. */

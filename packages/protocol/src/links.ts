@@ -21,6 +21,13 @@ export const newLinkSchema = z.object({
 });
 export type NewLink = z.infer<typeof newLinkSchema>;
 
+/** A link as the owner's device remembers it, for a server that has been restored to before it. */
+export const lostLinkSchema = newLinkSchema.extend({
+  token: z.string().regex(/^[\w-]{22,64}$/),
+  createdAt: z.iso.datetime().max(40),
+});
+export type LostLink = z.infer<typeof lostLinkSchema>;
+
 export const linkSchema = z.object({
   id: z.guid(),
   noteId: z.string(),

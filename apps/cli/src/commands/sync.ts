@@ -42,18 +42,22 @@ async function syncEverything(
     await sync.withFiles();
   }
 
-  const { pending, pendingFiles, heldDeletions, problems } = await sync.standing();
+  const { pending, pendingFiles, heldDeletions, awaitingOwners, problems } = await sync.standing();
   const stepped = [
     ...problems.map(
       ({ id, problem, owner }) => `${id} (${problem}${owner ? `, in a note of ${owner}` : ''})`,
     ),
     ...(await attachments.listProblems()).map(({ id, state }) => `${id} (${state})`),
   ].join(', ');
-  const unsent = pending + pendingFiles;
+  const unsent = pending + pendingFiles - awaitingOwners;
   const status = await encryption.status();
   const hold = HOLDS[status.mode];
   for (const warning of listWarnings(status)) console.error(`shn: ${warning}`);
   await reportKeyNotices(encryption);
+  if (awaitingOwners > 0)
+    console.error(
+      `shn: The server was restored; shared notes wait for their owners to sync (${awaitingOwners})`,
+    );
   if (hold && unsent > 0) throw new Error(hold);
   if (hold) console.error(`shn: ${hold}`);
   if (heldDeletions > 0) {

@@ -8,6 +8,7 @@ import { listTables, untyped } from '../database/tables';
 import { transact } from '../database/transaction';
 import { enqueueOnce } from '../jobs/queue';
 import { FileStore } from '../resources/file-store';
+import { recordRevoked } from '../shares/revocations';
 import { dismissGuests, leaveShares } from './leave-shares';
 
 /** A row with one of these columns belongs to that account, and goes with it. */
@@ -30,6 +31,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
   const tables = await listTables(db);
   await transact(db, async (tx) => {
     await tx.deleteFrom('users').where('id', '=', userId).execute();
+    await recordRevoked(tx, [userId]);
     for (const [table, columns] of tables) {
       for (const column of columns.filter((name) => OWNING_COLUMNS.includes(name))) {
         await untyped(tx).deleteFrom(table).where(column, '=', userId).execute();

@@ -4,11 +4,10 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdir, readdir, rename, stat } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { recountFiles } from '../accounts/quota';
 import { dataFolderOf, type Context } from '../context';
-import { copyDatabase } from '../database/copy';
+import { copyDatabase, copyTables } from '../database/copy';
 import { NewerDataError, openDatabase } from '../database/open';
-import { GAP_TOPIC } from '../events/bus';
+import { restoreDatabase, type RestoreReport } from './restore';
 import { withScratchIn } from './scratch';
 
 // A backup is a data folder in a tar file, whichever database it came from.
@@ -46,9 +45,9 @@ export function writeBackup(
 }
 
 /** Checks the whole backup before it changes anything. Files that the backup lacks are kept. */
-export async function restoreBackup(context: Context, file: string): Promise<void> {
-  const { db, bus, filesFolder } = context;
-  await withScratchIn(dataFolderOf(context), async (scratch) => {
+export function restoreBackup(context: Context, file: string): Promise<RestoreReport> {
+  const { filesFolder } = context;
+  return withScratchIn(dataFolderOf(context), async (scratch) => {
     await unpack(file, scratch)
       .then(checkDatabase)
       .catch((cause: unknown) => {
@@ -62,12 +61,8 @@ export async function restoreBackup(context: Context, file: string): Promise<voi
       await mkdir(dirname(join(filesFolder, path)), { recursive: true, mode: 0o700 });
       await rename(join(scratch, FILES, path), join(filesFolder, path));
     }
-    await copyDatabase(join(scratch, DATABASE), db);
+    return restoreDatabase(context, (tx) => copyTables(join(scratch, DATABASE), tx));
   });
-  for (const { id } of await db.selectFrom('users').select('id').execute()) {
-    await recountFiles(context, id);
-  }
-  bus.publish(GAP_TOPIC, '');
 }
 
 /**

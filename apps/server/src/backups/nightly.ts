@@ -40,12 +40,21 @@ export async function backUpNightly(context: Context): Promise<void> {
       'The data folder has too little room for a backup. Set SHN_BACKUP_DIR to another disk',
     );
   }
-  const stamp = context
-    .now()
-    .toISOString()
-    .replace(/:|\.\d+/g, '');
-  await writeBackup(context, join(folder, `notes-${stamp}.tar`));
-  for (const { name } of (await listBackups(folder)).slice(keep)) await rm(join(folder, name));
+  await writeBackup(context, freeName(folder, context.now()));
+  for (const { name } of surplusOf(await listBackups(folder), keep)) await rm(join(folder, name));
+}
+
+/** Two backups of a small server can fall into one second. */
+function freeName(folder: string, time: Date): string {
+  const file = join(folder, `notes-${time.toISOString().replace(/:|\.\d+/g, '')}.tar`);
+  return existsSync(file) ? freeName(folder, new Date(time.getTime() + 1000)) : file;
+}
+
+/** A day's further backups, as after conversions, go before any day's first. `backups` is newest first. */
+function surplusOf(backups: Backup[], keep: number): Backup[] {
+  const dayOf = (index: number) => backups[index]?.madeAt.slice(0, 10);
+  const further = backups.filter((_, index) => index > 0 && dayOf(index) === dayOf(index + 1));
+  return [...backups.filter((it) => !further.includes(it)), ...further].slice(keep);
 }
 
 /** How many backups of today's size fit their share of the disk. */

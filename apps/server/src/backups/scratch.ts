@@ -4,12 +4,12 @@ import { join } from 'node:path';
 const PREFIX = '.shn-unfinished-';
 
 /** Beside the destination, so that what is finished can be renamed into place. */
-export async function withScratchIn(
+export async function withScratchIn<Result>(
   folder: string,
-  work: (scratch: string) => Promise<void>,
-): Promise<void> {
+  work: (scratch: string) => Promise<Result>,
+): Promise<Result> {
   const scratch = await mkdtemp(join(folder, PREFIX));
-  await work(scratch).finally(() => rm(scratch, { recursive: true, force: true }));
+  return work(scratch).finally(() => rm(scratch, { recursive: true, force: true }));
 }
 
 /** Removes what killed processes have left. */

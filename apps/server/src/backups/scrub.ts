@@ -30,10 +30,13 @@ function hasDefaultBackups(context: Context): boolean {
   return !context.config.SHN_BACKUP_DIR && existsSync(backupFolderOf(context));
 }
 
+/** The scrub leaves the user in no backup, so a new one follows it. */
 export async function planScrubbing(context: Context, userId: string): Promise<void> {
   if (!hasDefaultBackups(context)) return;
   // Each unpacks every backup, and the nightly one waits meanwhile.
   await enqueueOnce(context, { kind: 'scrub-backups', payload: userId });
+  // The payload tells it from tonight's, which is waiting too.
+  await enqueueOnce(context, { kind: 'backup', payload: 'after-conversion' });
 }
 
 /** Its payload is a user's id. One backup that cannot be read does not keep it from the others. */

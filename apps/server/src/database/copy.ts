@@ -8,8 +8,13 @@ import { isMariaDb } from './transaction';
 const BATCH = { rows: 500, characters: 2 ** 20 };
 
 /** Makes `target` hold what the database at `source` held at one moment, or changes nothing. */
-export async function copyDatabase(source: string, target: Db): Promise<void> {
-  const tables = await listTables(target);
+export function copyDatabase(source: string, target: Db): Promise<void> {
+  return target.transaction().execute((tx) => copyTables(source, tx));
+}
+
+/** The same, inside a transaction of the caller's. */
+export async function copyTables(source: string, tx: Db): Promise<void> {
+  const tables = await listTables(tx);
   // A connection of its own, so that a server which is being copied goes on writing.
   const db = await openDatabase(source);
   try {
@@ -17,11 +22,7 @@ export async function copyDatabase(source: string, target: Db): Promise<void> {
       if (isMariaDb(db))
         await sql`SET TRANSACTION ISOLATION LEVEL REPEATABLE READ`.execute(snapshot);
       await sql`BEGIN`.execute(snapshot);
-      await target.transaction().execute(async (tx) => {
-        for (const table of tables.keys()) {
-          await copyTable(untyped(snapshot), untyped(tx), table);
-        }
-      });
+      for (const table of tables.keys()) await copyTable(untyped(snapshot), untyped(tx), table);
       await sql`ROLLBACK`.execute(snapshot);
     });
   } finally {

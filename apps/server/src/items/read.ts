@@ -4,6 +4,7 @@ import type { Db, Tables } from '../database/schema';
 import { readKeyring } from '../encryption/keyring';
 import { listLinks } from '../public/links';
 import { FileStore } from '../resources/file-store';
+import { listShutNotes } from '../shares/shut-notes';
 import { itemsVisibleTo } from './access';
 import { checkCursor, formatCursor, readHead } from './feed';
 
@@ -27,9 +28,11 @@ export async function readDeltaJson(
   const noteIds = rows.filter(({ type }) => type === 'note').map(({ id }) => id);
   const links = await listLinks(db, userId, noteIds);
   const withdrawn = await findWithdrawn(db, userId, after, end);
+  const shut = await listShutNotes(db, userId);
   const page: Omit<Delta, 'items'> = {
     withdrawn: withdrawn.length > 0 ? withdrawn : undefined,
     links: links.length > 0 ? links : undefined,
+    shut: shut.length > 0 ? shut : undefined,
     cursor: formatCursor(end, head),
     hasMore: end < head.position,
     remaining: head.position - end,

@@ -7,6 +7,7 @@ export interface Held {
   type: string;
   role: Tables['memberships']['role'];
   roster: Roster | null;
+  is_shut: boolean;
   /** The key that the owner's items must be under, if encryption is on. */
   ownersKeyId: string | undefined;
 }
@@ -20,7 +21,7 @@ export function findRefusal(item: PushedItem, held: Held | undefined): Refusal |
   if (isSomeoneElses(item, held)) {
     const isEditor = held?.role === 'edit' && (item.ownerId ?? held.owner_id) === held.owner_id;
     if (!isEditor || item.deleted || item.roster || item.type !== held.type) return 'forbidden';
-    if (item.keyId !== held.ownersKeyId) return 'keys-changed';
+    if (held.is_shut || item.keyId !== held.ownersKeyId) return 'keys-changed';
   }
   const roster = item.roster ?? held?.roster;
   if (!roster) return null;

@@ -8,8 +8,10 @@ import type { Db, Tables } from '../database/schema';
 import { lockUsers, transact } from '../database/transaction';
 import { keysChanged, readActiveKeyId } from '../encryption/keyring';
 import { ApiError } from '../http/api-error';
+import { endLinksOf } from '../public/links';
 import { grantFiles } from '../shares/file-grants';
 import { rosterOf, rosterTopic, tellMembers, withRoster } from '../shares/members';
+import { isShut } from '../shares/shut-notes';
 import { findPerson } from '../shares/user-shares';
 import { itemsKnownTo } from './access';
 import { checkCursor, formatCursor, readHead } from './feed';
@@ -97,6 +99,7 @@ async function loadCurrent(tx: Db, userId: string, items: PushedItem[]) {
   const rows = await itemsKnownTo(tx, userId)
     .select(['id', 'items.owner_id', 'type', 'role', 'roster', 'left_share_ids'])
     .select(['revision', 'lineage', 'generation', 'stored_at', 'key_id', 'bytes'])
+    .select(isShut('memberships').as('is_shut'))
     .where('item_id', 'in', ids)
     .execute();
   for (const row of rows) {
@@ -215,5 +218,7 @@ async function store(tx: Db, writerId: string, accepted: Accepted[]): Promise<st
     .replaceInto('items')
     .values(accepted.map(({ row }) => row))
     .execute();
+  const deleted = accepted.flatMap(({ row }) => (row.deleted ? row.id : []));
+  await endLinksOf(tx, writerId, deleted);
   return tellMembers(tx, accepted);
 }

@@ -23,7 +23,7 @@ const HANDLERS: Record<JobKind, JobHandler> = {
 };
 
 /** Each of these would pull files or a table from under another, so they take turns, among replicas too. */
-const IN_TURN: JobKind[] = ['purge-files', 'backup', 'scrub-backups', 'scrub-database'];
+const IN_TURN: JobKind[] = ['purge-files', 'scrub-backups', 'backup', 'scrub-database'];
 const SIDE_BY_SIDE = (Object.keys(HANDLERS) as JobKind[]).filter((kind) => !IN_TURN.includes(kind));
 
 const POLL_MS = 5000;

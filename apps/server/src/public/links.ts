@@ -1,4 +1,4 @@
-import { LIMITS, type Link, type NewLink } from '@shn/protocol';
+import { LIMITS, type Link, type LostLink, type NewLink } from '@shn/protocol';
 import { randomUUID } from 'node:crypto';
 import type { Caller } from '../accounts/sessions';
 import { newToken } from '../accounts/tokens';
@@ -9,6 +9,7 @@ import { keysChanged, readActiveKeyId } from '../encryption/keyring';
 import { ApiError } from '../http/api-error';
 import { appendToFeed } from '../items/feed';
 import { enqueue } from '../jobs/queue';
+import { findRevoked, recordRevoked } from '../shares/revocations';
 import { loadOwnNote, type NoteRow } from '../shares/user-shares';
 import { pruneRenditions } from './renditions';
 
@@ -33,13 +34,24 @@ export async function listLinks(db: Db, ownerId: string, noteIds: string[]): Pro
   return rows.map(describe);
 }
 
-export async function createLink(context: Context, caller: Caller, link: NewLink): Promise<Link> {
-  const [{ userId }, { noteId, expiresAt, seal, snapshot }] = [caller, link];
+export function createLink(context: Context, caller: Caller, link: NewLink): Promise<Link> {
+  const createdAt = context.now().toISOString();
+  return putLink(context, caller, randomUUID(), { ...link, token: newToken(), createdAt });
+}
+
+/** Stores a new link, or one that a restore has lost. A repeat does no harm. */
+export async function putLink(
+  context: Context,
+  caller: Caller,
+  id: string,
+  { noteId, token, createdAt, expiresAt, seal, snapshot }: LostLink,
+): Promise<Link> {
+  const { userId } = caller;
   if (expiresAt && new Date(expiresAt) <= context.now())
     throw new ApiError('invalid-request', "The expiry has passed, by the server's clock");
   const row = {
-    ...{ id: randomUUID(), token: newToken(), owner_id: userId, item_id: noteId },
-    created_at: context.now().toISOString(),
+    ...{ id, token, owner_id: userId, item_id: noteId },
+    created_at: createdAt,
     expires_at: expiresAt ?? null,
     key_id: seal?.keyId ?? null,
     wrapped_key: seal?.wrappedKey ?? null,
@@ -48,10 +60,15 @@ export async function createLink(context: Context, caller: Caller, link: NewLink
   await transact(context.db, async (tx) => {
     await lockUsers(tx, [userId]);
     const note = await loadOwnNote(tx, userId, noteId);
+    if (note.deleted || (await findRevoked(tx, [id])).length > 0)
+      throw new ApiError('not-found', 'The note has been deleted, or the link revoked');
+    if (await findOwnLink(tx, userId, id)) return;
     if (seal?.keyId !== (await readActiveKeyId(tx, userId))) throw keysChanged();
     if ((await listLinks(tx, userId, [noteId])).length >= LIMITS.linksPerNote)
       throw new ApiError('invalid-request', `A note may have up to ${LIMITS.linksPerNote} links`);
-    await tx.insertInto('links').values(row).execute();
+    const added = await tx.insertInto('links').ignore().values(row).executeTakeFirst();
+    if (!added.numInsertedOrUpdatedRows)
+      throw new ApiError('invalid-request', 'That link is taken');
     await tellOwner(tx, note);
   });
   context.changes.announceChange([userId], caller);
@@ -67,6 +84,7 @@ export async function revokeLink(context: Context, caller: Caller, id: string): 
     const link = await findOwnLink(tx, userId, id);
     if (!link) return false;
     await tx.deleteFrom('links').where('id', '=', id).execute();
+    await recordRevoked(tx, [id]);
     await tellOwner(tx, await loadOwnNote(tx, userId, link.item_id));
     return true;
   });
@@ -74,6 +92,14 @@ export async function revokeLink(context: Context, caller: Caller, id: string): 
   context.changes.announceChange([userId], caller);
   await pruneRenditions(context);
   return true;
+}
+
+/** For notes that are deleted for good: whoever brings one back does not bring its links. */
+export async function endLinksOf(tx: Db, ownerId: string, noteIds: string[]): Promise<void> {
+  const ids = (await listLinks(tx, ownerId, noteIds)).map(({ id }) => id);
+  if (ids.length === 0) return;
+  await tx.deleteFrom('links').where('id', 'in', ids).execute();
+  await recordRevoked(tx, ids);
 }
 
 export async function replaceSnapshot(

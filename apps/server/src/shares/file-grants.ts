@@ -1,6 +1,7 @@
 import { LIMITS } from '@shn/protocol';
 import type { Db, Tables } from '../database/schema';
 import { parseIds } from './members';
+import { isShut } from './shut-notes';
 
 type Note = Pick<Tables['items'], 'id' | 'owner_id' | 'file_ids'>;
 
@@ -75,5 +76,6 @@ function grantsToMembers(db: Db) {
         .onRef('memberships.item_id', '=', 'file_grants.item_id')
         .onRef('memberships.owner_id', '=', 'file_grants.owner_id'),
     )
-    .where('role', '!=', 'revoked');
+    .where('role', '!=', 'revoked')
+    .where((is) => is.or([is('role', '=', 'owner'), is.not(isShut('memberships'))]));
 }

@@ -1,6 +1,7 @@
 import type { Member, Roster } from '@shn/protocol';
 import type { Db, Tables } from '../database/schema';
 import { appendToFeed, type Membership } from '../items/feed';
+import { findRevoked } from './revocations';
 
 type Row = Tables['items'];
 export type Audience = Pick<Row, 'id' | 'owner_id' | 'roster' | 'left_share_ids'>;
@@ -26,6 +27,7 @@ export function membersOf(row: Audience): Member[] {
  * The item under a new roster. The server cannot rewrite one that is signed, so a member who has no
  * account, or has something else under this id, counts as having left. So does one whose share has
  * ended before: after a restore, an owner's device may send a roster that is older than it looks.
+ * A disabled account keeps its shares, and gets no new one.
  */
 export async function withRoster<Item extends Audience>(
   tx: Db,
@@ -35,7 +37,7 @@ export async function withRoster<Item extends Audience>(
   const userIds = [row.owner_id, ...roster.members.map(({ userId }) => userId)];
   const users = await tx
     .selectFrom('users')
-    .select(['id', 'email'])
+    .select(['id', 'email', 'is_disabled'])
     .where('id', 'in', userIds)
     .execute();
   const taken = await tx
@@ -49,11 +51,20 @@ export async function withRoster<Item extends Audience>(
     ({ shareId }) => !roster.members.some((member) => member.shareId === shareId),
   );
   const ended = [...parseIds(row.left_share_ids), ...dropped.map(({ shareId }) => shareId)];
+  const revoked = await findRevoked(
+    tx,
+    roster.members.map(({ shareId }) => shareId),
+  );
+  const isMember = (shareId: string) => membersOf(row).some((it) => it.shareId === shareId);
   const isOut = ({ userId, email, shareId }: Member) =>
     userId === row.owner_id ||
     ended.includes(shareId) ||
+    revoked.includes(shareId) ||
     taken.some(({ user_id }) => user_id === userId) ||
-    !users.some((user) => user.id === userId && user.email === email);
+    !users.some(
+      (user) =>
+        user.id === userId && user.email === email && (!user.is_disabled || isMember(shareId)),
+    );
   const out = roster.members.filter(isOut).map(({ shareId }) => shareId);
   const left = [...new Set([...ended.slice(-REMEMBERED_SHARES), ...out])];
   return { ...row, roster: JSON.stringify(roster), left_share_ids: JSON.stringify(left) };

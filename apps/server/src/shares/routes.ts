@@ -1,12 +1,13 @@
 import { idParamsSchema, idSchema, newUserShareSchema, personQuerySchema } from '@shn/protocol';
-import { LIMITS, newLinkSchema, snapshotWriteSchema } from '@shn/protocol';
+import { LIMITS, lostLinkSchema, newLinkSchema, snapshotWriteSchema } from '@shn/protocol';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import type { Context } from '../context';
-import { createLink, listLinks, replaceSnapshot, revokeLink } from '../public/links';
+import { createLink, listLinks, putLink, replaceSnapshot, revokeLink } from '../public/links';
 import { lendFiles } from './lend-files';
 import { membersOf } from './members';
+import { reopenNotes } from './shut-notes';
 import { describeMember, endUserShare, findPerson } from './user-shares';
 import { loadOwnNote, shareWithUser } from './user-shares';
 
@@ -40,6 +41,17 @@ export function shareRoutes(scope: FastifyInstance, context: Context): void {
     await lendFiles(context, caller, body.noteId, body.fileIds);
     return reply.status(204).send();
   });
+
+  const settled = z.object({ noteIds: z.array(idSchema).min(1).max(LIMITS.batchItems) });
+  app.post('/shares/reopen', { schema: { body: settled } }, async ({ caller, body }, reply) => {
+    await reopenNotes(context, caller, body.noteIds);
+    return reply.status(204).send();
+  });
+
+  const lost = { params: z.object({ id: z.guid() }), body: lostLinkSchema };
+  app.put('/shares/:id', { schema: lost }, ({ caller, params: { id }, body }) =>
+    putLink(context, caller, id, body),
+  );
 
   const params = idParamsSchema;
   // A note's owner chooses its shares' ids, so a member who leaves also names the note.

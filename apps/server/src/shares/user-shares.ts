@@ -13,11 +13,13 @@ import { membersOf, parseIds, rosterOf, rosterTopic, tellMembers, withRoster } f
 
 export type NoteRow = Tables['items'] & { bytes: number };
 
+/** A disabled account is not found, so it cannot be invited. */
 export async function findPerson(db: Db, by: 'id' | 'email', value: string): Promise<Person> {
   const user = await db
     .selectFrom('users')
     .select(['id', 'email'])
     .where(by, '=', value)
+    .where('is_disabled', '=', 0)
     .executeTakeFirst();
   if (!user) throw new ApiError('not-found', 'No account on this server has that address');
   const keyring = await readKeyring(db, user.id);

@@ -69,7 +69,7 @@ export class Publishing {
     const revoked = await this.store.write((tx) =>
       tx.column(sql`
         UPDATE public_links SET state = 'revoking'
-        WHERE note_id = ${noteId} AND id = coalesce(${linkId ?? null}, id) AND state = 'live' RETURNING id`),
+        WHERE note_id = ${noteId} AND id = coalesce(${linkId ?? null}, id) AND state IN ('live', 'lost') RETURNING id`),
     );
     if (revoked.length === 0) throw new CoreError('no-link');
     await this.sync.now();

@@ -1,10 +1,12 @@
 import { openLinkKey, sealSnapshot } from '@shn/crypto';
 import sql from 'sql-template-tag';
+import { connection } from '../account/connection';
 import { withoutCut } from '../attachments/linked-files';
 import type { Keys } from '../encryption/keychain';
 import { hasCode } from '../errors';
 import type { Version } from '../model/items';
 import { loadVersions } from '../store/item-rows';
+import { setOf } from '../store/sql';
 import { pull } from '../sync/pull';
 import type { SyncRun } from '../sync/run';
 import { findLinks } from './link-rows';
@@ -14,14 +16,14 @@ function passOver(error: unknown): void {
   if (!hasCode(error, 'not-found', 'too-large', 'invalid-request')) throw error;
 }
 
-/** Ends the links that are to end, and brings the snapshots of encrypted ones up to date. */
+/** Call after a push. Puts back what a restore has lost, and brings encrypted links up to date. */
 export async function tendLinks(run: SyncRun, keys: Keys): Promise<void> {
-  await revokeLinks(run, keys);
+  await putBackLostLinks(run, keys);
   await refreshSnapshots(run, keys);
 }
 
-/** A link also ends when the account's encryption changes: its address would have to. */
-async function revokeLinks(run: SyncRun, { outgoing }: Keys): Promise<void> {
+/** Ends the links that are to end. One also ends when the account's encryption changes. */
+export async function revokeLinks(run: SyncRun, { outgoing }: Keys): Promise<void> {
   const ending = await run.store.read((db) =>
     findLinks(
       db,
@@ -36,6 +38,29 @@ async function revokeLinks(run: SyncRun, { outgoing }: Keys): Promise<void> {
     });
   }
   if (ending.length > 0) await pull(run);
+}
+
+/** Each waits until the server has this device's version of its note: an older one may say more. */
+async function putBackLostLinks(run: SyncRun, { outgoing }: Keys): Promise<void> {
+  const { store, server } = run;
+  const lost = await store.read((db) =>
+    findLinks(
+      db,
+      sql`state = 'lost' AND note_id NOT IN (SELECT item_id FROM outbox UNION ALL SELECT item_id FROM set_aside)`,
+    ),
+  );
+  if (lost.length === 0) return;
+  const account = await store.read((db) => connection.get(db));
+  // Version 1.4.0 did not note whose a link was.
+  for (const { id, userId = account?.userId, ...link } of lost) {
+    const isOurs = userId === account?.userId && (link.seal?.keyId ?? null) === outgoing?.keyId;
+    if (isOurs) await server.send(`/shares/${id}`, { method: 'PUT', json: link }).catch(passOver);
+  }
+  await pull(run);
+  const ids = setOf(lost.map(({ id }) => id));
+  await store.write((tx) =>
+    tx.run(sql`DELETE FROM public_links WHERE state = 'lost' AND id IN ${ids}`),
+  );
 }
 
 async function refreshSnapshots({ store, server }: SyncRun, { mode, vault }: Keys): Promise<void> {

@@ -19,6 +19,7 @@ import type { SyncRun } from '../sync/run';
 import { leaveSharesForOtherKeys } from './leave';
 import { lendFilesAgain } from './lend-again';
 import { hasChangedKeys, loadPins } from './pins';
+import { AWAITING_OWNERS } from './shut-notes';
 import { findStandings, loadStanding, membersOf, type Standing } from './standing';
 import { withdraw } from './withdraw';
 
@@ -115,7 +116,7 @@ export async function tendRosters(run: SyncRun, keys: Keys): Promise<'done' | 'b
     // A restored server never knew of these shares, so it would not tell of their end either.
     const forgotten = await tx.all<Withdrawal>(sql`
       SELECT note_id AS id FROM rosters WHERE role IN ('edit', 'read') AND server_serial = 0
-        AND note_id NOT IN (SELECT item_id FROM set_aside)`);
+        AND note_id NOT IN (SELECT item_id FROM set_aside) AND note_id NOT IN ${AWAITING_OWNERS}`);
     await withdraw(tx, forgotten);
     await tx.run(sql`
       UPDATE rosters SET is_stale = 1 WHERE role = 'owner' AND roster != 'null'

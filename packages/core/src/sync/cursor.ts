@@ -38,7 +38,9 @@ export async function startOver(tx: Transaction): Promise<void> {
   await tx.run(sql`UPDATE items SET revision = 0, stored_at = NULL, key_id = NULL`);
   await retryRefused(tx);
   await tx.run(sql`DELETE FROM set_aside`);
-  await tx.run(sql`DELETE FROM public_links WHERE state = 'live'`);
+  await tx.run(
+    sql`UPDATE public_links SET state = 'lost', snapshot_of = NULL WHERE state = 'live'`,
+  );
   await tx.run(sql`
     UPDATE rosters SET server_serial = 0, is_stale = role = 'owner' AND roster != 'null'`);
   await offerAgain(tx, 'everything');

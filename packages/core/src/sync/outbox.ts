@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import { forgetConflictBases } from '../conflicts/copies';
 import type { Version } from '../model/items';
 import type { Payload } from '../model/payloads';
+import { AWAITING_OWNERS } from '../sharing/shut-notes';
 import { loadVersions, parsePayload, printPayload } from '../store/item-rows';
 import { setOf, type Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
@@ -27,7 +28,7 @@ const ENVELOPE_BYTES = 250;
 
 /** An item whose newer version cannot be read waits, so as not to overwrite it. */
 const SENDABLE = sql`problem IS NULL AND item_id NOT IN (SELECT item_id FROM set_aside)
-  AND item_id NOT IN (SELECT note_id FROM rosters WHERE is_stale)`;
+  AND item_id NOT IN (SELECT note_id FROM rosters WHERE is_stale) AND item_id NOT IN ${AWAITING_OWNERS}`;
 
 export function countUnsent(db: Queries): Promise<number> {
   return db.count(sql`SELECT count(*) FROM outbox`);

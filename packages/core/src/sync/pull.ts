@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { takeInFilesMark } from '../attachments/files-mark';
 import { mapInTurns } from '../giving-way';
 import { takeInLinks } from '../publishing/link-rows';
+import { takeInShutNotes } from '../sharing/shut-notes';
 import { withdraw } from '../sharing/withdraw';
 import { validated } from '../server/http';
 import { batchScale } from '../store/batches';
@@ -38,11 +39,12 @@ export async function pull({ store, server, account, keychain, report }: SyncRun
       await store.write(async (tx) => {
         await advanceCursor(tx, cursor, page.cursor);
         await withdraw(tx, page.withdrawn ?? []);
-        await reconcile(tx, incoming, keys);
         await takeInLinks(tx, { ...page, items });
+        await reconcile(tx, incoming, keys);
       });
     }
     if (!page.hasMore) {
+      await takeInShutNotes(store, page.shut);
       await takeInFilesMark(store, page.filesMark);
       return new Date(page.serverTime);
     }

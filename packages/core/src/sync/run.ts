@@ -8,9 +8,10 @@ import type { Keychain } from '../encryption/keychain';
 import { publish } from '../encryption/server-keyring';
 import { distrustServerTime } from '../encryption/trash-expiry';
 import { hasCode } from '../errors';
-import { tendLinks } from '../publishing/tend';
+import { revokeLinks, tendLinks } from '../publishing/tend';
 import type { Http } from '../server/http';
 import { tendRosters } from '../sharing/reissue';
+import { reopenShutNotes } from '../sharing/shut-notes';
 import type { Store } from '../store/store';
 import { CursorMoved, startOver } from './cursor';
 import { pushWhatHadNoRoom } from './over-quota';
@@ -56,9 +57,12 @@ export async function runSync(run: SyncRun): Promise<void> {
       await store.write((tx) => queueConversion(tx, outgoing));
       await sealSetAside(run, keys);
     }
+    // First, since what is sent next may bring a note back from Trash.
+    await revokeLinks(run, keys);
     if ((await tendRosters(run, keys)) === 'behind') return 'behind';
     const pushed = (await push(run)) === 'done' ? await pushWhatHadNoRoom(run) : 'behind';
     await tendLinks(run, keys);
+    if (pushed === 'done' && (await reopenShutNotes(run))) await pull(run);
     return pushed;
   });
   if (outcome === 'done') await finishConversion(run);

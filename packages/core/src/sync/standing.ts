@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { countAwaitedFiles, countUnsentFiles } from '../attachments/file-rows';
 import { readKeyState } from '../encryption/key-state';
 import { findLinks } from '../publishing/link-rows';
+import { AWAITING_OWNERS } from '../sharing/shut-notes';
 import { DeviceValue } from '../store/device-value';
 import type { Queries } from '../store/sql';
 import { tally } from '../store/tallies';
@@ -21,6 +22,8 @@ export interface SyncStanding {
   awaitedFiles: number;
   /** Notes that were deleted for good elsewhere, and stay until `decideDeletions`. */
   heldDeletions: number;
+  /** Of `pending`, other people's notes that a restored server takes once their owners have synced. */
+  awaitingOwners: number;
   lastSyncAt: string | null;
   problems: SyncProblem[];
 }
@@ -32,10 +35,13 @@ export async function readStanding(db: Queries): Promise<SyncStanding> {
     SELECT ${tally('unsent')} - count(*) FROM outbox AS held WHERE problem = ${HELD}
       AND NOT EXISTS (SELECT 1 FROM outbox WHERE item_id = 'filing-' || held.item_id)`);
   const counts = {
-    pending: items + (await findLinks(db, sql`state = 'revoking'`)).length,
+    pending: items + (await findLinks(db, sql`state IN ('revoking', 'lost')`)).length,
     pendingFiles: await countUnsentFiles(db),
     awaitedFiles: await countAwaitedFiles(db),
     heldDeletions: await countHeldNotes(db),
+    awaitingOwners: await db.count(
+      sql`SELECT count(*) FROM outbox WHERE item_id IN ${AWAITING_OWNERS}`,
+    ),
   };
   const [last, problems] = [await lastSyncAt.get(db), await listProblems(db)];
   const isWaiting = Object.values(counts).some(Boolean) || (await readKeyState(db)).needsPublishing;

@@ -1,6 +1,7 @@
 import { Argument, type Command } from 'commander';
 import { megabytes, print, printRow } from '../../terminal/output';
 import { adderTo, type Admin } from './admin-command';
+import { describeRestore } from './restore-report';
 
 export function addUpkeepCommands(group: Command): void {
   const add = adderTo(group);
@@ -16,8 +17,11 @@ export function addUpkeepCommands(group: Command): void {
     'write a consistent copy of the database and files',
     ({ server, context, args }) => server.writeBackup(context, args[0]),
   );
-  add('restore <file>', "replace the server's state with a backup", ({ server, context, args }) =>
-    server.restoreBackup(context, args[0]),
+  add(
+    'restore <file>',
+    "put the server's notes back to a backup's",
+    async ({ server, context, args }) =>
+      print(describeRestore(await server.restoreBackup(context, args[0]))),
   );
   add(
     'move-to-mariadb',

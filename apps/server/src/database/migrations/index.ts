@@ -2,10 +2,12 @@ import type { Migration } from 'kysely';
 import { accountsAndItems } from './001-accounts-and-items';
 import { jobs } from './002-jobs';
 import { sharing } from './003-sharing';
+import { revocations } from './004-revocations';
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-accounts-and-items': accountsAndItems,
   '002-jobs': jobs,
   '003-sharing': sharing,
+  '004-revocations': revocations,
 };
