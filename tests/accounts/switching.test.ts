@@ -265,3 +265,17 @@ describe.each(['this version', '1.4.0'])('after signing out with %s', (version) 
     await expect(tablet.signIn(server)).rejects.toMatchObject(OTHER_ACCOUNT);
   });
 });
+
+test('what a member wrote stays with them when the server is reinstalled', async () => {
+  const { ben, noteId } = await company('plain', { ben: 'edit' });
+  await ben.edit(noteId, 'Go by train');
+  await ben.sync();
+  const reinstalled = await TestServer.start();
+  await reinstalled.addUser(BEN);
+
+  await ben.signIn(reinstalled, BEN);
+  await ben.sync();
+
+  const notes = await ben.core.notes.list({ scope: { kind: 'all' } });
+  expect(notes).toMatchObject([{ role: 'owner', snippet: 'Go by train', syncState: 'synced' }]);
+});

@@ -27,6 +27,26 @@ test.each(FORMS)("an owner's full quota holds up only the edit of their %s note"
   expect([await owner.bodyOf(noteId), (await standingOf(ben)).isSynced]).toEqual([LONG, true]);
 });
 
+test.each(FORMS)('a full quota does not keep a member on a %s note', async (form) => {
+  const { server, owner, ben, noteId } = await company(form, { ben: 'edit' });
+  await server.setQuota(EMAIL, 100);
+  await owner.edit(noteId, LONG);
+  await owner.sync();
+
+  await owner.core.sharing.unshare(noteId, BEN);
+  await ben.sync();
+
+  expect(await ben.titles()).toEqual([]);
+});
+
+test.each(FORMS)('publishing a %s note that has found no room names the cause', async (form) => {
+  const { server, owner } = await company(form);
+  await server.setQuota(EMAIL, 100);
+  const id = await owner.add('Long', { body: LONG });
+
+  await expect(owner.core.publishing.publish(id)).rejects.toMatchObject({ code: 'quota-exceeded' });
+});
+
 test('what has no room costs each sync one small request, and follows once there is', async () => {
   const { server, phone, laptop } = await twoDevicesWithNote();
   await server.setQuota(EMAIL, 100);

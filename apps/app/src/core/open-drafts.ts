@@ -1,4 +1,5 @@
-import type { Core, NoteDraft, Stop, TextEdit } from '@shn/core';
+import type { Core, NoteDraft, TextEdit } from '@shn/core';
+import { Store } from '../ui/store';
 
 /** Time for the screens' queries to hear of a save, so that no "Synced" flashes up in between. */
 const SETTLING_MS = 250;
@@ -6,19 +7,13 @@ const SETTLING_MS = 250;
 /** The notes being edited. One whose save failed stays here, with its text, until it is reopened. */
 export class OpenDrafts {
   /** Whether any holds text that is not stored, or has only just been. */
-  hasUnsaved = false;
-  private readonly listeners = new Set<() => void>();
+  readonly hasUnsaved = new Store(false);
   private settling: ReturnType<typeof setTimeout> | undefined;
   private readonly drafts = new Set<NoteDraft>();
   private readonly unsavedAndLeft = new Set<NoteDraft>();
   private lastRelease: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly notes: Core['notes']) {}
-
-  readonly subscribe = (listener: () => void): Stop => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   async open(id: string): Promise<NoteDraft> {
     // Reopening a note must see what leaving it saved.
@@ -53,13 +48,9 @@ export class OpenDrafts {
   }
 
   private noticeUnsaved(): void {
-    const announce = (hasUnsaved: boolean) => {
-      if (hasUnsaved === this.hasUnsaved) return;
-      this.hasUnsaved = hasUnsaved;
-      for (const listener of this.listeners) listener();
-    };
     clearTimeout(this.settling);
-    if ([...this.drafts].some((draft) => !draft.isSaved)) announce(true);
-    else if (this.hasUnsaved) this.settling = setTimeout(() => announce(false), SETTLING_MS);
+    if ([...this.drafts].some((draft) => !draft.isSaved)) this.hasUnsaved.set(true);
+    else if (this.hasUnsaved.get())
+      this.settling = setTimeout(() => this.hasUnsaved.set(false), SETTLING_MS);
   }
 }

@@ -22,6 +22,6 @@ export function useStuckFiles(): StuckFile[] {
 
 /** Whether an editor holds text that the database, and so each query, has yet to hear of. */
 export function useHasUnsavedText(): boolean {
-  const { drafts } = useSession();
-  return useSyncExternalStore(drafts.subscribe, () => drafts.hasUnsaved);
+  const { hasUnsaved } = useSession().drafts;
+  return useSyncExternalStore(hasUnsaved.subscribe, hasUnsaved.get);
 }

@@ -55,7 +55,7 @@ export function useSyncStatus(): SyncStatus {
   const { problems = [], pendingFiles = 0, awaitedFiles = 0 } = standing ?? {};
   const stuck = problems.length + useStuckFiles().length;
   const pending = Math.max(standing?.pending ?? 0, Number(useHasUnsavedText()));
-  const { mode, incidents = [], unverifiedItems = 0 } = useEncryptionStatus() ?? {};
+  const { mode, incidents = [], unverifiedItems = 0, conversion } = useEncryptionStatus() ?? {};
   const signIn = { label: t('sync.signIn'), onPress: () => router.push('/connect') };
   const details = { label: t('sync.details'), onPress: () => router.navigate('/settings') };
   const action = { label: t('sync.now'), onPress: () => void syncNow() };
@@ -70,6 +70,9 @@ export function useSyncStatus(): SyncStatus {
   if (mode === 'locked' || mode === 'decrypt-requested') {
     return { ...failure, icon: 'lock', text: t(`encryption.status.${mode}`), action: toKeys };
   }
+  // While another device converts the account, items in the clear are to be expected.
+  if (unverifiedItems > 0 && conversion && incidents.length === 0)
+    return { icon: 'sync', text: t('encryption.converted.on', { ...conversion }), action: toKeys };
   if (incidents.length + unverifiedItems > 0)
     return { ...failure, text: t('encryption.status.warning'), action: toKeys };
   if (progress) {

@@ -173,17 +173,17 @@ function serialise(content: PushedItem['content']): string | null | undefined {
 
 /**
  * Refuses each write that its item's owner has no room for, and no other. A conversion is free, since
- * it must not be left half done.
+ * it must not be left half done, and so is a change of members, since it may be a revocation.
  */
 async function withinQuotas(tx: Db, verdicts: Verdict[], current: Map<string, Current>) {
   const rooms = new Map<string, number>();
-  const fits = async ({ row, bytes }: Accepted) => {
+  const fits = async ({ row, bytes, roster }: Accepted) => {
     const before = current.get(row.id);
     const growth = bytes - (before?.bytes ?? 0);
     const isConversion =
       before && (before.revision === row.revision || before.key_id !== row.key_id);
     const room = rooms.get(row.owner_id) ?? (await roomOf(tx, row.owner_id, 'text'));
-    const isAllowed = isConversion || growth <= Math.max(0, room);
+    const isAllowed = isConversion || (roster && before?.roster) || growth <= Math.max(0, room);
     rooms.set(row.owner_id, isAllowed ? room - growth : room);
     return isAllowed;
   };

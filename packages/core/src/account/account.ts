@@ -1,6 +1,7 @@
 import { pingSchema, sessionSchema, type Setup } from '@shn/protocol';
 import { Mutex } from 'async-mutex';
 import type { Transfers } from '../attachments/transfers';
+import { convertAgain } from '../encryption/conversion';
 import { readKeyState, writeKeyState } from '../encryption/key-state';
 import { CoreError, hasCode } from '../errors';
 import type { Ports } from '../ports';
@@ -10,6 +11,7 @@ import { forgetFormerAccount } from '../sharing/withdraw';
 import { listShelves } from '../store/shelves';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
+import { startOver } from '../sync/cursor';
 import type { Sync } from '../sync/sync';
 import { prepareToAdd } from './adding';
 import { addressOf, connection, type Connection } from './connection';
@@ -202,6 +204,11 @@ export class Account {
     const address = addressOf(account);
     if (plan.notes === 'add') await prepareToAdd(tx, address, plan.keyring);
     else if (plan.notes !== 'stay') await replaceNotes(this.store, tx, plan.notes, plan.shelfId);
+    if (plan.isSuccessor) {
+      // Done now and not at the next sync, so that notes of the ended shares count as unsent and are kept.
+      await startOver(tx);
+      await convertAgain(tx, address);
+    }
     // What the server has promised about the keys binds it under its other addresses too.
     await writeKeyState(tx, { ...(await readKeyState(tx)), account: address });
     await connection.set(tx, account);

@@ -31,6 +31,8 @@ export interface SignInPlan {
   shelfId: number | undefined;
   /** The account's keyring, if encrypted notes are added to it and it is encrypted too. */
   keyring: Keyring | undefined;
+  /** The account has taken the place of the one that its notes were last synced with. */
+  isSuccessor?: boolean;
 }
 
 /** Asks whatever must be asked. Throws `other-account` or `would-encrypt-account` on a no. */
@@ -43,14 +45,24 @@ export async function planSignIn(
   const kinship = await destination.kinshipWith(inUse, sql`items`);
   if (kinship !== 'other') {
     await agreeOnEncryption(destination, inUse, kinship, answers);
-    return { notes: 'stay', shelfId: undefined, keyring: undefined };
+    return {
+      notes: 'stay',
+      shelfId: undefined,
+      keyring: undefined,
+      isSuccessor: kinship === 'successor',
+    };
   }
 
   const shelf = await findShelf(store, destination);
   const notes = await chooseFate(inUse, !!shelf, answers);
   if (shelf) await agreeOnEncryption(destination, shelf.label, shelf.kinship, answers);
   if (notes !== 'add' || inUse.encryption === 'off')
-    return { notes, shelfId: shelf?.id, keyring: undefined };
+    return {
+      notes,
+      shelfId: shelf?.id,
+      keyring: undefined,
+      isSuccessor: shelf?.kinship === 'successor',
+    };
 
   await agreeOnEncryption(destination, inUse, kinship, answers);
   const { keyring } = await destination.firstPage();

@@ -42,7 +42,12 @@ export class Keychain {
   constructor(
     private readonly store: Store,
     private readonly ports: Pick<Ports, 'crypto' | 'keyStore'>,
-  ) {}
+  ) {
+    // Removing an account's notes destroys its key, which must not live on in memory.
+    store.onChange(({ topics }) => {
+      if (topics.has('account')) this.lastOpened = null;
+    });
+  }
 
   async current(): Promise<Keys> {
     const state = await this.store.read(readKeyState);

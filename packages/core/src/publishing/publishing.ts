@@ -9,6 +9,7 @@ import { isGuest, loadStanding } from '../sharing/standing';
 import { loadPayload } from '../store/item-rows';
 import type { Store } from '../store/store';
 import { pull } from '../sync/pull';
+import { push } from '../sync/push';
 import { refuseIfStuck } from '../sync/set-aside';
 import type { Sync } from '../sync/sync';
 import { findLinks } from './link-rows';
@@ -52,10 +53,13 @@ export class Publishing {
     await this.sync.withFiles();
     await this.sync.online(async (run) => {
       await pull(run);
+      if (!(await this.keychain.current()).outgoing) throw new CoreError('locked');
+      if ((await push(run)) === 'behind') return 'behind';
       const link = await this.draft(noteId, expiresAt);
-      if (await findUrl()) return;
+      if (await findUrl()) return 'done';
       await run.server.json('/shares', linkSchema, { method: 'POST', json: link });
       await pull(run);
+      return 'done';
     });
     const url = await findUrl();
     if (!url) throw new CoreError('server-error', { detail: 'it has not kept the link' });
@@ -82,11 +86,9 @@ export class Publishing {
       throw new CoreError('not-owner');
     const link = { noteId, type: 'public', expiresAt } as const;
     const { mode, vault } = await this.keychain.current();
-    if (mode === 'off') {
-      // The page shows the server's version, which must not be one that the user has not seen here.
-      await this.store.read((db) => refuseIfStuck(db, noteId));
-      return link;
-    }
+    // The server must have the note, and a plain page shows its version, which must be the one seen here.
+    await this.store.read((db) => refuseIfStuck(db, noteId));
+    if (mode === 'off') return link;
     if (mode !== 'on' || !vault) throw new CoreError('locked');
     const { key, seal } = await createLinkKey(vault, link);
     return { ...link, seal, snapshot: await sealSnapshot(vault.primitives, key, withoutCut(note)) };

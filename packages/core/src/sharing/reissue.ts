@@ -140,7 +140,8 @@ export async function tendRosters(run: SyncRun, keys: Keys): Promise<'done' | 'b
       const members = await remainingMembers(run, keys, standing);
       if ((await reissue(run, keys, id, members)) === 'behind') return 'behind';
     } catch (error) {
-      if (!hasCode(error, 'too-large', 'forbidden', 'invalid-request')) throw error;
+      if (!hasCode(error, 'too-large', 'forbidden', 'invalid-request', 'quota-exceeded'))
+        throw error;
       await store.write((tx) => markRefused(tx, id, error.code));
     }
   }
