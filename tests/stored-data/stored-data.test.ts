@@ -162,3 +162,13 @@ describe('what a newer version stored is refused untouched', () => {
     await expectRefused(folder, () => shn(['admin', 'restore', backup, '--data', folder]));
   });
 });
+
+test('the fixtures of a released version never change', () => {
+  const folder = join(FIXTURES, '1.4.0');
+  const hash = createHash('sha256');
+  for (const name of readdirSync(folder).sort()) hash.update(readFileSync(join(folder, name)));
+
+  expect(hash.digest('hex')).toBe(
+    '318f98a3e65f1d7553dc77e78e16867e78aab3f802e04584a92c371ad0f35d2b',
+  );
+});

@@ -70,7 +70,8 @@ await Promise.all([desk.close(), server.close()]);
 const folder = join(FIXTURES, manifest.version);
 const store = (name: string, tar: Readable) =>
   pipeline(tar, createGzip({ level: 9 }), createWriteStream(join(folder, `${name}.tar.gz`)));
-mkdirSync(folder, { recursive: true });
+// Fails if this version has fixtures, which are never written again.
+mkdirSync(folder);
 await store('profile', packTar(profile));
 await store('server', packTar(dataFolder));
 await store('backup', createReadStream(backup));
