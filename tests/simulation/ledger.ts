@@ -1,7 +1,11 @@
+import type { Device } from '../support/device';
 import { Past, type Stored } from './past';
 
 /** Two people who type at one spot may leave no space between their words. */
 export const wordsIn = (text: string): string[] => text.match(/w\d+/g) ?? [];
+
+/** Only the editor's own list commands change a note of this title. */
+export const LIST_TITLE = 'Shopping';
 
 interface NoteRecord {
   /** How stories know it: `12.0` is the first note that was made on line 12. */
@@ -32,6 +36,15 @@ export class Ledger {
   readonly rolledBackFiles = new Set<string>();
   /** The lineages, in JSON, of the tombstones with which the server has emptied Trash. */
   readonly writtenByServer = new Set<string>();
+  /** The id of the list that everyone shares. */
+  list: string | undefined;
+  /** On each device, by note, the words that a later version has taken out of it. */
+  readonly overwritten = new Map<Device, Map<string, Set<string>>>();
+  /** For each public link that was ever made, its note. */
+  readonly links = new Map<string, string>();
+  /** Links and tokens that their user was told had ended. */
+  readonly endedLinks = new Set<string>();
+  readonly endedTokens = new Set<string>();
   /** Versions that reached someone who had no right to them. */
   readonly leaks: string[] = [];
   /** Each word that an account has had in someone else's note, as `word email`. */
@@ -86,6 +99,7 @@ export class Ledger {
   backUp(): () => void {
     const known = new Map([...this.notes].map(([id, { revoked }]) => [id, new Map(revoked)]));
     return () => {
+      this.endedLinks.clear();
       for (const [id, { revoked }] of this.notes)
         for (const [email, writes] of revoked)
           if (known.get(id)?.get(email) !== writes) revoked.set(email, Infinity);
@@ -102,6 +116,16 @@ export class Ledger {
 
   wasLentTo(word: string, email: string): boolean {
     return this.lent.has(`${word} ${email}`);
+  }
+
+  /** Hears of every version that a device stores for its own account. */
+  observeReplacement(device: Device, { noteId, before, after }: Omit<Stored, 'email'>): void {
+    const notes = this.overwritten.get(device) ?? new Map<string, Set<string>>();
+    this.overwritten.set(device, notes);
+    const staying = wordsIn(after?.body ?? '');
+    const gone = wordsIn(before?.payload?.body ?? '').filter((word) => !staying.includes(word));
+    if (after) notes.set(noteId, new Set([...(notes.get(noteId) ?? []), ...gone]));
+    else notes.delete(noteId);
   }
 
   /** Hears of every version that any device stores. */

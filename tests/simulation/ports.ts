@@ -30,8 +30,13 @@ export class WatchedDatabase implements Database {
 
   watch(listener: (stored: Omit<Stored, 'email'>) => void): void {
     this.sqlite.function('tell', (json: string) => listener(JSON.parse(json) as Stored));
+    this.keepWatching();
+  }
+
+  /** Notes that come back from being set aside bring a table of their own. */
+  keepWatching(): void {
     this.sqlite.exec(`
-      CREATE TEMP TRIGGER watching BEFORE INSERT ON items WHEN new.type = 'note' BEGIN
+      CREATE TEMP TRIGGER IF NOT EXISTS watching BEFORE INSERT ON items WHEN new.type = 'note' BEGIN
         SELECT tell(json_object(
           'noteId', new.id, 'lineage', json(new.lineage), 'after', json(new.payload),
           'before', json((SELECT json_object('lineage', json(lineage), 'payload', json(payload))

@@ -54,6 +54,62 @@ const SAFEGUARDS: Safeguard[] = [
     broken: 'text',
     caughtBy: 'Text was doubled in a note',
   },
+  {
+    name: 'History keeps a version before each removal',
+    file: 'packages/core/src/history/record.ts',
+    sound: '(!removes || holdsWhatIsRemoved(last, old, next))',
+    broken: 'true',
+    caughtBy: 'Overwritten text is not in History',
+  },
+  {
+    name: 'a merge mends the lines that both sides changed',
+    file: 'packages/core/src/live/document.ts',
+    sound: 'this.write(findMends(weave), FIRST_MENDER);',
+    broken: '',
+    caughtBy: 'A line of a list is no item',
+  },
+  {
+    name: 'only the server’s own answers count',
+    file: 'packages/core/src/server/http.ts',
+    sound: 'if (isOurs(answer)) return',
+    broken: 'if (true) return',
+    caughtBy: 'A revoked link answers',
+  },
+  {
+    name: 'a restore keeps sign-outs',
+    file: 'apps/server/src/backups/restore.ts',
+    sound: '...(await carryAccountsOver(tx, accounts))',
+    broken: 'deletedIds: []',
+    caughtBy: 'A revoked token answers',
+  },
+  {
+    name: 'the status counts unsent files',
+    file: 'packages/core/src/sync/standing.ts',
+    sound: 'await countUnsentFiles(db)',
+    broken: '0',
+    caughtBy: 'A device says Synced, and a new one lacks something',
+  },
+  {
+    name: 'notes are removed only once the server holds them',
+    file: 'packages/core/src/account/account.ts',
+    sound: 'private async erase(wasWarned: boolean)',
+    broken: 'private async erase(_: boolean, wasWarned = true)',
+    caughtBy: 'Saved text was lost',
+  },
+  {
+    name: 'a clock that jumps is not believed',
+    file: 'packages/core/src/store/steady-time.ts',
+    sound: 'Math.max(-DAY_MS, Math.min(step, DAY_MS))',
+    broken: 'step',
+    caughtBy: 'Saved text was lost',
+  },
+  {
+    name: 'signing in to another account is a question',
+    file: 'packages/core/src/account/sign-in-plan.ts',
+    sound: "if (!owner && !hasShelf) return 'add';",
+    broken: "if (!hasShelf) return 'add';",
+    caughtBy: 'Accounts were mixed',
+  },
 ];
 
 function breaking({ file, sound, broken }: Safeguard): Plugin {
@@ -75,7 +131,7 @@ const { values } = parseArgs({
 });
 
 for (const safeguard of SAFEGUARDS) {
-  const [seeds, catches] = [parseSeeds('1-300'), [] as Outcome['seed'][]];
+  const [seeds, catches] = [parseSeeds('1-600'), [] as Outcome['seed'][]];
   await runSeeds({
     seeds,
     processes: Number(values.processes),

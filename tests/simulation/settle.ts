@@ -2,6 +2,7 @@ import { hasCode } from '@shn/core';
 import assert from 'node:assert/strict';
 import { MASTER_PASSWORD } from '../support/account';
 import type { Device } from '../support/device';
+import { loseRequest } from '../support/network';
 import type { Ledger } from './ledger';
 import type { World } from './world';
 
@@ -9,6 +10,8 @@ const MOST_ROUNDS = 12;
 
 /** Syncs each device in turn, on a sound network, until a whole round only asks and changes nothing. */
 export async function settle(world: World): Promise<void> {
+  for (const email of world.accounts.keys()) await world.server.setQuota(email, null);
+  for (const device of world.signedOut) await world.signInAgain(device);
   await untilQuiet(world);
   for (const device of world.devices) {
     if (await vouchForOthers(device, world.ledger)) await untilQuiet(world);
@@ -36,7 +39,7 @@ async function untilQuiet({ devices, wasRolledBack }: World): Promise<void> {
 }
 
 /** Syncs, as a user who answers whatever the device asks. */
-async function syncAndAnswer(device: Device): Promise<void> {
+export async function syncAndAnswer(device: Device): Promise<void> {
   const { encryption, sync } = device.core;
   await device.sync();
   await sync.decideDeletions('accept');
@@ -45,6 +48,20 @@ async function syncAndAnswer(device: Device): Promise<void> {
   else if (mode !== 'decrypt-requested') return;
   await encryption.confirmDecrypt();
   await device.sync();
+}
+
+/** Takes in all that the server has, unlocking if need be, and lets no write through. */
+export async function readEverything({ core, network }: Device): Promise<void> {
+  network.interceptor = (request, deliver) =>
+    request.method === 'GET' || request.url.endsWith('/states')
+      ? deliver()
+      : loseRequest(request, deliver);
+  const unlessLost = (error: unknown) => assert(hasCode(error, 'unreachable'), error as Error);
+  await core.sync.now().catch(unlessLost);
+  const { mode, lockedNotes } = await core.encryption.status();
+  if (mode === 'locked' || lockedNotes > 0) await core.encryption.unlock(MASTER_PASSWORD);
+  await core.sync.withFiles().catch(unlessLost);
+  network.interceptor = null;
 }
 
 /**

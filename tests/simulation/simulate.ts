@@ -1,12 +1,17 @@
 import { hasCode, type CoreError } from '@shn/core';
 import { MASTER_PASSWORD } from '../support/account';
 import type { Device } from '../support/device';
+import { ACCOUNTS } from './actions/accounts';
 import type { Actions } from './actions/action';
 import { FILING } from './actions/filing';
 import { KEYS } from './actions/keys';
+import { LISTS } from './actions/lists';
 import { MISHAPS, SYNCING } from './actions/mishaps';
 import { SHARING, TYPING } from './actions/sharing';
+import { SLIPS } from './actions/slips';
 import { WRITING } from './actions/writing';
+import { checkEndedAccessStaysEnded } from './checks/access';
+import { checkHistory } from './checks/history';
 import { checkPromises } from './checks/promises';
 import type { Narrator } from './narrators';
 import { settle } from './settle';
@@ -27,11 +32,21 @@ function isRefusal(error: unknown): error is CoreError {
       'recipient-key-changed',
       'file-not-here',
     ) ||
-    hasCode(error, 'already-encrypted', 'not-encrypted', 'locked', 'locked-notes', 'keys-changed')
+    hasCode(
+      error,
+      'already-encrypted',
+      'not-encrypted',
+      'locked',
+      'locked-notes',
+      'keys-changed',
+    ) ||
+    hasCode(error, 'not-a-notes-server', 'quota-exceeded', 'key-change-unanswered') ||
+    hasCode(error, 'unsent-changes', 'would-encrypt-account')
   );
 }
 
-function unlessRefusal(error: unknown): string {
+function unlessRefusal(error: unknown, isSignedOut = false): string {
+  if (isSignedOut && hasCode(error, 'not-connected', 'unauthorized')) return error.code;
   if (!isRefusal(error)) throw error;
   return error.code;
 }
@@ -45,12 +60,14 @@ export async function simulate(narrator: Narrator, log?: (line: string) => void)
   const world = await World.create(narrator, log);
   try {
     await tellStory(world);
+    await checkHistory(world);
     world.startStep();
     await changeCast(world);
     log?.('Settling');
     world.startStep();
     await settle(world);
     await checkPromises(world);
+    await checkEndedAccessStaysEnded(world);
   } finally {
     await world.close();
   }
@@ -58,8 +75,8 @@ export async function simulate(narrator: Narrator, log?: (line: string) => void)
 
 async function tellStory(world: World): Promise<void> {
   const { random, accounts, devices, log } = world;
-  const plain = { ...WRITING, ...FILING, ...SYNCING, ...MISHAPS, ...TYPING };
-  if (accounts.size > 1) Object.assign(plain, SHARING);
+  const plain = { ...WRITING, ...FILING, ...SYNCING, ...MISHAPS, ...TYPING, ...SLIPS, ...ACCOUNTS };
+  if (accounts.size > 1) Object.assign(plain, SHARING, LISTS);
   const actions = { ...plain, ...KEYS };
   // Encryption is there from the start, comes into play part-way, or never does.
   const timing = random.about('plainSteps');
@@ -76,26 +93,28 @@ async function tellStory(world: World): Promise<void> {
     const device = world.pickDevice(world.atHand, random.about('device')) as Device;
     log?.(`${step}: device ${devices.indexOf(device)} (${world.emailOf(device)}) ${name}`);
     if (!(name in TYPING || name in SYNCING)) await world.closeWindow(device);
-    const refusal = await actions[name]?.[1](world, device).then(() => null, unlessRefusal);
+    const refusal = await actions[name]?.[1](world, device).then(
+      () => null,
+      (error: unknown) => unlessRefusal(error, world.signedOut.size > 0),
+    );
     if (refusal) log?.(`  refused: ${refusal}`);
     device.network.interceptor = null;
     await world.finishStep();
+    await checkEndedAccessStaysEnded(world);
   }
   for (const device of devices) await world.closeWindow(device);
 }
 
 /** One device signs out and in again, one may refuse to decrypt, and one may be new. */
 async function changeCast(world: World): Promise<void> {
-  const { devices, server, ledger } = world;
+  const { devices, ledger } = world;
   const device = world.pickDevice(devices) as Device;
-  const [email, link] = [world.emailOf(device), device.network.server];
   await device.core.account.signOut();
   await device.add('Note', { body: ledger.newWord() });
-  await device.signIn(server, email);
-  device.network.server = link;
+  await world.signInAgain(device);
 
   const { mode } = await device.encryptionStatus();
   if (mode === 'decrypt-requested')
     await device.core.encryption.keepEncrypted().catch(unlessRefusal);
-  if (devices.length < MOST_DEVICES) await world.addDevice(email);
+  if (devices.length < MOST_DEVICES) await world.addDevice(world.emailOf(device));
 }

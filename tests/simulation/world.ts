@@ -1,18 +1,25 @@
-import { keyStoreIn, neverGivingWay, type LiveSession, type NoteDraft } from '@shn/core';
+import {
+  keyStoreIn,
+  neverGivingWay,
+  type LiveSession,
+  type NoteDraft,
+  type SignInAnswers,
+} from '@shn/core';
 import { Mutex } from 'async-mutex';
 import assert from 'node:assert/strict';
 import { rmSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
-import { EMAIL } from '../support/account';
+import { EMAIL, PASSWORD } from '../support/account';
 import { TestClock } from '../support/clock';
-import { Device, secretsInMemory } from '../support/device';
+import { answering, Device, secretsInMemory, SERVER_URL } from '../support/device';
 import { quickCrypto } from '../support/quick-crypto';
 import { TestServer } from '../support/server';
 import { Choices } from './choices';
-import { Ledger } from './ledger';
+import { Ledger, LIST_TITLE } from './ledger';
 import type { Narrator } from './narrators';
 import { filesInMemory, SimulatedNetwork, WatchedDatabase } from './ports';
+import { readEverything } from './settle';
 import { describeStored, watchServer } from './trace';
 
 const EMAILS = [EMAIL, 'ben@example.org', 'cleo@example.org'];
@@ -32,11 +39,16 @@ export class World {
   readonly windows = new Map<Device, { draft: NoteDraft; session: LiveSession | null }>();
   /** Devices that lie in a drawer. */
   readonly away = new Set<Device>();
+  /** Devices that their user has signed out, or whose account has gone. */
+  readonly signedOut = new Set<Device>();
   restoreBackup: ((withFiles: boolean) => Promise<void>) | null = null;
   wasRolledBack = false;
   /** The server's disk finishes work in any order, so it is given one request at a time. */
   private readonly turn = new Mutex();
   private readonly asideTurn = new Mutex();
+  /** Whose notes each device has in use. */
+  private readonly users = new Map<Device, string>();
+  private strangers = 0;
   private readonly asides: Promise<unknown>[] = [];
   private readonly changesOnServer: () => Promise<string[]>;
 
@@ -61,32 +73,85 @@ export class World {
   }
 
   async addDevice(email: string): Promise<Device> {
-    const [database, secrets] = [new WatchedDatabase(), secretsInMemory()];
-    const device = await Device.on({
+    const database = new WatchedDatabase();
+    const device = await this.newDevice(database);
+    database.watch((stored) => {
+      this.log?.(`    device ${this.devices.indexOf(device)} stores ${describeStored(stored)}`);
+      const user = this.users.get(device) ?? email;
+      this.ledger.observe({ ...stored, email: user });
+      if (user === email) this.ledger.observeReplacement(device, stored);
+    });
+    await this.signIn(device, email);
+    this.devices.push(device);
+    this.accounts.set(email, [...(this.accounts.get(email) ?? []), device]);
+    return device;
+  }
+
+  /** A device outside of the story, which has read all that the account has and has written nothing. */
+  async withNewDevice(email: string, work: (device: Device) => Promise<void>): Promise<void> {
+    const device = await this.newDevice(new WatchedDatabase());
+    try {
+      await this.signIn(device, email);
+      await readEverything(device);
+      await work(device);
+    } finally {
+      await device.core.close();
+    }
+  }
+
+  private async newDevice(database: WatchedDatabase): Promise<Device> {
+    const secrets = secretsInMemory();
+    const network = new SimulatedNetwork(this.server.app);
+    network.server = {
+      fetch: (input, init) => this.turn.runExclusive(() => this.serve(input, init)),
+    };
+    return Device.on({
       database,
       secrets,
       files: filesInMemory(),
       crypto: quickCrypto,
       keyStore: keyStoreIn(secrets, quickCrypto),
-      network: new SimulatedNetwork(this.server.app),
+      network,
       clock: new TestClock(),
       giveWay: neverGivingWay,
       log: { failed: () => () => undefined, read: () => '' },
       randomUuid: () => this.narrator.uuid(),
       deviceName: `Device ${this.devices.length}`,
     });
-    database.watch((stored) => {
-      this.log?.(`    device ${this.devices.indexOf(device)} stores ${describeStored(stored)}`);
-      this.ledger.observe({ ...stored, email });
-    });
-    await device.signIn(this.server, email);
-    device.network.server = {
-      fetch: (input, init) =>
-        this.turn.runExclusive(() => this.server.fetch(input, init).finally(() => this.trace())),
-    };
-    this.devices.push(device);
-    this.accounts.set(email, [...(this.accounts.get(email) ?? []), device]);
-    return device;
+  }
+
+  private readonly serve: typeof fetch = async (input, init) => {
+    const answer = await this.server.fetch(input, init).finally(() => this.trace());
+    const { url, method, headers } = new Request(input, init);
+    if (answer.ok && method === 'DELETE' && url.endsWith('/sessions/current'))
+      this.ledger.endedTokens.add(headers.get('authorization') ?? '');
+    return answer;
+  };
+
+  async signIn(device: Device, email: string, answers: SignInAnswers = {}): Promise<void> {
+    await device.core.account.signIn({ url: SERVER_URL, email, password: PASSWORD }, answers);
+    const { database } = device.ports;
+    if (this.devices.includes(device) && database instanceof WatchedDatabase)
+      database.keepWatching();
+    this.users.set(device, email);
+    this.signedOut.delete(device);
+  }
+
+  /** Its user says yes to whatever it takes to have their notes in their account again. */
+  signInAgain(device: Device): Promise<void> {
+    return this.signIn(device, this.emailOf(device), answering('add', true));
+  }
+
+  /** An account that takes no part in the story. */
+  async addStranger(): Promise<string> {
+    const email = `stranger${++this.strangers}@example.org`;
+    await this.server.addUser(email);
+    return email;
+  }
+
+  async keyringOf(email: string): Promise<string | null | undefined> {
+    const users = this.server.context.db.selectFrom('users');
+    return (await users.select('keyring').where('email', '=', email).executeTakeFirst())?.keyring;
   }
 
   private async trace(): Promise<void> {
@@ -109,7 +174,9 @@ export class World {
   /** Favours shared notes, so that people meet in them. */
   async pickNote({ core }: Device, kind: 'all' | 'trash' = 'all'): Promise<string | undefined> {
     const notes = await core.notes.list({ scope: { kind } });
-    const byId = new Map(notes.map((note) => [note.id, note]));
+    const byId = new Map(
+      notes.filter(({ title }) => !title.startsWith(LIST_TITLE)).map((note) => [note.id, note]),
+    );
     const oldestFirst = [...this.ledger.notes.keys()].filter((id) => byId.has(id));
     const shared = oldestFirst.filter((id) => byId.get(id)?.isShared);
     const favoured = oldestFirst.flatMap((_id, index) => shared[index % shared.length] ?? []);

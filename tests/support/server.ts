@@ -4,6 +4,7 @@ import {
   createContext,
   createUser,
   openDatabase,
+  restoreDatabase,
   type Context,
   type Tables,
 } from '@shn/server';
@@ -17,6 +18,15 @@ import { newMariaDatabase } from './mariadb';
 
 export type ItemRow = Tables['items'];
 type AppOptions = Parameters<typeof buildApp>[1];
+
+const SYNCED_TABLES = [
+  'users',
+  'items',
+  'memberships',
+  'feed_marks',
+  'file_grants',
+  'links',
+] as const;
 
 /** The real server, reached without a socket: on in-memory SQLite, or the test run's MariaDB. */
 export class TestServer {
@@ -81,20 +91,26 @@ export class TestServer {
     return [...new Set((await this.rows()).map(({ key_id }) => key_id))];
   }
 
-  /** Copies the synced data. Returns a function that rolls the server back to that copy. */
-  async backUp(): Promise<() => Promise<void>> {
+  /**
+   * Copies the synced data. Returns a function that rolls the server back to that copy: as a snapshot
+   * of its disk would, with nobody signed out, or as `admin restore` does.
+   */
+  async backUp(): Promise<(how?: 'snapshot' | 'restore') => Promise<void>> {
     const { db } = this.context;
-    const tables = ['users', 'items', 'memberships', 'feed_marks', 'file_grants', 'links'] as const;
+    const tables = [...SYNCED_TABLES, 'sessions'] as const;
     const copies = await Promise.all(
       tables.map((table) => db.selectFrom(table).selectAll().execute()),
     );
-    return () =>
-      db.transaction().execute(async (tx) => {
-        for (const [index, table] of tables.entries()) {
-          await sql`DELETE FROM ${sql.table(table)}`.execute(tx);
-          for (const row of copies[index] ?? []) await tx.insertInto(table).values(row).execute();
-        }
-      });
+    const putBack = async (tx: Context['db'], wanted: readonly (typeof tables)[number][]) => {
+      for (const [index, table] of wanted.entries()) {
+        await sql`DELETE FROM ${sql.table(table)}`.execute(tx);
+        for (const row of copies[index] ?? []) await tx.insertInto(table).values(row).execute();
+      }
+    };
+    return async (how = 'snapshot') => {
+      if (how === 'restore') await restoreDatabase(this.context, (tx) => putBack(tx, tables));
+      else await db.transaction().execute((tx) => putBack(tx, SYNCED_TABLES));
+    };
   }
 
   async close(): Promise<void> {

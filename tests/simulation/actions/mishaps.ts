@@ -1,12 +1,15 @@
+import { hasCode } from '@shn/core';
 import { FILE_FORMS, resourceIdOf } from '@shn/protocol';
+import assert from 'node:assert/strict';
 import { cpSync, existsSync, mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { purgeFiles } from '../../../apps/server/src/jobs/purge-files';
 import { purgeTrash } from '../../../apps/server/src/jobs/purge-trash';
 import { DAY } from '../../support/clock';
 import type { Device } from '../../support/device';
-import { loseAnswer, loseRequest, type Interceptor } from '../../support/network';
+import { loseAnswer, loseRequest, PROXY_ANSWERS, type Interceptor } from '../../support/network';
 import type { TestServer } from '../../support/server';
+import { checkSyncedIsTrue } from '../checks/status';
 import type { World } from '../world';
 import { addLine, weighted } from './action';
 import { textInTrash } from './filing';
@@ -15,9 +18,13 @@ import { textInTrash } from './filing';
 export function unreliable(world: World, device: Device): Interceptor {
   const { random } = world;
   const workElsewhere = async () => {
-    const other = world.pickDevice(world.atHand.filter((it) => it !== device));
+    const other = world.pickDevice(
+      world.atHand.filter((it) => it !== device && !world.signedOut.has(it)),
+    );
     if (other && random.chance(50)) await addLine(world, other);
-    await other?.sync();
+    await other
+      ?.sync()
+      .catch((error: unknown) => assert(hasCode(error, 'quota-exceeded'), error as Error));
   };
   const answerAfter =
     (work: () => Promise<unknown>): Interceptor =>
@@ -40,6 +47,8 @@ export function unreliable(world: World, device: Device): Interceptor {
     },
     workElsewhereFirst: (_request, deliver) => world.aside(workElsewhere).then(deliver),
     workElsewhereMeanwhile: answerAfter(workElsewhere),
+    answerFromProxy: () =>
+      Promise.resolve(random.pickByName(PROXY_ANSWERS)?.() ?? Response.error()),
     typeMeanwhile: answerAfter(() => addLine(world, device)),
   };
   return (request, deliver) => {
@@ -54,14 +63,20 @@ const routeOf = ({ method, url }: Request) =>
   `${method} ${new URL(url).pathname.replace(/\/[^/]{20,}/g, '/:id')}`;
 
 /** The files that some note's members can fetch from the account that lends them. */
-async function listLentFiles({ context: { db, filesFolder } }: TestServer): Promise<string[]> {
+export async function listLentFiles({
+  context: { db, filesFolder },
+}: TestServer): Promise<string[]> {
   const grants = await db.selectFrom('file_grants').selectAll().execute();
   const isThere = (holderId: string, fileId: string) =>
     FILE_FORMS.some((form) => existsSync(join(filesFolder, holderId, resourceIdOf(fileId, form))));
   return grants.filter((it) => isThere(it.holder_id, it.file_id)).map(({ file_id }) => file_id);
 }
 
-async function backUp({ server, ledger }: World): Promise<(withFiles: boolean) => Promise<void>> {
+async function backUp({
+  server,
+  ledger,
+  random,
+}: World): Promise<(withFiles: boolean) => Promise<void>> {
   const [restoreDatabase, { filesFolder }] = [await server.backUp(), server.context];
   const forgetRevocations = ledger.backUp();
   const copy = `${filesFolder}-backup`;
@@ -73,8 +88,10 @@ async function backUp({ server, ledger }: World): Promise<(withFiles: boolean) =
   replace(filesFolder, copy);
   return async (withFiles) => {
     const lent = await listLentFiles(server);
-    await restoreDatabase();
-    forgetRevocations();
+    const isByCommand = random.about('admin restore').chance(50);
+    await restoreDatabase(isByCommand ? 'restore' : 'snapshot');
+    // A snapshot of the disk takes the server's knowledge of revocations with it.
+    if (!isByCommand) forgetRevocations();
     if (withFiles) replace(copy, filesFolder);
     const stillLent = await listLentFiles(server);
     for (const id of lent) if (!stillLent.includes(id)) ledger.rolledBackFiles.add(id);
@@ -97,6 +114,13 @@ async function letMonthsPass(world: World): Promise<void> {
 export const SYNCING = weighted({
   sync: [14, (_world, device) => device.sync()],
   syncTextOnly: [3, (_world, { core }) => core.sync.now()],
+  syncAndLookAtStatus: [
+    2,
+    async (world, device) => {
+      await (world.random.chance(50) ? device.sync() : device.core.sync.now());
+      await checkSyncedIsTrue(world, device);
+    },
+  ],
   syncUnreliably: [
     12,
     (world, device) => {

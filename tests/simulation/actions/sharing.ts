@@ -14,6 +14,12 @@ function onAudience(
   });
 }
 
+async function unpublish(id: string, { core }: Device, { ledger }: World): Promise<void> {
+  const links = await core.publishing.list(id);
+  await core.publishing.unpublish(id);
+  for (const { url } of links) if (url) ledger.endedLinks.add(url);
+}
+
 export const SHARING = weighted({
   share: [
     18,
@@ -37,8 +43,25 @@ export const SHARING = weighted({
       if (!restoreBackup) await core.sharing.leave(id);
     }),
   ],
-  publish: [1, onAudience((id, _email, { core }) => core.publishing.publish(id))],
-  unpublish: [1, onAudience((id, _email, { core }) => core.publishing.unpublish(id))],
+  publish: [
+    3,
+    onAudience(async (id, _email, { core }, { ledger }) => {
+      ledger.links.set(await core.publishing.publish(id), id);
+    }),
+  ],
+  unpublish: [1, onAudience((id, _email, device, world) => unpublish(id, device, world))],
+  unpublishALink: [
+    3,
+    async (world, device) => {
+      const isOwn = (id: string) => world.ledger.notes.get(id)?.owner === world.emailOf(device);
+      const id = world.random.pick(
+        [...world.ledger.links.values()].filter(isOwn),
+        (_, index) => index,
+      );
+      if (world.random.chance(50)) device.network.interceptor = unreliable(world, device);
+      if (id) await unpublish(id, device, world);
+    },
+  ],
 });
 
 async function openWindow(id: string, device: Device, world: World): Promise<void> {

@@ -57,9 +57,12 @@ export const WRITING = weighted({
     onNote(async (id, device, world) => {
       const draft = await device.core.notes.open(id);
       draft.edit({ body: `${draft.getState().text.body}\n${world.ledger.newWord()}` });
-      await device.sync();
-      await world.save(device, draft);
-      await draft.close();
+      try {
+        await device.sync();
+      } finally {
+        await world.save(device, draft);
+        await draft.close();
+      }
     }),
   ],
   chooseMerging: [

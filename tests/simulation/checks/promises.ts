@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import type { Device } from '../../support/device';
-import { wordsIn } from '../ledger';
+import { LIST_TITLE, wordsIn } from '../ledger';
 import type { World } from '../world';
+import { forgetWhatIsSetAside } from './accounts';
 import { checkFiles, checkFilesArePrivate } from './files';
 import { whatTheUserSees, type Holdings, type SeenNote } from './view';
 
@@ -15,8 +16,10 @@ export async function checkPromises(world: World): Promise<void> {
     for (const other of others) assert.deepEqual(other, first, 'Devices disagree');
     holdings.set(email, first?.notes ?? []);
   }
+  await forgetWhatIsSetAside(world);
   checkNothingIsLost(world, holdings);
   checkNothingIsDoubled(world, holdings);
+  checkListsAreWhole(holdings);
   checkCopiesHaveCauses(world);
   checkNobodyReadsTooMuch(world, holdings);
   await checkMembersSeeWhatOwnersDo(world, holdings);
@@ -48,6 +51,15 @@ function checkNothingIsDoubled({ ledger }: World, holdings: Holdings): void {
       'Text was doubled in another note',
     );
   }
+}
+
+function checkListsAreWhole(holdings: Holdings): void {
+  const lists = [...holdings.values()].flat().filter(({ title }) => title.startsWith(LIST_TITLE));
+  const lines = lists.flatMap(({ body }) => (body ? body.split('\n') : []));
+  none(
+    lines.filter((line) => !/^- \[[ x]\] w\d+$/.test(line)),
+    'A line of a list is no item',
+  );
 }
 
 /** A copy that sync makes has the id of the write that it keeps. */
