@@ -33,7 +33,7 @@ test('a file that finds no room is named with its cause, and follows once there 
     shn(['admin', 'quota', EMAIL, size, '--data', server.dataFolder]);
   const scan = join(temporaryFolder(), 'scan.pdf');
   writeFileSync(scan, Buffer.alloc(200_000));
-  await setQuota('100KB');
+  await setQuota('0.1MB');
   const app = await openDevice();
   await app.connect();
   await app.startNote('Trip');
@@ -50,4 +50,6 @@ test('a file that finds no room is named with its cause, and follows once there 
   await setQuota('none');
   await app.button('Sync now').click();
   await expect(app.button('Synced')).toBeVisible();
+  await app.go('All notes');
+  await expect(app.row('Trip')).not.toHaveAccessibleName(/Pending/);
 });

@@ -126,11 +126,12 @@ function breaking({ file, sound, broken }: Safeguard): Plugin {
   };
 }
 
-const { values } = parseArgs({
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
   options: { processes: { type: 'string', default: String(availableParallelism()) } },
 });
 
-for (const safeguard of SAFEGUARDS) {
+for (const safeguard of SAFEGUARDS.filter(({ name }) => name.includes(positionals.join(' ')))) {
   const [seeds, catches] = [parseSeeds('1-600'), [] as Outcome['seed'][]];
   await runSeeds({
     seeds,

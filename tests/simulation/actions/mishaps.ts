@@ -47,8 +47,7 @@ export function unreliable(world: World, device: Device): Interceptor {
     },
     workElsewhereFirst: (_request, deliver) => world.aside(workElsewhere).then(deliver),
     workElsewhereMeanwhile: answerAfter(workElsewhere),
-    answerFromProxy: () =>
-      Promise.resolve(random.pickByName(PROXY_ANSWERS)?.() ?? Response.error()),
+    answerFromProxy: () => answerFromProxy(world),
     typeMeanwhile: answerAfter(() => addLine(world, device)),
   };
   return (request, deliver) => {
@@ -57,6 +56,9 @@ export function unreliable(world: World, device: Device): Interceptor {
     return fault ? fault(request, deliver) : deliver();
   };
 }
+
+export const answerFromProxy = ({ random }: World): Promise<Response> =>
+  Promise.resolve(random.pickByName(PROXY_ANSWERS)?.() ?? Response.error());
 
 /** Such as `PUT /api/resources/:id`. */
 const routeOf = ({ method, url }: Request) =>

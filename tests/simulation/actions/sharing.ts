@@ -1,7 +1,8 @@
 import type { Device } from '../../support/device';
+import type { Interceptor } from '../../support/network';
 import { socketsOf, type World } from '../world';
 import { onNote, type Action, weighted } from './action';
-import { unreliable } from './mishaps';
+import { answerFromProxy, unreliable } from './mishaps';
 
 /** A change of who sees a note, on a network that is sound or not. */
 function onAudience(
@@ -58,7 +59,14 @@ export const SHARING = weighted({
         [...world.ledger.links.values()].filter(isOwn),
         (_, index) => index,
       );
-      if (world.random.chance(50)) device.network.interceptor = unreliable(world, device);
+      const behindProxy: Interceptor = (request, deliver) =>
+        request.method === 'DELETE' ? answerFromProxy(world) : deliver();
+      device.network.interceptor =
+        world.random.pickByName({
+          sound: null,
+          unreliable: unreliable(world, device),
+          behindProxy,
+        }) ?? null;
       if (id) await unpublish(id, device, world);
     },
   ],

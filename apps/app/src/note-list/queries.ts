@@ -29,7 +29,7 @@ async function readNotes(core: Core, listing: Listing, offset: number) {
 function pageAt(listing: Listing, offset: number) {
   return {
     key: ['notes', listing, offset],
-    topics: [...LIST_TOPICS, 'sync', 'account'],
+    topics: [...LIST_TOPICS, 'sync', 'files', 'account'],
     async read(core) {
       const [notes, count] = await Promise.all([
         readNotes(core, listing, offset),
