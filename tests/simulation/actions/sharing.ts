@@ -51,24 +51,16 @@ export const SHARING = weighted({
     }),
   ],
   unpublish: [1, onAudience((id, _email, device, world) => unpublish(id, device, world))],
-  unpublishALink: [
-    3,
-    async (world, device) => {
-      const isOwn = (id: string) => world.ledger.notes.get(id)?.owner === world.emailOf(device);
-      const id = world.random.pick(
-        [...world.ledger.links.values()].filter(isOwn),
-        (_, index) => index,
-      );
+  publishAndRegret: [
+    2,
+    onNote(async (id, device, world) => {
+      world.ledger.links.set(await device.core.publishing.publish(id), id);
       const behindProxy: Interceptor = (request, deliver) =>
         request.method === 'DELETE' ? answerFromProxy(world) : deliver();
-      device.network.interceptor =
-        world.random.pickByName({
-          sound: null,
-          unreliable: unreliable(world, device),
-          behindProxy,
-        }) ?? null;
-      if (id) await unpublish(id, device, world);
-    },
+      const networks = { sound: null, unreliable: unreliable(world, device), behindProxy };
+      device.network.interceptor = world.random.pickByName(networks) ?? null;
+      await unpublish(id, device, world);
+    }),
   ],
 });
 
