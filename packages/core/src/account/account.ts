@@ -202,7 +202,7 @@ export class Account {
 
   private async connect(tx: Transaction, account: Connection, plan: SignInPlan): Promise<void> {
     const address = addressOf(account);
-    if (plan.notes === 'add') await prepareToAdd(tx, address, plan.keyring);
+    if (plan.notes === 'add') await prepareToAdd(tx, this.ports.crypto, account, plan.keyring);
     else if (plan.notes !== 'stay') await replaceNotes(this.store, tx, plan.notes, plan.shelfId);
     if (plan.isSuccessor) {
       // Done now and not at the next sync, so that notes of the ended shares count as unsent and are kept.

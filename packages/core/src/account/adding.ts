@@ -1,3 +1,4 @@
+import type { Primitives } from '@shn/crypto';
 import type { Keyring } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { IS_UNSENT } from '../attachments/file-rows';
@@ -9,26 +10,31 @@ import { copyToShelf } from '../store/shelves';
 import type { Transaction } from '../store/transaction';
 import { startOver } from '../sync/cursor';
 import { markSynced } from '../sync/outbox';
+import { addressOf, type Connection } from './connection';
+import { giveSharedNotesNewIds } from './new-ids';
 import { describeNotesInUse } from './ownership';
 
 const BORROWED_FILES = sql`(
   SELECT file_id FROM note_files JOIN notes ON row = note_row WHERE id IN ${BORROWED_NOTES})`;
 
 /**
- * Readies the notes in use to be sent to the account at `address`, which is not theirs. `keyring` is
+ * Readies the notes in use to be sent to `destination`, which is not their account. `keyring` is
  * that account's, if both are encrypted: the device then locks until it is given that password.
  */
 export async function prepareToAdd(
   tx: Transaction,
-  address: string,
+  crypto: Primitives,
+  destination: Connection,
   keyring: Keyring | undefined,
 ): Promise<void> {
   const notes = await describeNotesInUse(tx);
-  const state = forAccount(await readKeyState(tx), address);
+  // It has made no promises about the keys, even if it has the address of an account that did.
+  const state = forAccount({ ...(await readKeyState(tx)), account: null }, addressOf(destination));
   const hasKeysToLeave = notes.owner && (notes.encryption === 'off' || keyring);
   if (notes.owner) {
     if (await hasUnsentWorkForOthers(tx)) await copyToShelf(tx, notes);
     await leaveOwner(tx);
+    await giveSharedNotesNewIds(tx, crypto, notes.owner, destination);
   }
   const { account, isRequired } = state;
   const kept = hasKeysToLeave ? { ...NEVER_ENCRYPTED, account, isRequired } : state;
@@ -50,5 +56,6 @@ async function leaveOwner(tx: Transaction): Promise<void> {
   await tx.run(sql`UPDATE files SET was_added_here = 0 WHERE id IN ${BORROWED_FILES}`);
   await tx.run(sql`UPDATE items SET note_key = NULL WHERE note_key IS NOT NULL`);
   await tx.run(sql`DELETE FROM recent_deletions`);
+  await tx.run(sql`DELETE FROM public_links`);
   await clearIncidents(tx);
 }

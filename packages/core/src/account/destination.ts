@@ -13,6 +13,9 @@ import type { NoteSet } from './ownership';
  */
 export type Kinship = 'same' | 'successor' | 'other';
 
+/** Any account may have the notebooks whose ids are fixed. */
+const FIXED_ID_PREFIX = '00000000-';
+
 /** The account that a device is about to sign in to. Looking at it changes nothing on either side. */
 export class Destination {
   private page: Promise<Delta> | undefined;
@@ -36,11 +39,12 @@ export class Destination {
     if (addressOf(owner) !== addressOf(this.connection)) return 'other';
 
     // The address may have passed to someone else. Then there are items, and none of them is ours.
-    const ids = (await this.firstPage()).items.map(({ id }) => id);
+    const { items: held } = await this.firstPage();
+    const ids = held.map(({ id }) => id).filter((id) => !id.startsWith(FIXED_ID_PREFIX));
     const inCommon = await this.store.read((db) =>
       db.count(sql`SELECT count(*) FROM ${items} WHERE id IN ${setOf(ids)}`),
     );
-    return ids.length === 0 || inCommon > 0 ? 'successor' : 'other';
+    return held.length === 0 || inCommon > 0 ? 'successor' : 'other';
   }
 
   /** A cursor holds a random mark, which only the account that issued it knows. */
