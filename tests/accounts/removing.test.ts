@@ -8,6 +8,7 @@ import {
   twoEncryptedDevices,
   type TwoDevices,
 } from '../support/device';
+import { loseRequest } from '../support/network';
 import { TestServer } from '../support/server';
 
 type Story = TwoDevices & { restore: () => Promise<void> };
@@ -44,6 +45,16 @@ const MISHAPS: [string, string, (story: Story) => unknown][] = [
     'a proxy answers for the server',
     'not-a-notes-server',
     ({ phone }) => (phone.network.interceptor = () => Promise.resolve(new Response('<html>'))),
+  ],
+  [
+    'the server has yet to hear that a link is revoked',
+    'unsent-changes',
+    async ({ phone, noteId }) => {
+      await phone.core.publishing.publish(noteId);
+      phone.network.interceptor = (request, deliver) =>
+        request.method === 'DELETE' ? loseRequest(request, deliver) : deliver();
+      await expect(phone.core.publishing.unpublish(noteId)).rejects.toThrow();
+    },
   ],
   [
     'the server’s copy is under a password that this device was never given',

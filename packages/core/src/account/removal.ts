@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import { countUnsentFiles, IS_LISTED, IS_OWED } from '../attachments/file-rows';
 import { readKeyState } from '../encryption/key-state';
 import { CoreError, hasCode } from '../errors';
+import { countUnsentLinks } from '../publishing/link-rows';
 import { inBatches } from '../store/batches';
 import { setOf, type Queries } from '../store/sql';
 import { countUnsent } from '../sync/outbox';
@@ -23,8 +24,9 @@ export async function confirmServerHoldsAll(run: SyncRun | null): Promise<void> 
 /** Throws if, by what the server last said, this device has the only usable copy of something. */
 export async function refuseIfOnlyHere(db: Queries): Promise<void> {
   const { needsPublishing, isRequired, offered } = await readKeyState(db);
-  if (needsPublishing || (await countUnsent(db)) + (await countUnsentFiles(db)) > 0)
-    throw new CoreError('unsent-changes');
+  const unsent =
+    (await countUnsent(db)) + (await countUnsentFiles(db)) + (await countUnsentLinks(db));
+  if (needsPublishing || unsent > 0) throw new CoreError('unsent-changes');
   // The server's version of these cannot be read here, and so perhaps nowhere.
   const unreadable = await db.count(
     sql`SELECT count(*) FROM set_aside JOIN items ON id = item_id WHERE payload IS NOT NULL`,

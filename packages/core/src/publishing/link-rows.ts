@@ -17,6 +17,11 @@ export async function findLinks(db: Queries, condition: Sql): Promise<KnownLink[
   return rows.map((json) => JSON.parse(json) as KnownLink);
 }
 
+/** The links that the server has yet to be told to end, or to put back. */
+export function countUnsentLinks(db: Queries): Promise<number> {
+  return db.count(sql`SELECT count(*) FROM public_links WHERE state IN ('revoking', 'lost')`);
+}
+
 /**
  * A link that has once gone is remembered, so that a restored server cannot bring it back. One that
  * such a server may never have known is `lost` until it shows it, or sync has put it back.

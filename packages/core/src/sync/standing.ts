@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { countAwaitedFiles, countUnsentFiles } from '../attachments/file-rows';
 import { readKeyState } from '../encryption/key-state';
-import { findLinks } from '../publishing/link-rows';
+import { countUnsentLinks } from '../publishing/link-rows';
 import { AWAITING_OWNERS } from '../sharing/shut-notes';
 import { DeviceValue } from '../store/device-value';
 import type { Queries } from '../store/sql';
@@ -35,7 +35,7 @@ export async function readStanding(db: Queries): Promise<SyncStanding> {
     SELECT ${tally('unsent')} - count(*) FROM outbox AS held WHERE problem = ${HELD}
       AND NOT EXISTS (SELECT 1 FROM outbox WHERE item_id = 'filing-' || held.item_id)`);
   const counts = {
-    pending: items + (await findLinks(db, sql`state IN ('revoking', 'lost')`)).length,
+    pending: items + (await countUnsentLinks(db)),
     pendingFiles: await countUnsentFiles(db),
     awaitedFiles: await countAwaitedFiles(db),
     heldDeletions: await countHeldNotes(db),
