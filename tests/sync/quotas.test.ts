@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { readLink } from '../sharing/read-link';
 import { BEN, company, FORMS, anotherDevice } from '../sharing/support';
 import { EMAIL, MASTER_PASSWORD } from '../support/account';
 import { MINUTE } from '../support/clock';
@@ -98,12 +99,25 @@ test('an edit that waits for room does not keep its note in the clear', async ()
   const { server, phone, noteId } = await twoDevicesWithNote();
   await server.setQuota(EMAIL, 100);
   await phone.edit(noteId, LONG);
+  await phone.add('Smaller, and with no room either');
   await phone.sync();
 
   await phone.core.encryption.enable(MASTER_PASSWORD);
   await phone.sync();
 
   expect(await server.keysInUse()).not.toContain(null);
+});
+
+test.each(FORMS)('a file with no room keeps only its own %s note unpublished', async (form) => {
+  const { server, owner, noteId } = await company(form);
+  await server.setQuota(EMAIL, 10_000);
+  const filmId = await owner.add('Film');
+  await owner.attach(filmId, randomBytes(20_000));
+  await owner.attach(noteId, randomBytes(10));
+  const { publishing } = owner.core;
+
+  expect(await readLink(server, await publishing.publish(noteId))).toContain('Trip');
+  await expect(publishing.publish(filmId)).rejects.toMatchObject({ code: 'quota-exceeded' });
 });
 
 test.each([500, 413])(

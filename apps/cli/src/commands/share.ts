@@ -14,7 +14,7 @@ export function addShareCommands(program: Command): void {
           if (!(await import('@shn/core')).hasCode(error, 'recipient-key-changed')) throw error;
           throw new Error(`${error.message}, then run: shn trust EMAIL FINGERPRINT`);
         });
-        await sync.withFiles();
+        await sync.withFilesOf(id);
       }),
     );
 

@@ -36,11 +36,15 @@ async function syncEverything(
   };
   sync.subscribe(onActivity);
   attachments.subscribe(onActivity);
-  await sync.withFiles();
   if (acceptDeletes ?? keepNotes) {
+    await sync.now();
     await sync.decideDeletions(acceptDeletes ? 'accept' : 'keep');
-    await sync.withFiles();
   }
+  // A file that the server refuses fails every sync, and must not hide what the notes' part found.
+  await sync.withFiles().finally(async () => {
+    for (const warning of listWarnings(await encryption.status())) console.error(`shn: ${warning}`);
+    await reportKeyNotices(encryption);
+  });
 
   const { pending, pendingFiles, heldDeletions, awaitingOwners, problems } = await sync.standing();
   const stepped = [
@@ -50,10 +54,7 @@ async function syncEverything(
     ...(await attachments.listProblems()).map(({ id, state }) => `${id} (${state})`),
   ].join(', ');
   const unsent = pending + pendingFiles - awaitingOwners;
-  const status = await encryption.status();
-  const hold = HOLDS[status.mode];
-  for (const warning of listWarnings(status)) console.error(`shn: ${warning}`);
-  await reportKeyNotices(encryption);
+  const hold = HOLDS[(await encryption.status()).mode];
   if (awaitingOwners > 0)
     console.error(
       `shn: The server was restored; shared notes wait for their owners to sync (${awaitingOwners})`,

@@ -105,6 +105,13 @@ export function countAwaitedFiles(db: Queries): Promise<number> {
   );
 }
 
+/** Whether the server has yet to get one of a note's files in that form. */
+export async function lacksFilesOf(db: Queries, noteId: string, form: FileForm): Promise<boolean> {
+  return !!(await db.count(sql`
+    SELECT count(*) FROM files WHERE NOT ${isOnServerAs(form)} AND id IN (
+      SELECT file_id FROM note_files JOIN notes ON row = note_row WHERE notes.id = ${noteId})`));
+}
+
 export function listFileNames(db: Queries): Promise<string[]> {
   return db.column(sql`SELECT name FROM files`);
 }

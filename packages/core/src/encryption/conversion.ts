@@ -23,6 +23,11 @@ export async function queueConversion(tx: Transaction, { keyId }: Outgoing): Pro
   await tx.run(sql`
     INSERT OR IGNORE INTO outbox (item_id, was_sent)
     SELECT id, 1 FROM items WHERE key_id IS NOT ${keyId} AND id NOT IN ${BORROWED_NOTES}`);
+  // The quota does not stop a conversion, so an edit that it turned away goes now.
+  await tx.run(sql`
+    UPDATE outbox SET problem = NULL WHERE problem = 'quota-exceeded' AND EXISTS (
+      SELECT 1 FROM items WHERE id = item_id AND revision > 0 AND key_id IS NOT ${keyId}
+        AND id NOT IN ${BORROWED_NOTES})`);
   tx.announce('sync');
 }
 

@@ -50,7 +50,7 @@ export class Publishing {
   async publish(noteId: string, expiresAt?: string): Promise<string> {
     const findUrl = async () =>
       (await this.list(noteId)).find((it) => it.url && it.expiresAt === (expiresAt ?? null))?.url;
-    await this.sync.withFiles();
+    await this.sync.withFilesOf(noteId);
     await this.sync.online(async (run) => {
       await pull(run);
       if (!(await this.keychain.current()).outgoing) throw new CoreError('locked');

@@ -1,6 +1,7 @@
 import { produce } from 'immer';
 import { createNanoEvents } from 'nanoevents';
 import type { Account } from '../account/account';
+import { lacksFilesOf } from '../attachments/file-rows';
 import type { Transfers } from '../attachments/transfers';
 import { foldDailyNotes } from '../daily/fold';
 import type { Keychain } from '../encryption/keychain';
@@ -56,6 +57,16 @@ export class Sync {
   async withFiles(): Promise<void> {
     await this.now();
     await this.transfers.run();
+  }
+
+  /** The same, but a file that cannot move is a failure only if it is one of this note's. */
+  async withFilesOf(noteId: string): Promise<void> {
+    await this.now();
+    await this.transfers.run().catch(async (error: unknown) => {
+      const form = (await this.keychain.current()).outgoing?.fileForm;
+      if (!form || (await this.store.read((db) => lacksFilesOf(db, noteId, form)))) throw error;
+      this.store.log.failed('moving files')(error);
+    });
   }
 
   /** Lets the held notes go, or has the next sync put them back on the server. */
