@@ -1,5 +1,6 @@
 import { EMAIL, MASTER_PASSWORD } from '../support/account';
 import { newProfile, shn } from '../support/command';
+import { wordsOnDisk } from '../support/server-bytes';
 import type { App } from './support/app';
 import { expect, PHONE, test } from './support/fixtures';
 import { inputMethodOf } from './support/input-method';
@@ -130,4 +131,42 @@ test('turning on encryption lists the shares, and a changed key must be compared
   await expect(ann.button(`${BEN} Can edit`)).toBeVisible();
   await newBen.ok(['sync']);
   expect(await newBen.list()).toMatchObject([{ title: 'Trip' }]);
+});
+
+test('text that is kept from an encrypted note stays in the browser until its writer chooses', async ({
+  server,
+  openDevice,
+}) => {
+  await server.addUser(BEN);
+  const [ann, ben] = [newProfile(), await openDevice()];
+  await ann.ok(['login', server.url, EMAIL]);
+  await ann.ok(['encryption', 'enable']);
+  await ben.connect(BEN);
+  await turnOnEncryption(ben);
+  await expect(ben.button('Synced')).toBeVisible();
+  const id = await ann.ok(['add', 'Trip'], 'Go');
+  await ann.ok(['share', id, BEN, '--edit']);
+  await ben.page.goto(`${ben.url}/encryption`);
+  await ben.button(/^Turn off and decrypt./).click();
+  await ben.page.getByRole('textbox', { name: /^Master password/ }).fill(MASTER_PASSWORD);
+  await ben.button('Turn off and decrypt').click();
+  await expect(ben.text('End-to-end encryption is off')).toBeVisible();
+  await ben.page.goto(ben.url);
+  await ben.row('Trip').click();
+
+  await ben.page.route('**/api/items/**', (route) => route.abort());
+  await ben.typeAtEnd(' to Zanzibar');
+  await expect(ben.row('Trip')).toContainText('Zanzibar');
+  await ann.ok(['rm', id]);
+  await ann.ok(['sync']);
+  await ben.page.unrouteAll();
+  await ben.page.goto(ben.url);
+
+  await expect(ben.text(/^The owner deleted “Trip”/)).toBeVisible();
+  await expect(ben.button('Some text is on this device only')).toBeVisible();
+  expect(wordsOnDisk(server.dataFolder, ['Zanzibar'])).toEqual([]);
+  await ben.button('Sync unencrypted').click();
+  await ben.page.getByRole('dialog').getByRole('button', { name: 'Sync unencrypted' }).click();
+  await expect(ben.button('Synced')).toBeVisible();
+  expect(wordsOnDisk(server.dataFolder, ['Zanzibar'])).toEqual(['Zanzibar']);
 });

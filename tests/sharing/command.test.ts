@@ -1,22 +1,24 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { EMAIL } from '../support/account';
 import { newProfile, serve, shn } from '../support/command';
+import { wordsOnDisk } from '../support/server-bytes';
 import { BEN } from './support';
+
+async function signUp(server: Awaited<ReturnType<typeof serve>>, email: string) {
+  const profile = newProfile();
+  await server.addUser(email);
+  await profile.ok(['login', server.url, email]);
+  await profile.ok(['encryption', 'enable']);
+  await profile.ok(['sync']);
+  return profile;
+}
 
 test('shn shares, revokes and leaves, and trusts a new key only by its fingerprint', async () => {
   const server = await serve();
   onTestFinished(async () => {
     await server.stop();
   });
-  const signUp = async (email: string) => {
-    const profile = newProfile();
-    await server.addUser(email);
-    await profile.ok(['login', server.url, email]);
-    await profile.ok(['encryption', 'enable']);
-    await profile.ok(['sync']);
-    return profile;
-  };
-  const [owner, ben] = await Promise.all([signUp(EMAIL), signUp(BEN)]);
+  const [owner, ben] = await Promise.all([signUp(server, EMAIL), signUp(server, BEN)]);
   const id = await owner.ok(['add', 'Trip'], 'Go');
 
   await owner.ok(['share', id, BEN]);
@@ -30,7 +32,7 @@ test('shn shares, revokes and leaves, and trusts a new key only by its fingerpri
   expect([await ben.list(), await owner.ok(['shares', id])]).toEqual([[], '']);
 
   await shn(['admin', 'delete-user', BEN, '--yes', '--data', server.dataFolder]);
-  const newBen = await signUp(BEN);
+  const newBen = await signUp(server, BEN);
   const fingerprint = /(\w{4} ){7}\w{4}/.exec(await newBen.ok(['encryption', 'status']))?.[0] ?? '';
   expect((await owner.run(['share', id, BEN])).stderr).toContain('shn trust');
   expect((await owner.run(['trust', BEN, '0000'])).stderr).toContain('fingerprint');
@@ -39,4 +41,30 @@ test('shn shares, revokes and leaves, and trusts a new key only by its fingerpri
   await owner.ok(['share', id, BEN]);
   await newBen.ok(['sync']);
   expect(await newBen.list()).toMatchObject([{ title: 'Trip' }]);
+});
+
+test('shn tells a member what they have kept, and sends it unencrypted only when asked', async () => {
+  const server = await serve();
+  onTestFinished(async () => {
+    await server.stop();
+  });
+  const [owner, ben] = await Promise.all([signUp(server, EMAIL), signUp(server, BEN)]);
+  const id = await owner.ok(['add', 'Trip'], 'Go');
+  await owner.ok(['share', id, BEN, '--edit']);
+  await ben.ok(['encryption', 'decrypt']);
+  await ben.ok(['sync']);
+  await ben.ok(['write', id], 'Go to Zanzibar');
+  await owner.ok(['rm', id]);
+  await owner.ok(['sync']);
+
+  const { status, stderr } = await ben.run(['sync']);
+
+  expect([status, stderr]).toEqual([
+    0,
+    expect.stringContaining('has deleted the shared note "Trip"'),
+  ]);
+  expect(wordsOnDisk(server.dataFolder, ['Zanzibar'])).toEqual([]);
+  await ben.ok(['send-plain', /shn send-plain ([\w-]+)/.exec(stderr)?.[1] ?? '']);
+  expect(wordsOnDisk(server.dataFolder, ['Zanzibar'])).toEqual(['Zanzibar']);
+  expect((await ben.run(['sync'])).stderr).toBe('');
 });

@@ -40,9 +40,14 @@ async function untilQuiet({ devices, wasRolledBack }: World): Promise<void> {
 
 /** Syncs, as a user who answers whatever the device asks. */
 export async function syncAndAnswer(device: Device): Promise<void> {
-  const { encryption, sync } = device.core;
+  const { encryption, sharing, sync } = device.core;
   await device.sync();
   await sync.decideDeletions('accept');
+  for (const { id, isWithheld } of await sharing.listKept()) {
+    if (!isWithheld) continue;
+    await sharing.sendInTheClear(id);
+    await device.sync();
+  }
   const { mode, lockedNotes } = await encryption.status();
   if (mode === 'locked' || lockedNotes > 0) await encryption.unlock(MASTER_PASSWORD);
   else if (mode !== 'decrypt-requested') return;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyReminder } from '../encryption/KeyReminder';
 import { LockedNotes } from '../encryption/LockedNotes';
 import { useEncryptionStatus } from '../encryption/queries';
+import { KeptNotes } from '../sharing/KeptNotes';
 import { HeldDeletions } from '../sync/HeldDeletions';
 import { SyncBanner } from '../sync/SyncStatus';
 import { useIsWide } from '../theme/theme';
@@ -23,6 +24,7 @@ export function ListNotices({ query }: { query: string }): ReactNode {
       {isQueryCutShort(query) && <Banner message={t('search.cutShort')} />}
       {!isSyncExplained && <SyncBanner />}
       <HeldDeletions />
+      <KeptNotes />
       <KeyReminder />
       {lockedNotes > 0 && <LockedNotes count={lockedNotes} />}
     </View>

@@ -93,10 +93,13 @@ export function useSyncStatus(): SyncStatus {
     return { ...failure, text: t('sync.full'), action: details };
   if (error) return { ...failure, text: t('sync.failed'), action: details };
   if (stuck > 0) return { ...failure, text: t('sync.problems', { count: stuck }), action: details };
-  if (standing?.heldDeletions) {
-    const toList = { label: t('sync.details'), onPress: () => router.navigate('/') };
+  const toList = { label: t('sync.details'), onPress: () => router.navigate('/') };
+  if (standing?.heldDeletions)
     return { icon: 'alert', isError: true, text: t('sync.held.status'), action: toList };
-  }
+  if (standing?.withheldNotes)
+    return { icon: 'device', text: t('sharing.kept.status'), action: toList };
+  if (standing?.awaitingOwners)
+    return { icon: 'pending', text: t('sharing.awaitingOwners'), action };
   const files = Math.max(moving, pendingFiles);
   if (files > 0) return { icon: 'sync', text: t('sync.files', { count: files }), action };
   if (pending > 0) return { icon: 'pending', text: t('sync.pending', { count: pending }), action };

@@ -61,6 +61,17 @@ export function addShareCommands(program: Command): void {
     .action((id: string) => withProfile(program, ({ sharing }) => sharing.leave(id)));
 
   program
+    .command('send-plain <id>')
+    .description('sync unencrypted what you kept of an encrypted share')
+    .action((id: string) =>
+      withProfile(program, async ({ notes, sharing, sync }) => {
+        await notes.read(id);
+        await sharing.sendInTheClear(id);
+        await sync.withFiles();
+      }),
+    );
+
+  program
     .command('trust <email> <fingerprint...>')
     .description("accept someone's changed key, given the fingerprint that they read out to you")
     .action((email: string, groups: string[]) =>

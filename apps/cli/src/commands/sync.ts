@@ -2,6 +2,7 @@ import type { Core } from '@shn/core';
 import { Option, type Command } from 'commander';
 import { withProfile } from '../profile';
 import { HOLDS, listWarnings, reportKeyNotices } from '../terminal/encryption-report';
+import { reportKeptNotes } from '../terminal/kept-notes';
 import { showProgress } from '../terminal/output';
 
 interface SyncOptions {
@@ -25,7 +26,7 @@ export function addSyncCommands(program: Command): void {
 }
 
 async function syncEverything(
-  { sync, attachments, encryption }: Core,
+  { sync, attachments, encryption, sharing }: Core,
   { acceptDeletes, keepNotes }: SyncOptions,
 ): Promise<void> {
   const onActivity = () => {
@@ -55,6 +56,7 @@ async function syncEverything(
   ].join(', ');
   const unsent = pending + pendingFiles - awaitingOwners;
   const hold = HOLDS[(await encryption.status()).mode];
+  await reportKeptNotes(sharing);
   if (awaitingOwners > 0)
     console.error(
       `shn: The server was restored; shared notes wait for their owners to sync (${awaitingOwners})`,

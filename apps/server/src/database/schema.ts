@@ -111,7 +111,12 @@ export interface Tables {
   /** Ids of deleted accounts, and of links and shares that have ended. None is ever valid again. */
   revocations: { id: string };
   /** After a restore, notes that only their owner can reach, until one of the owner's devices syncs. */
-  shut_notes: { owner_id: string; item_id: string };
+  shut_notes: {
+    owner_id: string;
+    item_id: string;
+    /** JSON: the shares that were for editing in the backup, and only for reading since. */
+    demoted_ids: string;
+  };
   /** A random mark for each head that a feed has had. A restored backup lacks the later ones. */
   feed_marks: {
     user_id: string;

@@ -1,5 +1,9 @@
 import type { PushedItem, Refusal, Roster } from '@shn/protocol';
+import type { SqlBool } from 'kysely';
 import type { Tables } from '../database/schema';
+
+/** For `LIKE`, the content of a plain item in Trash. Inside a text, these quotes would be escaped. */
+export const IN_TRASH = '%"deletedAt":"%';
 
 /** What the writer's account holds under an id. */
 export interface Held {
@@ -7,7 +11,10 @@ export interface Held {
   type: string;
   role: Tables['memberships']['role'];
   roster: Roster | null;
-  is_shut: boolean;
+  deleted: number;
+  /** Known only of a plain note, and only for an editor. */
+  is_trashed: SqlBool;
+  is_shut: SqlBool;
   /** The key that the owner's items must be under, if encryption is on. */
   ownersKeyId: string | undefined;
 }
@@ -21,6 +28,7 @@ export function findRefusal(item: PushedItem, held: Held | undefined): Refusal |
   if (isSomeoneElses(item, held)) {
     const isEditor = held?.role === 'edit' && (item.ownerId ?? held.owner_id) === held.owner_id;
     if (!isEditor || item.deleted || item.roster || item.type !== held.type) return 'forbidden';
+    if (bringsBack(item, held)) return 'forbidden';
     if (held.is_shut || item.keyId !== held.ownersKeyId) return 'keys-changed';
   }
   const roster = item.roster ?? held?.roster;
@@ -32,6 +40,11 @@ export function findRefusal(item: PushedItem, held: Held | undefined): Refusal |
   const serial = held?.roster?.serial ?? 0;
   const named = item.rosterSerial ?? (item.keyId || item.roster ? 0 : serial);
   return held && named !== serial ? 'keys-changed' : null;
+}
+
+function bringsBack({ content }: PushedItem, { deleted, is_trashed }: Held): boolean {
+  const staysInTrash = typeof content === 'object' && !!content.deletedAt;
+  return !!deleted || (!!is_trashed && !staysInTrash);
 }
 
 /** A member's account would lose the use of an id that the apps derive. */

@@ -11,11 +11,12 @@ import { ApiError } from '../http/api-error';
 import { endLinksOf } from '../public/links';
 import { grantFiles } from '../shares/file-grants';
 import { rosterOf, rosterTopic, tellMembers, withRoster } from '../shares/members';
+import { withoutRemovedText } from '../shares/removed-text';
 import { isShut } from '../shares/shut-notes';
 import { findPerson } from '../shares/user-shares';
 import { itemsKnownTo } from './access';
 import { checkCursor, formatCursor, readHead } from './feed';
-import { findRefusal, isSomeoneElses, type Held } from './rights';
+import { findRefusal, IN_TRASH, isSomeoneElses, type Held } from './rights';
 
 type Current = Pick<
   Tables['items'],
@@ -98,7 +99,10 @@ async function loadCurrent(tx: Db, userId: string, items: PushedItem[]) {
   const ids = items.map(({ id }) => id);
   const rows = await itemsKnownTo(tx, userId)
     .select(['id', 'items.owner_id', 'type', 'role', 'roster', 'left_share_ids'])
-    .select(['revision', 'lineage', 'generation', 'stored_at', 'key_id', 'bytes'])
+    .select(['revision', 'lineage', 'generation', 'stored_at', 'key_id', 'bytes', 'deleted'])
+    .select((is) =>
+      is.and([is('role', '=', 'edit'), is('content', 'like', IN_TRASH)]).as('is_trashed'),
+    )
     .select(isShut('memberships').as('is_shut'))
     .where('item_id', 'in', ids)
     .execute();
@@ -159,7 +163,12 @@ function judge(
     roster: current?.roster ? JSON.stringify(current.roster) : null,
     left_share_ids: current?.left_share_ids ?? null,
   };
-  return { result, accepted: { row, bytes, roster: item.roster } };
+  // The apps, which name both of these, have cleared the note and kept its document fit to merge.
+  const isByApp = item.lineage && item.rosterSerial !== undefined;
+  const known = current?.roster?.members.map(({ shareId }) => shareId) ?? [];
+  const invites = item.roster?.members.some(({ shareId }) => !known.includes(shareId));
+  const shown = invites && !isByApp ? withoutRemovedText(row) : row;
+  return { result, accepted: { row: shown, bytes, roster: item.roster } };
 }
 
 /** Null for no content, and undefined for content that is nested too deeply to print. */

@@ -2,6 +2,7 @@ import { LIMITS } from '@shn/protocol';
 import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../context';
 import { readActiveKeyId } from '../encryption/keyring';
+import { IN_TRASH } from '../items/rights';
 import { writeItems } from '../items/write';
 import { DAY_MS } from './queue';
 
@@ -23,7 +24,7 @@ export async function purgeTrash(context: Context): Promise<void> {
       // An editor may have put a shared note there, so that is for its owner's devices to judge.
       .where('roster', 'is', null)
       .where('stored_at', '<', cutoff)
-      .where('content', 'like', '%"deletedAt":"%');
+      .where('content', 'like', IN_TRASH);
 
     for (const { id } of await candidates.select('id').execute()) {
       const row = await candidates

@@ -1,4 +1,4 @@
-import type { Member, Roster } from '@shn/protocol';
+import type { Member, Permission, Roster } from '@shn/protocol';
 import type { Db, Tables } from '../database/schema';
 import { appendToFeed, type Membership } from '../items/feed';
 import { findRevoked } from './revocations';
@@ -21,6 +21,24 @@ export const rosterTopic = (noteId: string): string => `roster:${noteId}`;
 export function membersOf(row: Audience): Member[] {
   const left = parseIds(row.left_share_ids);
   return rosterOf(row)?.members.filter(({ shareId }) => !left.includes(shareId)) ?? [];
+}
+
+export function shareIdsOf(row: Audience, permission: Permission): string[] {
+  return membersOf(row).flatMap((member) =>
+    member.permission === permission ? member.shareId : [],
+  );
+}
+
+/** Ends shares with no new roster, as when their members leave. The caller tells the members. */
+export async function endShares(tx: Db, row: Audience, shareIds: string[]): Promise<Audience> {
+  if (shareIds.length === 0) return row;
+  const left_share_ids = JSON.stringify([...parseIds(row.left_share_ids), ...shareIds]);
+  await tx
+    .updateTable('items')
+    .set({ left_share_ids })
+    .where((is) => is.and({ owner_id: row.owner_id, id: row.id }))
+    .execute();
+  return { ...row, left_share_ids };
 }
 
 /**

@@ -5,7 +5,7 @@ import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { lockUsers, transact } from '../database/transaction';
-import { tellMembers } from './members';
+import { endShares, parseIds, shareIdsOf, tellMembers } from './members';
 
 /** Whether the note that a row of `table` names is shut. */
 export function isShut(table: 'memberships' | 'links'): RawBuilder<boolean> {
@@ -39,22 +39,31 @@ export async function reopenNotes(
   const told = await transact(db, async (tx) => {
     await lockUsers(tx, [userId]);
     const notes = await tx
-      .selectFrom('memberships')
-      .innerJoin('items', 'items.id', 'memberships.item_id')
-      .select(['id', 'items.owner_id', 'roster', 'left_share_ids', 'bytes'])
-      .where((is) => is.and({ user_id: userId, role: 'owner', 'items.owner_id': userId }))
-      .where('item_id', 'in', noteIds)
-      .where(isShut('memberships'))
+      .selectFrom('shut_notes as shut')
+      .innerJoin('items', (join) =>
+        join.onRef('items.owner_id', '=', 'shut.owner_id').onRef('id', '=', 'shut.item_id'),
+      )
+      .innerJoin('memberships', (join) =>
+        join.onRef('user_id', '=', 'shut.owner_id').onRef('memberships.item_id', '=', 'id'),
+      )
+      .select(['id', 'items.owner_id', 'roster', 'left_share_ids', 'bytes', 'demoted_ids'])
+      .where('shut.owner_id', '=', userId)
+      .where('shut.item_id', 'in', noteIds)
       .execute();
     await tx
       .deleteFrom('shut_notes')
       .where('owner_id', '=', userId)
       .where('item_id', 'in', noteIds)
       .execute();
-    return tellMembers(
-      tx,
-      notes.map((row) => ({ row, bytes: row.bytes })),
-    );
+    const opened = [];
+    for (const note of notes) {
+      // This device missed that they were made readers, and the server cannot rewrite a signed roster.
+      const promoted = shareIdsOf(note, 'edit').filter((id) =>
+        parseIds(note.demoted_ids).includes(id),
+      );
+      opened.push({ row: await endShares(tx, note, promoted), bytes: note.bytes });
+    }
+    return tellMembers(tx, opened);
   });
   changes.announceChange(told, caller);
 }

@@ -1,4 +1,5 @@
-import { LIMITS, type Member, type NewUserShare, type Person, type Share } from '@shn/protocol';
+import { extendLineage, LIMITS } from '@shn/protocol';
+import type { Lineage, Member, NewUserShare, Person, Share } from '@shn/protocol';
 import { randomUUID } from 'node:crypto';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
@@ -10,6 +11,7 @@ import { itemsVisibleTo } from '../items/access';
 import { canBeShared } from '../items/rights';
 import { grantFiles } from './file-grants';
 import { membersOf, parseIds, rosterOf, rosterTopic, tellMembers, withRoster } from './members';
+import { withoutRemovedText } from './removed-text';
 
 export type NoteRow = Tables['items'] & { bytes: number };
 
@@ -64,7 +66,9 @@ export async function shareWithUser(
     if (others.length >= LIMITS.membersPerNote) {
       throw new ApiError('too-large', `A note may have up to ${LIMITS.membersPerNote} members`);
     }
-    const changed = await withMembers(tx, note, [...others, result]);
+    const isNew = others.length === members.length;
+    const shown = isNew ? await clearForNewMember(tx, note) : note;
+    const changed = await withMembers(tx, shown, [...others, result]);
     if (parseIds(changed.left_share_ids).includes(shareId)) {
       throw new ApiError('invalid-request', 'That account has a note with this id already');
     }
@@ -72,6 +76,20 @@ export async function shareWithUser(
     return { changed, result };
   });
   return describeMember(noteId, member);
+}
+
+/** Stores the note without removed text, as a new version, so that its owner's devices take that in. */
+async function clearForNewMember(tx: Db, note: NoteRow): Promise<NoteRow> {
+  const cleared = withoutRemovedText(note);
+  if (cleared === note) return note;
+  const { bytes: _, ...row } = {
+    ...cleared,
+    revision: note.revision + 1,
+    generation: note.generation + 1,
+    lineage: JSON.stringify(extendLineage(randomUUID(), JSON.parse(note.lineage) as Lineage)),
+  };
+  await tx.replaceInto('items').values(row).execute();
+  return { ...row, bytes: Buffer.byteLength(row.content ?? '') };
 }
 
 /** The owner revokes a share of a plain note, or the recipient of any note leaves it. */

@@ -4,6 +4,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { DAY_MS } from '../model/dates';
 import type { SqlValue } from '../ports';
 import type { Http } from '../server/http';
+import { WITHHELD_FILES } from '../sharing/kept';
 import { setOf, type Queries } from '../store/sql';
 import type { Store } from '../store/store';
 import {
@@ -33,7 +34,7 @@ const FILES_AT_ONCE = LIMITS.batchItems / FILE_FORMS.length;
 const PATIENCE_MS = DAY_MS;
 /** As many ids as fit well in an address. Further notes go on using the copy that they had. */
 const NOTES_PER_UPLOAD = 50;
-const IS_IN_USE = sql`(${IS_LISTED} OR ${IS_OWED})`;
+const IS_IN_USE = sql`((${IS_LISTED} OR ${IS_OWED}) AND NOT (is_local AND files.id IN ${WITHHELD_FILES}))`;
 
 export interface Goal {
   /** The form that the server should hold files in. Null while nothing may leave the device. */

@@ -6,6 +6,7 @@ import type { NotePayload } from '../model/payloads';
 import type { NoteText } from '../model/text';
 import { isLiveNotebook, newNotebook } from '../notebooks/notebooks';
 import { UNFILED } from '../notes/filing';
+import { withholdLike } from '../sharing/kept';
 import { editItems } from '../store/edit';
 import { loadPayloads } from '../store/item-rows';
 import type { Queries } from '../store/sql';
@@ -49,6 +50,7 @@ export async function createConflictCopy(
     items.unshift(newNotebook(tx, CONFLICTS_NOTEBOOK_ID, 'Conflicts', null));
   }
   await tx.put(items);
+  await withholdLike(tx, noteId, id);
   return { id, note: copy };
 }
 

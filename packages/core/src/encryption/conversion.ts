@@ -3,6 +3,7 @@ import { batchResultSchema } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { IS_LISTED, isOnServerAs } from '../attachments/file-rows';
 import { MINUTE_MS } from '../model/dates';
+import { WITHHELD_FILES } from '../sharing/kept';
 import { BORROWED_NOTES } from '../sharing/standing';
 import type { Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
@@ -58,7 +59,8 @@ export async function measureConversion(
         AND id NOT IN (SELECT item_id FROM set_aside) AND id NOT IN ${BORROWED_NOTES}
       UNION ALL SELECT FALSE FROM set_aside WHERE problem IN ('locked', 'unverified')
       UNION ALL SELECT ${isOnServerAs(fileForm)} FROM files
-      WHERE problem IS NULL AND on_server IS NOT 'absent' AND ${IS_LISTED})`);
+      WHERE problem IS NULL AND on_server IS NOT 'absent' AND ${IS_LISTED}
+        AND id NOT IN ${WITHHELD_FILES})`);
   return progress as Progress;
 }
 

@@ -6,6 +6,8 @@ import { mergeVersions } from '../live/merge-versions';
 import { checkTitle } from '../model/names';
 import type { LiveState, NotePayload } from '../model/payloads';
 import { sameText, withUnixLineEnds, type NoteText } from '../model/text';
+import { endLinks } from '../publishing/link-rows';
+import { isPutAway } from '../sharing/put-away';
 import { isGuest, loadStanding, mayWrite } from '../sharing/standing';
 import { keepPrivately } from '../sharing/withdraw';
 import { loadPayload } from '../store/item-rows';
@@ -47,15 +49,22 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
   });
   // With no stored version under it, nothing else would notice a link that this edit has removed.
   const apart = (note: NotePayload) => withoutUnlinked(note, loaded);
-  const save = async (note: NotePayload) =>
-    overwrite(tx, id, stored ? note : await revive(tx, apart(note), await originOf(tx, edit)));
+  const save = async (note: NotePayload) => {
+    if (isPutAway(stored) && !note.deletedAt) await endLinks(tx, id);
+    return overwrite(
+      tx,
+      id,
+      stored ? note : await revive(tx, apart(note), await originOf(tx, edit)),
+    );
+  };
 
   // What the editor shows. If the stored text differs from it, the draft is offered that next.
   const asTyped = { id, note: { ...loaded, ...text } };
   if (sameText(loaded, text) && !edit.live) return asTyped;
   const standing = await loadStanding(tx, id);
-  if (!mayWrite(standing)) {
-    return sameText(loaded, text) ? asTyped : keepPrivately(tx, id, apart(edited(loaded)));
+  if (!mayWrite(standing) || (isGuest(standing) && isPutAway(stored))) {
+    if (sameText(loaded, text)) return asTyped;
+    return keepPrivately(tx, id, apart(edited(loaded)), mayWrite(standing) ? 'deleted' : 'ended');
   }
 
   const read = edit.live ?? loaded.live;
@@ -89,7 +98,7 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
   }
 
   const both = await mergeUnasked(tx, loaded, text, current);
-  if (both) return overwrite(tx, id, { ...edited(current), ...both }).then(() => asTyped);
+  if (both) return save({ ...edited(current), ...both }).then(() => asTyped);
   return createConflictCopy(tx, {
     copyId: tx.newId(),
     noteId: id,

@@ -48,3 +48,9 @@ export async function takeInLinks(tx: Transaction, { items, links = [] }: Delta)
   );
   if (gone.length + links.length > 0) tx.announce('note');
 }
+
+/** Has sync revoke a note's links, before it sends the note. */
+export async function endLinks(tx: Transaction, noteId: string): Promise<void> {
+  await tx.run(sql`
+    UPDATE public_links SET state = 'revoking' WHERE note_id = ${noteId} AND state IN ('live', 'lost')`);
+}

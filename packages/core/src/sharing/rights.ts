@@ -4,7 +4,7 @@ import type { NotePayload } from '../model/payloads';
 import type { Queries } from '../store/sql';
 import { loadStandings, mayWrite } from './standing';
 
-/** Refuses edits to notes that this account may only read, and deletions of other people's. */
+/** Refuses edits to notes that this account may only read, and deleting or restoring other people's. */
 export async function checkRights(
   db: Queries,
   edits: Content[],
@@ -22,5 +22,6 @@ export async function checkRights(
     const old = before.get(id)?.payload as NotePayload | null | undefined;
     if (!payload || (payload.deletedAt && !old?.deletedAt)) throw new CoreError('not-owner');
     if (!mayWrite(standing)) throw new CoreError('read-only');
+    if (old === null || (old?.deletedAt && !payload.deletedAt)) throw new CoreError('not-owner');
   }
 }

@@ -17,6 +17,7 @@ import { reopen } from '../sync/reopen';
 import type { SyncRun } from '../sync/run';
 import { refuseIfSetAside } from '../sync/set-aside';
 import type { Sync } from '../sync/sync';
+import { dismissKept, listKept, release, type KeptNote } from './kept';
 import { leaveShare } from './leave';
 import { describeSharing, type NoteSharing } from './overview';
 import { hasChangedKeys, loadPins, pin } from './pins';
@@ -65,6 +66,8 @@ export class Sharing {
       if (others.length >= LIMITS.membersPerNote) throw new CoreError('too-many-members');
       const isNew = others.length === members.length;
       await this.store.write(async (tx) => {
+        // Inviting someone is the user's choice to send it.
+        await release(tx, noteId);
         if (isNew) await saltDocument(tx, noteId);
         if (permission === 'edit') await seedDocuments(tx, setOf([noteId]));
       });
@@ -97,6 +100,20 @@ export class Sharing {
       await leaveShare(run.server, noteId, me.shareId);
       await pull(run);
     });
+  }
+
+  /** Notes made of edits that could no longer go into someone else's. Changes with the topics `sync` and `note`. */
+  listKept(): Promise<KeptNote[]> {
+    return this.store.read(listKept);
+  }
+
+  dismissKept(noteId: string): Promise<void> {
+    return this.store.write((tx) => dismissKept(tx, noteId));
+  }
+
+  /** Lets a withheld note and its files sync, though this account has encryption off. */
+  sendInTheClear(noteId: string): Promise<void> {
+    return this.store.write((tx) => release(tx, noteId));
   }
 
   /** The fingerprint of the keys that the server shows for someone now. */

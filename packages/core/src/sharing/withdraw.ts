@@ -3,6 +3,7 @@ import { buildsOn, type Withdrawal } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { connection } from '../account/connection';
 import { findFiles, IS_LISTED, IS_ON_LOAN, IS_UNSENT, loadFiles } from '../attachments/file-rows';
+import { readKeyState } from '../encryption/key-state';
 import { filingIdOf, type Version } from '../model/items';
 import type { NotePayload } from '../model/payloads';
 import { sameText } from '../model/text';
@@ -11,7 +12,8 @@ import { loadPayload, loadPayloads, loadVersions } from '../store/item-rows';
 import { setOf } from '../store/sql';
 import type { Transaction } from '../store/transaction';
 import { loadPending, markSynced } from '../sync/outbox';
-import { BORROWED_NOTES, findStandings } from './standing';
+import { recordKept, type KeptReason } from './kept';
+import { BORROWED_NOTES, findStandings, loadStanding } from './standing';
 
 const LONG_AGO = new Date(0).toISOString();
 
@@ -48,8 +50,8 @@ export async function withdraw(tx: Transaction, withdrawals: Withdrawal[]): Prom
     const isUnsent = bases && !(base && sameText(base, payload));
     const last = isEditor && lastLineages.get(id);
     const wasRefused = last && !buildsOn(last, bases?.[0]?.writeId ?? lineage[0]);
-    if (isUnsent || wasRefused) await keepPrivately(tx, id, payload);
-    else await keepUnsentFiles(tx, id, payload);
+    if (isUnsent || wasRefused) await keepPrivately(tx, id, payload, 'ended');
+    else await keepUnsentFiles(tx, id, payload, 'ended');
   }
 
   const gone = notes.map((note) => ({ ...note, payload: null }));
@@ -82,12 +84,22 @@ async function listInOwnNotes(tx: Transaction, fileIds: string[]) {
  * Text goes up before its files, so a file can be on this device alone. A note of links keeps it,
  * and uploads it to where the shared note's members look for it.
  */
-async function keepUnsentFiles(tx: Transaction, sharedId: string, note: NotePayload) {
+export async function keepUnsentFiles(
+  tx: Transaction,
+  sharedId: string,
+  note: NotePayload,
+  reason: KeptReason,
+): Promise<void> {
   const ids = setOf(note.files.map(({ id }) => id));
   const unsent = await findFiles(tx, sql`id IN ${ids} AND was_added_here AND ${IS_UNSENT}`);
   const files = unsent.map(({ file }) => file);
   if (files.length === 0) return;
-  await keepPrivately(tx, sharedId, { ...note, body: files.map(linkToFile).join('\n\n'), files });
+  await keepPrivately(
+    tx,
+    sharedId,
+    { ...note, body: files.map(linkToFile).join('\n\n'), files },
+    reason,
+  );
 }
 
 /** Makes a note of this account's own from text that can no longer go into someone else's. */
@@ -95,6 +107,7 @@ export async function keepPrivately(
   tx: Transaction,
   sharedId: string,
   { live, ...shared }: NotePayload,
+  reason: KeptReason,
 ): Promise<{ id: string; note: NotePayload }> {
   const id = tx.newId();
   const known = await loadFiles(
@@ -108,6 +121,12 @@ export async function keepPrivately(
     { id: filingIdOf(id), type: 'filing', payload: filing },
     { id, type: 'note', payload: note },
   ]);
+  const wasSealed = !!(await loadStanding(tx, sharedId))?.roster?.seal;
+  await recordKept(tx, {
+    id,
+    reason,
+    isWithheld: wasSealed && !(await readKeyState(tx)).isRequired,
+  });
   return { id, note };
 }
 

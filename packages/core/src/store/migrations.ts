@@ -227,6 +227,15 @@ const MIGRATIONS: Migration[] = [
     BEGIN ${COUNT_UNSCRUBBED} END;
   CREATE TRIGGER deletion_forgotten AFTER DELETE ON recent_deletions BEGIN ${COUNT_UNSCRUBBED} END;
   `,
+  `
+  -- Notes made of what could no longer go into someone else's, until the user has been told.
+  CREATE TABLE kept_notes (note_id TEXT PRIMARY KEY, reason TEXT NOT NULL, is_withheld INTEGER NOT NULL);
+  -- The server may never see the deletion, if an edit brings the note back first.
+  CREATE TRIGGER published_note_deleted AFTER UPDATE OF state ON notes
+    WHEN new.state = 'absent' AND old.state != 'absent' BEGIN
+    UPDATE public_links SET state = 'revoking' WHERE note_id = new.id AND state IN ('live', 'lost'); END;
+  CREATE INDEX links_by_note ON public_links (note_id);
+  `,
 ];
 
 async function countAppliedMigrations(database: Database): Promise<number> {

@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import { forgetConflictBases } from '../conflicts/copies';
 import type { Version } from '../model/items';
 import type { Payload } from '../model/payloads';
+import { WITHHELD_NOTES } from '../sharing/kept';
 import { AWAITING_OWNERS } from '../sharing/shut-notes';
 import { loadVersions, parsePayload, printPayload } from '../store/item-rows';
 import { setOf, type Queries } from '../store/sql';
@@ -26,9 +27,14 @@ export type Receipt = Pick<Version, 'id' | 'revision' | 'storedAt' | 'keyId' | '
 /** Roughly what an item takes on the wire besides its payload. */
 const ENVELOPE_BYTES = 250;
 
-/** An item whose newer version cannot be read waits, so as not to overwrite it. */
+/**
+ * An item whose newer version cannot be read waits, so as not to overwrite it. So does a note that
+ * would reach someone who is no longer to have it.
+ */
 const SENDABLE = sql`problem IS NULL AND item_id NOT IN (SELECT item_id FROM set_aside)
-  AND item_id NOT IN (SELECT note_id FROM rosters WHERE is_stale) AND item_id NOT IN ${AWAITING_OWNERS}`;
+  AND item_id NOT IN (SELECT note_id FROM rosters WHERE is_stale) AND item_id NOT IN ${AWAITING_OWNERS}
+  AND item_id NOT IN ${WITHHELD_NOTES}
+  AND item_id NOT IN (SELECT note_id FROM public_links WHERE state = 'revoking')`;
 
 export function countUnsent(db: Queries): Promise<number> {
   return db.count(sql`SELECT count(*) FROM outbox`);

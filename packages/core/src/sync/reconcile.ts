@@ -6,6 +6,7 @@ import { handleSuspects, type Suspect } from '../encryption/suspects';
 import type { Content, Version } from '../model/items';
 import { takeInRosters } from '../sharing/arrivals';
 import { markRelisting } from '../sharing/lend-again';
+import { isPutAway, keepUnsentEdit, limitComeback } from '../sharing/put-away';
 import { loadVersions } from '../store/item-rows';
 import type { Transaction } from '../store/transaction';
 import type { Incoming } from './codec';
@@ -58,10 +59,16 @@ export async function reconcile(tx: Transaction, incoming: Incoming[], keys: Key
     }
 
     const base = findBase(theirs, mine, pending.get(item.id) ?? []);
+    if (isBorrowed && isPutAway(theirs.payload)) {
+      await keepUnsentEdit(tx, { base, mine, theirs });
+      by.newer.push(theirs);
+      continue;
+    }
     // The server's side wins a tie, unless it may be so old a version that my lineage forgot it.
     const mayBeReplay = !trustsServer && !base?.payload && theirs.generation < mine.generation;
     const [winner, loser] = mayBeReplay ? [mine, theirs] : [theirs, mine];
-    const { payload, lost } = await settle(tx, base, winner, loser);
+    const { payload: settled, lost } = await settle(tx, base, winner, loser);
+    const payload = isBorrowed ? settled : await limitComeback(tx, { base, mine, theirs }, settled);
     if (lost) losers.push(lost);
     // After a conflict, a new version tells whoever else holds the losing one that it is kept.
     if (!lost && dequal(payload, theirs.payload)) by.newer.push(theirs);

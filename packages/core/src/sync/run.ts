@@ -10,6 +10,7 @@ import { distrustServerTime } from '../encryption/trash-expiry';
 import { hasCode } from '../errors';
 import { revokeLinks, tendLinks } from '../publishing/tend';
 import type { Http } from '../server/http';
+import { release } from '../sharing/kept';
 import { tendRosters } from '../sharing/reissue';
 import { reopenShutNotes } from '../sharing/shut-notes';
 import type { Store } from '../store/store';
@@ -53,11 +54,11 @@ export async function runSync(run: SyncRun): Promise<void> {
     await run.tidyUp(
       mode === 'on' ? await store.write((tx) => distrustServerTime(tx, serverTime)) : serverTime,
     );
+    if (mode === 'on') await store.write(release);
     if (state.isConverting) {
       await store.write((tx) => queueConversion(tx, outgoing));
       await sealSetAside(run, keys);
     }
-    // First, since what is sent next may bring a note back from Trash.
     await revokeLinks(run, keys);
     if ((await tendRosters(run, keys)) === 'behind') return 'behind';
     const pushed = (await push(run)) === 'done' ? await pushWhatHadNoRoom(run) : 'behind';

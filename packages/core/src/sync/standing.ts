@@ -1,7 +1,8 @@
 import sql from 'sql-template-tag';
-import { countAwaitedFiles, countUnsentFiles } from '../attachments/file-rows';
+import { countAwaitedFiles, countUnsentFiles, IS_UNSENT } from '../attachments/file-rows';
 import { readKeyState } from '../encryption/key-state';
 import { countUnsentLinks } from '../publishing/link-rows';
+import { WITHHELD_FILES, WITHHELD_NOTES } from '../sharing/kept';
 import { AWAITING_OWNERS } from '../sharing/shut-notes';
 import { DeviceValue } from '../store/device-value';
 import type { Queries } from '../store/sql';
@@ -24,6 +25,8 @@ export interface SyncStanding {
   heldDeletions: number;
   /** Of `pending`, other people's notes that a restored server takes once their owners have synced. */
   awaitingOwners: number;
+  /** Notes that stay on this device until `Sharing.sendInTheClear`. They and their files are not pending. */
+  withheldNotes: number;
   lastSyncAt: string | null;
   problems: SyncProblem[];
 }
@@ -32,11 +35,16 @@ export const lastSyncAt = new DeviceValue<string>('lastSyncAt');
 
 export async function readStanding(db: Queries): Promise<SyncStanding> {
   const items = await db.count(sql`
-    SELECT ${tally('unsent')} - count(*) FROM outbox AS held WHERE problem = ${HELD}
+    SELECT ${tally('unsent')} - count(*) FROM outbox AS held
+    WHERE (problem = ${HELD} OR item_id IN ${WITHHELD_NOTES})
       AND NOT EXISTS (SELECT 1 FROM outbox WHERE item_id = 'filing-' || held.item_id)`);
+  const withheldFiles = await db.count(
+    sql`SELECT count(*) FROM files WHERE id IN ${WITHHELD_FILES} AND ${IS_UNSENT}`,
+  );
   const counts = {
     pending: items + (await countUnsentLinks(db)),
-    pendingFiles: await countUnsentFiles(db),
+    pendingFiles: (await countUnsentFiles(db)) - withheldFiles,
+    withheldNotes: await db.count(sql`SELECT count(*) FROM ${WITHHELD_NOTES}`),
     awaitedFiles: await countAwaitedFiles(db),
     heldDeletions: await countHeldNotes(db),
     awaitingOwners: await db.count(

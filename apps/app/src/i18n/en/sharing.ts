@@ -1,4 +1,16 @@
 export const sharing = {
+  kept: {
+    ended: 'You can no longer edit “{{title}}”. Your changes are kept in a note of your own.',
+    deleted: 'The owner deleted “{{title}}”. Your changes are kept in a note of your own.',
+    withheld:
+      'It was encrypted, so it stays on this device until you turn on encryption or sync it without.',
+    send: 'Sync unencrypted',
+    question: 'Sync this note unencrypted?',
+    warning:
+      'Whoever runs the server will be able to read it and its files. This cannot be undone.',
+    status: 'Some text is on this device only',
+  },
+  awaitingOwners: 'Shared notes wait for their owners to sync',
   share: 'Share',
   title: 'Share “{{title}}”',
   mark: 'Shared',

@@ -13,6 +13,7 @@ export const revocations: Migration = {
       .createTable('shut_notes')
       .addColumn('owner_id', 'varchar(36)', required)
       .addColumn('item_id', 'varchar(64)', required)
+      .addColumn('demoted_ids', 'text', required)
       .addPrimaryKeyConstraint('shut_notes_key', ['owner_id', 'item_id'])
       .execute();
 
