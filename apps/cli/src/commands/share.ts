@@ -67,7 +67,7 @@ export function addShareCommands(program: Command): void {
       withProfile(program, async ({ notes, sharing, sync }) => {
         await notes.read(id);
         await sharing.sendInTheClear(id);
-        await sync.withFiles();
+        await sync.withFilesOf(id);
       }),
     );
 
