@@ -32,6 +32,7 @@ test.each([
   ['a short note is replaced', lines(5), 'x'],
   ['as much is pasted over it', lines(35), lines(35, 'other')],
   ['one digit is overwritten', 'PIN 1234', 'PIN 1934'],
+  ['what is pasted starts and ends alike', 'Room 15', 'Room 1995'],
   ['a line goes from the middle as another is added', 'a\nmilk\nb', 'a\nb\na longer line'],
 ])('what is gone can be restored when %s', async (_how, before, after) => {
   const [device, id] = await noteInUse(before);

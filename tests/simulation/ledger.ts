@@ -123,7 +123,11 @@ export class Ledger {
     const notes = this.overwritten.get(device) ?? new Map<string, Set<string>>();
     this.overwritten.set(device, notes);
     const staying = wordsIn(after?.body ?? '');
-    const gone = wordsIn(before?.payload?.body ?? '').filter((word) => !staying.includes(word));
+    const old = wordsIn(before?.payload?.body ?? '');
+    // Nothing tells w12 typed over w1 from a 2 typed after it.
+    const staysAs = (word: string, next: string) =>
+      next === word || (next.startsWith(word) && !old.includes(next));
+    const gone = old.filter((word) => !staying.some((next) => staysAs(word, next)));
     if (after) notes.set(noteId, new Set([...(notes.get(noteId) ?? []), ...gone]));
     else notes.delete(noteId);
   }

@@ -1,5 +1,5 @@
 import {
-  keyStoreIn,
+  hasCode, keyStoreIn,
   neverGivingWay,
   type LiveSession,
   type NoteDraft,
@@ -10,7 +10,7 @@ import assert from 'node:assert/strict';
 import { rmSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
-import { EMAIL, PASSWORD } from '../support/account';
+import { EMAIL, MASTER_PASSWORD, PASSWORD } from '../support/account';
 import { TestClock } from '../support/clock';
 import { answering, Device, secretsInMemory, SERVER_URL } from '../support/device';
 import { quickCrypto } from '../support/quick-crypto';
@@ -138,8 +138,14 @@ export class World {
   }
 
   /** Its user says yes to whatever it takes to have their notes in their account again. */
-  signInAgain(device: Device): Promise<void> {
-    return this.signIn(device, this.emailOf(device), answering('add', true));
+  async signInAgain(device: Device): Promise<void> {
+    const signIn = () => this.signIn(device, this.emailOf(device), answering('add', true));
+    await signIn().catch(async (error: unknown) => {
+      if (!hasCode(error, 'locked')) throw error;
+      await device.core.encryption.unlock(MASTER_PASSWORD);
+      await device.core.encryption.confirmDecrypt();
+      await signIn();
+    });
   }
 
   /** An account that takes no part in the story. */

@@ -1,3 +1,4 @@
+import { isLetter } from '../diff/words';
 import type { NoteText } from '../model/text';
 import { splicesBetween } from './splices';
 
@@ -10,7 +11,9 @@ const spaced = (text: string) => ` ${text.replace(/\s+/g, ' ').trim()} `;
 /** The runs of whole words in `text` that `other` lacks or has cut into. */
 function partsNotIn(text: string, other: string): Range[] {
   return splicesBetween(text, other).flatMap(([start, end, insert]): Range[] => {
-    if (!/\S/.test(text.slice(start, end))) return [];
+    // Pasting "1995" over "15" looks like an insertion into it.
+    const splitsWord = isLetter(text.charAt(start - 1)) && isLetter(text.charAt(end));
+    if (!splitsWord && !/\S/.test(text.slice(start, end))) return [];
     let [from, to] = [start, end];
     while (/\S/.test(text.charAt(from - 1))) from--;
     while (/\S/.test(text.charAt(to))) to++;
