@@ -130,3 +130,16 @@ test('a device that keeps encryption on seals again, unaided, the versions that 
   const { key, unverifiedItems } = await laptop.encryptionStatus();
   expect([await server.keysInUse(), unverifiedItems]).toEqual([[key?.id], 0]);
 });
+
+test("a device that is signed out does not change its account's keys", async () => {
+  const { phone } = await twoEncryptedDevices();
+  const { account, encryption } = phone.core;
+  await account.signOut();
+
+  for (const change of [
+    encryption.decrypt(MASTER_PASSWORD),
+    encryption.changePassword(MASTER_PASSWORD, 'p2'),
+  ])
+    await expect(change).rejects.toMatchObject({ code: 'not-connected' });
+  expect((await phone.encryptionStatus()).mode).toBe('on');
+});

@@ -1,5 +1,6 @@
 import {
-  hasCode, keyStoreIn,
+  hasCode,
+  keyStoreIn,
   neverGivingWay,
   type LiveSession,
   type NoteDraft,

@@ -49,8 +49,10 @@ export class KeyChanges {
   make<Result>(kind: KeyChange, change: Change<Result>): Promise<Result> {
     return this.sync.between(async (run) => {
       if (run) await inRounds(run, () => pull(run));
-      const { mode, vault: current } = await this.keychain.current();
+      const { mode, state: known, vault: current } = await this.keychain.current();
       if (mode === 'off') throw new CoreError('not-encrypted');
+      // Signed out, the device cannot see what the account has come to hold under these keys.
+      if (!run && known.publishedSerial !== null) throw new CoreError('not-connected');
       if (!current) throw new CoreError('locked');
       const { vault, result } = await change(current);
       const { keyring } = vault;
