@@ -37,3 +37,51 @@ test('a tag is renamed, grouped, deleted and brought back', async () => {
     ['b', 1, 'Über'],
   ]);
 });
+
+test('a merge is undone on every device, but not for a tag that has been renamed since', async () => {
+  const { phone, laptop } = await twoDevicesWithNote({ tags: ['summer'] });
+  const { tags } = phone.core;
+  await phone.add('Skis', { tags: ['winter'] });
+  await tags.setGroup(await idOf(phone, 'winter'), 'Seasons');
+  const before = await listed(phone);
+
+  const { merge } = await tags.rename(await idOf(phone, 'summer'), 'WINTER');
+  expect(merge).toMatchObject({ from: 'summer', into: 'winter' });
+  await syncInTurn(phone, laptop);
+  await merge?.undo();
+  await syncInTurn(phone, laptop);
+  expect(await listed(laptop)).toEqual(before);
+
+  const again = await tags.rename(await idOf(phone, 'summer'), 'winter');
+  expect(await tags.rename(again.id, 'year')).toMatchObject({ merge: null });
+  await again.merge?.undo();
+  expect(await listed(phone)).toEqual([['year', 2, 'Seasons']]);
+});
+
+test('a column that is renamed to a tag in use stays on its board, and can be parted again', async () => {
+  const device = await Device.local();
+  const board = device.core.boards.open({ kind: 'tags', group: 'Work' });
+  const shown = async () =>
+    (await board.columns()).map(({ title, cards }) => [title, cards.length]);
+  for (const title of ['Doing', 'Done']) await board.addColumn(title);
+  await device.core.boards.open({ kind: 'tags', group: 'Home' }).addColumn('Garden');
+  await device.add('Report', { tags: ['Doing'] });
+  await device.add('Call', { tags: ['urgent'] });
+  const [before, doing] = [await listed(device), await idOf(device, 'Doing')];
+
+  await expect(board.renameColumn(doing, 'garden')).rejects.toMatchObject({
+    code: 'tag-in-other-group',
+  });
+  const merge = await board.renameColumn(doing, 'Urgent');
+  expect(await shown()).toEqual([
+    ['urgent', 2],
+    ['Done', 0],
+  ]);
+
+  await merge?.undo();
+  expect(await listed(device)).toEqual(before);
+  expect(await shown()).toEqual([
+    ['Doing', 1],
+    ['Done', 0],
+  ]);
+});

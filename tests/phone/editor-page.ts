@@ -2,6 +2,7 @@
 import { chromium, expect } from '@playwright/test';
 import { LiveDocument } from '@shn/core/live-document';
 import { ENGLISH_LABELS, LIGHT_PALETTE } from '@shn/editor/contract';
+import { Trail } from '@shn/editor/trail';
 import { cpSync, readdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -42,6 +43,7 @@ async function open(system: 'android' | 'ios', body: string, given: object = {})
     offer: null,
     options: { ...OPTIONS },
     load: () => body,
+    loadPast: () => null,
     resolve: ({ kind }: { kind: string }) => (kind === 'id' ? ICON : null),
     ...Object.fromEntries(
       HEARD.map((name) => [name, (...args: unknown[]) => void (calls[name] = args)]),
@@ -146,6 +148,14 @@ async function editsLive() {
   expect(seen.bytes).toBeLessThan(900);
 }
 
+async function undoesWhatAnEarlierPageDid() {
+  const trail = new Trail('Go');
+  trail.follow('oops', true, 0);
+  const { link, calls } = await open('ios', 'oops', { loadPast: () => trail.past });
+  link.call('run', ['undo']);
+  await expect.poll(() => calls.onChange).toEqual(['Go']);
+}
+
 /** What the phone's own check of the bridge expects of the page, at the size that it gives it. */
 async function passesThePhonesCheck() {
   const { page, link, calls, seen } = await open('android', SCRATCH.text);
@@ -181,6 +191,7 @@ try {
   await showsPrintsAndPastes();
   await sendsKeystrokesAsChanges();
   await editsLive();
+  await undoesWhatAnEarlierPageDid();
   await passesThePhonesCheck();
   await resumesSlidesAndDrawings();
   expect(views.flatMap(({ faults }) => faults)).toEqual([]);

@@ -215,8 +215,8 @@ export interface DrawingOptions extends Appearance {
 }
 
 export interface DrawingHost {
-  /** The unfinished drawing, whenever the pen rests. */
-  onDrawn(svg: string): void;
+  /** The unfinished drawing, soon after each change. Null once every change has been undone. */
+  onDrawn(svg: string | null): void;
   /** Store it as a new attachment, then close. If this rejects, the canvas says so and stays. */
   save(file: { name: string; mime: string; svg: string }): Promise<void>;
   close(): void;

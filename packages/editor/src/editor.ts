@@ -14,6 +14,7 @@ import { printableHtml } from './print/document';
 import { EDITOR_STYLES } from './styles';
 import { CURSOR_STYLES } from './together/cursors';
 import { Replica } from './together/replica';
+import type { PastSteps } from './trail';
 import { element } from './ui/element';
 import { applyAppearance, mountSurface } from './ui/surface';
 import { insertAttachments, replaceAttachment } from './writing/attachments';
@@ -30,12 +31,16 @@ const sideOf = (mode: EditorMode) => (mode === 'preview' ? 'preview' : 'source')
 const lookOf = ({ palette, labels, readOnly }: EditorOptions) =>
   JSON.stringify([palette, labels, readOnly]);
 
-/** Fills `parent` with an editor that scrolls inside it, on a body or on a live note's document. */
+/**
+ * Fills `parent` with an editor that scrolls inside it, on a body or on a live note's document.
+ * Undo starts with `past` to take back.
+ */
 export function createEditor(
   parent: HTMLElement,
   content: string | { liveState: string },
   initial: EditorOptions,
   host: EditorHost,
+  past: PastSteps | null = null,
 ): Editor {
   const root = mountSurface(
     parent,
@@ -71,6 +76,7 @@ export function createEditor(
   const replica = typeof source === 'string' ? null : source;
   const setup: SourceSetup = {
     body: typeof source === 'string' ? source : source.body,
+    past,
     reporting: replica?.extension ?? bodySync(host),
     host,
     options: () => options,

@@ -8,7 +8,7 @@ export type TextUpdate = { version: number } & (
 );
 
 /** CodeMirror turns every line end into `\n` as it loads a text. */
-const asShown = (text: string) => text.replace(/\r\n?/g, '\n');
+export const asShown = (text: string): string => text.replace(/\r\n?/g, '\n');
 
 export class TextSender {
   /** Counts the updates that have been made. */

@@ -7,6 +7,7 @@ import { useConfirm } from '../dialogs/confirm';
 import { useMenu, type MenuItem } from '../dialogs/menu';
 import { usePrompt } from '../dialogs/prompt';
 import { followToNote } from '../shell/places';
+import { useAnnounceMerge } from '../tags/use-announce-merge';
 import { useHandler } from '../ui/use-handler';
 import type { CardActions } from './BoardCard';
 
@@ -25,6 +26,7 @@ export function useBoardActions(
 ): BoardActions {
   const { t } = useTranslation();
   const attempt = useAttempt();
+  const announceMerge = useAnnounceMerge();
   const confirm = useConfirm();
   const menu = useMenu();
   const prompt = usePrompt();
@@ -81,7 +83,11 @@ export function useBoardActions(
       askName(t('boards.addColumn'), (title) => board.addColumn(title).then(onColumnAdded)),
     openColumnMenu({ id, title, cards }, event) {
       const rename = () =>
-        askName(t('common.rename'), (name) => board.renameColumn(id, name), title);
+        askName(
+          t('common.rename'),
+          (name) => board.renameColumn(id, name).then(announceMerge),
+          title,
+        );
       menu(
         title,
         [

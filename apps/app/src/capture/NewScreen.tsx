@@ -9,7 +9,7 @@ import { Pane } from '../ui/Pane';
 async function start({ daily, notes }: Core, kind?: string): Promise<Place> {
   const day = localDate(new Date());
   if (kind === 'today') return { id: await daily.open(day), day };
-  return { id: await notes.create({ isTodo: kind === 'todo' }), fresh: '1' };
+  return { id: await notes.start({ isTodo: kind === 'todo' }), fresh: '1' };
 }
 
 /** Where a launcher shortcut leads. It gives way to the note, so that Back starts no second one. */

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCore, useLive } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
+import { useAttemptOnce } from '../core/use-attempt';
 import { useToast } from '../dialogs/toast';
 import { DiffView } from '../diff/DiffView';
 import { BackButton } from '../shell/BackButton';
@@ -16,12 +16,13 @@ import { Button } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
 import { EmptyState } from '../ui/EmptyState';
 import { Pane } from '../ui/Pane';
+import { TitleChoice } from './TitleChoice';
 
 /** A conflict copy beside its note, and the ways to make one note of them. */
 export function ConflictScreen(): ReactNode {
   const { t } = useTranslation();
   const { conflicts } = useCore();
-  const attempt = useAttempt();
+  const attempt = useAttemptOnce();
   const toast = useToast();
   const place = useLocalSearchParams<Place>();
   const copyId = place.id ?? '';
@@ -31,11 +32,11 @@ export function ConflictScreen(): ReactNode {
     read: () => conflicts.describe(copyId),
   });
   const [isMerging, setMerging] = useState(false);
-  const shown = isMerging ? 'merged' : 'copy';
+  const [titleOf, setTitleOf] = useState<Resolution>('merged');
 
-  const keep = (resolution: Resolution) => () =>
+  const keep = (text: Resolution, title?: Resolution) => () =>
     attempt(async () => {
-      await conflicts.resolve(copyId, resolution);
+      await conflicts.resolve(copyId, text, title);
       toast({ message: t('conflict.resolved') });
       // The screen below may be the copy, which has just gone.
       showList(place);
@@ -55,14 +56,29 @@ export function ConflictScreen(): ReactNode {
               <Banner message={t('conflict.overlaps')} />
             </View>
           )}
+          {isMerging && conflict.note.title !== conflict.copy.title && (
+            <TitleChoice conflict={conflict} chosen={titleOf} onChoose={setTitleOf} />
+          )}
           <DiffView
             before={{ ...conflict.note, label: t('conflict.sides.note') }}
-            after={{ ...conflict[shown], label: t(`conflict.sides.${shown}`) }}
+            after={
+              isMerging
+                ? {
+                    ...conflict.merged,
+                    title: conflict[titleOf].title,
+                    label: t('conflict.sides.merged'),
+                  }
+                : { ...conflict.copy, label: t('conflict.sides.copy') }
+            }
           />
           {isMerging ? (
             <Buttons isFooter>
               <Button label={t('common.cancel')} onPress={() => setMerging(false)} />
-              <Button kind="primary" label={t('conflict.keep.merged')} onPress={keep('merged')} />
+              <Button
+                kind="primary"
+                label={t('conflict.keep.merged')}
+                onPress={keep('merged', titleOf)}
+              />
             </Buttons>
           ) : (
             <Buttons isFooter>

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../dialogs/toast';
 import { describeError } from '../i18n/describe-error';
@@ -12,5 +13,21 @@ export function useAttempt(): (action: () => unknown) => void {
       log.failed('doing what was asked')(error);
       toast({ message: describeError(t, error) });
     });
+  };
+}
+
+/** For an action that ends its screen: further presses do nothing, unless it has failed. */
+export function useAttemptOnce(): (action: () => Promise<unknown>) => void {
+  const attempt = useAttempt();
+  const isBegun = useRef(false);
+  return (action) => {
+    if (isBegun.current) return;
+    isBegun.current = true;
+    attempt(() =>
+      action().catch((error: unknown) => {
+        isBegun.current = false;
+        throw error;
+      }),
+    );
   };
 }

@@ -1,6 +1,6 @@
 import { localDate, termsOf, type NoteDetails, type NoteDraft } from '@shn/core';
 import type { EditorMode, Overview } from '@shn/editor/contract';
-import { useEffect, useState, type ReactNode, type RefObject } from 'react';
+import { useEffect, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { FileNotice } from '../attachments/FileNotice';
@@ -10,6 +10,7 @@ import { useAttempt } from '../core/use-attempt';
 import { isReadOnly } from '../note/is-read-only';
 import { Backlinks } from '../links/Backlinks';
 import { host } from '../platform/host';
+import { log } from '../platform/log';
 import { savePdf } from '../platform/pdf';
 import type { Place } from '../shell/places';
 import { useHandler } from '../ui/use-handler';
@@ -20,9 +21,11 @@ import { Presence } from './Presence';
 import { Toolbar, type Tool } from './Toolbar';
 import { useBodySync } from './use-body-sync';
 import { useContentHost } from './use-content-host';
+import { useDrawing } from './use-drawing';
 import { useEditorOptions } from './use-editor-options';
 import { useFileLinks } from './use-file-links';
 import { useLiveSession, useLiveSync } from './use-live-session';
+import { useTrail } from './use-trail';
 
 interface Props {
   note: NoteDetails;
@@ -51,12 +54,13 @@ export function NoteEditor({
   const { notes, attachments } = useCore();
   const attempt = useAttempt();
   const attaching = useAttach();
-  const [drawing, setDrawing] = useState<{ id?: string; svg: string } | null>(null);
+  const [drawing, setDrawing] = useDrawing(note.id, !isReadOnly(note));
   const session = useLiveSession(draft);
   const notebookId = note.notebook?.id;
   const options = useEditorOptions(mode, isReadOnly(note));
   const bodySync = useBodySync(draft);
   const liveSync = useLiveSync(session, editor);
+  const trail = useTrail(draft, { ...bodySync, ...liveSync });
   const fileLinks = useFileLinks(draft, editor);
   const contentHost = useContentHost({
     place,
@@ -64,6 +68,11 @@ export function NoteEditor({
     refresh: (id) => editor.current?.refresh(id),
   });
   useEffect(() => attachments.putFirst(note.id), [attachments, note.id]);
+  // A new note that is left while a file is being copied into it only looks blank.
+  const isCopying = attaching.copying !== null;
+  useEffect(() => {
+    if (isCopying) notes.keep(note.id).catch(log.failed('keeping a new note'));
+  }, [notes, note.id, isCopying]);
 
   const onTool = useHandler((tool: Tool, event: GestureResponderEvent) => {
     if (tool === 'attachment') attaching.pick(fileLinks.link, event);
@@ -87,7 +96,7 @@ export function NoteEditor({
             heading={place.heading}
             // Today's note is opened to add to it. On a phone, the keyboard would cover it unasked.
             autoFocus={host.hasMouse && place.day === localDate(new Date())}
-            {...{ ...bodySync, ...liveSync, ...contentHost }}
+            {...{ ...bodySync, ...liveSync, ...trail, ...contentHost }}
             findNotes={(typed) => notes.suggestTitles(typed)}
             createNote={async (title) => {
               await notes.create({ title, notebookId });
@@ -96,7 +105,7 @@ export function NoteEditor({
             onScrolledAway={onScrolledAway}
             onStart={fileLinks.onStart}
             attach={(file) => fileLinks.watch(attaching.store(file))}
-            editDrawing={setDrawing}
+            editDrawing={({ id, svg }) => setDrawing({ svg, replaces: id })}
             onPrintable={(result) =>
               attempt(() => {
                 if ('failure' in result) throw new Error(result.failure);
@@ -112,9 +121,10 @@ export function NoteEditor({
       {mode !== 'preview' && <Toolbar onTool={onTool} />}
       {drawing && (
         <DrawingCanvas
-          svg={drawing.svg}
-          onSaved={(file) => fileLinks.link(file, drawing.id)}
-          close={() => setDrawing(null)}
+          noteId={note.id}
+          drawing={drawing}
+          onSaved={(file) => fileLinks.link(file, drawing.replaces)}
+          onClosed={() => setDrawing(null)}
         />
       )}
     </>

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCore, useLive } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
+import { useAttemptOnce } from '../core/use-attempt';
 import { useMenu } from '../dialogs/menu';
 import { useToast } from '../dialogs/toast';
 import { DiffView } from '../diff/DiffView';
@@ -21,7 +21,7 @@ import { landmarksAmong } from './landmarks';
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const { history } = useCore();
-  const attempt = useAttempt();
+  const attempt = useAttemptOnce();
   const menu = useMenu();
   const toast = useToast();
   const place = useLocalSearchParams<Place>();

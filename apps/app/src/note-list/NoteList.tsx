@@ -32,7 +32,6 @@ const ListOfPlace = memo(function ListOfPlace(place: Place) {
   const styles = useStyles();
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const selection = useSelection();
   const newNote = useNewNote(place);
   const [text, setText] = useState(place.search ?? '');
   const wanted: NoteScope = text.trim()
@@ -40,6 +39,7 @@ const ListOfPlace = memo(function ListOfPlace(place: Place) {
     : scopeOf({ ...place, search: undefined });
   const list = useList(wanted);
   const scope = list?.listing.scope ?? wanted;
+  const selection = useSelection(scope);
   const isTrash = scope.kind === 'trash';
   const hasTrash = useTrashedNotebooks().length > 0 || !!list?.count;
 

@@ -11,7 +11,7 @@ export function useNewNote(place: Place): (kind: 'note' | 'todo') => void {
   const tag = useTags()?.find(({ id }) => id === place.tag);
   return (kind) =>
     attempt(async () => {
-      const id = await notes.create({
+      const id = await notes.start({
         notebookId: place.notebook,
         tags: tag && [tag.title],
         isTodo: kind === 'todo',

@@ -9,10 +9,10 @@ import { log } from '../platform/log';
 
 /**
  * Opens a note for as long as the component lives, and saves it on the way out. Null if there is
- * no such note. A fresh note that is left blank is discarded.
+ * no such note.
  */
-export function useDraft(id: string, isFresh: boolean): NoteDraft | null | undefined {
-  const { core, drafts } = useSession();
+export function useDraft(id: string): NoteDraft | null | undefined {
+  const { drafts } = useSession();
   const { t } = useTranslation();
   const toast = useToast();
   const attempt = useAttempt();
@@ -23,7 +23,6 @@ export function useDraft(id: string, isFresh: boolean): NoteDraft | null | undef
       const isSaved = await drafts.release(open);
       if (!isSaved)
         toast({ message: t('note.leftUnsaved', { title: open.getState().text.title }) });
-      else if (isFresh) await core.notes.discardIfBlank(id);
     }),
   );
   const fail = useEffectEvent((error: unknown) => {

@@ -11,6 +11,7 @@ import { useIsRtl } from '../i18n/direction';
 import { useCommands } from '../keyboard/use-commands';
 import { NoteList } from '../note-list/NoteList';
 import { useListAhead } from '../note-list/queries';
+import { useDiscardAbandoned } from '../note/blank-notes';
 import { useNotifications } from '../reminders/use-notifications';
 import { Sidebar } from '../sidebar/Sidebar';
 import { useBackgroundSync } from '../sync/background';
@@ -45,6 +46,7 @@ export function Panes(): ReactNode {
   useCommands();
   useShortcuts();
   useBackgroundSync();
+  useDiscardAbandoned(place.id);
   const direction = useIsRtl() ? 'rtl' : 'ltr';
   const animation = useIsMotionReduced() || isWide ? 'none' : 'default';
   const isAboutNotes = ABOUT_NOTES.includes(pathname);

@@ -8,6 +8,7 @@ import { usePrompt } from '../dialogs/prompt';
 import { useToast } from '../dialogs/toast';
 import { showList, type Place } from '../shell/places';
 import { groupsOf, useTags } from './queries';
+import { useAnnounceMerge } from './use-announce-merge';
 
 export function useTagMenu(): (tag: Tag) => MenuItem[] {
   const { t } = useTranslation();
@@ -17,6 +18,7 @@ export function useTagMenu(): (tag: Tag) => MenuItem[] {
   const prompt = usePrompt();
   const toast = useToast();
   const attempt = useAttempt();
+  const announceMerge = useAnnounceMerge();
   const shownId = useGlobalSearchParams<Place>().tag;
 
   return ({ id, title, group }) => {
@@ -24,7 +26,13 @@ export function useTagMenu(): (tag: Tag) => MenuItem[] {
     const follow = (tag?: string) => {
       if (id === shownId && tag !== id) showList({ tag });
     };
-    const rename = (name: string) => tags.rename(id, name).then(follow);
+    const rename = async (name: string) => {
+      const renamed = await tags.rename(id, name);
+      follow(renamed.id);
+      announceMerge(renamed.merge, () => {
+        if (id === shownId) showList({ tag: id });
+      });
+    };
     const ask = (heading: string, submit: (name: string) => Promise<void>, initial?: string) =>
       prompt({
         title: heading,

@@ -38,7 +38,14 @@ export function useTrashActions(): TrashActions {
         message: t('trash.emptyMessage'),
         action: t('trash.empty'),
       };
-      if (await confirm(question)) await trash.empty();
+      // A sync may put more in Trash while the question is open, which the user has not seen.
+      const notes = await core.notes.list({ scope: { kind: 'trash' } });
+      const notebooks = await trash.listNotebooks();
+      if (!(await confirm(question))) return;
+      await trash.deleteForever({
+        noteIds: notes.map(({ id }) => id),
+        notebookIds: notebooks.map(({ id }) => id),
+      });
     },
 
     menuItems: (selection, onGone) => [

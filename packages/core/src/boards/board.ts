@@ -1,4 +1,5 @@
 import { CoreError } from '../errors';
+import type { TagMerge } from '../tags/tags';
 
 /** A board's columns are the tags of a group, or the headings of a note. */
 export type BoardRef = { kind: 'tags'; group: string } | { kind: 'note'; id: string };
@@ -38,7 +39,8 @@ export interface Board {
   /** A note's line is deleted; a tagged note only loses its tag. */
   removeCard(cardId: string): Promise<void>;
   addColumn(title: string): Promise<void>;
-  renameColumn(columnId: string, title: string): Promise<void>;
+  /** A tag that takes another's name merges with it. Two headings of one name stay two columns. */
+  renameColumn(columnId: string, title: string): Promise<TagMerge | null>;
   /** Takes away no more than the heading, or the tag's place in the group. */
   removeColumn(columnId: string): Promise<void>;
   /** Swaps it with its neighbour. */

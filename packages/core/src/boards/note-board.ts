@@ -91,10 +91,11 @@ export class NoteBoard implements Board {
     });
   }
 
-  renameColumn(columnId: string, title: string): Promise<void> {
-    return this.edit((lines, { columns, hashes }) => {
+  async renameColumn(columnId: string, title: string): Promise<null> {
+    await this.edit((lines, { columns, hashes }) => {
       lines[withId(columns, columnId).from] = `${hashes} ${checkName(oneLine(title))}`;
     });
+    return null;
   }
 
   removeColumn(columnId: string): Promise<void> {

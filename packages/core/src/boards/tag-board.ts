@@ -8,7 +8,7 @@ import { editItems } from '../store/edit';
 import { setOf, type Queries } from '../store/sql';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
-import { DISTINCT_TAGS, editTag, ensureTags, renameTag } from '../tags/tags';
+import { DISTINCT_TAGS, editTag, ensureTags, renameTag, type TagMerge } from '../tags/tags';
 import { completeTodo } from '../todos/todos';
 import { required, withId, type Board, type Card, type CardPlace, type Column } from './board';
 
@@ -63,17 +63,26 @@ export class TagBoard implements Board {
     return this.store.write(async (tx) => {
       const others = (await this.loadTags(tx)).map(({ id }) => id);
       const id = required((await ensureTags(tx, [title]))[0]);
-      await editTag(tx, id, (tag) => {
-        // Taking the tag would take a column, with its cards, from another board.
-        if (tag.group && tag.group !== this.group) throw new CoreError('tag-in-other-group');
-        tag.group = this.group;
-      });
+      await this.takeIn(tx, id);
       await arrangeTags(tx, [...new Set([...others, id])]);
     });
   }
 
-  async renameColumn(columnId: string, title: string): Promise<void> {
-    await this.store.write((tx) => renameTag(tx, columnId, title));
+  renameColumn(columnId: string, title: string): Promise<TagMerge | null> {
+    return this.store.write(async (tx) => {
+      const columns = await this.loadTags(tx);
+      withId(columns, columnId);
+      const { id, merge } = await renameTag(this.store, tx, columnId, title);
+      // A merged tag takes the other's group, but the column must not leave the board with its cards.
+      if (!(await this.loadTags(tx)).some((column) => column.id === id)) {
+        await this.takeIn(tx, id);
+        await arrangeTags(
+          tx,
+          columns.map((column) => column.id),
+        );
+      }
+      return merge;
+    });
   }
 
   removeColumn(columnId: string): Promise<void> {
@@ -86,6 +95,14 @@ export class TagBoard implements Board {
       const index = ids.indexOf(columnId);
       [ids[index], ids[index + by]] = [required(ids[index + by]), required(ids[index])];
       await arrangeTags(tx, ids);
+    });
+  }
+
+  private takeIn(tx: Transaction, tagId: string): Promise<void> {
+    return editTag(tx, tagId, (tag) => {
+      // Taking the tag would take a column, with its cards, from another board.
+      if (tag.group && tag.group !== this.group) throw new CoreError('tag-in-other-group');
+      tag.group = this.group;
     });
   }
 

@@ -13,6 +13,7 @@ export interface Conflict {
   noteId: string;
   note: NoteText;
   copy: NoteText;
+  /** `overlaps` tells of the body alone. Its title is a suggestion, where the two differ. */
   merged: MergedText;
 }
 
@@ -26,12 +27,18 @@ export class Conflicts {
     return this.store.read((db) => loadConflict(db, copyId));
   }
 
-  /** Nothing is lost: the copy goes to Trash, and any text that is replaced to the note's history. */
-  resolve(copyId: string, keep: Resolution): Promise<void> {
+  /**
+   * Nothing is lost: the copy goes to Trash, and any text that is replaced to the note's history.
+   * The title comes with the text, unless `titleOf` names another side.
+   */
+  resolve(copyId: string, keep: Resolution, titleOf: Resolution = keep): Promise<void> {
     return this.store.write(async (tx) => {
       const conflict = await loadConflict(tx, copyId);
       if (!conflict) throw new CoreError('note-not-found');
-      await replaceText(tx, conflict.noteId, conflict[keep]);
+      await replaceText(tx, conflict.noteId, {
+        title: conflict[titleOf].title,
+        body: conflict[keep].body,
+      });
       await editItems(tx, 'note', [copyId], (copy) => (copy.deletedAt = tx.now));
     });
   }
@@ -42,10 +49,8 @@ async function loadConflict(db: Queries, copyId: string): Promise<Conflict | nul
   const note = stored?.conflictOf && (await loadPayload(db, 'note', stored.conflictOf));
   if (!stored?.conflictOf || stored.deletedAt || !note || note.deletedAt) return null;
   const copy = { title: titleBeforeCopying(stored.title, note.title), body: stored.body };
-  return {
-    noteId: stored.conflictOf,
-    note,
-    copy,
-    merged: mergeTexts(stored.conflictBase ?? null, copy, note),
-  };
+  const base = stored.conflictBase ?? null;
+  const title = note.title === base?.title ? copy.title : note.title;
+  const merged = mergeTexts(base, { ...copy, title }, { ...note, title });
+  return { noteId: stored.conflictOf, note, copy, merged };
 }

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../model/dates';
 import { ofType, type Content } from '../model/items';
 import type { NotePayload } from '../model/payloads';
 import { sameText, type NoteText } from '../model/text';
+import { forgetDrawings } from '../notes/drawings';
 import { readSteadyTime } from '../store/steady-time';
 import type { Transaction } from '../store/transaction';
 import { holdsWhatIsRemoved, removesText } from './removals';
@@ -18,7 +19,7 @@ interface Replacement {
   next: NoteText;
 }
 
-/** Keeps the text that these items replace. A note deleted for good takes its history with it. */
+/** Keeps the text that these items replace. A note deleted for good takes its history and drawing along. */
 export async function recordHistory(
   tx: Transaction,
   items: Content[],
@@ -31,6 +32,7 @@ export async function recordHistory(
     if (old && next && !sameText(old, next)) replaced.push({ noteId: id, old, next });
   }
   await rows.deleteHistoryOf(tx, deleted);
+  await forgetDrawings(tx, deleted);
   await keepVersions(tx, replaced, TYPING_GAP_MS);
 }
 

@@ -4,7 +4,7 @@ import { PUBLISHED_NOTES } from '../publishing/link-rows';
 import { matchingNotes } from '../search/match';
 import { bestMatches } from '../search/ranking';
 import { LENT_NOTES } from '../sharing/standing';
-import type { Queries } from '../store/sql';
+import { setOf, type Queries } from '../store/sql';
 import { tally } from '../store/tallies';
 import { membersOf, type ListScope } from './scopes';
 
@@ -82,6 +82,19 @@ async function isCommon(db: Queries, scope: ListScope, wanted: number): Promise<
 export async function countNotes(db: Queries, scope: NoteScope, now: Date): Promise<number> {
   if (scope.kind !== 'search') return db.count(sql`SELECT ${membersOf(scope).count}`);
   return db.count(sql`SELECT count(*) ${(await matchingNotes(db, scope.text, now)).from}`);
+}
+
+export async function notesAmong(
+  db: Queries,
+  ids: string[],
+  scope: NoteScope,
+  now: Date,
+): Promise<string[]> {
+  const from =
+    scope.kind === 'search'
+      ? (await matchingNotes(db, scope.text, now)).from
+      : membersOf(scope).gathered;
+  return db.column(sql`SELECT id ${from} AND +id IN ${setOf(ids)}`);
 }
 
 /** In the order of `ids`. */

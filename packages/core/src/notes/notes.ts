@@ -2,19 +2,30 @@ import { CoreError } from '../errors';
 import type { NotePayload } from '../model/payloads';
 import { requireNotebook } from '../notebooks/notebooks';
 import type { Clock } from '../ports';
-import { deleteItems, editItems } from '../store/edit';
+import { editItems } from '../store/edit';
 import { loadPayload } from '../store/item-rows';
 import type { Store } from '../store/store';
+import { discardIfBlank, listStarted, markStarted, unmarkStarted } from './blank';
 import { createNote, type NewNote } from './create';
 import { describeNotes, type NoteDetails } from './details';
 import { NoteDraft } from './draft';
+import { drawingIn, forgetDrawings, type UnfinishedDrawing } from './drawings';
 import { editFilings } from './filing';
 import { linkFile } from './link-file';
-import { countNotes, listNotes, type NoteQuery, type NoteScope, type NoteSummary } from './list';
+import {
+  countNotes,
+  listNotes,
+  notesAmong,
+  type NoteQuery,
+  type NoteScope,
+  type NoteSummary,
+} from './list';
 import { saveText, type TextEdit } from './save-text';
 import { findByTitle, suggestTitles } from './titles';
 
 export class Notes {
+  private readonly startedInThisRun = new Set<string>();
+
   constructor(
     private readonly store: Store,
     private readonly clock: Clock,
@@ -26,6 +37,11 @@ export class Notes {
 
   count(scope: NoteScope): Promise<number> {
     return this.store.read((db) => countNotes(db, scope, this.clock.now()));
+  }
+
+  /** Those of these notes that are in a list. */
+  among(ids: string[], scope: NoteScope): Promise<string[]> {
+    return this.store.read((db) => notesAmong(db, ids, scope, this.clock.now()));
   }
 
   /** Everything about these notes but their bodies, in the order asked. Unknown ids are left out. */
@@ -88,12 +104,39 @@ export class Notes {
     return this.store.write((tx) => editFilings(tx, ids, (filing) => (filing.pinned = pinned)));
   }
 
-  /** Removes a new note that was left before anything was written in it. */
-  discardIfBlank(id: string): Promise<void> {
+  /** Creates a note for the user to write in, which `discardIfBlank` may take away again. */
+  start(note: NewNote = {}): Promise<string> {
     return this.store.write(async (tx) => {
-      const note = await loadPayload(tx, 'note', id);
-      const isBlank = note && !note.title && !note.body && note.updatedAt === note.createdAt;
-      if (isBlank) await deleteItems(tx, 'note', [id]);
+      const id = await createNote(tx, note);
+      await markStarted(tx, id);
+      this.startedInThisRun.add(id);
+      return id;
     });
+  }
+
+  /** Call when a started note is left. If anything has been put in it, it stays for good. */
+  discardIfBlank(id: string): Promise<void> {
+    return this.store.write((tx) => discardIfBlank(tx, id));
+  }
+
+  /** Spares a started note for something that is still on its way into it, such as a large file. */
+  async keep(id: string): Promise<void> {
+    await this.store.write((tx) => unmarkStarted(tx, id));
+  }
+
+  /** The started notes that an earlier run of the app ended without leaving. */
+  async listAbandoned(): Promise<string[]> {
+    return (await this.store.read(listStarted)).filter((id) => !this.startedInThisRun.has(id));
+  }
+
+  unfinishedDrawing(id: string): Promise<UnfinishedDrawing | null> {
+    return this.store.read((db) => drawingIn(id).get(db));
+  }
+
+  /** It is kept on this device alone. */
+  setUnfinishedDrawing(id: string, drawing: UnfinishedDrawing | null): Promise<void> {
+    return this.store.write((tx) =>
+      drawing ? drawingIn(id).set(tx, drawing) : forgetDrawings(tx, [id]),
+    );
   }
 }

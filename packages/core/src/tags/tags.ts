@@ -3,7 +3,7 @@ import { checkName, nameKey } from '../model/names';
 import { PAYLOAD_VERSION, type Payloads } from '../model/payloads';
 import { editFilings } from '../notes/filing';
 import { deleteItems, editItems } from '../store/edit';
-import { loadPayload, loadPayloads } from '../store/item-rows';
+import { loadPayloads } from '../store/item-rows';
 import { setOf, type Queries } from '../store/sql';
 import type { Store } from '../store/store';
 import { tally } from '../store/tallies';
@@ -13,6 +13,20 @@ export interface Tag {
   id: string;
   title: string;
   group: string | null;
+}
+
+/** Two tags that have become one, by their names as they were. */
+export interface TagMerge {
+  from: string;
+  into: string;
+  /** Parts them again. A tag that has since been renamed or deleted is left as it is. */
+  undo: () => Promise<void>;
+}
+
+export interface TagRename {
+  /** The id that the tag now goes by. */
+  id: string;
+  merge: TagMerge | null;
 }
 
 /**
@@ -65,9 +79,9 @@ export class Tags {
     });
   }
 
-  /** Taking another tag's name merges the two. Returns the id that the tag then goes by. */
-  rename(id: string, name: string): Promise<string> {
-    return this.store.write((tx) => renameTag(tx, id, name));
+  /** Taking another tag's name merges the two. */
+  rename(id: string, name: string): Promise<TagRename> {
+    return this.store.write((tx) => renameTag(this.store, tx, id, name));
   }
 
   setGroup(id: string, name: string | null): Promise<void> {
@@ -113,13 +127,31 @@ export async function editTag(
 }
 
 /** A merged tag becomes the other's twin: no note changes, and what is tagged offline comes along. */
-export async function renameTag(tx: Transaction, id: string, name: string): Promise<string> {
+export async function renameTag(
+  store: Store,
+  tx: Transaction,
+  id: string,
+  name: string,
+): Promise<TagRename> {
   const title = checkName(name);
-  const [otherId = ''] = await tx.column<string>(sql`
+  const otherIds = await tx.column<string>(sql`
     SELECT id FROM tags WHERE key = ${nameKey(title)} AND id NOT IN ${twinsOf(id)} ORDER BY id`);
-  const other = await loadPayload(tx, 'tag', otherId);
+  const before = await loadPayloads(tx, 'tag', [...(await twinIds(tx, id)), ...otherIds]);
+  const [own, other] = [before.get(id), before.get(otherIds[0] ?? '')];
   await editTag(tx, id, (tag) => Object.assign(tag, other ?? { title }));
-  return (await twinIds(tx, id))[0] ?? id;
+
+  const undo = () =>
+    store.write(async (later) => {
+      const merged = await later.column<string>(
+        sql`SELECT id FROM tags WHERE key = ${nameKey(title)}`,
+      );
+      const parted = [...before].filter(([tagId]) => merged.includes(tagId));
+      await later.put(parted.map(([tagId, payload]) => ({ id: tagId, type: 'tag', payload })));
+    });
+  return {
+    id: (await twinIds(tx, id))[0] ?? id,
+    merge: own && other ? { from: own.title, into: other.title, undo } : null,
+  };
 }
 
 export function groupNames(db: Queries): Promise<string[]> {

@@ -7,7 +7,7 @@ import { DRAWING_STYLES } from './styles';
 import { readDrawing, writeDrawing } from './svg';
 import { createToolbar, FIRST_TOOL } from './tools';
 
-const PEN_RESTS_MS = 300;
+const REPORT_EVERY_MS = 300;
 
 /** Fills `parent` with a canvas: an empty one, or one that holds a drawing that it saved before. */
 export function createDrawing(
@@ -18,11 +18,10 @@ export function createDrawing(
 ): Drawing {
   const { labels } = options;
   const tool = { ...FIRST_TOOL };
-  let restTimer: number | undefined;
+  let reportTimer: number | undefined;
   const canvas = new Canvas(svg ? readDrawing(svg) : [], tool, () => {
     showHistory();
-    clearTimeout(restTimer);
-    restTimer = window.setTimeout(() => host.onDrawn(writeDrawing(canvas.strokes)), PEN_RESTS_MS);
+    reportTimer ??= window.setTimeout(report, REPORT_EVERY_MS);
   });
   canvas.element.setAttribute('aria-label', labels.drawing);
   const hasChanges = () =>
@@ -49,6 +48,11 @@ export function createDrawing(
   const root = mountSurface(parent, 'shn-drawing', DRAWING_STYLES);
   root.append(header, canvas.element, createToolbar(tool, labels), failure, question);
   applyAppearance(root, options);
+
+  function report(): void {
+    reportTimer = undefined;
+    host.onDrawn(hasChanges() ? writeDrawing(canvas.strokes) : null);
+  }
 
   function showHistory(): void {
     undo.disabled = !canvas.canStep(-1);
@@ -93,7 +97,7 @@ export function createDrawing(
   return {
     requestClose,
     destroy() {
-      clearTimeout(restTimer);
+      clearTimeout(reportTimer);
       resizing.disconnect();
       document.removeEventListener('keydown', onKey);
       root.remove();

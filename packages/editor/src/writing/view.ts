@@ -1,8 +1,8 @@
-import { history } from '@codemirror/commands';
 import { Compartment, EditorState, type Extension } from '@codemirror/state';
 import { dropCursor, EditorView, placeholder } from '@codemirror/view';
 import type { ContentContext } from '../content/content';
 import type { EditorHost, EditorOptions, LinkTarget } from '../contract';
+import type { PastSteps } from '../trail';
 import { shortcuts } from './commands/index';
 import { noteCompletion } from './completion';
 import { compositionQueue } from './composition';
@@ -12,9 +12,11 @@ import { noteLanguage } from './language';
 import { liveMarkdown } from './live/index';
 import { liveContent } from './live/reveal';
 import { pasteAndDrop } from './paste';
+import { historyFor } from './undo-history';
 
 export interface SourceSetup {
   body: string;
+  past: PastSteps | null;
   /** Tells the host of the user's changes. */
   reporting: Extension;
   host: EditorHost;
@@ -53,7 +55,7 @@ export function createSourceView(parent: HTMLElement, setup: SourceSetup): Edito
     doc: setup.body,
     extensions: [
       // Changes from elsewhere stay out of the history.
-      history(),
+      historyFor(setup.body, setup.past),
       setup.reporting,
       compositionQueue,
       noteLanguage,

@@ -14,6 +14,7 @@ const NO_NOTE = {
   isLive: false,
   autoFocus: false,
   loadLive: () => Promise.resolve({ update: '' }),
+  loadPast: () => Promise.resolve(null),
   resolve: () => Promise.resolve(null),
   attach: () => Promise.resolve(null),
   findNotes: () => Promise.resolve([]),

@@ -1,4 +1,5 @@
 import { createDrawing, createEditor, createGraph, createSlides, type Editor } from '@shn/editor';
+import type { PastSteps } from '@shn/editor/trail';
 import {
   useEffect,
   useImperativeHandle,
@@ -34,9 +35,12 @@ export default function Page({ ref, ...props }: PageProps): ReactNode {
       get: (_, name): unknown => Reflect.get(latest.current, name),
     });
     const isLive = host.page === 'editor' && host.isLive;
-    void (isLive ? host.loadLive().then(({ update }) => update) : host.load()).then((text) => {
+    void Promise.all([
+      host.page === 'editor' ? host.loadPast() : null,
+      isLive ? host.loadLive().then(({ update }) => update) : host.load(),
+    ]).then(([past, text]) => {
       if (isWanted && container.current)
-        setMounted((created = mount(container.current, text, host)));
+        setMounted((created = mount(container.current, text, host, past)));
     });
     return () => {
       isWanted = false;
@@ -68,10 +72,15 @@ export default function Page({ ref, ...props }: PageProps): ReactNode {
   return <div ref={container} dir="ltr" style={{ position: 'absolute', inset: 0 }} />;
 }
 
-function mount(parent: HTMLElement, text: string, host: PageProps): Mounted {
+function mount(
+  parent: HTMLElement,
+  text: string,
+  host: PageProps,
+  past: PastSteps | null,
+): Mounted {
   switch (host.page) {
     case 'editor':
-      return mountEditor(parent, text, host);
+      return mountEditor(parent, text, host, past);
     case 'slides':
       return createSlides(parent, text, host.options, host);
     case 'graph':
@@ -81,8 +90,14 @@ function mount(parent: HTMLElement, text: string, host: PageProps): Mounted {
   }
 }
 
-function mountEditor(parent: HTMLElement, text: string, host: EditorPageProps) {
-  const editor = createEditor(parent, host.isLive ? { liveState: text } : text, host.options, host);
+function mountEditor(
+  parent: HTMLElement,
+  text: string,
+  host: EditorPageProps,
+  past: PastSteps | null,
+) {
+  const content = host.isLive ? { liveState: text } : text;
+  const editor = createEditor(parent, content, host.options, host, past);
   if (host.heading) editor.reveal(host.heading);
   if (host.autoFocus) editor.focus('end');
   return Object.assign(editor, {

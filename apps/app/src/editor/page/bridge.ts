@@ -17,6 +17,7 @@ import type {
   SlidesHost,
   SlidesOptions,
 } from '@shn/editor/contract';
+import type { PastSteps } from '@shn/editor/trail';
 import type { Ref } from 'react';
 
 export type EditorHandle = Omit<Editor, 'configure' | 'offer' | 'printable' | 'destroy'> & {
@@ -53,6 +54,8 @@ export interface EditorPageProps extends Page<'editor', EditorOptions, EditorHan
   /** Fixed for the life of the page. It then starts from `loadLive`, and not from `load`. */
   isLive: boolean;
   loadLive(): Promise<LiveNews & { update: string }>;
+  /** What was done in the note's earlier editors, for Undo. */
+  loadPast(): Promise<PastSteps | null>;
   /** A heading to scroll to on opening. */
   heading?: string;
   /** Opens with the cursor at the end of the text. */
