@@ -1,5 +1,5 @@
 import { createIdentity, JsonCipher, openSharedNote, sealSharedNote } from '@shn/crypto';
-import type { Delta, Item, Member, Roster } from '@shn/protocol';
+import type { Item, Member, Roster } from '@shn/protocol';
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';

@@ -48,6 +48,16 @@ test.each(FORMS)('publishing a %s note that has found no room names the cause', 
   await expect(owner.core.publishing.publish(id)).rejects.toMatchObject({ code: 'quota-exceeded' });
 });
 
+test.each(FORMS)('a full quota does not keep a %s note out of Trash', async (form) => {
+  const { server, owner, ben, noteId } = await company(form, { ben: 'read' });
+  await server.setQuota(EMAIL, 100);
+
+  await owner.core.trash.put({ noteIds: [noteId] });
+  await syncInTurn(owner, ben);
+
+  expect([await owner.pending(), await ben.titles()]).toEqual([0, []]);
+});
+
 test('what has no room costs each sync one small request, and follows once there is', async () => {
   const { server, phone, laptop } = await twoDevicesWithNote();
   await server.setQuota(EMAIL, 100);

@@ -31,6 +31,9 @@ interface Accepted {
   roster?: Roster;
 }
 
+/** An item may always grow by this much, since moving a note to Trash does, and ends its links. */
+const TIDYING_BYTES = 64;
+
 interface Verdict {
   result: WriteResult;
   accepted?: Accepted;
@@ -192,7 +195,10 @@ async function withinQuotas(tx: Db, verdicts: Verdict[], current: Map<string, Cu
     const isConversion =
       before && (before.revision === row.revision || before.key_id !== row.key_id);
     const room = rooms.get(row.owner_id) ?? (await roomOf(tx, row.owner_id, 'text'));
-    const isAllowed = isConversion || (roster && before?.roster) || growth <= Math.max(0, room);
+    const isAllowed =
+      isConversion ||
+      (roster && before?.roster) ||
+      growth <= Math.max(before ? TIDYING_BYTES : 0, room);
     rooms.set(row.owner_id, isAllowed ? room - growth : room);
     return isAllowed;
   };
