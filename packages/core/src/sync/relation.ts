@@ -5,6 +5,8 @@ import type { Base } from './outbox';
 /** How a version from the server stands to the device's own. */
 export type Relation = 'same' | 'newer' | 'older' | 'diverged';
 
+const isFull = ({ lineage }: Version): boolean => lineage.length === LIMITS.lineageLength;
+
 export function relate(
   theirs: Version,
   mine: Version,
@@ -17,8 +19,7 @@ export function relate(
   if (isPending) return 'diverged';
   // Whatever replaced a synced version passed the server's revision check, so it builds on it.
   // With encryption on that proves nothing, and the version itself must make it plausible.
-  const mayHaveForgotten =
-    theirs.lineage.length === LIMITS.lineageLength && theirs.generation > mine.generation;
+  const mayHaveForgotten = isFull(theirs) && theirs.generation > mine.generation;
   return trustsServer || mayHaveForgotten ? 'newer' : 'diverged';
 }
 
@@ -34,6 +35,7 @@ export function isStepBack(
 
 export function findBase(theirs: Version, mine: Version, bases: Base[]): Base | undefined {
   const named = bases.filter(({ writeId }) => buildsOn(theirs.lineage, writeId)).pop();
-  // A long lineage forgets, but the oldest base is the revision that this device last synced.
-  return named ?? (mine.revision > 0 ? bases[0] : undefined);
+  // A full lineage forgets, but the oldest base is the revision that this device last synced. A
+  // shorter one that names no base comes from a restored server, and lacks what that base added.
+  return named ?? (isFull(theirs) && mine.revision > 0 ? bases[0] : undefined);
 }
