@@ -14,6 +14,7 @@ import type {
 } from '@shn/core';
 import { rejects } from 'node:assert/strict';
 import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
 import { TestClock } from './clock';
 import { temporaryFolder } from './folders';
 import { loseRequest, TestNetwork } from './network';
@@ -85,6 +86,8 @@ export class Device {
 
   /** Forgets everything that was only in memory, as when the process is killed. */
   async restart(): Promise<void> {
+    // The new core takes over the connection, so the old one's housekeeping must be over.
+    await setImmediate();
     this.core = await createCore(this.ports);
   }
 

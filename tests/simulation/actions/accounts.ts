@@ -48,7 +48,7 @@ async function lendDevice(world: World, device: Device): Promise<void> {
   await device.core.sync.now();
   if (!world.wasRolledBack)
     assert.equal(await world.keyringOf(other), before, 'Accounts were mixed');
-  await world.signIn(device, own, answering(random.chance(50) ? 'set-aside' : 'remove'));
+  await world.signIn(device, own, answering(random.chance(50) ? 'set-aside' : 'remove', true));
   // An account that was made again, and has other notes by now, is not known for theirs.
   const left = (await ownSetAside())[earlier];
   if (!left) return;

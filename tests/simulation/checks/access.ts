@@ -5,7 +5,12 @@ import type { World } from '../world';
 /** No token answers after signing out, and no link after its revocation or its note's deletion. */
 export async function checkEndedAccessStaysEnded({ server, ledger }: World): Promise<void> {
   if (ledger.links.size > 0) {
-    const rows = server.context.db.selectFrom('items').select('id').where('deleted', '=', 1);
+    // A deleted account leaves tombstones for its notes' members, beside which the notes may return.
+    const rows = server.context.db
+      .selectFrom('items')
+      .select('id')
+      .groupBy('id')
+      .having(({ fn }) => fn.min('deleted'), '=', 1);
     const deleted = new Set((await rows.execute()).map(({ id }) => id));
     for (const [url, noteId] of ledger.links) if (deleted.has(noteId)) ledger.endedLinks.add(url);
   }
