@@ -1,6 +1,6 @@
 import { changeBetween } from '@shn/markdown/text';
 import { findHunks, type Hunk } from './hunks';
-import { tokensOf, wordsOf } from './words';
+import { isFormOf, tokensOf, wordsOf } from './words';
 
 export type Change = ReturnType<typeof changeBetween>;
 
@@ -45,6 +45,7 @@ const LIKENESSES: Likeness[] = [
   (old, added) => sharedCount(old, added) > Math.max(old.length, added.length) / 2,
   (old, added) => sharedCount(old, added) >= Math.max(Math.min(old.length, added.length), 1),
   (old, added) => sharedCount(old, added) >= Math.max(Math.min(old.length, added.length) / 2, 1),
+  (old, added) => isFormOf(old.join(' '), added.join(' ')),
 ];
 
 function sharedCount(old: string[], added: string[]): number {

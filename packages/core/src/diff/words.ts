@@ -10,6 +10,10 @@ export const isLetter = (character: string): boolean => IN_WORD.test(character);
 
 export const isListItem = (line: string): boolean => LIST_MARKER.test(line);
 
+/** Whether one word is the other with letters added at its end, as "eggs" is "egg". */
+export const isFormOf = (a: string, b: string): boolean =>
+  a !== '' && b !== '' && (a.startsWith(b) || b.startsWith(a));
+
 /** Where a task's space or x stands in its line. Null for any other line. */
 export const findTick = (line: string): number | null => BEFORE_TICK.exec(line)?.[0].length ?? null;
 

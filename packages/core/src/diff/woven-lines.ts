@@ -1,5 +1,5 @@
 // What two people meant by a passage that both of them changed. See `weave.ts` for its parts.
-import { findTick, isLetter, isListItem } from './words';
+import { findTick, isFormOf, isLetter, isListItem, tokensOf } from './words';
 
 /** A character of the merged text. */
 interface Merged {
@@ -47,9 +47,9 @@ export function mergeLines(cells: Cell[]): Merged[][] {
     return [sides[0].slice(starts[0], ends[0]), sides[1].slice(starts[1], ends[1])];
   };
   for (const { starts, ends } of findSharedLines(cells)) {
-    merged.push(chooseLines(takeUpTo(starts)), [mergeWords(takeUpTo(ends))]);
+    merged.push(joinRespelled(chooseLines(takeUpTo(starts))), [mergeWords(takeUpTo(ends))]);
   }
-  merged.push(chooseLines(takeUpTo([Infinity, Infinity])));
+  merged.push(joinRespelled(chooseLines(takeUpTo([Infinity, Infinity]))));
   return merged.flat();
 }
 
@@ -93,7 +93,7 @@ function findSharedLines(cells: Cell[]) {
 }
 
 /** Of the lines that stand at one place on one side only: those that were written in, each once. */
-function chooseLines(sides: Both<Line[]>): Cell[][] {
+function chooseLines(sides: Both<Line[]>): Line[] {
   const lines = sides.flat().sort(byOrder);
   const twins = findTwins(lines);
   const single = lines.filter((line) => line.isWritten && !twins.has(line));
@@ -117,7 +117,35 @@ function chooseLines(sides: Both<Line[]>): Cell[][] {
       if (isOneBlock || isOneLine) dropped.add(twin);
     }
   }
-  return lines.filter((line) => !dropped.has(line)).map(({ cells }) => cells);
+  return lines.filter((line) => !dropped.has(line));
+}
+
+/**
+ * A word is replaced whole, so a line of one word keeps no character when "Go" becomes "Gone". It is
+ * still the line in which the other side wrote "Now Go", and merges with that.
+ */
+function joinRespelled(lines: Line[]): Merged[][] {
+  const merged: Merged[][] = [];
+  let last: Line | null = null;
+  for (const line of lines) {
+    if (last && areOneLine(last, line)) {
+      merged[merged.length - 1] = mergeWords([[last], [line]]);
+      last = null;
+    } else {
+      merged.push(line.cells);
+      last = line;
+    }
+  }
+  return merged;
+}
+
+function areOneLine(first: Line, second: Line): boolean {
+  const respells = (line: Line, other: Line) => {
+    const [word = '', ...more] = tokensOf(textOf(other.cells.filter(({ isNew }) => !isNew)));
+    return more.length === 0 && tokensOf(line.text).some((token) => isFormOf(token, word));
+  };
+  const isInterwoven = first.cells.some(({ order }) => order + 1 >= second.order);
+  return isInterwoven && (respells(first, second) || respells(second, first));
 }
 
 /** Pairs lines with lines of the other side that read the same. */

@@ -11,6 +11,11 @@ test.each([
     'Tea\n- jam\n- milk\n',
     ['Tea\n- milk\n- jam\n', 'Tea\n- jam\n- milk\n'],
   ],
+  ['Go', 'Goo', 'Now Go 😀', ['Now Goo 😀']],
+  ['A', 'An', 'A egg', ['An egg']],
+  ['Go', 'Gone', 'Goes', ['Gone\nGoes', 'Goes\nGone']],
+  ['milk', 'Oil', 'milk 2', ['milk 2\nOil']],
+  ['- [ ] egg', '- [ ] eggs', '- [x] egg', ['- [x] eggs']],
   ['- [x] a', '- [ ] a', '- [ ] a b', ['- [ ] a b']],
   [
     '- [ ] eggs\n- [ ] tea',
