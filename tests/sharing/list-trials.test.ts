@@ -1,11 +1,14 @@
 import { expect, test } from 'vitest';
 import { Random } from '../simulation/random';
-import { syncInTurn } from '../support/device';
+import { Device, syncInTurn } from '../support/device';
 import { WAYS_TO_DELETE, type ListEditor } from '../support/list-editor';
+import { quickCrypto } from '../support/quick-crypto';
+import { TestServer } from '../support/server';
 import { listOf, openList } from './lists';
-import { BEN, company } from './support';
+import { BEN } from './support';
 
-const [LISTS, ROUNDS] = [20, 50];
+/** Five seeds of four lists, each worked for fifty rounds, make 1,000 trials. */
+const [SEEDS, LISTS, ROUNDS] = [[1, 2, 3, 4, 5], 4, 50];
 const ITEM = /^- \[[ x]\] w\d+( w\d+)*$/;
 
 const wordsIn = (lines: string[]): string[] => lines.join(' ').match(/w\d+/g) ?? [];
@@ -45,9 +48,23 @@ function findDamage(base: string[], sides: string[][], merged: string[]): object
   return Object.fromEntries(Object.entries(damage).filter(([, found]) => found.length > 0));
 }
 
-test('1,000 trials of two people working one list offline damage none', async () => {
-  const { owner, ben } = await company('plain');
-  const random = new Random(1);
+/** Ids salt the documents, and so decide the writers' numbers of all that the core writes in them. */
+async function twoPeople(seed: number): Promise<[Device, Device]> {
+  const server = await TestServer.start();
+  await server.addUser(BEN);
+  const deviceOf = async (stream: number, email?: string) => {
+    const randomUuid = new Random(seed, stream).uuid;
+    const device = await Device.local({ crypto: quickCrypto, randomUuid });
+    await device.signIn(server, email);
+    return device;
+  };
+  return [await deviceOf(1), await deviceOf(2, BEN)];
+}
+
+test.each(SEEDS)('two people working lists offline damage none, from seed %i', async (seed) => {
+  const [owner, ben] = await twoPeople(seed);
+  const random = new Random(seed);
+  const open = (device: Device, id: string) => openList(device, id, random.below(2 ** 32));
   let words = 1000;
   const newWord = () => `w${words++}`;
   const ids = [];
@@ -65,15 +82,15 @@ test('1,000 trials of two people working one list offline damage none', async ()
     for (const id of ids) {
       const base = (await owner.bodyOf(id)).split('\n');
       const common = random.chance(20) ? newWord() : '';
-      const lists = [await openList(first, id), await openList(second, id)] as const;
+      const lists = [await open(first, id), await open(second, id)] as const;
       for (const { editor } of lists) work(editor, random, newWord, common);
-      trials.push({ id, base, sides: lists.map(({ editor }) => editor.lines), open: lists[1] });
+      trials.push({ id, base, sides: lists.map(({ editor }) => editor.lines), left: lists[1] });
       await lists[0].close();
       // What is saved by now merges at sync, and the rest in the open note.
       if (random.chance(70)) await lists[1].draft.flush();
     }
     await syncInTurn(first, second);
-    for (const { open } of trials) await open.close();
+    for (const { left } of trials) await left.close();
     await syncInTurn(second, first);
 
     for (const { id, base, sides } of trials) {
@@ -84,4 +101,4 @@ test('1,000 trials of two people working one list offline damage none', async ()
     }
   }
   expect([await owner.conflictBodies(), await ben.conflictBodies()]).toEqual([[], []]);
-}, 180_000);
+});

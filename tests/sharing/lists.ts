@@ -14,14 +14,18 @@ export interface OpenList {
 export const listOf = (...items: string[]): string =>
   items.map((it) => (it.startsWith('x ') ? `- [x] ${it.slice(2)}` : `- [ ] ${it}`)).join('\n');
 
-export async function openList({ core }: Device, noteId: string): Promise<OpenList> {
+export async function openList(
+  { core }: Device,
+  noteId: string,
+  writer?: number,
+): Promise<OpenList> {
   const draft = await core.notes.open(noteId);
   const session = (await core.joinLive(draft)) as LiveSession;
   const close = () => {
     session.leave();
     return draft.close();
   };
-  return { draft, session, editor: new ListEditor(session), close };
+  return { draft, session, editor: new ListEditor(session, writer), close };
 }
 
 /** Opens the note, works on it, and leaves it. */

@@ -16,11 +16,13 @@ export class ListEditor {
   state: EditorState;
   private readonly replica: Replica;
 
-  constructor(session: Pick<LiveSession, 'encode' | 'type' | 'onUpdate'>) {
+  /** `writer` is the number that orders two people's typing at one place. Left out, it is random. */
+  constructor(session: Pick<LiveSession, 'encode' | 'type' | 'onUpdate'>, writer?: number) {
     this.replica = new Replica(session.encode(), {
       onLiveUpdate: (update) => session.type(update),
       onCursor: () => undefined,
     });
+    if (writer !== undefined) this.replica['doc'].clientID = writer;
     this.state = EditorState.create({ doc: this.replica.body, extensions: noteLanguage });
     session.onUpdate((update) => {
       this.state = this.state.update({ changes: this.replica.apply(update) }).state;
