@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
+import { LiveDocument } from '../../packages/core/src/live/document';
 import { Random } from '../simulation/random';
 import { Device, syncInTurn } from '../support/device';
-import { WAYS_TO_DELETE, type ListEditor } from '../support/list-editor';
+import { ListEditor, WAYS_TO_DELETE } from '../support/list-editor';
 import { quickCrypto } from '../support/quick-crypto';
 import { TestServer } from '../support/server';
 import { listOf, openList } from './lists';
@@ -101,4 +102,41 @@ test.each(SEEDS)('two people working lists offline damage none, from seed %i', a
     }
   }
   expect([await owner.conflictBodies(), await ben.conflictBodies()]).toEqual([[], []]);
+});
+
+/** Edits a document as the editor does, with no device around it. */
+function editorOf(document: LiveDocument, writer: number): ListEditor {
+  const session = {
+    encode: () => document.encode(),
+    type: (update: string) => document.apply(update),
+    onUpdate: () => () => undefined,
+  };
+  return new ListEditor(session, writer);
+}
+
+test.each([
+  { seed: 156, story: 'a line is put back beyond a line end that both sides have' },
+  { seed: 1661, story: 'a line is put back, and a word of its original is replaced' },
+  { seed: 1091, story: 'a line is put back where other text ends in the same letter' },
+  { seed: 683, story: 'a word is added at a space that a merge wrote' },
+])('three people damage no list when $story', ({ seed }) => {
+  const random = new Random(seed);
+  let words = 1000;
+  const newWord = () => `w${words++}`;
+  const list = listOf(...Array.from({ length: 4 }, newWord));
+  let synced = LiveDocument.of(list, String(seed)).encode();
+  const people = Array.from({ length: 3 }, () => new LiveDocument(synced));
+
+  for (let round = 0; round < 6; round++) {
+    for (const document of people) {
+      if (random.chance(60)) work(editorOf(document, random.below(2 ** 32)), random, newWord, '');
+      if (!random.chance(50)) continue;
+      document.merge(new LiveDocument(synced));
+      synced = document.encode();
+
+      const lines = document.body.split('\n');
+      for (const line of lines) expect(line).toMatch(ITEM);
+      expect(wordsIn(lines)).toEqual([...new Set(wordsIn(lines))]);
+    }
+  }
 });

@@ -2,7 +2,7 @@
 // heard of that mend may have gone on editing the original, which is the same line to a person.
 import { findHunks } from './hunks';
 import { tokensOf } from './words';
-import type { Cell } from './woven-lines';
+import { wasThere, type Cell } from './woven-lines';
 
 /** What one side has of a line from before its own edits. */
 interface OldLine {
@@ -21,15 +21,13 @@ type Likeness = (a: string, b: string) => boolean;
 /** From the surest sign that two lines are one, to the weakest: edits since have taken a part away. */
 const LIKENESSES: Likeness[] = [(a, b) => a === b, (a, b) => isWithin(a, b) || isWithin(b, a)];
 
-const wasThere = ({ isNew, isPutBack }: Cell) => isPutBack || !isNew;
-
 /** The same cells, but that a character which was put back is one with its original. */
 export function joinPutBack(cells: Cell[]): Cell[] {
   if (!cells.some(({ isPutBack }) => isPutBack)) return cells;
   const joined: Cell[][] = [];
   let [apart, previous] = [[] as Cell[], '\n'];
   for (const cell of cells) {
-    if (cell.side !== null) apart.push(cell);
+    if (cell.side !== null || cell.text === '\n') apart.push(cell);
     else {
       if (apart.length > 0) joined.push(joinSides(apart, previous, cell.text));
       joined.push([cell]);
@@ -40,22 +38,32 @@ export function joinPutBack(cells: Cell[]): Cell[] {
   return joined.flat().map((cell, order) => ({ ...cell, order }));
 }
 
-/** Takes the cells between two characters that both sides have. Each side's keep their order. */
+/**
+ * Takes the cells between two characters that both sides have. Each side's keep their order. Line
+ * ends do not count as such characters, since a line may be put back on the far side of one.
+ */
 function joinSides(cells: Cell[], previous: string, next: string): Cell[] {
-  const first = cells.filter(({ side }) => side === cells[0]?.side);
-  const second = cells.filter(({ side }) => side !== cells[0]?.side);
+  const lead = cells.find(({ side }) => side !== null)?.side ?? 0;
+  const other = lead === 0 ? 1 : 0;
+  const first = cells.filter(({ side }) => side !== other);
+  const second = cells.filter(({ side }) => side !== lead);
   const pairs = pairLines(
     linesOf(first, previous, next),
     linesOf(second, previous, next),
     LIKENESSES,
-  ).flatMap(([a, b]) =>
-    pairUp(a.cells, b.cells, (x, y) => x.text === y.text && (x.isPutBack || y.isPutBack)),
-  );
+  ).flatMap(([a, b]) => pairUp(a.cells, b.cells, (x, y) => x.text === y.text));
 
   const joined: Cell[][] = [];
   let [doneFirst, doneSecond] = [0, 0];
   const addUpTo = (endFirst: number, endSecond: number) => {
-    const between = [...first.slice(doneFirst, endFirst), ...second.slice(doneSecond, endSecond)];
+    const ofFirst = new Set(first.slice(doneFirst, endFirst));
+    const ofSecond = new Set(second.slice(doneSecond, endSecond));
+    // A line end that a joined line has crossed stands at another place for each side.
+    const between = [...new Set([...ofFirst, ...ofSecond])].map((cell): Cell =>
+      ofFirst.has(cell) && ofSecond.has(cell)
+        ? cell
+        : { ...cell, side: ofFirst.has(cell) ? lead : other },
+    );
     joined.push(between.sort((a, b) => a.order - b.order));
     [doneFirst, doneSecond] = [endFirst + 1, endSecond + 1];
   };
@@ -80,7 +88,7 @@ function linesOf(cells: Cell[], previous: string, next: string): OldLine[] {
       text: line
         .map(({ text }) => text)
         .join('')
-        .replace(/\[[ xX]\]/, '[]'),
+        .replace(/(^|\[)[ xX]\]/, '$1]'),
       isPutBack: line.filter(({ isPutBack }) => isPutBack).length > line.length / 2,
       beganEarlier: index === 0 && previous !== '\n',
       goesOn: index === lines.length - 1 && next !== '\n',

@@ -1,7 +1,6 @@
 // A weave is two texts laid over each other, with each character in the order that their document
 // gives it. Its plain merge has what both texts have, and what either added. That knows nothing of
 // lines or checkboxes, so it is mended wherever both sides were at work.
-import { changeBetween } from '@shn/markdown/text';
 import type { Change } from './changes';
 import { joinPutBack } from './put-back';
 import { mergeLines, type Cell } from './woven-lines';
@@ -82,7 +81,7 @@ function mendPassage(passage: Strand[], start: number, isLast: boolean): Change[
   const mendFrom = (from: number) => {
     const found = plain.slice(from, end);
     if (found === wanted) return;
-    const mend = changeBetween(found, wanted);
+    const mend = replacing(found, wanted);
     mends.push({ ...mend, from: start + from + mend.from, to: start + from + mend.to });
   };
   for (const { text, at } of merged.reverse()) {
@@ -94,4 +93,11 @@ function mendPassage(passage: Strand[], start: number, isLast: boolean): Change[
   }
   mendFrom(0);
   return mends.reverse();
+}
+
+/** Keeps only the line ends at either edge. Letters that happen to agree belong to another line. */
+function replacing(found: string, wanted: string): Change {
+  const from = found.startsWith('\n') && wanted.startsWith('\n') ? 1 : 0;
+  const kept = found.slice(from).endsWith('\n') && wanted.slice(from).endsWith('\n') ? 1 : 0;
+  return { from, to: found.length - kept, insert: wanted.slice(from, wanted.length - kept) };
 }

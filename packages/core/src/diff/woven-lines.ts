@@ -32,6 +32,9 @@ type Both<Value> = [Value, Value];
 
 const SPACE: Merged = { text: ' ', at: null };
 
+/** The character is not one that its side has typed since the two parted. */
+export const wasThere = ({ isNew, isPutBack }: Cell): boolean => isPutBack || !isNew;
+
 const textOf = (cells: Merged[]) => cells.map(({ text }) => text).join('');
 const byOrder = (a: { order: number }, b: { order: number }) => a.order - b.order;
 const added = (cells: Cell[]) => cells.filter(({ isNew }) => isNew);
@@ -141,7 +144,7 @@ function joinRespelled(lines: Line[]): Merged[][] {
 
 function areOneLine(first: Line, second: Line): boolean {
   const respells = (line: Line, other: Line) => {
-    const [word = '', ...more] = tokensOf(textOf(other.cells.filter(({ isNew }) => !isNew)));
+    const [word = '', ...more] = tokensOf(textOf(other.cells.filter(wasThere)));
     return more.length === 0 && tokensOf(line.text).some((token) => isFormOf(token, word));
   };
   const isInterwoven = first.cells.some(({ order }) => order + 1 >= second.order);
@@ -200,7 +203,9 @@ function settle(cells: Cell[], isInBrackets: boolean): Merged[] {
   if (isApart && /^\s/.test(earlyText) && /^\S/.test(lateText)) return [...late, ...early];
   return cells.flatMap((cell, index) => {
     if (!cell.isNew) return [];
-    const before = cells[index - 1];
+    const [before, after] = [cells[index - 1], cells[index + 1]];
+    // The space that an earlier mend set between two words is not needed beside another.
+    if (cell.isPutBack && cell.text === ' ' && after?.isNew && after.text === ' ') return [];
     const runsOn = before?.isNew && before.side !== cell.side && isLetter(before.text);
     return runsOn && isLetter(cell.text) ? [SPACE, cell] : [cell];
   });
