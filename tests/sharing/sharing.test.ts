@@ -6,7 +6,7 @@ import { DAY } from '../support/clock';
 import { answering, syncInTurn } from '../support/device';
 import { loseAnswer } from '../support/network';
 import { exportFrom, file, importInto } from '../transfer/support';
-import { anotherDevice, BEN, CLEO, company, FORMS, membersOf } from './support';
+import { anotherDevice, BEN, CLEO, company, FORMS, membersOf, newDevice } from './support';
 
 const failure = (code: string) => ({ code });
 
@@ -222,14 +222,17 @@ describe.each(FORMS)('a %s note', (form) => {
 });
 
 test('a device that changes account takes neither other people’s notes nor members along', async () => {
-  const { server, owner, ben, noteId } = await company('plain', { ben: 'edit' });
+  const { server, owner, ben } = await company('plain', { ben: 'edit' });
   await server.addUser('new@example.org');
   await ben.signIn(server, CLEO, answering('add'));
   await owner.signIn(server, 'new@example.org', answering('add'));
   await syncInTurn(ben, owner);
 
   expect(await ben.titles()).toEqual([]);
-  expect(await owner.detailsOf(noteId)).toMatchObject({ isShared: false, syncState: 'synced' });
+  const notes = await owner.core.notes.list({ scope: { kind: 'all' } });
+  expect(await Promise.all(notes.map(({ id }) => owner.detailsOf(id)))).toMatchObject([
+    { title: 'Trip', isShared: false, syncState: 'synced' },
+  ]);
 });
 
 test.each(['trashed', 'revoked'])(
@@ -424,3 +427,22 @@ test('leaving a note ends no other share or link, whatever id its owner has give
 
   expect([shares.length, await list()]).toEqual([2, shares]);
 });
+
+test.each(['owner', 'member'])(
+  'the %s’s device that is unlocked while signed out opens the shared notes that it had fetched',
+  async (role) => {
+    const { server, noteId } = await company('encrypted', { ben: 'edit' });
+    const email = role === 'member' ? BEN : undefined;
+    const tablet = await newDevice(server, email);
+    await tablet.sync();
+    await tablet.core.account.signOut();
+
+    await tablet.core.encryption.unlock(MASTER_PASSWORD);
+    expect(await tablet.bodyOf(noteId)).toBe('Go');
+
+    await tablet.signIn(server, email);
+    await tablet.sync();
+    expect(await tablet.detailsOf(noteId)).toMatchObject({ isShared: true, syncState: 'synced' });
+    expect(await tablet.encryptionStatus()).toMatchObject({ unverifiedItems: 0, incidents: [] });
+  },
+);

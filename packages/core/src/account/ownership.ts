@@ -34,7 +34,7 @@ export interface NoteSet {
 /** Whose the notes were when the device last signed out, and which master key it had then. */
 const atSignOut = new DeviceValue<Pick<NoteSet, 'owner' | 'keyId'>>('owner');
 
-async function readOwner(db: Queries): Promise<Owner | null> {
+export async function readOwner(db: Queries): Promise<Owner | null> {
   const known = (await connection.get(db)) ?? (await atSignOut.get(db))?.owner;
   if (known) return { url: known.url, email: known.email, userId: known.userId };
   // Every sync has recorded the account's address with the keys, even with encryption off.

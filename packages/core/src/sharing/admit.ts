@@ -2,7 +2,7 @@ import { isRosterSigned, openRosterAsMember, openRosterAsOwner } from '@shn/cryp
 import type { Item, Roster } from '@shn/protocol';
 import { dequal } from 'dequal';
 import sql from 'sql-template-tag';
-import { connection } from '../account/connection';
+import { readOwner } from '../account/ownership';
 import { expectsPlain, type Keys } from '../encryption/keychain';
 import { setOf, type Queries } from '../store/sql';
 import type { ReadProblem } from '../sync/codec';
@@ -26,7 +26,8 @@ export interface Admission {
 }
 
 export async function gatherKnowledge(db: Queries, items: Item[]): Promise<Knowledge> {
-  const userId = (await connection.get(db))?.userId;
+  // What was fetched while locked may be unlocked after signing out.
+  const userId = (await readOwner(db))?.userId ?? undefined;
   const shared = items.filter(({ roster }) => roster).map(({ id }) => id);
   const ids = items.map(({ id }) => id);
   return {
@@ -46,6 +47,7 @@ export async function admit(item: Item, keys: Keys, knowledge: Knowledge): Promi
   const known = knowledge.standings.get(item.id);
   if (!item.roster && !known) return { reading: 'own' };
   if (item.type !== 'note') return { reading: 'tampered' };
+  if (!knowledge.userId) return { reading: 'locked' };
   if (item.roster && isSomeoneElses(item, knowledge.userId))
     return admitAsGuest(item, item.roster, keys, knowledge);
   if (isGuest(known)) return { reading: 'tampered' };

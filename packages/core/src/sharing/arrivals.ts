@@ -1,6 +1,6 @@
 import { buildsOn, type Item } from '@shn/protocol';
 import sql from 'sql-template-tag';
-import { connection } from '../account/connection';
+import { readOwner } from '../account/ownership';
 import { loadVersions } from '../store/item-rows';
 import { setOf } from '../store/sql';
 import type { Transaction } from '../store/transaction';
@@ -16,7 +16,7 @@ export async function takeInRosters(tx: Transaction, incoming: Incoming[]): Prom
   const standings = new Map(
     incoming.flatMap(({ item, standing }) => (standing ? [[item.id, standing] as const] : [])),
   );
-  const userId = standings.size > 0 && (await connection.get(tx))?.userId;
+  const userId = standings.size > 0 && (await readOwner(tx))?.userId;
   if (!userId) return;
   const ids = [...standings.keys()];
   const before = await loadStandings(tx, ids);
