@@ -19,6 +19,9 @@ interface NoteRecord {
   revoked: Map<string, number>;
 }
 
+/** Its multiples are spread over all 32-bit numbers, and none repeats. */
+const GOLDEN_RATIO_BITS = 0x9e3779b1;
+
 /** What the users have done, kept apart from all that the product believes. */
 export class Ledger {
   /** Words that were saved and that nobody has deleted since. */
@@ -50,7 +53,13 @@ export class Ledger {
   /** Each word that an account has had in someone else's note, as `word email`. */
   private readonly lent = new Set<string>();
   private wordCount = 0;
+  private writerCount = 0;
   private step = { line: 0, notesBefore: 0 };
+
+  /** A number for an editor to write under: Yjs would draw its own, and it decides ties. */
+  newWriter(): number {
+    return Math.imul(++this.writerCount, GOLDEN_RATIO_BITS) >>> 0;
+  }
 
   startStep(): void {
     this.step = { line: this.step.line + 1, notesBefore: this.notes.size };

@@ -26,7 +26,7 @@ async function workOnList(world: World, device: Device): Promise<void> {
   const draft = await device.core.notes.open(ledger.list);
   const session = await device.core.joinLive(draft);
   if (session) {
-    const editor = new ListEditor(session);
+    const editor = new ListEditor(session, ledger.newWriter());
     const line = random.below(editor.lines.length);
     // Two people can delete every item between them, which leaves one empty line.
     if (editor.lines[0])
