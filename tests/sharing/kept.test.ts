@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { MASTER_PASSWORD } from '../support/account';
 import { syncInTurn } from '../support/device';
 import { wordsOnDisk } from '../support/server-bytes';
-import { anotherDevice, BEN, company } from './support';
+import { anotherDevice, BEN, CLEO, company } from './support';
 
 const ENDINGS = ['revoked', 'made a reader', 'deleted'] as const;
 
@@ -42,6 +42,18 @@ describe('the text and files that a member with encryption off keeps', () => {
     expect(String(await ben.bytesOf(fileId))).toBe('Timbuktu');
     const standing = { isSynced: false, withheldNotes: 1, pending: 0, pendingFiles: 0 };
     expect(await ben.core.sync.standing()).toMatchObject(standing);
+  });
+
+  test('stay on the device when the member tries to share or publish them', async () => {
+    const { ben, inTheClear, keptId } = await lost();
+    const refusal = { code: 'note-held-back' };
+
+    await expect(ben.core.sharing.share(await keptId(), CLEO, 'read')).rejects.toMatchObject(
+      refusal,
+    );
+    await expect(ben.core.publishing.publish(await keptId())).rejects.toMatchObject(refusal);
+
+    expect(await inTheClear()).toEqual([]);
   });
 
   test('stay on the device in a conflict copy too', async () => {

@@ -41,7 +41,7 @@ function isRefusal(error: unknown): error is CoreError {
       'keys-changed',
     ) ||
     hasCode(error, 'not-a-notes-server', 'quota-exceeded', 'key-change-unanswered') ||
-    hasCode(error, 'unsent-changes', 'would-encrypt-account')
+    hasCode(error, 'unsent-changes', 'would-encrypt-account', 'note-held-back')
   );
 }
 

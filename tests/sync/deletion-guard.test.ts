@@ -30,6 +30,16 @@ test.each([
   expect(await stateOf(laptop)).toEqual([shown, held]);
 });
 
+test('a held note is not published before the user has decided', async () => {
+  const { phone, laptop, ids } = await twoDevices(20);
+  await erase(phone, ids);
+  await syncInTurn(phone, laptop);
+
+  await expect(laptop.core.publishing.publish(ids[0] ?? '')).rejects.toMatchObject({
+    code: 'note-held-back',
+  });
+});
+
 describe.each(FORMS)('held %s notes', (form) => {
   async function held() {
     const devices = await twoDevices(25, form);

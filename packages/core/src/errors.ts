@@ -52,6 +52,8 @@ const MESSAGES = {
   'too-many-members': `A note may be shared with up to ${LIMITS.membersPerNote} people`,
   'note-set-aside':
     'The server has a version of this note that this device cannot read or trust; see the warnings of sync',
+  'note-held-back':
+    'This note is held back on this device; first answer what sync has asked about it',
   'cannot-share': 'That account has this note already, from somewhere else; share a copy',
   'no-link': 'This note has no public link',
   'not-a-member': 'There is no such share',

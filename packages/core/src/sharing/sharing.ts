@@ -15,7 +15,7 @@ import type { Store } from '../store/store';
 import { pull } from '../sync/pull';
 import { reopen } from '../sync/reopen';
 import type { SyncRun } from '../sync/run';
-import { refuseIfSetAside } from '../sync/set-aside';
+import { refuseIfWaiting } from '../sync/set-aside';
 import type { Sync } from '../sync/sync';
 import { dismissKept, listKept, release, type KeptNote } from './kept';
 import { leaveShare } from './leave';
@@ -175,7 +175,7 @@ export class Sharing {
       if (standing && standing.role !== 'owner') throw new CoreError('not-owner');
       if (!keys.outgoing) throw new CoreError('locked');
       // A new roster goes with the note's text, and must not overwrite a version that waits.
-      await this.store.read((db) => refuseIfSetAside(db, noteId));
+      await this.store.read((db) => refuseIfWaiting(db, noteId));
 
       const before = await remainingMembers(run, keys, standing);
       const after = await change(before, run, keys);

@@ -1,6 +1,7 @@
 import type { Item } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { CoreError } from '../errors';
+import { WITHHELD_NOTES } from '../sharing/kept';
 import { setOf, type Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
 import type { ReadProblem } from './codec';
@@ -77,16 +78,21 @@ export async function findStillSetAside(db: Queries, items: Item[]): Promise<Set
   );
 }
 
-export async function refuseIfSetAside(db: Queries, noteId: string): Promise<void> {
+/** Throws if the note may not be sent until the user has decided something. */
+export async function refuseIfWaiting(db: Queries, noteId: string): Promise<void> {
   const waiting = await db.count(sql`SELECT count(*) FROM set_aside WHERE item_id = ${noteId}`);
   if (waiting > 0) throw new CoreError('note-set-aside');
+  const heldBack = await db.count(sql`
+    SELECT count(*) FROM outbox
+    WHERE item_id = ${noteId} AND (problem = ${HELD} OR item_id IN ${WITHHELD_NOTES})`);
+  if (heldBack > 0) throw new CoreError('note-held-back');
 }
 
 /** Throws whatever keeps the server from holding this device's version of a note. */
 export async function refuseIfStuck(db: Queries, noteId: string): Promise<void> {
-  await refuseIfSetAside(db, noteId);
+  await refuseIfWaiting(db, noteId);
   const [problem] = await db.column<SendProblem>(
-    sql`SELECT problem FROM outbox WHERE item_id = ${noteId} AND problem != ${HELD}`,
+    sql`SELECT problem FROM outbox WHERE item_id = ${noteId}`,
   );
   if (problem) throw new CoreError(problem);
 }

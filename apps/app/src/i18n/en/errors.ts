@@ -31,6 +31,8 @@ export const errors = {
   'too-many-members': 'A note may be shared with up to 100 people.',
   'note-set-aside':
     'The server has a version of this note that this device cannot read or trust. See the warnings in Settings first.',
+  'note-held-back':
+    'This note is held back on this device. First answer what sync has asked about it.',
   'cannot-share': 'That account has this note already, from somewhere else. Share a copy of it.',
   'invalid-url': 'Enter the address of your server, such as notes.example.org.',
   'not-a-notes-server':
