@@ -239,3 +239,16 @@ test('unlocking during a long first sync opens what has come, without waiting fo
   expect(await laptop.titles()).toHaveLength(count);
   expect(await laptop.encryptionStatus()).toMatchObject({ lockedNotes: 0, incidents: [] });
 });
+
+test('the device that turned encryption on keeps its notes until it has sealed them', async () => {
+  const { phone } = await twoDevicesWithNote();
+  await phone.core.encryption.enable(MASTER_PASSWORD);
+
+  await expect(phone.core.account.signOut({ erase: true })).rejects.toMatchObject({
+    code: 'unsent-changes',
+  });
+
+  await phone.sync();
+  await phone.core.account.signOut({ erase: true });
+  expect(await phone.titles()).toEqual([]);
+});

@@ -4,6 +4,7 @@ import { countUnsentFiles, IS_LISTED, IS_OWED } from '../attachments/file-rows';
 import { readKeyState } from '../encryption/key-state';
 import { CoreError, hasCode } from '../errors';
 import { countUnsentLinks } from '../publishing/link-rows';
+import { BORROWED_NOTES } from '../sharing/standing';
 import { inBatches } from '../store/batches';
 import { setOf, type Queries } from '../store/sql';
 import { countUnsent } from '../sync/outbox';
@@ -23,10 +24,14 @@ export async function confirmServerHoldsAll(run: SyncRun | null): Promise<void> 
 
 /** Throws if, by what the server last said, this device has the only usable copy of something. */
 export async function refuseIfOnlyHere(db: Queries): Promise<void> {
-  const { needsPublishing, isRequired, offered } = await readKeyState(db);
+  const { needsPublishing, isRequired, offered, trusted } = await readKeyState(db);
   const unsent =
     (await countUnsent(db)) + (await countUnsentFiles(db)) + (await countUnsentLinks(db));
-  if (needsPublishing || unsent > 0) throw new CoreError('unsent-changes');
+  // With encryption on, no other device believes a version that is still in the clear.
+  const unsealed = await db.count(sql`
+    SELECT EXISTS (SELECT 1 FROM items WHERE key_id IS NULL AND id NOT IN ${BORROWED_NOTES})`);
+  if (needsPublishing || unsent > 0 || (trusted?.isOn && unsealed))
+    throw new CoreError('unsent-changes');
   // The server's version of these cannot be read here, and so perhaps nowhere.
   const unreadable = await db.count(
     sql`SELECT count(*) FROM set_aside JOIN items ON id = item_id WHERE payload IS NOT NULL`,
