@@ -17,7 +17,7 @@ import { prepareToAdd } from './adding';
 import { addressOf, connection, type Connection } from './connection';
 import { Destination } from './destination';
 import { Operator } from './operator';
-import { describeNotesInUse, disconnect, type NoteSet, type Owner } from './ownership';
+import { describeNotesInUse, disconnect, readOwner, type NoteSet, type Owner } from './ownership';
 import { ReminderPush } from './push';
 import { confirmServerHoldsAll, refuseIfOnlyHere } from './removal';
 import { changeNotes, replaceNotes } from './replacing';
@@ -61,8 +61,8 @@ export class Account {
   }
 
   /** Whose the notes are, also after signing out. Null if they have never been in an account. */
-  async owner(): Promise<Owner | null> {
-    return (await this.store.read(describeNotesInUse)).owner;
+  owner(): Promise<Owner | null> {
+    return this.store.read(readOwner);
   }
 
   /**

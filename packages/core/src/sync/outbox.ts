@@ -15,6 +15,9 @@ export type SendProblem = Refusal;
 /** In place of a problem, on an item that the deletion guard keeps until the user decides. */
 export const HELD = 'held';
 
+/** Whether a row of the outbox waits for the user's decision. */
+export const IS_HELD_BACK = sql`(problem = ${HELD} OR item_id IN ${WITHHELD_NOTES})`;
+
 /** An earlier version that the server has or may have. */
 export interface Base {
   writeId: WriteId;

@@ -1,11 +1,10 @@
 import type { Item } from '@shn/protocol';
 import sql from 'sql-template-tag';
 import { CoreError } from '../errors';
-import { WITHHELD_NOTES } from '../sharing/kept';
 import { setOf, type Queries } from '../store/sql';
 import type { Transaction } from '../store/transaction';
 import type { ReadProblem } from './codec';
-import { HELD, type SendProblem } from './outbox';
+import { HELD, IS_HELD_BACK, type SendProblem } from './outbox';
 
 export interface SetAsideItem {
   item: Item;
@@ -82,9 +81,9 @@ export async function findStillSetAside(db: Queries, items: Item[]): Promise<Set
 export async function refuseIfWaiting(db: Queries, noteId: string): Promise<void> {
   const waiting = await db.count(sql`SELECT count(*) FROM set_aside WHERE item_id = ${noteId}`);
   if (waiting > 0) throw new CoreError('note-set-aside');
-  const heldBack = await db.count(sql`
-    SELECT count(*) FROM outbox
-    WHERE item_id = ${noteId} AND (problem = ${HELD} OR item_id IN ${WITHHELD_NOTES})`);
+  const heldBack = await db.count(
+    sql`SELECT count(*) FROM outbox WHERE item_id = ${noteId} AND ${IS_HELD_BACK}`,
+  );
   if (heldBack > 0) throw new CoreError('note-held-back');
 }
 

@@ -8,7 +8,7 @@ import { DeviceValue } from '../store/device-value';
 import type { Queries } from '../store/sql';
 import { tally } from '../store/tallies';
 import { countHeldNotes } from './deletion-guard';
-import { HELD } from './outbox';
+import { IS_HELD_BACK } from './outbox';
 import { listProblems, type SyncProblem } from './set-aside';
 
 /** How the device stands to its server. A change of it is announced as `sync` or `files`. */
@@ -36,7 +36,7 @@ export const lastSyncAt = new DeviceValue<string>('lastSyncAt');
 export async function readStanding(db: Queries): Promise<SyncStanding> {
   const items = await db.count(sql`
     SELECT ${tally('unsent')} - count(*) FROM outbox AS held
-    WHERE (problem = ${HELD} OR item_id IN ${WITHHELD_NOTES})
+    WHERE ${IS_HELD_BACK}
       AND NOT EXISTS (SELECT 1 FROM outbox WHERE item_id = 'filing-' || held.item_id)`);
   const withheldFiles = await db.count(
     sql`SELECT count(*) FROM files WHERE id IN ${WITHHELD_FILES} AND ${IS_UNSENT}`,
