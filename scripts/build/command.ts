@@ -1,18 +1,5 @@
-import { build, type Plugin } from 'esbuild';
-import { readFile, rm } from 'node:fs/promises';
-
-/**
- * ofetch sets up a default client as it loads. Nothing here uses that one, but its mention of
- * `Headers` makes Node load all of `fetch`: a tenth of the time of a command that stays offline.
- */
-const withoutDefaultClient: Plugin = {
-  name: 'without-default-client',
-  setup(bundler) {
-    bundler.onLoad({ filter: /ofetch.dist.index\.mjs$/ }, async ({ path }) => ({
-      contents: (await readFile(path, 'utf8')).replace('_globalThis.Headers', 'null'),
-    }));
-  },
-};
+import { build } from 'esbuild';
+import { rm } from 'node:fs/promises';
 
 /** Bundles `shn`, in chunks so that each subcommand loads only what it uses. */
 export async function buildCommand(): Promise<void> {
@@ -26,9 +13,6 @@ export async function buildCommand(): Promise<void> {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    // Its entry for Node loads an HTTP client, which a command that stays offline never needs.
-    alias: { ofetch: './node_modules/ofetch/dist/index.mjs' },
-    plugins: [withoutDefaultClient],
     external: ['better-sqlite3'],
     // Bundled CommonJS packages still `require` Node's own modules.
     banner: {

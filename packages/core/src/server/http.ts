@@ -1,5 +1,4 @@
 import { deltaSchema, errorBodySchema, pingSchema, SERVER_HEADER } from '@shn/protocol';
-import { createFetch, FetchError, type FetchOptions, type ResponseType } from 'ofetch';
 import type { ZodType } from 'zod';
 import { CoreError, type CoreErrorCode } from '../errors';
 import type { Bytes, Ports } from '../ports';
@@ -35,15 +34,33 @@ const BY_STATUS: Record<number, CoreErrorCode> = {
 /** What signing in and syncing start with. Without the header, they come from an older server. */
 const FIRST_ANSWERS: ZodType[] = [pingSchema, deltaSchema.pick({ cursor: true, serverTime: true })];
 
-export type Request = Pick<FetchOptions, 'method' | 'query' | 'responseType'> & {
+export interface Request {
+  method?: string;
+  /** Parameters that are undefined are left out. */
+  query?: Record<string, string | number | undefined>;
   headers?: Record<string, string>;
   json?: object;
   bytes?: Bytes;
+  /** The answer is JSON, unless this is set. */
+  expectsBytes?: boolean;
   /** A part of a file gets the plain timeout for all of it: its arrival is the sign of progress. */
   isFilePart?: boolean;
   /** For work that takes the server longer the more it holds. */
   timeoutMs?: number;
-};
+}
+
+/** The cause of a `CoreError` that came as an HTTP status, which the log records. */
+class Refusal extends Error {
+  override readonly name = 'Refusal';
+
+  constructor(
+    readonly status: number,
+    /** Whether the notes server answered, and not a proxy or another site. */
+    readonly isOurs: boolean,
+  ) {
+    super(`HTTP ${status}`);
+  }
+}
 
 /** Calls one server, and turns every way that can fail into a `CoreError`. Never retries. */
 export class Http {
@@ -69,12 +86,12 @@ export class Http {
     const headers = { range: `bytes=${start}-${end - 1}` };
     const answer = await this.send(path, {
       headers,
-      responseType: 'arrayBuffer',
+      expectsBytes: true,
       isFilePart: true,
     }).catch((error: unknown) => {
       // The refusal came as bytes too, so only its status has been read.
       const { cause } = error as CoreError;
-      const isGone = cause instanceof FetchError && cause.status === 404 && isOurs(cause.response);
+      const isGone = cause instanceof Refusal && cause.status === 404 && cause.isOurs;
       throw isGone ? new CoreError('not-found', { cause }) : error;
     });
     const bytes = new Uint8Array(answer as ArrayBuffer);
@@ -83,7 +100,7 @@ export class Http {
   }
 
   async send(path: string, request: Request): Promise<unknown> {
-    const { json, bytes, isFilePart, timeoutMs = TIMEOUT_MS, headers, ...options } = request;
+    const { method, query, headers, json, bytes, isFilePart, timeoutMs = TIMEOUT_MS } = request;
     const { network, clock } = this.ports;
     const body = json && JSON.stringify(json);
     const controller = new AbortController();
@@ -93,34 +110,36 @@ export class Http {
       timeoutMs + Math.floor((body?.length ?? 0) / SLOW_LINK_BYTES_PER_MS),
     );
 
-    const ofetch = createFetch({
-      fetch: async (input, init) => {
-        const response = await network.fetch(input, init);
-        if (isFilePart) return response;
-        stopWaiting();
-        stopWaiting = giveUpAfter(DOWNLOAD_TIMEOUT_MS);
-        return response;
-      },
-    });
     try {
-      const answer = await ofetch.raw<unknown, ResponseType>(`${this.url}/api${path}`, {
-        ...options,
+      const response = await network.fetch(`${this.url}/api${path}${queryString(query)}`, {
+        method,
         body: body ?? bytes,
         headers: {
           ...(this.token && { authorization: `Bearer ${this.token}` }),
-          ...(body && { 'content-type': 'application/json' }),
+          ...(body && { 'content-type': 'application/json', accept: 'application/json' }),
           ...(bytes && { 'content-type': 'application/octet-stream' }),
           ...headers,
         },
-        retry: false,
         signal: controller.signal,
       });
+      if (!isFilePart) {
+        stopWaiting();
+        stopWaiting = giveUpAfter(DOWNLOAD_TIMEOUT_MS);
+      }
+      const answer = request.expectsBytes
+        ? await response.arrayBuffer()
+        : jsonOrText(await response.text());
       if (controller.signal.aborted) throw cutShort();
-      if (isOurs(answer)) return answer._data;
-      const isOlder = FIRST_ANSWERS.some((schema) => schema.safeParse(answer._data).success);
-      throw isOlder ? new CoreError('server-outdated') : answeredByAnother(answer.status);
+
+      const { status } = response;
+      const isOurs = response.headers.has(SERVER_HEADER);
+      if (status >= 400) throw explainRefusal(new Refusal(status, isOurs), answer);
+      if (isOurs) return answer;
+      const isOlder = FIRST_ANSWERS.some((schema) => schema.safeParse(answer).success);
+      throw isOlder ? new CoreError('server-outdated') : answeredByAnother(status);
     } catch (error) {
-      throw controller.signal.aborted ? new CoreError('timeout') : explain(error);
+      if (controller.signal.aborted) throw new CoreError('timeout');
+      throw error instanceof CoreError ? error : explainNoAnswer(error);
     } finally {
       stopWaiting();
     }
@@ -139,22 +158,32 @@ function cutShort(): CoreError {
   return new CoreError('unreachable', { detail: 'its answer was cut short' });
 }
 
-function explain(cause: unknown): CoreError {
-  if (cause instanceof CoreError) return cause;
-  if (!(cause instanceof FetchError) || !cause.status) return explainNoAnswer(cause);
+function queryString(query: Request['query'] = {}): string {
+  const pairs = Object.entries(query).flatMap(([name, value]) =>
+    value === undefined ? [] : `${name}=${encodeURIComponent(value)}`,
+  );
+  return pairs.length > 0 ? `?${pairs.join('&')}` : '';
+}
 
-  const { status, response } = cause;
-  const body = isOurs(response) ? errorBodySchema.safeParse(cause.data).data : undefined;
+function jsonOrText(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return text;
+  }
+}
+
+function explainRefusal(cause: Refusal, answer: unknown): CoreError {
+  const { status, isOurs } = cause;
+  const body = isOurs ? errorBodySchema.safeParse(answer).data : undefined;
   const code = PASSED_ON.find((known) => known === body?.error) ?? BY_STATUS[status];
   if (code) return new CoreError(code, { cause });
   if (body?.error === 'invalid-request') {
     return new CoreError(body.error, { cause, detail: body.message });
   }
-  if (!isOurs(response) && status < 500) return answeredByAnother(status, cause);
+  if (!isOurs && status < 500) return answeredByAnother(status, cause);
   return new CoreError('server-error', { cause, detail: body?.message ?? `HTTP ${status}` });
 }
-
-const isOurs = (response: Response | undefined) => response?.headers.has(SERVER_HEADER) ?? false;
 
 function answeredByAnother(status: number, cause?: unknown): CoreError {
   return new CoreError('not-a-notes-server', { cause, detail: `HTTP ${status}` });
