@@ -2,50 +2,7 @@ import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
-import { builtinModules } from 'node:module';
 import tseslint from 'typescript-eslint';
-
-/** The workspaces that each one may import. Anyone may import `protocol`. */
-const MAY_IMPORT = {
-  'apps/app': ['core', 'editor'],
-  'apps/cli': ['core', 'server'],
-  'apps/server': ['markdown'],
-  'apps/reader': ['crypto', 'markdown'],
-  'packages/editor': ['markdown'],
-  'packages/core': ['formats', 'markdown', 'crypto'],
-  'packages/formats': ['markdown'],
-  'packages/markdown': [],
-  'packages/crypto': [],
-  'packages/protocol': [],
-};
-const RUNS_ON_NODE = ['apps/cli', 'apps/server'];
-
-const importRules = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
-  files: [`${folder}/src/**`],
-  ignores: ['**/*.test.ts'],
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      {
-        patterns: [
-          {
-            regex: `^@shn/(?!(${['protocol', ...allowed].join('|')})(/|$))`,
-            message: `${folder} may import only: ${['protocol', ...allowed].join(', ')}.`,
-          },
-          { regex: '^(\\.\\./)+.*\\bsrc/', message: 'Import another workspace by its name.' },
-          !RUNS_ON_NODE.includes(folder) && {
-            regex: `^(node:|(${builtinModules.join('|')})$)`,
-            message: 'This code also runs on phones and in browsers.',
-          },
-          folder !== 'apps/app' && {
-            regex: '^(react|expo)(-|/|$)',
-            message: 'React and Expo belong to the app.',
-          },
-        ].filter(Boolean),
-      },
-    ],
-  },
-}));
 
 /** Code that a phone runs on Hermes. The editor's page runs in a web view, and so has a browser. */
 const ON_HERMES = {
@@ -113,7 +70,6 @@ export default defineConfig(
     files: ['apps/app/*.js', 'apps/app/plugins/*.js', '**/*.cjs'],
     languageOptions: { sourceType: 'commonjs' },
   },
-  ...importRules,
   {
     ...ON_HERMES,
     rules: {

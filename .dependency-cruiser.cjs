@@ -1,0 +1,93 @@
+// Who may import what. `npm run lint` checks these rules, and counts imports of types too.
+
+/** The workspaces that each one may import. Anyone may import `packages/protocol`. */
+const MAY_IMPORT = {
+  'apps/app': ['packages/core', 'packages/editor'],
+  'apps/cli': ['packages/core', 'apps/server'],
+  'apps/server': ['packages/markdown'],
+  'apps/reader': ['packages/crypto', 'packages/markdown'],
+  'packages/editor': ['packages/markdown'],
+  'packages/core': ['packages/formats', 'packages/markdown', 'packages/crypto'],
+  'packages/formats': ['packages/markdown'],
+  'packages/markdown': [],
+  'packages/crypto': [],
+  'packages/protocol': [],
+};
+const RUNS_ON_NODE = ['apps/cli', 'apps/server'];
+
+/** The workspaces that have no import cycle, among their files or among their folders. */
+const WITHOUT_CYCLES = [
+  'apps/cli',
+  'apps/reader',
+  'packages/crypto',
+  'packages/editor',
+  'packages/formats',
+  'packages/protocol',
+];
+
+/** Matches these folders and all that is in them. */
+const within = (folders) => `^(${folders.join('|')})(/|$)`;
+const ANY_WORKSPACE = within(Object.keys(MAY_IMPORT));
+
+const betweenWorkspaces = [
+  ...Object.entries(MAY_IMPORT).map(([workspace, allowed]) => ({
+    name: 'workspace-not-allowed',
+    comment: `${workspace} may import only: ${['packages/protocol', ...allowed].join(', ')}.`,
+    from: { path: within([workspace]) },
+    to: { path: ANY_WORKSPACE, pathNot: within([workspace, 'packages/protocol', ...allowed]) },
+  })),
+  {
+    name: 'workspace-by-path',
+    comment: 'Import another workspace by its name.',
+    from: { path: ANY_WORKSPACE },
+    to: { path: ANY_WORKSPACE, pathNot: '^$1/', dependencyTypes: ['local'] },
+  },
+];
+
+const platforms = [
+  {
+    name: 'node-only',
+    comment: 'This code also runs on phones and in browsers.',
+    from: { path: ANY_WORKSPACE, pathNot: within(RUNS_ON_NODE) },
+    to: { dependencyTypes: ['core'] },
+  },
+  {
+    name: 'app-only',
+    comment: 'React and Expo belong to the app.',
+    from: { path: ANY_WORKSPACE, pathNot: within(['apps/app']) },
+    to: { path: '(^|node_modules/(@types/)?)(react|expo)(-|/|$)' },
+  },
+];
+
+const cycles = [
+  {
+    name: 'file-cycle',
+    comment: 'Move what both files need to where it belongs, or hand it in.',
+    from: { path: within(WITHOUT_CYCLES) },
+    to: { circular: true },
+  },
+  {
+    name: 'folder-cycle',
+    comment: 'Of two folders, only one may depend on the other, even by way of a third.',
+    scope: 'folder',
+    from: { path: within(WITHOUT_CYCLES) },
+    to: { circular: true },
+  },
+];
+
+/** @type {import('dependency-cruiser').IConfiguration} */
+module.exports = {
+  forbidden: [...betweenWorkspaces, ...platforms, ...cycles].map((rule) => ({
+    severity: 'error',
+    ...rule,
+  })),
+  options: {
+    tsPreCompilationDeps: true,
+    exclude: '\\.test\\.ts$',
+    doNotFollow: 'node_modules',
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'node', 'default', 'types'],
+    },
+  },
+};
