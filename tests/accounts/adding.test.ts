@@ -2,7 +2,7 @@
 import { deleteAccount, findUser } from '@shn/server';
 import { randomBytes } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { anotherDevice, BEN, company, FORMS, newDevice } from '../sharing/support';
+import { anotherDevice, BEN, CLEO, company, FORMS, membersOf, newDevice } from '../sharing/support';
 import { EMAIL, MASTER_PASSWORD } from '../support/account';
 import { answering, syncInTurn, type Device } from '../support/device';
 import { TestServer } from '../support/server';
@@ -92,3 +92,27 @@ test('a stranger who has the same address is not taken for the owner by their da
 
   await expect(owner.signIn(server)).rejects.toMatchObject({ code: 'other-account' });
 });
+
+test.each(['the device that knew its last members', 'a device that was behind'])(
+  'an encrypted note reaches its former member when an account that was made again shares it from %s',
+  async (which) => {
+    const { server, owner, ben, noteId } = await company('encrypted', { ben: 'edit' });
+    const laptop = await anotherDevice(server);
+    await owner.core.sharing.share(noteId, CLEO, 'edit');
+    await owner.core.sharing.share(noteId, CLEO, 'read');
+    await ben.sync();
+    await deleteAccount(server.context, (await findUser(server.context.db, EMAIL))?.id ?? '');
+    await server.addUser(EMAIL);
+    await ben.sync();
+    const first = which.endsWith('behind') ? laptop : owner;
+
+    await addTo(server, first, EMAIL);
+    await first.core.sharing.share(noteId, BEN, 'read');
+    if (first === laptop) await addTo(server, owner, EMAIL);
+    await ben.sync();
+
+    expect(await ben.titles()).toEqual(['Trip']);
+    expect(await membersOf(owner, noteId)).toEqual([`${BEN} read`]);
+    await expectSettled(ben);
+  },
+);

@@ -16,6 +16,7 @@ import { readCursor } from '../sync/cursor';
 import { markRefused } from '../sync/outbox';
 import { pull } from '../sync/pull';
 import type { SyncRun } from '../sync/run';
+import { BELOW_FORMER_SERIAL, readFormerSerial } from './former-serials';
 import { leaveSharesForOtherKeys } from './leave';
 import { lendFilesAgain } from './lend-again';
 import { hasChangedKeys, loadPins } from './pins';
@@ -43,7 +44,7 @@ export async function reissue(
   noteId: string,
   members: Member[],
 ): Promise<Roster | 'behind'> {
-  const { version, standing, account, cursor } = await store.write(async (tx) => {
+  const { version, standing, formerSerial, account, cursor } = await store.write(async (tx) => {
     await forgetConflictBases(tx, setOf([noteId]));
     await tx.run(sql`
       INSERT INTO outbox (item_id, was_sent) SELECT id, 1 FROM items WHERE id = ${noteId}
@@ -51,6 +52,7 @@ export async function reissue(
     return {
       version: (await loadVersions(tx, [noteId])).get(noteId),
       standing: await loadStanding(tx, noteId),
+      formerSerial: await readFormerSerial(tx, noteId),
       account: await connection.get(tx),
       cursor: await readCursor(tx),
     };
@@ -60,7 +62,7 @@ export async function reissue(
 
   const serverSerial = standing?.serverSerial ?? 0;
   const keyed = await issue(keys, noteId, {
-    serial: Math.max(serverSerial, standing?.roster?.serial ?? 0) + 1,
+    serial: Math.max(serverSerial, standing?.roster?.serial ?? 0, formerSerial) + 1,
     owner: { userId: account.userId, email: account.email.toLowerCase() },
     members: members.map(({ wrappedKey, ...member }) => member),
   });
@@ -108,7 +110,7 @@ export async function remainingMembers(
   return able;
 }
 
-/** Renews each roster that is disputed, names someone who has left, or is under a former key. */
+/** Renews each roster that is disputed, names someone who has left, or is under a former key or serial. */
 export async function tendRosters(run: SyncRun, keys: Keys): Promise<'done' | 'behind'> {
   const { store } = run;
   await leaveSharesForOtherKeys(run);
@@ -120,7 +122,7 @@ export async function tendRosters(run: SyncRun, keys: Keys): Promise<'done' | 'b
     await withdraw(tx, forgotten);
     await tx.run(sql`
       UPDATE rosters SET is_stale = 1 WHERE role = 'owner' AND roster != 'null'
-        AND roster ->> '$.seal.keyId' IS NOT ${keys.outgoing?.keyId}`);
+        AND (roster ->> '$.seal.keyId' IS NOT ${keys.outgoing?.keyId} OR note_id IN ${BELOW_FORMER_SERIAL})`);
     await seedDocuments(
       tx,
       sql`(SELECT note_id FROM rosters WHERE role = 'owner' AND EXISTS (

@@ -12,6 +12,7 @@ import { loadPayload, loadPayloads, loadVersions } from '../store/item-rows';
 import { setOf } from '../store/sql';
 import type { Transaction } from '../store/transaction';
 import { loadPending, markSynced } from '../sync/outbox';
+import { keepSerials } from './former-serials';
 import { recordKept, type KeptReason } from './kept';
 import { BORROWED_NOTES, findStandings, loadStanding } from './standing';
 
@@ -138,7 +139,9 @@ export async function forgetFormerAccount(tx: Transaction): Promise<void> {
   const notes = await tx.all<Withdrawal>(sql`SELECT note_id AS id FROM rosters WHERE ${former}`);
   if (notes.length === 0) return;
   await withdraw(tx, notes);
-  await tx.run(sql`DELETE FROM rosters WHERE ${former} AND role = 'owner'`);
+  const owned = sql`${former} AND role = 'owner'`;
+  await keepSerials(tx, await findStandings(tx, owned));
+  await tx.run(sql`DELETE FROM rosters WHERE ${owned}`);
   await tx.run(sql`UPDATE rosters SET user_id = ${userId}, roster = 'null' WHERE ${former}`);
   tx.announce('note');
 }
