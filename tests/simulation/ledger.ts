@@ -39,6 +39,8 @@ export class Ledger {
   readonly rolledBackFiles = new Set<string>();
   /** The lineages, in JSON, of the tombstones with which the server has emptied Trash. */
   readonly writtenByServer = new Set<string>();
+  /** The lineages, in JSON, of what devices removed while a rollback hid from them that encryption was on. */
+  readonly removedInTheClear = new Set<string>();
   /** The id of the list that everyone shares. */
   list: string | undefined;
   /** On each device, by note, the words that a later version has taken out of it. */

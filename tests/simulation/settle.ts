@@ -71,7 +71,8 @@ export async function readEverything({ core, network }: Device): Promise<void> {
 
 /**
  * What a member or the server last wrote in the clear can miss every device of an owner who turns
- * encryption on. Then nothing but the owner's word vouches for it. Returns whether the device asked.
+ * encryption on. So can the writes of a device that was emptied while a rollback hid the keyring.
+ * Then nothing but the owner's word vouches for it. Returns whether the device asked.
  */
 async function vouchForOthers({ core, ports }: Device, ledger: Ledger): Promise<boolean> {
   const asked = (await ports.database.query(
@@ -82,7 +83,10 @@ async function vouchForOthers({ core, ports }: Device, ledger: Ledger): Promise<
   )) as { isPlainShare: number; lineage: string }[];
   assert.deepEqual(
     asked.filter(
-      ({ isPlainShare, lineage }) => !isPlainShare && !ledger.writtenByServer.has(lineage),
+      ({ isPlainShare, lineage }) =>
+        !isPlainShare &&
+        !ledger.writtenByServer.has(lineage) &&
+        !ledger.removedInTheClear.has(lineage),
     ),
     [],
     'Conversion is stuck',

@@ -1,4 +1,5 @@
 import { hasCode } from '@shn/core';
+import type { Keyring } from '@shn/protocol';
 import { deleteAccount, findUser } from '@shn/server';
 import assert from 'node:assert/strict';
 import { DAY } from '../../support/clock';
@@ -15,10 +16,21 @@ const sometimes =
   async (world, device) =>
     world.random.chance(percent) && action(world, device);
 
+/** The lineages of its items, if neither it nor the server knows any more that encryption is on. */
+async function listWhileKeysAreHidden(world: World, device: Device): Promise<string[]> {
+  const keyring = await world.keyringOf(world.emailOf(device));
+  const { isOn } = JSON.parse(keyring ?? '{}') as Partial<Keyring>;
+  if (!world.wasRolledBack || isOn || (await device.encryptionStatus()).mode !== 'off') return [];
+  const rows = await device.ports.database.query('SELECT lineage FROM items', []);
+  return (rows as { lineage: string }[]).map(({ lineage }) => lineage);
+}
+
 async function removeNotes(world: World, device: Device): Promise<void> {
   if (world.random.chance(60)) await device.sync();
+  const unprotected = await listWhileKeysAreHidden(world, device);
   if (world.random.chance(30)) device.network.interceptor = unreliable(world, device);
   await device.core.account.signOut({ erase: true });
+  for (const lineage of unprotected) world.ledger.removedInTheClear.add(lineage);
   device.network.interceptor = null;
   world.signedOut.add(device);
   await world.finishStep();
