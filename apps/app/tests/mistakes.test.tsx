@@ -1,7 +1,5 @@
-import type { Core } from '@shn/core';
 import type { DrawingHost } from '@shn/editor/contract';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { holdSession } from '../src/core/hold-session';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   bridge,
   chooseFrom,
@@ -9,21 +7,12 @@ import {
   go,
   launch,
   press,
+  pressTwice,
   startLocally,
   startNote,
   type,
+  withCore,
 } from './support/app';
-
-/** Changes or reads the notes behind the screens' back, as a sync does. */
-async function withCore<Result>(work: (core: Core) => Promise<Result>): Promise<Result> {
-  const hold = holdSession();
-  try {
-    const { core } = await hold.session;
-    return await act(() => work(core));
-  } finally {
-    await hold.release();
-  }
-}
 
 const titlesIn = (kind: 'all' | 'trash') =>
   withCore(async ({ notes }) =>
@@ -69,9 +58,7 @@ test('a merge of two titles keeps the one that is chosen, and a second press doe
   await press('Merge');
   expect(screen.queryByText(/keeps both/)).toBeNull();
   await press('Bergen', 'radio');
-  const keep = await find('Keep merged');
-  fireEvent.press(keep);
-  fireEvent.press(keep);
+  await pressTwice('Keep merged');
 
   await waitFor(() => expect(screen.getByLabelText('Title')).toHaveDisplayValue('Bergen'));
   expect(await titlesIn('all')).toEqual(['Bergen']);

@@ -9,9 +9,11 @@ import {
   find,
   go,
   press,
+  pressTwice,
   startConnected,
   startNote,
   type,
+  withCore,
 } from './support/app';
 
 const BEN = 'ben@example.org';
@@ -72,6 +74,23 @@ test('checks 7 and 8: a note is shared, edited live by both, and revoked', async
   await ben.ok(['sync']);
   // What he typed and never synced stays with him, as a note of his own.
   expect(await ben.list()).toEqual([expect.not.objectContaining({ id })]);
+});
+
+test('a double press on Revoke acts once, and shows no error', async () => {
+  await bensLaptop();
+  await startConnected(server.url);
+  await startNote('Trip', 'Go');
+  await chooseFrom('Note actions', 'Share');
+  await type('Email address', BEN);
+  await press('Invite');
+  await press(new RegExp(`^${BEN}`));
+  const unshare = await withCore(({ sharing }) => Promise.resolve(jest.spyOn(sharing, 'unshare')));
+
+  await pressTwice('Revoke access');
+
+  await waitFor(() => expect(screen.queryAllByText(BEN).length).toBe(0));
+  expect(unshare).toHaveBeenCalledTimes(1);
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 test('a note that is shared for reading cannot be changed, and can be left', async () => {

@@ -136,3 +136,11 @@ test('a drag that the system interrupts leaves the sheet and its text', async ()
   await press('Create');
   expect(await find('Recipes', 'heading')).toBeOnTheScreen();
 });
+
+test('a dialog whose place is taken answers as dismissed, which frees the button that awaits it', async () => {
+  const { show } = await renderHost();
+  const onAnswer = jest.fn();
+  act(() => void show({ title: 'First' }, () => null).then(onAnswer));
+  act(() => void show({ title: 'Second' }, () => null));
+  await waitFor(() => expect(onAnswer).toHaveBeenCalledWith(undefined));
+});

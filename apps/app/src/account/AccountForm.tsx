@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Form } from '../actions/use-form';
 import { BackButton } from '../shell/BackButton';
 import { Banner } from '../ui/Banner';
 import { Bar } from '../ui/Bar';
@@ -7,7 +8,6 @@ import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
 import { Pane } from '../ui/Pane';
 import { Text } from '../ui/Text';
-import type { Form } from '../ui/use-form';
 
 interface Props {
   kind: 'connect' | 'setup' | 'admin';

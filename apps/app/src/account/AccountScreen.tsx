@@ -1,31 +1,32 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCore } from '../core/hooks';
-import { useToast } from '../dialogs/toast';
+import { usePrompt } from '../dialogs/prompt';
 import { Screen } from '../shell/Screen';
 import { size } from '../theme/tokens';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { useToast } from '../ui/toast';
 import { Devices } from './Devices';
 import { Fact } from './Fact';
 import { currentPasswordField, newPasswordFields } from './fields';
 import { Storage } from './Storage';
 import { TwoStep } from './TwoStep';
-import { useAsk } from './use-ask';
-import { ReadState, useServerData } from './use-server-data';
+import { ReadState, useRefresh, useServerData } from './use-server-data';
 
 export function AccountScreen(): ReactNode {
   const { t } = useTranslation();
   const { security } = useCore().account;
-  const ask = useAsk();
+  const prompt = usePrompt();
+  const refresh = useRefresh();
   const toast = useToast();
   const query = useServerData('account', () => security.summary());
   const account = query.data;
 
   const changePassword = () =>
-    void ask({
+    void prompt({
       title: t('security.changePassword'),
       action: t('security.changePassword'),
       intro: <Text color="muted">{t('security.passwordEffect')}</Text>,
@@ -34,7 +35,7 @@ export function AccountScreen(): ReactNode {
         await security.changePassword(password, newPassword);
         toast({ message: t('security.passwordChanged') });
       },
-    });
+    }).then(refresh);
 
   return (
     <Screen title={t('security.title')} isNested>

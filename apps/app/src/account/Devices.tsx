@@ -1,12 +1,12 @@
 import type { SignedInDevice } from '@shn/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttempt } from '../core/use-attempt';
-import { useToast } from '../dialogs/toast';
+import { useAttempt } from '../actions/use-attempt';
 import { shortDate } from '../i18n/dates';
 import { IconButton } from '../ui/IconButton';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { useToast } from '../ui/toast';
 import { Fact } from './Fact';
 import { useRefresh } from './use-server-data';
 
@@ -17,7 +17,7 @@ interface Props {
 
 export function Devices({ devices, signOut }: Props): ReactNode {
   const { t } = useTranslation();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const toast = useToast();
   const refresh = useRefresh();
   return (
@@ -40,7 +40,7 @@ export function Devices({ devices, signOut }: Props): ReactNode {
               <IconButton
                 icon="signOut"
                 label={t('security.signOutDevice', { name })}
-                onPress={() => attempt(end)}
+                onPress={() => attempt(end, id)}
               />
             )}
           </Fact>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useSession } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { useConfirm } from '../dialogs/confirm';
 import { showList } from '../shell/places';
 import { Button } from '../ui/Button';
@@ -12,7 +12,7 @@ import { useSetAsideNotes } from './queries';
 export function SetAsideList(): ReactNode {
   const { t } = useTranslation();
   const { core, drafts } = useSession();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const confirm = useConfirm();
   const question = t('account.setAside.bringBack', { returnObjects: true });
 

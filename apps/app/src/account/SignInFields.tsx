@@ -3,8 +3,8 @@ import { emailSchema } from '@shn/protocol';
 import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Form } from '../actions/use-form';
 import { TextField, VERBATIM } from '../ui/TextField';
-import type { Form } from '../ui/use-form';
 
 type Name = 'email' | 'password' | 'otp';
 

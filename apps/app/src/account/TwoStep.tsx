@@ -2,28 +2,31 @@ import { hasCode } from '@shn/core';
 import type { AccountSummary } from '@shn/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
+import { usePrompt } from '../dialogs/prompt';
 import { Button } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
 import { Code } from '../ui/Code';
 import { Text } from '../ui/Text';
+import { VERBATIM } from '../ui/TextField';
 import { Fact } from './Fact';
 import { currentPasswordField } from './fields';
 import { QrCode } from './QrCode';
-import { useAsk } from './use-ask';
+import { useRefresh } from './use-server-data';
 
 export function TwoStep({ account }: { account: AccountSummary }): ReactNode {
   const { t } = useTranslation();
   const { security } = useCore().account;
-  const ask = useAsk();
-  const attempt = useAttempt();
+  const prompt = usePrompt();
+  const refresh = useRefresh();
+  const { attempt } = useAttempt();
   const [recoveryCodes, setRecoveryCodes] = useState<string[]>();
   const [title, password] = [t('security.totp.title'), currentPasswordField(t)];
 
   const turnOn = async () => {
     const { secret, uri } = await security.offerTotp();
-    const codes = await ask({
+    const codes = await prompt({
       title,
       action: t('security.totp.turnOn'),
       intro: (
@@ -35,6 +38,7 @@ export function TwoStep({ account }: { account: AccountSummary }): ReactNode {
       ),
       fields: {
         otp: {
+          ...VERBATIM,
           label: t('security.totp.code'),
           inputMode: 'numeric',
           autoComplete: 'one-time-code',
@@ -45,15 +49,16 @@ export function TwoStep({ account }: { account: AccountSummary }): ReactNode {
       submit: (values) => security.enableTotp({ ...values, secret }),
     });
     setRecoveryCodes(codes);
+    await refresh();
   };
   const turnOff = () =>
-    ask({
+    prompt({
       title,
       action: t('security.totp.turnOff'),
       intro: <Text color="muted">{t('security.totp.offEffect')}</Text>,
       fields: { password },
       submit: (values) => security.disableTotp(values.password),
-    });
+    }).then(refresh);
 
   const { hasTotp, recoveryCodesLeft: count } = account;
   return recoveryCodes ? (

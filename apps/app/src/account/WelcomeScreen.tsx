@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { space } from '../theme/tokens';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { settings } = useCore();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   return (
     <Pane>
       <Column isCentred>

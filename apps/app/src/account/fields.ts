@@ -1,10 +1,12 @@
 import { hasCode } from '@shn/core';
 import { emailSchema, LIMITS, newPasswordSchema } from '@shn/protocol';
 import type { TFunction } from 'i18next';
-import type { Field } from './use-ask';
+import type { Field } from '../dialogs/prompt';
+import { VERBATIM } from '../ui/TextField';
 
 export function emailField(t: TFunction): Field {
   return {
+    ...VERBATIM,
     label: t('account.email'),
     inputMode: 'email',
     autoFocus: true,
@@ -15,6 +17,7 @@ export function emailField(t: TFunction): Field {
 
 export function currentPasswordField(t: TFunction): Field {
   return {
+    ...VERBATIM,
     label: t('security.currentPassword'),
     secureTextEntry: true,
     autoComplete: 'current-password',
@@ -25,7 +28,7 @@ export function currentPasswordField(t: TFunction): Field {
 
 export function newPasswordFields(t: TFunction): Record<'newPassword' | 'again', Field> {
   const hint = t('account.passwordHint', { count: LIMITS.passwordLength.min });
-  const secret = { secureTextEntry: true, autoComplete: 'new-password' } as const;
+  const secret = { ...VERBATIM, secureTextEntry: true, autoComplete: 'new-password' } as const;
   return {
     newPassword: {
       ...secret,

@@ -1,6 +1,6 @@
 import { CoreError } from '@shn/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useSession } from '../core/hooks';
 import { useConfirm } from '../dialogs/confirm';
 import { describeError } from '../i18n/describe-error';
@@ -8,12 +8,12 @@ import { log } from '../platform/log';
 import { useWarnOfRemoval } from './use-warn-of-removal';
 
 /** Signs out and removes the notes: with a question if the server holds them all, or else a warning. */
-export function useRemoveNotes(): { removeNotes: () => Promise<void>; isRemoving: boolean } {
+export function useRemoveNotes(): { removeNotes: () => void; isRemoving: boolean } {
   const { t } = useTranslation();
   const { core, drafts } = useSession();
   const confirm = useConfirm();
   const warn = useWarnOfRemoval();
-  const [isRemoving, setRemoving] = useState(false);
+  const { attempt, isBusy } = useAttempt();
 
   async function removeIfConfirmed() {
     if (!(await drafts.saveAll())) throw new CoreError('unsent-changes');
@@ -36,11 +36,6 @@ export function useRemoveNotes(): { removeNotes: () => Promise<void>; isRemoving
       await core.account.signOut({ erase: true, wasWarned: true });
   }
 
-  function removeNotes() {
-    setRemoving(true);
-    return removeIfConfirmed()
-      .catch(removeIfWarned)
-      .finally(() => setRemoving(false));
-  }
-  return { removeNotes, isRemoving };
+  const removeNotes = () => attempt(() => removeIfConfirmed().catch(removeIfWarned));
+  return { removeNotes, isRemoving: isBusy };
 }

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Devices } from '../account/Devices';
 import { newPasswordFields } from '../account/fields';
 import { Storage } from '../account/Storage';
-import { useAsk } from '../account/use-ask';
 import { useRefresh } from '../account/use-server-data';
-import { useAttempt } from '../core/use-attempt';
+import { useAttempt } from '../actions/use-attempt';
 import { useConfirm } from '../dialogs/confirm';
-import { useToast } from '../dialogs/toast';
+import { usePrompt } from '../dialogs/prompt';
 import { size } from '../theme/tokens';
 import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
@@ -21,6 +20,8 @@ import { Row } from '../ui/Row';
 import { Rows } from '../ui/Rows';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { VERBATIM } from '../ui/TextField';
+import { useToast } from '../ui/toast';
 import { useBackButton } from '../ui/use-back-button';
 
 interface Props {
@@ -34,22 +35,23 @@ const asTyped = (bytes: number) =>
 
 export function AccountDetails({ operator, account, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const ask = useAsk();
+  const prompt = usePrompt();
   const confirm = useConfirm();
   const toast = useToast();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const refresh = useRefresh();
   const { id, email, isAdmin, isDisabled, hasTotp, quotaBytes } = account;
   useBackButton(true, onClose);
   const changeTo = (change: AccountChange) => () =>
-    attempt(() => operator.changeAccount(id, change).then(refresh));
+    attempt(() => operator.changeAccount(id, change).then(refresh), JSON.stringify(change));
 
   const setQuota = () =>
-    void ask({
+    void prompt({
       title: t('admin.setQuota'),
       action: t('common.save'),
       fields: {
         quota: {
+          ...VERBATIM,
           label: t('admin.quota'),
           hint: t('admin.quotaHint'),
           initial: quotaBytes ? asTyped(quotaBytes) : '',
@@ -60,9 +62,9 @@ export function AccountDetails({ operator, account, onClose }: Props): ReactNode
       },
       submit: ({ quota }) =>
         operator.changeAccount(id, { quotaBytes: quotaTextSchema.parse(quota) }),
-    });
+    }).then(refresh);
   const resetPassword = () =>
-    void ask({
+    void prompt({
       title: t('admin.resetPassword'),
       action: t('common.save'),
       intro: <Text color="muted">{t('admin.resetEffect')}</Text>,
@@ -71,7 +73,7 @@ export function AccountDetails({ operator, account, onClose }: Props): ReactNode
         await operator.changeAccount(id, { password: newPassword });
         toast({ message: t('security.passwordChanged') });
       },
-    });
+    }).then(refresh);
   const remove = async () => {
     const title = t('admin.deleteTitle', { email });
     if (await confirm({ title, message: t('admin.deleteMessage'), action: t('admin.delete') })) {

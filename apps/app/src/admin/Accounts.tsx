@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Fact } from '../account/Fact';
 import { emailField, newPasswordFields } from '../account/fields';
 import { describeStorage } from '../account/Storage';
-import { useAsk } from '../account/use-ask';
+import { useRefresh } from '../account/use-server-data';
+import { usePrompt } from '../dialogs/prompt';
 import { fileSize } from '../i18n/numbers';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -25,18 +26,19 @@ interface Props {
 
 export function Accounts({ operator, accounts, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
-  const ask = useAsk();
+  const prompt = usePrompt();
+  const refresh = useRefresh();
   const [search, setSearch] = useState('');
   const found = accounts.filter(({ email }) => email.includes(search.trim().toLowerCase()));
   const used = fileSize(accounts.reduce((sum, { usedBytes }) => sum + usedBytes, 0));
 
   const add = () =>
-    void ask({
+    void prompt({
       title: t('admin.add'),
       action: t('common.create'),
       fields: { email: emailField(t), ...newPasswordFields(t) },
       submit: ({ email, newPassword }) => operator.createAccount({ email, password: newPassword }),
-    });
+    }).then(refresh);
   const describe = (account: AccountSummary) =>
     [
       account.isDisabled && t('admin.disabled'),

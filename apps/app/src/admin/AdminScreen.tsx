@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { AccountForm } from '../account/AccountForm';
 import { checkSignIn, signInFieldAtFault, SignInFields } from '../account/SignInFields';
 import { useServerData } from '../account/use-server-data';
+import { useForm } from '../actions/use-form';
 import { useConnection, useCore } from '../core/hooks';
 import { describeError } from '../i18n/describe-error';
 import { host } from '../platform/host';
 import { log } from '../platform/log';
 import { Pane } from '../ui/Pane';
-import { useForm } from '../ui/use-form';
 import { Console } from './Console';
 
 /** Uses the device's own session if that is an operator's, and otherwise asks for one. */

@@ -2,7 +2,7 @@ import { hasCode, type Operator } from '@shn/core';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReadState, useServerData } from '../account/use-server-data';
-import { useAttempt } from '../core/use-attempt';
+import { useAttempt } from '../actions/use-attempt';
 import { BackButton } from '../shell/BackButton';
 import { size } from '../theme/tokens';
 import { Banner } from '../ui/Banner';
@@ -26,7 +26,7 @@ export function Console({
   onEnded: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const [tab, setTab] = useState<(typeof TABS)[number]>('accounts');
   const [openId, setOpenId] = useState<string>();
   const accounts = useServerData('accounts', () => operator.accounts());

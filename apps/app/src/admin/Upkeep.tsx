@@ -10,7 +10,7 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Fact } from '../account/Fact';
 import { useRefresh } from '../account/use-server-data';
-import { useAttempt } from '../core/use-attempt';
+import { useAttempt } from '../actions/use-attempt';
 import { dateAndTime } from '../i18n/dates';
 import { fileSize } from '../i18n/numbers';
 import { Banner } from '../ui/Banner';
@@ -87,7 +87,7 @@ function RunButton({
   label,
   kind,
 }: Props & Pick<ButtonProps, 'label' | 'kind'> & { job: DailyJob }) {
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const refresh = useRefresh();
   const isBusy = jobs.some((status) => status.kind === job && status.isRunning);
   return (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../dialogs/toast';
 import { deviceLock } from '../platform/device-lock';
 import { SettingSwitch } from '../settings/SettingSwitch';
+import { useToast } from '../ui/toast';
 
 /** Both ways it takes the phone's check, which also proves that the user can pass it. */
 export function AppLockSwitch(): ReactNode {

@@ -2,8 +2,8 @@ import { hasCode, type NoteDetails } from '@shn/core';
 import { useSyncExternalStore, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore, useLive } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { space } from '../theme/tokens';
 import { Banner } from '../ui/Banner';
 import type { Copying } from './use-attach';
@@ -31,7 +31,7 @@ export function FileNotice(props: Props): ReactNode {
 function useNotice({ note, copying }: Props): Omit<ComponentProps<typeof Banner>, 'icon'> | null {
   const { t } = useTranslation();
   const { attachments } = useCore();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const { moved, error } = useSyncExternalStore(attachments.subscribe, attachments.getActivity);
   const ids = note.files.map(({ id }) => id);
   const files =
@@ -61,7 +61,7 @@ function useNotice({ note, copying }: Props): Omit<ComponentProps<typeof Banner>
     }
     if (state === 'too-large' || state === 'damaged' || state === 'missing') {
       const actions = [
-        { label: t('common.tryAgain'), onPress: () => attempt(() => attachments.retry(id)) },
+        { label: t('common.tryAgain'), onPress: () => attempt(() => attachments.retry(id), id) },
       ];
       return {
         isError: true,

@@ -3,14 +3,14 @@ import type { Attachment } from '@shn/editor/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GestureResponderEvent } from 'react-native';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { useMenu, type MenuItem } from '../dialogs/menu';
-import { useToast } from '../dialogs/toast';
 import { describeError } from '../i18n/describe-error';
 import { log } from '../platform/log';
 import { pickers } from '../platform/pickers';
 import type { PickedFile } from '../platform/types';
+import { useToast } from '../ui/toast';
 
 /** A file that is being copied onto the device. */
 export interface Copying {
@@ -34,7 +34,7 @@ export function useAttach(): Attaching {
   const { attachments } = useCore();
   const toast = useToast();
   const menu = useMenu();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
   const [copying, setCopying] = useState<Copying | null>(null);
 
   const store: Attaching['store'] = async (file) => {
@@ -74,7 +74,7 @@ export function useAttach(): Attaching {
       return picker ? [{ label: t(`attachments.${source}`), icon: ICONS[source], run }] : [];
     });
     if (sources.length > 1) menu(t('editor.tools.attachment'), sources, from);
-    else attempt(() => sources[0]?.run());
+    else attemptAlways(() => sources[0]?.run());
   };
 
   return { copying, store, pick };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent } from 'react-native';
 import { useCore, useLive } from '../core/hooks';
 import { useMenu } from '../dialogs/menu';
-import { usePrompt } from '../dialogs/prompt';
+import { oneLine, usePrompt } from '../dialogs/prompt';
 import { showBoard } from '../shell/places';
 import { Screen } from '../shell/Screen';
 import { size } from '../theme/tokens';
@@ -25,11 +25,11 @@ export function BoardsScreen(): ReactNode {
   });
 
   const askName = (submit: (name: string) => Promise<void>) =>
-    prompt({
+    void prompt({
       title: t('boards.new'),
-      label: t('common.name'),
+      fields: oneLine(t),
       action: t('common.create'),
-      submit,
+      submit: ({ text }) => submit(text),
     });
   const createInNote = async (title: string) => {
     const columns = [t('boards.toDo'), t('boards.doing'), t('boards.done')];

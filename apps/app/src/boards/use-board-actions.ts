@@ -2,10 +2,10 @@ import { NoteBoard, type Board, type Card, type CardPlace, type Column } from '@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GestureResponderEvent } from 'react-native';
-import { useAttempt } from '../core/use-attempt';
+import { useAttempt } from '../actions/use-attempt';
 import { useConfirm } from '../dialogs/confirm';
 import { useMenu, type MenuItem } from '../dialogs/menu';
-import { usePrompt } from '../dialogs/prompt';
+import { oneLine, usePrompt } from '../dialogs/prompt';
 import { followToNote } from '../shell/places';
 import { useAnnounceMerge } from '../tags/use-announce-merge';
 import { useHandler } from '../ui/use-handler';
@@ -25,15 +25,25 @@ export function useBoardActions(
   onColumnAdded: () => void,
 ): BoardActions {
   const { t } = useTranslation();
-  const attempt = useAttempt();
+  const { attempt, attemptAlways } = useAttempt();
   const announceMerge = useAnnounceMerge();
   const confirm = useConfirm();
   const menu = useMenu();
   const prompt = usePrompt();
-  const ask = (title: string, submit: (text: string) => Promise<void>, initial?: string) =>
-    prompt({ title, label: t('boards.text'), action: t('common.save'), initial, submit });
-  const askName: typeof ask = (title, submit, initial) =>
-    prompt({ title, label: t('common.name'), action: t('common.save'), initial, submit });
+  const askName = (
+    title: string,
+    submit: (text: string) => Promise<void>,
+    initial?: string,
+    label?: string,
+  ) =>
+    void prompt({
+      title,
+      action: t('common.save'),
+      fields: oneLine(t, initial, label),
+      submit: ({ text }) => submit(text),
+    });
+  const ask: typeof askName = (title, submit, initial) =>
+    askName(title, submit, initial, t('boards.text'));
 
   const edit = ({ id }: Card) => {
     if (board instanceof NoteBoard)
@@ -59,8 +69,10 @@ export function useBoardActions(
   const open = useHandler((card: Card) =>
     card.noteId ? followToNote({}, card.noteId) : edit(card),
   );
-  const tick = useHandler(({ id, isDone }: Card) => attempt(() => board.tickCard(id, !isDone)));
-  const drop = useHandler(({ id }: Card, to: CardPlace) => attempt(() => board.moveCard(id, to)));
+  const tick = useHandler(({ id, isDone }: Card) => attempt(() => board.tickCard(id, !isDone), id));
+  const drop = useHandler(({ id }: Card, to: CardPlace) =>
+    attemptAlways(() => board.moveCard(id, to)),
+  );
   const openMenu = useHandler((card: Card, event: GestureResponderEvent) => {
     const isLine = board instanceof NoteBoard;
     const removal = t(isLine ? 'boards.deleteCard' : 'boards.removeCard');

@@ -1,13 +1,13 @@
 import { localDate, startOfDay } from '@shn/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttempt } from '../core/use-attempt';
+import { useAttempt } from '../actions/use-attempt';
+import { useForm } from '../actions/use-form';
 import { useShowDialog } from '../dialogs/dialog-host';
 import { DialogForm } from '../dialogs/DialogForm';
 import { describeError } from '../i18n/describe-error';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';
-import { useForm } from '../ui/use-form';
 import { Calendar, monthOf } from './Calendar';
 
 interface Request {
@@ -47,7 +47,7 @@ function nextHour(): Date {
 
 function TimePicker({ initial, removal, save, close }: Request & { close: () => void }): ReactNode {
   const { t } = useTranslation();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const [start] = useState(() => (initial ? new Date(initial) : nextHour()));
   const [day, setDay] = useState(localDate(start));
   const [month, setMonth] = useState(monthOf(day));

@@ -2,9 +2,10 @@ import { LIMITS } from '@shn/protocol';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
+import { useForm } from '../actions/use-form';
 import { useAttach } from '../attachments/use-attach';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { describeError } from '../i18n/describe-error';
 import { fileSize } from '../i18n/numbers';
 import { shareInbox } from '../platform/share-inbox';
@@ -17,13 +18,12 @@ import { Buttons } from '../ui/Buttons';
 import { Column } from '../ui/Column';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import { useForm } from '../ui/use-form';
 import { suggestTitle } from './suggest-title';
 
 export function CaptureForm({ received }: { received: Received }): ReactNode {
   const { t } = useTranslation();
   const { notes } = useCore();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const { store, copying } = useAttach();
   const body = received.texts.join('\n\n');
   const form = useForm({

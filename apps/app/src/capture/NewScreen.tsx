@@ -1,8 +1,8 @@
 import { localDate, type Core } from '@shn/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { goBack, type Place } from '../shell/places';
 import { Pane } from '../ui/Pane';
 
@@ -15,10 +15,10 @@ async function start({ daily, notes }: Core, kind?: string): Promise<Place> {
 /** Where a launcher shortcut leads. It gives way to the note, so that Back starts no second one. */
 export function NewScreen(): ReactNode {
   const core = useCore();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
   const { kind } = useLocalSearchParams<{ kind?: string }>();
   const begin = useEffectEvent(() =>
-    attempt(() =>
+    attemptAlways(() =>
       start(core, kind).then(
         (params) => router.replace({ pathname: '/note', params }),
         (error: unknown) => {

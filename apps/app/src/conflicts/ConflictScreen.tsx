@@ -3,9 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore, useLive } from '../core/hooks';
-import { useAttemptOnce } from '../core/use-attempt';
-import { useToast } from '../dialogs/toast';
 import { DiffView } from '../diff/DiffView';
 import { BackButton } from '../shell/BackButton';
 import { listOf, showList, type Place } from '../shell/places';
@@ -16,13 +15,14 @@ import { Button } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
 import { EmptyState } from '../ui/EmptyState';
 import { Pane } from '../ui/Pane';
+import { useToast } from '../ui/toast';
 import { TitleChoice } from './TitleChoice';
 
 /** A conflict copy beside its note, and the ways to make one note of them. */
 export function ConflictScreen(): ReactNode {
   const { t } = useTranslation();
   const { conflicts } = useCore();
-  const attempt = useAttemptOnce();
+  const { attempt } = useAttempt({ endsScreen: true });
   const toast = useToast();
   const place = useLocalSearchParams<Place>();
   const copyId = place.id ?? '';

@@ -1,5 +1,5 @@
 import type { Core, Topic } from '@shn/core';
-import { MutationCache, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import { log } from '../platform/log';
 
 declare module '@tanstack/react-query' {
@@ -18,10 +18,8 @@ export function createQueryClient(core: Core): QueryClient {
   // Everything is read from the device, so neither the network nor time makes it stale.
   const client = new QueryClient({
     queryCache: new QueryCache({ onError: log.failed('reading for a screen') }),
-    mutationCache: new MutationCache({ onError: log.failed('submitting a form') }),
     defaultOptions: {
       queries: { staleTime: Infinity, networkMode: 'always', retry: false, throwOnError: true },
-      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 

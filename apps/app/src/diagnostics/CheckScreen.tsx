@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
-import { useAttempt } from '../core/use-attempt';
+import { useAttempt } from '../actions/use-attempt';
 import { notifications } from '../platform/notifications';
 import { Screen } from '../shell/Screen';
 import { size } from '../theme/tokens';
@@ -23,7 +23,7 @@ const REMEDIES: Record<Obstacle, () => Promise<void> | undefined> = {
 
 export function CheckScreen(): ReactNode {
   const { t } = useTranslation();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const { results, isRunning, run, stage } = useChecks();
   const states = Object.values(results).map(({ state }) => state);
   const isDone = states.length > 0 && !isRunning;
@@ -68,7 +68,10 @@ export function CheckScreen(): ReactNode {
       {stage}
       <Buttons isFooter>
         {states.length > 0 && (
-          <Button label={t('check.share')} onPress={() => attempt(() => shareReport(results))} />
+          <Button
+            label={t('check.share')}
+            onPress={() => attempt(() => shareReport(results), 'share')}
+          />
         )}
         <Button
           kind="primary"

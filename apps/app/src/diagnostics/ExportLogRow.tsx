@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttempt } from '../core/use-attempt';
-import { useToast } from '../dialogs/toast';
+import { useAttempt } from '../actions/use-attempt';
 import { log } from '../platform/log';
 import { SettingRow } from '../settings/SettingRow';
+import { useToast } from '../ui/toast';
 import { exportLog } from './export-log';
 
 export function ExportLogRow(): ReactNode {
   const { t } = useTranslation();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const toast = useToast();
   return (
     <SettingRow

@@ -7,7 +7,7 @@ import { runCheck, type Results } from './run-check';
 interface Checks {
   results: Results;
   isRunning: boolean;
-  /** Does nothing while some are running. */
+  /** Only one run may be under way. */
   run: (names?: CheckName[]) => Promise<void>;
   /** Draws nothing, but must be on the screen for the editor to be checked. */
   stage: ReactNode;
@@ -37,7 +37,6 @@ export function useChecks(): Checks {
   };
 
   async function run(names = CHECK_NAMES) {
-    if (current.current) return;
     if (names === CHECK_NAMES) setResults({});
     for (const name of names) {
       const controller = (current.current = new AbortController());

@@ -8,7 +8,7 @@ type Action = () => void;
 
 /**
  * Shows content in a sheet until it calls `close`, or `closeThen` with what should follow. Resolves
- * once the sheet has gone, to undefined if it was dismissed.
+ * once the sheet has gone, to undefined if it was dismissed or another dialog took its place.
  */
 export type ShowDialog = <Result>(
   frame: SheetFrame,
@@ -41,6 +41,7 @@ export function DialogHost({ children }: { children: ReactNode }): ReactNode {
   const [open, setOpen] = useState<OpenDialog | null>(null);
   const [sheetsGone, setSheetsGone] = useState(0);
   const lastId = useRef(0);
+  const answerLast = useRef<(result: undefined) => void>(null);
   /** Null unless a sheet is leaving. */
   const waiting = useRef<Action[] | null>(null);
 
@@ -49,6 +50,8 @@ export function DialogHost({ children }: { children: ReactNode }): ReactNode {
       waiting.current ? waiting.current.push(action) : action();
     return new Promise((resolve) =>
       whenGone(() => {
+        answerLast.current?.(undefined);
+        answerLast.current = resolve;
         const id = ++lastId.current;
         let isClosed = false;
         const end = (isAtOnce: boolean, action?: Action) => {

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { ScrollView, View, type GestureResponderEvent } from 'react-native';
-import { useAttempt } from '../core/use-attempt';
+import { useAttempt } from '../actions/use-attempt';
 import { themedStyles } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { Icon, type IconName } from '../ui/Icon';
@@ -31,7 +31,7 @@ export type OpenMenu = (
 
 export function useMenu(): OpenMenu {
   const show = useShowDialog();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
   return (title, items, from) => {
     // A key press has no position.
     const { pageX: x, pageY: y } = from?.nativeEvent ?? {};
@@ -45,7 +45,7 @@ export function useMenu(): OpenMenu {
                 role="menuitem"
                 {...row}
                 trailing={isChecked && <Icon name="check" color="accent" />}
-                onPress={() => closeThen(() => attempt(run))}
+                onPress={() => closeThen(() => attemptAlways(run))}
               />
               {endsGroup && <Separator />}
             </Fragment>

@@ -3,12 +3,12 @@ import type { EditorMode, Overview } from '@shn/editor/contract';
 import { useEffect, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useAttempt } from '../actions/use-attempt';
 import { FileNotice } from '../attachments/FileNotice';
 import { useAttach } from '../attachments/use-attach';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
-import { isReadOnly } from '../note/is-read-only';
 import { Backlinks } from '../links/Backlinks';
+import { isReadOnly } from '../note/is-read-only';
 import { host } from '../platform/host';
 import { log } from '../platform/log';
 import { savePdf } from '../platform/pdf';
@@ -52,7 +52,7 @@ export function NoteEditor({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { notes, attachments } = useCore();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
   const attaching = useAttach();
   const [drawing, setDrawing] = useDrawing(note.id, !isReadOnly(note));
   const session = useLiveSession(draft);
@@ -107,7 +107,7 @@ export function NoteEditor({
             attach={(file) => fileLinks.watch(attaching.store(file))}
             editDrawing={({ id, svg }) => setDrawing({ svg, replaces: id })}
             onPrintable={(result) =>
-              attempt(() => {
+              attemptAlways(() => {
                 if ('failure' in result) throw new Error(result.failure);
                 return savePdf(result.html, draft.getState().text.title || t('note.untitled'));
               })

@@ -2,8 +2,8 @@ import type { Attachment } from '@shn/core';
 import type { ContentHost, FileState, ItemTarget, LinkedItem } from '@shn/editor/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Linking } from 'react-native';
+import { useAttempt } from '../actions/use-attempt';
 import { useSession } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { fileSize } from '../i18n/numbers';
 import { log } from '../platform/log';
 import { followToNote, type Place } from '../shell/places';
@@ -19,7 +19,7 @@ interface Needs {
 /** Answers the editor and the slides about what a note links to, and keeps the answers fresh. */
 export function useContentHost({ place, notebookId, refresh }: Needs): ContentHost {
   const { core, fileAccess } = useSession();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const { notes, attachments } = core;
   // Notes that were asked about, and files that had yet to settle. Others need no watching.
   const [watched] = useState(() => ({ notes: new Set<string>(), files: new Set<string>() }));
@@ -94,6 +94,9 @@ export function useContentHost({ place, notebookId, refresh }: Needs): ContentHo
   return {
     resolve,
     openLink: (target) =>
-      attempt(() => (target.kind === 'url' ? Linking.openURL(target.url) : open(target))),
+      attempt(
+        () => (target.kind === 'url' ? Linking.openURL(target.url) : open(target)),
+        JSON.stringify(target),
+      ),
   };
 }

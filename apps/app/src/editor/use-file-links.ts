@@ -1,8 +1,8 @@
 import type { NoteDraft } from '@shn/core';
 import type { Attachment } from '@shn/editor/contract';
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import type { EditorHandle } from './page/bridge';
 
 export interface FileLinks {
@@ -25,13 +25,13 @@ interface Link {
  */
 export function useFileLinks(draft: NoteDraft, editor: RefObject<EditorHandle | null>): FileLinks {
   const { notes } = useCore();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
   const owed = useRef(new Set<Link>());
   const pagesStarted = useRef(0);
   const isOpen = useRef(false);
 
   const append = ({ file }: Link) =>
-    attempt(async () => {
+    attemptAlways(async () => {
       // Unsaved text would otherwise conflict with the link.
       await draft.flush();
       await notes.linkFile(draft.getState().noteId, file.id);

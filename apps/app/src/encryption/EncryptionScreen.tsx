@@ -1,12 +1,11 @@
 import type { EncryptionStatus } from '@shn/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
-import { useToast } from '../dialogs/toast';
 import { AffectedShares } from '../sharing/AffectedShares';
-import { Screen } from '../shell/Screen';
 import { goBack } from '../shell/places';
+import { Screen } from '../shell/Screen';
 import { size } from '../theme/tokens';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -14,6 +13,7 @@ import { Buttons } from '../ui/Buttons';
 import { Column } from '../ui/Column';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { useToast } from '../ui/toast';
 import { Conversion } from './Conversion';
 import { KeyControls } from './KeyControls';
 import { LateChange } from './KeyReminder';
@@ -47,7 +47,7 @@ export function EncryptionScreen(): ReactNode {
 function Controls({ status }: { status: EncryptionStatus }) {
   const { t } = useTranslation();
   const { encryption } = useCore();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const toast = useToast();
   const { mode, key, lockedNotes, isKeyReplaced } = status;
 

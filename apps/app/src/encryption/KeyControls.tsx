@@ -2,7 +2,6 @@ import type { EncryptionStatus } from '@shn/core';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCore } from '../core/hooks';
-import { useToast } from '../dialogs/toast';
 import { dateAndTime } from '../i18n/dates';
 import { Code } from '../ui/Code';
 import { Icon } from '../ui/Icon';
@@ -10,6 +9,7 @@ import { Row } from '../ui/Row';
 import { Rows } from '../ui/Rows';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { useToast } from '../ui/toast';
 import { useBackButton } from '../ui/use-back-button';
 import { PasswordForm } from './PasswordForm';
 

@@ -2,8 +2,8 @@ import type { KeyChange } from '@shn/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { Banner } from '../ui/Banner';
 import { useKeyNotices } from './queries';
 
@@ -25,7 +25,7 @@ export function KeyReminder(): ReactNode {
 export function LateChange({ change }: { change: KeyChange }): ReactNode {
   const { t } = useTranslation();
   const { encryption } = useCore();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const dismiss = () => attempt(() => encryption.dismissLateChange());
   return (
     <Banner

@@ -1,12 +1,12 @@
 import { hasCode, ratePassword } from '@shn/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useForm } from '../actions/use-form';
 import { describeError } from '../i18n/describe-error';
 import { Banner } from '../ui/Banner';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
 import { TextField, VERBATIM } from '../ui/TextField';
-import { useForm } from '../ui/use-form';
 
 interface Props {
   /** What proves that the user may do this. With nothing, encryption is not on yet. */

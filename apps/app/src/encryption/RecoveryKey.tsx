@@ -1,19 +1,19 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
-import { useToast } from '../dialogs/toast';
 import { Button } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
 import { Code } from '../ui/Code';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { useToast } from '../ui/toast';
 
 export function RecoveryKey({ recoveryKey }: { recoveryKey: string }): ReactNode {
   const { encryption } = useCore();
   const { t } = useTranslation();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const toast = useToast();
   const copy = async () =>
     toast({
@@ -28,7 +28,7 @@ export function RecoveryKey({ recoveryKey }: { recoveryKey: string }): ReactNode
       <Text color="muted">{t('encryption.recovery.advice')}</Text>
       <Code testID="recovery-key">{recoveryKey}</Code>
       <Buttons>
-        <Button label={t('encryption.recovery.copy')} onPress={() => attempt(copy)} />
+        <Button label={t('encryption.recovery.copy')} onPress={() => attempt(copy, 'copy')} />
         <Button
           kind="primary"
           label={t('encryption.recovery.saved')}

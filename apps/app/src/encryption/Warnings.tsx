@@ -1,8 +1,8 @@
 import type { EncryptionStatus } from '@shn/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { useConfirm } from '../dialogs/confirm';
 import { dateAndTime } from '../i18n/dates';
 import { Banner } from '../ui/Banner';
@@ -18,7 +18,7 @@ export function Warnings({
 }): ReactNode {
   const { t } = useTranslation();
   const { encryption } = useCore();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const confirm = useConfirm();
   if (incidents.length === 0 && unverifiedItems === 0) return null;
 
@@ -53,7 +53,7 @@ export function Warnings({
         <Buttons>
           <Button
             label={t('encryption.dismiss')}
-            onPress={() => attempt(() => encryption.dismissIncidents())}
+            onPress={() => attempt(() => encryption.dismissIncidents(), 'dismiss')}
           />
         </Buttons>
       )}

@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore, useLive } from '../core/hooks';
-import { useAttemptOnce } from '../core/use-attempt';
 import { useMenu } from '../dialogs/menu';
-import { useToast } from '../dialogs/toast';
 import { DiffView } from '../diff/DiffView';
 import { dateAndTime } from '../i18n/dates';
 import { useNoteText } from '../note/queries';
@@ -16,12 +15,13 @@ import { Buttons } from '../ui/Buttons';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Pane } from '../ui/Pane';
+import { useToast } from '../ui/toast';
 import { landmarksAmong } from './landmarks';
 
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const { history } = useCore();
-  const attempt = useAttemptOnce();
+  const { attempt } = useAttempt({ endsScreen: true });
   const menu = useMenu();
   const toast = useToast();
   const place = useLocalSearchParams<Place>();

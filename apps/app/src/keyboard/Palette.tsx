@@ -2,8 +2,8 @@ import { nameKey } from '@shn/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore, useLive } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import type { MenuItem } from '../dialogs/menu';
 import { SearchBox } from '../search/SearchBox';
 import { size, space } from '../theme/tokens';
@@ -29,7 +29,7 @@ const STEPS: Partial<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 };
 export function Palette({ commands, openNote, closeThen }: Props): ReactNode {
   const { t } = useTranslation();
   const { notes } = useCore();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
   const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState(0);
 
@@ -50,7 +50,7 @@ export function Palette({ commands, openNote, closeThen }: Props): ReactNode {
   };
   const rows = rowsWith(found ?? []);
   const choose = (command: Command | undefined) => {
-    if (command) closeThen(() => attempt(command.run));
+    if (command) closeThen(() => attemptAlways(command.run));
   };
 
   return (
@@ -70,7 +70,9 @@ export function Palette({ commands, openNote, closeThen }: Props): ReactNode {
           setChosen((chosen + step + rows.length) % rows.length);
         }}
         // Enter may come before the rows have caught up with the last key.
-        onSubmitEditing={() => attempt(async () => choose(rowsWith(await findNotes())[chosen]))}
+        onSubmitEditing={() =>
+          attemptAlways(async () => choose(rowsWith(await findNotes())[chosen]))
+        }
       />
       <ScrollView role="menu" keyboardShouldPersistTaps="handled" style={styles.rows}>
         {rows.map((command, index) => (

@@ -1,14 +1,14 @@
 import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore, useSettings } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { useOpenDay } from '../daily/use-open-day';
 import { useTemplateMenu } from '../daily/use-template-menu';
 import { useShowDialog } from '../dialogs/dialog-host';
-import { useNewNote } from '../note-list/use-new-note';
 import { useNoteDetails } from '../note/queries';
 import { useNoteActions } from '../note/use-note-actions';
+import { useNewNote } from '../note-list/use-new-note';
 import { useNotebooks } from '../notebooks/queries';
 import { keyboard } from '../platform/keyboard';
 import { goBack, listOf, showList, useShowNote, type Place } from '../shell/places';
@@ -23,7 +23,7 @@ import { ShortcutList } from './ShortcutList';
 export function useCommands(): void {
   const { t } = useTranslation();
   const show = useShowDialog();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
   const place = useGlobalSearchParams<Place>();
   const showNote = useShowNote();
   const openPalette = () =>
@@ -46,7 +46,7 @@ export function useCommands(): void {
 
   const onKeys = useEffectEvent((keys: string) => {
     const command = commands.find((one) => one.keys === keys);
-    if (command) attempt(command.run);
+    if (command) attemptAlways(command.run);
     return !!command;
   });
   useEffect(() => keyboard.listen((keys) => onKeys(keys)), []);

@@ -1,7 +1,7 @@
 import type { NoteDraft } from '@shn/core';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { host } from '../platform/host';
 
 interface Renaming {
@@ -13,14 +13,14 @@ interface Renaming {
 /** Edits a note's title, and has the links to it follow once the typing is over. */
 export function useRenaming(draft: NoteDraft): Renaming {
   const { links } = useCore();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
   const before = useRef<{ noteId: string; title: string }>(null);
 
   const finish = () => {
     const old = before.current;
     before.current = null;
     if (!old?.title) return;
-    attempt(async () => {
+    attemptAlways(async () => {
       if (await draft.flush()) await links.followRename(old.noteId, old.title);
       else before.current = old;
     });

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useCore } from '../core/hooks';
-import { usePrompt } from '../dialogs/prompt';
+import { oneLine, usePrompt } from '../dialogs/prompt';
 import { Completions } from '../search/Completions';
 import { useSavedSearches } from '../search/queries';
 import { SearchBox } from '../search/SearchBox';
@@ -32,12 +32,11 @@ export function SearchField({
   }, [seek]);
   const canSave = !!text.trim() && !saved.some(({ query }) => query === text.trim());
   const save = () =>
-    prompt({
+    void prompt({
       title: t('search.save'),
-      label: t('common.name'),
       action: t('common.save'),
-      initial: text.trim(),
-      submit: (title) => search.save(title, text),
+      fields: oneLine(t, text.trim()),
+      submit: ({ text: title }) => search.save(title, text),
     });
   const complete = (completed: string) => {
     onChange(completed);

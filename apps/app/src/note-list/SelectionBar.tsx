@@ -1,8 +1,8 @@
 import type { NoteScope } from '@shn/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore, useLive } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { useMenu } from '../dialogs/menu';
 import { useNoteActions } from '../note/use-note-actions';
 import { Bar } from '../ui/Bar';
@@ -18,7 +18,7 @@ export function SelectionBar({
 }): ReactNode {
   const { t } = useTranslation();
   const core = useCore();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const menu = useMenu();
   const actions = useNoteActions();
   const ids = [...(selection.ids ?? [])];

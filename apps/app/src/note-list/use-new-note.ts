@@ -1,12 +1,12 @@
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { listOf, useShowNote, type Place } from '../shell/places';
 import { useTags } from '../tags/queries';
 
 /** Starts a note that belongs in the list at `place`, and opens it. */
 export function useNewNote(place: Place): (kind: 'note' | 'todo') => void {
   const { notes } = useCore();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const showNote = useShowNote();
   const tag = useTags()?.find(({ id }) => id === place.tag);
   return (kind) =>
@@ -17,5 +17,5 @@ export function useNewNote(place: Place): (kind: 'note' | 'todo') => void {
         isTodo: kind === 'todo',
       });
       showNote({ ...listOf(place), id, fresh: '1' });
-    });
+    }, kind);
 }

@@ -3,8 +3,8 @@ import type { EditorMode } from '@shn/editor/contract';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { type MenuItem } from '../dialogs/menu';
 import { useShareSheet } from '../sharing/share-sheet';
 import { BackButton } from '../shell/BackButton';
@@ -17,8 +17,8 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { NoteMenuButton } from './NoteMenuButton';
 import { isReadOnly } from './is-read-only';
+import { NoteMenuButton } from './NoteMenuButton';
 import { useNoteActions } from './use-note-actions';
 
 const MODES = ['edit', 'split', 'preview'] as const;
@@ -38,7 +38,7 @@ export function NoteBar({ note, draft, place, mode, listTools, onShowStart }: Pr
   const { t } = useTranslation();
   const { settings } = useCore();
   const isWide = useIsWide();
-  const attempt = useAttempt();
+  const { attempt, attemptAlways } = useAttempt();
 
   const actions = useNoteActions();
   const share = useShareSheet();
@@ -81,7 +81,7 @@ export function NoteBar({ note, draft, place, mode, listTools, onShowStart }: Pr
             icon: value,
           }))}
           value={mode}
-          onChange={(editorMode) => attempt(() => settings.update({ editorMode }))}
+          onChange={(editorMode) => attemptAlways(() => settings.update({ editorMode }))}
         />
       )}
       {isLive && isWide && (

@@ -2,7 +2,7 @@ import type { NoteDetails, NoteDraft } from '@shn/core';
 import { useSyncExternalStore, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAttempt } from '../core/use-attempt';
+import { useAttempt } from '../actions/use-attempt';
 import { describeError } from '../i18n/describe-error';
 import { followToNote, goBack, showAboutNote, type Place } from '../shell/places';
 import { space } from '../theme/tokens';
@@ -29,7 +29,7 @@ export function NoteNotices(props: Props): ReactNode {
 
 function useNotice({ note, draft, place }: Props): ComponentProps<typeof Banner> | null {
   const { t } = useTranslation();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const trash = useTrashActions();
   const saveError = useSyncExternalStore(draft.subscribe, () => draft.getState().saveError);
   const compareOrOpen = (copyId: string, label: string, otherId: string) => [

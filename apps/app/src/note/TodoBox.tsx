@@ -2,11 +2,11 @@ import type { NoteSummary } from '@shn/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { useAttempt } from '../actions/use-attempt';
 import { useSession } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
-import { useToast } from '../dialogs/toast';
 import { dayAndTime } from '../i18n/dates';
 import { IconButton } from '../ui/IconButton';
+import { useToast } from '../ui/toast';
 import { isReadOnly } from './is-read-only';
 
 export function TodoBox({
@@ -18,7 +18,7 @@ export function TodoBox({
 }): ReactNode {
   const { t } = useTranslation();
   const { core, drafts } = useSession();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const toast = useToast();
   const { id, title, todoDone } = note;
   const tick = async () => {
@@ -36,7 +36,7 @@ export function TodoBox({
       color={todoDone ? 'accent' : 'muted'}
       label={t('note.markDone', { title: title || t('note.untitled') })}
       disabled={isReadOnly(note)}
-      onPress={() => attempt(todoDone ? untick : tick)}
+      onPress={() => attempt(todoDone ? untick : tick, id)}
       style={style}
     />
   );

@@ -1,11 +1,11 @@
 import { hasCode, type NoteDraft } from '@shn/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useSession } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
-import { useToast } from '../dialogs/toast';
 import { describeError } from '../i18n/describe-error';
 import { log } from '../platform/log';
+import { useToast } from '../ui/toast';
 
 /**
  * Opens a note for as long as the component lives, and saves it on the way out. Null if there is
@@ -15,11 +15,11 @@ export function useDraft(id: string): NoteDraft | null | undefined {
   const { drafts } = useSession();
   const { t } = useTranslation();
   const toast = useToast();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
   const [draft, setDraft] = useState<NoteDraft | null>();
 
   const leave = useEffectEvent((open: NoteDraft) =>
-    attempt(async () => {
+    attemptAlways(async () => {
       const isSaved = await drafts.release(open);
       if (!isSaved)
         toast({ message: t('note.leftUnsaved', { title: open.getState().text.title }) });

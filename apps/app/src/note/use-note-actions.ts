@@ -1,14 +1,14 @@
 import type { NoteSummary } from '@shn/core';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import type { MenuItem } from '../dialogs/menu';
 import { useNotebookActions } from '../notebooks/use-notebook-actions';
 import { useReminderActions } from '../reminders/use-reminder-actions';
 import { useLeaveItem, useShareSheet } from '../sharing/share-sheet';
-import type { SwipeAction } from '../ui/Swipeable';
 import { useTagPicker } from '../tags/tag-picker';
 import { useTrashActions } from '../trash/use-trash-actions';
+import type { SwipeAction } from '../ui/Swipeable';
 
 export interface NoteActions {
   move(ids: string[], currentId?: string | null, onMoved?: () => void): Promise<void>;
@@ -27,7 +27,7 @@ export function useNoteActions(): NoteActions {
   const reminders = useReminderActions();
   const share = useShareSheet();
   const leaveItem = useLeaveItem();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
 
   const move: NoteActions['move'] = (ids, currentId, onMoved) =>
     notebooks.pick({
@@ -91,7 +91,7 @@ export function useNoteActions(): NoteActions {
     const noteIds = [id];
     const swipe = (icon: SwipeAction['icon'], run: () => unknown) => ({
       icon,
-      run: () => attempt(run),
+      run: () => attemptAlways(run),
     });
     if (deletedAt) return { start: swipe('restore', trash.menuItems({ noteIds })[0].run) };
     return {

@@ -2,7 +2,7 @@ import { subtreeOf, type Notebook } from '@shn/core';
 import { useTranslation } from 'react-i18next';
 import { useCore } from '../core/hooks';
 import { useMenu, type MenuItem } from '../dialogs/menu';
-import { usePrompt } from '../dialogs/prompt';
+import { oneLine, usePrompt } from '../dialogs/prompt';
 import { useDrawer } from '../shell/drawer';
 import { showList } from '../shell/places';
 import { useExportItem } from '../transfer/use-export-item';
@@ -33,15 +33,14 @@ export function useNotebookActions(): NotebookActions {
   const menu = useMenu();
   const setDrawer = useDrawer();
   const exportItem = useExportItem();
-  const label = t('common.name');
 
   const create: NotebookActions['create'] = (parentId) =>
-    prompt({
+    void prompt({
       title: t('notebooks.new'),
-      label,
       action: t('common.create'),
-      async submit(title) {
-        showList({ notebook: await notebooks.create(title, parentId) });
+      fields: oneLine(t),
+      async submit({ text }) {
+        showList({ notebook: await notebooks.create(text, parentId) });
         setDrawer(false);
       },
     });
@@ -75,10 +74,9 @@ export function useNotebookActions(): NotebookActions {
       run: () =>
         prompt({
           title: t('common.rename'),
-          label,
           action: t('common.rename'),
-          initial: title,
-          submit: (name) => notebooks.rename(id, name),
+          fields: oneLine(t, title),
+          submit: ({ text }) => notebooks.rename(id, text),
         }),
     },
     {

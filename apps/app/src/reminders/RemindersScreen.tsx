@@ -4,7 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAttempt } from '../core/use-attempt';
+import { useAttempt } from '../actions/use-attempt';
 import { dayAndTime } from '../i18n/dates';
 import { TodoBox } from '../note/TodoBox';
 import { followToNote } from '../shell/places';
@@ -27,7 +27,7 @@ export function RemindersScreen(): ReactNode {
   const lists = useReminderLists();
   const permission = usePermission();
   const actions = useReminderActions();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const client = useQueryClient();
   useEffect(() => {
     const refresh = () => void refreshReminders(client);
@@ -46,7 +46,7 @@ export function RemindersScreen(): ReactNode {
     inexact: [
       {
         label: t('reminders.openSetting'),
-        onPress: () => attempt(() => actions.askForExactTimes()),
+        onPress: () => attempt(() => actions.askForExactTimes(), 'exact'),
       },
     ],
     denied: [],

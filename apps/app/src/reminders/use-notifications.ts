@@ -3,11 +3,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
-import { useToast } from '../dialogs/toast';
 import { notifications } from '../platform/notifications';
 import { followToNote } from '../shell/places';
+import { useToast } from '../ui/toast';
 import { useReminderPush } from './push';
 import { refreshReminders, useAlarms, usePermission } from './queries';
 import { scheduleAlarms } from './schedule-alarms';
@@ -17,20 +17,20 @@ import { SNOOZES } from './use-reminder-actions';
 export function useNotifications(): void {
   const { t } = useTranslation();
   const { reminders } = useCore();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
   const alarms = useAlarms();
   const permission = usePermission();
   const client = useQueryClient();
   const toast = useToast();
   useReminderPush();
 
-  const schedule = useEffectEvent((next: Alarm[]) => attempt(() => scheduleAlarms(t, next)));
+  const schedule = useEffectEvent((next: Alarm[]) => attemptAlways(() => scheduleAlarms(t, next)));
   useEffect(() => {
     if (alarms && permission) schedule(alarms);
   }, [alarms, permission]);
 
   const onSnooze = useEffectEvent((id: string) =>
-    attempt(() => reminders.snooze(id, SNOOZES.soon)),
+    attemptAlways(() => reminders.snooze(id, SNOOZES.soon)),
   );
   const onDue = useEffectEvent(({ noteId, title }: Omit<Alarm, 'at'>) => {
     const action = { label: t('common.open'), onPress: () => followToNote({}, noteId) };

@@ -1,17 +1,17 @@
 import type { SavedSearch } from '@shn/core';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import type { MenuItem } from '../dialogs/menu';
-import { usePrompt } from '../dialogs/prompt';
-import { useToast } from '../dialogs/toast';
+import { oneLine, usePrompt } from '../dialogs/prompt';
+import { useToast } from '../ui/toast';
 
 export function useSavedSearchMenu(): (saved: SavedSearch) => MenuItem[] {
   const { t } = useTranslation();
   const { search } = useCore();
   const prompt = usePrompt();
   const toast = useToast();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
   return ({ id, title, query }) => [
     {
       label: t('common.rename'),
@@ -19,10 +19,9 @@ export function useSavedSearchMenu(): (saved: SavedSearch) => MenuItem[] {
       run: () =>
         prompt({
           title: t('common.rename'),
-          label: t('common.name'),
           action: t('common.rename'),
-          initial: title,
-          submit: (name) => search.rename(id, name),
+          fields: oneLine(t, title),
+          submit: ({ text }) => search.rename(id, text),
         }),
     },
     {
@@ -31,7 +30,7 @@ export function useSavedSearchMenu(): (saved: SavedSearch) => MenuItem[] {
       isDanger: true,
       async run() {
         await search.remove(id);
-        const onPress = () => attempt(() => search.save(title, query));
+        const onPress = () => attemptAlways(() => search.save(title, query));
         toast({ message: t('search.removed'), action: { label: t('common.undo'), onPress } });
       },
     },

@@ -1,8 +1,8 @@
 import { SYNC_INTERVAL_MINUTES } from '@shn/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore, useSettings } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { TextField } from '../ui/TextField';
 
 const { min, max } = SYNC_INTERVAL_MINUTES;
@@ -11,7 +11,7 @@ const isValid = (text: string) => /^\d+$/.test(text) && Number(text) >= min && N
 export function IntervalField(): ReactNode {
   const { t } = useTranslation();
   const { settings } = useCore();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
   const [text, setText] = useState(String(useSettings().syncIntervalMinutes));
   return (
     <TextField
@@ -22,7 +22,8 @@ export function IntervalField(): ReactNode {
       value={text}
       onChangeText={(typed) => {
         setText(typed);
-        if (isValid(typed)) attempt(() => settings.update({ syncIntervalMinutes: Number(typed) }));
+        if (isValid(typed))
+          attemptAlways(() => settings.update({ syncIntervalMinutes: Number(typed) }));
       }}
     />
   );

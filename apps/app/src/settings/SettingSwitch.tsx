@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Switch } from 'react-native';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore, useSettings } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import type { settings as wording } from '../i18n/en/settings';
 import { useTheme } from '../theme/theme';
 import { Offstage } from '../ui/Offstage';
@@ -16,7 +16,7 @@ interface Props {
 export function SettingSwitch({ name, mayChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { settings } = useCore();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const { colors } = useTheme();
   const isOn = useSettings()[name];
   const toggle = async () => {

@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { AppLockSwitch } from '../app-lock/AppLockSwitch';
 import { useCore, useSettings } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { CheckRow } from '../diagnostics/CheckRow';
 import { ExportLogRow } from '../diagnostics/ExportLogRow';
 import { useEncryptionStatus } from '../encryption/queries';
@@ -24,7 +24,7 @@ export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { settings } = useCore();
   const values = useSettings();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
   const mode = useEncryptionStatus()?.mode;
   return (
     <Screen title={t('settings.title')} isNested>
@@ -50,7 +50,7 @@ export function SettingsScreen(): ReactNode {
             label={t('settings.theme')}
             options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
             value={values.theme}
-            onChange={(theme) => attempt(() => settings.update({ theme }))}
+            onChange={(theme) => attemptAlways(() => settings.update({ theme }))}
           />
           <LanguageRow />
         </Section>

@@ -3,6 +3,7 @@ import type { Permission } from '@shn/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useForm } from '../actions/use-form';
 import { useCore } from '../core/hooks';
 import { space } from '../theme/tokens';
 import { Button } from '../ui/Button';
@@ -10,7 +11,6 @@ import { Choice } from '../ui/Choice';
 import { Code } from '../ui/Code';
 import { Text } from '../ui/Text';
 import { TextField, VERBATIM } from '../ui/TextField';
-import { useForm } from '../ui/use-form';
 import { describeSharingError } from './queries';
 
 export const PERMISSIONS = ['edit', 'read'] as const;

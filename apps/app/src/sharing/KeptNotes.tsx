@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore, useLive } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { useConfirm } from '../dialogs/confirm';
 import { Banner } from '../ui/Banner';
 
@@ -9,7 +9,7 @@ import { Banner } from '../ui/Banner';
 export function KeptNotes(): ReactNode {
   const { t } = useTranslation();
   const { sharing } = useCore();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const confirm = useConfirm();
   const kept = useLive({
     key: ['kept-notes'],
@@ -22,7 +22,7 @@ export function KeptNotes(): ReactNode {
 
   const told = t(`sharing.kept.${note.reason}`, { title: note.title || t('note.untitled') });
   if (!note.isWithheld) {
-    const close = () => attempt(() => sharing.dismissKept(note.id));
+    const close = () => attempt(() => sharing.dismissKept(note.id), note.id);
     return <Banner message={told} actions={[{ label: t('common.close'), onPress: close }]} />;
   }
 

@@ -2,6 +2,7 @@ import type { Contact, NoteSharing } from '@shn/core';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
 import { space } from '../theme/tokens';
 import { Button } from '../ui/Button';
@@ -12,13 +13,12 @@ import { Rows } from '../ui/Rows';
 import { Text } from '../ui/Text';
 import { Failure } from './Failure';
 import { PERMISSIONS } from './InviteForm';
-import { useChange } from './use-change';
 
 /** Who can see a note. Each row opens to a fingerprint and, for the owner, to what can be changed. */
 export function People({ noteId, shared }: { noteId: string; shared: NoteSharing }): ReactNode {
   const { t } = useTranslation();
   const { sharing } = useCore();
-  const change = useChange();
+  const { attempt, isBusy, error } = useAttempt({ isInline: true });
   const [opened, setOpened] = useState<string | null>(null);
   const { owner, members, isEncrypted } = shared;
   const people: (Contact & { permission: NoteSharing['role'] })[] = owner
@@ -61,19 +61,21 @@ export function People({ noteId, shared }: { noteId: string; shared: NoteSharing
                     label: t(`sharing.roles.${value}`),
                   }))}
                   value={permission}
-                  onChange={(next) => change.run(() => sharing.share(noteId, email, next))}
+                  onChange={(next) =>
+                    attempt(() => sharing.share(noteId, email, next), `${email} ${next}`)
+                  }
                 />
                 <Button
                   label={t('sharing.revoke')}
-                  isBusy={change.isBusy}
-                  onPress={() => change.run(() => sharing.unshare(noteId, email))}
+                  isBusy={isBusy}
+                  onPress={() => attempt(() => sharing.unshare(noteId, email), email)}
                 />
               </View>
             )}
           </Fragment>
         );
       })}
-      <Failure message={change.error} />
+      <Failure error={error} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore, useLive, useSession } from '../core/hooks';
 import { dateAndTime } from '../i18n/dates';
 import { log } from '../platform/log';
@@ -13,7 +14,6 @@ import { Choice } from '../ui/Choice';
 import { Code } from '../ui/Code';
 import { Text } from '../ui/Text';
 import { Failure } from './Failure';
-import { useChange } from './use-change';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const DAYS = { never: 0, day: 1, week: 7, month: 30 };
@@ -47,7 +47,7 @@ export function PublicLinks({ noteId }: { noteId: string }): ReactNode {
 function NewLink({ noteId }: { noteId: string }) {
   const { t } = useTranslation();
   const { core, drafts } = useSession();
-  const change = useChange();
+  const { attempt, isBusy, error } = useAttempt({ isInline: true });
   const [expiry, setExpiry] = useState<Expiry>('never');
   const create = async () => {
     await drafts.saveAll();
@@ -67,12 +67,8 @@ function NewLink({ noteId }: { noteId: string }) {
         value={expiry}
         onChange={setExpiry}
       />
-      <Button
-        label={t('sharing.link.create')}
-        isBusy={change.isBusy}
-        onPress={() => change.run(create)}
-      />
-      <Failure message={change.error} />
+      <Button label={t('sharing.link.create')} isBusy={isBusy} onPress={() => attempt(create)} />
+      <Failure error={error} />
     </>
   );
 }
@@ -86,12 +82,12 @@ function ExistingLink({
 }) {
   const { t } = useTranslation();
   const { publishing } = useCore();
-  const change = useChange();
+  const { attempt, isBusy, error } = useAttempt({ isInline: true });
   const [isCopied, setCopied] = useState<boolean>();
   const hasExpired = expiresAt !== null && new Date(expiresAt) < new Date();
   const copy = (text: string) =>
-    void setStringAsync(text).then(setCopied, (error: unknown) => {
-      log.failed('copying a link')(error);
+    void setStringAsync(text).then(setCopied, (failure: unknown) => {
+      log.failed('copying a link')(failure);
       setCopied(false);
     });
   return (
@@ -117,11 +113,14 @@ function ExistingLink({
         )}
         <Button
           label={t('sharing.link.revoke')}
-          isBusy={change.isBusy}
-          onPress={() => change.run(() => publishing.unpublish(noteId, id))}
+          isBusy={isBusy}
+          onPress={() => attempt(() => publishing.unpublish(noteId, id))}
         />
       </Buttons>
-      <Failure message={isCopied === false ? t('encryption.recovery.notCopied') : change.error} />
+      <Failure
+        error={error}
+        message={isCopied === false ? t('encryption.recovery.notCopied') : undefined}
+      />
     </>
   );
 }

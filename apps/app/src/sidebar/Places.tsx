@@ -1,8 +1,8 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type GestureResponderEvent } from 'react-native';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore, useSettings } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { useMenu } from '../dialogs/menu';
 import { useNotebookActions } from '../notebooks/use-notebook-actions';
 import { useSavedSearches } from '../search/queries';
@@ -25,7 +25,7 @@ export function Places({ place }: { place: Place | null }): ReactNode {
   const searchMenu = useSavedSearchMenu();
   const tagMenu = useTagMenu();
   const menu = useMenu();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
   const [current, tagId] = [place && scopeOf(place).kind, place?.tag];
   const saved = searches.find(({ query }) => query === place?.search);
   const header = useMemo(() => <FixedPlaces current={current} />, [current]);
@@ -40,7 +40,7 @@ export function Places({ place }: { place: Place | null }): ReactNode {
   const onFold = useHandler((id: string) => {
     const collapsed = new Set(collapsedNotebookIds);
     if (!collapsed.delete(id)) collapsed.add(id);
-    attempt(() => settings.update({ collapsedNotebookIds: [...collapsed] }));
+    attemptAlways(() => settings.update({ collapsedNotebookIds: [...collapsed] }));
   });
   const renderLine = useCallback(
     ({ item }: { item: Line }) => <SidebarLine {...item} onMenu={onMenu} onFold={onFold} />,

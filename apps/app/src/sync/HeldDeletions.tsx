@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { useConfirm } from '../dialogs/confirm';
-import { useToast } from '../dialogs/toast';
 import { Banner } from '../ui/Banner';
+import { useToast } from '../ui/toast';
 import { useSyncStanding } from './queries';
 
 /** Above a list: most notes were deleted for good elsewhere, and wait here for the user's word. */
 export function HeldDeletions(): ReactNode {
   const { t } = useTranslation();
   const { sync } = useCore();
-  const attempt = useAttempt();
+  const { attempt } = useAttempt();
   const confirm = useConfirm();
   const toast = useToast();
   const count = useSyncStanding()?.heldDeletions;

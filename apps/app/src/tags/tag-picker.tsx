@@ -1,6 +1,7 @@
 import { nameKey, type Tag } from '@shn/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore, useLive } from '../core/hooks';
 import { useShowDialog } from '../dialogs/dialog-host';
 import { DialogForm } from '../dialogs/DialogForm';
@@ -27,7 +28,7 @@ function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void })
   const { tags } = useCore();
   const all = useTags() ?? [];
   const [typed, setTyped] = useState('');
-  const [error, setError] = useState<string>();
+  const { attempt, error } = useAttempt({ isInline: true });
   const notes = useLive({
     key: ['tags of', noteIds],
     topics: ['tag', 'filing'],
@@ -47,17 +48,17 @@ function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void })
     .filter(({ title }) => nameKey(title).includes(key))
     .sort((a, b) => leads(b) - leads(a));
   const isNew = key !== '' && !matching.some(({ title }) => nameKey(title) === key);
-  const change = (work: Promise<void>, then?: () => void) => {
-    setTyped('');
-    setError(undefined);
-    work.then(then, (failure: unknown) => {
-      setTyped(typed);
-      setError(describeError(t, failure));
-    });
-  };
+  const change = (title: string, work: () => Promise<void>) =>
+    attempt(() => {
+      setTyped('');
+      return work().catch((failure: unknown) => {
+        setTyped(typed);
+        throw failure;
+      });
+    }, title);
   const addTyped = (then?: () => void) => {
     setLeading(leading && new Set(leading).add(key));
-    change(tags.add(noteIds, typed), then);
+    change(typed, () => tags.add(noteIds, typed).then(then));
   };
 
   return (
@@ -67,7 +68,7 @@ function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void })
       <TextField
         label={t('tags.name')}
         value={typed}
-        error={error}
+        error={error ? describeError(t, error) : undefined}
         onChangeText={setTyped}
         onSubmitEditing={() => addTyped()}
         submitBehavior="submit"
@@ -93,7 +94,9 @@ function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void })
               aria-checked={isOn}
               icon={isOn ? 'checked' : 'unchecked'}
               label={title}
-              onPress={() => change(isOn ? tags.remove(noteIds, id) : tags.add(noteIds, title))}
+              onPress={() =>
+                change(title, () => (isOn ? tags.remove(noteIds, id) : tags.add(noteIds, title)))
+              }
             />
           );
         })}

@@ -1,12 +1,12 @@
 import type { Tag } from '@shn/core';
 import { useGlobalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { useMenu, type MenuItem } from '../dialogs/menu';
-import { usePrompt } from '../dialogs/prompt';
-import { useToast } from '../dialogs/toast';
+import { oneLine, usePrompt } from '../dialogs/prompt';
 import { showList, type Place } from '../shell/places';
+import { useToast } from '../ui/toast';
 import { groupsOf, useTags } from './queries';
 import { useAnnounceMerge } from './use-announce-merge';
 
@@ -17,7 +17,7 @@ export function useTagMenu(): (tag: Tag) => MenuItem[] {
   const menu = useMenu();
   const prompt = usePrompt();
   const toast = useToast();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
   const announceMerge = useAnnounceMerge();
   const shownId = useGlobalSearchParams<Place>().tag;
 
@@ -36,10 +36,9 @@ export function useTagMenu(): (tag: Tag) => MenuItem[] {
     const ask = (heading: string, submit: (name: string) => Promise<void>, initial?: string) =>
       prompt({
         title: heading,
-        label: t('common.name'),
         action: t('common.save'),
-        initial,
-        submit,
+        fields: oneLine(t, initial),
+        submit: ({ text }) => submit(text),
       });
 
     const merges = all
@@ -63,7 +62,7 @@ export function useTagMenu(): (tag: Tag) => MenuItem[] {
     const remove = async () => {
       const restore = await tags.delete(id);
       follow();
-      const action = { label: t('common.undo'), onPress: () => attempt(restore) };
+      const action = { label: t('common.undo'), onPress: () => attemptAlways(restore) };
       toast({ message: t('tags.deleted', { title }), action });
     };
 

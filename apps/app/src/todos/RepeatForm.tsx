@@ -2,6 +2,7 @@ import { fromPlainRule, REPEAT_UNITS, toPlainRule, WEEKDAYS, type PlainRule } fr
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useForm } from '../actions/use-form';
 import { DialogForm } from '../dialogs/DialogForm';
 import { weekdayName } from '../i18n/dates';
 import { describeError } from '../i18n/describe-error';
@@ -9,7 +10,6 @@ import { Choice } from '../ui/Choice';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { Touchable } from '../ui/Touchable';
-import { useForm } from '../ui/use-form';
 import { describeRule } from './describe-rule';
 
 interface Props {

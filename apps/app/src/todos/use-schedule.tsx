@@ -5,7 +5,7 @@ import { useTimePicker } from '../calendar/time-picker';
 import { useCore } from '../core/hooks';
 import { useShowDialog } from '../dialogs/dialog-host';
 import { useMenu } from '../dialogs/menu';
-import { usePrompt } from '../dialogs/prompt';
+import { oneLine, usePrompt } from '../dialogs/prompt';
 import { describeRule } from './describe-rule';
 import { RepeatForm } from './RepeatForm';
 
@@ -63,10 +63,9 @@ export function useSchedule({ id, dueAt, recurrence }: NoteSummary): Pickers {
             run: () =>
               prompt({
                 title,
-                label: t('repeat.rrule'),
                 action: t('common.save'),
-                initial: rule ?? 'FREQ=MONTHLY;BYDAY=-1FR',
-                submit: repeat,
+                fields: oneLine(t, rule ?? 'FREQ=MONTHLY;BYDAY=-1FR', t('repeat.rrule')),
+                submit: ({ text }) => repeat(text),
               }),
           },
         ],

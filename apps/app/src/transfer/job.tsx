@@ -9,11 +9,11 @@ import { router } from 'expo-router';
 import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../core/hooks';
-import { useToast } from '../dialogs/toast';
 import { log } from '../platform/log';
 import { pickers } from '../platform/pickers';
 import { withTransferTools } from '../platform/transfer';
 import type { PickedFile, TransferTools } from '../platform/types';
+import { useToast } from '../ui/toast';
 
 export type Outcome =
   | { state: 'imported'; summary: ImportSummary }

@@ -1,10 +1,10 @@
 import type { Selection } from '@shn/core';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useSession } from '../core/hooks';
-import { useAttempt } from '../core/use-attempt';
 import { useConfirm } from '../dialogs/confirm';
 import type { MenuItem } from '../dialogs/menu';
-import { useToast } from '../dialogs/toast';
+import { useToast } from '../ui/toast';
 
 export interface TrashActions {
   put(selection: Selection): Promise<void>;
@@ -18,7 +18,7 @@ export function useTrashActions(): TrashActions {
   const { core, drafts } = useSession();
   const toast = useToast();
   const confirm = useConfirm();
-  const attempt = useAttempt();
+  const { attemptAlways } = useAttempt();
   const { trash } = core;
 
   return {
@@ -28,7 +28,10 @@ export function useTrashActions(): TrashActions {
       await trash.put(selection);
       toast({
         message: t('trash.moved', { count: selection.noteIds?.length ?? 1 }),
-        action: { label: t('common.undo'), onPress: () => attempt(() => trash.restore(selection)) },
+        action: {
+          label: t('common.undo'),
+          onPress: () => attemptAlways(() => trash.restore(selection)),
+        },
       });
     },
 

@@ -1,9 +1,11 @@
+import type { Core } from '@shn/core';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { join } from 'node:path';
 import { DeviceEventEmitter, Modal } from 'react-native';
 import { EMAIL, PASSWORD } from '../../../../tests/support/account';
+import { holdSession } from '../../src/core/hold-session';
 import type { Bridge } from '../native/PageWebView';
 import { resetViewControllers } from '../native/view-controllers';
 
@@ -36,6 +38,15 @@ export const find = (name: Name, role = 'button'): ReturnType<typeof screen.find
 export async function press(name: Name, role?: string): Promise<void> {
   fireEvent.press(await find(name, role), { nativeEvent: {} });
   if (isSheetLeaving()) await waitFor(expectNoSheetLeaving, { interval: 10 });
+}
+
+/** So quickly that the screen is not drawn in between. */
+export async function pressTwice(name: Name, role?: string): Promise<void> {
+  const button = await find(name, role);
+  act(() => {
+    fireEvent.press(button, { nativeEvent: {} });
+    fireEvent.press(button, { nativeEvent: {} });
+  });
 }
 
 export async function type(label: string, text: string): Promise<void> {
@@ -101,6 +112,17 @@ export async function startNote(title: string, body: string): Promise<void> {
   await press('New note');
   await type('Title', title);
   await type('Note text', body);
+}
+
+/** Changes or reads the notes behind the screens' back, as a sync does. */
+export async function withCore<Result>(work: (core: Core) => Promise<Result>): Promise<Result> {
+  const hold = holdSession();
+  try {
+    const { core } = await hold.session;
+    return await act(() => work(core));
+  } finally {
+    await hold.release();
+  }
 }
 
 /** What the app has handed to the editor. */

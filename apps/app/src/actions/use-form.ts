@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { TextInputProps } from 'react-native';
+import { useAttempt } from './use-attempt';
 
 type Problems<Name extends string> = Partial<Record<Name | 'form', string | false>>;
 
@@ -25,15 +25,20 @@ export interface Form<Name extends string> {
 export function useForm<Name extends string>(definition: Definition<Name>): Form<Name> {
   const [values, setValues] = useState(definition.initial);
   const [problems, setProblems] = useState<Problems<Name>>({});
-  const { mutate, isPending } = useMutation({
-    mutationFn: definition.submit,
-    onError: (error) => setProblems(definition.explain(error)),
-  });
+  const { attempt, isBusy } = useAttempt({ isInline: true });
 
   const submit = () => {
     const found = definition.validate?.(values) ?? {};
     setProblems(found);
-    if (!isPending && !Object.values(found).some(Boolean)) mutate(values);
+    if (Object.values(found).some(Boolean)) return;
+    attempt(async () => {
+      try {
+        await definition.submit(values);
+      } catch (error) {
+        setProblems(definition.explain(error as Error));
+        throw error;
+      }
+    });
   };
   const problemWith = (name: Name | 'form') => {
     const problem = problems[name];
@@ -52,7 +57,7 @@ export function useForm<Name extends string>(definition: Definition<Name>): Form
       },
     }),
     error: problemWith('form'),
-    isBusy: isPending,
+    isBusy,
     submit,
   };
 }

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../theme/theme';
 import { FLOATING_SHADOW, radius, size, space } from '../theme/tokens';
-import { RisingWithKeyboard } from '../ui/keyboard';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { RisingWithKeyboard } from './keyboard';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export interface Toast {
   message: string;
