@@ -143,6 +143,19 @@ describe.each(FORMS)('a file in a %s note', (form) => {
     expect(owner.network.requests).toEqual(['GET /api/items/delta']);
   });
 
+  test('is uploaded again at its editor’s next sync if a restore has lost nothing else', async () => {
+    const { server, owner, ben, noteId } = await company(form, { ben: 'edit' });
+    const photoId = await ben.attach(noteId, PHOTO);
+    await ben.sync();
+    rmSync(server.context.filesFolder, { recursive: true });
+
+    await ben.sync();
+    await owner.core.sharing.unshare(noteId, BEN);
+    await syncInTurn(ben, owner);
+
+    expect(await owner.bytesOf(photoId)).toEqual(PHOTO);
+  });
+
   test('leaves a revoked reader though the server is restored meanwhile', async () => {
     const { server, owner, ben, noteId } = await company(form, { ben: 'read' });
     await owner.attach(noteId, PHOTO);

@@ -65,8 +65,12 @@ export async function planTransfers(store: Store, server: Http, goal: Goal): Pro
   const { mark, isChecked } = await readFilesMark(store);
   // The mark says nothing of other accounts' files.
   const inDoubt = isChecked ? sql`coalesce(on_server, '') NOT IN ${setOf(FILE_FORMS)}` : sql`TRUE`;
+  // The device lets go of these when their share ends, which may be before the hour is up.
+  const isAtRisk = isChecked
+    ? sql`FALSE`
+    : sql`problem IS NULL AND was_added_here AND ${MAY_BORROW}`;
   const condition = {
-    unsettled: isUnsettled(goal),
+    unsettled: sql`(${isAtRisk} OR ${isUnsettled(goal)})`,
     doubtful: sql`(problem IS NULL AND ${inDoubt} OR problem IN ('missing', 'too-large') OR ${isUnsettled(goal)})`,
     troubled: sql`(problem IS NOT NULL OR ${inDoubt} OR ${isUnsettled(goal)})`,
   }[goal.asksAbout];
