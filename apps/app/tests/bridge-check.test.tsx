@@ -1,6 +1,6 @@
 import { ENGLISH_LABELS } from '@shn/editor/contract';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
-import { BridgeCheck } from '../src/editor/page/BridgeCheck';
+import { BridgeCheck } from '../src/editor/BridgeCheck';
 import {
   editorCalls,
   holdLoading,

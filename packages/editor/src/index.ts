@@ -2,5 +2,4 @@ export * from './contract';
 export { createDrawing } from './drawing/drawing';
 export { createEditor } from './editor';
 export { createGraph } from './graph/graph';
-export { printHtml } from './print/dialog';
 export { createSlides } from './slides/slides';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Form } from '../actions/use-form';
-import { BackButton } from '../shell/BackButton';
+import { BackButton } from '../navigation/BackButton';
 import { Banner } from '../ui/Banner';
 import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';

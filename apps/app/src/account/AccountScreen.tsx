@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCore } from '../core/hooks';
 import { usePrompt } from '../dialogs/prompt';
-import { Screen } from '../shell/Screen';
+import { Screen } from '../navigation/Screen';
 import { size } from '../theme/tokens';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';

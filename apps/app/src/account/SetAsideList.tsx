@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../actions/use-attempt';
 import { useSession } from '../core/hooks';
 import { useConfirm } from '../dialogs/confirm';
-import { showList } from '../shell/places';
+import { showList } from '../navigation/places';
 import { Button } from '../ui/Button';
 import { Fact } from './Fact';
 import { useSetAsideNotes } from './queries';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useCore, useSettings } from '../core/hooks';
-import { showList } from '../shell/places';
+import { showList } from '../navigation/places';
 
 /** After signing in: leaves Welcome behind, and shows the notes as soon as their screens exist. */
 export function useEnterApp(): () => Promise<void> {

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReadState, useServerData } from '../account/use-server-data';
 import { useAttempt } from '../actions/use-attempt';
-import { BackButton } from '../shell/BackButton';
+import { BackButton } from '../navigation/BackButton';
 import { size } from '../theme/tokens';
 import { Banner } from '../ui/Banner';
 import { Bar } from '../ui/Bar';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deviceLock } from '../platform/device-lock';
-import { SettingSwitch } from '../settings/SettingSwitch';
+import { SettingSwitch } from '../setting-rows/SettingSwitch';
 import { useToast } from '../ui/toast';
 
 /** Both ways it takes the phone's check, which also proves that the user can pass it. */

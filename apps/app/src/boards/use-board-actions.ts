@@ -6,7 +6,7 @@ import { useAttempt } from '../actions/use-attempt';
 import { useConfirm } from '../dialogs/confirm';
 import { useMenu, type MenuItem } from '../dialogs/menu';
 import { oneLine, usePrompt } from '../dialogs/prompt';
-import { followToNote } from '../shell/places';
+import { followToNote } from '../navigation/places';
 import { useAnnounceMerge } from '../tags/use-announce-merge';
 import { useHandler } from '../ui/use-handler';
 import type { CardActions } from './BoardCard';

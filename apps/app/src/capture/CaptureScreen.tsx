@@ -3,9 +3,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../i18n/describe-error';
+import { goBack } from '../navigation/places';
+import { Screen } from '../navigation/Screen';
 import { shareInbox } from '../platform/share-inbox';
-import { goBack } from '../shell/places';
-import { Screen } from '../shell/Screen';
 import { EmptyState } from '../ui/EmptyState';
 import { CaptureForm } from './CaptureForm';
 

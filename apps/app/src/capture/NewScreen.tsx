@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { goBack, type Place } from '../shell/places';
+import { goBack, type Place } from '../navigation/places';
 import { Pane } from '../ui/Pane';
 
 async function start({ daily, notes }: Core, kind?: string): Promise<Place> {

@@ -6,6 +6,7 @@ import {
   useSuspenseQuery,
 } from '@tanstack/react-query';
 import { createContext, use } from 'react';
+import { IsContainedContext } from '../ui/Contained';
 import type { Session } from './session';
 
 export const SessionContext = createContext<Session | null>(null);
@@ -19,12 +20,6 @@ export function useSession(): Session {
 export function useCore(): Core {
   return useSession().core;
 }
-
-/**
- * Whether a pane or a dialog above would show a failure. Elsewhere, as where reminders are set and
- * commands listed, a failed query keeps its last answer until a commit has it read again.
- */
-export const IsContainedContext = createContext(false);
 
 export interface LiveQuery<Data> {
   key: unknown[];

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useLive } from '../core/hooks';
-import type { Place } from '../shell/places';
+import type { Place } from '../navigation/places';
 
 /** For a note that has gone: if sync folded it into another of the same day, goes there. */
 export function useFollowFold({ day, id }: Place): void {

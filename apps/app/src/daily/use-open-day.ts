@@ -1,7 +1,7 @@
 import { localDate } from '@shn/core';
 import { useAttempt } from '../actions/use-attempt';
 import { useSession } from '../core/hooks';
-import { useShowNote } from '../shell/places';
+import { useShowNote } from '../navigation/places';
 
 /** Opens a day's note, or today's, and starts it if need be. */
 export function useOpenDay(): (day?: string) => void {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../core/hooks';
 import { useMenu, type MenuItem } from '../dialogs/menu';
-import { listOf, useShowNote, type Place } from '../shell/places';
+import { listOf, useShowNote, type Place } from '../navigation/places';
 
 const VARIABLES = '{{date}} {{time}}\n\n';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkRow } from '../settings/LinkRow';
+import { LinkRow } from '../setting-rows/LinkRow';
 
 export function CheckRow(): ReactNode {
   const { t } = useTranslation();

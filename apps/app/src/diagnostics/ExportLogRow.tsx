@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../actions/use-attempt';
 import { log } from '../platform/log';
-import { SettingRow } from '../settings/SettingRow';
+import { SettingRow } from '../setting-rows/SettingRow';
 import { useToast } from '../ui/toast';
 import { exportLog } from './export-log';
 

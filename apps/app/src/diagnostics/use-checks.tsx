@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BridgeCheck } from '../editor/page/BridgeCheck';
+import { BridgeCheck } from '../editor/BridgeCheck';
 import { CHECK_NAMES, type CheckName, type Surroundings } from './checks';
 import { runCheck, type Results } from './run-check';
 

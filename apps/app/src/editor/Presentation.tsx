@@ -1,8 +1,8 @@
 import type { NoteDraft } from '@shn/core';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Place } from '../navigation/places';
 import { host } from '../platform/host';
-import type { Place } from '../shell/places';
 import { FullScreen } from './FullScreen';
 import type { SlidesHandle } from './page/bridge';
 import { Surface } from './page/Surface';

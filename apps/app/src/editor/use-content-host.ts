@@ -5,8 +5,8 @@ import { Linking } from 'react-native';
 import { useAttempt } from '../actions/use-attempt';
 import { useSession } from '../core/hooks';
 import { fileSize } from '../i18n/numbers';
+import { followToNote, type Place } from '../navigation/places';
 import { log } from '../platform/log';
-import { followToNote, type Place } from '../shell/places';
 
 interface Needs {
   place: Place;

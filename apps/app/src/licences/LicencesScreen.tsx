@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useLive } from '../core/hooks';
 import { useShowDialog } from '../dialogs/dialog-host';
 import { DialogForm } from '../dialogs/DialogForm';
-import { Screen } from '../shell/Screen';
+import { Screen } from '../navigation/Screen';
 import { space } from '../theme/tokens';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';

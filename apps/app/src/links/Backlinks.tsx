@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useLive } from '../core/hooks';
-import { followToNote, showAboutNote, type Place } from '../shell/places';
+import { followToNote, showAboutNote, type Place } from '../navigation/places';
 import { themedStyles } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { Chip } from '../ui/Chip';

@@ -2,7 +2,7 @@ import type { NoteScope } from '@shn/core';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { listOf, scopeOf, type Place } from '../shell/places';
+import { listOf, scopeOf, type Place } from '../navigation/places';
 import { themedStyles, useIsWide } from '../theme/theme';
 import { FLOATING_SHADOW, radius, size, space } from '../theme/tokens';
 import { TrashHeader, useTrashedNotebooks } from '../trash/TrashHeader';

@@ -14,12 +14,12 @@ import {
 import { StyleSheet } from 'react-native';
 import { useConnection } from '../core/hooks';
 import { useIsEncrypted } from '../encryption/queries';
-import type { Place } from '../shell/places';
+import type { Place } from '../navigation/places';
+import { NoteRow } from '../note-row/NoteRow';
 import { useSyncNow } from '../sync/use-sync-status';
 import { size, space } from '../theme/tokens';
 import { secondaryPress } from '../ui/secondary-press';
 import { Swipeable } from '../ui/Swipeable';
-import { NoteRow } from './NoteRow';
 import { pageSizeOf, useNoteAt, type Listing } from './queries';
 import { useRowActions, type RowActions } from './use-row-actions';
 import type { NoteSelection } from './use-selection';

@@ -1,6 +1,6 @@
 import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
-import { listOf, useShowNote, type Place } from '../shell/places';
+import { listOf, useShowNote, type Place } from '../navigation/places';
 import { useTags } from '../tags/queries';
 
 /** Starts a note that belongs in the list at `place`, and opens it. */

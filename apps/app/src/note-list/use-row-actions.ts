@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GestureResponderEvent } from 'react-native';
 import { useMenu } from '../dialogs/menu';
+import { listOf, showBoard, useShowNote, type Place } from '../navigation/places';
 import { useNoteActions, type NoteActions } from '../note/use-note-actions';
-import { listOf, showBoard, useShowNote, type Place } from '../shell/places';
 import { useHandler } from '../ui/use-handler';
 import type { NoteSelection } from './use-selection';
 

@@ -6,17 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useGutter } from '../editor/use-editor-options';
 import { useRenaming } from '../links/use-renaming';
+import type { Place } from '../navigation/places';
+import { isReadOnly } from '../sharing/is-read-only';
 import { SharedBy } from '../sharing/SharedBy';
-import type { Place } from '../shell/places';
 import { themedStyles, useTheme } from '../theme/theme';
 import { size, space, type } from '../theme/tokens';
+import { TodoBox } from '../todos/TodoBox';
 import { Fold } from '../ui/Fold';
 import { Text } from '../ui/Text';
-import { isReadOnly } from './is-read-only';
 import { NoteFacts } from './NoteFacts';
 import { NoteNotices } from './NoteNotices';
 import { NotePlans } from './NotePlans';
-import { TodoBox } from './TodoBox';
 
 interface Props {
   note: NoteDetails;

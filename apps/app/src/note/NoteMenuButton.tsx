@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GestureResponderEvent } from 'react-native';
 import { menuGroup, useMenu, type MenuItem } from '../dialogs/menu';
-import { goBack, type Place } from '../shell/places';
+import { goBack, type Place } from '../navigation/places';
 import { IconButton } from '../ui/IconButton';
 import { useNoteActions } from './use-note-actions';
 

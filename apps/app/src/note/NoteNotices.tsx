@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../actions/use-attempt';
 import { describeError } from '../i18n/describe-error';
-import { followToNote, goBack, showAboutNote, type Place } from '../shell/places';
+import { followToNote, goBack, showAboutNote, type Place } from '../navigation/places';
 import { space } from '../theme/tokens';
 import { useTrashActions } from '../trash/use-trash-actions';
 import { Banner } from '../ui/Banner';

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { DayNavigation } from '../daily/DayNavigation';
 import { dayAndTime, isPast } from '../i18n/dates';
 import { useReminderActions } from '../reminders/use-reminder-actions';
+import { isReadOnly } from '../sharing/is-read-only';
 import { space } from '../theme/tokens';
 import { describeRule } from '../todos/describe-rule';
 import { useSchedule } from '../todos/use-schedule';
 import { Chip } from '../ui/Chip';
-import { isReadOnly } from './is-read-only';
 
 /** What ties a note to a time: its day, due date, recurrence and reminder. */
 export function NotePlans({ note }: { note: NoteSummary }): ReactNode {

@@ -4,7 +4,7 @@ import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../core/hooks';
 import { useFollowFold } from '../daily/use-follow-fold';
-import { goBack, type Place } from '../shell/places';
+import { goBack, type Place } from '../navigation/places';
 import { EmptyState } from '../ui/EmptyState';
 import { Pane } from '../ui/Pane';
 import { useDiscardOnClosing } from './blank-notes';

@@ -9,10 +9,10 @@ import { menuGroup, useMenu, type MenuItem } from '../dialogs/menu';
 import { NoteEditor } from '../editor/NoteEditor';
 import type { EditorHandle } from '../editor/page/bridge';
 import { Presentation } from '../editor/Presentation';
-import { showAboutNote, showBoard, type Place } from '../shell/places';
+import { showAboutNote, showBoard, type Place } from '../navigation/places';
+import { isReadOnly } from '../sharing/is-read-only';
 import { useIsWide } from '../theme/theme';
 import { useExportItem } from '../transfer/use-export-item';
-import { isReadOnly } from './is-read-only';
 import { NoteBar } from './NoteBar';
 import { NoteHeading } from './NoteHeading';
 

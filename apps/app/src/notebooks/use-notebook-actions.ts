@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useCore } from '../core/hooks';
 import { useMenu, type MenuItem } from '../dialogs/menu';
 import { oneLine, usePrompt } from '../dialogs/prompt';
-import { useDrawer } from '../shell/drawer';
-import { showList } from '../shell/places';
+import { useDrawer } from '../navigation/drawer';
+import { showList } from '../navigation/places';
 import { useExportItem } from '../transfer/use-export-item';
 import { useTrashActions } from '../trash/use-trash-actions';
 

@@ -6,16 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../actions/use-attempt';
 import { dayAndTime } from '../i18n/dates';
-import { TodoBox } from '../note/TodoBox';
-import { followToNote } from '../shell/places';
-import { Screen } from '../shell/Screen';
-import { SidebarHeading } from '../sidebar/SidebarHeading';
+import { followToNote } from '../navigation/places';
+import { Screen } from '../navigation/Screen';
 import { size, space } from '../theme/tokens';
 import { describeRule } from '../todos/describe-rule';
+import { TodoBox } from '../todos/TodoBox';
 import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { ListHeading } from '../ui/ListHeading';
 import { Row } from '../ui/Row';
 import { refreshReminders, usePermission, useReminderLists } from './queries';
 import { useReminderActions } from './use-reminder-actions';
@@ -73,7 +73,7 @@ export function RemindersScreen(): ReactNode {
             getItemType={(row) => typeof row}
             maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item }) =>
-              typeof item === 'string' ? <SidebarHeading title={item} /> : <Reminder note={item} />
+              typeof item === 'string' ? <ListHeading title={item} /> : <Reminder note={item} />
             }
           />
         )}

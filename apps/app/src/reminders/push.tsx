@@ -4,7 +4,7 @@ import { useConnection, useCore, useSettings } from '../core/hooks';
 import { log } from '../platform/log';
 import { notifications } from '../platform/notifications';
 import { webPush } from '../platform/push';
-import { SettingSwitch } from '../settings/SettingSwitch';
+import { SettingSwitch } from '../setting-rows/SettingSwitch';
 import { useAlarms } from './queries';
 
 const LONGEST_RETRY_MS = 10 * 60_000;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerData } from '../account/use-server-data';
 import { useCore } from '../core/hooks';
-import { LinkRow } from './LinkRow';
+import { LinkRow } from '../setting-rows/LinkRow';
 
 /** Shown to an operator, once the server has said that they are one. */
 export function AdminRow(): ReactNode {

@@ -4,9 +4,9 @@ import { lazy, Suspense, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowDialog } from '../dialogs/dialog-host';
 import { DialogForm } from '../dialogs/DialogForm';
+import { SettingRow } from '../setting-rows/SettingRow';
 import { Banner } from '../ui/Banner';
 import { Text } from '../ui/Text';
-import { SettingRow } from './SettingRow';
 
 const QrCode = lazy(async () => ({ default: (await import('../account/QrCode')).QrCode }));
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCore, useSettings } from '../core/hooks';
 import { LANGUAGES } from '../i18n/languages';
 import { speak } from '../i18n/speak';
-import { MenuRow } from './MenuRow';
+import { MenuRow } from '../setting-rows/MenuRow';
 
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();

@@ -11,6 +11,8 @@ import { useMenu } from '../dialogs/menu';
 import { dateAndTime } from '../i18n/dates';
 import { describeError } from '../i18n/describe-error';
 import { PushSwitch } from '../reminders/push';
+import { LinkRow } from '../setting-rows/LinkRow';
+import { MenuRow } from '../setting-rows/MenuRow';
 import { useSyncStanding } from '../sync/queries';
 import { SyncProblems } from '../sync/SyncProblems';
 import { useSyncNow, useSyncStatus } from '../sync/use-sync-status';
@@ -22,8 +24,6 @@ import { Text } from '../ui/Text';
 import { AdminRow } from './AdminRow';
 import { ConnectPhoneRow } from './ConnectPhoneRow';
 import { IntervalField } from './IntervalField';
-import { LinkRow } from './LinkRow';
-import { MenuRow } from './MenuRow';
 
 const connect = () => router.push('/connect');
 

@@ -7,16 +7,16 @@ import { useCore, useSettings } from '../core/hooks';
 import { CheckRow } from '../diagnostics/CheckRow';
 import { ExportLogRow } from '../diagnostics/ExportLogRow';
 import { useEncryptionStatus } from '../encryption/queries';
-import { Screen } from '../shell/Screen';
+import { Screen } from '../navigation/Screen';
+import { LinkRow } from '../setting-rows/LinkRow';
+import { SettingSwitch } from '../setting-rows/SettingSwitch';
 import { size } from '../theme/tokens';
 import { Choice } from '../ui/Choice';
 import { Column } from '../ui/Column';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { LanguageRow } from './LanguageRow';
-import { LinkRow } from './LinkRow';
 import { ServerSection } from './ServerSection';
-import { SettingSwitch } from './SettingSwitch';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 

@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Place } from '../navigation/places';
 import { NoteList } from '../note-list/NoteList';
 import { host } from '../platform/host';
 import { keyboard } from '../platform/keyboard';
 import { useIsWide } from '../theme/theme';
 import { EmptyState } from '../ui/EmptyState';
 import { Pane } from '../ui/Pane';
-import type { Place } from './places';
 
 /** The note list; or, where that has a pane of its own, the space where a note will open. */
 export function HomeScreen(): ReactNode {

@@ -5,13 +5,14 @@ import { View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { useReturnToSignIn } from '../account/use-return-to-sign-in';
 import { useShortcuts } from '../capture/use-shortcuts';
-import { WarmUp } from '../editor/page/WarmUp';
 import { useAskForKeys } from '../encryption/use-ask-for-keys';
 import { useIsRtl } from '../i18n/direction';
 import { useCommands } from '../keyboard/use-commands';
+import { IsDrawerOpenContext, useDrawer } from '../navigation/drawer';
+import { listOf, scopeOf, type Place } from '../navigation/places';
+import { useDiscardAbandoned } from '../note/blank-notes';
 import { NoteList } from '../note-list/NoteList';
 import { useListAhead } from '../note-list/queries';
-import { useDiscardAbandoned } from '../note/blank-notes';
 import { useNotifications } from '../reminders/use-notifications';
 import { Sidebar } from '../sidebar/Sidebar';
 import { useBackgroundSync } from '../sync/background';
@@ -22,8 +23,7 @@ import { Offstage } from '../ui/Offstage';
 import { useBackButton } from '../ui/use-back-button';
 import { useIsMotionReduced } from '../ui/use-reduced-motion';
 import { containScreen, inPane } from './contain-screen';
-import { IsDrawerOpenContext, useDrawer } from './drawer';
-import { listOf, scopeOf, type Place } from './places';
+import { WarmUp } from './WarmUp';
 
 /** The screens that keep the note list beside them. */
 const ABOUT_NOTES = ['/', '/note', '/history', '/conflict'];

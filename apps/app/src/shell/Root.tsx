@@ -8,12 +8,12 @@ import { DialogHost } from '../dialogs/dialog-host';
 import { Direction } from '../i18n/direction';
 import { ToastHost } from '../ui/toast';
 import '../i18n/i18n';
+import { IsDrawerOpenContext, SetDrawerContext } from '../navigation/drawer';
 import { host } from '../platform/host';
 import { ThemeChoice } from '../theme/theme';
 import { TransferHost } from '../transfer/job';
 import { KeyboardRoot } from '../ui/keyboard';
 import { containScreen } from './contain-screen';
-import { IsDrawerOpenContext, SetDrawerContext } from './drawer';
 import { NotOpen } from './NotOpen';
 
 export function Root(): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDrawer } from '../navigation/drawer';
+import { goBack } from '../navigation/places';
 import { useIsWide } from '../theme/theme';
 import { Contained } from '../ui/Contained';
 import { Pane } from '../ui/Pane';
-import { useDrawer } from './drawer';
-import { goBack } from './places';
 
 interface Props {
   route: { name: string; params?: object };

@@ -7,10 +7,10 @@ import { useNotebooks } from '../notebooks/queries';
 import { useNotebookActions } from '../notebooks/use-notebook-actions';
 import { space } from '../theme/tokens';
 import { IconButton } from '../ui/IconButton';
+import { ListHeading } from '../ui/ListHeading';
 import { Text } from '../ui/Text';
 import { PlaceRow } from './PlaceRow';
 import { ScreenRows } from './ScreenRows';
-import { SidebarHeading } from './SidebarHeading';
 
 interface Props {
   current: NoteScope['kind'] | null;
@@ -62,13 +62,13 @@ export const FixedPlaces = memo(function FixedPlaces({ current }: Props): ReactN
         isActive={current === 'trash'}
       />
 
-      <SidebarHeading title={t('notebooks.heading')}>
+      <ListHeading title={t('notebooks.heading')}>
         <IconButton
           icon="add"
           label={t('notebooks.new')}
           onPress={() => notebookActions.create()}
         />
-      </SidebarHeading>
+      </ListHeading>
       {notebooks?.length === 0 && (
         <Text variant="small" color="muted" style={styles.hint}>
           {t('notebooks.none')}

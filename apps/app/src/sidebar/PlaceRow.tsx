@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { inFigures } from '../i18n/numbers';
-import { useDrawer } from '../shell/drawer';
-import { showList, type Place } from '../shell/places';
+import { useDrawer } from '../navigation/drawer';
+import { showList, type Place } from '../navigation/places';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 

@@ -2,8 +2,8 @@ import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenDay } from '../daily/use-open-day';
-import { useDrawer } from '../shell/drawer';
-import { SCREENS } from '../shell/screens';
+import { useDrawer } from '../navigation/drawer';
+import { SCREENS } from '../navigation/screens';
 import { Row } from '../ui/Row';
 
 /** The sidebar's ways to what is not a list of notes. */

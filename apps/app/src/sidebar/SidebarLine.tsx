@@ -2,15 +2,15 @@ import { CONFLICTS_NOTEBOOK_ID } from '@shn/core';
 import { createContext, memo, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useDrawer } from '../navigation/drawer';
+import { showBoard } from '../navigation/places';
 import { useNoteCount } from '../note-list/queries';
-import { useDrawer } from '../shell/drawer';
-import { showBoard } from '../shell/places';
 import { IconButton } from '../ui/IconButton';
+import { ListHeading } from '../ui/ListHeading';
 import { indentOf } from '../ui/Row';
 import { secondaryPress } from '../ui/secondary-press';
 import type { Line } from './lines';
 import { PlaceRow } from './PlaceRow';
-import { SidebarHeading } from './SidebarHeading';
 
 type LineProps = Line & {
   onMenu: (line: Line, event: GestureResponderEvent) => void;
@@ -106,7 +106,7 @@ function TagRow(line: PropsOf<'tag'>) {
 }
 
 function Heading({ of }: PropsOf<'heading'>) {
-  return <SidebarHeading title={useTranslation().t(of)} />;
+  return <ListHeading title={useTranslation().t(of)} />;
 }
 
 function GroupHeading({ group }: PropsOf<'group'>) {
@@ -117,9 +117,9 @@ function GroupHeading({ group }: PropsOf<'group'>) {
     showBoard({ group });
   };
   return (
-    <SidebarHeading title={group}>
+    <ListHeading title={group}>
       <IconButton icon="board" label={t('boards.ofGroup', { group })} onPress={openBoard} />
-    </SidebarHeading>
+    </ListHeading>
   );
 }
 

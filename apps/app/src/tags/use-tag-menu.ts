@@ -5,7 +5,7 @@ import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
 import { useMenu, type MenuItem } from '../dialogs/menu';
 import { oneLine, usePrompt } from '../dialogs/prompt';
-import { showList, type Place } from '../shell/places';
+import { showList, type Place } from '../navigation/places';
 import { useToast } from '../ui/toast';
 import { groupsOf, useTags } from './queries';
 import { useAnnounceMerge } from './use-announce-merge';

@@ -1,11 +1,16 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { Component, type ReactNode } from 'react';
+import { Component, createContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IsContainedContext } from '../core/hooks';
 import { describeError } from '../i18n/describe-error';
 import { log } from '../platform/log';
 import type { ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
+
+/**
+ * Whether a pane or a dialog above would show a failure. Elsewhere, as where reminders are set and
+ * commands listed, a failed query keeps its last answer until a commit has it read again.
+ */
+export const IsContainedContext = createContext(false);
 
 interface Props {
   /** What it shows, such as an address. Another subject gets a fresh start. */

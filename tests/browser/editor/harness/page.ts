@@ -11,8 +11,8 @@ import {
   type LinkedItem,
   type LinkTarget,
   type Overview,
-  printHtml,
 } from '@shn/editor';
+import { printHtml } from '@shn/editor/print';
 
 const stage = document.body;
 

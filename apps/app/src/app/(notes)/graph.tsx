@@ -1,1 +1,1 @@
-export { GraphScreen as default } from '../../links/GraphScreen';
+export { GraphScreen as default } from '../../graph/GraphScreen';

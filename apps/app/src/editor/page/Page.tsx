@@ -12,7 +12,6 @@ import {
 import type { EditorPageProps, PageProps } from './bridge';
 
 export { LiveDocument } from '@shn/core/live-document';
-export { printHtml } from '@shn/editor';
 
 type Mounted = { destroy(): void; configure?(options: PageProps['options']): void } & Partial<
   Pick<Editor, 'offer' | 'receive'>

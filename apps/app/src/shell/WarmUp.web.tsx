@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useNoteCount } from '../../note-list/queries';
-import { pageCode } from './page-code.web';
+import { pageCode } from '../editor/page/page-code.web';
+import { useNoteCount } from '../note-list/queries';
 
 /** Fetches the editor ahead of need, but after the first list, which running it would hold up. */
 export function WarmUp(): null {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Offstage } from '../../ui/Offstage';
+import { Offstage } from '../ui/Offstage';
 
 /** Keeps a page out of sight, but in the window: iOS starts no web view outside of one. */
 export function Unseen({ children }: { children: ReactNode }): ReactNode {

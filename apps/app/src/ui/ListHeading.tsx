@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../theme/tokens';
-import { Text } from '../ui/Text';
+import { Text } from './Text';
 
 /** Its child is an action at the far end. */
-export function SidebarHeading(props: { title: string; children?: ReactNode }): ReactNode {
+export function ListHeading(props: { title: string; children?: ReactNode }): ReactNode {
   return (
     <View style={styles.heading}>
       <Text variant="label" color="muted" role="heading" numberOfLines={1} style={styles.title}>

@@ -5,9 +5,9 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useAttempt } from '../actions/use-attempt';
 import { useSession } from '../core/hooks';
 import { dayAndTime } from '../i18n/dates';
+import { isReadOnly } from '../sharing/is-read-only';
 import { IconButton } from '../ui/IconButton';
 import { useToast } from '../ui/toast';
-import { isReadOnly } from './is-read-only';
 
 export function TodoBox({
   note,

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useContentOptions } from '../use-editor-options';
-import { Surface } from './Surface';
-import { Unseen } from './Unseen';
+import { Surface } from '../editor/page/Surface';
+import { Unseen } from '../editor/Unseen';
+import { useContentOptions } from '../editor/use-editor-options';
 
 /**
  * A phone's first web view has to start the browser engine and compile the editor, which can take a

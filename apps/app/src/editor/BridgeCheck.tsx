@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useHandler } from '../../ui/use-handler';
-import { useEditorOptions } from '../use-editor-options';
-import type { EditorHandle } from './bridge';
-import { SCRATCH } from './scratch';
-import { Surface } from './Surface';
+import { useHandler } from '../ui/use-handler';
+import type { EditorHandle } from './page/bridge';
+import { SCRATCH } from './page/scratch';
+import { Surface } from './page/Surface';
 import { Unseen } from './Unseen';
+import { useEditorOptions } from './use-editor-options';
 
 const TIME_LIMIT_MS = 20_000;
 
