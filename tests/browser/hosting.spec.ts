@@ -115,6 +115,17 @@ test('the app is served compressed, cached and under its content policy', async 
   }
 });
 
+test('Yjs and the zip reader are not loaded at start-up', async ({ server }) => {
+  const textOf = async (path: string) => (await fetch(new URL(path, server.url))).text();
+  const namedIn = async (file: string, pattern: RegExp) =>
+    (await Promise.all(((await textOf(file)).match(pattern) ?? []).map(textOf))).join();
+  const script = /_expo\/[\w/-]+\.js/g;
+  const [atStart, all] = [await namedIn('/', script), await namedIn('/service-worker.js', script)];
+
+  for (const message of ['Yjs was already imported', 'End of central directory not found'])
+    expect([atStart.includes(message), all.includes(message)], message).toEqual([false, true]);
+});
+
 test('the app can be installed, and asks for persistent storage', async ({ openDevice }) => {
   const app = await openDevice({ serviceWorkers: 'allow' });
   await app.page.addInitScript(() => {

@@ -11,6 +11,7 @@ import {
 } from 'react';
 import type { EditorPageProps, PageProps } from './bridge';
 
+// On the web the core takes this from here: see metro.config.js.
 export { LiveDocument } from '@shn/core/live-document';
 
 type Mounted = { destroy(): void; configure?(options: PageProps['options']): void } & Partial<
