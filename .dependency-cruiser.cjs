@@ -17,6 +17,7 @@ const RUNS_ON_NODE = ['apps/cli', 'apps/server'];
 
 /** The workspaces that have no import cycle, among their files or among their folders. */
 const WITHOUT_CYCLES = [
+  'apps/app',
   'apps/cli',
   'apps/reader',
   'packages/crypto',
