@@ -1,5 +1,4 @@
 import type { Entry, InputFile, Zips } from './archives/entries';
-import { unpack } from './archives/unpack';
 import { evernote } from './evernote/import';
 import type { Importer, Receiver } from './importer';
 import { joplin } from './joplin/import';
@@ -7,6 +6,7 @@ import { keep } from './keep/import';
 import type { Source } from './model';
 import { notion } from './notion/import';
 import { FormatError } from './problems';
+import { unpack } from './unpack';
 import { isOwnExport, vault } from './vault/import';
 
 /** The most particular come first, since three of them are folders of Markdown files. */

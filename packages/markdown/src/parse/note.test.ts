@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { changeBetween } from './change';
+import { changeBetween } from '../text/change';
 import { parseNote } from './note';
 import { countWords, outlineOf, sectionOf } from './outline';
 import { splitSlides } from './slides';

@@ -1,7 +1,7 @@
 import type { Links } from 'marked';
 import { FRONT_MATTER, slugOf } from '../syntax/patterns';
+import { changeBetween } from '../text/change';
 import { type Block, readBlocks } from './blocks';
-import { changeBetween } from './change';
 
 /** All that one block needs to know of the others. */
 export interface Definitions {

@@ -1,6 +1,6 @@
 // What a device needs from every note that it stores. It runs on each save and each synced note,
 // also on a phone's slow engine, so it scans the text and does not load the Markdown parser.
-export { changeBetween } from '../parse/change';
+export { changeBetween } from './change';
 export { linkTo, linkToFile } from './link-text';
 export { findLinks, findLinkSpans, type Links, type LinkSpan } from './links';
 export { matchesIn } from './matches';

@@ -1,11 +1,11 @@
 import { Gunzip } from 'fflate';
-import type { Receiver } from '../importer';
-import { extensionOf, nameOf, pathKey, resolvePath } from '../paths';
-import { FormatError } from '../problems';
-import { entryOf, inSteps, type Entry, type InputFile, type Zips } from './entries';
-import { decompress } from './inflate';
-import { UnpackingBudget } from './limits';
-import { unpackTar } from './tar';
+import { entryOf, inSteps, type Entry, type InputFile, type Zips } from './archives/entries';
+import { decompress } from './archives/inflate';
+import { UnpackingBudget } from './archives/limits';
+import { unpackTar } from './archives/tar';
+import type { Receiver } from './importer';
+import { extensionOf, nameOf, pathKey, resolvePath } from './paths';
+import { FormatError } from './problems';
 
 const LITTER = /(^|\/)(__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/i;
 const NOTION_PART = /-Part-\d+\.zip$/i;
