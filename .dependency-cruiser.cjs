@@ -20,9 +20,11 @@ const WITHOUT_CYCLES = [
   'apps/app',
   'apps/cli',
   'apps/reader',
+  'apps/server',
   'packages/crypto',
   'packages/editor',
   'packages/formats',
+  'packages/markdown',
   'packages/protocol',
 ];
 

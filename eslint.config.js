@@ -41,6 +41,39 @@ const DOES_NOTHING = [
   '[body.body.length=0]',
 ];
 
+/** The module of apps/server/src in which every query of a table stands. It may join other tables. */
+const TABLE_OWNERS = {
+  users: 'tables/users.ts',
+  items: 'tables/items.ts',
+  memberships: 'tables/memberships.ts',
+  feed_marks: 'tables/feed-marks.ts',
+  file_grants: 'tables/file-grants.ts',
+  links: 'tables/links.ts',
+  revocations: 'tables/revocations.ts',
+  shut_notes: 'tables/shut-notes.ts',
+  sessions: 'accounts/sessions.ts',
+  setup_codes: 'accounts/setup.ts',
+  jobs: 'jobs/queue.ts',
+  server_keys: 'push/vapid.ts',
+  unused_files: 'upkeep/purge-files.ts',
+};
+
+/** Refuses queries of every table but `own`. Without one, also adding to another module's query. */
+function onlyQueriesOf(own) {
+  const notOwn = own ? `(?!${own}\\b)` : '';
+  const table = `:not([value=/^${own ?? ''}( as |$)/])`;
+  const selectors = [
+    `CallExpression[callee.property.name=/^(selectFrom|deleteFrom|\\w+Into|updateTable)$/] > .arguments${table}`,
+    `CallExpression[callee.name='insertAll'] > .arguments:nth-child(2)${table}`,
+    `TaggedTemplateExpression[tag.name='sql'] TemplateElement[value.raw=/\\b(FROM|INTO|UPDATE)\\s+${notOwn}\\S/i]`,
+    ...(own ? [] : ['CallExpression[callee.property.name=/^(where|select|selectAll|\\w+Join)$/]']),
+  ];
+  const message = "A query stands in its table's module. See TABLE_OWNERS in eslint.config.js.";
+  return {
+    'no-restricted-syntax': ['error', ...selectors.map((selector) => ({ selector, message }))],
+  };
+}
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -99,5 +132,15 @@ export default defineConfig(
       ],
     },
   },
+  // `database/` migrates, copies and rebuilds tables, whatever they hold.
+  {
+    files: ['apps/server/src/**'],
+    ignores: ['apps/server/src/database/**'],
+    rules: onlyQueriesOf(),
+  },
+  ...Object.entries(TABLE_OWNERS).map(([table, file]) => ({
+    files: [`apps/server/src/${file}`],
+    rules: onlyQueriesOf(table),
+  })),
   { files: ['apps/app/src/**'], extends: [reactHooks.configs.flat.recommended] },
 );

@@ -1,3 +1,4 @@
+import { issueSetupCode } from '@shn/server';
 import { beforeEach, expect, test } from 'vitest';
 import { anonymousApi, newToken, signedInApi, type Api } from '../support/api';
 import { EMAIL, PASSWORD } from '../support/account';
@@ -61,7 +62,7 @@ test('guesses are limited, even when made at once, and right passwords are not',
 });
 
 test('the setup link creates one operator, and survives a mistake', async () => {
-  const code = await server.context.setupCode.issue();
+  const code = await issueSetupCode(server.context.db);
   const setUp = async (fields: object) =>
     (await anyone('POST', '/setup', { code, email: 'op@home', password: PASSWORD, ...fields }))
       .statusCode;

@@ -28,7 +28,7 @@ const SAFEGUARDS: Safeguard[] = [
   },
   {
     name: 'a restored server is noticed',
-    file: 'apps/server/src/items/feed.ts',
+    file: 'apps/server/src/tables/feed-marks.ts',
     sound: 'if (!known) {',
     broken: 'if (false) {',
     caughtBy: 'Devices disagree',

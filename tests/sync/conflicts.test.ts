@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { rewriteByScript } from '../support/api';
-import { purgeTrash } from '../../apps/server/src/jobs/purge-trash';
+import { purgeTrash } from '../../apps/server/src/upkeep/purge-trash';
 import { DAY } from '../support/clock';
 import { Device, syncInTurn, twoDevicesWithNote } from '../support/device';
 

@@ -5,20 +5,21 @@ import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import manifest from '../package.json' with { type: 'json' };
 import { requireSession } from './accounts/authenticate';
-import { signInRoutes, signOutRoutes } from './accounts/routes';
+import { signInRoutes } from './accounts/routes';
 import { securityRoutes } from './accounts/security-routes';
 import { adminRoutes } from './admin/routes';
-import type { Context } from './context';
+import type { Context } from './context/context';
 import { encryptionRoutes } from './encryption/routes';
 import { eventRoutes } from './events/routes';
+import type { Api } from './http/api';
 import { sendError, sendNotFound } from './http/error-handler';
 import { openApiRoutes } from './http/openapi';
 import { itemRoutes } from './items/routes';
 import { liveRoutes } from './live/routes';
 import { healthRoutes } from './monitoring/health';
-import { logRequests } from './monitoring/log';
-import { pushRoutes } from './push/routes';
+import { logRequests } from './monitoring/log-requests';
 import { publicRoutes } from './public/routes';
+import { pushRoutes } from './push/routes';
 import { resourceRoutes } from './resources/routes';
 import { shareRoutes } from './shares/routes';
 import { webAppRoutes } from './web/routes';
@@ -67,7 +68,7 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
 }
 
 function api(context: Context) {
-  return async (open: FastifyInstance) => {
+  return async (open: Api) => {
     open.addHook('onRequest', async (_request, reply) => {
       reply.header('cache-control', 'no-store');
     });
@@ -76,9 +77,8 @@ function api(context: Context) {
     eventRoutes(open, context);
     liveRoutes(open, context);
 
-    await open.register(async (signedIn) => {
+    await open.register(async (signedIn: Api) => {
       requireSession(signedIn, context);
-      signOutRoutes(signedIn, context);
       securityRoutes(signedIn, context);
       pushRoutes(signedIn, context);
       await signedIn.register(adminRoutes, context);

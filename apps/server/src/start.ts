@@ -1,12 +1,13 @@
 import type { FastifyInstance } from 'fastify';
 import type { AddressInfo } from 'node:net';
+import { issueSetupCode } from './accounts/setup';
 import { hasOperator } from './accounts/users';
 import { buildApp, type AppOptions } from './app';
-import type { Config } from './config';
-import { closeContext } from './context';
-import { openDataFolder } from './data-folder';
-import { Worker } from './jobs/worker';
+import type { Config } from './context/config';
+import { closeContext } from './context/context';
+import { openDataFolder } from './context/data-folder';
 import { findChromium } from './public/chromium';
+import { Worker } from './upkeep/worker';
 
 export interface ServerOptions extends AppOptions {
   config: Config;
@@ -46,7 +47,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   worker.start();
 
   const url = config.SHN_PUBLIC_URL ?? localUrl(host, app.server.address() as AddressInfo);
-  const setupCode = (await hasOperator(context.db)) ? null : await context.setupCode.issue();
+  const setupCode = (await hasOperator(context.db)) ? null : await issueSetupCode(context.db);
   // Browsers keep the fragment to themselves, so the code reaches no access log.
   return { url, setupUrl: setupCode && `${url}/setup#${setupCode}`, close };
 }

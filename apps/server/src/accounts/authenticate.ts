@@ -1,7 +1,8 @@
 import type { FastifyInstance } from 'fastify';
-import type { Context } from '../context';
+import type { Caller } from '../context/caller';
+import type { Context } from '../context/context';
 import { ApiError } from '../http/api-error';
-import { findCaller, type Caller } from './sessions';
+import { findCaller } from './sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {

@@ -1,12 +1,13 @@
 import type { AccountChange } from '@shn/protocol';
-import type { Context } from '../context';
+import type { Caller } from '../context/caller';
+import type { Context } from '../context/context';
 import type { Db } from '../database/schema';
-import { lockUsers, transact } from '../database/transaction';
+import { transact } from '../database/transaction';
 import { ApiError } from '../http/api-error';
+import { getUser, listUsers, lockUsers, updateUser } from '../tables/users';
 import { hashPassword } from './passwords';
-import { revokeAllSessions, type Caller } from './sessions';
+import { revokeAllSessions } from './sessions';
 import { TOTP_OFF } from './totp';
-import { getUser } from './users';
 
 /** Disabling, or a new password, signs out every device of the account but `by`. */
 export async function changeAccount(
@@ -27,18 +28,14 @@ export async function changeAccount(
   await transact(context.db, async (tx) => {
     await getUser(tx, userId);
     if (isDisabled || isAdmin === false) await refuseLastOperator(tx, userId);
-    await tx.updateTable('users').set(columns).where('id', '=', userId).execute();
+    await updateUser(tx, userId, columns);
   });
   if (isDisabled || password) await revokeAllSessions(context, userId, isDisabled ? undefined : by);
 }
 
 async function refuseLastOperator(tx: Db, userId: string): Promise<void> {
-  const query = tx
-    .selectFrom('users')
-    .select('id')
-    .where('is_admin', '=', 1)
-    .where('is_disabled', '=', 0);
-  const listOperators = async () => (await query.execute()).map(({ id }) => id);
+  const listOperators = async () =>
+    (await listUsers(tx)).flatMap((user) => (user.is_admin && !user.is_disabled ? user.id : []));
   // Two operators could otherwise remove each other at the same moment.
   await lockUsers(tx, [userId, ...(await listOperators())]);
   if ((await listOperators()).join() === userId) {

@@ -1,8 +1,5 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 
-/** With r = 8 and p = 3, one of the settings that OWASP recommends; it takes 32 MB. */
-export const DEFAULT_PASSWORD_COST = 15;
-
 function derive(password: string, salt: string, cost: number): Promise<Buffer> {
   const options = { N: 2 ** cost, r: 8, p: 3, maxmem: 2 ** (cost + 13) };
   return new Promise((resolve, reject) => {

@@ -4,19 +4,18 @@ import {
   passwordChangeSchema,
   totpSetupSchema,
 } from '@shn/protocol';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { Context } from '../context';
+import type { FastifyRequest } from 'fastify';
+import type { Context } from '../context/context';
+import type { Api } from '../http/api';
+import { getUser } from '../tables/users';
 import { changeAccount } from './change';
 import { revokeSession } from './sessions';
 import { checkPassword } from './sign-in';
 import { summarise } from './summary';
 import { enableTotp, offerTotp } from './totp';
-import { getUser } from './users';
 
 /** What users may do to their own accounts. */
-export function securityRoutes(scope: FastifyInstance, context: Context): void {
-  const app = scope.withTypeProvider<ZodTypeProvider>();
+export function securityRoutes(app: Api, context: Context): void {
   const userOf = ({ caller }: FastifyRequest) => getUser(context.db, caller.userId);
   const confirm = async (request: FastifyRequest, password: string) =>
     checkPassword(context, request.ip, { email: (await userOf(request)).email, password });
@@ -32,6 +31,11 @@ export function securityRoutes(scope: FastifyInstance, context: Context): void {
       return reply.status(204).send();
     },
   );
+
+  app.delete('/sessions/current', async ({ caller }, reply) => {
+    await revokeSession(context, caller);
+    return reply.status(204).send();
+  });
 
   app.delete('/sessions/:id', { schema: { params: idParamsSchema } }, async (request, reply) => {
     await revokeSession(context, { userId: request.caller.userId, sessionId: request.params.id });

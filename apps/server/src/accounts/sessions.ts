@@ -1,13 +1,12 @@
 import type { Session, SignIn } from '@shn/protocol';
 import { randomUUID } from 'node:crypto';
-import type { Context } from '../context';
+import type { Caller } from '../context/caller';
+import type { Context } from '../context/context';
+import { insertAll } from '../database/insert-all';
+import type { Db, Tables } from '../database/schema';
 import { hashToken, newToken } from './tokens';
 
-/** The signed-in device behind a request or socket. */
-export interface Caller {
-  userId: string;
-  sessionId: string;
-}
+export type SessionRow = Tables['sessions'];
 
 const TEMPORARY_SESSION_MS = 60 * 60_000;
 /** Writing the time on every request would double the writes. */
@@ -56,14 +55,38 @@ export async function findCaller(
   if (!session || (session.expires_at && new Date(session.expires_at) < time)) return undefined;
   if (time.getTime() - Date.parse(session.last_seen_at) > SEEN_PRECISION_MS) {
     // A server whose disk is full can still be read from.
-    await db
-      .updateTable('sessions')
-      .set({ last_seen_at: time.toISOString() })
-      .where('id', '=', session.id)
-      .execute()
-      .catch((err: unknown) => log.warn({ err }, "A session's last use could not be stored"));
+    await updateSession(db, { id: session.id }, { last_seen_at: time.toISOString() }).catch(
+      (err: unknown) => log.warn({ err }, "A session's last use could not be stored"),
+    );
   }
   return { sessionId: session.id, userId: session.user_id };
+}
+
+/** Those that have not expired, the most recently used first. */
+export function listSessions({ db, now }: Context, userId: string): Promise<SessionRow[]> {
+  return db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('user_id', '=', userId)
+    .where((row) => row('expires_at', 'is', null).or('expires_at', '>', now().toISOString()))
+    .orderBy('last_seen_at', 'desc')
+    .execute();
+}
+
+export function findSession(db: Db, id: string): Promise<SessionRow | undefined> {
+  return db.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function updateSession(
+  db: Db,
+  match: Partial<SessionRow> & { id: string },
+  change: Partial<SessionRow>,
+): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set(change)
+    .where((is) => is.and(match))
+    .execute();
 }
 
 export async function revokeSession({ db, changes }: Context, caller: Caller): Promise<void> {
@@ -84,4 +107,12 @@ export async function revokeAllSessions(
   for (const { id: sessionId } of await sessions.execute()) {
     if (sessionId !== spared?.sessionId) await revokeSession(context, { userId, sessionId });
   }
+}
+
+/** Returns the sessions that were there. */
+export async function replaceAllSessions(tx: Db, sessions: SessionRow[]): Promise<SessionRow[]> {
+  const former = await tx.selectFrom('sessions').selectAll().execute();
+  await tx.deleteFrom('sessions').execute();
+  await insertAll(tx, 'sessions', sessions);
+  return former;
 }

@@ -1,9 +1,10 @@
 import type { Session, SignIn } from '@shn/protocol';
-import type { Context } from '../context';
+import type { Context } from '../context/context';
 import { ApiError } from '../http/api-error';
+import type { User } from '../tables/users';
 import { createSession } from './sessions';
 import { spendCode, wrongCode } from './totp';
-import { identifyUser, type User } from './users';
+import { identifyUser } from './users';
 
 export async function signIn(context: Context, address: string, request: SignIn): Promise<Session> {
   const user = await checkPassword(context, address, request);

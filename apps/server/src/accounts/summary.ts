@@ -1,22 +1,17 @@
 import type { AccountSummary } from '@shn/protocol';
-import type { Context } from '../context';
-import { readItemBytes } from './quota';
-import type { Caller } from './sessions';
+import type { Caller } from '../context/caller';
+import type { Context } from '../context/context';
+import { sumItemBytes } from '../tables/memberships';
+import { listUsers, type User } from '../tables/users';
+import { listSessions } from './sessions';
 import { recoveryHashesOf } from './totp';
-import type { User } from './users';
 
 export async function summarise(
-  { db, now }: Context,
+  context: Context,
   user: User,
   viewer?: Caller,
 ): Promise<AccountSummary> {
-  const sessions = await db
-    .selectFrom('sessions')
-    .select(['id', 'device_name as name', 'created_at as signedInAt', 'last_seen_at as lastSeenAt'])
-    .where('user_id', '=', user.id)
-    .where((row) => row('expires_at', 'is', null).or('expires_at', '>', now().toISOString()))
-    .orderBy('last_seen_at', 'desc')
-    .execute();
+  const sessions = await listSessions(context, user.id);
   return {
     id: user.id,
     email: user.email,
@@ -24,11 +19,21 @@ export async function summarise(
     isDisabled: user.is_disabled === 1,
     hasTotp: user.totp_secret !== null,
     recoveryCodesLeft: recoveryHashesOf(user).length,
-    usedBytes: user.file_bytes + (await readItemBytes(db, user.id)),
+    usedBytes: user.file_bytes + (await sumItemBytes(context.db, user.id)),
     quotaBytes: user.quota_bytes,
-    devices: sessions.map((session) => ({
-      ...session,
-      isCurrent: session.id === viewer?.sessionId,
+    devices: sessions.map(({ id, device_name, created_at, last_seen_at }) => ({
+      id,
+      name: device_name,
+      signedInAt: created_at,
+      lastSeenAt: last_seen_at,
+      isCurrent: id === viewer?.sessionId,
     })),
   };
+}
+
+export async function listAccounts(context: Context, viewer?: Caller): Promise<AccountSummary[]> {
+  const accounts: AccountSummary[] = [];
+  for (const user of await listUsers(context.db))
+    accounts.push(await summarise(context, user, viewer));
+  return accounts;
 }

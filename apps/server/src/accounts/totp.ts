@@ -1,9 +1,9 @@
 import type { TotpOffer, TotpSetup } from '@shn/protocol';
 import { randomBytes } from 'node:crypto';
 import { Secret, TOTP } from 'otpauth';
-import type { Context } from '../context';
-import type { Tables } from '../database/schema';
+import type { Context } from '../context/context';
 import { ApiError } from '../http/api-error';
+import { spendTotpStep, updateUser, type User } from '../tables/users';
 import { hashToken } from './tokens';
 
 export const TOTP_OFF = { totp_secret: null, totp_step: null, recovery_hashes: null };
@@ -30,37 +30,22 @@ export async function enableTotp(
       .replace(/.{5}(?!$)/g, '$&-'),
   );
   const recovery_hashes = JSON.stringify(codes.map((code) => hashToken(bare(code))));
-  await db
-    .updateTable('users')
-    .set({ totp_secret: secret, totp_step: step, recovery_hashes })
-    .where('id', '=', userId)
-    .execute();
+  await updateUser(db, userId, { totp_secret: secret, totp_step: step, recovery_hashes });
   return codes;
 }
 
-type TotpState = Pick<Tables['users'], 'id' | 'totp_secret' | 'recovery_hashes'>;
-
 /** Whether `otp` is a good code or recovery code. Each works once, even if sent twice at once. */
-export async function spendCode(
-  { db, now }: Context,
-  user: TotpState,
-  otp: string,
-): Promise<boolean> {
-  const account = db.updateTable('users').where('id', '=', user.id);
+export async function spendCode({ db, now }: Context, user: User, otp: string): Promise<boolean> {
   const step = stepOf(user.totp_secret ?? '', bare(otp), now());
-  const [hash, hashes] = [hashToken(bare(otp)), recoveryHashesOf(user)];
-  if (step === null && !hashes.includes(hash)) return false;
+  if (step !== null) return spendTotpStep(db, user.id, step);
 
-  const spending =
-    step === null
-      ? account
-          .set({ recovery_hashes: JSON.stringify(hashes.filter((other) => other !== hash)) })
-          .where('recovery_hashes', '=', user.recovery_hashes)
-      : account.set({ totp_step: step }).where('totp_step', '<', step);
-  return (await spending.executeTakeFirst()).numUpdatedRows > 0;
+  const [hash, hashes] = [hashToken(bare(otp)), recoveryHashesOf(user)];
+  if (!hashes.includes(hash)) return false;
+  const rest = { recovery_hashes: JSON.stringify(hashes.filter((other) => other !== hash)) };
+  return updateUser(db, user.id, rest, { recovery_hashes: user.recovery_hashes });
 }
 
-export function recoveryHashesOf({ recovery_hashes }: TotpState): string[] {
+export function recoveryHashesOf({ recovery_hashes }: User): string[] {
   return JSON.parse(recovery_hashes ?? '[]') as string[];
 }
 

@@ -1,12 +1,10 @@
 import type { NewAccount } from '@shn/protocol';
-import type { Selectable } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import type { Context } from '../context';
-import type { Db, Tables } from '../database/schema';
+import type { Context } from '../context/context';
+import type { Db } from '../database/schema';
 import { ApiError } from '../http/api-error';
+import { findUser, insertUser, listUsers, type User } from '../tables/users';
 import { hashPassword, verifyPassword } from './passwords';
-
-export type User = Selectable<Tables['users']>;
 
 /** Returns the new user's id. `account` has been through `newAccountSchema`. */
 export async function createUser(
@@ -21,8 +19,7 @@ export async function createUser(
     feed_head: 0,
     created_at: now().toISOString(),
   };
-  const added = await db.insertInto('users').ignore().values(user).executeTakeFirst();
-  if (!added.numInsertedOrUpdatedRows) {
+  if (!(await insertUser(db, user))) {
     throw new ApiError('email-taken', `There is already an account for ${user.email}`);
   }
   return user.id;
@@ -41,16 +38,5 @@ export async function identifyUser(
 }
 
 export async function hasOperator(db: Db): Promise<boolean> {
-  const operator = db.selectFrom('users').select('id').where('is_admin', '=', 1).limit(1);
-  return (await operator.executeTakeFirst()) !== undefined;
-}
-
-export async function getUser(db: Db, id: string): Promise<User> {
-  const user = await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!user) throw new ApiError('not-found', 'There is no such account');
-  return user;
-}
-
-export function findUser(db: Db, email: string): Promise<User | undefined> {
-  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+  return (await listUsers(db)).some(({ is_admin }) => is_admin);
 }

@@ -8,13 +8,15 @@ import {
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { changeAccount } from '../accounts/change';
 import { revokeSession } from '../accounts/sessions';
-import { createUser, getUser } from '../accounts/users';
-import type { Context } from '../context';
+import { listAccounts } from '../accounts/summary';
+import { createUser } from '../accounts/users';
+import type { Context } from '../context/context';
+import { deleteAccount } from '../deletion/delete-account';
 import { ApiError } from '../http/api-error';
 import { enqueue } from '../jobs/queue';
-import { readUpkeep } from '../jobs/status';
-import { dailyJobsOf } from '../jobs/worker';
-import { deleteAccount, listAccounts } from './accounts';
+import { getUser } from '../tables/users';
+import { readUpkeep } from '../upkeep/status';
+import { dailyJobsOf } from '../upkeep/worker';
 
 /** For operators. Nothing here reads an item or a file. */
 export const adminRoutes: FastifyPluginCallbackZod<Context> = (app, context, done) => {

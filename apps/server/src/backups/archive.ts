@@ -4,7 +4,7 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdir, readdir, rename, stat } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { dataFolderOf, type Context } from '../context';
+import { dataFolderOf, type Context } from '../context/context';
 import { copyDatabase, copyTables } from '../database/copy';
 import { NewerDataError, openDatabase } from '../database/open';
 import { restoreDatabase, type RestoreReport } from './restore';

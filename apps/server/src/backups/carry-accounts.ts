@@ -1,17 +1,17 @@
-import type { Keyring } from '@shn/protocol';
-import type { User } from '../accounts/users';
-import { insertAll } from '../database/insert-all';
-import type { Db, Tables } from '../database/schema';
-import { findRevoked } from '../shares/revocations';
+import { replaceAllSessions, type SessionRow } from '../accounts/sessions';
+import { endSetupCodes } from '../accounts/setup';
+import type { Db } from '../database/schema';
+import { findRevoked } from '../tables/revocations';
+import { insertUser, keyringOf, listUsers, updateUser, type User } from '../tables/users';
 
 interface Accounts {
   users: User[];
-  sessions: Tables['sessions'][];
+  sessions: SessionRow[];
 }
 
 /** Email addresses, by what a restore did with the account. */
 export interface AccountsReport {
-  /** In both. Their sign-in, devices and standing are the present ones. */
+  /** In both. Their sign-in, devices, rights and quota are the present ones. */
   kept: string[];
   /** Made since the backup. They stay, and their devices upload their notes again. */
   added: string[];
@@ -21,16 +21,13 @@ export interface AccountsReport {
   unknown: string[];
   /** Those of `unknown` that this server may have deleted before it kept a record of that. */
   disabled: string[];
-  /** Of another server that stood in this folder, and whose address the backup has too. */
+  /** Left out, since this folder held another server and the backup has an account at that address. */
   replaced: string[];
 }
 
 /** Removes the sessions too, so that on MariaDB a sign-out waits for the restore and is not undone. */
 export async function takeAccounts(tx: Db): Promise<Accounts> {
-  const users = await tx.selectFrom('users').selectAll().execute();
-  const sessions = await tx.selectFrom('sessions').selectAll().execute();
-  await tx.deleteFrom('sessions').execute();
-  return { users, sessions };
+  return { users: await listUsers(tx), sessions: await replaceAllSessions(tx, []) };
 }
 
 /** Call once the revocations are in place. The caller deletes `deletedIds`, which are disabled meanwhile. */
@@ -47,13 +44,12 @@ export async function carryAccountsOver(
     replaced: [],
   };
   const deletedIds: string[] = [];
-  const restored = await tx.selectFrom('users').selectAll().orderBy('email').execute();
+  const restored = await listUsers(tx);
   const isRestored = ({ id }: User) => restored.some((user) => user.id === id);
   const isSameServer = users.some(isRestored);
 
   for (const old of restored) {
-    const update = (change: Partial<User>) =>
-      tx.updateTable('users').set(change).where('id', '=', old.id).execute();
+    const update = (change: Partial<User>) => updateUser(tx, old.id, change);
     const present = users.find(({ id }) => id === old.id);
     const hasSuccessor = isSameServer && users.some(({ email }) => email === old.email);
     if (present) {
@@ -72,25 +68,24 @@ export async function carryAccountsOver(
 
   for (const user of users.filter((it) => !isRestored(it))) {
     const isReplaced = report.unknown.includes(user.email);
-    if (!isReplaced) await insertAll(tx, 'users', [{ ...user, feed_head: 0 }]);
+    if (!isReplaced) await insertUser(tx, { ...user, feed_head: 0 });
     report[isReplaced ? 'replaced' : 'added'].push(user.email);
   }
 
-  await tx.deleteFrom('setup_codes').execute();
-  await tx.deleteFrom('sessions').execute();
-  await insertAll(tx, 'sessions', sessions);
-  await tx
-    .deleteFrom('sessions')
-    .where('user_id', 'not in', tx.selectFrom('users').select('id'))
-    .execute();
+  await endSetupCodes(tx);
+  const userIds = new Set((await listUsers(tx)).map(({ id }) => id));
+  await replaceAllSessions(
+    tx,
+    sessions.filter(({ user_id }) => userIds.has(user_id)),
+  );
   return { ...report, deletedIds };
 }
 
 function newerKeyring(present: User, old: User): Pick<User, 'keyring' | 'remains'> {
-  const serialOf = ({ keyring }: User) => (keyring ? (JSON.parse(keyring) as Keyring).serial : 0);
+  const serialOf = (user: User) => keyringOf(user)?.serial ?? 0;
   if (present.keyring === old.keyring)
     return { keyring: old.keyring, remains: old.remains ?? present.remains };
-  // The restored items may be in a form that the keyring has put an end to.
+  // The restored items may be plain, or under a key that the newer keyring has replaced.
   const { keyring } = serialOf(old) > serialOf(present) ? old : present;
   return { keyring, remains: 'everywhere' };
 }

@@ -2,8 +2,10 @@ import type { Backup } from '@shn/protocol';
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm, stat, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
-import { dataFolderOf, type Context } from '../context';
+import { dataFolderOf, type Context } from '../context/context';
 import { DAY_MS } from '../jobs/queue';
+import { sumItemBytes } from '../tables/memberships';
+import { listUsers } from '../tables/users';
 import { writeBackup } from './archive';
 import { removeScratch } from './scratch';
 
@@ -50,7 +52,7 @@ function freeName(folder: string, time: Date): string {
   return existsSync(file) ? freeName(folder, new Date(time.getTime() + 1000)) : file;
 }
 
-/** A day's further backups, as after conversions, go before any day's first. `backups` is newest first. */
+/** Those beyond `keep`. Each day's first backup outlasts its later ones. `backups` is newest first. */
 function surplusOf(backups: Backup[], keep: number): Backup[] {
   const dayOf = (index: number) => backups[index]?.madeAt.slice(0, 10);
   const further = backups.filter((_, index) => index > 0 && dayOf(index) === dayOf(index + 1));
@@ -60,19 +62,10 @@ function surplusOf(backups: Backup[], keep: number): Backup[] {
 /** How many backups of today's size fit their share of the disk. */
 async function countRoom(context: Context): Promise<number> {
   const [{ db }, folder] = [context, backupFolderOf(context)];
-  const sums = await Promise.all([
-    db
-      .selectFrom('users')
-      .select(({ fn }) => fn.sum('file_bytes').as('bytes'))
-      .execute(),
-    db
-      .selectFrom('memberships')
-      .select(({ fn }) => fn.sum('bytes').as('bytes'))
-      .execute(),
-  ]);
-  const total = (list: { bytes: unknown }[]) => list.reduce((sum, it) => sum + Number(it.bytes), 0);
+  const sum = (sizes: number[]) => sizes.reduce((total, size) => total + size, 0);
+  const fileBytes = sum((await listUsers(db)).map(({ file_bytes }) => file_bytes));
   const backups = await listBackups(folder);
   const { bavail, bsize } = await statfs(folder);
-  const room = (bavail * bsize + total(backups)) * SHARE_OF_FREE_SPACE;
-  return Math.floor(room / Math.max(1, total(sums.flat())));
+  const room = (bavail * bsize + sum(backups.map(({ bytes }) => bytes))) * SHARE_OF_FREE_SPACE;
+  return Math.floor(room / Math.max(1, fileBytes + (await sumItemBytes(db))));
 }

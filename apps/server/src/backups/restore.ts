@@ -1,10 +1,10 @@
 // A restore puts notes back to an earlier time. Who may reach them stays as it is now.
-import { recountFiles } from '../accounts/quota';
-import { deleteAccount } from '../admin/accounts';
-import type { Context } from '../context';
+import { GAP_TOPIC } from '../context/bus';
+import type { Context } from '../context/context';
 import type { Db } from '../database/schema';
-import { lockUsers } from '../database/transaction';
-import { GAP_TOPIC } from '../events/bus';
+import { deleteAccount } from '../deletion/delete-account';
+import { recountFiles } from '../resources/quota';
+import { listUsers, lockUsers } from '../tables/users';
 import { carryAccountsOver, takeAccounts, type AccountsReport } from './carry-accounts';
 import { carrySharingOver, readSharing, type SharingReport } from './carry-sharing';
 
@@ -16,11 +16,9 @@ export async function restoreDatabase(
   replace: (tx: Db) => Promise<void>,
 ): Promise<RestoreReport> {
   const { db, bus } = context;
-  const listUserIds = async (from: Db) =>
-    (await from.selectFrom('users').select('id').execute()).map(({ id }) => id);
 
   const { deletedIds, ...report } = await db.transaction().execute(async (tx) => {
-    const userIds = await listUserIds(tx);
+    const userIds = (await listUsers(tx)).map(({ id }) => id);
     if (userIds.length > 0) await lockUsers(tx, userIds);
     const [accounts, sharing] = [await takeAccounts(tx), await readSharing(tx)];
     await replace(tx);
@@ -28,7 +26,7 @@ export async function restoreDatabase(
   });
 
   for (const id of deletedIds) await deleteAccount(context, id);
-  for (const id of await listUserIds(db)) await recountFiles(context, id);
+  for (const { id } of await listUsers(db)) await recountFiles(context, id);
   bus.publish(GAP_TOPIC, '');
   return report;
 }

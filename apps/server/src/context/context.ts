@@ -1,13 +1,14 @@
 import { Mutex } from 'async-mutex';
 import { dirname } from 'node:path';
-import { GuessLimiter } from './accounts/guess-limiter';
-import { DEFAULT_PASSWORD_COST } from './accounts/passwords';
-import { SetupCode } from './accounts/setup';
+import type { Db } from '../database/schema';
+import { Bus } from './bus';
 import { readConfig, type Config } from './config';
-import type { Db } from './database/schema';
-import { Bus } from './events/bus';
-import { ChangeHub } from './events/hub';
-import { createLog, type Log } from './monitoring/log';
+import { GuessLimiter } from './guess-limiter';
+import { ChangeHub } from './hub';
+import { createLog, type Log } from './log';
+
+/** With scrypt's r = 8 and p = 3, one of the settings that OWASP recommends; it takes 32 MB. */
+const DEFAULT_PASSWORD_COST = 15;
 
 /** Everything that a route needs from the world. One process can hold many. */
 export interface Context {
@@ -21,8 +22,8 @@ export interface Context {
   /** Reaches every replica. State that they must share is in `db`, never in memory. */
   bus: Bus;
   changes: ChangeHub;
-  setupCode: SetupCode;
   guesses: GuessLimiter;
+  /** Locked while the database is scrubbed, which only one may do at a time. */
   sweeping: Mutex;
   log: Log;
   now: () => Date;
@@ -38,7 +39,6 @@ export function createContext(
     config: readConfig({}),
     bus,
     changes: new ChangeHub(bus),
-    setupCode: new SetupCode(given.db),
     guesses: new GuessLimiter(),
     sweeping: new Mutex(),
     log: createLog('silent'),

@@ -1,10 +1,10 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { openDatabase } from '../database/open';
+import { Bus } from './bus';
 import type { Config } from './config';
 import { createContext, type Context } from './context';
-import { openDatabase } from './database/open';
-import { Bus } from './events/bus';
-import { createLog } from './monitoring/log';
+import { createLog } from './log';
 
 export function sqliteFileIn(dataFolder: string): string {
   return join(dataFolder, 'server.sqlite');
@@ -18,7 +18,7 @@ export async function openDataFolder(folder: string, config: Config): Promise<Co
   const db = await openDatabase(databaseLocation);
   try {
     const bus = config.SHN_REDIS_URL
-      ? await (await import('./events/redis-bus')).RedisBus.connect(config.SHN_REDIS_URL, log)
+      ? await (await import('./redis-bus')).RedisBus.connect(config.SHN_REDIS_URL, log)
       : new Bus();
     return createContext({
       config,

@@ -1,5 +1,5 @@
-import type { Caller } from '../accounts/sessions';
 import { GAP_TOPIC, type Bus } from './bus';
+import type { Caller } from './caller';
 
 type Notice = 'changed' | 'revoked';
 

@@ -1,4 +1,4 @@
-import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import type { FastifyBaseLogger } from 'fastify';
 import { pino, type DestinationStream } from 'pino';
 
 export type Log = FastifyBaseLogger;
@@ -30,16 +30,4 @@ export function describeSafely(error: unknown): string {
 function framesOf(error: unknown): string[] | undefined {
   if (!(error instanceof Error)) return undefined;
   return error.stack?.replace(error.message, '').match(/(?<=^ {4}at ).*/gm) ?? undefined;
-}
-
-/** Probes come every few seconds, and would drown the log. */
-export const UNLOGGED = { logLevel: 'warn' } as const;
-
-/** Names the route's pattern and never the address, in which a public link has its secret. */
-export function logRequests(app: FastifyInstance): void {
-  app.addHook('onResponse', async ({ log, method, routeOptions, ip }, reply) => {
-    if (routeOptions.logLevel) return;
-    const ms = Math.round(reply.elapsedTime);
-    log.info({ method, route: routeOptions.url, status: reply.statusCode, ms, ip }, 'Request');
-  });
 }

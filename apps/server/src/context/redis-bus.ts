@@ -1,7 +1,7 @@
 import { Redis } from 'ioredis';
 import { randomUUID } from 'node:crypto';
-import type { Log } from '../monitoring/log';
 import { Bus, GAP_TOPIC } from './bus';
+import type { Log } from './log';
 
 /** One channel for every topic, so that a new subscriber never has to wait for Redis. */
 const CHANNEL = 'self-hosted-notes';

@@ -71,7 +71,7 @@ export interface Tables {
     content: string | null;
     cipher_text: string | null;
     key_id: string | null;
-    /** JSON. Null unless the item is or was shared. Its guests' memberships derive from it. */
+    /** JSON. Null unless the item is or was shared. Its members' memberships derive from it. */
     roster: string | null;
     left_share_ids: string | null;
   };
@@ -126,3 +126,6 @@ export interface Tables {
 }
 
 export type Db = Kysely<Tables>;
+
+/** Reads a column that holds a JSON list of ids. */
+export const parseIds = (json: string | null): string[] => JSON.parse(json ?? '[]') as string[];

@@ -38,11 +38,11 @@ async function forceRebuild(db: Db): Promise<boolean> {
 
 /** False while it is being read. SQLite's own waiting would stop the server, and so that reader too. */
 function emptyLog(db: Db): Promise<boolean> {
-  return db.connection().execute(async (held) => {
-    const waitFor = (ms: number) => sql`PRAGMA busy_timeout = ${sql.lit(ms)}`.execute(held);
+  return db.connection().execute(async (connection) => {
+    const waitFor = (ms: number) => sql`PRAGMA busy_timeout = ${sql.lit(ms)}`.execute(connection);
     await waitFor(0);
     const { rows } = await sql<{ busy: number }>`PRAGMA wal_checkpoint(TRUNCATE)`
-      .execute(held)
+      .execute(connection)
       .finally(() => waitFor(BUSY_TIMEOUT_MS));
     return !rows[0]?.busy;
   });

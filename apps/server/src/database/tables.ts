@@ -15,3 +15,15 @@ export async function listTables(db: Db): Promise<Map<string, string[]>> {
   const tables = (await db.introspection.getTables()).filter(({ name }) => name !== SPARE_TABLE);
   return new Map(tables.map(({ name, columns }) => [name, columns.map((column) => column.name)]));
 }
+
+/** Deletes an account's rows from all of `tables`: those that name it as their user or owner. */
+export async function deleteRowsOf(
+  tx: Db,
+  tables: Map<string, string[]>,
+  userId: string,
+): Promise<void> {
+  for (const [table, columns] of tables) {
+    for (const column of columns.filter((name) => name === 'user_id' || name === 'owner_id'))
+      await untyped(tx).deleteFrom(table).where(column, '=', userId).execute();
+  }
+}

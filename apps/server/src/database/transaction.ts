@@ -33,18 +33,3 @@ export async function inSlices(db: Db, step: (tx: Db) => Promise<boolean>): Prom
   };
   while (await db.transaction().execute(slice)) await setImmediate();
 }
-
-/**
- * Keeps other transactions from these users' feeds, keys and items until this one ends. Call it
- * before reading what a write depends on. SQLite has one writer at a time, and needs no locks.
- */
-export async function lockUsers(tx: Db, userIds: string[]): Promise<void> {
-  if (!isMariaDb(tx)) return;
-  await tx
-    .selectFrom('users')
-    .select('id')
-    .where('id', 'in', userIds)
-    .orderBy('id')
-    .forUpdate()
-    .execute();
-}

@@ -1,27 +1,24 @@
 import { FILE_FORMS, resourceIdOf } from '@shn/protocol';
 import { randomUUID } from 'node:crypto';
 import { copyFile, mkdir } from 'node:fs/promises';
-import { recountFiles } from '../accounts/quota';
-import type { Context } from '../context';
-import { lockUsers, transact } from '../database/transaction';
+import type { Context } from '../context/context';
+import { transact } from '../database/transaction';
 import { FileStore } from '../resources/file-store';
-import { rosterTopic, tellMembers } from '../shares/members';
+import { recountFiles } from '../resources/quota';
+import { rosterTopic, updateFeeds } from '../shares/members';
 import { endUserShare } from '../shares/user-shares';
+import { listLentFiles, passGrantsToOwners } from '../tables/file-grants';
+import { listSharedNotes, updateItem } from '../tables/items';
+import { listReceivedShareIds, reassignRevoked } from '../tables/memberships';
+import { lockUsers } from '../tables/users';
 
 /** Takes an account out of other people's notes. The files that it added pass to their owners. */
 export async function leaveShares(context: Context, userId: string): Promise<void> {
   const { db, filesFolder } = context;
-  const shares = db.selectFrom('memberships').select('share_id').where('user_id', '=', userId);
-  for (const { share_id } of await shares.execute()) {
-    if (share_id) await endUserShare(context, { userId, sessionId: 'admin' }, share_id);
-  }
+  for (const shareId of await listReceivedShareIds(db, userId))
+    await endUserShare(context, { userId, sessionId: 'admin' }, shareId);
 
-  const lent = await db
-    .selectFrom('file_grants')
-    .select(['owner_id', 'file_id'])
-    .where('holder_id', '=', userId)
-    .where('owner_id', '!=', userId)
-    .execute();
+  const lent = await listLentFiles(db, userId);
   const leaving = new FileStore(filesFolder, userId);
   for (const { owner_id, file_id } of lent) {
     const heir = new FileStore(filesFolder, owner_id);
@@ -31,50 +28,31 @@ export async function leaveShares(context: Context, userId: string): Promise<voi
       await copyFile(leaving.pathOf(id), heir.pathOf(id));
     }
   }
-  await db
-    .updateTable('file_grants')
-    .set((row) => ({ holder_id: row.ref('owner_id') }))
-    .where('holder_id', '=', userId)
-    .execute();
+  await passGrantsToOwners(db, userId);
   for (const ownerId of new Set(lent.map(({ owner_id }) => owner_id)))
     await recountFiles(context, ownerId);
 }
 
 /**
- * Revokes everyone from an account's own notes. Their feeds tell them through an empty row for each
- * note, which belongs to nobody and so outlives the account.
+ * Takes all members off an account's own notes. A feed can only tell of an item that exists, so each
+ * note is emptied and given an owner id that is nobody's, under which it outlives the account.
  */
-export async function dismissGuests({ db, bus, changes }: Context, userId: string): Promise<void> {
-  const { told, shared } = await transact(db, async (tx) => {
+export async function endOwnShares({ db, bus, changes }: Context, userId: string): Promise<void> {
+  const { affectedUsers, shared } = await transact(db, async (tx) => {
     await lockUsers(tx, [userId]);
-    const shared = await tx
-      .selectFrom('items')
-      .select(['id', 'owner_id'])
-      .where('owner_id', '=', userId)
-      .where('roster', 'is not', null)
-      .execute();
-    const nobodyLeft = { roster: JSON.stringify({ members: [] }), left_share_ids: null };
-    const users = await tellMembers(
+    const shared = await listSharedNotes(tx, userId);
+    const nobodyLeft = { roster: JSON.stringify({ members: [] }), left_share_ids: null, bytes: 0 };
+    const affectedUsers = await updateFeeds(
       tx,
-      shared.map((note) => ({ row: { ...note, ...nobodyLeft }, bytes: 0 })),
+      shared.map((note) => ({ ...note, ...nobodyLeft })),
     );
 
     const owner_id = randomUUID();
     const emptied = { deleted: 1, content: null, cipher_text: null, file_ids: null, roster: null };
-    await tx
-      .updateTable('items')
-      .set({ ...emptied, owner_id })
-      .where('owner_id', '=', userId)
-      .where('roster', 'is not', null)
-      .execute();
-    await tx
-      .updateTable('memberships')
-      .set({ owner_id })
-      .where('owner_id', '=', userId)
-      .where('role', '=', 'revoked')
-      .execute();
-    return { told: users, shared };
+    for (const note of shared) await updateItem(tx, note, { ...emptied, owner_id });
+    await reassignRevoked(tx, userId, owner_id);
+    return { affectedUsers, shared };
   });
   for (const { id } of shared) bus.publish(rosterTopic(id), '');
-  changes.announceChange(told, { userId, sessionId: 'admin' });
+  changes.announceChange(affectedUsers, { userId, sessionId: 'admin' });
 }

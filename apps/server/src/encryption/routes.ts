@@ -1,21 +1,19 @@
 import { deltaQuerySchema, keyringWriteSchema, type KeyringAnswer } from '@shn/protocol';
-import type { FastifyInstance } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { Context } from '../context';
-import { checkCursor } from '../items/feed';
+import type { Context } from '../context/context';
+import type { Api } from '../http/api';
 import { pruneRenditions } from '../public/renditions';
-import { readKeyring, writeKeyring } from './keyring';
+import { checkCursor } from '../tables/feed-marks';
+import { keyringOf, readUser } from '../tables/users';
+import { writeKeyring } from './keyring';
 import { sweep } from './sweep';
 
-export function encryptionRoutes(scope: FastifyInstance, context: Context): void {
-  const app = scope.withTypeProvider<ZodTypeProvider>();
-
+export function encryptionRoutes(app: Api, context: Context): void {
   app.get(
     '/keyring',
     { schema: { querystring: deltaQuerySchema } },
     async ({ caller, query }): Promise<KeyringAnswer> => {
       await checkCursor(context.db, caller.userId, query.cursor);
-      return { keyring: await readKeyring(context.db, caller.userId) };
+      return { keyring: keyringOf(await readUser(context.db, caller.userId)) };
     },
   );
 

@@ -2,7 +2,7 @@ import { eventsHelloSchema, SOCKET_UNAUTHORIZED } from '@shn/protocol';
 import type { ServerEvent } from '@shn/protocol';
 import type { FastifyInstance } from 'fastify';
 import { findCaller } from '../accounts/sessions';
-import type { Context } from '../context';
+import type { Context } from '../context/context';
 import { keepAlive, receiveHello } from './sockets';
 
 export function eventRoutes(app: FastifyInstance, context: Context): void {

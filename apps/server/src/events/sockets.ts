@@ -3,7 +3,7 @@ import { HEARTBEAT_MS, SOCKET_UNAUTHORIZED } from '@shn/protocol';
 import { once } from 'node:events';
 import type { ZodType } from 'zod';
 import { findCaller } from '../accounts/sessions';
-import type { Context } from '../context';
+import type { Context } from '../context/context';
 
 const HELLO_DEADLINE_MS = 10_000;
 

@@ -9,3 +9,7 @@ export class ApiError extends Error {
     super(message);
   }
 }
+
+export function keysChanged(): ApiError {
+  return new ApiError('keys-changed', "This write does not match the account's encryption");
+}

@@ -1,12 +1,13 @@
-import { LIMITS, type Delta, type DeltaQuery, type Lineage } from '@shn/protocol';
-import type { Context } from '../context';
-import type { Db, Tables } from '../database/schema';
-import { readKeyring } from '../encryption/keyring';
-import { listLinks } from '../public/links';
+import type { Delta, DeltaQuery } from '@shn/protocol';
+import type { Context } from '../context/context';
+import type { Db } from '../database/schema';
 import { FileStore } from '../resources/file-store';
-import { listShutNotes } from '../shares/shut-notes';
-import { itemsVisibleTo } from './access';
-import { checkCursor, formatCursor, readHead } from './feed';
+import { checkCursor, formatCursor, readHead } from '../tables/feed-marks';
+import { findItem, listItemsInFeed, type ItemRow } from '../tables/items';
+import { listLinks } from '../tables/links';
+import { findPageEnd, findWithdrawn } from '../tables/memberships';
+import { listShutNotes } from '../tables/shut-notes';
+import { keyringOf, readUser } from '../tables/users';
 
 /** One page of a user's feed, as the JSON of a `Delta`. */
 export async function readDeltaJson(
@@ -16,18 +17,13 @@ export async function readDeltaJson(
 ): Promise<string> {
   const after = await checkCursor(db, userId, cursor);
   const head = await readHead(db, userId);
-  const end = await findPageEnd(db, userId, after, head.position, scale);
+  const end = await findPageEnd(db, { userId, after, end: head.position }, scale);
   // An item rewritten since `head` was read has left this range, and comes on a later page.
-  const rows = await itemsVisibleTo(db, userId)
-    .selectAll('items')
-    .where('position', '>', after)
-    .where('position', '<=', end)
-    .orderBy('position')
-    .execute();
+  const rows = await listItemsInFeed(db, { userId, after, end });
 
   const noteIds = rows.filter(({ type }) => type === 'note').map(({ id }) => id);
   const links = await listLinks(db, userId, noteIds);
-  const withdrawn = await findWithdrawn(db, userId, after, end);
+  const withdrawn = await findWithdrawn(db, { userId, after, end });
   const shut = await listShutNotes(db, userId);
   const page: Omit<Delta, 'items'> = {
     withdrawn: withdrawn.length > 0 ? withdrawn : undefined,
@@ -38,56 +34,18 @@ export async function readDeltaJson(
     remaining: head.position - end,
     serverTime: now().toISOString(),
     filesMark: await new FileStore(filesFolder, userId).mark(),
-    keyring: await readKeyring(db, userId),
+    keyring: keyringOf(await readUser(db, userId)),
   };
   return withRawFields(page, { items: `[${rows.map(itemJson).join(',')}]` });
 }
 
 /** The JSON of one `Item`, or null if the user can see none with this id. */
 export async function readItemJson(db: Db, userId: string, id: string): Promise<string | null> {
-  const row = await itemsVisibleTo(db, userId)
-    .selectAll('items')
-    .where('item_id', '=', id)
-    .executeTakeFirst();
+  const row = await findItem(db, userId, id);
   return row ? itemJson(row) : null;
 }
 
-async function findWithdrawn(db: Db, userId: string, after: number, end: number) {
-  const rows = await db
-    .selectFrom('memberships')
-    .select(['item_id', 'last_lineage'])
-    .where('user_id', '=', userId)
-    .where('position', '>', after)
-    .where('position', '<=', end)
-    .where('role', '=', 'revoked')
-    .execute();
-  return rows.map(({ item_id, last_lineage }) => ({
-    id: item_id,
-    lineage: last_lineage ? (JSON.parse(last_lineage) as Lineage) : undefined,
-  }));
-}
-
-async function findPageEnd(db: Db, userId: string, after: number, head: number, scale: number) {
-  const [mostItems, mostBytes] = [LIMITS.batchItems * scale, LIMITS.batchBytes * scale];
-  const entries = await db
-    .selectFrom('memberships')
-    .select(['position', 'bytes'])
-    .where('user_id', '=', userId)
-    .where('position', '>', after)
-    .where('position', '<=', head)
-    .orderBy('position')
-    .limit(mostItems)
-    .execute();
-
-  let bytes = 0;
-  for (const [index, entry] of entries.entries()) {
-    bytes += entry.bytes;
-    if (bytes >= mostBytes || index === mostItems - 1) return entry.position;
-  }
-  return head;
-}
-
-function itemJson(row: Tables['items']): string {
+function itemJson(row: ItemRow): string {
   const fields = {
     id: row.id,
     type: row.type,

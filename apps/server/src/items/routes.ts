@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import { batchSchema, deltaQuerySchema, idParamsSchema, itemWriteSchema } from '@shn/protocol';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import type { Context } from '../context';
+import type { Context } from '../context/context';
 import { ApiError } from '../http/api-error';
 import { readDeltaJson, readItemJson } from './read';
 import { writeItems } from './write';

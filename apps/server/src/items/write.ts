@@ -1,33 +1,27 @@
-import { buildsOn, extendLineage, LIMITS } from '@shn/protocol';
+import { buildsOn, extendLineage, LIMITS, type Refusal } from '@shn/protocol';
 import type { Batch, BatchResult, Lineage, PushedItem, Roster, WriteResult } from '@shn/protocol';
 import { randomUUID } from 'node:crypto';
-import { roomOf } from '../accounts/quota';
-import type { Caller } from '../accounts/sessions';
-import type { Context } from '../context';
-import type { Db, Tables } from '../database/schema';
-import { lockUsers, transact } from '../database/transaction';
-import { keysChanged, readActiveKeyId } from '../encryption/keyring';
-import { ApiError } from '../http/api-error';
-import { endLinksOf } from '../public/links';
-import { grantFiles } from '../shares/file-grants';
-import { rosterOf, rosterTopic, tellMembers, withRoster } from '../shares/members';
+import type { Caller } from '../context/caller';
+import type { Context } from '../context/context';
+import type { Db } from '../database/schema';
+import { transact } from '../database/transaction';
+import { ApiError, keysChanged } from '../http/api-error';
+import { roomOf } from '../resources/quota';
+import { rosterOf, rosterTopic, updateFeeds, withRoster } from '../shares/members';
 import { withoutRemovedText } from '../shares/removed-text';
-import { isShut } from '../shares/shut-notes';
 import { findPerson } from '../shares/user-shares';
-import { itemsKnownTo } from './access';
-import { checkCursor, formatCursor, readHead } from './feed';
-import { findRefusal, IN_TRASH, isSomeoneElses, type Held } from './rights';
-
-type Current = Pick<
-  Tables['items'],
-  'revision' | 'lineage' | 'generation' | 'stored_at' | 'key_id' | 'left_share_ids'
-> &
-  Held & { bytes: number };
+import { checkCursor, formatCursor, readHead } from '../tables/feed-marks';
+import { grantFiles } from '../tables/file-grants';
+import { listItemStates, putItems, type ItemRow } from '../tables/items';
+import { endLinks, listLinks } from '../tables/links';
+import { listOtherReaders } from '../tables/memberships';
+import { lockUsers, readActiveKeyId } from '../tables/users';
+import { findRefusal, isSomeoneElses, type Current } from './rights';
 
 interface Accepted {
-  row: Tables['items'];
+  row: ItemRow;
   bytes: number;
-  /** The one that replaces the row's. */
+  /** The roster that the write brings, which is yet to be checked and put in `row`. */
   roster?: Roster;
 }
 
@@ -47,13 +41,14 @@ export async function writeItems(
 ): Promise<BatchResult> {
   const { userId } = caller;
   const storedAt = context.now().toISOString();
+  const ids = items.map(({ id }) => id);
 
-  const { affectedUsers, reissued, ...result } = await transact(context.db, async (tx) => {
-    await lockUsers(tx, [userId, ...(await findFellowMembers(tx, userId, items))]);
+  const { affectedUsers, withNewRoster, ...result } = await transact(context.db, async (tx) => {
+    await lockUsers(tx, [userId, ...(await listOtherReaders(tx, userId, ids))]);
     const readUpTo = await checkCursor(tx, userId, cursor);
     const keyId = await readActiveKeyId(tx, userId);
     const hadReadEverything = readUpTo === (await readHead(tx, userId)).position;
-    const current = await loadCurrent(tx, userId, items);
+    const current = await loadCurrent(tx, userId, ids);
     const own = items.filter((item) => !isSomeoneElses(item, current.get(item.id)));
     if (own.some((item) => item.keyId !== keyId)) throw keysChanged();
 
@@ -65,55 +60,28 @@ export async function writeItems(
     const head = await readHead(tx, userId);
     return {
       affectedUsers,
-      reissued: accepted.filter(({ roster }) => roster).map(({ row }) => row.id),
+      withNewRoster: accepted.filter(({ roster }) => roster).map(({ row }) => row.id),
       results: verdicts.map((verdict) => verdict.result),
       cursor: formatCursor(hadReadEverything ? head.position : readUpTo, head),
     };
   });
 
-  for (const id of reissued) context.bus.publish(rosterTopic(id), '');
+  for (const id of withNewRoster) context.bus.publish(rosterTopic(id), '');
   context.changes.announceChange(affectedUsers, caller);
   return result;
 }
 
-/** Everyone else whose feed these items are in. */
-async function findFellowMembers(tx: Db, userId: string, items: PushedItem[]): Promise<string[]> {
-  if (items.length === 0) return [];
-  const ids = items.map(({ id }) => id);
-  const members = await tx
-    .selectFrom('memberships as mine')
-    .innerJoin('memberships as theirs', (join) =>
-      join
-        .onRef('theirs.item_id', '=', 'mine.item_id')
-        .onRef('theirs.owner_id', '=', 'mine.owner_id'),
-    )
-    .select('theirs.user_id')
-    .distinct()
-    .where('mine.user_id', '=', userId)
-    .where('mine.item_id', 'in', ids)
-    .where('theirs.user_id', '!=', userId)
-    .execute();
-  return members.map(({ user_id }) => user_id);
-}
-
-async function loadCurrent(tx: Db, userId: string, items: PushedItem[]) {
+async function loadCurrent(tx: Db, userId: string, ids: string[]) {
   const current = new Map<string, Current>();
-  if (items.length === 0) return current;
-  const ids = items.map(({ id }) => id);
-  const rows = await itemsKnownTo(tx, userId)
-    .select(['id', 'items.owner_id', 'type', 'role', 'roster', 'left_share_ids'])
-    .select(['revision', 'lineage', 'generation', 'stored_at', 'key_id', 'bytes', 'deleted'])
-    .select((is) =>
-      is.and([is('role', '=', 'edit'), is('content', 'like', IN_TRASH)]).as('is_trashed'),
-    )
-    .select(isShut('memberships').as('is_shut'))
-    .where('item_id', 'in', ids)
-    .execute();
-  for (const row of rows) {
+  for (const row of await listItemStates(tx, userId, ids)) {
     const ownersKeyId = row.role === 'edit' ? await readActiveKeyId(tx, row.owner_id) : undefined;
     current.set(row.id, { ...row, roster: rosterOf(row), ownersKeyId });
   }
   return current;
+}
+
+function refuse(id: string, reason: Refusal): Verdict {
+  return { result: { id, status: 'refused', reason } };
 }
 
 function judge(
@@ -124,7 +92,7 @@ function judge(
 ): Verdict {
   const { id, keyId = null } = item;
   const reason = findRefusal(item, current);
-  if (reason) return { result: { id, status: 'refused', reason } };
+  if (reason) return refuse(id, reason);
 
   // The same write again is a retry whose answer was lost or, under another key or roster, a
   // conversion. That keeps its revision, so edits that are based on it meet no conflict.
@@ -141,11 +109,10 @@ function judge(
   }
 
   const content = serialise(item.content);
-  if (content === undefined)
-    return { result: { id, status: 'refused', reason: 'invalid-request' } };
+  if (content === undefined) return refuse(id, 'invalid-request');
   const bytes = Buffer.byteLength(content ?? item.cipherText ?? '');
   if (bytes > (content ? LIMITS.itemBytes : LIMITS.cipherTextBytes)) {
-    return { result: { id, status: 'refused', reason: 'too-large' } };
+    return refuse(id, 'too-large');
   }
 
   const row = {
@@ -166,7 +133,7 @@ function judge(
     roster: current?.roster ? JSON.stringify(current.roster) : null,
     left_share_ids: current?.left_share_ids ?? null,
   };
-  // The apps, which name both of these, have cleared the note and kept its document fit to merge.
+  // Only the apps send both of these fields, and they take removed text out before they invite.
   const isByApp = item.lineage && item.rosterSerial !== undefined;
   const known = current?.roster?.members.map(({ shareId }) => shareId) ?? [];
   const invites = item.roster?.members.some(({ shareId }) => !known.includes(shareId));
@@ -203,20 +170,14 @@ async function withinQuotas(tx: Db, verdicts: Verdict[], current: Map<string, Cu
     return isAllowed;
   };
   const final: Verdict[] = [];
-  for (const verdict of verdicts) {
-    const {
-      accepted,
-      result: { id },
-    } = verdict;
+  for (const { result, accepted } of verdicts) {
     const isRefused = accepted && !(await fits(accepted));
-    final.push(
-      isRefused ? { result: { id, status: 'refused', reason: 'quota-exceeded' } } : verdict,
-    );
+    final.push(isRefused ? refuse(result.id, 'quota-exceeded') : { result, accepted });
   }
   return final;
 }
 
-/** Writes the rows and enters them in the feed of each member. Returns those members. */
+/** Writes the rows and appends them to their readers' feeds. Returns those users. */
 async function store(tx: Db, writerId: string, accepted: Accepted[]): Promise<string[]> {
   if (accepted.length === 0) return [];
   for (const write of accepted) {
@@ -229,11 +190,18 @@ async function store(tx: Db, writerId: string, accepted: Accepted[]): Promise<st
     }
     if (write.row.roster) await grantFiles(tx, write.row, writerId);
   }
-  await tx
-    .replaceInto('items')
-    .values(accepted.map(({ row }) => row))
-    .execute();
+  await putItems(
+    tx,
+    accepted.map(({ row }) => row),
+  );
   const deleted = accepted.flatMap(({ row }) => (row.deleted ? row.id : []));
-  await endLinksOf(tx, writerId, deleted);
-  return tellMembers(tx, accepted);
+  // Whoever brings back a note that was deleted for good does not bring back its links.
+  await endLinks(
+    tx,
+    (await listLinks(tx, writerId, deleted)).map(({ id }) => id),
+  );
+  return updateFeeds(
+    tx,
+    accepted.map(({ row, bytes }) => ({ ...row, bytes })),
+  );
 }

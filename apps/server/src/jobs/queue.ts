@@ -1,7 +1,8 @@
+import type { JobStatus } from '@shn/protocol';
 import { randomUUID } from 'node:crypto';
-import type { Context } from '../context';
-import type { Tables } from '../database/schema';
-import { describeSafely } from '../monitoring/log';
+import type { Context } from '../context/context';
+import { describeSafely } from '../context/log';
+import type { Db, Tables } from '../database/schema';
 
 export const DAY_MS = 86_400_000;
 export const JOBS_TOPIC = 'jobs';
@@ -10,6 +11,7 @@ export const JOBS_TOPIC = 'jobs';
 const LEASE_MS = 60_000;
 const FIRST_RETRY_MS = 30_000;
 const MAX_ATTEMPTS = 6;
+const FAILURES_SHOWN = 5;
 
 /** Must be safe to repeat: a replica can die between doing the work and recording it. */
 export type JobHandler = (context: Context, payload: unknown) => Promise<void>;
@@ -48,6 +50,22 @@ export async function enqueueOnce(
   if (!planned) await enqueue(context, { kind, payload });
 }
 
+/** Cancels the jobs whose ids start with `prefix`, but for those that are due or have been tried. */
+export async function cancelJobs(db: Db, prefix: string, now: Date): Promise<void> {
+  const untried = db.deleteFrom('jobs').where('id', 'like', `${prefix}%`).where('attempts', '=', 0);
+  await untried.where('run_at', '>', now.toISOString()).execute();
+}
+
+/** Frees the job's id, so that it can run again. */
+export async function forgetIfDone(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('jobs').where('id', '=', id).where('state', '=', 'done').execute();
+}
+
+export async function forgetEndedJobs(db: Db, before: Date): Promise<void> {
+  const ended = db.deleteFrom('jobs').where('state', 'in', ['done', 'failed']);
+  await ended.where('ended_at', '<', before.toISOString()).execute();
+}
+
 /** Whether any replica is at work on a job of one of these kinds. */
 export async function isAnyRunning({ db, now }: Context, kinds: string[]): Promise<boolean> {
   const running = db
@@ -80,8 +98,8 @@ export async function runNext(
 
   // The count of attempts is the claim: of two replicas that raise it, only one finds it unchanged.
   const attempts = job.attempts + 1;
-  const update = (held: number, change: Partial<Job>) =>
-    db.updateTable('jobs').set(change).where('id', '=', job.id).where('attempts', '=', held);
+  const update = (expected: number, change: Partial<Job>) =>
+    db.updateTable('jobs').set(change).where('id', '=', job.id).where('attempts', '=', expected);
   const claim = await update(job.attempts, { state: 'running', attempts, run_at: after(LEASE_MS) })
     .where('state', '=', job.state)
     .where('run_at', '=', job.run_at)
@@ -110,4 +128,51 @@ export async function runNext(
   clearInterval(renewal);
   await update(attempts, { ...outcome, ended_at: after(0) }).execute();
   return true;
+}
+
+/** The jobs whose last attempt failed. */
+const failing = (db: Db) => db.selectFrom('jobs').where('error', 'is not', null);
+
+export async function hasFailed(db: Db, id: string): Promise<boolean> {
+  return !!(await failing(db).select('id').where('id', '=', id).executeTakeFirst());
+}
+
+export async function countFailingJobs(db: Db): Promise<number> {
+  return (await failing(db).select(db.fn.countAll<number>().as('n')).executeTakeFirstOrThrow()).n;
+}
+
+export async function readJobStatus({ db }: Context): Promise<JobStatus[]> {
+  const groups = await db
+    .selectFrom('jobs')
+    .select(({ fn }) => [
+      'kind',
+      'state',
+      fn.min('run_at').as('first'),
+      fn.max('ended_at').as('last'),
+    ])
+    .groupBy(['kind', 'state'])
+    .orderBy('kind')
+    .execute();
+
+  const sumUp = async (kind: string): Promise<JobStatus> => {
+    const inState = (state: string) =>
+      groups.find((group) => group.kind === kind && group.state === state);
+    const failed = await failing(db)
+      .select(['ended_at', 'error', 'attempts', 'state'])
+      .where('kind', '=', kind)
+      .orderBy('ended_at', 'desc')
+      .limit(FAILURES_SHOWN)
+      .$narrowType<{ ended_at: string; error: string }>()
+      .execute();
+    return {
+      kind,
+      isRunning: inState('running') !== undefined,
+      nextRunAt: inState('waiting')?.first ?? null,
+      lastDoneAt: inState('done')?.last ?? null,
+      failures: failed.map(({ ended_at: at, error, attempts, state }) => {
+        return { at, error, attempts, willRetry: state !== 'failed' };
+      }),
+    };
+  };
+  return Promise.all([...new Set(groups.map(({ kind }) => kind))].map(sumUp));
 }

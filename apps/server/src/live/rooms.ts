@@ -1,7 +1,7 @@
 import type { WebSocket } from '@fastify/websocket';
 import { LIVE_FRAME, LIVE_LIMITS, SOCKET_OVER_LIMIT } from '@shn/protocol';
 import { randomBytes } from 'node:crypto';
-import type { Bus } from '../events/bus';
+import type { Bus } from '../context/bus';
 
 export interface Visitor {
   socket: WebSocket;

@@ -1,23 +1,23 @@
 import { idParamsSchema, LIVE_FRAME, liveHelloSchema } from '@shn/protocol';
 import { SOCKET_FORBIDDEN, SOCKET_OUTDATED, SOCKET_OVER_LIMIT } from '@shn/protocol';
 import { SOCKET_UNAUTHORIZED } from '@shn/protocol';
-import type { FastifyInstance } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { findCaller } from '../accounts/sessions';
-import type { Context } from '../context';
+import { GAP_TOPIC } from '../context/bus';
+import type { Context } from '../context/context';
 import type { Db } from '../database/schema';
-import { GAP_TOPIC } from '../events/bus';
 import { keepAlive, receiveHello } from '../events/sockets';
-import { itemsVisibleTo } from '../items/access';
+import type { Api } from '../http/api';
 import { rosterOf, rosterTopic } from '../shares/members';
+import { findAccess } from '../tables/items';
+import { readUser } from '../tables/users';
 import { Rooms } from './rooms';
 
-export function liveRoutes(scope: FastifyInstance, context: Context): void {
+export function liveRoutes(app: Api, context: Context): void {
   const { bus, changes, db } = context;
   const rooms = new Rooms(bus);
   const options = { websocket: true, schema: { params: idParamsSchema } } as const;
 
-  scope.withTypeProvider<ZodTypeProvider>().get('/live/:id', options, async (socket, request) => {
+  app.get('/live/:id', options, async (socket, request) => {
     const noteId = request.params.id;
     const isOpen = () => socket.readyState === socket.OPEN;
     const hello = await receiveHello(socket, liveHelloSchema);
@@ -34,11 +34,11 @@ export function liveRoutes(scope: FastifyInstance, context: Context): void {
     ];
     socket.on('close', () => stops.forEach((stop) => stop()));
 
-    const seat = await findSeat(db, caller.userId, noteId);
+    const visitor = await findVisitor(db, caller.userId, noteId);
     if (!isOpen()) return;
-    if (!seat) socket.close(SOCKET_FORBIDDEN);
-    else if (seat.serial !== hello.rosterSerial) evict();
-    else if (!rooms.enter(seat.ownerId, noteId, { ...seat, socket }))
+    if (!visitor) socket.close(SOCKET_FORBIDDEN);
+    else if (visitor.serial !== hello.rosterSerial) evict();
+    else if (!rooms.enter(visitor.ownerId, noteId, { ...visitor, socket }))
       socket.close(SOCKET_OVER_LIMIT);
     else {
       keepAlive(context, socket, hello.token, LIVE_FRAME.ready);
@@ -47,14 +47,10 @@ export function liveRoutes(scope: FastifyInstance, context: Context): void {
   });
 }
 
-async function findSeat(db: Db, userId: string, noteId: string) {
-  const row = await itemsVisibleTo(db, userId)
-    .innerJoin('users', 'users.id', 'memberships.user_id')
-    .select(['items.owner_id', 'roster', 'memberships.role', 'email'])
-    .where('item_id', '=', noteId)
-    .executeTakeFirst();
+async function findVisitor(db: Db, userId: string, noteId: string) {
+  const row = await findAccess(db, userId, noteId);
   const roster = row && rosterOf(row);
   if (!roster) return null;
-  const { owner_id: ownerId, email, role } = row;
-  return { ownerId, email, serial: roster.serial, mayEdit: role !== 'read' };
+  const { email } = await readUser(db, userId);
+  return { ownerId: row.owner_id, email, serial: roster.serial, mayEdit: row.role !== 'read' };
 }

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
-import type { Context } from '../context';
-import { UNLOGGED } from './log';
+import type { Context } from '../context/context';
+import { UNLOGGED } from './log-requests';
 
 export function healthRoutes(app: FastifyInstance, { db, bus, log }: Context): void {
   app.get('/healthz', UNLOGGED, () => ({ status: 'ok' }));

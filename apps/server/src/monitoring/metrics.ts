@@ -1,9 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { hashToken } from '../accounts/tokens';
-import type { Context } from '../context';
+import type { Context } from '../context/context';
 import { ApiError } from '../http/api-error';
-import { UNLOGGED } from './log';
+import { countFailingJobs } from '../jobs/queue';
+import { UNLOGGED } from './log-requests';
 
 /** Prometheus metrics for whoever holds `token`. No label names a user or an item. */
 export function metricsRoutes(app: FastifyInstance, { bus, db }: Context, token: string): void {
@@ -22,10 +23,9 @@ export function metricsRoutes(app: FastifyInstance, { bus, db }: Context, token:
     });
   gauge('shn_sockets', 'Open WebSockets', () => app.websocketServer.clients.size);
   gauge('shn_bus_connected', '0 while Redis cannot be reached', () => Number(bus.isConnected()));
-  gauge('shn_jobs_failing', 'Jobs of the last two weeks whose last attempt failed', async () => {
-    const failing = db.selectFrom('jobs').where('error', 'is not', null);
-    return (await failing.select(db.fn.countAll<number>().as('n')).executeTakeFirstOrThrow()).n;
-  });
+  gauge('shn_jobs_failing', 'Jobs of the last two weeks whose last attempt failed', () =>
+    countFailingJobs(db),
+  );
 
   const durations = new Histogram({
     name: 'shn_request_duration_seconds',

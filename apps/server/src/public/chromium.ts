@@ -8,7 +8,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import which from 'which';
-import type { Config } from '../config';
+import type { Config } from '../context/config';
 
 const LIMITS = { milliseconds: 30_000, bytes: 64 * 2 ** 20 };
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];

@@ -1,38 +1,18 @@
 import { LIMITS, type Link, type LostLink, type NewLink } from '@shn/protocol';
 import { randomUUID } from 'node:crypto';
-import type { Caller } from '../accounts/sessions';
 import { newToken } from '../accounts/tokens';
-import type { Context } from '../context';
-import type { Db, Tables } from '../database/schema';
-import { lockUsers, transact } from '../database/transaction';
-import { keysChanged, readActiveKeyId } from '../encryption/keyring';
-import { ApiError } from '../http/api-error';
-import { appendToFeed } from '../items/feed';
+import type { Caller } from '../context/caller';
+import type { Context } from '../context/context';
+import type { Db } from '../database/schema';
+import { transact } from '../database/transaction';
+import { ApiError, keysChanged } from '../http/api-error';
 import { enqueue } from '../jobs/queue';
-import { findRevoked, recordRevoked } from '../shares/revocations';
-import { loadOwnNote, type NoteRow } from '../shares/user-shares';
+import { loadOwnNote, type SizedItem } from '../tables/items';
+import { describeLink, endLinks, findOwnLink, insertLink, listLinks } from '../tables/links';
+import { appendToFeed } from '../tables/memberships';
+import { findRevoked } from '../tables/revocations';
+import { lockUsers, readActiveKeyId } from '../tables/users';
 import { pruneRenditions } from './renditions';
-
-function describe(row: Omit<Tables['links'], 'snapshot' | 'owner_id'>): Link {
-  const { id, item_id: noteId, token, key_id: keyId, wrapped_key: wrappedKey } = row;
-  return {
-    ...{ id, noteId, type: 'public', permission: 'read', token, createdAt: row.created_at },
-    expiresAt: row.expires_at ?? undefined,
-    seal: keyId && wrappedKey ? { keyId, wrappedKey } : undefined,
-  };
-}
-
-export async function listLinks(db: Db, ownerId: string, noteIds: string[]): Promise<Link[]> {
-  if (noteIds.length === 0) return [];
-  const rows = await db
-    .selectFrom('links')
-    .select(['id', 'item_id', 'token', 'created_at', 'expires_at', 'key_id', 'wrapped_key'])
-    .where('owner_id', '=', ownerId)
-    .where('item_id', 'in', noteIds)
-    .orderBy('created_at')
-    .execute();
-  return rows.map(describe);
-}
 
 export function createLink(context: Context, caller: Caller, link: NewLink): Promise<Link> {
   const createdAt = context.now().toISOString();
@@ -66,14 +46,12 @@ export async function putLink(
     if (seal?.keyId !== (await readActiveKeyId(tx, userId))) throw keysChanged();
     if ((await listLinks(tx, userId, [noteId])).length >= LIMITS.linksPerNote)
       throw new ApiError('invalid-request', `A note may have up to ${LIMITS.linksPerNote} links`);
-    const added = await tx.insertInto('links').ignore().values(row).executeTakeFirst();
-    if (!added.numInsertedOrUpdatedRows)
-      throw new ApiError('invalid-request', 'That link is taken');
-    await tellOwner(tx, note);
+    if (!(await insertLink(tx, row))) throw new ApiError('invalid-request', 'That link is taken');
+    await appendToOwnersFeed(tx, note);
   });
   context.changes.announceChange([userId], caller);
   if (!seal) await enqueue(context, { kind: 'render-page', payload: row.id });
-  return describe(row);
+  return describeLink(row);
 }
 
 /** Returns false if the caller has no such link. */
@@ -83,9 +61,8 @@ export async function revokeLink(context: Context, caller: Caller, id: string): 
     await lockUsers(tx, [userId]);
     const link = await findOwnLink(tx, userId, id);
     if (!link) return false;
-    await tx.deleteFrom('links').where('id', '=', id).execute();
-    await recordRevoked(tx, [id]);
-    await tellOwner(tx, await loadOwnNote(tx, userId, link.item_id));
+    await endLinks(tx, [id]);
+    await appendToOwnersFeed(tx, await loadOwnNote(tx, userId, link.item_id));
     return true;
   });
   if (!wasFound) return false;
@@ -94,36 +71,8 @@ export async function revokeLink(context: Context, caller: Caller, id: string): 
   return true;
 }
 
-/** For notes that are deleted for good: whoever brings one back does not bring its links. */
-export async function endLinksOf(tx: Db, ownerId: string, noteIds: string[]): Promise<void> {
-  const ids = (await listLinks(tx, ownerId, noteIds)).map(({ id }) => id);
-  if (ids.length === 0) return;
-  await tx.deleteFrom('links').where('id', 'in', ids).execute();
-  await recordRevoked(tx, ids);
-}
-
-export async function replaceSnapshot(
-  db: Db,
-  userId: string,
-  id: string,
-  snapshot: string | null,
-): Promise<void> {
-  const link = await findOwnLink(db, userId, id);
-  if (!link?.key_id) throw new ApiError('not-found', 'There is no such encrypted link');
-  await db.updateTable('links').set({ snapshot }).where('id', '=', id).execute();
-}
-
-function findOwnLink(db: Db, userId: string, id: string) {
-  return db
-    .selectFrom('links')
-    .select(['item_id', 'key_id'])
-    .where('id', '=', id)
-    .where('owner_id', '=', userId)
-    .executeTakeFirst();
-}
-
 /** A note's links come with it in its owner's feed. */
-function tellOwner(tx: Db, { id, owner_id, bytes }: NoteRow): Promise<void> {
+function appendToOwnersFeed(tx: Db, { id, owner_id, bytes }: SizedItem): Promise<void> {
   return appendToFeed(tx, owner_id, [
     { user_id: owner_id, item_id: id, owner_id, role: 'owner', share_id: null, bytes },
   ]);

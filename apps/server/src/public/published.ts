@@ -1,8 +1,9 @@
 import * as z from 'zod';
-import type { Context } from '../context';
-import { parseIds } from '../shares/members';
-import { isInForce, linksWithNotes } from './in-force';
-import type { LinkVersion } from './renditions';
+import type { Context } from '../context/context';
+import { parseIds } from '../database/schema';
+import { findHolder } from '../tables/file-grants';
+import { findLinkWithNote, listLinkTerms, type LinkTerms } from '../tables/links';
+import { readActiveKeyId } from '../tables/users';
 
 const contentSchema = z.object({
   title: z.string(),
@@ -12,10 +13,16 @@ const contentSchema = z.object({
 });
 export type PlainNote = z.infer<typeof contentSchema>;
 
+export interface LinkVersion {
+  linkId: string;
+  /** Changes whenever the note does. */
+  version: string;
+}
+
 interface PublishedLink extends LinkVersion {
   token: string;
   /** In whose folder one of the note's files is. Undefined for any other file. */
-  findHolder: (fileId: string) => Promise<string | undefined>;
+  holderOf: (fileId: string) => Promise<string | undefined>;
 }
 export type PublishedPlain = PublishedLink & { note: PlainNote };
 /** What a valid link gives: a plain note as it is now, or the snapshot of an encrypted one. */
@@ -33,35 +40,30 @@ export async function findPublished(
   value: string,
 ): Promise<Published | null> {
   const { db } = context;
-  const row = await linksWithNotes(db)
-    .select([
-      'links.id',
-      'token',
-      'item_id',
-      'snapshot',
-      'content',
-      'file_ids',
-      'lineage',
-      'roster',
-    ])
-    .where(`links.${by}`, '=', value)
-    .executeTakeFirst();
+  const row = await findLinkWithNote(db, by, value);
   if (!row || !(await isInForce(context, row))) return null;
 
-  const findHolder = async (fileId: string) => {
+  const holderOf = async (fileId: string) => {
     if (!parseIds(row.file_ids).includes(fileId)) return undefined;
     if (!row.roster) return row.owner_id;
-    const grant = await db
-      .selectFrom('file_grants')
-      .select('holder_id')
-      .where('owner_id', '=', row.owner_id)
-      .where('item_id', '=', row.item_id)
-      .where('file_id', '=', fileId)
-      .executeTakeFirst();
-    return grant?.holder_id;
+    return findHolder(db, { owner_id: row.owner_id, item_id: row.item_id, file_id: fileId });
   };
-  const common = { linkId: row.id, token: row.token, version: row.lineage, findHolder };
+  const common = { linkId: row.id, token: row.token, version: row.lineage, holderOf };
   if (row.key_id) return row.snapshot ? { ...common, snapshot: row.snapshot } : null;
   const note = contentSchema.safeParse(JSON.parse(row.content ?? 'null')).data;
   return note ? { ...common, note } : null;
+}
+
+/** Those of `ids` that are valid, judged without loading their notes. */
+export async function findLinksInForce(context: Context, ids: string[]): Promise<LinkVersion[]> {
+  const links: LinkVersion[] = [];
+  for (const link of await listLinkTerms(context.db, ids))
+    if (await isInForce(context, link)) links.push({ linkId: link.id, version: link.lineage });
+  return links;
+}
+
+/** A link ends when it expires, and when its owner turns encryption on or off or changes the key. */
+async function isInForce({ db, now }: Context, link: LinkTerms): Promise<boolean> {
+  if (link.expires_at && new Date(link.expires_at) <= now()) return false;
+  return (link.key_id ?? undefined) === (await readActiveKeyId(db, link.owner_id));
 }

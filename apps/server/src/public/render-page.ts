@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import * as z from 'zod';
-import type { Context } from '../context';
+import type { Context } from '../context/context';
 import type { JobHandler } from '../jobs/queue';
 import { findPublished, type PublishedPlain } from './published';
 import { keepRendition, renditionPath } from './renditions';

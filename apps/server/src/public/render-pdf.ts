@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { setTimeout } from 'node:timers/promises';
 import * as z from 'zod';
-import type { Context } from '../context';
-import { enqueue, type JobHandler } from '../jobs/queue';
+import type { Context } from '../context/context';
+import { enqueue, forgetIfDone, hasFailed, type JobHandler } from '../jobs/queue';
 import { FileStore } from '../resources/file-store';
 import { printToPdf, type Site } from './chromium';
 import { findPublished, imageTypeOf, type PublishedPlain } from './published';
@@ -23,15 +23,14 @@ export async function requestPdf(
   const isReady = () => existsSync(renditionPath(context, published, 'pdf'));
   if (isReady()) return 'ready';
   const id = `render-pdf:${renditionName(published)}`;
-  // One that was made before has since given way to newer files.
-  await db.deleteFrom('jobs').where('id', '=', id).where('state', '=', 'done').execute();
+  // If this job has run before, its PDF has since been removed to make room.
+  await forgetIfDone(db, id);
   await enqueue(context, { kind: 'render-pdf', id, payload: published.linkId });
 
   for (let tried = 0; tried < WAIT.tries; tried++) {
     await setTimeout(WAIT.milliseconds);
     if (isReady()) return 'ready';
-    const job = await db.selectFrom('jobs').select('error').where('id', '=', id).executeTakeFirst();
-    if (job?.error) return 'failed';
+    if (await hasFailed(db, id)) return 'failed';
   }
   return 'waiting';
 }
@@ -52,11 +51,11 @@ export const renderPdf: JobHandler = async (context, payload) => {
 
 /** The note's page, its images, and the scripts that draw its diagrams. */
 function siteOf(context: Context, published: PublishedPlain, webFolder: string): Site {
-  const { token, note, findHolder } = published;
+  const { token, note, holderOf } = published;
   const locate = async (path: string) => {
     if (SCRIPTS.includes(path)) return { file: join(webFolder, path), type: 'text/javascript' };
     const image = note.files.find(({ id }) => path === `/s/${token}/files/${id}`);
-    const [type, holder] = image ? [imageTypeOf(image), await findHolder(image.id)] : [];
+    const [type, holder] = image ? [imageTypeOf(image), await holderOf(image.id)] : [];
     if (!image || !type || !holder) return undefined;
     return { file: new FileStore(context.filesFolder, holder).pathOf(image.id), type };
   };

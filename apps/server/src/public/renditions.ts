@@ -3,9 +3,9 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import manifest from '../../package.json' with { type: 'json' };
-import { dataFolderOf, type Context } from '../context';
+import { dataFolderOf, type Context } from '../context/context';
 import { enqueue } from '../jobs/queue';
-import { isInForce, linksWithNotes } from './in-force';
+import { findLinksInForce, type LinkVersion } from './published';
 
 // What has been rendered from plain public notes. A name holds the link and the note's version,
 // so a stale file is never served; and all can be made again, so none is backed up.
@@ -13,12 +13,6 @@ import { isInForce, linksWithNotes } from './in-force';
 const MOST_KEPT = { files: 200, bytes: 256 * 2 ** 20 };
 /** Someone who is typing changes the note every second. */
 const RENDER_AGAIN_MS = 60_000;
-
-export interface LinkVersion {
-  linkId: string;
-  /** Changes whenever the note does. */
-  version: string;
-}
 
 function folderOf(context: Context): string {
   return resolve(dataFolderOf(context), 'public');
@@ -71,15 +65,4 @@ export async function pruneRenditions(context: Context): Promise<void> {
     const runAt = new Date(context.now().getTime() + RENDER_AGAIN_MS);
     await enqueue(context, { kind: 'render-page', payload: link.linkId, runAt });
   }
-}
-
-/** Those of `ids` that are valid, judged without loading their notes. */
-async function findLinksInForce(context: Context, ids: string[]): Promise<LinkVersion[]> {
-  const rows = await linksWithNotes(context.db)
-    .select(['links.id as linkId', 'lineage as version'])
-    .where('links.id', 'in', ids)
-    .execute();
-  const links: LinkVersion[] = [];
-  for (const row of rows) if (await isInForce(context, row)) links.push(row);
-  return links;
 }

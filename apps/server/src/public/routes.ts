@@ -3,7 +3,7 @@ import { parseResourceId } from '@shn/protocol';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyPluginAsync, FastifyReply } from 'fastify';
 import { basename, dirname, resolve } from 'node:path';
-import type { Context } from '../context';
+import type { Context } from '../context/context';
 import { INERT_FILE_HEADERS } from '../http/inert-file';
 import { FileStore } from '../resources/file-store';
 import { findPublished, imageTypeOf, type Published } from './published';
@@ -56,7 +56,7 @@ export const publicRoutes: FastifyPluginAsync<Context> = async (app, context) =>
       const published = await findPublished(context, 'token', token);
       const { fileId, form } = parseResourceId(id);
       const isInItsForm = published && 'snapshot' in published === (form === 'sealed');
-      const holder = isInItsForm && (await published.findHolder(fileId));
+      const holder = isInItsForm && (await published.holderOf(fileId));
       const files = holder && new FileStore(context.filesFolder, holder);
       if (!files || !(await files.state(id)).complete) return sendMissing(reply);
       return reply.headers(headersFor(published, id)).sendFile(id, resolve(files.folder));

@@ -1,18 +1,16 @@
 import { pushPlanSchema, type PushPlan } from '@shn/protocol';
-import type { FastifyInstance } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { Caller } from '../accounts/sessions';
-import type { Context } from '../context';
+import { updateSession } from '../accounts/sessions';
+import type { Caller } from '../context/caller';
+import type { Context } from '../context/context';
 import { transact } from '../database/transaction';
+import type { Api } from '../http/api';
 import { ApiError } from '../http/api-error';
-import { enqueue } from '../jobs/queue';
+import { cancelJobs, enqueue } from '../jobs/queue';
 import { mayBePublic, privateAddressError } from './addresses';
 import type { PushJob } from './send';
 import { readPublicKey } from './vapid';
 
-export function pushRoutes(scope: FastifyInstance, context: Context): void {
-  const app = scope.withTypeProvider<ZodTypeProvider>();
-
+export function pushRoutes(app: Api, context: Context): void {
   app.get('/push/key', async () => ({ publicKey: await readPublicKey(context.db) }));
 
   app.put('/push', { schema: { body: pushPlanSchema } }, async ({ caller, body }, reply) => {
@@ -32,17 +30,8 @@ export function pushRoutes(scope: FastifyInstance, context: Context): void {
 function replacePlan(context: Context, { sessionId }: Caller, plan: PushPlan | null) {
   const now = context.now();
   return transact(context.db, async (db) => {
-    await db
-      .updateTable('sessions')
-      .set({ push_endpoint: plan?.endpoint ?? null })
-      .where('id', '=', sessionId)
-      .execute();
-    await db
-      .deleteFrom('jobs')
-      .where('id', 'like', `push:${sessionId}:%`)
-      .where('attempts', '=', 0)
-      .where('run_at', '>', now.toISOString())
-      .execute();
+    await updateSession(db, { id: sessionId }, { push_endpoint: plan?.endpoint ?? null });
+    await cancelJobs(db, `push:${sessionId}:`, now);
     // Reminders at the same time are a push each.
     for (const [index, at] of (plan?.times ?? []).entries()) {
       const [runAt, payload] = [new Date(at), { sessionId, at } satisfies PushJob];

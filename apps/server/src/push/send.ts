@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
-import type { Context } from '../context';
+import { findSession, updateSession } from '../accounts/sessions';
+import type { Context } from '../context/context';
 import { lookUpPublic, mayBePublic, privateAddressError } from './addresses';
 import { authorise } from './vapid';
 
@@ -19,11 +20,7 @@ const SUBSCRIPTION_ENDED = [404, 410];
 export async function sendPush(context: Context, payload: unknown): Promise<void> {
   const { db, now, config } = context;
   const { sessionId, at } = payload as PushJob;
-  const session = await db
-    .selectFrom('sessions')
-    .select('push_endpoint')
-    .where('id', '=', sessionId)
-    .executeTakeFirst();
+  const session = await findSession(db, sessionId);
   if (!session?.push_endpoint || now().getTime() - Date.parse(at) > WORTH_SECONDS * 1000) return;
 
   const url = new URL(session.push_endpoint);
@@ -39,11 +36,7 @@ export async function sendPush(context: Context, payload: unknown): Promise<void
   const { statusCode = 0 } = response.destroy();
 
   if (SUBSCRIPTION_ENDED.includes(statusCode)) {
-    await db
-      .updateTable('sessions')
-      .set({ push_endpoint: null })
-      .where('id', '=', sessionId)
-      .where('push_endpoint', '=', session.push_endpoint)
-      .execute();
+    const subscribed = { id: sessionId, push_endpoint: session.push_endpoint };
+    await updateSession(db, subscribed, { push_endpoint: null });
   } else if (statusCode >= 300) throw new Error(`${url.host} answered a push with ${statusCode}`);
 }

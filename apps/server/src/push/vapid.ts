@@ -5,7 +5,7 @@ import {
   sign,
   type KeyObject,
 } from 'node:crypto';
-import type { Context } from '../context';
+import type { Context } from '../context/context';
 import type { Db } from '../database/schema';
 
 const TOKEN_SECONDS = 3600;

@@ -1,6 +1,6 @@
 import { parseResourceId, type UploadState } from '@shn/protocol';
-import type { Context } from '../context';
-import { findLenders } from '../shares/file-grants';
+import type { Context } from '../context/context';
+import { findLenders } from '../tables/file-grants';
 import { FileStore } from './file-store';
 
 export interface Located {

@@ -1,21 +1,13 @@
 import { parseResourceId, resourceIdOf } from '@shn/protocol';
-import type { Context } from '../context';
+import type { Context } from '../context/context';
 import type { Db } from '../database/schema';
 import { ApiError } from '../http/api-error';
-import { FileStore } from '../resources/file-store';
+import { sumItemBytes } from '../tables/memberships';
+import { addToCounter, readUser, updateUser } from '../tables/users';
+import { FileStore } from './file-store';
 
 /** Text may pass the quota by a tenth, so that an account full of files can write and tidy up. */
 const ALLOWANCE = { file: 1, text: 1.1 };
-
-export async function readItemBytes(db: Db, userId: string): Promise<number> {
-  const { bytes } = await db
-    .selectFrom('memberships')
-    .select(({ fn }) => fn.sum<number | null>('bytes').as('bytes'))
-    .where('user_id', '=', userId)
-    .where('role', '=', 'owner')
-    .executeTakeFirstOrThrow();
-  return bytes ?? 0;
-}
 
 /** The bytes by which the account may still grow. Negative if it is over its quota. */
 export async function roomOf(
@@ -23,13 +15,9 @@ export async function roomOf(
   userId: string,
   kind: keyof typeof ALLOWANCE,
 ): Promise<number> {
-  const { quota_bytes, file_bytes } = await db
-    .selectFrom('users')
-    .select(['quota_bytes', 'file_bytes'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const { quota_bytes, file_bytes } = await readUser(db, userId);
   if (quota_bytes === null) return Infinity;
-  return quota_bytes * ALLOWANCE[kind] - file_bytes - (await readItemBytes(db, userId));
+  return quota_bytes * ALLOWANCE[kind] - file_bytes - (await sumItemBytes(db, userId));
 }
 
 /** Runs `upload` if the whole file fits, and adds what arrives to the account's running total. */
@@ -52,11 +40,7 @@ export async function withinQuota<T>(
     return await upload();
   } finally {
     const arrived = (await files.state(id)).received - before.received;
-    await db
-      .updateTable('users')
-      .set((row) => ({ file_bytes: row('file_bytes', '+', arrived) }))
-      .where('id', '=', userId)
-      .execute();
+    await addToCounter(db, userId, 'file_bytes', arrived);
   }
 }
 
@@ -65,5 +49,5 @@ export async function recountFiles({ db, filesFolder }: Context, userId: string)
   const files = new FileStore(filesFolder, userId);
   let file_bytes = 0;
   for (const id of await files.list()) file_bytes += (await files.state(id)).received;
-  await db.updateTable('users').set({ file_bytes }).where('id', '=', userId).execute();
+  await updateUser(db, userId, { file_bytes });
 }

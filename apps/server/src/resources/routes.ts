@@ -8,14 +8,14 @@ import {
 import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod, FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { resolve } from 'node:path';
-import { withinQuota } from '../accounts/quota';
-import type { Context } from '../context';
-import { keysChanged, readActiveKeyId } from '../encryption/keyring';
-import { ApiError } from '../http/api-error';
+import type { Context } from '../context/context';
+import { ApiError, keysChanged } from '../http/api-error';
 import { INERT_FILE_HEADERS } from '../http/inert-file';
-import { noteUpload } from '../shares/file-grants';
+import { recordUpload } from '../tables/file-grants';
+import { readActiveKeyId } from '../tables/users';
 import { FileStore, sizeLimitOf, tooLarge } from './file-store';
 import { locate } from './locate';
+import { withinQuota } from './quota';
 
 export const resourceRoutes: FastifyPluginAsyncZod<Context> = async (app, context) => {
   await app.register(staticFiles, { serve: false, cacheControl: false, contentType: false });
@@ -63,7 +63,7 @@ const uploadRoute: FastifyPluginCallbackZod<Context> = (app, context, done) => {
     // Other devices have the note already, and are waiting for its file.
     if (state.complete) {
       const [{ fileId }, noteIds] = [parseResourceId(id), query.sharedIn?.split(',') ?? []];
-      const members = await noteUpload(context.db, caller.userId, fileId, noteIds);
+      const members = await recordUpload(context.db, caller.userId, fileId, noteIds);
       context.changes.announceChange(new Set([caller.userId, ...members]), caller);
     }
     return state;

@@ -1,18 +1,20 @@
 import type { Member, Permission, Roster } from '@shn/protocol';
-import type { Db, Tables } from '../database/schema';
-import { appendToFeed, type Membership } from '../items/feed';
-import { findRevoked } from './revocations';
-
-type Row = Tables['items'];
-export type Audience = Pick<Row, 'id' | 'owner_id' | 'roster' | 'left_share_ids'>;
+import { parseIds, type Db } from '../database/schema';
+import { updateItem, type Audience, type ItemRow } from '../tables/items';
+import {
+  appendToFeed,
+  listMemberIds,
+  listUsersWithSameId,
+  type Membership,
+} from '../tables/memberships';
+import { findRevoked } from '../tables/revocations';
+import { listUsers } from '../tables/users';
 
 /** How many ended shares a note keeps. Each is sent with the note. */
 const REMEMBERED_SHARES = 500;
 
-export const rosterOf = ({ roster }: Pick<Row, 'roster'>): Roster | null =>
+export const rosterOf = ({ roster }: Pick<ItemRow, 'roster'>): Roster | null =>
   roster === null ? null : (JSON.parse(roster) as Roster);
-
-export const parseIds = (json: string | null): string[] => JSON.parse(json ?? '[]') as string[];
 
 /** Published once a note's members have changed, which closes its live sockets. */
 export const rosterTopic = (noteId: string): string => `roster:${noteId}`;
@@ -29,16 +31,16 @@ export function shareIdsOf(row: Audience, permission: Permission): string[] {
   );
 }
 
-/** Ends shares with no new roster, as when their members leave. The caller tells the members. */
-export async function endShares(tx: Db, row: Audience, shareIds: string[]): Promise<Audience> {
-  if (shareIds.length === 0) return row;
-  const left_share_ids = JSON.stringify([...parseIds(row.left_share_ids), ...shareIds]);
-  await tx
-    .updateTable('items')
-    .set({ left_share_ids })
-    .where((is) => is.and({ owner_id: row.owner_id, id: row.id }))
-    .execute();
-  return { ...row, left_share_ids };
+/** Ends shares without a new roster, as when their members leave. The caller updates the feeds. */
+export async function endShares<Note extends Audience>(
+  tx: Db,
+  note: Note,
+  shareIds: string[],
+): Promise<Note> {
+  if (shareIds.length === 0) return note;
+  const left_share_ids = JSON.stringify([...parseIds(note.left_share_ids), ...shareIds]);
+  await updateItem(tx, note, { left_share_ids });
+  return { ...note, left_share_ids };
 }
 
 /**
@@ -53,18 +55,8 @@ export async function withRoster<Item extends Audience>(
   roster: Roster,
 ): Promise<Item> {
   const userIds = [row.owner_id, ...roster.members.map(({ userId }) => userId)];
-  const users = await tx
-    .selectFrom('users')
-    .select(['id', 'email', 'is_disabled'])
-    .where('id', 'in', userIds)
-    .execute();
-  const taken = await tx
-    .selectFrom('memberships')
-    .select('user_id')
-    .where('item_id', '=', row.id)
-    .where('owner_id', '!=', row.owner_id)
-    .where('role', '!=', 'revoked')
-    .execute();
+  const users = await listUsers(tx, userIds);
+  const taken = await listUsersWithSameId(tx, row);
   const dropped = membersOf(row).filter(
     ({ shareId }) => !roster.members.some((member) => member.shareId === shareId),
   );
@@ -78,7 +70,7 @@ export async function withRoster<Item extends Audience>(
     userId === row.owner_id ||
     ended.includes(shareId) ||
     revoked.includes(shareId) ||
-    taken.some(({ user_id }) => user_id === userId) ||
+    taken.includes(userId) ||
     !users.some(
       (user) =>
         user.id === userId && user.email === email && (!user.is_disabled || isMember(shareId)),
@@ -88,30 +80,36 @@ export async function withRoster<Item extends Audience>(
   return { ...row, roster: JSON.stringify(roster), left_share_ids: JSON.stringify(left) };
 }
 
-/** Enters items in the feeds of all who see them, or have just ceased to. Returns those users. */
-export async function tellMembers(
+/** Appends items to the feeds of their owners, members and former members. Returns those users. */
+export async function updateFeeds(
   tx: Db,
-  items: { row: Audience & { lineage?: string }; bytes: number }[],
+  items: (Audience & { bytes: number; lineage?: string })[],
 ): Promise<string[]> {
   const feeds = new Map<string, Membership[]>();
-  for (const { row, bytes } of items) {
-    const guests = membersOf(row).map(({ userId, permission, shareId }) => ({
+  for (const row of items) {
+    const members = membersOf(row).map(({ userId, permission, shareId }) => ({
       user_id: userId,
       role: permission,
       share_id: shareId,
     }));
-    const former = row.roster ? await findGuests(tx, row) : [];
+    const former = row.roster ? await listMemberIds(tx, row) : [];
     const everyone = [
       { user_id: row.owner_id, role: 'owner' as const, share_id: null },
-      ...guests,
+      ...members,
       ...former
-        .filter((userId) => !guests.some(({ user_id }) => user_id === userId))
+        .filter((userId) => !members.some(({ user_id }) => user_id === userId))
         .map((user_id) => ({ user_id, role: 'revoked' as const, share_id: null })),
     ];
     for (const member of everyone) {
       const feed = feeds.get(member.user_id) ?? [];
       const last_lineage = member.role === 'revoked' ? row.lineage : undefined;
-      feed.push({ ...member, item_id: row.id, owner_id: row.owner_id, last_lineage, bytes });
+      feed.push({
+        ...member,
+        item_id: row.id,
+        owner_id: row.owner_id,
+        last_lineage,
+        bytes: row.bytes,
+      });
       feeds.set(member.user_id, feed);
     }
   }
@@ -119,15 +117,4 @@ export async function tellMembers(
   const userIds = [...feeds.keys()].sort();
   for (const userId of userIds) await appendToFeed(tx, userId, feeds.get(userId) ?? []);
   return userIds;
-}
-
-async function findGuests(db: Db, { id, owner_id }: Audience): Promise<string[]> {
-  const rows = await db
-    .selectFrom('memberships')
-    .select('user_id')
-    .where('item_id', '=', id)
-    .where('owner_id', '=', owner_id)
-    .where('role', 'in', ['edit', 'read'])
-    .execute();
-  return rows.map(({ user_id }) => user_id);
 }

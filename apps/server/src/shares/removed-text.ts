@@ -1,7 +1,7 @@
-import type { Tables } from '../database/schema';
-import { parseIds } from './members';
+import { parseIds } from '../database/schema';
+import type { ItemRow } from '../tables/items';
 
-type Note = Pick<Tables['items'], 'content' | 'file_ids'>;
+type Note = Pick<ItemRow, 'content' | 'file_ids'>;
 
 /**
  * A plain note without what tells of text that has been removed from it: a conflict copy's base, files

@@ -1,19 +1,17 @@
 import { idParamsSchema, idSchema, newUserShareSchema, personQuerySchema } from '@shn/protocol';
 import { LIMITS, lostLinkSchema, newLinkSchema, snapshotWriteSchema } from '@shn/protocol';
-import type { FastifyInstance } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
-import type { Context } from '../context';
-import { createLink, listLinks, putLink, replaceSnapshot, revokeLink } from '../public/links';
+import type { Context } from '../context/context';
+import type { Api } from '../http/api';
+import { createLink, putLink, revokeLink } from '../public/links';
+import { loadOwnNote } from '../tables/items';
+import { listLinks, replaceSnapshot } from '../tables/links';
 import { lendFiles } from './lend-files';
 import { membersOf } from './members';
-import { reopenNotes } from './shut-notes';
-import { describeMember, endUserShare, findPerson } from './user-shares';
-import { loadOwnNote, shareWithUser } from './user-shares';
+import { reopenNotes } from './reopen';
+import { describeMember, endUserShare, findPerson, shareWithUser } from './user-shares';
 
-export function shareRoutes(scope: FastifyInstance, context: Context): void {
-  const app = scope.withTypeProvider<ZodTypeProvider>();
-
+export function shareRoutes(app: Api, context: Context): void {
   // Addresses stay out of URLs, and so out of logs.
   app.post('/people/find', { schema: { body: personQuerySchema } }, ({ body }) =>
     findPerson(context.db, 'email', body.email),

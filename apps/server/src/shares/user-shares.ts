@@ -1,46 +1,29 @@
 import { extendLineage, LIMITS } from '@shn/protocol';
 import type { Lineage, Member, NewUserShare, Person, Share } from '@shn/protocol';
 import { randomUUID } from 'node:crypto';
-import type { Caller } from '../accounts/sessions';
-import type { Context } from '../context';
-import type { Db, Tables } from '../database/schema';
-import { lockUsers, transact } from '../database/transaction';
-import { readKeyring } from '../encryption/keyring';
+import type { Caller } from '../context/caller';
+import type { Context } from '../context/context';
+import { parseIds, type Db } from '../database/schema';
+import { transact } from '../database/transaction';
 import { ApiError } from '../http/api-error';
-import { itemsVisibleTo } from '../items/access';
-import { canBeShared } from '../items/rights';
-import { grantFiles } from './file-grants';
-import { membersOf, parseIds, rosterOf, rosterTopic, tellMembers, withRoster } from './members';
+import { grantFiles } from '../tables/file-grants';
+import { loadOwnNote, putItems, updateItem, type SizedItem } from '../tables/items';
+import { findShare } from '../tables/memberships';
+import { findUser, keyringOf, lockUsers } from '../tables/users';
+import { membersOf, rosterOf, rosterTopic, updateFeeds, withRoster } from './members';
 import { withoutRemovedText } from './removed-text';
-
-export type NoteRow = Tables['items'] & { bytes: number };
 
 /** A disabled account is not found, so it cannot be invited. */
 export async function findPerson(db: Db, by: 'id' | 'email', value: string): Promise<Person> {
-  const user = await db
-    .selectFrom('users')
-    .select(['id', 'email'])
-    .where(by, '=', value)
-    .where('is_disabled', '=', 0)
-    .executeTakeFirst();
-  if (!user) throw new ApiError('not-found', 'No account on this server has that address');
-  const keyring = await readKeyring(db, user.id);
+  const user = await findUser(db, value, by);
+  if (!user || user.is_disabled)
+    throw new ApiError('not-found', 'No account on this server has that address');
+  const keyring = keyringOf(user);
   return {
     userId: user.id,
     email: user.email,
     publicKeys: keyring?.isOn ? keyring.publicKeys : undefined,
   };
-}
-
-export async function loadOwnNote(db: Db, userId: string, noteId: string): Promise<NoteRow> {
-  const note = await itemsVisibleTo(db, userId)
-    .selectAll('items')
-    .select('bytes')
-    .where('item_id', '=', noteId)
-    .executeTakeFirst();
-  if (!note || !canBeShared(note)) throw new ApiError('not-found', 'There is no such note');
-  if (note.owner_id !== userId) throw new ApiError('forbidden', 'Only its owner shares a note');
-  return note;
 }
 
 export function describeMember(noteId: string, member: Member): Share {
@@ -79,7 +62,7 @@ export async function shareWithUser(
 }
 
 /** Stores the note without removed text, as a new version, so that its owner's devices take that in. */
-async function clearForNewMember(tx: Db, note: NoteRow): Promise<NoteRow> {
+async function clearForNewMember(tx: Db, note: SizedItem): Promise<SizedItem> {
   const cleared = withoutRemovedText(note);
   if (cleared === note) return note;
   const { bytes: _, ...row } = {
@@ -88,7 +71,7 @@ async function clearForNewMember(tx: Db, note: NoteRow): Promise<NoteRow> {
     generation: note.generation + 1,
     lineage: JSON.stringify(extendLineage(randomUUID(), JSON.parse(note.lineage) as Lineage)),
   };
-  await tx.replaceInto('items').values(row).execute();
+  await putItems(tx, [row]);
   return { ...row, bytes: Buffer.byteLength(row.content ?? '') };
 }
 
@@ -101,19 +84,10 @@ export function endUserShare(
 ): Promise<void> {
   const { userId } = caller;
   return changeNote(context, caller, async (tx) => {
-    const share = await tx
-      .selectFrom('memberships')
-      .select(['item_id', 'owner_id'])
-      .where('share_id', '=', shareId)
-      .where((is) =>
-        leftNoteId
-          ? is.and({ user_id: userId, item_id: leftNoteId })
-          : is.or([is('user_id', '=', userId), is('owner_id', '=', userId)]),
-      )
-      .executeTakeFirst();
+    const share = await findShare(tx, userId, shareId, leftNoteId);
     if (!share) throw new ApiError('not-found', 'There is no such share');
     await lockUsers(tx, [share.owner_id]);
-    const note = await loadOwnNote(tx, share.owner_id, share.item_id);
+    const note = await loadOwnNote(tx, share.owner_id, share.id);
     const others = membersOf(note).filter((member) => member.shareId !== shareId);
     const changed =
       share.owner_id === userId
@@ -123,7 +97,7 @@ export function endUserShare(
   });
 }
 
-async function withMembers(tx: Db, note: NoteRow, members: Member[]): Promise<NoteRow> {
+async function withMembers(tx: Db, note: SizedItem, members: Member[]): Promise<SizedItem> {
   if (note.key_id) {
     const advice = 'An encrypted note needs a new key for that; use the app or shn';
     throw new ApiError('invalid-request', advice);
@@ -136,20 +110,15 @@ async function withMembers(tx: Db, note: NoteRow, members: Member[]): Promise<No
 async function changeNote<Result>(
   context: Context,
   caller: Caller,
-  change: (tx: Db) => Promise<{ changed: NoteRow; result: Result }>,
+  change: (tx: Db) => Promise<{ changed: SizedItem; result: Result }>,
 ): Promise<Result> {
-  const { result, id, told } = await transact(context.db, async (tx) => {
+  const { result, id, affectedUsers } = await transact(context.db, async (tx) => {
     const { changed, result } = await change(tx);
-    const { id, owner_id, roster, left_share_ids, bytes } = changed;
-    await tx
-      .updateTable('items')
-      .set({ roster, left_share_ids })
-      .where('owner_id', '=', owner_id)
-      .where('id', '=', id)
-      .execute();
-    return { result, id, told: await tellMembers(tx, [{ row: changed, bytes }]) };
+    const { id, roster, left_share_ids } = changed;
+    await updateItem(tx, changed, { roster, left_share_ids });
+    return { result, id, affectedUsers: await updateFeeds(tx, [changed]) };
   });
   context.bus.publish(rosterTopic(id), '');
-  context.changes.announceChange(told, caller);
+  context.changes.announceChange(affectedUsers, caller);
   return result;
 }

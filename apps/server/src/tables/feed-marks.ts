@@ -1,16 +1,13 @@
-import { LIMITS } from '@shn/protocol';
-import type { Insertable } from 'kysely';
 import { randomBytes } from 'node:crypto';
-import type { Db, Tables } from '../database/schema';
+import type { Db } from '../database/schema';
 import { ApiError } from '../http/api-error';
+import { addToCounter, readUser } from './users';
 
 /** The newest entry of a user's feed. */
 export interface FeedHead {
   position: number;
   mark: string;
 }
-
-export type Membership = Omit<Insertable<Tables['memberships']>, 'position'>;
 
 /**
  * A cursor says how far a device has read, and the newest head that it has heard of. The second
@@ -59,16 +56,8 @@ export async function readHead(db: Db, userId: string): Promise<FeedHead> {
  * that commits late.
  */
 export async function advanceFeed(tx: Db, userId: string, count: number): Promise<number> {
-  await tx
-    .updateTable('users')
-    .set((row) => ({ feed_head: row('feed_head', '+', count) }))
-    .where('id', '=', userId)
-    .execute();
-  const { feed_head: head } = await tx
-    .selectFrom('users')
-    .select('feed_head')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  await addToCounter(tx, userId, 'feed_head', count);
+  const { feed_head: head } = await readUser(tx, userId);
   await tx
     .insertInto('feed_marks')
     .values({ user_id: userId, position: head, mark: randomBytes(8).toString('hex') })
@@ -76,10 +65,12 @@ export async function advanceFeed(tx: Db, userId: string, count: number): Promis
   return head;
 }
 
-/** Moves items to the end of one user's feed. */
-export async function appendToFeed(tx: Db, userId: string, entries: Membership[]): Promise<void> {
-  const first = (await advanceFeed(tx, userId, entries.length)) - entries.length + 1;
-  const rows = entries.map((entry, index) => ({ ...entry, position: first + index }));
-  while (rows.length > 0)
-    await tx.replaceInto('memberships').values(rows.splice(0, LIMITS.batchItems)).execute();
+/** Makes every cursor of this user's unknown, so that their devices offer all of their items again. */
+export async function forgetCursors(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom('feed_marks').where('user_id', '=', userId).execute();
+  await advanceFeed(db, userId, 1);
+}
+
+export async function listAllMarks(db: Db): Promise<string[]> {
+  return (await db.selectFrom('feed_marks').select('mark').execute()).map(({ mark }) => mark);
 }

@@ -1,8 +1,8 @@
 import { LIMITS } from '@shn/protocol';
-import type { Db, Tables } from '../database/schema';
-import { parseIds } from './members';
-import { isShut } from './shut-notes';
+import { parseIds, type Db, type Tables } from '../database/schema';
+import { grantsAccess } from './shut-notes';
 
+type Grant = Tables['file_grants'];
 type Note = Pick<Tables['items'], 'id' | 'owner_id' | 'file_ids'>;
 
 /**
@@ -42,11 +42,11 @@ export function findLenders(
 }
 
 /**
- * A user has uploaded a file. Those of their notes that they name take it from them from now on, so
- * as not to depend on a member who may leave. A note's own list would not do: an editor can put any
- * id there. Returns the members who may be waiting for the file.
+ * Makes the uploader the file's holder in those of `noteIds` that they own, so that these no longer
+ * depend on a member who may leave. The uploader names the notes because a note's own list of files
+ * cannot be trusted: an editor can put any id there. Returns the users who may be waiting for the file.
  */
-export async function noteUpload(
+export async function recordUpload(
   db: Db,
   userId: string,
   fileId: string,
@@ -68,6 +68,34 @@ export async function noteUpload(
   return members.map(({ user_id }) => user_id);
 }
 
+/** The user in whose folder a note's members find one of its files. */
+export async function findHolder(
+  db: Db,
+  file: Omit<Grant, 'holder_id'>,
+): Promise<string | undefined> {
+  const grant = db
+    .selectFrom('file_grants')
+    .select('holder_id')
+    .where((is) => is.and(file));
+  return (await grant.executeTakeFirst())?.holder_id;
+}
+
+export async function putGrant(db: Db, grant: Grant): Promise<void> {
+  await db.replaceInto('file_grants').values(grant).execute();
+}
+
+/** The files in a user's folder that other people's notes use. */
+export function listLentFiles(db: Db, holderId: string): Promise<Grant[]> {
+  const grants = db.selectFrom('file_grants').selectAll().where('holder_id', '=', holderId);
+  return grants.where('owner_id', '!=', holderId).execute();
+}
+
+/** Makes each note's owner the holder of the files that this user has lent to it. */
+export async function passGrantsToOwners(db: Db, holderId: string): Promise<void> {
+  const update = db.updateTable('file_grants').set((row) => ({ holder_id: row.ref('owner_id') }));
+  await update.where('holder_id', '=', holderId).execute();
+}
+
 function grantsToMembers(db: Db) {
   return db
     .selectFrom('file_grants')
@@ -76,6 +104,5 @@ function grantsToMembers(db: Db) {
         .onRef('memberships.item_id', '=', 'file_grants.item_id')
         .onRef('memberships.owner_id', '=', 'file_grants.owner_id'),
     )
-    .where('role', '!=', 'revoked')
-    .where((is) => is.or([is('role', '=', 'owner'), is.not(isShut('memberships'))]));
+    .where(grantsAccess);
 }

@@ -1,9 +1,10 @@
 import { LIMITS, parseResourceId } from '@shn/protocol';
-import { recountFiles } from '../accounts/quota';
-import type { Context } from '../context';
+import type { Context } from '../context/context';
+import { DAY_MS } from '../jobs/queue';
 import { FileStore } from '../resources/file-store';
-import { listUsedFiles } from '../resources/used';
-import { DAY_MS } from './queue';
+import { recountFiles } from '../resources/quota';
+import { listUsedFiles } from '../tables/items';
+import { listUsers } from '../tables/users';
 
 /** Removes each file, whole or not, that no note has listed for 30 days. */
 export async function purgeFiles(context: Context): Promise<void> {
@@ -12,7 +13,7 @@ export async function purgeFiles(context: Context): Promise<void> {
   // By anyone: a shared note may list a file that another account uploaded.
   const used = await listUsedFiles(db);
 
-  for (const { id: user_id } of await db.selectFrom('users').select('id').execute()) {
+  for (const { id: user_id } of await listUsers(db)) {
     const files = new FileStore(filesFolder, user_id);
     const rows = await db
       .selectFrom('unused_files')

@@ -1,22 +1,31 @@
 import { DAILY_JOBS, type DailyJob, type JobKind } from '@shn/protocol';
 import { backUpNightly } from '../backups/nightly';
 import { scrubBackups } from '../backups/scrub';
-import type { Context } from '../context';
+import type { Context } from '../context/context';
+import { scrubDatabase } from '../database/scrub';
+import {
+  DAY_MS,
+  enqueue,
+  forgetEndedJobs,
+  isAnyRunning,
+  JOBS_TOPIC,
+  runNext,
+  type JobHandler,
+} from '../jobs/queue';
 import { renderPage } from '../public/render-page';
 import { renderPdf } from '../public/render-pdf';
 import { pruneRenditions } from '../public/renditions';
 import { sendPush } from '../push/send';
 import { purgeFiles } from './purge-files';
 import { purgeTrash } from './purge-trash';
-import { DAY_MS, enqueue, isAnyRunning, JOBS_TOPIC, runNext, type JobHandler } from './queue';
-import { scrubDeletedRows } from './scrub-database';
 
 const HANDLERS: Record<JobKind, JobHandler> = {
   'purge-trash': purgeTrash,
   'purge-files': purgeFiles,
   backup: backUpNightly,
   'scrub-backups': scrubBackups,
-  'scrub-database': scrubDeletedRows,
+  // Deleting rows leaves stray copies of some in the database's pages.
+  'scrub-database': ({ db, sweeping }) => sweeping.runExclusive(() => scrubDatabase(db)),
   push: sendPush,
   'render-page': renderPage,
   'render-pdf': renderPdf,
@@ -98,11 +107,7 @@ export class Worker {
     for (const kind of dailyJobsOf(this.context)) {
       await enqueue(this.context, { kind, id: `${kind}:${night}`, runAt });
     }
-    await db
-      .deleteFrom('jobs')
-      .where('state', 'in', ['done', 'failed'])
-      .where('ended_at', '<', new Date(time - KEEP_ENDED_MS).toISOString())
-      .execute();
+    await forgetEndedJobs(db, new Date(time - KEEP_ENDED_MS));
     this.#plannedNight = night;
   }
 }
