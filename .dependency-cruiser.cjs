@@ -15,19 +15,6 @@ const MAY_IMPORT = {
 };
 const RUNS_ON_NODE = ['apps/cli', 'apps/server'];
 
-/** The workspaces that have no import cycle, among their files or among their folders. */
-const WITHOUT_CYCLES = [
-  'apps/app',
-  'apps/cli',
-  'apps/reader',
-  'apps/server',
-  'packages/crypto',
-  'packages/editor',
-  'packages/formats',
-  'packages/markdown',
-  'packages/protocol',
-];
-
 /** Matches these folders and all that is in them. */
 const within = (folders) => `^(${folders.join('|')})(/|$)`;
 const ANY_WORKSPACE = within(Object.keys(MAY_IMPORT));
@@ -62,25 +49,36 @@ const platforms = [
   },
 ];
 
+/** From the bottom up. Each may use those before it, and `core.ts` puts them all together. */
+const CORE_LAYERS = ['model', 'store', 'trust', 'sync', 'features'];
+const inCore = (folders) => within(folders.map((folder) => `packages/core/src/${folder}`));
+
+const coreLayers = CORE_LAYERS.map((layer, index) => ({
+  name: 'core-layer',
+  comment: `${layer} may use only the layers below it. See docs/architecture.md.`,
+  from: { path: inCore([layer]) },
+  to: { path: '^packages/core/', pathNot: inCore(CORE_LAYERS.slice(0, index + 1)) },
+}));
+
 const cycles = [
   {
     name: 'file-cycle',
     comment: 'Move what both files need to where it belongs, or hand it in.',
-    from: { path: within(WITHOUT_CYCLES) },
+    from: { path: ANY_WORKSPACE },
     to: { circular: true },
   },
   {
     name: 'folder-cycle',
     comment: 'Of two folders, only one may depend on the other, even by way of a third.',
     scope: 'folder',
-    from: { path: within(WITHOUT_CYCLES) },
+    from: { path: ANY_WORKSPACE },
     to: { circular: true },
   },
 ];
 
 /** @type {import('dependency-cruiser').IConfiguration} */
 module.exports = {
-  forbidden: [...betweenWorkspaces, ...platforms, ...cycles].map((rule) => ({
+  forbidden: [...betweenWorkspaces, ...platforms, ...coreLayers, ...cycles].map((rule) => ({
     severity: 'error',
     ...rule,
   })),

@@ -40,6 +40,10 @@ const DOES_NOTHING = [
   "[body.raw='null']",
   '[body.body.length=0]',
 ];
+const NO_SILENT_FAILURE = {
+  selector: `:matches(${REJECTION_HANDLERS.join()}):matches(${DOES_NOTHING.join()})`,
+  message: "Leave a trace: `.catch(log.failed('doing something'))`.",
+};
 
 /** The module of apps/server/src in which every query of a table stands. It may join other tables. */
 const TABLE_OWNERS = {
@@ -72,6 +76,46 @@ function onlyQueriesOf(own) {
   return {
     'no-restricted-syntax': ['error', ...selectors.map((selector) => ({ selector, message }))],
   };
+}
+
+/** For each file or folder of packages/core/src, the tables that nothing else may name. */
+const CORE_TABLE_OWNERS = {
+  'store/items.ts': ['items'],
+  'store/outbox.ts': ['outbox', 'bases'],
+  'store/device-value.ts': ['device'],
+  'store/note-index.ts': ['notes', 'note_tags', 'notebooks', 'tags', 'saved_searches'],
+  'store/text-index.ts': ['search', 'links'],
+  'store/tallies.ts': ['tallies'],
+  'trust/rosters.ts': ['rosters'],
+  'trust/quarantine.ts': ['quarantine'],
+  'sync/state/kept-notes.ts': ['kept_notes'],
+  'sync/state/public-links.ts': ['public_links'],
+  'sync/files/*': ['files', 'note_files'],
+  'sync/pull/deletion-guard.ts': ['recent_deletions'],
+  'features/history/version-rows.ts': ['history', 'history_bases'],
+  'features/trash/trash.ts': ['trash_arrivals'],
+};
+/** These are derived from the items so that any layer can query them. Only their owner writes them. */
+const DERIVED_TABLES = [
+  ...['store/note-index.ts', 'store/text-index.ts', 'store/tallies.ts'].flatMap(
+    (owner) => CORE_TABLE_OWNERS[owner],
+  ),
+  'note_files',
+];
+
+function onlyCoreTables(own) {
+  const others = Object.values(CORE_TABLE_OWNERS)
+    .flat()
+    .filter((table) => !own.includes(table));
+  const uses = (verbs, tables) => `\\b(${verbs})\\s+(${tables.join('|')})\\b`;
+  const writes = uses('INTO|UPDATE|DELETE FROM', others);
+  const reads = uses(
+    'FROM|JOIN',
+    others.filter((table) => !DERIVED_TABLES.includes(table)),
+  );
+  const selector = `TaggedTemplateExpression[tag.name='sql'] TemplateElement[value.raw=/${writes}|${reads}/]`;
+  const message = "Use the table's own module. See CORE_TABLE_OWNERS in eslint.config.js.";
+  return { 'no-restricted-syntax': ['error', NO_SILENT_FAILURE, { selector, message }] };
 }
 
 export default defineConfig(
@@ -122,16 +166,18 @@ export default defineConfig(
   },
   {
     files: ['apps/app/src/**', 'packages/core/src/**'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: `:matches(${REJECTION_HANDLERS.join()}):matches(${DOES_NOTHING.join()})`,
-          message: "Leave a trace: `.catch(log.failed('doing something'))`.",
-        },
-      ],
-    },
+    rules: { 'no-restricted-syntax': ['error', NO_SILENT_FAILURE] },
   },
+  // Shelves copy every table, whatever it holds.
+  {
+    files: ['packages/core/src/**'],
+    ignores: ['packages/core/src/store/shelves.ts'],
+    rules: onlyCoreTables([]),
+  },
+  ...Object.entries(CORE_TABLE_OWNERS).map(([owner, tables]) => ({
+    files: [`packages/core/src/${owner}`],
+    rules: onlyCoreTables(tables),
+  })),
   // `database/` migrates, copies and rebuilds tables, whatever they hold.
   {
     files: ['apps/server/src/**'],

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { outlineOf } from '../../packages/core/src/boards/outline';
+import { outlineOf } from '../../packages/core/src/model/board-outline';
 import { Device } from '../support/device';
 import { runs } from './support';
 

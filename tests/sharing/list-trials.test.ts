@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { LiveDocument } from '../../packages/core/src/live/document';
+import { LiveDocument } from '../../packages/core/src/model/document/document';
 import { Random } from '../simulation/random';
 import { Device, syncInTurn } from '../support/device';
 import { ListEditor, WAYS_TO_DELETE } from '../support/list-editor';

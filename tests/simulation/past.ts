@@ -15,6 +15,9 @@ interface Write {
   /** Itself, and every write that it was made with knowledge of. */
   seen: Set<string>;
   editsText: boolean;
+  revivedAfter: string | undefined;
+  /** It brought the note back from that tombstone, and did not just inherit the field. */
+  revives: boolean;
 }
 
 /** Every write of one note, on whichever device, and which of them knew of which. */
@@ -33,16 +36,22 @@ export class Past {
     const merged = named.filter((id) => !before?.lineage.includes(id));
     const parents = [...merged, ...(before?.lineage.slice(0, 1) ?? [])];
     const old = before?.payload;
+    const revivedAfter = after?.revivedAfter;
     this.writes.set(writeId, {
+      revivedAfter,
+      revives:
+        !!revivedAfter && parents.every((id) => this.writes.get(id)?.revivedAfter !== revivedAfter),
       seen: new Set([writeId, ...parents.flatMap((id) => [...(this.writes.get(id)?.seen ?? [])])]),
       editsText: merged.length === 0 && (old?.title !== after?.title || old?.body !== after?.body),
     });
   }
 
   /** Whether this version holds a change that another change was made without, and lacks that one. */
-  hasRival(writeId: string, kind: 'text' | 'any'): boolean {
+  hasRival(writeId: string, kind: 'text' | 'revival' | 'any'): boolean {
     const mine = this.writes.get(writeId)?.seen ?? new Set();
-    const changes = [...this.writes].filter(([, { editsText }]) => editsText || kind === 'any');
+    const changes = [...this.writes].filter(
+      ([, { editsText, revives }]) => ({ text: editsText, revival: revives, any: true })[kind],
+    );
     return changes.some(
       ([id, { seen }]) => !mine.has(id) && changes.some(([own]) => mine.has(own) && !seen.has(own)),
     );

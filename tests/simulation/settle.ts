@@ -78,7 +78,7 @@ async function vouchForOthers({ core, ports }: Device, ledger: Ledger): Promise<
   const asked = (await ports.database.query(
     `SELECT item, item -> 'lineage' AS lineage,
        item ->> 'roster' IS NOT NULL AND item ->> 'cipherText' IS NULL AS isPlainShare
-     FROM set_aside WHERE problem = 'unverified'`,
+     FROM quarantine WHERE problem = 'unverified'`,
     [],
   )) as { isPlainShare: number; lineage: string }[];
   assert.deepEqual(
@@ -101,7 +101,7 @@ async function vouchForOthers({ core, ports }: Device, ledger: Ledger): Promise<
  */
 async function trustNewKeys({ core, ports }: Device, { accounts }: World): Promise<boolean> {
   const owners = (await ports.database.query(
-    `SELECT DISTINCT item ->> '$.roster.owner.email' AS email FROM set_aside
+    `SELECT DISTINCT item ->> '$.roster.owner.email' AS email FROM quarantine
      WHERE problem = 'tampered' AND email IS NOT NULL`,
     [],
   )) as { email: string }[];

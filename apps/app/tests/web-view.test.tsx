@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { AppState, DeviceEventEmitter, Dimensions } from 'react-native';
-import { Attachments } from '../../../packages/core/src/attachments/attachments';
+import { Attachments } from '../../../packages/core/src/features/attachments/attachments';
 import { type as typeScale } from '../src/theme/tokens';
 import {
   editorCalls,

@@ -1,34 +1,45 @@
-import { Account } from './account/account';
-import { Attachments } from './attachments/attachments';
-import { Transfers } from './attachments/transfers';
-import { removeUnusedFiles } from './attachments/unused';
-import { Boards } from './boards/boards';
-import { Conflicts } from './conflicts/conflicts';
-import { Daily } from './daily/daily';
-import { Templates } from './daily/templates';
-import { History } from './history/history';
-import { Encryption } from './encryption/encryption';
-import { Keychain } from './encryption/keychain';
-import { Links } from './links/links';
-import { joinLive, type LiveSession } from './live/session';
-import { Notebooks } from './notebooks/notebooks';
-import type { NoteDraft } from './notes/draft';
-import { Notes } from './notes/notes';
-import type { Ports, Stop } from './ports';
-import { Reminders } from './reminders/reminders';
-import { Search } from './search/search';
-import { Publishing } from './publishing/publishing';
-import { Settings } from './settings/settings';
-import { Sharing } from './sharing/sharing';
+import { Account } from './features/account/account';
+import { Attachments } from './features/attachments/attachments';
+import { Boards } from './features/boards/boards';
+import { Conflicts } from './features/conflicts/conflicts';
+import { Daily } from './features/daily/daily';
+import { foldDailyNotes } from './features/daily/fold';
+import { Templates } from './features/daily/templates';
+import { Encryption } from './features/encryption/encryption';
+import { History } from './features/history/history';
+import { recordHistory } from './features/history/record';
+import { Links } from './features/links/links';
+import { joinLive, type LiveSession } from './features/live/session';
+import { Notebooks } from './features/notebooks/notebooks';
+import type { NoteDraft } from './features/notes/draft';
+import { dropDrawingsOfDeleted } from './features/notes/drawings';
+import { Notes } from './features/notes/notes';
+import { Publishing } from './features/publishing/publishing';
+import { Reminders } from './features/reminders/reminders';
+import { Search } from './features/search/search';
+import { Sharing } from './features/sharing/sharing';
+import { Tags } from './features/tags/tags';
+import { Todos } from './features/todos/todos';
+import type { TransferContext } from './features/transfer/context';
+import { Trash } from './features/trash/trash';
+import type { Ports, Stop } from './model/ports';
+import { withDocumentsInStep } from './store/documents';
+import { indexItems, unindexOwnersMarks } from './store/note-index';
 import { scrubDeletedText } from './store/scrub';
+import { Settings } from './store/settings';
 import { Store } from './store/store';
-import type { Change } from './store/transaction';
+import { indexText } from './store/text-index';
+import type { Change, Hooks } from './store/transaction';
 import { startAutoSync } from './sync/auto-sync';
+import { Transfers } from './sync/file-transfer/transfers';
+import { withLinkedFiles } from './sync/files/linked-files';
+import { indexListings } from './sync/files/listings';
+import { removeUnusedFiles } from './sync/files/unused';
+import { Session } from './sync/server/session';
 import { Sync } from './sync/sync';
-import { Tags } from './tags/tags';
-import { Todos } from './todos/todos';
-import type { TransferContext } from './transfer/context';
-import { Trash } from './trash/trash';
+import { Keychain } from './trust/keychain';
+import { checkRights } from './trust/rights';
+import { BORROWED_NOTES } from './trust/rosters';
 
 /** One device's notes. */
 export interface Core {
@@ -63,20 +74,43 @@ export interface Core {
   close(): Promise<void>;
 }
 
+/** What happens to each write of items, besides storing it. */
+const HOOKS: Hooks = {
+  editRules: [checkRights, withLinkedFiles, withDocumentsInStep],
+  projections: [
+    indexItems,
+    (tx, items) => unindexOwnersMarks(tx, items, BORROWED_NOTES),
+    indexText,
+    indexListings,
+    recordHistory,
+    dropDrawingsOfDeleted,
+  ],
+};
+
 export async function createCore(ports: Ports): Promise<Core> {
   const { log } = ports;
-  const store = await Store.open(ports);
+  const store = await Store.open(ports, HOOKS);
   const trash = new Trash(store);
   const settings = new Settings(store);
-  const account: Account = new Account(store, ports, () => ({ sync, transfers }));
+  const session = new Session(store, ports);
   const keychain = new Keychain(store, ports);
-  const transfers = new Transfers(store, account, keychain, ports);
-  const sync = new Sync(store, account, trash, keychain, transfers, ports);
+  const transfers = new Transfers(store, session, keychain, ports);
+  const sync = new Sync(
+    store,
+    session,
+    keychain,
+    transfers,
+    ports,
+    async (time, distrustsServer) => {
+      await trash.purgeByServerTime(time, distrustsServer);
+      await store.write(foldDailyNotes);
+    },
+  );
   const attachments = new Attachments(store, transfers, sync, ports);
   let stopAutoSync: Stop | undefined;
 
   // Housekeeping must not keep anyone from their notes, on a full disk for one.
-  if (!(await account.get()))
+  if (!(await session.get()))
     await trash.purgeByDeviceTime().catch(log.failed('emptying old Trash'));
   await removeUnusedFiles(store, ports.files).catch(log.failed('removing unused files'));
   const scrubbing = scrubDeletedText(store);
@@ -97,16 +131,16 @@ export async function createCore(ports: Ports): Promise<Core> {
     history: new History(store),
     attachments,
     settings,
-    account,
+    account: new Account(store, ports, session, sync, transfers),
     sync,
     encryption: new Encryption(store, keychain, sync, ports),
     sharing: new Sharing(store, sync, ports),
     publishing: new Publishing(store, keychain, sync),
     transfer: { store, attachments, ports },
-    joinLive: (draft) => joinLive({ store, account, keychain, ports }, draft),
+    joinLive: (draft) => joinLive({ store, session, keychain, ports }, draft),
     onChange: (listener) => store.onChange(listener),
     startAutoSync() {
-      stopAutoSync ??= startAutoSync({ store, account, settings, sync, transfers, ports });
+      stopAutoSync ??= startAutoSync({ store, session, settings, sync, transfers, ports });
     },
     async close() {
       stopAutoSync?.();

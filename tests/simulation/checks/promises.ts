@@ -66,10 +66,13 @@ function checkListsAreWhole(holdings: Holdings): void {
 function checkCopiesHaveCauses({ ledger, wasRolledBack }: World): void {
   // A restored server has lost the version that would tell which side changed the text.
   const kind = wasRolledBack ? 'any' : 'text';
-  const needless = [...ledger.copies].filter(
-    ([id, noteId]) =>
-      !ledger.typedBlind.has(id) && !ledger.notes.get(noteId)?.past.hasRival(id, kind),
-  );
+  const needless = [...ledger.copies].filter(([id, noteId]) => {
+    const past = ledger.notes.get(noteId)?.past;
+    // Two devices that each bring back a deleted note have no text in common to merge from.
+    return (
+      !ledger.typedBlind.has(id) && !past?.hasRival(id, kind) && !past?.hasRival(id, 'revival')
+    );
+  });
   none(needless, 'A conflict copy has no cause');
 }
 

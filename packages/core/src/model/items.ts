@@ -1,5 +1,6 @@
-import type { Lineage } from '@shn/protocol';
-import type { ItemType, Payloads } from './payloads';
+import type { Lineage, WriteId } from '@shn/protocol';
+import { checkName } from './names';
+import { PAYLOAD_VERSION, type ItemType, type Payload, type Payloads } from './payloads';
 
 /** What an item holds. A null payload is a tombstone: the item was deleted for good. */
 export type Content<Type extends ItemType = ItemType> = {
@@ -22,6 +23,20 @@ export type Version<Type extends ItemType = ItemType> = Content<Type> & {
   noteKey: string | null;
 };
 
+/** An earlier version that the server has or may have, kept so that a merge can start from it. */
+export interface Base {
+  writeId: WriteId;
+  payload: Payload | null;
+}
+
+/** What the device remembers of an item whose current version the server has not confirmed. */
+export interface Pending {
+  /** Oldest first. */
+  bases: Base[];
+  /** The version is no edit: it only undoes a mass deletion until the user has decided. */
+  isHeld: boolean;
+}
+
 const FILING_PREFIX = 'filing-';
 
 /** Derived, so that two devices filing the same note write the same item. */
@@ -29,6 +44,18 @@ export const filingIdOf = (noteId: string): string => FILING_PREFIX + noteId;
 export const noteIdOf = (filingId: string): string => filingId.slice(FILING_PREFIX.length);
 export const isFilingId = (id: string): boolean => id.startsWith(FILING_PREFIX);
 
+export const idsOf = (items: { id: string }[]): string[] => items.map(({ id }) => id);
+
 export function ofType<Type extends ItemType>(items: Content[], type: Type): Content<Type>[] {
   return items.filter((item) => item.type === type) as Content<Type>[];
+}
+
+export function newNotebook(
+  id: string,
+  title: string,
+  parentId: string | null,
+  createdAt: string,
+): Content<'notebook'> {
+  const payload = { title: checkName(title), parentId, createdAt, deletedAt: null };
+  return { id, type: 'notebook', payload: { v: PAYLOAD_VERSION, ...payload } };
 }

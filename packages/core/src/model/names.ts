@@ -1,5 +1,5 @@
 import { LIMITS } from '@shn/protocol';
-import { CoreError } from '../errors';
+import { CoreError } from './errors';
 
 /** Equal for names that differ only in case or Unicode spelling. Upper case first folds ß and ς. */
 export function nameKey(name: string): string {

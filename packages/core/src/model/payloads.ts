@@ -46,10 +46,8 @@ export const payloadSchemas = {
     /** On a conflict copy that was never shared, the text that it and that note both began with. */
     conflictBase: z.object({ title: z.string(), body: z.string() }).nullish(),
     files: z.array(fileSchema).default([]),
-    /** The last deletion that it came back from, with a text that may be older than the deleted one. */
+    /** The last tombstone that it came back from. Its text may be older than the deleted one. */
     revivedAfter: z.string().optional(),
-    /** Writes from before a deletion, which had the text that this one is, or was edited from. */
-    revivedFrom: z.array(z.string()).optional(),
     /** From when the note is first shared for editing. */
     live: liveSchema.optional(),
     createdAt: time,
@@ -96,6 +94,12 @@ export type NotePayload = Payloads['note'];
 export type FilingPayload = Payloads['filing'];
 export type LiveState = z.infer<typeof liveSchema>;
 export type NoteFile = z.infer<typeof fileSchema>;
+
+/** How a note is filed until its user files it. */
+export const UNFILED: FilingPayload = payloadSchemas.filing.parse({});
+
+/** Whether an item is in Trash or deleted for good. */
+export const isPutAway = (payload?: Payload | null): boolean => !payload || !!payload.deletedAt;
 
 export function isItemType(type: string): type is ItemType {
   return Object.keys(payloadSchemas).includes(type);

@@ -1,5 +1,5 @@
 import type { Core } from '../core';
-import { deviceZone, toWallClock } from '../todos/wall-clock';
+import { deviceZone, toWallClock } from '../features/todos/wall-clock';
 import type { Contract } from './contract';
 
 /** What depends on the JavaScript engine as much as on SQLite. It writes notes. */

@@ -1,6 +1,15 @@
-import { isRosterSigned, JsonCipher, openLinkKey, openSharedNote, openSnapshot } from '@shn/crypto';
-import { openRosterAsMember, openRosterAsOwner, signRoster } from '@shn/crypto';
-import type { Header, Vault } from '@shn/crypto';
+import {
+  isRosterSigned,
+  JsonCipher,
+  openLinkKey,
+  openRosterAsMember,
+  openRosterAsOwner,
+  openSharedNote,
+  openSnapshot,
+  signRoster,
+  type Header,
+  type Vault,
+} from '@shn/crypto';
 import type { Link, Member, Roster } from '@shn/protocol';
 import vectors from './vectors.json' with { type: 'json' };
 

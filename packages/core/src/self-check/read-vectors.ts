@@ -1,6 +1,16 @@
-import { FileCipher, fingerprintOf, openItem, sealItem, toHex, Vault } from '@shn/crypto';
-import { unwrapWithPassword, unwrapWithRecoveryKey } from '@shn/crypto';
-import type { Header, KeyStore, Primitives } from '@shn/crypto';
+import {
+  FileCipher,
+  fingerprintOf,
+  openItem,
+  sealItem,
+  toHex,
+  unwrapWithPassword,
+  unwrapWithRecoveryKey,
+  Vault,
+  type Header,
+  type KeyStore,
+  type Primitives,
+} from '@shn/crypto';
 import type { Keyring } from '@shn/protocol';
 import { EXPECTED_SHARING, readSharingVectors } from './read-sharing-vectors';
 import vectors from './vectors.json' with { type: 'json' };

@@ -1,10 +1,49 @@
 import { dequal } from 'dequal';
 import { produce, type Draft } from 'immer';
-import type { Content } from '../model/items';
-import type { ItemType, Payloads } from '../model/payloads';
+import { filingIdOf, idsOf, type Content, type Version } from '../model/items';
+import { UNFILED, type FilingPayload, type ItemType, type Payloads } from '../model/payloads';
 import { inBatches } from './batches';
-import { loadPayloads } from './item-rows';
-import type { Transaction } from './transaction';
+import { deleteItemRows, loadPayloads, loadVersions, saveVersions } from './items';
+import { enqueue, keepAsBases, markSynced } from './outbox';
+import type { Before, Transaction } from './transaction';
+
+/** Saves edits made on this device, and queues them for the server. */
+export async function putItems(tx: Transaction, given: Content[]): Promise<void> {
+  if (given.length === 0) return;
+  const ids = idsOf(given);
+  const before = await loadVersions(tx, ids);
+  let edits = given;
+  for (const rule of tx.hooks.editRules) edits = await rule(tx, edits, before);
+  const versions = edits.map((edit) => {
+    const parent = before.get(edit.id);
+    return tx.newVersion(edit, parent ? [parent] : []);
+  });
+  await keepAsBases(tx, [...before.keys()]);
+  await storeVersions(tx, versions, before);
+  await enqueue(tx, ids);
+}
+
+/** The one path by which items change. Sync calls it directly, and sees to the outbox itself. */
+export async function storeVersions(
+  tx: Transaction,
+  versions: Version[],
+  before: Before,
+): Promise<void> {
+  await saveVersions(tx, versions);
+  for (const project of tx.hooks.projections) await project(tx, versions, before);
+  for (const { id, type } of versions) {
+    tx.change.itemIds.add(id);
+    tx.announce(type);
+  }
+}
+
+/** Removes items from this device alone, and leaves no tombstone. */
+export async function forgetItems(tx: Transaction, before: Before): Promise<void> {
+  const gone = [...before.values()].map((version): Version => ({ ...version, payload: null }));
+  await storeVersions(tx, gone, before);
+  await markSynced(tx, idsOf(gone));
+  await deleteItemRows(tx, idsOf(gone));
+}
 
 /**
  * Changes items through an immer recipe, and writes only those that come out different. An id
@@ -24,12 +63,23 @@ export async function editItems<Type extends ItemType>(
       const payload = before && produce(before, (draft) => void recipe(draft, id));
       return dequal(before, payload) ? [] : [{ id, type, payload } as Content];
     });
-    await tx.put(edits);
+    await putItems(tx, edits);
   }
+}
+
+export function editFilings(
+  tx: Transaction,
+  noteIds: string[],
+  recipe: (filing: Draft<FilingPayload>, filingId: string) => void,
+): Promise<void> {
+  return editItems(tx, 'filing', noteIds.map(filingIdOf), recipe, UNFILED);
 }
 
 export async function deleteItems(tx: Transaction, type: ItemType, ids: string[]): Promise<void> {
   for (const batch of inBatches(ids)) {
-    await tx.put(batch.map((id) => ({ id, type, payload: null })));
+    await putItems(
+      tx,
+      batch.map((id) => ({ id, type, payload: null })),
+    );
   }
 }

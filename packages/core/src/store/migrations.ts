@@ -1,7 +1,7 @@
-import { CoreError } from '../errors';
-import type { Database } from '../ports';
-import { rebuildLinks } from './projections';
+import { CoreError } from '../model/errors';
+import type { Database } from '../model/ports';
 import { TALLIES_SCHEMA } from './tallies';
+import { rebuildLinks } from './text-index';
 import type { Transaction } from './transaction';
 
 /** A script, or work that SQL cannot do. */
@@ -235,6 +235,39 @@ const MIGRATIONS: Migration[] = [
     WHEN new.state = 'absent' AND old.state != 'absent' BEGIN
     UPDATE public_links SET state = 'revoking' WHERE note_id = new.id AND state IN ('live', 'lost'); END;
   CREATE INDEX links_by_note ON public_links (note_id);
+  `,
+  `
+  DROP TABLE origins;
+  DROP TABLE same_texts;
+  ALTER TABLE recent_deletions DROP COLUMN write_id;
+  ALTER TABLE set_aside RENAME TO quarantine;
+
+  -- The base of a held item is its tombstone, which was stored with the item's own payload.
+  ALTER TABLE outbox ADD COLUMN is_held INTEGER NOT NULL DEFAULT 0;
+  CREATE INDEX held_items ON outbox (item_id) WHERE is_held;
+  UPDATE outbox SET is_held = 1, problem = NULL WHERE problem = 'held';
+  UPDATE bases SET payload = NULL WHERE write_id = payload ->> 'revivedAfter'
+    OR item_id IN (SELECT item_id FROM outbox JOIN notebooks ON id = item_id WHERE is_held);
+
+  ALTER TABLE rosters RENAME TO old_rosters;
+  CREATE TABLE rosters (
+    note_id TEXT PRIMARY KEY,
+    user_id TEXT NOT NULL,
+    role TEXT NOT NULL,
+    roster TEXT,
+    note_key TEXT,
+    left_share_ids TEXT NOT NULL,
+    server_serial INTEGER NOT NULL,
+    state TEXT NOT NULL
+  );
+  INSERT INTO rosters SELECT note_id, user_id, role, nullif(roster, 'null'), note_key, left_share_ids,
+    server_serial, iif(server_serial = 0, iif(roster = 'null', 'none', 'lost'), iif(is_stale, 'stale', 'agreed'))
+    FROM old_rosters;
+  DROP TABLE old_rosters;
+
+  INSERT INTO device SELECT 'scratch files', json_group_array(json_array(key, value))
+    FROM device WHERE key LIKE 'scratch-%';
+  DELETE FROM device WHERE key LIKE 'scratch-%' OR value = 'null';
   `,
 ];
 

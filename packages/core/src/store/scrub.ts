@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { DeviceValue } from './device-value';
 import type { Store } from './store';
+import { mergeSearchSegments } from './text-index';
 
 /** Counts, by triggers, each time that the text of a note which was deleted for good leaves a table. */
 const unscrubbed = new DeviceValue<number>('unscrubbed');
@@ -22,20 +23,9 @@ async function scrub(store: Store): Promise<void> {
   if (!count) return;
   // A negative number starts a merge of all segments, which positive ones carry on.
   let pages = -INDEX_PAGES_AT_ONCE;
-  while (await mergeIndex(store, pages)) pages = INDEX_PAGES_AT_ONCE;
+  while (await store.write((tx) => mergeSearchSegments(tx, pages))) pages = INDEX_PAGES_AT_ONCE;
   await store.read((db) => db.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`));
   await store.write(async (tx) => {
     if ((await unscrubbed.get(tx)) === count) await unscrubbed.set(tx, 0);
-  });
-}
-
-/** Resolves to whether there was anything to merge, which FTS5 tells only by the rows it changes. */
-function mergeIndex(store: Store, pages: number): Promise<boolean> {
-  return store.write(async (tx) => {
-    const before = await tx.count(sql`SELECT total_changes()`);
-    await tx.run(
-      sql`INSERT INTO search (search, rank) VALUES ('merge', CAST(${pages} AS INTEGER))`,
-    );
-    return (await tx.count(sql`SELECT total_changes()`)) - before >= 2;
   });
 }

@@ -1,6 +1,6 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { rebuildSearch } from './projections';
 import type { Queries } from './sql';
+import { rebuildSearch } from './text-index';
 import type { Transaction } from './transaction';
 
 // A shelf is a copy of every table, kept out of use under names such as "shelf 2 items". It stays in

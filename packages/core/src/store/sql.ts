@@ -1,12 +1,19 @@
-import sql, { bulk, type Sql } from 'sql-template-tag';
-import type { Database, SqlValue } from '../ports';
+import sql, { bulk, join, type Sql } from 'sql-template-tag';
+import type { Database, SqlValue } from '../model/ports';
 
 /** SQLite's limit on the parameters of one statement. */
 const MAX_PARAMETERS = 32_766;
 
-/** A set for `IN`, passed as one parameter however large it is. */
+/**
+ * A set is a subquery with a column `id`, for `IN` or `FROM`. Modules export named sets, such as
+ * `PENDING_ITEMS`, so that others need not know their tables. This one is a single parameter.
+ */
 export function setOf(values: readonly (string | number)[]): Sql {
-  return sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
+  return sql`(SELECT value AS id FROM json_each(${JSON.stringify(values)}))`;
+}
+
+export function anyOf(...sets: Sql[]): Sql {
+  return join(sets, ' UNION ALL SELECT id FROM ', '(SELECT id FROM ', ')');
 }
 
 /** Runs statements. On a phone each one crosses to native code, so write per batch, not per row. */
@@ -29,6 +36,19 @@ export class Queries {
 
   async count(statement: Sql): Promise<number> {
     return (await this.column<number>(statement))[0] ?? 0;
+  }
+
+  ids(set: Sql): Promise<string[]> {
+    return this.column(sql`SELECT id FROM ${set}`);
+  }
+
+  size(set: Sql): Promise<number> {
+    return this.count(sql`SELECT count(*) FROM ${set}`);
+  }
+
+  /** Whether a set holds an id. */
+  async has(set: Sql, id: string): Promise<boolean> {
+    return !!(await this.count(sql`SELECT ${id} IN ${set}`));
   }
 
   async run(statement: Sql): Promise<void> {

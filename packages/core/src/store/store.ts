@@ -1,12 +1,14 @@
 import { createWriter, type WriteId } from '@shn/protocol';
 import { Mutex } from 'async-mutex';
 import { createNanoEvents } from 'nanoevents';
-import { CoreError } from '../errors';
-import type { GiveWay, Log, Ports, Stop } from '../ports';
+import sql, { raw } from 'sql-template-tag';
+import { CoreError } from '../model/errors';
+import type { GiveWay, Log, Ports, Stop } from '../model/ports';
 import { migrate, needsMigration } from './migrations';
-import { takeFromShelf } from './shelves';
+import { listTablesInUse, takeFromShelf } from './shelves';
 import { Queries } from './sql';
-import { Transaction, type Change } from './transaction';
+import { rebuildSearch } from './text-index';
+import { TOPICS, Transaction, type Change, type Hooks } from './transaction';
 
 type StorePorts = Pick<Ports, 'database' | 'clock' | 'randomUuid' | 'giveWay' | 'log'>;
 
@@ -31,15 +33,18 @@ export class Store {
   private readonly queries: Queries;
   private nextWriteId: () => WriteId;
 
-  private constructor(private readonly ports: StorePorts) {
+  private constructor(
+    private readonly ports: StorePorts,
+    private readonly hooks: Hooks,
+  ) {
     this.log = ports.log;
     this.giveWay = ports.giveWay;
     this.queries = new Queries(ports.database);
     this.nextWriteId = createWriter(ports.randomUuid());
   }
 
-  static async open(ports: StorePorts): Promise<Store> {
-    const store = new Store(ports);
+  static async open(ports: StorePorts, hooks: Hooks): Promise<Store> {
+    const store = new Store(ports, hooks);
     // Asked first, so that not even a setting is changed in a newer version's database.
     const isOutdated = await needsMigration(ports.database);
     await ports.database.exec(CONNECTION_SETTINGS);
@@ -53,9 +58,9 @@ export class Store {
 
   /** Runs `work` in one transaction. It must use `tx`: calling the store again would never return. */
   async write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    const { database, clock, randomUuid } = this.ports;
+    const { database } = this.ports;
     const [result, change] = await this.turn.runExclusive(async () => {
-      const tx = new Transaction(database, clock.now(), randomUuid, this.nextWriteId, this.giveWay);
+      const tx = new Transaction(this.ports, this.hooks, this.nextWriteId);
       try {
         await database.exec('BEGIN IMMEDIATE');
         const result = await work(tx);
@@ -73,7 +78,9 @@ export class Store {
 
   /** Empties every table in use, and fills them from a shelf if one is named. */
   async replaceAll(tx: Transaction, shelfId?: number): Promise<void> {
-    await tx.eraseEverything();
+    for (const table of await listTablesInUse(tx)) await tx.run(sql`DELETE FROM ${raw(table)}`);
+    await rebuildSearch(tx);
+    for (const topic of TOPICS) tx.announce(topic);
     if (shelfId) await takeFromShelf(tx, shelfId, (to) => migrate(tx, this.ports.database, to));
     // A writer's later writes claim to build on its earlier ones, which are now forgotten.
     this.nextWriteId = createWriter(this.ports.randomUuid());

@@ -1,21 +1,22 @@
 import { extendLineage, type WriteId } from '@shn/protocol';
-import sql, { raw } from 'sql-template-tag';
-import { withLinkedFiles } from '../attachments/linked-files';
-import { recordHistory } from '../history/record';
-import { withDocumentsInStep } from '../live/in-step';
 import type { Content, Version } from '../model/items';
-import type { ItemType } from '../model/payloads';
-import type { Database, GiveWay } from '../ports';
-import { checkRights } from '../sharing/rights';
-import { forgetOrigins } from '../sync/origins';
-import { recordSameTexts } from '../sync/same-texts';
-import { loadVersions, saveVersions } from './item-rows';
-import { project } from './projections';
-import { listTablesInUse } from './shelves';
-import { Queries, setOf } from './sql';
+import type { GiveWay, Ports } from '../model/ports';
+import { Queries } from './sql';
 
 /** What a listener may care about: a type of item, or a part of the device's own state. */
-export type Topic = ItemType | 'sync' | 'settings' | 'account' | 'files' | 'encryption';
+export const TOPICS = [
+  'note',
+  'filing',
+  'notebook',
+  'tag',
+  'search',
+  'sync',
+  'settings',
+  'account',
+  'files',
+  'encryption',
+] as const;
+export type Topic = (typeof TOPICS)[number];
 
 /** What one commit changed. */
 export interface Change {
@@ -25,41 +26,35 @@ export interface Change {
   isLocal: boolean;
 }
 
-/** The one path by which items change: row, derived tables, history and outbox move together. */
+/** By id, the versions that a write replaces. */
+export type Before = ReadonlyMap<string, Version>;
+
+/** What the layers above add to a write of items. The store runs each list in order. */
+export interface Hooks {
+  /** Each may refuse or complete the edits made on this device, before they are stored. */
+  editRules: ((tx: Transaction, edits: Content[], before: Before) => Promise<Content[]>)[];
+  /** Each brings tables of its own into line with stored items, wherever those were made. */
+  projections: ((tx: Transaction, items: Content[], before: Before) => Promise<void>)[];
+}
+
 export class Transaction extends Queries {
   readonly change: Change = { topics: new Set(), itemIds: new Set(), isLocal: false };
+  readonly time: Date;
   /** `time` as it is stored. */
   readonly now: string;
+  readonly newId: () => string;
+  readonly giveWay: GiveWay;
 
   constructor(
-    database: Database,
-    readonly time: Date,
-    readonly newId: () => string,
+    ports: Pick<Ports, 'database' | 'clock' | 'randomUuid' | 'giveWay'>,
+    readonly hooks: Hooks,
     private readonly nextWriteId: () => WriteId,
-    readonly giveWay: GiveWay,
   ) {
-    super(database);
-    this.now = time.toISOString();
-  }
-
-  /** Saves edits made on this device and queues them for the server. */
-  async put(edits: Content[]): Promise<void> {
-    if (edits.length === 0) return;
-    const ids = edits.map(({ id }) => id);
-    const before = await loadVersions(this, ids);
-    await checkRights(this, edits, before);
-    if (before.size > 0) await this.keepAsBases([...before.keys()]);
-    const completed = await withDocumentsInStep(
-      this,
-      await withLinkedFiles(this, edits, before),
-      before,
-    );
-    const versions = completed.map((edit) => {
-      const parent = before.get(edit.id);
-      return this.newVersion(edit, parent ? [parent] : []);
-    });
-    await this.replace(versions, before);
-    await this.enqueue(ids);
+    super(ports.database);
+    this.time = ports.clock.now();
+    this.now = this.time.toISOString();
+    this.newId = ports.randomUuid;
+    this.giveWay = ports.giveWay;
   }
 
   /** A version made now from `parents`, to be sent on top of the first one's revision. */
@@ -79,53 +74,8 @@ export class Transaction extends Queries {
     } as Version;
   }
 
-  /** Makes `versions` current. Features use `put`; sync calls this and tends the outbox itself. */
-  async replace(versions: Version[], before: Map<string, Version>): Promise<void> {
-    await saveVersions(this, versions);
-    await project(this, versions, before);
-    await recordHistory(this, versions, before);
-    await recordSameTexts(this, versions, before);
-    await forgetOrigins(this, versions);
-    for (const { id, type } of versions) {
-      this.change.itemIds.add(id);
-      this.announce(type);
-    }
-  }
-
-  async enqueue(ids: string[]): Promise<void> {
-    if (ids.length === 0) return;
-    await this.run(sql`REPLACE INTO outbox (item_id) SELECT value FROM ${setOf(ids)}`);
-    this.change.isLocal = true;
-    this.announce('sync');
-  }
-
+  /** Listeners hear of it after the commit. */
   announce(topic: Topic): void {
     this.change.topics.add(topic);
-  }
-
-  async eraseEverything(): Promise<void> {
-    for (const table of await listTablesInUse(this)) await this.run(sql`DELETE FROM ${raw(table)}`);
-    await this.run(sql`INSERT INTO search (search) VALUES ('delete-all')`);
-    for (const topic of [
-      'note',
-      'notebook',
-      'tag',
-      'search',
-      'sync',
-      'settings',
-      'account',
-      'files',
-      'encryption',
-    ] as const) {
-      this.announce(topic);
-    }
-  }
-
-  /** Another device may build on any version that has left this one, so a merge may need it. */
-  private keepAsBases(ids: string[]): Promise<void> {
-    return this.run(sql`
-      INSERT INTO bases (item_id, write_id, payload)
-      SELECT id, lineage ->> 0, payload FROM items LEFT JOIN outbox ON item_id = id
-      WHERE id IN ${setOf(ids)} AND was_sent IS NOT 0`);
   }
 }

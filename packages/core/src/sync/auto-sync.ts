@@ -1,11 +1,11 @@
-import type { Account } from '../account/account';
-import type { Transfers } from '../attachments/transfers';
-import { hasCode } from '../errors';
 import { MINUTE_MS } from '../model/dates';
-import type { Ports, Stop } from '../ports';
-import type { Settings } from '../settings/settings';
+import { hasCode } from '../model/errors';
+import type { Ports, Stop } from '../model/ports';
+import type { Settings } from '../store/settings';
 import type { Store } from '../store/store';
-import { listenForChanges } from './change-socket';
+import type { Transfers } from './file-transfer/transfers';
+import { listenForChanges } from './server/change-socket';
+import type { Session } from './server/session';
 import type { Sync } from './sync';
 
 /** Long enough to gather the writes of one action into one request. */
@@ -15,7 +15,7 @@ const LONGEST_RETRY_MS = 10 * MINUTE_MS;
 
 interface Parts {
   store: Store;
-  account: Account;
+  session: Session;
   settings: Settings;
   sync: Sync;
   transfers: Transfers;
@@ -26,7 +26,7 @@ interface Parts {
  * Syncs now, after each save, when the server has news, when the network returns, and on a timer
  * that backs off after failures. A device with no server makes no call at all.
  */
-export function startAutoSync({ store, account, settings, sync, transfers, ports }: Parts): Stop {
+export function startAutoSync({ store, session, settings, sync, transfers, ports }: Parts): Stop {
   const { clock, network, log } = ports;
   let isStopped = false;
   let retryMs: number | null = null;
@@ -60,7 +60,7 @@ export function startAutoSync({ store, account, settings, sync, transfers, ports
 
   function connect() {
     stopListening?.();
-    stopListening = listenForChanges(ports, () => account.authorised(), syncNow);
+    stopListening = listenForChanges(ports, () => session.authorised(), syncNow);
     retryMs = null;
     syncNow();
   }

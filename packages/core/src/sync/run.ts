@@ -1,41 +1,22 @@
+import { hasCode } from '../model/errors';
+import { pull } from './pull/pull';
+import { retryLocked } from './pull/retry';
+import { pushWhatHadNoRoom } from './push/over-quota';
+import { push } from './push/push';
+import { CursorMoved } from './state/cursor';
+import { releaseWithheld } from './state/kept-notes';
+import { reopenShutNotes } from './state/shut-notes';
+import type { SyncRun } from './state/sync-run';
 import {
   convertAgain,
   finishConversion,
   queueConversion,
-  sealSetAside,
-} from '../encryption/conversion';
-import type { Keychain } from '../encryption/keychain';
-import { publish } from '../encryption/server-keyring';
-import { distrustServerTime } from '../encryption/trash-expiry';
-import { hasCode } from '../errors';
-import { revokeLinks, tendLinks } from '../publishing/tend';
-import type { Http } from '../server/http';
-import { release } from '../sharing/kept';
-import { tendRosters } from '../sharing/reissue';
-import { reopenShutNotes } from '../sharing/shut-notes';
-import type { Store } from '../store/store';
-import { CursorMoved, startOver } from './cursor';
-import { pushWhatHadNoRoom } from './over-quota';
-import { pull } from './pull';
-import { push } from './push';
-import { reopenLocked } from './reopen';
-
-export interface Progress {
-  done: number;
-  total: number;
-}
-
-export interface SyncRun {
-  store: Store;
-  server: Http;
-  /** The server and email address, as the user gave them. */
-  account: string;
-  keychain: Keychain;
-  /** Hears of work that takes more than one request. */
-  report: (progress: Progress) => void;
-  /** Runs once the device is up to date; what it writes is sent in the same run. */
-  tidyUp: (serverTime: Date) => Promise<void>;
-}
+  sealQuarantined,
+} from './upkeep/conversion';
+import { revokeLinks, updateLinks } from './upkeep/links';
+import { renewRosters } from './upkeep/reissue';
+import { publishKeyring } from './upkeep/server-keyring';
+import { startOver } from './upkeep/start-over';
 
 /** Each further round means that another device wrote meanwhile; its news starts a new run. */
 const MAX_ROUNDS = 20;
@@ -47,22 +28,20 @@ export async function runSync(run: SyncRun): Promise<void> {
     const serverTime = await pull(run);
     const keys = await keychain.current();
     const { mode, state, outgoing } = keys;
-    await reopenLocked(store, keys);
-    if (state.needsPublishing && state.trusted) await publish(run, state, state.trusted);
-    if (!outgoing) return 'held';
+    await retryLocked(store, keys);
+    if (state.needsPublishing && state.trusted) await publishKeyring(run, state, state.trusted);
+    if (!outgoing) return 'cannot-send';
 
-    await run.tidyUp(
-      mode === 'on' ? await store.write((tx) => distrustServerTime(tx, serverTime)) : serverTime,
-    );
-    if (mode === 'on') await store.write(release);
+    await run.tidyUp(serverTime, mode === 'on');
+    if (mode === 'on') await store.write(releaseWithheld);
     if (state.isConverting) {
       await store.write((tx) => queueConversion(tx, outgoing));
-      await sealSetAside(run, keys);
+      await sealQuarantined(run, keys);
     }
     await revokeLinks(run, keys);
-    if ((await tendRosters(run, keys)) === 'behind') return 'behind';
+    if ((await renewRosters(run, keys)) === 'behind') return 'behind';
     const pushed = (await push(run)) === 'done' ? await pushWhatHadNoRoom(run) : 'behind';
-    await tendLinks(run, keys);
+    await updateLinks(run, keys);
     if (pushed === 'done' && (await reopenShutNotes(run))) await pull(run);
     return pushed;
   });

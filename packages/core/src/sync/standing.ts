@@ -1,15 +1,28 @@
+import type { Refusal } from '@shn/protocol';
 import sql from 'sql-template-tag';
-import { countAwaitedFiles, countUnsentFiles, IS_UNSENT } from '../attachments/file-rows';
-import { readKeyState } from '../encryption/key-state';
-import { countUnsentLinks } from '../publishing/link-rows';
-import { WITHHELD_FILES, WITHHELD_NOTES } from '../sharing/kept';
-import { AWAITING_OWNERS } from '../sharing/shut-notes';
+import type { ReadProblem } from '../model/trust';
 import { DeviceValue } from '../store/device-value';
+import { HELD_ITEMS, PENDING_ITEMS, REFUSALS } from '../store/outbox';
 import type { Queries } from '../store/sql';
 import { tally } from '../store/tallies';
-import { countHeldNotes } from './deletion-guard';
-import { IS_HELD_BACK } from './outbox';
-import { listProblems, type SyncProblem } from './set-aside';
+import { readKeyState } from '../trust/key-state';
+import { quarantinedFor } from '../trust/quarantine';
+import { lenderOf } from '../trust/rosters';
+import { AWAITED_FILES, UNSENT_FILES } from './files/file-rows';
+import { WITHHELD_FILES, WITHHELD_NOTES } from './state/kept-notes';
+import { countUnsentLinks } from './state/public-links';
+import { AWAITING_OWNERS } from './state/shut-notes';
+import { UNDECIDED_ITEMS } from './state/waiting';
+
+/** An item that sync has stepped over. */
+export interface SyncProblem {
+  id: string;
+  /** Null unless it is a note that this device has a version of. */
+  title: string | null;
+  /** The email address of its owner, if that is someone else. */
+  owner: string | null;
+  problem: Extract<ReadProblem, 'newer-version' | 'unreadable'> | Refusal;
+}
 
 /** How the device stands to its server. A change of it is announced as `sync` or `files`. */
 export interface SyncStanding {
@@ -35,23 +48,29 @@ export const lastSyncAt = new DeviceValue<string>('lastSyncAt');
 
 export async function readStanding(db: Queries): Promise<SyncStanding> {
   const items = await db.count(sql`
-    SELECT ${tally('unsent')} - count(*) FROM outbox AS held
-    WHERE ${IS_HELD_BACK}
-      AND NOT EXISTS (SELECT 1 FROM outbox WHERE item_id = 'filing-' || held.item_id)`);
-  const withheldFiles = await db.count(
-    sql`SELECT count(*) FROM files WHERE id IN ${WITHHELD_FILES} AND ${IS_UNSENT}`,
-  );
+    SELECT ${tally('unsent')} - count(DISTINCT id) FROM ${UNDECIDED_ITEMS}
+    WHERE 'filing-' || id NOT IN ${PENDING_ITEMS}`);
   const counts = {
     pending: items + (await countUnsentLinks(db)),
-    pendingFiles: (await countUnsentFiles(db)) - withheldFiles,
-    withheldNotes: await db.count(sql`SELECT count(*) FROM ${WITHHELD_NOTES}`),
-    awaitedFiles: await countAwaitedFiles(db),
-    heldDeletions: await countHeldNotes(db),
+    pendingFiles: await db.count(
+      sql`SELECT count(*) FROM ${UNSENT_FILES} WHERE id NOT IN ${WITHHELD_FILES}`,
+    ),
+    withheldNotes: await db.size(WITHHELD_NOTES),
+    awaitedFiles: await db.size(AWAITED_FILES),
+    heldDeletions: await db.count(sql`SELECT count(*) FROM notes WHERE id IN ${HELD_ITEMS}`),
     awaitingOwners: await db.count(
-      sql`SELECT count(*) FROM outbox WHERE item_id IN ${AWAITING_OWNERS}`,
+      sql`SELECT count(*) FROM ${AWAITING_OWNERS} WHERE id IN ${PENDING_ITEMS}`,
     ),
   };
   const [last, problems] = [await lastSyncAt.get(db), await listProblems(db)];
   const isWaiting = Object.values(counts).some(Boolean) || (await readKeyState(db)).needsPublishing;
   return { ...counts, isSynced: !!last && !isWaiting, lastSyncAt: last, problems };
+}
+
+/** What is in quarantine for want of a key, or of trust, is in the status of encryption instead. */
+function listProblems(db: Queries): Promise<SyncProblem[]> {
+  return db.all(sql`
+    SELECT id, title, problem, ${lenderOf(sql`item.id`, 'email')} AS owner
+    FROM (SELECT * FROM ${quarantinedFor('newer-version', 'unreadable')} UNION ALL SELECT * FROM ${REFUSALS}) AS item
+    LEFT JOIN notes USING (id) ORDER BY id`);
 }

@@ -1,22 +1,21 @@
 import { produce } from 'immer';
 import { createNanoEvents } from 'nanoevents';
-import type { Account } from '../account/account';
-import { lacksFilesOf } from '../attachments/file-rows';
-import type { Transfers } from '../attachments/transfers';
-import { foldDailyNotes } from '../daily/fold';
-import type { Keychain } from '../encryption/keychain';
-import { CoreError, hasCode } from '../errors';
-import type { Ports, Stop } from '../ports';
-import type { Http } from '../server/http';
+import { CoreError, hasCode } from '../model/errors';
+import type { Ports, Stop } from '../model/ports';
+import { retryRefused } from '../store/outbox';
 import { scrubDeletedText } from '../store/scrub';
 import type { Store } from '../store/store';
-import type { Trash } from '../trash/trash';
-import { decideDeletions, forgetOldDeletions } from './deletion-guard';
-import { retryRefused } from './outbox';
-import { reopen } from './reopen';
-import { inRounds, runSync, type Progress, type SyncRun } from './run';
-import { SharedRun } from './shared-run';
+import type { Keychain } from '../trust/keychain';
+import type { Transfers } from './file-transfer/transfers';
+import { lacksFilesOf } from './files/file-rows';
+import { decideDeletions, forgetOldDeletions } from './pull/deletion-guard';
+import { retryQuarantined } from './pull/retry';
+import { inRounds, runSync } from './run';
+import type { Http } from './server/http';
+import type { Session } from './server/session';
 import { lastSyncAt, readStanding, type SyncStanding } from './standing';
+import { SharedRun } from './state/shared-run';
+import type { Progress, SyncRun } from './state/sync-run';
 
 export interface SyncActivity {
   isRunning: boolean;
@@ -25,7 +24,7 @@ export interface SyncActivity {
   error: Error | null;
 }
 
-/** Runs one sync at a time and says how it is going. `AutoSync` decides when. */
+/** Runs one sync at a time and says how it is going. `startAutoSync` decides when. */
 export class Sync {
   private activity: SyncActivity = { isRunning: false, progress: null, error: null };
   private readonly events = createNanoEvents<{ activity: () => void }>();
@@ -34,11 +33,11 @@ export class Sync {
 
   constructor(
     private readonly store: Store,
-    private readonly account: Account,
-    private readonly trash: Trash,
+    private readonly session: Session,
     private readonly keychain: Keychain,
     private readonly transfers: Transfers,
     private readonly ports: Ports,
+    private readonly tidyUp: SyncRun['tidyUp'],
   ) {}
 
   readonly getActivity = (): SyncActivity => this.activity;
@@ -77,8 +76,8 @@ export class Sync {
   /** For changes of key, which talk to the server while no sync does. With no server, `run` is null. */
   between<Result>(work: (run: SyncRun | null) => Promise<Result>): Promise<Result> {
     return this.runs.between(async () => {
-      if (!(await this.account.get())) return work(null);
-      const run = await this.prepare(await this.account.authorised());
+      if (!(await this.session.get())) return work(null);
+      const run = await this.prepare(await this.session.authorised());
       return work({ ...run, report: () => undefined });
     });
   }
@@ -103,20 +102,17 @@ export class Sync {
     return {
       store: this.store,
       server,
-      account: `${server.url} ${(await this.account.get())?.email.toLowerCase()}`,
+      account: `${server.url} ${(await this.session.get())?.email.toLowerCase()}`,
       keychain: this.keychain,
       report: (progress) => this.update({ progress }),
-      tidyUp: async (serverTime) => {
-        await this.trash.purgeByServerTime(serverTime);
-        await this.store.write(foldDailyNotes);
-      },
+      tidyUp: this.tidyUp,
     };
   }
 
   private async run(): Promise<void> {
     let server: Http | undefined;
     try {
-      server = await this.account.authorised();
+      server = await this.session.authorised();
       const run = await this.prepare(server);
       this.update({ isRunning: true });
       await this.retryProblemsOnce();
@@ -133,7 +129,7 @@ export class Sync {
     } catch (error) {
       const shown = hasCode(error, 'not-connected') ? null : (error as Error);
       this.update({ isRunning: false, progress: null, error: shown });
-      if (hasCode(error, 'unauthorized')) await this.account.expire(server?.token);
+      if (hasCode(error, 'unauthorized')) await this.session.expire(server?.token);
       throw error;
     }
   }
@@ -145,8 +141,10 @@ export class Sync {
     const keys = await this.keychain.current();
     if (keys.outgoing) {
       // These were trusted when they came, whether or not encryption has been turned on since.
-      await reopen(this.store, keys, ['newer-version', 'unreadable'], { trustsPlain: true });
-      await reopen(this.store, keys, ['locked']);
+      await retryQuarantined(this.store, keys, ['newer-version', 'unreadable'], {
+        trustsPlain: true,
+      });
+      await retryQuarantined(this.store, keys, ['locked']);
     }
     this.hasRetriedProblems = true;
   }

@@ -1,0 +1,57 @@
+import { unwrapWithPassword } from '@shn/crypto';
+import { accountSchema, recoveryCodesSchema, totpOfferSchema } from '@shn/protocol';
+import type { AccountSummary, TotpOffer, TotpSetup } from '@shn/protocol';
+import { CoreError } from '../../model/errors';
+import type { Ports } from '../../model/ports';
+import type { Store } from '../../store/store';
+import type { Http } from '../../sync/server/http';
+import { keepToken } from '../../sync/server/token';
+import { connection } from '../../trust/connection';
+import { readKeyState } from '../../trust/key-state';
+
+/** How the signed-in account is protected on its server. Needs a connection. */
+export class AccountSecurity {
+  constructor(
+    private readonly server: () => Promise<Http>,
+    private readonly store: Store,
+    private readonly ports: Ports,
+  ) {}
+
+  async summary(): Promise<AccountSummary> {
+    return (await this.server()).json('/account', accountSchema);
+  }
+
+  /** Signs out the account's other devices. The master password is another matter. */
+  async changePassword(password: string, newPassword: string): Promise<void> {
+    const { trusted, isRequired } = await this.store.read(readKeyState);
+    if (
+      trusted &&
+      isRequired &&
+      (await unwrapWithPassword(this.ports.crypto, trusted, newPassword))
+    )
+      throw new CoreError('same-password');
+    const server = await this.server();
+    await server.send('/account/password', { method: 'PUT', json: { password, newPassword } });
+    const account = await this.store.read((db) => connection.get(db));
+    if (account && server.token) await keepToken(this.ports, account, server.token, newPassword);
+  }
+
+  async signOutDevice(id: string): Promise<void> {
+    await (await this.server()).send(`/sessions/${id}`, { method: 'DELETE' });
+  }
+
+  async offerTotp(): Promise<TotpOffer> {
+    return (await this.server()).json('/account/totp/offer', totpOfferSchema, { method: 'POST' });
+  }
+
+  /** Returns recovery codes, which cannot be shown again. */
+  async enableTotp(json: TotpSetup): Promise<string[]> {
+    const request = { method: 'PUT', json };
+    return (await (await this.server()).json('/account/totp', recoveryCodesSchema, request))
+      .recoveryCodes;
+  }
+
+  async disableTotp(password: string): Promise<void> {
+    await (await this.server()).send('/account/totp/off', { method: 'POST', json: { password } });
+  }
+}

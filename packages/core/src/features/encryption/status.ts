@@ -1,0 +1,70 @@
+import { fingerprintOf } from '@shn/crypto';
+import sql from 'sql-template-tag';
+import type { EncryptionMode, ReadProblem } from '../../model/trust';
+import type { Queries } from '../../store/sql';
+import type { Progress } from '../../sync/state/sync-run';
+import { measureConversion } from '../../sync/upkeep/conversion';
+import { connection } from '../../trust/connection';
+import { listIncidents, type Incident } from '../../trust/incidents';
+import type { Keys } from '../../trust/keychain';
+import { LOCKED_NOTES, quarantinedFor } from '../../trust/quarantine';
+
+export interface EncryptionStatus {
+  mode: EncryptionMode;
+  /** The device is locked because the server has another key than the one that it had. */
+  isKeyReplaced: boolean;
+  /** Null unless the key is on this device. */
+  key: { id: string; algorithm: string; createdAt: string; fingerprint: string } | null;
+  /** Items and files, while the server holds some in an earlier form. Syncing finishes the work. */
+  conversion: Progress | null;
+  /** Notes that wait for the master password. */
+  lockedNotes: number;
+  /** Items from the server that are kept out of the notes, since nothing vouches for them. */
+  unverifiedItems: number;
+  incidents: Incident[];
+}
+
+export interface LockedNote {
+  id: string;
+  updatedAt: string;
+  /** An earlier version is in the lists, and can be read. */
+  hasLocalCopy: boolean;
+}
+
+export async function describeEncryption(
+  db: Queries,
+  { mode, state, vault, outgoing }: Keys,
+): Promise<EncryptionStatus> {
+  const sending = state.isConverting && (await connection.get(db)) && outgoing;
+  // Whoever turned encryption off holds the key, so items in the clear are then to be expected.
+  const suspect: ReadProblem[] =
+    mode === 'decrypt-requested' ? ['tampered'] : ['unverified', 'tampered'];
+  return {
+    mode,
+    isKeyReplaced: mode === 'locked' && state.publishedSerial !== null && !!state.offered,
+    key:
+      vault && mode !== 'off'
+        ? {
+            id: vault.keyring.keyId,
+            algorithm: vault.keyring.algorithm,
+            createdAt: vault.keyring.createdAt,
+            fingerprint: fingerprintOf(vault.primitives, vault.keyring.publicKeys),
+          }
+        : null,
+    conversion: sending ? await measureConversion(db, sending) : null,
+    lockedNotes: await db.size(LOCKED_NOTES),
+    unverifiedItems: await db.size(quarantinedFor(...suspect)),
+    incidents: await listIncidents(db),
+  };
+}
+
+export async function listLockedNotes(
+  db: Queries,
+  offset: number,
+  limit: number,
+): Promise<LockedNote[]> {
+  const rows = await db.all<{ id: string; updatedAt: string; hasLocalCopy: number }>(sql`
+    SELECT *, EXISTS (SELECT 1 FROM notes WHERE id = locked.id AND state != 'absent') AS hasLocalCopy
+    FROM ${LOCKED_NOTES} AS locked ORDER BY updatedAt DESC LIMIT ${limit} OFFSET ${offset}`);
+  return rows.map((row) => ({ ...row, hasLocalCopy: !!row.hasLocalCopy }));
+}

@@ -1,0 +1,19 @@
+import { CoreError } from '../../model/errors';
+import { sameText, type NoteText } from '../../model/text';
+import { putItems } from '../../store/edit';
+import { loadPayload } from '../../store/items';
+import type { Transaction } from '../../store/transaction';
+import { keepVersions } from './record';
+
+/** Replaces a note's text in one go. Unlike typing, this always keeps the old text in history. */
+export async function replaceText(
+  tx: Transaction,
+  id: string,
+  { title, body }: NoteText,
+): Promise<void> {
+  const note = await loadPayload(tx, 'note', id);
+  if (!note) throw new CoreError('note-not-found');
+  if (sameText(note, { title, body })) return;
+  await keepVersions(tx, [{ noteId: id, old: note, next: { title, body } }], 0);
+  await putItems(tx, [{ id, type: 'note', payload: { ...note, title, body, updatedAt: tx.now } }]);
+}

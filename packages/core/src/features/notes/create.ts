@@ -1,0 +1,51 @@
+import { filingIdOf } from '../../model/items';
+import { checkTitle } from '../../model/names';
+import { payloadSchemas, UNFILED } from '../../model/payloads';
+import { withUnixLineEnds } from '../../model/text';
+import { putItems } from '../../store/edit';
+import type { Transaction } from '../../store/transaction';
+import { ensureNotebookPath, requireNotebook } from '../notebooks/notebooks';
+import { ensureTags } from '../tags/tags';
+import { checkSchedule } from '../todos/todos';
+
+export interface NewNote {
+  title?: string;
+  body?: string;
+  notebookId?: string | null;
+  /** In place of `notebookId`: titles from the top level down. Missing notebooks are created. */
+  notebookPath?: string[];
+  /** By name; new ones are created. */
+  tags?: string[];
+  isTodo?: boolean;
+  dueAt?: string | null;
+  /** An RRULE. The series starts at `dueAt`, or now. */
+  recurrence?: string | null;
+  dailyDate?: string;
+}
+
+/** Returns the new note's id. */
+export async function createNote(tx: Transaction, given: NewNote): Promise<string> {
+  const { title = '', body = '', notebookId = null, notebookPath, tags = [], ...todo } = given;
+  await requireNotebook(tx, notebookId);
+  const note = payloadSchemas.note.parse({
+    ...todo,
+    ...checkSchedule({ dueAt: todo.dueAt ?? null, recurrence: todo.recurrence ?? null }, tx.now),
+    title: checkTitle(title),
+    body: withUnixLineEnds(body),
+    createdAt: tx.now,
+    updatedAt: tx.now,
+  });
+  const filing = {
+    ...UNFILED,
+    notebookId: notebookPath ? await ensureNotebookPath(tx, notebookPath) : notebookId,
+    tagIds: await ensureTags(tx, tags),
+  };
+
+  const id = tx.newId();
+  await putItems(tx, [
+    // The filing goes first, so that no device shows the note unfiled for a moment.
+    { id: filingIdOf(id), type: 'filing', payload: filing },
+    { id, type: 'note', payload: note },
+  ]);
+  return id;
+}

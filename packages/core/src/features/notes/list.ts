@@ -1,0 +1,126 @@
+import sql, { raw } from 'sql-template-tag';
+import { PENDING_ITEMS } from '../../store/outbox';
+import type { NoteSort } from '../../store/settings';
+import { setOf, type Queries } from '../../store/sql';
+import { tally } from '../../store/tallies';
+import { hasUnsentFile } from '../../sync/files/file-rows';
+import { PUBLISHED_NOTES } from '../../sync/state/public-links';
+import { connection } from '../../trust/connection';
+import { LENT_NOTES, roleOf } from '../../trust/rosters';
+import { matchingNotes } from '../search/match';
+import { bestMatches } from '../search/ranking';
+import { notesIn, type ListScope } from './scopes';
+
+export type NoteScope = ListScope | { kind: 'search'; text: string };
+
+export interface NoteQuery {
+  scope: NoteScope;
+  sort?: NoteSort;
+  offset?: number;
+  limit?: number;
+}
+
+/** `local` is `pending` on a device that has no server. */
+export type SyncState = 'local' | 'pending' | 'synced' | 'conflict';
+
+export interface NoteSummary {
+  id: string;
+  title: string;
+  snippet: string;
+  isTodo: boolean;
+  todoDone: boolean;
+  dueAt: string | null;
+  recurrence: string | null;
+  reminderAt: string | null;
+  dailyDate: string | null;
+  isBoard: boolean;
+  pinned: boolean;
+  conflictOf: string | null;
+  createdAt: string;
+  updatedAt: string;
+  deletedAt: string | null;
+  syncState: SyncState;
+  /** What this account may do with it. */
+  role: 'owner' | 'edit' | 'read';
+  /** Whether anyone else can see it. */
+  isShared: boolean;
+}
+
+type Flag = 'isBoard' | 'isTodo' | 'todoDone' | 'pinned' | 'isShared';
+type SummaryRow = Omit<NoteSummary, Flag> & Record<Flag, number>;
+
+const ORDERS: Record<NoteSort, string> = {
+  updated: 'pinned DESC, updated_at DESC, row DESC',
+  created: 'pinned DESC, created_at DESC, row DESC',
+  title: 'pinned DESC, title_key, row',
+};
+
+/** One page of a list. It reads no bodies. */
+export async function listNotes(db: Queries, query: NoteQuery, now: Date): Promise<NoteSummary[]> {
+  const { scope, sort = 'updated', offset = 0, limit = -1 } = query;
+  if (scope.kind === 'search') {
+    const found = await bestMatches(db, scope.text, limit < 0 ? limit : offset + limit, now);
+    return summariseNotes(db, found.slice(offset));
+  }
+  const order = scope.kind === 'trash' ? 'deleted_at DESC, row DESC' : ORDERS[sort];
+  const { gathered, test } = notesIn(scope);
+  const isWalked = test && limit >= 0 && (await isCommon(db, scope, offset + limit));
+  const from = isWalked ? sql`FROM notes WHERE state = 'live' AND ${test}` : gathered;
+  // The page is chosen first, so that only its own rows are described.
+  const ids = await db.column<string>(
+    sql`SELECT id ${from} ORDER BY ${raw(order)} LIMIT ${limit} OFFSET ${offset}`,
+  );
+  return summariseNotes(db, ids);
+}
+
+/** Whether walking all notes in order meets `wanted` members sooner than sorting every member does. */
+async function isCommon(db: Queries, scope: ListScope, wanted: number): Promise<boolean> {
+  const { count } = notesIn(scope);
+  return !!(await db.count(sql`SELECT ${count} * ${count} > ${wanted} * ${tally('notebook')}`));
+}
+
+export async function countNotes(db: Queries, scope: NoteScope, now: Date): Promise<number> {
+  if (scope.kind !== 'search') return db.count(sql`SELECT ${notesIn(scope).count}`);
+  return db.count(sql`SELECT count(*) ${(await matchingNotes(db, scope.text, now)).from}`);
+}
+
+export async function notesAmong(
+  db: Queries,
+  ids: string[],
+  scope: NoteScope,
+  now: Date,
+): Promise<string[]> {
+  const from =
+    scope.kind === 'search'
+      ? (await matchingNotes(db, scope.text, now)).from
+      : notesIn(scope).gathered;
+  return db.column(sql`SELECT id ${from} AND +id IN ${setOf(ids)}`);
+}
+
+/** In the order of `ids`. */
+export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSummary[]> {
+  const role = roleOf(sql`notes.id`);
+  const rows = await db.all<SummaryRow>(sql`
+    SELECT notes.id, title, snippet, is_todo AS isTodo, todo_done AS todoDone, due_at AS dueAt,
+      recurrence, reminder_at AS reminderAt, daily_date AS dailyDate, is_board AS isBoard,
+      pinned, conflict_of AS conflictOf,
+      created_at AS createdAt, updated_at AS updatedAt, deleted_at AS deletedAt,
+      iif(${role} IN ('edit', 'read'), ${role}, 'owner') AS role,
+      notes.id IN ${PUBLISHED_NOTES}
+        OR ${role} IS NOT NULL AND (${role} IN ('edit', 'read') OR notes.id IN ${LENT_NOTES}) AS isShared,
+      CASE
+        WHEN notes.id NOT IN ${PENDING_ITEMS} AND 'filing-' || notes.id NOT IN ${PENDING_ITEMS}
+          AND NOT ${hasUnsentFile(sql`row`)} THEN iif(conflict_of IS NULL, 'synced', 'conflict')
+        ELSE iif(${connection.json} IS NULL, 'local', 'pending')
+      END AS syncState
+    FROM json_each(${JSON.stringify(ids)}) AS wanted CROSS JOIN notes ON notes.id = wanted.value
+    WHERE state != 'absent' ORDER BY wanted.key`);
+  return rows.map((row) => ({
+    ...row,
+    isTodo: !!row.isTodo,
+    todoDone: !!row.todoDone,
+    isBoard: !!row.isBoard,
+    pinned: !!row.pinned,
+    isShared: !!row.isShared,
+  }));
+}

@@ -1,0 +1,6 @@
+import { CoreError } from '../../model/errors';
+
+/** React Native's `AbortSignal` has no `throwIfAborted`. */
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new CoreError('cancelled');
+}

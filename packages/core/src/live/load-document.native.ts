@@ -1,6 +1,0 @@
-import { LiveDocument } from './document';
-
-/** A phone's bundle is one file, with nothing to load later. */
-export function loadLiveDocument(): Promise<typeof LiveDocument> {
-  return Promise.resolve(LiveDocument);
-}

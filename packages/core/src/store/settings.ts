@@ -1,0 +1,67 @@
+import * as z from 'zod';
+import { DeviceValue } from './device-value';
+import type { Queries } from './sql';
+import type { Store } from './store';
+
+export const SYNC_INTERVAL_MINUTES = { min: 1, max: 60 };
+export const DOWNLOAD_CHOICES = ['always', 'wifi', 'on-demand'] as const;
+
+export const NOTE_SORTS = ['updated', 'created', 'title'] as const;
+export type NoteSort = (typeof NOTE_SORTS)[number];
+
+const settingsSchema = z.looseObject({
+  /** False until the user has chosen between keeping notes locally and connecting. */
+  isWelcomed: z.boolean().default(false),
+  appLock: z.boolean().default(false),
+  theme: z.enum(['system', 'light', 'dark']).default('system'),
+  /** A language tag, or `system`. */
+  language: z.string().default('system'),
+  /** When attachments that nobody has asked for are fetched. Uploads never wait. */
+  downloads: z.enum(DOWNLOAD_CHOICES).default('always'),
+  sort: z.enum(NOTE_SORTS).default('updated'),
+  editorMode: z.enum(['edit', 'preview', 'split']).default('edit'),
+  plainSource: z.boolean().default(false),
+  spellCheck: z.boolean().default(true),
+  /** Merge edits to different lines of a note, where otherwise there would be a conflict copy. */
+  mergeEdits: z.boolean().default(false),
+  /** Tell the server when reminders are due, so that it wakes this browser by Web Push. */
+  pushReminders: z.boolean().default(false),
+  collapsedNotebookIds: z.array(z.string()).default([]),
+  syncIntervalMinutes: z
+    .int()
+    .min(SYNC_INTERVAL_MINUTES.min)
+    .max(SYNC_INTERVAL_MINUTES.max)
+    .default(5),
+});
+export type SettingsValues = z.infer<typeof settingsSchema>;
+
+const stored = new DeviceValue<Partial<SettingsValues>>('settings');
+
+/** This device's preferences. Only what the user changed is stored, so defaults can improve. */
+export class Settings {
+  constructor(private readonly store: Store) {}
+
+  get(): Promise<SettingsValues> {
+    return this.store.read(readSettings);
+  }
+
+  update(changes: Partial<SettingsValues>): Promise<void> {
+    return this.store.write(async (tx) => {
+      const chosen = { ...(await stored.get(tx)), ...changes };
+      settingsSchema.parse(chosen);
+      await stored.set(tx, chosen);
+      tx.announce('settings');
+    });
+  }
+}
+
+export async function readSettings(db: Queries): Promise<SettingsValues> {
+  return settingsSchema.parse((await stored.get(db)) ?? {});
+}
+
+/** The settings are the device's, so they outlast a change of its notes. */
+export async function keepingSettings(db: Queries, replace: () => Promise<void>): Promise<void> {
+  const chosen = await stored.get(db);
+  await replace();
+  await stored.set(db, chosen);
+}

@@ -1,0 +1,47 @@
+import sql from 'sql-template-tag';
+import type { Clock, Stop } from '../../model/ports';
+import type { Store } from '../../store/store';
+import type { Job } from './survey';
+
+const GATHERING_MS = 100;
+
+/**
+ * Records finished transfers, those of one moment in one commit. One that goes unrecorded is planned
+ * again, and found to be done.
+ */
+export class FinishedJobs {
+  private jobs: Job[] = [];
+  private stopWaiting: Stop | undefined;
+
+  constructor(
+    private readonly store: Store,
+    private readonly clock: Clock,
+  ) {}
+
+  add(job: Job): void {
+    this.jobs.push(job);
+    // If this fails, the same jobs are still there for the next call, whose caller hears of it.
+    this.stopWaiting ??= this.clock.after(
+      GATHERING_MS,
+      () => void this.record().catch(this.store.log.failed('recording downloads')),
+    );
+  }
+
+  async record(): Promise<void> {
+    this.stopWaiting?.();
+    this.stopWaiting = undefined;
+    const jobs = [...this.jobs];
+    if (jobs.length === 0) return;
+    await this.store.write(async (tx) => {
+      await tx.runBulk(
+        jobs.map(({ row, direction, form }) => [row.file.id, direction === 'up' ? form : null]),
+        (values) => sql`
+          UPDATE files SET on_server = coalesce(column2, on_server), is_local = is_local OR column2 IS NULL
+          FROM (VALUES ${values}) WHERE id = column1`,
+      );
+      tx.announce('files');
+    });
+    const recorded = new Set(jobs);
+    this.jobs = this.jobs.filter((job) => !recorded.has(job));
+  }
+}

@@ -1,0 +1,67 @@
+import sql from 'sql-template-tag';
+import { mentionedIds } from '../../model/file-links';
+import { ofType, type Content } from '../../model/items';
+import type { NoteFile, NotePayload } from '../../model/payloads';
+import { setOf, type Queries } from '../../store/sql';
+import type { Before } from '../../store/transaction';
+import { isBorrowing, loadAccesses } from '../../trust/rosters';
+import { filesWhere, IS_ON_LOAN, loadFiles } from './file-rows';
+
+/** The note's files, and those of `ids` that it links to and this device knows. */
+export async function filesWith(
+  db: Queries,
+  note: NotePayload,
+  ids: string[],
+): Promise<NoteFile[]> {
+  const linked = mentionedIds(note.body);
+  const unlisted = ids.filter((id) => linked.has(id) && !note.files.some((it) => it.id === id));
+  if (unlisted.length === 0) return note.files;
+  return [...note.files, ...[...(await loadFiles(db, unlisted)).values()].map(({ file }) => file)];
+}
+
+/**
+ * Keeps each note's list of files in step with its links: a link to a file that this device knows
+ * lists it, and removing the last link unlists it. A file that never had a link stays.
+ *
+ * Listing hands over the file's key, so a link that someone else may have written brings in no file
+ * from another note. And a note of this account's own never waits for a file that is on loan.
+ */
+export async function withLinkedFiles(
+  db: Queries,
+  edits: Content[],
+  before: Before,
+): Promise<Content[]> {
+  const notes = ofType(edits, 'note');
+  const mentions = new Map(notes.map(({ id, payload }) => [id, mentionedIds(payload?.body)]));
+  const everyId = notes.flatMap(({ id, payload }) => [
+    ...(mentions.get(id) ?? []),
+    ...(payload?.files.map((file) => file.id) ?? []),
+  ]);
+  if (everyId.length === 0) return edits;
+  const known = await loadFiles(db, everyId);
+  const accessOf = await loadAccesses(db, [...mentions.keys()]);
+  const onLoan = new Set(await db.ids(filesWhere(sql`id IN ${setOf(everyId)} AND ${IS_ON_LOAN}`)));
+
+  return edits.map((edit) => {
+    if (edit.type !== 'note' || !edit.payload) return edit;
+    const old = (before.get(edit.id)?.payload ?? undefined) as NotePayload | undefined;
+    const [linked, wasLinked] = [mentions.get(edit.id) as Set<string>, mentionedIds(old?.body)];
+    const isBorrowed = isBorrowing(accessOf.get(edit.id));
+    // A body that comes with a new state of its document may hold anybody's typing.
+    const isMerged = old?.live?.state !== edit.payload.live?.state;
+    const isOwnLink = (id: string) =>
+      !isBorrowed && !(old?.live && (isMerged || wasLinked.has(id)));
+
+    const kept = edit.payload.files.filter(
+      ({ id, isCut }) => linked.has(id) || !(isCut || wasLinked.has(id)),
+    );
+    const keptIds = new Set(kept.map(({ id }) => id));
+    const added = [...linked].flatMap((id) => {
+      const row = keptIds.has(id) ? undefined : known.get(id);
+      const isAttachedHere = (row?.firstNoteId ?? edit.id) === edit.id;
+      return row && (isAttachedHere || isOwnLink(id)) ? row.file : [];
+    });
+    const files = [...kept, ...added].filter(({ id }) => isBorrowed || !onLoan.has(id));
+    return { ...edit, payload: { ...edit.payload, files } };
+  });
+}

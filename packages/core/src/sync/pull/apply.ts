@@ -1,0 +1,106 @@
+import type { Item } from '@shn/protocol';
+import sql from 'sql-template-tag';
+import { idsOf, type Content, type Pending } from '../../model/items';
+import type { Action } from '../../model/plan/actions';
+import { putItems, storeVersions } from '../../store/edit';
+import { ALL_ITEMS, itemsWhere, recordReceipts } from '../../store/items';
+import { enqueue, markSynced, offerAgain, rebase } from '../../store/outbox';
+import { setOf } from '../../store/sql';
+import type { Before, Transaction } from '../../store/transaction';
+import { reportIncident } from '../../trust/incidents';
+import { quarantine } from '../../trust/quarantine';
+import { notesWithRole } from '../../trust/rosters';
+import { markRelisting } from '../files/lend-again';
+import { endLinks } from '../state/public-links';
+import { createConflictCopy } from './conflict-copies';
+import { forgetDeletions, holdDeletions, screenDeletions } from './deletion-guard';
+import { keepPrivately, keepUnsentFiles } from './private-copies';
+
+/** The device's state that the actions were planned from. */
+interface Page {
+  before: Before;
+  pending: Map<string, Pending>;
+  borrowed: Set<string>;
+}
+
+type OfKind = <Kind extends Action['kind']>(kind: Kind) => Extract<Action, { kind: Kind }>[];
+
+/** Carries out a page's actions. Each kind is done for all its items at once, in three phases. */
+export async function apply(tx: Transaction, actions: Action[], page: Page): Promise<void> {
+  const all = ((kind) => actions.filter((action) => action.kind === kind)) as OfKind;
+  await protect(tx, all);
+  await store(tx, all, page);
+  await queue(tx, all);
+}
+
+/** Whatever needs the device's own versions still in place. */
+async function protect(tx: Transaction, all: OfKind) {
+  for (const { id, note, part } of all('keep-privately'))
+    await (part === 'all' ? keepPrivately : keepUnsentFiles)(tx, id, note, 'deleted');
+  for (const { id } of all('end-links')) await endLinks(tx, id);
+  await overwrite(tx, all('overwrite'));
+  await adoptRevisions(tx, all('send-over'));
+  await quarantine(tx, all('quarantine'));
+  for (const kind of new Set(all('report').map(({ incident }) => incident)))
+    await reportIncident(tx, kind, idsOf(all('report').filter((it) => it.incident === kind)));
+}
+
+/** Makes the new versions current, and records what the server has of each item. */
+async function store(tx: Transaction, all: OfKind, { before, pending, borrowed }: Page) {
+  const taken = all('take').map(({ version }) => version);
+  await forgetDeletions(tx, idsOf(taken.filter(({ id }) => before.get(id)?.payload === null)));
+  const { passed, held } = await screenDeletions(tx, all('delete'));
+  const confirmed = all('confirm').map(({ version }) => version);
+  const merged = all('merge').map(({ payload, mine, theirs }) =>
+    tx.newVersion({ ...mine, payload } as Content, [theirs, mine]),
+  );
+
+  const next = [...taken, ...passed, ...merged];
+  await markRelisting(
+    tx,
+    next.filter(({ id }) => borrowed.has(id)),
+  );
+  await storeVersions(tx, next, before);
+  await recordReceipts(tx, confirmed);
+  await markSynced(
+    tx,
+    idsOf([...taken, ...passed, ...confirmed]).filter((id) => pending.has(id)),
+  );
+  await rebase(tx, [...all('resend'), ...all('merge').map(({ theirs }) => ({ version: theirs }))]);
+  await holdDeletions(tx, held);
+}
+
+/** A copy is queued before its merge, so that no device sees a text replaced and its copy missing. */
+async function queue(tx: Transaction, all: OfKind) {
+  const unchanged = idsOf([
+    ...all('send-over').map(({ item }) => item),
+    ...all('resend').map(({ version }) => version),
+    ...all('convert'),
+  ]);
+  const isOffered = sql`id IN ${setOf(unchanged)} AND id NOT IN ${notesWithRole('read')}`;
+  if (unchanged.length > 0) await offerAgain(tx, itemsWhere(isOffered));
+  for (const copy of all('copy'))
+    if (!(await tx.has(ALL_ITEMS, copy.copyId))) await createConflictCopy(tx, copy);
+  await enqueue(tx, idsOf(all('merge').map(({ mine }) => mine)));
+}
+
+/** Replaces each item on the server with a new version that has this content. */
+export async function overwrite(
+  tx: Transaction,
+  targets: { item: Item; content: Content }[],
+): Promise<void> {
+  await putItems(
+    tx,
+    targets.map(({ content }) => content),
+  );
+  await adoptRevisions(tx, targets);
+}
+
+/** Bases the next push of each item on the server's revision, without believing anything else of it. */
+function adoptRevisions(tx: Transaction, targets: { item: Item }[]): Promise<void> {
+  const unknown = { storedAt: null, keyId: null, noteKey: null };
+  return recordReceipts(
+    tx,
+    targets.map(({ item: { id, revision } }) => ({ id, revision, ...unknown })),
+  );
+}

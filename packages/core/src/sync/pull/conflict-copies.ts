@@ -1,0 +1,71 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { localDate } from '../../model/dates';
+import { filingIdOf, newNotebook, type Content } from '../../model/items';
+import { shortenTitle } from '../../model/names';
+import { isPutAway, UNFILED, type NotePayload } from '../../model/payloads';
+import type { LosingVersion } from '../../model/plan/actions';
+import type { NoteText } from '../../model/text';
+import { editItems, putItems } from '../../store/edit';
+import { fieldOf, loadPayload, loadPayloads } from '../../store/items';
+import type { Queries } from '../../store/sql';
+import type { Transaction } from '../../store/transaction';
+import { withholdLike } from '../state/kept-notes';
+
+/** The same on every device, so that two which each need the notebook create one between them. */
+export const CONFLICTS_NOTEBOOK_ID = '00000000-0000-4000-8000-000000000001';
+
+interface Copy {
+  id: string;
+  note: NotePayload;
+}
+
+/** Keeps a version that lost a conflict as a note of its own, in the Conflicts notebook. */
+export async function createConflictCopy(
+  tx: Transaction,
+  { copyId: id, noteId, note, base }: LosingVersion,
+): Promise<Copy> {
+  const suffix = ` (conflict ${localDate(tx.time)})`;
+  const title = (shortenTitle(note.title, suffix.length) + suffix).trimStart();
+  const conflictBase = base && { title: base.title, body: base.body };
+  const copy = { ...note, title, conflictOf: noteId, conflictBase, dailyDate: null };
+
+  const items: Content[] = [
+    {
+      id: filingIdOf(id),
+      type: 'filing',
+      payload: { ...UNFILED, notebookId: CONFLICTS_NOTEBOOK_ID },
+    },
+    { id, type: 'note', payload: copy },
+  ];
+  if (isPutAway(await loadPayload(tx, 'notebook', CONFLICTS_NOTEBOOK_ID)))
+    items.unshift(newNotebook(CONFLICTS_NOTEBOOK_ID, 'Conflicts', null, tx.now));
+  await putItems(tx, items);
+  await withholdLike(tx, noteId, id);
+  return { id, note: copy };
+}
+
+/** Call before a set of notes goes to its members: a copy's base may hold text that was removed since. */
+export async function forgetConflictBases(tx: Transaction, noteIds: Sql): Promise<void> {
+  const ids = await tx.column<string>(
+    sql`SELECT id FROM ${noteIds} AS note WHERE ${fieldOf(sql`note.id`, 'conflictBase')} IS NOT NULL`,
+  );
+  await editItems(tx, 'note', ids, (note) => (note.conflictBase = null));
+}
+
+/** Takes the suffix off a copy's title. What had to be cut to fit it comes back from the note's. */
+export function titleBeforeCopying(title: string, noteTitle: string): string {
+  const stem = title.replace(/ ?\(conflict \d{4}-\d\d-\d\d\)$/, '');
+  return stem === shortenTitle(noteTitle, title.length - stem.length) ? noteTitle : stem;
+}
+
+/** A conflict copy of the note that still holds exactly this body. */
+export async function findCopyHolding(
+  db: Queries,
+  noteId: string,
+  text: NoteText,
+): Promise<Copy | undefined> {
+  const ids = await db.column<string>(sql`SELECT id FROM notes WHERE conflict_of = ${noteId}`);
+  return [...(await loadPayloads(db, 'note', ids))]
+    .map(([id, note]) => ({ id, note }))
+    .find(({ note }) => note.body === text.body && note.title.startsWith(text.title.trim()));
+}

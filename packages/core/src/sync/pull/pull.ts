@@ -1,0 +1,54 @@
+import { deltaSchema, itemSchema } from '@shn/protocol';
+import * as z from 'zod';
+import { mapInTurns } from '../../model/giving-way';
+import { batchScale } from '../../store/batches';
+import { openItems } from '../../trust/open';
+import { takeInFilesMark } from '../files/files-mark';
+import { validated } from '../server/http';
+import { advanceCursor, checkAnswerIsCurrent, readCursor } from '../state/cursor';
+import { takeInLinks } from '../state/public-links';
+import { takeInShutNotes } from '../state/shut-notes';
+import type { SyncRun } from '../state/sync-run';
+import { takeIn } from './take-in';
+import { withdraw } from './withdraw';
+
+/** Checking all of a page's items at once would hold a phone's thread. */
+const pageSchema = deltaSchema.extend({ items: z.array(z.unknown()) });
+
+/** Takes in everything new from the server. Returns the server's time. */
+export async function pull({ store, server, account, keychain, report }: SyncRun): Promise<Date> {
+  const fetchPage = (cursor: string, done: number) => {
+    const query = { cursor, scale: batchScale(done) };
+    const page = server.json('/items/delta', pageSchema, { query });
+    // It may fail while the page before it is being stored; the loop meets the error in its turn.
+    page.catch(store.log.failed('fetching changes'));
+    return page;
+  };
+
+  let cursor = await store.read(readCursor);
+  let next = fetchPage(cursor, 0);
+  for (let done = 0; ;) {
+    const page = await next;
+    const items = await mapInTurns(store.giveWay, page.items, (it) => validated(itemSchema, it));
+    if (page.hasMore) next = fetchPage(page.cursor, done);
+    const shown = { account, keyring: page.keyring, isFromStart: !cursor };
+    const keys = await keychain.takeIn(shown, (tx) => checkAnswerIsCurrent(tx, cursor));
+    if (page.cursor !== cursor) {
+      const opened = await openItems(store, items, keys);
+      await store.write(async (tx) => {
+        await advanceCursor(tx, cursor, page.cursor);
+        await withdraw(tx, page.withdrawn ?? []);
+        await takeInLinks(tx, { ...page, items });
+        await takeIn(tx, opened, keys);
+      });
+    }
+    if (!page.hasMore) {
+      await takeInShutNotes(store, page.shut);
+      await takeInFilesMark(store, page.filesMark);
+      return new Date(page.serverTime);
+    }
+    cursor = page.cursor;
+    done += page.items.length;
+    report({ done, total: done + page.remaining });
+  }
+}

@@ -1,0 +1,41 @@
+import { mapInTurns } from '../../model/giving-way';
+import { plan } from '../../model/plan/plan';
+import { loadMergeTools } from '../../store/documents';
+import { loadVersions } from '../../store/items';
+import { loadPending } from '../../store/outbox';
+import { setOf } from '../../store/sql';
+import type { Transaction } from '../../store/transaction';
+import type { Keys } from '../../trust/keychain';
+import type { OpenedItem } from '../../trust/open';
+import { dropQuarantined } from '../../trust/quarantine';
+import { loadAccesses, membersOf } from '../../trust/rosters';
+import { apply } from './apply';
+import { storeRosters } from './store-rosters';
+
+/** Takes in items from the server: reads what the device has, asks `plan`, and has `apply` act. */
+export async function takeIn(tx: Transaction, opened: OpenedItem[], keys: Keys): Promise<void> {
+  if (opened.length === 0) return;
+  const ids = opened.map(({ item }) => item.id);
+  await storeRosters(tx, opened);
+  const [before, pending] = [await loadVersions(tx, ids), await loadPending(tx, ids)];
+  const accesses = await loadAccesses(tx, [...before.keys()]);
+  const payloads = opened.flatMap(({ item, version }) => {
+    const mine = before.get(item.id);
+    return mine && typeof version !== 'string' ? [mine.payload, version.payload] : [];
+  });
+  const tools = { ...(await loadMergeTools(tx, payloads)), now: tx.now };
+
+  const { mode, outgoing, state } = keys;
+  const actions = await mapInTurns(tx.giveWay, opened, (incoming) => {
+    const { id } = incoming.item;
+    const access = accesses.get(id);
+    const trust = {
+      ...{ mode, outgoing, isConverting: state.isConverting, isReader: access?.role === 'read' },
+      hasEditors: membersOf(access).some(({ permission }) => permission === 'edit'),
+    };
+    return plan({ version: before.get(id), pending: pending.get(id) }, incoming, trust, tools);
+  });
+  const borrowed = new Set(opened.filter((it) => it.isBorrowed).map(({ item }) => item.id));
+  await dropQuarantined(tx, setOf(ids));
+  await apply(tx, actions.flat(), { before, pending, borrowed });
+}

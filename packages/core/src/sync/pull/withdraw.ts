@@ -1,0 +1,66 @@
+import { buildsOn, type Withdrawal } from '@shn/protocol';
+import { idsOf, type Version } from '../../model/items';
+import type { NotePayload } from '../../model/payloads';
+import { sameText } from '../../model/text';
+import { forgetItems } from '../../store/edit';
+import { loadVersions } from '../../store/items';
+import { loadPending } from '../../store/outbox';
+import { setOf } from '../../store/sql';
+import type { Transaction } from '../../store/transaction';
+import { connection } from '../../trust/connection';
+import { dropQuarantined } from '../../trust/quarantine';
+import {
+  forgetFormerRosters,
+  isBorrowing,
+  loadAccesses,
+  markRevoked,
+  notesOfFormerAccounts,
+} from '../../trust/rosters';
+import { expireUnlisted, keepCopiedFiles } from '../files/borrowed';
+import { keepPrivately, keepUnsentFiles } from './private-copies';
+
+/**
+ * Removes other people's notes from this device. What it had yet to send stays, privately, and so
+ * does what a restored server accepted from a former editor and the owner then refused.
+ */
+export async function withdraw(tx: Transaction, withdrawals: Withdrawal[]): Promise<void> {
+  if (withdrawals.length === 0) return;
+  const lastLineages = new Map(withdrawals.map(({ id, lineage }) => [id, lineage]));
+  const accesses = await loadAccesses(tx, idsOf(withdrawals));
+  const ids = [...accesses.keys()].filter((id) => isBorrowing(accesses.get(id)));
+  const [versions, pending] = [await loadVersions(tx, ids), await loadPending(tx, ids)];
+  const notes = [...versions.values()] as Version<'note'>[];
+  const fileIds = setOf(notes.flatMap(({ payload }) => idsOf(payload?.files ?? [])));
+  await keepCopiedFiles(tx, setOf(ids), fileIds);
+
+  for (const { id, payload, revision, lineage } of notes) {
+    if (!payload) continue;
+    const isEditor = accesses.get(id)?.role === 'edit';
+    const bases = isEditor ? pending.get(id)?.bases : undefined;
+    // With no revision, the server has been restored and may lack the base too.
+    const base = (revision > 0 ? bases?.[0]?.payload : null) as NotePayload | null | undefined;
+    const isUnsent = bases && !(base && sameText(base, payload));
+    const last = isEditor && lastLineages.get(id);
+    const wasRefused = last && !buildsOn(last, bases?.[0]?.writeId ?? lineage[0]);
+    await (isUnsent || wasRefused ? keepPrivately : keepUnsentFiles)(tx, id, payload, 'ended');
+  }
+
+  await forgetItems(tx, versions);
+  await markRevoked(tx, ids);
+  await dropQuarantined(tx, setOf(idsOf(withdrawals)));
+  await expireUnlisted(tx, fileIds);
+}
+
+/** A device's notes follow it to another account, but not their members, nor other people's notes. */
+export async function forgetFormerAccount(tx: Transaction): Promise<void> {
+  const userId = (await connection.get(tx))?.userId;
+  if (!userId) return;
+  const ids = await tx.ids(notesOfFormerAccounts(userId));
+  if (ids.length === 0) return;
+  await withdraw(
+    tx,
+    ids.map((id) => ({ id })),
+  );
+  await forgetFormerRosters(tx, userId);
+  tx.announce('note');
+}

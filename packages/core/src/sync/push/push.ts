@@ -1,0 +1,104 @@
+import { batchResultSchema, LIMITS, type BatchResult, type WriteResult } from '@shn/protocol';
+import sql from 'sql-template-tag';
+import { CoreError, hasCode } from '../../model/errors';
+import { idsOf, type Version } from '../../model/items';
+import { factOf, recordReceipts } from '../../store/items';
+import {
+  countSendable,
+  markRefused,
+  markSynced,
+  rebase,
+  sendableAmong,
+  takeBatch,
+} from '../../store/outbox';
+import { setOf } from '../../store/sql';
+import type { Transaction } from '../../store/transaction';
+import { ROSTERED_NOTES } from '../../trust/rosters';
+import { sealItems, type Outgoing } from '../../trust/seal';
+import { findVouchedFiles } from '../files/listings';
+import { forgetConflictBases } from '../pull/conflict-copies';
+import { advanceCursor, readCursor } from '../state/cursor';
+import type { SyncRun } from '../state/sync-run';
+import { WAITING_ITEMS } from '../state/waiting';
+
+/** Sends the outbox. Stops at `behind` when the server has versions that must be merged first. */
+export async function push({
+  store,
+  server,
+  keychain,
+  report,
+}: SyncRun): Promise<'done' | 'behind'> {
+  const total = await store.read((db) => countSendable(db, WAITING_ITEMS));
+  if (total === 0) return 'done';
+  let maxBytes = LIMITS.batchBytes;
+
+  for (let done = 0; ;) {
+    const { batch, cursor } = await store.write(async (tx) => {
+      // This device may have written to a note before it heard that another had shared it.
+      await forgetConflictBases(tx, sendableAmong(ROSTERED_NOTES, WAITING_ITEMS));
+      return { batch: await takeBatch(tx, maxBytes, WAITING_ITEMS), cursor: await readCursor(tx) };
+    });
+    const [first, second] = batch;
+    if (!first) return 'done';
+
+    // Read for each batch, so that none leaves in the clear once encryption is turned on.
+    const keys = await keychain.current();
+    if (!keys.outgoing || keys.state.needsPublishing) return 'behind';
+    const vouched = await store.read((db) => findVouchedFiles(db, batch));
+    const outgoing = await sealItems(store, batch, vouched, keys);
+
+    let answer: BatchResult;
+    try {
+      const json = { cursor, items: outgoing.map(({ item }) => item) };
+      answer = await server.json('/items/batch', batchResultSchema, { method: 'POST', json });
+    } catch (error) {
+      if (!hasCode(error, 'too-large', 'invalid-request')) throw error;
+      // Smaller batches pass a strict proxy, and single out an item that spoils its whole batch.
+      maxBytes = second ? maxBytes / 4 : LIMITS.batchBytes;
+      if (!second) await store.write((tx) => markRefused(tx, first.id, error.code));
+      continue;
+    }
+
+    await store.write(async (tx) => {
+      await advanceCursor(tx, cursor, answer.cursor);
+      await takeResults(tx, outgoing, answer);
+    });
+    if (answer.results.some(needsPull)) return 'behind';
+    done += batch.length;
+    if (done < total) report({ done, total });
+  }
+}
+
+function needsPull(result: WriteResult): boolean {
+  // A shared note may have a new roster, and this account no place on it.
+  if (result.status === 'refused') return ['keys-changed', 'forbidden'].includes(result.reason);
+  return result.status === 'conflict';
+}
+
+async function takeResults(tx: Transaction, batch: Outgoing[], { results }: BatchResult) {
+  const resultOf = new Map(results.map((result) => [result.id, result]));
+  const stored: Version[] = [];
+  for (const { version } of batch) {
+    const result = resultOf.get(version.id);
+    if (!result) throw new CoreError('server-error', { detail: 'an item went unanswered' });
+    if (result.status === 'refused') await markRefused(tx, version.id, result.reason);
+    if (result.status === 'stored') {
+      stored.push({ ...version, revision: result.revision, storedAt: result.storedAt });
+    }
+  }
+
+  // An edit made while its push was in flight stays pending.
+  const current = new Set(
+    await tx.column<string>(
+      sql`SELECT id || ${factOf(sql`sent.id`, 'writeId')} FROM ${setOf(idsOf(stored))} AS sent`,
+    ),
+  );
+  const isCurrent = ({ id, lineage }: Version) => current.has(id + lineage[0]);
+  const synced = stored.filter(isCurrent);
+  await recordReceipts(tx, synced);
+  await markSynced(tx, idsOf(synced));
+  await rebase(
+    tx,
+    stored.filter((it) => !isCurrent(it)).map((version) => ({ version })),
+  );
+}

@@ -1,0 +1,40 @@
+import type { Refusal } from '@shn/protocol';
+import sql from 'sql-template-tag';
+import { CoreError } from '../../model/errors';
+import { HELD_ITEMS, PENDING_ITEMS, REFUSALS } from '../../store/outbox';
+import { anyOf, type Queries } from '../../store/sql';
+import { QUARANTINED_ITEMS } from '../../trust/quarantine';
+import { NOTES_TO_REISSUE } from '../../trust/rosters';
+import { WITHHELD_NOTES } from './kept-notes';
+import { NOTES_WITH_LINKS_TO_END } from './public-links';
+import { AWAITING_OWNERS } from './shut-notes';
+
+/**
+ * Pending items that must not be sent yet: one whose version on the server cannot be read, so as not
+ * to overwrite that, and a note that would reach someone who is not to have it.
+ */
+export const WAITING_ITEMS = anyOf(
+  QUARANTINED_ITEMS,
+  NOTES_TO_REISSUE,
+  AWAITING_OWNERS,
+  WITHHELD_NOTES,
+  NOTES_WITH_LINKS_TO_END,
+);
+
+/** Pending items that wait for the user to decide something. */
+export const UNDECIDED_ITEMS = sql`(SELECT id FROM ${anyOf(HELD_ITEMS, WITHHELD_NOTES)} WHERE id IN ${PENDING_ITEMS})`;
+
+/** Throws if the note may not be sent until the user has decided something. */
+export async function refuseIfWaiting(db: Queries, noteId: string): Promise<void> {
+  if (await db.has(QUARANTINED_ITEMS, noteId)) throw new CoreError('note-set-aside');
+  if (await db.has(UNDECIDED_ITEMS, noteId)) throw new CoreError('note-held-back');
+}
+
+/** Throws whatever keeps the server from holding this device's version of a note. */
+export async function refuseIfStuck(db: Queries, noteId: string): Promise<void> {
+  await refuseIfWaiting(db, noteId);
+  const [problem] = await db.column<Refusal>(
+    sql`SELECT problem FROM ${REFUSALS} WHERE id = ${noteId}`,
+  );
+  if (problem) throw new CoreError(problem);
+}

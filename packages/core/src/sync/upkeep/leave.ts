@@ -1,0 +1,30 @@
+import { hasCode } from '../../model/errors';
+import { connection } from '../../trust/connection';
+import { loadQuarantined } from '../../trust/quarantine';
+import { withdraw } from '../pull/withdraw';
+import type { Http } from '../server/http';
+import type { SyncRun } from '../state/sync-run';
+
+export async function leaveShare(server: Http, noteId: string, shareId: string): Promise<void> {
+  await server
+    .send(`/shares/${encodeURIComponent(shareId)}?leave=${encodeURIComponent(noteId)}`, {
+      method: 'DELETE',
+    })
+    .catch((error: unknown) => {
+      if (!hasCode(error, 'not-found')) throw error;
+    });
+}
+
+/**
+ * A restore can make an account start again with new keys. What was shared with its former ones will
+ * never open, so it leaves those notes: their owners see that, and unsent text stays as a private note.
+ */
+export async function leaveSharesForOtherKeys({ store, server }: SyncRun): Promise<void> {
+  for (const { id, roster } of await store.read((db) => loadQuarantined(db, ['other-keys']))) {
+    const userId = (await store.read((db) => connection.get(db)))?.userId;
+    const me = roster?.members.find((member) => member.userId === userId);
+    if (!me) continue;
+    await leaveShare(server, id, me.shareId);
+    await store.write((tx) => withdraw(tx, [{ id }]));
+  }
+}

@@ -1,0 +1,24 @@
+import sql from 'sql-template-tag';
+import { forgetReceipts, itemsWhere } from '../../store/items';
+import { offerAgain, retryRefused } from '../../store/outbox';
+import type { Transaction } from '../../store/transaction';
+import { dropQuarantined, QUARANTINED_ITEMS } from '../../trust/quarantine';
+import { markRostersLost, notesWithRole } from '../../trust/rosters';
+import { forgetWhatServerHolds } from '../files/file-rows';
+import { forgetCursor } from '../state/cursor';
+import { markLinksLost } from '../state/public-links';
+
+/**
+ * For a server that lacks things this device saw on it: restored from a backup, emptied, or a
+ * different one. Everything counts as unsent until the server shows that it has it.
+ */
+export async function startOver(tx: Transaction): Promise<void> {
+  await forgetCursor(tx);
+  await forgetReceipts(tx);
+  await retryRefused(tx);
+  await dropQuarantined(tx, QUARANTINED_ITEMS);
+  await markLinksLost(tx);
+  await markRostersLost(tx);
+  await offerAgain(tx, itemsWhere(sql`id NOT IN ${notesWithRole('read')}`));
+  await forgetWhatServerHolds(tx);
+}

@@ -1,6 +1,0 @@
-import { CoreError } from '../errors';
-
-/** React Native's `AbortSignal` has no `throwIfAborted`. */
-export function throwIfCancelled(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new CoreError('cancelled');
-}

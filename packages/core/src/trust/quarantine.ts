@@ -1,0 +1,66 @@
+import type { Item } from '@shn/protocol';
+import sql, { join, type Sql } from 'sql-template-tag';
+import { idsOf } from '../model/items';
+import type { ReadProblem } from '../model/trust';
+import { setOf, type Queries } from '../store/sql';
+import type { Transaction } from '../store/transaction';
+
+// Items from the server that this app cannot read or trust, exactly as they came.
+
+export const QUARANTINED_ITEMS = sql`(SELECT item_id AS id FROM quarantine)`;
+
+/** In the order that they came, in which a note is next to its filing. Each has its `problem` too. */
+export const quarantinedFor = (...problems: ReadProblem[]): Sql =>
+  sql`(SELECT item_id AS id, problem FROM quarantine WHERE problem IN (${join(problems)}) ORDER BY rowid)`;
+
+/** The notes that wait for the master password, each with its `updatedAt`. */
+export const LOCKED_NOTES = sql`(SELECT item_id AS id, note_updated_at AS updatedAt FROM quarantine
+  WHERE problem = 'locked' AND note_updated_at IS NOT NULL)`;
+
+export function quarantine(
+  db: Queries,
+  items: { item: Item; problem: ReadProblem }[],
+): Promise<void> {
+  return db.runBulk(
+    items.map(({ item, problem }) => [
+      item.id,
+      problem,
+      item.type === 'note' && !item.deleted ? item.updatedAt : null,
+      JSON.stringify(item),
+    ]),
+    (values) => sql`REPLACE INTO quarantine VALUES ${values}`,
+  );
+}
+
+export async function dropQuarantined(tx: Transaction, ids: Sql): Promise<void> {
+  await tx.run(sql`DELETE FROM quarantine WHERE item_id IN ${ids}`);
+  tx.announce('sync');
+}
+
+/** Call when the keys change. What the old keys could not vouch for is opened again at the next sync. */
+export function judgeAgain(db: Queries): Promise<void> {
+  return db.run(sql`
+    UPDATE quarantine SET problem = 'locked'
+    WHERE problem IN ('unverified', 'tampered', 'outdated', 'other-keys')`);
+}
+
+/** All that have one of these problems, or those of them that are among `ids`. */
+export async function loadQuarantined(
+  db: Queries,
+  problems: ReadProblem[],
+  ids?: string[],
+): Promise<Item[]> {
+  const isWanted = ids ? sql`item_id IN ${setOf(ids)} AND +problem` : sql`problem`;
+  const stored = await db.column<string>(sql`
+    SELECT item FROM quarantine WHERE ${isWanted} IN ${setOf(problems)} ORDER BY rowid`);
+  return stored.map((json) => JSON.parse(json) as Item);
+}
+
+/** The ids of those of `items` that are still in quarantine in that very version. */
+export async function findStillQuarantined(db: Queries, items: Item[]): Promise<Set<string>> {
+  const rows = await db.all<{ id: string; writeId: string }>(sql`
+    SELECT item_id AS id, item ->> '$.lineage[0]' AS writeId FROM quarantine
+    WHERE item_id IN ${setOf(idsOf(items))}`);
+  const writeIds = new Map(items.map(({ id, lineage }) => [id, lineage[0]]));
+  return new Set(idsOf(rows.filter(({ id, writeId }) => writeIds.get(id) === writeId)));
+}
