@@ -1,6 +1,6 @@
 /* eslint-disable @typescript-eslint/require-await -- The ports are asynchronous, and memory is not. */
-import type { Database, Files, Socket } from '@shn/core';
-import Sqlite from 'better-sqlite3';
+import type { Files, Socket } from '@shn/core';
+import { MemoryDatabase } from '../support/memory-database';
 import { TestNetwork } from '../support/network';
 import type { TestServer } from '../support/server';
 import type { Stored } from './past';
@@ -8,26 +8,7 @@ import type { Stored } from './past';
 // Nothing here waits for a disk or a socket, so things happen in one order and a seed replays.
 
 /** Real SQLite, which also tells of each version of a note that is stored in it. */
-export class WatchedDatabase implements Database {
-  private readonly sqlite = new Sqlite(':memory:');
-  private readonly statements = new Map<string, Sqlite.Statement>();
-
-  async query(sql: string, params: unknown[]): Promise<unknown[]> {
-    const statement = this.statements.get(sql) ?? this.sqlite.prepare(sql);
-    this.statements.set(sql, statement);
-    if (statement.reader) return statement.all(params);
-    statement.run(params);
-    return [];
-  }
-
-  async exec(script: string): Promise<void> {
-    this.sqlite.exec(script);
-  }
-
-  async close(): Promise<void> {
-    this.sqlite.close();
-  }
-
+export class WatchedDatabase extends MemoryDatabase {
   watch(listener: (stored: Omit<Stored, 'email'>) => void): void {
     this.sqlite.function('tell', (json: string) => listener(JSON.parse(json) as Stored));
     this.keepWatching();

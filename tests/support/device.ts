@@ -1,4 +1,4 @@
-import { openDatabase, openPorts } from '@shn/cli/platform';
+import { openPorts } from '@shn/cli/platform';
 import { CONFLICTS_NOTEBOOK_ID, createCore } from '@shn/core';
 import type {
   Core,
@@ -17,8 +17,9 @@ import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import { TestClock } from './clock';
 import { temporaryFolder } from './folders';
+import { MemoryDatabase } from './memory-database';
 import { loseRequest, TestNetwork } from './network';
-import { rememberingCrypto } from './quick-crypto';
+import { quickCrypto, rememberingCrypto } from './quick-crypto';
 import { EMAIL, MASTER_PASSWORD, PASSWORD } from './account';
 import { TestServer } from './server';
 
@@ -52,8 +53,8 @@ export class Device {
     overrides: Partial<Pick<Ports, 'randomUuid' | 'crypto'>> = {},
   ): Promise<Device> {
     return Device.on({
-      ...openPorts(temporaryFolder(), openDatabase(':memory:')),
-      crypto: rememberingCrypto,
+      ...openPorts(temporaryFolder(), new MemoryDatabase()),
+      crypto: process.env.SHN_QUICK_TESTS ? quickCrypto : rememberingCrypto,
       secrets: secretsInMemory(),
       network: new TestNetwork(null),
       clock: new TestClock(),

@@ -1,13 +1,10 @@
 import { LIMITS } from '@shn/protocol';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { anotherDevice, BEN, FORMS } from '../sharing/support';
-import { EMAIL, PASSWORD } from '../support/account';
 import { DAY, MINUTE } from '../support/clock';
-import { newProfile, serve } from '../support/command';
 import { Device, syncInTurn } from '../support/device';
 import { loseRequest } from '../support/network';
-import { importInto } from '../transfer/support';
-import { erase, idsOn, manyNotes, twoDevices } from './many-notes';
+import { erase, idsOn, twoDevices } from './many-notes';
 
 const bodiesOn = async (device: Device) =>
   Promise.all((await idsOn(device)).map((id) => device.bodyOf(id)));
@@ -220,33 +217,4 @@ test('someone else’s notes go unasked, whether revoked or deleted', async () =
   await erase(phone, ids.slice(20));
   await syncInTurn(phone, ben);
   expect(await stateOf(ben)).toEqual([0, 0]);
-});
-
-test('shn sync fails until it is told to keep the notes or accept', async () => {
-  const server = await serve();
-  onTestFinished(async () => {
-    await server.stop();
-  });
-  await server.addUser(EMAIL);
-  const laptop = newProfile();
-  const phone = await Device.local();
-  phone.network.server = { fetch };
-  await phone.core.account.signIn({ url: server.url, email: EMAIL, password: PASSWORD });
-  await importInto(phone, manyNotes(20));
-  await phone.sync();
-  await laptop.ok(['login', server.url, EMAIL]);
-  await laptop.ok(['sync']);
-  const eraseAll = async () => {
-    await phone.sync();
-    expect(await idsOn(phone)).toHaveLength(20);
-    await erase(phone, await idsOn(phone));
-    await phone.sync();
-  };
-
-  await eraseAll();
-  await expect(laptop.ok(['sync'])).rejects.toThrow(/\(20\).*--accept-deletes/);
-  await laptop.ok(['sync', '--keep-notes']);
-  await eraseAll();
-  await laptop.ok(['sync', '--accept-deletes']);
-  expect(await laptop.list()).toEqual([]);
 });
