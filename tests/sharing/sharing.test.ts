@@ -397,6 +397,35 @@ test('a member whose account starts again with new keys leaves, and keeps their 
   expect(await ben.bodyOf(kept?.id ?? '')).toBe('Go west');
 });
 
+test('shares go on when a device that never had the keys turns encryption on again', async () => {
+  const { server, owner, ben, noteId } = await company('encrypted', { ben: 'edit' });
+  await owner.core.encryption.decrypt(MASTER_PASSWORD);
+  await syncInTurn(owner, ben);
+  const laptop = await anotherDevice(server);
+
+  await laptop.core.encryption.enable(MASTER_PASSWORD);
+  await laptop.edit(noteId, 'Go west');
+  await syncInTurn(laptop, ben);
+
+  expect([await ben.bodyOf(noteId), await ben.incidents()]).toEqual(['Go west', []]);
+});
+
+test('encryption can be turned on again without the former password, and members compare the new key', async () => {
+  const { server, owner, ben, noteId } = await company('encrypted', { ben: 'edit' });
+  await owner.core.encryption.decrypt(MASTER_PASSWORD);
+  await syncInTurn(owner, ben);
+  const laptop = await anotherDevice(server);
+
+  await laptop.core.encryption.enable('the former one is forgotten');
+  await laptop.edit(noteId, 'Go west');
+  await syncInTurn(laptop, ben);
+  expect(await ben.bodyOf(noteId)).toBe('Go');
+
+  await ben.core.sharing.trustKeys(EMAIL, (await laptop.encryptionStatus()).key?.fingerprint ?? '');
+  await ben.sync();
+  expect(await ben.bodyOf(noteId)).toBe('Go west');
+});
+
 test('a device that still has an account’s former keys leaves nothing', async () => {
   const { server, owner, ben, noteId } = await company('plain');
   const [old, restore] = [await anotherDevice(server, BEN), await server.backUp()];

@@ -8,7 +8,7 @@ import {
   type MasterKey,
 } from '@shn/crypto';
 import type { Keyring } from '@shn/protocol';
-import { CoreError } from '../../model/errors';
+import { CoreError, hasCode } from '../../model/errors';
 import { idsOf } from '../../model/items';
 import { isItemType } from '../../model/payloads';
 import type { Ports } from '../../model/ports';
@@ -90,6 +90,7 @@ export class Encryption {
   async enable(password: string): Promise<string> {
     await this.checkPassword(password);
     await this.changes.compareWithServer();
+    await this.recoverKeyPairs(password);
     const { mode, state, vault: former } = await this.keychain.current();
     if (mode !== 'off') throw new CoreError('already-encrypted');
     // A new keyring would take the place of the only one that opens them.
@@ -211,6 +212,22 @@ export class Encryption {
 
   dismissIncidents(): Promise<void> {
     return this.store.write(clearIncidents);
+  }
+
+  /**
+   * An account that was decrypted still has the key pairs that other people have pinned. A device
+   * that never had them gets them if `password` was the account's then, and otherwise makes new ones.
+   */
+  private async recoverKeyPairs(password: string): Promise<void> {
+    const { mode, state } = await this.keychain.current();
+    if (mode !== 'off' || !state.offered) return;
+    try {
+      await this.acceptSecret(password);
+    } catch (error) {
+      if (hasCode(error, 'wrong-master-password', 'weak-key', 'forged-key')) return;
+      throw error;
+    }
+    await retryLocked(this.store, await this.keychain.current());
   }
 
   private async acceptSecret(secret: string): Promise<void> {
