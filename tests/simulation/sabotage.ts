@@ -85,8 +85,8 @@ const SAFEGUARDS: Safeguard[] = [
   {
     name: 'the status counts unsent files',
     file: 'packages/core/src/sync/standing.ts',
-    sound: 'FROM ${UNSENT_FILES} WHERE',
-    broken: 'FROM ${UNSENT_FILES} WHERE FALSE AND',
+    sound: 'await db.size(except(UNSENT_FILES, WITHHELD_FILES))',
+    broken: '0',
     caughtBy: 'A device says Synced, and a new one lacks something',
   },
   {

@@ -102,3 +102,11 @@ export function hasCode<Code extends CoreErrorCode>(
 ): error is CoreError & { code: Code } {
   return error instanceof CoreError && codes.some((code) => code === error.code);
 }
+
+/** A handler for `catch` that turns these failures into null, and throws any other. */
+export const nullIf =
+  (...codes: CoreErrorCode[]) =>
+  (error: unknown): null => {
+    if (hasCode(error, ...codes)) return null;
+    throw error;
+  };

@@ -44,7 +44,7 @@ export const filingIdOf = (noteId: string): string => FILING_PREFIX + noteId;
 export const noteIdOf = (filingId: string): string => filingId.slice(FILING_PREFIX.length);
 export const isFilingId = (id: string): boolean => id.startsWith(FILING_PREFIX);
 
-export const idsOf = (items: { id: string }[]): string[] => items.map(({ id }) => id);
+export const idsOf = <Id>(items: { id: Id }[]): Id[] => items.map(({ id }) => id);
 
 export function ofType<Type extends ItemType>(items: Content[], type: Type): Content<Type>[] {
   return items.filter((item) => item.type === type) as Content<Type>[];

@@ -1,5 +1,4 @@
-import sql, { type Sql } from 'sql-template-tag';
-import { setOf, type Queries } from './sql';
+import { setOf, sql, type Queries, type Sql } from './sql';
 
 /** One JSON value that is kept on this device and never synced. */
 export class DeviceValue<Value> {

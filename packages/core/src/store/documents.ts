@@ -1,4 +1,3 @@
-import sql, { type Sql } from 'sql-template-tag';
 import type { Content } from '../model/items';
 import type { MergeTools } from '../model/merge/text';
 import type { LiveState, NotePayload, Payload } from '../model/payloads';
@@ -6,6 +5,7 @@ import { putItems } from './edit';
 import { factOf, fieldOf, loadPayload, loadPayloads } from './items';
 import { loadLiveDocument } from './load-document';
 import { readSettings } from './settings';
+import { sql, type Sql } from './sql';
 import type { Before, Transaction } from './transaction';
 
 /** What a state may hold beyond twice its text, in bytes, before its document is started afresh. */

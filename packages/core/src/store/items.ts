@@ -1,9 +1,9 @@
 import type { Lineage } from '@shn/protocol';
-import sql, { raw, type Sql } from 'sql-template-tag';
+import { CoreError } from '../model/errors';
 import { mapInTurns } from '../model/giving-way';
 import type { Version } from '../model/items';
-import type { ItemType, Payload, Payloads } from '../model/payloads';
-import { setOf, type Queries } from './sql';
+import type { ItemType, NotePayload, Payload, Payloads } from '../model/payloads';
+import { raw, setOf, sql, type Queries, type Sql } from './sql';
 import type { Transaction } from './transaction';
 
 type ItemRow = Omit<Version, 'lineage' | 'payload'> & { lineage: string; payload: string | null };
@@ -73,6 +73,12 @@ export async function loadPayload<Type extends ItemType>(
   id: string,
 ): Promise<Payloads[Type] | undefined> {
   return (await loadPayloads(db, type, [id])).get(id);
+}
+
+export async function requireNote(db: Queries, id: string): Promise<NotePayload> {
+  const note = await loadPayload(db, 'note', id);
+  if (!note) throw new CoreError('note-not-found', { detail: id });
+  return note;
 }
 
 export async function saveVersions(db: Transaction, versions: Version[]): Promise<void> {

@@ -1,12 +1,11 @@
 import { snippetOf } from '@shn/markdown/text';
-import sql, { raw, type Sql } from 'sql-template-tag';
 import { isBoardNote } from '../model/board-outline';
 import { mapInTurns } from '../model/giving-way';
 import { idsOf, noteIdOf, ofType, type Content } from '../model/items';
 import { nameKey } from '../model/names';
 import type { NotePayload } from '../model/payloads';
 import type { SqlValue } from '../model/ports';
-import { setOf, type Queries } from './sql';
+import { raw, setOf, sql, type Queries, type Sql } from './sql';
 import type { Transaction } from './transaction';
 
 /** Brings the tables that lists are made from into line with these items. */

@@ -1,5 +1,4 @@
 import { LIMITS, type Refusal } from '@shn/protocol';
-import sql, { type Sql } from 'sql-template-tag';
 import { idsOf, type Base, type Pending, type Version } from '../model/items';
 import {
   ALL_ITEMS,
@@ -9,7 +8,7 @@ import {
   printPayload,
   recordReceipts,
 } from './items';
-import { anyOf, setOf, type Queries } from './sql';
+import { anyOf, setOf, sql, type Queries, type Sql } from './sql';
 import type { Transaction } from './transaction';
 
 // The items whose current version the server has not confirmed, and the bases to merge them from.

@@ -1,5 +1,5 @@
-import sql from 'sql-template-tag';
 import { DeviceValue } from './device-value';
+import { sql } from './sql';
 import type { Store } from './store';
 import { mergeSearchSegments } from './text-index';
 
@@ -19,7 +19,7 @@ export function scrubDeletedText(store: Store): Promise<void> {
 }
 
 async function scrub(store: Store): Promise<void> {
-  const count = await store.read((db) => unscrubbed.get(db));
+  const count = await store.get(unscrubbed);
   if (!count) return;
   // A negative number starts a merge of all segments, which positive ones carry on.
   let pages = -INDEX_PAGES_AT_ONCE;

@@ -1,5 +1,4 @@
-import sql, { raw, type Sql } from 'sql-template-tag';
-import type { Queries } from './sql';
+import { raw, sql, type Queries, type Sql } from './sql';
 import { rebuildSearch } from './text-index';
 import type { Transaction } from './transaction';
 

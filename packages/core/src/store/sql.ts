@@ -1,5 +1,7 @@
-import sql, { bulk, join, type Sql } from 'sql-template-tag';
+import sql, { bulk, join, raw, Sql } from 'sql-template-tag';
 import type { Database, SqlValue } from '../model/ports';
+
+export { join, raw, sql, type Sql };
 
 /** SQLite's limit on the parameters of one statement. */
 const MAX_PARAMETERS = 32_766;
@@ -14,6 +16,17 @@ export function setOf(values: readonly (string | number)[]): Sql {
 
 export function anyOf(...sets: Sql[]): Sql {
   return join(sets, ' UNION ALL SELECT id FROM ', '(SELECT id FROM ', ')');
+}
+
+/** The part of `set` that is in none of the others. */
+export function except(set: Sql, ...others: Sql[]): Sql {
+  const conditions = others.map((other) => sql`id NOT IN ${other}`);
+  return sql`(SELECT id FROM ${set} WHERE ${join(conditions, ' AND ')})`;
+}
+
+/** The part of `set` that is in `other` too. The smaller one goes first. */
+export function among(set: Sql, other: Sql): Sql {
+  return sql`(SELECT id FROM ${set} WHERE +id IN ${other})`;
 }
 
 /** Runs statements. On a phone each one crosses to native code, so write per batch, not per row. */

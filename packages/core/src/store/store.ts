@@ -1,12 +1,12 @@
 import { createWriter, type WriteId } from '@shn/protocol';
 import { Mutex } from 'async-mutex';
 import { createNanoEvents } from 'nanoevents';
-import sql, { raw } from 'sql-template-tag';
 import { CoreError } from '../model/errors';
 import type { GiveWay, Log, Ports, Stop } from '../model/ports';
+import type { DeviceValue } from './device-value';
 import { migrate, needsMigration } from './migrations';
 import { listTablesInUse, takeFromShelf } from './shelves';
-import { Queries } from './sql';
+import { Queries, raw, sql } from './sql';
 import { rebuildSearch } from './text-index';
 import { TOPICS, Transaction, type Change, type Hooks } from './transaction';
 
@@ -54,6 +54,10 @@ export class Store {
 
   read<Result>(work: (db: Queries) => Promise<Result>): Promise<Result> {
     return this.turn.runExclusive(() => work(this.queries));
+  }
+
+  get<Value>(value: DeviceValue<Value>): Promise<Value | null> {
+    return this.read((db) => value.get(db));
   }
 
   /** Runs `work` in one transaction. It must use `tx`: calling the store again would never return. */

@@ -1,4 +1,4 @@
-import sql, { type Sql } from 'sql-template-tag';
+import { sql, type Sql } from './sql';
 
 /** `notebook` and `tag` count notes outside Trash; `unsent` counts a note and its filing as one. */
 type Kind = 'notebook' | 'tag' | 'unsent';

@@ -1,6 +1,5 @@
 import { findLinks, searchableText } from '@shn/markdown/text';
 import { dequal } from 'dequal';
-import sql from 'sql-template-tag';
 import { mapInTurns } from '../model/giving-way';
 import { idsOf, ofType, type Content } from '../model/items';
 import { nameKey } from '../model/names';
@@ -8,7 +7,7 @@ import type { NotePayload } from '../model/payloads';
 import { inBatches } from './batches';
 import { loadPayloads } from './items';
 import { findRows } from './note-index';
-import { setOf, type Queries } from './sql';
+import { setOf, sql, type Queries } from './sql';
 import type { Before, Transaction } from './transaction';
 
 interface IndexedNote {

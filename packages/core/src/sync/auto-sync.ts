@@ -1,11 +1,12 @@
+import type { ServerEvent } from '@shn/protocol';
 import { MINUTE_MS } from '../model/dates';
 import { hasCode } from '../model/errors';
 import type { Ports, Stop } from '../model/ports';
 import type { Settings } from '../store/settings';
 import type { Store } from '../store/store';
 import type { Transfers } from './file-transfer/transfers';
-import { listenForChanges } from './server/change-socket';
 import type { Session } from './server/session';
+import { keepSocketOpen } from './server/socket';
 import type { Sync } from './sync';
 
 /** Long enough to gather the writes of one action into one request. */
@@ -60,7 +61,15 @@ export function startAutoSync({ store, session, settings, sync, transfers, ports
 
   function connect() {
     stopListening?.();
-    stopListening = listenForChanges(ports, () => session.authorised(), syncNow);
+    stopListening = keepSocketOpen(ports, {
+      findServer: () => session.authorised(),
+      path: '/events',
+      onFrame: (frame) => {
+        if (frame === ('changed' satisfies ServerEvent)) syncNow();
+      },
+      // A sync finds out why it closed: the network, the server or a revoked session.
+      onLost: syncNow,
+    });
     retryMs = null;
     syncNow();
   }

@@ -1,9 +1,8 @@
 import type { Refusal } from '@shn/protocol';
-import sql from 'sql-template-tag';
 import type { ReadProblem } from '../model/trust';
 import { DeviceValue } from '../store/device-value';
 import { HELD_ITEMS, PENDING_ITEMS, REFUSALS } from '../store/outbox';
-import type { Queries } from '../store/sql';
+import { among, except, sql, type Queries } from '../store/sql';
 import { tally } from '../store/tallies';
 import { readKeyState } from '../trust/key-state';
 import { quarantinedFor } from '../trust/quarantine';
@@ -52,15 +51,11 @@ export async function readStanding(db: Queries): Promise<SyncStanding> {
     WHERE 'filing-' || id NOT IN ${PENDING_ITEMS}`);
   const counts = {
     pending: items + (await countUnsentLinks(db)),
-    pendingFiles: await db.count(
-      sql`SELECT count(*) FROM ${UNSENT_FILES} WHERE id NOT IN ${WITHHELD_FILES}`,
-    ),
+    pendingFiles: await db.size(except(UNSENT_FILES, WITHHELD_FILES)),
     withheldNotes: await db.size(WITHHELD_NOTES),
     awaitedFiles: await db.size(AWAITED_FILES),
     heldDeletions: await db.count(sql`SELECT count(*) FROM notes WHERE id IN ${HELD_ITEMS}`),
-    awaitingOwners: await db.count(
-      sql`SELECT count(*) FROM ${AWAITING_OWNERS} WHERE id IN ${PENDING_ITEMS}`,
-    ),
+    awaitingOwners: await db.size(among(AWAITING_OWNERS, PENDING_ITEMS)),
   };
   const [last, problems] = [await lastSyncAt.get(db), await listProblems(db)];
   const isWaiting = Object.values(counts).some(Boolean) || (await readKeyState(db)).needsPublishing;

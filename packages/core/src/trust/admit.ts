@@ -1,11 +1,10 @@
 import { isRosterSigned, openRosterAsMember, openRosterAsOwner } from '@shn/crypto';
 import type { Item, Roster } from '@shn/protocol';
 import { dequal } from 'dequal';
-import sql from 'sql-template-tag';
 import { idsOf } from '../model/items';
 import type { ReadProblem } from '../model/trust';
-import { itemsWhere } from '../store/items';
-import { setOf, type Queries } from '../store/sql';
+import { ALL_ITEMS } from '../store/items';
+import { among, setOf, type Queries } from '../store/sql';
 import { expectsPlain, type Keys } from './keychain';
 import { readOwner } from './owner';
 import { hasChangedKeys, loadPins, type Pins } from './pins';
@@ -35,7 +34,7 @@ export async function gatherKnowledge(db: Queries, items: Item[]): Promise<Knowl
     userId,
     accesses: await loadAccesses(db, idsOf(items)),
     pins: await loadPins(db, userId ?? ''),
-    present: new Set(await db.ids(itemsWhere(sql`id IN ${shared}`))),
+    present: new Set(await db.ids(among(shared, ALL_ITEMS))),
   };
 }
 
@@ -70,7 +69,7 @@ async function admitAsOwner(item: Item, keys: Keys, known?: Access): Promise<Adm
   const left = item.leftShareIds ?? [];
   const believing = (roster: Roster | null, noteKey: string | null, gone: string[]): Access => {
     const [before, now] = [shareIdsOf(mine), shareIdsOf(roster)];
-    // Serials alone would not do: the server could hide an older invitation, and show it after a revocation.
+    // Serials alone would not do: the server could hide an invitation until after its revocation.
     const ended = new Set([
       ...(known?.leftShareIds ?? []),
       ...before.filter((id) => !now.includes(id)),
@@ -99,7 +98,7 @@ async function admitAsOwner(item: Item, keys: Keys, known?: Access): Promise<Adm
   const noteKey = await openRosterAsOwner(vault, item.id, shown);
   if (!noteKey) {
     if (await vault.findKey(shown.seal.keyId)) return { access: disputed, reading: 'tampered' };
-    // It is under a key that this account has replaced. If a member wrote it, no device of ours has it to send again.
+    // The key is a former one. If a member wrote this version, no device of ours can send it again.
     const isGivenUp = isOutdated && mode === 'on' && vault.follows(shown.seal.keyId);
     return { access: disputed, reading: isGivenUp ? 'outdated' : 'unverified' };
   }

@@ -1,4 +1,6 @@
+import { CoreError } from '../model/errors';
 import { DeviceValue } from '../store/device-value';
+import type { Queries } from '../store/sql';
 
 export interface Connection {
   url: string;
@@ -9,6 +11,12 @@ export interface Connection {
 }
 
 export const connection = new DeviceValue<Connection>('server');
+
+export async function requireConnection(db: Queries): Promise<Connection> {
+  const current = await connection.get(db);
+  if (!current) throw new CoreError('not-connected');
+  return current;
+}
 
 /** The server and email address as the user gave them, in one string that can be compared. */
 export function addressOf({ url, email }: Pick<Connection, 'url' | 'email'>): string {

@@ -2,7 +2,7 @@ import { inWorkers, JsonCipher, openItem, openSharedNote } from '@shn/crypto';
 import type { Opened, OpenFailure } from '@shn/crypto';
 import type { Item } from '@shn/protocol';
 import { isFilingId, type Version } from '../model/items';
-import { isItemType, PAYLOAD_VERSION, payloadSchemas, type Payload } from '../model/payloads';
+import { isItemType, PAYLOAD_VERSION, payloadSchemas } from '../model/payloads';
 import type { Incoming } from '../model/plan/inputs';
 import type { ReadProblem } from '../model/trust';
 import type { Store } from '../store/store';
@@ -76,30 +76,16 @@ function toVersion(
   const { id, type, revision, lineage, generation, storedAt, updatedAt: writtenAt } = item;
   if (!isItemType(type)) return 'newer-version';
   if (isFilingId(id) !== (type === 'filing')) return 'unreadable';
-  const holding = (payload: Payload | null) =>
-    ({
-      id,
-      type,
-      revision,
-      lineage,
-      generation,
-      storedAt,
-      writtenAt,
-      keyId,
-      noteKey,
-      payload,
-    }) as Version;
-  if (item.deleted) return holding(null);
+  const header = { id, type, revision, lineage, generation, storedAt, writtenAt, keyId, noteKey };
+  if (item.deleted) return { ...header, payload: null };
 
   if (typeof content !== 'object' || !content) return 'unreadable';
   if ('v' in content && Number(content.v) > PAYLOAD_VERSION) return 'newer-version';
   // A script that writes through the API need not date its notes twice.
-  const payload = payloadSchemas[type].safeParse(
-    type === 'note' || type === 'notebook' ? withTimes(content, type, storedAt) : content,
+  const times = { createdAt: storedAt, ...(type === 'note' && { updatedAt: storedAt }) };
+  const isDated = type === 'note' || type === 'notebook';
+  const { data: payload } = payloadSchemas[type].safeParse(
+    isDated ? { ...times, ...content } : content,
   );
-  return payload.success ? holding(payload.data) : 'unreadable';
-}
-
-function withTimes(content: object, type: 'note' | 'notebook', time: string): object {
-  return { createdAt: time, ...(type === 'note' && { updatedAt: time }), ...content };
+  return payload ? ({ ...header, payload } as Version) : 'unreadable';
 }

@@ -1,8 +1,7 @@
 import type { Item } from '@shn/protocol';
-import sql, { join, type Sql } from 'sql-template-tag';
 import { idsOf } from '../model/items';
 import type { ReadProblem } from '../model/trust';
-import { setOf, type Queries } from '../store/sql';
+import { join, setOf, sql, type Queries, type Sql } from '../store/sql';
 import type { Transaction } from '../store/transaction';
 
 // Items from the server that this app cannot read or trust, exactly as they came.
@@ -13,9 +12,8 @@ export const QUARANTINED_ITEMS = sql`(SELECT item_id AS id FROM quarantine)`;
 export const quarantinedFor = (...problems: ReadProblem[]): Sql =>
   sql`(SELECT item_id AS id, problem FROM quarantine WHERE problem IN (${join(problems)}) ORDER BY rowid)`;
 
-/** The notes that wait for the master password, each with its `updatedAt`. */
-export const LOCKED_NOTES = sql`(SELECT item_id AS id, note_updated_at AS updatedAt FROM quarantine
-  WHERE problem = 'locked' AND note_updated_at IS NOT NULL)`;
+/** The notes that wait for the master password. */
+export const LOCKED_NOTES = sql`(SELECT item_id AS id FROM quarantine WHERE problem = 'locked' AND note_updated_at IS NOT NULL)`;
 
 export function quarantine(
   db: Queries,

@@ -1,7 +1,6 @@
 import type { Member, Permission, Roster } from '@shn/protocol';
-import sql, { join, type Sql } from 'sql-template-tag';
 import { DeviceValue } from '../store/device-value';
-import { setOf, type Queries } from '../store/sql';
+import { join, setOf, sql, type Queries, type Sql } from '../store/sql';
 
 /** `revoked` is someone else's note that this account has lost or left. */
 export type Role = 'owner' | Permission | 'revoked';
@@ -55,6 +54,7 @@ export const ROSTERED_NOTES = notesWhere(sql`TRUE`);
 export const ONCE_SHARED_NOTES = notesWhere(sql`roster IS NOT NULL`);
 /** Other people's notes. */
 export const BORROWED_NOTES = notesWithRole('edit', 'read');
+export const READ_ONLY_NOTES = notesWithRole('read');
 export const LOST_BORROWED_NOTES = notesWhere(sql`role IN ('edit', 'read') AND state = 'lost'`);
 export const SEALED_BORROWED_NOTES = notesWhere(sql`role != 'owner' AND note_key IS NOT NULL`);
 /** This account's notes that others can see. */
@@ -135,7 +135,7 @@ export async function nextSerial(db: Queries, noteId: string, access?: Access): 
 }
 
 /** Marks this account's rosters that are under another key than this, or below a former serial. */
-export function markStaleRosters(db: Queries, keyId: string | null): Promise<void> {
+export function markStale(db: Queries, keyId: string | null): Promise<void> {
   const belowFormerSerial = sql`(SELECT note_id FROM json_each(${formerSerials.json}) AS former
     JOIN rosters ON note_id = former.key WHERE roster ->> 'serial' < former.value)`;
   return db.run(sql`

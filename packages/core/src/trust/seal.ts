@@ -35,12 +35,8 @@ export async function sealItems(
     const header = headerOf(version, vouched);
     if (mode === 'off') return inTheClear(header, version);
     if (!vault) throw new CoreError('locked');
-    const { keyId, cipherText, noteKey } = await sealItem(
-      vault,
-      header,
-      version.payload,
-      version.noteKey,
-    );
+    const { payload, noteKey: former } = version;
+    const { keyId, cipherText, noteKey } = await sealItem(vault, header, payload, former);
     return { item: { ...header, keyId, cipherText }, version: { ...version, keyId, noteKey } };
   });
 }
@@ -64,17 +60,9 @@ export async function sealShared(
 function headerOf(version: Version, vouched: Set<NoteFile>) {
   const { id, type, revision, lineage, generation, writtenAt: updatedAt, payload } = version;
   const listed = version.type === 'note' ? (version.payload?.files ?? []) : [];
-  const files = listed.filter((file) => vouched.has(file));
-  return {
-    id,
-    type,
-    revision,
-    lineage,
-    generation,
-    updatedAt,
-    deleted: payload ? undefined : true,
-    fileIds: files.length > 0 ? files.map((file) => file.id) : undefined,
-  };
+  const ids = idsOf(listed.filter((file) => vouched.has(file)));
+  const [deleted, fileIds] = [payload ? undefined : true, ids.length > 0 ? ids : undefined];
+  return { id, type, revision, lineage, generation, updatedAt, deleted, fileIds };
 }
 
 function inTheClear(header: PushedItem, version: Version): Outgoing {

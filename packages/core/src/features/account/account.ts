@@ -78,9 +78,11 @@ export class Account {
     answers: SignInAnswers = {},
   ): Promise<void> {
     const { url } = await this.reach(address);
-    const { token, userId } = await new Http(this.ports, url).json('/sessions', sessionSchema, {
-      method: 'POST',
-      json: { email, password, otp, deviceName: this.ports.deviceName },
+    const { token, userId } = await new Http(this.ports, url).post('/sessions', sessionSchema, {
+      email,
+      password,
+      otp,
+      deviceName: this.ports.deviceName,
     });
     const server = new Http(this.ports, url, token);
     const account = { url, email: email.trim(), userId, isExpired: false };
@@ -119,7 +121,7 @@ export class Account {
   async signInAsOperator({ url: address, ...credentials }: Credentials): Promise<Operator> {
     const anonymous = await this.reach(address);
     const json = { ...credentials, deviceName: 'Admin console', isTemporary: true };
-    const { token } = await anonymous.json('/sessions', sessionSchema, { method: 'POST', json });
+    const { token } = await anonymous.post('/sessions', sessionSchema, json);
     const operator = new Operator(new Http(this.ports, anonymous.url, token), true);
     await operator.upkeep().catch(async (error: unknown) => {
       await operator.close();

@@ -1,9 +1,9 @@
 import type { Primitives } from '@shn/crypto';
 import type { Keyring } from '@shn/protocol';
-import sql from 'sql-template-tag';
 import { forgetNoteKeys } from '../../store/items';
 import { markSynced, PENDING_ITEMS } from '../../store/outbox';
 import { copyToShelf } from '../../store/shelves';
+import { among } from '../../store/sql';
 import type { Transaction } from '../../store/transaction';
 import { disownFiles, findUnsentFiles } from '../../sync/files/borrowed';
 import { filesOf } from '../../sync/files/file-rows';
@@ -45,9 +45,7 @@ export async function prepareToAdd(
 
 /** Only the account that the notes were shared with may send it, so it must wait for that one. */
 async function hasUnsentWorkForOthers(tx: Transaction): Promise<boolean> {
-  const edits = await tx.count(
-    sql`SELECT count(*) FROM ${BORROWED_NOTES} WHERE id IN ${PENDING_ITEMS}`,
-  );
+  const edits = await tx.size(among(BORROWED_NOTES, PENDING_ITEMS));
   return edits > 0 || (await findUnsentFiles(tx, filesOf(BORROWED_NOTES))).length > 0;
 }
 

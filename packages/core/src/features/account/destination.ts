@@ -1,8 +1,7 @@
 import { deltaSchema, keyringAnswerSchema, type Delta } from '@shn/protocol';
-import sql, { type Sql } from 'sql-template-tag';
-import { hasCode } from '../../model/errors';
+import { nullIf } from '../../model/errors';
 import { idsOf } from '../../model/items';
-import { setOf } from '../../store/sql';
+import { among, setOf, type Sql } from '../../store/sql';
 import type { Store } from '../../store/store';
 import type { Http } from '../../sync/server/http';
 import { addressOf, type Connection } from '../../trust/connection';
@@ -42,21 +41,14 @@ export class Destination {
     // The address may have passed to someone else. Then there are items, and none of them is ours.
     const { items: theirs } = await this.firstPage();
     const ids = idsOf(theirs).filter((id) => !id.startsWith(FIXED_ID_PREFIX));
-    const inCommon = await this.store.read((db) =>
-      db.count(sql`SELECT count(*) FROM ${items} WHERE id IN ${setOf(ids)}`),
-    );
+    const inCommon = await this.store.read((db) => db.size(among(setOf(ids), items)));
     return theirs.length === 0 || inCommon > 0 ? 'successor' : 'other';
   }
 
   /** A cursor holds a random mark, which only the account that issued it knows. */
   private async knows(cursor: string): Promise<boolean> {
     if (!cursor) return false;
-    try {
-      await this.server.json('/keyring', keyringAnswerSchema, { query: { cursor } });
-      return true;
-    } catch (error) {
-      if (hasCode(error, 'cursor-unknown')) return false;
-      throw error;
-    }
+    const answer = this.server.json('/keyring', keyringAnswerSchema, { query: { cursor } });
+    return !!(await answer.catch(nullIf('cursor-unknown')));
   }
 }

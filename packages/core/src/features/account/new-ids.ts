@@ -1,10 +1,10 @@
 // An account that has ever been a member of a note cannot have a note of its own under that id.
 import { toHex, type Primitives } from '@shn/crypto';
-import sql from 'sql-template-tag';
 import { filingIdOf, idsOf } from '../../model/items';
 import { editItems, forgetItems, storeVersions } from '../../store/edit';
 import { loadVersions } from '../../store/items';
 import { enqueue } from '../../store/outbox';
+import { sql } from '../../store/sql';
 import type { Transaction } from '../../store/transaction';
 import { addressOf, type Connection } from '../../trust/connection';
 import type { Owner } from '../../trust/owner';

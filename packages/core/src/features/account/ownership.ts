@@ -1,6 +1,5 @@
-import sql from 'sql-template-tag';
 import { ALL_ITEMS } from '../../store/items';
-import { anyOf, type Queries } from '../../store/sql';
+import { anyOf, sql, type Queries } from '../../store/sql';
 import type { Transaction } from '../../store/transaction';
 import { readCursor } from '../../sync/state/cursor';
 import { connection } from '../../trust/connection';

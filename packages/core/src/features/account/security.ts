@@ -32,7 +32,7 @@ export class AccountSecurity {
       throw new CoreError('same-password');
     const server = await this.server();
     await server.send('/account/password', { method: 'PUT', json: { password, newPassword } });
-    const account = await this.store.read((db) => connection.get(db));
+    const account = await this.store.get(connection);
     if (account && server.token) await keepToken(this.ports, account, server.token, newPassword);
   }
 
@@ -41,7 +41,7 @@ export class AccountSecurity {
   }
 
   async offerTotp(): Promise<TotpOffer> {
-    return (await this.server()).json('/account/totp/offer', totpOfferSchema, { method: 'POST' });
+    return (await this.server()).post('/account/totp/offer', totpOfferSchema);
   }
 
   /** Returns recovery codes, which cannot be shown again. */

@@ -2,6 +2,7 @@ import type { Keyring } from '@shn/protocol';
 import { CoreError } from '../../model/errors';
 import { ALL_ITEMS } from '../../store/items';
 import { listShelves, onShelf } from '../../store/shelves';
+import { sql } from '../../store/sql';
 import type { Store } from '../../store/store';
 import type { Owner } from '../../trust/owner';
 import type { Destination, Kinship } from './destination';
@@ -72,7 +73,10 @@ export async function planSignIn(
 
 async function findShelf(store: Store, destination: Destination) {
   for (const shelf of await store.read(listShelves<NoteSet>)) {
-    const kinship = await destination.kinshipWith(shelf.label, onShelf(shelf.id, 'items'));
+    const kinship = await destination.kinshipWith(
+      shelf.label,
+      sql`(SELECT id FROM ${onShelf(shelf.id, 'items')})`,
+    );
     if (kinship !== 'other') return { ...shelf, kinship };
   }
   return undefined;

@@ -1,7 +1,7 @@
 import { CoreError } from '../../model/errors';
 import type { NoteFile } from '../../model/payloads';
 import type { Ports, Stop } from '../../model/ports';
-import { loadPayload } from '../../store/items';
+import { requireNote } from '../../store/items';
 import type { Queries } from '../../store/sql';
 import type { Store } from '../../store/store';
 import type { TransferActivity, Transfers } from '../../sync/file-transfer/transfers';
@@ -104,10 +104,6 @@ export class Attachments {
       tx.change.isLocal = true;
     });
   }
-}
-
-async function requireNote(db: Queries, id: string): Promise<void> {
-  if (!(await loadPayload(db, 'note', id))) throw new CoreError('note-not-found', { detail: id });
 }
 
 async function describeRows(db: Queries, rows: FileRow[]): Promise<Attachment[]> {

@@ -1,6 +1,6 @@
-import sql from 'sql-template-tag';
 import { BOARD_FRONT_MATTER } from '../../model/board-outline';
 import { checkName } from '../../model/names';
+import { sql } from '../../store/sql';
 import type { Store } from '../../store/store';
 import { createNote } from '../notes/create';
 import { groupNames } from '../tags/tags';

@@ -1,12 +1,11 @@
 import { findLinks, snippetOf } from '@shn/markdown/text';
-import sql from 'sql-template-tag';
 import { CARD_MARKER, outlineOf, type ColumnSpan, type Outline } from '../../model/board-outline';
 import { isRealDay } from '../../model/dates';
 import { CoreError } from '../../model/errors';
 import { checkName, nameKey } from '../../model/names';
 import { editItems } from '../../store/edit';
 import { loadPayload } from '../../store/items';
-import { setOf } from '../../store/sql';
+import { setOf, sql } from '../../store/sql';
 import type { Store } from '../../store/store';
 import { required, withId, type Board, type Card, type CardPlace, type Column } from './board';
 

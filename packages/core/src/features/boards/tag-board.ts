@@ -1,10 +1,9 @@
-import sql from 'sql-template-tag';
 import { CoreError } from '../../model/errors';
-import { noteIdOf } from '../../model/items';
+import { idsOf, noteIdOf } from '../../model/items';
 import { checkName, nameKey } from '../../model/names';
 import { editFilings, editItems } from '../../store/edit';
 import { fieldOf } from '../../store/items';
-import { setOf, type Queries } from '../../store/sql';
+import { setOf, sql, type Queries } from '../../store/sql';
 import type { Store } from '../../store/store';
 import type { Transaction } from '../../store/transaction';
 import { createNote } from '../notes/create';
@@ -61,7 +60,7 @@ export class TagBoard implements Board {
 
   addColumn(title: string): Promise<void> {
     return this.store.write(async (tx) => {
-      const others = (await this.loadTags(tx)).map(({ id }) => id);
+      const others = idsOf(await this.loadTags(tx));
       const id = required((await ensureTags(tx, [title]))[0]);
       await this.takeIn(tx, id);
       await arrangeTags(tx, [...new Set([...others, id])]);
@@ -91,7 +90,7 @@ export class TagBoard implements Board {
 
   moveColumn(columnId: string, by: -1 | 1): Promise<void> {
     return this.store.write(async (tx) => {
-      const ids = (await this.loadTags(tx)).map(({ id }) => id);
+      const ids = idsOf(await this.loadTags(tx));
       const index = ids.indexOf(columnId);
       [ids[index], ids[index + by]] = [required(ids[index + by]), required(ids[index])];
       await arrangeTags(tx, ids);
@@ -148,7 +147,7 @@ export class TagBoard implements Board {
     const low = others[index - 1]?.rank ?? high - 2 * RANK_STEP;
     const middle = (low + high) / 2;
 
-    const order = others.map(({ id }) => id);
+    const order = idsOf(others);
     order.splice(index, 0, cardId);
     const hasRoom = low < middle && middle < high;
     const ranks = new Map(

@@ -1,8 +1,7 @@
-import sql from 'sql-template-tag';
 import { localDate } from '../../model/dates';
 import { newNotebook } from '../../model/items';
 import { putItems } from '../../store/edit';
-import type { Queries } from '../../store/sql';
+import { sql, type Queries } from '../../store/sql';
 import type { Store } from '../../store/store';
 import type { Transaction } from '../../store/transaction';
 import { topNotebooksNamed } from '../notebooks/notebooks';

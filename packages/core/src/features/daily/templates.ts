@@ -1,8 +1,7 @@
-import sql from 'sql-template-tag';
 import { addDays, localDate, startOfDay } from '../../model/dates';
 import { nameKey } from '../../model/names';
 import { loadPayload } from '../../store/items';
-import type { Queries } from '../../store/sql';
+import { sql, type Queries } from '../../store/sql';
 import type { Store } from '../../store/store';
 import type { Transaction } from '../../store/transaction';
 import { topNotebooksNamed } from '../notebooks/notebooks';

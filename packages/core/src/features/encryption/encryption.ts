@@ -27,8 +27,7 @@ import type { Keychain } from '../../trust/keychain';
 import { dropQuarantined, loadQuarantined } from '../../trust/quarantine';
 import { BORROWED_NOTES } from '../../trust/rosters';
 import { KeyChanges } from './key-changes';
-import { describeEncryption, listLockedNotes } from './status';
-import type { EncryptionStatus, LockedNote } from './status';
+import { describeEncryption, type EncryptionStatus } from './status';
 import { findUnsaved, forgetUpTo, keepUntilSaved } from './unsaved-recovery-keys';
 
 /** What the user has yet to be told of their own changes of key. It outlasts a restart. */
@@ -79,11 +78,6 @@ export class Encryption {
 
   dismissLateChange(): Promise<void> {
     return this.changes.dismissLateChange();
-  }
-
-  /** Most recently written first. */
-  listLockedNotes({ offset = 0, limit = -1 } = {}): Promise<LockedNote[]> {
-    return this.store.read((db) => listLockedNotes(db, offset, limit));
   }
 
   /** Returns the recovery key. Works offline, and with no server. */
@@ -261,7 +255,7 @@ export class Encryption {
 
   private async checkPassword(password: string): Promise<void> {
     if (!password) throw new CoreError('empty-password');
-    const account = await this.store.read((db) => connection.get(db));
+    const account = await this.store.get(connection);
     if (await isSignInPassword(this.ports, account, password)) throw new CoreError('same-password');
   }
 

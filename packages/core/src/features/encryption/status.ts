@@ -1,5 +1,4 @@
 import { fingerprintOf } from '@shn/crypto';
-import sql from 'sql-template-tag';
 import type { EncryptionMode, ReadProblem } from '../../model/trust';
 import type { Queries } from '../../store/sql';
 import type { Progress } from '../../sync/state/sync-run';
@@ -22,13 +21,6 @@ export interface EncryptionStatus {
   /** Items from the server that are kept out of the notes, since nothing vouches for them. */
   unverifiedItems: number;
   incidents: Incident[];
-}
-
-export interface LockedNote {
-  id: string;
-  updatedAt: string;
-  /** An earlier version is in the lists, and can be read. */
-  hasLocalCopy: boolean;
 }
 
 export async function describeEncryption(
@@ -56,15 +48,4 @@ export async function describeEncryption(
     unverifiedItems: await db.size(quarantinedFor(...suspect)),
     incidents: await listIncidents(db),
   };
-}
-
-export async function listLockedNotes(
-  db: Queries,
-  offset: number,
-  limit: number,
-): Promise<LockedNote[]> {
-  const rows = await db.all<{ id: string; updatedAt: string; hasLocalCopy: number }>(sql`
-    SELECT *, EXISTS (SELECT 1 FROM notes WHERE id = locked.id AND state != 'absent') AS hasLocalCopy
-    FROM ${LOCKED_NOTES} AS locked ORDER BY updatedAt DESC LIMIT ${limit} OFFSET ${offset}`);
-  return rows.map((row) => ({ ...row, hasLocalCopy: !!row.hasLocalCopy }));
 }

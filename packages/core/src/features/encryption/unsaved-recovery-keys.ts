@@ -33,7 +33,7 @@ export async function findUnsaved(
   store: Store,
   vault: Vault,
 ): Promise<{ recoveryKey: string; box: string } | null> {
-  for (const box of (await store.read((db) => stored.get(db))) ?? []) {
+  for (const box of (await store.get(stored)) ?? []) {
     const recoveryKey = await boxesOf(vault).open(box);
     if (typeof recoveryKey === 'string') return { recoveryKey, box };
   }

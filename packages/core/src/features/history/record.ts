@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../model/dates';
 import { mapInTurns } from '../../model/giving-way';
-import { ofType, type Content } from '../../model/items';
+import { idsOf, ofType, type Content } from '../../model/items';
 import type { NotePayload } from '../../model/payloads';
 import { sameText, type NoteText } from '../../model/text';
 import { readSteadyTime } from '../../store/steady-time';
@@ -72,8 +72,5 @@ export async function keepVersions(
     tx,
     kept.map(({ noteId }) => noteId),
   );
-  await rows.deleteVersions(
-    tx,
-    thinOut(all, now).map(({ id }) => id),
-  );
+  await rows.deleteVersions(tx, idsOf(thinOut(all, now)));
 }

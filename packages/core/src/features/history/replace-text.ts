@@ -1,7 +1,6 @@
-import { CoreError } from '../../model/errors';
 import { sameText, type NoteText } from '../../model/text';
 import { putItems } from '../../store/edit';
-import { loadPayload } from '../../store/items';
+import { requireNote } from '../../store/items';
 import type { Transaction } from '../../store/transaction';
 import { keepVersions } from './record';
 
@@ -11,8 +10,7 @@ export async function replaceText(
   id: string,
   { title, body }: NoteText,
 ): Promise<void> {
-  const note = await loadPayload(tx, 'note', id);
-  if (!note) throw new CoreError('note-not-found');
+  const note = await requireNote(tx, id);
   if (sameText(note, { title, body })) return;
   await keepVersions(tx, [{ noteId: id, old: note, next: { title, body } }], 0);
   await putItems(tx, [{ id, type: 'note', payload: { ...note, title, body, updatedAt: tx.now } }]);

@@ -1,5 +1,4 @@
-import sql from 'sql-template-tag';
-import type { Queries } from '../../store/sql';
+import { sql, type Queries } from '../../store/sql';
 import { loadLiveTree } from '../notebooks/tree';
 import { matchingNotes } from '../search/match';
 

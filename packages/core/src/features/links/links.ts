@@ -1,10 +1,9 @@
 import { excerptAround, findLinkSpans, type LinkSpan } from '@shn/markdown/text';
-import sql from 'sql-template-tag';
 import { nameKey } from '../../model/names';
 import type { Clock } from '../../model/ports';
 import { editItems } from '../../store/edit';
 import { loadPayload, loadPayloads } from '../../store/items';
-import type { Queries } from '../../store/sql';
+import { sql, type Queries } from '../../store/sql';
 import type { Store } from '../../store/store';
 import type { Transaction } from '../../store/transaction';
 import { BORROWED_NOTES } from '../../trust/rosters';

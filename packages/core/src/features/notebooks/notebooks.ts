@@ -1,12 +1,11 @@
 import { LIMITS } from '@shn/protocol';
-import sql, { type Sql } from 'sql-template-tag';
 import { CoreError } from '../../model/errors';
-import { newNotebook } from '../../model/items';
+import { idsOf, newNotebook } from '../../model/items';
 import { checkName, nameKey } from '../../model/names';
 import { isPutAway } from '../../model/payloads';
 import { editItems, putItems } from '../../store/edit';
 import { loadPayload } from '../../store/items';
-import { setOf, type Queries } from '../../store/sql';
+import { setOf, sql, type Queries, type Sql } from '../../store/sql';
 import type { Store } from '../../store/store';
 import type { Transaction } from '../../store/transaction';
 import { loadLiveTree, loadNotebooks, subtreeOf, type PlacedNotebook } from './tree';
@@ -102,5 +101,5 @@ export async function topNotebooksNamed(db: Queries, name: string): Promise<Sql>
   const named = (await loadNotebooks(db)).filter(
     ({ title, parentId, deletedAt }) => !parentId && !deletedAt && nameKey(title) === nameKey(name),
   );
-  return setOf(named.map(({ id }) => id));
+  return setOf(idsOf(named));
 }

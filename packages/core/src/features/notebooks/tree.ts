@@ -1,6 +1,6 @@
 import { LIMITS } from '@shn/protocol';
-import sql from 'sql-template-tag';
-import type { Queries } from '../../store/sql';
+import { idsOf } from '../../model/items';
+import { sql, type Queries } from '../../store/sql';
 
 export interface NotebookRow {
   id: string;
@@ -58,7 +58,7 @@ export function arrange(notebooks: NotebookRow[]): PlacedNotebook[] {
 }
 
 function repairedParents(notebooks: NotebookRow[]): Map<string, string | null> {
-  const ids = new Set(notebooks.map(({ id }) => id));
+  const ids = new Set(idsOf(notebooks));
   const parents = new Map(
     notebooks.map(({ id, parentId }) => [id, parentId && ids.has(parentId) ? parentId : null]),
   );

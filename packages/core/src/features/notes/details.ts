@@ -1,7 +1,6 @@
-import sql from 'sql-template-tag';
 import type { NoteFile } from '../../model/payloads';
 import { fieldOf } from '../../store/items';
-import { setOf, type Queries } from '../../store/sql';
+import { setOf, sql, type Queries } from '../../store/sql';
 import { arrange, loadNotebooks } from '../notebooks/tree';
 import { tagsOfNotes, type Tag } from '../tags/tags';
 import { summariseNotes, type NoteSummary } from './list';

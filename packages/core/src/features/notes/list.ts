@@ -1,7 +1,6 @@
-import sql, { raw } from 'sql-template-tag';
 import { PENDING_ITEMS } from '../../store/outbox';
 import type { NoteSort } from '../../store/settings';
-import { setOf, type Queries } from '../../store/sql';
+import { raw, setOf, sql, type Queries } from '../../store/sql';
 import { tally } from '../../store/tallies';
 import { hasUnsentFile } from '../../sync/files/file-rows';
 import { PUBLISHED_NOTES } from '../../sync/state/public-links';

@@ -1,8 +1,7 @@
-import { CoreError } from '../../model/errors';
 import type { NotePayload } from '../../model/payloads';
 import type { Clock } from '../../model/ports';
 import { editFilings, editItems } from '../../store/edit';
-import { loadPayload } from '../../store/items';
+import { requireNote } from '../../store/items';
 import type { Store } from '../../store/store';
 import { requireNotebook } from '../notebooks/notebooks';
 import { discardIfBlank, listStarted, markStarted, unmarkStarted } from './blank';
@@ -53,10 +52,8 @@ export class Notes {
   }
 
   /** A note's content, in Trash or not. */
-  async read(id: string): Promise<NotePayload> {
-    const note = await this.store.read((db) => loadPayload(db, 'note', id));
-    if (!note) throw new CoreError('note-not-found', { detail: id });
-    return note;
+  read(id: string): Promise<NotePayload> {
+    return this.store.read((db) => requireNote(db, id));
   }
 
   /** Starts editing. The caller must close the draft. */

@@ -1,4 +1,4 @@
-import sql, { type Sql } from 'sql-template-tag';
+import { sql, type Sql } from '../../store/sql';
 import { tally } from '../../store/tallies';
 import { BORROWED_NOTES } from '../../trust/rosters';
 import { countTagged, twinsOf } from '../tags/tags';

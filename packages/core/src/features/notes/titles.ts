@@ -1,6 +1,5 @@
-import sql from 'sql-template-tag';
 import { nameKey } from '../../model/names';
-import type { Queries } from '../../store/sql';
+import { sql, type Queries } from '../../store/sql';
 
 const MOST_SUGGESTIONS = 20;
 

@@ -30,7 +30,7 @@ export class Publishing {
 
   async list(noteId: string): Promise<PublicLink[]> {
     const { vault } = await this.keychain.current();
-    const account = await this.store.read((db) => connection.get(db));
+    const account = await this.store.get(connection);
     if (!account) return [];
     const links = await this.store.read((db) => findLiveLinks(db, noteId));
     return Promise.all(
@@ -54,7 +54,7 @@ export class Publishing {
       if ((await push(run)) === 'behind') return 'behind';
       const link = await this.draft(noteId, expiresAt);
       if (await findUrl()) return 'done';
-      await run.server.json('/shares', linkSchema, { method: 'POST', json: link });
+      await run.server.post('/shares', linkSchema, link);
       await pull(run);
       return 'done';
     });

@@ -1,7 +1,7 @@
-import sql from 'sql-template-tag';
 import { MINUTE_MS } from '../../model/dates';
 import type { Clock } from '../../model/ports';
 import { editFilings } from '../../store/edit';
+import { sql } from '../../store/sql';
 import type { Store } from '../../store/store';
 import { summariseNotes, type NoteSummary } from '../notes/list';
 

@@ -1,7 +1,7 @@
 import { searchableText, type SearchTerm } from '@shn/markdown/text';
-import sql, { join, raw, type Sql } from 'sql-template-tag';
+import { idsOf } from '../../model/items';
 import { nameKey } from '../../model/names';
-import { setOf, type Queries } from '../../store/sql';
+import { join, raw, setOf, sql, type Queries, type Sql } from '../../store/sql';
 import { loadLiveTree, type PlacedNotebook } from '../notebooks/tree';
 import { parsePeriod } from './periods';
 import { parseQuery, type Clause } from './query';
@@ -81,7 +81,7 @@ function testOf(clause: Clause, { now, notebooks }: Context): Sql {
       const named = notebooks.filter(({ path }) =>
         `/${nameKey(path.join('/'))}/`.includes(`/${key}/`),
       );
-      return sql`notebook_id IN ${setOf(named.map(({ id }) => id))}`;
+      return sql`notebook_id IN ${setOf(idsOf(named))}`;
     }
     case 'tag':
       return sql`+row IN (SELECT note_row FROM note_tags WHERE tag_id IN (

@@ -1,6 +1,5 @@
-import sql, { type Sql } from 'sql-template-tag';
 import { nameKey } from '../../model/names';
-import type { Queries } from '../../store/sql';
+import { sql, type Queries, type Sql } from '../../store/sql';
 import { matchingNotes } from './match';
 
 /** Words that are in more notes than this tell them apart too little to be worth scoring. */

@@ -1,9 +1,9 @@
 import { excerptAround, findTerms, type SearchTerm } from '@shn/markdown/text';
-import sql from 'sql-template-tag';
 import { checkName } from '../../model/names';
 import { PAYLOAD_VERSION, type Payloads } from '../../model/payloads';
 import { deleteItems, editItems, putItems } from '../../store/edit';
 import { loadPayloads } from '../../store/items';
+import { sql } from '../../store/sql';
 import type { Store } from '../../store/store';
 import type { Transaction } from '../../store/transaction';
 import { termsOf } from './query';

@@ -1,12 +1,11 @@
 import { fingerprintOf } from '@shn/crypto';
 import { emailSchema, LIMITS, type Member, type Permission, type Person } from '@shn/protocol';
 import { dequal } from 'dequal';
-import sql from 'sql-template-tag';
 import { CoreError } from '../../model/errors';
 import type { Ports } from '../../model/ports';
 import { saltDocument, seedDocuments } from '../../store/documents';
-import { loadPayload } from '../../store/items';
-import { setOf } from '../../store/sql';
+import { requireNote } from '../../store/items';
+import { setOf, sql } from '../../store/sql';
 import type { Store } from '../../store/store';
 import { pull } from '../../sync/pull/pull';
 import { retryQuarantined } from '../../sync/pull/retry';
@@ -17,7 +16,7 @@ import { refuseIfWaiting } from '../../sync/state/waiting';
 import type { Sync } from '../../sync/sync';
 import { leaveShare } from '../../sync/upkeep/leave';
 import { findPerson, reissue, remainingMembers } from '../../sync/upkeep/reissue';
-import { connection } from '../../trust/connection';
+import { requireConnection } from '../../trust/connection';
 import type { Keys } from '../../trust/keychain';
 import { hasChangedKeys, loadPins, pin } from '../../trust/pins';
 import { isBorrowing, LENT_NOTES, loadAccess, membersOf, needsReissue } from '../../trust/rosters';
@@ -92,7 +91,7 @@ export class Sharing {
   async leave(noteId: string): Promise<void> {
     await this.sync.now();
     await this.sync.online(async (run) => {
-      const userId = await this.userId();
+      const { userId } = await this.store.read(requireConnection);
       const access = await this.store.read((db) => loadAccess(db, noteId));
       if (access?.role === 'revoked') return;
       const me = isBorrowing(access) && membersOf(access).find((it) => it.userId === userId);
@@ -124,7 +123,7 @@ export class Sharing {
   /** Accepts someone's changed keys, once the user has compared this fingerprint with theirs. */
   trustKeys(address: string, compared: string): Promise<void> {
     return this.sync.online(async (run) => {
-      const userId = await this.userId();
+      const { userId } = await this.store.read(requireConnection);
       const { person, fingerprint } = await this.findKeys(run, address);
       const digitsOf = (text: string) => text.replace(/\s/g, '').toUpperCase();
       if (digitsOf(fingerprint) !== digitsOf(compared))
@@ -141,10 +140,8 @@ export class Sharing {
   }
 
   private async invite(run: SyncRun, { mode }: Keys, email: string): Promise<Member> {
-    const [{ publicKeys, ...person }, userId] = [
-      await requirePerson(run, email),
-      await this.userId(),
-    ];
+    const { publicKeys, ...person } = await requirePerson(run, email);
+    const { userId } = await this.store.read(requireConnection);
     if (person.userId === userId) throw new CoreError('own-address');
     const member: Member = {
       ...person,
@@ -170,8 +167,7 @@ export class Sharing {
     return this.sync.online(async (run) => {
       await pull(run);
       const [keys, access] = [await run.keychain.current(), await readAccess()];
-      if (!(await this.store.read((db) => loadPayload(db, 'note', noteId))))
-        throw new CoreError('note-not-found', { detail: noteId });
+      await this.store.read((db) => requireNote(db, noteId));
       if (access && access.role !== 'owner') throw new CoreError('not-owner');
       if (!keys.outgoing) throw new CoreError('locked');
       // A new roster goes with the note's text, and must not overwrite a version that waits.
@@ -187,12 +183,6 @@ export class Sharing {
       const confirmed = await readAccess();
       return confirmed?.roster?.serial === roster.serial ? membersOf(confirmed) : 'behind';
     });
-  }
-
-  private async userId(): Promise<string> {
-    const account = await this.store.read((db) => connection.get(db));
-    if (!account) throw new CoreError('not-connected');
-    return account.userId;
   }
 }
 

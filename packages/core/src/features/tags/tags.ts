@@ -1,9 +1,9 @@
-import sql, { type Sql } from 'sql-template-tag';
+import { idsOf } from '../../model/items';
 import { checkName, nameKey } from '../../model/names';
 import { PAYLOAD_VERSION, type Payloads } from '../../model/payloads';
 import { deleteItems, editFilings, editItems, putItems } from '../../store/edit';
 import { loadPayloads } from '../../store/items';
-import { setOf, type Queries } from '../../store/sql';
+import { setOf, sql, type Queries, type Sql } from '../../store/sql';
 import type { Store } from '../../store/store';
 import { tally } from '../../store/tallies';
 import type { Transaction } from '../../store/transaction';
@@ -196,7 +196,7 @@ export async function ensureTags(tx: Transaction, names: string[]): Promise<stri
         payload: { v: PAYLOAD_VERSION, title, group: null },
       })),
   );
-  return tags.map(({ id }) => id);
+  return idsOf(tags);
 }
 
 export function tagsOfNotes(db: Queries, noteIds: string[]): Promise<(Tag & { noteId: string })[]> {

@@ -2,7 +2,7 @@ import { withCompletion } from '../../model/completions';
 import { CoreError } from '../../model/errors';
 import type { NotePayload } from '../../model/payloads';
 import { editFilings, editItems } from '../../store/edit';
-import { loadPayload } from '../../store/items';
+import { requireNote } from '../../store/items';
 import type { Store } from '../../store/store';
 import type { Transaction } from '../../store/transaction';
 import { refuseRule } from './rule';
@@ -43,12 +43,6 @@ export function checkSchedule({ dueAt, recurrence }: Schedule, now: string): Sch
   const { COUNT, UNTIL } = series.rule;
   if (!COUNT && !UNTIL && !nextOccurrence(series, first)) refuseRule('no day fits it');
   return { dueAt: first, recurrence: printSeries(series) };
-}
-
-async function requireNote(tx: Transaction, id: string): Promise<NotePayload> {
-  const note = await loadPayload(tx, 'note', id);
-  if (!note) throw new CoreError('note-not-found', { detail: id });
-  return note;
 }
 
 export async function completeTodo(tx: Transaction, id: string): Promise<string | null> {

@@ -1,7 +1,7 @@
 import type { Bytes } from '@shn/crypto';
 import { fingerprint, groupBy, mapIds, writeExport } from '@shn/formats';
 import type { ExportFormat, PlainFile, PlainNote, Sink, Zips } from '@shn/formats';
-import { filingIdOf } from '../../model/items';
+import { filingIdOf, idsOf } from '../../model/items';
 import type { NoteFile } from '../../model/payloads';
 import { loadPayloads } from '../../store/items';
 import type { Queries } from '../../store/sql';
@@ -84,13 +84,13 @@ async function loadNotes(
   { outward }: Selected,
   context: TransferContext,
 ): Promise<PlainNote[]> {
-  const ids = batch.map(({ id }) => id);
+  const ids = idsOf(batch);
   const notes = await loadPayloads(db, 'note', ids);
   const filings = await loadPayloads(db, 'filing', ids.map(filingIdOf));
   const tags = groupBy(await tagsOfNotes(db, ids), ({ noteId }) => noteId);
   const stored = await loadFiles(
     db,
-    [...notes.values()].flatMap(({ files }) => files.map(({ id }) => id)),
+    [...notes.values()].flatMap(({ files }) => idsOf(files)),
   );
 
   return batch.flatMap(({ id, heading }) => {

@@ -1,9 +1,8 @@
 import { fingerprint } from '@shn/formats';
-import sql from 'sql-template-tag';
 import { isFilingId, noteIdOf } from '../../model/items';
 import { DeviceValue } from '../../store/device-value';
 import { ALL_ITEMS, fieldOf, itemsWhere } from '../../store/items';
-import type { Queries } from '../../store/sql';
+import { sql, type Queries } from '../../store/sql';
 import type { Transaction } from '../../store/transaction';
 import { BORROWED_NOTES } from '../../trust/rosters';
 

@@ -1,8 +1,8 @@
 import type { NoteHeading, PlainNotebook, PlainTag } from '@shn/formats';
-import sql, { type Sql } from 'sql-template-tag';
 import { CoreError } from '../../model/errors';
+import { idsOf } from '../../model/items';
 import { fieldOf } from '../../store/items';
-import { setOf, type Queries } from '../../store/sql';
+import { setOf, sql, type Queries, type Sql } from '../../store/sql';
 import { QUARANTINED_ITEMS, quarantinedFor } from '../../trust/quarantine';
 import { requireNotebook } from '../notebooks/notebooks';
 import { arrange, loadLiveTree, loadNotebooks, subtreeOf } from '../notebooks/tree';
@@ -28,7 +28,7 @@ export interface Selected {
 export async function selectForExport(db: Queries, scope: ExportScope): Promise<Selected> {
   const unreadable = await countUnreadable(db, scope);
   const notebooks = await notebooksIn(db, scope);
-  const notebookIds = new Set(notebooks.map(({ id }) => id));
+  const notebookIds = new Set(idsOf(notebooks));
   const inScope =
     scope.kind === 'all'
       ? sql`state != 'absent'`

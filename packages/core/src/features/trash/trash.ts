@@ -1,11 +1,10 @@
 import { LIMITS } from '@shn/protocol';
-import sql, { type Sql } from 'sql-template-tag';
 import { DAY_MS } from '../../model/dates';
 import { deleteItems, editItems } from '../../store/edit';
 import { factOf, fieldOf } from '../../store/items';
 import { PENDING_ITEMS } from '../../store/outbox';
 import { scrubDeletedText } from '../../store/scrub';
-import { anyOf, setOf, type Queries } from '../../store/sql';
+import { anyOf, setOf, sql, type Queries, type Sql } from '../../store/sql';
 import { readSteadyTime, surelyDaysBefore } from '../../store/steady-time';
 import type { Store } from '../../store/store';
 import type { Transaction } from '../../store/transaction';

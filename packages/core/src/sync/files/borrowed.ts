@@ -1,8 +1,7 @@
-import sql, { type Sql } from 'sql-template-tag';
 import type { NoteFile } from '../../model/payloads';
 import { putItems } from '../../store/edit';
 import { loadPayloads } from '../../store/items';
-import type { Queries } from '../../store/sql';
+import { sql, type Queries, type Sql } from '../../store/sql';
 import type { Transaction } from '../../store/transaction';
 import { BORROWED_NOTES } from '../../trust/rosters';
 import {

@@ -1,9 +1,9 @@
 import { inWorkers, KEY_BYTES, toHex } from '@shn/crypto';
 import { LIMITS } from '@shn/protocol';
-import sql from 'sql-template-tag';
 import { CoreError } from '../../model/errors';
 import type { NoteFile } from '../../model/payloads';
 import type { Ports } from '../../model/ports';
+import { sql } from '../../store/sql';
 import { readSteadyTime } from '../../store/steady-time';
 import { explainDiskFull, type Store } from '../../store/store';
 import { blocksOf, type FileContent } from './content';

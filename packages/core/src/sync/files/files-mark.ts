@@ -23,6 +23,5 @@ export function recordCheckedMark(store: Store, mark: string | null): Promise<vo
 }
 
 async function keep(store: Store, value: DeviceValue<string>, mark: string | null): Promise<void> {
-  if (mark !== (await store.read((db) => value.get(db))))
-    await store.write((tx) => value.set(tx, mark));
+  if (mark !== (await store.get(value))) await store.write((tx) => value.set(tx, mark));
 }

@@ -1,5 +1,5 @@
-import sql from 'sql-template-tag';
 import type { Clock, Stop } from '../../model/ports';
+import { sql } from '../../store/sql';
 import type { Store } from '../../store/store';
 import type { Job } from './survey';
 

@@ -1,10 +1,9 @@
 import { LIMITS } from '@shn/protocol';
-import sql from 'sql-template-tag';
-import { hasCode } from '../../model/errors';
+import { nullIf } from '../../model/errors';
 import { idsOf, ofType, type Version } from '../../model/items';
 import { inBatches } from '../../store/batches';
 import { DeviceValue } from '../../store/device-value';
-import { setOf, type Queries } from '../../store/sql';
+import { setOf, sql, type Queries } from '../../store/sql';
 import { BORROWED_NOTES, notesWithRole } from '../../trust/rosters';
 import type { SyncRun } from '../state/sync-run';
 import { LISTING_NOTES } from './file-rows';
@@ -36,7 +35,7 @@ export async function markRelisting(db: Queries, borrowed: Version[]): Promise<v
 }
 
 export async function lendFilesAgain({ store, server }: SyncRun): Promise<void> {
-  const noteIds = await store.read((db) => regained.get(db));
+  const noteIds = await store.get(regained);
   if (!noteIds?.length) return;
   for (const noteId of noteIds) {
     const lendable = await store.read((db) =>
@@ -47,9 +46,7 @@ export async function lendFilesAgain({ store, server }: SyncRun): Promise<void> 
     );
     for (const fileIds of inBatches(lendable, LIMITS.batchItems)) {
       const json = { noteId, fileIds };
-      await server.send('/shares/files', { method: 'POST', json }).catch((error: unknown) => {
-        if (!hasCode(error, 'forbidden')) throw error;
-      });
+      await server.send('/shares/files', { method: 'POST', json }).catch(nullIf('forbidden'));
     }
   }
   await store.write(async (tx) =>

@@ -1,8 +1,7 @@
-import sql from 'sql-template-tag';
 import { mentionedIds } from '../../model/file-links';
-import { ofType, type Content } from '../../model/items';
+import { idsOf, ofType, type Content } from '../../model/items';
 import type { NoteFile, NotePayload } from '../../model/payloads';
-import { setOf, type Queries } from '../../store/sql';
+import { setOf, sql, type Queries } from '../../store/sql';
 import type { Before } from '../../store/transaction';
 import { isBorrowing, loadAccesses } from '../../trust/rosters';
 import { filesWhere, IS_ON_LOAN, loadFiles } from './file-rows';
@@ -55,7 +54,7 @@ export async function withLinkedFiles(
     const kept = edit.payload.files.filter(
       ({ id, isCut }) => linked.has(id) || !(isCut || wasLinked.has(id)),
     );
-    const keptIds = new Set(kept.map(({ id }) => id));
+    const keptIds = new Set(idsOf(kept));
     const added = [...linked].flatMap((id) => {
       const row = keptIds.has(id) ? undefined : known.get(id);
       const isAttachedHere = (row?.firstNoteId ?? edit.id) === edit.id;

@@ -1,8 +1,7 @@
-import sql from 'sql-template-tag';
 import { idsOf, ofType, type Content, type Version } from '../../model/items';
 import type { NoteFile, NotePayload } from '../../model/payloads';
 import { findRows } from '../../store/note-index';
-import { setOf, type Queries } from '../../store/sql';
+import { setOf, sql, type Queries } from '../../store/sql';
 import { withNewText } from '../../store/text-index';
 import type { Before, Transaction } from '../../store/transaction';
 import { reportIncident } from '../../trust/incidents';

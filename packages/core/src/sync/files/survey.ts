@@ -1,11 +1,10 @@
 import { FILE_FORMS, LIMITS, resourceIdOf, uploadStatesSchema } from '@shn/protocol';
 import type { FileForm, UploadState } from '@shn/protocol';
-import sql, { type Sql } from 'sql-template-tag';
 import { DAY_MS } from '../../model/dates';
 import { idsOf } from '../../model/items';
 import type { SqlValue } from '../../model/ports';
 import { inBatches } from '../../store/batches';
-import { setOf, type Queries } from '../../store/sql';
+import { setOf, sql, type Queries, type Sql } from '../../store/sql';
 import type { Store } from '../../store/store';
 import type { Http } from '../server/http';
 import { WITHHELD_FILES } from '../state/kept-notes';
@@ -95,10 +94,7 @@ export async function planTransfers(store: Store, server: Http, goal: Goal): Pro
 /** Resolves to a lookup of what the server holds of each of these files, in each form. */
 async function askServer(server: Http, fileIds: string[]) {
   const ids = fileIds.flatMap((id) => FILE_FORMS.map((form) => resourceIdOf(id, form)));
-  const states = await server.json('/resources/states', uploadStatesSchema, {
-    method: 'POST',
-    json: { ids },
-  });
+  const states = await server.post('/resources/states', uploadStatesSchema, { ids });
   const byId = new Map(states.map((state) => [state.id, state]));
   return (fileId: string, form: FileForm): UploadState => {
     const id = resourceIdOf(fileId, form);

@@ -1,7 +1,7 @@
 import { LIMITS } from '@shn/protocol';
-import sql from 'sql-template-tag';
 import type { Files } from '../../model/ports';
 import { withoutShelvedFiles } from '../../store/shelves';
+import { sql } from '../../store/sql';
 import { readSteadyTime, surelyDaysBefore } from '../../store/steady-time';
 import type { Store } from '../../store/store';
 import { IS_LISTED } from './file-rows';

@@ -1,15 +1,14 @@
 import type { Item } from '@shn/protocol';
-import sql from 'sql-template-tag';
 import { idsOf, type Content, type Pending } from '../../model/items';
 import type { Action } from '../../model/plan/actions';
 import { putItems, storeVersions } from '../../store/edit';
-import { ALL_ITEMS, itemsWhere, recordReceipts } from '../../store/items';
+import { ALL_ITEMS, recordReceipts } from '../../store/items';
 import { enqueue, markSynced, offerAgain, rebase } from '../../store/outbox';
-import { setOf } from '../../store/sql';
+import { among, except, setOf } from '../../store/sql';
 import type { Before, Transaction } from '../../store/transaction';
 import { reportIncident } from '../../trust/incidents';
 import { quarantine } from '../../trust/quarantine';
-import { notesWithRole } from '../../trust/rosters';
+import { READ_ONLY_NOTES } from '../../trust/rosters';
 import { markRelisting } from '../files/lend-again';
 import { endLinks } from '../state/public-links';
 import { createConflictCopy } from './conflict-copies';
@@ -77,8 +76,8 @@ async function queue(tx: Transaction, all: OfKind) {
     ...all('resend').map(({ version }) => version),
     ...all('convert'),
   ]);
-  const isOffered = sql`id IN ${setOf(unchanged)} AND id NOT IN ${notesWithRole('read')}`;
-  if (unchanged.length > 0) await offerAgain(tx, itemsWhere(isOffered));
+  if (unchanged.length > 0)
+    await offerAgain(tx, except(among(setOf(unchanged), ALL_ITEMS), READ_ONLY_NOTES));
   for (const copy of all('copy'))
     if (!(await tx.has(ALL_ITEMS, copy.copyId))) await createConflictCopy(tx, copy);
   await enqueue(tx, idsOf(all('merge').map(({ mine }) => mine)));

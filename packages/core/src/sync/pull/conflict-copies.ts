@@ -1,4 +1,3 @@
-import sql, { type Sql } from 'sql-template-tag';
 import { localDate } from '../../model/dates';
 import { filingIdOf, newNotebook, type Content } from '../../model/items';
 import { shortenTitle } from '../../model/names';
@@ -7,7 +6,7 @@ import type { LosingVersion } from '../../model/plan/actions';
 import type { NoteText } from '../../model/text';
 import { editItems, putItems } from '../../store/edit';
 import { fieldOf, loadPayload, loadPayloads } from '../../store/items';
-import type { Queries } from '../../store/sql';
+import { sql, type Queries, type Sql } from '../../store/sql';
 import type { Transaction } from '../../store/transaction';
 import { withholdLike } from '../state/kept-notes';
 

@@ -1,11 +1,10 @@
-import sql from 'sql-template-tag';
 import { HOUR_MS } from '../../model/dates';
 import { idsOf, type Content, type Version } from '../../model/items';
 import type { Payload } from '../../model/payloads';
 import { deleteItems, storeVersions } from '../../store/edit';
 import { itemsWhere, loadVersions, parsePayload, printPayload } from '../../store/items';
 import { enqueue, HELD_ITEMS, hold, rebase } from '../../store/outbox';
-import { anyOf, setOf, type Queries } from '../../store/sql';
+import { anyOf, setOf, sql, type Queries } from '../../store/sql';
 import type { Transaction } from '../../store/transaction';
 import { BORROWED_NOTES } from '../../trust/rosters';
 

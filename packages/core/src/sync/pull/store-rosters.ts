@@ -1,9 +1,8 @@
 import { buildsOn, type Item } from '@shn/protocol';
-import sql from 'sql-template-tag';
 import { idsOf } from '../../model/items';
 import { loadVersions } from '../../store/items';
 import { loadPending, retryRefused } from '../../store/outbox';
-import { setOf } from '../../store/sql';
+import { setOf, sql } from '../../store/sql';
 import type { Transaction } from '../../store/transaction';
 import type { OpenedItem } from '../../trust/open';
 import { readOwner } from '../../trust/owner';

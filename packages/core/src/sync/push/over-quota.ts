@@ -1,6 +1,6 @@
-import sql from 'sql-template-tag';
 import { factOf } from '../../store/items';
 import { REFUSALS, retryRefused } from '../../store/outbox';
+import { sql } from '../../store/sql';
 import { lenderOf } from '../../trust/rosters';
 import type { SyncRun } from '../state/sync-run';
 import { push } from './push';

@@ -1,17 +1,9 @@
 import { batchResultSchema, LIMITS, type BatchResult, type WriteResult } from '@shn/protocol';
-import sql from 'sql-template-tag';
 import { CoreError, hasCode } from '../../model/errors';
 import { idsOf, type Version } from '../../model/items';
 import { factOf, recordReceipts } from '../../store/items';
-import {
-  countSendable,
-  markRefused,
-  markSynced,
-  rebase,
-  sendableAmong,
-  takeBatch,
-} from '../../store/outbox';
-import { setOf } from '../../store/sql';
+import * as outbox from '../../store/outbox';
+import { setOf, sql } from '../../store/sql';
 import type { Transaction } from '../../store/transaction';
 import { ROSTERED_NOTES } from '../../trust/rosters';
 import { sealItems, type Outgoing } from '../../trust/seal';
@@ -28,15 +20,18 @@ export async function push({
   keychain,
   report,
 }: SyncRun): Promise<'done' | 'behind'> {
-  const total = await store.read((db) => countSendable(db, WAITING_ITEMS));
+  const total = await store.read((db) => outbox.countSendable(db, WAITING_ITEMS));
   if (total === 0) return 'done';
   let maxBytes = LIMITS.batchBytes;
 
   for (let done = 0; ;) {
     const { batch, cursor } = await store.write(async (tx) => {
       // This device may have written to a note before it heard that another had shared it.
-      await forgetConflictBases(tx, sendableAmong(ROSTERED_NOTES, WAITING_ITEMS));
-      return { batch: await takeBatch(tx, maxBytes, WAITING_ITEMS), cursor: await readCursor(tx) };
+      await forgetConflictBases(tx, outbox.sendableAmong(ROSTERED_NOTES, WAITING_ITEMS));
+      return {
+        batch: await outbox.takeBatch(tx, maxBytes, WAITING_ITEMS),
+        cursor: await readCursor(tx),
+      };
     });
     const [first, second] = batch;
     if (!first) return 'done';
@@ -50,12 +45,12 @@ export async function push({
     let answer: BatchResult;
     try {
       const json = { cursor, items: outgoing.map(({ item }) => item) };
-      answer = await server.json('/items/batch', batchResultSchema, { method: 'POST', json });
+      answer = await server.post('/items/batch', batchResultSchema, json);
     } catch (error) {
       if (!hasCode(error, 'too-large', 'invalid-request')) throw error;
       // Smaller batches pass a strict proxy, and single out an item that spoils its whole batch.
       maxBytes = second ? maxBytes / 4 : LIMITS.batchBytes;
-      if (!second) await store.write((tx) => markRefused(tx, first.id, error.code));
+      if (!second) await store.write((tx) => outbox.markRefused(tx, first.id, error.code));
       continue;
     }
 
@@ -81,7 +76,7 @@ async function takeResults(tx: Transaction, batch: Outgoing[], { results }: Batc
   for (const { version } of batch) {
     const result = resultOf.get(version.id);
     if (!result) throw new CoreError('server-error', { detail: 'an item went unanswered' });
-    if (result.status === 'refused') await markRefused(tx, version.id, result.reason);
+    if (result.status === 'refused') await outbox.markRefused(tx, version.id, result.reason);
     if (result.status === 'stored') {
       stored.push({ ...version, revision: result.revision, storedAt: result.storedAt });
     }
@@ -96,8 +91,8 @@ async function takeResults(tx: Transaction, batch: Outgoing[], { results }: Batc
   const isCurrent = ({ id, lineage }: Version) => current.has(id + lineage[0]);
   const synced = stored.filter(isCurrent);
   await recordReceipts(tx, synced);
-  await markSynced(tx, idsOf(synced));
-  await rebase(
+  await outbox.markSynced(tx, idsOf(synced));
+  await outbox.rebase(
     tx,
     stored.filter((it) => !isCurrent(it)).map((version) => ({ version })),
   );

@@ -82,6 +82,10 @@ export class Http {
     return validated(schema, body);
   }
 
+  post<Answer>(path: string, schema: ZodType<Answer>, json?: object): Promise<Answer> {
+    return this.json(path, schema, { method: 'POST', json });
+  }
+
   /** The bytes of a file from `start` up to, but without, `end`. */
   async range(path: string, start: number, end: number): Promise<Bytes> {
     const headers = { range: `bytes=${start}-${end - 1}` };

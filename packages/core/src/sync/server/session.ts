@@ -1,7 +1,7 @@
 import { CoreError } from '../../model/errors';
 import type { Ports } from '../../model/ports';
 import type { Store } from '../../store/store';
-import { connection, type Connection } from '../../trust/connection';
+import { connection, requireConnection, type Connection } from '../../trust/connection';
 import { Http } from './http';
 import { readToken } from './token';
 
@@ -14,13 +14,12 @@ export class Session {
 
   /** Null on a device that keeps its notes to itself. */
   get(): Promise<Connection | null> {
-    return this.store.read((db) => connection.get(db));
+    return this.store.get(connection);
   }
 
   /** Calls to the server in this account's name. */
   async authorised(): Promise<Http> {
-    const current = await this.get();
-    if (!current) throw new CoreError('not-connected');
+    const current = await this.store.read(requireConnection);
     const stored = await readToken(this.ports);
     // A token is used for the account that it was issued to and no other, even after a crash in `signIn`.
     const isItsOwn =

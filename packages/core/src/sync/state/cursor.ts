@@ -1,8 +1,7 @@
-import { CoreError } from '../../model/errors';
 import { DeviceValue } from '../../store/device-value';
 import type { Queries } from '../../store/sql';
 import type { Transaction } from '../../store/transaction';
-import { connection } from '../../trust/connection';
+import { requireConnection } from '../../trust/connection';
 
 const stored = new DeviceValue<string>('cursor');
 
@@ -16,7 +15,7 @@ export async function readCursor(db: Queries): Promise<string> {
 /** Call first in a transaction that takes in the answer to a request made with `cursor`. */
 export async function checkAnswerIsCurrent(tx: Transaction, cursor: string): Promise<void> {
   // An answer that arrives after signing out must not refill a device that was just erased.
-  if (!(await connection.get(tx))) throw new CoreError('not-connected');
+  await requireConnection(tx);
   if ((await readCursor(tx)) !== cursor) throw new CursorMoved();
 }
 

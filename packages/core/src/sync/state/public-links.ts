@@ -1,9 +1,8 @@
 import type { Delta, Link, WriteId } from '@shn/protocol';
-import sql, { type Sql } from 'sql-template-tag';
 import { idsOf } from '../../model/items';
 import { factOf } from '../../store/items';
 import { PENDING_ITEMS } from '../../store/outbox';
-import { anyOf, setOf, type Queries } from '../../store/sql';
+import { anyOf, setOf, sql, type Queries, type Sql } from '../../store/sql';
 import type { Transaction } from '../../store/transaction';
 import { connection } from '../../trust/connection';
 import { QUARANTINED_ITEMS } from '../../trust/quarantine';

@@ -2,12 +2,11 @@
 // Members keep such a note meanwhile, and their edits wait.
 import { LIMITS } from '@shn/protocol';
 import { dequal } from 'dequal';
-import sql from 'sql-template-tag';
 import { inBatches } from '../../store/batches';
 import { DeviceValue } from '../../store/device-value';
 import { ALL_ITEMS } from '../../store/items';
 import { PENDING_ITEMS } from '../../store/outbox';
-import { anyOf } from '../../store/sql';
+import { among, anyOf, except, sql } from '../../store/sql';
 import type { Store } from '../../store/store';
 import { QUARANTINED_ITEMS } from '../../trust/quarantine';
 import { BORROWED_NOTES, NOTES_TO_REISSUE, notesWithRole } from '../../trust/rosters';
@@ -18,10 +17,10 @@ const shutNotes = new DeviceValue<string[]>('shutNotes');
 const SHUT_NOTES = sql`(SELECT value AS id FROM json_each(${shutNotes.json}))`;
 
 /** Other people's notes that are shut. */
-export const AWAITING_OWNERS = sql`(SELECT id FROM ${SHUT_NOTES} WHERE id IN ${BORROWED_NOTES})`;
+export const AWAITING_OWNERS = among(SHUT_NOTES, BORROWED_NOTES);
 
 export async function takeInShutNotes(store: Store, ids: string[] = []): Promise<void> {
-  if (dequal(ids, (await store.read((db) => shutNotes.get(db))) ?? [])) return;
+  if (dequal(ids, (await store.get(shutNotes)) ?? [])) return;
   await store.write(async (tx) => {
     await shutNotes.set(tx, ids);
     tx.announce('sync');
@@ -32,11 +31,8 @@ export async function takeInShutNotes(store: Store, ids: string[] = []): Promise
 export async function reopenShutNotes({ store, server }: SyncRun): Promise<boolean> {
   const others = notesWithRole('edit', 'read', 'revoked');
   const unsettled = anyOf(QUARANTINED_ITEMS, others, NOTES_TO_REISSUE, NOTES_WITH_LINKS_TO_END);
-  const ids = await store.read((db) =>
-    db.column<string>(sql`
-      SELECT id FROM ${SHUT_NOTES}
-      WHERE id IN ${ALL_ITEMS} AND id NOT IN ${PENDING_ITEMS} AND id NOT IN ${unsettled}`),
-  );
+  const settled = except(among(SHUT_NOTES, ALL_ITEMS), PENDING_ITEMS, unsettled);
+  const ids = await store.read((db) => db.ids(settled));
   for (const noteIds of inBatches(ids, LIMITS.batchItems))
     await server.send('/shares/reopen', { method: 'POST', json: { noteIds } });
   return ids.length > 0;

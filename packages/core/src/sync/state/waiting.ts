@@ -1,8 +1,7 @@
 import type { Refusal } from '@shn/protocol';
-import sql from 'sql-template-tag';
 import { CoreError } from '../../model/errors';
 import { HELD_ITEMS, PENDING_ITEMS, REFUSALS } from '../../store/outbox';
-import { anyOf, type Queries } from '../../store/sql';
+import { among, anyOf, sql, type Queries } from '../../store/sql';
 import { QUARANTINED_ITEMS } from '../../trust/quarantine';
 import { NOTES_TO_REISSUE } from '../../trust/rosters';
 import { WITHHELD_NOTES } from './kept-notes';
@@ -22,7 +21,7 @@ export const WAITING_ITEMS = anyOf(
 );
 
 /** Pending items that wait for the user to decide something. */
-export const UNDECIDED_ITEMS = sql`(SELECT id FROM ${anyOf(HELD_ITEMS, WITHHELD_NOTES)} WHERE id IN ${PENDING_ITEMS})`;
+export const UNDECIDED_ITEMS = anyOf(HELD_ITEMS, among(WITHHELD_NOTES, PENDING_ITEMS));
 
 /** Throws if the note may not be sent until the user has decided something. */
 export async function refuseIfWaiting(db: Queries, noteId: string): Promise<void> {

@@ -1,10 +1,9 @@
 import { sealItem } from '@shn/crypto';
 import { batchResultSchema } from '@shn/protocol';
-import sql from 'sql-template-tag';
 import { MINUTE_MS } from '../../model/dates';
 import { factOf, isUnderKey, ITEM_KEYS, itemsWhere } from '../../store/items';
 import { offerAgain, retryRefused, STUCK_ITEMS } from '../../store/outbox';
-import { anyOf, type Queries } from '../../store/sql';
+import { anyOf, sql, type Queries } from '../../store/sql';
 import type { Transaction } from '../../store/transaction';
 import { reportIncident } from '../../trust/incidents';
 import { readKeyState, writeKeyState } from '../../trust/key-state';
@@ -43,7 +42,7 @@ export async function sealQuarantined(
     if (header.cipherText || header.roster) continue;
     const { keyId, cipherText } = await sealItem(vault, header, content, null);
     const json = { items: [{ ...header, keyId, cipherText }] };
-    await server.json('/items/batch', batchResultSchema, { method: 'POST', json });
+    await server.post('/items/batch', batchResultSchema, json);
   }
 }
 

@@ -1,4 +1,4 @@
-import { hasCode } from '../../model/errors';
+import { nullIf } from '../../model/errors';
 import { connection } from '../../trust/connection';
 import { loadQuarantined } from '../../trust/quarantine';
 import { withdraw } from '../pull/withdraw';
@@ -6,13 +6,8 @@ import type { Http } from '../server/http';
 import type { SyncRun } from '../state/sync-run';
 
 export async function leaveShare(server: Http, noteId: string, shareId: string): Promise<void> {
-  await server
-    .send(`/shares/${encodeURIComponent(shareId)}?leave=${encodeURIComponent(noteId)}`, {
-      method: 'DELETE',
-    })
-    .catch((error: unknown) => {
-      if (!hasCode(error, 'not-found')) throw error;
-    });
+  const path = `/shares/${encodeURIComponent(shareId)}?leave=${encodeURIComponent(noteId)}`;
+  await server.send(path, { method: 'DELETE' }).catch(nullIf('not-found'));
 }
 
 /**
@@ -21,7 +16,7 @@ export async function leaveShare(server: Http, noteId: string, shareId: string):
  */
 export async function leaveSharesForOtherKeys({ store, server }: SyncRun): Promise<void> {
   for (const { id, roster } of await store.read((db) => loadQuarantined(db, ['other-keys']))) {
-    const userId = (await store.read((db) => connection.get(db)))?.userId;
+    const userId = (await store.get(connection))?.userId;
     const me = roster?.members.find((member) => member.userId === userId);
     if (!me) continue;
     await leaveShare(server, id, me.shareId);

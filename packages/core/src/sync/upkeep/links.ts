@@ -1,25 +1,16 @@
 import { openLinkKey, sealSnapshot } from '@shn/crypto';
-import { hasCode } from '../../model/errors';
+import { nullIf } from '../../model/errors';
 import { withoutCut } from '../../model/file-links';
 import { idsOf, type Version } from '../../model/items';
 import { loadVersions } from '../../store/items';
 import { connection } from '../../trust/connection';
 import type { Keys } from '../../trust/keychain';
 import { pull } from '../pull/pull';
-import {
-  findLinksToEnd,
-  findLinksToPutBack,
-  findOutdatedSnapshots,
-  forgetLinks,
-  markLinkRevoked,
-  recordSnapshot,
-} from '../state/public-links';
+import * as links from '../state/public-links';
 import type { SyncRun } from '../state/sync-run';
 
 /** One link that the server has lost or refuses must not stop sync. */
-function passOver(error: unknown): void {
-  if (!hasCode(error, 'not-found', 'too-large', 'invalid-request')) throw error;
-}
+const passOver = nullIf('not-found', 'too-large', 'invalid-request');
 
 /** Call after a push. Puts back what a restore has lost, and brings encrypted links up to date. */
 export async function updateLinks(run: SyncRun, keys: Keys): Promise<void> {
@@ -28,31 +19,31 @@ export async function updateLinks(run: SyncRun, keys: Keys): Promise<void> {
 }
 
 export async function revokeLinks(run: SyncRun, { outgoing }: Keys): Promise<void> {
-  const ending = await run.store.read((db) => findLinksToEnd(db, outgoing?.keyId ?? null));
+  const ending = await run.store.read((db) => links.findLinksToEnd(db, outgoing?.keyId ?? null));
   for (const { id } of ending) {
     await run.server.send(`/shares/${id}`, { method: 'DELETE' }).catch(passOver);
-    await run.store.write((tx) => markLinkRevoked(tx, id));
+    await run.store.write((tx) => links.markLinkRevoked(tx, id));
   }
   if (ending.length > 0) await pull(run);
 }
 
 async function putBackLostLinks(run: SyncRun, { outgoing }: Keys): Promise<void> {
   const { store, server } = run;
-  const lost = await store.read(findLinksToPutBack);
+  const lost = await store.read(links.findLinksToPutBack);
   if (lost.length === 0) return;
-  const account = await store.read((db) => connection.get(db));
+  const account = await store.get(connection);
   // Version 1.4.0 did not note whose a link was.
   for (const { id, userId = account?.userId, ...link } of lost) {
     const isOurs = userId === account?.userId && (link.seal?.keyId ?? null) === outgoing?.keyId;
     if (isOurs) await server.send(`/shares/${id}`, { method: 'PUT', json: link }).catch(passOver);
   }
   await pull(run);
-  await store.write((tx) => forgetLinks(tx, idsOf(lost)));
+  await store.write((tx) => links.forgetLinks(tx, idsOf(lost)));
 }
 
 async function refreshSnapshots({ store, server }: SyncRun, { mode, vault }: Keys): Promise<void> {
   if (mode !== 'on' || !vault) return;
-  for (const link of await store.read(findOutdatedSnapshots)) {
+  for (const link of await store.read(links.findOutdatedSnapshots)) {
     const versions = await store.read((db) => loadVersions(db, [link.noteId]));
     const version = versions.get(link.noteId) as Version<'note'> | undefined;
     const [key, note] = [await openLinkKey(vault, link), version?.payload];
@@ -68,6 +59,6 @@ async function refreshSnapshots({ store, server }: SyncRun, { mode, vault }: Key
         .send(`/shares/${link.id}/snapshot`, { method: 'PUT', json: { snapshot } })
         .catch(passOver);
     }
-    await store.write((tx) => recordSnapshot(tx, link.id, version?.lineage[0] ?? null));
+    await store.write((tx) => links.recordSnapshot(tx, link.id, version?.lineage[0] ?? null));
   }
 }

@@ -1,27 +1,16 @@
 import { sealRoster, signRoster, type KeyedRoster } from '@shn/crypto';
 import { batchResultSchema, personSchema } from '@shn/protocol';
-import type { Member, Person, Roster, Withdrawal } from '@shn/protocol';
-import sql from 'sql-template-tag';
-import { CoreError, hasCode } from '../../model/errors';
+import type { Member, Person, Roster } from '@shn/protocol';
+import { CoreError, hasCode, nullIf } from '../../model/errors';
 import { seedDocuments } from '../../store/documents';
 import { ALL_ITEMS } from '../../store/items';
 import { markRefused, STUCK_ITEMS, takeForSending } from '../../store/outbox';
-import { anyOf, setOf } from '../../store/sql';
-import { connection } from '../../trust/connection';
+import { among, except, setOf, sql } from '../../store/sql';
+import { requireConnection } from '../../trust/connection';
 import type { Keys } from '../../trust/keychain';
 import { hasChangedKeys, loadPins } from '../../trust/pins';
 import { QUARANTINED_ITEMS } from '../../trust/quarantine';
-import {
-  loadAccess,
-  loadAccesses,
-  LOST_BORROWED_NOTES,
-  markStaleRosters,
-  membersOf,
-  nextSerial,
-  NOTES_TO_REISSUE,
-  NOTES_WITH_EDITORS,
-  type Access,
-} from '../../trust/rosters';
+import * as rosters from '../../trust/rosters';
 import { sealShared } from '../../trust/seal';
 import { lendFilesAgain } from '../files/lend-again';
 import { findVouchedFiles } from '../files/listings';
@@ -36,12 +25,7 @@ import { leaveSharesForOtherKeys } from './leave';
 
 /** Null if no account has that address. */
 export function findPerson(server: Http, email: string): Promise<Person | null> {
-  return server
-    .json('/people/find', personSchema, { method: 'POST', json: { email } })
-    .catch((error: unknown) => {
-      if (hasCode(error, 'not-found')) return null;
-      throw error;
-    });
+  return server.post('/people/find', personSchema, { email }).catch(nullIf('not-found'));
 }
 
 /**
@@ -54,39 +38,30 @@ export async function reissue(
   noteId: string,
   members: Member[],
 ): Promise<Roster | 'behind'> {
-  const { version, access, serial, account, cursor } = await store.write(async (tx) => {
+  const { email, userId } = await store.read(requireConnection);
+  const { version, serverSerial, serial, cursor } = await store.write(async (tx) => {
     await forgetConflictBases(tx, setOf([noteId]));
-    const [[version], access] = [await takeForSending(tx, [noteId]), await loadAccess(tx, noteId)];
-    const serial = await nextSerial(tx, noteId, access);
+    const [version] = await takeForSending(tx, [noteId]);
+    const access = await rosters.loadAccess(tx, noteId);
+    const serial = await rosters.nextSerial(tx, noteId, access);
     return {
       version,
-      access,
+      serverSerial: access?.serverSerial ?? 0,
       serial,
-      account: await connection.get(tx),
       cursor: await readCursor(tx),
     };
   });
-  if (!account) throw new CoreError('not-connected');
   if (!version) throw new CoreError('note-not-found');
 
-  const serverSerial = access?.serverSerial ?? 0;
-  const keyed = await issue(keys, noteId, {
+  const { roster, noteKey } = await issue(keys, noteId, {
     serial,
-    owner: { userId: account.userId, email: account.email.toLowerCase() },
+    owner: { userId, email: email.toLowerCase() },
     members: members.map(({ wrappedKey, ...member }) => member),
   });
-  const { roster } = keyed;
   const vouched = await store.read((db) => findVouchedFiles(db, [version]));
-  const { item } = await sealShared(version, vouched, keys, {
-    ...keyed,
-    role: 'owner',
-    serverSerial,
-  });
-  const json = { cursor, items: [{ ...item, roster }] };
-  const { results } = await server.json('/items/batch', batchResultSchema, {
-    method: 'POST',
-    json,
-  });
+  const access = { role: 'owner', roster, noteKey, serverSerial } as const;
+  const items = [{ ...(await sealShared(version, vouched, keys, access)).item, roster }];
+  const { results } = await server.post('/items/batch', batchResultSchema, { cursor, items });
   const [result] = results;
   if (result?.status === 'stored') return roster;
   if (result?.status !== 'refused' || result.reason === 'keys-changed') return 'behind';
@@ -104,9 +79,9 @@ async function issue({ mode, vault }: Keys, noteId: string, roster: Roster): Pro
 export async function remainingMembers(
   { store, server }: SyncRun,
   { mode }: Keys,
-  access: Access | undefined,
+  access: rosters.Access | undefined,
 ): Promise<Member[]> {
-  const members = membersOf(access);
+  const members = rosters.membersOf(access);
   if (mode !== 'on' || !access?.roster || access.roster.seal) return members;
   const { userId } = access.roster.owner;
   const pins = await store.read((db) => loadPins(db, userId));
@@ -125,16 +100,12 @@ export async function renewRosters(run: SyncRun, keys: Keys): Promise<'done' | '
   await leaveSharesForOtherKeys(run);
   const stale = await store.write(async (tx) => {
     // A restored server never knew of these shares, so it would not tell of their end either.
-    const forgotten = await tx.all<Withdrawal>(sql`
-      SELECT id FROM ${LOST_BORROWED_NOTES} WHERE id NOT IN ${anyOf(QUARANTINED_ITEMS, AWAITING_OWNERS)}`);
-    await withdraw(tx, forgotten);
-    await markStaleRosters(tx, keys.outgoing?.keyId ?? null);
-    await seedDocuments(tx, NOTES_WITH_EDITORS);
-    return loadAccesses(
-      tx,
-      sql`(SELECT id FROM ${NOTES_TO_REISSUE}
-        WHERE id IN ${ALL_ITEMS} AND id NOT IN ${anyOf(QUARANTINED_ITEMS, STUCK_ITEMS)})`,
-    );
+    const forgotten = except(rosters.LOST_BORROWED_NOTES, QUARANTINED_ITEMS, AWAITING_OWNERS);
+    await withdraw(tx, await tx.all(sql`SELECT id FROM ${forgotten}`));
+    await rosters.markStale(tx, keys.outgoing?.keyId ?? null);
+    await seedDocuments(tx, rosters.NOTES_WITH_EDITORS);
+    const present = among(rosters.NOTES_TO_REISSUE, ALL_ITEMS);
+    return rosters.loadAccesses(tx, except(present, QUARANTINED_ITEMS, STUCK_ITEMS));
   });
 
   await lendFilesAgain(run);

@@ -1,9 +1,9 @@
-import sql from 'sql-template-tag';
-import { forgetReceipts, itemsWhere } from '../../store/items';
+import { ALL_ITEMS, forgetReceipts } from '../../store/items';
 import { offerAgain, retryRefused } from '../../store/outbox';
+import { except } from '../../store/sql';
 import type { Transaction } from '../../store/transaction';
 import { dropQuarantined, QUARANTINED_ITEMS } from '../../trust/quarantine';
-import { markRostersLost, notesWithRole } from '../../trust/rosters';
+import { markRostersLost, READ_ONLY_NOTES } from '../../trust/rosters';
 import { forgetWhatServerHolds } from '../files/file-rows';
 import { forgetCursor } from '../state/cursor';
 import { markLinksLost } from '../state/public-links';
@@ -19,6 +19,6 @@ export async function startOver(tx: Transaction): Promise<void> {
   await dropQuarantined(tx, QUARANTINED_ITEMS);
   await markLinksLost(tx);
   await markRostersLost(tx);
-  await offerAgain(tx, itemsWhere(sql`id NOT IN ${notesWithRole('read')}`));
+  await offerAgain(tx, except(ALL_ITEMS, READ_ONLY_NOTES));
   await forgetWhatServerHolds(tx);
 }
