@@ -1,8 +1,7 @@
 import type { Refusal } from '@shn/protocol';
 import type { ReadProblem } from '../model/trust';
-import { DeviceValue } from '../store/device-value';
+import { among, DeviceValue, except, sql, type Queries } from '../store';
 import { HELD_ITEMS, PENDING_ITEMS, REFUSALS } from '../store/outbox';
-import { among, except, sql, type Queries } from '../store/sql';
 import { tally } from '../store/tallies';
 import { readKeyState } from '../trust/key-state';
 import { quarantinedFor } from '../trust/quarantine';

@@ -1,6 +1,5 @@
 import { CoreError } from '../model/errors';
-import { DeviceValue } from '../store/device-value';
-import type { Queries } from '../store/sql';
+import { DeviceValue, type Queries } from '../store';
 
 export interface Connection {
   url: string;

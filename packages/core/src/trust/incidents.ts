@@ -1,7 +1,5 @@
 import type { IncidentKind } from '../model/trust';
-import { DeviceValue } from '../store/device-value';
-import type { Queries } from '../store/sql';
-import type { Transaction } from '../store/transaction';
+import { DeviceValue, type Queries, type Transaction } from '../store';
 
 export interface Incident {
   kind: IncidentKind;

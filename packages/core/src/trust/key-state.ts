@@ -1,6 +1,5 @@
 import type { Keyring } from '@shn/protocol';
-import { DeviceValue } from '../store/device-value';
-import type { Queries } from '../store/sql';
+import { DeviceValue, type Queries } from '../store';
 
 export type KeyChange = 'password' | 'recovery-key' | 're-encrypt' | 'decrypt' | 'keep';
 

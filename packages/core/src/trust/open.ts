@@ -5,7 +5,7 @@ import { isFilingId, type Version } from '../model/items';
 import { isItemType, PAYLOAD_VERSION, payloadSchemas } from '../model/payloads';
 import type { Incoming } from '../model/plan/inputs';
 import type { ReadProblem } from '../model/trust';
-import type { Store } from '../store/store';
+import type { Store } from '../store';
 import { admit, gatherKnowledge, isSomeoneElses, type Admission } from './admit';
 import { expectsPlain, type Keys } from './keychain';
 import { isBorrowing, type Access } from './rosters';

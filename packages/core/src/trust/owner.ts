@@ -1,5 +1,4 @@
-import { DeviceValue } from '../store/device-value';
-import type { Queries } from '../store/sql';
+import { DeviceValue, type Queries } from '../store';
 import { connection } from './connection';
 import { readKeyState } from './key-state';
 

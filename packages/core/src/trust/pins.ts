@@ -1,7 +1,6 @@
 import type { Person } from '@shn/protocol';
 import { dequal } from 'dequal';
-import { DeviceValue } from '../store/device-value';
-import type { Queries } from '../store/sql';
+import { DeviceValue, type Queries } from '../store';
 
 /** By email address, the public keys that this device first saw for each person. */
 export type Pins = Map<string, NonNullable<Person['publicKeys']>>;

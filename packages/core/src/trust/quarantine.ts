@@ -1,8 +1,7 @@
 import type { Item } from '@shn/protocol';
 import { idsOf } from '../model/items';
 import type { ReadProblem } from '../model/trust';
-import { join, setOf, sql, type Queries, type Sql } from '../store/sql';
-import type { Transaction } from '../store/transaction';
+import { join, setOf, sql, type Queries, type Sql, type Transaction } from '../store';
 
 // Items from the server that this app cannot read or trust, exactly as they came.
 

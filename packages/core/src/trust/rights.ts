@@ -1,8 +1,7 @@
 import { CoreError } from '../model/errors';
 import { idsOf, ofType, type Content } from '../model/items';
 import type { NotePayload } from '../model/payloads';
-import type { Queries } from '../store/sql';
-import type { Before } from '../store/transaction';
+import type { Before, Queries } from '../store';
 import { loadAccesses, mayWrite } from './rosters';
 
 /** Refuses edits to notes that this account may only read, and deleting or restoring other people's. */

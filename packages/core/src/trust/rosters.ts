@@ -1,6 +1,5 @@
 import type { Member, Permission, Roster } from '@shn/protocol';
-import { DeviceValue } from '../store/device-value';
-import { join, setOf, sql, type Queries, type Sql } from '../store/sql';
+import { DeviceValue, join, setOf, sql, type Queries, type Sql } from '../store';
 
 /** `revoked` is someone else's note that this account has lost or left. */
 export type Role = 'owner' | Permission | 'revoked';

@@ -3,7 +3,7 @@ import type { PushedItem } from '@shn/protocol';
 import { CoreError } from '../model/errors';
 import { idsOf, type Version } from '../model/items';
 import type { NoteFile } from '../model/payloads';
-import type { Store } from '../store/store';
+import type { Store } from '../store';
 import type { Keys } from './keychain';
 import { loadAccesses, type Access } from './rosters';
 

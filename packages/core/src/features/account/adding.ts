@@ -1,10 +1,9 @@
 import type { Primitives } from '@shn/crypto';
 import type { Keyring } from '@shn/protocol';
+import { among, type Transaction } from '../../store';
 import { forgetNoteKeys } from '../../store/items';
 import { markSynced, PENDING_ITEMS } from '../../store/outbox';
 import { copyToShelf } from '../../store/shelves';
-import { among } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
 import { disownFiles, findUnsentFiles } from '../../sync/files/borrowed';
 import { filesOf } from '../../sync/files/file-rows';
 import { forgetDeletions } from '../../sync/pull/deletion-guard';

@@ -1,8 +1,7 @@
 import { deltaSchema, keyringAnswerSchema, type Delta } from '@shn/protocol';
 import { nullIf } from '../../model/errors';
 import { idsOf } from '../../model/items';
-import { among, setOf, type Sql } from '../../store/sql';
-import type { Store } from '../../store/store';
+import { among, setOf, type Sql, type Store } from '../../store';
 import type { Http } from '../../sync/server/http';
 import { addressOf, type Connection } from '../../trust/connection';
 import type { NoteSet } from './ownership';

@@ -1,11 +1,9 @@
 // An account that has ever been a member of a note cannot have a note of its own under that id.
 import { toHex, type Primitives } from '@shn/crypto';
 import { filingIdOf, idsOf } from '../../model/items';
-import { editItems, forgetItems, storeVersions } from '../../store/edit';
-import { loadVersions } from '../../store/items';
+import { editItems, loadVersions, sql, type Transaction } from '../../store';
+import { forgetItems, storeVersions } from '../../store/edit';
 import { enqueue } from '../../store/outbox';
-import { sql } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
 import { addressOf, type Connection } from '../../trust/connection';
 import type { Owner } from '../../trust/owner';
 import { BORROWED_NOTES, loadAccesses, notesWithRole } from '../../trust/rosters';

@@ -1,6 +1,4 @@
-import { ALL_ITEMS } from '../../store/items';
-import { anyOf, sql, type Queries } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
+import { ALL_ITEMS, anyOf, sql, type Queries, type Transaction } from '../../store';
 import { readCursor } from '../../sync/state/cursor';
 import { connection } from '../../trust/connection';
 import { readKeyState } from '../../trust/key-state';

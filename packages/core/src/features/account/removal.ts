@@ -1,7 +1,7 @@
 import { CoreError, hasCode } from '../../model/errors';
-import { factOf, isUnderKey, itemsWhere } from '../../store/items';
+import { anyOf, factOf, itemsWhere, sql, type Queries } from '../../store';
+import { isUnderKey } from '../../store/items';
 import { PENDING_ITEMS } from '../../store/outbox';
-import { anyOf, sql, type Queries } from '../../store/sql';
 import { UNSENT_FILES } from '../../sync/files/file-rows';
 import { hasServerLostFiles } from '../../sync/files/survey';
 import { pull } from '../../sync/pull/pull';

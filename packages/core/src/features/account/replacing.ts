@@ -1,8 +1,7 @@
 import type { Ports } from '../../model/ports';
+import type { Store, Transaction } from '../../store';
 import { keepingSettings } from '../../store/settings';
 import { copyToShelf, listShelves, withoutShelvedFiles } from '../../store/shelves';
-import type { Store } from '../../store/store';
-import type { Transaction } from '../../store/transaction';
 import { listFileNames } from '../../sync/files/file-rows';
 import { describeNotesInUse, disconnect, type NoteSet } from './ownership';
 

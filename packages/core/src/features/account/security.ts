@@ -3,7 +3,7 @@ import { accountSchema, recoveryCodesSchema, totpOfferSchema } from '@shn/protoc
 import type { AccountSummary, TotpOffer, TotpSetup } from '@shn/protocol';
 import { CoreError } from '../../model/errors';
 import type { Ports } from '../../model/ports';
-import type { Store } from '../../store/store';
+import type { Store } from '../../store';
 import type { Http } from '../../sync/server/http';
 import { keepToken } from '../../sync/server/token';
 import { connection } from '../../trust/connection';

@@ -1,9 +1,7 @@
 import type { Keyring } from '@shn/protocol';
 import { CoreError } from '../../model/errors';
-import { ALL_ITEMS } from '../../store/items';
+import { ALL_ITEMS, sql, type Store } from '../../store';
 import { listShelves, onShelf } from '../../store/shelves';
-import { sql } from '../../store/sql';
-import type { Store } from '../../store/store';
 import type { Owner } from '../../trust/owner';
 import type { Destination, Kinship } from './destination';
 import { describeNotesInUse, type NoteSet } from './ownership';

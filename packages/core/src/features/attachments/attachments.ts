@@ -1,9 +1,7 @@
 import { CoreError } from '../../model/errors';
 import type { NoteFile } from '../../model/payloads';
 import type { Ports, Stop } from '../../model/ports';
-import { requireNote } from '../../store/items';
-import type { Queries } from '../../store/sql';
-import type { Store } from '../../store/store';
+import { requireNote, type Queries, type Store } from '../../store';
 import type { TransferActivity, Transfers } from '../../sync/file-transfer/transfers';
 import { readStored } from '../../sync/files/content';
 import { copyIn, type NewFile } from '../../sync/files/copy-in';

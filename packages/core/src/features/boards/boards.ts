@@ -1,7 +1,6 @@
 import { BOARD_FRONT_MATTER } from '../../model/board-outline';
 import { checkName } from '../../model/names';
-import { sql } from '../../store/sql';
-import type { Store } from '../../store/store';
+import { sql, type Store } from '../../store';
 import { createNote } from '../notes/create';
 import { groupNames } from '../tags/tags';
 import type { BoardRef } from './board';

@@ -3,10 +3,7 @@ import { CARD_MARKER, outlineOf, type ColumnSpan, type Outline } from '../../mod
 import { isRealDay } from '../../model/dates';
 import { CoreError } from '../../model/errors';
 import { checkName, nameKey } from '../../model/names';
-import { editItems } from '../../store/edit';
-import { loadPayload } from '../../store/items';
-import { setOf, sql } from '../../store/sql';
-import type { Store } from '../../store/store';
+import { editItems, loadPayload, setOf, sql, type Store } from '../../store';
 import { required, withId, type Board, type Card, type CardPlace, type Column } from './board';
 
 const oneLine = (text: string) => text.replace(/[\r\n]+/g, ' ').trim();

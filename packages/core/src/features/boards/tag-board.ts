@@ -1,11 +1,8 @@
 import { CoreError } from '../../model/errors';
 import { idsOf, noteIdOf } from '../../model/items';
 import { checkName, nameKey } from '../../model/names';
-import { editFilings, editItems } from '../../store/edit';
-import { fieldOf } from '../../store/items';
-import { setOf, sql, type Queries } from '../../store/sql';
-import type { Store } from '../../store/store';
-import type { Transaction } from '../../store/transaction';
+import { editFilings, editItems, fieldOf, setOf, sql } from '../../store';
+import type { Queries, Store, Transaction } from '../../store';
 import { createNote } from '../notes/create';
 import { DISTINCT_TAGS, editTag, ensureTags, renameTag, type TagMerge } from '../tags/tags';
 import { completeTodo } from '../todos/todos';

@@ -1,10 +1,7 @@
 import { mergeByLines, type MergedText } from '../../model/diff/three-way';
 import { CoreError } from '../../model/errors';
 import { mergeTitles, type NoteText } from '../../model/text';
-import { editItems } from '../../store/edit';
-import { loadPayload } from '../../store/items';
-import type { Queries } from '../../store/sql';
-import type { Store } from '../../store/store';
+import { editItems, loadPayload, type Queries, type Store } from '../../store';
 import { titleBeforeCopying } from '../../sync/pull/conflict-copies';
 import { replaceText } from '../history/replace-text';
 

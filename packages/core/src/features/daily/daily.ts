@@ -1,9 +1,6 @@
 import { localDate } from '../../model/dates';
 import { newNotebook } from '../../model/items';
-import { putItems } from '../../store/edit';
-import { sql, type Queries } from '../../store/sql';
-import type { Store } from '../../store/store';
-import type { Transaction } from '../../store/transaction';
+import { putItems, sql, type Queries, type Store, type Transaction } from '../../store';
 import { topNotebooksNamed } from '../notebooks/notebooks';
 import { createNote } from '../notes/create';
 import { summariseNotes, type NoteSummary } from '../notes/list';

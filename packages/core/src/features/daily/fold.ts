@@ -1,9 +1,15 @@
 import { filingIdOf } from '../../model/items';
 import type { NotePayload } from '../../model/payloads';
-import { deleteItems, editFilings, editItems } from '../../store/edit';
-import { fieldOf, loadPayload, loadPayloads } from '../../store/items';
-import { sql } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
+import {
+  deleteItems,
+  editFilings,
+  editItems,
+  fieldOf,
+  loadPayload,
+  loadPayloads,
+  sql,
+  type Transaction,
+} from '../../store';
 import { BORROWED_NOTES, ONCE_SHARED_NOTES, ROSTERED_NOTES } from '../../trust/rosters';
 
 /**

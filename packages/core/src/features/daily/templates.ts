@@ -1,9 +1,6 @@
 import { addDays, localDate, startOfDay } from '../../model/dates';
 import { nameKey } from '../../model/names';
-import { loadPayload } from '../../store/items';
-import { sql, type Queries } from '../../store/sql';
-import type { Store } from '../../store/store';
-import type { Transaction } from '../../store/transaction';
+import { loadPayload, sql, type Queries, type Store, type Transaction } from '../../store';
 import { topNotebooksNamed } from '../notebooks/notebooks';
 import { createNote, type NewNote } from '../notes/create';
 import { tagsOfNotes } from '../tags/tags';

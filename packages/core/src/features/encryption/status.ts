@@ -1,6 +1,6 @@
 import { fingerprintOf } from '@shn/crypto';
 import type { EncryptionMode, ReadProblem } from '../../model/trust';
-import type { Queries } from '../../store/sql';
+import type { Queries } from '../../store';
 import type { Progress } from '../../sync/state/sync-run';
 import { measureConversion } from '../../sync/upkeep/conversion';
 import { connection } from '../../trust/connection';

@@ -1,6 +1,5 @@
 import { JsonCipher, type Vault } from '@shn/crypto';
-import { DeviceValue } from '../../store/device-value';
-import type { Store } from '../../store/store';
+import { DeviceValue, type Store } from '../../store';
 
 /**
  * Recovery keys that this device has made and its user has not saved, each in a box under the master

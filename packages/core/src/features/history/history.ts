@@ -1,6 +1,6 @@
 import { CoreError } from '../../model/errors';
 import type { NoteText } from '../../model/text';
-import type { Store } from '../../store/store';
+import type { Store } from '../../store';
 import { replaceText } from './replace-text';
 import { listVersions, loadVersion, type PastVersion } from './version-rows';
 

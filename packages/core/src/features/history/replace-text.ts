@@ -1,7 +1,5 @@
 import { sameText, type NoteText } from '../../model/text';
-import { putItems } from '../../store/edit';
-import { requireNote } from '../../store/items';
-import type { Transaction } from '../../store/transaction';
+import { putItems, requireNote, type Transaction } from '../../store';
 import { keepVersions } from './record';
 
 /** Replaces a note's text in one go. Unlike typing, this always keeps the old text in history. */

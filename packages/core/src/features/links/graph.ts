@@ -1,4 +1,4 @@
-import { sql, type Queries } from '../../store/sql';
+import { sql, type Queries } from '../../store';
 import { loadLiveTree } from '../notebooks/tree';
 import { matchingNotes } from '../search/match';
 

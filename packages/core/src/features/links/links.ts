@@ -1,11 +1,8 @@
 import { excerptAround, findLinkSpans, type LinkSpan } from '@shn/markdown/text';
 import { nameKey } from '../../model/names';
 import type { Clock } from '../../model/ports';
-import { editItems } from '../../store/edit';
-import { loadPayload, loadPayloads } from '../../store/items';
-import { sql, type Queries } from '../../store/sql';
-import type { Store } from '../../store/store';
-import type { Transaction } from '../../store/transaction';
+import { editItems, loadPayload, loadPayloads, sql } from '../../store';
+import type { Queries, Store, Transaction } from '../../store';
 import { BORROWED_NOTES } from '../../trust/rosters';
 import { findByTitle } from '../notes/titles';
 import { loadGraph, type Graph, type GraphQuery } from './graph';

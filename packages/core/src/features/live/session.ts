@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import { createNanoEvents } from 'nanoevents';
 import type { Ports, Stop } from '../../model/ports';
-import type { Store } from '../../store/store';
+import type { Store } from '../../store';
 import type { Session } from '../../sync/server/session';
 import type { Keychain } from '../../trust/keychain';
 import { loadAccess, mayWrite, needsReissue } from '../../trust/rosters';

@@ -3,11 +3,8 @@ import { CoreError } from '../../model/errors';
 import { idsOf, newNotebook } from '../../model/items';
 import { checkName, nameKey } from '../../model/names';
 import { isPutAway } from '../../model/payloads';
-import { editItems, putItems } from '../../store/edit';
-import { loadPayload } from '../../store/items';
-import { setOf, sql, type Queries, type Sql } from '../../store/sql';
-import type { Store } from '../../store/store';
-import type { Transaction } from '../../store/transaction';
+import { editItems, loadPayload, putItems, setOf, sql } from '../../store';
+import type { Queries, Sql, Store, Transaction } from '../../store';
 import { loadLiveTree, loadNotebooks, subtreeOf, type PlacedNotebook } from './tree';
 
 export interface Notebook extends PlacedNotebook {

@@ -1,6 +1,6 @@
 import { LIMITS } from '@shn/protocol';
 import { idsOf } from '../../model/items';
-import { sql, type Queries } from '../../store/sql';
+import { sql, type Queries } from '../../store';
 
 export interface NotebookRow {
   id: string;

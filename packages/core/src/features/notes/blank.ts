@@ -1,10 +1,7 @@
 import { filingIdOf } from '../../model/items';
 import { UNFILED } from '../../model/payloads';
-import { DeviceValue } from '../../store/device-value';
-import { deleteItems } from '../../store/edit';
-import { loadPayload } from '../../store/items';
-import { anyOf, type Queries } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
+import { anyOf, deleteItems, DeviceValue, loadPayload } from '../../store';
+import type { Queries, Transaction } from '../../store';
 import { PUBLISHED_NOTES } from '../../sync/state/public-links';
 import { LENT_NOTES } from '../../trust/rosters';
 import { drawingIn } from './drawings';

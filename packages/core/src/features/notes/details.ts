@@ -1,6 +1,5 @@
 import type { NoteFile } from '../../model/payloads';
-import { fieldOf } from '../../store/items';
-import { setOf, sql, type Queries } from '../../store/sql';
+import { fieldOf, setOf, sql, type Queries } from '../../store';
 import { arrange, loadNotebooks } from '../notebooks/tree';
 import { tagsOfNotes, type Tag } from '../tags/tags';
 import { summariseNotes, type NoteSummary } from './list';

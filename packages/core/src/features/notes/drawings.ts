@@ -1,7 +1,5 @@
 import { idsOf, ofType, type Content } from '../../model/items';
-import { DeviceValue } from '../../store/device-value';
-import type { Queries } from '../../store/sql';
-import type { Before } from '../../store/transaction';
+import { DeviceValue, type Before, type Queries } from '../../store';
 
 /** A drawing that has been neither saved into its note nor discarded. */
 export interface UnfinishedDrawing {

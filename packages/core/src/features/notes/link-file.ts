@@ -1,7 +1,6 @@
 import { linkToFile } from '@shn/markdown/text';
 import { CoreError } from '../../model/errors';
-import { editItems } from '../../store/edit';
-import type { Transaction } from '../../store/transaction';
+import { editItems, type Transaction } from '../../store';
 import { loadFiles } from '../../sync/files/file-rows';
 
 /** Adds a paragraph that links to a stored file. */

@@ -1,6 +1,6 @@
+import { raw, setOf, sql, type Queries } from '../../store';
 import { PENDING_ITEMS } from '../../store/outbox';
 import type { NoteSort } from '../../store/settings';
-import { raw, setOf, sql, type Queries } from '../../store/sql';
 import { tally } from '../../store/tallies';
 import { hasUnsentFile } from '../../sync/files/file-rows';
 import { PUBLISHED_NOTES } from '../../sync/state/public-links';

@@ -1,8 +1,6 @@
 import type { NotePayload } from '../../model/payloads';
 import type { Clock } from '../../model/ports';
-import { editFilings, editItems } from '../../store/edit';
-import { requireNote } from '../../store/items';
-import type { Store } from '../../store/store';
+import { editFilings, editItems, requireNote, type Store } from '../../store';
 import { requireNotebook } from '../notebooks/notebooks';
 import { discardIfBlank, listStarted, markStarted, unmarkStarted } from './blank';
 import { createNote, type NewNote } from './create';

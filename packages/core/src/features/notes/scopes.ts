@@ -1,4 +1,4 @@
-import { sql, type Sql } from '../../store/sql';
+import { sql, type Sql } from '../../store';
 import { tally } from '../../store/tallies';
 import { BORROWED_NOTES } from '../../trust/rosters';
 import { countTagged, twinsOf } from '../tags/tags';

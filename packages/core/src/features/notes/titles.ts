@@ -1,5 +1,5 @@
 import { nameKey } from '../../model/names';
-import { sql, type Queries } from '../../store/sql';
+import { sql, type Queries } from '../../store';
 
 const MOST_SUGGESTIONS = 20;
 

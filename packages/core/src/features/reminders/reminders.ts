@@ -1,8 +1,6 @@
 import { MINUTE_MS } from '../../model/dates';
 import type { Clock } from '../../model/ports';
-import { editFilings } from '../../store/edit';
-import { sql } from '../../store/sql';
-import type { Store } from '../../store/store';
+import { editFilings, sql, type Store } from '../../store';
 import { summariseNotes, type NoteSummary } from '../notes/list';
 
 /** A notification to show. */

@@ -1,7 +1,7 @@
 import { searchableText, type SearchTerm } from '@shn/markdown/text';
 import { idsOf } from '../../model/items';
 import { nameKey } from '../../model/names';
-import { join, raw, setOf, sql, type Queries, type Sql } from '../../store/sql';
+import { join, raw, setOf, sql, type Queries, type Sql } from '../../store';
 import { loadLiveTree, type PlacedNotebook } from '../notebooks/tree';
 import { parsePeriod } from './periods';
 import { parseQuery, type Clause } from './query';

@@ -1,5 +1,5 @@
 import { nameKey } from '../../model/names';
-import { sql, type Queries, type Sql } from '../../store/sql';
+import { sql, type Queries, type Sql } from '../../store';
 import { matchingNotes } from './match';
 
 /** Words that are in more notes than this tell them apart too little to be worth scoring. */

@@ -1,11 +1,8 @@
 import { excerptAround, findTerms, type SearchTerm } from '@shn/markdown/text';
 import { checkName } from '../../model/names';
 import { PAYLOAD_VERSION, type Payloads } from '../../model/payloads';
-import { deleteItems, editItems, putItems } from '../../store/edit';
-import { loadPayloads } from '../../store/items';
-import { sql } from '../../store/sql';
-import type { Store } from '../../store/store';
-import type { Transaction } from '../../store/transaction';
+import { deleteItems, editItems, loadPayloads, putItems, sql } from '../../store';
+import type { Store, Transaction } from '../../store';
 import { termsOf } from './query';
 
 export interface SavedSearch {

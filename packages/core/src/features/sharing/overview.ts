@@ -1,6 +1,6 @@
 import { fingerprintOf, type Primitives } from '@shn/crypto';
 import type { Permission, Person } from '@shn/protocol';
-import type { Queries } from '../../store/sql';
+import type { Queries } from '../../store';
 import { isBorrowing, loadAccess, membersOf } from '../../trust/rosters';
 
 export interface Contact {

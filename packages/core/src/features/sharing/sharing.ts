@@ -3,10 +3,8 @@ import { emailSchema, LIMITS, type Member, type Permission, type Person } from '
 import { dequal } from 'dequal';
 import { CoreError } from '../../model/errors';
 import type { Ports } from '../../model/ports';
+import { requireNote, setOf, sql, type Store } from '../../store';
 import { saltDocument, seedDocuments } from '../../store/documents';
-import { requireNote } from '../../store/items';
-import { setOf, sql } from '../../store/sql';
-import type { Store } from '../../store/store';
 import { pull } from '../../sync/pull/pull';
 import { retryQuarantined } from '../../sync/pull/retry';
 import { dismissKept, listKept, releaseWithheld, type KeptNote } from '../../sync/state/kept-notes';

@@ -1,12 +1,20 @@
 import { idsOf } from '../../model/items';
 import { checkName, nameKey } from '../../model/names';
 import { PAYLOAD_VERSION, type Payloads } from '../../model/payloads';
-import { deleteItems, editFilings, editItems, putItems } from '../../store/edit';
-import { loadPayloads } from '../../store/items';
-import { setOf, sql, type Queries, type Sql } from '../../store/sql';
-import type { Store } from '../../store/store';
+import {
+  deleteItems,
+  editFilings,
+  editItems,
+  loadPayloads,
+  putItems,
+  setOf,
+  sql,
+  type Queries,
+  type Sql,
+  type Store,
+  type Transaction,
+} from '../../store';
 import { tally } from '../../store/tallies';
-import type { Transaction } from '../../store/transaction';
 
 export interface Tag {
   id: string;

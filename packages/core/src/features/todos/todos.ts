@@ -1,10 +1,7 @@
 import { withCompletion } from '../../model/completions';
 import { CoreError } from '../../model/errors';
 import type { NotePayload } from '../../model/payloads';
-import { editFilings, editItems } from '../../store/edit';
-import { requireNote } from '../../store/items';
-import type { Store } from '../../store/store';
-import type { Transaction } from '../../store/transaction';
+import { editFilings, editItems, requireNote, type Store, type Transaction } from '../../store';
 import { refuseRule } from './rule';
 import { nextOccurrence, parseSeries, printSeries, ruleOf } from './series';
 import { fromWallClock, toWallClock } from './wall-clock';

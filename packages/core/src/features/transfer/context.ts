@@ -1,5 +1,5 @@
 import type { Ports } from '../../model/ports';
-import type { Store } from '../../store/store';
+import type { Store } from '../../store';
 import type { Attachments } from '../attachments/attachments';
 
 /** What `@shn/core/transfer` needs of a core. It is loaded on demand, so it is no part of one. */

@@ -1,9 +1,7 @@
 import { fingerprint } from '@shn/formats';
 import { isFilingId, noteIdOf } from '../../model/items';
-import { DeviceValue } from '../../store/device-value';
-import { ALL_ITEMS, fieldOf, itemsWhere } from '../../store/items';
-import { sql, type Queries } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
+import { ALL_ITEMS, DeviceValue, fieldOf, itemsWhere, sql } from '../../store';
+import type { Queries, Transaction } from '../../store';
 import { BORROWED_NOTES } from '../../trust/rosters';
 
 /** How ids here relate to the ids that notes and notebooks have in exports. */

@@ -1,7 +1,7 @@
 import { FormatError, openExport } from '@shn/formats';
 import type { FormatErrorCode, InputFile, Receiver, Skipped, Source, Zips } from '@shn/formats';
 import { CoreError, type CoreErrorCode } from '../../model/errors';
-import { explainDiskFull } from '../../store/store';
+import { explainDiskFull } from '../../store';
 import { foldDailyNotes } from '../daily/fold';
 import { loadNotebooks } from '../notebooks/tree';
 import { throwIfCancelled } from './cancelling';

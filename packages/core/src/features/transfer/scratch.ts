@@ -1,6 +1,6 @@
 import { Spool } from '@shn/formats';
 import { DAY_MS } from '../../model/dates';
-import { DeviceValue } from '../../store/device-value';
+import { DeviceValue } from '../../store';
 import type { TransferContext } from './context';
 
 const onRecord = new DeviceValue<[name: string, madeAt: string][]>('scratch files');

@@ -1,13 +1,10 @@
 import { LIMITS } from '@shn/protocol';
 import { DAY_MS } from '../../model/dates';
-import { deleteItems, editItems } from '../../store/edit';
-import { factOf, fieldOf } from '../../store/items';
+import { anyOf, deleteItems, editItems, factOf, fieldOf, setOf, sql } from '../../store';
+import type { Queries, Sql, Store, Transaction } from '../../store';
 import { PENDING_ITEMS } from '../../store/outbox';
 import { scrubDeletedText } from '../../store/scrub';
-import { anyOf, setOf, sql, type Queries, type Sql } from '../../store/sql';
 import { readSteadyTime, surelyDaysBefore } from '../../store/steady-time';
-import type { Store } from '../../store/store';
-import type { Transaction } from '../../store/transaction';
 import { QUARANTINED_ITEMS } from '../../trust/quarantine';
 import { BORROWED_NOTES, LENT_NOTES } from '../../trust/rosters';
 import { ancestryOf, arrange, loadLiveTree, loadNotebooks, subtreeOf } from '../notebooks/tree';

@@ -1,8 +1,5 @@
 import type { NoteFile } from '../../model/payloads';
-import { putItems } from '../../store/edit';
-import { loadPayloads } from '../../store/items';
-import { sql, type Queries, type Sql } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
+import { loadPayloads, putItems, sql, type Queries, type Sql, type Transaction } from '../../store';
 import { BORROWED_NOTES } from '../../trust/rosters';
 import {
   filesWhere,

@@ -3,9 +3,8 @@ import { LIMITS } from '@shn/protocol';
 import { CoreError } from '../../model/errors';
 import type { NoteFile } from '../../model/payloads';
 import type { Ports } from '../../model/ports';
-import { sql } from '../../store/sql';
+import { explainDiskFull, sql, type Store } from '../../store';
 import { readSteadyTime } from '../../store/steady-time';
-import { explainDiskFull, type Store } from '../../store/store';
 import { blocksOf, type FileContent } from './content';
 import { localNameOf } from './file-rows';
 

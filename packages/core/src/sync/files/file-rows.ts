@@ -1,7 +1,6 @@
 import type { FileForm } from '@shn/protocol';
 import type { NoteFile } from '../../model/payloads';
-import { setOf, sql, type Queries, type Sql } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
+import { setOf, sql, type Queries, type Sql, type Transaction } from '../../store';
 import { notesWithRole, roleOf, SEALED_BORROWED_NOTES } from '../../trust/rosters';
 import { WITHHELD_FILES } from '../state/kept-notes';
 

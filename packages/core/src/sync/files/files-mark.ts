@@ -1,5 +1,4 @@
-import { DeviceValue } from '../../store/device-value';
-import type { Store } from '../../store/store';
+import { DeviceValue, type Store } from '../../store';
 
 // The server's mark changes whenever one of the account's files comes or goes. While it is the one
 // under which the device last found every file in place, there is no need to ask about each again.

@@ -1,6 +1,5 @@
 import type { Clock, Stop } from '../../model/ports';
-import { sql } from '../../store/sql';
-import type { Store } from '../../store/store';
+import { sql, type Store } from '../../store';
 import type { Job } from './survey';
 
 const GATHERING_MS = 100;

@@ -1,9 +1,7 @@
 import { LIMITS } from '@shn/protocol';
 import { nullIf } from '../../model/errors';
 import { idsOf, ofType, type Version } from '../../model/items';
-import { inBatches } from '../../store/batches';
-import { DeviceValue } from '../../store/device-value';
-import { setOf, sql, type Queries } from '../../store/sql';
+import { DeviceValue, inBatches, setOf, sql, type Queries } from '../../store';
 import { BORROWED_NOTES, notesWithRole } from '../../trust/rosters';
 import type { SyncRun } from '../state/sync-run';
 import { LISTING_NOTES } from './file-rows';

@@ -1,8 +1,7 @@
 import { mentionedIds } from '../../model/file-links';
 import { idsOf, ofType, type Content } from '../../model/items';
 import type { NoteFile, NotePayload } from '../../model/payloads';
-import { setOf, sql, type Queries } from '../../store/sql';
-import type { Before } from '../../store/transaction';
+import { setOf, sql, type Before, type Queries } from '../../store';
 import { isBorrowing, loadAccesses } from '../../trust/rosters';
 import { filesWhere, IS_ON_LOAN, loadFiles } from './file-rows';
 

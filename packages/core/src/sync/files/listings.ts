@@ -1,9 +1,8 @@
 import { idsOf, ofType, type Content, type Version } from '../../model/items';
 import type { NoteFile, NotePayload } from '../../model/payloads';
+import { setOf, sql, type Before, type Queries, type Transaction } from '../../store';
 import { findRows } from '../../store/note-index';
-import { setOf, sql, type Queries } from '../../store/sql';
 import { withNewText } from '../../store/text-index';
-import type { Before, Transaction } from '../../store/transaction';
 import { reportIncident } from '../../trust/incidents';
 import { roleOf, ROSTERED_NOTES, type Role } from '../../trust/rosters';
 import { loadFiles, registerFiles, type Listing } from './file-rows';

@@ -3,9 +3,7 @@ import type { FileForm, UploadState } from '@shn/protocol';
 import { DAY_MS } from '../../model/dates';
 import { idsOf } from '../../model/items';
 import type { SqlValue } from '../../model/ports';
-import { inBatches } from '../../store/batches';
-import { setOf, sql, type Queries, type Sql } from '../../store/sql';
-import type { Store } from '../../store/store';
+import { inBatches, setOf, sql, type Queries, type Sql, type Store } from '../../store';
 import type { Http } from '../server/http';
 import { WITHHELD_FILES } from '../state/kept-notes';
 import {

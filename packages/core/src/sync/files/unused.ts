@@ -1,9 +1,8 @@
 import { LIMITS } from '@shn/protocol';
 import type { Files } from '../../model/ports';
+import { sql, type Store } from '../../store';
 import { withoutShelvedFiles } from '../../store/shelves';
-import { sql } from '../../store/sql';
 import { readSteadyTime, surelyDaysBefore } from '../../store/steady-time';
-import type { Store } from '../../store/store';
 import { IS_LISTED } from './file-rows';
 
 /** Removes files that no note, in Trash or not, has listed for 30 days. Until then undo finds them. */

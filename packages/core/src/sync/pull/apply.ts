@@ -1,11 +1,11 @@
 import type { Item } from '@shn/protocol';
 import { idsOf, type Content, type Pending } from '../../model/items';
 import type { Action } from '../../model/plan/actions';
-import { putItems, storeVersions } from '../../store/edit';
-import { ALL_ITEMS, recordReceipts } from '../../store/items';
+import { ALL_ITEMS, among, except, putItems, setOf } from '../../store';
+import type { Before, Transaction } from '../../store';
+import { storeVersions } from '../../store/edit';
+import { recordReceipts } from '../../store/items';
 import { enqueue, markSynced, offerAgain, rebase } from '../../store/outbox';
-import { among, except, setOf } from '../../store/sql';
-import type { Before, Transaction } from '../../store/transaction';
 import { reportIncident } from '../../trust/incidents';
 import { quarantine } from '../../trust/quarantine';
 import { READ_ONLY_NOTES } from '../../trust/rosters';

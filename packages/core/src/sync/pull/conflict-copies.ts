@@ -4,10 +4,8 @@ import { shortenTitle } from '../../model/names';
 import { isPutAway, UNFILED, type NotePayload } from '../../model/payloads';
 import type { LosingVersion } from '../../model/plan/actions';
 import type { NoteText } from '../../model/text';
-import { editItems, putItems } from '../../store/edit';
-import { fieldOf, loadPayload, loadPayloads } from '../../store/items';
-import { sql, type Queries, type Sql } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
+import { editItems, fieldOf, loadPayload, loadPayloads, putItems, sql } from '../../store';
+import type { Queries, Sql, Transaction } from '../../store';
 import { withholdLike } from '../state/kept-notes';
 
 /** The same on every device, so that two which each need the notebook create one between them. */

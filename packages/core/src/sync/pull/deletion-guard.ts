@@ -1,11 +1,11 @@
 import { HOUR_MS } from '../../model/dates';
 import { idsOf, type Content, type Version } from '../../model/items';
 import type { Payload } from '../../model/payloads';
-import { deleteItems, storeVersions } from '../../store/edit';
-import { itemsWhere, loadVersions, parsePayload, printPayload } from '../../store/items';
+import { anyOf, deleteItems, itemsWhere, loadVersions, setOf, sql } from '../../store';
+import type { Queries, Transaction } from '../../store';
+import { storeVersions } from '../../store/edit';
+import { parsePayload, printPayload } from '../../store/items';
 import { enqueue, HELD_ITEMS, hold, rebase } from '../../store/outbox';
-import { anyOf, setOf, sql, type Queries } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
 import { BORROWED_NOTES } from '../../trust/rosters';
 
 // When most of a device's notes are deleted for good elsewhere, it holds them until its user decides.

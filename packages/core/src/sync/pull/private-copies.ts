@@ -1,10 +1,7 @@
 import { linkToFile } from '@shn/markdown/text';
 import { filingIdOf, idsOf } from '../../model/items';
 import { UNFILED, type NotePayload } from '../../model/payloads';
-import { putItems } from '../../store/edit';
-import { loadPayload } from '../../store/items';
-import { setOf } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
+import { loadPayload, putItems, setOf, type Transaction } from '../../store';
 import { readKeyState } from '../../trust/key-state';
 import { loadAccess } from '../../trust/rosters';
 import { findUnsentFiles } from '../files/borrowed';

@@ -1,7 +1,7 @@
 import { deltaSchema, itemSchema } from '@shn/protocol';
 import * as z from 'zod';
 import { mapInTurns } from '../../model/giving-way';
-import { batchScale } from '../../store/batches';
+import { batchScale } from '../../store';
 import { openItems } from '../../trust/open';
 import { takeInFilesMark } from '../files/files-mark';
 import { validated } from '../server/http';

@@ -1,6 +1,5 @@
 import type { ReadProblem } from '../../model/trust';
-import { batchScale, inBatches } from '../../store/batches';
-import type { Store } from '../../store/store';
+import { batchScale, inBatches, type Store } from '../../store';
 import type { Keys } from '../../trust/keychain';
 import { openItems, type OpenOptions } from '../../trust/open';
 import { findStillQuarantined, loadQuarantined, quarantinedFor } from '../../trust/quarantine';

@@ -1,9 +1,7 @@
 import { buildsOn, type Item } from '@shn/protocol';
 import { idsOf } from '../../model/items';
-import { loadVersions } from '../../store/items';
+import { loadVersions, setOf, sql, type Transaction } from '../../store';
 import { loadPending, retryRefused } from '../../store/outbox';
-import { setOf, sql } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
 import type { OpenedItem } from '../../trust/open';
 import { readOwner } from '../../trust/owner';
 import { pin } from '../../trust/pins';

@@ -1,10 +1,8 @@
 import { mapInTurns } from '../../model/giving-way';
 import { plan } from '../../model/plan/plan';
+import { loadVersions, setOf, type Transaction } from '../../store';
 import { loadMergeTools } from '../../store/documents';
-import { loadVersions } from '../../store/items';
 import { loadPending } from '../../store/outbox';
-import { setOf } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
 import type { Keys } from '../../trust/keychain';
 import type { OpenedItem } from '../../trust/open';
 import { dropQuarantined } from '../../trust/quarantine';

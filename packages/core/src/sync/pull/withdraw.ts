@@ -2,11 +2,9 @@ import { buildsOn, type Withdrawal } from '@shn/protocol';
 import { idsOf, type Version } from '../../model/items';
 import type { NotePayload } from '../../model/payloads';
 import { sameText } from '../../model/text';
+import { loadVersions, setOf, type Transaction } from '../../store';
 import { forgetItems } from '../../store/edit';
-import { loadVersions } from '../../store/items';
 import { loadPending } from '../../store/outbox';
-import { setOf } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
 import { connection } from '../../trust/connection';
 import { dropQuarantined } from '../../trust/quarantine';
 import {

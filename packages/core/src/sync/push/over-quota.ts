@@ -1,6 +1,5 @@
-import { factOf } from '../../store/items';
+import { factOf, sql } from '../../store';
 import { REFUSALS, retryRefused } from '../../store/outbox';
-import { sql } from '../../store/sql';
 import { lenderOf } from '../../trust/rosters';
 import type { SyncRun } from '../state/sync-run';
 import { push } from './push';

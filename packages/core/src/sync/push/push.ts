@@ -1,10 +1,9 @@
 import { batchResultSchema, LIMITS, type BatchResult, type WriteResult } from '@shn/protocol';
 import { CoreError, hasCode } from '../../model/errors';
 import { idsOf, type Version } from '../../model/items';
-import { factOf, recordReceipts } from '../../store/items';
+import { factOf, setOf, sql, type Transaction } from '../../store';
+import { recordReceipts } from '../../store/items';
 import * as outbox from '../../store/outbox';
-import { setOf, sql } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
 import { ROSTERED_NOTES } from '../../trust/rosters';
 import { sealItems, type Outgoing } from '../../trust/seal';
 import { findVouchedFiles } from '../files/listings';

@@ -1,6 +1,6 @@
 import { CoreError } from '../../model/errors';
 import type { Ports } from '../../model/ports';
-import type { Store } from '../../store/store';
+import type { Store } from '../../store';
 import { connection, requireConnection, type Connection } from '../../trust/connection';
 import { Http } from './http';
 import { readToken } from './token';

@@ -1,6 +1,4 @@
-import { DeviceValue } from '../../store/device-value';
-import type { Queries } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
+import { DeviceValue, type Queries, type Transaction } from '../../store';
 import { requireConnection } from '../../trust/connection';
 
 const stored = new DeviceValue<string>('cursor');

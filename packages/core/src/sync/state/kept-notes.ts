@@ -1,7 +1,6 @@
 // What a member could no longer put into someone else's note becomes a note of their own. If it was
 // encrypted there and would not be in their account, it is withheld from the server until they choose.
-import { sql, type Queries } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
+import { sql, type Queries, type Transaction } from '../../store';
 
 /** The member's right to edit has `ended`, or the owner has `deleted` the note or moved it to Trash. */
 export type KeptReason = 'ended' | 'deleted';

@@ -1,9 +1,7 @@
 import type { Delta, Link, WriteId } from '@shn/protocol';
 import { idsOf } from '../../model/items';
-import { factOf } from '../../store/items';
+import { anyOf, factOf, setOf, sql, type Queries, type Sql, type Transaction } from '../../store';
 import { PENDING_ITEMS } from '../../store/outbox';
-import { anyOf, setOf, sql, type Queries, type Sql } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
 import { connection } from '../../trust/connection';
 import { QUARANTINED_ITEMS } from '../../trust/quarantine';
 

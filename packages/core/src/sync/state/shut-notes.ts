@@ -2,12 +2,9 @@
 // Members keep such a note meanwhile, and their edits wait.
 import { LIMITS } from '@shn/protocol';
 import { dequal } from 'dequal';
-import { inBatches } from '../../store/batches';
-import { DeviceValue } from '../../store/device-value';
-import { ALL_ITEMS } from '../../store/items';
+import { ALL_ITEMS, among, anyOf, DeviceValue, except, inBatches, sql } from '../../store';
+import type { Store } from '../../store';
 import { PENDING_ITEMS } from '../../store/outbox';
-import { among, anyOf, except, sql } from '../../store/sql';
-import type { Store } from '../../store/store';
 import { QUARANTINED_ITEMS } from '../../trust/quarantine';
 import { BORROWED_NOTES, NOTES_TO_REISSUE, notesWithRole } from '../../trust/rosters';
 import { NOTES_WITH_LINKS_TO_END } from './public-links';

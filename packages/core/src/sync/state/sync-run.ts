@@ -1,4 +1,4 @@
-import type { Store } from '../../store/store';
+import type { Store } from '../../store';
 import type { Keychain } from '../../trust/keychain';
 import type { Http } from '../server/http';
 

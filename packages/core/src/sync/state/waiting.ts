@@ -1,7 +1,7 @@
 import type { Refusal } from '@shn/protocol';
 import { CoreError } from '../../model/errors';
+import { among, anyOf, sql, type Queries } from '../../store';
 import { HELD_ITEMS, PENDING_ITEMS, REFUSALS } from '../../store/outbox';
-import { among, anyOf, sql, type Queries } from '../../store/sql';
 import { QUARANTINED_ITEMS } from '../../trust/quarantine';
 import { NOTES_TO_REISSUE } from '../../trust/rosters';
 import { WITHHELD_NOTES } from './kept-notes';

@@ -1,10 +1,9 @@
 import { sealItem } from '@shn/crypto';
 import { batchResultSchema } from '@shn/protocol';
 import { MINUTE_MS } from '../../model/dates';
-import { factOf, isUnderKey, ITEM_KEYS, itemsWhere } from '../../store/items';
+import { anyOf, factOf, itemsWhere, sql, type Queries, type Transaction } from '../../store';
+import { isUnderKey, ITEM_KEYS } from '../../store/items';
 import { offerAgain, retryRefused, STUCK_ITEMS } from '../../store/outbox';
-import { anyOf, sql, type Queries } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
 import { reportIncident } from '../../trust/incidents';
 import { readKeyState, writeKeyState } from '../../trust/key-state';
 import type { Keys } from '../../trust/keychain';

@@ -2,7 +2,7 @@ import { openLinkKey, sealSnapshot } from '@shn/crypto';
 import { nullIf } from '../../model/errors';
 import { withoutCut } from '../../model/file-links';
 import { idsOf, type Version } from '../../model/items';
-import { loadVersions } from '../../store/items';
+import { loadVersions } from '../../store';
 import { connection } from '../../trust/connection';
 import type { Keys } from '../../trust/keychain';
 import { pull } from '../pull/pull';

@@ -1,7 +1,6 @@
-import { ALL_ITEMS, forgetReceipts } from '../../store/items';
+import { ALL_ITEMS, except, type Transaction } from '../../store';
+import { forgetReceipts } from '../../store/items';
 import { offerAgain, retryRefused } from '../../store/outbox';
-import { except } from '../../store/sql';
-import type { Transaction } from '../../store/transaction';
 import { dropQuarantined, QUARANTINED_ITEMS } from '../../trust/quarantine';
 import { markRostersLost, READ_ONLY_NOTES } from '../../trust/rosters';
 import { forgetWhatServerHolds } from '../files/file-rows';
