@@ -22,7 +22,7 @@ import { Tags } from './features/tags/tags';
 import { Todos } from './features/todos/todos';
 import type { TransferContext } from './features/transfer/context';
 import { Trash } from './features/trash/trash';
-import type { Ports, Stop } from './model/ports';
+import type { Ports, Stop } from './model';
 import { Store } from './store';
 import { withDocumentsInStep } from './store/documents';
 import { indexItems, unindexOwnersMarks } from './store/note-index';
@@ -37,9 +37,8 @@ import { indexListings } from './sync/files/listings';
 import { removeUnusedFiles } from './sync/files/unused';
 import { Session } from './sync/server/session';
 import { Sync } from './sync/sync';
-import { Keychain } from './trust/keychain';
+import { BORROWED_NOTES, Keychain } from './trust';
 import { checkRights } from './trust/rights';
-import { BORROWED_NOTES } from './trust/rosters';
 
 /** One device's notes. */
 export interface Core {

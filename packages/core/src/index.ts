@@ -6,9 +6,9 @@ export {
 } from '@shn/crypto';
 export { findTerms, type SearchTerm } from '@shn/markdown/text';
 export type { SetAsideNotes } from './features/account/account';
-export type { Connection } from './trust/connection';
+export type { Connection } from './trust/account';
 export type { Operator } from './features/account/operator';
-export type { Owner } from './trust/owner';
+export type { Owner } from './trust/account';
 export type {
   NotesChoice,
   OtherAccountQuestion,

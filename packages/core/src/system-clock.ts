@@ -1,5 +1,5 @@
 /* eslint-disable no-restricted-globals -- The one adapter that is the same on every platform. */
-import type { Clock } from './model/ports';
+import type { Clock } from './model';
 
 export const systemClock: Clock = {
   now: () => new Date(),

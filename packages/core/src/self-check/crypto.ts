@@ -1,4 +1,4 @@
-import type { Ports } from '../model/ports';
+import type { Ports } from '../model';
 import type { Contract } from './contract';
 import { IDS_CONTRACT } from './ports';
 import { EXPECTED_VECTORS, readVectors } from './read-vectors';

@@ -1,4 +1,4 @@
-import type { Ports } from '../model/ports';
+import type { Ports } from '../model';
 import type { Contract } from './contract';
 
 const failure = (work: Promise<unknown>) => work.then(() => 'no error', String);

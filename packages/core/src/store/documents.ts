@@ -1,6 +1,5 @@
-import type { Content } from '../model/items';
+import type { Content, LiveState, NotePayload, Payload } from '../model';
 import type { MergeTools } from '../model/merge/text';
-import type { LiveState, NotePayload, Payload } from '../model/payloads';
 import { putItems } from './edit';
 import { factOf, fieldOf, loadPayload, loadPayloads } from './items';
 import { loadLiveDocument } from './load-document';

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import { produce, type Draft } from 'immer';
-import { filingIdOf, idsOf, type Content, type Version } from '../model/items';
-import { UNFILED, type FilingPayload, type ItemType, type Payloads } from '../model/payloads';
+import { filingIdOf, idsOf, UNFILED } from '../model';
+import type { Content, FilingPayload, ItemType, Payloads, Version } from '../model';
 import { inBatches } from './batches';
 import { deleteItemRows, loadPayloads, loadVersions, saveVersions } from './items';
 import { enqueue, keepAsBases, markSynced } from './outbox';

@@ -1,8 +1,6 @@
 import type { Lineage } from '@shn/protocol';
-import { CoreError } from '../model/errors';
-import { mapInTurns } from '../model/giving-way';
-import type { Version } from '../model/items';
-import type { ItemType, NotePayload, Payload, Payloads } from '../model/payloads';
+import { CoreError, mapInTurns } from '../model';
+import type { ItemType, NotePayload, Payload, Payloads, Version } from '../model';
 import { raw, setOf, sql, type Queries, type Sql } from './sql';
 import type { Transaction } from './transaction';
 

@@ -1,5 +1,4 @@
-import { CoreError } from '../model/errors';
-import type { Database } from '../model/ports';
+import { CoreError, type Database } from '../model';
 import { TALLIES_SCHEMA } from './tallies';
 import { rebuildLinks } from './text-index';
 import type { Transaction } from './transaction';

@@ -1,10 +1,7 @@
 import { snippetOf } from '@shn/markdown/text';
+import { idsOf, mapInTurns, nameKey, noteIdOf, ofType } from '../model';
+import type { Content, NotePayload, SqlValue } from '../model';
 import { isBoardNote } from '../model/board-outline';
-import { mapInTurns } from '../model/giving-way';
-import { idsOf, noteIdOf, ofType, type Content } from '../model/items';
-import { nameKey } from '../model/names';
-import type { NotePayload } from '../model/payloads';
-import type { SqlValue } from '../model/ports';
 import { raw, setOf, sql, type Queries, type Sql } from './sql';
 import type { Transaction } from './transaction';
 

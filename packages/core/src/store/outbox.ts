@@ -1,5 +1,5 @@
 import { LIMITS, type Refusal } from '@shn/protocol';
-import { idsOf, type Base, type Pending, type Version } from '../model/items';
+import { idsOf, type Base, type Pending, type Version } from '../model';
 import {
   ALL_ITEMS,
   factOf,
@@ -116,13 +116,12 @@ export async function markSynced(tx: Transaction, ids: string[]): Promise<void> 
 /** The server has these versions, so each becomes the first base of the newer one that is pending. */
 export async function rebase(
   tx: Transaction,
-  onServer: { version: Version; laterBases?: Base[] }[],
+  onServer: (Version & { laterBases?: Base[] })[],
 ): Promise<void> {
   if (onServer.length === 0) return;
-  const versions = onServer.map(({ version }) => version);
-  await recordReceipts(tx, versions);
-  await tx.run(sql`DELETE FROM bases WHERE item_id IN ${setOf(idsOf(versions))}`);
-  const rows = onServer.flatMap(({ version: { id, lineage, payload }, laterBases = [] }) => [
+  await recordReceipts(tx, onServer);
+  await tx.run(sql`DELETE FROM bases WHERE item_id IN ${setOf(idsOf(onServer))}`);
+  const rows = onServer.flatMap(({ id, lineage, payload, laterBases = [] }) => [
     [id, lineage[0], printPayload(payload)],
     ...laterBases.map((base) => [id, base.writeId, printPayload(base.payload)]),
   ]);

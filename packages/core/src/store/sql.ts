@@ -1,5 +1,5 @@
 import sql, { bulk, join, raw, Sql } from 'sql-template-tag';
-import type { Database, SqlValue } from '../model/ports';
+import type { Database, SqlValue } from '../model';
 
 export { join, raw, sql, type Sql };
 

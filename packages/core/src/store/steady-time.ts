@@ -1,4 +1,4 @@
-import { DAY_MS } from '../model/dates';
+import { DAY_MS } from '../model';
 import { DeviceValue } from './device-value';
 import type { Transaction } from './transaction';
 

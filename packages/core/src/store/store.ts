@@ -1,8 +1,7 @@
 import { createWriter, type WriteId } from '@shn/protocol';
 import { Mutex } from 'async-mutex';
 import { createNanoEvents } from 'nanoevents';
-import { CoreError } from '../model/errors';
-import type { GiveWay, Log, Ports, Stop } from '../model/ports';
+import { CoreError, type GiveWay, type Log, type Ports, type Stop } from '../model';
 import type { DeviceValue } from './device-value';
 import { migrate, needsMigration } from './migrations';
 import { listTablesInUse, takeFromShelf } from './shelves';

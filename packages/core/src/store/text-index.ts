@@ -1,9 +1,6 @@
 import { findLinks, searchableText } from '@shn/markdown/text';
 import { dequal } from 'dequal';
-import { mapInTurns } from '../model/giving-way';
-import { idsOf, ofType, type Content } from '../model/items';
-import { nameKey } from '../model/names';
-import type { NotePayload } from '../model/payloads';
+import { idsOf, mapInTurns, nameKey, ofType, type Content, type NotePayload } from '../model';
 import { inBatches } from './batches';
 import { loadPayloads } from './items';
 import { findRows } from './note-index';

@@ -1,6 +1,5 @@
 import { extendLineage, type WriteId } from '@shn/protocol';
-import type { Content, Version } from '../model/items';
-import type { GiveWay, Ports } from '../model/ports';
+import type { Content, GiveWay, Ports, Version } from '../model';
 import { Queries } from './sql';
 
 /** What a listener may care about: a type of item, or a part of the device's own state. */

@@ -1,7 +1,5 @@
 import type { ServerEvent } from '@shn/protocol';
-import { MINUTE_MS } from '../model/dates';
-import { hasCode } from '../model/errors';
-import type { Ports, Stop } from '../model/ports';
+import { hasCode, MINUTE_MS, type Ports, type Stop } from '../model';
 import type { Store } from '../store';
 import type { Settings } from '../store/settings';
 import type { Transfers } from './file-transfer/transfers';

@@ -1,4 +1,4 @@
-import { hasCode } from '../model/errors';
+import { hasCode } from '../model';
 import { pull } from './pull/pull';
 import { retryLocked } from './pull/retry';
 import { pushWhatHadNoRoom } from './push/over-quota';

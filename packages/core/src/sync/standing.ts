@@ -1,11 +1,9 @@
 import type { Refusal } from '@shn/protocol';
-import type { ReadProblem } from '../model/trust';
+import type { ReadProblem } from '../model';
 import { among, DeviceValue, except, sql, type Queries } from '../store';
 import { HELD_ITEMS, PENDING_ITEMS, REFUSALS } from '../store/outbox';
 import { tally } from '../store/tallies';
-import { readKeyState } from '../trust/key-state';
-import { quarantinedFor } from '../trust/quarantine';
-import { lenderOf } from '../trust/rosters';
+import { lenderOf, quarantinedFor, readKeyState } from '../trust';
 import { AWAITED_FILES, UNSENT_FILES } from './files/file-rows';
 import { WITHHELD_FILES, WITHHELD_NOTES } from './state/kept-notes';
 import { countUnsentLinks } from './state/public-links';

@@ -1,11 +1,10 @@
 import { produce } from 'immer';
 import { createNanoEvents } from 'nanoevents';
-import { CoreError, hasCode } from '../model/errors';
-import type { Ports, Stop } from '../model/ports';
+import { CoreError, hasCode, type Ports, type Stop } from '../model';
 import type { Store } from '../store';
 import { retryRefused } from '../store/outbox';
 import { scrubDeletedText } from '../store/scrub';
-import type { Keychain } from '../trust/keychain';
+import type { Keychain } from '../trust';
 import type { Transfers } from './file-transfer/transfers';
 import { lacksFilesOf } from './files/file-rows';
 import { decideDeletions, forgetOldDeletions } from './pull/deletion-guard';

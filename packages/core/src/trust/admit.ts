@@ -1,11 +1,10 @@
 import { isRosterSigned, openRosterAsMember, openRosterAsOwner } from '@shn/crypto';
 import type { Item, Roster } from '@shn/protocol';
 import { dequal } from 'dequal';
-import { idsOf } from '../model/items';
-import type { ReadProblem } from '../model/trust';
+import { idsOf, type ReadProblem } from '../model';
 import { ALL_ITEMS, among, setOf, type Queries } from '../store';
+import { readOwner } from './account';
 import { expectsPlain, type Keys } from './keychain';
-import { readOwner } from './owner';
 import { hasChangedKeys, loadPins, type Pins } from './pins';
 import { isBorrowing, loadAccesses, type Access } from './rosters';
 

@@ -1,4 +1,4 @@
-import type { IncidentKind } from '../model/trust';
+import type { IncidentKind } from '../model';
 import { DeviceValue, type Queries, type Transaction } from '../store';
 
 export interface Incident {

@@ -1,7 +1,7 @@
 import { hasSoundRounds, type Vault } from '@shn/crypto';
 import type { Keyring } from '@shn/protocol';
 import { dequal } from 'dequal';
-import type { IncidentKind } from '../model/trust';
+import type { IncidentKind } from '../model';
 import { agreeingOn, type KeyState } from './key-state';
 
 /** The server's keyring, if it has one, and whether a key on this device opens it. */

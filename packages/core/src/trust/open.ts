@@ -1,10 +1,9 @@
 import { inWorkers, JsonCipher, openItem, openSharedNote } from '@shn/crypto';
 import type { Opened, OpenFailure } from '@shn/crypto';
 import type { Item } from '@shn/protocol';
-import { isFilingId, type Version } from '../model/items';
-import { isItemType, PAYLOAD_VERSION, payloadSchemas } from '../model/payloads';
+import { isFilingId, isItemType, PAYLOAD_VERSION, payloadSchemas } from '../model';
+import type { ReadProblem, Version } from '../model';
 import type { Incoming } from '../model/plan/inputs';
-import type { ReadProblem } from '../model/trust';
 import type { Store } from '../store';
 import { admit, gatherKnowledge, isSomeoneElses, type Admission } from './admit';
 import { expectsPlain, type Keys } from './keychain';

@@ -1,6 +1,5 @@
 import type { Item } from '@shn/protocol';
-import { idsOf } from '../model/items';
-import type { ReadProblem } from '../model/trust';
+import { idsOf, type ReadProblem } from '../model';
 import { join, setOf, sql, type Queries, type Sql, type Transaction } from '../store';
 
 // Items from the server that this app cannot read or trust, exactly as they came.

@@ -1,6 +1,4 @@
-import { CoreError } from '../model/errors';
-import { idsOf, ofType, type Content } from '../model/items';
-import type { NotePayload } from '../model/payloads';
+import { CoreError, idsOf, ofType, type Content, type NotePayload } from '../model';
 import type { Before, Queries } from '../store';
 import { loadAccesses, mayWrite } from './rosters';
 

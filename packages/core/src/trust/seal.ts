@@ -1,8 +1,6 @@
 import { inWorkers, JsonCipher, sealItem, sealSharedNote, type KeyedRoster } from '@shn/crypto';
 import type { PushedItem } from '@shn/protocol';
-import { CoreError } from '../model/errors';
-import { idsOf, type Version } from '../model/items';
-import type { NoteFile } from '../model/payloads';
+import { CoreError, idsOf, type NoteFile, type Version } from '../model';
 import type { Store } from '../store';
 import type { Keys } from './keychain';
 import { loadAccesses, type Access } from './rosters';

@@ -9,11 +9,16 @@ import { filesOf } from '../../sync/files/file-rows';
 import { forgetDeletions } from '../../sync/pull/deletion-guard';
 import { forgetLinks } from '../../sync/state/public-links';
 import { startOver } from '../../sync/upkeep/start-over';
-import { addressOf, type Connection } from '../../trust/connection';
-import { clearIncidents } from '../../trust/incidents';
+import {
+  addressOf,
+  BORROWED_NOTES,
+  clearIncidents,
+  NEVER_ENCRYPTED,
+  readKeyState,
+  writeKeyState,
+  type Connection,
+} from '../../trust';
 import { forAccount } from '../../trust/judge-keyring';
-import { NEVER_ENCRYPTED, readKeyState, writeKeyState } from '../../trust/key-state';
-import { BORROWED_NOTES } from '../../trust/rosters';
 import { giveSharedNotesNewIds } from './new-ids';
 import { describeNotesInUse } from './ownership';
 

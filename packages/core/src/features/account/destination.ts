@@ -1,9 +1,8 @@
 import { deltaSchema, keyringAnswerSchema, type Delta } from '@shn/protocol';
-import { nullIf } from '../../model/errors';
-import { idsOf } from '../../model/items';
+import { idsOf, nullIf } from '../../model';
 import { among, setOf, type Sql, type Store } from '../../store';
 import type { Http } from '../../sync/server/http';
-import { addressOf, type Connection } from '../../trust/connection';
+import { addressOf, type Connection } from '../../trust';
 import type { NoteSet } from './ownership';
 
 /**

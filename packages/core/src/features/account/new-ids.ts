@@ -1,12 +1,11 @@
 // An account that has ever been a member of a note cannot have a note of its own under that id.
 import { toHex, type Primitives } from '@shn/crypto';
-import { filingIdOf, idsOf } from '../../model/items';
+import { filingIdOf, idsOf } from '../../model';
 import { editItems, loadVersions, sql, type Transaction } from '../../store';
 import { forgetItems, storeVersions } from '../../store/edit';
 import { enqueue } from '../../store/outbox';
-import { addressOf, type Connection } from '../../trust/connection';
-import type { Owner } from '../../trust/owner';
-import { BORROWED_NOTES, loadAccesses, notesWithRole } from '../../trust/rosters';
+import { addressOf, BORROWED_NOTES, loadAccesses, notesWithRole } from '../../trust';
+import type { Connection, Owner } from '../../trust';
 import { moveHistory } from '../history/version-rows';
 
 /** Gives a new id to each of the owner's notes that may have been shared with `account`. */

@@ -1,9 +1,7 @@
 import { ALL_ITEMS, anyOf, sql, type Queries, type Transaction } from '../../store';
 import { readCursor } from '../../sync/state/cursor';
-import { connection } from '../../trust/connection';
-import { readKeyState } from '../../trust/key-state';
-import { atSignOut, readOwner, type Owner } from '../../trust/owner';
-import { QUARANTINED_ITEMS } from '../../trust/quarantine';
+import { atSignOut, connection, QUARANTINED_ITEMS, readKeyState, readOwner } from '../../trust';
+import type { Owner } from '../../trust';
 
 /** What signing in must know of a set of notes, be it the one in use or one that is set aside. */
 export interface NoteSet {

@@ -1,4 +1,4 @@
-import { CoreError, hasCode } from '../../model/errors';
+import { CoreError, hasCode } from '../../model';
 import { anyOf, factOf, itemsWhere, sql, type Queries } from '../../store';
 import { isUnderKey } from '../../store/items';
 import { PENDING_ITEMS } from '../../store/outbox';
@@ -7,9 +7,7 @@ import { hasServerLostFiles } from '../../sync/files/survey';
 import { pull } from '../../sync/pull/pull';
 import { countUnsentLinks } from '../../sync/state/public-links';
 import type { SyncRun } from '../../sync/state/sync-run';
-import { readKeyState } from '../../trust/key-state';
-import { QUARANTINED_ITEMS } from '../../trust/quarantine';
-import { BORROWED_NOTES } from '../../trust/rosters';
+import { BORROWED_NOTES, QUARANTINED_ITEMS, readKeyState } from '../../trust';
 
 /** Asks the server, now, whether it holds every note and file of this device. Sends it none. */
 export async function confirmServerHoldsAll(run: SyncRun | null): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Ports } from '../../model/ports';
+import type { Ports } from '../../model';
 import type { Store, Transaction } from '../../store';
 import { keepingSettings } from '../../store/settings';
 import { copyToShelf, listShelves, withoutShelvedFiles } from '../../store/shelves';

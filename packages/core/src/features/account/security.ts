@@ -1,13 +1,11 @@
 import { unwrapWithPassword } from '@shn/crypto';
 import { accountSchema, recoveryCodesSchema, totpOfferSchema } from '@shn/protocol';
 import type { AccountSummary, TotpOffer, TotpSetup } from '@shn/protocol';
-import { CoreError } from '../../model/errors';
-import type { Ports } from '../../model/ports';
+import { CoreError, type Ports } from '../../model';
 import type { Store } from '../../store';
 import type { Http } from '../../sync/server/http';
 import { keepToken } from '../../sync/server/token';
-import { connection } from '../../trust/connection';
-import { readKeyState } from '../../trust/key-state';
+import { connection, readKeyState } from '../../trust';
 
 /** How the signed-in account is protected on its server. Needs a connection. */
 export class AccountSecurity {

@@ -1,8 +1,8 @@
 import type { Keyring } from '@shn/protocol';
-import { CoreError } from '../../model/errors';
+import { CoreError } from '../../model';
 import { ALL_ITEMS, sql, type Store } from '../../store';
 import { listShelves, onShelf } from '../../store/shelves';
-import type { Owner } from '../../trust/owner';
+import type { Owner } from '../../trust';
 import type { Destination, Kinship } from './destination';
 import { describeNotesInUse, type NoteSet } from './ownership';
 

@@ -1,6 +1,4 @@
-import { CoreError } from '../../model/errors';
-import type { NoteFile } from '../../model/payloads';
-import type { Ports, Stop } from '../../model/ports';
+import { CoreError, type NoteFile, type Ports, type Stop } from '../../model';
 import { requireNote, type Queries, type Store } from '../../store';
 import type { TransferActivity, Transfers } from '../../sync/file-transfer/transfers';
 import { readStored } from '../../sync/files/content';
@@ -8,7 +6,7 @@ import { copyIn, type NewFile } from '../../sync/files/copy-in';
 import { findStuckFiles, loadFiles, setFileProblem } from '../../sync/files/file-rows';
 import type { FileProblem, FileRow } from '../../sync/files/file-rows';
 import type { Sync } from '../../sync/sync';
-import { connection } from '../../trust/connection';
+import { connection } from '../../trust';
 import { linkFile } from '../notes/link-file';
 
 /**

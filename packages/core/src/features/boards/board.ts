@@ -1,4 +1,4 @@
-import { CoreError } from '../../model/errors';
+import { CoreError } from '../../model';
 import type { TagMerge } from '../tags/tags';
 
 /** A board's columns are the tags of a group, or the headings of a note. */

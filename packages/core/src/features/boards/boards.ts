@@ -1,5 +1,5 @@
+import { checkName } from '../../model';
 import { BOARD_FRONT_MATTER } from '../../model/board-outline';
-import { checkName } from '../../model/names';
 import { sql, type Store } from '../../store';
 import { createNote } from '../notes/create';
 import { groupNames } from '../tags/tags';

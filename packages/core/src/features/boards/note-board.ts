@@ -1,8 +1,6 @@
 import { findLinks, snippetOf } from '@shn/markdown/text';
+import { checkName, CoreError, isRealDay, nameKey } from '../../model';
 import { CARD_MARKER, outlineOf, type ColumnSpan, type Outline } from '../../model/board-outline';
-import { isRealDay } from '../../model/dates';
-import { CoreError } from '../../model/errors';
-import { checkName, nameKey } from '../../model/names';
 import { editItems, loadPayload, setOf, sql, type Store } from '../../store';
 import { required, withId, type Board, type Card, type CardPlace, type Column } from './board';
 

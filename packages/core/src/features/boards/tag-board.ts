@@ -1,6 +1,4 @@
-import { CoreError } from '../../model/errors';
-import { idsOf, noteIdOf } from '../../model/items';
-import { checkName, nameKey } from '../../model/names';
+import { checkName, CoreError, idsOf, nameKey, noteIdOf } from '../../model';
 import { editFilings, editItems, fieldOf, setOf, sql } from '../../store';
 import type { Queries, Store, Transaction } from '../../store';
 import { createNote } from '../notes/create';
@@ -72,10 +70,7 @@ export class TagBoard implements Board {
       // A merged tag takes the other's group, but the column must not leave the board with its cards.
       if (!(await this.loadTags(tx)).some((column) => column.id === id)) {
         await this.takeIn(tx, id);
-        await arrangeTags(
-          tx,
-          columns.map((column) => column.id),
-        );
+        await arrangeTags(tx, idsOf(columns));
       }
       return merge;
     });

@@ -1,6 +1,5 @@
+import { CoreError, mergeTitles, type NoteText } from '../../model';
 import { mergeByLines, type MergedText } from '../../model/diff/three-way';
-import { CoreError } from '../../model/errors';
-import { mergeTitles, type NoteText } from '../../model/text';
 import { editItems, loadPayload, type Queries, type Store } from '../../store';
 import { titleBeforeCopying } from '../../sync/pull/conflict-copies';
 import { replaceText } from '../history/replace-text';

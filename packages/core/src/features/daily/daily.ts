@@ -1,5 +1,4 @@
-import { localDate } from '../../model/dates';
-import { newNotebook } from '../../model/items';
+import { localDate, newNotebook } from '../../model';
 import { putItems, sql, type Queries, type Store, type Transaction } from '../../store';
 import { topNotebooksNamed } from '../notebooks/notebooks';
 import { createNote } from '../notes/create';

@@ -1,5 +1,4 @@
-import { filingIdOf } from '../../model/items';
-import type { NotePayload } from '../../model/payloads';
+import { filingIdOf, type NotePayload } from '../../model';
 import {
   deleteItems,
   editFilings,
@@ -10,7 +9,7 @@ import {
   sql,
   type Transaction,
 } from '../../store';
-import { BORROWED_NOTES, ONCE_SHARED_NOTES, ROSTERED_NOTES } from '../../trust/rosters';
+import { BORROWED_NOTES, ONCE_SHARED_NOTES, ROSTERED_NOTES } from '../../trust';
 
 /**
  * This user's own. Someone else's day may be shared with them, and an editor must not be able to

@@ -1,5 +1,4 @@
-import { addDays, localDate, startOfDay } from '../../model/dates';
-import { nameKey } from '../../model/names';
+import { addDays, localDate, nameKey, startOfDay } from '../../model';
 import { loadPayload, sql, type Queries, type Store, type Transaction } from '../../store';
 import { topNotebooksNamed } from '../notebooks/notebooks';
 import { createNote, type NewNote } from '../notes/create';

@@ -1,5 +1,4 @@
-import { hasCode } from '../../model/errors';
-import type { Log } from '../../model/ports';
+import { hasCode, type Log } from '../../model';
 
 /** Where a platform keeps the log. It is small, and must be writable when the database is not. */
 export interface LogFile {

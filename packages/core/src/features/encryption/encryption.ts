@@ -8,22 +8,24 @@ import {
   type MasterKey,
 } from '@shn/crypto';
 import type { Keyring } from '@shn/protocol';
-import { CoreError, hasCode } from '../../model/errors';
-import { idsOf } from '../../model/items';
-import { isItemType } from '../../model/payloads';
-import type { Ports } from '../../model/ports';
+import { CoreError, hasCode, idsOf, isItemType, type Ports } from '../../model';
 import { loadVersions, setOf, type Store } from '../../store';
 import { overwrite } from '../../sync/pull/apply';
 import { retryLocked, retryQuarantined } from '../../sync/pull/retry';
 import { isSignInPassword } from '../../sync/server/token';
 import type { Sync } from '../../sync/sync';
+import {
+  agreeingOn,
+  BORROWED_NOTES,
+  clearIncidents,
+  connection,
+  dropQuarantined,
+  loadQuarantined,
+  trusting,
+  type Keychain,
+  type KeyChange,
+} from '../../trust';
 import { isSomeoneElses } from '../../trust/admit';
-import { connection } from '../../trust/connection';
-import { clearIncidents } from '../../trust/incidents';
-import { agreeingOn, trusting, type KeyChange } from '../../trust/key-state';
-import type { Keychain } from '../../trust/keychain';
-import { dropQuarantined, loadQuarantined } from '../../trust/quarantine';
-import { BORROWED_NOTES } from '../../trust/rosters';
 import { KeyChanges } from './key-changes';
 import { describeEncryption, type EncryptionStatus } from './status';
 import { findUnsaved, forgetUpTo, keepUntilSaved } from './unsaved-recovery-keys';

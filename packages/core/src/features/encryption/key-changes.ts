@@ -1,14 +1,13 @@
 import type { Vault } from '@shn/crypto';
 import type { Keyring } from '@shn/protocol';
-import { CoreError, hasCode } from '../../model/errors';
+import { CoreError, hasCode } from '../../model';
 import { pull } from '../../sync/pull/pull';
 import { inRounds } from '../../sync/run';
 import { CursorMoved } from '../../sync/state/cursor';
 import type { SyncRun } from '../../sync/state/sync-run';
 import type { Sync } from '../../sync/sync';
 import { fetchKeyring, publishKeyring } from '../../sync/upkeep/server-keyring';
-import { trusting, type KeyChange, type KeyState } from '../../trust/key-state';
-import type { Keychain } from '../../trust/keychain';
+import { trusting, type Keychain, type KeyChange, type KeyState } from '../../trust';
 
 type Change<Result> = (current: Vault) => Promise<{ vault: Vault; result: Result }>;
 

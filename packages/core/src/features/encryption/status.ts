@@ -1,12 +1,10 @@
 import { fingerprintOf } from '@shn/crypto';
-import type { EncryptionMode, ReadProblem } from '../../model/trust';
+import type { EncryptionMode, ReadProblem } from '../../model';
 import type { Queries } from '../../store';
 import type { Progress } from '../../sync/state/sync-run';
 import { measureConversion } from '../../sync/upkeep/conversion';
-import { connection } from '../../trust/connection';
-import { listIncidents, type Incident } from '../../trust/incidents';
-import type { Keys } from '../../trust/keychain';
-import { LOCKED_NOTES, quarantinedFor } from '../../trust/quarantine';
+import { connection, listIncidents, LOCKED_NOTES, quarantinedFor } from '../../trust';
+import type { Incident, Keys } from '../../trust';
 
 export interface EncryptionStatus {
   mode: EncryptionMode;

@@ -1,5 +1,4 @@
-import { CoreError } from '../../model/errors';
-import type { NoteText } from '../../model/text';
+import { CoreError, type NoteText } from '../../model';
 import type { Store } from '../../store';
 import { replaceText } from './replace-text';
 import { listVersions, loadVersion, type PastVersion } from './version-rows';

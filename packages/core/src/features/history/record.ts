@@ -1,8 +1,5 @@
-import { MINUTE_MS } from '../../model/dates';
-import { mapInTurns } from '../../model/giving-way';
-import { idsOf, ofType, type Content } from '../../model/items';
-import type { NotePayload } from '../../model/payloads';
-import { sameText, type NoteText } from '../../model/text';
+import { idsOf, mapInTurns, MINUTE_MS, ofType, sameText } from '../../model';
+import type { Content, NotePayload, NoteText } from '../../model';
 import type { Before, Transaction } from '../../store';
 import { readSteadyTime } from '../../store/steady-time';
 import { holdsWhatIsRemoved, removesText } from './removals';
@@ -17,6 +14,8 @@ interface Replacement {
   old: NotePayload;
   next: NoteText;
 }
+
+const noteIdsOf = (list: { noteId: string }[]) => list.map(({ noteId }) => noteId);
 
 /** Keeps the text that these items replace. A note deleted for good takes its history along. */
 export async function recordHistory(
@@ -46,10 +45,7 @@ export async function keepVersions(
   const edits = replacements.filter(({ old }) => old.title || old.body);
   if (edits.length === 0) return;
   const now = await readSteadyTime(tx);
-  const lastOf = await rows.loadLastVersions(
-    tx,
-    edits.map(({ noteId }) => noteId),
-  );
+  const lastOf = await rows.loadLastVersions(tx, noteIdsOf(edits));
 
   const [kept, reliedOn]: [rows.NewVersion[], number[]] = [[], []];
   await mapInTurns(tx.giveWay, edits, ({ noteId, old, next }) => {
@@ -68,9 +64,6 @@ export async function keepVersions(
   if (kept.length === 0) return;
 
   await rows.insertVersions(tx, kept);
-  const all = await rows.summariseVersions(
-    tx,
-    kept.map(({ noteId }) => noteId),
-  );
+  const all = await rows.summariseVersions(tx, noteIdsOf(kept));
   await rows.deleteVersions(tx, idsOf(thinOut(all, now)));
 }

@@ -1,5 +1,5 @@
+import type { NoteText } from '../../model';
 import { isLetter } from '../../model/diff/words';
-import type { NoteText } from '../../model/text';
 import { splicesBetween } from './splices';
 
 type Range = [from: number, to: number];

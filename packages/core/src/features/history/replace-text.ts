@@ -1,4 +1,4 @@
-import { sameText, type NoteText } from '../../model/text';
+import { sameText, type NoteText } from '../../model';
 import { putItems, requireNote, type Transaction } from '../../store';
 import { keepVersions } from './record';
 

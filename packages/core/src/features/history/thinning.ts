@@ -1,5 +1,5 @@
 import { LIMITS } from '@shn/protocol';
-import { DAY_MS, HOUR_MS } from '../../model/dates';
+import { DAY_MS, HOUR_MS } from '../../model';
 import { surelyDaysBefore } from '../../store/steady-time';
 
 /** Its times are steady ones. */

@@ -1,6 +1,6 @@
 // A version's body is stored as splices of a whole text that many versions share. Any version is read
 // in one step, and any can be dropped without rewriting another.
-import type { NoteText } from '../../model/text';
+import type { NoteText } from '../../model';
 import { setOf, sql, type Queries, type Sql } from '../../store';
 import { applySplices, splicesBetween, type Splice } from './splices';
 import type { VersionSummary } from './thinning';

@@ -1,9 +1,8 @@
 import { excerptAround, findLinkSpans, type LinkSpan } from '@shn/markdown/text';
-import { nameKey } from '../../model/names';
-import type { Clock } from '../../model/ports';
+import { nameKey, type Clock } from '../../model';
 import { editItems, loadPayload, loadPayloads, sql } from '../../store';
 import type { Queries, Store, Transaction } from '../../store';
-import { BORROWED_NOTES } from '../../trust/rosters';
+import { BORROWED_NOTES } from '../../trust';
 import { findByTitle } from '../notes/titles';
 import { loadGraph, type Graph, type GraphQuery } from './graph';
 

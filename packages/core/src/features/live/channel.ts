@@ -2,7 +2,7 @@ import { JsonCipher } from '@shn/crypto';
 import { LIVE_FRAME, LIVE_LIMITS } from '@shn/protocol';
 import { Mutex } from 'async-mutex';
 import * as z from 'zod';
-import type { Ports, Stop } from '../../model/ports';
+import type { Ports, Stop } from '../../model';
 import type { Http } from '../../sync/server/http';
 import { keepSocketOpen } from '../../sync/server/socket';
 

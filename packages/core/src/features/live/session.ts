@@ -1,10 +1,9 @@
 import { dequal } from 'dequal';
 import { createNanoEvents } from 'nanoevents';
-import type { Ports, Stop } from '../../model/ports';
+import type { Ports, Stop } from '../../model';
 import type { Store } from '../../store';
 import type { Session } from '../../sync/server/session';
-import type { Keychain } from '../../trust/keychain';
-import { loadAccess, mayWrite, needsReissue } from '../../trust/rosters';
+import { loadAccess, mayWrite, needsReissue, type Keychain } from '../../trust';
 import type { NoteDraft } from '../notes/draft';
 import { isTyped, type OpenDocument } from '../notes/open-document';
 import { Channel, type ChannelListener, type Cursor, type Presence, type Room } from './channel';

@@ -1,8 +1,5 @@
 import { LIMITS } from '@shn/protocol';
-import { CoreError } from '../../model/errors';
-import { idsOf, newNotebook } from '../../model/items';
-import { checkName, nameKey } from '../../model/names';
-import { isPutAway } from '../../model/payloads';
+import { checkName, CoreError, idsOf, isPutAway, nameKey, newNotebook } from '../../model';
 import { editItems, loadPayload, putItems, setOf, sql } from '../../store';
 import type { Queries, Sql, Store, Transaction } from '../../store';
 import { loadLiveTree, loadNotebooks, subtreeOf, type PlacedNotebook } from './tree';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@shn/protocol';
-import { idsOf } from '../../model/items';
+import { idsOf } from '../../model';
 import { sql, type Queries } from '../../store';
 
 export interface NotebookRow {

@@ -1,9 +1,8 @@
-import { filingIdOf } from '../../model/items';
-import { UNFILED } from '../../model/payloads';
+import { filingIdOf, UNFILED } from '../../model';
 import { anyOf, deleteItems, DeviceValue, loadPayload } from '../../store';
 import type { Queries, Transaction } from '../../store';
 import { PUBLISHED_NOTES } from '../../sync/state/public-links';
-import { LENT_NOTES } from '../../trust/rosters';
+import { LENT_NOTES } from '../../trust';
 import { drawingIn } from './drawings';
 
 /** The notes that were started empty on this device and have yet to be left. No other is discarded. */

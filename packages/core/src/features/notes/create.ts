@@ -1,7 +1,4 @@
-import { filingIdOf } from '../../model/items';
-import { checkTitle } from '../../model/names';
-import { payloadSchemas, UNFILED } from '../../model/payloads';
-import { withUnixLineEnds } from '../../model/text';
+import { checkTitle, filingIdOf, payloadSchemas, UNFILED, withUnixLineEnds } from '../../model';
 import { putItems, type Transaction } from '../../store';
 import { ensureNotebookPath, requireNotebook } from '../notebooks/notebooks';
 import { ensureTags } from '../tags/tags';

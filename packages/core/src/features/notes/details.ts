@@ -1,4 +1,4 @@
-import type { NoteFile } from '../../model/payloads';
+import type { NoteFile } from '../../model';
 import { fieldOf, setOf, sql, type Queries } from '../../store';
 import { arrange, loadNotebooks } from '../notebooks/tree';
 import { tagsOfNotes, type Tag } from '../tags/tags';

@@ -1,14 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { produce } from 'immer';
 import { createNanoEvents } from 'nanoevents';
+import { mergeTitles, sameText } from '../../model';
+import type { Clock, NotePayload, NoteText, Stop } from '../../model';
 import { newLinks } from '../../model/file-links';
-import type { NotePayload } from '../../model/payloads';
-import type { Clock, Stop } from '../../model/ports';
-import { mergeTitles, sameText, type NoteText } from '../../model/text';
 import { loadPayload, type Store } from '../../store';
 import { compactDocument } from '../../store/documents';
 import { loadLiveDocument } from '../../store/load-document';
-import { loadAccess, mayWrite } from '../../trust/rosters';
+import { loadAccess, mayWrite } from '../../trust';
 import { isTyped, OpenDocument } from './open-document';
 import { saveText, type TextEdit } from './save-text';
 

@@ -1,4 +1,4 @@
-import { idsOf, ofType, type Content } from '../../model/items';
+import { idsOf, ofType, type Content } from '../../model';
 import { DeviceValue, type Before, type Queries } from '../../store';
 
 /** A drawing that has been neither saved into its note nor discarded. */

@@ -1,5 +1,5 @@
 import { linkToFile } from '@shn/markdown/text';
-import { CoreError } from '../../model/errors';
+import { CoreError } from '../../model';
 import { editItems, type Transaction } from '../../store';
 import { loadFiles } from '../../sync/files/file-rows';
 

@@ -1,5 +1,4 @@
-import type { NotePayload } from '../../model/payloads';
-import type { Clock } from '../../model/ports';
+import type { Clock, NotePayload } from '../../model';
 import { editFilings, editItems, requireNote, type Store } from '../../store';
 import { requireNotebook } from '../notebooks/notebooks';
 import { discardIfBlank, listStarted, markStarted, unmarkStarted } from './blank';

@@ -1,8 +1,7 @@
 import { createNanoEvents } from 'nanoevents';
+import type { LiveState, Stop } from '../../model';
 import type { LiveDocument } from '../../model/document/document';
 import { mergeInto, type Text } from '../../model/merge/text';
-import type { LiveState } from '../../model/payloads';
-import type { Stop } from '../../model/ports';
 
 /**
  * `editor` and `app` are this device's own edits, which it must save and pass on. `mend` is a

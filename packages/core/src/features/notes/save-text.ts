@@ -1,15 +1,14 @@
+import { checkTitle, isPutAway, mergeTitles, sameText, withUnixLineEnds } from '../../model';
+import type { LiveState, NotePayload, NoteText } from '../../model';
 import { newLinks, withoutUnlinked } from '../../model/file-links';
 import { mergeText } from '../../model/merge/text';
-import { checkTitle } from '../../model/names';
-import { isPutAway, type LiveState, type NotePayload } from '../../model/payloads';
-import { mergeTitles, sameText, withUnixLineEnds, type NoteText } from '../../model/text';
 import { loadPayload, putItems, type Transaction } from '../../store';
 import { compacted, loadMergeTools } from '../../store/documents';
 import { filesWith } from '../../sync/files/linked-files';
 import { createConflictCopy, findCopyHolding } from '../../sync/pull/conflict-copies';
 import { keepPrivately } from '../../sync/pull/private-copies';
 import { endLinks } from '../../sync/state/public-links';
-import { isBorrowing, loadAccess, mayWrite } from '../../trust/rosters';
+import { isBorrowing, loadAccess, mayWrite } from '../../trust';
 
 export interface TextEdit {
   id: string;

@@ -1,6 +1,6 @@
 import { sql, type Sql } from '../../store';
 import { tally } from '../../store/tallies';
-import { BORROWED_NOTES } from '../../trust/rosters';
+import { BORROWED_NOTES } from '../../trust';
 import { countTagged, twinsOf } from '../tags/tags';
 
 export type ListScope =

@@ -1,6 +1,6 @@
 import { createLinkKey, openLinkKey, sealSnapshot } from '@shn/crypto';
 import { linkSchema, type NewLink } from '@shn/protocol';
-import { CoreError } from '../../model/errors';
+import { CoreError } from '../../model';
 import { withoutCut } from '../../model/file-links';
 import { loadPayload, type Store } from '../../store';
 import { pull } from '../../sync/pull/pull';
@@ -8,9 +8,7 @@ import { push } from '../../sync/push/push';
 import { endLinks, findLiveLinks } from '../../sync/state/public-links';
 import { refuseIfStuck } from '../../sync/state/waiting';
 import type { Sync } from '../../sync/sync';
-import { connection } from '../../trust/connection';
-import type { Keychain } from '../../trust/keychain';
-import { isBorrowing, loadAccess } from '../../trust/rosters';
+import { connection, isBorrowing, loadAccess, type Keychain } from '../../trust';
 
 export interface PublicLink {
   id: string;

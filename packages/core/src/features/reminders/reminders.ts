@@ -1,5 +1,4 @@
-import { MINUTE_MS } from '../../model/dates';
-import type { Clock } from '../../model/ports';
+import { MINUTE_MS, type Clock } from '../../model';
 import { editFilings, sql, type Store } from '../../store';
 import { summariseNotes, type NoteSummary } from '../notes/list';
 

@@ -1,4 +1,4 @@
-import { nameKey } from '../../model/names';
+import { nameKey } from '../../model';
 import { SEARCH_FILTERS, tokenise, type SearchFilter } from './query';
 
 export interface Completion {

@@ -1,6 +1,5 @@
 import { searchableText, type SearchTerm } from '@shn/markdown/text';
-import { idsOf } from '../../model/items';
-import { nameKey } from '../../model/names';
+import { idsOf, nameKey } from '../../model';
 import { join, raw, setOf, sql, type Queries, type Sql } from '../../store';
 import { loadLiveTree, type PlacedNotebook } from '../notebooks/tree';
 import { parsePeriod } from './periods';

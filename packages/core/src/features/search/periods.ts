@@ -1,4 +1,4 @@
-import { addDays, isRealDay, localDate, startOfDay } from '../../model/dates';
+import { addDays, isRealDay, localDate, startOfDay } from '../../model';
 
 /** Days on the device's calendar: from the first, up to but not including the second. */
 type Days = [first: string, after: string];

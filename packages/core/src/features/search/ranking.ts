@@ -1,4 +1,4 @@
-import { nameKey } from '../../model/names';
+import { nameKey } from '../../model';
 import { sql, type Queries, type Sql } from '../../store';
 import { matchingNotes } from './match';
 

@@ -1,6 +1,5 @@
 import { excerptAround, findTerms, type SearchTerm } from '@shn/markdown/text';
-import { checkName } from '../../model/names';
-import { PAYLOAD_VERSION, type Payloads } from '../../model/payloads';
+import { checkName, PAYLOAD_VERSION, type Payloads } from '../../model';
 import { deleteItems, editItems, loadPayloads, putItems, sql } from '../../store';
 import type { Store, Transaction } from '../../store';
 import { termsOf } from './query';

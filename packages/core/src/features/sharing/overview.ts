@@ -1,7 +1,7 @@
 import { fingerprintOf, type Primitives } from '@shn/crypto';
 import type { Permission, Person } from '@shn/protocol';
 import type { Queries } from '../../store';
-import { isBorrowing, loadAccess, membersOf } from '../../trust/rosters';
+import { isBorrowing, loadAccess, membersOf } from '../../trust';
 
 export interface Contact {
   email: string;

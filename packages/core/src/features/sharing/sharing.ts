@@ -1,8 +1,7 @@
 import { fingerprintOf } from '@shn/crypto';
 import { emailSchema, LIMITS, type Member, type Permission, type Person } from '@shn/protocol';
 import { dequal } from 'dequal';
-import { CoreError } from '../../model/errors';
-import type { Ports } from '../../model/ports';
+import { CoreError, type Ports } from '../../model';
 import { requireNote, setOf, sql, type Store } from '../../store';
 import { saltDocument, seedDocuments } from '../../store/documents';
 import { pull } from '../../sync/pull/pull';
@@ -14,10 +13,18 @@ import { refuseIfWaiting } from '../../sync/state/waiting';
 import type { Sync } from '../../sync/sync';
 import { leaveShare } from '../../sync/upkeep/leave';
 import { findPerson, reissue, remainingMembers } from '../../sync/upkeep/reissue';
-import { requireConnection } from '../../trust/connection';
-import type { Keys } from '../../trust/keychain';
-import { hasChangedKeys, loadPins, pin } from '../../trust/pins';
-import { isBorrowing, LENT_NOTES, loadAccess, membersOf, needsReissue } from '../../trust/rosters';
+import {
+  hasChangedKeys,
+  isBorrowing,
+  LENT_NOTES,
+  loadAccess,
+  loadPins,
+  membersOf,
+  needsReissue,
+  pin,
+  requireConnection,
+  type Keys,
+} from '../../trust';
 import { recordSharedDay } from '../daily/fold';
 import { describeSharing, type NoteSharing } from './overview';
 

@@ -1,6 +1,4 @@
-import { idsOf } from '../../model/items';
-import { checkName, nameKey } from '../../model/names';
-import { PAYLOAD_VERSION, type Payloads } from '../../model/payloads';
+import { checkName, idsOf, nameKey, PAYLOAD_VERSION, type Payloads } from '../../model';
 import {
   deleteItems,
   editFilings,

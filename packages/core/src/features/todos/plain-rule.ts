@@ -1,4 +1,4 @@
-import { hasCode } from '../../model/errors';
+import { hasCode } from '../../model';
 import { parseRule, printRule, WEEKDAYS } from './rule';
 import { ruleOf } from './series';
 

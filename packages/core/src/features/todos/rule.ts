@@ -1,5 +1,5 @@
 import { LIMITS } from '@shn/protocol';
-import { CoreError } from '../../model/errors';
+import { CoreError } from '../../model';
 
 /** An RRULE's parts by name, such as `{ FREQ: 'WEEKLY', BYDAY: 'MO,TH' }`. */
 export type Rule = Partial<Record<string, string>>;

@@ -1,6 +1,6 @@
 import { LIMITS } from '@shn/protocol';
 import * as library from 'rrule';
-import { DAY_MS } from '../../model/dates';
+import { DAY_MS } from '../../model';
 import { parseRule, parseStamp, printRule, printStamp, refuseRule, type Rule } from './rule';
 import { deviceZone, fromWallClock, toWallClock } from './wall-clock';
 

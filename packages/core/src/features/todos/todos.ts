@@ -1,6 +1,5 @@
+import { CoreError, type NotePayload } from '../../model';
 import { withCompletion } from '../../model/completions';
-import { CoreError } from '../../model/errors';
-import type { NotePayload } from '../../model/payloads';
 import { editFilings, editItems, requireNote, type Store, type Transaction } from '../../store';
 import { refuseRule } from './rule';
 import { nextOccurrence, parseSeries, printSeries, ruleOf } from './series';

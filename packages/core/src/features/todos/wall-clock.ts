@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../model/dates';
+import { DAY_MS } from '../../model';
 
 // A wall-clock time is what clocks in some zone show, held as if it were a time in UTC.
 

@@ -1,4 +1,4 @@
-import { CoreError } from '../../model/errors';
+import { CoreError } from '../../model';
 
 /** React Native's `AbortSignal` has no `throwIfAborted`. */
 export function throwIfCancelled(signal: AbortSignal | undefined): void {

@@ -1,4 +1,4 @@
-import type { Ports } from '../../model/ports';
+import type { Ports } from '../../model';
 import type { Store } from '../../store';
 import type { Attachments } from '../attachments/attachments';
 

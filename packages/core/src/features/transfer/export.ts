@@ -1,8 +1,7 @@
 import type { Bytes } from '@shn/crypto';
 import { fingerprint, groupBy, mapIds, writeExport } from '@shn/formats';
 import type { ExportFormat, PlainFile, PlainNote, Sink, Zips } from '@shn/formats';
-import { filingIdOf, idsOf } from '../../model/items';
-import type { NoteFile } from '../../model/payloads';
+import { filingIdOf, idsOf, type NoteFile } from '../../model';
 import { loadPayloads, type Queries } from '../../store';
 import { readStored } from '../../sync/files/content';
 import { loadFiles, type FileRow } from '../../sync/files/file-rows';

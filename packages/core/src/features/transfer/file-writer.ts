@@ -1,7 +1,6 @@
 import { readBytes, skipped, skippedBecause, type PlainFile, type Skipped } from '@shn/formats';
 import { LIMITS } from '@shn/protocol';
-import { hasCode } from '../../model/errors';
-import type { NoteFile } from '../../model/payloads';
+import { hasCode, type NoteFile } from '../../model';
 import { copyIn, type NewFile } from '../../sync/files/copy-in';
 import type { TransferContext } from './context';
 

@@ -1,8 +1,8 @@
 import { fingerprint } from '@shn/formats';
-import { isFilingId, noteIdOf } from '../../model/items';
+import { isFilingId, noteIdOf } from '../../model';
 import { ALL_ITEMS, DeviceValue, fieldOf, itemsWhere, sql } from '../../store';
 import type { Queries, Transaction } from '../../store';
-import { BORROWED_NOTES } from '../../trust/rosters';
+import { BORROWED_NOTES } from '../../trust';
 
 /** How ids here relate to the ids that notes and notebooks have in exports. */
 export interface Identities {

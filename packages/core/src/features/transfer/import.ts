@@ -1,6 +1,6 @@
 import { FormatError, openExport } from '@shn/formats';
 import type { FormatErrorCode, InputFile, Receiver, Skipped, Source, Zips } from '@shn/formats';
-import { CoreError, type CoreErrorCode } from '../../model/errors';
+import { CoreError, type CoreErrorCode } from '../../model';
 import { explainDiskFull } from '../../store';
 import { foldDailyNotes } from '../daily/fold';
 import { loadNotebooks } from '../notebooks/tree';

@@ -1,11 +1,17 @@
 import { detached, fromPlainText, mapIds, skipped } from '@shn/formats';
 import type { PlainNote, PlainTag } from '@shn/formats';
-import { mapInTurns } from '../../model/giving-way';
-import { filingIdOf, type Content } from '../../model/items';
-import { nameKey, shortenTitle } from '../../model/names';
-import { PAYLOAD_VERSION, payloadSchemas } from '../../model/payloads';
-import type { FilingPayload, NotePayload } from '../../model/payloads';
-import { withUnixLineEnds } from '../../model/text';
+import {
+  filingIdOf,
+  mapInTurns,
+  nameKey,
+  PAYLOAD_VERSION,
+  payloadSchemas,
+  shortenTitle,
+  withUnixLineEnds,
+  type Content,
+  type FilingPayload,
+  type NotePayload,
+} from '../../model';
 import { batchScale, editItems, inBatches, putItems, type Transaction } from '../../store';
 import { saveSearch } from '../search/search';
 import { ensureTags } from '../tags/tags';

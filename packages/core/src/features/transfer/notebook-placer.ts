@@ -1,8 +1,6 @@
 import type { PlainNotebook } from '@shn/formats';
 import { LIMITS } from '@shn/protocol';
-import type { Content } from '../../model/items';
-import { nameKey, shortenTitle } from '../../model/names';
-import { PAYLOAD_VERSION } from '../../model/payloads';
+import { nameKey, PAYLOAD_VERSION, shortenTitle, type Content } from '../../model';
 import type { NotebookRow } from '../notebooks/tree';
 import type { Identities } from './identities';
 

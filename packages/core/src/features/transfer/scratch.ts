@@ -1,5 +1,5 @@
 import { Spool } from '@shn/formats';
-import { DAY_MS } from '../../model/dates';
+import { DAY_MS } from '../../model';
 import { DeviceValue } from '../../store';
 import type { TransferContext } from './context';
 

@@ -1,8 +1,7 @@
 import type { NoteHeading, PlainNotebook, PlainTag } from '@shn/formats';
-import { CoreError } from '../../model/errors';
-import { idsOf } from '../../model/items';
+import { CoreError, idsOf } from '../../model';
 import { fieldOf, setOf, sql, type Queries, type Sql } from '../../store';
-import { QUARANTINED_ITEMS, quarantinedFor } from '../../trust/quarantine';
+import { QUARANTINED_ITEMS, quarantinedFor } from '../../trust';
 import { requireNotebook } from '../notebooks/notebooks';
 import { arrange, loadLiveTree, loadNotebooks, subtreeOf } from '../notebooks/tree';
 import type { NotebookRow } from '../notebooks/tree';

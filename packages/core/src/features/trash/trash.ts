@@ -1,12 +1,11 @@
 import { LIMITS } from '@shn/protocol';
-import { DAY_MS } from '../../model/dates';
+import { DAY_MS } from '../../model';
 import { anyOf, deleteItems, editItems, factOf, fieldOf, setOf, sql } from '../../store';
 import type { Queries, Sql, Store, Transaction } from '../../store';
 import { PENDING_ITEMS } from '../../store/outbox';
 import { scrubDeletedText } from '../../store/scrub';
 import { readSteadyTime, surelyDaysBefore } from '../../store/steady-time';
-import { QUARANTINED_ITEMS } from '../../trust/quarantine';
-import { BORROWED_NOTES, LENT_NOTES } from '../../trust/rosters';
+import { BORROWED_NOTES, LENT_NOTES, QUARANTINED_ITEMS } from '../../trust';
 import { ancestryOf, arrange, loadLiveTree, loadNotebooks, subtreeOf } from '../notebooks/tree';
 import type { NotebookRow } from '../notebooks/tree';
 

@@ -1,6 +1,5 @@
 import { CHUNK_BYTES } from '@shn/crypto';
-import { hasCode } from '../../model/errors';
-import type { Clock } from '../../model/ports';
+import { hasCode, type Clock } from '../../model';
 
 const FIRST_BYTES = 4 * CHUNK_BYTES;
 const LARGEST_BYTES = 16 * CHUNK_BYTES;

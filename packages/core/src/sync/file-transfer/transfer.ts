@@ -1,8 +1,6 @@
 import { CHUNK_BYTES, FileCipher, sealedOffset, type Bytes } from '@shn/crypto';
 import { resourceIdOf, uploadStateSchema, type FileForm, type UploadState } from '@shn/protocol';
-import { CoreError } from '../../model/errors';
-import type { NoteFile } from '../../model/payloads';
-import type { Ports } from '../../model/ports';
+import { CoreError, type NoteFile, type Ports } from '../../model';
 import { hashStored } from '../files/content';
 import type { FileRow } from '../files/file-rows';
 import type { Http } from '../server/http';

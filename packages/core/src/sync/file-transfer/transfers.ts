@@ -1,13 +1,9 @@
 import { inWorkers } from '@shn/crypto';
 import { createNanoEvents } from 'nanoevents';
-import { HOUR_MS } from '../../model/dates';
-import { CoreError, hasCode } from '../../model/errors';
-import type { Ports, Stop } from '../../model/ports';
+import { CoreError, hasCode, HOUR_MS, type Ports, type Stop } from '../../model';
 import { explainDiskFull, type Store } from '../../store';
 import { readSettings } from '../../store/settings';
-import { reportIncident } from '../../trust/incidents';
-import { readKeyState } from '../../trust/key-state';
-import type { Keychain } from '../../trust/keychain';
+import { readKeyState, reportIncident, type Keychain } from '../../trust';
 import { setFileProblem } from '../files/file-rows';
 import { FinishedJobs } from '../files/finished';
 import { planTransfers, type Goal, type Job } from '../files/survey';

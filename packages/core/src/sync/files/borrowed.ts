@@ -1,6 +1,6 @@
-import type { NoteFile } from '../../model/payloads';
+import type { NoteFile } from '../../model';
 import { loadPayloads, putItems, sql, type Queries, type Sql, type Transaction } from '../../store';
-import { BORROWED_NOTES } from '../../trust/rosters';
+import { BORROWED_NOTES } from '../../trust';
 import {
   filesWhere,
   findFiles,

@@ -1,5 +1,5 @@
 import { toHex, type Bytes } from '@shn/crypto';
-import type { Files, Ports } from '../../model/ports';
+import type { Files, Ports } from '../../model';
 
 /** Up to `length` bytes from `offset`, and none at the end. It is called in order, once through. */
 export type ReadChunk = (offset: number, length: number) => Promise<Uint8Array>;

@@ -1,8 +1,6 @@
 import { inWorkers, KEY_BYTES, toHex } from '@shn/crypto';
 import { LIMITS } from '@shn/protocol';
-import { CoreError } from '../../model/errors';
-import type { NoteFile } from '../../model/payloads';
-import type { Ports } from '../../model/ports';
+import { CoreError, type NoteFile, type Ports } from '../../model';
 import { explainDiskFull, sql, type Store } from '../../store';
 import { readSteadyTime } from '../../store/steady-time';
 import { blocksOf, type FileContent } from './content';

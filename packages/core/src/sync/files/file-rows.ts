@@ -1,7 +1,7 @@
 import type { FileForm } from '@shn/protocol';
-import type { NoteFile } from '../../model/payloads';
+import type { NoteFile } from '../../model';
 import { setOf, sql, type Queries, type Sql, type Transaction } from '../../store';
-import { notesWithRole, roleOf, SEALED_BORROWED_NOTES } from '../../trust/rosters';
+import { notesWithRole, roleOf, SEALED_BORROWED_NOTES } from '../../trust';
 import { WITHHELD_FILES } from '../state/kept-notes';
 
 /** Why a file has stopped moving. A restart, or `Attachments.retry`, tries it again. */

@@ -1,4 +1,4 @@
-import type { Clock, Stop } from '../../model/ports';
+import type { Clock, Stop } from '../../model';
 import { sql, type Store } from '../../store';
 import type { Job } from './survey';
 

@@ -1,8 +1,7 @@
 import { LIMITS } from '@shn/protocol';
-import { nullIf } from '../../model/errors';
-import { idsOf, ofType, type Version } from '../../model/items';
+import { idsOf, nullIf, ofType, type Version } from '../../model';
 import { DeviceValue, inBatches, setOf, sql, type Queries } from '../../store';
-import { BORROWED_NOTES, notesWithRole } from '../../trust/rosters';
+import { BORROWED_NOTES, notesWithRole } from '../../trust';
 import type { SyncRun } from '../state/sync-run';
 import { LISTING_NOTES } from './file-rows';
 

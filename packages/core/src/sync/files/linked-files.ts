@@ -1,8 +1,7 @@
+import { idsOf, ofType, type Content, type NoteFile, type NotePayload } from '../../model';
 import { mentionedIds } from '../../model/file-links';
-import { idsOf, ofType, type Content } from '../../model/items';
-import type { NoteFile, NotePayload } from '../../model/payloads';
 import { setOf, sql, type Before, type Queries } from '../../store';
-import { isBorrowing, loadAccesses } from '../../trust/rosters';
+import { isBorrowing, loadAccesses } from '../../trust';
 import { filesWhere, IS_ON_LOAN, loadFiles } from './file-rows';
 
 /** The note's files, and those of `ids` that it links to and this device knows. */

@@ -1,10 +1,9 @@
-import { idsOf, ofType, type Content, type Version } from '../../model/items';
-import type { NoteFile, NotePayload } from '../../model/payloads';
+import { idsOf, ofType } from '../../model';
+import type { Content, NoteFile, NotePayload, Version } from '../../model';
 import { setOf, sql, type Before, type Queries, type Transaction } from '../../store';
 import { findRows } from '../../store/note-index';
 import { withNewText } from '../../store/text-index';
-import { reportIncident } from '../../trust/incidents';
-import { roleOf, ROSTERED_NOTES, type Role } from '../../trust/rosters';
+import { reportIncident, roleOf, ROSTERED_NOTES, type Role } from '../../trust';
 import { loadFiles, registerFiles, type Listing } from './file-rows';
 
 const isSameFile = (a: NoteFile, b: NoteFile) => a.key === b.key && a.sha256 === b.sha256;

@@ -1,8 +1,6 @@
 import { FILE_FORMS, LIMITS, resourceIdOf, uploadStatesSchema } from '@shn/protocol';
 import type { FileForm, UploadState } from '@shn/protocol';
-import { DAY_MS } from '../../model/dates';
-import { idsOf } from '../../model/items';
-import type { SqlValue } from '../../model/ports';
+import { DAY_MS, idsOf, type SqlValue } from '../../model';
 import { inBatches, setOf, sql, type Queries, type Sql, type Store } from '../../store';
 import type { Http } from '../server/http';
 import { WITHHELD_FILES } from '../state/kept-notes';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@shn/protocol';
-import type { Files } from '../../model/ports';
+import type { Files } from '../../model';
 import { sql, type Store } from '../../store';
 import { withoutShelvedFiles } from '../../store/shelves';
 import { readSteadyTime, surelyDaysBefore } from '../../store/steady-time';

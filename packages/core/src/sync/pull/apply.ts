@@ -1,14 +1,12 @@
 import type { Item } from '@shn/protocol';
-import { idsOf, type Content, type Pending } from '../../model/items';
+import { idsOf, type Content, type Pending } from '../../model';
 import type { Action } from '../../model/plan/actions';
 import { ALL_ITEMS, among, except, putItems, setOf } from '../../store';
 import type { Before, Transaction } from '../../store';
 import { storeVersions } from '../../store/edit';
 import { recordReceipts } from '../../store/items';
 import { enqueue, markSynced, offerAgain, rebase } from '../../store/outbox';
-import { reportIncident } from '../../trust/incidents';
-import { quarantine } from '../../trust/quarantine';
-import { READ_ONLY_NOTES } from '../../trust/rosters';
+import { quarantine, READ_ONLY_NOTES, reportIncident } from '../../trust';
 import { markRelisting } from '../files/lend-again';
 import { endLinks } from '../state/public-links';
 import { createConflictCopy } from './conflict-copies';
@@ -55,17 +53,14 @@ async function store(tx: Transaction, all: OfKind, { before, pending, borrowed }
   );
 
   const next = [...taken, ...passed, ...merged];
-  await markRelisting(
-    tx,
-    next.filter(({ id }) => borrowed.has(id)),
-  );
+  const others = next.filter(({ id }) => borrowed.has(id));
+  await markRelisting(tx, others);
   await storeVersions(tx, next, before);
   await recordReceipts(tx, confirmed);
-  await markSynced(
-    tx,
-    idsOf([...taken, ...passed, ...confirmed]).filter((id) => pending.has(id)),
-  );
-  await rebase(tx, [...all('resend'), ...all('merge').map(({ theirs }) => ({ version: theirs }))]);
+  const settled = idsOf([...taken, ...passed, ...confirmed]).filter((id) => pending.has(id));
+  await markSynced(tx, settled);
+  const behind = all('resend').map(({ version, laterBases }) => ({ ...version, laterBases }));
+  await rebase(tx, [...behind, ...all('merge').map(({ theirs }) => theirs)]);
   await holdDeletions(tx, held);
 }
 
@@ -88,18 +83,14 @@ export async function overwrite(
   tx: Transaction,
   targets: { item: Item; content: Content }[],
 ): Promise<void> {
-  await putItems(
-    tx,
-    targets.map(({ content }) => content),
-  );
+  const contents = targets.map(({ content }) => content);
+  await putItems(tx, contents);
   await adoptRevisions(tx, targets);
 }
 
 /** Bases the next push of each item on the server's revision, without believing anything else of it. */
 function adoptRevisions(tx: Transaction, targets: { item: Item }[]): Promise<void> {
   const unknown = { storedAt: null, keyId: null, noteKey: null };
-  return recordReceipts(
-    tx,
-    targets.map(({ item: { id, revision } }) => ({ id, revision, ...unknown })),
-  );
+  const receipts = targets.map(({ item: { id, revision } }) => ({ id, revision, ...unknown }));
+  return recordReceipts(tx, receipts);
 }

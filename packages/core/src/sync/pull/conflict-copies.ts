@@ -1,9 +1,6 @@
-import { localDate } from '../../model/dates';
-import { filingIdOf, newNotebook, type Content } from '../../model/items';
-import { shortenTitle } from '../../model/names';
-import { isPutAway, UNFILED, type NotePayload } from '../../model/payloads';
+import { filingIdOf, isPutAway, localDate, newNotebook, shortenTitle, UNFILED } from '../../model';
+import type { Content, NotePayload, NoteText } from '../../model';
 import type { LosingVersion } from '../../model/plan/actions';
-import type { NoteText } from '../../model/text';
 import { editItems, fieldOf, loadPayload, loadPayloads, putItems, sql } from '../../store';
 import type { Queries, Sql, Transaction } from '../../store';
 import { withholdLike } from '../state/kept-notes';

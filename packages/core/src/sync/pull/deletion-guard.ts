@@ -1,12 +1,10 @@
-import { HOUR_MS } from '../../model/dates';
-import { idsOf, type Content, type Version } from '../../model/items';
-import type { Payload } from '../../model/payloads';
+import { HOUR_MS, idsOf, type Content, type Payload, type Version } from '../../model';
 import { anyOf, deleteItems, itemsWhere, loadVersions, setOf, sql } from '../../store';
 import type { Queries, Transaction } from '../../store';
 import { storeVersions } from '../../store/edit';
 import { parsePayload, printPayload } from '../../store/items';
 import { enqueue, HELD_ITEMS, hold, rebase } from '../../store/outbox';
-import { BORROWED_NOTES } from '../../trust/rosters';
+import { BORROWED_NOTES } from '../../trust';
 
 // When most of a device's notes are deleted for good elsewhere, it holds them until its user decides.
 // A held note is a version on top of its tombstone that is not sent. So the rest of sync goes on
@@ -66,10 +64,8 @@ export async function holdDeletions(tx: Transaction, deletions: Deletion[]): Pro
     tx.newVersion({ ...tombstone, payload } as Content, [tombstone]),
   );
   await storeVersions(tx, versions, before);
-  await rebase(
-    tx,
-    undone.map(({ tombstone }) => ({ version: tombstone })),
-  );
+  const tombstones = undone.map(({ tombstone }) => tombstone);
+  await rebase(tx, tombstones);
   await hold(tx, idsOf(versions));
 }
 

@@ -1,9 +1,7 @@
 import { linkToFile } from '@shn/markdown/text';
-import { filingIdOf, idsOf } from '../../model/items';
-import { UNFILED, type NotePayload } from '../../model/payloads';
+import { filingIdOf, idsOf, UNFILED, type NotePayload } from '../../model';
 import { loadPayload, putItems, setOf, type Transaction } from '../../store';
-import { readKeyState } from '../../trust/key-state';
-import { loadAccess } from '../../trust/rosters';
+import { loadAccess, readKeyState } from '../../trust';
 import { findUnsentFiles } from '../files/borrowed';
 import { loadFiles } from '../files/file-rows';
 import { recordKept, type KeptReason } from '../state/kept-notes';

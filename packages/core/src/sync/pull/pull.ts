@@ -1,6 +1,6 @@
 import { deltaSchema, itemSchema } from '@shn/protocol';
 import * as z from 'zod';
-import { mapInTurns } from '../../model/giving-way';
+import { mapInTurns } from '../../model';
 import { batchScale } from '../../store';
 import { openItems } from '../../trust/open';
 import { takeInFilesMark } from '../files/files-mark';

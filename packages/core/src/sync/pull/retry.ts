@@ -1,8 +1,7 @@
-import type { ReadProblem } from '../../model/trust';
+import type { ReadProblem } from '../../model';
 import { batchScale, inBatches, type Store } from '../../store';
-import type { Keys } from '../../trust/keychain';
+import { findStillQuarantined, loadQuarantined, quarantinedFor, type Keys } from '../../trust';
 import { openItems, type OpenOptions } from '../../trust/open';
-import { findStillQuarantined, loadQuarantined, quarantinedFor } from '../../trust/quarantine';
 import { takeIn } from './take-in';
 
 const ITEMS_AT_ONCE = 500;

@@ -1,11 +1,9 @@
 import { buildsOn, type Item } from '@shn/protocol';
-import { idsOf } from '../../model/items';
+import { idsOf } from '../../model';
 import { loadVersions, setOf, sql, type Transaction } from '../../store';
 import { loadPending, retryRefused } from '../../store/outbox';
+import { loadAccesses, pin, readOwner, saveAccesses } from '../../trust';
 import type { OpenedItem } from '../../trust/open';
-import { readOwner } from '../../trust/owner';
-import { pin } from '../../trust/pins';
-import { loadAccesses, saveAccesses } from '../../trust/rosters';
 import { markRegained } from '../files/lend-again';
 import { withdraw } from './withdraw';
 

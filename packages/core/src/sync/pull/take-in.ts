@@ -1,12 +1,10 @@
-import { mapInTurns } from '../../model/giving-way';
+import { mapInTurns } from '../../model';
 import { plan } from '../../model/plan/plan';
 import { loadVersions, setOf, type Transaction } from '../../store';
 import { loadMergeTools } from '../../store/documents';
 import { loadPending } from '../../store/outbox';
-import type { Keys } from '../../trust/keychain';
+import { dropQuarantined, loadAccesses, membersOf, type Keys } from '../../trust';
 import type { OpenedItem } from '../../trust/open';
-import { dropQuarantined } from '../../trust/quarantine';
-import { loadAccesses, membersOf } from '../../trust/rosters';
 import { apply } from './apply';
 import { storeRosters } from './store-rosters';
 

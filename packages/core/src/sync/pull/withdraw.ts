@@ -1,19 +1,17 @@
 import { buildsOn, type Withdrawal } from '@shn/protocol';
-import { idsOf, type Version } from '../../model/items';
-import type { NotePayload } from '../../model/payloads';
-import { sameText } from '../../model/text';
-import { loadVersions, setOf, type Transaction } from '../../store';
+import { idsOf, sameText, type NotePayload, type Version } from '../../model';
+import { loadVersions, setOf, sql, type Transaction } from '../../store';
 import { forgetItems } from '../../store/edit';
 import { loadPending } from '../../store/outbox';
-import { connection } from '../../trust/connection';
-import { dropQuarantined } from '../../trust/quarantine';
 import {
+  connection,
+  dropQuarantined,
   forgetFormerRosters,
   isBorrowing,
   loadAccesses,
   markRevoked,
   notesOfFormerAccounts,
-} from '../../trust/rosters';
+} from '../../trust';
 import { expireUnlisted, keepCopiedFiles } from '../files/borrowed';
 import { keepPrivately, keepUnsentFiles } from './private-copies';
 
@@ -53,12 +51,9 @@ export async function withdraw(tx: Transaction, withdrawals: Withdrawal[]): Prom
 export async function forgetFormerAccount(tx: Transaction): Promise<void> {
   const userId = (await connection.get(tx))?.userId;
   if (!userId) return;
-  const ids = await tx.ids(notesOfFormerAccounts(userId));
-  if (ids.length === 0) return;
-  await withdraw(
-    tx,
-    ids.map((id) => ({ id })),
-  );
+  const notes = await tx.all<Withdrawal>(sql`SELECT id FROM ${notesOfFormerAccounts(userId)}`);
+  if (notes.length === 0) return;
+  await withdraw(tx, notes);
   await forgetFormerRosters(tx, userId);
   tx.announce('note');
 }

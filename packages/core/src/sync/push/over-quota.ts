@@ -1,6 +1,6 @@
 import { factOf, sql } from '../../store';
 import { REFUSALS, retryRefused } from '../../store/outbox';
-import { lenderOf } from '../../trust/rosters';
+import { lenderOf } from '../../trust';
 import type { SyncRun } from '../state/sync-run';
 import { push } from './push';
 

@@ -1,10 +1,9 @@
 import { batchResultSchema, LIMITS, type BatchResult, type WriteResult } from '@shn/protocol';
-import { CoreError, hasCode } from '../../model/errors';
-import { idsOf, type Version } from '../../model/items';
+import { CoreError, hasCode, idsOf, type Version } from '../../model';
 import { factOf, setOf, sql, type Transaction } from '../../store';
 import { recordReceipts } from '../../store/items';
 import * as outbox from '../../store/outbox';
-import { ROSTERED_NOTES } from '../../trust/rosters';
+import { ROSTERED_NOTES } from '../../trust';
 import { sealItems, type Outgoing } from '../../trust/seal';
 import { findVouchedFiles } from '../files/listings';
 import { forgetConflictBases } from '../pull/conflict-copies';
@@ -91,8 +90,6 @@ async function takeResults(tx: Transaction, batch: Outgoing[], { results }: Batc
   const synced = stored.filter(isCurrent);
   await recordReceipts(tx, synced);
   await outbox.markSynced(tx, idsOf(synced));
-  await outbox.rebase(
-    tx,
-    stored.filter((it) => !isCurrent(it)).map((version) => ({ version })),
-  );
+  const overtaken = stored.filter((version) => !isCurrent(version));
+  await outbox.rebase(tx, overtaken);
 }

@@ -1,4 +1,4 @@
-import { CoreError } from '../../model/errors';
+import { CoreError } from '../../model';
 
 /** Whether an address, with or without its scheme, leads only to the device that it is typed on. */
 export function isLoopback(address: string): boolean {

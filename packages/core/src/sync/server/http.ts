@@ -1,8 +1,7 @@
 import type { Bytes } from '@shn/crypto';
 import { deltaSchema, errorBodySchema, pingSchema, SERVER_HEADER } from '@shn/protocol';
 import type { ZodType } from 'zod';
-import { CoreError, type CoreErrorCode } from '../../model/errors';
-import type { Ports } from '../../model/ports';
+import { CoreError, type CoreErrorCode, type Ports } from '../../model';
 import { explainNoAnswer } from './no-answer';
 
 const TIMEOUT_MS = 15_000;

@@ -1,4 +1,4 @@
-import { CoreError } from '../../model/errors';
+import { CoreError } from '../../model';
 
 // Node, Android and iOS give only a message, each in its own words; iOS's is translated, so only its
 // English is known. A browser tells a page nothing.

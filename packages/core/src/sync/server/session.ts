@@ -1,7 +1,6 @@
-import { CoreError } from '../../model/errors';
-import type { Ports } from '../../model/ports';
+import { CoreError, type Ports } from '../../model';
 import type { Store } from '../../store';
-import { connection, requireConnection, type Connection } from '../../trust/connection';
+import { connection, requireConnection, type Connection } from '../../trust';
 import { Http } from './http';
 import { readToken } from './token';
 

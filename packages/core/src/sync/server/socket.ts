@@ -1,6 +1,5 @@
 import { HEARTBEAT_MS } from '@shn/protocol';
-import { hasCode } from '../../model/errors';
-import type { Ports, Stop } from '../../model/ports';
+import { hasCode, type Ports, type Stop } from '../../model';
 import type { Http } from './http';
 
 const FIRST_RETRY_MS = 1000;

@@ -1,6 +1,6 @@
 import { digestPassword } from '@shn/crypto';
-import type { Ports } from '../../model/ports';
-import { addressOf, type Connection } from '../../trust/connection';
+import type { Ports } from '../../model';
+import { addressOf, type Connection } from '../../trust';
 
 const SECRET = 'session';
 

@@ -1,5 +1,5 @@
 import { DeviceValue, type Queries, type Transaction } from '../../store';
-import { requireConnection } from '../../trust/connection';
+import { requireConnection } from '../../trust';
 
 const stored = new DeviceValue<string>('cursor');
 

@@ -1,9 +1,8 @@
 import type { Delta, Link, WriteId } from '@shn/protocol';
-import { idsOf } from '../../model/items';
+import { idsOf } from '../../model';
 import { anyOf, factOf, setOf, sql, type Queries, type Sql, type Transaction } from '../../store';
 import { PENDING_ITEMS } from '../../store/outbox';
-import { connection } from '../../trust/connection';
-import { QUARANTINED_ITEMS } from '../../trust/quarantine';
+import { connection, QUARANTINED_ITEMS } from '../../trust';
 
 // A link is `live`, `revoking` until the server has confirmed its end, `revoked`, or `lost` in a restore.
 

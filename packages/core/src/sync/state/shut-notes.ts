@@ -5,8 +5,7 @@ import { dequal } from 'dequal';
 import { ALL_ITEMS, among, anyOf, DeviceValue, except, inBatches, sql } from '../../store';
 import type { Store } from '../../store';
 import { PENDING_ITEMS } from '../../store/outbox';
-import { QUARANTINED_ITEMS } from '../../trust/quarantine';
-import { BORROWED_NOTES, NOTES_TO_REISSUE, notesWithRole } from '../../trust/rosters';
+import { BORROWED_NOTES, NOTES_TO_REISSUE, notesWithRole, QUARANTINED_ITEMS } from '../../trust';
 import { NOTES_WITH_LINKS_TO_END } from './public-links';
 import type { SyncRun } from './sync-run';
 

@@ -1,5 +1,5 @@
 import type { Store } from '../../store';
-import type { Keychain } from '../../trust/keychain';
+import type { Keychain } from '../../trust';
 import type { Http } from '../server/http';
 
 export interface Progress {

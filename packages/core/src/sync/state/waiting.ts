@@ -1,9 +1,8 @@
 import type { Refusal } from '@shn/protocol';
-import { CoreError } from '../../model/errors';
+import { CoreError } from '../../model';
 import { among, anyOf, sql, type Queries } from '../../store';
 import { HELD_ITEMS, PENDING_ITEMS, REFUSALS } from '../../store/outbox';
-import { QUARANTINED_ITEMS } from '../../trust/quarantine';
-import { NOTES_TO_REISSUE } from '../../trust/rosters';
+import { NOTES_TO_REISSUE, QUARANTINED_ITEMS } from '../../trust';
 import { WITHHELD_NOTES } from './kept-notes';
 import { NOTES_WITH_LINKS_TO_END } from './public-links';
 import { AWAITING_OWNERS } from './shut-notes';

@@ -1,14 +1,19 @@
 import { sealItem } from '@shn/crypto';
 import { batchResultSchema } from '@shn/protocol';
-import { MINUTE_MS } from '../../model/dates';
+import { MINUTE_MS } from '../../model';
 import { anyOf, factOf, itemsWhere, sql, type Queries, type Transaction } from '../../store';
 import { isUnderKey, ITEM_KEYS } from '../../store/items';
 import { offerAgain, retryRefused, STUCK_ITEMS } from '../../store/outbox';
-import { reportIncident } from '../../trust/incidents';
-import { readKeyState, writeKeyState } from '../../trust/key-state';
-import type { Keys } from '../../trust/keychain';
-import { loadQuarantined, QUARANTINED_ITEMS, quarantinedFor } from '../../trust/quarantine';
-import { BORROWED_NOTES } from '../../trust/rosters';
+import {
+  BORROWED_NOTES,
+  loadQuarantined,
+  QUARANTINED_ITEMS,
+  quarantinedFor,
+  readKeyState,
+  reportIncident,
+  writeKeyState,
+  type Keys,
+} from '../../trust';
 import { conversionOfFiles } from '../files/file-rows';
 import type { Progress, SyncRun } from '../state/sync-run';
 

@@ -1,6 +1,5 @@
-import { nullIf } from '../../model/errors';
-import { connection } from '../../trust/connection';
-import { loadQuarantined } from '../../trust/quarantine';
+import { nullIf } from '../../model';
+import { connection, loadQuarantined } from '../../trust';
 import { withdraw } from '../pull/withdraw';
 import type { Http } from '../server/http';
 import type { SyncRun } from '../state/sync-run';

@@ -1,10 +1,8 @@
 import { openLinkKey, sealSnapshot } from '@shn/crypto';
-import { nullIf } from '../../model/errors';
+import { idsOf, nullIf, type Version } from '../../model';
 import { withoutCut } from '../../model/file-links';
-import { idsOf, type Version } from '../../model/items';
 import { loadVersions } from '../../store';
-import { connection } from '../../trust/connection';
-import type { Keys } from '../../trust/keychain';
+import { connection, type Keys } from '../../trust';
 import { pull } from '../pull/pull';
 import * as links from '../state/public-links';
 import type { SyncRun } from '../state/sync-run';

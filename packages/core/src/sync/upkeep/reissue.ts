@@ -1,14 +1,12 @@
 import { sealRoster, signRoster, type KeyedRoster } from '@shn/crypto';
 import { batchResultSchema, personSchema } from '@shn/protocol';
 import type { Member, Person, Roster } from '@shn/protocol';
-import { CoreError, hasCode, nullIf } from '../../model/errors';
+import { CoreError, hasCode, nullIf } from '../../model';
 import { ALL_ITEMS, among, except, setOf, sql } from '../../store';
 import { seedDocuments } from '../../store/documents';
 import { markRefused, STUCK_ITEMS, takeForSending } from '../../store/outbox';
-import { requireConnection } from '../../trust/connection';
-import type { Keys } from '../../trust/keychain';
-import { hasChangedKeys, loadPins } from '../../trust/pins';
-import { QUARANTINED_ITEMS } from '../../trust/quarantine';
+import { hasChangedKeys, loadPins, QUARANTINED_ITEMS, requireConnection } from '../../trust';
+import type { Keys } from '../../trust';
 import * as rosters from '../../trust/rosters';
 import { sealShared } from '../../trust/seal';
 import { lendFilesAgain } from '../files/lend-again';

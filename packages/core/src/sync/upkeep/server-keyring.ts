@@ -1,5 +1,5 @@
 import { keyringAnswerSchema, keyringResultSchema, type Keyring } from '@shn/protocol';
-import { agreeingOn, type KeyState } from '../../trust/key-state';
+import { agreeingOn, type KeyState } from '../../trust';
 import { advanceCursor, checkAnswerIsCurrent, readCursor } from '../state/cursor';
 import type { SyncRun } from '../state/sync-run';
 

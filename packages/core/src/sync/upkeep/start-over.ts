@@ -1,8 +1,7 @@
 import { ALL_ITEMS, except, type Transaction } from '../../store';
 import { forgetReceipts } from '../../store/items';
 import { offerAgain, retryRefused } from '../../store/outbox';
-import { dropQuarantined, QUARANTINED_ITEMS } from '../../trust/quarantine';
-import { markRostersLost, READ_ONLY_NOTES } from '../../trust/rosters';
+import { dropQuarantined, markRostersLost, QUARANTINED_ITEMS, READ_ONLY_NOTES } from '../../trust';
 import { forgetWhatServerHolds } from '../files/file-rows';
 import { forgetCursor } from '../state/cursor';
 import { markLinksLost } from '../state/public-links';

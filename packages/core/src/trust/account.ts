@@ -1,6 +1,27 @@
+import { CoreError } from '../model';
 import { DeviceValue, type Queries } from '../store';
-import { connection } from './connection';
 import { readKeyState } from './key-state';
+
+export interface Connection {
+  url: string;
+  email: string;
+  userId: string;
+  /** The server has refused this device's token. The notes stay; the user must sign in again. */
+  isExpired: boolean;
+}
+
+export const connection = new DeviceValue<Connection>('server');
+
+export async function requireConnection(db: Queries): Promise<Connection> {
+  const current = await connection.get(db);
+  if (!current) throw new CoreError('not-connected');
+  return current;
+}
+
+/** The server and email address as the user gave them, in one string that can be compared. */
+export function addressOf({ url, email }: Pick<Connection, 'url' | 'email'>): string {
+  return `${url} ${email.toLowerCase()}`;
+}
 
 /** The account that a device's notes and keys belong to, whether or not it is signed in. */
 export interface Owner {
