@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import everywhere from '../../vitest.config';
+import everywhere from '../../vitest.config.js';
 
 /** The server's tests once more, on MariaDB, and the tests that need more than Node. */
 export default defineConfig({
