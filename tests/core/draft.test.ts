@@ -57,7 +57,7 @@ test('on a full disk the text stays in the draft, and is saved once there is roo
   expect([await device.bodyOf(id), draft.getState().saveError]).toEqual([body, null]);
 });
 
-test('a clean draft follows another device, and builds on what it followed', async () => {
+test('a clean draft follows another device, and builds on what it followed (R21)', async () => {
   const { phone, laptop, noteId } = await twoDevicesWithNote();
   const draft = await laptop.core.notes.open(noteId);
   await phone.edit(noteId, 'Go by train');
@@ -95,7 +95,7 @@ test.each([
   },
 );
 
-test('typing into a note that another device has deleted brings it back', async () => {
+test('typing into a note that another device has deleted brings it back (R21, R7)', async () => {
   const { phone, laptop, noteId } = await twoDevicesWithNote({ notebookPath: ['Travel'] });
   const draft = await laptop.core.notes.open(noteId);
   await phone.deleteForever(noteId);

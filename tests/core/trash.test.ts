@@ -67,7 +67,7 @@ async function useDaily(days: number) {
   }
 }
 
-test('without a server, Trash is purged after 30 days of use', async () => {
+test('without a server, Trash is purged after 30 days of use (R22)', async () => {
   await device.core.trash.put({ noteIds: [noteId] });
   await useDaily(31);
   expect(await device.titles(TRASH)).toEqual(['Plan']);
@@ -119,7 +119,7 @@ test('a note that is restored and trashed again has its 30 days again', async ()
   expect(await device.titles(TRASH)).toEqual(['Plan']);
 });
 
-test("with a server, only the server's clock counts the 30 days", async () => {
+test("with a server, only the server's clock counts the 30 days (R22)", async () => {
   const { server, phone, laptop, noteId } = await twoDevicesWithNote();
   phone.clock.skew(-400 * DAY);
   laptop.clock.skew(400 * DAY);

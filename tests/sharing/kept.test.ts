@@ -27,7 +27,7 @@ async function lost(ending: (typeof ENDINGS)[number] = 'revoked') {
   return { server, ben, fileId, inTheClear, keptId };
 }
 
-describe('the text and files that a member with encryption off keeps', () => {
+describe('the text and files that a member with encryption off keeps (R19, R20)', () => {
   test.each(ENDINGS)('stay on the device, however it goes on, once %s', async (ending) => {
     const { ben, fileId, inTheClear, keptId } = await lost(ending);
     expect(await inTheClear()).toEqual([]);

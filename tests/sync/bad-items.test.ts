@@ -4,7 +4,7 @@ import { itemWrite, signedInApi } from '../support/api';
 import { DAY } from '../support/clock';
 import { syncInTurn, twoDevicesWithNote } from '../support/device';
 
-test('items that cannot be read are set aside and shown, and the rest arrives', async () => {
+test('items that cannot be read go to quarantine and are shown, and the rest arrives (R11)', async () => {
   const { server, phone } = await twoDevicesWithNote();
   const api = await signedInApi(server);
   await api('PUT', '/items/broken', itemWrite({ content: { title: 7 } }));
@@ -22,7 +22,7 @@ test('items that cannot be read are set aside and shown, and the rest arrives', 
   ]);
 });
 
-test('an edit waits rather than overwrite a version that this app cannot read', async () => {
+test('an edit waits rather than overwrite a version that this app cannot read (R20)', async () => {
   const { server, phone, noteId } = await twoDevicesWithNote();
   const api = await signedInApi(server);
   await api('PUT', `/items/${noteId}`, itemWrite({ revision: 1, content: { v: 2 } }));

@@ -37,7 +37,7 @@ test('a held note is not published before the user has decided', async () => {
   });
 });
 
-describe.each(FORMS)('held %s notes', (form) => {
+describe.each(FORMS)('held %s notes (R13)', (form) => {
   async function held() {
     const devices = await twoDevices(25, form);
     const { phone, laptop, ids } = devices;
@@ -96,7 +96,7 @@ describe.each(FORMS)('held %s notes', (form) => {
   });
 });
 
-test('deletions count together across syncs, and the earlier ones come back', async () => {
+test('deletions count together across syncs, and the earlier ones come back (R13)', async () => {
   const { phone, laptop, ids } = await twoDevices(30);
   const states = [];
   for (const start of [0, 8, 16, 24]) {

@@ -17,7 +17,7 @@ test('an idle sync takes one request, and one changed note two', async () => {
   ]);
 });
 
-test('a lost answer makes no conflict copy, even when both sides have built on that write', async () => {
+test('a lost answer makes no conflict copy, even when both sides have built on that write (R2)', async () => {
   const { phone, laptop, noteId } = await twoDevicesWithNote({ isTodo: true });
   await phone.edit(noteId, 'One');
   phone.network.once('/batch', loseAnswer);
@@ -35,7 +35,7 @@ test('a lost answer makes no conflict copy, even when both sides have built on t
   });
 });
 
-test('an edit made while its push is in flight is sent too', async () => {
+test('an edit made while its push is in flight is sent too (R17)', async () => {
   const { phone, laptop, noteId } = await twoDevicesWithNote();
   await phone.edit(noteId, 'One');
   phone.network.once('/batch', (_request, deliver) => phone.edit(noteId, 'One, two').then(deliver));
@@ -63,7 +63,7 @@ test('an edit made while another version is downloading survives beside it', asy
   ]);
 });
 
-test('a first download that is cut short resumes from its last page', async () => {
+test('a first download that is cut short resumes from its last page (R16)', async () => {
   const { server, phone } = await twoDevicesWithNote();
   for (let n = 0; n < 700; n++) await phone.add(`Note ${n}`);
   await phone.sync();

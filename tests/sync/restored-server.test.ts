@@ -3,7 +3,7 @@ import { BEN, company } from '../sharing/support';
 import { MASTER_PASSWORD } from '../support/account';
 import { syncInTurn, twoDevicesWithNote, twoEncryptedDevices } from '../support/device';
 
-test('an editor keeps text that a restored server has lost along with their share', async () => {
+test('an editor keeps text that a restored server has lost along with their share (R18, R19)', async () => {
   const { server, owner, ben, noteId } = await company('plain');
   const restore = await server.backUp();
   await owner.core.sharing.share(noteId, BEN, 'edit');
@@ -19,7 +19,7 @@ test('an editor keeps text that a restored server has lost along with their shar
   expect(await ben.bodyOf(kept?.id ?? '')).toBe('Go by train');
 });
 
-test('a return to the text of the backup is an edit like any other', async () => {
+test('a return to the text of the backup is an edit like any other (R18)', async () => {
   const { server, phone, laptop, noteId } = await twoDevicesWithNote();
   const [restore, first] = [await server.backUp(), await laptop.bodyOf(noteId)];
   await laptop.edit(noteId, 'Second');
@@ -36,7 +36,7 @@ test('a return to the text of the backup is an edit like any other', async () =>
   expect(bodies.sort()).toEqual([first, 'Third'].sort());
 });
 
-test('items that a backup holds under a key given up since are replaced', async () => {
+test('items that a backup holds under a key given up since are replaced (R12)', async () => {
   const { server, phone, noteId } = await twoEncryptedDevices();
   const restore = await server.backUp();
   const { encryption } = phone.core;
