@@ -156,6 +156,24 @@ describe.each(FORMS)('a file in a %s note', (form) => {
     expect(await owner.bytesOf(photoId)).toEqual(PHOTO);
   });
 
+  test('is asked about once after its upload or a restore, and not at every sync', async () => {
+    const { server, owner, ben, noteId } = await company(form, { ben: 'edit' });
+    const expectQuiet = async () => {
+      await ben.sync();
+      ben.network.requests.length = 0;
+      await ben.sync();
+      expect(ben.network.requests).toEqual(['GET /api/items/delta']);
+    };
+    await ben.attach(noteId, PHOTO);
+    await syncInTurn(ben, owner);
+    await expectQuiet();
+
+    rmSync(server.context.filesFolder, { recursive: true });
+    await owner.restart();
+    await owner.sync();
+    await expectQuiet();
+  });
+
   test('leaves a revoked reader though the server is restored meanwhile', async () => {
     const { server, owner, ben, noteId } = await company(form, { ben: 'read' });
     await owner.attach(noteId, PHOTO);

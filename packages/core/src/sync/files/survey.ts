@@ -16,7 +16,7 @@ import {
   NEEDS_SEALING,
   type FileRow,
 } from './file-rows';
-import { readFilesMark, recordCheckedMark } from './files-mark';
+import { forgetMarks, readFilesMark, recordCheckedMark } from './files-mark';
 
 export interface Job {
   direction: 'up' | 'down';
@@ -61,11 +61,11 @@ function isUnsettled({ wanted, downloads }: Goal): Sql {
  * uploads, small before large.
  */
 export async function planTransfers(store: Store, server: Http, goal: Goal): Promise<Job[]> {
-  const { mark, isChecked } = await readFilesMark(store);
+  const { mark, isChecked, isLentChecked } = await readFilesMark(store);
   // The mark says nothing of other accounts' files.
   const inDoubt = isChecked ? sql`coalesce(on_server, '') NOT IN ${setOf(FILE_FORMS)}` : sql`TRUE`;
   // The device lets go of these when their share ends, which may be before the hour is up.
-  const isAtRisk = isChecked
+  const isAtRisk = isLentChecked
     ? sql`FALSE`
     : sql`problem IS NULL AND was_added_here AND ${MAY_BORROW}`;
   const condition = {
@@ -77,8 +77,8 @@ export async function planTransfers(store: Store, server: Http, goal: Goal): Pro
   const jobs: Job[] = [];
   for (const batch of inBatches(rows, FILES_AT_ONCE))
     jobs.push(...(await survey(store, server, batch, goal)));
-  if (jobs.some(({ direction }) => direction === 'up')) await recordCheckedMark(store, null);
-  else if (goal.asksAbout !== 'unsettled') await recordCheckedMark(store, mark);
+  if (jobs.some(({ direction }) => direction === 'up')) await forgetMarks(store);
+  else await recordCheckedMark(store, mark, goal.asksAbout === 'unsettled' ? 'lent' : 'all');
   if (jobs.length < 2) return jobs;
 
   const first = new Set(await store.read((db) => db.ids(filesOf(sql`(${goal.firstNoteId})`))));
