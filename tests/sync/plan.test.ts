@@ -251,7 +251,7 @@ rule('R9: a reader takes the server’s side of a fork', [
 
 const later = version(writeId(2, 2), edited, here(trashed));
 
-rule('R10: under encryption, what may be a replay loses the tie', [
+rule('R10: under encryption, a possible replay does not displace my text', [
   [
     'its text becomes the copy',
     { mine: later, theirs: sealed(there(note('old'))), trust: ENCRYPTED },
@@ -279,7 +279,7 @@ rule('R11: what cannot be read goes to quarantine', [
   ],
 ]);
 
-rule('R12: under encryption, what no key vouches for is never used', [
+rule('R12: under encryption, an item that is not properly sealed is not taken', [
   [
     'a changed item is overwritten',
     suspect('tampered', sealed(there(edited))),
