@@ -46,7 +46,7 @@ describe('the text and files that a member with encryption off keeps (R19, R20)'
 
   test('stay on the device when the member tries to share or publish them', async () => {
     const { ben, inTheClear, keptId } = await lost();
-    const refusal = { code: 'note-held-back' };
+    const refusal = { code: 'note-undecided' };
 
     await expect(ben.core.sharing.share(await keptId(), CLEO, 'read')).rejects.toMatchObject(
       refusal,

@@ -374,7 +374,7 @@ test('a note whose latest version is set aside says so when its members are chan
   await api('PUT', `/items/${noteId}`, itemWrite({ revision: 1, content: { v: 2 } }));
 
   await expect(owner.core.sharing.share(noteId, BEN, 'read')).rejects.toMatchObject({
-    code: 'note-set-aside',
+    code: 'note-quarantined',
   });
 });
 

@@ -27,7 +27,7 @@ function isRefusal(error: unknown): error is CoreError {
     hasCode(error, 'read-only', 'not-owner', 'not-a-member', 'cannot-share', 'no-link') ||
     hasCode(
       error,
-      'note-set-aside',
+      'note-quarantined',
       'recipient-has-no-key',
       'recipient-key-changed',
       'file-not-here',
@@ -41,7 +41,7 @@ function isRefusal(error: unknown): error is CoreError {
       'keys-changed',
     ) ||
     hasCode(error, 'not-a-notes-server', 'quota-exceeded', 'key-change-unanswered') ||
-    hasCode(error, 'unsent-changes', 'would-encrypt-account', 'note-held-back')
+    hasCode(error, 'unsent-changes', 'would-encrypt-account', 'note-undecided')
   );
 }
 

@@ -33,7 +33,7 @@ test('a held note is not published before the user has decided', async () => {
   await syncInTurn(phone, laptop);
 
   await expect(laptop.core.publishing.publish(ids[0] ?? '')).rejects.toMatchObject({
-    code: 'note-held-back',
+    code: 'note-undecided',
   });
 });
 

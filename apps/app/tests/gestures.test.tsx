@@ -7,7 +7,7 @@ import { speak } from '../src/i18n/speak';
 import { size } from '../src/theme/tokens';
 import { SteeredScrollView } from '../src/ui/motion/motion';
 import type { SteeredScrollProps } from '../src/ui/motion/types';
-import { Swipeable } from '../src/ui/Swipeable';
+import { Swipeable } from '../src/ui/motion/Swipeable';
 import { onUiThread } from './native/ui-thread';
 import { find, press, startLocally, startNote } from './support/app';
 import { drag, putFingerOn } from './support/finger';

@@ -19,7 +19,7 @@ import { NoteRow } from '../note-row/NoteRow';
 import { useSyncNow } from '../sync/use-sync-status';
 import { size, space } from '../theme/tokens';
 import { secondaryPress } from '../ui/secondary-press';
-import { Swipeable } from '../ui/Swipeable';
+import { Swipeable } from '../ui/motion/Swipeable';
 import { pageSizeOf, useNoteAt, type Listing } from './queries';
 import { useRowActions, type RowActions } from './use-row-actions';
 import type { NoteSelection } from './use-selection';

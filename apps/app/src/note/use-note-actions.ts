@@ -8,7 +8,7 @@ import { useReminderActions } from '../reminders/use-reminder-actions';
 import { useLeaveItem, useShareSheet } from '../sharing/share-sheet';
 import { useTagPicker } from '../tags/tag-picker';
 import { useTrashActions } from '../trash/use-trash-actions';
-import type { SwipeAction } from '../ui/Swipeable';
+import type { SwipeAction } from '../ui/motion/Swipeable';
 
 export interface NoteActions {
   move(ids: string[], currentId?: string | null, onMoved?: () => void): Promise<void>;

@@ -50,9 +50,9 @@ const MESSAGES = {
   'recipient-key-changed':
     "That person's key is not the one that this device knows; compare fingerprints with them",
   'too-many-members': `A note may be shared with up to ${LIMITS.membersPerNote} people`,
-  'note-set-aside':
+  'note-quarantined':
     'The server has a version of this note that this device cannot read or trust; see the warnings of sync',
-  'note-held-back':
+  'note-undecided':
     'This note is held back on this device; first answer what sync has asked about it',
   'cannot-share': 'That account has this note already, from somewhere else; share a copy',
   'no-link': 'This note has no public link',

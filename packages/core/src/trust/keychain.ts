@@ -85,7 +85,7 @@ export class Keychain {
 
   /**
    * Holds a pull at its next page until `unlock` is over. It would otherwise take every other turn
-   * at the store, to set aside what it is about to be able to read. `unlock` must not call `takeIn`.
+   * at the store, to quarantine what it is about to be able to read. `unlock` must not call `takeIn`.
    */
   whileUnlocking(unlock: () => Promise<void>): Promise<void> {
     return this.unlocking.runExclusive(unlock);

@@ -29,9 +29,9 @@ export const errors = {
     'This note is encrypted, and they have no key yet. Ask them to turn on encryption in Settings, then invite them again.',
   'recipient-key-changed': 'Their key has changed again. Compare fingerprints with them afresh.',
   'too-many-members': 'A note may be shared with up to 100 people.',
-  'note-set-aside':
+  'note-quarantined':
     'The server has a version of this note that this device cannot read or trust. See the warnings in Settings first.',
-  'note-held-back':
+  'note-undecided':
     'This note is held back on this device. First answer what sync has asked about it.',
   'cannot-share': 'That account has this note already, from somewhere else. Share a copy of it.',
   'invalid-url': 'Enter the address of your server, such as notes.example.org.',

@@ -34,5 +34,5 @@ export async function refuseIfOnlyHere(db: Queries): Promise<void> {
   const unreadable = await db.count(
     sql`SELECT count(${factOf(sql`theirs.id`, 'size')}) FROM ${QUARANTINED_ITEMS} AS theirs`,
   );
-  if (unreadable > 0) throw new CoreError(isRequired && offered ? 'locked' : 'note-set-aside');
+  if (unreadable > 0) throw new CoreError(isRequired && offered ? 'locked' : 'note-quarantined');
 }

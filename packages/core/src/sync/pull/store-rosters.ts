@@ -30,11 +30,11 @@ export async function storeRosters(tx: Transaction, opened: OpenedItem[]): Promi
   };
   await markRegained(tx, ids.filter(isRegained));
   await saveAccesses(tx, userId, accesses);
-  const vouchedFor = [...accesses.values()].flatMap(({ role, roster }) => {
+  const keyHolders = [...accesses.values()].flatMap(({ role, roster }) => {
     if (!roster?.seal) return [];
     return role === 'owner' ? roster.members : [roster.owner];
   });
-  if (vouchedFor.length > 0) await pin(tx, userId, vouchedFor);
+  if (keyHolders.length > 0) await pin(tx, userId, vouchedFor);
   // A write that was refused under the last roster may pass under this one.
   await retryRefused(tx, sql`problem IN ('keys-changed', 'forbidden') AND id IN ${setOf(ids)}`);
   for (const id of ids) tx.change.itemIds.add(id);

@@ -24,8 +24,8 @@ export const UNDECIDED_ITEMS = anyOf(HELD_ITEMS, among(WITHHELD_NOTES, PENDING_I
 
 /** Throws if the note may not be sent until the user has decided something. */
 export async function refuseIfWaiting(db: Queries, noteId: string): Promise<void> {
-  if (await db.has(QUARANTINED_ITEMS, noteId)) throw new CoreError('note-set-aside');
-  if (await db.has(UNDECIDED_ITEMS, noteId)) throw new CoreError('note-held-back');
+  if (await db.has(QUARANTINED_ITEMS, noteId)) throw new CoreError('note-quarantined');
+  if (await db.has(UNDECIDED_ITEMS, noteId)) throw new CoreError('note-undecided');
 }
 
 /** Throws whatever keeps the server from holding this device's version of a note. */

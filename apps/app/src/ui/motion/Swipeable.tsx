@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsRtl } from '../i18n/direction';
-import { useTheme } from '../theme/theme';
-import { duration, size, space } from '../theme/tokens';
-import { Icon, type IconName } from './Icon';
-import { callOnJsThread, createShared, glide, Moving } from './motion/motion';
-import { Pan } from './motion/Pan';
-import type { PanEvent } from './motion/types';
-import { useHandler } from './use-handler';
+import { useIsRtl } from '../../i18n/direction';
+import { useTheme } from '../../theme/theme';
+import { duration, size, space } from '../../theme/tokens';
+import { Icon, type IconName } from '../Icon';
+import { callOnJsThread, createShared, glide, Moving } from './motion';
+import { Pan } from './Pan';
+import type { PanEvent } from './types';
+import { useHandler } from '../use-handler';
 
 export interface SwipeAction {
   icon: IconName;
