@@ -34,7 +34,7 @@ export async function storeRosters(tx: Transaction, opened: OpenedItem[]): Promi
     if (!roster?.seal) return [];
     return role === 'owner' ? roster.members : [roster.owner];
   });
-  if (keyHolders.length > 0) await pin(tx, userId, vouchedFor);
+  if (keyHolders.length > 0) await pin(tx, userId, keyHolders);
   // A write that was refused under the last roster may pass under this one.
   await retryRefused(tx, sql`problem IN ('keys-changed', 'forbidden') AND id IN ${setOf(ids)}`);
   for (const id of ids) tx.change.itemIds.add(id);
