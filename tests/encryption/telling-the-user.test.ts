@@ -152,3 +152,16 @@ test('the sign-in password and the master password cannot be made the same', asy
     );
   }
 });
+
+test('a master password that was chosen before the first sign-in is never sent as the sign-in password', async () => {
+  const { server } = await twoDevicesWithNote();
+  const tablet = await Device.local();
+  await tablet.core.encryption.enable(PASSWORD);
+
+  await expect(tablet.signIn(server)).rejects.toMatchObject(SAME_PASSWORD);
+  expect(tablet.network.requests).toEqual([]);
+
+  await tablet.core.encryption.changePassword(PASSWORD, MASTER_PASSWORD);
+  await tablet.signIn(server, undefined, { encryptAccount: () => Promise.resolve(true) });
+  expect(await tablet.core.account.get()).not.toBeNull();
+});

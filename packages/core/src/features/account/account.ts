@@ -21,7 +21,7 @@ import { describeNotesInUse, disconnect, type NoteSet } from './ownership';
 import { ReminderPush } from './push';
 import { confirmServerHoldsAll, refuseIfOnlyHere } from './removal';
 import { changeNotes, replaceNotes } from './replacing';
-import { AccountSecurity } from './security';
+import { AccountSecurity, refuseMasterPassword } from './security';
 import { planSignIn, type SignInAnswers, type SignInPlan } from './sign-in-plan';
 
 export interface Credentials {
@@ -74,7 +74,7 @@ export class Account {
     { email, password, otp, url: address }: Credentials,
     answers: SignInAnswers = {},
   ): Promise<void> {
-    const { url } = await this.reach(address);
+    const { url } = await this.reach(address, password);
     const { token, userId } = await new Http(this.ports, url).post('/sessions', sessionSchema, {
       email,
       password,
@@ -104,7 +104,7 @@ export class Account {
     { url, ...setup }: Credentials & Setup,
     answers?: SignInAnswers,
   ): Promise<void> {
-    await (await this.reach(url)).send('/setup', { method: 'POST', json: setup });
+    await (await this.reach(url, setup.password)).send('/setup', { method: 'POST', json: setup });
     await this.signIn({ url, ...setup }, answers);
   }
 
@@ -116,7 +116,7 @@ export class Account {
 
   /** Manages a server for an hour, without connecting this device's notes to it. */
   async signInAsOperator({ url: address, ...credentials }: Credentials): Promise<Operator> {
-    const anonymous = await this.reach(address);
+    const anonymous = await this.reach(address, credentials.password);
     const json = { ...credentials, deviceName: 'Admin console', isTemporary: true };
     const { token } = await anonymous.post('/sessions', sessionSchema, json);
     const operator = new Operator(new Http(this.ports, anonymous.url, token), true);
@@ -203,7 +203,11 @@ export class Account {
       .catch(this.ports.log.failed('ending the session'));
   }
 
-  private async reach(address: string): Promise<Http> {
+  /** The server that is about to be sent `password`. */
+  private async reach(address: string, password: string): Promise<Http> {
+    const keys = await this.store.read(readKeyState);
+    // Once a server has the keyring, changing the master password needs this very sign-in.
+    if (keys.publishedSerial === null) await refuseMasterPassword(this.ports, keys, password);
     const server = new Http(this.ports, parseServerAddress(address));
     await server.json('/ping', pingSchema).catch((error: unknown) => {
       const isSomethingElse = hasCode(error, 'not-found', 'unauthorized', 'forbidden');

@@ -5,7 +5,7 @@ import { CoreError, type Ports } from '../../model';
 import type { Store } from '../../store';
 import type { Http } from '../../sync/server/http';
 import { keepToken } from '../../sync/server/token';
-import { connection, readKeyState } from '../../trust';
+import { connection, readKeyState, type KeyState } from '../../trust';
 
 /** How the signed-in account is protected on its server. Needs a connection. */
 export class AccountSecurity {
@@ -21,13 +21,7 @@ export class AccountSecurity {
 
   /** Signs out the account's other devices. The master password is another matter. */
   async changePassword(password: string, newPassword: string): Promise<void> {
-    const { trusted, isRequired } = await this.store.read(readKeyState);
-    if (
-      trusted &&
-      isRequired &&
-      (await unwrapWithPassword(this.ports.crypto, trusted, newPassword))
-    )
-      throw new CoreError('same-password');
+    await refuseMasterPassword(this.ports, await this.store.read(readKeyState), newPassword);
     const server = await this.server();
     await server.send('/account/password', { method: 'PUT', json: { password, newPassword } });
     const account = await this.store.get(connection);
@@ -52,4 +46,14 @@ export class AccountSecurity {
   async disableTotp(password: string): Promise<void> {
     await (await this.server()).send('/account/totp/off', { method: 'POST', json: { password } });
   }
+}
+
+/** Call before a password goes to the server. */
+export async function refuseMasterPassword(
+  { crypto }: Ports,
+  { trusted, isRequired }: KeyState,
+  password: string,
+): Promise<void> {
+  if (trusted && isRequired && (await unwrapWithPassword(crypto, trusted, password)))
+    throw new CoreError('same-password');
 }
