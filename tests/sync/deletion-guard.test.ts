@@ -206,6 +206,18 @@ test('earlier deletions are held even if a restored server sends them again', as
   expect(await stateOf(laptop)).toEqual([20, 20]);
 });
 
+test('earlier deletions are held even if another device has accepted them since', async () => {
+  const { server, phone, laptop, ids } = await twoDevices(20);
+  const tablet = await anotherDevice(server);
+  await erase(phone, ids.slice(0, 10));
+  await syncInTurn(phone, laptop);
+  await erase(phone, ids.slice(10));
+  await syncInTurn(phone, tablet);
+  await tablet.core.sync.decideDeletions('accept');
+  await syncInTurn(tablet, laptop);
+  expect(await stateOf(laptop)).toEqual([20, 20]);
+});
+
 test('someone else’s notes go unasked, whether revoked or deleted', async () => {
   const { phone, ben, ids } = await twoDevices(40);
   for (const id of ids) await phone.core.sharing.share(id, BEN, 'read');

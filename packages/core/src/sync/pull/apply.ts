@@ -45,7 +45,8 @@ async function protect(tx: Transaction, all: OfKind) {
 /** Makes the new versions current, and records what the server has of each item. */
 async function store(tx: Transaction, all: OfKind, { before, pending, borrowed }: Page) {
   const taken = all('take').map(({ version }) => version);
-  await forgetDeletions(tx, idsOf(taken.filter(({ id }) => before.get(id)?.payload === null)));
+  const revived = taken.filter(({ id, payload }) => payload && before.get(id)?.payload === null);
+  await forgetDeletions(tx, idsOf(revived));
   const { passed, held } = await screenDeletions(tx, all('delete'));
   const confirmed = all('confirm').map(({ version }) => version);
   const merged = all('merge').map(({ payload, mine, theirs }) =>
