@@ -61,8 +61,9 @@ export async function readStanding(db: Queries): Promise<SyncStanding> {
 
 /** What is in quarantine for want of a key, or of trust, is in the status of encryption instead. */
 function listProblems(db: Queries): Promise<SyncProblem[]> {
+  // Without the `+`, SQLite would walk the whole outbox to have the refusals in order.
   return db.all(sql`
     SELECT id, title, problem, ${lenderOf(sql`item.id`, 'email')} AS owner
     FROM (SELECT * FROM ${quarantinedFor('newer-version', 'unreadable')} UNION ALL SELECT * FROM ${REFUSALS}) AS item
-    LEFT JOIN notes USING (id) ORDER BY id`);
+    LEFT JOIN notes USING (id) ORDER BY +id`);
 }
