@@ -266,6 +266,22 @@ describe.each(['this version', '1.4.0'])('after signing out with %s', (version) 
   });
 });
 
+test('a shared note waits for the next sync if it is unlocked after 1.4.0 has signed out', async () => {
+  const { server, noteId } = await company('encrypted', { ben: 'edit' });
+  const tablet = await newDevice(server);
+  await tablet.sync();
+  await tablet.core.account.signOut({ erase: false });
+  await asLeftByFirstRelease(tablet);
+
+  // With no account id, the device cannot tell the owner's roster from a member's.
+  await tablet.core.encryption.unlock(MASTER_PASSWORD);
+  expect(await tablet.encryptionStatus()).toMatchObject({ lockedNotes: 1, incidents: [] });
+
+  await tablet.signIn(server);
+  await tablet.sync();
+  expect([await tablet.bodyOf(noteId), await tablet.incidents()]).toEqual(['Go', []]);
+});
+
 test('what a member wrote stays with them when the server is reinstalled', async () => {
   const { ben, noteId } = await company('plain', { ben: 'edit' });
   await ben.edit(noteId, 'Go by train');
