@@ -10,7 +10,7 @@ import type { Before, Transaction } from './transaction';
 /** What a state may hold beyond twice its text, in bytes, before its document is started afresh. */
 const SPARE_BYTES = 4096;
 
-/** Loads the code for documents only if one of these payloads has one. */
+/** Loads only what merging these payloads could need. */
 export async function loadMergeTools(
   tx: Transaction,
   payloads: (Payload | null | undefined)[],
@@ -20,7 +20,8 @@ export async function loadMergeTools(
     if (!Document) throw new Error('A merge met a document that it was not prepared for');
     return Document;
   };
-  return { mergesLines: (await readSettings(tx)).mergeEdits, documents, newSalt: tx.newId };
+  const mergesLines = payloads.length > 0 && (await readSettings(tx)).mergeEdits;
+  return { mergesLines, documents, newSalt: tx.newId };
 }
 
 async function newDocument(tx: Transaction, body: string): Promise<LiveState> {

@@ -75,6 +75,7 @@ export async function loadAccesses(
   db: Queries,
   noteIds: Sql | string[],
 ): Promise<Map<string, Access>> {
+  if (Array.isArray(noteIds) && noteIds.length === 0) return new Map();
   type Row = Omit<Access, 'roster' | 'leftShareIds'> & {
     id: string;
     roster: string | null;

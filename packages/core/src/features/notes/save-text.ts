@@ -57,14 +57,15 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
   }
 
   const read = current.live && (edit.live ?? loaded.live);
-  if (!read && !isUnchanged && !sameText(current, loaded) && !sameText(current, text)) {
+  const hasMovedOn = !sameText(current, loaded) && !sameText(current, text);
+  if (!read && !isUnchanged && hasMovedOn) {
     // Sync may just have moved the loaded text to a conflict copy; the typing belongs with it.
     const copy = await findCopyHolding(tx, id, loaded);
     const title = mergeTitles(loaded.title, text.title, copy?.note.title ?? '');
     if (copy) return overwrite(tx, copy.id, { ...edited(copy.note), title });
   }
 
-  const tools = await loadMergeTools(tx, [read && current]);
+  const tools = await loadMergeTools(tx, read || hasMovedOn ? [current] : []);
   const live = read && (edit.live ?? tools.documents().afterEdit(read, loaded.body, text.body));
   const merged = mergeText({ base: loaded, mine: { ...text, live }, theirs: current }, tools);
   if (!merged) {
