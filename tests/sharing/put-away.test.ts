@@ -4,12 +4,12 @@ import { describe, expect, test } from 'vitest';
 import { signedInApi } from '../support/api';
 import { syncInTurn, type Device } from '../support/device';
 import { readLink } from './read-link';
-import { anotherDevice, BEN, company, FORMS, type Form } from './support';
+import { anotherDevice, BEN, CLEO, company, FORMS, type Form } from './support';
 
 const FATES = ['trashed', 'deleted for good'] as const;
 
 async function published(form: Form, fate: (typeof FATES)[number]) {
-  const { server, owner, ben, noteId } = await company(form, { ben: 'edit' });
+  const { server, owner, ben, cleo, noteId } = await company(form, { ben: 'edit' });
   const url = await owner.core.publishing.publish(noteId);
   const putAway = () =>
     fate === 'trashed' ? owner.core.trash.put({ noteIds: [noteId] }) : owner.deleteForever(noteId);
@@ -29,7 +29,7 @@ async function published(form: Form, fate: (typeof FATES)[number]) {
     await device.sync();
     return [...answers];
   };
-  return { server, owner, ben, noteId, url, putAway, expectPutAway, watchLink };
+  return { server, owner, ben, cleo, noteId, url, putAway, expectPutAway, watchLink };
 }
 
 async function keptBy(device: Device) {
@@ -82,6 +82,22 @@ describe.each(FORMS)('a %s note', (form) => {
       expect([await owner.titles(), await owner.bodyOf(noteId)]).toEqual([[], 'Go by train']);
       expect([await ben.titles(), await readLink(server, url)]).toEqual([[], 404]);
     });
+
+    test.each(['read', 'edit'] as const)(
+      'offline stays there when their other device invites someone to %s (R7)',
+      async (permission) => {
+        const { server, owner, cleo, noteId, putAway, expectPutAway } = await published(form, fate);
+        await owner.core.sharing.unshare(noteId, BEN);
+        const laptop = await anotherDevice(server);
+        await putAway();
+
+        await laptop.core.sharing.share(noteId, CLEO, permission);
+        await syncInTurn(owner, laptop, cleo);
+
+        await expectPutAway();
+        expect([await laptop.titles(), await cleo.titles()]).toEqual([[], []]);
+      },
+    );
 
     test('comes back without its link by an edit on the owner’s other device', async () => {
       const { server, owner, noteId, putAway, watchLink } = await published(form, fate);

@@ -216,11 +216,26 @@ rule('R6: edits of a note with a document merge', [
   ],
 ]);
 
+const key = `${'A'.repeat(43)}=`;
+const cutFile = { id: 'a', filename: 'a', mime: '', size: 1, sha256: '', key, isCut: true };
+
 rule('R7: an edit beats a deletion that did not see it, without its public links', [
   ['theirs for good', fork(edited, null), [endLinks, merge({ body: 'mine' })]],
   ['theirs to Trash', fork(edited, trashed), [endLinks, merge({ body: 'mine', deletedAt: null })]],
   ['mine for good', fork(null, edited), [endLinks, take]],
   ['a move to Trash is no edit', fork(trashed, null), [{ kind: 'delete' }]],
+  [
+    'nor is a new document with the same text',
+    fork(trashed, changed({ live: restarted('one\ntwo\nthree').live })),
+    [merge({ deletedAt: THEN, live: { id: 'new' } })],
+  ],
+  ['nor is one that replaces another', fork(null, restarted(LIST), list), [merge(null)]],
+  [
+    'nor is tidying away a file that was cut',
+    fork(null, changed({}), version(writeId(1, 1), changed({ files: [cutFile] }))),
+    [merge(null)],
+  ],
+  ['but typing in a document is', fork(null, typed(milk), list), [endLinks, take]],
 ]);
 
 rule('R8: the owner’s deletion beats a member’s edit', [

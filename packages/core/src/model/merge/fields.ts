@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
-import type { FilingPayload, ItemType, Payload } from '../payloads';
+import { withoutCut } from '../file-links';
+import type { FilingPayload, ItemType, NotePayload, Payload } from '../payloads';
 import type { Sides } from './text';
 
 /** Merges two payloads field by field, with no use of a clock. Null stands for a tombstone. */
@@ -10,7 +11,7 @@ export function mergeFields(
   if (!mine || !theirs) {
     const survivor = mine ?? theirs;
     // An edit beats a deletion that did not see it.
-    return survivor && wasEdited(base, survivor) ? survivor : null;
+    return survivor && wasEdited(type, base, survivor) ? survivor : null;
   }
 
   const fields = Object.keys({ ...mine, ...theirs }).map((key) => [
@@ -18,15 +19,20 @@ export function mergeFields(
     dequal(theirs[key], base?.[key]) ? mine[key] : theirs[key],
   ]);
   const payload = Object.fromEntries(fields.filter(([, value]) => value !== undefined)) as Payload;
-  const isInUse = (side: Payload) => !side.deletedAt && wasEdited(base, side);
+  const isInUse = (side: Payload) => !side.deletedAt && wasEdited(type, base, side);
   if (payload.deletedAt && (isInUse(mine) || isInUse(theirs))) payload.deletedAt = null;
   if (type === 'filing') payload.tagIds = mergeTags({ base, mine, theirs } as Sides<FilingPayload>);
   return payload;
 }
 
-/** Whether `side` changed anything, apart from moving the item to Trash. */
-function wasEdited(base: Payload | null, side: Payload): boolean {
-  return !base || !dequal(base, side.deletedAt ? { ...side, deletedAt: base.deletedAt } : side);
+/** Whether `side` changed anything, apart from moving the item to Trash or sharing it. */
+function wasEdited(type: ItemType, base: Payload | null, side: Payload): boolean {
+  if (!base) return true;
+  // Sharing saves a note with a new or salted document. What is typed in one shows in the body too.
+  const contentOf = (payload: Payload) =>
+    type === 'note' ? { ...withoutCut(payload as NotePayload), live: null } : payload;
+  const untrashed = side.deletedAt ? { ...side, deletedAt: base.deletedAt } : side;
+  return !dequal(contentOf(base), contentOf(untrashed as Payload));
 }
 
 function mergeTags({ base, mine, theirs }: Sides<FilingPayload>): string[] {
