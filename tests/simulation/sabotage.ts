@@ -71,7 +71,7 @@ const SAFEGUARDS: Safeguard[] = [
   {
     name: 'only the server’s own answers count',
     file: 'packages/core/src/sync/server/http.ts',
-    sound: 'if (isOurs(answer)) return',
+    sound: 'if (isOurs) return',
     broken: 'if (true) return',
     caughtBy: 'A revoked link answers',
   },
