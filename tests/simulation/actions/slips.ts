@@ -1,4 +1,11 @@
+import type { Device } from '../../support/device';
+import type { Ledger } from '../ledger';
 import { onNote, weighted } from './action';
+
+/** Folding a day's notes keeps both versions of a line. */
+async function rework({ core }: Device, id: string, ledger: Ledger, line = ''): Promise<void> {
+  if ((await core.notes.read(id)).dailyDate) ledger.repeat(line);
+}
 
 /** Text that goes by accident. The ledger forgets it, and History must not. */
 export const SLIPS = weighted({
@@ -16,6 +23,12 @@ export const SLIPS = weighted({
       const word = random.pick([...body.matchAll(/(?<=^|\s)w\d+(?=\s|$)/g)]);
       if (!word) return;
       ledger.forget(word[0]);
+      await rework(
+        device,
+        id,
+        ledger,
+        body.split('\n').find((line) => line.split(' ').includes(word[0])),
+      );
       const pasted = `${ledger.newWord()} ${ledger.newWord()}`;
       await device.edit(
         id,
@@ -30,6 +43,8 @@ export const SLIPS = weighted({
         const body = await device.bodyOf(id);
         const shorter = body.replace(/\s*\S*$/, '');
         ledger.forget(body.slice(shorter.length));
+        if (body[shorter.length] !== '\n')
+          await rework(device, id, ledger, shorter.split('\n').at(-1));
         await device.edit(id, shorter);
       }
     }),
