@@ -37,7 +37,7 @@ import { indexListings } from './sync/files/listings';
 import { removeUnusedFiles } from './sync/files/unused';
 import { Session } from './sync/server/session';
 import { Sync } from './sync/sync';
-import { BORROWED_NOTES, Keychain } from './trust';
+import { BORROWED_ITEMS, Keychain } from './trust';
 import { checkRights } from './trust/rights';
 
 /** One device's notes. */
@@ -78,7 +78,7 @@ const HOOKS: Hooks = {
   editRules: [checkRights, withLinkedFiles, withDocumentsInStep],
   projections: [
     indexItems,
-    (tx, items) => unindexOwnersMarks(tx, items, BORROWED_NOTES),
+    (tx, items) => unindexOwnersMarks(tx, items, BORROWED_ITEMS),
     indexText,
     indexListings,
     recordHistory,

@@ -46,18 +46,18 @@ const notesWhere = (condition: Sql) => sql`(SELECT note_id AS id FROM rosters WH
 const hasMember = (condition: Sql) =>
   sql`role = 'owner' AND EXISTS (SELECT 1 FROM json_each(roster, '$.members') AS member WHERE ${condition})`;
 
-export const notesWithRole = (...roles: Role[]): Sql => notesWhere(sql`role IN (${join(roles)})`);
+export const itemsWithRole = (...roles: Role[]): Sql => notesWhere(sql`role IN (${join(roles)})`);
 /** Notes of which this device or the server has ever shown a roster. */
-export const ROSTERED_NOTES = notesWhere(sql`TRUE`);
+export const ROSTERED_ITEMS = notesWhere(sql`TRUE`);
 /** Those of them that were really shared, as far as this device believes. */
-export const ONCE_SHARED_NOTES = notesWhere(sql`roster IS NOT NULL`);
+export const ONCE_SHARED_ITEMS = notesWhere(sql`roster IS NOT NULL`);
 /** Other people's notes. */
-export const BORROWED_NOTES = notesWithRole('edit', 'read');
-export const READ_ONLY_NOTES = notesWithRole('read');
-export const LOST_BORROWED_NOTES = notesWhere(sql`role IN ('edit', 'read') AND state = 'lost'`);
-export const SEALED_BORROWED_NOTES = notesWhere(sql`role != 'owner' AND note_key IS NOT NULL`);
+export const BORROWED_ITEMS = itemsWithRole('edit', 'read');
+export const READ_ONLY_ITEMS = itemsWithRole('read');
+export const LOST_BORROWED_ITEMS = notesWhere(sql`role IN ('edit', 'read') AND state = 'lost'`);
+export const SEALED_BORROWED_ITEMS = notesWhere(sql`role != 'owner' AND note_key IS NOT NULL`);
 /** This account's notes that others can see. */
-export const LENT_NOTES = notesWhere(
+export const LENT_ITEMS = notesWhere(
   hasMember(sql`member.value ->> 'shareId' NOT IN (SELECT value FROM json_each(left_share_ids))`),
 );
 export const NOTES_WITH_EDITORS = notesWhere(

@@ -11,7 +11,7 @@ import { forgetLinks } from '../../sync/state/public-links';
 import { startOver } from '../../sync/upkeep/start-over';
 import {
   addressOf,
-  BORROWED_NOTES,
+  BORROWED_ITEMS,
   clearIncidents,
   NEVER_ENCRYPTED,
   readKeyState,
@@ -49,15 +49,15 @@ export async function prepareToAdd(
 
 /** Only the account that the notes were shared with may send it, so it must wait for that one. */
 async function hasUnsentWorkForOthers(tx: Transaction): Promise<boolean> {
-  const edits = await tx.size(among(BORROWED_NOTES, PENDING_ITEMS));
-  return edits > 0 || (await findUnsentFiles(tx, filesOf(BORROWED_NOTES))).length > 0;
+  const edits = await tx.size(among(BORROWED_ITEMS, PENDING_ITEMS));
+  return edits > 0 || (await findUnsentFiles(tx, filesOf(BORROWED_ITEMS))).length > 0;
 }
 
 async function leaveOwner(tx: Transaction): Promise<void> {
   await startOver(tx);
   // Other people's notes are withdrawn next, and whatever of them is unsent would be kept as a copy.
-  await markSynced(tx, await tx.ids(BORROWED_NOTES));
-  await disownFiles(tx, filesOf(BORROWED_NOTES));
+  await markSynced(tx, await tx.ids(BORROWED_ITEMS));
+  await disownFiles(tx, filesOf(BORROWED_ITEMS));
   await forgetNoteKeys(tx);
   await forgetDeletions(tx);
   await forgetLinks(tx);

@@ -4,7 +4,7 @@ import { filingIdOf, idsOf } from '../../model';
 import { editItems, loadVersions, sql, type Transaction } from '../../store';
 import { forgetItems, storeVersions } from '../../store/edit';
 import { enqueue } from '../../store/outbox';
-import { addressOf, BORROWED_NOTES, loadAccesses, notesWithRole } from '../../trust';
+import { addressOf, BORROWED_ITEMS, loadAccesses, itemsWithRole } from '../../trust';
 import type { Connection, Owner } from '../../trust';
 import { moveHistory } from '../history/version-rows';
 
@@ -17,7 +17,7 @@ export async function giveSharedNotesNewIds(
 ): Promise<void> {
   // A roster does not name former members, so any other account of the server may be one.
   const isNeighbour = owner.url === account.url && addressOf(owner) !== addressOf(account);
-  for (const [id, { roster }] of await loadAccesses(tx, notesWithRole('owner'))) {
+  for (const [id, { roster }] of await loadAccesses(tx, itemsWithRole('owner'))) {
     if (isNeighbour || roster?.members.some(({ userId }) => userId === account.userId))
       await moveNote(tx, id, idIn(crypto, account, id));
   }
@@ -42,7 +42,7 @@ async function moveNote(tx: Transaction, from: string, to: string): Promise<void
   const pointing = await tx.column<string>(sql`
     SELECT id FROM notes
     WHERE (conflict_of = ${from} OR row IN (SELECT note_row FROM links WHERE target = ${from}))
-      AND id NOT IN ${BORROWED_NOTES}`);
+      AND id NOT IN ${BORROWED_ITEMS}`);
   await editItems(tx, 'note', pointing, (note) => {
     note.body = note.body.replaceAll(`:/${from}`, `:/${to}`);
     if (note.conflictOf === from) note.conflictOf = to;

@@ -7,7 +7,7 @@ import { hasServerLostFiles } from '../../sync/files/survey';
 import { pull } from '../../sync/pull/pull';
 import { countUnsentLinks } from '../../sync/state/public-links';
 import type { SyncRun } from '../../sync/state/sync-run';
-import { BORROWED_NOTES, QUARANTINED_ITEMS, readKeyState } from '../../trust';
+import { BORROWED_ITEMS, QUARANTINED_ITEMS, readKeyState } from '../../trust';
 
 /** Asks the server, now, whether it holds every note and file of this device. Sends it none. */
 export async function confirmServerHoldsAll(run: SyncRun | null): Promise<void> {
@@ -26,7 +26,7 @@ export async function refuseIfOnlyHere(db: Queries): Promise<void> {
   const unsent = (await db.size(anyOf(PENDING_ITEMS, UNSENT_FILES))) + (await countUnsentLinks(db));
   // With encryption on, no other device believes a version that is still in the clear.
   const unsealed = await db.size(
-    itemsWhere(sql`${isUnderKey(null)} AND id NOT IN ${BORROWED_NOTES}`),
+    itemsWhere(sql`${isUnderKey(null)} AND id NOT IN ${BORROWED_ITEMS}`),
   );
   if (needsPublishing || unsent > 0 || (trusted?.isOn && unsealed))
     throw new CoreError('unsent-changes');

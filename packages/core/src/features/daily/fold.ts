@@ -9,15 +9,15 @@ import {
   sql,
   type Transaction,
 } from '../../store';
-import { BORROWED_NOTES, ONCE_SHARED_NOTES, ROSTERED_NOTES } from '../../trust';
+import { BORROWED_ITEMS, ONCE_SHARED_ITEMS, ROSTERED_ITEMS } from '../../trust';
 
 /**
  * This user's own. Someone else's day may be shared with them, and an editor must not be able to
  * pass off a shared note as the page for today's diary.
  */
 export const DAILY_NOTES = sql`FROM notes
-  WHERE daily_date IS NOT NULL AND +state = 'live' AND id NOT IN ${BORROWED_NOTES}
-    AND (id NOT IN ${ONCE_SHARED_NOTES} OR daily_date = ${fieldOf(sql`'filing-' || notes.id`, 'sharedDay')})`;
+  WHERE daily_date IS NOT NULL AND +state = 'live' AND id NOT IN ${BORROWED_ITEMS}
+    AND (id NOT IN ${ONCE_SHARED_ITEMS} OR daily_date = ${fieldOf(sql`'filing-' || notes.id`, 'sharedDay')})`;
 
 /** Call before a note is first shared: copies its day into its filing, which editors cannot write. */
 export async function recordSharedDay(tx: Transaction, noteId: string): Promise<void> {
@@ -33,7 +33,7 @@ export async function recordSharedDay(tx: Transaction, noteId: string): Promise<
 export async function foldDailyNotes(tx: Transaction): Promise<void> {
   const days = await tx.column<string>(
     sql`SELECT json_group_array(id) ${DAILY_NOTES}
-      AND id NOT IN ${ROSTERED_NOTES} GROUP BY daily_date HAVING count(*) > 1`,
+      AND id NOT IN ${ROSTERED_ITEMS} GROUP BY daily_date HAVING count(*) > 1`,
   );
   for (const day of days) {
     const [keptId = '', ...others] = (JSON.parse(day) as string[]).sort();
@@ -51,7 +51,7 @@ const sourcesOf = (id: string, { foldedIds = [] }: Pick<NotePayload, 'foldedIds'
 async function markRepeats(tx: Transaction): Promise<void> {
   const days = await tx.column<string>(sql`
     SELECT json_group_array(id) FROM notes
-    WHERE daily_date IS NOT NULL AND id NOT IN ${BORROWED_NOTES}
+    WHERE daily_date IS NOT NULL AND id NOT IN ${BORROWED_ITEMS}
     GROUP BY daily_date HAVING count(*) > 1`);
   for (const day of days) {
     const ids = (JSON.parse(day) as string[]).sort();

@@ -16,7 +16,7 @@ import { isSignInPassword } from '../../sync/server/token';
 import type { Sync } from '../../sync/sync';
 import {
   agreeingOn,
-  BORROWED_NOTES,
+  BORROWED_ITEMS,
   clearIncidents,
   connection,
   dropQuarantined,
@@ -192,7 +192,7 @@ export class Encryption {
     await this.store.write(async (tx) => {
       const items = await loadQuarantined(tx, ['unverified', 'tampered']);
       const local = await loadVersions(tx, idsOf(items));
-      const [userId, borrowed] = [(await connection.get(tx))?.userId, await tx.ids(BORROWED_NOTES)];
+      const [userId, borrowed] = [(await connection.get(tx))?.userId, await tx.ids(BORROWED_ITEMS)];
       const targets = items.flatMap((item) => {
         const { id, type } = item;
         const content = local.get(id) ?? (isItemType(type) && { id, type, payload: null });

@@ -2,7 +2,7 @@ import { excerptAround, findLinkSpans, type LinkSpan } from '@shn/markdown/text'
 import { nameKey, type Clock } from '../../model';
 import { editItems, loadPayload, loadPayloads, sql } from '../../store';
 import type { Queries, Store, Transaction } from '../../store';
-import { BORROWED_NOTES } from '../../trust';
+import { BORROWED_ITEMS } from '../../trust';
 import { findByTitle } from '../notes/titles';
 import { loadGraph, type Graph, type GraphQuery } from './graph';
 
@@ -86,7 +86,7 @@ async function followRename(tx: Transaction, id: string, oldTitle: string): Prom
   // In someone else's note, the title means a note of theirs.
   const sources = await tx.column<string>(sql`
     SELECT id FROM links JOIN notes ON row = note_row WHERE target = ${oldKey} AND kind = 'title'
-      AND id NOT IN ${BORROWED_NOTES}`);
+      AND id NOT IN ${BORROWED_ITEMS}`);
   await editItems(tx, 'note', sources, (source) => {
     const { body } = source;
     const links = findLinkSpans(body).filter(

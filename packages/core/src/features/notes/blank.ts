@@ -2,7 +2,7 @@ import { filingIdOf, UNFILED } from '../../model';
 import { anyOf, deleteItems, DeviceValue, loadPayload } from '../../store';
 import type { Queries, Transaction } from '../../store';
 import { PUBLISHED_NOTES } from '../../sync/state/public-links';
-import { LENT_NOTES } from '../../trust';
+import { LENT_ITEMS } from '../../trust';
 import { drawingIn } from './drawings';
 
 /** The notes that were started empty on this device and have yet to be left. No other is discarded. */
@@ -41,6 +41,6 @@ async function isBlank(db: Queries, id: string): Promise<boolean> {
     ...[note.dueAt, note.recurrence, note.todoDone],
     ...[filing.tagIds.length, filing.reminderAt, filing.pinned],
     await drawingIn(id).get(db),
-    await db.has(anyOf(LENT_NOTES, PUBLISHED_NOTES), id),
+    await db.has(anyOf(LENT_ITEMS, PUBLISHED_NOTES), id),
   ].some(Boolean);
 }

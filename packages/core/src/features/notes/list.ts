@@ -4,7 +4,7 @@ import type { NoteSort } from '../../store/settings';
 import { tally } from '../../store/tallies';
 import { hasUnsentFile } from '../../sync/files/file-rows';
 import { PUBLISHED_NOTES } from '../../sync/state/public-links';
-import { connection, LENT_NOTES, roleOf } from '../../trust';
+import { connection, LENT_ITEMS, roleOf } from '../../trust';
 import { matchingNotes } from '../search/match';
 import { bestMatches } from '../search/ranking';
 import { notesIn, type ListScope } from './scopes';
@@ -105,7 +105,7 @@ export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSu
       created_at AS createdAt, updated_at AS updatedAt, deleted_at AS deletedAt,
       iif(${role} IN ('edit', 'read'), ${role}, 'owner') AS role,
       notes.id IN ${PUBLISHED_NOTES}
-        OR ${role} IS NOT NULL AND (${role} IN ('edit', 'read') OR notes.id IN ${LENT_NOTES}) AS isShared,
+        OR ${role} IS NOT NULL AND (${role} IN ('edit', 'read') OR notes.id IN ${LENT_ITEMS}) AS isShared,
       CASE
         WHEN notes.id NOT IN ${PENDING_ITEMS} AND 'filing-' || notes.id NOT IN ${PENDING_ITEMS}
           AND NOT ${hasUnsentFile(sql`row`)} THEN iif(conflict_of IS NULL, 'synced', 'conflict')

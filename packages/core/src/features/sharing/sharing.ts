@@ -16,7 +16,7 @@ import { findPerson, reissue, remainingMembers } from '../../sync/upkeep/reissue
 import {
   hasChangedKeys,
   isBorrowing,
-  LENT_NOTES,
+  LENT_ITEMS,
   loadAccess,
   loadPins,
   membersOf,
@@ -48,7 +48,7 @@ export class Sharing {
     return this.store.read(async (db) => {
       const notes = await db.all<{ id: string; title: string; hasLink: number }>(sql`
         SELECT id, title, id IN ${PUBLISHED_NOTES} AS hasLink FROM notes WHERE state != 'absent' 
-          AND (id IN ${LENT_NOTES} OR id IN ${PUBLISHED_NOTES}) ORDER BY title_key`);
+          AND (id IN ${LENT_ITEMS} OR id IN ${PUBLISHED_NOTES}) ORDER BY title_key`);
       const describe = (id: string) => describeSharing(db, this.ports.crypto, id);
       return Promise.all(
         notes.map(async (note) => ({

@@ -2,7 +2,7 @@ import { fingerprint } from '@shn/formats';
 import { isFilingId, noteIdOf } from '../../model';
 import { ALL_ITEMS, DeviceValue, fieldOf, itemsWhere, sql } from '../../store';
 import type { Queries, Transaction } from '../../store';
-import { BORROWED_NOTES } from '../../trust';
+import { BORROWED_ITEMS } from '../../trust';
 
 /** How ids here relate to the ids that notes and notebooks have in exports. */
 export interface Identities {
@@ -26,7 +26,7 @@ export async function loadIdentities(db: Queries): Promise<Identities> {
   // Someone else's note may be out of sight too, but its id is not this account's to write under.
   const deleted = await db.column<string>(sql`
     SELECT id FROM notes
-    WHERE state = 'absent' AND +id IN ${ALL_ITEMS} AND id NOT IN ${BORROWED_NOTES}`);
+    WHERE state = 'absent' AND +id IN ${ALL_ITEMS} AND id NOT IN ${BORROWED_ITEMS}`);
   const imported = await db.all<{ id: string; sourceId: string | null }>(sql`
     SELECT id, ${fieldOf(sql`item.id`, 'sourceId')} AS sourceId
     FROM ${itemsWhere(sql`type IN ('filing', 'notebook')`)} AS item`);

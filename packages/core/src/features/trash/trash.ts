@@ -5,7 +5,7 @@ import type { Queries, Sql, Store, Transaction } from '../../store';
 import { PENDING_ITEMS } from '../../store/outbox';
 import { scrubDeletedText } from '../../store/scrub';
 import { readSteadyTime, surelyDaysBefore } from '../../store/steady-time';
-import { BORROWED_NOTES, LENT_NOTES, QUARANTINED_ITEMS } from '../../trust';
+import { BORROWED_ITEMS, LENT_ITEMS, QUARANTINED_ITEMS } from '../../trust';
 import { ancestryOf, arrange, loadLiveTree, loadNotebooks, subtreeOf } from '../notebooks/tree';
 import type { NotebookRow } from '../notebooks/tree';
 
@@ -39,7 +39,7 @@ export class Trash {
       const notebooks = notebookIds.flatMap((id) => subtreeOf(tree, id));
       const notes = await tx.column<string>(sql`
         SELECT id FROM notes WHERE state = 'live' AND notebook_id IN ${setOf(notebooks)}
-          AND id NOT IN ${BORROWED_NOTES}`);
+          AND id NOT IN ${BORROWED_ITEMS}`);
       await editItems(tx, 'note', [...noteIds, ...notes], (note) => (note.deletedAt ??= tx.now));
       await editItems(tx, 'notebook', notebooks, (notebook) => (notebook.deletedAt = tx.now));
     });
@@ -103,7 +103,7 @@ export class Trash {
       const itemAgrees = sql`deleted_at < ${cutoff} AND deleted_at IS NOT ${fieldOf(TRASHED_ID, 'heldSince')}`;
       const expired = sql`
         ${factOf(TRASHED_ID, 'storedAt')} < ${cutoff} AND ${distrustsServer ? itemAgrees : sql`TRUE`}
-        AND id NOT IN ${PENDING_ITEMS} AND id NOT IN ${anyOf(QUARANTINED_ITEMS, LENT_NOTES)}`;
+        AND id NOT IN ${PENDING_ITEMS} AND id NOT IN ${anyOf(QUARANTINED_ITEMS, LENT_ITEMS)}`;
       await erase(tx, await findTrashed(tx, expired));
     });
   }

@@ -1,6 +1,6 @@
 import type { NoteFile } from '../../model';
 import { loadPayloads, putItems, sql, type Queries, type Sql, type Transaction } from '../../store';
-import { BORROWED_NOTES } from '../../trust';
+import { BORROWED_ITEMS } from '../../trust';
 import {
   filesWhere,
   findFiles,
@@ -30,7 +30,7 @@ export function disownFiles(db: Queries, ids: Sql): Promise<void> {
 export async function keepCopiedFiles(tx: Transaction, noteIds: Sql, fileIds: Sql): Promise<void> {
   const linking = await tx.column<string>(sql`
     SELECT DISTINCT notes.id FROM links JOIN notes ON row = note_row
-    WHERE kind = 'id' AND notes.id NOT IN ${BORROWED_NOTES}
+    WHERE kind = 'id' AND notes.id NOT IN ${BORROWED_ITEMS}
       AND target IN ${filesWhere(sql`id IN ${fileIds} AND NOT ${IS_ON_LOAN}`)}
       AND NOT EXISTS (SELECT 1 FROM note_files WHERE note_row = row AND file_id = target)`);
   const notes = await loadPayloads(tx, 'note', linking);

@@ -1,7 +1,7 @@
 import type { FileForm } from '@shn/protocol';
 import type { NoteFile } from '../../model';
 import { setOf, sql, type Queries, type Sql, type Transaction } from '../../store';
-import { notesWithRole, roleOf, SEALED_BORROWED_NOTES } from '../../trust';
+import { itemsWithRole, roleOf, SEALED_BORROWED_ITEMS } from '../../trust';
 import { WITHHELD_FILES } from '../state/kept-notes';
 
 /** Why a file has stopped moving. A restart, or `Attachments.retry`, tries it again. */
@@ -40,13 +40,13 @@ export const filesOf = (noteIds: Sql): Sql =>
  * Encryption follows the note's owner, even if this account has it off. Every sync asks this of
  * every file, so the sets do not depend on the file, and SQLite makes them once.
  */
-export const NEEDS_SEALING = sql`(files.id IN ${filesOf(SEALED_BORROWED_NOTES)}
-  OR first_note_id IN ${SEALED_BORROWED_NOTES} AND NOT ${IS_LISTED}) IS TRUE`;
+export const NEEDS_SEALING = sql`(files.id IN ${filesOf(SEALED_BORROWED_ITEMS)}
+  OR first_note_id IN ${SEALED_BORROWED_ITEMS} AND NOT ${IS_LISTED}) IS TRUE`;
 /** One note of someone else's uses it, and nothing more, so this account needs no copy of its own. */
 export const MAY_BORROW = sql`(SELECT count(*) = 1 AND max(role) NOT IN ('private', 'owner') ${LISTING_NOTES})`;
 /** It has yet to come from someone else's note, which this account may lose before it does. */
 export const IS_ON_LOAN = sql`(NOT is_local AND coalesce(on_server, '') NOT IN ('plain', 'sealed')
-  AND first_note_id IN ${notesWithRole('edit', 'read', 'revoked')}
+  AND first_note_id IN ${itemsWithRole('edit', 'read', 'revoked')}
   AND NOT EXISTS (SELECT 1 ${LISTING_NOTES} WHERE role IN ('private', 'owner')))`;
 
 /** Whether the server holds the file as it should, for an account that keeps files in this form. */
@@ -94,7 +94,7 @@ export async function loadFiles(db: Queries, ids: string[]): Promise<Map<string,
 export const IS_UNSENT = sql`is_local AND coalesce(on_server, 'absent') = 'absent'`;
 
 /** It was removed from a shared note before it was sent, and a member may have copied its link. */
-export const IS_OWED = sql`(${IS_UNSENT} AND first_note_id IN ${notesWithRole('owner', 'edit')})`;
+export const IS_OWED = sql`(${IS_UNSENT} AND first_note_id IN ${itemsWithRole('owner', 'edit')})`;
 
 export const filesWhere = (condition: Sql): Sql => sql`(SELECT id FROM files WHERE ${condition})`;
 /** Files in use that only this device has. */

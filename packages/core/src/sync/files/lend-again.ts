@@ -1,7 +1,7 @@
 import { LIMITS } from '@shn/protocol';
 import { idsOf, nullIf, ofType, type Version } from '../../model';
 import { DeviceValue, inBatches, setOf, sql, type Queries } from '../../store';
-import { BORROWED_NOTES, notesWithRole } from '../../trust';
+import { BORROWED_ITEMS, itemsWithRole } from '../../trust';
 import type { SyncRun } from '../state/sync-run';
 import { LISTING_NOTES } from './file-rows';
 
@@ -26,7 +26,7 @@ export async function markRelisting(db: Queries, borrowed: Version[]): Promise<v
     SELECT DISTINCT first_note_id FROM files
     WHERE id IN ${setOf(idsOf(listings))} AND is_local
       AND first_note_id || id IN ${setOf(listings.map(({ id, noteId }) => noteId + id))}
-      AND first_note_id IN ${notesWithRole('edit')}
+      AND first_note_id IN ${itemsWithRole('edit')}
       AND NOT EXISTS (SELECT 1 ${LISTING_NOTES} WHERE lister.id = first_note_id)`);
   await markRegained(db, noteIds);
 }
@@ -39,7 +39,7 @@ export async function lendFilesAgain({ store, server }: SyncRun): Promise<void> 
       db.column<string>(sql`
         SELECT files.id FROM notes JOIN note_files ON note_row = row JOIN files ON files.id = file_id
         WHERE notes.id = ${noteId} AND is_local AND on_server IS NOT 'borrowed'
-          AND (first_note_id = notes.id OR notes.id NOT IN ${BORROWED_NOTES})`),
+          AND (first_note_id = notes.id OR notes.id NOT IN ${BORROWED_ITEMS})`),
     );
     for (const fileIds of inBatches(lendable, LIMITS.batchItems)) {
       const json = { noteId, fileIds };

@@ -3,7 +3,7 @@ import type { Content, NoteFile, NotePayload, Version } from '../../model';
 import { setOf, sql, type Before, type Queries, type Transaction } from '../../store';
 import { findRows } from '../../store/note-index';
 import { withNewText } from '../../store/text-index';
-import { reportIncident, roleOf, ROSTERED_NOTES, type Role } from '../../trust';
+import { reportIncident, roleOf, ROSTERED_ITEMS, type Role } from '../../trust';
 import { loadFiles, registerFiles, type Listing } from './file-rows';
 
 const isSameFile = (a: NoteFile, b: NoteFile) => a.key === b.key && a.sha256 === b.sha256;
@@ -40,7 +40,7 @@ export async function indexListings(
 async function screenListings(tx: Transaction, listings: Listing[]): Promise<Listing[]> {
   if (listings.length === 0) return listings;
   const shared = await tx.all<{ id: string; role: Role }>(
-    sql`SELECT id, ${roleOf(sql`shared.id`)} AS role FROM ${ROSTERED_NOTES} AS shared`,
+    sql`SELECT id, ${roleOf(sql`shared.id`)} AS role FROM ${ROSTERED_ITEMS} AS shared`,
   );
   if (shared.length === 0) return listings;
   const roles = new Map<string | null, Role>(shared.map(({ id, role }) => [id, role]));

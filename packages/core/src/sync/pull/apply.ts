@@ -6,7 +6,7 @@ import type { Before, Transaction } from '../../store';
 import { storeVersions } from '../../store/edit';
 import { recordReceipts } from '../../store/items';
 import { enqueue, markSynced, offerAgain, rebase } from '../../store/outbox';
-import { quarantine, READ_ONLY_NOTES, reportIncident } from '../../trust';
+import { quarantine, READ_ONLY_ITEMS, reportIncident } from '../../trust';
 import { markRelisting } from '../files/lend-again';
 import { endLinks } from '../state/public-links';
 import { createConflictCopy } from './conflict-copies';
@@ -73,7 +73,7 @@ async function queue(tx: Transaction, all: OfKind) {
     ...all('convert'),
   ]);
   if (unchanged.length > 0)
-    await offerAgain(tx, except(among(setOf(unchanged), ALL_ITEMS), READ_ONLY_NOTES));
+    await offerAgain(tx, except(among(setOf(unchanged), ALL_ITEMS), READ_ONLY_ITEMS));
   for (const copy of all('copy'))
     if (!(await tx.has(ALL_ITEMS, copy.copyId))) await createConflictCopy(tx, copy);
   await enqueue(tx, idsOf(all('merge').map(({ mine }) => mine)));

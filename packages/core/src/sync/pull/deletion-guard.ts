@@ -4,7 +4,7 @@ import type { Queries, Transaction } from '../../store';
 import { storeVersions } from '../../store/edit';
 import { parsePayload, printPayload } from '../../store/items';
 import { enqueue, HELD_ITEMS, hold, rebase } from '../../store/outbox';
-import { BORROWED_NOTES } from '../../trust';
+import { BORROWED_ITEMS } from '../../trust';
 
 // When most of a device's notes are deleted for good elsewhere, it holds them until its user decides.
 // A held note is a version on top of its tombstone that is not sent. So the rest of sync goes on
@@ -43,7 +43,7 @@ async function wouldTakeMost(db: Queries, ids: string[]): Promise<boolean> {
   );
   if (gone + going < FEWEST_NOTES) return false;
   const present = await db.count(
-    sql`SELECT count(*) FROM notes WHERE state != 'absent' AND id NOT IN ${BORROWED_NOTES}`,
+    sql`SELECT count(*) FROM notes WHERE state != 'absent' AND id NOT IN ${BORROWED_ITEMS}`,
   );
   return gone + going > present - going;
 }

@@ -3,7 +3,7 @@ import { CoreError, hasCode, idsOf, type Version } from '../../model';
 import { factOf, setOf, sql, type Transaction } from '../../store';
 import { recordReceipts } from '../../store/items';
 import * as outbox from '../../store/outbox';
-import { ROSTERED_NOTES } from '../../trust';
+import { ROSTERED_ITEMS } from '../../trust';
 import { sealItems, type Outgoing } from '../../trust/seal';
 import { findVouchedFiles } from '../files/listings';
 import { forgetConflictBases } from '../pull/conflict-copies';
@@ -25,7 +25,7 @@ export async function push({
   for (let done = 0; ;) {
     const { batch, cursor } = await store.write(async (tx) => {
       // This device may have written to a note before it heard that another had shared it.
-      await forgetConflictBases(tx, outbox.sendableAmong(ROSTERED_NOTES, WAITING_ITEMS));
+      await forgetConflictBases(tx, outbox.sendableAmong(ROSTERED_ITEMS, WAITING_ITEMS));
       return {
         batch: await outbox.takeBatch(tx, maxBytes, WAITING_ITEMS),
         cursor: await readCursor(tx),

@@ -5,7 +5,7 @@ import { anyOf, factOf, itemsWhere, sql, type Queries, type Transaction } from '
 import { isUnderKey, ITEM_KEYS } from '../../store/items';
 import { offerAgain, retryRefused, STUCK_ITEMS } from '../../store/outbox';
 import {
-  BORROWED_NOTES,
+  BORROWED_ITEMS,
   loadQuarantined,
   QUARANTINED_ITEMS,
   quarantinedFor,
@@ -25,7 +25,7 @@ type Outgoing = NonNullable<Keys['outgoing']>;
  * resumes by itself.
  */
 export async function queueConversion(tx: Transaction, { keyId }: Outgoing): Promise<void> {
-  const unconverted = itemsWhere(sql`NOT ${isUnderKey(keyId)} AND id NOT IN ${BORROWED_NOTES}`);
+  const unconverted = itemsWhere(sql`NOT ${isUnderKey(keyId)} AND id NOT IN ${BORROWED_ITEMS}`);
   await offerAgain(tx, unconverted);
   // The quota does not stop a conversion, so an edit that it turned away goes now.
   const isOnServer = sql`${factOf(sql`refused.id`, 'revision')} > 0`;
@@ -55,7 +55,7 @@ export async function measureConversion(
   db: Queries,
   { keyId, fileForm }: Outgoing,
 ): Promise<Progress> {
-  const passedOver = anyOf(STUCK_ITEMS, QUARANTINED_ITEMS, BORROWED_NOTES);
+  const passedOver = anyOf(STUCK_ITEMS, QUARANTINED_ITEMS, BORROWED_ITEMS);
   const progress = await db.first<Progress>(sql`
     SELECT count(*) AS total, count(*) FILTER (WHERE is_done) AS done FROM (
       ${conversionOfFiles(fileForm)}

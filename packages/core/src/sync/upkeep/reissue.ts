@@ -97,7 +97,7 @@ export async function renewRosters(run: SyncRun, keys: Keys): Promise<'done' | '
   await leaveSharesForOtherKeys(run);
   const stale = await store.write(async (tx) => {
     // A restored server never knew of these shares, so it would not tell of their end either.
-    const forgotten = except(rosters.LOST_BORROWED_NOTES, QUARANTINED_ITEMS, AWAITING_OWNERS);
+    const forgotten = except(rosters.LOST_BORROWED_ITEMS, QUARANTINED_ITEMS, AWAITING_OWNERS);
     await withdraw(tx, await tx.all(sql`SELECT id FROM ${forgotten}`));
     await rosters.markStale(tx, keys.outgoing?.keyId ?? null);
     await seedDocuments(tx, rosters.NOTES_WITH_EDITORS);

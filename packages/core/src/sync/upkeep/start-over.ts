@@ -1,7 +1,7 @@
 import { ALL_ITEMS, except, type Transaction } from '../../store';
 import { forgetReceipts } from '../../store/items';
 import { offerAgain, retryRefused } from '../../store/outbox';
-import { dropQuarantined, markRostersLost, QUARANTINED_ITEMS, READ_ONLY_NOTES } from '../../trust';
+import { dropQuarantined, markRostersLost, QUARANTINED_ITEMS, READ_ONLY_ITEMS } from '../../trust';
 import { forgetWhatServerHolds } from '../files/file-rows';
 import { forgetCursor } from '../state/cursor';
 import { markLinksLost } from '../state/public-links';
@@ -17,6 +17,6 @@ export async function startOver(tx: Transaction): Promise<void> {
   await dropQuarantined(tx, QUARANTINED_ITEMS);
   await markLinksLost(tx);
   await markRostersLost(tx);
-  await offerAgain(tx, except(ALL_ITEMS, READ_ONLY_NOTES));
+  await offerAgain(tx, except(ALL_ITEMS, READ_ONLY_ITEMS));
   await forgetWhatServerHolds(tx);
 }
