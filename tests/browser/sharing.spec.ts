@@ -28,6 +28,12 @@ test('checks 7 and 8: an encrypted note is edited together, and then revoked', a
   ];
   await Promise.all([ann.connect(), ben.connect(BEN)]);
   await Promise.all([ann, ben].map((app) => turnOnEncryption(app)));
+  await ann.page.goto(`${ann.url}/account`);
+  await ann.button('Add name').click();
+  await ann.field('Your name').fill('Ann Lee');
+  await ann.button('Save').click();
+  await expect(ann.button('Change name')).toBeVisible();
+  await ann.page.goto(ann.url);
   await ann.addNote('Trip', 'Go');
 
   await ann.button('Share').click();
@@ -49,9 +55,11 @@ test('checks 7 and 8: an encrypted note is edited together, and then revoked', a
   await ben.page.route('**/api/items/**', (route) => route.abort());
   await ann.typeAtEnd(' west');
   await expect(ben.body).toContainText('Go west', { timeout: 2000 });
-  await expect(ben.body.locator('.cm-peer')).toHaveAttribute('data-name', 'writer');
+  await expect(ben.body.locator('.cm-peer')).toHaveAttribute('data-name', 'Ann Lee');
+  await expect(ben.text(`Here now: Ann Lee (${EMAIL})`)).toBeVisible();
   await ben.typeAtEnd(' 😁');
   await expect(ann.body).toContainText('Go west 😁');
+  await expect(ann.body.locator('.cm-peer')).toHaveAttribute('data-name', 'ben');
   await ben.page.keyboard.press('ArrowLeft');
   await ben.page.keyboard.insertText('😀');
   await expect(ann.body).toContainText('Go west 😀😁');

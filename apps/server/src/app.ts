@@ -18,6 +18,7 @@ import { itemRoutes } from './items/routes';
 import { liveRoutes } from './live/routes';
 import { healthRoutes } from './monitoring/health';
 import { logRequests } from './monitoring/log-requests';
+import { peopleRoutes } from './people/routes';
 import { publicRoutes } from './public/routes';
 import { pushRoutes } from './push/routes';
 import { resourceRoutes } from './resources/routes';
@@ -80,6 +81,7 @@ function api(context: Context) {
     await open.register(async (signedIn: Api) => {
       requireSession(signedIn, context);
       securityRoutes(signedIn, context);
+      peopleRoutes(signedIn, context);
       pushRoutes(signedIn, context);
       await signedIn.register(adminRoutes, context);
       encryptionRoutes(signedIn, context);

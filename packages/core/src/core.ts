@@ -14,6 +14,7 @@ import { Notebooks } from './features/notebooks/notebooks';
 import type { NoteDraft } from './features/notes/draft';
 import { dropDrawingsOfDeleted } from './features/notes/drawings';
 import { Notes } from './features/notes/notes';
+import { People } from './features/people/people';
 import { Publishing } from './features/publishing/publishing';
 import { Reminders } from './features/reminders/reminders';
 import { Search } from './features/search/search';
@@ -61,6 +62,7 @@ export interface Core {
   sync: Sync;
   encryption: Encryption;
   sharing: Sharing;
+  people: People;
   publishing: Publishing;
   /** For the functions of `@shn/core/transfer`. */
   transfer: TransferContext;
@@ -134,6 +136,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     sync,
     encryption: new Encryption(store, keychain, sync, ports),
     sharing: new Sharing(store, sync, ports),
+    people: new People(store, session),
     publishing: new Publishing(store, keychain, sync),
     transfer: { store, attachments, ports },
     joinLive: (draft) => joinLive({ store, session, keychain, ports }, draft),

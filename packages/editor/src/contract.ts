@@ -99,6 +99,7 @@ export interface LiveCursor {
 
 export interface LivePeer {
   email: string;
+  name?: string;
   cursor: LiveCursor | null;
 }
 

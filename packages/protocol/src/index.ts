@@ -10,6 +10,7 @@ export * from './limits';
 export * from './lineage';
 export * from './links';
 export * from './live';
+export * from './people';
 export * from './push';
 export * from './resources';
 export * from './security';

@@ -3,6 +3,7 @@ import { keyringSchema } from './keyring';
 import { LIMITS } from './limits';
 import { lineageSchema } from './lineage';
 import { linkSchema } from './links';
+import { namedPersonSchema } from './people';
 import { rosterSchema } from './shares';
 
 /** Lower case only, so that an id is also a safe and distinct file name everywhere. */
@@ -85,6 +86,8 @@ export const deltaSchema = z.object({
   withdrawn: z.array(withdrawalSchema).optional(),
   /** All the public links of this account's own notes on the page. */
   links: z.array(linkSchema).optional(),
+  /** This account and everyone on the page's rosters, with or without a name. */
+  people: z.array(namedPersonSchema).optional(),
   /** After a restore, all the notes whose links and shares wait for their owner's sync. */
   shut: z.array(idSchema).optional(),
   cursor: cursorSchema,

@@ -3,6 +3,7 @@ const MB = 1024 * 1024;
 export const LIMITS = {
   /** Characters in a note's or notebook's title, or a tag's name. */
   titleLength: 255,
+  displayNameLength: 60,
   attachmentBytes: 200 * MB,
   /** Leaves room for what encryption adds to the largest attachment. */
   sealedFileBytes: 201 * MB,

@@ -15,6 +15,7 @@ export type SignedInDevice = z.infer<typeof deviceSchema>;
 export const accountSchema = z.object({
   id: z.string(),
   email: z.string(),
+  name: z.string().optional(),
   isAdmin: z.boolean(),
   isDisabled: z.boolean(),
   hasTotp: z.boolean(),

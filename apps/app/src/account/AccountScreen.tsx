@@ -10,6 +10,7 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { useToast } from '../ui/toast';
 import { Devices } from './Devices';
+import { DisplayName } from './DisplayName';
 import { Fact } from './Fact';
 import { currentPasswordField, newPasswordFields } from './fields';
 import { Storage } from './Storage';
@@ -43,6 +44,7 @@ export function AccountScreen(): ReactNode {
         <ReadState query={query} />
         {account && (
           <>
+            <DisplayName name={account.name} />
             <Section title={t('security.signingIn')}>
               <Fact label={account.email}>
                 <Button label={t('security.changePassword')} onPress={changePassword} />

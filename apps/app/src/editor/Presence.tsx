@@ -3,6 +3,7 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../core/hooks';
+import { nameAndAddress } from '../people/names';
 import { size, space } from '../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -11,9 +12,10 @@ import { Text } from '../ui/Text';
 export function Presence({ session }: { session: LiveSession }): ReactNode {
   const { t } = useTranslation();
   const ownEmail = useConnection()?.email.toLowerCase();
-  const nameOf = (email: string) => (email === ownEmail ? t('sharing.otherDevice') : email);
+  const describe = (email: string, name?: string) =>
+    email === ownEmail ? t('sharing.otherDevice') : nameAndAddress(t, email, name);
   const people = useSyncExternalStore(session.subscribe, () =>
-    [...new Set(session.getPeers().map(({ email }) => nameOf(email)))].join(', '),
+    [...new Set(session.getPeers().map(({ email, name }) => describe(email, name)))].join(', '),
   );
   if (!people) return null;
   return (

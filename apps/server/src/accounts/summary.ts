@@ -15,6 +15,7 @@ export async function summarise(
   return {
     id: user.id,
     email: user.email,
+    name: user.display_name ?? undefined,
     isAdmin: user.is_admin === 1,
     isDisabled: user.is_disabled === 1,
     hasTotp: user.totp_secret !== null,

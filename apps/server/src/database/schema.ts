@@ -5,6 +5,7 @@ export interface Tables {
   users: {
     id: string;
     email: string;
+    display_name: string | null;
     password_hash: string;
     is_admin: number;
     is_disabled: Generated<number>;

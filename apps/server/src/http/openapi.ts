@@ -22,7 +22,7 @@ const ANSWERS: Record<string, ZodType> = {
   'GET /api/keyring': protocol.keyringAnswerSchema,
   'PUT /api/keyring': protocol.keyringResultSchema,
   'GET /api/shares': protocol.shareSchema.or(protocol.linkSchema).array(),
-  'POST /api/people/find': protocol.personSchema,
+  'POST /api/people/find': protocol.foundPersonSchema,
   'PUT /api/resources/:id': protocol.uploadStateSchema,
   'GET /api/resources/:id/upload': protocol.uploadStateSchema,
   'POST /api/resources/states': protocol.uploadStatesSchema,

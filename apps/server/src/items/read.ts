@@ -1,6 +1,7 @@
 import type { Delta, DeltaQuery } from '@shn/protocol';
 import type { Context } from '../context/context';
 import type { Db } from '../database/schema';
+import { listPeople } from '../people/names';
 import { FileStore } from '../resources/file-store';
 import { checkCursor, formatCursor, readHead } from '../tables/feed-marks';
 import { findItem, listItemsInFeed, type ItemRow } from '../tables/items';
@@ -28,6 +29,7 @@ export async function readDeltaJson(
   const page: Omit<Delta, 'items'> = {
     withdrawn: withdrawn.length > 0 ? withdrawn : undefined,
     links: links.length > 0 ? links : undefined,
+    people: end > after ? await listPeople(db, userId, rows) : undefined,
     shut: shut.length > 0 ? shut : undefined,
     cursor: formatCursor(end, head),
     hasMore: end < head.position,

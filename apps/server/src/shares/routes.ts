@@ -1,4 +1,4 @@
-import { idParamsSchema, idSchema, newUserShareSchema, personQuerySchema } from '@shn/protocol';
+import { idParamsSchema, idSchema, newUserShareSchema } from '@shn/protocol';
 import { LIMITS, lostLinkSchema, newLinkSchema, snapshotWriteSchema } from '@shn/protocol';
 import * as z from 'zod';
 import type { Context } from '../context/context';
@@ -9,14 +9,9 @@ import { listLinks, replaceSnapshot } from '../tables/links';
 import { lendFiles } from './lend-files';
 import { membersOf } from './members';
 import { reopenNotes } from './reopen';
-import { describeMember, endUserShare, findPerson, shareWithUser } from './user-shares';
+import { describeMember, endUserShare, shareWithUser } from './user-shares';
 
 export function shareRoutes(app: Api, context: Context): void {
-  // Addresses stay out of URLs, and so out of logs.
-  app.post('/people/find', { schema: { body: personQuerySchema } }, ({ body }) =>
-    findPerson(context.db, 'email', body.email),
-  );
-
   const querystring = z.object({ noteId: idSchema });
   app.get('/shares', { schema: { querystring } }, async ({ caller, query }) => {
     const note = await loadOwnNote(context.db, caller.userId, query.noteId);

@@ -99,6 +99,11 @@ export function listSharedNotes(db: Db, ownerId: string): Promise<NoteAccess[]> 
   return own.select(ACCESS).where('roster', 'is not', null).execute();
 }
 
+/** The items with a roster that the user can see, whoever owns them. */
+export function listRosters(db: Db, userId: string): Promise<NoteAccess[]> {
+  return itemsVisibleTo(db, userId).select(ACCESS).where('roster', 'is not', null).execute();
+}
+
 export function listOwnShutNotes(
   db: Db,
   ownerId: string,

@@ -27,6 +27,12 @@ export async function appendToFeed(tx: Db, userId: string, entries: Membership[]
     await tx.replaceInto('memberships').values(rows.splice(0, LIMITS.batchItems)).execute();
 }
 
+/** Has the user's devices read an item again. It changes no rights. */
+export async function moveToEndOfFeed(tx: Db, user_id: string, item_id: string): Promise<void> {
+  const update = tx.updateTable('memberships').set({ position: await advanceFeed(tx, user_id, 1) });
+  await update.where((is) => is.and({ user_id, item_id })).execute();
+}
+
 /** The position at which a page is full, or else the end of the range. */
 export async function findPageEnd(db: Db, range: FeedRange, scale: number): Promise<number> {
   const [mostItems, mostBytes] = [LIMITS.batchItems * scale, LIMITS.batchBytes * scale];

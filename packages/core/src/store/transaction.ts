@@ -14,6 +14,7 @@ export const TOPICS = [
   'account',
   'files',
   'encryption',
+  'people',
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 

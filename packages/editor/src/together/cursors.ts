@@ -4,6 +4,7 @@ import { element } from '../ui/element';
 
 export interface PlacedCursor {
   email: string;
+  name?: string;
   anchor: number;
   head: number;
 }
@@ -23,25 +24,29 @@ export const CURSOR_STYLES = `
 `;
 
 class Caret extends WidgetType {
-  constructor(private readonly email: string) {
+  constructor(
+    private readonly email: string,
+    private readonly name: string,
+  ) {
     super();
   }
 
   override eq(other: Caret): boolean {
-    return other.email === this.email;
+    return other.email === this.email && other.name === this.name;
   }
 
   toDOM(): HTMLElement {
     return element('span', {
       class: `cm-peer ${hueOf(this.email)}`,
-      'data-name': this.email.replace(/@.*/, ''),
+      'data-name': this.name,
       'aria-hidden': 'true',
     });
   }
 }
 
-function decorate({ email, anchor, head }: PlacedCursor): Range<Decoration>[] {
-  const caret = Decoration.widget({ widget: new Caret(email), side: 1 }).range(head);
+function decorate({ email, name, anchor, head }: PlacedCursor): Range<Decoration>[] {
+  const widget = new Caret(email, name ?? email.replace(/@.*/, ''));
+  const caret = Decoration.widget({ widget, side: 1 }).range(head);
   if (anchor === head) return [caret];
   const selection = Decoration.mark({ class: `cm-peer-selection ${hueOf(email)}` });
   return [caret, selection.range(Math.min(anchor, head), Math.max(anchor, head))];

@@ -94,7 +94,7 @@ export class Replica {
   }
 
   /** A cursor in text that has yet to arrive, or one that is malformed, is not shown. */
-  private place({ email, cursor }: LivePeer): PlacedCursor[] {
+  private place({ email, name, cursor }: LivePeer): PlacedCursor[] {
     const indexOf = (position: string) => {
       const relative = Y.decodeRelativePosition(fromBase64(position));
       const found = Y.createAbsolutePositionFromRelativePosition(relative, this.doc);
@@ -102,7 +102,7 @@ export class Replica {
     };
     try {
       const [anchor, head] = cursor ? [indexOf(cursor.anchor), indexOf(cursor.head)] : [null, null];
-      return anchor === null || head === null ? [] : [{ email, anchor, head }];
+      return anchor === null || head === null ? [] : [{ email, name, anchor, head }];
     } catch {
       return [];
     }

@@ -8,6 +8,7 @@ export * from './errors';
 export * from './graph';
 export * from './keys';
 export * from './notes';
+export * from './people';
 export * from './planning';
 export * from './server';
 export * from './settings';

@@ -3,6 +3,7 @@ import { accountsAndItems } from './001-accounts-and-items';
 import { jobs } from './002-jobs';
 import { sharing } from './003-sharing';
 import { revocations } from './004-revocations';
+import { displayNames } from './005-display-names';
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -10,4 +11,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '002-jobs': jobs,
   '003-sharing': sharing,
   '004-revocations': revocations,
+  '005-display-names': displayNames,
 };

@@ -3,6 +3,7 @@ import { createNanoEvents } from 'nanoevents';
 import type { Ports, Stop } from '../../model';
 import type { Store } from '../../store';
 import type { Session } from '../../sync/server/session';
+import { loadNames } from '../../sync/state/names';
 import { loadAccess, mayWrite, needsReissue, type Keychain } from '../../trust';
 import type { NoteDraft } from '../notes/draft';
 import { isTyped, type OpenDocument } from '../notes/open-document';
@@ -16,6 +17,8 @@ const NO_COPY = '-';
 export interface Peer {
   id: string;
   email: string;
+  /** Their display name, if they have one. */
+  name?: string;
   cursor: Cursor | null;
 }
 
@@ -40,6 +43,7 @@ export class LiveSession {
   private readonly events = createNanoEvents<{ peers: () => void }>();
   private readonly stops: Stop[];
   private peers: Peer[] = [];
+  private names = new Map<string, string>();
   /** The peers whose edits crossed this device's, and wait until their whole document comes. */
   private readonly awaited = new Set<string>();
   private cursor: Cursor | null = null;
@@ -60,11 +64,13 @@ export class LiveSession {
         else if (origin === 'store') this.awaited.clear();
       }),
       parts.store.onChange(({ itemIds, topics }) => {
+        if (topics.has('people')) this.readNames();
         if (topics.has('account')) this.findRoom({ rejoins: true });
         else if (itemIds.has(noteId) || topics.has('encryption')) this.findRoom();
       }),
       parts.ports.network.onReconnect(() => this.findRoom({ rejoins: true })),
     ];
+    this.readNames();
     this.findRoom();
   }
 
@@ -102,6 +108,15 @@ export class LiveSession {
     this.hasLeft = true;
     for (const stop of this.stops) stop();
     this.channel?.close();
+  }
+
+  private readNames(): void {
+    const { store } = this.parts;
+    const show = (names: Map<string, string>) => {
+      this.names = names;
+      if (!this.hasLeft && this.peers.length > 0) this.setPeers(this.peers);
+    };
+    store.read(loadNames).then(show, store.log.failed('reading names'));
   }
 
   /** Each roster has a room and a key of its own. */
@@ -172,7 +187,7 @@ export class LiveSession {
   }
 
   private setPeers(peers: Peer[]): void {
-    this.peers = peers;
+    this.peers = peers.map((peer) => ({ ...peer, name: this.names.get(peer.email) }));
     this.document.hasCompany = peers.length > 0;
     for (const id of this.awaited) if (!peers.some((it) => it.id === id)) this.awaited.delete(id);
     this.events.emit('peers');

@@ -6,6 +6,7 @@ import { openItems } from '../../trust/open';
 import { takeInFilesMark } from '../files/files-mark';
 import { validated } from '../server/http';
 import { advanceCursor, checkAnswerIsCurrent, readCursor } from '../state/cursor';
+import { takeInNames } from '../state/names';
 import { takeInLinks } from '../state/public-links';
 import { takeInShutNotes } from '../state/shut-notes';
 import type { SyncRun } from '../state/sync-run';
@@ -39,6 +40,7 @@ export async function pull({ store, server, account, keychain, report }: SyncRun
         await advanceCursor(tx, cursor, page.cursor);
         await withdraw(tx, page.withdrawn ?? []);
         await takeInLinks(tx, { ...page, items });
+        await takeInNames(tx, page.people);
         await takeIn(tx, opened, keys);
       });
     }

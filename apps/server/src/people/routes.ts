@@ -1,0 +1,22 @@
+import { nameChangeSchema, personQuerySchema, type FoundPerson } from '@shn/protocol';
+import type { Context } from '../context/context';
+import type { Api } from '../http/api';
+import { findPerson } from '../shares/user-shares';
+import { readUser } from '../tables/users';
+import { rename } from './names';
+
+export function peopleRoutes(app: Api, context: Context): void {
+  // Addresses stay out of URLs, and so out of logs.
+  const query = { schema: { body: personQuerySchema } };
+  app.post('/people/find', query, async ({ body }): Promise<FoundPerson> => {
+    const person = await findPerson(context.db, 'email', body.email);
+    const { display_name } = await readUser(context.db, person.userId);
+    return { ...person, name: display_name ?? undefined };
+  });
+
+  const change = { schema: { body: nameChangeSchema } };
+  app.put('/account/name', change, async ({ caller, body }, reply) => {
+    await rename(context, caller, body.name);
+    return reply.status(204).send();
+  });
+}
