@@ -44,6 +44,19 @@ describe.each(FORMS)('a file in a %s note', (form) => {
     expect(await (await anotherDevice(server, BEN)).bytesOf(photoId)).toEqual(PHOTO);
   });
 
+  test('keeps a copy from being synced until its account has the file too', async () => {
+    const { owner, ben, noteId } = await company(form, { ben: 'read' });
+    await owner.attach(noteId, PHOTO);
+    await syncInTurn(owner, ben);
+
+    await ben.add('Mine', { body: await ben.bodyOf(noteId) });
+    await ben.core.sync.now();
+    expect(await ben.core.sync.standing()).toMatchObject({ isSynced: false, pendingFiles: 1 });
+
+    await ben.sync();
+    expect(await ben.core.sync.standing()).toMatchObject({ isSynced: true });
+  });
+
   test('reaches a copy though the shared note loses it before it is uploaded', async () => {
     const { server, owner, ben, noteId } = await company(form, { ben: 'edit' });
     const photoId = await ben.attach(noteId, PHOTO);

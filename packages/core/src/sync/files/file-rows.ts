@@ -97,8 +97,10 @@ export const IS_UNSENT = sql`is_local AND coalesce(on_server, 'absent') = 'absen
 export const IS_OWED = sql`(${IS_UNSENT} AND first_note_id IN ${itemsWithRole('owner', 'edit')})`;
 
 export const filesWhere = (condition: Sql): Sql => sql`(SELECT id FROM files WHERE ${condition})`;
-/** Files in use that only this device has. */
-export const UNSENT_FILES = filesWhere(sql`${IS_UNSENT} AND ${IS_LISTED}`);
+/** Someone else's copy does not count for a file that the account must have itself: a share can end. */
+const AWAITS_UPLOAD = sql`(${IS_UNSENT} OR is_local AND on_server = 'borrowed' AND NOT ${MAY_BORROW})`;
+/** Files in use that this device has yet to give the server. */
+export const UNSENT_FILES = filesWhere(sql`${AWAITS_UPLOAD} AND ${IS_LISTED}`);
 /** Files in use that another device has yet to send. */
 export const AWAITED_FILES = filesWhere(
   sql`NOT is_local AND on_server = 'absent' AND ${IS_LISTED}`,
@@ -106,7 +108,7 @@ export const AWAITED_FILES = filesWhere(
 
 /** For a query of the notes' index: whether the note in this row lists a file that is unsent. */
 export const hasUnsentFile = (row: Sql): Sql =>
-  sql`EXISTS (SELECT 1 FROM note_files CROSS JOIN files ON files.id = file_id WHERE note_row = ${row} AND ${IS_UNSENT})`;
+  sql`EXISTS (SELECT 1 FROM note_files CROSS JOIN files ON files.id = file_id WHERE note_row = ${row} AND ${AWAITS_UPLOAD})`;
 
 /** Whether the server has yet to get one of a note's files in that form. */
 export async function lacksFilesOf(db: Queries, noteId: string, form: FileForm): Promise<boolean> {
