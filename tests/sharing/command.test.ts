@@ -43,6 +43,28 @@ test('shn shares, revokes and leaves, and trusts a new key only by its fingerpri
   expect(await newBen.list()).toMatchObject([{ title: 'Trip' }]);
 });
 
+test('shn sync tells a member once of each right that they lose, and succeeds', async () => {
+  const server = await serve();
+  onTestFinished(async () => {
+    await server.stop();
+  });
+  const [owner, ben] = await Promise.all([signUp(server, EMAIL), signUp(server, BEN)]);
+  const id = await owner.ok(['add', 'Trip'], 'Go');
+  await owner.ok(['share', id, BEN, '--edit']);
+  await ben.ok(['sync']);
+  const sync = async () => {
+    const { status, stderr } = await ben.run(['sync']);
+    return [status, stderr.trim()];
+  };
+
+  await owner.ok(['share', id, BEN]);
+  expect(await sync()).toEqual([0, 'shn: You can now only read "Trip"']);
+  expect(await sync()).toEqual([0, '']);
+
+  await owner.ok(['unshare', id, BEN]);
+  expect(await sync()).toEqual([0, 'shn: You no longer have access to "Trip"']);
+});
+
 test('shn tells a member what they have kept, and sends it unencrypted only when asked', async () => {
   const server = await serve();
   onTestFinished(async () => {

@@ -103,6 +103,19 @@ describe.each(FORMS)('in a live %s note', (form) => {
     expect([bodyIn(bens), await ben.titles()]).toEqual(['Go', []]);
   });
 
+  test('the words that the owner was shown stay when their typist is revoked', async () => {
+    const { owner, cleo, noteId, windows } = await together(form);
+    const [mine, bens] = windows;
+    append(bens, ' by train');
+    await until(() => expect(bodyIn(mine)).toBe('Go by train'));
+
+    await owner.core.sharing.unshare(noteId, BEN);
+    await mine.draft.close();
+    await syncInTurn(owner, cleo);
+
+    expect(await cleo.bodyOf(noteId)).toBe('Go by train');
+  });
+
   test('a link that an editor types brings none of the owner’s other files into it', async () => {
     const { owner, noteId, windows } = await together(form);
     const [mine, bens] = windows;

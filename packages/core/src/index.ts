@@ -57,6 +57,8 @@ export { DOWNLOAD_CHOICES, SYNC_INTERVAL_MINUTES, type SettingsValues } from './
 export type { Contact, NoteSharing } from './features/sharing/overview';
 export type { Change, Topic } from './store/transaction';
 export type { SyncStanding } from './sync/standing';
+export type { KeptNote } from './sync/state/kept-notes';
+export type { LostAccess } from './sync/state/lost-access';
 export { systemClock } from './system-clock';
 export type { Tag, TagMerge } from './features/tags/tags';
 export {

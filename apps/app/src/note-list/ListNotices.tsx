@@ -6,6 +6,7 @@ import { KeyReminder } from '../encryption/KeyReminder';
 import { LockedNotes } from '../encryption/LockedNotes';
 import { useEncryptionStatus } from '../encryption/queries';
 import { KeptNotes } from '../sharing/KeptNotes';
+import { LostAccess } from '../sharing/LostAccess';
 import { HeldDeletions } from '../sync/HeldDeletions';
 import { SyncBanner } from '../sync/SyncStatus';
 import { useIsWide } from '../theme/theme';
@@ -25,6 +26,7 @@ export function ListNotices({ query }: { query: string }): ReactNode {
       {!isSyncExplained && <SyncBanner />}
       <HeldDeletions />
       <KeptNotes />
+      <LostAccess />
       <KeyReminder />
       {lockedNotes > 0 && <LockedNotes count={lockedNotes} />}
     </View>

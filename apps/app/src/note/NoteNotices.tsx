@@ -5,6 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../actions/use-attempt';
 import { describeError } from '../i18n/describe-error';
 import { followToNote, goBack, showAboutNote, type Place } from '../navigation/places';
+import { KeptNotes, useKeptNotes } from '../sharing/KeptNotes';
+import { LostAccess, useLostAccess } from '../sharing/LostAccess';
+import { useIsWide } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { useTrashActions } from '../trash/use-trash-actions';
 import { Banner } from '../ui/Banner';
@@ -18,13 +21,17 @@ interface Props {
 /** The most pressing thing to know about this note, if there is anything. */
 export function NoteNotices(props: Props): ReactNode {
   const notice = useNotice(props);
-  return (
-    notice && (
-      <View style={styles.notice}>
-        <Banner {...notice} />
-      </View>
-    )
-  );
+  const aboutRights = useRightsNotice(props.note.id);
+  const shown = notice ? <Banner {...notice} /> : aboutRights;
+  return shown && <View style={styles.notice}>{shown}</View>;
+}
+
+function useRightsNotice(id: string): ReactNode {
+  const [kept, lost] = [useKeptNotes(id), useLostAccess(id)];
+  // The list says it, and stands beside the note.
+  if (useIsWide()) return null;
+  if (kept.length > 0) return <KeptNotes onlyId={id} />;
+  return lost.length > 0 && <LostAccess onlyId={id} />;
 }
 
 function useNotice({ note, draft, place }: Props): ComponentProps<typeof Banner> | null {

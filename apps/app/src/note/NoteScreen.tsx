@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../core/hooks';
 import { useFollowFold } from '../daily/use-follow-fold';
 import { goBack, type Place } from '../navigation/places';
+import { useLostAccess } from '../sharing/LostAccess';
 import { EmptyState } from '../ui/EmptyState';
 import { Pane } from '../ui/Pane';
 import { useDiscardOnClosing } from './blank-notes';
@@ -33,27 +34,34 @@ function DraftedNote({ draft, place }: { draft: NoteDraft; place: Place }) {
   return note ? <OpenNote {...{ note, draft, place }} /> : <MissingNote place={place} />;
 }
 
-/** Typing brings back a note that another device has deleted, so the editor stays until it is saved. */
+/**
+ * Typing brings back a note that another device has deleted, and goes to a copy of one that may no
+ * longer be edited. So the editor stays as it is until the typing is saved, and that note is read.
+ */
 function useNoteBeingEdited(draft: NoteDraft): NoteDetails | null | undefined {
   const { hasUnsaved } = useSession().drafts;
-  const note = useNoteDetails(useSyncExternalStore(draft.subscribe, () => draft.getState().noteId));
+  const id = useSyncExternalStore(draft.subscribe, () => draft.getState().noteId);
+  const note = useNoteDetails(id);
+  const [lastSeen, setLastSeen] = useState(note);
+  const isShutOut = !!lastSeen && (!note || (note.role === 'read' && lastSeen.role !== 'read'));
   const isAwaited = useSyncExternalStore(
     hasUnsaved.subscribe,
-    () => note === null && hasUnsaved.get(),
+    () => isShutOut && (hasUnsaved.get() || id !== lastSeen.id),
   );
-  const [lastSeen, setLastSeen] = useState(note);
-  if (note && note !== lastSeen) setLastSeen(note);
-  return isAwaited ? (lastSeen ?? null) : note;
+  if (note && note !== lastSeen && !isAwaited) setLastSeen(note);
+  return isAwaited ? lastSeen : note;
 }
 
 function MissingNote({ place }: { place: Place }) {
   const { t } = useTranslation();
   useFollowFold(place);
+  const [lost] = useLostAccess(place.id ?? '');
+  const title = lost?.title || t('note.untitled');
   return (
     <EmptyState
       icon="note"
       title={t('note.missing')}
-      advice={t('note.missingAdvice')}
+      advice={lost ? t('sharing.lost.revoked', { title }) : t('note.missingAdvice')}
       action={{ label: t('common.back'), onPress: () => goBack(place) }}
     />
   );

@@ -1,3 +1,4 @@
+import type { KeptNote } from '@shn/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../actions/use-attempt';
@@ -5,19 +6,25 @@ import { useCore, useLive } from '../core/hooks';
 import { useConfirm } from '../dialogs/confirm';
 import { Banner } from '../ui/Banner';
 
-/** Above a list: edits could not go into someone else's note, and have become notes of the user's own. */
-export function KeptNotes(): ReactNode {
-  const { t } = useTranslation();
-  const { sharing } = useCore();
-  const { attempt } = useAttempt();
-  const confirm = useConfirm();
+/** With an id, only that one. */
+export function useKeptNotes(onlyId?: string): KeptNote[] {
   const kept = useLive({
     key: ['kept-notes'],
     topics: ['sync', 'note'],
     read: (core) => core.sharing.listKept(),
   });
+  return kept?.filter(({ id }) => id === (onlyId ?? id)) ?? [];
+}
+
+/** Edits could not go into someone else's note, and have become notes of the user's own. */
+export function KeptNotes({ onlyId }: { onlyId?: string }): ReactNode {
+  const { t } = useTranslation();
+  const { sharing } = useCore();
+  const { attempt } = useAttempt();
+  const confirm = useConfirm();
+  const kept = useKeptNotes(onlyId);
   // One at a time, so that the list stays in view. One that only needs reading goes first.
-  const note = kept?.find(({ isWithheld }) => !isWithheld) ?? kept?.[0];
+  const note = kept.find(({ isWithheld }) => !isWithheld) ?? kept[0];
   if (!note) return null;
 
   const told = t(`sharing.kept.${note.reason}`, { title: note.title || t('note.untitled') });

@@ -3,6 +3,7 @@ import { Option, type Command } from 'commander';
 import { withProfile } from '../profile';
 import { HOLDS, listWarnings, reportKeyNotices } from '../terminal/encryption-report';
 import { reportKeptNotes } from '../terminal/kept-notes';
+import { reportLostAccess } from '../terminal/lost-access';
 import { showProgress } from '../terminal/output';
 
 interface SyncOptions {
@@ -45,6 +46,7 @@ async function syncEverything(
   await sync.withFiles().finally(async () => {
     for (const warning of listWarnings(await encryption.status())) console.error(`shn: ${warning}`);
     await reportKeyNotices(encryption);
+    await reportLostAccess(sharing);
   });
 
   const { pending, pendingFiles, heldDeletions, awaitingOwners, problems } = await sync.standing();

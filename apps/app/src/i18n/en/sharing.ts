@@ -10,6 +10,11 @@ export const sharing = {
       'Whoever runs the server will be able to read it and its files. This cannot be undone.',
     status: 'Some text is on this device only',
   },
+  lost: {
+    read: 'You can now only read “{{title}}”.',
+    revoked: '“{{title}}” is no longer shared with you.',
+    others: 'The same goes for {{others, number}} more.',
+  },
   awaitingOwners: 'Shared notes wait for their owners to sync',
   share: 'Share',
   title: 'Share “{{title}}”',

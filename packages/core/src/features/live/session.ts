@@ -108,6 +108,9 @@ export class LiveSession {
     this.hasLeft = true;
     for (const stop of this.stops) stop();
     this.channel?.close();
+    // The document still has company, which keeps its draft from compacting it under them.
+    this.peers = [];
+    this.events.emit('peers');
   }
 
   private readNames(): void {

@@ -8,8 +8,9 @@ import { loadPayload, type Store } from '../../store';
 import { compactDocument } from '../../store/documents';
 import { loadLiveDocument } from '../../store/load-document';
 import { loadAccess, mayWrite } from '../../trust';
+import { RightsWatch } from './changing-rights';
 import { isTyped, OpenDocument } from './open-document';
-import { saveText, type TextEdit } from './save-text';
+import { saveText, type SavedText, type TextEdit } from './save-text';
 
 const AUTOSAVE_MS = 800;
 /** Someone who never pauses is still saved this often. */
@@ -17,7 +18,7 @@ const LONGEST_UNSAVED_MS = 10_000;
 const RETRY_MS = 5000;
 
 export interface DraftState {
-  /** Changes when a conflict moves the typing to a copy. */
+  /** Changes when a conflict, or losing the right to edit, moves the typing to a copy. */
   noteId: string;
   /** What is on screen. */
   text: NoteText;
@@ -45,6 +46,7 @@ export class NoteDraft {
   /** The edits to the document that are this device's to save, and how many of them it has. */
   private readonly ownEdits = { made: 0, saved: 0 };
   private readonly ownLinks = new Set<string>();
+  private readonly rights = new RightsWatch();
 
   constructor(
     private readonly store: Store,
@@ -54,8 +56,9 @@ export class NoteDraft {
   ) {
     const text = { title: loaded.title, body: loaded.body };
     this.current = { noteId, text, loaded, incoming: null, saveError: null };
-    this.stopWatching = store.onChange(({ itemIds }) => {
-      if (itemIds.has(this.current.noteId)) this.lookForNewerVersion();
+    this.stopWatching = store.onChange(({ itemIds, topics }) => {
+      if (itemIds.has(this.current.noteId) || (this.rights.isShared && topics.has('note')))
+        this.lookForNewerVersion();
     });
     this.lookForNewerVersion();
   }
@@ -101,9 +104,7 @@ export class NoteDraft {
         this.update((state) => (state.text.body = after));
         if (!isTyped(origin)) return;
         for (const id of newLinks(before, after)) this.ownLinks.add(id);
-        this.ownEdits.made++;
-        this.events.emit('change');
-        this.saveSoon();
+        this.countEdit();
       });
       this.document = document;
       document.rewrite(this.current.text.body);
@@ -175,6 +176,30 @@ export class NoteDraft {
     });
   }
 
+  /** Makes what the document now holds this device's to save. */
+  private countEdit(): void {
+    this.ownEdits.made++;
+    this.events.emit('change');
+    this.saveSoon();
+  }
+
+  /** Takes the typing to a note of the user's own, if they have any that the shared one lacks. */
+  private leaveSharedNote(kept?: SavedText): void {
+    if (this.unsaved) {
+      void this.flush();
+      return;
+    }
+    this.rights.acceptReading();
+    if (kept) {
+      this.document = null;
+      const moved = { noteId: kept.id, loaded: kept.note, incoming: null };
+      this.update((state) => Object.assign(state, moved));
+      // The screen may also show what others have typed live.
+      if (!this.isSaved) this.saveSoon();
+    }
+    this.lookForNewerVersion();
+  }
+
   private saveSoon(): void {
     const now = this.clock.now().getTime();
     this.unsavedSince ??= now;
@@ -188,8 +213,20 @@ export class NoteDraft {
 
   private lookForNewerVersion(): void {
     const look = async () => {
-      const stored = await this.store.read((db) => loadPayload(db, 'note', this.current.noteId));
-      if (!stored || this.mergeIn(stored) || this.unsaved) return;
+      const { stored, news } = await this.store.read(async (db) => {
+        const { noteId, loaded } = this.current;
+        const stored = await loadPayload(db, 'note', noteId);
+        return { stored, news: await this.rights.look(db, noteId, stored, loaded) };
+      });
+      if (news?.kind === 'shut-out') {
+        this.leaveSharedNote(news.kept);
+        return;
+      }
+      if (!stored) return;
+      const isMerged = this.mergeIn(stored);
+      // What the owner was shown would otherwise vanish with the open note.
+      if (news && this.document && this.document.body !== stored.body) this.countEdit();
+      if (isMerged || this.unsaved) return;
       this.update((state) => {
         if (stored.body !== state.text.body) state.incoming = stored;
         else {

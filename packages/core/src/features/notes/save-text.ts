@@ -6,9 +6,10 @@ import { loadPayload, putItems, type Transaction } from '../../store';
 import { compacted, loadMergeTools } from '../../store/documents';
 import { filesWith } from '../../sync/files/linked-files';
 import { createConflictCopy, findCopyHolding } from '../../sync/pull/conflict-copies';
-import { keepPrivately } from '../../sync/pull/private-copies';
+import { findKeptHolding, keepPrivately } from '../../sync/pull/private-copies';
 import { endLinks } from '../../sync/state/public-links';
-import { isBorrowing, loadAccess, mayWrite } from '../../trust';
+import { isBorrowing, loadAccess } from '../../trust';
+import { whyShutOut } from './changing-rights';
 
 export interface TextEdit {
   id: string;
@@ -51,9 +52,13 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
   const standalone = (note: NotePayload) => withoutUnlinked(note, loaded);
 
   const access = await loadAccess(tx, id);
-  if (!mayWrite(access) || (isBorrowing(access) && isPutAway(stored))) {
-    const reason = mayWrite(access) ? 'deleted' : 'ended';
-    return isUnchanged ? asTyped : keepPrivately(tx, id, standalone(edited(loaded)), reason);
+  const reason = whyShutOut(access, stored);
+  if (reason) {
+    if (isUnchanged) return asTyped;
+    // Sync may just have kept the loaded text; the typing belongs with it.
+    const kept = await findKeptHolding(tx, id, loaded);
+    if (kept) return overwrite(tx, kept.id, edited(kept.note));
+    return keepPrivately(tx, id, standalone(edited(loaded)), reason);
   }
 
   const read = current.live && (edit.live ?? loaded.live);

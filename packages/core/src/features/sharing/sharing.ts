@@ -7,6 +7,7 @@ import { saltDocument, seedDocuments } from '../../store/documents';
 import { pull } from '../../sync/pull/pull';
 import { retryQuarantined } from '../../sync/pull/retry';
 import { dismissKept, listKept, releaseWithheld, type KeptNote } from '../../sync/state/kept-notes';
+import { dismissLost, listLost, recordLeft, type LostAccess } from '../../sync/state/lost-access';
 import { PUBLISHED_NOTES } from '../../sync/state/public-links';
 import type { SyncRun } from '../../sync/state/sync-run';
 import { refuseIfWaiting } from '../../sync/state/waiting';
@@ -102,6 +103,7 @@ export class Sharing {
       const me = isBorrowing(access) && membersOf(access).find((it) => it.userId === userId);
       if (!me) throw new CoreError('not-a-member');
       await leaveShare(run.server, noteId, me.shareId);
+      await this.store.write((tx) => recordLeft(tx, noteId));
       await pull(run);
     });
   }
@@ -113,6 +115,15 @@ export class Sharing {
 
   dismissKept(noteId: string): Promise<void> {
     return this.store.write((tx) => dismissKept(tx, noteId));
+  }
+
+  /** Access that was taken away, and that no kept note tells of. Changes with the topics `sync` and `note`. */
+  listLost(): Promise<LostAccess[]> {
+    return this.store.read(listLost);
+  }
+
+  dismissLost(ids: string[]): Promise<void> {
+    return this.store.write((tx) => dismissLost(tx, ids));
   }
 
   /** Lets a withheld note and its files sync, though this account has encryption off. */

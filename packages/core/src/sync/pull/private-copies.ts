@@ -1,10 +1,11 @@
 import { linkToFile } from '@shn/markdown/text';
-import { filingIdOf, idsOf, UNFILED, type NotePayload } from '../../model';
-import { loadPayload, putItems, setOf, type Transaction } from '../../store';
+import { filingIdOf, idsOf, sameText, UNFILED, type NotePayload, type NoteText } from '../../model';
+import { loadPayload, putItems, setOf, type Queries, type Transaction } from '../../store';
 import { loadAccess, readKeyState } from '../../trust';
 import { findUnsentFiles } from '../files/borrowed';
 import { loadFiles } from '../files/file-rows';
-import { recordKept, type KeptReason } from '../state/kept-notes';
+import { listKept, recordKept, type KeptReason } from '../state/kept-notes';
+import { dismissLost } from '../state/lost-access';
 
 /**
  * Text goes up before its files, so a file can be on this device alone. A note of links keeps it,
@@ -38,11 +39,28 @@ export async function keepPrivately(
     { id: filingIdOf(id), type: 'filing', payload: filing },
     { id, type: 'note', payload: note },
   ]);
-  const wasSealed = !!(await loadAccess(tx, sharedId))?.roster?.seal;
-  await recordKept(tx, {
-    id,
-    reason,
-    isWithheld: wasSealed && !(await readKeyState(tx)).isRequired,
-  });
+  await recordKept(tx, { id, reason, isWithheld: await mustWithhold(tx, sharedId) });
+  // The kept note's notice says the same, and more.
+  await dismissLost(tx, [sharedId]);
   return { id, note };
+}
+
+/** The kept note that holds this text of a shared note, if sync has made one. */
+export async function findKeptHolding(
+  db: Queries,
+  sharedId: string,
+  text: NoteText,
+): Promise<{ id: string; note: NotePayload } | undefined> {
+  const isSecret = await mustWithhold(db, sharedId);
+  for (const { id, title, isWithheld } of await listKept(db)) {
+    if (title !== text.title || (isSecret && !isWithheld)) continue;
+    const note = await loadPayload(db, 'note', id);
+    if (note && !note.deletedAt && sameText(note, text)) return { id, note };
+  }
+  return undefined;
+}
+
+async function mustWithhold(db: Queries, sharedId: string): Promise<boolean> {
+  const wasSealed = !!(await loadAccess(db, sharedId))?.roster?.seal;
+  return wasSealed && !(await readKeyState(db)).isRequired;
 }

@@ -1,11 +1,12 @@
 import { deltaSchema, itemSchema } from '@shn/protocol';
 import * as z from 'zod';
-import { mapInTurns } from '../../model';
+import { idsOf, mapInTurns } from '../../model';
 import { batchScale } from '../../store';
 import { openItems } from '../../trust/open';
 import { takeInFilesMark } from '../files/files-mark';
 import { validated } from '../server/http';
 import { advanceCursor, checkAnswerIsCurrent, readCursor } from '../state/cursor';
+import { recordLost } from '../state/lost-access';
 import { takeInNames } from '../state/names';
 import { takeInLinks } from '../state/public-links';
 import { takeInShutNotes } from '../state/shut-notes';
@@ -38,6 +39,7 @@ export async function pull({ store, server, account, keychain, report }: SyncRun
       const opened = await openItems(store, items, keys);
       await store.write(async (tx) => {
         await advanceCursor(tx, cursor, page.cursor);
+        await recordLost(tx, idsOf(page.withdrawn ?? []), 'revoked');
         await withdraw(tx, page.withdrawn ?? []);
         await takeInLinks(tx, { ...page, items });
         await takeInNames(tx, page.people);

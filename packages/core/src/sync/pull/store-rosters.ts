@@ -5,6 +5,7 @@ import { loadPending, retryRefused } from '../../store/outbox';
 import { loadAccesses, pin, readOwner, saveAccesses } from '../../trust';
 import type { OpenedItem } from '../../trust/open';
 import { markRegained } from '../files/lend-again';
+import { recordLost } from '../state/lost-access';
 import { withdraw } from './withdraw';
 
 /** Stores the rosters that came with these items. Call it before taking in the items themselves. */
@@ -19,7 +20,9 @@ export async function storeRosters(tx: Transaction, opened: OpenedItem[]): Promi
 
   const isDemoted = ({ id }: Item) =>
     accesses.get(id)?.role === 'read' && before.get(id)?.role === 'edit';
-  await withdrawIfEdited(tx, opened.map(({ item }) => item).filter(isDemoted));
+  const demoted = opened.map(({ item }) => item).filter(isDemoted);
+  await recordLost(tx, idsOf(demoted), 'read');
+  await withdrawIfEdited(tx, demoted);
 
   const isRegained = (id: string) => {
     const [old, role] = [before.get(id), accesses.get(id)?.role];
