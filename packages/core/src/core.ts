@@ -9,6 +9,7 @@ import { Encryption } from './features/encryption/encryption';
 import { History } from './features/history/history';
 import { recordHistory } from './features/history/record';
 import { Links } from './features/links/links';
+import { followOthersRenames } from './features/links/renaming';
 import { joinLive, type LiveSession } from './features/live/session';
 import { Notebooks } from './features/notebooks/notebooks';
 import type { NoteDraft } from './features/notes/draft';
@@ -105,6 +106,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     async (time, distrustsServer) => {
       await trash.purgeByServerTime(time, distrustsServer);
       await store.write(foldDailyNotes);
+      await store.write(followOthersRenames);
     },
   );
   const attachments = new Attachments(store, transfers, sync, ports);

@@ -63,6 +63,7 @@ export function NoteEditor({
   const trail = useTrail(draft, { ...bodySync, ...liveSync });
   const fileLinks = useFileLinks(draft, editor);
   const contentHost = useContentHost({
+    draft,
     place,
     notebookId,
     refresh: (id) => editor.current?.refresh(id),

@@ -23,7 +23,7 @@ export function Presentation({
   const slides = useRef<SlidesHandle>(null);
   // Kept here in case the phone ends the page.
   const [slide, setSlide] = useState(0);
-  const content = useContentHost({ place, refresh: (id) => slides.current?.refresh(id) });
+  const content = useContentHost({ draft, place, refresh: (id) => slides.current?.refresh(id) });
   useEffect(() => host.enterFullScreen(), []);
   return (
     <FullScreen label={t('editor.present')} onBack={close}>

@@ -1,14 +1,18 @@
-import type { Attachment } from '@shn/core';
+import type { Attachment, NoteDraft } from '@shn/core';
 import type { ContentHost, FileState, ItemTarget, LinkedItem } from '@shn/editor/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useAttempt } from '../actions/use-attempt';
 import { useSession } from '../core/hooks';
 import { fileSize } from '../i18n/numbers';
 import { followToNote, type Place } from '../navigation/places';
 import { log } from '../platform/log';
+import { useToast } from '../ui/toast';
 
 interface Needs {
+  /** The note that has the links. */
+  draft: NoteDraft;
   place: Place;
   /** Where notes go that a link starts. */
   notebookId?: string;
@@ -17,10 +21,12 @@ interface Needs {
 }
 
 /** Answers the editor and the slides about what a note links to, and keeps the answers fresh. */
-export function useContentHost({ place, notebookId, refresh }: Needs): ContentHost {
+export function useContentHost({ draft, place, notebookId, refresh }: Needs): ContentHost {
+  const { t } = useTranslation();
+  const toast = useToast();
   const { core, fileAccess } = useSession();
   const { attempt } = useAttempt();
-  const { notes, attachments } = core;
+  const { notes, attachments, sharing } = core;
   // Notes that were asked about, and files that had yet to settle. Others need no watching.
   const [watched] = useState(() => ({ notes: new Set<string>(), files: new Set<string>() }));
 
@@ -42,7 +48,7 @@ export function useContentHost({ place, notebookId, refresh }: Needs): ContentHo
     target.kind === 'id' ? (await attachments.describe([target.id]))[0] : undefined;
   const findNote = async (target: ItemTarget) =>
     target.kind === 'title'
-      ? notes.findByTitle(target.title)
+      ? notes.findByTitle(target.title, draft.getState().noteId)
       : ((await notes.describe([target.id]))[0]?.id ?? null);
 
   async function stateOf({ id, localName, state, size, ...file }: Attachment): Promise<FileState> {
@@ -83,12 +89,17 @@ export function useContentHost({ place, notebookId, refresh }: Needs): ContentHo
   async function open(target: ItemTarget) {
     const file = await findFile(target);
     if (file) return fileAccess.open(await attachments.fetch(file.id));
-    // A link to a note that has yet to be written starts it.
     const id =
-      target.kind === 'id'
-        ? target.id
-        : ((await findNote(target)) ?? (await notes.create({ title: target.title, notebookId })));
-    followToNote(place, id, target.heading);
+      target.kind === 'id' ? target.id : ((await findNote(target)) ?? (await start(target.title)));
+    if (id) followToNote(place, id, target.heading);
+  }
+
+  /** A link to a note that has yet to be written starts it, but someone else's link means a note of theirs. */
+  async function start(title: string) {
+    const { role } = await sharing.describe(draft.getState().noteId);
+    if (role === 'owner') return notes.create({ title, notebookId });
+    toast({ message: t('sharing.notShared', { title }) });
+    return null;
   }
 
   return {

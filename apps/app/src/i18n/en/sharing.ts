@@ -15,6 +15,7 @@ export const sharing = {
     revoked: '“{{title}}” is no longer shared with you.',
     others: 'The same goes for {{others, number}} more.',
   },
+  notShared: 'No note called “{{title}}” is shared with you.',
   awaitingOwners: 'Shared notes wait for their owners to sync',
   share: 'Share',
   title: 'Share “{{title}}”',

@@ -2,6 +2,7 @@ import { findLinks, snippetOf } from '@shn/markdown/text';
 import { checkName, CoreError, isRealDay, nameKey } from '../../model';
 import { CARD_MARKER, outlineOf, type ColumnSpan, type Outline } from '../../model/board-outline';
 import { editItems, loadPayload, setOf, sql, type Store } from '../../store';
+import { noteTitled } from '../notes/titles';
 import { required, withId, type Board, type Card, type CardPlace, type Column } from './board';
 
 const oneLine = (text: string) => text.replace(/[\r\n]+/g, ' ').trim();
@@ -20,7 +21,7 @@ export class NoteBoard implements Board {
       const { ids, titles } = findLinks(body);
       const linked = await db.all<{ name: string; id: string }>(sql`
         SELECT id AS name, id FROM notes WHERE id IN ${setOf(ids)} AND +state = 'live'
-        UNION ALL SELECT title_key, min(id) FROM notes
+        UNION ALL SELECT title_key, ${noteTitled(sql`notes.title_key`, sql`${this.id}`)} FROM notes
         WHERE title_key IN ${setOf(titles.map(nameKey))} AND +state = 'live' GROUP BY title_key`);
       const notes = new Map(linked.map(({ name, id }) => [name, id]));
 

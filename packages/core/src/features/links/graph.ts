@@ -1,5 +1,6 @@
 import { sql, type Queries } from '../../store';
 import { loadLiveTree } from '../notebooks/tree';
+import { noteTitled } from '../notes/titles';
 import { matchingNotes } from '../search/match';
 
 export interface GraphQuery {
@@ -60,10 +61,10 @@ export async function loadGraph(db: Queries, query: GraphQuery, now: Date): Prom
 async function loadPairs(db: Queries): Promise<Pair[]> {
   const rows = await db.all<{ low: number; high: number }>(sql`
     WITH resolved AS MATERIALIZED (
-      SELECT note_row, iif(kind = 'id',
-        (SELECT row FROM notes WHERE id = target),
-        (SELECT row FROM notes WHERE title_key = target AND +state = 'live' ORDER BY +id)) AS linked
-      FROM links)
+      SELECT note_row, (
+        SELECT row FROM notes
+        WHERE id = iif(kind = 'id', target, ${noteTitled(sql`target`, sql`source.id`)})) AS linked
+      FROM links CROSS JOIN notes AS source ON source.row = note_row)
     SELECT DISTINCT min(note_row, linked) AS low, max(note_row, linked) AS high
     FROM resolved WHERE linked != note_row`);
   return rows.map(({ low, high }) => [low, high]);

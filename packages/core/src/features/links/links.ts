@@ -1,10 +1,9 @@
 import { excerptAround, findLinkSpans, type LinkSpan } from '@shn/markdown/text';
 import { nameKey, type Clock } from '../../model';
-import { editItems, loadPayload, loadPayloads, sql } from '../../store';
-import type { Queries, Store, Transaction } from '../../store';
-import { BORROWED_ITEMS } from '../../trust';
-import { findByTitle } from '../notes/titles';
+import { loadPayloads, sql, type Queries, type Store } from '../../store';
+import { noteTitled } from '../notes/titles';
 import { loadGraph, type Graph, type GraphQuery } from './graph';
+import { followRename } from './renaming';
 
 export interface Backlink {
   id: string;
@@ -55,47 +54,15 @@ export class Links {
   }
 }
 
-/** `titleKey` is null if the note's title leads to another note. */
 async function findSources(db: Queries, id: string) {
-  const [title = ''] = await db.column<string | null>(
-    sql`SELECT title FROM notes WHERE id = ${id}`,
+  const [titleKey = null] = await db.column<string | null>(
+    sql`SELECT title_key FROM notes WHERE id = ${id}`,
   );
-  const titleKey = title && (await findByTitle(db, title)) === id ? nameKey(title) : null;
   const ids = await db.column<string>(sql`
     SELECT id FROM notes WHERE +state = 'live' AND id != ${id} AND row IN (
-      SELECT note_row FROM links
-      WHERE target = ${id} AND kind = 'id' OR target = ${titleKey} AND kind = 'title')
+      SELECT note_row FROM links WHERE target = ${id} AND kind = 'id'
+      UNION ALL SELECT note_row FROM links CROSS JOIN notes AS source ON source.row = note_row
+      WHERE target = ${titleKey} AND kind = 'title' AND ${noteTitled(sql`target`, sql`source.id`)} = ${id})
     ORDER BY updated_at DESC`);
   return { ids, titleKey };
-}
-
-async function followRename(tx: Transaction, id: string, oldTitle: string): Promise<void> {
-  const [note, oldKey] = [await loadPayload(tx, 'note', id), nameKey(oldTitle)];
-  if (!note || !oldKey || nameKey(note.title) === oldKey) return;
-  const namesake = await findByTitle(tx, oldTitle);
-  if (namesake && namesake < id) return;
-
-  const title = note.title.trim();
-  const canName = /^[^[\]|#]+$/.test(title) && (await findByTitle(tx, title)) === id;
-  const rewrite = (link: string) => {
-    const [, heading = '', label = ''] = /^\[\[[^|#]*?(#[^|]*?)?(\\?\|.*)?\]\]$/.exec(link) ?? [];
-    if (canName) return `[[${title}${heading}${label}]]`;
-    return `[${label.replace(/^\\?\|/, '') || oldTitle.trim()}](:/${id})`;
-  };
-
-  // In someone else's note, the title means a note of theirs.
-  const sources = await tx.column<string>(sql`
-    SELECT id FROM links JOIN notes ON row = note_row WHERE target = ${oldKey} AND kind = 'title'
-      AND id NOT IN ${BORROWED_ITEMS}`);
-  await editItems(tx, 'note', sources, (source) => {
-    const { body } = source;
-    const links = findLinkSpans(body).filter(
-      ({ kind, target }) => kind === 'title' && nameKey(target) === oldKey,
-    );
-    const pieces = links.map(
-      ({ from, to }, index) =>
-        body.slice(links[index - 1]?.to ?? 0, from) + rewrite(body.slice(from, to)),
-    );
-    source.body = pieces.join('') + body.slice(links.at(-1)?.to ?? 0);
-  });
 }

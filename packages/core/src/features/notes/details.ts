@@ -3,6 +3,7 @@ import { fieldOf, setOf, sql, type Queries } from '../../store';
 import { arrange, loadNotebooks } from '../notebooks/tree';
 import { tagsOfNotes, type Tag } from '../tags/tags';
 import { summariseNotes, type NoteSummary } from './list';
+import { noteTitled } from './titles';
 
 export interface NoteDetails extends NoteSummary {
   /** Null for an unfiled note. In Trash, the notebook that it will return to. */
@@ -55,7 +56,7 @@ function loadRelations(db: Queries, ids: string[]): Promise<RelationsRow[]> {
       (SELECT json_group_array(DISTINCT linked) FROM (
         SELECT iif(kind = 'id',
           (SELECT id FROM notes WHERE id = target AND state != 'absent'),
-          (SELECT min(id) FROM notes WHERE title_key = target AND +state = 'live')) AS linked
+          ${noteTitled(sql`target`, sql`note.id`)}) AS linked
         FROM links WHERE note_row = note.row
       ) WHERE linked IS NOT NULL) AS linkIds,
       iif(EXISTS (SELECT 1 FROM note_files WHERE note_row = note.row),

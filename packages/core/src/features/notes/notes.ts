@@ -38,9 +38,9 @@ export class Notes {
     return this.store.read((db) => describeNotes(db, ids));
   }
 
-  /** The note that `[[title]]` leads to. */
-  findByTitle(title: string): Promise<string | null> {
-    return this.store.read((db) => findByTitle(db, title));
+  /** The note that `[[title]]` leads to from the note `fromId`, or else from one of the user's own. */
+  findByTitle(title: string, fromId?: string): Promise<string | null> {
+    return this.store.read((db) => findByTitle(db, title, fromId));
   }
 
   /** Notes whose title holds `typed`, those that start with it first. */

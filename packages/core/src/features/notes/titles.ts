@@ -1,14 +1,42 @@
 import { nameKey } from '../../model';
-import { sql, type Queries } from '../../store';
+import { sql, type Queries, type Sql } from '../../store';
+import { lenderOf, NOTES_WITH_EDITORS } from '../../trust';
 
 const MOST_SUGGESTIONS = 20;
 
-/** Of several notes with one title, every device picks the same. */
-export async function findByTitle(db: Queries, title: string): Promise<string | null> {
+/**
+ * Of several notes with one title, a link in the note `from` means the one of lowest rank. Notes of
+ * `from`'s owner come first, and of those the ones that nobody else can rename, so that no other
+ * person's choice of title captures a link. Then the id decides, so every device picks the same.
+ */
+const rankOf = (id: Sql, from: Sql) => sql`(
+  (${lenderOf(id, 'userId')} IS NOT ${lenderOf(from, 'userId')}) || (${id} IN ${NOTES_WITH_EDITORS}) || ${id})`;
+
+const bestRank = (titleKey: Sql, from: Sql) => sql`(
+  SELECT min(${rankOf(sql`namesake.id`, from)}) FROM notes AS namesake
+  WHERE namesake.title_key = ${titleKey} AND +namesake.state = 'live')`;
+
+/** For queries: the id of the note that a link by title leads to from the note `from`, or null. */
+export const noteTitled = (titleKey: Sql, from: Sql): Sql =>
+  sql`substr(${bestRank(titleKey, from)}, 3)`;
+
+/** With no `fromId`, for a link in one of the user's own notes. */
+export async function findByTitle(
+  db: Queries,
+  title: string,
+  fromId: string | null = null,
+): Promise<string | null> {
   const [id = null] = await db.column<string | null>(
-    sql`SELECT min(id) FROM notes WHERE title_key = ${nameKey(title)} AND +state = 'live'`,
+    sql`SELECT ${noteTitled(sql`${nameKey(title)}`, sql`${fromId}`)} AS id`,
   );
   return id;
+}
+
+/** Whether the user's own links by this title would lead to the note, if it had that title. */
+export async function wouldAnswerTo(db: Queries, id: string, title: string): Promise<boolean> {
+  const [own, key] = [sql`NULL`, sql`${nameKey(title)}`];
+  const isBest = sql`${rankOf(sql`${id}`, own)} <= ${bestRank(key, own)}`;
+  return (await db.count(sql`SELECT coalesce(${isBest}, 1) AS count`)) === 1;
 }
 
 export function suggestTitles(

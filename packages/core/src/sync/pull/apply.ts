@@ -9,6 +9,7 @@ import { enqueue, markSynced, offerAgain, rebase } from '../../store/outbox';
 import { quarantine, READ_ONLY_ITEMS, reportIncident } from '../../trust';
 import { markRelisting } from '../files/lend-again';
 import { endLinks } from '../state/public-links';
+import { recordRenames } from '../state/renames';
 import { createConflictCopy } from './conflict-copies';
 import { forgetDeletions, holdDeletions, screenDeletions } from './deletion-guard';
 import { keepPrivately, keepUnsentFiles } from './private-copies';
@@ -57,6 +58,7 @@ async function store(tx: Transaction, all: OfKind, { before, pending, borrowed }
   const others = next.filter(({ id }) => borrowed.has(id));
   await markRelisting(tx, others);
   await storeVersions(tx, next, before);
+  await recordRenames(tx, next, before);
   await recordReceipts(tx, confirmed);
   const settled = idsOf([...taken, ...passed, ...confirmed]).filter((id) => pending.has(id));
   await markSynced(tx, settled);
