@@ -27,8 +27,13 @@ export function useContentHost({ draft, place, notebookId, refresh }: Needs): Co
   const { core, fileAccess } = useSession();
   const { attempt } = useAttempt();
   const { notes, attachments, sharing } = core;
-  // Notes that were asked about, and files that had yet to settle. Others need no watching.
-  const [watched] = useState(() => ({ notes: new Set<string>(), files: new Set<string>() }));
+  // Notes that were asked about, files that had yet to settle, and ids that may turn out to be either:
+  // in a live note a link arrives before what it links to. Others need no watching.
+  const [watched] = useState(() => ({
+    notes: new Set<string>(),
+    files: new Set<string>(),
+    unknown: new Set<string>(),
+  }));
 
   const onChanged = useEffectEvent((ids: Iterable<string>) => [...ids].forEach(refresh));
   useEffect(() => {
@@ -36,6 +41,7 @@ export function useContentHost({ draft, place, notebookId, refresh }: Needs): Co
       core.onChange(({ itemIds, topics }) => {
         onChanged([...watched.notes].filter((id) => itemIds.has(id)));
         if (topics.has('files')) onChanged(watched.files);
+        if (topics.has('files') || topics.has('note')) onChanged(watched.unknown);
       }),
       attachments.subscribe(() =>
         onChanged([...watched.files].filter((id) => id in attachments.getActivity().moved)),
@@ -68,6 +74,15 @@ export function useContentHost({ draft, place, notebookId, refresh }: Needs): Co
   }
 
   async function resolve(target: ItemTarget): Promise<LinkedItem | null> {
+    if (target.kind === 'title') return lookUp(target);
+    // Watched before it is looked up, since it may arrive meanwhile.
+    watched.unknown.add(target.id);
+    const item = await lookUp(target);
+    if (item) watched.unknown.delete(target.id);
+    return item;
+  }
+
+  async function lookUp(target: ItemTarget): Promise<LinkedItem | null> {
     const file = await findFile(target);
     if (file)
       return {
@@ -79,7 +94,6 @@ export function useContentHost({ draft, place, notebookId, refresh }: Needs): Co
         ...(await stateOf(file)),
       };
     const id = await findNote(target);
-    if (target.kind === 'id') watched.notes.add(target.id);
     if (!id) return null;
     watched.notes.add(id);
     const { title, body } = await notes.read(id);
