@@ -3,7 +3,7 @@ import type { Permission } from '@shn/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useForm } from '../actions/use-form';
+import { useForm, type Form } from '../actions/use-form';
 import { useCore } from '../core/hooks';
 import { space } from '../theme/tokens';
 import { Button } from '../ui/Button';
@@ -11,17 +11,19 @@ import { Choice } from '../ui/Choice';
 import { Code } from '../ui/Code';
 import { Text } from '../ui/Text';
 import { TextField, VERBATIM } from '../ui/TextField';
-import { describeSharingError } from './queries';
+import { describeSharingError, useNoteSharing } from './queries';
 
 export const PERMISSIONS = ['edit', 'read'] as const;
 
 export function InviteForm({ noteId }: { noteId: string }): ReactNode {
   const { t } = useTranslation();
   const { sharing } = useCore();
-  const [permission, setPermission] = useState<Permission>('edit');
+  const members = useNoteSharing(noteId)?.members ?? [];
+  // `of` is the member for whom it was chosen. What was chosen for newcomers changes no member's rights.
+  const [choice, setChoice] = useState<{ permission: Permission; of?: string }>();
   const [changedKey, setChangedKey] = useState<{ email: string; fingerprint: string }>();
 
-  const form = useForm({
+  const form: Form<'email'> = useForm({
     initial: { email: '' },
     explain: (error) => ({ email: describeSharingError(t, error) }),
     async submit({ email }) {
@@ -34,10 +36,14 @@ export function InviteForm({ noteId }: { noteId: string }): ReactNode {
         return;
       }
       setChangedKey(undefined);
+      setChoice((made) => (made?.of ? undefined : made));
       form.field('email').onChangeText?.('');
     },
   });
   const isAsking = changedKey?.email === form.values.email;
+  const member = members.find(({ email }) => email === form.values.email.trim().toLowerCase());
+  const chosen = choice?.of === member?.email ? choice?.permission : undefined;
+  const permission: Permission = chosen ?? member?.permission ?? 'edit';
 
   return (
     <View style={styles.form}>
@@ -46,7 +52,7 @@ export function InviteForm({ noteId }: { noteId: string }): ReactNode {
         // A second Enter must not vouch for a key.
         onSubmitEditing={isAsking ? undefined : form.submit}
         label={t('sharing.email')}
-        hint={t('sharing.emailHint')}
+        hint={t(member ? 'sharing.isMember' : 'sharing.emailHint')}
         inputMode="email"
         {...VERBATIM}
       />
@@ -64,7 +70,7 @@ export function InviteForm({ noteId }: { noteId: string }): ReactNode {
             label={t('sharing.rights')}
             options={PERMISSIONS.map((value) => ({ value, label: t(`sharing.roles.${value}`) }))}
             value={permission}
-            onChange={setPermission}
+            onChange={(next) => setChoice({ permission: next, of: member?.email })}
           />
         </View>
         <Button

@@ -22,6 +22,7 @@ export const sharing = {
   mark: 'Shared',
   email: 'Email address',
   emailHint: 'Of an account on your server.',
+  isMember: 'This person already has access.',
   rights: 'Rights',
   rightsOf: 'Rights of {{email}}',
   roles: { read: 'Can read', edit: 'Can edit', owner: 'Owner' },
