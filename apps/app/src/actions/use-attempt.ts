@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { hasCode } from '@shn/core';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../i18n/describe-error';
 import { log } from '../platform/log';
+import { network } from '../platform/network';
 import { useToast } from '../ui/toast';
 
 interface Options {
@@ -21,7 +23,7 @@ interface Attempts {
   attemptAlways: (action: () => unknown) => void;
   /** Whether a press is under way. */
   isBusy: boolean;
-  /** With `isInline`, why the latest action failed. */
+  /** With `isInline`, why the latest action failed. That the device is offline goes when it no longer is. */
   error: unknown;
 }
 
@@ -33,6 +35,10 @@ export function useAttempt({ isInline = false, endsScreen = false }: Options = {
   const [pressed] = useState(() => new Set<string>());
   const [isBusy, setBusy] = useState(false);
   const [error, setError] = useState<unknown>();
+  useEffect(() => {
+    if (hasCode(error, 'offline')) return network.onReconnect(() => setError(undefined));
+    return undefined;
+  }, [error]);
 
   async function succeeds(action: () => unknown) {
     if (isInline) setError(undefined);

@@ -25,24 +25,27 @@ export interface Form<Name extends string> {
 export function useForm<Name extends string>(definition: Definition<Name>): Form<Name> {
   const [values, setValues] = useState(definition.initial);
   const [problems, setProblems] = useState<Problems<Name>>({});
-  const { attempt, isBusy } = useAttempt({ isInline: true });
+  /** What `explain` made of the attempt's error. It is shown for as long as that stands. */
+  const [explained, setExplained] = useState<Problems<Name>>({});
+  const { attempt, isBusy, error: failure } = useAttempt({ isInline: true });
 
   const submit = () => {
     const found = definition.validate?.(values) ?? {};
     setProblems(found);
+    setExplained({});
     if (Object.values(found).some(Boolean)) return;
     attempt(async () => {
       try {
         await definition.submit(values);
       } catch (error) {
-        setProblems(definition.explain(error as Error));
+        setExplained(definition.explain(error as Error));
         throw error;
       }
     });
   };
   const problemWith = (name: Name | 'form') => {
-    const problem = problems[name];
-    return typeof problem === 'string' ? problem : undefined;
+    const known = [problems[name], !!failure && explained[name]];
+    return known.find((problem) => typeof problem === 'string');
   };
 
   return {
@@ -53,7 +56,8 @@ export function useForm<Name extends string>(definition: Definition<Name>): Form
       onSubmitEditing: submit,
       onChangeText(text) {
         setValues((current) => ({ ...current, [name]: text }));
-        setProblems((current) => ({ ...current, [name]: false }));
+        for (const set of [setProblems, setExplained])
+          set((current) => ({ ...current, [name]: false }));
       },
     }),
     error: problemWith('form'),
