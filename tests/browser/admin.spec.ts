@@ -58,6 +58,7 @@ test('an operator manages an account and makes a backup, without setting up any 
   expect((await signIn()).status).not.toBe(0);
   await press(page, 'Delete account');
   await expect(page.getByText('Delete guest@home?')).toBeVisible();
+  await expect(page.getByText('loses those notes, with what they wrote in them')).toBeVisible();
   await press(page, 'Delete account');
   await expect(page.getByText('1 account ·')).toBeVisible();
 

@@ -70,7 +70,7 @@ export const admin = {
   delete: 'Delete account',
   deleteTitle: 'Delete {{email}}?',
   deleteMessage:
-    'Its notes and files are removed from this server for good, and stay only in its backups. Its devices keep their copies.',
+    'Its notes and files are removed from this server for good, and stay only in its backups. Its devices keep their copies. Everyone it shares notes with loses those notes, with what they wrote in them.',
   jobs: {
     names: {
       'purge-trash': 'Purge Trash',
