@@ -43,7 +43,7 @@ test('shn shares, revokes and leaves, and trusts a new key only by its fingerpri
   expect(await newBen.list()).toMatchObject([{ title: 'Trip' }]);
 });
 
-test('shn sync tells a member once of each right that they lose, and succeeds', async () => {
+test('shn sync tells a member once of each right that they lose, and write refuses a reader', async () => {
   const server = await serve();
   onTestFinished(async () => {
     await server.stop();
@@ -60,6 +60,10 @@ test('shn sync tells a member once of each right that they lose, and succeeds', 
   await owner.ok(['share', id, BEN]);
   expect(await sync()).toEqual([0, 'shn: You can now only read "Trip"']);
   expect(await sync()).toEqual([0, '']);
+
+  const { status, stderr } = await ben.run(['write', id], 'Stay');
+  expect([status, stderr]).toEqual([1, expect.stringContaining('reading only')]);
+  expect(await ben.list()).toMatchObject([{ id }]);
 
   await owner.ok(['unshare', id, BEN]);
   expect(await sync()).toEqual([0, 'shn: You no longer have access to "Trip"']);

@@ -3,6 +3,7 @@ import { memo, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 import { dayInFigures } from '../i18n/dates';
+import { isReadOnly } from '../sharing/is-read-only';
 import { themedStyles } from '../theme/theme';
 import { FLOATING_SHADOW, radius, size, space } from '../theme/tokens';
 import { IconButton } from '../ui/IconButton';
@@ -22,12 +23,16 @@ export interface CardActions {
   drop: (card: Card, to: CardPlace) => void;
 }
 
+/** What a board's cards are. The lines of a note that may only be read can be opened, and no more. */
+export type BoardKind = 'notes' | 'lines' | 'read-only lines';
+
 interface Props {
   card: Card;
   /** The note that the card is, or links to. */
   note: NoteDetails | undefined;
   /** The title of its column. */
   column: string;
+  board: BoardKind;
   drag: BoardDrag;
   actions: CardActions;
 }
@@ -37,6 +42,7 @@ export const BoardCard = memo(function BoardCard({
   card,
   note,
   column,
+  board,
   drag,
   actions,
 }: Props): ReactNode {
@@ -46,6 +52,9 @@ export const BoardCard = memo(function BoardCard({
   const { state, lift, move, end } = drag;
   const isLifted = useSyncExternalStore(state.subscribe, () => state.get()?.cardId === id);
   const title = card.title || t('note.untitled');
+  const isFixed = board === 'read-only lines';
+  // Where a note stands is the user's own affair, but its tick is in the note.
+  const canTick = !isFixed && !(board === 'notes' && note && isReadOnly(note));
   const drop = useHandler((target: CardPlace) => actions.drop(card, target));
   const pan = {
     onStart: (event: PanEvent) => {
@@ -67,6 +76,7 @@ export const BoardCard = memo(function BoardCard({
         testID="card"
         kind="free"
         only="mouse"
+        isDisabled={isFixed}
         {...pan}
         style={[styles.card, isLifted && styles.left]}
       >
@@ -76,13 +86,15 @@ export const BoardCard = memo(function BoardCard({
             aria-checked={card.isDone}
             icon={card.isDone ? 'checked' : 'unchecked'}
             label={t('note.markDone', { title })}
+            disabled={!canTick}
             onPress={() => actions.tick(card)}
           />
         )}
         <Touchable
           isFilled
+          disabled={isFixed && !card.noteId}
           onPress={() => actions.open(card)}
-          style={[styles.text, card.isDone === null && styles.unticked]}
+          style={[styles.text, card.isDone === null && styles.unticked, isFixed && styles.gripless]}
         >
           <Text variant="small" color={card.isDone ? 'muted' : 'text'} selectable={false}>
             {title}
@@ -99,13 +111,13 @@ export const BoardCard = memo(function BoardCard({
           )}
           {note && <CardFacts note={note} column={column} />}
         </Touchable>
-        <Pan testID={`grip ${title}`} kind="free" only="finger" {...pan}>
+        {!isFixed && (<Pan testID={`grip ${title}`} kind="free" only="finger" {...pan}>
           <IconButton
             icon="grip"
             label={t('boards.move', { title })}
             onPress={(event) => actions.openMenu(card, event)}
           />
-        </Pan>
+        </Pan>)}
       </Pan>
     </View>
   );
@@ -160,6 +172,7 @@ const useStyles = themedStyles((colors) => ({
   left: { opacity: 0.4 },
   text: { flex: 1, paddingVertical: space.md },
   unticked: { paddingStart: space.md },
+  gripless: { paddingEnd: space.md },
   gap: { height: 2, marginVertical: 2, borderRadius: radius.round },
   target: { backgroundColor: colors.accent },
   lifted: {

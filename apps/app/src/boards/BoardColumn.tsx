@@ -10,11 +10,12 @@ import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { callOnJsThread, SteeredScrollView } from '../ui/motion/motion';
 import { Text } from '../ui/Text';
-import { BoardCard, DropLine, type CardActions } from './BoardCard';
+import { BoardCard, DropLine, type BoardKind, type CardActions } from './BoardCard';
 import type { BoardDrag } from './drag';
 
 interface Props {
   column: Column;
+  board: BoardKind;
   drag: BoardDrag;
   actions: CardActions;
   onAdd: () => void;
@@ -24,7 +25,7 @@ interface Props {
 /** Cards are added as the column scrolls and never taken away: a drag lives in its card's view. */
 const CARDS_AT_ONCE = 30;
 
-export function BoardColumn({ column, drag, actions, onAdd, onMenu }: Props): ReactNode {
+export function BoardColumn({ column, board, drag, actions, onAdd, onMenu }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const [shown, setShown] = useState(CARDS_AT_ONCE);
@@ -34,6 +35,7 @@ export function BoardColumn({ column, drag, actions, onAdd, onMenu }: Props): Re
     state.subscribe,
     () => state.get()?.target?.columnId === id,
   );
+  const canChange = board !== 'read-only lines';
   const hasMore = shown < cards.length;
   const onScroll = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) => {
     'worklet';
@@ -63,7 +65,7 @@ export function BoardColumn({ column, drag, actions, onAdd, onMenu }: Props): Re
         <Text variant="small" color="muted" style={styles.count}>
           {inFigures(cards.length)}
         </Text>
-        <IconButton icon="more" label={t('boards.columnActions', { title })} onPress={onMenu} />
+        {canChange && <IconButton icon="more" label={t('boards.columnActions', { title })} onPress={onMenu} />}
       </View>
       <SteeredScrollView
         isSteered={isAimedAt}
@@ -80,17 +82,17 @@ export function BoardColumn({ column, drag, actions, onAdd, onMenu }: Props): Re
             key={card.id}
             note={noteById.get(card.noteId ?? '')}
             column={title}
-            {...{ card, drag, actions }}
+            {...{ card, board, drag, actions }}
           />
         ))}
         <DropLine drag={drag} columnId={id} beforeId={null} />
       </SteeredScrollView>
-      <Chip
+      {canChange && <Chip
         icon="add"
         label={t('boards.addCard')}
         aria-label={t('boards.addCardTo', { title })}
         onPress={onAdd}
-      />
+      />}
     </View>
   );
 }

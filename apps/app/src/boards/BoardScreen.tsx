@@ -9,6 +9,7 @@ import { followToNote } from '../navigation/places';
 import { Screen } from '../navigation/Screen';
 import { NoteMenuButton } from '../note/NoteMenuButton';
 import { useNoteDetails } from '../note/queries';
+import { isReadOnly } from '../sharing/is-read-only';
 import { space } from '../theme/tokens';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
@@ -41,6 +42,8 @@ export function BoardScreen(): ReactNode {
   const actions = useBoardActions(board, columns ?? [], () => (awaitsColumn.current = true));
   const isDragging = useSyncExternalStore(state.subscribe, () => state.get() !== null);
   useEffect(() => drag.setColumns(columns ?? []), [drag, columns]);
+  const canChange = !!group || (!!note && !isReadOnly(note));
+  const lines = canChange ? 'lines' : 'read-only lines';
   const addColumn = { label: t('boards.addColumn'), onPress: actions.addColumn };
 
   return (
@@ -51,12 +54,12 @@ export function BoardScreen(): ReactNode {
         <>
           {note && (
             <IconButton
-              icon="edit"
+              icon={canChange ? 'edit' : 'note'}
               label={t('boards.asMarkdown')}
               onPress={() => followToNote({}, id)}
             />
           )}
-          <IconButton icon="add" {...addColumn} />
+          {canChange && <IconButton icon="add" {...addColumn} />}
           {note && <NoteMenuButton note={note} />}
         </>
       }
@@ -66,7 +69,7 @@ export function BoardScreen(): ReactNode {
           icon="board"
           title={t('boards.noColumns')}
           advice={t(group ? 'boards.tagsAdvice' : 'boards.noteAdvice')}
-          action={{ ...addColumn, label: t('boards.firstColumn') }}
+          action={canChange ? { ...addColumn, label: t('boards.firstColumn') } : undefined}
         />
       ) : (
         // A drag measures from the left, in every language.
@@ -104,6 +107,7 @@ export function BoardScreen(): ReactNode {
                 <BoardColumn
                   key={column.id}
                   {...{ column, drag }}
+                  board={group ? 'notes' : lines}
                   actions={actions.cards}
                   onAdd={() => actions.addCard(column)}
                   onMenu={(event) => actions.openColumnMenu(column, event)}

@@ -8,7 +8,8 @@ import { DiffView } from '../diff/DiffView';
 import { dateAndTime } from '../i18n/dates';
 import { BackButton } from '../navigation/BackButton';
 import { goBack, type Place } from '../navigation/places';
-import { useNoteText } from '../note/queries';
+import { useNoteDetails, useNoteText } from '../note/queries';
+import { isReadOnly } from '../sharing/is-read-only';
 import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
@@ -39,6 +40,7 @@ export function HistoryScreen(): ReactNode {
     { keepPrevious: true },
   );
   const current = useNoteText(noteId);
+  const note = useNoteDetails(noteId);
 
   const restore = async (id: number) => {
     await history.restore(id);
@@ -85,13 +87,13 @@ export function HistoryScreen(): ReactNode {
             before={{ ...past, label: dateAndTime(version.editedAt) }}
             after={{ ...current, label: t('history.now') }}
           />
-          <Buttons isFooter>
+          {note && !isReadOnly(note) && <Buttons isFooter>
             <Button
               kind="primary"
               label={t('history.restore')}
               onPress={() => attempt(() => restore(version.id))}
             />
-          </Buttons>
+          </Buttons>}
         </>
       )}
     </Pane>

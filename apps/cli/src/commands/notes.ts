@@ -47,7 +47,7 @@ export function addNoteCommands(program: Command): void {
     .description("replace a note's body with standard input")
     .action((id: string) =>
       withProfile(program, async ({ notes }) => {
-        const loaded = await notes.read(id);
+        const loaded = await notes.readToChange(id);
         const text = { title: loaded.title, body: await readStandardInput() };
         const savedId = await notes.saveText({ id, loaded, text });
         if (savedId !== id) console.error(`shn: The note changed meanwhile; saved as ${savedId}`);

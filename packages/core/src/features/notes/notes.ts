@@ -1,7 +1,9 @@
-import type { Clock, NotePayload } from '../../model';
+import { CoreError, type Clock, type NotePayload } from '../../model';
 import { editFilings, editItems, requireNote, type Store } from '../../store';
+import { loadAccess } from '../../trust';
 import { requireNotebook } from '../notebooks/notebooks';
 import { discardIfBlank, listStarted, markStarted, unmarkStarted } from './blank';
+import { whyShutOut } from './changing-rights';
 import { createNote, type NewNote } from './create';
 import { describeNotes, type NoteDetails } from './details';
 import { NoteDraft } from './draft';
@@ -51,6 +53,16 @@ export class Notes {
   /** A note's content, in Trash or not. */
   read(id: string): Promise<NotePayload> {
     return this.store.read((db) => requireNote(db, id));
+  }
+
+  /** The same, but refuses a note that this account cannot change. `saveText` would make a copy of it. */
+  readToChange(id: string): Promise<NotePayload> {
+    return this.store.read(async (db) => {
+      const note = await requireNote(db, id);
+      const reason = whyShutOut(await loadAccess(db, id), note);
+      if (reason) throw new CoreError(reason === 'ended' ? 'read-only' : 'note-not-found');
+      return note;
+    });
   }
 
   /** Starts editing. The caller must close the draft. */
