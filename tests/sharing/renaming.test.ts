@@ -34,7 +34,9 @@ describe.each(FORMS)('when a %s note is renamed', (form) => {
     await syncInTurn(owner, laptop, cleo);
 
     const bodies = [owner.bodyOf(plans), laptop.bodyOf(plans), cleo.bodyOf(cleos)];
-    expect(new Set(await Promise.all(bodies))).toEqual(new Set(['[[Rome]] and [[Rome#Day 1|then]]']));
+    expect(new Set(await Promise.all(bodies))).toEqual(
+      new Set(['[[Rome]] and [[Rome#Day 1|then]]']),
+    );
     expect([await laptop.conflictBodies(), await owner.pending()]).toEqual([[], 0]);
   });
 });

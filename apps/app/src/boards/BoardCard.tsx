@@ -69,6 +69,30 @@ export const BoardCard = memo(function BoardCard({
     },
   };
 
+  const faceStyle = [
+    styles.text,
+    card.isDone === null && styles.unticked,
+    isFixed && styles.gripless,
+  ];
+  const face = (
+    <>
+      <Text variant="small" color={card.isDone ? 'muted' : 'text'} selectable={false}>
+        {title}
+      </Text>
+      {!!card.details && (
+        <Text variant="small" color="muted" numberOfLines={3} selectable={false}>
+          {card.details}
+        </Text>
+      )}
+      {!!card.day && (
+        <Text variant="caption" color="muted" selectable={false}>
+          {dayInFigures(card.day)}
+        </Text>
+      )}
+      {note && <CardFacts note={note} column={column} />}
+    </>
+  );
+
   return (
     <View onLayout={({ nativeEvent }) => drag.setHeight(id, nativeEvent.layout.height)}>
       <DropLine drag={drag} beforeId={card.id} />
@@ -90,34 +114,22 @@ export const BoardCard = memo(function BoardCard({
             onPress={() => actions.tick(card)}
           />
         )}
-        <Touchable
-          isFilled
-          disabled={isFixed && !card.noteId}
-          onPress={() => actions.open(card)}
-          style={[styles.text, card.isDone === null && styles.unticked, isFixed && styles.gripless]}
-        >
-          <Text variant="small" color={card.isDone ? 'muted' : 'text'} selectable={false}>
-            {title}
-          </Text>
-          {!!card.details && (
-            <Text variant="small" color="muted" numberOfLines={3} selectable={false}>
-              {card.details}
-            </Text>
-          )}
-          {!!card.day && (
-            <Text variant="caption" color="muted" selectable={false}>
-              {dayInFigures(card.day)}
-            </Text>
-          )}
-          {note && <CardFacts note={note} column={column} />}
-        </Touchable>
-        {!isFixed && (<Pan testID={`grip ${title}`} kind="free" only="finger" {...pan}>
-          <IconButton
-            icon="grip"
-            label={t('boards.move', { title })}
-            onPress={(event) => actions.openMenu(card, event)}
-          />
-        </Pan>)}
+        {isFixed && !card.noteId ? (
+          <View style={faceStyle}>{face}</View>
+        ) : (
+          <Touchable isFilled onPress={() => actions.open(card)} style={faceStyle}>
+            {face}
+          </Touchable>
+        )}
+        {!isFixed && (
+          <Pan testID={`grip ${title}`} kind="free" only="finger" {...pan}>
+            <IconButton
+              icon="grip"
+              label={t('boards.move', { title })}
+              onPress={(event) => actions.openMenu(card, event)}
+            />
+          </Pan>
+        )}
       </Pan>
     </View>
   );

@@ -65,7 +65,9 @@ export function BoardColumn({ column, board, drag, actions, onAdd, onMenu }: Pro
         <Text variant="small" color="muted" style={styles.count}>
           {inFigures(cards.length)}
         </Text>
-        {canChange && <IconButton icon="more" label={t('boards.columnActions', { title })} onPress={onMenu} />}
+        {canChange && (
+          <IconButton icon="more" label={t('boards.columnActions', { title })} onPress={onMenu} />
+        )}
       </View>
       <SteeredScrollView
         isSteered={isAimedAt}
@@ -87,12 +89,14 @@ export function BoardColumn({ column, board, drag, actions, onAdd, onMenu }: Pro
         ))}
         <DropLine drag={drag} columnId={id} beforeId={null} />
       </SteeredScrollView>
-      {canChange && <Chip
-        icon="add"
-        label={t('boards.addCard')}
-        aria-label={t('boards.addCardTo', { title })}
-        onPress={onAdd}
-      />}
+      {canChange && (
+        <Chip
+          icon="add"
+          label={t('boards.addCard')}
+          aria-label={t('boards.addCardTo', { title })}
+          onPress={onAdd}
+        />
+      )}
     </View>
   );
 }

@@ -55,7 +55,7 @@ export function BoardScreen(): ReactNode {
           {note && (
             <IconButton
               icon={canChange ? 'edit' : 'note'}
-              label={t('boards.asMarkdown')}
+              label={t(canChange ? 'boards.asMarkdown' : 'boards.asNote')}
               onPress={() => followToNote({}, id)}
             />
           )}

@@ -87,13 +87,15 @@ export function HistoryScreen(): ReactNode {
             before={{ ...past, label: dateAndTime(version.editedAt) }}
             after={{ ...current, label: t('history.now') }}
           />
-          {note && !isReadOnly(note) && <Buttons isFooter>
-            <Button
-              kind="primary"
-              label={t('history.restore')}
-              onPress={() => attempt(() => restore(version.id))}
-            />
-          </Buttons>}
+          {note && !isReadOnly(note) && (
+            <Buttons isFooter>
+              <Button
+                kind="primary"
+                label={t('history.restore')}
+                onPress={() => attempt(() => restore(version.id))}
+              />
+            </Buttons>
+          )}
         </>
       )}
     </Pane>

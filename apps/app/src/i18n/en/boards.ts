@@ -11,6 +11,7 @@ export const boards = {
   open: 'Open as a board',
   ofGroup: 'Board of {{group}}',
   asMarkdown: 'Edit as Markdown',
+  asNote: 'Show as a note',
   noColumns: 'No columns yet',
   firstColumn: 'Add the first column',
   tagsAdvice: 'Each column is a tag, and its cards are the notes that have it.',

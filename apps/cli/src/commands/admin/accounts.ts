@@ -35,7 +35,10 @@ export function addAccountCommands(group: Command): void {
   });
   add('delete-user <email>', 'delete an account with its notes and files', async (admin) => {
     const { id } = await findAccount(admin);
-    if (!admin.options.yes) throw new Error('This cannot be undone, and others lose the notes that the account shares, with what they wrote in them; add --yes to go ahead');
+    if (!admin.options.yes)
+      throw new Error(
+        'This cannot be undone, and others lose the notes that the account shares, with what they wrote in them; add --yes to go ahead',
+      );
     await admin.server.deleteAccount(admin.context, id);
   }).option('--yes', 'go ahead');
   add('devices <email>', "list an account's signed-in devices", async (admin) => {
