@@ -165,7 +165,7 @@ const OTHERS = {
     ...['DELETE /api/sessions/current', 'DELETE /api/sessions/:id'],
     ...['GET /api/push/key', 'PUT /api/push', 'DELETE /api/push'],
     ...['GET /api/account', 'PUT /api/account/password', 'PUT /api/account/totp'],
-    ...['POST /api/account/totp/offer', 'POST /api/account/totp/off'],
+    ...['POST /api/account/totp/offer', 'POST /api/account/totp/off', 'PUT /api/account/name'],
   ],
   operator: [
     ...['GET /api/admin/accounts', 'POST /api/admin/accounts', 'PUT /api/admin/accounts/:id'],
