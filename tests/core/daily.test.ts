@@ -80,6 +80,18 @@ test('an imported daily note folds into the one that is here', async () => {
   expect(await device.bodyOf(await device.core.daily.open(DAY))).toMatch(/Ran\s+Swam|Swam\s+Ran/);
 });
 
+test('a picture that both notes of a day have under different ids is shown once', async () => {
+  const { phone, laptop } = await twoDevicesWithNote();
+  for (const device of [phone, laptop])
+    await device.attach(await writeDay(device, 'Ran'), Buffer.from('view'));
+
+  await syncInTurn(phone, laptop, phone);
+
+  const { body, files } = await phone.core.notes.read(await phone.core.daily.open(DAY));
+  expect(files).toHaveLength(1);
+  expect(body.match(/:\/[\w-]+/g)).toEqual([`:/${files[0]?.id}`]);
+});
+
 test('a template gives an ordinary note its title, text and tags', async () => {
   vi.stubEnv('TZ', 'UTC');
   const device = await Device.local();

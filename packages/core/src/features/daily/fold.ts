@@ -71,14 +71,15 @@ async function foldInto(tx: Transaction, keptId: string, id: string): Promise<vo
   const filing = await loadPayload(tx, 'filing', filingIdOf(id));
   await editItems(tx, 'note', [keptId], (kept) => {
     const hasOwnTitle = ![kept.title, other.dailyDate, ''].includes(other.title);
-    const text = hasOwnTitle ? `# ${other.title}\n\n${other.body}` : other.body;
+    const { body, files } = withFilesOf(kept, other);
+    const text = hasOwnTitle ? `# ${other.title}\n\n${body}` : body;
     // An edit that did not see a fold brings its note back, with all the text that was folded.
     const sources = [...sourcesOf(keptId, kept), ...sourcesOf(id, other)];
     const distinct = new Set(sources);
     const wasFolded = distinct.size < sources.length;
     kept.body = joinTexts(kept.body, wasFolded ? linesNotIn(kept.body, text) : text);
     kept.foldedIds = [...distinct].filter((it) => it !== keptId).sort();
-    kept.files.push(...other.files.filter((file) => !kept.files.some(({ id }) => id === file.id)));
+    kept.files.push(...files);
     if (other.updatedAt > kept.updatedAt) kept.updatedAt = other.updatedAt;
   });
   await editFilings(tx, [keptId], (kept) => {
@@ -87,6 +88,21 @@ async function foldInto(tx: Transaction, keptId: string, id: string): Promise<vo
     kept.pinned ||= filing?.pinned ?? false;
   });
   await deleteItems(tx, 'note', [id]);
+}
+
+/** `other`'s body, linking to `kept`'s copy of each file that both have, and the files that only it has. */
+function withFilesOf(kept: NotePayload, other: NotePayload): Pick<NotePayload, 'body' | 'files'> {
+  let { body } = other;
+  const files = [];
+  for (const file of other.files) {
+    // An import gives a file a new id.
+    const twin = kept.files.find(
+      (it) => it.sha256 === file.sha256 && it.filename === file.filename,
+    );
+    if (twin) body = body.replaceAll(`:/${file.id}`, `:/${twin.id}`);
+    else files.push(file);
+  }
+  return { body, files };
 }
 
 /** `other` without the lines that `kept` has, each as many times as it has it. */
