@@ -22,6 +22,7 @@ export default defineConfig({
       '**/command.test.ts', // runs the built command
       '**/*-trials.test.ts', // tries many random cases
       'tests/sharing/{lists,live}.test.ts', // types at length into shared notes
+      'tests/{sync/revival,sync/deletion-guard,sharing/files,sharing/put-away}.test.ts', // many long stories each
     ],
     // Devices derive a password's key in one round. `npm test` gives them every round.
     env: { SHN_QUICK_TESTS: '1' },
