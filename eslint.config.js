@@ -90,6 +90,7 @@ const CORE_TABLE_OWNERS = {
   'trust/quarantine.ts': ['quarantine'],
   'sync/state/kept-notes.ts': ['kept_notes'],
   'sync/state/public-links.ts': ['public_links'],
+  'sync/state/unseen.ts': ['unseen_notes'],
   'sync/files/*': ['files', 'note_files'],
   'sync/pull/deletion-guard.ts': ['recent_deletions'],
   'features/history/version-rows.ts': ['history', 'history_bases'],

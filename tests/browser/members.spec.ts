@@ -193,3 +193,37 @@ test('inviting a reader again leaves them one, and being offline is said only wh
   await expect(ann.field('Email address')).toHaveValue('');
   await expect(ann.button(`${BEN} Can read`)).toBeVisible();
 });
+
+for (const [size, device] of Object.entries({ desktop: DESKTOP, phone: PHONE })) {
+  test(`a ${size}’s list marks what others have changed, until it is looked at`, async ({
+    server,
+    openDevice,
+  }) => {
+    const [ann, ben] = [newProfile(), await openDevice(device)];
+    await server.addUser(BEN);
+    await Promise.all([ann.ok(['login', server.url, EMAIL]), ben.connect(BEN)]);
+    const marks = ben.page.getByRole('img', { name: 'Changed since you last looked' });
+    const [trip, menu] = [await ann.ok(['add', 'Trip'], 'Go'), await ann.ok(['add', 'Menu'])];
+    const write = async (body: string) => {
+      await ann.ok(['write', trip], body);
+      await ann.ok(['sync']);
+    };
+    for (const id of [trip, menu]) await ann.ok(['share', id, BEN, '--edit']);
+    await expect(marks).toHaveCount(2);
+
+    await ben.row('Menu').click({ button: 'right' });
+    await ben.choose('Mark as seen');
+    await expect(marks).toHaveCount(1);
+
+    await ben.row('Trip').click();
+    await write('Go west');
+    await expect(ben.body).toHaveText('Go west');
+    await (device === PHONE ? ben.button('Back') : ben.row('Menu')).click();
+    await expect(ben.row('Trip')).toContainText('Go west');
+    await expect(marks).toHaveCount(0);
+
+    await write('Go east');
+    await expect(ben.row('Trip')).toHaveAccessibleName(/^Trip Changed since you last looked/);
+    await expect(marks).toHaveCount(1);
+  });
+}

@@ -144,10 +144,10 @@ export const CASES: Record<string, Case> = {
   },
   'a shared merge': {
     scenario: 'sharing',
-    expected: { bodies: [MERGED, MERGED], afterRevoking: [] },
+    expected: { bodies: [MERGED, MERGED], marks: [true, false], afterRevoking: [] },
   },
   'an encrypted shared merge': {
     scenario: 'encryptedSharing',
-    expected: { bodies: [MERGED, MERGED], afterRevoking: [] },
+    expected: { bodies: [MERGED, MERGED], marks: [true, false], afterRevoking: [] },
   },
 };

@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { EMAIL } from '../../../tests/support/account';
 import { newProfile, serve, type ServerProcess } from '../../../tests/support/command';
 import {
+  appBecomes,
   bridge,
   chooseFrom,
   find,
@@ -109,4 +110,28 @@ test('a note that is shared for reading cannot be changed, and can be left', asy
   await screen.findByText('Nothing is shared with you');
 
   expect((await ben.run(['unshare', id, EMAIL])).stderr).toContain('There is no such share');
+});
+
+test('what another changes in an open note is seen only once the app is in view', async () => {
+  const ben = await bensLaptop();
+  await startConnected(server.url);
+  const id = await ben.ok(['add', 'Menu'], 'Soup');
+  await ben.ok(['share', id, EMAIL]);
+  const sync = () => withCore((core) => core.sync.now());
+  const isUnseen = () => withCore(async ({ notes }) => (await notes.describe([id]))[0]?.isUnseen);
+  await sync();
+  await screen.findByLabelText('Changed since you last looked');
+
+  await press(/^Menu/);
+  await waitFor(async () => expect(await isUnseen()).toBe(false));
+
+  appBecomes('background');
+  await ben.ok(['write', id], 'Stew');
+  await ben.ok(['sync']);
+  await sync();
+  await screen.findByText(/Stew/, { includeHiddenElements: true });
+  expect(await isUnseen()).toBe(true);
+
+  appBecomes('active');
+  await waitFor(async () => expect(await isUnseen()).toBe(false));
 });

@@ -2,7 +2,7 @@ import type { DrawingHost, SlidesHost } from '@shn/editor/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { AppState, DeviceEventEmitter, Dimensions } from 'react-native';
+import { Dimensions } from 'react-native';
 import { Attachments } from '../../../packages/core/src/features/attachments/attachments';
 import { type as typeScale } from '../src/theme/tokens';
 import {
@@ -14,7 +14,15 @@ import {
   type NativeView,
 } from './native/PageWebView';
 import { phone } from './native/phone';
-import { bridge, chooseFrom, press, startLocally, startNote, type } from './support/app';
+import {
+  appBecomes,
+  bridge,
+  chooseFrom,
+  press,
+  startLocally,
+  startNote,
+  type,
+} from './support/app';
 
 beforeEach(async () => {
   resetRenderer();
@@ -27,11 +35,6 @@ const page = (label = 'Note text') => screen.findByLabelText(label);
 const webView = () => screen.getByLabelText('Note text').props.view as NativeView;
 const bridgeOf = async <Host,>(label: string) => (await page(label)).props.bridge as Host;
 const ONE_PHOTO = /^Go\s*!?\[photo\.jpg\]\(:\/[\w-]+\)\s*$/;
-
-function appBecomes(state: 'active' | 'background') {
-  AppState.currentState = state;
-  act(() => DeviceEventEmitter.emit('appState', state));
-}
 
 /** Resolves once the photo is stored, which the app shows no sign of while it has no page. */
 async function takePhoto() {

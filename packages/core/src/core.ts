@@ -38,6 +38,7 @@ import { withLinkedFiles } from './sync/files/linked-files';
 import { indexListings } from './sync/files/listings';
 import { removeUnusedFiles } from './sync/files/unused';
 import { Session } from './sync/server/session';
+import { endFirstSync, unmarkDeleted } from './sync/state/unseen';
 import { Sync } from './sync/sync';
 import { BORROWED_ITEMS, Keychain } from './trust';
 import { checkRights } from './trust/rights';
@@ -86,6 +87,7 @@ const HOOKS: Hooks = {
     indexListings,
     recordHistory,
     dropDrawingsOfDeleted,
+    unmarkDeleted,
   ],
 };
 
@@ -107,6 +109,7 @@ export async function createCore(ports: Ports): Promise<Core> {
       await trash.purgeByServerTime(time, distrustsServer);
       await store.write(foldDailyNotes);
       await store.write(followOthersRenames);
+      await store.write(endFirstSync);
     },
   );
   const attachments = new Attachments(store, transfers, sync, ports);

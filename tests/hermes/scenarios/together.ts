@@ -63,9 +63,14 @@ export async function sharing(world: World, isEncrypted = false): Promise<object
   await edit(member, id, (body) => `${body}\nbread`);
   await syncInTurn(owner, member, owner);
   const bodies = [(await owner.notes.read(id)).body, (await member.notes.read(id)).body];
+  await member.notes.markSeen([id]);
+  const marks = [
+    (await owner.notes.describe([id]))[0]?.isUnseen,
+    (await member.notes.describe([id]))[0]?.isUnseen,
+  ];
   await owner.sharing.unshare(id, MEMBER);
   await syncInTurn(owner, member);
-  return { bodies, afterRevoking: await titlesIn(member) };
+  return { bodies, marks, afterRevoking: await titlesIn(member) };
 }
 
 export const encryptedSharing = (world: World): Promise<object> => sharing(world, true);

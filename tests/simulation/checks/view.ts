@@ -22,6 +22,8 @@ export async function whatTheUserSees(device: Device): Promise<View> {
   const inFull = async (note: NoteDetails) => ({
     ...(await notes.read(note.id)),
     ...note,
+    // Each device has its own memory of what was looked at.
+    isUnseen: false,
     conflictCopyIds: note.conflictCopyIds.sort(),
     sharing: await sharing.describe(note.id),
     publicLinks: (await publishing.list(note.id)).map(({ url }) => url).sort(),

@@ -10,6 +10,7 @@ import { Screen } from '../navigation/Screen';
 import { NoteMenuButton } from '../note/NoteMenuButton';
 import { useNoteDetails } from '../note/queries';
 import { isReadOnly } from '../sharing/is-read-only';
+import { useMarkSeen } from '../sharing/use-mark-seen';
 import { space } from '../theme/tokens';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
@@ -28,6 +29,7 @@ export function BoardScreen(): ReactNode {
   const ref: BoardRef = group ? { kind: 'tags', group } : { kind: 'note', id };
   const board = boards.open(ref);
   const note = useNoteDetails(id);
+  useMarkSeen(note);
   const columns = useLive({
     key: ['board', ref],
     topics: ['note', 'filing', 'tag'],

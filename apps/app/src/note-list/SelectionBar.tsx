@@ -24,7 +24,7 @@ export function SelectionBar({
   const ids = [...(selection.ids ?? [])];
   const notes = useLive({
     key: ['selection', ids],
-    topics: ['note', 'filing'],
+    topics: ['note', 'filing', 'sync'],
     read: () => core.notes.describe(ids),
   });
   const title = t('list.selected', { count: ids.length });

@@ -9,6 +9,7 @@ import { TodoBox } from '../todos/TodoBox';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
+import { UnseenMark } from './UnseenMark';
 
 interface Props extends TouchableProps {
   /** Undefined while its page is loading. */
@@ -53,18 +54,22 @@ export function NoteRow({
             />
           </View>
         )}
-        <Text
-          variant="strong"
-          color={note.title && !isDone ? 'text' : 'muted'}
-          numberOfLines={1}
-          style={isDone && styles.done}
-        >
-          {foundBy && note.title ? (
-            <Marked text={note.title} terms={termsOf(foundBy)} />
-          ) : (
-            note.title || t('note.untitled')
-          )}
-        </Text>
+        <View style={styles.heading}>
+          <Text
+            variant="strong"
+            color={note.title && !isDone ? 'text' : 'muted'}
+            numberOfLines={1}
+            style={[styles.title, isDone && styles.done]}
+          >
+            {foundBy && note.title ? (
+              <Marked text={note.title} terms={termsOf(foundBy)} />
+            ) : (
+              note.title || t('note.untitled')
+            )}
+          </Text>
+          {/* The open note's mark would only blink with each change. */}
+          {note.isUnseen && !isActive && <UnseenMark />}
+        </View>
         {!!note.snippet && (
           <Text variant="small" color="muted" numberOfLines={2}>
             {foundBy ? <Marked text={note.snippet} terms={termsOf(foundBy)} /> : note.snippet}
@@ -104,6 +109,8 @@ const styles = StyleSheet.create({
   indented: { paddingStart: size.target },
   mark: { position: 'absolute', start: space.md, top: space.md + 1 },
   box: { position: 'absolute', start: 0, top: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flex: 1 },
   done: { textDecorationLine: 'line-through' },
   facts: { flexDirection: 'row', alignItems: 'center', gap: space.sm - 2, marginTop: 2 },
 });

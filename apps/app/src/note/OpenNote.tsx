@@ -11,6 +11,7 @@ import type { EditorHandle } from '../editor/page/bridge';
 import { Presentation } from '../editor/Presentation';
 import { showAboutNote, showBoard, type Place } from '../navigation/places';
 import { isReadOnly } from '../sharing/is-read-only';
+import { useMarkSeen } from '../sharing/use-mark-seen';
 import { useIsWide } from '../theme/theme';
 import { useExportItem } from '../transfer/use-export-item';
 import { NoteBar } from './NoteBar';
@@ -38,6 +39,7 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
   const isWide = useIsWide();
   const isFolded = isScrolledAway && !isWide;
   const mode = isReadOnly(note) ? 'preview' : editorMode;
+  useMarkSeen(note);
 
   const listTools = (): MenuItem[] => {
     const { title } = draft.getState().text;

@@ -60,6 +60,9 @@ export function useNoteActions(): NoteActions {
       icon: 'invite',
       run: () => share(note),
     }));
+    const seeing: MenuItem[] = notes.some(({ isUnseen }) => isUnseen)
+      ? [{ label: t('sharing.markSeen'), icon: 'check', run: () => core.notes.markSeen(noteIds) }]
+      : [];
     const removal: MenuItem = notes.every(({ role }) => role !== 'owner')
       ? leaveItem(noteIds, leave)
       : {
@@ -69,6 +72,7 @@ export function useNoteActions(): NoteActions {
           run: () => trash.put({ noteIds }).then(leave),
         };
     return [
+      ...seeing,
       ...sharing,
       {
         label: t(`note.${pinning}`),

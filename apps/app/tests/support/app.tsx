@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { join } from 'node:path';
-import { DeviceEventEmitter, Modal } from 'react-native';
+import { AppState, DeviceEventEmitter, Modal } from 'react-native';
 import { EMAIL, PASSWORD } from '../../../../tests/support/account';
 import { holdSession } from '../../src/core/hold-session';
 import type { Bridge } from '../native/PageWebView';
@@ -65,13 +65,17 @@ export function pressBack(): void {
   else act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
+export function appBecomes(state: 'active' | 'background'): void {
+  AppState.currentState = state;
+  act(() => DeviceEventEmitter.emit('appState', state));
+}
+
 /** Puts the app in the background, and brings it back so much later. */
 export function leaveAndReturn(milliseconds: number): void {
-  const becomes = (state: string) => act(() => DeviceEventEmitter.emit('appState', state));
-  becomes('background');
+  appBecomes('background');
   const later = Date.now() + milliseconds;
   const clock = jest.spyOn(Date, 'now').mockReturnValue(later);
-  becomes('active');
+  appBecomes('active');
   clock.mockRestore();
 }
 

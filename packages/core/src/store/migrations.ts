@@ -268,6 +268,10 @@ const MIGRATIONS: Migration[] = [
     FROM device WHERE key LIKE 'scratch-%';
   DELETE FROM device WHERE key LIKE 'scratch-%' OR value = 'null';
   `,
+  `
+  -- Notes that others have changed since the user last looked at them on this device.
+  CREATE TABLE unseen_notes (note_id TEXT PRIMARY KEY) WITHOUT ROWID;
+  `,
 ];
 
 async function countAppliedMigrations(database: Database): Promise<number> {

@@ -20,6 +20,8 @@ export const sharing = {
   share: 'Share',
   title: 'Share “{{title}}”',
   mark: 'Shared',
+  unseen: 'Changed since you last looked',
+  markSeen: 'Mark as seen',
   email: 'Email address',
   emailHint: 'Of an account on your server.',
   isMember: 'This person already has access.',

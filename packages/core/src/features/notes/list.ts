@@ -4,6 +4,7 @@ import type { NoteSort } from '../../store/settings';
 import { tally } from '../../store/tallies';
 import { hasUnsentFile } from '../../sync/files/file-rows';
 import { PUBLISHED_NOTES } from '../../sync/state/public-links';
+import { UNSEEN_NOTES } from '../../sync/state/unseen';
 import { connection, LENT_ITEMS, roleOf } from '../../trust';
 import { matchingNotes } from '../search/match';
 import { bestMatches } from '../search/ranking';
@@ -37,6 +38,8 @@ export interface NoteSummary {
   createdAt: string;
   updatedAt: string;
   deletedAt: string | null;
+  /** Whether someone else has changed or newly shared it since `markSeen`. */
+  isUnseen: boolean;
   syncState: SyncState;
   /** What this account may do with it. */
   role: 'owner' | 'edit' | 'read';
@@ -44,7 +47,7 @@ export interface NoteSummary {
   isShared: boolean;
 }
 
-type Flag = 'isBoard' | 'isTodo' | 'todoDone' | 'pinned' | 'isShared';
+type Flag = 'isBoard' | 'isTodo' | 'todoDone' | 'pinned' | 'isShared' | 'isUnseen';
 type SummaryRow = Omit<NoteSummary, Flag> & Record<Flag, number>;
 
 const ORDERS: Record<NoteSort, string> = {
@@ -101,7 +104,7 @@ export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSu
   const rows = await db.all<SummaryRow>(sql`
     SELECT notes.id, title, snippet, is_todo AS isTodo, todo_done AS todoDone, due_at AS dueAt,
       recurrence, reminder_at AS reminderAt, daily_date AS dailyDate, is_board AS isBoard,
-      pinned, conflict_of AS conflictOf,
+      pinned, conflict_of AS conflictOf, notes.id IN ${UNSEEN_NOTES} AS isUnseen,
       created_at AS createdAt, updated_at AS updatedAt, deleted_at AS deletedAt,
       iif(${role} IN ('edit', 'read'), ${role}, 'owner') AS role,
       notes.id IN ${PUBLISHED_NOTES}
@@ -120,5 +123,6 @@ export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSu
     isBoard: !!row.isBoard,
     pinned: !!row.pinned,
     isShared: !!row.isShared,
+    isUnseen: !!row.isUnseen,
   }));
 }

@@ -1,5 +1,6 @@
 import { CoreError, type Clock, type NotePayload } from '../../model';
 import { editFilings, editItems, requireNote, type Store } from '../../store';
+import { markSeen } from '../../sync/state/unseen';
 import { loadAccess } from '../../trust';
 import { requireNotebook } from '../notebooks/notebooks';
 import { discardIfBlank, listStarted, markStarted, unmarkStarted } from './blank';
@@ -63,6 +64,11 @@ export class Notes {
       if (reason) throw new CoreError(reason === 'ended' ? 'read-only' : 'note-not-found');
       return note;
     });
+  }
+
+  /** The user has looked at what others changed in these notes. Announced with the topic `sync`. */
+  markSeen(ids: string[]): Promise<void> {
+    return this.store.write((tx) => markSeen(tx, ids));
   }
 
   /** Starts editing. The caller must close the draft. */

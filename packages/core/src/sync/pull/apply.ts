@@ -10,6 +10,7 @@ import { quarantine, READ_ONLY_ITEMS, reportIncident } from '../../trust';
 import { markRelisting } from '../files/lend-again';
 import { endLinks } from '../state/public-links';
 import { recordRenames } from '../state/renames';
+import { recordUnseen } from '../state/unseen';
 import { createConflictCopy } from './conflict-copies';
 import { forgetDeletions, holdDeletions, screenDeletions } from './deletion-guard';
 import { keepPrivately, keepUnsentFiles } from './private-copies';
@@ -59,6 +60,7 @@ async function store(tx: Transaction, all: OfKind, { before, pending, borrowed }
   await markRelisting(tx, others);
   await storeVersions(tx, next, before);
   await recordRenames(tx, next, before);
+  await recordUnseen(tx, next, before);
   await recordReceipts(tx, confirmed);
   const settled = idsOf([...taken, ...passed, ...confirmed]).filter((id) => pending.has(id));
   await markSynced(tx, settled);
