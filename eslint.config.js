@@ -50,6 +50,8 @@ const TABLE_OWNERS = {
   users: 'tables/users.ts',
   items: 'tables/items.ts',
   memberships: 'tables/memberships.ts',
+  invitations: 'tables/invitations.ts',
+  contacts: 'tables/contacts.ts',
   feed_marks: 'tables/feed-marks.ts',
   file_grants: 'tables/file-grants.ts',
   links: 'tables/links.ts',

@@ -33,6 +33,8 @@ export function exampleBodies({ email, userId, friend }: Known): Record<string, 
     'POST /api/admin/jobs': [{ kind: 'purge-trash' }],
     'PUT /api/keyring': [{ cursor: '', keyring }],
     'POST /api/people/find': [{ email }],
+    'POST /api/people/block': [{ email }],
+    'POST /api/people/unblock': [{ email }],
     'POST /api/shares': [
       { type: 'user', noteId: 'note', recipientEmail: friend.email, permission: 'read' },
       { type: 'public', noteId: 'note', expiresAt: '2030-01-01T00:00:00Z' },

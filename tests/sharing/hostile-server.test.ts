@@ -20,7 +20,7 @@ async function itemOf(server: TestServer, id: string): Promise<Item> {
 }
 
 async function cipherOn({ ports }: Device): Promise<JsonCipher> {
-  const [row] = await ports.database.query('SELECT note_key AS key FROM rosters', []);
+  const [row] = await ports.database.query('SELECT space_key AS key FROM rosters', []);
   return JsonCipher.of(quickCrypto, (row as { key: string }).key);
 }
 
@@ -136,7 +136,7 @@ test('a roster that the server held back does not undo a later revocation', asyn
   await expect(owner.core.sharing.share(noteId, CLEO, 'read')).rejects.toThrow();
   await owner.core.sharing.unshare(noteId, BEN);
 
-  await show(owner, { ...stored, ...heldBack, revision: stored.revision });
+  await show(owner, { ...stored, ...heldBack, spaceId: undefined, revision: stored.revision });
   await owner.edit(noteId, SECRET);
   await syncInTurn(owner, ben);
 

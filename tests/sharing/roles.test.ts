@@ -162,6 +162,13 @@ const OTHERS = {
   account: [
     ...['GET /api/keyring', 'PUT /api/keyring', 'POST /api/keyring/sweep'],
     ...['PUT /api/resources/:id', 'POST /api/people/find', 'POST /api/shares/reopen'],
+    ...[
+      'GET /api/people',
+      'POST /api/people/block',
+      'POST /api/people/unblock',
+      'PUT /api/account/name',
+    ],
+    ...['POST /api/invitations/:id/accept', 'POST /api/invitations/:id/decline'],
     ...['DELETE /api/sessions/current', 'DELETE /api/sessions/:id'],
     ...['GET /api/push/key', 'PUT /api/push', 'DELETE /api/push'],
     ...['GET /api/account', 'PUT /api/account/password', 'PUT /api/account/totp'],

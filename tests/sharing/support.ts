@@ -99,3 +99,43 @@ export async function joinRelay(
   const token = await newToken(server, email);
   return openSocket(`${url}/api/live/${noteId}`, { token, rosterSerial });
 }
+
+export interface Household extends Omit<Company, 'noteId'> {
+  homeId: string;
+  recipesId: string;
+  /** "Shopping", whose body is "Milk", in Home. */
+  listId: string;
+  /** "Soup", whose body is "Leeks", in Home/Recipes. */
+  soupId: string;
+}
+
+export async function acceptAll(device: Device): Promise<void> {
+  await device.sync();
+  for (const { id } of await device.core.invitations.list())
+    await device.core.invitations.accept(id);
+  await device.sync();
+}
+
+/** Three accounts. The owner has shared the notebook Home as given, and the members have accepted it. */
+export async function household(
+  form: Form,
+  shares: { ben?: Permission; cleo?: Permission } = { ben: 'edit', cleo: 'read' },
+): Promise<Household> {
+  const { server, owner, ben, cleo } = await company(form);
+  const homeId = await owner.core.notebooks.create('Home');
+  const recipesId = await owner.core.notebooks.create('Recipes', homeId);
+  const listId = await owner.add('Shopping', { body: 'Milk', notebookId: homeId });
+  const soupId = await owner.add('Soup', { body: 'Leeks', notebookId: recipesId });
+  if (shares.ben) await owner.core.sharing.share(homeId, BEN, shares.ben);
+  if (shares.cleo) await owner.core.sharing.share(homeId, CLEO, shares.cleo);
+  await owner.sync();
+  for (const member of [ben, cleo]) await acceptAll(member);
+  return { server, owner, ben, cleo, homeId, recipesId, listId, soupId };
+}
+
+/** Each note outside Trash, as `Notebook/Title`. */
+export async function shelfOf(device: Device): Promise<string[]> {
+  const notes = await device.core.notes.list({ scope: { kind: 'all' } });
+  const details = await device.core.notes.describe(notes.map(({ id }) => id));
+  return details.map(({ notebook, title }) => [...(notebook?.path ?? []), title].join('/')).sort();
+}

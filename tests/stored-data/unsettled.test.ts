@@ -41,7 +41,7 @@ describe('a profile that version 1.4.0 left unsettled', () => {
       problems: [{ id: 'future', problem: 'newer-version' }],
     });
     const states = await desk.ports.database.query(
-      'SELECT title, rosters.state, roster IS NOT NULL AS hasRoster FROM rosters LEFT JOIN notes ON id = note_id ORDER BY title',
+      'SELECT title, rosters.state, roster IS NOT NULL AS hasRoster FROM rosters LEFT JOIN notes ON id = item_id ORDER BY title',
       [],
     );
     expect(states).toEqual([

@@ -12,6 +12,7 @@ import { Links } from './features/links/links';
 import { followOthersRenames } from './features/links/renaming';
 import { joinLive, type LiveSession } from './features/live/session';
 import { Notebooks } from './features/notebooks/notebooks';
+import { settlePlaces } from './features/notebooks/places';
 import type { NoteDraft } from './features/notes/draft';
 import { dropDrawingsOfDeleted } from './features/notes/drawings';
 import { Notes } from './features/notes/notes';
@@ -19,6 +20,7 @@ import { People } from './features/people/people';
 import { Publishing } from './features/publishing/publishing';
 import { Reminders } from './features/reminders/reminders';
 import { Search } from './features/search/search';
+import { Invitations } from './features/sharing/invitations';
 import { Sharing } from './features/sharing/sharing';
 import { Tags } from './features/tags/tags';
 import { Todos } from './features/todos/todos';
@@ -64,6 +66,7 @@ export interface Core {
   sync: Sync;
   encryption: Encryption;
   sharing: Sharing;
+  invitations: Invitations;
   people: People;
   publishing: Publishing;
   /** For the functions of `@shn/core/transfer`. */
@@ -107,7 +110,10 @@ export async function createCore(ports: Ports): Promise<Core> {
     ports,
     async (time, distrustsServer) => {
       await trash.purgeByServerTime(time, distrustsServer);
-      await store.write(foldDailyNotes);
+      await store.write(async (tx) => {
+        await settlePlaces(tx);
+        await foldDailyNotes(tx);
+      });
       await store.write(followOthersRenames);
       await store.write(endFirstSync);
     },
@@ -142,6 +148,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     encryption: new Encryption(store, keychain, sync, ports),
     sharing: new Sharing(store, sync, ports),
     people: new People(store, session),
+    invitations: new Invitations(store, sync),
     publishing: new Publishing(store, keychain, sync),
     transfer: { store, attachments, ports },
     joinLive: (draft) => joinLive({ store, session, keychain, ports }, draft),

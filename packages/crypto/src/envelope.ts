@@ -10,8 +10,8 @@ const FORMAT = 'AES256GCM';
 /** An item's clear fields. Its cipher text opens beside exactly these and no others. */
 export type Header = Pick<
   Item,
-  'id' | 'type' | 'lineage' | 'generation' | 'updatedAt' | 'deleted' | 'fileIds'
->;
+  'id' | 'type' | 'lineage' | 'generation' | 'updatedAt' | 'deleted' | 'fileIds' | 'epoch'
+> & { spaceId?: string | null };
 
 export interface Sealed {
   keyId: string;
@@ -65,7 +65,7 @@ export async function openItem(
   return plain ? { content: fromJsonBytes(plain), noteKey } : 'tampered';
 }
 
-/** A shared note is under the key that its roster holds. `keyId` names its owner's master key. */
+/** A shared item is under its space's key. `keyId` names its owner's master key. */
 export async function sealSharedNote(
   cipher: JsonCipher,
   header: Header,
@@ -109,5 +109,6 @@ async function unwrap(primitives: Primitives, master: AesKey, id: string, wrappe
 
 function labelOf(header: Header, keyId: string): Label {
   const { id, type, generation, lineage, updatedAt, deleted = false, fileIds = [] } = header;
-  return ['item', id, type, keyId, generation, lineage, updatedAt, deleted, fileIds];
+  const space = header.spaceId ? [header.spaceId, header.epoch] : [];
+  return ['item', id, type, keyId, generation, lineage, updatedAt, deleted, fileIds, ...space];
 }

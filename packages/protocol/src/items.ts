@@ -4,7 +4,7 @@ import { LIMITS } from './limits';
 import { lineageSchema } from './lineage';
 import { linkSchema } from './links';
 import { namedPersonSchema } from './people';
-import { rosterSchema } from './shares';
+import { epochSchema, rosterSchema } from './shares';
 
 /** Lower case only, so that an id is also a safe and distinct file name everywhere. */
 export const idSchema = z.string().regex(/^[0-9a-z][0-9a-z-]{0,63}$/, 'Expected an id');
@@ -23,8 +23,10 @@ const itemFields = {
   keyId: keyringSchema.shape.keyId.optional(),
   deleted: z.boolean().optional(),
   fileIds: z.array(idSchema).max(LIMITS.filesPerNote).optional(),
-  /** On a note that is or was shared. Only its owner writes one; leaving it out keeps it. */
+  /** On a note or notebook that is or was shared. Only its owner writes one; leaving it out keeps it. */
   roster: rosterSchema.optional(),
+  /** In an encrypted shared notebook, the key that `cipherText` is under. */
+  epoch: epochSchema.optional(),
 };
 
 /** Higher than that of every version that an item builds on, even one its lineage has forgotten. */
@@ -38,9 +40,11 @@ export const itemWriteSchema = z
     ...itemFields,
     lineage: lineageSchema.optional(),
     generation: generationSchema.optional(),
-    /** The serial of the roster that the writer knows the server to hold. */
+    /** The shared notebook that it is in. Null takes it out of one; leaving it out keeps it there. */
+    spaceId: idSchema.nullish(),
+    /** The serial of the item's own roster that the writer knows the server to hold. */
     rosterSerial: z.int().min(0).optional(),
-    /** Marks a note as someone else's, so that it never becomes the writer's own. */
+    /** Marks an item as someone else's, so that it never becomes the writer's own. */
     ownerId: z.guid().optional(),
   })
   .refine(
@@ -58,6 +62,8 @@ export const itemSchema = z.object({
   ...itemFields,
   lineage: lineageSchema,
   generation: z.int(),
+  /** The shared notebook that it is in, whose roster then stands for its own. */
+  spaceId: idSchema.optional(),
   /** When the server accepted this revision, by the server's clock. */
   storedAt: z.string(),
   /** Shares that have ended, even if the roster names them. */
@@ -73,7 +79,7 @@ export const deltaQuerySchema = z.object({
 });
 export type DeltaQuery = z.infer<typeof deltaQuerySchema>;
 
-/** Someone else's note that this account may no longer see. */
+/** Someone else's item that this account may no longer see. */
 const withdrawalSchema = z.object({
   id: idSchema,
   /** The note's as it was withdrawn, which tells a member whether their edits are in it. */
@@ -81,8 +87,21 @@ const withdrawalSchema = z.object({
 });
 export type Withdrawal = z.infer<typeof withdrawalSchema>;
 
+/** A shared notebook, or all of the notes of one person, waiting to be accepted. */
+const invitationSchema = z.object({
+  id: z.guid(),
+  from: z.string(),
+  /** The notebook, for its title. */
+  item: itemSchema.optional(),
+  noteCount: z.int().optional(),
+});
+export type WireInvitation = z.infer<typeof invitationSchema>;
+
 export const deltaSchema = z.object({
+  /** A page that has anything from a shared notebook has that notebook too, as it is now. */
   items: z.array(itemSchema),
+  /** On the last page. */
+  invitations: z.array(invitationSchema).optional(),
   withdrawn: z.array(withdrawalSchema).optional(),
   /** All the public links of this account's own notes on the page. */
   links: z.array(linkSchema).optional(),
@@ -114,7 +133,7 @@ export const batchSchema = z.object({
 });
 export type Batch = z.infer<typeof batchSchema>;
 
-/** With `keys-changed`, a shared note has another roster or key by now, or is about to. */
+/** With `keys-changed`, a space has another roster or key by now, or is about to. */
 const refusalSchema = z.enum([
   'too-large',
   'forbidden',

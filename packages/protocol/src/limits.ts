@@ -19,6 +19,10 @@ export const LIMITS = {
   recurrence: { characters: 500, timesPerDay: 288, occurrences: 200_000 },
   linksPerNote: 20,
   membersPerNote: 100,
+  /** How many of a space's former keys its roster carries. */
+  formerKeys: 1000,
+  /** What arrives unasked from a person whom the recipient has not accepted. The rest waits. */
+  fromStranger: { notes: 50, bytes: 20 * MB },
   filesPerNote: 10_000,
   /** Items in one pushed batch or one delta page. */
   batchItems: 1000,

@@ -2,7 +2,11 @@ import * as z from 'zod';
 import { eventsHelloSchema } from './events';
 
 /** The first frame on `WS /api/live/:noteId`. The serial names the key that later frames are under. */
-export const liveHelloSchema = eventsHelloSchema.extend({ rosterSerial: z.int() });
+export const liveHelloSchema = eventsHelloSchema.extend({
+  rosterSerial: z.int(),
+  /** Whose roster that is, if not the note's own. */
+  spaceId: z.string().max(64).optional(),
+});
 
 /**
  * A frame starts with one of these. A device sends `edit` and `presence`, followed by a payload that

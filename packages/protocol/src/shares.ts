@@ -22,14 +22,17 @@ const memberSchema = personSchema.extend({
   shareId: z.guid(),
   permission: permissionSchema,
   createdAt: short,
-  /** The note's key, for this member alone. */
+  /** The space's key, for this member alone. */
   wrappedKey: short.optional(),
 });
 export type Member = z.infer<typeof memberSchema>;
 
+/** Names one of the keys that a space has had. */
+export const epochSchema = z.string().regex(/^[0-9a-f]{16}$/);
+
 /**
- * Who may see a note. It is stored with the note, so that members, key and cipher text change in
- * one compare-and-swap. Every roster of an encrypted note brings a new key.
+ * Who may see a space: a note, or a notebook and all that is in it. It is stored with that note or
+ * notebook, so that members, key and cipher text change in one compare-and-swap.
  */
 export const rosterSchema = z.object({
   serial: z
@@ -44,8 +47,20 @@ export const rosterSchema = z.object({
       (members) => new Set(members.map(({ userId }) => userId)).size === members.length,
       'A member appears twice',
     ),
-  /** The owner's master key, and the note's key under it. Left out while the note is plain. */
-  seal: z.object({ keyId: keyringSchema.shape.keyId, ownerKey: short }).optional(),
+  /** Left out while the space is plain. */
+  seal: z
+    .object({
+      /** The owner's master key, and the space's key under it. */
+      keyId: keyringSchema.shape.keyId,
+      ownerKey: short,
+      /** The name of the space's key, and its former keys under it. Version 1.4.0 wrote neither. */
+      epoch: epochSchema.optional(),
+      formerKeys: z
+        .string()
+        .max(LIMITS.formerKeys * 100)
+        .optional(),
+    })
+    .optional(),
   signature: short.optional(),
 });
 export type Roster = z.infer<typeof rosterSchema>;
@@ -67,3 +82,10 @@ export const shareSchema = z.object({
   createdAt: z.string(),
 });
 export type Share = z.infer<typeof shareSchema>;
+
+/** Whether to take what a person shares without limit, or nothing of it. */
+export const contactSchema = z.object({
+  email: emailSchema,
+  state: z.enum(['accepted', 'blocked']),
+});
+export type Contact = z.infer<typeof contactSchema>;

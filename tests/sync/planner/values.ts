@@ -34,6 +34,7 @@ export function version(
   const tombstone = parents.find((parent) => !parent.payload);
   return {
     ...{ id: 'note', type: 'note', writtenAt: THEN, storedAt: THEN, keyId: null, noteKey: null },
+    ...{ spaceId: null, epoch: null, isMadeHere: false },
     payload: payload && tombstone ? { ...payload, revivedAfter: tombstone.lineage[0] } : payload,
     lineage: extendLineage(write, ...parents.map(({ lineage }) => lineage)),
     generation: Math.max(0, ...parents.map(({ generation }) => generation)) + 1,

@@ -88,7 +88,7 @@ export function useNotebookActions(): NotebookActions {
           none: t('notebooks.topLevel'),
           currentId: parentId,
           exceptId: id,
-          choose: (to) => notebooks.move(id, to),
+          choose: async (to) => void (await notebooks.move(id, to)),
         }),
     },
     exportItem({ kind: 'notebook', id }, title),

@@ -1,7 +1,9 @@
 import { parseIds, type Db } from '../database/schema';
-import { endShares, membersOf, shareIdsOf, updateFeeds } from '../shares/members';
+import { updateFeeds } from '../shares/feeds';
+import { endShares, membersOf, shareIdsOf } from '../shares/members';
+import { listAllContacts, putContacts, type ContactRow } from '../tables/contacts';
 import { listAllMarks, readHead } from '../tables/feed-marks';
-import { listExposedNotes, type ExposedNote } from '../tables/items';
+import { listExposedNotes, listPlacedItems, type ExposedNote } from '../tables/items';
 import { listAllLinks, removeRevokedLinks, type LinkKey } from '../tables/links';
 import type { ItemKey } from '../tables/memberships';
 import { findRevoked, listRevoked, recordRevoked } from '../tables/revocations';
@@ -10,6 +12,9 @@ import { listUsers } from '../tables/users';
 
 interface Sharing {
   notes: Map<string, ExposedNote>;
+  /** The shared notebook that each item is in. */
+  spaceIds: Map<string, string | null>;
+  contacts: ContactRow[];
   links: LinkKey[];
   revokedIds: string[];
   shutNotes: ShutNote[];
@@ -32,6 +37,8 @@ export async function readSharing(tx: Db): Promise<Sharing> {
   const notes = await listExposedNotes(tx);
   return {
     notes: new Map(notes.map((note) => [keyOf(note), note])),
+    spaceIds: new Map((await listPlacedItems(tx)).map((item) => [keyOf(item), item.space_id])),
+    contacts: await listAllContacts(tx),
     links: await listAllLinks(tx),
     revokedIds: [
       ...(await listRevoked(tx)),
@@ -51,6 +58,13 @@ export async function carrySharingOver(tx: Db, present: Sharing): Promise<Sharin
   await recordRevoked(tx, present.revokedIds);
   const endedLinks = await endRevokedLinks(tx, present, unbroken);
 
+  await putContacts(tx, present.contacts);
+  const withItemsMovedOut = new Set(
+    (await listPlacedItems(tx))
+      .filter((item) => present.spaceIds.get(keyOf(item)) !== item.space_id)
+      .map(({ owner_id, space_id }) => keyOf({ owner_id, id: space_id ?? '' })),
+  );
+
   const shut = [...present.shutNotes];
   let endedShares = 0;
   for (const note of await listExposedNotes(tx)) {
@@ -58,7 +72,7 @@ export async function carrySharingOver(tx: Db, present: Sharing): Promise<Sharin
     const now = present.notes.get(keyOf(note));
     const demoted = findDemoted(note, now);
     const isKnown = unbroken.has(note.owner_id) && now && (note.isDiscarded || !now.isDiscarded);
-    if (!isKnown || demoted.length > 0)
+    if (!isKnown || demoted.length > 0 || withItemsMovedOut.has(keyOf(note)))
       shut.push({
         owner_id: note.owner_id,
         item_id: note.id,

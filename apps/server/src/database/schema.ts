@@ -75,6 +75,10 @@ export interface Tables {
     /** JSON. Null unless the item is or was shared. Its members' memberships derive from it. */
     roster: string | null;
     left_share_ids: string | null;
+    /** The shared notebook that it is in. That one's roster then stands for its own. */
+    space_id: string | null;
+    /** In an encrypted shared notebook, the key that `cipher_text` is under. */
+    epoch: string | null;
   };
   /** Who may see which item. Ordered by position, a user's memberships are their change feed. */
   memberships: {
@@ -84,12 +88,25 @@ export interface Tables {
     /** `revoked` stays in the feed, to tell the user's devices. */
     role: 'owner' | 'edit' | 'read' | 'revoked';
     share_id: string | null;
+    /** The item's, unless the role is `revoked`. */
+    space_id: string | null;
     /** For `revoked`, the JSON of the note's lineage at that moment. */
     last_lineage: string | null;
     position: number;
     /** The item's size, so that a page can be measured without loading it. */
     bytes: number;
   };
+  /** Shares that are on a roster, and wait to be accepted before they reach their member's feed. */
+  invitations: {
+    user_id: string;
+    owner_id: string;
+    item_id: string;
+    share_id: string;
+    /** The item's. */
+    type: string;
+  };
+  /** What a user has decided about the things that another, `owner_id`, shares with them. */
+  contacts: { user_id: string; owner_id: string; state: 'accepted' | 'blocked' };
   /** In whose folder the members of a shared note find each of its files. */
   file_grants: {
     owner_id: string;

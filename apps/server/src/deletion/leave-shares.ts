@@ -5,18 +5,18 @@ import type { Context } from '../context/context';
 import { transact } from '../database/transaction';
 import { FileStore } from '../resources/file-store';
 import { recountFiles } from '../resources/quota';
-import { rosterTopic, updateFeeds } from '../shares/members';
-import { endUserShare } from '../shares/user-shares';
+import { updateFeeds } from '../shares/feeds';
+import { rosterTopic } from '../shares/members';
+import { leaveAll } from '../shares/user-shares';
 import { listLentFiles, passGrantsToOwners } from '../tables/file-grants';
 import { listSharedNotes, updateItem } from '../tables/items';
-import { listReceivedShareIds, reassignRevoked } from '../tables/memberships';
+import { reassignRevoked } from '../tables/memberships';
 import { lockUsers } from '../tables/users';
 
 /** Takes an account out of other people's notes. The files that it added pass to their owners. */
 export async function leaveShares(context: Context, userId: string): Promise<void> {
   const { db, filesFolder } = context;
-  for (const shareId of await listReceivedShareIds(db, userId))
-    await endUserShare(context, { userId, sessionId: 'admin' }, shareId);
+  await leaveAll(context, { userId, sessionId: 'admin' });
 
   const lent = await listLentFiles(db, userId);
   const leaving = new FileStore(filesFolder, userId);

@@ -4,7 +4,7 @@ import type { Context } from '../context/context';
 import type { Db } from '../database/schema';
 import { transact } from '../database/transaction';
 import { ApiError } from '../http/api-error';
-import { updateFeeds } from '../shares/members';
+import { updateFeeds } from '../shares/feeds';
 import { advanceFeed, checkCursor, formatCursor, readHead } from '../tables/feed-marks';
 import { listSharedNotes } from '../tables/items';
 import { updateUser } from '../tables/users';

@@ -7,20 +7,24 @@ import type { Db } from '../database/schema';
 import { transact } from '../database/transaction';
 import { ApiError, keysChanged } from '../http/api-error';
 import { roomOf } from '../resources/quota';
-import { rosterOf, rosterTopic, updateFeeds, withRoster } from '../shares/members';
+import { updateFeeds } from '../shares/feeds';
+import { membersOf, rosterTopic, withAllSharesEnded, withRoster } from '../shares/members';
 import { withoutRemovedText } from '../shares/removed-text';
 import { findPerson } from '../shares/user-shares';
+import { acceptContacts } from '../tables/contacts';
 import { checkCursor, formatCursor, readHead } from '../tables/feed-marks';
 import { grantFiles } from '../tables/file-grants';
-import { listItemStates, putItems, type ItemRow } from '../tables/items';
+import { putItems, type ItemRow } from '../tables/items';
 import { endLinks, listLinks } from '../tables/links';
 import { listOtherReaders } from '../tables/memberships';
 import { lockUsers, readActiveKeyId } from '../tables/users';
-import { findRefusal, isSomeoneElses, type Current } from './rights';
+import { findRefusal, isSomeoneElses, type Stored, type Write } from './rights';
+import { loadWrites } from './load-writes';
 
 interface Accepted {
   row: ItemRow;
   bytes: number;
+  before: Stored | undefined;
   /** The roster that the write brings, which is yet to be checked and put in `row`. */
   roster?: Roster;
 }
@@ -41,57 +45,55 @@ export async function writeItems(
 ): Promise<BatchResult> {
   const { userId } = caller;
   const storedAt = context.now().toISOString();
-  const ids = items.map(({ id }) => id);
+  const ids = [...new Set(items.flatMap(({ id, spaceId }) => (spaceId ? [id, spaceId] : id)))];
 
-  const { affectedUsers, withNewRoster, ...result } = await transact(context.db, async (tx) => {
+  const { affectedUsers, withNewMembers, ...result } = await transact(context.db, async (tx) => {
     await lockUsers(tx, [userId, ...(await listOtherReaders(tx, userId, ids))]);
     const readUpTo = await checkCursor(tx, userId, cursor);
     const keyId = await readActiveKeyId(tx, userId);
     const hadReadEverything = readUpTo === (await readHead(tx, userId)).position;
-    const current = await loadCurrent(tx, userId, ids);
-    const own = items.filter((item) => !isSomeoneElses(item, current.get(item.id)));
-    if (own.some((item) => item.keyId !== keyId)) throw keysChanged();
+    const writes = await loadWrites(tx, userId, items);
+    if (writes.some((write) => !isSomeoneElses(write) && write.item.keyId !== keyId))
+      throw keysChanged();
 
-    const judged = items.map((item) => judge(item, current.get(item.id), userId, storedAt));
-    const verdicts = await withinQuotas(tx, judged, current);
+    const judged = writes.map((write) => judge(write, userId, storedAt));
+    const verdicts = await withinQuotas(tx, judged);
     const accepted = verdicts.flatMap((verdict) => verdict.accepted ?? []);
     const affectedUsers = await store(tx, userId, accepted);
 
     const head = await readHead(tx, userId);
     return {
       affectedUsers,
-      withNewRoster: accepted.filter(({ roster }) => roster).map(({ row }) => row.id),
+      withNewMembers: accepted.filter(hasNewMembers).map(({ row }) => row.id),
       results: verdicts.map((verdict) => verdict.result),
-      cursor: formatCursor(hadReadEverything ? head.position : readUpTo, head),
+      cursor: formatCursor(
+        hadReadEverything && !accepted.some(endsShares) ? head.position : readUpTo,
+        head,
+      ),
     };
   });
 
-  for (const id of withNewRoster) context.bus.publish(rosterTopic(id), '');
+  for (const id of withNewMembers) context.bus.publish(rosterTopic(id), '');
   context.changes.announceChange(affectedUsers, caller);
   return result;
 }
 
-async function loadCurrent(tx: Db, userId: string, ids: string[]) {
-  const current = new Map<string, Current>();
-  for (const row of await listItemStates(tx, userId, ids)) {
-    const ownersKeyId = row.role === 'edit' ? await readActiveKeyId(tx, row.owner_id) : undefined;
-    current.set(row.id, { ...row, roster: rosterOf(row), ownersKeyId });
-  }
-  return current;
-}
+const hasNewMembers = ({ roster, row, before }: Accepted) =>
+  !!roster || (!!before && before.space_id !== row.space_id);
+
+/** The writer learns of that from the feed. */
+const endsShares = ({ row, before }: Accepted) =>
+  !!row.space_id && !!before && membersOf(before).length > 0;
 
 function refuse(id: string, reason: Refusal): Verdict {
   return { result: { id, status: 'refused', reason } };
 }
 
-function judge(
-  item: PushedItem,
-  current: Current | undefined,
-  userId: string,
-  now: string,
-): Verdict {
+function judge(write: Write, userId: string, now: string): Verdict {
+  const { item, current, spaceId, space } = write;
   const { id, keyId = null } = item;
-  const reason = findRefusal(item, current);
+  const epoch = (spaceId && item.epoch) ?? null;
+  const reason = findRefusal(write);
   if (reason) return refuse(id, reason);
 
   // The same write again is a retry whose answer was lost or, under another key or roster, a
@@ -101,7 +103,8 @@ function judge(
   const revision = same?.revision ?? (current?.revision ?? 0) + 1;
   const storedAt = same?.stored_at ?? now;
   const result = { id, status: 'stored', revision, storedAt } as const;
-  if (same?.key_id === keyId && !item.roster) return { result };
+  const isInSameForm = same?.key_id === keyId && same.epoch === epoch && same.space_id === spaceId;
+  if (isInSameForm && !item.roster) return { result };
   if (currentLineage && !same) {
     const isStale = item.lineage && buildsOn(currentLineage, item.lineage[0]);
     if (item.revision !== current.revision || isStale)
@@ -116,7 +119,7 @@ function judge(
   }
 
   const row = {
-    owner_id: current?.owner_id ?? userId,
+    owner_id: (current ?? space)?.owner_id ?? userId,
     id,
     type: item.type,
     revision,
@@ -130,15 +133,19 @@ function judge(
     content,
     cipher_text: item.cipherText ?? null,
     key_id: keyId,
-    roster: current?.roster ? JSON.stringify(current.roster) : null,
+    roster: current?.roster ?? null,
     left_share_ids: current?.left_share_ids ?? null,
+    space_id: spaceId,
+    epoch,
   };
+  if (spaceId) row.left_share_ids = withAllSharesEnded(row).left_share_ids;
   // Only the apps send both of these fields, and they take removed text out before they invite.
   const isByApp = item.lineage && item.rosterSerial !== undefined;
-  const known = current?.roster?.members.map(({ shareId }) => shareId) ?? [];
+  const known = current?.parsedRoster?.members.map(({ shareId }) => shareId) ?? [];
   const invites = item.roster?.members.some(({ shareId }) => !known.includes(shareId));
-  const shown = invites && !isByApp ? withoutRemovedText(row) : row;
-  return { result, accepted: { row: shown, bytes, roster: item.roster } };
+  const movesIn = spaceId && spaceId !== current?.space_id;
+  const shown = (invites || movesIn) && !isByApp ? withoutRemovedText(row) : row;
+  return { result, accepted: { row: shown, bytes, roster: item.roster, before: current } };
 }
 
 /** Null for no content, and undefined for content that is nested too deeply to print. */
@@ -154,10 +161,9 @@ function serialise(content: PushedItem['content']): string | null | undefined {
  * Refuses each write that its item's owner has no room for, and no other. A conversion is free, since
  * it must not be left half done, and so is a change of members, since it may be a revocation.
  */
-async function withinQuotas(tx: Db, verdicts: Verdict[], current: Map<string, Current>) {
+async function withinQuotas(tx: Db, verdicts: Verdict[]) {
   const rooms = new Map<string, number>();
-  const fits = async ({ row, bytes, roster }: Accepted) => {
-    const before = current.get(row.id);
+  const fits = async ({ row, bytes, roster, before }: Accepted) => {
     const growth = bytes - (before?.bytes ?? 0);
     const isConversion =
       before && (before.revision === row.revision || before.key_id !== row.key_id);
@@ -165,6 +171,7 @@ async function withinQuotas(tx: Db, verdicts: Verdict[], current: Map<string, Cu
     const isAllowed =
       isConversion ||
       (roster && before?.roster) ||
+      (before?.space_id && before.space_id !== row.space_id) ||
       growth <= Math.max(before ? TIDYING_BYTES : 0, room);
     rooms.set(row.owner_id, isAllowed ? room - growth : room);
     return isAllowed;
@@ -187,9 +194,14 @@ async function store(tx: Db, writerId: string, accepted: Accepted[]): Promise<st
         throw new ApiError('invalid-request', 'A roster must name its writer as the owner');
       }
       write.row = await withRoster(tx, write.row, write.roster);
+      const memberIds = membersOf(write.row).map((member) => member.userId);
+      await acceptContacts(tx, writerId, memberIds);
     }
-    if (write.row.roster) await grantFiles(tx, write.row, writerId);
+    if (write.row.roster ?? write.row.space_id) await grantFiles(tx, write.row, writerId);
   }
+  // Writing in someone's note accepts that person, as sharing with them does.
+  const owners = new Set(accepted.map(({ row }) => row.owner_id).filter((id) => id !== writerId));
+  await acceptContacts(tx, writerId, [...owners]);
   await putItems(
     tx,
     accepted.map(({ row }) => row),

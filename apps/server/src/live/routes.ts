@@ -26,9 +26,10 @@ export function liveRoutes(app: Api, context: Context): void {
     if (!caller || !isOpen()) return;
 
     // Before the rights are read, so that no revocation can fall between the two.
+    const spaceId = hello.spaceId ?? noteId;
     const evict = () => socket.close(SOCKET_OUTDATED);
     const stops = [
-      bus.subscribe(rosterTopic(noteId), evict),
+      ...[...new Set([noteId, spaceId])].map((id) => bus.subscribe(rosterTopic(id), evict)),
       bus.subscribe(GAP_TOPIC, evict),
       changes.onRevocation(caller, () => socket.close(SOCKET_UNAUTHORIZED)),
     ];
@@ -37,7 +38,7 @@ export function liveRoutes(app: Api, context: Context): void {
     const visitor = await findVisitor(db, caller.userId, noteId);
     if (!isOpen()) return;
     if (!visitor) socket.close(SOCKET_FORBIDDEN);
-    else if (visitor.serial !== hello.rosterSerial) evict();
+    else if (visitor.spaceId !== spaceId || visitor.serial !== hello.rosterSerial) evict();
     else if (!rooms.enter(visitor.ownerId, noteId, { ...visitor, socket }))
       socket.close(SOCKET_OVER_LIMIT);
     else {
@@ -49,8 +50,15 @@ export function liveRoutes(app: Api, context: Context): void {
 
 async function findVisitor(db: Db, userId: string, noteId: string) {
   const row = await findAccess(db, userId, noteId);
-  const roster = row && rosterOf(row);
-  if (!roster) return null;
+  const space = row?.space_id ? await findAccess(db, userId, row.space_id) : row;
+  const roster = space && rosterOf(space);
+  if (!row || !roster) return null;
   const { email } = await readUser(db, userId);
-  return { ownerId: row.owner_id, email, serial: roster.serial, mayEdit: row.role !== 'read' };
+  return {
+    ownerId: row.owner_id,
+    email,
+    spaceId: space.id,
+    serial: roster.serial,
+    mayEdit: row.role !== 'read',
+  };
 }

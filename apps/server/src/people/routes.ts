@@ -1,7 +1,9 @@
 import { nameChangeSchema, personQuerySchema, type FoundPerson } from '@shn/protocol';
 import type { Context } from '../context/context';
 import type { Api } from '../http/api';
+import { block, unblock } from '../shares/blocking';
 import { findPerson } from '../shares/user-shares';
+import { listContacts } from '../tables/contacts';
 import { readUser } from '../tables/users';
 import { rename } from './names';
 
@@ -13,6 +15,15 @@ export function peopleRoutes(app: Api, context: Context): void {
     const { display_name } = await readUser(context.db, person.userId);
     return { ...person, name: display_name ?? undefined };
   });
+
+  app.get('/people', ({ caller }) => listContacts(context.db, caller.userId));
+
+  for (const [action, decide] of Object.entries({ block, unblock })) {
+    app.post(`/people/${action}`, query, async ({ caller, body }, reply) => {
+      await decide(context, caller, body.email);
+      return reply.status(204).send();
+    });
+  }
 
   const change = { schema: { body: nameChangeSchema } };
   app.put('/account/name', change, async ({ caller, body }, reply) => {

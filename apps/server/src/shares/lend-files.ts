@@ -5,7 +5,7 @@ import { ApiError } from '../http/api-error';
 import { FileStore } from '../resources/file-store';
 import { findHolder, putGrant } from '../tables/file-grants';
 import { findAccess } from '../tables/items';
-import { membersOf } from './members';
+import { listOtherReaders } from '../tables/memberships';
 
 /** Makes the caller the holder of those of a note's files that their present holder lacks. */
 export async function lendFiles(
@@ -24,7 +24,8 @@ export async function lendFiles(
     if (holder && (await holds(new FileStore(filesFolder, holder), file_id))) continue;
     await putGrant(db, { ...grant, file_id, holder_id: caller.userId });
   }
-  changes.announceChange([note.owner_id, ...membersOf(note).map(({ userId }) => userId)], caller);
+  const readers = await listOtherReaders(db, caller.userId, [noteId]);
+  changes.announceChange([caller.userId, ...readers], caller);
 }
 
 async function holds(files: FileStore, fileId: string): Promise<boolean> {

@@ -5,7 +5,8 @@ import { transact } from '../database/transaction';
 import { listOwnShutNotes } from '../tables/items';
 import { unshutNotes } from '../tables/shut-notes';
 import { lockUsers } from '../tables/users';
-import { endShares, shareIdsOf, updateFeeds } from './members';
+import { updateFeeds } from './feeds';
+import { endShares, shareIdsOf } from './members';
 
 /** Opens those of these shut notes that are the caller's, and gives them to their members again. */
 export async function reopenNotes(
@@ -27,7 +28,7 @@ export async function reopenNotes(
       );
       opened.push(await endShares(tx, note, demoted));
     }
-    return updateFeeds(tx, opened);
+    return updateFeeds(tx, opened, { refills: true });
   });
   changes.announceChange(affectedUsers, caller);
 }

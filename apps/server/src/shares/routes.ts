@@ -4,17 +4,27 @@ import * as z from 'zod';
 import type { Context } from '../context/context';
 import type { Api } from '../http/api';
 import { createLink, putLink, revokeLink } from '../public/links';
-import { loadOwnNote } from '../tables/items';
+import { loadOwnItem } from '../tables/items';
 import { listLinks, replaceSnapshot } from '../tables/links';
+import { acceptInvitation, declineInvitation } from './invitations';
 import { lendFiles } from './lend-files';
 import { membersOf } from './members';
 import { reopenNotes } from './reopen';
 import { describeMember, endUserShare, shareWithUser } from './user-shares';
 
 export function shareRoutes(app: Api, context: Context): void {
+  const answers = { accept: acceptInvitation, decline: declineInvitation };
+  for (const [action, answer] of Object.entries(answers)) {
+    const schema = { params: z.object({ id: z.guid() }) };
+    app.post(`/invitations/:id/${action}`, { schema }, async ({ caller, params }, reply) => {
+      await answer(context, caller, params.id);
+      return reply.status(204).send();
+    });
+  }
+
   const querystring = z.object({ noteId: idSchema });
   app.get('/shares', { schema: { querystring } }, async ({ caller, query }) => {
-    const note = await loadOwnNote(context.db, caller.userId, query.noteId);
+    const note = await loadOwnItem(context.db, caller.userId, query.noteId);
     return [
       ...membersOf(note).map((member) => describeMember(note.id, member)),
       ...(await listLinks(context.db, caller.userId, [note.id])),

@@ -6,11 +6,14 @@ import type { Context } from '../context/context';
 import { parseIds, type Db } from '../database/schema';
 import { transact } from '../database/transaction';
 import { ApiError } from '../http/api-error';
+import { acceptContacts } from '../tables/contacts';
 import { grantFiles } from '../tables/file-grants';
-import { loadOwnNote, putItems, updateItem, type SizedItem } from '../tables/items';
-import { findShare } from '../tables/memberships';
+import { findInvitedItem, listInvitations } from '../tables/invitations';
+import { loadOwnItem, loadOwnNote, putItems, updateItem, type SizedItem } from '../tables/items';
+import { findShare, listReceived } from '../tables/memberships';
 import { findUser, keyringOf, lockUsers } from '../tables/users';
-import { membersOf, rosterOf, rosterTopic, updateFeeds, withRoster } from './members';
+import { updateFeeds } from './feeds';
+import { membersOf, rosterOf, rosterTopic, withRoster } from './members';
 import { withoutRemovedText } from './removed-text';
 
 /** A disabled account is not found, so it cannot be invited. */
@@ -40,6 +43,11 @@ export async function shareWithUser(
   const member = await changeNote(context, caller, async (tx) => {
     await lockUsers(tx, [caller.userId]);
     const note = await loadOwnNote(tx, caller.userId, noteId);
+    if (note.space_id)
+      throw new ApiError(
+        'invalid-request',
+        'This note is in a shared notebook, and has its members',
+      );
     const { userId } = await findPerson(tx, 'email', email);
     const members = membersOf(note);
     const { shareId = randomUUID(), createdAt = context.now().toISOString() } =
@@ -53,9 +61,13 @@ export async function shareWithUser(
     const shown = isNew ? await clearForNewMember(tx, note) : note;
     const changed = await withMembers(tx, shown, [...others, result]);
     if (parseIds(changed.left_share_ids).includes(shareId)) {
-      throw new ApiError('invalid-request', 'That account has a note with this id already');
+      throw new ApiError(
+        'invalid-request',
+        'That account has a note with this id already, or takes no shares from you',
+      );
     }
     await grantFiles(tx, changed, caller.userId);
+    await acceptContacts(tx, caller.userId, [userId]);
     return { changed, result };
   });
   return describeMember(noteId, member);
@@ -84,10 +96,12 @@ export function endUserShare(
 ): Promise<void> {
   const { userId } = caller;
   return changeNote(context, caller, async (tx) => {
-    const share = await findShare(tx, userId, shareId, leftNoteId);
+    const share =
+      (await findShare(tx, userId, shareId, leftNoteId)) ??
+      (await findInvitedItem(tx, userId, shareId, leftNoteId));
     if (!share) throw new ApiError('not-found', 'There is no such share');
     await lockUsers(tx, [share.owner_id]);
-    const note = await loadOwnNote(tx, share.owner_id, share.id);
+    const note = await loadOwnItem(tx, share.owner_id, share.id);
     const others = membersOf(note).filter((member) => member.shareId !== shareId);
     const changed =
       share.owner_id === userId
@@ -95,6 +109,19 @@ export function endUserShare(
         : { ...note, left_share_ids: JSON.stringify([...parseIds(note.left_share_ids), shareId]) };
     return { changed, result: undefined };
   });
+}
+
+/** Leaves everything that is shared with the caller, waiting or not, or all that one owner shares. */
+export async function leaveAll(context: Context, caller: Caller, ownerId?: string): Promise<void> {
+  const { db } = context;
+  const shares = [
+    ...(await listReceived(db, caller.userId)),
+    ...(await listInvitations(db, caller.userId)),
+  ];
+  for (const { owner_id, share_id, item_id } of shares) {
+    if (share_id && owner_id === (ownerId ?? owner_id))
+      await endUserShare(context, caller, share_id, item_id);
+  }
 }
 
 async function withMembers(tx: Db, note: SizedItem, members: Member[]): Promise<SizedItem> {

@@ -9,12 +9,15 @@ import { grantsAccess, isShut } from './shut-notes';
 export type ItemRow = Tables['items'];
 export type SizedItem = ItemRow & { bytes: number };
 /** The columns that say who may see an item. */
-export type Audience = Pick<ItemRow, 'id' | 'owner_id' | 'roster' | 'left_share_ids'>;
+export type Audience = Pick<
+  ItemRow,
+  'id' | 'type' | 'owner_id' | 'roster' | 'left_share_ids' | 'space_id'
+>;
 /** A note without its content, as one user sees it. */
 export type NoteAccess = Audience & Pick<SizedItem, 'bytes' | 'key_id'> & Pick<Membership, 'role'>;
 /** What a write is judged against. */
 export type ItemState = NoteAccess &
-  Pick<ItemRow, 'type' | 'deleted' | 'revision' | 'lineage' | 'generation' | 'stored_at'> & {
+  Pick<ItemRow, 'epoch' | 'deleted' | 'revision' | 'lineage' | 'generation' | 'stored_at'> & {
     /** Known only of a plain note, and only for an editor. */
     is_trashed: SqlBool;
     is_shut: SqlBool;
@@ -24,7 +27,9 @@ export type ExposedNote = NoteAccess & { isDiscarded: boolean };
 
 const ACCESS = [
   'id',
+  'type',
   'items.owner_id',
+  'items.space_id',
   'roster',
   'left_share_ids',
   'bytes',
@@ -67,23 +72,30 @@ export function findAccess(db: Db, userId: string, id: string): Promise<NoteAcce
   return itemsVisibleTo(db, userId).select(ACCESS).where('item_id', '=', id).executeTakeFirst();
 }
 
+/** A note or notebook that the user could share. */
+export async function loadOwnItem(db: Db, userId: string, id: string): Promise<SizedItem> {
+  const item = await findItem(db, userId, id);
+  if (!item || !canBeShared(item)) throw new ApiError('not-found', 'There is no such note');
+  if (item.owner_id !== userId) throw new ApiError('forbidden', 'Only its owner shares a note');
+  return item;
+}
+
 export async function loadOwnNote(db: Db, userId: string, noteId: string): Promise<SizedItem> {
-  const note = await findItem(db, userId, noteId);
-  if (!note || !canBeShared(note)) throw new ApiError('not-found', 'There is no such note');
-  if (note.owner_id !== userId) throw new ApiError('forbidden', 'Only its owner shares a note');
+  const note = await loadOwnItem(db, userId, noteId);
+  if (note.type !== 'note') throw new ApiError('not-found', 'There is no such note');
   return note;
 }
 
 /** Not under an id that the apps derive, which a member would need for an item of their own. */
 export function canBeShared({ id, type }: Pick<ItemRow, 'id' | 'type'>): boolean {
-  return type === 'note' && !/^(filing|00000000)-/.test(id);
+  return (type === 'note' || type === 'notebook') && !/^(filing|00000000)-/.test(id);
 }
 
 /** Includes notes that are no longer shared with the user, whose ids are not free for their own items. */
 export async function listItemStates(db: Db, userId: string, ids: string[]): Promise<ItemState[]> {
   if (ids.length === 0) return [];
   return itemsInFeeds(db)
-    .select([...ACCESS, 'type', 'deleted', 'revision', 'lineage', 'generation', 'stored_at'])
+    .select([...ACCESS, 'epoch', 'deleted', 'revision', 'lineage', 'generation', 'stored_at'])
     .select((is) =>
       is.and([is('role', '=', 'edit'), is('content', 'like', IN_TRASH)]).as('is_trashed'),
     )
@@ -93,7 +105,7 @@ export async function listItemStates(db: Db, userId: string, ids: string[]): Pro
     .execute();
 }
 
-/** The owner's notes that are or were shared. */
+/** The owner's notes and notebooks that are or were shared. */
 export function listSharedNotes(db: Db, ownerId: string): Promise<NoteAccess[]> {
   const own = itemsVisibleTo(db, ownerId).where('role', '=', 'owner');
   return own.select(ACCESS).where('roster', 'is not', null).execute();
@@ -128,6 +140,12 @@ export function listExposedNotes(db: Db): Promise<ExposedNote[]> {
     .execute();
 }
 
+/** Every item that is in a shared notebook. */
+export function listPlacedItems(db: Db): Promise<(ItemKey & Pick<ItemRow, 'space_id'>)[]> {
+  const items = db.selectFrom('items').select(['owner_id', 'id', 'space_id']);
+  return items.where('space_id', 'is not', null).execute();
+}
+
 /** The owner's plain items that have lain in Trash since before `cutoff`, each read when it is asked for. */
 export async function* readOldTrash(
   db: Db,
@@ -140,6 +158,7 @@ export async function* readOldTrash(
     .where('type', 'in', ['note', 'notebook'])
     // An editor may have put a shared note there, so that is for its owner's devices to judge.
     .where('roster', 'is', null)
+    .where('space_id', 'is', null)
     .where('stored_at', '<', cutoff)
     .where('content', 'like', IN_TRASH);
   for (const { id } of await trash.select('id').execute())

@@ -1,9 +1,12 @@
 import { LIMITS, type Lineage } from '@shn/protocol';
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Db, Tables } from '../database/schema';
 import { advanceFeed } from './feed-marks';
 
 export type Membership = Omit<Insertable<Tables['memberships']>, 'position'>;
+
+const ENTRY = ['user_id', 'item_id', 'owner_id', 'role', 'share_id', 'space_id', 'bytes'] as const;
+export type Entry = Pick<Tables['memberships'], (typeof ENTRY)[number]>;
 
 /** The positions of a user's feed that are above `after`, up to and including `end`. */
 export type FeedRange = { userId: string; after: number; end: number };
@@ -93,9 +96,46 @@ export async function listOtherReaders(db: Db, userId: string, ids: string[]): P
   return readers.map(userIdOf);
 }
 
-export async function listMemberIds(db: Db, { id, owner_id }: ItemKey): Promise<string[]> {
-  const members = usersOf(db, id).where('owner_id', '=', owner_id);
-  return (await members.where('role', 'in', ['edit', 'read']).execute()).map(userIdOf);
+/** Every feed's entries under these ids, whoever owns the item. */
+export async function listEntries(db: Db, ids: string[]): Promise<Entry[]> {
+  if (ids.length === 0) return [];
+  return db.selectFrom('memberships').select(ENTRY).where('item_id', 'in', ids).execute();
+}
+
+/** One user's entries for what is in a shared notebook. */
+export function listEntriesIn(db: Db, userId: string, space: ItemKey): Promise<Entry[]> {
+  return entriesOf(db, userId)
+    .select(ENTRY)
+    .where('space_id', '=', space.id)
+    .where('owner_id', '=', space.owner_id)
+    .execute();
+}
+
+/** The ids in a shared notebook under which the user sees something else. */
+export async function listIdsTaken(db: Db, userId: string, space: ItemKey): Promise<string[]> {
+  const rows = await db
+    .selectFrom('memberships as owners')
+    .crossJoin('memberships as theirs')
+    .select('owners.item_id')
+    .where('owners.space_id', '=', space.id)
+    .where('owners.user_id', '=', space.owner_id)
+    .whereRef('theirs.item_id', '=', 'owners.item_id')
+    .where('theirs.user_id', '=', userId)
+    .where('theirs.owner_id', '!=', space.owner_id)
+    .where('theirs.role', '!=', 'revoked')
+    .execute();
+  return rows.map(({ item_id }) => item_id);
+}
+
+/** The notes and notebooks that others have shared with the user, without what is in those. */
+export function listReceived(db: Db, userId: string): Promise<Entry[]> {
+  // The index of shares has only a few rows that are not null.
+  return db
+    .selectFrom('memberships')
+    .select(ENTRY)
+    .where('share_id', '>', '')
+    .where(sql<boolean>`+user_id = ${userId} AND +space_id IS NULL`)
+    .execute();
 }
 
 /** Those who see a different item under this one's id, and so cannot be given this one. */
@@ -104,13 +144,7 @@ export async function listUsersWithSameId(db: Db, { id, owner_id }: ItemKey): Pr
   return (await others.where('role', '!=', 'revoked').execute()).map(userIdOf);
 }
 
-/** The shares through which the user is a member of other people's notes. */
-export async function listReceivedShareIds(db: Db, userId: string): Promise<string[]> {
-  const entries = await entriesOf(db, userId).select('share_id').execute();
-  return entries.flatMap(({ share_id }) => share_id ?? []);
-}
-
-/** The note of a share that the user gave or received. With `noteId`, only one that they received. */
+/** The item of a share that the user gave or received. With `noteId`, only one that they received. */
 export function findShare(
   db: Db,
   userId: string,
@@ -121,6 +155,7 @@ export function findShare(
     .selectFrom('memberships')
     .select(['item_id as id', 'owner_id'])
     .where('share_id', '=', shareId)
+    .where(sql<boolean>`+space_id IS NULL`)
     .where((is) =>
       noteId
         ? is.and({ user_id: userId, item_id: noteId })

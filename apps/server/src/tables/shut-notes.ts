@@ -6,10 +6,12 @@ import type { Db, Tables } from '../database/schema';
 
 export type ShutNote = Tables['shut_notes'];
 
-/** Whether the note that a row of `table` names is shut. */
+/** Whether the item that a row of `table` names is shut or, for a member, the notebook that it is in. */
 export function isShut(table: 'memberships' | 'links'): RawBuilder<boolean> {
+  const ids =
+    table === 'links' ? sql`links.item_id` : sql`memberships.item_id, memberships.space_id`;
   return sql`EXISTS (SELECT 1 FROM shut_notes AS shut
-    WHERE shut.owner_id = ${sql.table(table)}.owner_id AND shut.item_id = ${sql.table(table)}.item_id)`;
+    WHERE shut.owner_id = ${sql.table(table)}.owner_id AND shut.item_id IN (${ids}))`;
 }
 
 /** Whether a row of `memberships` lets its user see the item now. */

@@ -40,8 +40,12 @@ const MESSAGES = {
   'not-encrypted': 'Encryption is not on',
   'keys-changed': 'Another device has just changed the encryption of this account; try again',
 
-  'read-only': 'This note is shared with you for reading only',
-  'not-owner': 'Only its owner can share or delete this note',
+  'read-only': 'This is shared with you for reading only',
+  'not-owner': 'Only its owner can share or delete this',
+  'in-shared-notebook': 'This is in a shared notebook, and has the members of that one',
+  'already-shared': 'This notebook holds something that is shared by itself',
+  'notebook-not-shareable': "The app's own notebooks cannot be shared",
+  'no-invitation': 'There is no such invitation',
   'invalid-email': 'That is not an email address',
   'own-address': 'That is your own address',
   'unknown-recipient':
@@ -54,7 +58,7 @@ const MESSAGES = {
     'The server has a version of this note that this device cannot read or trust; see the warnings of sync',
   'note-undecided':
     'This note is held back on this device; first answer what sync has asked about it',
-  'cannot-share': 'That account has this note already, from somewhere else; share a copy',
+  'cannot-share': 'That account takes no shares from you, or has this already from somewhere else',
   'no-link': 'This note has no public link',
   'not-a-member': 'There is no such share',
 

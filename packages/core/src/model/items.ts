@@ -1,6 +1,12 @@
 import type { Lineage, WriteId } from '@shn/protocol';
 import { checkName } from './names';
-import { PAYLOAD_VERSION, type ItemType, type Payload, type Payloads } from './payloads';
+import {
+  PAYLOAD_VERSION,
+  type ItemType,
+  type Payload,
+  type Payloads,
+  type Place,
+} from './payloads';
 
 /** What an item holds. A null payload is a tombstone: the item was deleted for good. */
 export type Content<Type extends ItemType = ItemType> = {
@@ -21,6 +27,12 @@ export type Version<Type extends ItemType = ItemType> = Content<Type> & {
   keyId: string | null;
   /** A sealed note's own key, wrapped by that master key. */
   noteKey: string | null;
+  /** The shared notebook that it is in. A tombstone stays in the one where it was made. */
+  spaceId: string | null;
+  /** In an encrypted shared notebook, the key under which the server holds `revision`. */
+  epoch: string | null;
+  /** This device wrote it, and no server brought it. */
+  isMadeHere: boolean;
 };
 
 /** An earlier version that the server has or may have, kept so that a merge can start from it. */
@@ -55,7 +67,20 @@ export function newNotebook(
   title: string,
   parentId: string | null,
   createdAt: string,
+  place?: Place,
 ): Content<'notebook'> {
   const payload = { title: checkName(title), parentId, createdAt, deletedAt: null };
-  return { id, type: 'notebook', payload: { v: PAYLOAD_VERSION, ...payload } };
+  return {
+    id,
+    type: 'notebook',
+    payload: { v: PAYLOAD_VERSION, ...payload, ...(place && { place }) },
+  };
 }
+
+/** The app's own notebooks. Their ids are fixed, so that two devices which each need one create one between them. */
+export const CONFLICTS_NOTEBOOK_ID = '00000000-0000-4000-8000-000000000001';
+export const DAILY_NOTEBOOK_ID = '00000000-0000-4000-8000-000000000002';
+
+/** Every account has its own under that id, so none can be shared. */
+export const hasFixedId = (id: string): boolean =>
+  id === CONFLICTS_NOTEBOOK_ID || id === DAILY_NOTEBOOK_ID;

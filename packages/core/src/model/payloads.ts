@@ -28,6 +28,14 @@ const fileSchema = z.looseObject({
 /** A Yjs document in base64, whose text is the body. Versions with one `id` always merge. */
 const liveSchema = z.object({ id: z.string(), state: z.string() });
 
+/** Where an item stands inside a shared notebook. Everyone who sees the item sees it there. */
+const placeSchema = z.object({
+  /** The shared notebook. */
+  spaceId: z.string(),
+  /** That one, or one inside it. */
+  notebookId: z.string(),
+});
+
 export const payloadSchemas = {
   /** What everyone who can see a note sees alike. */
   note: versioned.extend({
@@ -48,15 +56,16 @@ export const payloadSchemas = {
     files: z.array(fileSchema).default([]),
     /** The last tombstone that it came back from. Its text may be older than the deleted one. */
     revivedAfter: z.string().optional(),
-    /** From when the note is first shared for editing. */
+    /** From when the note is shared for editing or, in a shared notebook, first typed in. */
     live: liveSchema.optional(),
+    place: placeSchema.optional(),
     createdAt: time,
     /** The last edit. Moving or trashing a note leaves it alone. */
     updatedAt: time,
     deletedAt: optionalTime,
     heldSince,
   }),
-  /** Where one user keeps a note. It outlives the note, in case an edit brings that back. */
+  /** Where one user keeps a note or a shared notebook. It outlives those, in case an edit brings one back. */
   filing: versioned.extend({
     notebookId: optionalText,
     tagIds: z.array(z.string()).default([]),
@@ -71,7 +80,9 @@ export const payloadSchemas = {
   }),
   notebook: versioned.extend({
     title: z.string(),
+    /** Not used while it has a place, or once it has been shared: each person's filing then has that. */
     parentId: optionalText,
+    place: placeSchema.optional(),
     sourceId: z.string().optional(),
     createdAt: time,
     deletedAt: optionalTime,
@@ -92,6 +103,7 @@ export type Payloads = { [Type in ItemType]: z.infer<(typeof payloadSchemas)[Typ
 export type Payload = Payloads[ItemType];
 export type NotePayload = Payloads['note'];
 export type FilingPayload = Payloads['filing'];
+export type Place = z.infer<typeof placeSchema>;
 export type LiveState = z.infer<typeof liveSchema>;
 export type NoteFile = z.infer<typeof fileSchema>;
 
@@ -100,6 +112,14 @@ export const UNFILED: FilingPayload = payloadSchemas.filing.parse({});
 
 /** Whether an item is in Trash or deleted for good. */
 export const isPutAway = (payload?: Payload | null): boolean => !payload || !!payload.deletedAt;
+
+export const placeOf = (payload?: Payload | null): Place | undefined =>
+  payload?.place as Place | undefined;
+
+export function withPlace<Type extends Payload>(payload: Type, place: Place | undefined): Type {
+  const { place: former, ...rest } = payload;
+  return (place ? { ...rest, place } : rest) as Type;
+}
 
 export function isItemType(type: string): type is ItemType {
   return Object.keys(payloadSchemas).includes(type);

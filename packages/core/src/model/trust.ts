@@ -13,8 +13,10 @@ export type ReadProblem =
   | 'unverified'
   /** It fails the check of its own key. */
   | 'tampered'
-  /** It is a shared note under a roster that has since been replaced. */
+  /** It is shared, and under a roster or key that has since been replaced. */
   | 'outdated'
+  /** It is in a shared notebook whose owner has yet to send it, or that notebook, in its present form. */
+  | 'awaits-owner'
   /** It was shared with this account's former keys. */
   | 'other-keys';
 

@@ -1,10 +1,10 @@
 import type { Content, LiveState, NotePayload, Payload } from '../model';
 import type { MergeTools } from '../model/merge/text';
 import { putItems } from './edit';
-import { factOf, fieldOf, loadPayload, loadPayloads } from './items';
+import { fieldOf, loadPayload, loadPayloads, loadVersions } from './items';
 import { loadLiveDocument } from './load-document';
 import { readSettings } from './settings';
-import { sql, type Sql } from './sql';
+import { sql, type Queries, type Sql } from './sql';
 import type { Before, Transaction } from './transaction';
 
 /** What a state may hold beyond twice its text, in bytes, before its document is started afresh. */
@@ -15,7 +15,7 @@ export async function loadMergeTools(
   tx: Transaction,
   payloads: (Payload | null | undefined)[],
 ): Promise<MergeTools> {
-  const Document = payloads.some((payload) => payload?.live) ? await loadLiveDocument() : null;
+  const Document = payloads.some((it) => it?.live ?? it?.place) ? await loadLiveDocument() : null;
   const documents = () => {
     if (!Document) throw new Error('A merge met a document that it was not prepared for');
     return Document;
@@ -27,6 +27,24 @@ export async function loadMergeTools(
 async function newDocument(tx: Transaction, body: string): Promise<LiveState> {
   const Document = await loadLiveDocument();
   return { id: tx.newId(), state: Document.of(body, tx.newId()).encode() };
+}
+
+/**
+ * A note as an editor should have it. In a shared notebook a note stores no document until someone types
+ * in it, so this seeds one, alike on every device that has the same version. `seeded` saves doing so twice.
+ */
+export async function loadForEditing(
+  db: Queries,
+  id: string,
+  seeded?: LiveState,
+): Promise<NotePayload | undefined> {
+  const version = (await loadVersions(db, [id])).get(id);
+  if (version?.type !== 'note' || !version.payload) return undefined;
+  const [note, writeId] = [version.payload, version.lineage[0]];
+  if (note.live || !note.place) return note;
+  if (seeded?.id === writeId) return { ...note, live: seeded };
+  const document = (await loadLiveDocument()).of(note.body, `${id} ${writeId}`);
+  return { ...note, live: { id: writeId, state: document.encode() } };
 }
 
 /** A document keeps a trace of every edit, so in time the traces outweigh the text. */
@@ -54,7 +72,7 @@ export async function seedDocuments(tx: Transaction, noteIds: Sql): Promise<void
   const id = sql`note.id`;
   const ids = await tx.column<string>(sql`
     SELECT id FROM ${noteIds} AS note
-    WHERE ${factOf(id, 'size')} AND ${fieldOf(id, 'live')} IS NULL AND ${fieldOf(id, 'deletedAt')} IS NULL`);
+    WHERE ${fieldOf(id, 'body')} IS NOT NULL AND ${fieldOf(id, 'live')} IS NULL AND ${fieldOf(id, 'deletedAt')} IS NULL`);
   if (ids.length === 0) return;
   for (const [id, note] of await loadPayloads(tx, 'note', ids)) await startDocument(tx, id, note);
 }

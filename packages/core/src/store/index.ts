@@ -2,7 +2,7 @@
 export { batchScale, inBatches } from './batches';
 export { DeviceValue } from './device-value';
 export { deleteItems, editFilings, editItems, putItems } from './edit';
-export { ALL_ITEMS, factOf, fieldOf, itemsWhere } from './items';
+export { ALL_ITEMS, factOf, fieldOf, itemsIn, itemsWhere, PLACED_ITEMS, spaceOf } from './items';
 export { loadPayload, loadPayloads, loadVersions, requireNote } from './items';
 export { among, anyOf, except, join, raw, setOf, sql, type Queries, type Sql } from './sql';
 export { explainDiskFull, Store } from './store';

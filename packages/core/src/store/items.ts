@@ -4,10 +4,14 @@ import type { ItemType, NotePayload, Payload, Payloads, Version } from '../model
 import { raw, setOf, sql, type Queries, type Sql } from './sql';
 import type { Transaction } from './transaction';
 
-type ItemRow = Omit<Version, 'lineage' | 'payload'> & { lineage: string; payload: string | null };
+type ItemRow = Omit<Version, 'lineage' | 'payload' | 'isMadeHere'> & {
+  lineage: string;
+  payload: string | null;
+  isMadeHere: number;
+};
 
 /** What the server holds of an item. */
-export type Receipt = Pick<Version, 'id' | 'revision' | 'storedAt' | 'keyId' | 'noteKey'>;
+export type Receipt = Pick<Version, 'id' | 'revision' | 'storedAt' | 'keyId' | 'noteKey' | 'epoch'>;
 
 /** The ids of the items, tombstones included, that meet a condition on `id` or `type`. */
 export const itemsWhere = (condition: Sql): Sql => sql`(SELECT id FROM items WHERE ${condition})`;
@@ -16,6 +20,16 @@ export const ALL_ITEMS = sql`(SELECT id FROM items)`;
 export const ITEM_KEYS = sql`(SELECT id, key_id AS keyId FROM items)`;
 /** A condition for `itemsWhere`: the server holds it under this key. Null stands for none. */
 export const isUnderKey = (keyId: string | null): Sql => sql`(key_id IS ${keyId})`;
+
+/** The items that are in a shared notebook, tombstones included, each with its `spaceId` and `epoch`. */
+export const PLACED_ITEMS = sql`(SELECT id, space_id AS spaceId, epoch FROM items
+  INDEXED BY items_by_space WHERE space_id IS NOT NULL)`;
+/** What is in a set of shared notebooks. */
+export const itemsIn = (spaceIds: Sql): Sql => sql`(SELECT items.id FROM ${spaceIds} AS space
+  CROSS JOIN items INDEXED BY items_by_space ON space_id = space.id)`;
+/** For other tables' queries: the shared notebook that the item with this id is in, or null. */
+export const spaceOf = (id: Sql): Sql => sql`(SELECT space_id FROM items INDEXED BY placed_items
+  WHERE items.id = ${id} AND space_id IS NOT NULL)`;
 
 const FACTS = {
   payload: 'payload',
@@ -43,12 +57,14 @@ export function printPayload(payload: Payload | null): string | null {
 export async function loadVersions(db: Queries, ids: string[]): Promise<Map<string, Version>> {
   const rows = await db.all<ItemRow>(sql`
     SELECT id, type, revision, lineage, generation, written_at AS writtenAt,
-      stored_at AS storedAt, key_id AS keyId, note_key AS noteKey, payload
+      stored_at AS storedAt, key_id AS keyId, note_key AS noteKey, payload,
+      space_id AS spaceId, epoch, is_made_here AS isMadeHere
     FROM items WHERE id IN ${setOf(ids)}`);
   return new Map(
     rows.map((row) => {
       const lineage = JSON.parse(row.lineage) as Lineage;
-      return [row.id, { ...row, lineage, payload: parsePayload(row.payload) } as Version];
+      const [payload, isMadeHere] = [parsePayload(row.payload), !!row.isMadeHere];
+      return [row.id, { ...row, lineage, payload, isMadeHere } as Version];
     }),
   );
 }
@@ -92,10 +108,14 @@ export async function saveVersions(db: Transaction, versions: Version[]): Promis
       version.keyId,
       version.noteKey,
       printPayload(version.payload),
+      version.spaceId,
+      version.epoch,
+      Number(version.isMadeHere),
     ]),
     (values) => sql`
       REPLACE INTO items
-        (id, type, revision, lineage, generation, written_at, stored_at, key_id, note_key, payload)
+        (id, type, revision, lineage, generation, written_at, stored_at, key_id, note_key, payload,
+          space_id, epoch, is_made_here)
       VALUES ${values}`,
   );
 }
@@ -106,15 +126,23 @@ export function deleteItemRows(db: Queries, ids: string[]): Promise<void> {
 
 export function recordReceipts(db: Queries, receipts: Receipt[]): Promise<void> {
   return db.runBulk(
-    receipts.map((it) => [it.id, it.revision, it.storedAt, it.keyId, it.noteKey]),
+    receipts.map((it) => [it.id, it.revision, it.storedAt, it.keyId, it.noteKey, it.epoch]),
     (values) => sql`
-      UPDATE items SET revision = column2, stored_at = column3, key_id = column4, note_key = column5
+      UPDATE items SET revision = column2, stored_at = column3, key_id = column4, note_key = column5,
+        epoch = column6
       FROM (VALUES ${values}) WHERE id = column1`,
   );
 }
 
 export function forgetReceipts(db: Queries): Promise<void> {
-  return db.run(sql`UPDATE items SET revision = 0, stored_at = NULL, key_id = NULL`);
+  return db.run(sql`UPDATE items SET revision = 0, stored_at = NULL, key_id = NULL, epoch = NULL`);
+}
+
+/** Takes the tombstones of a set out of their shared notebooks, and returns their ids. */
+export function unplaceTombstones(db: Queries, ids: Sql): Promise<string[]> {
+  return db.column(
+    sql`UPDATE items SET space_id = NULL WHERE id IN ${ids} AND payload IS NULL RETURNING id`,
+  );
 }
 
 export function forgetNoteKeys(db: Queries): Promise<void> {

@@ -272,6 +272,23 @@ const MIGRATIONS: Migration[] = [
   -- Notes that others have changed since the user last looked at them on this device.
   CREATE TABLE unseen_notes (note_id TEXT PRIMARY KEY) WITHOUT ROWID;
   `,
+  `
+  ALTER TABLE items ADD COLUMN space_id TEXT;
+  ALTER TABLE items ADD COLUMN epoch TEXT;
+  ALTER TABLE items ADD COLUMN is_made_here INTEGER NOT NULL DEFAULT 0;
+  CREATE INDEX placed_items ON items (id, space_id) WHERE space_id IS NOT NULL;
+  CREATE INDEX items_by_space ON items (space_id, epoch, id) WHERE space_id IS NOT NULL;
+
+  ALTER TABLE rosters RENAME COLUMN note_id TO item_id;
+  ALTER TABLE rosters RENAME COLUMN note_key TO space_key;
+  ALTER TABLE rosters ADD COLUMN epochs TEXT NOT NULL DEFAULT '{}';
+  ALTER TABLE rosters ADD COLUMN is_caught_up INTEGER NOT NULL DEFAULT 0;
+
+  -- A note's notebook_id is that of its place if it has one, and otherwise that of its filing.
+  ALTER TABLE notes ADD COLUMN placed_in TEXT;
+  ALTER TABLE notes ADD COLUMN filed_in TEXT;
+  UPDATE notes SET filed_in = notebook_id WHERE notebook_id IS NOT NULL;
+  `,
 ];
 
 async function countAppliedMigrations(database: Database): Promise<number> {

@@ -1,6 +1,6 @@
 import { snippetOf } from '@shn/markdown/text';
 import { idsOf, mapInTurns, nameKey, noteIdOf, ofType } from '../model';
-import type { Content, NotePayload, SqlValue } from '../model';
+import type { Content, NotePayload, SqlValue, Version } from '../model';
 import { isBoardNote } from '../model/board-outline';
 import { raw, setOf, sql, type Queries, type Sql } from './sql';
 import type { Transaction } from './transaction';
@@ -12,7 +12,7 @@ export async function indexItems(db: Transaction, items: Content[]): Promise<voi
 
   await replaceRows(db, 'notebooks', ofType(items, 'notebook'), (notebook) => [
     notebook.title,
-    notebook.parentId,
+    notebook.place?.notebookId ?? notebook.parentId,
     notebook.deletedAt,
   ]);
   await replaceRows(db, 'tags', ofType(items, 'tag'), (tag) => [
@@ -48,11 +48,16 @@ async function projectNoteRows(db: Transaction, notes: Content<'note'>[]): Promi
     id,
     note ? (note.deletedAt ? 'trashed' : 'live') : 'absent',
     ...readers.map((read) => note && read(note)),
+    ...twice(note?.place?.notebookId),
   ]);
-  await upsertNotes(db, ['state', ...Object.keys(NOTE_COLUMNS)], rows);
+  const columns = ['state', ...Object.keys(NOTE_COLUMNS), 'placed_in'];
+  await upsertNotes(db, columns, rows, 'coalesce(excluded.placed_in, filed_in)');
 }
 
-/** A note of the set `borrowed` is not in this account's Trash, nor one of its daily notes or conflicts. */
+/**
+ * A note of the set `borrowed` is none of this account's daily notes or conflicts. It is in this
+ * account's Trash only as part of a shared notebook.
+ */
 export async function unindexOwnersMarks(
   db: Queries,
   items: Content[],
@@ -63,9 +68,30 @@ export async function unindexOwnersMarks(
     .map(({ id }) => id);
   if (ids.length === 0) return;
   await db.run(sql`
-    UPDATE notes SET state = iif(state = 'trashed', 'absent', state),
-      deleted_at = NULL, daily_date = NULL, conflict_of = NULL
+    UPDATE notes SET state = iif(state = 'trashed' AND placed_in IS NULL, 'absent', state),
+      deleted_at = iif(placed_in IS NULL, NULL, deleted_at), daily_date = NULL, conflict_of = NULL
     WHERE id IN ${setOf(ids)} AND id IN ${borrowed}`);
+}
+
+/** Call for other people's notes as the server holds them: their dates sort no later than their arrival. */
+export function capDates(db: Queries, versions: Version[]): Promise<void> {
+  const rows = versions.flatMap(({ id, type, payload, storedAt }) => {
+    if (type !== 'note' || !payload || !storedAt) return [];
+    return [
+      [
+        id,
+        ...[payload.createdAt, payload.updatedAt].map((time) =>
+          time < storedAt ? time : storedAt,
+        ),
+      ],
+    ];
+  });
+  return db.runBulk(
+    rows,
+    (values) => sql`
+      UPDATE notes SET created_at = column2, updated_at = column3 FROM (VALUES ${values})
+      WHERE id = column1 AND (created_at, updated_at) != (column2, column3)`,
+  );
 }
 
 async function projectFilings(db: Queries, items: Content<'filing'>[]) {
@@ -73,13 +99,14 @@ async function projectFilings(db: Queries, items: Content<'filing'>[]) {
   const filings = items.map(({ id, payload }) => ({ id: noteIdOf(id), filing: payload }));
   await upsertNotes(
     db,
-    ['notebook_id', 'pinned', 'reminder_at'],
+    ['pinned', 'reminder_at', 'filed_in'],
     filings.map(({ id, filing }) => [
       id,
-      filing?.notebookId ?? null,
       filing?.pinned ? 1 : 0,
       filing?.reminderAt ?? null,
+      ...twice(filing?.notebookId),
     ]),
+    'coalesce(placed_in, excluded.filed_in)',
   );
   const rowOf = await findRows(db, filings);
   const rows = filings.map(({ id }) => rowOf(id));
@@ -90,14 +117,19 @@ async function projectFilings(db: Queries, items: Content<'filing'>[]) {
   );
 }
 
-/** A note and its filing share a row, and either may arrive first. Each row starts with the id. */
-function upsertNotes(db: Queries, columns: string[], rows: SqlValue[][]): Promise<void> {
+const twice = (notebookId: string | null = null) => [notebookId, notebookId];
+
+/**
+ * A note and its filing share a row, and either may arrive first. Each of `rows` has the id, then
+ * `columns`, then the notebook for a new row. `notebookId` gives that of a row which exists.
+ */
+function upsertNotes(db: Queries, columns: string[], rows: SqlValue[][], notebookId: string) {
   const updates = columns.map((column) => `${column} = excluded.${column}`);
   return db.runBulk(
     rows,
     (values) => sql`
-      INSERT INTO notes (id, ${raw(columns.join())}) VALUES ${values}
-      ON CONFLICT (id) DO UPDATE SET ${raw(updates.join())}`,
+      INSERT INTO notes (id, ${raw(columns.join())}, notebook_id) VALUES ${values}
+      ON CONFLICT (id) DO UPDATE SET ${raw(updates.join())}, notebook_id = ${raw(notebookId)}`,
   );
 }
 

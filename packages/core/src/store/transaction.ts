@@ -1,5 +1,5 @@
 import { extendLineage, type WriteId } from '@shn/protocol';
-import type { Content, GiveWay, Ports, Version } from '../model';
+import { placeOf, type Content, type GiveWay, type Ports, type Version } from '../model';
 import { Queries } from './sql';
 
 /** What a listener may care about: a type of item, or a part of the device's own state. */
@@ -70,6 +70,9 @@ export class Transaction extends Queries {
       storedAt: parents[0]?.storedAt ?? null,
       keyId: parents[0]?.keyId ?? null,
       noteKey: parents[0]?.noteKey ?? null,
+      spaceId: (payload ? placeOf(payload)?.spaceId : parents[0]?.spaceId) ?? null,
+      epoch: parents[0]?.epoch ?? null,
+      isMadeHere: true,
       writtenAt: this.now,
     } as Version;
   }

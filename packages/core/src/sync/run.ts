@@ -13,6 +13,7 @@ import {
   queueConversion,
   sealQuarantined,
 } from './upkeep/conversion';
+import { acceptAgain } from './upkeep/invitations';
 import { revokeLinks, updateLinks } from './upkeep/links';
 import { renewRosters } from './upkeep/reissue';
 import { publishKeyring } from './upkeep/server-keyring';
@@ -31,6 +32,7 @@ export async function runSync(run: SyncRun): Promise<void> {
     await retryLocked(store, keys);
     if (state.needsPublishing && state.trusted) await publishKeyring(run, state, state.trusted);
     if (!outgoing) return 'cannot-send';
+    if (await acceptAgain(run)) return 'behind';
 
     await run.tidyUp(serverTime, mode === 'on');
     if (mode === 'on') await store.write(releaseWithheld);

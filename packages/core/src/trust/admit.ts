@@ -1,56 +1,41 @@
-import { isRosterSigned, openRosterAsMember, openRosterAsOwner } from '@shn/crypto';
+import { openEpochs, openRosterAsMember, openRosterAsOwner } from '@shn/crypto';
 import type { Item, Roster } from '@shn/protocol';
 import { dequal } from 'dequal';
-import { idsOf, type ReadProblem } from '../model';
-import { ALL_ITEMS, among, setOf, type Queries } from '../store';
-import { readOwner } from './account';
+import type { ReadProblem } from '../model';
 import { expectsPlain, type Keys } from './keychain';
-import { hasChangedKeys, loadPins, type Pins } from './pins';
-import { isBorrowing, loadAccesses, type Access } from './rosters';
+import { isHijack, isSignedByOwner, type Knowledge } from './knowledge';
+import { isBorrowing, type Access } from './rosters';
 
-/** What the device knows that bears on the rosters of some items. */
-export interface Knowledge {
-  userId: string | undefined;
-  accesses: Map<string, Access>;
-  pins: Pins;
-  /** Those of the shared items that it has a version of. */
-  present: Set<string>;
-}
+/** How an item must be read: like any of this account's `own`, as `plain`, or under this key. */
+export type Reading = ReadProblem | 'own' | 'plain' | { spaceKey: string };
 
 export interface Admission {
   /** What to believe from now on, if that has changed. */
   access?: Access;
-  /** `own` is like any item of this account's. */
-  reading: ReadProblem | 'own' | 'plain' | { noteKey: string };
-}
-
-export async function gatherKnowledge(db: Queries, items: Item[]): Promise<Knowledge> {
-  // What was fetched while locked may be unlocked after signing out.
-  const userId = (await readOwner(db))?.userId ?? undefined;
-  const shared = setOf(idsOf(items.filter(({ roster }) => roster)));
-  return {
-    userId,
-    accesses: await loadAccesses(db, idsOf(items)),
-    pins: await loadPins(db, userId ?? ''),
-    present: new Set(await db.ids(among(shared, ALL_ITEMS))),
-  };
+  reading: Reading;
 }
 
 export function isSomeoneElses({ roster }: Item, userId: string | undefined): boolean {
   return roster !== undefined && roster.owner.userId !== userId;
 }
 
-/** Decides what to believe of an item's roster, and so under which key the item must open. */
+/** Decides what to believe of an item's own roster, and so under which key the item must open. */
 export async function admit(item: Item, keys: Keys, knowledge: Knowledge): Promise<Admission> {
-  const known = knowledge.accesses.get(item.id);
-  if (!item.roster && !known) return { reading: 'own' };
-  if (item.type !== 'note') return { reading: 'tampered' };
-  if (!knowledge.userId) return { reading: 'locked' };
-  if (item.roster && isSomeoneElses(item, knowledge.userId))
+  const { userId, accesses, rosters } = knowledge;
+  const known = rosters.get(item.id);
+  if (!item.roster && !known)
+    return { reading: isBorrowing(accesses.get(item.id)) ? 'tampered' : 'own' };
+  if (item.type !== 'note' && item.type !== 'notebook') return { reading: 'tampered' };
+  if (!userId) return { reading: 'locked' };
+  if (item.roster && isSomeoneElses(item, userId))
     return admitAsMember(item, item.roster, keys, knowledge);
-  if (isBorrowing(known)) return { reading: 'tampered' };
+  if (isBorrowing(accesses.get(item.id))) return { reading: 'tampered' };
   return admitAsOwner(item, keys, known?.role === 'owner' ? known : undefined);
 }
+
+/** A device stays caught up only while the roster stays the same. */
+const isStillCaughtUp = (known: Access | undefined, roster: Roster | null) =>
+  !!known?.isCaughtUp && known.role !== 'revoked' && dequal(known.roster, roster);
 
 const shareIdsOf = (roster: Roster | null) => roster?.members.map(({ shareId }) => shareId) ?? [];
 
@@ -65,7 +50,7 @@ async function admitAsOwner(item: Item, keys: Keys, known?: Access): Promise<Adm
       !shown?.members.some((it) => it.shareId === shareId && it.permission === permission),
   );
   const left = item.leftShareIds ?? [];
-  const believing = (roster: Roster | null, noteKey: string | null, gone: string[]): Access => {
+  const believing = (roster: Roster | null, spaceKey: string | null, gone: string[]): Access => {
     const [before, now] = [shareIdsOf(mine), shareIdsOf(roster)];
     // Serials alone would not do: the server could hide an invitation until after its revocation.
     const ended = new Set([
@@ -76,16 +61,19 @@ async function admitAsOwner(item: Item, keys: Keys, known?: Access): Promise<Adm
     const isAgreed = roster === shown && !now.some((id) => ended.has(id));
     const state = !shown ? (roster ? 'lost' : 'none') : isAgreed ? 'agreed' : 'stale';
     const serverSerial = shown?.serial ?? 0;
-    return { role: 'owner', roster, state, noteKey, serverSerial, leftShareIds: [...ended] };
+    return {
+      ...{ spaceId: item.id, role: 'owner', roster, state, serverSerial, leftShareIds: [...ended] },
+      ...{ spaceKey, epochs: known?.epochs ?? {}, isCaughtUp: isStillCaughtUp(known, roster) },
+    };
   };
-  const disputed = believing(mine, known?.noteKey ?? null, [
+  const disputed = believing(mine, known?.spaceKey ?? null, [
     ...left,
     ...(dropped ?? []).map(({ shareId }) => shareId),
   ]);
 
   if (!shown) return { access: disputed, reading: 'own' };
   if (!shown.seal) {
-    if (item.cipherText) return { access: disputed, reading: 'tampered' };
+    if (item.cipherText && !item.spaceId) return { access: disputed, reading: 'tampered' };
     const isBelieved = !isBehind && expectsPlain(keys) && !(mode === 'on' && mine?.seal);
     return { access: isBelieved ? believing(shown, null, left) : disputed, reading: 'own' };
   }
@@ -93,50 +81,58 @@ async function admitAsOwner(item: Item, keys: Keys, known?: Access): Promise<Adm
   if (!vault) return { reading: 'locked' };
   const { keyId } = vault.keyring;
   const isOutdated = isBehind || (mine?.seal?.keyId === keyId && shown.seal.keyId !== keyId);
-  const noteKey = await openRosterAsOwner(vault, item.id, shown);
-  if (!noteKey) {
+  const spaceKey = await openRosterAsOwner(vault, item.id, shown);
+  if (!spaceKey) {
     if (await vault.findKey(shown.seal.keyId)) return { access: disputed, reading: 'tampered' };
     // The key is a former one. If a member wrote this version, no device of ours can send it again.
     const isGivenUp = isOutdated && mode === 'on' && vault.follows(shown.seal.keyId);
     return { access: disputed, reading: isGivenUp ? 'outdated' : 'unverified' };
   }
-  if (!isOutdated) return { access: believing(shown, noteKey, left), reading: { noteKey } };
+  // What is in a notebook may be under the keys of any roster that this account has written.
+  const epochs = {
+    ...known?.epochs,
+    ...(await openEpochs(keys.primitives, item.id, shown, spaceKey)),
+  };
+  if (!isOutdated)
+    return { access: { ...believing(shown, spaceKey, left), epochs }, reading: { spaceKey } };
   // Someone whose share has been revoked since holds that key.
-  return { access: disputed, reading: mode === 'on' ? 'outdated' : { noteKey } };
+  return { access: { ...disputed, epochs }, reading: mode === 'on' ? 'outdated' : { spaceKey } };
 }
 
 async function admitAsMember(
   { id, cipherText, leftShareIds = [] }: Item,
   roster: Roster,
-  { state: keyState, vault, primitives }: Keys,
-  { userId, accesses, pins, present }: Knowledge,
+  keys: Keys,
+  knowledge: Knowledge,
 ): Promise<Admission> {
-  const known = accesses.get(id);
-  const me = roster.members.find((member) => member.userId === userId);
-  const isSameOwner = known?.roster?.owner.email === roster.owner.email;
-  // Taking one of this account's own notes for a share would send its next edit to that "owner".
-  const isHijack = present.has(id) && (isBorrowing(known) ? !isSameOwner : keyState.isRequired);
-  if (!me || isHijack) return { reading: 'tampered' };
+  const { state: keyState, vault, primitives } = keys;
+  const me = roster.members.find((member) => member.userId === knowledge.userId);
+  if (!me || isHijack(id, roster, keys, knowledge)) return { reading: 'tampered' };
 
-  // Once a note has been encrypted, only its owner's signature changes who reads it, or how.
-  const sealedSerial = isSameOwner && known.roster?.seal ? known.roster.serial : 0;
-  if (roster.serial < sealedSerial) return { reading: 'outdated' };
-  if (roster.seal || sealedSerial) {
-    const isOwners = isRosterSigned(primitives, id, roster) && !hasChangedKeys(pins, roster.owner);
-    if (!isOwners) return { reading: 'tampered' };
-  }
+  // Once a space has been encrypted, only its owner's signature changes who reads it, or how.
+  const ofThisOwner = (access?: Access) =>
+    access?.roster?.owner.email === roster.owner.email ? access : undefined;
+  const known = ofThisOwner(knowledge.rosters.get(id));
+  if (known?.roster?.seal && roster.serial < known.roster.serial) return { reading: 'outdated' };
+  const wasSealed = known?.roster?.seal ?? ofThisOwner(knowledge.accesses.get(id))?.roster?.seal;
+  if ((roster.seal ?? wasSealed) && !isSignedByOwner(id, roster, keys, knowledge))
+    return { reading: 'tampered' };
 
-  const state = 'agreed' as const;
-  const access = { role: me.permission, roster, state, leftShareIds, serverSerial: roster.serial };
+  const access: Access = {
+    ...{ spaceId: id, role: me.permission, roster, state: 'agreed', serverSerial: roster.serial },
+    ...{ spaceKey: null, epochs: known?.epochs ?? {}, isCaughtUp: isStillCaughtUp(known, roster) },
+    leftShareIds,
+  };
   if (!roster.seal) {
     if (cipherText) return { reading: 'tampered' };
-    return { access: { ...access, noteKey: null }, reading: 'plain' };
+    return { access, reading: 'plain' };
   }
   if (!vault) return { reading: 'locked' };
   // The account's keys may be those on offer, which this device has yet to unlock.
   if (!dequal(me.publicKeys, vault.keyring.publicKeys))
     return { reading: keyState.offered ? 'locked' : 'other-keys' };
-  const noteKey = await openRosterAsMember(vault, id, roster, me);
-  if (!noteKey) return { reading: 'tampered' };
-  return { access: { ...access, noteKey }, reading: { noteKey } };
+  const spaceKey = await openRosterAsMember(vault, id, roster, me);
+  if (!spaceKey) return { reading: 'tampered' };
+  const epochs = { ...access.epochs, ...(await openEpochs(primitives, id, roster, spaceKey)) };
+  return { access: { ...access, spaceKey, epochs }, reading: { spaceKey } };
 }

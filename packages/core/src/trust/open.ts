@@ -1,12 +1,22 @@
-import { inWorkers, JsonCipher, openItem, openSharedNote } from '@shn/crypto';
+import { inWorkers, openItem, openSharedNote } from '@shn/crypto';
 import type { Opened, OpenFailure } from '@shn/crypto';
 import type { Item } from '@shn/protocol';
-import { isFilingId, isItemType, PAYLOAD_VERSION, payloadSchemas } from '../model';
-import type { ReadProblem, Version } from '../model';
+import {
+  isFilingId,
+  isItemType,
+  PAYLOAD_VERSION,
+  payloadSchemas,
+  placeOf,
+  withPlace,
+} from '../model';
+import type { Payload, ReadProblem, Version } from '../model';
 import type { Incoming } from '../model/plan/inputs';
 import type { Store } from '../store';
-import { admit, gatherKnowledge, isSomeoneElses, type Admission } from './admit';
+import { admit, isSomeoneElses, type Admission, type Reading } from './admit';
+import { admitPlaced } from './admit-placed';
+import { cachingCiphers, type CipherOf } from './ciphers';
 import { expectsPlain, type Keys } from './keychain';
+import { gatherKnowledge } from './knowledge';
 import { isBorrowing, type Access } from './rosters';
 
 export interface OpenedItem extends Incoming {
@@ -32,23 +42,52 @@ export async function openItems(
   options: OpenOptions = {},
 ): Promise<OpenedItem[]> {
   const knowledge = await store.read((db) => gatherKnowledge(db, items));
+  const admissions = new Map<string, Admission>();
+  if (keys.mode !== 'locked') {
+    // Every roster comes first, since an item's may be that of a notebook anywhere in the list.
+    await inWorkers(items, async (item) => {
+      if (item.roster) await store.giveWay();
+      admissions.set(item.id, await admit(item, keys, knowledge));
+    });
+  }
+  const spaceNamed = (id: string): Partial<Admission> => {
+    const { access = knowledge.rosters.get(id), reading } = admissions.get(id) ?? {};
+    return { access, reading };
+  };
+  const cipherOf = cachingCiphers(keys.primitives);
+
   return inWorkers(items, async (item): Promise<OpenedItem> => {
     await store.giveWay();
+    const space = item.spaceId ? spaceNamed(item.spaceId) : undefined;
     const isBorrowed =
-      isSomeoneElses(item, knowledge.userId) || isBorrowing(knowledge.accesses.get(item.id));
-    if (keys.mode === 'locked') return { item, isBorrowed, version: 'locked' };
-    const { access, reading } = await admit(item, keys, knowledge);
-    return { item, isBorrowed, access, version: await read(item, reading, keys, options) };
+      isSomeoneElses(item, knowledge.userId) ||
+      [knowledge.accesses.get(item.id), space?.access].some(isBorrowing);
+    const own = admissions.get(item.id);
+    if (!own) return { item, isBorrowed, version: 'locked' };
+
+    const reading = space ? admitPlaced(item, space, keys, knowledge) : own.reading;
+    const isUnderSpentKey =
+      space?.access?.isCaughtUp && item.epoch !== space.access.roster?.seal?.epoch;
+    const version = await read(item, reading, keys, cipherOf, options);
+    // A member is shown no roster of an item in a shared notebook.
+    const access = space && isBorrowed ? undefined : own.access;
+    return { item, isBorrowed, isUnderSpentKey, access, version };
   });
 }
 
-async function read(item: Item, reading: Admission['reading'], keys: Keys, options: OpenOptions) {
+async function read(
+  item: Item,
+  reading: Reading,
+  keys: Keys,
+  cipherOf: CipherOf,
+  options: OpenOptions,
+) {
   if (reading === 'own') return readOwn(item, keys, options);
   if (reading === 'plain') return toVersion(item, item.content, { keyId: null, noteKey: null });
   if (typeof reading === 'string') return reading;
   const { keyId, cipherText } = item;
   if (!keyId || !cipherText) return 'tampered';
-  const cipher = await JsonCipher.of(keys.primitives, reading.noteKey);
+  const cipher = await cipherOf(reading.spaceKey);
   return fromOpened(item, keyId, await openSharedNote(cipher, item, keyId, cipherText));
 }
 
@@ -75,7 +114,11 @@ function toVersion(
   const { id, type, revision, lineage, generation, storedAt, updatedAt: writtenAt } = item;
   if (!isItemType(type)) return 'newer-version';
   if (isFilingId(id) !== (type === 'filing')) return 'unreadable';
-  const header = { id, type, revision, lineage, generation, storedAt, writtenAt, keyId, noteKey };
+  const { spaceId = null, epoch = null } = item;
+  const header = {
+    ...{ id, type, revision, lineage, generation, storedAt, writtenAt },
+    ...{ keyId, noteKey, spaceId, epoch, isMadeHere: false },
+  };
   if (item.deleted) return { ...header, payload: null };
 
   if (typeof content !== 'object' || !content) return 'unreadable';
@@ -86,5 +129,12 @@ function toVersion(
   const { data: payload } = payloadSchemas[type].safeParse(
     isDated ? { ...times, ...content } : content,
   );
-  return payload ? ({ ...header, payload } as Version) : 'unreadable';
+  if (!payload) return 'unreadable';
+  return { ...header, payload: inItsSpace(payload, spaceId) } as Version;
+}
+
+/** The item's clear field says which space it is in. A script may have left its place out, or behind. */
+function inItsSpace(payload: Payload, spaceId: string | null): Payload {
+  if ((placeOf(payload)?.spaceId ?? null) === spaceId) return payload;
+  return withPlace(payload, spaceId ? { spaceId, notebookId: spaceId } : undefined);
 }

@@ -24,7 +24,10 @@ export function quarantine(
       item.type === 'note' && !item.deleted ? item.updatedAt : null,
       JSON.stringify(item),
     ]),
-    (values) => sql`REPLACE INTO quarantine VALUES ${values}`,
+    // Each keeps its turn, so that a shared notebook is tried again before what is in it.
+    (values) => sql`
+      INSERT INTO quarantine VALUES ${values} ON CONFLICT DO UPDATE
+      SET problem = excluded.problem, note_updated_at = excluded.note_updated_at, item = excluded.item`,
   );
 }
 
@@ -38,6 +41,13 @@ export function judgeAgain(db: Queries): Promise<void> {
   return db.run(sql`
     UPDATE quarantine SET problem = 'locked'
     WHERE problem IN ('unverified', 'tampered', 'outdated', 'other-keys')`);
+}
+
+/** Call when these shared notebooks have another roster: what waited in them may open now. */
+export function judgeAgainIn(db: Queries, spaceIds: string[]): Promise<void> {
+  return db.run(sql`
+    UPDATE quarantine SET problem = 'locked'
+    WHERE problem IN ('awaits-owner', 'unverified') AND item ->> 'spaceId' IN ${setOf(spaceIds)}`);
 }
 
 /** All that have one of these problems, or those of them that are among `ids`. */

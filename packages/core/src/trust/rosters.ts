@@ -1,8 +1,17 @@
+import { epochOf } from '@shn/crypto';
 import type { Member, Permission, Roster } from '@shn/protocol';
-import { DeviceValue, join, setOf, sql, type Queries, type Sql } from '../store';
+import { idsOf, placeOf, type Content } from '../model';
+import { anyOf, DeviceValue, itemsIn, join, PLACED_ITEMS, setOf, spaceOf, sql } from '../store';
+import type { Before, Queries, Sql } from '../store';
+import { quarantinedFor } from './quarantine';
 
-/** `revoked` is someone else's note that this account has lost or left. */
+// A space is a note or a notebook that has a roster, with whatever is in that notebook. While an item
+// is in a shared notebook, any roster of its own lies dormant.
+
+/** `revoked` is someone else's item that this account has lost or left. */
 export type Role = 'owner' | Permission | 'revoked';
+
+export type Rights = Exclude<Role, 'revoked'>;
 
 /** How the server's roster compares with the one that this device believes. */
 export type RosterState =
@@ -14,14 +23,20 @@ export type RosterState =
   /** Neither has one. */
   | 'none';
 
-/** This account's access to a note that is or was shared. */
+/** This account's access to a space. */
 export interface Access {
+  /** The note or notebook that has the roster. */
+  spaceId: string;
   role: Role;
   /** The newest roster that this device believes, if it believes any. */
   roster: Roster | null;
   state: RosterState;
   /** In base64, if the roster is sealed. */
-  noteKey: string | null;
+  spaceKey: string | null;
+  /** By epoch, every key of the space that this device has known. */
+  epochs: Record<string, string>;
+  /** A whole pull has ended under this roster, so nothing new may come under a former key. */
+  isCaughtUp: boolean;
   /** Shares that have ended. An owner's device remembers each for good, whatever roster names it. */
   leftShareIds: string[];
   /** The serial of the roster that the server shows, believed or not. A write must quote it. */
@@ -34,7 +49,7 @@ export const isBorrowing = (access?: Access): boolean =>
 export const mayWrite = (access?: Access): boolean =>
   !access || access.role === 'owner' || access.role === 'edit';
 
-/** This account's note may be sent only together with a new roster. */
+/** This account's space may be sent only together with a new roster. */
 export const needsReissue = (access?: Access): boolean =>
   access?.role === 'owner' && (access.state === 'stale' || access.state === 'lost');
 
@@ -42,84 +57,157 @@ export function membersOf(access?: Access): Member[] {
   return access?.roster?.members.filter((it) => !access.leftShareIds.includes(it.shareId)) ?? [];
 }
 
-const notesWhere = (condition: Sql) => sql`(SELECT note_id AS id FROM rosters WHERE ${condition})`;
+const rostersWhere = (condition: Sql) =>
+  sql`(SELECT item_id AS id FROM rosters WHERE ${condition})`;
+const spacesWhere = (condition: Sql) =>
+  rostersWhere(sql`${condition} AND ${spaceOf(sql`item_id`)} IS NULL`);
+/** A set of spaces, and everything in them. */
+export const withContents = (spaces: Sql): Sql => anyOf(spaces, itemsIn(spaces));
+const itemsWhere = (condition: Sql) => withContents(spacesWhere(condition));
+
 const hasMember = (condition: Sql) =>
   sql`role = 'owner' AND EXISTS (SELECT 1 FROM json_each(roster, '$.members') AS member WHERE ${condition})`;
-
-export const itemsWithRole = (...roles: Role[]): Sql => notesWhere(sql`role IN (${join(roles)})`);
-/** Notes of which this device or the server has ever shown a roster. */
-export const ROSTERED_ITEMS = notesWhere(sql`TRUE`);
-/** Those of them that were really shared, as far as this device believes. */
-export const ONCE_SHARED_ITEMS = notesWhere(sql`roster IS NOT NULL`);
-/** Other people's notes. */
-export const BORROWED_ITEMS = itemsWithRole('edit', 'read');
-export const READ_ONLY_ITEMS = itemsWithRole('read');
-export const LOST_BORROWED_ITEMS = notesWhere(sql`role IN ('edit', 'read') AND state = 'lost'`);
-export const SEALED_BORROWED_ITEMS = notesWhere(sql`role != 'owner' AND note_key IS NOT NULL`);
-/** This account's notes that others can see. */
-export const LENT_ITEMS = notesWhere(
-  hasMember(sql`member.value ->> 'shareId' NOT IN (SELECT value FROM json_each(left_share_ids))`),
+const IS_LENT = hasMember(
+  sql`member.value ->> 'shareId' NOT IN (SELECT value FROM json_each(left_share_ids))`,
 );
-export const NOTES_WITH_EDITORS = notesWhere(
+const IS_BORROWED = sql`role IN ('edit', 'read')`;
+
+export const itemsWithRole = (...roles: Role[]): Sql => itemsWhere(sql`role IN (${join(roles)})`);
+/** Items of which this device or the server has ever shown a roster, and those in a shared notebook. */
+export const ROSTERED_ITEMS = anyOf(rostersWhere(sql`TRUE`), PLACED_ITEMS);
+/** Those of them that were really shared, as far as this device believes. */
+export const ONCE_SHARED_ITEMS = anyOf(rostersWhere(sql`roster IS NOT NULL`), PLACED_ITEMS);
+/** Items that have, or once had, members of their own. */
+export const ROOTS = rostersWhere(sql`role != 'revoked'`);
+/** Other people's. */
+export const BORROWED_SPACES = spacesWhere(IS_BORROWED);
+export const BORROWED_ITEMS = withContents(BORROWED_SPACES);
+export const spacesLentBy = (email: string): Sql =>
+  spacesWhere(sql`${IS_BORROWED} AND roster ->> '$.owner.email' = ${email}`);
+export const READ_ONLY_SPACES = spacesWhere(sql`role = 'read'`);
+export const READ_ONLY_ITEMS = withContents(READ_ONLY_SPACES);
+export const LOST_BORROWED_SPACES = spacesWhere(sql`${IS_BORROWED} AND state = 'lost'`);
+export const SEALED_BORROWED_ITEMS = itemsWhere(sql`role != 'owner' AND space_key IS NOT NULL`);
+/** This account's items that have members of their own, wherever a merge may have put them. */
+export const LENT_SPACES = rostersWhere(IS_LENT);
+/** This account's items that others can see. */
+export const LENT_ITEMS = withContents(LENT_SPACES);
+export const SPACES_WITH_EDITORS = spacesWhere(
   hasMember(sql`member.value ->> 'permission' = 'edit'`),
 );
-export const NOTES_TO_REISSUE = notesWhere(sql`role = 'owner' AND state IN ('stale', 'lost')`);
+export const ITEMS_WITH_EDITORS = withContents(SPACES_WITH_EDITORS);
+export const SPACES_TO_REISSUE = spacesWhere(sql`role = 'owner' AND state IN ('stale', 'lost')`);
+/** What the server holds, in this account's shared notebooks, under a former key. Each has its `spaceId`. */
+export const ITEMS_UNDER_FORMER_KEYS = sql`(SELECT item.id, spaceId FROM rosters CROSS JOIN ${PLACED_ITEMS} AS item
+  ON spaceId = item_id AND epoch != roster ->> '$.seal.epoch' WHERE role = 'owner' AND state = 'agreed')`;
 
-/** For other tables' queries. Both are null for a note that has no roster. */
-export const roleOf = (id: Sql): Sql => sql`(SELECT role FROM rosters WHERE note_id = ${id})`;
+const spaceOrSelf = (id: Sql) => sql`coalesce(${spaceOf(id)}, ${id})`;
+
+/** For other tables' queries. Both are null for an item that is in no space. */
+export const roleOf = (id: Sql): Sql =>
+  sql`(SELECT role FROM rosters WHERE item_id = ${spaceOrSelf(id)})`;
 export const lenderOf = (id: Sql, field: 'email' | 'userId'): Sql =>
-  sql`(SELECT roster -> 'owner' ->> ${field} FROM rosters WHERE note_id = ${id} AND role != 'owner')`;
+  sql`(SELECT roster -> 'owner' ->> ${field} FROM rosters WHERE item_id = ${spaceOrSelf(id)} AND role != 'owner')`;
+/** The same: what this account may do with an item that it has. */
+export const rightsIn = (id: Sql): Sql => sql`coalesce(nullif(${roleOf(id)}, 'revoked'), 'owner')`;
+/** The same: whether others can see it, or it is someone else's. */
+export const isShared = (id: Sql): Sql =>
+  sql`EXISTS (SELECT 1 FROM rosters WHERE item_id = ${spaceOrSelf(id)} AND (${IS_BORROWED} OR ${IS_LENT}))`;
 
-/** `noteIds` is a set, or a list. Leaves out the notes that have never had a roster. */
-export async function loadAccesses(
-  db: Queries,
-  noteIds: Sql | string[],
-): Promise<Map<string, Access>> {
-  if (Array.isArray(noteIds) && noteIds.length === 0) return new Map();
-  type Row = Omit<Access, 'roster' | 'leftShareIds'> & {
-    id: string;
-    roster: string | null;
-    left: string;
-  };
-  const rows = await db.all<Row>(sql`
-    SELECT note_id AS id, role, roster, state, note_key AS noteKey, left_share_ids AS "left",
-      server_serial AS serverSerial
-    FROM rosters WHERE note_id IN ${Array.isArray(noteIds) ? setOf(noteIds) : noteIds}`);
-  const parse = ({ id, roster, left, ...row }: Row): Access => ({
-    ...row,
-    roster: roster ? (JSON.parse(roster) as Roster) : null,
-    leftShareIds: JSON.parse(left) as string[],
-  });
-  return new Map(rows.map((row) => [row.id, parse(row)]));
+/** By item, the access to its space. `ids` is a set, or a list. Leaves out the items that are in none. */
+export function loadAccesses(db: Queries, ids: Sql | string[]): Promise<Map<string, Access>> {
+  return loadRows(db, ids, spaceOrSelf(sql`wanted.id`));
 }
 
 export async function loadAccess(db: Queries, id: string): Promise<Access | undefined> {
   return (await loadAccesses(db, [id])).get(id);
 }
 
-export function saveAccesses(
+/** The same for the items' own rosters, dormant or not. */
+export function loadRosters(db: Queries, ids: Sql | string[]): Promise<Map<string, Access>> {
+  return loadRows(db, ids, sql`wanted.id`);
+}
+
+/** The same for the spaces that edits would leave their items in. */
+export async function loadAccessesAfter(
   db: Queries,
-  userId: string,
-  accesses: Map<string, Access>,
-): Promise<void> {
+  edits: Content[],
+  before: Before,
+): Promise<Map<string, Access>> {
+  const spaceIdOf = ({ id, payload }: Content) =>
+    (payload ? placeOf(payload)?.spaceId : before.get(id)?.spaceId) ?? id;
+  const rosters = await loadRosters(db, [...new Set([...edits.map(spaceIdOf), ...idsOf(edits)])]);
+  return new Map(
+    edits.flatMap((edit) => {
+      // What has been withdrawn from a shared notebook cannot be put back by saving it again.
+      const own = before.has(edit.id) ? undefined : rosters.get(edit.id);
+      const access = own?.role === 'revoked' ? own : rosters.get(spaceIdOf(edit));
+      return access ? [[edit.id, access]] : [];
+    }),
+  );
+}
+
+async function loadRows(db: Queries, ids: Sql | string[], spaceId: Sql) {
+  if (Array.isArray(ids) && ids.length === 0) return new Map<string, Access>();
+  type Json = 'ids' | 'roster' | 'epochs' | 'leftShareIds';
+  type Row = Omit<Access, Json | 'isCaughtUp'> & Record<Json, string> & { isCaughtUp: number };
+  const rows = await db.all<Row>(sql`
+    SELECT json_group_array(wanted.id) AS ids, item_id AS spaceId, role, coalesce(roster, 'null') AS roster,
+      state, space_key AS spaceKey, epochs, is_caught_up AS isCaughtUp, left_share_ids AS leftShareIds,
+      server_serial AS serverSerial
+    FROM ${Array.isArray(ids) ? setOf(ids) : ids} AS wanted CROSS JOIN rosters ON item_id = ${spaceId}
+    GROUP BY item_id`);
+  return new Map(
+    rows.flatMap(({ ids, ...row }) => {
+      const access: Access = {
+        ...row,
+        roster: JSON.parse(row.roster) as Roster | null,
+        epochs: JSON.parse(row.epochs) as Access['epochs'],
+        isCaughtUp: !!row.isCaughtUp,
+        leftShareIds: JSON.parse(row.leftShareIds) as string[],
+      };
+      if (access.spaceKey) access.epochs[epochOf(access.spaceKey)] = access.spaceKey;
+      return (JSON.parse(ids) as string[]).map((id) => [id, access] as const);
+    }),
+  );
+}
+
+export function saveAccesses(db: Queries, userId: string, accesses: Access[]): Promise<void> {
   return db.runBulk(
-    [...accesses].map(([id, { role, roster, noteKey, leftShareIds, serverSerial, state }]) => [
-      ...[id, userId, role, roster && JSON.stringify(roster), noteKey],
-      ...[JSON.stringify(leftShareIds), serverSerial, state],
+    accesses.map((it) => [
+      ...[it.spaceId, userId, it.role, it.roster && JSON.stringify(it.roster), it.spaceKey],
+      ...[JSON.stringify(it.leftShareIds), it.serverSerial, it.state],
+      ...[JSON.stringify(it.epochs), Number(it.isCaughtUp)],
     ]),
     (values) => sql`REPLACE INTO rosters VALUES ${values}`,
   );
 }
 
-export function markRevoked(db: Queries, ids: string[]): Promise<void> {
-  return db.run(
-    sql`UPDATE rosters SET role = 'revoked', note_key = NULL WHERE note_id IN ${setOf(ids)}`,
-  );
+/**
+ * Call before removing these items. One that was in a shared notebook gets a row of its own, which
+ * remembers that it was someone else's, and whether it was encrypted.
+ */
+export async function markRevoked(db: Queries, ids: string[]): Promise<void> {
+  await db.run(sql`
+    INSERT OR IGNORE INTO rosters (item_id, user_id, role, roster, left_share_ids, server_serial, state)
+    SELECT gone.id, user_id, 'revoked',
+      json_remove(json_set(roster, '$.members', json_array(), '$.serial', 0), '$.seal.formerKeys'), '[]', 0, state
+    FROM ${setOf(ids)} AS gone CROSS JOIN rosters ON item_id = ${spaceOf(sql`gone.id`)}`);
+  await db.run(sql`
+    UPDATE rosters SET role = 'revoked', space_key = NULL, epochs = '{}' WHERE item_id IN ${setOf(ids)}`);
+}
+
+/** Call at the end of a pull. What waits in quarantine for a key came earlier, and is yet to be opened. */
+export function markCaughtUp(db: Queries): Promise<void> {
+  return db.run(sql`
+    UPDATE rosters SET is_caught_up = 1
+    WHERE NOT is_caught_up AND state = 'agreed' AND space_key IS NOT NULL
+      AND NOT EXISTS ${quarantinedFor('locked', 'awaits-owner')}`);
 }
 
 export function markRostersLost(db: Queries): Promise<void> {
   return db.run(
-    sql`UPDATE rosters SET server_serial = 0, state = iif(roster IS NULL, 'none', 'lost')`,
+    sql`UPDATE rosters SET server_serial = 0, is_caught_up = 0, state = iif(roster IS NULL, 'none', 'lost')`,
   );
 }
 
@@ -129,29 +217,30 @@ export function markRostersLost(db: Queries): Promise<void> {
  */
 const formerSerials = new DeviceValue<Record<string, number>>('formerSerials');
 
-export async function nextSerial(db: Queries, noteId: string, access?: Access): Promise<number> {
-  const former = (await formerSerials.get(db))?.[noteId] ?? 0;
+export async function nextSerial(db: Queries, spaceId: string, access?: Access): Promise<number> {
+  const former = (await formerSerials.get(db))?.[spaceId] ?? 0;
   return Math.max(former, access?.serverSerial ?? 0, access?.roster?.serial ?? 0) + 1;
 }
 
 /** Marks this account's rosters that are under another key than this, or below a former serial. */
 export function markStale(db: Queries, keyId: string | null): Promise<void> {
-  const belowFormerSerial = sql`(SELECT note_id FROM json_each(${formerSerials.json}) AS former
-    JOIN rosters ON note_id = former.key WHERE roster ->> 'serial' < former.value)`;
+  const belowFormerSerial = sql`(SELECT item_id FROM json_each(${formerSerials.json}) AS former
+    JOIN rosters ON item_id = former.key WHERE roster ->> 'serial' < former.value)`;
   return db.run(sql`
     UPDATE rosters SET state = 'stale' WHERE role = 'owner' AND state = 'agreed'
-      AND (roster ->> '$.seal.keyId' IS NOT ${keyId} OR note_id IN ${belowFormerSerial})`);
+      AND (roster ->> '$.seal.keyId' IS NOT ${keyId} OR item_id IN ${belowFormerSerial})`);
 }
 
-/** The notes whose rosters were stored for another account than this. */
-export const notesOfFormerAccounts = (userId: string): Sql => notesWhere(sql`user_id != ${userId}`);
+/** The items whose rosters were stored for another account than this. */
+export const spacesOfFormerAccounts = (userId: string): Sql =>
+  rostersWhere(sql`user_id != ${userId}`);
 
 /** Call once other people's notes among them are revoked. Those stay so, and the rest are private. */
 export async function forgetFormerRosters(db: Queries, userId: string): Promise<void> {
   const serials = (await formerSerials.get(db)) ?? {};
   const owned = await db.all<{ id: string; serial: number | null }>(sql`
     DELETE FROM rosters WHERE user_id != ${userId} AND role = 'owner'
-    RETURNING note_id AS id, roster ->> 'serial' AS serial`);
+    RETURNING item_id AS id, roster ->> 'serial' AS serial`);
   for (const { id, serial } of owned) serials[id] = Math.max(serials[id] ?? 0, serial ?? 0);
   await formerSerials.set(db, serials);
   await db.run(

@@ -1,9 +1,10 @@
-import { inWorkers, JsonCipher, sealItem, sealSharedNote, type KeyedRoster } from '@shn/crypto';
+import { inWorkers, sealItem, sealSharedNote, type KeyedRoster } from '@shn/crypto';
 import type { PushedItem } from '@shn/protocol';
 import { CoreError, idsOf, type NoteFile, type Version } from '../model';
 import type { Store } from '../store';
+import { cachingCiphers, type CipherOf } from './ciphers';
 import type { Keys } from './keychain';
-import { loadAccesses, type Access } from './rosters';
+import { loadRosters, type Access } from './rosters';
 
 export interface Outgoing {
   item: PushedItem;
@@ -20,39 +21,49 @@ export async function sealItems(
 ): Promise<Outgoing[]> {
   const { mode, vault, outgoing } = keys;
   if (!outgoing) throw new CoreError('locked');
-  const accesses = await store.read((db) => loadAccesses(db, idsOf(versions)));
+  const spaceIds = new Set(versions.flatMap(({ spaceId }) => spaceId ?? []));
+  const rosters = await store.read((db) => loadRosters(db, [...idsOf(versions), ...spaceIds]));
+  const cipherOf = cachingCiphers(keys.primitives);
 
   return inWorkers(versions, async (version): Promise<Outgoing> => {
     await store.giveWay();
-    const access = accesses.get(version.id);
+    const access = rosters.get(version.spaceId ?? version.id);
     if (access?.roster) {
       const isInOldForm = (access.roster.seal?.keyId ?? null) !== outgoing.keyId;
       if (access.role === 'owner' && isInOldForm) throw new CoreError('keys-changed');
-      return sealShared(version, vouched, keys, { ...access, roster: access.roster });
+      const serverSerial = rosters.get(version.id)?.serverSerial ?? 0;
+      const space = { ...access, roster: access.roster, serverSerial };
+      return sealShared(version, vouched, cipherOf, space);
     }
-    const header = headerOf(version, vouched);
+    const header = headerOf({ ...version, spaceId: null }, vouched);
     if (mode === 'off') return inTheClear(header, version);
     if (!vault) throw new CoreError('locked');
     const { payload, noteKey: former } = version;
     const { keyId, cipherText, noteKey } = await sealItem(vault, header, payload, former);
-    return { item: { ...header, keyId, cipherText }, version: { ...version, keyId, noteKey } };
+    const sent = { ...version, keyId, noteKey, epoch: null };
+    return { item: { ...header, keyId, cipherText }, version: sent };
   });
 }
 
-/** Encryption follows the note's owner: its roster decides the form, and not this account's keys. */
+/**
+ * Encryption follows a space's owner: its roster decides the form, and not this account's keys.
+ * `serverSerial` is that of the item's own roster.
+ */
 export async function sealShared(
   version: Version,
   vouched: Set<NoteFile>,
-  { primitives }: Keys,
-  { role, roster, noteKey, serverSerial }: KeyedRoster & Pick<Access, 'role' | 'serverSerial'>,
+  cipherOf: CipherOf,
+  { role, roster, spaceKey, serverSerial }: KeyedRoster & Pick<Access, 'role' | 'serverSerial'>,
 ): Promise<Outgoing> {
   const ownerId = role === 'owner' ? undefined : roster.owner.userId;
-  const header = { ...headerOf(version, vouched), ownerId, rosterSerial: serverSerial };
+  const epoch = version.spaceId ? roster.seal?.epoch : undefined;
+  const header = { ...headerOf(version, vouched), ownerId, rosterSerial: serverSerial, epoch };
   if (!roster.seal) return inTheClear(header, version);
-  if (!noteKey) throw new CoreError('locked');
-  const [{ keyId }, cipher] = [roster.seal, await JsonCipher.of(primitives, noteKey)];
-  const cipherText = await sealSharedNote(cipher, header, keyId, version.payload);
-  return { item: { ...header, keyId, cipherText }, version: { ...version, keyId, noteKey: null } };
+  if (!spaceKey) throw new CoreError('locked');
+  const { keyId } = roster.seal;
+  const cipherText = await sealSharedNote(await cipherOf(spaceKey), header, keyId, version.payload);
+  const sent = { ...version, keyId, noteKey: null, epoch: epoch ?? null };
+  return { item: { ...header, keyId, cipherText }, version: sent };
 }
 
 function headerOf(version: Version, vouched: Set<NoteFile>) {
@@ -60,10 +71,11 @@ function headerOf(version: Version, vouched: Set<NoteFile>) {
   const listed = version.type === 'note' ? (version.payload?.files ?? []) : [];
   const ids = idsOf(listed.filter((file) => vouched.has(file)));
   const [deleted, fileIds] = [payload ? undefined : true, ids.length > 0 ? ids : undefined];
-  return { id, type, revision, lineage, generation, updatedAt, deleted, fileIds };
+  const spaceId = type === 'note' || type === 'notebook' ? version.spaceId : undefined;
+  return { id, type, revision, lineage, generation, updatedAt, deleted, fileIds, spaceId };
 }
 
 function inTheClear(header: PushedItem, version: Version): Outgoing {
   const item = { ...header, content: version.payload ?? undefined };
-  return { item, version: { ...version, keyId: null, noteKey: null } };
+  return { item, version: { ...version, keyId: null, noteKey: null, epoch: null } };
 }

@@ -18,9 +18,8 @@ export const errors = {
     'They were stored by a newer version, and are untouched. Update the app to open them.',
   'unsent-changes':
     'Some changes have not reached the server yet, so nothing was removed. Sync first.',
-  'read-only':
-    'This note is shared with you for reading only. Ask its owner for the right to edit.',
-  'not-owner': 'Only its owner can share or delete a note. You can leave it instead.',
+  'read-only': 'This is shared with you for reading only. Ask its owner for the right to edit.',
+  'not-owner': 'Only its owner can do that. You can leave it instead.',
   'invalid-email': 'Enter an email address, such as name@example.org.',
   'own-address': 'That is your own address.',
   'unknown-recipient':
@@ -33,7 +32,14 @@ export const errors = {
     'The server has a version of this note that this device cannot read or trust. See the warnings in Settings first.',
   'note-undecided':
     'This note is held back on this device. First answer what sync has asked about it.',
-  'cannot-share': 'That account has this note already, from somewhere else. Share a copy of it.',
+  'cannot-share': 'That account takes no shares from you, or has this already from somewhere else.',
+  'in-shared-notebook':
+    'This is in a shared notebook, and has that notebook’s members. Move it out to share it by itself.',
+  'already-shared':
+    'This notebook holds something that is shared by itself. Open Share again to see what.',
+  'notebook-not-shareable':
+    'The app’s own notebooks cannot be shared. Move the notes to another notebook, and share that.',
+  'no-invitation': 'That invitation has been answered already, or taken back.',
   'invalid-url': 'Enter the address of your server, such as notes.example.org.',
   'not-a-notes-server':
     'Something answers at that address, but not a notes server. Check its path.',

@@ -19,7 +19,7 @@ import {
   type Connection,
 } from '../../trust';
 import { forAccount } from '../../trust/judge-keyring';
-import { giveSharedNotesNewIds } from './new-ids';
+import { giveSharedItemsNewIds } from './new-ids';
 import { describeNotesInUse } from './ownership';
 
 /**
@@ -39,7 +39,7 @@ export async function prepareToAdd(
   if (notes.owner) {
     if (await hasUnsentWorkForOthers(tx)) await copyToShelf(tx, notes);
     await leaveOwner(tx);
-    await giveSharedNotesNewIds(tx, crypto, notes.owner, destination);
+    await giveSharedItemsNewIds(tx, crypto, notes.owner, destination);
   }
   const { account, isRequired } = state;
   const kept = hasKeysToLeave ? { ...NEVER_ENCRYPTED, account, isRequired } : state;

@@ -1,15 +1,26 @@
-// An account that has ever been a member of a note cannot have a note of its own under that id.
+// An account that has ever been a member of an item cannot have one of its own under that id.
 import { toHex, type Primitives } from '@shn/crypto';
-import { filingIdOf, idsOf } from '../../model';
-import { editItems, loadVersions, sql, type Transaction } from '../../store';
+import { filingIdOf, hasFixedId, idsOf } from '../../model';
+import {
+  among,
+  editFilings,
+  editItems,
+  except,
+  itemsWhere,
+  loadVersions,
+  setOf,
+  sql,
+  type Transaction,
+} from '../../store';
 import { forgetItems, storeVersions } from '../../store/edit';
 import { enqueue } from '../../store/outbox';
 import { addressOf, BORROWED_ITEMS, loadAccesses, itemsWithRole } from '../../trust';
 import type { Connection, Owner } from '../../trust';
+import { unplaceAll } from '../notebooks/places';
 import { moveHistory } from '../history/version-rows';
 
-/** Gives a new id to each of the owner's notes that may have been shared with `account`. */
-export async function giveSharedNotesNewIds(
+/** Gives a new id to each of the owner's notes and notebooks that may have been shared with `account`. */
+export async function giveSharedItemsNewIds(
   tx: Transaction,
   crypto: Primitives,
   owner: Owner,
@@ -17,10 +28,17 @@ export async function giveSharedNotesNewIds(
 ): Promise<void> {
   // A roster does not name former members, so any other account of the server may be one.
   const isNeighbour = owner.url === account.url && addressOf(owner) !== addressOf(account);
-  for (const [id, { roster }] of await loadAccesses(tx, itemsWithRole('owner'))) {
-    if (isNeighbour || roster?.members.some(({ userId }) => userId === account.userId))
-      await moveNote(tx, id, idIn(crypto, account, id));
-  }
+  const shared = [...(await loadAccesses(tx, itemsWithRole('owner')))]
+    .filter(
+      ([, { roster }]) => isNeighbour || roster?.members.some((it) => it.userId === account.userId),
+    )
+    .map(([id]) => id);
+  // Nothing remembers what has been in a shared notebook and left it, so that may be anything.
+  const hadNotebook = await tx.size(among(setOf(shared), itemsWhere(sql`type = 'notebook'`)));
+  const everything = except(itemsWhere(sql`type IN ('note', 'notebook')`), BORROWED_ITEMS);
+  const ids = hadNotebook ? await tx.ids(everything) : shared;
+  await unplaceAll(tx);
+  for (const id of ids) if (!hasFixedId(id)) await moveItem(tx, id, idIn(crypto, account, id));
 }
 
 /** Derived, so that two devices which add the same note add it once. */
@@ -31,13 +49,22 @@ function idIn(crypto: Primitives, { userId }: Connection, id: string): string {
 }
 
 /** Its filing, its history and what points to it go along. No tombstone stays under the former id. */
-async function moveNote(tx: Transaction, from: string, to: string): Promise<void> {
+async function moveItem(tx: Transaction, from: string, to: string): Promise<void> {
   const before = await loadVersions(tx, [filingIdOf(from), from]);
   const moved = [...before.values()].map((it) => ({ ...it, id: it.id.replace(from, to) }));
   await storeVersions(tx, moved, await loadVersions(tx, [filingIdOf(to), to]));
   await enqueue(tx, idsOf(moved));
   await moveHistory(tx, from, to);
   await forgetItems(tx, before);
+
+  if (before.get(from)?.type === 'notebook') {
+    const filed = await tx.column<string>(sql`SELECT id FROM notes WHERE filed_in = ${from}`);
+    await editFilings(tx, filed, (filing) => (filing.notebookId = to));
+    const children = await tx.column<string>(
+      sql`SELECT id FROM notebooks WHERE parent_id = ${from}`,
+    );
+    await editItems(tx, 'notebook', children, (notebook) => (notebook.parentId = to));
+  }
 
   const pointing = await tx.column<string>(sql`
     SELECT id FROM notes

@@ -1,4 +1,4 @@
-import { localDate, newNotebook } from '../../model';
+import { DAILY_NOTEBOOK_ID, localDate, newNotebook } from '../../model';
 import { putItems, sql, type Queries, type Store, type Transaction } from '../../store';
 import { topNotebooksNamed } from '../notebooks/notebooks';
 import { createNote } from '../notes/create';
@@ -6,8 +6,6 @@ import { summariseNotes, type NoteSummary } from '../notes/list';
 import { DAILY_NOTES } from './fold';
 import { findDailyTemplate, fromTemplate } from './templates';
 
-/** The same on every device, so that two which each need the notebook create one between them. */
-const NOTEBOOK_ID = '00000000-0000-4000-8000-000000000002';
 const NOTEBOOK = 'Daily';
 
 /** One note for each day. Days are YYYY-MM-DD on the device's own calendar. */
@@ -62,8 +60,8 @@ async function findNote(db: Queries, day: string): Promise<string | null> {
 async function ensureNotebook(tx: Transaction): Promise<string> {
   const [found] = await tx.column<string>(sql`
     SELECT id FROM notebooks
-    WHERE id = ${NOTEBOOK_ID} AND deleted_at IS NULL OR id IN ${await topNotebooksNamed(tx, NOTEBOOK)}
+    WHERE id = ${DAILY_NOTEBOOK_ID} AND deleted_at IS NULL OR id IN ${await topNotebooksNamed(tx, NOTEBOOK)}
     ORDER BY id`);
-  if (!found) await putItems(tx, [newNotebook(NOTEBOOK_ID, NOTEBOOK, null, tx.now)]);
-  return found ?? NOTEBOOK_ID;
+  if (!found) await putItems(tx, [newNotebook(DAILY_NOTEBOOK_ID, NOTEBOOK, null, tx.now)]);
+  return found ?? DAILY_NOTEBOOK_ID;
 }

@@ -19,12 +19,6 @@ export const DAILY_NOTES = sql`FROM notes
   WHERE daily_date IS NOT NULL AND +state = 'live' AND id NOT IN ${BORROWED_ITEMS}
     AND (id NOT IN ${ONCE_SHARED_ITEMS} OR daily_date = ${fieldOf(sql`'filing-' || notes.id`, 'sharedDay')})`;
 
-/** Call before a note is first shared: copies its day into its filing, which editors cannot write. */
-export async function recordSharedDay(tx: Transaction, noteId: string): Promise<void> {
-  const day = (await loadPayload(tx, 'note', noteId))?.dailyDate;
-  if (day) await editFilings(tx, [noteId], (filing) => (filing.sharedDay = day));
-}
-
 /**
  * Folds the notes of one day into that with the lowest id. The outcome depends on the notes alone,
  * so two devices that both fold them write the same text, and sync sees no conflict. A note that

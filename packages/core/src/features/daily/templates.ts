@@ -1,6 +1,6 @@
 import { addDays, localDate, nameKey, startOfDay } from '../../model';
 import { loadPayload, sql, type Queries, type Store, type Transaction } from '../../store';
-import { topNotebooksNamed } from '../notebooks/notebooks';
+import { ensureTopNotebook, topNotebooksNamed } from '../notebooks/notebooks';
 import { createNote, type NewNote } from '../notes/create';
 import { tagsOfNotes } from '../tags/tags';
 
@@ -26,17 +26,19 @@ export class Templates {
   }
 
   create(body: string): Promise<string> {
-    return this.store.write((tx) => createNote(tx, { body, notebookPath: [NOTEBOOK] }));
+    return this.store.write((tx) => createTemplate(tx, { body }));
   }
 
   /** The template of daily notes, which starts as `body` if there is none yet. */
   openDaily(body: string): Promise<string> {
     return this.store.write(
-      async (tx) =>
-        (await findDailyTemplate(tx)) ??
-        createNote(tx, { title: DAILY, body, notebookPath: [NOTEBOOK] }),
+      async (tx) => (await findDailyTemplate(tx)) ?? createTemplate(tx, { title: DAILY, body }),
     );
   }
+}
+
+async function createTemplate(tx: Transaction, note: NewNote): Promise<string> {
+  return createNote(tx, { ...note, notebookId: await ensureTopNotebook(tx, NOTEBOOK) });
 }
 
 async function listTemplates(db: Queries): Promise<{ id: string; title: string }[]> {

@@ -29,9 +29,11 @@ type Edit = z.infer<typeof editSchema>;
 
 export interface Room {
   noteId: string;
+  /** The note itself, or the shared notebook that it is in. */
+  spaceId: string;
   rosterSerial: number;
   /** Null for a plain note. */
-  noteKey: string | null;
+  spaceKey: string | null;
 }
 
 export interface ChannelListener {
@@ -60,11 +62,11 @@ export class Channel {
     private readonly room: Room,
     private readonly listener: ChannelListener,
   ) {
-    this.cipher = room.noteKey === null ? null : JsonCipher.of(ports.crypto, room.noteKey);
+    this.cipher = room.spaceKey === null ? null : JsonCipher.of(ports.crypto, room.spaceKey);
     this.closeSocket = keepSocketOpen(ports, {
       findServer,
       path: `/live/${room.noteId}`,
-      hello: { rosterSerial: room.rosterSerial },
+      hello: { spaceId: room.spaceId, rosterSerial: room.rosterSerial },
       onFrame: (frame, send) => {
         if (frame !== LIVE_FRAME.ready) this.inTurn(() => this.receive(frame));
         else if (!this.sendFrame) {

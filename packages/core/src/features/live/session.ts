@@ -129,12 +129,12 @@ export class LiveSession {
       const { outgoing } = await keychain.current();
       const access = await store.read((db) => loadAccess(db, this.noteId));
       if (!outgoing || !access?.roster || access.role === 'revoked') return null;
-      const { role, roster, noteKey } = access;
+      const { role, roster, spaceId, spaceKey } = access;
       // An owner says nothing under a roster that it is about to replace.
       const isInOldForm = role === 'owner' && (roster.seal?.keyId ?? null) !== outgoing.keyId;
       if (needsReissue(access) || isInOldForm) return null;
       const mayEdit = mayWrite(access);
-      return { noteId: this.noteId, rosterSerial: roster.serial, noteKey, mayEdit };
+      return { noteId: this.noteId, spaceId, rosterSerial: roster.serial, spaceKey, mayEdit };
     };
     const enter = (room: typeof this.room) => {
       if (this.hasLeft || (!rejoins && dequal(room, this.room))) return;

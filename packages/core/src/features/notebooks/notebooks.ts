@@ -1,8 +1,11 @@
 import { LIMITS } from '@shn/protocol';
-import { checkName, CoreError, idsOf, isPutAway, nameKey, newNotebook } from '../../model';
-import { editItems, loadPayload, putItems, setOf, sql } from '../../store';
+import { checkName, CoreError, idsOf, nameKey, newNotebook } from '../../model';
+import { editItems, putItems, setOf, sql } from '../../store';
 import type { Queries, Sql, Store, Transaction } from '../../store';
-import { loadLiveTree, loadNotebooks, subtreeOf, type PlacedNotebook } from './tree';
+import { moveItems } from './move';
+import { describeMove, type MoveEffect } from './move-effect';
+import { loadLiveTree, loadNotebooks, placeIn, requireNotebook, subtreeOf } from './tree';
+import type { NotebookRow, PlacedNotebook, Selection } from './tree';
 
 export interface Notebook extends PlacedNotebook {
   /** Notes directly inside it. */
@@ -26,11 +29,9 @@ export class Notebooks {
 
   create(title: string, parentId: string | null = null): Promise<string> {
     return this.store.write(async (tx) => {
-      await requireNotebook(tx, parentId);
+      const parent = await requireNotebook(tx, parentId);
       if (parentId) checkDepth(depthOf(await loadLiveTree(tx), [parentId]) + 1);
-      const notebook = newNotebook(tx.newId(), title, parentId, tx.now);
-      await putItems(tx, [notebook]);
-      return notebook.id;
+      return (await addNotebook(tx, title, parent)).id;
     });
   }
 
@@ -41,8 +42,13 @@ export class Notebooks {
     });
   }
 
-  /** A null parent is the top level. */
-  move(id: string, parentId: string | null): Promise<void> {
+  /** Who would gain or lose these notes and notebooks by a move. Null is the top level. */
+  describeMove(selection: Selection, notebookId: string | null): Promise<MoveEffect> {
+    return this.store.read((db) => describeMove(db, selection, notebookId));
+  }
+
+  /** A null parent is the top level. Resolves to its id, which is new if it passed to another owner. */
+  move(id: string, parentId: string | null): Promise<string> {
     return this.store.write(async (tx) => {
       await requireNotebook(tx, id);
       await requireNotebook(tx, parentId);
@@ -53,7 +59,7 @@ export class Notebooks {
         const levels = depthOf(tree, moved) - depthOf(tree, [id]) + 1;
         checkDepth(depthOf(tree, [parentId]) + levels);
       }
-      await editItems(tx, 'notebook', [id], (notebook) => (notebook.parentId = parentId));
+      return (await moveItems(tx, { notebookIds: [id] }, parentId)).get(id) ?? id;
     });
   }
 }
@@ -68,32 +74,41 @@ function checkDepth(depth: number): void {
   if (depth > LIMITS.notebookDepth) throw new CoreError('notebook-too-deep');
 }
 
-/** Null, which stands for no notebook, always passes. */
-export async function requireNotebook(db: Queries, id: string | null): Promise<void> {
-  if (id && isPutAway(await loadPayload(db, 'notebook', id)))
-    throw new CoreError('notebook-not-found');
+type Parent = Pick<NotebookRow, 'id' | 'spaceId'> | null;
+
+async function addNotebook(tx: Transaction, title: string, parent: Parent) {
+  const [id, place] = [tx.newId(), placeIn(parent)];
+  await putItems(tx, [newNotebook(id, title, place ? null : (parent?.id ?? null), tx.now, place)]);
+  return { id, spaceId: parent?.spaceId ?? null };
 }
 
-/** The notebook at this path of titles, with whatever is missing created. */
-export async function ensureNotebookPath(tx: Transaction, path: string[]): Promise<string | null> {
+/**
+ * The notebook at this path of titles, with whatever is missing created. Of namesakes it takes a private
+ * one first, so that nobody can draw notes to themselves by their choice of a title.
+ */
+export async function ensureNotebookPath(tx: Transaction, path: string[]): Promise<Parent> {
   checkDepth(path.length);
-  const tree = await loadLiveTree(tx);
-  let parentId: string | null = null;
-  for (const title of path) {
-    const found = tree.find(
-      (notebook) => notebook.parentId === parentId && nameKey(notebook.title) === nameKey(title),
-    );
-    const id = found?.id ?? tx.newId();
-    if (!found) await putItems(tx, [newNotebook(id, title, parentId, tx.now)]);
-    parentId = id;
-  }
-  return parentId;
+  const tree = (await loadLiveTree(tx)).sort((a, b) => exposureOf(a) - exposureOf(b));
+  const childOf = (parent: Parent, title: string) =>
+    tree.find((it) => it.parentId === (parent?.id ?? null) && nameKey(it.title) === nameKey(title));
+  let parent: Parent = null;
+  for (const title of path)
+    parent = childOf(parent, title) ?? (await addNotebook(tx, title, parent));
+  return parent;
 }
 
-/** The ids of the top-level notebooks of this name, for `IN`. Offline devices can each make one. */
+const exposureOf = ({ spaceId, role }: NotebookRow) => (!spaceId ? 0 : role === 'owner' ? 1 : 2);
+
+/** The ids of the private top-level notebooks of this name, for `IN`. Offline devices can each make one. */
 export async function topNotebooksNamed(db: Queries, name: string): Promise<Sql> {
   const named = (await loadNotebooks(db)).filter(
-    ({ title, parentId, deletedAt }) => !parentId && !deletedAt && nameKey(title) === nameKey(name),
+    (it) => !it.parentId && !it.deletedAt && !it.spaceId && nameKey(it.title) === nameKey(name),
   );
   return setOf(idsOf(named));
+}
+
+/** The first of those, or a new one. */
+export async function ensureTopNotebook(tx: Transaction, name: string): Promise<string> {
+  const [id] = (await tx.ids(await topNotebooksNamed(tx, name))).sort();
+  return id ?? (await addNotebook(tx, name, null)).id;
 }

@@ -1,12 +1,26 @@
 import { LIMITS } from '@shn/protocol';
-import { idsOf } from '../../model';
-import { sql, type Queries } from '../../store';
+import { CoreError, idsOf, type Place } from '../../model';
+import { spaceOf, sql, type Queries } from '../../store';
+import { isShared, rightsIn, ROOTS, type Rights } from '../../trust';
 
-export interface NotebookRow {
+/** Notes and notebooks, by id. */
+export interface Selection {
+  noteIds?: string[];
+  notebookIds?: string[];
+}
+
+interface TreeNode {
   id: string;
   title: string;
   parentId: string | null;
+}
+
+export interface NotebookRow extends TreeNode {
   deletedAt: string | null;
+  /** The shared notebook that it is, or is in. */
+  spaceId: string | null;
+  /** What this account may do with it. */
+  role: Rights;
 }
 
 export interface PlacedNotebook extends NotebookRow {
@@ -14,11 +28,37 @@ export interface PlacedNotebook extends NotebookRow {
   path: string[];
 }
 
+const ID = sql`notebooks.id`;
+/** Each person hangs a shared notebook where they like, so its parent is in their filing of it. */
+export const NOTEBOOK_ROWS = sql`(
+  SELECT id, title, deleted_at AS deletedAt, ${rightsIn(ID)} AS role,
+    iif(${isShared(ID)}, coalesce(${spaceOf(ID)}, id), NULL) AS spaceId,
+    iif(id IN ${ROOTS} AND ${spaceOf(ID)} IS NULL,
+      (SELECT filed_in FROM notes WHERE notes.id = ${ID}), parent_id) AS parentId
+  FROM notebooks)`;
+
 export function loadNotebooks(db: Queries): Promise<NotebookRow[]> {
-  return db.all(
-    sql`SELECT id, title, parent_id AS parentId, deleted_at AS deletedAt FROM notebooks`,
-  );
+  return db.all(sql`SELECT * FROM ${NOTEBOOK_ROWS}`);
 }
+
+/** Null stands for no notebook. */
+export async function requireNotebook(db: Queries, id: string | null): Promise<NotebookRow | null> {
+  if (!id) return null;
+  const [row] = await db.all<NotebookRow>(
+    sql`SELECT * FROM ${NOTEBOOK_ROWS} WHERE id = ${id} AND deletedAt IS NULL`,
+  );
+  if (!row) throw new CoreError('notebook-not-found');
+  return row;
+}
+
+/** The place of what is put in this notebook, if it is shared. */
+export function placeIn(notebook: Pick<NotebookRow, 'id' | 'spaceId'> | null): Place | undefined {
+  return notebook?.spaceId ? { spaceId: notebook.spaceId, notebookId: notebook.id } : undefined;
+}
+
+/** Someone else's shared notebook, as against one inside it. */
+export const isBorrowedRoot = ({ id, spaceId, role }: NotebookRow): boolean =>
+  id === spaceId && role !== 'owner';
 
 export async function loadLiveTree(db: Queries): Promise<PlacedNotebook[]> {
   return arrange((await loadNotebooks(db)).filter(({ deletedAt }) => !deletedAt));
@@ -29,10 +69,10 @@ export async function loadLiveTree(db: Queries): Promise<PlacedNotebook[]> {
  * parent, in a cycle, or too deep; the orphan, the cycle's lowest id or the first that is too deep is
  * shown at the top level. Nothing is written, so devices never fight over a repair.
  */
-export function arrange(notebooks: NotebookRow[]): PlacedNotebook[] {
+export function arrange<Row extends TreeNode>(notebooks: Row[]): (Row & { path: string[] })[] {
   const parents = repairedParents(notebooks);
   const collator = new Intl.Collator(undefined, { numeric: true });
-  const children = new Map<string | null, NotebookRow[]>();
+  const children = new Map<string | null, Row[]>();
   const sorted = [...notebooks].sort(
     (a, b) => collator.compare(a.title, b.title) || (a.id < b.id ? -1 : 1),
   );
@@ -43,9 +83,9 @@ export function arrange(notebooks: NotebookRow[]): PlacedNotebook[] {
     children.set(parentId, siblings);
   }
 
-  const placed: PlacedNotebook[] = [];
+  const placed: (Row & { path: string[] })[] = [];
   const roots = children.get(null) ?? [];
-  const place = (notebook: NotebookRow, above: string[]) => {
+  const place = (notebook: Row, above: string[]) => {
     const path = [...above, notebook.title];
     placed.push({ ...notebook, path });
     for (const child of children.get(notebook.id) ?? []) {
@@ -57,7 +97,7 @@ export function arrange(notebooks: NotebookRow[]): PlacedNotebook[] {
   return placed;
 }
 
-function repairedParents(notebooks: NotebookRow[]): Map<string, string | null> {
+function repairedParents(notebooks: TreeNode[]): Map<string, string | null> {
   const ids = new Set(idsOf(notebooks));
   const parents = new Map(
     notebooks.map(({ id, parentId }) => [id, parentId && ids.has(parentId) ? parentId : null]),

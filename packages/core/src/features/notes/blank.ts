@@ -2,7 +2,8 @@ import { filingIdOf, UNFILED } from '../../model';
 import { anyOf, deleteItems, DeviceValue, loadPayload } from '../../store';
 import type { Queries, Transaction } from '../../store';
 import { PUBLISHED_NOTES } from '../../sync/state/public-links';
-import { LENT_ITEMS } from '../../trust';
+import { BORROWED_ITEMS, LENT_SPACES } from '../../trust';
+import { putInTrash } from '../notebooks/contents';
 import { drawingIn } from './drawings';
 
 /** The notes that were started empty on this device and have yet to be left. No other is discarded. */
@@ -28,7 +29,10 @@ export async function unmarkStarted(tx: Transaction, id: string): Promise<boolea
 }
 
 export async function discardIfBlank(tx: Transaction, id: string): Promise<void> {
-  if ((await unmarkStarted(tx, id)) && (await isBlank(tx, id))) await deleteItems(tx, 'note', [id]);
+  if (!(await unmarkStarted(tx, id)) || !(await isBlank(tx, id))) return;
+  // Only its owner deletes from a shared notebook for good.
+  if (await tx.has(BORROWED_ITEMS, id)) await putInTrash(tx, { noteIds: [id], notebookIds: [] });
+  else await deleteItems(tx, 'note', [id]);
 }
 
 /** Whether it has nothing but its kind and its notebook, and was never written in. */
@@ -41,6 +45,6 @@ async function isBlank(db: Queries, id: string): Promise<boolean> {
     ...[note.dueAt, note.recurrence, note.todoDone],
     ...[filing.tagIds.length, filing.reminderAt, filing.pinned],
     await drawingIn(id).get(db),
-    await db.has(anyOf(LENT_ITEMS, PUBLISHED_NOTES), id),
+    await db.has(anyOf(LENT_SPACES, PUBLISHED_NOTES), id),
   ].some(Boolean);
 }

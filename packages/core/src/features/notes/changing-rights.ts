@@ -10,7 +10,8 @@ export function whyShutOut(
   stored: NotePayload | null | undefined,
 ): KeptReason | null {
   if (!mayWrite(access)) return 'ended';
-  return isBorrowing(access) && isPutAway(stored) ? 'deleted' : null;
+  // Trash in a shared notebook is everyone's, so typing brings a note back from there.
+  return isBorrowing(access) && isPutAway(stored) && !stored?.place ? 'deleted' : null;
 }
 
 export type RightsNews =

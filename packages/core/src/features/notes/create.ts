@@ -1,6 +1,7 @@
 import { checkTitle, filingIdOf, payloadSchemas, UNFILED, withUnixLineEnds } from '../../model';
 import { putItems, type Transaction } from '../../store';
-import { ensureNotebookPath, requireNotebook } from '../notebooks/notebooks';
+import { ensureNotebookPath } from '../notebooks/notebooks';
+import { placeIn, requireNotebook } from '../notebooks/tree';
 import { ensureTags } from '../tags/tags';
 import { checkSchedule } from '../todos/todos';
 
@@ -22,9 +23,13 @@ export interface NewNote {
 /** Returns the new note's id. */
 export async function createNote(tx: Transaction, given: NewNote): Promise<string> {
   const { title = '', body = '', notebookId = null, notebookPath, tags = [], ...todo } = given;
-  await requireNotebook(tx, notebookId);
+  const notebook = await (notebookPath
+    ? ensureNotebookPath(tx, notebookPath)
+    : requireNotebook(tx, notebookId));
+  const place = placeIn(notebook);
   const note = payloadSchemas.note.parse({
     ...todo,
+    ...(place && { place }),
     ...checkSchedule({ dueAt: todo.dueAt ?? null, recurrence: todo.recurrence ?? null }, tx.now),
     title: checkTitle(title),
     body: withUnixLineEnds(body),
@@ -33,7 +38,8 @@ export async function createNote(tx: Transaction, given: NewNote): Promise<strin
   });
   const filing = {
     ...UNFILED,
-    notebookId: notebookPath ? await ensureNotebookPath(tx, notebookPath) : notebookId,
+    notebookId: place ? null : (notebook?.id ?? null),
+    ...(place && todo.dailyDate && { sharedDay: todo.dailyDate }),
     tagIds: await ensureTags(tx, tags),
   };
 

@@ -4,8 +4,8 @@ import { createNanoEvents } from 'nanoevents';
 import { mergeTitles, sameText } from '../../model';
 import type { Clock, NotePayload, NoteText, Stop } from '../../model';
 import { newLinks } from '../../model/file-links';
-import { loadPayload, type Store } from '../../store';
-import { compactDocument } from '../../store/documents';
+import type { Store } from '../../store';
+import { compactDocument, loadForEditing } from '../../store/documents';
 import { loadLiveDocument } from '../../store/load-document';
 import { loadAccess, mayWrite } from '../../trust';
 import { RightsWatch } from './changing-rights';
@@ -215,7 +215,7 @@ export class NoteDraft {
     const look = async () => {
       const { stored, news } = await this.store.read(async (db) => {
         const { noteId, loaded } = this.current;
-        const stored = await loadPayload(db, 'note', noteId);
+        const stored = await loadForEditing(db, noteId, loaded.live);
         return { stored, news: await this.rights.look(db, noteId, stored, loaded) };
       });
       if (news?.kind === 'shut-out') {

@@ -1,11 +1,11 @@
-import { raw, setOf, sql, type Queries } from '../../store';
+import { raw, setOf, spaceOf, sql, type Queries } from '../../store';
 import { PENDING_ITEMS } from '../../store/outbox';
 import type { NoteSort } from '../../store/settings';
 import { tally } from '../../store/tallies';
 import { hasUnsentFile } from '../../sync/files/file-rows';
 import { PUBLISHED_NOTES } from '../../sync/state/public-links';
 import { UNSEEN_NOTES } from '../../sync/state/unseen';
-import { connection, LENT_ITEMS, roleOf } from '../../trust';
+import { connection, isShared, rightsIn, type Rights } from '../../trust';
 import { matchingNotes } from '../search/match';
 import { bestMatches } from '../search/ranking';
 import { notesIn, type ListScope } from './scopes';
@@ -42,9 +42,11 @@ export interface NoteSummary {
   isUnseen: boolean;
   syncState: SyncState;
   /** What this account may do with it. */
-  role: 'owner' | 'edit' | 'read';
+  role: Rights;
   /** Whether anyone else can see it. */
   isShared: boolean;
+  /** The shared notebook that it is in. */
+  spaceId: string | null;
 }
 
 type Flag = 'isBoard' | 'isTodo' | 'todoDone' | 'pinned' | 'isShared' | 'isUnseen';
@@ -100,15 +102,14 @@ export async function notesAmong(
 
 /** In the order of `ids`. */
 export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSummary[]> {
-  const role = roleOf(sql`notes.id`);
+  const id = sql`notes.id`;
   const rows = await db.all<SummaryRow>(sql`
     SELECT notes.id, title, snippet, is_todo AS isTodo, todo_done AS todoDone, due_at AS dueAt,
       recurrence, reminder_at AS reminderAt, daily_date AS dailyDate, is_board AS isBoard,
       pinned, conflict_of AS conflictOf, notes.id IN ${UNSEEN_NOTES} AS isUnseen,
       created_at AS createdAt, updated_at AS updatedAt, deleted_at AS deletedAt,
-      iif(${role} IN ('edit', 'read'), ${role}, 'owner') AS role,
-      notes.id IN ${PUBLISHED_NOTES}
-        OR ${role} IS NOT NULL AND (${role} IN ('edit', 'read') OR notes.id IN ${LENT_ITEMS}) AS isShared,
+      ${rightsIn(id)} AS role, notes.id IN ${PUBLISHED_NOTES} OR ${isShared(id)} AS isShared,
+      ${spaceOf(id)} AS spaceId,
       CASE
         WHEN notes.id NOT IN ${PENDING_ITEMS} AND 'filing-' || notes.id NOT IN ${PENDING_ITEMS}
           AND NOT ${hasUnsentFile(sql`row`)} THEN iif(conflict_of IS NULL, 'synced', 'conflict')

@@ -1,8 +1,9 @@
 import { CoreError, type Clock, type NotePayload } from '../../model';
 import { editFilings, editItems, requireNote, type Store } from '../../store';
 import { markSeen } from '../../sync/state/unseen';
+import { loadForEditing } from '../../store/documents';
 import { loadAccess } from '../../trust';
-import { requireNotebook } from '../notebooks/notebooks';
+import { moveItems } from '../notebooks/move';
 import { discardIfBlank, listStarted, markStarted, unmarkStarted } from './blank';
 import { whyShutOut } from './changing-rights';
 import { createNote, type NewNote } from './create';
@@ -73,7 +74,9 @@ export class Notes {
 
   /** Starts editing. The caller must close the draft. */
   async open(id: string): Promise<NoteDraft> {
-    return new NoteDraft(this.store, this.clock, id, await this.read(id));
+    const note = await this.store.read((db) => loadForEditing(db, id));
+    if (!note) throw new CoreError('note-not-found', { detail: id });
+    return new NoteDraft(this.store, this.clock, id, note);
   }
 
   create(note: NewNote = {}): Promise<string> {
@@ -97,12 +100,10 @@ export class Notes {
     );
   }
 
-  /** A null notebook leaves the notes unfiled. */
-  move(ids: string[], notebookId: string | null): Promise<void> {
-    return this.store.write(async (tx) => {
-      await requireNotebook(tx, notebookId);
-      await editFilings(tx, ids, (filing) => (filing.notebookId = notebookId));
-    });
+  /** A null notebook leaves the notes unfiled. Resolves to their ids, which are new if they changed owners. */
+  async move(ids: string[], notebookId: string | null): Promise<string[]> {
+    const copyIds = await this.store.write((tx) => moveItems(tx, { noteIds: ids }, notebookId));
+    return ids.map((id) => copyIds.get(id) ?? id);
   }
 
   setPinned(ids: string[], pinned: boolean): Promise<void> {

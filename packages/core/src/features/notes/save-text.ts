@@ -3,7 +3,7 @@ import type { LiveState, NotePayload, NoteText } from '../../model';
 import { newLinks, withoutUnlinked } from '../../model/file-links';
 import { mergeText } from '../../model/merge/text';
 import { loadPayload, putItems, type Transaction } from '../../store';
-import { compacted, loadMergeTools } from '../../store/documents';
+import { compacted, loadForEditing, loadMergeTools } from '../../store/documents';
 import { filesWith } from '../../sync/files/linked-files';
 import { createConflictCopy, findCopyHolding } from '../../sync/pull/conflict-copies';
 import { findKeptHolding, keepPrivately } from '../../sync/pull/private-copies';
@@ -40,7 +40,7 @@ export async function saveText(tx: Transaction, edit: TextEdit): Promise<SavedTe
   if (isUnchanged && !edit.live) return asTyped;
 
   // An edit beats a deletion that did not see it.
-  const stored = await loadPayload(tx, 'note', id);
+  const stored = await (edit.live ? loadForEditing(tx, id) : loadPayload(tx, 'note', id));
   const current = stored ?? loaded;
   const edited = (note: NotePayload): NotePayload => ({
     ...note,

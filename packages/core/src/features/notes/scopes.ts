@@ -1,6 +1,6 @@
 import { sql, type Sql } from '../../store';
 import { tally } from '../../store/tallies';
-import { BORROWED_ITEMS } from '../../trust';
+import { BORROWED_SPACES } from '../../trust';
 import { countTagged, twinsOf } from '../tags/tags';
 
 export type ListScope =
@@ -26,7 +26,7 @@ export function notesIn(scope: ListScope): ListedNotes {
     case 'trash':
       return counted(sql`FROM notes WHERE state = 'trashed'`);
     case 'shared':
-      return counted(sql`FROM notes WHERE +state = 'live' AND id IN ${BORROWED_ITEMS}`);
+      return counted(sql`FROM notes WHERE +state = 'live' AND id IN ${BORROWED_SPACES}`);
     case 'notebook':
       return {
         gathered: sql`FROM notes INDEXED BY notes_by_notebook

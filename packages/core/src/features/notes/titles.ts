@@ -1,6 +1,6 @@
 import { nameKey } from '../../model';
 import { sql, type Queries, type Sql } from '../../store';
-import { lenderOf, NOTES_WITH_EDITORS } from '../../trust';
+import { lenderOf, ITEMS_WITH_EDITORS } from '../../trust';
 
 const MOST_SUGGESTIONS = 20;
 
@@ -10,7 +10,7 @@ const MOST_SUGGESTIONS = 20;
  * person's choice of title captures a link. Then the id decides, so every device picks the same.
  */
 const rankOf = (id: Sql, from: Sql) => sql`(
-  (${lenderOf(id, 'userId')} IS NOT ${lenderOf(from, 'userId')}) || (${id} IN ${NOTES_WITH_EDITORS}) || ${id})`;
+  (${lenderOf(id, 'userId')} IS NOT ${lenderOf(from, 'userId')}) || (${id} IN ${ITEMS_WITH_EDITORS}) || ${id})`;
 
 const bestRank = (titleKey: Sql, from: Sql) => sql`(
   SELECT min(${rankOf(sql`namesake.id`, from)}) FROM notes AS namesake

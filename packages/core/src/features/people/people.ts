@@ -1,7 +1,13 @@
-import type { Store } from '../../store';
+import { anyOf, type Store } from '../../store';
 import type { Session } from '../../sync/server/session';
 import { loadNames, takeInNames } from '../../sync/state/names';
-import { requireConnection } from '../../trust';
+import { BORROWED_SPACES, LENT_SPACES, loadRosters, membersOf } from '../../trust';
+import { readOwner, requireConnection } from '../../trust';
+
+export interface KnownPerson {
+  email: string;
+  name: string | null;
+}
 
 /**
  * The display names of this account and of those whom it shares with, as of the last sync. They change
@@ -16,6 +22,21 @@ export class People {
   /** By email address, in lower case. Those who have no name are left out. */
   list(): Promise<Map<string, string>> {
     return this.store.read(loadNames);
+  }
+
+  /** Everyone whom this account shares something with, either way, by name. */
+  listKnown(): Promise<KnownPerson[]> {
+    return this.store.read(async (db) => {
+      const [names, self] = [await loadNames(db), (await readOwner(db))?.email.toLowerCase()];
+      const accesses = (await loadRosters(db, anyOf(LENT_SPACES, BORROWED_SPACES))).values();
+      const emails = [...accesses]
+        .flatMap((it) => [it.roster?.owner, ...membersOf(it)])
+        .flatMap((it) => it?.email ?? []);
+      return [...new Set(emails)]
+        .filter((email) => email !== self)
+        .map((email) => ({ email, name: names.get(email) ?? null }))
+        .sort((a, b) => (a.name ?? a.email).localeCompare(b.name ?? b.email));
+    });
   }
 
   async nameOf(email: string): Promise<string | null> {

@@ -1,11 +1,12 @@
 import { fingerprintOf } from '@shn/crypto';
-import { emailSchema, LIMITS, type Member, type Permission, type Person } from '@shn/protocol';
+import { LIMITS, type Member, type Permission, type Person } from '@shn/protocol';
 import { dequal } from 'dequal';
-import { CoreError, type Ports } from '../../model';
-import { requireNote, setOf, sql, type Store } from '../../store';
+import { CoreError, hasFixedId, type Ports } from '../../model';
+import { itemsIn, loadVersions, setOf, sql, type Queries, type Store } from '../../store';
 import { saltDocument, seedDocuments } from '../../store/documents';
 import { pull } from '../../sync/pull/pull';
 import { retryQuarantined } from '../../sync/pull/retry';
+import { push } from '../../sync/push/push';
 import { dismissKept, listKept, releaseWithheld, type KeptNote } from '../../sync/state/kept-notes';
 import { dismissLost, listLost, recordLeft, type LostAccess } from '../../sync/state/lost-access';
 import { PUBLISHED_NOTES } from '../../sync/state/public-links';
@@ -13,24 +14,32 @@ import type { SyncRun } from '../../sync/state/sync-run';
 import { refuseIfWaiting } from '../../sync/state/waiting';
 import type { Sync } from '../../sync/sync';
 import { leaveShare } from '../../sync/upkeep/leave';
-import { findPerson, reissue, remainingMembers } from '../../sync/upkeep/reissue';
+import {
+  findPerson,
+  queueReencryption,
+  reissue,
+  remainingMembers,
+} from '../../sync/upkeep/reissue';
+import { dropDocuments, prepareFirstShare } from '../../sync/upkeep/unveil';
 import {
   hasChangedKeys,
   isBorrowing,
-  LENT_ITEMS,
+  LENT_SPACES,
   loadAccess,
   loadPins,
   membersOf,
   needsReissue,
   pin,
   requireConnection,
+  type Access,
   type Keys,
 } from '../../trust';
-import { recordSharedDay } from '../daily/fold';
-import { describeSharing, type NoteSharing } from './overview';
+import { settlePlaces } from '../notebooks/places';
+import { parseEmail } from './address';
+import { describeSharing, listSharedWithin, type NoteSharing, type SharedThing } from './overview';
 
 /**
- * Sharing notes with other accounts. Each change needs the server, and has taken effect there when
+ * Sharing notes and notebooks with other accounts. Each change needs the server, and has taken effect there when
  * it resolves. What it describes changes with the topic `note`.
  */
 export class Sharing {
@@ -40,16 +49,18 @@ export class Sharing {
     private readonly ports: Ports,
   ) {}
 
-  describe(noteId: string): Promise<NoteSharing> {
-    return this.store.read((db) => describeSharing(db, this.ports.crypto, noteId));
+  describe(id: string): Promise<NoteSharing> {
+    return this.store.read((db) => describeSharing(db, this.ports.crypto, id));
   }
 
-  /** This account's notes that others can see, which a change of encryption affects. */
+  /** This account's notes and notebooks that others can see, which a change of encryption affects. */
   listShared(): Promise<({ id: string; title: string; hasLink: boolean } & NoteSharing)[]> {
     return this.store.read(async (db) => {
       const notes = await db.all<{ id: string; title: string; hasLink: number }>(sql`
-        SELECT id, title, id IN ${PUBLISHED_NOTES} AS hasLink FROM notes WHERE state != 'absent' 
-          AND (id IN ${LENT_ITEMS} OR id IN ${PUBLISHED_NOTES}) ORDER BY title_key`);
+        SELECT id, title, id IN ${PUBLISHED_NOTES} AS hasLink FROM notes WHERE state != 'absent'
+          AND (id IN ${LENT_SPACES} OR id IN ${PUBLISHED_NOTES})
+        UNION ALL SELECT id, title, FALSE FROM notebooks WHERE id IN ${LENT_SPACES}
+        ORDER BY title COLLATE NOCASE`);
       const describe = (id: string) => describeSharing(db, this.ports.crypto, id);
       return Promise.all(
         notes.map(async (note) => ({
@@ -61,10 +72,25 @@ export class Sharing {
     });
   }
 
-  /** Invites someone, or changes their rights. */
-  async share(noteId: string, address: string, permission: Permission): Promise<void> {
+  /** Call before sharing a notebook, and ask the user if there is anything. */
+  listSharedWithin(notebookId: string): Promise<SharedThing[]> {
+    return this.store.read((db) => listSharedWithin(db, notebookId));
+  }
+
+  /**
+   * Invites someone, or changes their rights. A notebook's contents follow with the next sync. If any of them
+   * has members of its own, this refuses, unless it `absorbs` those: they then have the notebook's.
+   */
+  async share(
+    id: string,
+    address: string,
+    permission: Permission,
+    { absorbs = false } = {},
+  ): Promise<void> {
     const email = parseEmail(address);
-    const members = await this.changeMembers(noteId, async (members, run, keys) => {
+    const members = await this.changeMembers(id, async (members, run, keys) => {
+      if (members.length === 0 && !absorbs && (await this.listSharedWithin(id)).length > 0)
+        throw new CoreError('already-shared');
       const member =
         members.find((it) => it.email === email) ?? (await this.invite(run, keys, email));
       const others = members.filter((it) => it !== member);
@@ -72,38 +98,48 @@ export class Sharing {
       const isNew = others.length === members.length;
       await this.store.write(async (tx) => {
         // Inviting someone is the user's choice to send it.
-        await releaseWithheld(tx, noteId);
-        if (isNew) await saltDocument(tx, noteId);
-        if (permission === 'edit') await seedDocuments(tx, setOf([noteId]));
+        await releaseWithheld(tx, id);
+        if (isNew) await saltDocument(tx, id);
+        if (permission === 'edit') await seedDocuments(tx, setOf([id]));
       });
+      // Whoever accepts at once must not find the documents of a notebook's notes on the server.
+      const dropped =
+        isNew && (await this.store.write((tx) => dropDocuments(tx, itemsIn(setOf([id])))));
+      if (dropped && (await push(run)) === 'behind') return 'behind';
       const changed = { ...member, permission };
       return isNew ? [...members, changed] : members.map((it) => (it === member ? changed : it));
     });
     if (!members.some((it) => it.email === email)) throw new CoreError('cannot-share');
+    await this.store.write((tx) => settlePlaces(tx, { absorbingId: absorbs ? id : undefined }));
   }
 
-  /** An encrypted note gets a new key in the same write. */
-  async unshare(noteId: string, address: string): Promise<void> {
+  /** If it is encrypted, it gets a new key in the same write. A notebook's contents follow with the next sync. */
+  async unshare(id: string, address: string): Promise<void> {
     const email = parseEmail(address);
     let wasMember = false;
-    await this.changeMembers(noteId, (members) => {
+    await this.changeMembers(id, (members) => {
       wasMember ||= members.some((it) => it.email === email);
       if (!wasMember) throw new CoreError('not-a-member', { detail: email });
       return Promise.resolve(members.filter((it) => it.email !== email));
     });
+    await this.store.write(async (tx) => {
+      await settlePlaces(tx);
+      await queueReencryption(tx);
+    });
   }
 
-  /** Gives up someone else's note, on all of this account's devices. */
-  async leave(noteId: string): Promise<void> {
+  /** Gives up someone else's note or notebook, on all of this account's devices. */
+  async leave(id: string): Promise<void> {
     await this.sync.now();
     await this.sync.online(async (run) => {
       const { userId } = await this.store.read(requireConnection);
-      const access = await this.store.read((db) => loadAccess(db, noteId));
+      const access = await this.store.read((db) => loadAccess(db, id));
       if (access?.role === 'revoked') return;
+      if (access && access.spaceId !== id) throw new CoreError('in-shared-notebook');
       const me = isBorrowing(access) && membersOf(access).find((it) => it.userId === userId);
       if (!me) throw new CoreError('not-a-member');
-      await leaveShare(run.server, noteId, me.shareId);
-      await this.store.write((tx) => recordLeft(tx, noteId));
+      await leaveShare(run.server, id, me.shareId);
+      await this.store.write((tx) => recordLeft(tx, [id]));
       await pull(run);
     });
   }
@@ -113,8 +149,8 @@ export class Sharing {
     return this.store.read(listKept);
   }
 
-  dismissKept(noteId: string): Promise<void> {
-    return this.store.write((tx) => dismissKept(tx, noteId));
+  dismissKept(id: string): Promise<void> {
+    return this.store.write((tx) => dismissKept(tx, id));
   }
 
   /** Access that was taken away, and that no kept note tells of. Changes with the topics `sync` and `note`. */
@@ -127,8 +163,8 @@ export class Sharing {
   }
 
   /** Lets a withheld note and its files sync, though this account has encryption off. */
-  sendInTheClear(noteId: string): Promise<void> {
-    return this.store.write((tx) => releaseWithheld(tx, noteId));
+  sendInTheClear(id: string): Promise<void> {
+    return this.store.write((tx) => releaseWithheld(tx, id));
   }
 
   /** The fingerprint of the keys that the server shows for someone now. */
@@ -175,25 +211,25 @@ export class Sharing {
 
   /** Returns the members as the server has confirmed them. */
   private async changeMembers(
-    noteId: string,
-    change: (members: Member[], run: SyncRun, keys: Keys) => Promise<Member[]>,
+    id: string,
+    change: (members: Member[], run: SyncRun, keys: Keys) => Promise<Member[] | 'behind'>,
   ): Promise<Member[]> {
-    const readAccess = () => this.store.read((db) => loadAccess(db, noteId));
+    const readAccess = () => this.store.read((db) => loadAccess(db, id));
     await this.sync.now();
     return this.sync.online(async (run) => {
       await pull(run);
       const [keys, access] = [await run.keychain.current(), await readAccess()];
-      await this.store.read((db) => requireNote(db, noteId));
-      if (access && access.role !== 'owner') throw new CoreError('not-owner');
+      await this.store.read((db) => checkShareable(db, id, access));
       if (!keys.outgoing) throw new CoreError('locked');
       // A new roster goes with the note's text, and must not overwrite a version that waits.
-      await this.store.read((db) => refuseIfWaiting(db, noteId));
+      await this.store.read((db) => refuseIfWaiting(db, id));
 
       const before = await remainingMembers(run, keys, access);
       const after = await change(before, run, keys);
+      if (after === 'behind') return after;
       if (dequal(after, membersOf(access)) && !needsReissue(access)) return after;
-      if (!access?.roster) await this.store.write((tx) => recordSharedDay(tx, noteId));
-      const roster = await reissue(run, keys, noteId, after);
+      if (!access?.roster) await this.store.write((tx) => prepareFirstShare(tx, id));
+      const roster = await reissue(run, keys, id, after);
       if (roster === 'behind') return roster;
       await pull(run);
       const confirmed = await readAccess();
@@ -202,10 +238,13 @@ export class Sharing {
   }
 }
 
-function parseEmail(address: string): string {
-  const { data } = emailSchema.safeParse(address);
-  if (!data) throw new CoreError('invalid-email');
-  return data;
+async function checkShareable(db: Queries, id: string, access: Access | undefined): Promise<void> {
+  const { type, payload } = (await loadVersions(db, [id])).get(id) ?? {};
+  if (!payload || (type !== 'note' && type !== 'notebook'))
+    throw new CoreError('note-not-found', { detail: id });
+  if (access && access.role !== 'owner') throw new CoreError('not-owner');
+  if (access && access.spaceId !== id) throw new CoreError('in-shared-notebook');
+  if (hasFixedId(id)) throw new CoreError('notebook-not-shareable');
 }
 
 /** Under the address that was asked for, whatever the server says: pins go by it. */

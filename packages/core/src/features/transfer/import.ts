@@ -61,7 +61,8 @@ export async function importNotes(
   };
   const identities = await store.read(loadIdentities);
   const notebooks = new NotebookPlacer(
-    await store.read(loadNotebooks),
+    // An import goes into no shared notebook, whatever its title.
+    (await store.read(loadNotebooks)).filter(({ spaceId }) => !spaceId),
     identities,
     ports.randomUuid,
     now,

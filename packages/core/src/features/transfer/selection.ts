@@ -2,7 +2,7 @@ import type { NoteHeading, PlainNotebook, PlainTag } from '@shn/formats';
 import { CoreError, idsOf } from '../../model';
 import { fieldOf, setOf, sql, type Queries, type Sql } from '../../store';
 import { QUARANTINED_ITEMS, quarantinedFor } from '../../trust';
-import { requireNotebook } from '../notebooks/notebooks';
+import { requireNotebook } from '../notebooks/tree';
 import { arrange, loadLiveTree, loadNotebooks, subtreeOf } from '../notebooks/tree';
 import type { NotebookRow } from '../notebooks/tree';
 import { loadIdentities } from './identities';

@@ -5,15 +5,10 @@ import type { Queries, Sql, Store, Transaction } from '../../store';
 import { PENDING_ITEMS } from '../../store/outbox';
 import { scrubDeletedText } from '../../store/scrub';
 import { readSteadyTime, surelyDaysBefore } from '../../store/steady-time';
-import { BORROWED_ITEMS, LENT_ITEMS, QUARANTINED_ITEMS } from '../../trust';
+import { LENT_ITEMS, QUARANTINED_ITEMS, rightsIn } from '../../trust';
+import { gatherContents, putInTrash } from '../notebooks/contents';
 import { ancestryOf, arrange, loadLiveTree, loadNotebooks, subtreeOf } from '../notebooks/tree';
-import type { NotebookRow } from '../notebooks/tree';
-
-/** Notes and notebooks, by id. */
-export interface Selection {
-  noteIds?: string[];
-  notebookIds?: string[];
-}
+import type { NotebookRow, Selection } from '../notebooks/tree';
 
 const TRASHED_ID = sql`trashed.id`;
 
@@ -33,16 +28,10 @@ export class Trash {
   }
 
   /** A notebook takes everything in it along, all with the same time of deletion. */
-  put({ noteIds = [], notebookIds = [] }: Selection): Promise<void> {
-    return this.store.write(async (tx) => {
-      const tree = await loadLiveTree(tx);
-      const notebooks = notebookIds.flatMap((id) => subtreeOf(tree, id));
-      const notes = await tx.column<string>(sql`
-        SELECT id FROM notes WHERE state = 'live' AND notebook_id IN ${setOf(notebooks)}
-          AND id NOT IN ${BORROWED_ITEMS}`);
-      await editItems(tx, 'note', [...noteIds, ...notes], (note) => (note.deletedAt ??= tx.now));
-      await editItems(tx, 'notebook', notebooks, (notebook) => (notebook.deletedAt = tx.now));
-    });
+  put(selection: Selection): Promise<void> {
+    return this.store.write(async (tx) =>
+      putInTrash(tx, await gatherContents(tx, await loadLiveTree(tx), selection)),
+    );
   }
 
   /** Puts things back where they were, which brings back the notebooks above them too. */
@@ -109,7 +98,9 @@ export class Trash {
   }
 }
 
-async function findTrashed(db: Queries, condition: Sql): Promise<Required<Selection>> {
+/** Of this account's own items. What is in someone else's shared notebook is theirs to delete. */
+async function findTrashed(db: Queries, wanted: Sql): Promise<Required<Selection>> {
+  const condition = sql`${wanted} AND ${rightsIn(TRASHED_ID)} = 'owner'`;
   return {
     noteIds: await db.column(
       sql`SELECT id FROM notes AS trashed WHERE state = 'trashed' AND ${condition}`,

@@ -13,13 +13,13 @@ export interface Sides<Value> {
   theirs: Value;
 }
 
-export type Text = Pick<NotePayload, 'title' | 'body' | 'live'>;
+export type Text = Pick<NotePayload, 'title' | 'body' | 'live' | 'place'>;
 
 /** What a merge needs from outside. It is handed in, so that merging reads and loads nothing. */
 export interface MergeTools {
   /** The user's setting: edits to different lines of a private note merge, and make no copy. */
   mergesLines: boolean;
-  /** Called only for notes that have a document. */
+  /** Called only for notes that have a document or a place. */
   documents: () => typeof LiveDocument;
   newSalt: () => string;
 }
@@ -37,6 +37,11 @@ export function mergeText(sides: Sides<Text>, tools: MergeTools): Text | null {
   if (base && sameText(base, theirs)) return { title: mine.title, body: mine.body };
   if (sameText(mine, theirs) || (base && sameText(base, mine)))
     return { title: theirs.title, body: theirs.body };
+  // In a shared notebook, a note has no document until someone types in it.
+  if (base && (theirs.place ?? mine.place)) {
+    const body = tools.documents().mergeBodies(base.body, mine.body, theirs.body);
+    return { title: mergeTitles(base.title, theirs.title, mine.title), body };
+  }
   if (!base || !tools.mergesLines) return null;
   const { overlaps, ...text } = mergeByLines(base, mine, theirs);
   return overlaps ? null : text;

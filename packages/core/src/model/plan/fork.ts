@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import type { Base, Pending, Version } from '../items';
 import { mergeItem } from '../merge/items';
-import { isPutAway, type NotePayload } from '../payloads';
+import { isPutAway, placeOf, withPlace, type NotePayload } from '../payloads';
 import { sameText } from '../text';
 import type { Action } from './actions';
 import type { PlanTools, Trust } from './inputs';
@@ -22,7 +22,9 @@ export function planFork(fork: Fork, trust: Trust, tools: PlanTools): Action[] {
   const base = findBase(theirs, mine, pending?.bases ?? []);
   // A reader cannot edit, and holding a deletion is no edit, so neither has anything to merge.
   if (trust.isReader || (pending?.isHeld && base?.payload === null)) return [];
-  if (isBorrowed && isPutAway(theirs.payload)) return keepMembersEdit(fork, base);
+  // Inside a shared notebook Trash is everyone's, so only a deletion for good is the owner's.
+  const isOwnersDeletion = (it: Version) => (it.spaceId ? !it.payload : isPutAway(it.payload));
+  if (isBorrowed && isOwnersDeletion(theirs)) return keepMembersEdit(fork, base);
 
   // The server's side wins a tie, unless it may be a replay so old that my lineage has forgotten it.
   const mayBeReplay = !trustsServer && !base?.payload && theirs.generation < mine.generation;
@@ -31,11 +33,14 @@ export function planFork(fork: Fork, trust: Trust, tools: PlanTools): Action[] {
   const merged = mergeItem(mine.type, sides, tools);
   const actions: Action[] = [];
   let { payload } = merged;
+  // Only the owner moves an item to another space.
+  if (payload && isBorrowed && mine.spaceId !== theirs.spaceId)
+    payload = withPlace(payload, placeOf(theirs.payload));
 
   const wasPutAway = isPutAway(mine.payload) || isPutAway(theirs.payload);
   if (payload && wasPutAway && mine.type === 'note' && !isBorrowed) {
     // An editor must not undo the owner's deletion, but may have no copy. So the edit goes to Trash.
-    if (trust.hasEditors && isPutAway(mine.payload) && !isPutAway(base?.payload))
+    if (trust.hasEditors && isOwnersDeletion(mine) && !isPutAway(base?.payload))
       payload = { ...(payload as NotePayload), deletedAt: mine.payload?.deletedAt ?? tools.now };
     if (!payload.deletedAt || !mine.payload) actions.push({ kind: 'end-links', id: mine.id });
   }

@@ -14,8 +14,10 @@ export interface Local {
 export interface Incoming {
   item: Item;
   version: Version | ReadProblem;
-  /** It is, or claims to be, someone else's note. */
+  /** It is, or claims to be, someone else's. */
   isBorrowed: boolean;
+  /** It is under a key of its space that no honest server has taken a write under since the last pull. */
+  isUnderSpentKey?: boolean;
 }
 
 /** What the device's keys and the item's roster say. */

@@ -13,6 +13,9 @@ export function plan(local: Local, incoming: Incoming, trust: Trust, tools: Plan
   if (typeof theirs === 'string') return planSuspect(local, incoming, theirs, trust, tools.now);
   if (mine && mine.type !== theirs.type)
     return planSuspect(local, incoming, 'unreadable', trust, tools.now);
+  // Someone who has been removed may hold that key.
+  if (incoming.isUnderSpentKey && !(mine && buildsOn(mine.lineage, theirs.lineage[0])))
+    return planSuspect(local, incoming, 'outdated', trust, tools.now);
 
   const isInOldForm = !isBorrowed && trust.outgoing && trust.outgoing.keyId !== theirs.keyId;
   const convert: Action[] = isInOldForm ? [{ kind: 'convert', id: item.id }] : [];

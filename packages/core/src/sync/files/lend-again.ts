@@ -1,7 +1,7 @@
 import { LIMITS } from '@shn/protocol';
 import { idsOf, nullIf, ofType, type Version } from '../../model';
 import { DeviceValue, inBatches, setOf, sql, type Queries } from '../../store';
-import { BORROWED_ITEMS, itemsWithRole } from '../../trust';
+import { BORROWED_ITEMS, itemsWithRole, withContents } from '../../trust';
 import type { SyncRun } from '../state/sync-run';
 import { LISTING_NOTES } from './file-rows';
 
@@ -34,7 +34,9 @@ export async function markRelisting(db: Queries, borrowed: Version[]): Promise<v
 export async function lendFilesAgain({ store, server }: SyncRun): Promise<void> {
   const noteIds = await store.get(regained);
   if (!noteIds?.length) return;
-  for (const noteId of noteIds) {
+  const withFiles = sql`SELECT id FROM notes WHERE id IN ${withContents(setOf(noteIds))}
+    AND EXISTS (SELECT 1 FROM note_files WHERE note_row = row)`;
+  for (const noteId of await store.read((db) => db.column<string>(withFiles))) {
     const lendable = await store.read((db) =>
       db.column<string>(sql`
         SELECT files.id FROM notes JOIN note_files ON note_row = row JOIN files ON files.id = file_id

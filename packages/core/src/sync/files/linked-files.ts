@@ -1,7 +1,7 @@
 import { idsOf, ofType, type Content, type NoteFile, type NotePayload } from '../../model';
 import { mentionedIds } from '../../model/file-links';
-import { setOf, sql, type Before, type Queries } from '../../store';
-import { isBorrowing, loadAccesses } from '../../trust';
+import { setOf, spaceOf, sql, type Before, type Queries } from '../../store';
+import { isBorrowing, loadAccessesAfter } from '../../trust';
 import { filesWhere, IS_ON_LOAN, loadFiles } from './file-rows';
 
 /** The note's files, and those of `ids` that it links to and this device knows. */
@@ -21,7 +21,7 @@ export async function filesWith(
  * lists it, and removing the last link unlists it. A file that never had a link stays.
  *
  * Listing hands over the file's key, so a link that someone else may have written brings in no file
- * from another note. And a note of this account's own never waits for a file that is on loan.
+ * from a note outside its space. And a note of this account's own never waits for a file that is on loan.
  */
 export async function withLinkedFiles(
   db: Queries,
@@ -36,8 +36,10 @@ export async function withLinkedFiles(
   ]);
   if (everyId.length === 0) return edits;
   const known = await loadFiles(db, everyId);
-  const accessOf = await loadAccesses(db, [...mentions.keys()]);
+  const accessOf = await loadAccessesAfter(db, notes, before);
   const onLoan = new Set(await db.ids(filesWhere(sql`id IN ${setOf(everyId)} AND ${IS_ON_LOAN}`)));
+  const isAnyPlaced = notes.some(({ payload }) => payload?.place);
+  const inSpaces = new Set(isAnyPlaced ? await findInSpaces(db, everyId) : []);
 
   return edits.map((edit) => {
     if (edit.type !== 'note' || !edit.payload) return edit;
@@ -47,7 +49,7 @@ export async function withLinkedFiles(
     // A body that comes with a new state of its document may hold anybody's typing.
     const isMerged = old?.live?.state !== edit.payload.live?.state;
     const isOwnLink = (id: string) =>
-      !isBorrowed && !(old?.live && (isMerged || wasLinked.has(id)));
+      !isBorrowed && !((old?.live ?? old?.place) && (isMerged || wasLinked.has(id)));
 
     const kept = edit.payload.files.filter(
       ({ id, isCut }) => linked.has(id) || !(isCut || wasLinked.has(id)),
@@ -56,9 +58,17 @@ export async function withLinkedFiles(
     const added = [...linked].flatMap((id) => {
       const row = keptIds.has(id) ? undefined : known.get(id);
       const isAttachedHere = (row?.firstNoteId ?? edit.id) === edit.id;
-      return row && (isAttachedHere || isOwnLink(id)) ? row.file : [];
+      const isInItsSpace = inSpaces.has(`${edit.payload?.place?.spaceId} ${id}`);
+      return row && (isAttachedHere || isInItsSpace || isOwnLink(id)) ? row.file : [];
     });
     const files = [...kept, ...added].filter(({ id }) => isBorrowed || !onLoan.has(id));
     return { ...edit, payload: { ...edit.payload, files } };
   });
+}
+
+/** For each shared notebook in which a note lists one of these files, the two ids with a space between. */
+function findInSpaces(db: Queries, fileIds: string[]): Promise<string[]> {
+  return db.column(sql`
+    SELECT ${spaceOf(sql`notes.id`)} || ' ' || file_id FROM note_files JOIN notes ON row = note_row
+    WHERE file_id IN ${setOf(fileIds)} AND placed_in IS NOT NULL`);
 }

@@ -5,6 +5,7 @@ import { ALL_ITEMS, among, except, putItems, setOf } from '../../store';
 import type { Before, Transaction } from '../../store';
 import { storeVersions } from '../../store/edit';
 import { recordReceipts } from '../../store/items';
+import { capDates } from '../../store/note-index';
 import { enqueue, markSynced, offerAgain, rebase } from '../../store/outbox';
 import { quarantine, READ_ONLY_ITEMS, reportIncident } from '../../trust';
 import { markRelisting } from '../files/lend-again';
@@ -62,6 +63,10 @@ async function store(tx: Transaction, all: OfKind, { before, pending, borrowed }
   await recordRenames(tx, next, before);
   await recordUnseen(tx, next, before);
   await recordReceipts(tx, confirmed);
+  await capDates(
+    tx,
+    [...taken, ...confirmed].filter(({ id }) => borrowed.has(id)),
+  );
   const settled = idsOf([...taken, ...passed, ...confirmed]).filter((id) => pending.has(id));
   await markSynced(tx, settled);
   const behind = all('resend').map(({ version, laterBases }) => ({ ...version, laterBases }));
@@ -95,7 +100,7 @@ export async function overwrite(
 
 /** Bases the next push of each item on the server's revision, without believing anything else of it. */
 function adoptRevisions(tx: Transaction, targets: { item: Item }[]): Promise<void> {
-  const unknown = { storedAt: null, keyId: null, noteKey: null };
+  const unknown = { storedAt: null, keyId: null, noteKey: null, epoch: null };
   const receipts = targets.map(({ item: { id, revision } }) => ({ id, revision, ...unknown }));
   return recordReceipts(tx, receipts);
 }

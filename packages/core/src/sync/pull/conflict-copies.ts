@@ -1,12 +1,18 @@
-import { filingIdOf, isPutAway, localDate, newNotebook, shortenTitle, UNFILED } from '../../model';
+import {
+  CONFLICTS_NOTEBOOK_ID,
+  filingIdOf,
+  isPutAway,
+  localDate,
+  newNotebook,
+  shortenTitle,
+  UNFILED,
+  withPlace,
+} from '../../model';
 import type { Content, NotePayload, NoteText } from '../../model';
 import type { LosingVersion } from '../../model/plan/actions';
 import { editItems, fieldOf, loadPayload, loadPayloads, putItems, sql } from '../../store';
 import type { Queries, Sql, Transaction } from '../../store';
 import { withholdLike } from '../state/kept-notes';
-
-/** The same on every device, so that two which each need the notebook create one between them. */
-export const CONFLICTS_NOTEBOOK_ID = '00000000-0000-4000-8000-000000000001';
 
 interface Copy {
   id: string;
@@ -21,7 +27,13 @@ export async function createConflictCopy(
   const suffix = ` (conflict ${localDate(tx.time)})`;
   const title = (shortenTitle(note.title, suffix.length) + suffix).trimStart();
   const conflictBase = base && { title: base.title, body: base.body };
-  const copy = { ...note, title, conflictOf: noteId, conflictBase, dailyDate: null };
+  const copy = {
+    ...withPlace(note, undefined),
+    title,
+    conflictOf: noteId,
+    conflictBase,
+    dailyDate: null,
+  };
 
   const items: Content[] = [
     {

@@ -1,7 +1,7 @@
 import { linkToFile } from '@shn/markdown/text';
 import { filingIdOf, idsOf, sameText, UNFILED, type NotePayload, type NoteText } from '../../model';
-import { loadPayload, putItems, setOf, type Queries, type Transaction } from '../../store';
-import { loadAccess, readKeyState } from '../../trust';
+import { loadPayload, putItems, setOf, sql, type Queries, type Transaction } from '../../store';
+import { isShared, loadAccess, readKeyState } from '../../trust';
 import { findUnsentFiles } from '../files/borrowed';
 import { loadFiles } from '../files/file-rows';
 import { listKept, recordKept, type KeptReason } from '../state/kept-notes';
@@ -27,7 +27,7 @@ export async function keepUnsentFiles(
 export async function keepPrivately(
   tx: Transaction,
   sharedId: string,
-  { live, ...shared }: NotePayload,
+  { live, place, ...shared }: NotePayload,
   reason: KeptReason,
 ): Promise<{ id: string; note: NotePayload }> {
   const id = tx.newId();
@@ -35,8 +35,14 @@ export async function keepPrivately(
   const files = shared.files.filter((file) => known.has(file.id));
   const note = { ...shared, files, deletedAt: null, dailyDate: null, conflictOf: null };
   const filing = (await loadPayload(tx, 'filing', filingIdOf(sharedId))) ?? UNFILED;
+  // In one of this account's shared notebooks, it would reach that notebook's members.
+  const isExposed = await tx.count(sql`SELECT ${isShared(sql`${filing.notebookId}`)}`);
   await putItems(tx, [
-    { id: filingIdOf(id), type: 'filing', payload: filing },
+    {
+      id: filingIdOf(id),
+      type: 'filing',
+      payload: isExposed ? { ...filing, notebookId: null } : filing,
+    },
     { id, type: 'note', payload: note },
   ]);
   await recordKept(tx, { id, reason, isWithheld: await mustWithhold(tx, sharedId) });

@@ -2,12 +2,14 @@ import { deltaSchema, itemSchema } from '@shn/protocol';
 import * as z from 'zod';
 import { idsOf, mapInTurns } from '../../model';
 import { batchScale } from '../../store';
+import { markCaughtUp } from '../../trust';
 import { openItems } from '../../trust/open';
 import { takeInFilesMark } from '../files/files-mark';
 import { validated } from '../server/http';
 import { advanceCursor, checkAnswerIsCurrent, readCursor } from '../state/cursor';
 import { recordLost } from '../state/lost-access';
 import { takeInNames } from '../state/names';
+import { takeInInvitations } from '../state/invitations';
 import { takeInLinks } from '../state/public-links';
 import { takeInShutNotes } from '../state/shut-notes';
 import type { SyncRun } from '../state/sync-run';
@@ -49,6 +51,8 @@ export async function pull({ store, server, account, keychain, report }: SyncRun
     if (!page.hasMore) {
       await takeInShutNotes(store, page.shut);
       await takeInFilesMark(store, page.filesMark);
+      await takeInInvitations(store, page.invitations, keys);
+      if (done + items.length > 0) await store.write(markCaughtUp);
       return new Date(page.serverTime);
     }
     cursor = page.cursor;

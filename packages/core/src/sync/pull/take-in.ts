@@ -1,9 +1,10 @@
+import type { Item } from '@shn/protocol';
 import { mapInTurns } from '../../model';
 import { plan } from '../../model/plan/plan';
 import { loadVersions, setOf, type Transaction } from '../../store';
 import { loadMergeTools } from '../../store/documents';
 import { loadPending } from '../../store/outbox';
-import { dropQuarantined, loadAccesses, membersOf, type Keys } from '../../trust';
+import { dropQuarantined, loadRosters, membersOf, type Keys } from '../../trust';
 import type { OpenedItem } from '../../trust/open';
 import { apply } from './apply';
 import { storeRosters } from './store-rosters';
@@ -14,7 +15,9 @@ export async function takeIn(tx: Transaction, opened: OpenedItem[], keys: Keys):
   const ids = opened.map(({ item }) => item.id);
   await storeRosters(tx, opened);
   const [before, pending] = [await loadVersions(tx, ids), await loadPending(tx, ids)];
-  const accesses = await loadAccesses(tx, [...before.keys()]);
+  const spaceIdOf = ({ id, spaceId }: Item) => spaceId ?? id;
+  const known = opened.flatMap(({ item }) => (before.has(item.id) ? spaceIdOf(item) : []));
+  const accesses = await loadRosters(tx, [...new Set(known)]);
   const payloads = opened.flatMap(({ item, version }) => {
     const mine = before.get(item.id);
     return mine && typeof version !== 'string' ? [mine.payload, version.payload] : [];
@@ -24,7 +27,7 @@ export async function takeIn(tx: Transaction, opened: OpenedItem[], keys: Keys):
   const { mode, outgoing, state } = keys;
   const actions = await mapInTurns(tx.giveWay, opened, (incoming) => {
     const { id } = incoming.item;
-    const access = accesses.get(id);
+    const access = accesses.get(spaceIdOf(incoming.item));
     const trust = {
       ...{ mode, outgoing, isConverting: state.isConverting, isReader: access?.role === 'read' },
       hasEditors: membersOf(access).some(({ permission }) => permission === 'edit'),
@@ -32,6 +35,9 @@ export async function takeIn(tx: Transaction, opened: OpenedItem[], keys: Keys):
     return plan({ version: before.get(id), pending: pending.get(id) }, incoming, trust, tools);
   });
   const borrowed = new Set(opened.filter((it) => it.isBorrowed).map(({ item }) => item.id));
-  await dropQuarantined(tx, setOf(ids));
+  const waiting = new Set(
+    actions.flat().flatMap((it) => (it.kind === 'quarantine' ? it.item.id : [])),
+  );
+  await dropQuarantined(tx, setOf(ids.filter((id) => !waiting.has(id))));
   await apply(tx, actions.flat(), { before, pending, borrowed });
 }

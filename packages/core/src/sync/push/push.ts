@@ -2,6 +2,7 @@ import { batchResultSchema, LIMITS, type BatchResult, type WriteResult } from '@
 import { CoreError, hasCode, idsOf, type Version } from '../../model';
 import { factOf, setOf, sql, type Transaction } from '../../store';
 import { recordReceipts } from '../../store/items';
+import { capDates } from '../../store/note-index';
 import * as outbox from '../../store/outbox';
 import { ROSTERED_ITEMS } from '../../trust';
 import { sealItems, type Outgoing } from '../../trust/seal';
@@ -89,6 +90,11 @@ async function takeResults(tx: Transaction, batch: Outgoing[], { results }: Batc
   const isCurrent = ({ id, lineage }: Version) => current.has(id + lineage[0]);
   const synced = stored.filter(isCurrent);
   await recordReceipts(tx, synced);
+  const borrowed = new Set(batch.flatMap(({ item }) => (item.ownerId ? item.id : [])));
+  await capDates(
+    tx,
+    synced.filter(({ id }) => borrowed.has(id)),
+  );
   await outbox.markSynced(tx, idsOf(synced));
   const overtaken = stored.filter((version) => !isCurrent(version));
   await outbox.rebase(tx, overtaken);

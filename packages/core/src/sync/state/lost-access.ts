@@ -1,7 +1,7 @@
 // Access that someone else has taken away, which this device has yet to tell its user of.
 import { idsOf } from '../../model';
 import { DeviceValue, setOf, sql, type Queries, type Transaction } from '../../store';
-import { BORROWED_ITEMS, loadAccesses } from '../../trust';
+import { BORROWED_SPACES, loadAccesses } from '../../trust';
 
 /** Something shared that the user can now only read, or no longer see. */
 export interface LostAccess {
@@ -28,14 +28,14 @@ export async function recordLost(
     SELECT id, title FROM (
       SELECT id, title FROM notes WHERE id IN ${setOf(ids)} AND +state = 'live'
       UNION ALL SELECT id, title FROM notebooks WHERE id IN ${setOf(ids)})
-    WHERE id IN ${BORROWED_ITEMS} AND id NOT IN ${setOf(left)}`);
+    WHERE id IN ${BORROWED_SPACES} AND id NOT IN ${setOf(left)}`);
   const added = lost.map((thing) => ({ ...thing, role }));
   await replace(tx, ids, added);
 }
 
-/** The user has given this up, so its going is no news. */
-export async function recordLeft(tx: Transaction, id: string): Promise<void> {
-  await leaving.set(tx, [...((await leaving.get(tx)) ?? []), id]);
+/** The user has given these up, so their going is no news. */
+export async function recordLeft(tx: Transaction, ids: string[]): Promise<void> {
+  await leaving.set(tx, [...((await leaving.get(tx)) ?? []), ...ids]);
 }
 
 /** Oldest first. Leaves out what has been given back since. */

@@ -1,7 +1,7 @@
 // Titles that someone else may have changed, and that this account's links have yet to follow.
 import { idsOf, ofType, type NotePayload, type Version } from '../../model';
 import { DeviceValue, setOf, sql, type Before, type Transaction } from '../../store';
-import { BORROWED_ITEMS, NOTES_WITH_EDITORS } from '../../trust';
+import { BORROWED_ITEMS, ITEMS_WITH_EDITORS } from '../../trust';
 
 type Rename = [noteId: string, oldTitle: string];
 
@@ -20,7 +20,7 @@ export async function recordRenames(
   if (renamed.length === 0) return;
   const ids = await tx.column<string>(sql`
     SELECT id FROM notes WHERE id IN ${setOf(idsOf(renamed))}
-      AND (id IN ${BORROWED_ITEMS} OR id IN ${NOTES_WITH_EDITORS})`);
+      AND (id IN ${BORROWED_ITEMS} OR id IN ${ITEMS_WITH_EDITORS})`);
   if (ids.length === 0) return;
   // Links still have the first title that the note lost.
   const renames = new Map([

@@ -1,7 +1,7 @@
 // Notes whose text someone else has changed since the user last looked at them on this device.
 import { idsOf, ofType, sameText, type Content, type NotePayload, type Version } from '../../model';
 import { DeviceValue, setOf, sql, type Before, type Transaction } from '../../store';
-import { BORROWED_ITEMS, NOTES_WITH_EDITORS } from '../../trust';
+import { BORROWED_ITEMS, ITEMS_WITH_EDITORS } from '../../trust';
 
 export const UNSEEN_NOTES = sql`(SELECT note_id AS id FROM unseen_notes)`;
 
@@ -29,7 +29,7 @@ export async function recordUnseen(
   if (changed.length === 0) return;
   await tx.run(sql`
     INSERT OR IGNORE INTO unseen_notes SELECT id FROM ${setOf(idsOf(changed))}
-    WHERE id IN ${BORROWED_ITEMS} OR id IN ${NOTES_WITH_EDITORS}`);
+    WHERE id IN ${BORROWED_ITEMS} OR id IN ${ITEMS_WITH_EDITORS}`);
 }
 
 export async function markSeen(tx: Transaction, ids: string[]): Promise<void> {

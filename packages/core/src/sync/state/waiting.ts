@@ -2,7 +2,7 @@ import type { Refusal } from '@shn/protocol';
 import { CoreError } from '../../model';
 import { among, anyOf, sql, type Queries } from '../../store';
 import { HELD_ITEMS, PENDING_ITEMS, REFUSALS } from '../../store/outbox';
-import { NOTES_TO_REISSUE, QUARANTINED_ITEMS } from '../../trust';
+import { QUARANTINED_ITEMS, SPACES_TO_REISSUE, withContents } from '../../trust';
 import { WITHHELD_NOTES } from './kept-notes';
 import { NOTES_WITH_LINKS_TO_END } from './public-links';
 import { AWAITING_OWNERS } from './shut-notes';
@@ -12,8 +12,7 @@ import { AWAITING_OWNERS } from './shut-notes';
  * to overwrite that, and a note that would reach someone who is not to have it.
  */
 export const WAITING_ITEMS = anyOf(
-  QUARANTINED_ITEMS,
-  NOTES_TO_REISSUE,
+  withContents(anyOf(QUARANTINED_ITEMS, SPACES_TO_REISSUE)),
   AWAITING_OWNERS,
   WITHHELD_NOTES,
   NOTES_WITH_LINKS_TO_END,

@@ -43,7 +43,7 @@ export async function sealQuarantined(
   if (mode !== 'on' || !vault) return;
   const items = await store.read((db) => loadQuarantined(db, ['newer-version', 'unreadable']));
   for (const { content = null, ...header } of items) {
-    if (header.cipherText || header.roster) continue;
+    if (header.cipherText || header.roster || header.spaceId) continue;
     const { keyId, cipherText } = await sealItem(vault, header, content, null);
     const json = { items: [{ ...header, keyId, cipherText }] };
     await server.post('/items/batch', batchResultSchema, json);

@@ -1,7 +1,11 @@
 import { nullIf } from '../../model';
-import { connection, loadQuarantined } from '../../trust';
-import { withdraw } from '../pull/withdraw';
+import { among, anyOf, except, factOf, itemsIn, sql, type Transaction } from '../../store';
+import { REFUSALS } from '../../store/outbox';
+import { BORROWED_SPACES, connection, loadQuarantined, LOST_BORROWED_SPACES } from '../../trust';
+import { QUARANTINED_ITEMS, READ_ONLY_SPACES, withContents } from '../../trust';
+import { withdraw, withdrawAll } from '../pull/withdraw';
 import type { Http } from '../server/http';
+import { AWAITING_OWNERS } from '../state/shut-notes';
 import type { SyncRun } from '../state/sync-run';
 
 export async function leaveShare(server: Http, noteId: string, shareId: string): Promise<void> {
@@ -21,4 +25,16 @@ export async function leaveSharesForOtherKeys({ store, server }: SyncRun): Promi
     await leaveShare(server, id, me.shareId);
     await store.write((tx) => withdraw(tx, [{ id }]));
   }
+}
+
+/**
+ * A restored server may never have known of a share, or of an item in a shared notebook, and then it
+ * does not tell of its end either. An editor offers such an item again, and keeps it unless refused.
+ */
+export async function withdrawForgotten(tx: Transaction): Promise<void> {
+  const refused = sql`(SELECT id FROM ${REFUSALS} WHERE problem = 'forbidden')`;
+  const unsendable = anyOf(itemsIn(READ_ONLY_SPACES), among(refused, itemsIn(BORROWED_SPACES)));
+  const unknown = sql`(SELECT id FROM ${unsendable} AS item WHERE ${factOf(sql`item.id`, 'revision')} = 0)`;
+  const waiting = withContents(QUARANTINED_ITEMS);
+  await withdrawAll(tx, except(anyOf(LOST_BORROWED_SPACES, unknown), waiting, AWAITING_OWNERS));
 }

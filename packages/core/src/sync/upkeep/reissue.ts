@@ -2,23 +2,28 @@ import { sealRoster, signRoster, type KeyedRoster } from '@shn/crypto';
 import { batchResultSchema, personSchema } from '@shn/protocol';
 import type { Member, Person, Roster } from '@shn/protocol';
 import { CoreError, hasCode, nullIf } from '../../model';
-import { ALL_ITEMS, among, except, setOf, sql } from '../../store';
+import { ALL_ITEMS, among, except, setOf, type Transaction } from '../../store';
 import { seedDocuments } from '../../store/documents';
-import { markRefused, STUCK_ITEMS, takeForSending } from '../../store/outbox';
+import {
+  markRefused,
+  offerAgain,
+  PENDING_ITEMS,
+  STUCK_ITEMS,
+  takeForSending,
+} from '../../store/outbox';
 import { hasChangedKeys, loadPins, QUARANTINED_ITEMS, requireConnection } from '../../trust';
 import type { Keys } from '../../trust';
+import { cachingCiphers } from '../../trust/ciphers';
 import * as rosters from '../../trust/rosters';
 import { sealShared } from '../../trust/seal';
 import { lendFilesAgain } from '../files/lend-again';
 import { findVouchedFiles } from '../files/listings';
 import { forgetConflictBases } from '../pull/conflict-copies';
 import { pull } from '../pull/pull';
-import { withdraw } from '../pull/withdraw';
 import type { Http } from '../server/http';
 import { readCursor } from '../state/cursor';
-import { AWAITING_OWNERS } from '../state/shut-notes';
 import type { SyncRun } from '../state/sync-run';
-import { leaveSharesForOtherKeys } from './leave';
+import { leaveSharesForOtherKeys, withdrawForgotten } from './leave';
 
 /** Null if no account has that address. */
 export function findPerson(server: Http, email: string): Promise<Person | null> {
@@ -26,38 +31,45 @@ export function findPerson(server: Http, email: string): Promise<Person | null> 
 }
 
 /**
- * Sends a note under a new roster, and a new key if encryption is on. Nothing changes on this
- * device until a pull brings the roster back, so it never believes in one that the server refused.
+ * Sends a note or notebook under a new roster. Nothing changes on this device until a pull brings
+ * the roster back, so it never believes in one that the server refused.
  */
 export async function reissue(
   { store, server }: SyncRun,
   keys: Keys,
-  noteId: string,
+  spaceId: string,
   members: Member[],
 ): Promise<Roster | 'behind'> {
   const { email, userId } = await store.read(requireConnection);
-  const { version, serverSerial, serial, cursor } = await store.write(async (tx) => {
-    await forgetConflictBases(tx, setOf([noteId]));
-    const [version] = await takeForSending(tx, [noteId]);
-    const access = await rosters.loadAccess(tx, noteId);
-    const serial = await rosters.nextSerial(tx, noteId, access);
-    return {
-      version,
-      serverSerial: access?.serverSerial ?? 0,
-      serial,
-      cursor: await readCursor(tx),
-    };
+  const { version, access, serial, cursor } = await store.write(async (tx) => {
+    await forgetConflictBases(tx, setOf([spaceId]));
+    const [version] = await takeForSending(tx, [spaceId]);
+    const access = (await rosters.loadRosters(tx, [spaceId])).get(spaceId);
+    const serial = await rosters.nextSerial(tx, spaceId, access);
+    return { version, access, serial, cursor: await readCursor(tx) };
   });
   if (!version) throw new CoreError('note-not-found');
+  if (version.spaceId) return 'behind';
 
-  const { roster, noteKey } = await issue(keys, noteId, {
+  const draft = {
     serial,
     owner: { userId, email: email.toLowerCase() },
     members: members.map(({ wrappedKey, ...member }) => member),
+  };
+  const present = version.type === 'notebook' && mayKeepKey(access, members, keys);
+  const { roster, spaceKey } = await issue(keys, spaceId, draft, {
+    present: present ? access?.spaceKey : null,
+    former: Object.values(access?.epochs ?? {}),
   });
   const vouched = await store.read((db) => findVouchedFiles(db, [version]));
-  const access = { role: 'owner', roster, noteKey, serverSerial } as const;
-  const items = [{ ...(await sealShared(version, vouched, keys, access)).item, roster }];
+  const space = {
+    role: 'owner',
+    roster,
+    spaceKey,
+    serverSerial: access?.serverSerial ?? 0,
+  } as const;
+  const { item } = await sealShared(version, vouched, cachingCiphers(keys.primitives), space);
+  const items = [{ ...item, roster }];
   const { results } = await server.post('/items/batch', batchResultSchema, { cursor, items });
   const [result] = results;
   if (result?.status === 'stored') return roster;
@@ -65,11 +77,23 @@ export async function reissue(
   throw new CoreError(result.reason);
 }
 
-async function issue({ mode, vault }: Keys, noteId: string, roster: Roster): Promise<KeyedRoster> {
-  if (mode === 'on' && vault) return sealRoster(vault, noteId, roster);
+/** A new key means sending all of a notebook again, so it waits until someone who has the key must lose it. */
+function mayKeepKey(access: rosters.Access | undefined, members: Member[], keys: Keys): boolean {
+  const roster = access?.state === 'agreed' ? access.roster : null;
+  if (!roster?.seal || roster.seal.keyId !== keys.outgoing?.keyId) return false;
+  return roster.members.every(({ shareId }) => members.some((it) => it.shareId === shareId));
+}
+
+async function issue(
+  { mode, vault }: Keys,
+  spaceId: string,
+  roster: Roster,
+  spaceKeys: Parameters<typeof sealRoster>[3],
+): Promise<KeyedRoster> {
+  if (mode === 'on' && vault) return sealRoster(vault, spaceId, roster, spaceKeys);
   if (mode !== 'off') throw new CoreError('locked');
-  // Members who knew the note encrypted take it in the clear only on its owner's word.
-  return { roster: vault ? signRoster(vault, noteId, roster) : roster, noteKey: null };
+  // Members who knew the space encrypted take it in the clear only on its owner's word.
+  return { roster: vault ? signRoster(vault, spaceId, roster) : roster, spaceKey: null };
 }
 
 /** The members who can go on. When a plain note is first encrypted, those without keys cannot. */
@@ -91,18 +115,16 @@ export async function remainingMembers(
   return able;
 }
 
-/** Gives the server a new roster for each of this account's notes whose roster is stale or lost. */
+/** Gives the server a new roster for each of this account's spaces whose roster is stale or lost. */
 export async function renewRosters(run: SyncRun, keys: Keys): Promise<'done' | 'behind'> {
   const { store } = run;
   await leaveSharesForOtherKeys(run);
   const stale = await store.write(async (tx) => {
-    // A restored server never knew of these shares, so it would not tell of their end either.
-    const forgotten = except(rosters.LOST_BORROWED_ITEMS, QUARANTINED_ITEMS, AWAITING_OWNERS);
-    await withdraw(tx, await tx.all(sql`SELECT id FROM ${forgotten}`));
+    await withdrawForgotten(tx);
     await rosters.markStale(tx, keys.outgoing?.keyId ?? null);
-    await seedDocuments(tx, rosters.NOTES_WITH_EDITORS);
-    const present = among(rosters.NOTES_TO_REISSUE, ALL_ITEMS);
-    return rosters.loadAccesses(tx, except(present, QUARANTINED_ITEMS, STUCK_ITEMS));
+    await seedDocuments(tx, rosters.SPACES_WITH_EDITORS);
+    const present = among(rosters.SPACES_TO_REISSUE, ALL_ITEMS);
+    return rosters.loadRosters(tx, except(present, QUARANTINED_ITEMS, STUCK_ITEMS));
   });
 
   await lendFilesAgain(run);
@@ -117,5 +139,14 @@ export async function renewRosters(run: SyncRun, keys: Keys): Promise<'done' | '
     }
   }
   if (stale.size > 0) await pull(run);
+  await store.write(queueReencryption);
   return 'done';
+}
+
+/** Queues what is in this account's shared notebooks under a key that a former member has. */
+export async function queueReencryption(tx: Transaction): Promise<void> {
+  const ids = await tx.ids(except(rosters.ITEMS_UNDER_FORMER_KEYS, PENDING_ITEMS));
+  if (ids.length === 0) return;
+  await offerAgain(tx, setOf(ids));
+  tx.change.isLocal = true;
 }

@@ -1,0 +1,50 @@
+import { isRosterSigned } from '@shn/crypto';
+import type { Item, Roster } from '@shn/protocol';
+import { idsOf } from '../model';
+import { ALL_ITEMS, among, setOf, type Queries } from '../store';
+import { readOwner } from './account';
+import type { Keys } from './keychain';
+import { hasChangedKeys, loadPins, type Pins } from './pins';
+import { isBorrowing, loadAccesses, loadRosters, type Access } from './rosters';
+
+/** What the device knows that bears on who may see some arriving items. */
+export interface Knowledge {
+  userId: string | undefined;
+  /** By item, the space that the device's own version of it is in. */
+  accesses: Map<string, Access>;
+  /** The items' own rosters, and those of the shared notebooks that they claim to be in. */
+  rosters: Map<string, Access>;
+  pins: Pins;
+  /** Those of the shared items that it has a version of. */
+  present: Set<string>;
+}
+
+export async function gatherKnowledge(db: Queries, items: Item[]): Promise<Knowledge> {
+  // What was fetched while locked may be unlocked after signing out.
+  const userId = (await readOwner(db))?.userId ?? undefined;
+  const shared = setOf(idsOf(items.filter(({ roster, spaceId }) => roster ?? spaceId)));
+  const spaceIds = new Set(items.flatMap(({ spaceId }) => spaceId ?? []));
+  return {
+    userId,
+    accesses: await loadAccesses(db, idsOf(items)),
+    rosters: await loadRosters(db, [...idsOf(items), ...spaceIds]),
+    pins: await loadPins(db, userId ?? ''),
+    present: new Set(await db.ids(among(shared, ALL_ITEMS))),
+  };
+}
+
+/** Taking an item that the device has for one of this roster's owner would send its next edit to them. */
+export function isHijack(id: string, { owner }: Roster, keys: Keys, knowledge: Knowledge): boolean {
+  const known = knowledge.accesses.get(id);
+  if (!knowledge.present.has(id)) return false;
+  return isBorrowing(known) ? known?.roster?.owner.email !== owner.email : keys.state.isRequired;
+}
+
+export function isSignedByOwner(
+  spaceId: string,
+  roster: Roster,
+  { primitives }: Keys,
+  { pins }: Knowledge,
+): boolean {
+  return isRosterSigned(primitives, spaceId, roster) && !hasChangedKeys(pins, roster.owner);
+}
