@@ -57,6 +57,7 @@ const TABLE_OWNERS = {
   links: 'tables/links.ts',
   revocations: 'tables/revocations.ts',
   shut_notes: 'tables/shut-notes.ts',
+  versions: 'tables/versions.ts',
   sessions: 'accounts/sessions.ts',
   setup_codes: 'accounts/setup.ts',
   jobs: 'jobs/queue.ts',
@@ -95,7 +96,7 @@ const CORE_TABLE_OWNERS = {
   'sync/state/unseen.ts': ['unseen_notes'],
   'sync/files/*': ['files', 'note_files'],
   'sync/pull/deletion-guard.ts': ['recent_deletions'],
-  'features/history/version-rows.ts': ['history', 'history_bases'],
+  'store/history.ts': ['history', 'history_bases'],
   'features/trash/trash.ts': ['trash_arrivals'],
 };
 /** These are derived from the items so that any layer can query them. Only their owner writes them. */

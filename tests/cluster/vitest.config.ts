@@ -7,8 +7,8 @@ export default defineConfig({
     ...everywhere.test,
     include: [
       'tests/{server,cluster}/*.test.ts',
-      'tests/sync/{servers,conflicts}.test.ts',
-      'tests/sharing/links.test.ts',
+      'tests/sync/{servers,conflicts,history}.test.ts',
+      'tests/sharing/{links,history}.test.ts',
     ],
     exclude: [],
     // A file's connections end with its process, and so does its choice of MariaDB.

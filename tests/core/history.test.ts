@@ -2,11 +2,7 @@ import { expect, test } from 'vitest';
 import { Random } from '../simulation/random';
 import { DAY, MINUTE } from '../support/clock';
 import { Device, syncInTurn, twoDevicesWithNote } from '../support/device';
-
-async function pastBodies({ core: { history } }: Device, noteId: string) {
-  const versions = await history.list(noteId);
-  return Promise.all(versions.map(async ({ id }) => (await history.read(id))?.body));
-}
+import { pastBodies } from '../support/history';
 
 /** A note that has just had a version kept, so that the next is not due. */
 async function noteInUse(body: string): Promise<[Device, string]> {

@@ -45,7 +45,8 @@ test('a deletion alone is pushed, and a device that adds nothing pushes nothing'
   await owner.sync();
 
   expect(await owner.bodyOf(noteId)).toBe('Now Go');
-  expect(owner.network.requests).toEqual(['GET /api/items/delta']);
+  // The text that the deletion replaced goes to History. The note itself is not sent.
+  expect(owner.network.requests).toEqual(['GET /api/items/delta', 'POST /api/history']);
 });
 
 test.each([

@@ -138,6 +138,7 @@ export const CASES: Record<string, Case> = {
       whileLocked: [],
       refusal: containing('Incorrect master password'),
       link: containing('#'),
+      earlier: containing('Go 東京 😀'),
       found: ['Trip'],
       file: 'a map',
     },

@@ -14,6 +14,16 @@ export function exampleBodies({ email, userId, friend }: Known): Record<string, 
   const member = { ...friend, shareId: randomUUID(), permission: 'edit', createdAt: time };
   const roster = { serial: 1, owner: { userId, email }, members: [member] };
   const item = itemWrite({ lineage: [randomUUID()], generation: 1, fileIds: ['file'] });
+  const audience = { spaceId: 'note', shareIds: [member.shareId] };
+  const version = {
+    noteId: 'note',
+    id: 'FRESH',
+    audience,
+    data: '{}',
+    age: 1,
+    removalAge: 1,
+    length: 2,
+  };
   const keyring = {
     ...{ keyId, serial: 1, isOn: true, algorithm: 'AES-256-GCM', createdAt: time, secrets: 's' },
     password: { kdf: 'PBKDF2-SHA512', rounds: 200_000, salt: 's', wrappedKey: 'k' },
@@ -32,6 +42,11 @@ export function exampleBodies({ email, userId, friend }: Known): Record<string, 
     'PUT /api/admin/accounts/:id': [{ isAdmin: false, quotaBytes: 1, password, hasTotp: false }],
     'POST /api/admin/jobs': [{ kind: 'purge-trash' }],
     'PUT /api/keyring': [{ cursor: '', keyring }],
+    'POST /api/history': [{ cursor: '', versions: [version] }],
+    'POST /api/history/read': [{ noteId: 'note', except: ['version'] }],
+    'POST /api/history/convert': [
+      { versions: [{ noteId: 'note', id: 'v', form: { data: '{}' } }] },
+    ],
     'POST /api/people/find': [{ email }],
     'POST /api/people/block': [{ email }],
     'POST /api/people/unblock': [{ email }],

@@ -11,7 +11,7 @@ import type { TestServer } from '../support/server';
 import { wordsOnDisk } from '../support/server-bytes';
 import { passDays, serverOnDisk } from './nights';
 
-const SECRETS = ['Zanzibar', 'Timbuktu'];
+const SECRETS = ['Zanzibar', 'Timbuktu', 'Samarkand'];
 
 const dataFolderOf = ({ context }: TestServer) => dirname(context.filesFolder);
 const backupFolderOf = (server: TestServer) => join(dataFolderOf(server), 'backups');
@@ -26,7 +26,8 @@ async function backedUpTwice() {
   const server = await serverOnDisk();
   await server.addUser(BEN);
   const [phone, ben] = [await newDevice(server), await newDevice(server, BEN)];
-  const noteId = await phone.add('Zanzibar');
+  const noteId = await phone.add('Zanzibar', { body: 'Samarkand' });
+  await phone.edit(noteId, 'Only History has what stood here');
   const fileId = await phone.attach(await phone.add('Maps'), Buffer.from('Timbuktu'));
   const bensId = await ben.add('Soup', { body: 'Leeks' });
   const bensFileId = await ben.attach(bensId, Buffer.from('A photo of soup'));

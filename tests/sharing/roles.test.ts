@@ -6,6 +6,7 @@ import { subscribe } from 'node:diagnostics_channel';
 import { describe, expect, test } from 'vitest';
 import { EMAIL, MASTER_PASSWORD } from '../support/account';
 import { newToken, signedInApi } from '../support/api';
+import { versionRows } from '../support/history';
 import { BEN, CLEO, company, FORMS, listen, newDevice, openSocket, type Form } from './support';
 
 const [REVOKED, STRANGER] = ['revoked@example.org', 'stranger@example.org'];
@@ -28,6 +29,8 @@ async function stage(form: Form) {
     await (await newDevice(server, REVOKED)).core.encryption.enable(MASTER_PASSWORD);
   const fileId = await owner.attach(noteId, Buffer.from('photo'));
   await owner.core.sharing.share(noteId, REVOKED, 'edit');
+  await owner.edit(noteId, `Now ${await owner.bodyOf(noteId)}`);
+  await owner.sync();
   await owner.core.sharing.unshare(noteId, REVOKED);
   // A former member is told which version they lost access at, and must learn of none after it.
   await owner.core.notes.setTodo(noteId, { isTodo: true });
@@ -39,9 +42,16 @@ async function stage(form: Form) {
     [Share, Share, Link]
   >();
   const { roster, leftShareIds, ...item } = (await api('GET', `/items/${noteId}`)).json<Item>();
+  // Its audience names every member, the revoked one too.
+  const { audience, key_id } =
+    (await versionRows(server)).findLast((it) => it.audience?.split(',').length === 4) ?? {};
+  const version = {
+    ...{ noteId, id: 'new', audience: JSON.parse(audience ?? '') as object },
+    ...{ keyId: key_id ?? undefined, data: '{}', age: 0, length: 0 },
+  };
   const emails = { owner: EMAIL, editor: BEN, reader: CLEO, revoked: REVOKED, stranger: STRANGER };
   return {
-    ...{ server, noteId, link, item, roster, readersShareId: readers.id },
+    ...{ server, noteId, link, item, roster, version, readersShareId: readers.id },
     file: form === 'plain' ? fileId : `${fileId}-sealed`,
     tokenOf: async (role: Role) =>
       role === 'anonymous' ? '' : role === 'holder' ? link.token : newToken(server, emails[role]),
@@ -97,6 +107,16 @@ const CASES: Case[] = [
   { route: 'POST /api/items/batch', request: (it, role) => ({ url: '/api/items/batch', body: { items: [writeOf(it, role)] } }),
     read: (text) => text.includes('"stored"'),
     expected: [true, true, false, false, false, ...OUT] },
+  { route: 'POST /api/history', request: ({ version }) => ({ url: '/api/history', body: { versions: [version] } }),
+    read: (text) => text.includes('"whole"'),
+    expected: [true, true, false, false, false, ...OUT] },
+  { route: 'POST /api/history', as: 'of the private life',
+    request: ({ version }) => ({ url: '/api/history', body: { versions: [{ ...version, audience: undefined }] } }),
+    read: (text) => text.includes('"whole"'),
+    expected: [true, false, false, false, false, ...OUT] },
+  { route: 'POST /api/history/read', request: ({ noteId }) => ({ url: '/api/history/read', body: { noteId } }),
+    read: (text) => text.includes('"audience"'),
+    expected: [true, true, true, 404, 404, ...OUT] },
   { route: 'GET /api/resources/:id', request: (it) => ({ url: `/api/resources/${it.file}` }),
     expected: [200, 200, 200, 404, 404, ...OUT] },
   { route: 'POST /api/resources/states', request: (it) => ({ url: '/api/resources/states', body: { ids: [it.file] } }),
@@ -161,6 +181,7 @@ const OTHERS = {
   ],
   account: [
     ...['GET /api/keyring', 'PUT /api/keyring', 'POST /api/keyring/sweep'],
+    ...['GET /api/history/unconverted', 'POST /api/history/convert'],
     ...['PUT /api/resources/:id', 'POST /api/people/find', 'POST /api/shares/reopen'],
     ...[
       'GET /api/people',

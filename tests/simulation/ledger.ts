@@ -54,6 +54,8 @@ export class Ledger {
   readonly leaks: string[] = [];
   /** Each word that an account has had in someone else's note, as `word email`. */
   private readonly lent = new Set<string>();
+  /** Each word that has stood in a note on any device since an account was invited, as `word email`. */
+  private readonly sinceInvited = new Set<string>();
   private wordCount = 0;
   private writerCount = 0;
   private step = { line: 0, notesBefore: 0 };
@@ -129,6 +131,10 @@ export class Ledger {
     return this.lent.has(`${word} ${email}`);
   }
 
+  stoodSinceInvitation(word: string, email: string): boolean {
+    return this.sinceInvited.has(`${word} ${email}`);
+  }
+
   /** Hears of every version that a device stores for its own account. */
   observeReplacement(device: Device, { noteId, before, after }: Omit<Stored, 'email'>): void {
     const notes = this.overwritten.get(device) ?? new Map<string, Set<string>>();
@@ -155,6 +161,8 @@ export class Ledger {
     this.notes.set(noteId, note);
 
     for (const { id } of after?.files ?? []) note.fileIds.add(id);
+    for (const word of wordsIn(`${stored.before?.payload?.body} ${after?.body}`))
+      for (const member of note.invited) this.sinceInvited.add(`${word} ${member}`);
     const order = note.past.orderOf(lineage[0]);
     if (order === undefined) note.past.add(stored);
     if (email === note.owner || !after) return;

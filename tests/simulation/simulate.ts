@@ -11,7 +11,7 @@ import { SHARING, TYPING } from './actions/sharing';
 import { SLIPS } from './actions/slips';
 import { WRITING } from './actions/writing';
 import { checkEndedAccessStaysEnded } from './checks/access';
-import { checkHistory } from './checks/history';
+import { checkHistory, checkSyncedHistory } from './checks/history';
 import { checkPromises } from './checks/promises';
 import type { Narrator } from './narrators';
 import { settle } from './settle';
@@ -67,6 +67,7 @@ export async function simulate(narrator: Narrator, log?: (line: string) => void)
     world.startStep();
     await settle(world);
     await checkPromises(world);
+    await checkSyncedHistory(world);
     await checkEndedAccessStaysEnded(world);
   } finally {
     await world.close();

@@ -26,6 +26,7 @@ const SYNCED_TABLES = [
   'feed_marks',
   'file_grants',
   'links',
+  'versions',
 ] as const;
 
 /** The real server, reached without a socket: on in-memory SQLite, or the test run's MariaDB. */

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { Device, syncInTurn, twoDevicesWithNote } from '../support/device';
 import { loseAnswer, loseRequest } from '../support/network';
 
-test('an idle sync takes one request, and one changed note two', async () => {
+test('an idle sync takes one request, and one changed note two and one for its History', async () => {
   const { phone, noteId } = await twoDevicesWithNote();
   phone.network.requests.length = 0;
 
@@ -14,6 +14,7 @@ test('an idle sync takes one request, and one changed note two', async () => {
     'GET /api/items/delta',
     'GET /api/items/delta',
     'POST /api/items/batch',
+    'POST /api/history',
   ]);
 });
 

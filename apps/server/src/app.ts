@@ -11,6 +11,7 @@ import { adminRoutes } from './admin/routes';
 import type { Context } from './context/context';
 import { encryptionRoutes } from './encryption/routes';
 import { eventRoutes } from './events/routes';
+import { historyRoutes } from './history/routes';
 import type { Api } from './http/api';
 import { sendError, sendNotFound } from './http/error-handler';
 import { openApiRoutes } from './http/openapi';
@@ -85,6 +86,7 @@ function api(context: Context) {
       pushRoutes(signedIn, context);
       await signedIn.register(adminRoutes, context);
       encryptionRoutes(signedIn, context);
+      historyRoutes(signedIn, context);
       shareRoutes(signedIn, context);
       await signedIn.register(itemRoutes, context);
       await signedIn.register(resourceRoutes, context);

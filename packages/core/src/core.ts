@@ -6,6 +6,7 @@ import { Daily } from './features/daily/daily';
 import { foldDailyNotes } from './features/daily/fold';
 import { Templates } from './features/daily/templates';
 import { Encryption } from './features/encryption/encryption';
+import { withAuthors } from './features/history/authors';
 import { History } from './features/history/history';
 import { recordHistory } from './features/history/record';
 import { Links } from './features/links/links';
@@ -81,8 +82,8 @@ export interface Core {
 }
 
 /** What happens to each write of items, besides storing it. */
-const HOOKS: Hooks = {
-  editRules: [checkRights, withLinkedFiles, withDocumentsInStep],
+const hooksOf = ({ deviceName }: Ports): Hooks => ({
+  editRules: [checkRights, withLinkedFiles, withDocumentsInStep, withAuthors(deviceName)],
   projections: [
     indexItems,
     (tx, items) => unindexOwnersMarks(tx, items, BORROWED_ITEMS),
@@ -92,11 +93,11 @@ const HOOKS: Hooks = {
     dropDrawingsOfDeleted,
     unmarkDeleted,
   ],
-};
+});
 
 export async function createCore(ports: Ports): Promise<Core> {
   const { log } = ports;
-  const store = await Store.open(ports, HOOKS);
+  const store = await Store.open(ports, hooksOf(ports));
   const trash = new Trash(store);
   const settings = new Settings(store);
   const session = new Session(store, ports);
@@ -140,7 +141,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     templates: new Templates(store),
     trash,
     conflicts: new Conflicts(store),
-    history: new History(store),
+    history: new History(store, session, keychain, ports),
     attachments,
     settings,
     account: new Account(store, ports, session, sync, transfers),

@@ -29,6 +29,7 @@ export type { KeyChange } from './trust/key-state';
 export type { EncryptionMode } from './model/trust';
 export { ratePassword } from './features/encryption/password-strength';
 export type { EncryptionStatus } from './features/encryption/status';
+export type { PastVersion } from './features/history/history';
 export { CoreError, hasCode } from './model/errors';
 export { neverGivingWay, takingTurns } from './model/giving-way';
 export type { GraphQuery } from './features/links/graph';

@@ -11,4 +11,5 @@ export * from './master-key';
 export * from './primitives';
 export * from './roster';
 export * from './vault';
+export * from './version';
 export * from './workers';

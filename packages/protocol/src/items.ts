@@ -71,7 +71,7 @@ export const itemSchema = z.object({
 });
 export type Item = z.infer<typeof itemSchema>;
 
-const cursorSchema = z.string().max(200);
+export const cursorSchema = z.string().max(200);
 
 export const deltaQuerySchema = z.object({
   cursor: cursorSchema.optional(),

@@ -36,4 +36,6 @@ export const LIMITS = {
   /** Wrong passwords that are answered in one period. */
   guesses: { perAccount: 10, perAddress: 50, minutes: 5 },
   trashDays: 30,
+  /** Of a note's history on the server. `batchBytes` passes a proxy's usual limit. */
+  history: { versionsPerNote: 5000, batchVersions: 200, batchBytes: MB / 2 },
 } as const;

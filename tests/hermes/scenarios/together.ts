@@ -34,6 +34,7 @@ export async function syncing(world: World): Promise<object> {
 export async function encryption(world: World): Promise<object> {
   const phone = await world.signedIn();
   const [id, fileId] = await addWithFile(phone);
+  await edit(phone, id, (body) => body.replace('Go', 'Fly'));
   await phone.encryption.enable(MASTER_PASSWORD);
   await syncInTurn(phone);
   await phone.encryption.reencrypt(MASTER_PASSWORD);
@@ -43,9 +44,12 @@ export async function encryption(world: World): Promise<object> {
   const refusal = await laptop.encryption.unlock('wrong').catch((error: unknown) => String(error));
   await laptop.encryption.unlock(MASTER_PASSWORD);
   await syncInTurn(laptop);
+  await laptop.history.fetch(id);
+  const version = (await laptop.history.list(id))[0];
   const link = await phone.publishing.publish(id);
   return {
     ...{ whileLocked, refusal, link },
+    earlier: version && (await laptop.history.read(version.id))?.body,
     found: await search(laptop, '東京'),
     file: await textOf(laptop, fileId),
   };

@@ -80,6 +80,7 @@ export const WRITING = weighted({
       if (keep !== 'note') ledger.repeat(conflict.copy.body);
     }),
   ],
+  openHistory: [3, onNote((id, { core }) => core.history.fetch(id))],
   restoreVersion: [
     1,
     onNote(async (id, device, { ledger, random }) => {

@@ -3,6 +3,7 @@ import type { Caller } from '../context/caller';
 import type { Context } from '../context/context';
 import { sumItemBytes } from '../tables/memberships';
 import { listUsers, type User } from '../tables/users';
+import { sumVersionBytes } from '../tables/versions';
 import { listSessions } from './sessions';
 import { recoveryHashesOf } from './totp';
 
@@ -20,7 +21,10 @@ export async function summarise(
     isDisabled: user.is_disabled === 1,
     hasTotp: user.totp_secret !== null,
     recoveryCodesLeft: recoveryHashesOf(user).length,
-    usedBytes: user.file_bytes + (await sumItemBytes(context.db, user.id)),
+    usedBytes:
+      user.file_bytes +
+      (await sumItemBytes(context.db, user.id)) +
+      (await sumVersionBytes(context.db, user.id)),
     quotaBytes: user.quota_bytes,
     devices: sessions.map(({ id, device_name, created_at, last_seen_at }) => ({
       id,

@@ -12,6 +12,7 @@ import { forgetCursors } from '../tables/feed-marks';
 import { removeItemsNotUnder } from '../tables/items';
 import { removeLinksNotUnder } from '../tables/links';
 import { findUser, keyringOf, updateUser } from '../tables/users';
+import { removeVersionsNotUnder } from '../tables/versions';
 import { amendBackup, type OpenBackup } from './archive';
 import { backupFolderOf, listBackups } from './nightly';
 import { removeScratch } from './scratch';
@@ -67,6 +68,7 @@ async function scrub({ db, filesFolder }: OpenBackup, account: Account): Promise
   if (backedUp?.isOn && backedUp.serial > keyring.serial) return false;
   const removed =
     (await removeItemsNotUnder(db, id, keyring.keyId)) +
+    (await removeVersionsNotUnder(db, id, keyring.keyId)) +
     (await removePlainFiles(new FileStore(filesFolder, id), account.files));
   if (removed === 0 && backedUp?.secrets === keyring.secrets) return false;
 

@@ -23,7 +23,7 @@ export interface Tables {
     keyring: string | null;
     /**
      * Where something may remain of what was there before the present keyring. `copies` is the
-     * database's log and the backups; `everywhere` adds the pages of the items' table.
+     * database's log and the backups; `everywhere` adds the pages of the tables with text.
      */
     remains: 'copies' | 'everywhere' | null;
     created_at: string;
@@ -79,6 +79,23 @@ export interface Tables {
     space_id: string | null;
     /** In an encrypted shared notebook, the key that `cipher_text` is under. */
     epoch: string | null;
+  };
+  /** Earlier texts of notes. They are in no feed. The protocol's `WireVersion` explains the columns. */
+  versions: {
+    owner_id: string;
+    item_id: string;
+    id: string;
+    base_id: string | null;
+    key_id: string | null;
+    epoch: string | null;
+    replaced_at: string;
+    removed_at: string | null;
+    length: number;
+    /** What it takes of its owner's quota. */
+    bytes: number;
+    /** JSON. */
+    audience: string | null;
+    data: string;
   };
   /** Who may see which item. Ordered by position, a user's memberships are their change feed. */
   memberships: {

@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import { SPARE_TABLE } from './rebuild-items';
+import { SPARE_TABLE } from './rebuild-table';
 import type { Db } from './schema';
 
 export type Row = Record<string, unknown>;

@@ -7,6 +7,7 @@ import { recountFiles } from '../resources/quota';
 import { listLentFiles } from '../tables/file-grants';
 import { hasItemsNotUnder, listUsedFiles } from '../tables/items';
 import { getUser, keyringOf, readUser, updateUser } from '../tables/users';
+import { listVersionsNotUnder } from '../tables/versions';
 
 /** Removes what a conversion has left behind: files in the old form, and the remains of old rows. */
 export async function sweep(context: Context, userId: string): Promise<void> {
@@ -21,7 +22,9 @@ export async function sweep(context: Context, userId: string): Promise<void> {
   if (remains || removed > 0) await planScrubbing(context, userId);
   if (!remains) return;
   // Asked first: an item that is converted during the scrub leaves remains of its own.
-  const isConverted = !(await hasItemsNotUnder(db, userId, keyring.keyId));
+  const isConverted =
+    !(await hasItemsNotUnder(db, userId, keyring.keyId)) &&
+    (await listVersionsNotUnder(db, userId, keyring.keyId)).length === 0;
   await scrubDatabase(db, { hadRows: remains === 'everywhere' });
   if (!isConverted) return;
   await updateUser(db, userId, { remains: null }, { keyring: JSON.stringify(keyring) });

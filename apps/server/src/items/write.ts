@@ -18,6 +18,7 @@ import { putItems, type ItemRow } from '../tables/items';
 import { endLinks, listLinks } from '../tables/links';
 import { listOtherReaders } from '../tables/memberships';
 import { lockUsers, readActiveKeyId } from '../tables/users';
+import { deleteVersionsOf } from '../tables/versions';
 import { findRefusal, isSomeoneElses, type Stored, type Write } from './rights';
 import { loadWrites } from './load-writes';
 
@@ -207,6 +208,7 @@ async function store(tx: Db, writerId: string, accepted: Accepted[]): Promise<st
     accepted.map(({ row }) => row),
   );
   const deleted = accepted.flatMap(({ row }) => (row.deleted ? row.id : []));
+  await deleteVersionsOf(tx, writerId, deleted);
   // Whoever brings back a note that was deleted for good does not bring back its links.
   await endLinks(
     tx,

@@ -4,6 +4,7 @@ import type { Db } from '../database/schema';
 import { ApiError } from '../http/api-error';
 import { sumItemBytes } from '../tables/memberships';
 import { addToCounter, readUser, updateUser } from '../tables/users';
+import { sumVersionBytes } from '../tables/versions';
 import { FileStore } from './file-store';
 
 /** Text may pass the quota by a tenth, so that an account full of files can write and tidy up. */
@@ -18,6 +19,12 @@ export async function roomOf(
   const { quota_bytes, file_bytes } = await readUser(db, userId);
   if (quota_bytes === null) return Infinity;
   return quota_bytes * ALLOWANCE[kind] - file_bytes - (await sumItemBytes(db, userId));
+}
+
+/** History gets what notes and files leave of the quota, and never counts against them. */
+export async function roomForHistory(db: Db, userId: string): Promise<number> {
+  const room = await roomOf(db, userId, 'file');
+  return room === Infinity ? room : room - (await sumVersionBytes(db, userId));
 }
 
 /** Runs `upload` if the whole file fits, and adds what arrives to the account's running total. */

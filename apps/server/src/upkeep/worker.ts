@@ -3,6 +3,7 @@ import { backUpNightly } from '../backups/nightly';
 import { scrubBackups } from '../backups/scrub';
 import type { Context } from '../context/context';
 import { scrubDatabase } from '../database/scrub';
+import { thinHistories } from '../history/thin';
 import {
   DAY_MS,
   enqueue,
@@ -20,7 +21,10 @@ import { purgeFiles } from './purge-files';
 import { purgeTrash } from './purge-trash';
 
 const HANDLERS: Record<JobKind, JobHandler> = {
-  'purge-trash': purgeTrash,
+  'purge-trash': async (context) => {
+    await purgeTrash(context);
+    await thinHistories(context);
+  },
   'purge-files': purgeFiles,
   backup: backUpNightly,
   'scrub-backups': scrubBackups,

@@ -13,7 +13,7 @@ const optionalTime = time.nullable().default(null);
 /** While it equals `deletedAt`, the item stays in Trash until the user removes it. */
 const heldSince = time.optional();
 
-const fileSchema = z.looseObject({
+export const fileSchema = z.looseObject({
   id: z.string().regex(/^[0-9a-z][0-9a-z-]{0,55}$/),
   filename: z.string(),
   mime: z.string(),
@@ -62,6 +62,8 @@ export const payloadSchemas = {
     createdAt: time,
     /** The last edit. Moving or trashing a note leaves it alone. */
     updatedAt: time,
+    /** Who made that edit. Read it with `authorOf`, so that a bad one spoils no note. */
+    editedBy: z.unknown().optional(),
     deletedAt: optionalTime,
     heldSince,
   }),

@@ -12,6 +12,7 @@ import {
   type Primitives,
 } from '@shn/crypto';
 import type { Keyring } from '@shn/protocol';
+import { EXPECTED_HISTORY, readHistoryVectors } from './read-history-vectors';
 import { EXPECTED_SHARING, readSharingVectors } from './read-sharing-vectors';
 import vectors from './vectors.json' with { type: 'json' };
 
@@ -29,6 +30,7 @@ export const EXPECTED_VECTORS = {
   shortenedTag: null,
   forgottenKey: null,
   sharing: EXPECTED_SHARING,
+  history: EXPECTED_HISTORY,
 };
 
 /** Gives plain data, so that it can also run inside a browser. */
@@ -65,6 +67,7 @@ export async function readVectors(crypto: Primitives, keyStore: KeyStore): Promi
     ...(await readFileVector(crypto)),
     forgottenKey: await keyStore.load(keyring.keyId),
     sharing: await readSharingVectors(vault),
+    history: await readHistoryVectors(vault),
   };
 }
 

@@ -289,6 +289,21 @@ const MIGRATIONS: Migration[] = [
   ALTER TABLE notes ADD COLUMN filed_in TEXT;
   UPDATE notes SET filed_in = notebook_id WHERE notebook_id IS NOT NULL;
   `,
+  `
+  -- A version's id on the server. Those kept so far are from their notes' private lives: no audience.
+  ALTER TABLE history ADD COLUMN uid TEXT NOT NULL DEFAULT '';
+  UPDATE history SET uid = lower(hex(randomblob(16)));
+  ALTER TABLE history ADD COLUMN audience TEXT;
+  ALTER TABLE history ADD COLUMN state TEXT NOT NULL DEFAULT 'due';
+  ALTER TABLE history ADD COLUMN generation INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE history ADD COLUMN author TEXT;
+  ALTER TABLE history ADD COLUMN is_unverified INTEGER NOT NULL DEFAULT 0;
+  -- Null if they are those of its base.
+  ALTER TABLE history ADD COLUMN files TEXT;
+  ALTER TABLE history_bases ADD COLUMN files TEXT NOT NULL DEFAULT '[]';
+  CREATE INDEX history_by_state ON history (state);
+  CREATE INDEX history_by_uid ON history (note_id, uid);
+  `,
 ];
 
 async function countAppliedMigrations(database: Database): Promise<number> {

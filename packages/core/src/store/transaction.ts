@@ -15,6 +15,7 @@ export const TOPICS = [
   'files',
   'encryption',
   'people',
+  'history',
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 

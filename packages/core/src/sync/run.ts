@@ -1,4 +1,6 @@
 import { hasCode } from '../model';
+import { convertVersions } from './history/convert';
+import { sendVersions } from './history/send';
 import { pull } from './pull/pull';
 import { retryLocked } from './pull/retry';
 import { pushWhatHadNoRoom } from './push/over-quota';
@@ -39,12 +41,15 @@ export async function runSync(run: SyncRun): Promise<void> {
     if (state.isConverting) {
       await store.write((tx) => queueConversion(tx, outgoing));
       await sealQuarantined(run, keys);
+      // A roster in the clear no longer has the keys that its notes' versions are under.
+      if (mode === 'off') await convertVersions(run, keys);
     }
     await revokeLinks(run, keys);
     if ((await renewRosters(run, keys)) === 'behind') return 'behind';
     const pushed = (await push(run)) === 'done' ? await pushWhatHadNoRoom(run) : 'behind';
     await updateLinks(run, keys);
     if (pushed === 'done' && (await reopenShutNotes(run))) await pull(run);
+    if (pushed === 'done') await sendVersions(run);
     return pushed;
   });
   if (outcome === 'done') await finishConversion(run);

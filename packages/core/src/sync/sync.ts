@@ -2,6 +2,7 @@ import { produce } from 'immer';
 import { createNanoEvents } from 'nanoevents';
 import { CoreError, hasCode, type Ports, type Stop } from '../model';
 import type { Store } from '../store';
+import { retryRefusedVersions } from '../store/history';
 import { retryRefused } from '../store/outbox';
 import { scrubDeletedText } from '../store/scrub';
 import type { Keychain } from '../trust';
@@ -136,7 +137,10 @@ export class Sync {
   /** The app or the server may have been updated since an item was stepped over. */
   private async retryProblemsOnce(): Promise<void> {
     if (this.hasRetriedProblems) return;
-    await this.store.write(retryRefused);
+    await this.store.write(async (tx) => {
+      await retryRefused(tx);
+      await retryRefusedVersions(tx);
+    });
     const keys = await this.keychain.current();
     if (keys.outgoing) {
       // These were trusted when they came, whether or not encryption has been turned on since.

@@ -4,6 +4,7 @@ import { jobs } from './002-jobs';
 import { sharing } from './003-sharing';
 import { revocations } from './004-revocations';
 import { displayNames } from './005-display-names';
+import { history } from './006-history';
 import { spaces } from './007-spaces';
 
 /** Applied in the order of their names. A released migration is never edited. */
@@ -13,5 +14,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '003-sharing': sharing,
   '004-revocations': revocations,
   '005-display-names': displayNames,
+  '006-history': history,
   '007-spaces': spaces,
 };

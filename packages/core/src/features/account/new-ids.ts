@@ -13,11 +13,11 @@ import {
   type Transaction,
 } from '../../store';
 import { forgetItems, storeVersions } from '../../store/edit';
+import { moveHistory } from '../../store/history';
 import { enqueue } from '../../store/outbox';
 import { addressOf, BORROWED_ITEMS, loadAccesses, itemsWithRole } from '../../trust';
 import type { Connection, Owner } from '../../trust';
 import { unplaceAll } from '../notebooks/places';
-import { moveHistory } from '../history/version-rows';
 
 /** Gives a new id to each of the owner's notes and notebooks that may have been shared with `account`. */
 export async function giveSharedItemsNewIds(

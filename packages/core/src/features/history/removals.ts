@@ -1,6 +1,6 @@
 import type { NoteText } from '../../model';
+import { splicesBetween } from '../../model/diff/splices';
 import { isLetter } from '../../model/diff/words';
-import { splicesBetween } from './splices';
 
 type Range = [from: number, to: number];
 

@@ -26,9 +26,10 @@ function mergeNote(fields: NotePayload, sides: Sides<NotePayload>, tools: MergeT
   const isDatedAsMine = text?.live
     ? body !== theirs.body && mine.updatedAt > theirs.updatedAt
     : base && sameText(base, theirs);
-  const { updatedAt } = isDatedAsMine ? mine : theirs;
+  const { updatedAt, editedBy } = isDatedAsMine ? mine : theirs;
   const files = new Map([...mine.files, ...theirs.files].map((file) => [file.id, file]));
   const note = { ...fields, title, body, updatedAt, files: [...files.values()] };
+  if (editedBy) note.editedBy = editedBy;
   if (mine.foldedIds && theirs.foldedIds)
     note.foldedIds = [...new Set([...theirs.foldedIds, ...mine.foldedIds])];
 

@@ -5,6 +5,7 @@ import { batchScale } from '../../store';
 import { markCaughtUp } from '../../trust';
 import { openItems } from '../../trust/open';
 import { takeInFilesMark } from '../files/files-mark';
+import { settleAudiences } from '../history/audiences';
 import { validated } from '../server/http';
 import { advanceCursor, checkAnswerIsCurrent, readCursor } from '../state/cursor';
 import { recordLost } from '../state/lost-access';
@@ -29,7 +30,8 @@ export async function pull({ store, server, account, keychain, report }: SyncRun
     return page;
   };
 
-  let cursor = await store.read(readCursor);
+  const start = await store.read(readCursor);
+  let cursor = start;
   let next = fetchPage(cursor, 0);
   for (let done = 0; ;) {
     const page = await next;
@@ -53,6 +55,7 @@ export async function pull({ store, server, account, keychain, report }: SyncRun
       await takeInFilesMark(store, page.filesMark);
       await takeInInvitations(store, page.invitations, keys);
       if (done + items.length > 0) await store.write(markCaughtUp);
+      await settleAudiences(store, page.cursor !== start);
       return new Date(page.serverTime);
     }
     cursor = page.cursor;

@@ -15,6 +15,7 @@ import {
   type Keys,
 } from '../../trust';
 import { conversionOfFiles } from '../files/file-rows';
+import { convertVersions } from '../history/convert';
 import type { Progress, SyncRun } from '../state/sync-run';
 
 type Outgoing = NonNullable<Keys['outgoing']>;
@@ -73,11 +74,13 @@ export async function finishConversion({
   server,
   keychain,
 }: Pick<SyncRun, 'store' | 'server' | 'keychain'>): Promise<void> {
-  const { state, outgoing } = await keychain.current();
+  const keys = await keychain.current();
+  const { state, outgoing } = keys;
   if (!state.isConverting || state.needsPublishing || !outgoing) return;
   const { done, total } = await store.read((db) => measureConversion(db, outgoing));
   if (done < total) return;
 
+  await convertVersions({ store, server }, keys);
   await server.send('/keyring/sweep', { method: 'POST', timeoutMs: SWEEP_TIMEOUT_MS });
   await store.write(async (tx) => {
     const latest = await readKeyState(tx);

@@ -1,4 +1,5 @@
 import { ALL_ITEMS, except, type Transaction } from '../../store';
+import { offerVersionsAgain } from '../../store/history';
 import { forgetReceipts } from '../../store/items';
 import { offerAgain, retryRefused } from '../../store/outbox';
 import { dropQuarantined, markRostersLost, QUARANTINED_ITEMS, READ_ONLY_ITEMS } from '../../trust';
@@ -18,5 +19,6 @@ export async function startOver(tx: Transaction): Promise<void> {
   await markLinksLost(tx);
   await markRostersLost(tx);
   await offerAgain(tx, except(ALL_ITEMS, READ_ONLY_ITEMS));
+  await offerVersionsAgain(tx);
   await forgetWhatServerHolds(tx);
 }

@@ -1,5 +1,5 @@
 import { changeBetween } from '@shn/markdown/text';
-import { findHunks } from '../../model/diff/hunks';
+import { findHunks } from './hunks';
 
 /** Characters `from` up to `to` give way to `insert`. */
 export type Splice = [from: number, to: number, insert: string];
