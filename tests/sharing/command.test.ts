@@ -13,6 +13,36 @@ async function signUp(server: Awaited<ReturnType<typeof serve>>, email: string) 
   return profile;
 }
 
+test('shn history lists and prints the versions from all devices, with their authors', async () => {
+  const server = await serve();
+  onTestFinished(async () => {
+    await server.stop();
+  });
+  const [owner, ben] = await Promise.all([signUp(server, EMAIL), signUp(server, BEN)]);
+  const id = await owner.ok(['add', 'Trip'], 'Private');
+  await owner.ok(['write', id], 'For Ben');
+  await owner.ok(['share', id, BEN, '--edit']);
+  await ben.ok(['sync']);
+  for (const body of ['By Ben', 'Last']) await ben.ok(['write', id], body);
+  await ben.ok(['sync']);
+  await owner.ok(['sync']);
+
+  const list = async (profile: typeof owner) =>
+    JSON.parse(await profile.ok(['history', id, '--json'])) as { id: string; author: string }[];
+  const versions = await list(owner);
+  expect(versions.map(({ author }) => author)).toEqual([BEN, EMAIL, EMAIL]);
+  expect(versions[0]).toMatchObject({ savedAt: expect.stringMatching(/Z$/) as string });
+  expect(await list(ben)).toEqual(versions.slice(0, 2));
+  expect(await owner.ok(['history', id, '--show', versions[0]?.id ?? ''])).toBe('By Ben');
+  const refused = await ben.run(['history', id, '--show', versions[2]?.id ?? '']);
+  expect(refused.stderr).toContain('has no version');
+
+  await server.stop();
+  const offline = await owner.run(['history', id]);
+  expect(offline.stdout.trim().split('\n')).toHaveLength(3);
+  expect(offline.stderr).toContain('Only the versions on this device');
+});
+
 test('shn shares, revokes and leaves, and trusts a new key only by its fingerprint', async () => {
   const server = await serve();
   onTestFinished(async () => {
