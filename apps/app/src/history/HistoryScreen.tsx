@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useServerData } from '../account/use-server-data';
 import { useAttempt } from '../actions/use-attempt';
 import { useCore, useLive } from '../core/hooks';
 import { useMenu } from '../dialogs/menu';
@@ -9,7 +11,9 @@ import { dateAndTime } from '../i18n/dates';
 import { BackButton } from '../navigation/BackButton';
 import { goBack, type Place } from '../navigation/places';
 import { useNoteDetails, useNoteText } from '../note/queries';
+import { useNames } from '../people/names';
 import { isReadOnly } from '../sharing/is-read-only';
+import { useTheme } from '../theme/theme';
 import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 import { Buttons } from '../ui/Buttons';
@@ -17,7 +21,9 @@ import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Pane } from '../ui/Pane';
 import { useToast } from '../ui/toast';
+import { FetchState } from './FetchState';
 import { landmarksAmong } from './landmarks';
+import { describeAuthor, Provenance } from './Provenance';
 
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
@@ -27,9 +33,12 @@ export function HistoryScreen(): ReactNode {
   const toast = useToast();
   const place = useLocalSearchParams<Place>();
   const noteId = place.id ?? '';
+  const { colors } = useTheme();
+  const names = useNames();
+  const fetching = useServerData(`history ${noteId}`, () => history.fetch(noteId).then(() => true));
   const versions = useLive({
     key: ['history', noteId],
-    topics: ['note'],
+    topics: ['note', 'history'],
     read: () => history.list(noteId),
   });
   const [chosenId, choose] = useState<number>();
@@ -47,15 +56,19 @@ export function HistoryScreen(): ReactNode {
     toast({ message: t('history.restored') });
     goBack(place);
   };
-  const everyVersion = landmarksAmong(versions ?? []).map(({ id, editedAt }) => ({
-    label: dateAndTime(editedAt),
-    isChecked: id === version?.id,
-    run: () => choose(id),
+  const everyVersion = landmarksAmong(versions ?? []).map((it) => ({
+    label: dateAndTime(it.editedAt),
+    detail: describeAuthor(t, it, names),
+    isChecked: it.id === version?.id,
+    run: () => choose(it.id),
   }));
 
   return (
     <Pane>
       <Bar title={t('history.title')} leading={<BackButton place={place} />}>
+        {fetching.isPending && (
+          <ActivityIndicator aria-label={t('history.fetching')} color={colors.muted} />
+        )}
         {version && (
           <>
             <IconButton
@@ -78,11 +91,13 @@ export function HistoryScreen(): ReactNode {
           </>
         )}
       </Bar>
-      {versions?.length === 0 && (
+      <FetchState query={fetching} lacksRoom={!!versions?.some(({ hasNoRoom }) => hasNoRoom)} />
+      {versions?.length === 0 && fetching.isSuccess && (
         <EmptyState icon="history" title={t('history.none')} advice={t('history.noneAdvice')} />
       )}
       {version && past && current && (
         <>
+          <Provenance version={version} author={describeAuthor(t, version, names)} />
           <DiffView
             before={{ ...past, label: dateAndTime(version.editedAt) }}
             after={{ ...current, label: t('history.now') }}

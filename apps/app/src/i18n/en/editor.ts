@@ -53,7 +53,14 @@ export const attachments = {
 export const history = {
   title: 'History',
   none: 'No earlier versions yet',
-  noneAdvice: 'As you edit, this device keeps earlier versions of the note here.',
+  noneAdvice: 'As you edit, earlier versions of the note are kept here.',
+  fetching: 'Looking for versions from other devices',
+  offline: 'You are offline, so these are only the versions on this device.',
+  notFetched: 'These are only the versions on this device. {{reason}}',
+  noRoom: 'Some versions are only on this device, because the owner’s storage is full.',
+  unknownAuthor: 'Author not recorded',
+  unverified:
+    'Not verified: it was stored unencrypted, or shared with others, and may have been altered.',
   all: 'All versions',
   older: 'Older version',
   newer: 'Newer version',
