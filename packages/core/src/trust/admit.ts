@@ -4,7 +4,7 @@ import { dequal } from 'dequal';
 import type { ReadProblem } from '../model';
 import { expectsPlain, type Keys } from './keychain';
 import { isHijack, isSignedByOwner, type Knowledge } from './knowledge';
-import { isBorrowing, type Access } from './rosters';
+import { isBorrowing, lastingEpochs, type Access } from './rosters';
 
 /** How an item must be read: like any of this account's `own`, as `plain`, or under this key. */
 export type Reading = ReadProblem | 'own' | 'plain' | { spaceKey: string };
@@ -63,7 +63,11 @@ async function admitAsOwner(item: Item, keys: Keys, known?: Access): Promise<Adm
     const serverSerial = shown?.serial ?? 0;
     return {
       ...{ spaceId: item.id, role: 'owner', roster, state, serverSerial, leftShareIds: [...ended] },
-      ...{ spaceKey, epochs: known?.epochs ?? {}, isCaughtUp: isStillCaughtUp(known, roster) },
+      ...{
+        spaceKey,
+        epochs: lastingEpochs(item.type, known),
+        isCaughtUp: isStillCaughtUp(known, roster),
+      },
     };
   };
   const disputed = believing(mine, known?.spaceKey ?? null, [
@@ -89,9 +93,10 @@ async function admitAsOwner(item: Item, keys: Keys, known?: Access): Promise<Adm
     return { access: disputed, reading: isGivenUp ? 'outdated' : 'unverified' };
   }
   // What is in a notebook may be under the keys of any roster that this account has written.
+  const carried = await openEpochs(keys.primitives, item.id, shown, spaceKey);
   const epochs = {
-    ...known?.epochs,
-    ...(await openEpochs(keys.primitives, item.id, shown, spaceKey)),
+    ...lastingEpochs(item.type, known),
+    ...lastingEpochs(item.type, { roster: shown, spaceKey, epochs: carried }),
   };
   if (!isOutdated)
     return { access: { ...believing(shown, spaceKey, left), epochs }, reading: { spaceKey } };

@@ -57,6 +57,16 @@ export function membersOf(access?: Access): Member[] {
   return access?.roster?.members.filter((it) => !access.leftShareIds.includes(it.shareId)) ?? [];
 }
 
+/** The keys that a space's next roster carries on. That of a note without members guards its private life. */
+export function lastingEpochs(
+  type: string,
+  access?: Pick<Access, 'roster' | 'spaceKey' | 'epochs'>,
+): Access['epochs'] {
+  const isPrivate = type === 'note' && access?.roster?.members.length === 0;
+  const epochs = Object.entries(access?.epochs ?? {});
+  return Object.fromEntries(epochs.filter(([, key]) => !isPrivate || key !== access.spaceKey));
+}
+
 const rostersWhere = (condition: Sql) =>
   sql`(SELECT item_id AS id FROM rosters WHERE ${condition})`;
 const spacesWhere = (condition: Sql) =>

@@ -59,7 +59,7 @@ export async function reissue(
   const present = version.type === 'notebook' && mayKeepKey(access, members, keys);
   const { roster, spaceKey } = await issue(keys, spaceId, draft, {
     present: present ? access?.spaceKey : null,
-    former: Object.values(access?.epochs ?? {}),
+    former: Object.values(rosters.lastingEpochs(version.type, access)),
   });
   const vouched = await store.read((db) => findVouchedFiles(db, [version]));
   const space = {
