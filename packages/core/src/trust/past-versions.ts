@@ -4,7 +4,15 @@ import type { VersionForm, VersionHeader } from '@shn/protocol';
 import { CoreError } from '../model';
 import type { Queries } from '../store';
 import { expectsPlain, type Keys } from './keychain';
-import { isBorrowing, loadAccess, loadRosters, mayWrite, membersOf, needsReissue, type Access } from './rosters';
+import {
+  isBorrowing,
+  loadAccess,
+  loadRosters,
+  mayWrite,
+  membersOf,
+  needsReissue,
+  type Access,
+} from './rosters';
 
 /** This account's access to the space that a note is in now, and to the one that its version names. */
 export interface Spaces {
