@@ -18,7 +18,7 @@ function rowOf(n: number, word: string): Tables['items'] {
   return {
     ...{ owner_id: 'a', id: `${n}`, type: 'note', revision: 1, lineage: '[]', generation: 1 },
     ...{ updated_at: '', stored_at: '', deleted: 0, file_ids: null, cipher_text: null },
-    ...{ key_id: null, roster: null, left_share_ids: null },
+    ...{ key_id: null, roster: null, left_share_ids: null, space_id: null, epoch: null },
     content: word.repeat(1 + ((n * n) % 211)),
   };
 }
