@@ -1,7 +1,9 @@
 // A list marks the notes that others have changed since the user last looked at them on this device.
 import { describe, expect, test } from 'vitest';
 import { syncInTurn, type Device } from '../support/device';
-import { anotherDevice, BEN, company, FORMS, type Form } from './support';
+import { anotherDevice, BEN, company, FORMS, household, type Form } from './support';
+
+const MINUTE = 60_000;
 
 async function markedOn({ core }: Device): Promise<string[]> {
   const notes = await core.notes.list({ scope: { kind: 'all' } });
@@ -53,6 +55,21 @@ describe.each(FORMS)('a %s note', (form) => {
     expect([await markedOn(ben), await markedOn(laptop)]).toEqual([[], ['Trip']]);
   });
 
+  test.each([
+    ['owner', undefined],
+    ['ben', BEN],
+  ] as const)('is not marked by an edit on another device of %s', async (who, email) => {
+    const { server, noteId, cleo, [who]: phone } = await seenByAll(form);
+    const laptop = await anotherDevice(server, email);
+
+    await phone.clock.advance(MINUTE);
+    await phone.edit(noteId, 'Go west');
+    await syncInTurn(phone, laptop, cleo);
+
+    expect(await laptop.bodyOf(noteId)).toBe('Go west');
+    expect([await markedOn(laptop), await markedOn(cleo)]).toEqual([[], ['Trip']]);
+  });
+
   test('is not marked by a change of its members', async () => {
     const { owner, ben, cleo, noteId } = await seenByAll(form);
 
@@ -74,6 +91,32 @@ test('an edit that is merged with an unsent one marks the note, unless it adds n
   await syncInTurn(owner, ben, owner);
 
   expect([await markedOn(owner), await markedOn(ben)]).toEqual([['Trip'], ['Trip']]);
+});
+
+test.each(['owner', 'ben'] as const)(
+  'a merge marks the note for both, when %s edited later',
+  async (who) => {
+    const people = await seenByAll();
+    const { owner, ben, noteId } = people;
+    for (const { clock } of [owner, ben, people[who]]) await clock.advance(MINUTE);
+
+    await owner.edit(noteId, 'Now Go');
+    await ben.edit(noteId, 'Go west');
+    await syncInTurn(owner, ben, owner);
+
+    expect([await markedOn(owner), await markedOn(ben)]).toEqual([['Trip'], ['Trip']]);
+  },
+);
+
+test('the last edit of a member who has since left is marked', async () => {
+  const { server, owner, ben, noteId } = await seenByAll();
+  const laptop = await anotherDevice(server);
+  await ben.edit(noteId, 'Go west');
+  await ben.core.sharing.leave(noteId);
+
+  await syncInTurn(owner, laptop);
+
+  expect([await markedOn(owner), await markedOn(laptop)]).toEqual([['Trip'], ['Trip']]);
 });
 
 test('a note that nobody else can edit is not marked by its owner’s other device', async () => {
@@ -99,3 +142,25 @@ test('a note that is taken away leaves no mark behind', async () => {
 
   expect(await ben.tablesHolding(noteId)).not.toContain('unseen_notes');
 });
+
+test.each(FORMS)(
+  'a %s notebook marks what others write in it, and not what they move',
+  async (form) => {
+    const { server, owner, ben, cleo, homeId, listId, soupId } = await household(form);
+    const laptop = await anotherDevice(server, BEN);
+    expect((await markedOn(cleo)).sort()).toEqual(['Shopping', 'Soup']);
+    for (const { core } of [ben, cleo]) await core.notes.markSeen([listId, soupId]);
+
+    await ben.add('Chores', { notebookId: homeId });
+    await ben.core.notes.move([soupId], homeId);
+    await syncInTurn(ben, owner, cleo, laptop);
+
+    expect(await laptop.titles()).toContain('Chores');
+    expect(await Promise.all([owner, cleo, ben, laptop].map(markedOn))).toEqual([
+      ['Chores'],
+      ['Chores'],
+      [],
+      [],
+    ]);
+  },
+);

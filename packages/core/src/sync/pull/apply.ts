@@ -61,7 +61,8 @@ async function store(tx: Transaction, all: OfKind, { before, pending, borrowed }
   await markRelisting(tx, others);
   await storeVersions(tx, next, before);
   await recordRenames(tx, next, before);
-  await recordUnseen(tx, next, before);
+  const mergedIn = all('merge').map(({ theirs }) => theirs);
+  await recordUnseen(tx, next, mergedIn, before);
   await recordReceipts(tx, confirmed);
   await capDates(
     tx,
@@ -70,7 +71,7 @@ async function store(tx: Transaction, all: OfKind, { before, pending, borrowed }
   const settled = idsOf([...taken, ...passed, ...confirmed]).filter((id) => pending.has(id));
   await markSynced(tx, settled);
   const behind = all('resend').map(({ version, laterBases }) => ({ ...version, laterBases }));
-  await rebase(tx, [...behind, ...all('merge').map(({ theirs }) => theirs)]);
+  await rebase(tx, [...behind, ...mergedIn]);
   await holdDeletions(tx, held);
 }
 
