@@ -1,5 +1,6 @@
 import type { Device } from '../support/device';
 import { Past, type Stored } from './past';
+import { Spaces } from './spaces';
 
 /** Two people who type at one spot may leave no space between their words. */
 export const wordsIn = (text: string): string[] => text.match(/w\d+/g) ?? [];
@@ -14,6 +15,8 @@ interface NoteRecord {
   past: Past;
   /** Every file that it has ever listed. */
   fileIds: Set<string>;
+  /** Every shared notebook that it has ever been in. */
+  spaceIds: Set<string>;
   invited: Set<string>;
   /** Those whose share has been ended for certain, and how many writes had been made by then. */
   revoked: Map<string, number>;
@@ -29,6 +32,7 @@ export class Ledger {
   /** Words that a user has put in a second time, as by moving a card or merging a copy. */
   readonly repeated = new Set<string>();
   readonly notes = new Map<string, NoteRecord>();
+  readonly spaces = new Spaces();
   /** For each conflict copy, the note that it split from. */
   readonly copies = new Map<string, string>();
   /** Notes that took the typing of an editor which had not seen their note's latest text. */
@@ -111,7 +115,9 @@ export class Ledger {
    */
   backUp(): () => void {
     const known = new Map([...this.notes].map(([id, { revoked }]) => [id, new Map(revoked)]));
+    const restoreSpaces = this.spaces.backUp();
     return () => {
+      restoreSpaces();
       this.endedLinks.clear();
       for (const [id, { revoked }] of this.notes)
         for (const [email, writes] of revoked)
@@ -122,8 +128,11 @@ export class Ledger {
   /** Whether any note that this account owns, or was ever invited to, has listed the file. */
   mayReadFile(fileId: string, email: string): boolean {
     return [...this.notes.values()].some(
-      ({ owner, invited, fileIds }) =>
-        fileIds.has(fileId) && (owner === email || invited.has(email)),
+      ({ owner, invited, spaceIds, fileIds }) =>
+        fileIds.has(fileId) &&
+        (owner === email ||
+          invited.has(email) ||
+          [...spaceIds].some((id) => this.spaces.wasInvited(id, email))),
     );
   }
 
@@ -152,10 +161,11 @@ export class Ledger {
   /** Hears of every version that any device stores. */
   observe(stored: Stored): void {
     const { email, noteId, lineage, after } = stored;
+    const spaceId = after?.place?.spaceId;
     const note: NoteRecord = this.notes.get(noteId) ?? {
       name: `${this.step.line}.${this.notes.size - this.step.notesBefore}`,
-      ...{ owner: email, past: new Past(), fileIds: new Set() },
-      ...{ invited: new Set(), revoked: new Map() },
+      ...{ owner: this.spaces.ownerOf(spaceId) ?? email, past: new Past() },
+      ...{ fileIds: new Set(), spaceIds: new Set(), invited: new Set(), revoked: new Map() },
     };
     if (!this.notes.has(noteId) && after?.conflictOf) this.copies.set(noteId, after.conflictOf);
     this.notes.set(noteId, note);
@@ -165,9 +175,13 @@ export class Ledger {
       for (const member of note.invited) this.sinceInvited.add(`${word} ${member}`);
     const order = note.past.orderOf(lineage[0]);
     if (order === undefined) note.past.add(stored);
+    if (spaceId) note.spaceIds.add(spaceId);
+    const isInItsSpace = spaceId && this.spaces.mayHave(spaceId, email, lineage[0]);
+    this.spaces.observe(lineage[0]);
     if (email === note.owner || !after) return;
     for (const word of wordsIn(after.body)) this.lent.add(`${word} ${email}`);
     const isTooNew = order !== undefined && order >= (note.revoked.get(email) ?? Infinity);
-    if (!note.invited.has(email) || isTooNew) this.leaks.push(`${noteId} to ${email}`);
+    if (spaceId ? !isInItsSpace : !note.invited.has(email) || isTooNew)
+      this.leaks.push(`${noteId} to ${email}`);
   }
 }

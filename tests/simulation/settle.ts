@@ -40,9 +40,10 @@ async function untilQuiet({ devices, wasRolledBack }: World): Promise<void> {
 
 /** Syncs, as a user who answers whatever the device asks. */
 export async function syncAndAnswer(device: Device): Promise<void> {
-  const { encryption, sharing, sync } = device.core;
+  const { encryption, invitations, sharing, sync } = device.core;
   await device.sync();
   await sync.decideDeletions('accept');
+  for (const { id } of await invitations.list()) await invitations.accept(id);
   for (const { id, isWithheld } of await sharing.listKept()) {
     if (!isWithheld) continue;
     await sharing.sendInTheClear(id);

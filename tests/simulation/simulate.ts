@@ -7,6 +7,7 @@ import { FILING } from './actions/filing';
 import { KEYS } from './actions/keys';
 import { LISTS } from './actions/lists';
 import { MISHAPS, SYNCING } from './actions/mishaps';
+import { NOTEBOOKS } from './actions/notebooks';
 import { SHARING, TYPING } from './actions/sharing';
 import { SLIPS } from './actions/slips';
 import { WRITING } from './actions/writing';
@@ -41,6 +42,13 @@ function isRefusal(error: unknown): error is CoreError {
       'keys-changed',
     ) ||
     hasCode(error, 'not-a-notes-server', 'quota-exceeded', 'key-change-unanswered') ||
+    hasCode(
+      error,
+      'in-shared-notebook',
+      'already-shared',
+      'notebook-not-shareable',
+      'no-invitation',
+    ) ||
     hasCode(error, 'unsent-changes', 'would-encrypt-account', 'note-undecided')
   );
 }
@@ -77,7 +85,7 @@ export async function simulate(narrator: Narrator, log?: (line: string) => void)
 async function tellStory(world: World): Promise<void> {
   const { random, accounts, devices, log } = world;
   const plain = { ...WRITING, ...FILING, ...SYNCING, ...MISHAPS, ...TYPING, ...SLIPS, ...ACCOUNTS };
-  if (accounts.size > 1) Object.assign(plain, SHARING, LISTS);
+  if (accounts.size > 1) Object.assign(plain, SHARING, LISTS, NOTEBOOKS);
   const actions = { ...plain, ...KEYS };
   // Encryption is there from the start, comes into play part-way, or never does.
   const timing = random.about('plainSteps');

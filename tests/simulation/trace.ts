@@ -7,12 +7,13 @@ import type { Stored } from './past';
 const short = (id: string) => `${id.slice(0, 4)}.${id.slice(-2)}`;
 
 export function describeStored({ noteId, lineage, after }: Omit<Stored, 'email'>): string {
-  const { title, body, conflictOf, deletedAt, live, dailyDate } = after ?? {};
+  const { title, body, conflictOf, deletedAt, live, dailyDate, place } = after ?? {};
   const marks = [
     conflictOf && `copy of ${short(conflictOf)}`,
     deletedAt && 'trashed',
     live && `live ${short(live.id)}`,
     dailyDate && 'daily',
+    place && `in ${short(place.notebookId)} of ${short(place.spaceId)}`,
   ];
   const content = after ? JSON.stringify([title, body, ...marks.filter(Boolean)]) : 'deleted';
   return `${short(noteId)} (write ${lineage.map(short).join(' ')}) ${content}`;
@@ -36,15 +37,22 @@ async function describeServer(server: TestServer): Promise<Map<string, string>> 
   const nameOf = (userId: string) => users.find(({ id }) => id === userId)?.email.split('@')[0];
   const state = new Map<string, string>();
 
-  for (const row of (await server.rows()).filter(({ type }) => type === 'note')) {
+  for (const row of (await server.rows()).filter(
+    ({ type }) => type === 'note' || type === 'notebook',
+  )) {
     const members = membersOf(row).map((it) => `${nameOf(it.userId)}:${it.permission}`);
     const parts = [
       `write ${short((JSON.parse(row.lineage) as Lineage)[0])}, revision ${row.revision}`,
       row.deleted && 'deleted',
       row.key_id && `key ${short(row.key_id)}`,
+      row.space_id && `in ${short(row.space_id)}`,
+      row.epoch && `epoch ${short(row.epoch)}`,
       row.roster && `roster ${rosterOf(row)?.serial} [${members.join(' ')}]`,
     ];
-    state.set(`note ${short(row.id)} of ${nameOf(row.owner_id)}`, parts.filter(Boolean).join(', '));
+    state.set(
+      `${row.type} ${short(row.id)} of ${nameOf(row.owner_id)}`,
+      parts.filter(Boolean).join(', '),
+    );
   }
   for (const grant of await db.selectFrom('file_grants').selectAll().execute()) {
     const name = `file ${grant.file_id.slice(0, 4)} in note ${short(grant.item_id)}`;

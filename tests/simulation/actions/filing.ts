@@ -3,6 +3,7 @@ import { DAY } from '../../support/clock';
 import { syncInTurn, type Device } from '../../support/device';
 import type { World } from '../world';
 import { onNote, onNotebook, type Action, weighted } from './action';
+import { move } from './notebooks';
 
 function onTag(act: (tag: Tag, device: Device, world: World) => Promise<unknown>): Action {
   return async (world, device) => {
@@ -11,9 +12,14 @@ function onTag(act: (tag: Tag, device: Device, world: World) => Promise<unknown>
   };
 }
 
+/** Of the user's own notes: nobody empties another's. */
 export async function textInTrash(device: Device): Promise<string> {
   const notes = await device.core.notes.list({ scope: { kind: 'trash' } });
-  return (await Promise.all(notes.map(({ id }) => device.bodyOf(id)))).join('\n');
+  return (
+    await Promise.all(
+      notes.filter(({ role }) => role === 'owner').map(({ id }) => device.bodyOf(id)),
+    )
+  ).join('\n');
 }
 
 export const FILING = weighted({
@@ -25,7 +31,7 @@ export const FILING = weighted({
   move: [
     2,
     onNote(async (id, device, world) =>
-      device.core.notes.move([id], (await world.pickNotebook(device)) ?? null),
+      move(world, device, { noteIds: [id] }, (await world.pickNotebook(device)) ?? null),
     ),
   ],
   saveSearch: [
@@ -75,7 +81,7 @@ export const FILING = weighted({
   moveNotebook: [
     2,
     onNotebook(async (id, device, world) =>
-      device.core.notebooks.move(id, (await world.pickNotebook(device)) ?? null),
+      move(world, device, { notebookIds: [id] }, (await world.pickNotebook(device)) ?? null),
     ),
   ],
   trashNotebook: [1, onNotebook((id, { core }) => core.trash.put({ notebookIds: [id] }))],

@@ -8,10 +8,9 @@ export const WRITING = weighted({
   create: [
     6,
     async (world, device) =>
-      device.add('Note', {
-        body: world.ledger.newWord(),
-        notebookId: await world.pickNotebook(device),
-      }),
+      world.ledger.withWord(async (body) =>
+        device.add('Note', { body, notebookId: await world.pickNotebook(device) }),
+      ),
   ],
   addLine: [12, addLine],
   addFirstLine: [

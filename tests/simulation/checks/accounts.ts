@@ -33,8 +33,8 @@ export async function forgetWhatIsSetAside(world: World): Promise<void> {
   for (const device of world.devices) {
     for (const { id, owner } of await device.core.account.listSetAside()) {
       if (owner?.email !== world.emailOf(device)) continue;
-      const others = `SELECT note_id FROM "shelf ${id} rosters" WHERE role = 'edit'`;
-      const query = `SELECT payload ->> 'body' AS body FROM "shelf ${id} items" WHERE id IN (${others})`;
+      const others = `SELECT item_id FROM "shelf ${id} rosters" WHERE role = 'edit'`;
+      const query = `SELECT payload ->> 'body' AS body FROM "shelf ${id} items" WHERE coalesce(space_id, id) IN (${others})`;
       world.ledger.forget(JSON.stringify(await device.ports.database.query(query, [])));
     }
   }

@@ -23,6 +23,7 @@ export async function checkPromises(world: World): Promise<void> {
   checkCopiesHaveCauses(world);
   checkNobodyReadsTooMuch(world, holdings);
   await checkMembersSeeWhatOwnersDo(world, holdings);
+  await checkNotebooksShareWhatTheyShow(world, holdings);
   await checkEncryption(world);
   await checkFiles(world, holdings);
   await checkFilesArePrivate(world);
@@ -78,7 +79,13 @@ function checkCopiesHaveCauses({ ledger, wasRolledBack }: World): void {
 
 function checkNobodyReadsTooMuch({ ledger }: World, holdings: Holdings): void {
   const kept = [...holdings].flatMap(([email, notes]) =>
-    notes.filter(({ id }) => ledger.notes.get(id)?.revoked.has(email)).map(({ id }) => id),
+    notes
+      .filter(({ id, spaceId }) =>
+        spaceId
+          ? ledger.spaces.isRevoked(spaceId, email)
+          : ledger.notes.get(id)?.revoked.has(email),
+      )
+      .map(({ id }) => id),
   );
   none([...ledger.leaks, ...kept], 'Someone holds what they may not read');
 }
@@ -95,6 +102,19 @@ async function checkMembersSeeWhatOwnersDo({ accounts }: World, holdings: Holdin
     }
   }
   assert.deepEqual(borrowed.sort(), lent.sort(), 'Members and owners disagree');
+}
+
+/** A note of one's own is in the space of the notebook that it is shown in, unless it has members of its own. */
+async function checkNotebooksShareWhatTheyShow({ accounts }: World, holdings: Holdings) {
+  for (const [email, [device]] of accounts) {
+    const { notebooks, sharing } = (device as Device).core;
+    const spaces = new Map((await notebooks.list()).map(({ id, spaceId }) => [id, spaceId]));
+    for (const { id, role, notebook, spaceId, deletedAt } of holdings.get(email) ?? []) {
+      if (role !== 'owner' || deletedAt || !notebook) continue;
+      if (!spaceId && (await sharing.describe(id)).members.length > 0) continue;
+      assert.equal(spaceId, spaces.get(notebook.id), 'A note is not shared as its notebook is');
+    }
+  }
 }
 
 async function checkEncryption({ server, accounts, wasRolledBack }: World): Promise<void> {

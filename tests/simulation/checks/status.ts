@@ -38,8 +38,10 @@ export async function checkSyncedIsTrue(world: World, device: Device): Promise<v
   const here = await notesOn(device);
   // A restored server gives nobody else such a note until its owner's device has been back.
   const shut = await world.server.context.db.selectFrom('shut_notes').select('item_id').execute();
-  for (const { item_id: id } of shut)
-    if (world.ledger.notes.get(id)?.owner !== world.emailOf(device)) here.delete(id);
+  for (const [id, { place }] of here) {
+    const isShut = shut.some(({ item_id }) => item_id === (place?.spaceId ?? id));
+    if (isShut && world.ledger.notes.get(id)?.owner !== world.emailOf(device)) here.delete(id);
+  }
   const lacking = await filesOnlyOn(world, device, [...here.values()]);
   await world.withNewDevice(world.emailOf(device), async (newcomer) => {
     const there = await notesOn(newcomer);
