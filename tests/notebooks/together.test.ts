@@ -1,6 +1,6 @@
 // Everyday life in a shared notebook.
 import { describe, expect, test } from 'vitest';
-import { anotherDevice, BEN, CLEO, FORMS, household, shelfOf } from '../sharing/support';
+import { acceptAll, anotherDevice, BEN, CLEO, FORMS, household, shelfOf } from '../sharing/support';
 import { MASTER_PASSWORD } from '../support/account';
 import { syncInTurn } from '../support/device';
 
@@ -183,6 +183,20 @@ describe.each(FORMS)('in a %s shared notebook', (form) => {
       expect(own?.isShared).toBe(false);
     }
   });
+});
+
+test('a note that its owner publishes shows a member’s picture, and reaches later members', async () => {
+  const { server, owner, ben, cleo, homeId, listId } = await household('plain', { ben: 'edit' });
+  const fileId = await ben.attach(listId, Buffer.from('photo'));
+  await ben.sync();
+  await owner.core.settings.update({ downloads: 'on-demand' });
+
+  const link = await owner.core.publishing.publish(listId);
+  expect(await (await server.fetch(`${link}/files/${fileId}`)).text()).toBe('photo');
+
+  await owner.core.sharing.share(homeId, CLEO, 'read');
+  await acceptAll(cleo);
+  expect(await shelfOf(cleo)).toEqual(SHARED);
 });
 
 test('turning encryption on and off converts a shared notebook for all its members', async () => {

@@ -475,3 +475,17 @@ test.each(['owner', 'member'])(
     expect(await tablet.encryptionStatus()).toMatchObject({ unverifiedItems: 0, incidents: [] });
   },
 );
+
+test('a reader who has a later version than a restored server is not synced until its owner is', async () => {
+  const { server, owner, ben, noteId } = await company('plain', { ben: 'read' });
+  const restore = await server.backUp();
+  await owner.edit(noteId, 'Go on');
+  await syncInTurn(owner, ben);
+
+  await restore('snapshot');
+  await ben.sync();
+  expect(await ben.core.sync.standing()).toMatchObject({ isSynced: false, awaitingOwners: 1 });
+
+  await syncInTurn(owner, ben);
+  expect(await ben.core.sync.standing()).toMatchObject({ isSynced: true, pending: 0 });
+});

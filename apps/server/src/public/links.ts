@@ -9,7 +9,7 @@ import { ApiError, keysChanged } from '../http/api-error';
 import { enqueue } from '../jobs/queue';
 import { loadOwnNote, type SizedItem } from '../tables/items';
 import { describeLink, endLinks, findOwnLink, insertLink, listLinks } from '../tables/links';
-import { appendToFeed } from '../tables/memberships';
+import { moveToEndOfFeed } from '../tables/memberships';
 import { findRevoked } from '../tables/revocations';
 import { lockUsers, readActiveKeyId } from '../tables/users';
 import { pruneRenditions } from './renditions';
@@ -72,8 +72,6 @@ export async function revokeLink(context: Context, caller: Caller, id: string): 
 }
 
 /** A note's links come with it in its owner's feed. */
-function appendToOwnersFeed(tx: Db, { id, owner_id, bytes }: SizedItem): Promise<void> {
-  return appendToFeed(tx, owner_id, [
-    { user_id: owner_id, item_id: id, owner_id, role: 'owner', share_id: null, bytes },
-  ]);
+function appendToOwnersFeed(tx: Db, { id, owner_id }: SizedItem): Promise<void> {
+  return moveToEndOfFeed(tx, owner_id, id);
 }

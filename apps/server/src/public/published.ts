@@ -45,7 +45,7 @@ export async function findPublished(
 
   const holderOf = async (fileId: string) => {
     if (!parseIds(row.file_ids).includes(fileId)) return undefined;
-    if (!row.roster) return row.owner_id;
+    if (!row.roster && !row.space_id) return row.owner_id;
     return findHolder(db, { owner_id: row.owner_id, item_id: row.item_id, file_id: fileId });
   };
   const common = { linkId: row.id, token: row.token, version: row.lineage, holderOf };

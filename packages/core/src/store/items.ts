@@ -134,6 +134,11 @@ export function recordReceipts(db: Queries, receipts: Receipt[]): Promise<void> 
   );
 }
 
+/** The server holds another version of these than the device does. */
+export function markUnconfirmed(db: Queries, ids: Sql): Promise<void> {
+  return db.run(sql`UPDATE items SET stored_at = NULL WHERE id IN ${ids}`);
+}
+
 export function forgetReceipts(db: Queries): Promise<void> {
   return db.run(sql`UPDATE items SET revision = 0, stored_at = NULL, key_id = NULL, epoch = NULL`);
 }

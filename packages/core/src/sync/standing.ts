@@ -1,9 +1,9 @@
 import type { Refusal } from '@shn/protocol';
 import type { ReadProblem } from '../model';
-import { among, DeviceValue, except, sql, type Queries } from '../store';
+import { ALL_ITEMS, among, DeviceValue, except, factOf, sql, type Queries } from '../store';
 import { HELD_ITEMS, PENDING_ITEMS, REFUSALS } from '../store/outbox';
 import { tally } from '../store/tallies';
-import { lenderOf, quarantinedFor, readKeyState } from '../trust';
+import { lenderOf, quarantinedFor, READ_ONLY_ITEMS, readKeyState } from '../trust';
 import { AWAITED_FILES, UNSENT_FILES } from './files/file-rows';
 import { WITHHELD_FILES, WITHHELD_NOTES } from './state/kept-notes';
 import { countUnsentLinks } from './state/public-links';
@@ -32,7 +32,7 @@ export interface SyncStanding {
   awaitedFiles: number;
   /** Notes that were deleted for good elsewhere, and stay until `decideDeletions`. */
   heldDeletions: number;
-  /** Of `pending`, other people's notes that a restored server takes once their owners have synced. */
+  /** Of `pending`, other people's notes that a restored server has, or takes, once their owners have synced. */
   awaitingOwners: number;
   /** Notes that stay on this device until `Sharing.sendInTheClear`. They and their files are not pending. */
   withheldNotes: number;
@@ -46,13 +46,15 @@ export async function readStanding(db: Queries): Promise<SyncStanding> {
   const items = await db.count(sql`
     SELECT ${tally('unsent')} - count(DISTINCT id) FROM ${UNDECIDED_ITEMS}
     WHERE 'filing-' || id NOT IN ${PENDING_ITEMS}`);
+  const aheadOfServer = await db.count(sql`SELECT count(*) FROM ${READ_ONLY_ITEMS} AS item
+    WHERE ${factOf(sql`item.id`, 'storedAt')} IS NULL AND id IN ${ALL_ITEMS} AND id NOT IN ${PENDING_ITEMS}`);
   const counts = {
-    pending: items + (await countUnsentLinks(db)),
+    pending: items + aheadOfServer + (await countUnsentLinks(db)),
     pendingFiles: await db.size(except(UNSENT_FILES, WITHHELD_FILES)),
     withheldNotes: await db.size(WITHHELD_NOTES),
     awaitedFiles: await db.size(AWAITED_FILES),
     heldDeletions: await db.count(sql`SELECT count(*) FROM notes WHERE id IN ${HELD_ITEMS}`),
-    awaitingOwners: await db.size(among(AWAITING_OWNERS, PENDING_ITEMS)),
+    awaitingOwners: aheadOfServer + (await db.size(among(AWAITING_OWNERS, PENDING_ITEMS))),
   };
   const [last, problems] = [await lastSyncAt.get(db), await listProblems(db)];
   const isWaiting = Object.values(counts).some(Boolean) || (await readKeyState(db)).needsPublishing;

@@ -4,7 +4,7 @@ import type { Action } from '../../model/plan/actions';
 import { ALL_ITEMS, among, except, putItems, setOf } from '../../store';
 import type { Before, Transaction } from '../../store';
 import { storeVersions } from '../../store/edit';
-import { recordReceipts } from '../../store/items';
+import { markUnconfirmed, recordReceipts } from '../../store/items';
 import { capDates } from '../../store/note-index';
 import { enqueue, markSynced, offerAgain, rebase } from '../../store/outbox';
 import { quarantine, READ_ONLY_ITEMS, reportIncident } from '../../trust';
@@ -82,8 +82,11 @@ async function queue(tx: Transaction, all: OfKind) {
     ...all('resend').map(({ version }) => version),
     ...all('convert'),
   ]);
-  if (unchanged.length > 0)
+  if (unchanged.length > 0) {
     await offerAgain(tx, except(among(setOf(unchanged), ALL_ITEMS), READ_ONLY_ITEMS));
+    // A reader cannot give the server what it lacks, and waits for someone who can.
+    await markUnconfirmed(tx, among(setOf(unchanged), READ_ONLY_ITEMS));
+  }
   for (const copy of all('copy'))
     if (!(await tx.has(ALL_ITEMS, copy.copyId))) await createConflictCopy(tx, copy);
   await enqueue(tx, idsOf(all('merge').map(({ mine }) => mine)));
