@@ -40,9 +40,11 @@ async function untilQuiet({ devices, wasRolledBack }: World): Promise<void> {
 
 /** Syncs, as a user who answers whatever the device asks. */
 export async function syncAndAnswer(device: Device): Promise<void> {
-  const { encryption, invitations, sharing, sync } = device.core;
+  const { attachments, encryption, invitations, sharing, sync } = device.core;
   await device.sync();
   await sync.decideDeletions('accept');
+  for (const { id, state } of await attachments.listProblems())
+    if (state === 'too-large') await attachments.retry(id);
   for (const { id } of await invitations.list()) await invitations.accept(id);
   for (const { id, isWithheld } of await sharing.listKept()) {
     if (!isWithheld) continue;

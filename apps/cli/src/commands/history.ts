@@ -1,17 +1,16 @@
 import type { Command } from 'commander';
-import { withProfile } from '../profile';
+import { withNote } from '../lookup';
 import { describeFailure } from '../terminal/failure';
 import { print, printRow } from '../terminal/output';
 
 export function addHistoryCommand(program: Command): void {
   program
-    .command('history <id>')
+    .command('history <note>')
     .description("list a note's earlier versions from all devices, newest first")
     .option('--json', 'print an array with every field')
     .option('--show <version>', "print that version's body")
-    .action((noteId: string, { json, show }: { json?: boolean; show?: string }) =>
-      withProfile(program, async ({ notes, history, people }) => {
-        await notes.read(noteId);
+    .action((note: string, { json, show }: { json?: boolean; show?: string }) =>
+      withNote(program, note, async ({ history, people }, noteId) => {
         await history.fetch(noteId).catch((error: unknown) => {
           console.error(`shn: Only the versions on this device: ${describeFailure(error)}`);
         });

@@ -1,9 +1,10 @@
 import type { Command } from 'commander';
+import { splitPath, withNote } from '../lookup';
 import { withProfile } from '../profile';
 import { parseTime } from '../terminal/arguments';
 import { readStandardInput } from '../terminal/input';
 import { printNotes } from '../terminal/note-listing';
-import { print } from '../terminal/output';
+import { plainLine, print } from '../terminal/output';
 
 interface AddOptions {
   notebook?: string;
@@ -25,7 +26,7 @@ export function addNoteCommands(program: Command): void {
     .action(async (title: string, { notebook, tag, todo, due, repeat }: AddOptions) => {
       const body = process.stdin.isTTY ? '' : await readStandardInput();
       await withProfile(program, async ({ notes }) => {
-        const notebookPath = notebook?.split('/').filter((name) => name.trim());
+        const notebookPath = notebook === undefined ? undefined : splitPath(notebook);
         const isTodo = todo ?? (due ?? repeat) !== undefined;
         const schedule = { isTodo, dueAt: due, recurrence: repeat };
         print(await notes.create({ title, body, notebookPath, tags: tag, ...schedule }));
@@ -33,20 +34,20 @@ export function addNoteCommands(program: Command): void {
     });
 
   program
-    .command('done <id>')
+    .command('done <note>')
     .description('tick a to-do; one that repeats moves to its next occurrence')
-    .action((id: string) =>
-      withProfile(program, async ({ todos }) => {
+    .action((note: string) =>
+      withNote(program, note, async ({ todos }, id) => {
         const next = await todos.complete(id);
         if (next) print(`Next due ${next}`);
       }),
     );
 
   program
-    .command('write <id>')
+    .command('write <note>')
     .description("replace a note's body with standard input")
-    .action((id: string) =>
-      withProfile(program, async ({ notes }) => {
+    .action((note: string) =>
+      withNote(program, note, async ({ notes }, id) => {
         const loaded = await notes.readToChange(id);
         const text = { title: loaded.title, body: await readStandardInput() };
         const savedId = await notes.saveText({ id, loaded, text });
@@ -55,11 +56,31 @@ export function addNoteCommands(program: Command): void {
     );
 
   program
-    .command('cat <id>')
+    .command('mv <note>')
+    .description('move a note, and print who gains or loses it')
+    .requiredOption(
+      '--notebook <path>',
+      'such as Work/Meetings; created if missing, and empty for none',
+    )
+    .action((note: string, { notebook }: { notebook: string }) =>
+      withNote(program, note, async ({ notes, notebooks }, id) => {
+        const notebookId = await notebooks.ensurePath(splitPath(notebook));
+        const effect = await notebooks.describeMove({ noteIds: [id] }, notebookId);
+        const [newId] = await notes.move([id], notebookId);
+        for (const email of effect.gaining) print(`${plainLine(email)} gains it`);
+        for (const email of effect.losing) print(`${plainLine(email)} loses it`);
+        if (effect.isDecrypted) print('It is no longer encrypted');
+        if (effect.isCopy)
+          print(`It changes owners, so it is copied to ${newId}, and the original is in Trash`);
+      }),
+    );
+
+  program
+    .command('cat <note>')
     .description("print a note's body")
     .option('--html', 'render it')
-    .action((id: string, { html }: { html?: boolean }) =>
-      withProfile(program, async ({ notes }) => {
+    .action((note: string, { html }: { html?: boolean }) =>
+      withNote(program, note, async ({ notes }, id) => {
         const { body } = await notes.read(id);
         process.stdout.write(html ? (await import('@shn/core/html')).noteToHtml(body) : body);
       }),

@@ -1,54 +1,52 @@
 import type { Command } from 'commander';
+import { withNote } from '../lookup';
 import { withProfile } from '../profile';
 import { parseTime } from '../terminal/arguments';
-import { plainLine, print } from '../terminal/output';
+import { adviseOnKeys, printMembers } from '../terminal/members';
+import { print } from '../terminal/output';
 
 export function addShareCommands(program: Command): void {
   program
-    .command('share <id> <email>')
+    .command('share <note> <email>')
     .description('share a note with another account, or change its rights')
     .option('--edit', 'let them edit it')
-    .action((id: string, email: string, { edit }: { edit?: true }) =>
-      withProfile(program, async ({ sharing, sync }) => {
-        await sharing.share(id, email, edit ? 'edit' : 'read').catch(async (error: unknown) => {
-          if (!(await import('@shn/core')).hasCode(error, 'recipient-key-changed')) throw error;
-          throw new Error(`${error.message}, then run: shn trust EMAIL FINGERPRINT`);
-        });
+    .action((note: string, email: string, { edit }: { edit?: true }) =>
+      withNote(program, note, async ({ sharing, sync }, id) => {
+        await sharing.share(id, email, edit ? 'edit' : 'read').catch(adviseOnKeys);
         await sync.withFilesOf(id);
       }),
     );
 
   program
-    .command('unshare <id> <email>')
+    .command('unshare <note> <email>')
     .description('revoke a share; an encrypted note gets a new key')
-    .action((id: string, email: string) =>
-      withProfile(program, ({ sharing }) => sharing.unshare(id, email)),
+    .action((note: string, email: string) =>
+      withNote(program, note, ({ sharing }, id) => sharing.unshare(id, email)),
     );
 
   program
-    .command('publish <id>')
+    .command('publish <note>')
     .description('print a link that lets anyone read the note')
     .option('--expires <time>', 'when it stops working, such as 2027-06-30T18:00Z', parseTime)
-    .action((id: string, { expires }: { expires?: string }) =>
-      withProfile(program, async ({ publishing }) => print(await publishing.publish(id, expires))),
+    .action((note: string, { expires }: { expires?: string }) =>
+      withNote(program, note, async ({ publishing }, id) =>
+        print(await publishing.publish(id, expires)),
+      ),
     );
 
   program
-    .command('unpublish <id>')
+    .command('unpublish <note>')
     .description("revoke a note's public links")
-    .action((id: string) => withProfile(program, ({ publishing }) => publishing.unpublish(id)));
+    .action((note: string) =>
+      withNote(program, note, ({ publishing }, id) => publishing.unpublish(id)),
+    );
 
   program
-    .command('shares <id>')
+    .command('shares <note>')
     .description('list who can see a note')
-    .action((id: string) =>
-      withProfile(program, async ({ notes, sharing, publishing }) => {
-        await notes.read(id);
-        const { owner, members } = await sharing.describe(id);
-        const people = owner ? [{ ...owner, permission: 'owner' }, ...members] : members;
-        for (const { email, permission, fingerprint } of people) {
-          print([plainLine(email), permission, fingerprint].filter(Boolean).join('\t'));
-        }
+    .action((note: string) =>
+      withNote(program, note, async ({ sharing, publishing }, id) => {
+        printMembers(await sharing.describe(id));
         for (const { url, expiresAt } of await publishing.list(id)) {
           print([url ?? '(locked)', 'public', expiresAt].filter(Boolean).join('\t'));
         }
@@ -56,16 +54,15 @@ export function addShareCommands(program: Command): void {
     );
 
   program
-    .command('leave <id>')
+    .command('leave <note>')
     .description("give up a note that is someone else's")
-    .action((id: string) => withProfile(program, ({ sharing }) => sharing.leave(id)));
+    .action((note: string) => withNote(program, note, ({ sharing }, id) => sharing.leave(id)));
 
   program
-    .command('send-plain <id>')
+    .command('send-plain <note>')
     .description('sync unencrypted what you kept of an encrypted share')
-    .action((id: string) =>
-      withProfile(program, async ({ notes, sharing, sync }) => {
-        await notes.read(id);
+    .action((note: string) =>
+      withNote(program, note, async ({ sharing, sync }, id) => {
         await sharing.sendInTheClear(id);
         await sync.withFilesOf(id);
       }),

@@ -4,7 +4,7 @@ import { withProfile } from '../profile';
 import { HOLDS, listWarnings, reportKeyNotices } from '../terminal/encryption-report';
 import { reportKeptNotes } from '../terminal/kept-notes';
 import { reportLostAccess } from '../terminal/lost-access';
-import { showProgress } from '../terminal/output';
+import { showSyncProgress } from '../terminal/sync-progress';
 
 interface SyncOptions {
   acceptDeletes?: true;
@@ -27,17 +27,11 @@ export function addSyncCommands(program: Command): void {
 }
 
 async function syncEverything(
-  { sync, attachments, encryption, sharing }: Core,
+  core: Core,
   { acceptDeletes, keepNotes }: SyncOptions,
 ): Promise<void> {
-  const onActivity = () => {
-    const { progress } = sync.getActivity();
-    const { remaining } = attachments.getActivity();
-    const files = remaining > 0 ? `Attachments to go: ${remaining}` : '';
-    showProgress(progress ? `Syncing ${progress.done}/${progress.total}` : files);
-  };
-  sync.subscribe(onActivity);
-  attachments.subscribe(onActivity);
+  const { sync, attachments, encryption, sharing, invitations } = core;
+  showSyncProgress(core);
   if (acceptDeletes ?? keepNotes) {
     await sync.now();
     await sync.decideDeletions(acceptDeletes ? 'accept' : 'keep');
@@ -47,6 +41,8 @@ async function syncEverything(
     for (const warning of listWarnings(await encryption.status())) console.error(`shn: ${warning}`);
     await reportKeyNotices(encryption);
     await reportLostAccess(sharing);
+    const waiting = (await invitations.list()).length;
+    if (waiting > 0) console.error(`shn: Invitations to answer (${waiting}); run: shn invitations`);
   });
 
   const { pending, pendingFiles, heldDeletions, awaitingOwners, problems } = await sync.standing();

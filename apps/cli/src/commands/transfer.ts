@@ -1,6 +1,7 @@
 import type { Core } from '@shn/core';
 import type { ExportFormat, ExportScope, ImportSummary, Source, Zips } from '@shn/core/transfer';
 import { Option, type Command } from 'commander';
+import { findNote, findNotebook } from '../lookup';
 import { withProfile } from '../profile';
 import { plainLine, print, showProgress } from '../terminal/output';
 
@@ -45,7 +46,7 @@ export function addTransferCommands(program: Command): void {
         .makeOptionMandatory(),
     )
     .addOption(new Option('--notebook <A/B>', 'only this notebook').conflicts('note'))
-    .option('--note <id>', 'only this note')
+    .option('--note <note>', 'only this note')
     .action((file: string, flags: ExportFlags) =>
       withProfile(program, async (core) => {
         const { exportNotes, writeWhole } = await loadTransfer();
@@ -114,12 +115,7 @@ function report({ source, imported, skipped, failure }: ImportSummary, asJson: b
 }
 
 async function scopeOf(core: Core, { notebook, note }: ExportFlags): Promise<ExportScope> {
-  if (note !== undefined) return { kind: 'note', id: note };
+  if (note !== undefined) return { kind: 'note', id: await findNote(core, note) };
   if (notebook === undefined) return { kind: 'all' };
-  const { CoreError, nameKey } = await import('@shn/core');
-  const found = (await core.notebooks.list()).find(
-    ({ path }) => nameKey(path.join('/')) === nameKey(notebook),
-  );
-  if (!found) throw new CoreError('notebook-not-found');
-  return { kind: 'notebook', id: found.id };
+  return { kind: 'notebook', id: await findNotebook(core, notebook) };
 }

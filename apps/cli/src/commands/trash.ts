@@ -1,4 +1,5 @@
 import type { Command } from 'commander';
+import { withNote } from '../lookup';
 import { withProfile } from '../profile';
 
 export function addTrashCommands(program: Command): void {
@@ -8,12 +9,10 @@ export function addTrashCommands(program: Command): void {
   ] as const;
   for (const { name, description, action } of moves) {
     program
-      .command(`${name} <id>`)
+      .command(`${name} <note>`)
       .description(description)
-      .action((id: string) =>
-        withProfile(program, async ({ notes, trash }) => {
-          // Fails on an unknown id, which a selection would pass over.
-          await notes.read(id);
+      .action((note: string) =>
+        withNote(program, note, async ({ trash }, id) => {
           await trash[action]({ noteIds: [id] });
         }),
       );

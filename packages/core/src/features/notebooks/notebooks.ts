@@ -35,6 +35,11 @@ export class Notebooks {
     });
   }
 
+  /** The id of the notebook at this path of titles, with whatever is missing created. Null for no titles. */
+  async ensurePath(path: string[]): Promise<string | null> {
+    return (await this.store.write((tx) => ensureNotebookPath(tx, path)))?.id ?? null;
+  }
+
   rename(id: string, title: string): Promise<void> {
     return this.store.write(async (tx) => {
       await requireNotebook(tx, id);

@@ -14,7 +14,7 @@ import { linkFile } from './link-file';
 import { countNotes, listNotes, notesAmong } from './list';
 import type { NoteQuery, NoteScope, NoteSummary } from './list';
 import { saveText, type TextEdit } from './save-text';
-import { findByTitle, suggestTitles } from './titles';
+import { findByTitle, listTitled, suggestTitles } from './titles';
 
 export class Notes {
   private readonly startedInThisRun = new Set<string>();
@@ -45,6 +45,11 @@ export class Notes {
   /** The note that `[[title]]` leads to from the note `fromId`, or else from one of the user's own. */
   findByTitle(title: string, fromId?: string): Promise<string | null> {
     return this.store.read((db) => findByTitle(db, title, fromId));
+  }
+
+  /** The notes with this title. Those in Trash count only if no other has it. */
+  listTitled(title: string): Promise<string[]> {
+    return this.store.read((db) => listTitled(db, title));
   }
 
   /** Notes whose title holds `typed`, those that start with it first. */

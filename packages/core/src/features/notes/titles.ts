@@ -32,6 +32,16 @@ export async function findByTitle(
   return id;
 }
 
+/** The notes with this title, whatever its case. Those in Trash count only if no other has it. */
+export async function listTitled(db: Queries, title: string): Promise<string[]> {
+  const inState = (state: string) =>
+    db.column<string>(
+      sql`SELECT id FROM notes WHERE title_key = ${nameKey(title)} AND +state = ${state} ORDER BY id`,
+    );
+  const live = await inState('live');
+  return live.length > 0 ? live : inState('trashed');
+}
+
 /** Whether the user's own links by this title would lead to the note, if it had that title. */
 export async function wouldAnswerTo(db: Queries, id: string, title: string): Promise<boolean> {
   const [own, key] = [sql`NULL`, sql`${nameKey(title)}`];

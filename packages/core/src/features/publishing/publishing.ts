@@ -1,5 +1,6 @@
 import { createLinkKey, openLinkKey, sealSnapshot } from '@shn/crypto';
 import { linkSchema, type NewLink } from '@shn/protocol';
+import { dequal } from 'dequal';
 import { CoreError } from '../../model';
 import { withoutCut } from '../../model/file-links';
 import { loadPayload, type Store } from '../../store';
@@ -47,13 +48,15 @@ export class Publishing {
     await this.sync.withFilesOf(noteId);
     await this.sync.online(async (run) => {
       await pull(run);
-      if (!(await this.keychain.current()).outgoing) throw new CoreError('locked');
+      const { outgoing } = await this.keychain.current();
+      if (!outgoing) throw new CoreError('locked');
       if ((await push(run)) === 'behind') return 'behind';
       const link = await this.draft(noteId, expiresAt);
       if (await findUrl()) return 'done';
       await run.server.post('/shares', linkSchema, link);
       await pull(run);
-      return 'done';
+      // A link ends with the key that it was made under, which another device may just have changed.
+      return dequal(outgoing, (await this.keychain.current()).outgoing) ? 'done' : 'behind';
     });
     const url = await findUrl();
     if (!url) throw new CoreError('server-error', { detail: 'it has not kept the link' });

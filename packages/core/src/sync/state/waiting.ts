@@ -2,7 +2,7 @@ import type { Refusal } from '@shn/protocol';
 import { CoreError } from '../../model';
 import { among, anyOf, sql, type Queries } from '../../store';
 import { HELD_ITEMS, PENDING_ITEMS, REFUSALS } from '../../store/outbox';
-import { QUARANTINED_ITEMS, SPACES_TO_REISSUE, withContents } from '../../trust';
+import { loadAccess, QUARANTINED_ITEMS, SPACES_TO_REISSUE, withContents } from '../../trust';
 import { WITHHELD_NOTES } from './kept-notes';
 import { NOTES_WITH_LINKS_TO_END } from './public-links';
 import { AWAITING_OWNERS } from './shut-notes';
@@ -27,11 +27,12 @@ export async function refuseIfWaiting(db: Queries, noteId: string): Promise<void
   if (await db.has(UNDECIDED_ITEMS, noteId)) throw new CoreError('note-undecided');
 }
 
-/** Throws whatever keeps the server from holding this device's version of a note. */
+/** Throws whatever keeps the server from holding this device's version of a note, or its shared notebook. */
 export async function refuseIfStuck(db: Queries, noteId: string): Promise<void> {
-  await refuseIfWaiting(db, noteId);
-  const [problem] = await db.column<Refusal>(
-    sql`SELECT problem FROM ${REFUSALS} WHERE id = ${noteId}`,
-  );
-  if (problem) throw new CoreError(problem);
+  const spaceId = (await loadAccess(db, noteId))?.spaceId ?? noteId;
+  for (const id of new Set([noteId, spaceId])) {
+    await refuseIfWaiting(db, id);
+    const [problem] = await db.column<Refusal>(sql`SELECT problem FROM ${REFUSALS} WHERE id = ${id}`);
+    if (problem) throw new CoreError(problem);
+  }
 }
