@@ -32,7 +32,9 @@ export async function refuseIfStuck(db: Queries, noteId: string): Promise<void> 
   const spaceId = (await loadAccess(db, noteId))?.spaceId ?? noteId;
   for (const id of new Set([noteId, spaceId])) {
     await refuseIfWaiting(db, id);
-    const [problem] = await db.column<Refusal>(sql`SELECT problem FROM ${REFUSALS} WHERE id = ${id}`);
+    const [problem] = await db.column<Refusal>(
+      sql`SELECT problem FROM ${REFUSALS} WHERE id = ${id}`,
+    );
     if (problem) throw new CoreError(problem);
   }
 }
