@@ -171,8 +171,9 @@ export class Ledger {
     this.notes.set(noteId, note);
 
     for (const { id } of after?.files ?? []) note.fileIds.add(id);
+    const members = [...note.invited, ...this.spaces.listInvited(spaceId)];
     for (const word of wordsIn(`${stored.before?.payload?.body} ${after?.body}`))
-      for (const member of note.invited) this.sinceInvited.add(`${word} ${member}`);
+      for (const member of members) this.sinceInvited.add(`${word} ${member}`);
     const order = note.past.orderOf(lineage[0]);
     if (order === undefined) note.past.add(stored);
     if (spaceId) note.spaceIds.add(spaceId);

@@ -31,6 +31,10 @@ export class Spaces {
     return !!this.spaces.get(id)?.revoked.has(email);
   }
 
+  listInvited(id: string | undefined): string[] {
+    return [...(this.spaces.get(id ?? '')?.invited ?? [])];
+  }
+
   wasInvited(id: string, email: string): boolean {
     return !!this.spaces.get(id)?.invited.has(email);
   }

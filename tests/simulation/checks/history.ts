@@ -43,8 +43,8 @@ export async function checkSyncedHistory({ server, accounts, ledger }: World): P
 
   for (const [email, devices] of accounts) {
     const { core } = devices.at(-1) as Device;
-    for (const { id: noteId } of await core.notes.list({ scope: { kind: 'shared' } })) {
-      if (ledger.notes.get(noteId)?.owner === email) continue;
+    for (const { id: noteId, role } of await core.notes.list({ scope: { kind: 'all' } })) {
+      if (role === 'owner' || ledger.notes.get(noteId)?.owner === email) continue;
       await core.history.fetch(noteId);
       for (const { id } of await core.history.list(noteId)) {
         const words = wordsIn((await core.history.read(id))?.body ?? '');
