@@ -1,6 +1,13 @@
 import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
-import { LIMITS, LIVE_LIMITS, SERVER_HEADER, type Ping } from '@shn/protocol';
+import {
+  LIMITS,
+  LIVE_LIMITS,
+  PROTOCOL,
+  PROTOCOL_HEADER,
+  SERVER_HEADER,
+  type Ping,
+} from '@shn/protocol';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import manifest from '../package.json' with { type: 'json' };
@@ -15,6 +22,7 @@ import { historyRoutes } from './history/routes';
 import type { Api } from './http/api';
 import { sendError, sendNotFound } from './http/error-handler';
 import { openApiRoutes } from './http/openapi';
+import { requireSameProtocol } from './http/protocol-gate';
 import { itemRoutes } from './items/routes';
 import { liveRoutes } from './live/routes';
 import { healthRoutes } from './monitoring/health';
@@ -48,12 +56,13 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
       'x-content-type-options': 'nosniff',
       'referrer-policy': 'no-referrer',
       [SERVER_HEADER]: manifest.version,
+      [PROTOCOL_HEADER]: PROTOCOL,
     });
   });
   // Any origin may ask: requests prove themselves with a token, never with a cookie.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
-    exposedHeaders: [SERVER_HEADER],
+    exposedHeaders: [SERVER_HEADER, PROTOCOL_HEADER],
     maxAge: 86_400,
   });
   await app.register(websocket, { options: { maxPayload: LIVE_LIMITS.frameBytes } });
@@ -74,6 +83,7 @@ function api(context: Context) {
     open.addHook('onRequest', async (_request, reply) => {
       reply.header('cache-control', 'no-store');
     });
+    requireSameProtocol(open);
     open.get('/ping', (): Ping => ({ status: 'ok', version: manifest.version }));
     signInRoutes(open, context);
     eventRoutes(open, context);

@@ -10,6 +10,8 @@ export const ERROR_STATUS = {
   'account-disabled': 403,
   forbidden: 403,
   'not-found': 404,
+  'app-outdated': 409,
+  'server-outdated': 409,
   'cursor-unknown': 409,
   'email-taken': 409,
   'keys-changed': 409,

@@ -87,6 +87,10 @@ export function useSyncStatus(): SyncStatus {
   if (hasCode(error, 'offline', 'unreachable', 'unknown-host', 'timeout')) {
     return { icon: 'offline', text: t('sync.offline'), isNotable: true, error, action };
   }
+  if (hasCode(error, 'app-outdated'))
+    return { ...failure, text: t('sync.appOutdated'), action: details };
+  if (hasCode(error, 'server-outdated'))
+    return { ...failure, text: t('sync.serverOutdated'), action: details };
   if (hasCode(error, 'server-error')) return { ...failure, text: t('sync.serverError'), action };
   const isFull = problems.some(({ problem, owner }) => problem === 'quota-exceeded' && !owner);
   if (isFull || hasCode(error, 'quota-exceeded'))

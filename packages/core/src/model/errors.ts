@@ -78,6 +78,7 @@ const MESSAGES = {
   'unknown-host': 'No server of that name was found',
   'untrusted-certificate': "The server's certificate is not one that this device trusts",
   timeout: 'The server took too long to answer',
+  'app-outdated': 'This app is older than its server, and must be updated',
   'server-outdated': 'The server is older than this app, and must be updated',
   'server-error': 'Server error',
   'invalid-request': 'The server did not accept this request',

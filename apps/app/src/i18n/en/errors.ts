@@ -60,6 +60,8 @@ export const errors = {
     'The server’s certificate is expired, made for another name, or from an authority that this device does not trust. For a server at home, install your authority’s certificate on this device.',
   timeout: 'The server took too long to answer. Check your connection.',
   'not-connected': 'This needs your server. Sign in first.',
+  'app-outdated':
+    'This app is older than the server, and must be updated. Your notes are safe on this device.',
   'server-outdated':
     'The server is older than this app, and must be updated. Your notes are safe on this device.',
   'server-error': 'Server error. Your notes are safe on this device; try again later.',

@@ -12,6 +12,8 @@ export const sync = {
   full: 'Storage on the server is full',
   ownerIsFull:
     'The storage of {{owner}} is full. Your edit is safe here, and follows once there is room.',
+  appOutdated: 'Update this app to sync',
+  serverOutdated: 'The server needs an update',
   serverError: 'Server error',
   failed: 'Sync failed',
   signedOut: 'Signed out – changes saved locally',

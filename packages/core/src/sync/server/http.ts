@@ -1,5 +1,6 @@
 import type { Bytes } from '@shn/crypto';
 import { deltaSchema, errorBodySchema, pingSchema, SERVER_HEADER } from '@shn/protocol';
+import { findOutdated, PROTOCOL, PROTOCOL_HEADER } from '@shn/protocol';
 import type { ZodType } from 'zod';
 import { CoreError, type CoreErrorCode, type Ports } from '../../model';
 import { explainNoAnswer } from './no-answer';
@@ -119,6 +120,7 @@ export class Http {
         method,
         body: body ?? bytes,
         headers: {
+          [PROTOCOL_HEADER]: String(PROTOCOL),
           ...(this.token && { authorization: `Bearer ${this.token}` }),
           ...(body && { 'content-type': 'application/json', accept: 'application/json' }),
           ...(bytes && { 'content-type': 'application/octet-stream' }),
@@ -137,6 +139,9 @@ export class Http {
 
       const { status } = response;
       const isOurs = response.headers.has(SERVER_HEADER);
+      const spoken = Number(response.headers.get(PROTOCOL_HEADER) ?? 1);
+      const outdated = isOurs && findOutdated(PROTOCOL, spoken);
+      if (outdated) throw new CoreError(outdated);
       if (status >= 400) throw explainRefusal(new Refusal(status, isOurs), answer);
       if (isOurs) return answer;
       const isOlder = FIRST_ANSWERS.some((schema) => schema.safeParse(answer).success);
