@@ -25,6 +25,8 @@ const SYNCED_TABLES = [
   'memberships',
   'feed_marks',
   'file_grants',
+  'invitations',
+  'contacts',
   'links',
   'versions',
 ] as const;
