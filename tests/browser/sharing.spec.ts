@@ -48,7 +48,7 @@ test('checks 7 and 8: an encrypted note is edited together, and then revoked', a
   await ben.go('Shared with me');
   await expect(ben.row('Trip').getByLabel('Shared')).toBeVisible();
   await ben.row('Trip').click();
-  await expect(ben.text(`Shared by ${EMAIL}.`)).toBeVisible();
+  await expect(ben.text(`Shared by Ann Lee (${EMAIL}).`)).toBeVisible();
   await expect(ann.text(`Here now: ${BEN}`)).toBeVisible();
 
   // With sync cut off, only the live socket can carry what follows.
@@ -122,7 +122,7 @@ test('turning on encryption lists the shares, and a changed key must be compared
   await ann.button('Create link').click();
   await expect(ann.button('Copy link')).toBeVisible();
 
-  await turnOnEncryption(ann, ['Notes that you share', 'Trip', `${BEN}, Public link`]);
+  await turnOnEncryption(ann, ['What you share', 'Trip', `${BEN}, Public link`]);
   await ann.row('Trip').click();
   await ann.button('Share').click();
   await expect(ann.text(/^End-to-end encrypted/)).toBeVisible();

@@ -9,6 +9,7 @@ import { Column } from '../ui/Column';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { useToast } from '../ui/toast';
+import { BlockedPeople } from './BlockedPeople';
 import { Devices } from './Devices';
 import { DisplayName } from './DisplayName';
 import { Fact } from './Fact';
@@ -52,6 +53,7 @@ export function AccountScreen(): ReactNode {
               <TwoStep account={account} />
             </Section>
             <Devices devices={account.devices} signOut={(id) => security.signOutDevice(id)} />
+            <BlockedPeople />
             <Storage account={account} />
           </>
         )}

@@ -7,15 +7,21 @@ interface Question {
   message: string;
   /** The button that goes ahead. */
   action: string;
+  /** Nothing is lost by going ahead. */
+  isHarmless?: boolean;
 }
 
 /** Asks before something that cannot be undone. */
 export function useConfirm(): (question: Question) => Promise<boolean> {
   const show = useShowDialog();
-  return async ({ title, message, action }) =>
+  return async ({ title, message, action, isHarmless }) =>
     (await show<boolean>({ title }, (close) => (
       <DialogForm
-        submit={{ kind: 'danger', label: action, onPress: () => close(true) }}
+        submit={{
+          kind: isHarmless ? 'primary' : 'danger',
+          label: action,
+          onPress: () => close(true),
+        }}
         onCancel={() => close()}
       >
         <Text color="muted">{message}</Text>

@@ -108,10 +108,10 @@ export function useContentHost({ draft, place, notebookId, refresh }: Needs): Co
     if (id) followToNote(place, id, target.heading);
   }
 
-  /** A link to a note that has yet to be written starts it, but someone else's link means a note of theirs. */
+  /** A link to a note that has yet to be written starts it, but in a note that someone shares by itself it means one of theirs. */
   async function start(title: string) {
-    const { role } = await sharing.describe(draft.getState().noteId);
-    if (role === 'owner') return notes.create({ title, notebookId });
+    const { role, within } = await sharing.describe(draft.getState().noteId);
+    if (role === 'owner' || (role === 'edit' && within)) return notes.create({ title, notebookId });
     toast({ message: t('sharing.notShared', { title }) });
     return null;
   }

@@ -11,7 +11,7 @@ import { SCREENS } from '../navigation/screens';
 import { useNoteDetails } from '../note/queries';
 import { useNoteActions } from '../note/use-note-actions';
 import { useNewNote } from '../note-list/use-new-note';
-import { useNotebooks } from '../notebooks/queries';
+import { useNotebooks, useWhyClosed } from '../notebooks/queries';
 import { keyboard } from '../platform/keyboard';
 import { useSyncNow } from '../sync/use-sync-status';
 import { useTags } from '../tags/queries';
@@ -57,12 +57,13 @@ function useGeneralCommands(place: Place): Command[] {
   const { settings } = useCore();
   const { editorMode } = useSettings();
   const list = place.view === 'trash' ? {} : listOf(place);
-  const newNote = useNewNote(list);
+  const home = useWhyClosed(list.notebook) ? {} : list;
+  const newNote = useNewNote(home);
   const openDay = useOpenDay();
   const syncNow = useSyncNow();
   const isWide = useIsWide();
   const pathname = usePathname();
-  const fromTemplate = useTemplateMenu(list);
+  const fromTemplate = useTemplateMenu(home);
   const seek = () => {
     const params = { ...list, seek: String(Number(place.seek ?? 0) + 1) };
     if (isWide && pathname === '/note' && !place.view) router.setParams(params);
@@ -86,9 +87,10 @@ function useNoteCommands(place: Place): Command[] {
   const actions = useNoteActions();
   const pathname = usePathname();
   if (!note || note.id !== place.id || pathname !== '/note') return [];
-  return actions.menuItems([note], (to) => {
+  const items = actions.menuItems([note], (to) => {
     if (to === 'elsewhere') goBack(place);
   });
+  return items.filter(({ disabled }) => !disabled);
 }
 
 function usePlaceCommands(): Command[] {

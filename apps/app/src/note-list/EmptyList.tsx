@@ -4,22 +4,36 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEncryptionStatus } from '../encryption/queries';
+import { showList } from '../navigation/places';
+import type { useWhyClosed } from '../notebooks/queries';
 import { useIsFirstSync } from '../sync/use-sync-status';
 import { EmptyState } from '../ui/EmptyState';
 
 interface Props {
   kind: NoteScope['kind'];
+  whyClosed: ReturnType<typeof useWhyClosed>;
   onNewNote: () => void;
 }
 
 /** Why a list has no notes, and what to do about it. */
-export function EmptyList({ kind, onNewNote }: Props): ReactNode {
+export function EmptyList({ kind, whyClosed, onNewNote }: Props): ReactNode {
   const { t } = useTranslation();
   const isFirstSync = useIsFirstSync();
   // The notice above the list then says where the notes are.
   if (useEncryptionStatus()?.lockedNotes) return null;
   if (isFirstSync)
     return <EmptyState icon="sync" title={t('sync.syncing')} advice={t('list.arriving')} />;
+  if (kind === 'notebook' && whyClosed === 'read-only')
+    return <EmptyState icon="people" title={t('list.empty')} advice={t('sharing.othersWrite')} />;
+  if (kind === 'notebook' && whyClosed === 'missing')
+    return (
+      <EmptyState
+        icon="notebook"
+        title={t('notebooks.missing')}
+        advice={t('notebooks.missingAdvice')}
+        action={{ label: t('places.all'), onPress: () => showList({}) }}
+      />
+    );
 
   switch (kind) {
     case 'search':

@@ -8,7 +8,7 @@ import { useTemplateMenu } from '../daily/use-template-menu';
 import { useMenu, type MenuItem } from '../dialogs/menu';
 import { useDrawer } from '../navigation/drawer';
 import type { Place } from '../navigation/places';
-import { useNotebooks } from '../notebooks/queries';
+import { useNotebooks, useWhyClosed } from '../notebooks/queries';
 import { useNotebookActions } from '../notebooks/use-notebook-actions';
 import { useSavedSearches } from '../search/queries';
 import { useSavedSearchMenu } from '../search/use-saved-search-menu';
@@ -38,6 +38,7 @@ export function ListBar({ place, onSelect }: { place: Place; onSelect: () => voi
   const openDay = useOpenDay();
   const tagMenu = useTagMenu();
   const isTrash = place.view === 'trash';
+  const canAdd = !useWhyClosed(place.notebook) && !isTrash;
   const title =
     place.notebook || place.tag
       ? ((notebook ?? tag)?.title ?? '')
@@ -57,7 +58,7 @@ export function ListBar({ place, onSelect }: { place: Place; onSelect: () => voi
           { label: t('trash.empty'), icon: 'trash', isDanger: true, run: () => trash.empty() },
         ]
       : [
-          fromTemplate,
+          ...(canAdd ? [fromTemplate] : []),
           select,
           ...(saved ? savedMenu(saved) : sorts),
           ...(notebook ? notebookActions.menuItems(notebook) : []),
@@ -79,10 +80,10 @@ export function ListBar({ place, onSelect }: { place: Place; onSelect: () => voi
       {!isTrash && !isWide && (
         <IconButton icon="today" label={t('daily.openToday')} onPress={() => openDay()} />
       )}
-      {!isTrash && (
+      {canAdd && (
         <IconButton icon="newTodo" label={t('list.newTodo')} onPress={() => newNote('todo')} />
       )}
-      {!isTrash && isWide && (
+      {canAdd && isWide && (
         <IconButton
           icon="newNote"
           color="accent"

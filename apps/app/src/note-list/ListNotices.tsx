@@ -5,16 +5,23 @@ import { StyleSheet, View } from 'react-native';
 import { KeyReminder } from '../encryption/KeyReminder';
 import { LockedNotes } from '../encryption/LockedNotes';
 import { useEncryptionStatus } from '../encryption/queries';
+import { Invitations } from '../sharing/Invitations';
 import { KeptNotes } from '../sharing/KeptNotes';
 import { LostAccess } from '../sharing/LostAccess';
+import { SharedBy } from '../sharing/SharedBy';
 import { HeldDeletions } from '../sync/HeldDeletions';
 import { SyncBanner } from '../sync/SyncStatus';
 import { useIsWide } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { Banner } from '../ui/Banner';
 
+interface Props {
+  query: string;
+  notebookId: string | undefined;
+}
+
 /** Whatever must be said above a list. */
-export function ListNotices({ query }: { query: string }): ReactNode {
+export function ListNotices({ query, notebookId }: Props): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { mode, lockedNotes = 0 } = useEncryptionStatus() ?? {};
@@ -22,11 +29,13 @@ export function ListNotices({ query }: { query: string }): ReactNode {
   const isSyncExplained = isWide || (mode === 'locked' && lockedNotes > 0);
   return (
     <View style={styles.notices}>
+      {!!notebookId && <SharedBy id={notebookId} />}
       {isQueryCutShort(query) && <Banner message={t('search.cutShort')} />}
       {!isSyncExplained && <SyncBanner />}
       <HeldDeletions />
       <KeptNotes />
       <LostAccess />
+      <Invitations />
       <KeyReminder />
       {lockedNotes > 0 && <LockedNotes count={lockedNotes} />}
     </View>

@@ -3,6 +3,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listOf, scopeOf, type Place } from '../navigation/places';
+import { useWhyClosed } from '../notebooks/queries';
 import { themedStyles, useIsWide } from '../theme/theme';
 import { FLOATING_SHADOW, radius, size, space } from '../theme/tokens';
 import { TrashHeader, useTrashedNotebooks } from '../trash/TrashHeader';
@@ -41,13 +42,14 @@ const ListOfPlace = memo(function ListOfPlace(place: Place) {
   const scope = list?.listing.scope ?? wanted;
   const selection = useSelection(scope);
   const isTrash = scope.kind === 'trash';
+  const whyClosed = useWhyClosed(place.notebook);
   const hasTrash = useTrashedNotebooks().length > 0 || !!list?.count;
 
   const header = isTrash && hasTrash ? <TrashHeader /> : undefined;
   const empty = header ? (
     <View />
   ) : (
-    <EmptyList kind={scope.kind} onNewNote={() => newNote('note')} />
+    <EmptyList kind={scope.kind} whyClosed={whyClosed} onNewNote={() => newNote('note')} />
   );
 
   return (
@@ -58,7 +60,7 @@ const ListOfPlace = memo(function ListOfPlace(place: Place) {
         <ListBar place={place} onSelect={() => selection.set([])} />
       )}
       {!isTrash && <SearchField text={text} onChange={setText} seek={place.seek} />}
-      <ListNotices query={text} />
+      <ListNotices query={text} notebookId={place.notebook} />
       <View style={styles.rows}>
         {list && (
           <NoteRows
@@ -68,7 +70,7 @@ const ListOfPlace = memo(function ListOfPlace(place: Place) {
             {...{ place, selection, header, empty }}
           />
         )}
-        {!isWide && !isTrash && !selection.ids && (
+        {!isWide && !isTrash && !whyClosed && !selection.ids && (
           <IconButton
             isFilled
             icon="newNote"

@@ -8,7 +8,9 @@ import { useCore } from '../core/hooks';
 import { type MenuItem } from '../dialogs/menu';
 import { BackButton } from '../navigation/BackButton';
 import { type Place } from '../navigation/places';
+import { useMove } from '../notebooks/use-move';
 import { isReadOnly } from '../sharing/is-read-only';
+import { mayMove } from '../sharing/rights';
 import { useShareSheet } from '../sharing/share-sheet';
 import { useIsWide } from '../theme/theme';
 import { space } from '../theme/tokens';
@@ -19,7 +21,6 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { NoteMenuButton } from './NoteMenuButton';
-import { useNoteActions } from './use-note-actions';
 
 const MODES = ['edit', 'split', 'preview'] as const;
 
@@ -40,7 +41,7 @@ export function NoteBar({ note, draft, place, mode, listTools, onShowStart }: Pr
   const isWide = useIsWide();
   const { attempt, attemptAlways } = useAttempt();
 
-  const actions = useNoteActions();
+  const move = useMove();
   const share = useShareSheet();
   const path = note.notebook?.path.slice(isWide ? 0 : -1).join(' / ') ?? t('notebooks.noNotebook');
   // The stored title lags until typing pauses.
@@ -60,8 +61,8 @@ export function NoteBar({ note, draft, place, mode, listTools, onShowStart }: Pr
         ) : (
           <Touchable
             aria-label={t('note.inNotebook', { path })}
-            disabled={!isLive}
-            onPress={() => attempt(() => actions.move([note.id], note.notebook?.id ?? null))}
+            disabled={!isLive || !mayMove(note)}
+            onPress={() => attempt(() => move.notes([note], note.notebook?.id ?? null))}
             style={styles.notebook}
           >
             <Icon name={note.notebook ? 'notebook' : 'unfiled'} size={space.lg} />
@@ -88,7 +89,7 @@ export function NoteBar({ note, draft, place, mode, listTools, onShowStart }: Pr
         <IconButton
           icon={note.isShared ? 'people' : 'invite'}
           label={t('sharing.share')}
-          onPress={() => share({ ...note, title })}
+          onPress={() => share('note', { id: note.id, title })}
         />
       )}
       <NoteMenuButton note={{ ...note, title }} {...{ place, listTools }} />

@@ -97,7 +97,7 @@ export function NoteHeading({
               {t('note.titleFull', { count: LIMITS.titleLength })}
             </Text>
           )}
-          {!isCramped && <SharedBy noteId={note.id} />}
+          {!isCramped && <SharedBy id={note.id} />}
           {!isCramped && <NotePlans note={note} />}
           {!isCramped && <NoteFacts note={note} words={words} />}
         </View>

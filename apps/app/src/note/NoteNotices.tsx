@@ -21,17 +21,17 @@ interface Props {
 /** The most pressing thing to know about this note, if there is anything. */
 export function NoteNotices(props: Props): ReactNode {
   const notice = useNotice(props);
-  const aboutRights = useRightsNotice(props.note.id);
+  const aboutRights = useRightsNotice(props.note);
   const shown = notice ? <Banner {...notice} /> : aboutRights;
   return shown && <View style={styles.notice}>{shown}</View>;
 }
 
-function useRightsNotice(id: string): ReactNode {
-  const [kept, lost] = [useKeptNotes(id), useLostAccess(id)];
+function useRightsNotice({ id, spaceId }: NoteDetails): ReactNode {
+  const [kept, lost] = [useKeptNotes(id), useLostAccess(spaceId ?? id)];
   // The list says it, and stands beside the note.
   if (useIsWide()) return null;
   if (kept.length > 0) return <KeptNotes onlyId={id} />;
-  return lost.length > 0 && <LostAccess onlyId={id} />;
+  return lost.length > 0 && <LostAccess onlyId={spaceId ?? id} />;
 }
 
 function useNotice({ note, draft, place }: Props): ComponentProps<typeof Banner> | null {
@@ -55,7 +55,7 @@ function useNotice({ note, draft, place }: Props): ComponentProps<typeof Banner>
     };
   }
   if (note.deletedAt) {
-    const items = trash.menuItems({ noteIds: [note.id] }, () => goBack(place));
+    const items = trash.menuItems('note', [note], () => goBack(place)).filter((it) => !it.disabled);
     const actions = items.map(({ label, run }) => ({ label, onPress: () => attempt(run) }));
     return { icon: 'trash', message: t('trash.noteIsTrashed'), actions };
   }

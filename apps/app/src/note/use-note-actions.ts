@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
 import type { MenuItem } from '../dialogs/menu';
-import { useNotebookActions } from '../notebooks/use-notebook-actions';
+import { useMove } from '../notebooks/use-move';
 import { useReminderActions } from '../reminders/use-reminder-actions';
-import { useLeaveItem, useShareSheet } from '../sharing/share-sheet';
+import { idsOf, isBorrowed, mayMove, mayTrash, partly } from '../sharing/rights';
+import { useShareSheet } from '../sharing/share-sheet';
+import { useEnding } from '../sharing/use-ending';
 import { useTagPicker } from '../tags/tag-picker';
 import { useTrashActions } from '../trash/use-trash-actions';
 import type { SwipeAction } from '../ui/motion/Swipeable';
 
 export interface NoteActions {
-  move(ids: string[], currentId?: string | null, onMoved?: () => void): Promise<void>;
   /** What can be done with one note or many. `onLeft` runs once they have gone somewhere else. */
   menuItems(notes: NoteSummary[], onLeft?: (to: 'notebook' | 'elsewhere') => void): MenuItem[];
   /** Only what can be undone, since a swipe is easily made by accident. */
@@ -22,25 +23,17 @@ export function useNoteActions(): NoteActions {
   const { t } = useTranslation();
   const core = useCore();
   const trash = useTrashActions();
-  const notebooks = useNotebookActions();
+  const move = useMove();
   const pickTags = useTagPicker();
   const reminders = useReminderActions();
   const share = useShareSheet();
-  const leaveItem = useLeaveItem();
+  const ending = useEnding();
   const { attemptAlways } = useAttempt();
 
-  const move: NoteActions['move'] = (ids, currentId, onMoved) =>
-    notebooks.pick({
-      title: t('note.moveTo'),
-      none: t('notebooks.noNotebook'),
-      currentId,
-      choose: (notebookId) => core.notes.move(ids, notebookId).then(onMoved),
-    });
-
   const menuItems: NoteActions['menuItems'] = (notes, onLeft) => {
-    const noteIds = notes.map(({ id }) => id);
+    const noteIds = idsOf(notes);
     const leave = () => onLeft?.('elsewhere');
-    if (notes.some(({ deletedAt }) => deletedAt)) return trash.menuItems({ noteIds }, leave);
+    if (notes.some(({ deletedAt }) => deletedAt)) return trash.menuItems('note', notes, leave);
 
     const pinning = notes.every(({ pinned }) => pinned) ? 'unpin' : 'pin';
     const conversions =
@@ -58,19 +51,25 @@ export function useNoteActions(): NoteActions {
     const sharing = (notes.length > 1 ? [] : notes).map((note): MenuItem => ({
       label: t('sharing.share'),
       icon: 'invite',
-      run: () => share(note),
+      run: () => share('note', note),
     }));
     const seeing: MenuItem[] = notes.some(({ isUnseen }) => isUnseen)
       ? [{ label: t('sharing.markSeen'), icon: 'check', run: () => core.notes.markSeen(noteIds) }]
       : [];
-    const removal: MenuItem = notes.every(({ role }) => role !== 'owner')
-      ? leaveItem(noteIds, leave)
-      : {
-          label: t('trash.put'),
-          icon: 'trash',
-          isDanger: true,
-          run: () => trash.put({ noteIds }).then(leave),
-        };
+    const [movable, trashable] = [notes.filter(mayMove), notes.filter(mayTrash)];
+    const moving: MenuItem = {
+      label: t('note.moveTo'),
+      detail: partly(t, movable, notes),
+      icon: 'move',
+      run: () => move.notes(movable, undefined, () => onLeft?.('notebook')),
+    };
+    const trashing: MenuItem = {
+      label: t('trash.put'),
+      detail: partly(t, trashable, notes),
+      icon: 'trash',
+      isDanger: true,
+      run: () => trash.put({ noteIds: idsOf(trashable) }).then(leave),
+    };
     return [
       ...seeing,
       ...sharing,
@@ -79,32 +78,31 @@ export function useNoteActions(): NoteActions {
         icon: pinning,
         run: () => core.notes.setPinned(noteIds, pinning === 'pin'),
       },
-      {
-        label: t('note.moveTo'),
-        icon: 'move',
-        run: () => move(noteIds, undefined, () => onLeft?.('notebook')),
-      },
+      ...(movable.length > 0 ? [moving] : []),
       { label: t('tags.edit'), icon: 'tag', run: () => pickTags(noteIds) },
       ...reminding,
       ...conversions,
-      removal,
+      ...(notes.every(isBorrowed) ? [ending.leaveItem('note', noteIds, leave)] : []),
+      ...(trashable.length > 0 ? [trashing] : []),
     ];
   };
 
-  const swipes: NoteActions['swipes'] = ({ id, pinned, deletedAt, role }) => {
+  const swipes: NoteActions['swipes'] = (note) => {
+    const { id, pinned, deletedAt } = note;
     const noteIds = [id];
     const swipe = (icon: SwipeAction['icon'], run: () => unknown) => ({
       icon,
       run: () => attemptAlways(run),
     });
-    if (deletedAt) return { start: swipe('restore', trash.menuItems({ noteIds })[0].run) };
+    if (deletedAt)
+      return mayTrash(note) ? { start: swipe('restore', () => trash.restore({ noteIds })) } : {};
     return {
       start: swipe(pinned ? 'unpin' : 'pin', () => core.notes.setPinned(noteIds, !pinned)),
-      ...(role === 'owner' && {
+      ...(mayTrash(note) && {
         end: { ...swipe('trash', () => trash.put({ noteIds })), isDanger: true },
       }),
     };
   };
 
-  return { move, menuItems, swipes };
+  return { menuItems, swipes };
 }

@@ -1,27 +1,20 @@
-import { subtreeOf, type Notebook } from '@shn/core';
+import { hasFixedId, type Notebook } from '@shn/core';
 import { useTranslation } from 'react-i18next';
 import { useCore } from '../core/hooks';
-import { useMenu, type MenuItem } from '../dialogs/menu';
+import type { MenuItem } from '../dialogs/menu';
 import { oneLine, usePrompt } from '../dialogs/prompt';
 import { useDrawer } from '../navigation/drawer';
 import { showList } from '../navigation/places';
+import { isBorrowed, mayMove, mayTrash } from '../sharing/rights';
+import { useShareSheet } from '../sharing/share-sheet';
+import { useEnding } from '../sharing/use-ending';
 import { useExportItem } from '../transfer/use-export-item';
 import { useTrashActions } from '../trash/use-trash-actions';
-
-interface Destination {
-  title: string;
-  /** What to call having no notebook. */
-  none: string;
-  currentId?: string | null;
-  /** A notebook to leave out, with all that is under it. */
-  exceptId?: string;
-  choose: (id: string | null) => Promise<void>;
-}
+import { useMove } from './use-move';
 
 export interface NotebookActions {
   /** Asks for a name, and shows the new notebook. */
   create(parentId?: string): void;
-  pick(destination: Destination): Promise<void>;
   menuItems(notebook: Notebook): MenuItem[];
 }
 
@@ -30,9 +23,11 @@ export function useNotebookActions(): NotebookActions {
   const { notebooks } = useCore();
   const trash = useTrashActions();
   const prompt = usePrompt();
-  const menu = useMenu();
   const setDrawer = useDrawer();
   const exportItem = useExportItem();
+  const move = useMove();
+  const share = useShareSheet();
+  const ending = useEnding();
 
   const create: NotebookActions['create'] = (parentId) =>
     void prompt({
@@ -45,64 +40,47 @@ export function useNotebookActions(): NotebookActions {
       },
     });
 
-  const pick: NotebookActions['pick'] = async ({ title, none, currentId, exceptId, choose }) => {
-    const tree = await notebooks.list();
-    const excluded = new Set(exceptId ? subtreeOf(tree, exceptId) : []);
-    const places = tree
-      .filter(({ id }) => !excluded.has(id))
-      .map(({ id, title, path }) => ({
-        id,
-        label: title,
-        icon: 'notebook' as const,
-        depth: path.length - 1,
-      }));
-    menu(
-      title,
-      [{ id: null, label: none, icon: 'unfiled' as const }, ...places].map(({ id, ...item }) => ({
-        ...item,
-        isChecked: id === currentId,
-        run: () => choose(id),
-      })),
-    );
+  const menuItems: NotebookActions['menuItems'] = (notebook) => {
+    const { id, title, role } = notebook;
+    const mayEdit = role !== 'read';
+    const items: (MenuItem | false)[] = [
+      !hasFixedId(id) && {
+        label: t('sharing.shareNotebook'),
+        icon: 'invite',
+        run: () => share('notebook', notebook),
+      },
+      mayEdit && { label: t('notebooks.newInside'), icon: 'newNotebook', run: () => create(id) },
+      mayEdit && {
+        label: t('common.rename'),
+        icon: 'edit',
+        run: () =>
+          prompt({
+            title: t('common.rename'),
+            action: t('common.rename'),
+            fields: oneLine(t, title),
+            submit: ({ text }) => notebooks.rename(id, text),
+          }),
+      },
+      mayMove(notebook) && {
+        label: t('notebooks.moveTo'),
+        icon: 'move',
+        run: () => move.notebook(notebook),
+      },
+      exportItem({ kind: 'notebook', id }, title),
+      isBorrowed(notebook) && ending.leaveItem('notebook', [id], () => showList({})),
+      mayTrash(notebook) && {
+        label: t('trash.put'),
+        icon: 'trash',
+        isDanger: true,
+        run() {
+          // First, so that a long move does not pull the user away from wherever they go next.
+          showList({});
+          return trash.put({ notebookIds: [id] });
+        },
+      },
+    ];
+    return items.filter((item) => item !== false);
   };
 
-  const menuItems: NotebookActions['menuItems'] = ({ id, title, parentId }) => [
-    { label: t('notebooks.newInside'), icon: 'newNotebook', run: () => create(id) },
-    {
-      label: t('common.rename'),
-      icon: 'edit',
-      run: () =>
-        prompt({
-          title: t('common.rename'),
-          action: t('common.rename'),
-          fields: oneLine(t, title),
-          submit: ({ text }) => notebooks.rename(id, text),
-        }),
-    },
-    {
-      label: t('notebooks.moveTo'),
-      icon: 'move',
-      run: () =>
-        pick({
-          title: t('notebooks.moveTo'),
-          none: t('notebooks.topLevel'),
-          currentId: parentId,
-          exceptId: id,
-          choose: async (to) => void (await notebooks.move(id, to)),
-        }),
-    },
-    exportItem({ kind: 'notebook', id }, title),
-    {
-      label: t('trash.put'),
-      icon: 'trash',
-      isDanger: true,
-      run() {
-        // First, so that a long move does not pull the user away from wherever they go next.
-        showList({});
-        return trash.put({ notebookIds: [id] });
-      },
-    },
-  ];
-
-  return { create, pick, menuItems };
+  return { create, menuItems };
 }

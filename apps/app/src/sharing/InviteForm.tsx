@@ -5,20 +5,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useForm, type Form } from '../actions/use-form';
 import { useCore } from '../core/hooks';
+import { KnownPeople } from '../people/KnownPeople';
 import { space } from '../theme/tokens';
 import { Button } from '../ui/Button';
 import { Choice } from '../ui/Choice';
 import { Code } from '../ui/Code';
 import { Text } from '../ui/Text';
 import { TextField, VERBATIM } from '../ui/TextField';
-import { describeSharingError, useNoteSharing } from './queries';
+import { describeSharingError, useSharing } from './queries';
 
 export const PERMISSIONS = ['edit', 'read'] as const;
 
-export function InviteForm({ noteId }: { noteId: string }): ReactNode {
+interface Props {
+  id: string;
+  /** The user has agreed that what is shared inside this notebook takes its members. */
+  absorbs: boolean;
+}
+
+export function InviteForm({ id, absorbs }: Props): ReactNode {
   const { t } = useTranslation();
   const { sharing } = useCore();
-  const members = useNoteSharing(noteId)?.members ?? [];
+  const members = useSharing(id)?.members ?? [];
   // `of` is the member for whom it was chosen. What was chosen for newcomers changes no member's rights.
   const [choice, setChoice] = useState<{ permission: Permission; of?: string }>();
   const [changedKey, setChangedKey] = useState<{ email: string; fingerprint: string }>();
@@ -29,7 +36,7 @@ export function InviteForm({ noteId }: { noteId: string }): ReactNode {
     async submit({ email }) {
       if (changedKey?.email === email) await sharing.trustKeys(email, changedKey.fingerprint);
       try {
-        await sharing.share(noteId, email, permission);
+        await sharing.share(id, email, permission, { absorbs });
       } catch (error) {
         if (!hasCode(error, 'recipient-key-changed')) throw error;
         setChangedKey({ email, fingerprint: await sharing.fingerprintOf(email) });
@@ -55,6 +62,11 @@ export function InviteForm({ noteId }: { noteId: string }): ReactNode {
         hint={t(member ? 'sharing.isMember' : 'sharing.emailHint')}
         inputMode="email"
         {...VERBATIM}
+      />
+      <KnownPeople
+        typed={form.values.email}
+        except={members.map(({ email }) => email)}
+        onChoose={(email) => form.field('email').onChangeText?.(email)}
       />
       {isAsking && (
         <>

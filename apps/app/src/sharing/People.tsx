@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
+import { useNaming } from '../people/names';
 import { space } from '../theme/tokens';
 import { Button } from '../ui/Button';
 import { Choice } from '../ui/Choice';
@@ -14,13 +15,15 @@ import { Text } from '../ui/Text';
 import { Failure } from './Failure';
 import { PERMISSIONS } from './InviteForm';
 
-/** Who can see a note. Each row opens to a fingerprint and, for the owner, to what can be changed. */
-export function People({ noteId, shared }: { noteId: string; shared: NoteSharing }): ReactNode {
+/** Who can see a note or a notebook. Each row opens to a fingerprint and, for the owner, to what can be changed. */
+export function People({ id, shared }: { id: string; shared: NoteSharing }): ReactNode {
   const { t } = useTranslation();
   const { sharing } = useCore();
   const { attempt, isBusy, error } = useAttempt({ isInline: true });
   const [opened, setOpened] = useState<string | null>(null);
-  const { owner, members, isEncrypted } = shared;
+  const name = useNaming();
+  const { owner, members, isEncrypted, within } = shared;
+  const canChange = !owner && !within;
   const people: (Contact & { permission: NoteSharing['role'] })[] = owner
     ? [{ ...owner, permission: 'owner' }, ...members]
     : members;
@@ -35,12 +38,12 @@ export function People({ noteId, shared }: { noteId: string; shared: NoteSharing
         {t(isEncrypted ? 'sharing.encrypted' : 'sharing.plain')}
       </Text>
       {people.map(({ email, permission, fingerprint }) => {
-        const [isOpen, canOpen] = [opened === email, !owner || !!fingerprint];
+        const [isOpen, canOpen] = [opened === email, canChange || !!fingerprint];
         return (
           <Fragment key={email}>
             <Rows>
               <Row
-                label={email}
+                label={name(email)}
                 detail={t(`sharing.roles.${permission}`)}
                 aria-expanded={canOpen ? isOpen : undefined}
                 trailing={canOpen && <Icon name={isOpen ? 'expanded' : 'collapsed'} />}
@@ -52,7 +55,7 @@ export function People({ noteId, shared }: { noteId: string; shared: NoteSharing
                 {t('sharing.fingerprint', { fingerprint })}
               </Text>
             )}
-            {isOpen && !owner && permission !== 'owner' && (
+            {isOpen && canChange && permission !== 'owner' && (
               <View style={styles.controls}>
                 <Choice
                   label={t('sharing.rightsOf', { email })}
@@ -62,13 +65,13 @@ export function People({ noteId, shared }: { noteId: string; shared: NoteSharing
                   }))}
                   value={permission}
                   onChange={(next) =>
-                    attempt(() => sharing.share(noteId, email, next), `${email} ${next}`)
+                    attempt(() => sharing.share(id, email, next), `${email} ${next}`)
                   }
                 />
                 <Button
                   label={t('sharing.revoke')}
                   isBusy={isBusy}
-                  onPress={() => attempt(() => sharing.unshare(noteId, email), email)}
+                  onPress={() => attempt(() => sharing.unshare(id, email), email)}
                 />
               </View>
             )}

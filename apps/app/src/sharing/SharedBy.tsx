@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useNaming } from '../people/names';
 import { size, space } from '../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { useNoteSharing } from './queries';
+import { useSharing } from './queries';
 
-/** Under the title of someone else's note: whose it is, and whether the server can read it. */
-export function SharedBy({ noteId }: { noteId: string }): ReactNode {
+/** Under the title of someone else's note or notebook: whose it is, and whether the server can read it. */
+export function SharedBy({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
-  const shared = useNoteSharing(noteId);
+  const shared = useSharing(id);
+  const name = useNaming();
   if (!shared?.owner || shared.role === 'owner') return null;
-  const from = t(`sharing.from.${shared.role}`, { email: shared.owner.email });
+  const from = t(`sharing.from.${shared.role}`, { email: name(shared.owner.email) });
   return (
     <View style={styles.line}>
       <Icon name="people" size={size.smallIcon} />

@@ -3,10 +3,10 @@ import type { TFunction } from 'i18next';
 import { useLive } from '../core/hooks';
 import { describeError } from '../i18n/describe-error';
 
-export function useNoteSharing(id: string): NoteSharing | undefined {
+export function useSharing(id: string): NoteSharing | undefined {
   return useLive({
     key: ['sharing', id],
-    topics: ['note'],
+    topics: ['note', 'notebook', 'sync'],
     read: (core) => core.sharing.describe(id),
   });
 }

@@ -1,56 +1,110 @@
-import type { NoteSummary } from '@shn/core';
+import type { SharedThing } from '@shn/core';
 import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../actions/use-attempt';
 import { useConnection, useCore } from '../core/hooks';
 import { useConfirm } from '../dialogs/confirm';
 import { useShowDialog } from '../dialogs/dialog-host';
 import { DialogForm } from '../dialogs/DialogForm';
-import type { MenuItem } from '../dialogs/menu';
+import { useNaming } from '../people/names';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Buttons } from '../ui/Buttons';
 import { Text } from '../ui/Text';
 import { InviteForm } from './InviteForm';
 import { People } from './People';
 import { PublicLinks } from './PublicLinks';
-import { useNoteSharing } from './queries';
+import { useSharing } from './queries';
+import { useEnding } from './use-ending';
 
-type Note = Pick<NoteSummary, 'id' | 'title'>;
+type Subject = Omit<SharedThing, 'members'>;
 
-export function useShareSheet(): (note: Note) => void {
-  const show = useShowDialog();
-  const { t } = useTranslation();
-  return ({ id, title }) =>
-    void show({ title: t('sharing.title', { title: title || t('note.untitled') }) }, (close) => (
-      <ShareSheet noteId={id} close={() => close()} />
-    ));
-}
-
-/** What takes the place of Trash in the menu of someone else's note. */
-export function useLeaveItem(): (noteIds: string[], onLeft: () => void) => MenuItem {
+export function useShareSheet(): (kind: Subject['kind'], item: Omit<Subject, 'kind'>) => void {
   const { t } = useTranslation();
   const { sharing } = useCore();
+  const show = useShowDialog();
   const confirm = useConfirm();
-  const { label, ...question } = t('sharing.leave', { returnObjects: true });
-  return (noteIds, onLeft) => ({
-    label,
-    icon: 'signOut',
-    isDanger: true,
-    async run() {
-      if (!(await confirm(question))) return;
-      for (const id of noteIds) await sharing.leave(id);
-      onLeft();
-    },
-  });
+  const name = useNaming();
+  const ending = useEnding();
+  const { attemptAlways } = useAttempt();
+  const titleOf = ({ title }: { title: string }) => title || t('note.untitled');
+
+  const agreesToAbsorb = (things: SharedThing[]) =>
+    confirm({
+      title: t('sharing.absorb.title'),
+      message: [
+        t('sharing.absorb.message'),
+        ...things.map((it) =>
+          t(`sharing.absorb.${it.kind}`, { title: titleOf(it), people: name(...it.members) }),
+        ),
+      ].join('\n\n'),
+      action: t('sharing.absorb.action'),
+      isHarmless: true,
+    });
+
+  async function open(subject: Subject) {
+    const inside = subject.kind === 'notebook' ? await sharing.listSharedWithin(subject.id) : [];
+    const absorbs = inside.length > 0;
+    if (absorbs && !(await agreesToAbsorb(inside))) return;
+    await show({ title: t('sharing.title', { title: titleOf(subject) }) }, (close, closeThen) => (
+      <ShareSheet
+        {...{ subject, absorbs }}
+        onDone={() => close()}
+        onShowNotebook={(notebook) => closeThen(() => share('notebook', notebook))}
+        onBlock={(email) => closeThen(() => attemptAlways(() => ending.block(email)))}
+      />
+    ));
+  }
+
+  const share: ReturnType<typeof useShareSheet> = (kind, { id, title }) =>
+    attemptAlways(() => open({ kind, id, title }));
+  return share;
 }
 
-function ShareSheet({ noteId, close }: { noteId: string; close: () => void }) {
+interface Props {
+  subject: Subject;
+  absorbs: boolean;
+  onDone: () => void;
+  onShowNotebook: (notebook: Omit<Subject, 'kind'>) => void;
+  onBlock: (email: string) => void;
+}
+
+function ShareSheet({ subject: { id, kind }, absorbs, onDone, onShowNotebook, onBlock }: Props) {
   const { t } = useTranslation();
   const connection = useConnection();
-  const shared = useNoteSharing(noteId);
-  const canShare = connection && shared?.role === 'owner';
+  const shared = useSharing(id);
+  const { owner, within, reencrypting } = shared ?? {};
+  const isOwn = !!connection && shared?.role === 'owner';
+  const canInvite = isOwn && !within;
   return (
-    <DialogForm submit={{ kind: 'secondary', label: t('common.done'), onPress: close }}>
+    <DialogForm submit={{ kind: 'secondary', label: t('common.done'), onPress: onDone }}>
       {!connection && <Text color="muted">{t('sharing.needsServer')}</Text>}
-      {canShare && <InviteForm noteId={noteId} />}
-      {shared && <People noteId={noteId} shared={shared} />}
-      {canShare && <PublicLinks noteId={noteId} />}
+      {within && (
+        <Banner
+          icon="notebook"
+          message={t('sharing.within', { title: within.title })}
+          actions={[{ label: t('sharing.showNotebook'), onPress: () => onShowNotebook(within) }]}
+        />
+      )}
+      {canInvite && kind === 'notebook' && (
+        <Text variant="small" color="muted">
+          {t('sharing.notebookAdvice')}
+        </Text>
+      )}
+      {canInvite && <InviteForm {...{ id, absorbs }} />}
+      {shared && <People {...{ id, shared }} />}
+      {reencrypting && (
+        <Banner
+          icon="lock"
+          message={t('sharing.reencrypting', reencrypting)}
+          progress={reencrypting.done / reencrypting.total}
+        />
+      )}
+      {isOwn && kind === 'note' && <PublicLinks noteId={id} />}
+      {connection && owner && (
+        <Buttons>
+          <Button label={t('people.block.owner')} onPress={() => onBlock(owner.email)} />
+        </Buttons>
+      )}
     </DialogForm>
   );
 }

@@ -47,7 +47,7 @@ const placeProps = (line: PropsOf<'notebook' | 'search' | 'tag'>) => ({
 });
 
 function NotebookRow(line: PropsOf<'notebook'>) {
-  const { id, title, path, noteCount } = line.notebook;
+  const { id, title, path, noteCount, spaceId } = line.notebook;
   const depth = path.length - 1;
   const icon = id === CONFLICTS_NOTEBOOK_ID ? 'conflict' : 'notebook';
   return (
@@ -58,6 +58,7 @@ function NotebookRow(line: PropsOf<'notebook'>) {
         icon={line.fold ? 'blank' : icon}
         title={title}
         count={noteCount}
+        isShared={spaceId === id}
         depth={depth}
         {...placeProps(line)}
       />

@@ -31,13 +31,13 @@ export function TrashHeader(): ReactNode {
       <Text variant="small" color="muted" style={styles.note}>
         {t('trash.retention', { count: LIMITS.trashDays })}
       </Text>
-      {useTrashedNotebooks().map(({ id, title }) => (
+      {useTrashedNotebooks().map((notebook) => (
         <Row
-          key={id}
+          key={notebook.id}
           icon="notebook"
-          label={title}
+          label={notebook.title}
           trailing={<Icon name="more" />}
-          onPress={(event) => menu(title, trash.menuItems({ notebookIds: [id] }), event)}
+          onPress={(event) => menu(notebook.title, trash.menuItems('notebook', [notebook]), event)}
         />
       ))}
     </View>

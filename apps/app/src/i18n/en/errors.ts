@@ -25,9 +25,9 @@ export const errors = {
   'unknown-recipient':
     'No account on your server has that address. Check it, or ask whoever runs the server to create one.',
   'recipient-has-no-key':
-    'This note is encrypted, and they have no key yet. Ask them to turn on encryption in Settings, then invite them again.',
+    'This is encrypted, and they have no key yet. Ask them to turn on encryption in Settings, then invite them again.',
   'recipient-key-changed': 'Their key has changed again. Compare fingerprints with them afresh.',
-  'too-many-members': 'A note may be shared with up to 100 people.',
+  'too-many-members': 'A note or a notebook may be shared with up to 100 people.',
   'note-quarantined':
     'The server has a version of this note that this device cannot read or trust. See the warnings in Settings first.',
   'note-undecided':

@@ -18,6 +18,23 @@ export const sharing = {
   notShared: 'No note called “{{title}}” is shared with you.',
   awaitingOwners: 'Shared notes wait for their owners to sync',
   share: 'Share',
+  shareNotebook: 'Share notebook',
+  notebookAdvice:
+    'Whoever accepts your invitation gets all that is in this notebook, now and later.',
+  within: 'This is in the shared notebook “{{title}}”, and has its members.',
+  showNotebook: 'Notebook’s members',
+  reencrypting:
+    'Re-encrypting with a new key: {{done, number}} of {{total, number}}. You can close this meanwhile.',
+  absorb: {
+    title: 'Some of it is already shared',
+    message:
+      'Once you invite someone, all of the following has this notebook’s members in place of its own. Whoever you do not invite loses it.',
+    note: 'The note “{{title}}”: {{people}}',
+    notebook: 'The notebook “{{title}}”: {{people}}',
+    action: 'Continue',
+  },
+  partly: 'Only {{some, number}} of {{all, number}}: the rest are other people’s.',
+  othersWrite: 'What others write in this notebook appears here.',
   title: 'Share “{{title}}”',
   mark: 'Shared',
   unseen: 'Changed since you last looked',
@@ -68,11 +85,43 @@ export const sharing = {
     message: 'It goes from all of your devices. Only its owner can invite you again.',
     action: 'Leave',
   },
+  leaveNotebook: {
+    label: 'Leave this notebook',
+    title: 'Leave this notebook?',
+    message:
+      'It goes from all of your devices. What you wrote in it stays with the others. Only its owner can invite you again.',
+    action: 'Leave',
+  },
   empty: 'Nothing is shared with you',
   emptyAdvice: 'Notes appear here when someone on your server invites your email address.',
   affected: {
-    title: 'Notes that you share',
+    title: 'What you share',
+    notebook: 'The notebook “{{title}}”, with all that is in it',
     advice:
       'These are encrypted too. People who have not turned on encryption lose access, and public links stop working.',
   },
+} as const;
+
+export const invitations = {
+  notebook: '{{person}} invites you to the notebook “{{title}}”.',
+  sealed: '{{person}} invites you to a notebook whose title this device cannot read yet.',
+  notes: '{{person}} wants to share more notes with you ({{notes, number}}).',
+  others: 'More invitations wait: {{others, number}}.',
+  accept: 'Accept',
+  accepted: 'Invitation accepted.',
+  joined: '“{{title}}” is now among your notebooks.',
+  decline: {
+    title: 'Decline this invitation?',
+    message: 'To join later, you will need a new one.',
+    action: 'Decline',
+  },
+} as const;
+
+export const moving = {
+  title: 'Move to “{{destination}}”?',
+  gaining: 'This gives access to {{people}}.',
+  losing: 'This takes access away from {{people}}.',
+  copy: 'It passes to another owner as a copy, without its History. The original goes to Trash.',
+  decrypted: 'It will no longer be encrypted. Whoever runs the server will be able to read it.',
+  action: 'Move',
 } as const;

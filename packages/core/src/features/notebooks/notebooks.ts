@@ -53,7 +53,12 @@ export class Notebooks {
   }
 
   /** A null parent is the top level. Resolves to its id, which is new if it passed to another owner. */
-  move(id: string, parentId: string | null): Promise<string> {
+  async move(id: string, parentId: string | null): Promise<string> {
+    return (await this.moveTree(id, parentId)).get(id) ?? id;
+  }
+
+  /** As `move`, but resolves to the new id of each notebook and note that passed to another owner. */
+  moveTree(id: string, parentId: string | null): Promise<Map<string, string>> {
     return this.store.write(async (tx) => {
       await requireNotebook(tx, id);
       await requireNotebook(tx, parentId);
@@ -64,7 +69,7 @@ export class Notebooks {
         const levels = depthOf(tree, moved) - depthOf(tree, [id]) + 1;
         checkDepth(depthOf(tree, [parentId]) + levels);
       }
-      return (await moveItems(tx, { notebookIds: [id] }, parentId)).get(id) ?? id;
+      return moveItems(tx, { notebookIds: [id] }, parentId);
     });
   }
 }

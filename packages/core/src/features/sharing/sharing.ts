@@ -54,12 +54,12 @@ export class Sharing {
   }
 
   /** This account's notes and notebooks that others can see, which a change of encryption affects. */
-  listShared(): Promise<({ id: string; title: string; hasLink: boolean } & NoteSharing)[]> {
+  listShared(): Promise<(Omit<SharedThing, 'members'> & { hasLink: boolean } & NoteSharing)[]> {
     return this.store.read(async (db) => {
-      const notes = await db.all<{ id: string; title: string; hasLink: number }>(sql`
-        SELECT id, title, id IN ${PUBLISHED_NOTES} AS hasLink FROM notes WHERE state != 'absent'
+      const notes = await db.all<Omit<SharedThing, 'members'> & { hasLink: number }>(sql`
+        SELECT id, title, 'note' AS kind, id IN ${PUBLISHED_NOTES} AS hasLink FROM notes WHERE state != 'absent'
           AND (id IN ${LENT_SPACES} OR id IN ${PUBLISHED_NOTES})
-        UNION ALL SELECT id, title, FALSE FROM notebooks WHERE id IN ${LENT_SPACES}
+        UNION ALL SELECT id, title, 'notebook', FALSE FROM notebooks WHERE id IN ${LENT_SPACES}
         ORDER BY title COLLATE NOCASE`);
       const describe = (id: string) => describeSharing(db, this.ports.crypto, id);
       return Promise.all(
