@@ -1,21 +1,10 @@
 import { EMAIL, MASTER_PASSWORD } from '../support/account';
 import { newProfile, shn } from '../support/command';
 import { wordsOnDisk } from '../support/server-bytes';
-import type { App } from './support/app';
 import { expect, PHONE, test } from './support/fixtures';
 import { inputMethodOf } from './support/input-method';
 
 const BEN = 'ben@example.org';
-
-async function turnOnEncryption(app: App, affected: string[] = []): Promise<void> {
-  await app.page.goto(`${app.url}/encryption`);
-  for (const text of affected) await expect(app.text(text)).toBeVisible();
-  for (const label of ['Master password', 'Repeat password'])
-    await app.page.getByLabel(label, { exact: true }).fill(MASTER_PASSWORD);
-  await app.button('Turn on encryption').click();
-  await app.button('I have saved it').click();
-  await app.page.goto(app.url);
-}
 
 test('checks 7 and 8: an encrypted note is edited together, and then revoked', async ({
   server,
@@ -27,7 +16,7 @@ test('checks 7 and 8: an encrypted note is edited together, and then revoked', a
     await openDevice(PHONE),
   ];
   await Promise.all([ann.connect(), ben.connect(BEN)]);
-  await Promise.all([ann, ben].map((app) => turnOnEncryption(app)));
+  await Promise.all([ann, ben].map((app) => app.turnOnEncryption()));
   await ann.page.goto(`${ann.url}/account`);
   await ann.button('Add name').click();
   await ann.field('Your name').fill('Ann Lee');
@@ -122,7 +111,7 @@ test('turning on encryption lists the shares, and a changed key must be compared
   await ann.button('Create link').click();
   await expect(ann.button('Copy link')).toBeVisible();
 
-  await turnOnEncryption(ann, ['What you share', 'Trip', `${BEN}, Public link`]);
+  await ann.turnOnEncryption(['What you share', 'Trip', `${BEN}, Public link`]);
   await ann.row('Trip').click();
   await ann.button('Share').click();
   await expect(ann.text(/^End-to-end encrypted/)).toBeVisible();
@@ -150,7 +139,7 @@ test('text that is kept from an encrypted note stays in the browser until its wr
   await ann.ok(['login', server.url, EMAIL]);
   await ann.ok(['encryption', 'enable']);
   await ben.connect(BEN);
-  await turnOnEncryption(ben);
+  await ben.turnOnEncryption();
   await expect(ben.button('Synced')).toBeVisible();
   const id = await ann.ok(['add', 'Trip'], 'Go');
   await ann.ok(['share', id, BEN, '--edit']);

@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { EMAIL, PASSWORD } from '../../support/account';
+import { EMAIL, MASTER_PASSWORD, PASSWORD } from '../../support/account';
 
 /** The web app as a person uses it: by the names of things on screen. */
 export class App {
@@ -65,6 +65,17 @@ export class App {
 
   private async showListAfterWelcome(): Promise<void> {
     await this.button(/^All notes,/).click();
+  }
+
+  /** Expects to be shown each of `affected` first. */
+  async turnOnEncryption(affected: string[] = []): Promise<void> {
+    await this.page.goto(`${this.url}/encryption`);
+    for (const text of affected) await expect(this.text(text)).toBeVisible();
+    for (const label of ['Master password', 'Repeat password'])
+      await this.page.getByLabel(label, { exact: true }).fill(MASTER_PASSWORD);
+    await this.button('Turn on encryption').click();
+    await this.button('I have saved it').click();
+    await this.page.goto(this.url);
   }
 
   /** Presses something in the sidebar, which a phone must open first. */
