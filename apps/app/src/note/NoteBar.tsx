@@ -2,7 +2,7 @@ import type { NoteDetails, NoteDraft } from '@shn/core';
 import type { EditorMode } from '@shn/editor/contract';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
 import { type MenuItem } from '../dialogs/menu';
@@ -47,6 +47,14 @@ export function NoteBar({ note, draft, place, mode, listTools, onShowStart }: Pr
   // The stored title lags until typing pauses.
   const title = useSyncExternalStore(draft.subscribe, () => draft.getState().text.title);
   const isLive = note.deletedAt === null;
+  const notebook = (
+    <>
+      <Icon name={note.notebook ? 'notebook' : 'unfiled'} size={space.lg} />
+      <Text variant="small" color="muted" numberOfLines={1} style={styles.path}>
+        {path}
+      </Text>
+    </>
+  );
 
   return (
     <Bar
@@ -58,18 +66,16 @@ export function NoteBar({ note, draft, place, mode, listTools, onShowStart }: Pr
               {title || t('note.untitled')}
             </Text>
           </Touchable>
-        ) : (
+        ) : isLive && mayMove(note) ? (
           <Touchable
             aria-label={t('note.inNotebook', { path })}
-            disabled={!isLive || !mayMove(note)}
             onPress={() => attempt(() => move.notes([note], note.notebook?.id ?? null))}
             style={styles.notebook}
           >
-            <Icon name={note.notebook ? 'notebook' : 'unfiled'} size={space.lg} />
-            <Text variant="small" color="muted" numberOfLines={1} style={styles.path}>
-              {path}
-            </Text>
+            {notebook}
           </Touchable>
+        ) : (
+          <View style={styles.notebook}>{notebook}</View>
         )
       }
     >

@@ -39,8 +39,9 @@ export function useMove(): Moving {
       async run() {
         // A copy is made of what is stored.
         await drafts.saveAll();
-        if (await agreesTo(await core.notebooks.describeMove(move.selection, id), label))
-          follow(await move.run(id));
+        const effect = await core.notebooks.describeMove(move.selection, id);
+        const question = id ? t('moving.into', { title: label }) : t('moving.out');
+        if (await agreesTo(effect, question)) follow(await move.run(id));
       },
     });
     menu(move.title, [
@@ -95,11 +96,11 @@ function destinations(tree: Notebook[], items: Held[]): Notebook[] {
   );
 }
 
-function useAgreement(): (effect: MoveEffect, destination: string) => Promise<boolean> {
+function useAgreement(): (effect: MoveEffect, question: string) => Promise<boolean> {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const name = useNaming();
-  return async ({ gaining, losing, isCopy, isDecrypted }, destination) => {
+  return async ({ gaining, losing, isCopy, isDecrypted }, question) => {
     const effects = [
       gaining.length > 0 && t('moving.gaining', { people: name(...gaining) }),
       losing.length > 0 && t('moving.losing', { people: name(...losing) }),
@@ -108,7 +109,7 @@ function useAgreement(): (effect: MoveEffect, destination: string) => Promise<bo
     ].filter(Boolean);
     if (effects.length === 0) return true;
     return confirm({
-      title: t('moving.title', { destination }),
+      title: question,
       message: effects.join('\n\n'),
       action: t('moving.action'),
       isHarmless: losing.length === 0 && !isDecrypted,

@@ -8,9 +8,9 @@ import { showList } from '../navigation/places';
 import { useNaming } from '../people/names';
 import { Banner } from '../ui/Banner';
 import { useToast } from '../ui/toast';
-import { Failure } from './Failure';
 import { isBorrowed } from './rights';
 import { useEnding } from './use-ending';
+import { useOnline } from './use-online';
 
 function announce(t: TFunction, { title, noteCount }: Invitation, person: string): string {
   if (noteCount !== null) return t('invitations.notes', { person, notes: noteCount });
@@ -33,7 +33,8 @@ export function Invitations(): ReactNode {
 function Pending({ invitation, others }: { invitation: Invitation; others: number }) {
   const { t } = useTranslation();
   const { invitations, notebooks } = useCore();
-  const { attempt, isBusy, error } = useAttempt({ isInline: true });
+  const { attempt, isBusy } = useAttempt();
+  const online = useOnline();
   const ending = useEnding();
   const toast = useToast();
   const told = announce(t, invitation, useNaming()(invitation.from));
@@ -52,24 +53,21 @@ function Pending({ invitation, others }: { invitation: Invitation; others: numbe
       action: isHere ? { label: t('common.open'), onPress: show } : undefined,
     });
   };
-  const answers = [
-    { label: t('people.block.action'), run: () => ending.block(invitation.from) },
-    { label: t('invitations.decline.action'), run: () => ending.decline(invitation.id) },
-    { label: t('invitations.accept'), run: accept },
-  ];
+  const answer = (label: string, run: () => Promise<void>) => ({
+    label,
+    disabled: isBusy,
+    onPress: () => attempt(run),
+  });
 
   return (
-    <>
-      <Banner
-        icon="invite"
-        message={others > 0 ? `${told} ${t('invitations.others', { others })}` : told}
-        actions={answers.map(({ label, run }) => ({
-          label,
-          disabled: isBusy,
-          onPress: () => attempt(run),
-        }))}
-      />
-      <Failure error={error} />
-    </>
+    <Banner
+      icon="invite"
+      message={others > 0 ? `${told} ${t('invitations.others', { others })}` : told}
+      actions={[
+        answer(t('people.block.action'), () => ending.block(invitation.from)),
+        answer(t('invitations.decline.action'), () => ending.decline(invitation.id)),
+        { ...answer(t('invitations.accept'), () => online(accept)), kind: 'primary' },
+      ]}
+    />
   );
 }

@@ -1,10 +1,10 @@
-import { hasCode } from '@shn/core';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../core/hooks';
 import { useConfirm } from '../dialogs/confirm';
 import type { MenuItem } from '../dialogs/menu';
 import { useNaming } from '../people/names';
 import { useToast } from '../ui/toast';
+import { useOnline } from './use-online';
 
 export interface Ending {
   /** What takes the place of Trash in the menu of someone else's note or notebook. */
@@ -19,18 +19,13 @@ export function useEnding(): Ending {
   const { core, drafts } = useSession();
   const confirm = useConfirm();
   const toast = useToast();
+  const online = useOnline();
   const name = useNaming();
 
   async function end(question: Parameters<typeof confirm>[0], work: () => Promise<void>) {
     if (!(await confirm(question))) return;
     await drafts.saveAll();
-    try {
-      await work();
-    } catch (error) {
-      // The usual words for being offline say that the change is kept for later.
-      if (!hasCode(error, 'offline')) throw error;
-      toast({ message: t('sharing.offline') });
-    }
+    await online(work);
   }
 
   return {

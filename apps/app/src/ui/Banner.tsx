@@ -34,7 +34,7 @@ export function Banner({
           {progress !== undefined && <ProgressBar label={message} done={progress} />}
         </View>
       </View>
-      <View style={styles.actions}>
+      <View style={[styles.actions, actions.some(({ kind }) => kind) && styles.framed]}>
         {actions.map((action) => (
           <Button key={action.label} kind="quiet" {...action} />
         ))}
@@ -63,5 +63,7 @@ const useStyles = themedStyles((colors) => ({
     padding: space.md,
   },
   text: { flex: 1, gap: space.sm },
-  actions: { flexDirection: 'row' },
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  // A button with a ground of its own must not touch the edge.
+  framed: { padding: space.sm, paddingTop: 0 },
 }));

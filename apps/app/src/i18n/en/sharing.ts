@@ -118,7 +118,8 @@ export const invitations = {
 } as const;
 
 export const moving = {
-  title: 'Move to “{{destination}}”?',
+  into: 'Move to “{{title}}”?',
+  out: 'Move out of the shared notebook?',
   gaining: 'This gives access to {{people}}.',
   losing: 'This takes access away from {{people}}.',
   copy: 'It passes to another owner as a copy, without its History. The original goes to Trash.',
