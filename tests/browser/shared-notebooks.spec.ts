@@ -172,7 +172,7 @@ test('a member’s open note follows its copy into the notebook, and out again',
   await ben.menu('List actions', 'Move to');
   await ben.choose('Home');
   await expect(ben.text(/^This gives access to .*It passes to another owner/s)).toBeVisible();
-  await ben.page.keyboard.press('Escape');
+  await ben.button('Cancel').click();
   await expect(ben.button('Notebook: Garden')).toBeVisible();
   await ben.menu('List actions', 'Move to');
   await ben.choose('Home');
