@@ -27,8 +27,13 @@ export function isSomeoneElses({ item, current, space }: Write): boolean {
 
 /** Why this account may not make this write, if it may not. */
 export function findRefusal(write: Write): Refusal | null {
-  const refusal = isSomeoneElses(write) ? refuseMember(write) : null;
+  const refusal = isSomeoneElses(write) ? refuseMember(write) : refuseOwner(write);
   return refusal ?? (write.spaceId ? refusePlaced(write) : refuseRostered(write));
+}
+
+/** A note reaches its members unasked, so it must not turn into a notebook once it has. */
+function refuseOwner({ item, current }: Write): Refusal | null {
+  return current?.parsedRoster && item.type !== current.type ? 'invalid-request' : null;
 }
 
 /** An editor changes an item where it is, or adds a new one to a shared notebook. */

@@ -8,23 +8,28 @@ import { membersOf } from './members';
 
 type Shared = Audience & { bytes: number };
 
+/** The owner chooses a share's id, and could give the same to someone else. */
+export type Acceptance = Pick<Entry, 'user_id' | 'share_id'>;
+
 /** Decides, for the items of one transaction, which members get them and which are only invited. */
 export class Admission {
   /** By recipient and owner, the size of each note that has arrived from someone not yet accepted. */
   readonly #unasked = new Map<string, Map<string, number>>();
 
-  /** `acceptedId` is a share that its member is accepting now. */
+  /** `accepting` is a share that its member is accepting now. */
   constructor(
     private readonly tx: Db,
-    private readonly acceptedId?: string,
+    private readonly accepting?: Acceptance,
   ) {}
 
   /** `entries` are those that feeds have for the item so far. */
   async admit(item: Shared, entries: Entry[]): Promise<Member[]> {
     const members = membersOf(item);
     if (item.type === 'notebook') {
-      const accepted = [this.acceptedId, ...entries.map(({ share_id }) => share_id)];
-      return members.filter(({ shareId }) => accepted.includes(shareId));
+      const accepted = [this.accepting, ...entries];
+      return members.filter(({ userId, shareId }) =>
+        accepted.some((it) => it?.user_id === userId && it.share_id === shareId),
+      );
     }
     const userIds = members.map(({ userId }) => userId);
     const standings = await loadStandings(this.tx, item.owner_id, userIds);

@@ -3,7 +3,7 @@ import { replaceInvitations } from '../tables/invitations';
 import type { Audience } from '../tables/items';
 import { appendToFeed, listEntries, listEntriesIn, listIdsTaken } from '../tables/memberships';
 import type { Entry, ItemKey, Membership } from '../tables/memberships';
-import { Admission } from './admission';
+import { Admission, type Acceptance } from './admission';
 import { membersOf } from './members';
 
 type Changed = Audience & { bytes: number; lineage?: string };
@@ -12,7 +12,7 @@ type Seat = Pick<Entry, 'user_id' | 'role' | 'share_id'>;
 
 export interface FeedOptions {
   /** A share that its member is accepting now. */
-  acceptedId?: string;
+  accepting?: Acceptance;
   /** Gives a shared notebook's members all of it again, and not only those whose place has changed. */
   refills?: boolean;
 }
@@ -30,9 +30,9 @@ const REVOKED = { role: 'revoked', share_id: null, space_id: null } as const;
 export async function updateFeeds(
   tx: Db,
   items: Changed[],
-  { acceptedId, refills = false }: FeedOptions = {},
+  { accepting, refills = false }: FeedOptions = {},
 ): Promise<string[]> {
-  const admission = new Admission(tx, acceptedId);
+  const admission = new Admission(tx, accepting);
   const woken: string[] = [];
   // A notebook's members are settled before what is in it is handed out.
   for (const group of [items.filter((it) => !it.space_id), items.filter((it) => it.space_id)]) {

@@ -65,10 +65,11 @@ export async function acceptInvitation(
     await lockUsers(tx, [userId, (await requireInvitation(tx, userId, id)).ownerId]);
     const { ownerId, chosen, notes } = await requireInvitation(tx, userId, id);
     await acceptContacts(tx, userId, [ownerId]);
+    const accepting = { user_id: userId, share_id: id };
     const woken = [];
     for (const { item_id } of new Set([...chosen, ...notes])) {
       const item = await findAccess(tx, ownerId, item_id);
-      woken.push(...(await updateFeeds(tx, item ? [item] : [], { acceptedId: id })));
+      woken.push(...(await updateFeeds(tx, item ? [item] : [], { accepting })));
     }
     return new Set(woken);
   });
