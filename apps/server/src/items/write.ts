@@ -104,7 +104,9 @@ function judge(write: Write, userId: string, now: string): Verdict {
   const revision = same?.revision ?? (current?.revision ?? 0) + 1;
   const storedAt = same?.stored_at ?? now;
   const result = { id, status: 'stored', revision, storedAt } as const;
-  const isInSameForm = same?.key_id === keyId && same.epoch === epoch && same.space_id === spaceId;
+  // Re-encrypting is the owner's: no device would notice if an editor swapped the text that way.
+  const isUnderSameKey = same?.epoch === epoch || isSomeoneElses(write);
+  const isInSameForm = same?.key_id === keyId && isUnderSameKey && same.space_id === spaceId;
   if (isInSameForm && !item.roster) return { result };
   if (currentLineage && !same) {
     const isStale = item.lineage && buildsOn(currentLineage, item.lineage[0]);
