@@ -133,8 +133,12 @@ function toVersion(
   return { ...header, payload: inItsSpace(payload, spaceId) } as Version;
 }
 
-/** The item's clear field says which space it is in. A script may have left its place out, or behind. */
-function inItsSpace(payload: Payload, spaceId: string | null): Payload {
+/**
+ * The item's clear field says which space it is in. A script may have left its place out, or behind.
+ * A private parent beside a place would have the owner's device move it there, and an editor can write one.
+ */
+function inItsSpace(given: Payload, spaceId: string | null): Payload {
+  const payload = spaceId && given.parentId ? { ...given, parentId: null } : given;
   if ((placeOf(payload)?.spaceId ?? null) === spaceId) return payload;
   return withPlace(payload, spaceId ? { spaceId, notebookId: spaceId } : undefined);
 }

@@ -51,7 +51,9 @@ export class HomePlan {
     for (const { id, parentId, wantedId } of arrange(
       wanted.map((it) => ({ ...it, parentId: it.wantedId })),
     )) {
-      const [notebook, legacy] = [this.notebooks.get(id) as Housed, this.legacies.get(parentId)];
+      const notebook = this.notebooks.get(id) as Housed;
+      // One that is nested too deeply is shown at the top level, and stays in its parent's space.
+      const legacy = this.legacies.get(parentId ?? wantedId);
       const spaceId = this.spaceFor(notebook, legacy);
       record(this.homes.notebooks, notebook, { notebookId: wantedId, spaceId });
       this.legacies.set(id, {
