@@ -48,8 +48,8 @@ export async function withLinkedFiles(
     const isBorrowed = isBorrowing(accessOf.get(edit.id));
     // A body that comes with a new state of its document may hold anybody's typing.
     const isMerged = old?.live?.state !== edit.payload.live?.state;
-    const isOwnLink = (id: string) =>
-      !isBorrowed && !((old?.live ?? old?.place) && (isMerged || wasLinked.has(id)));
+    const isShared = old && (old.live ?? old.place ?? edit.payload.place);
+    const isOwnLink = (id: string) => !isBorrowed && !(isShared && (isMerged || wasLinked.has(id)));
 
     const kept = edit.payload.files.filter(
       ({ id, isCut }) => linked.has(id) || !(isCut || wasLinked.has(id)),
