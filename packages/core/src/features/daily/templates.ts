@@ -1,5 +1,6 @@
 import { addDays, localDate, nameKey, startOfDay } from '../../model';
 import { loadPayload, sql, type Queries, type Store, type Transaction } from '../../store';
+import { BORROWED_ITEMS } from '../../trust';
 import { ensureTopNotebook, topNotebooksNamed } from '../notebooks/notebooks';
 import { createNote, type NewNote } from '../notes/create';
 import { tagsOfNotes } from '../tags/tags';
@@ -44,6 +45,7 @@ async function createTemplate(tx: Transaction, note: NewNote): Promise<string> {
 async function listTemplates(db: Queries): Promise<{ id: string; title: string }[]> {
   return db.all(sql`
     SELECT id, title FROM notes WHERE state = 'live' AND notebook_id IN ${await topNotebooksNamed(db, NOTEBOOK)}
+      AND id NOT IN ${BORROWED_ITEMS}
     ORDER BY title_key, id`);
 }
 
