@@ -15,6 +15,7 @@ export function admitPlaced(
   knowledge: Knowledge,
 ): Reading {
   if (item.type !== 'note' && item.type !== 'notebook') return 'tampered';
+  if (knowledge.notes.has(item.spaceId ?? '')) return 'tampered';
   if (reading === 'locked') return 'locked';
   if (!space || space.role === 'revoked') return 'awaits-owner';
   if (isForgedMove(item, space, keys, knowledge)) return 'tampered';

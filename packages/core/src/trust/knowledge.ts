@@ -1,7 +1,7 @@
 import { isRosterSigned } from '@shn/crypto';
 import type { Item, Roster } from '@shn/protocol';
-import { idsOf } from '../model';
-import { ALL_ITEMS, among, setOf, type Queries } from '../store';
+import { hasFixedId, idsOf, isFilingId } from '../model';
+import { ALL_ITEMS, among, itemsWhere, setOf, sql, type Queries } from '../store';
 import { readOwner } from './account';
 import type { Keys } from './keychain';
 import { hasChangedKeys, loadPins, type Pins } from './pins';
@@ -17,6 +17,8 @@ export interface Knowledge {
   pins: Pins;
   /** Those of the shared items that it has a version of. */
   present: Set<string>;
+  /** Those of the spaces that they claim to be in which are notes, and so hold nothing. */
+  notes: Set<string>;
 }
 
 export async function gatherKnowledge(db: Queries, items: Item[]): Promise<Knowledge> {
@@ -30,11 +32,19 @@ export async function gatherKnowledge(db: Queries, items: Item[]): Promise<Knowl
     rosters: await loadRosters(db, [...idsOf(items), ...spaceIds]),
     pins: await loadPins(db, userId ?? ''),
     present: new Set(await db.ids(among(shared, ALL_ITEMS))),
+    notes: new Set([
+      ...idsOf(items.filter(({ id, type }) => type === 'note' && spaceIds.has(id))),
+      ...(await db.ids(itemsWhere(sql`id IN ${setOf([...spaceIds])} AND type = 'note'`))),
+    ]),
   };
 }
 
-/** Taking an item that the device has for one of this roster's owner would send its next edit to them. */
+/**
+ * Taking an item that the device has for one of this roster's owner would send its next edit to them.
+ * So would taking one whose id the device derives when it first needs that item.
+ */
 export function isHijack(id: string, { owner }: Roster, keys: Keys, knowledge: Knowledge): boolean {
+  if (hasFixedId(id) || isFilingId(id)) return true;
   const known = knowledge.accesses.get(id);
   if (!knowledge.present.has(id)) return false;
   return isBorrowing(known) ? known?.roster?.owner.email !== owner.email : keys.state.isRequired;
