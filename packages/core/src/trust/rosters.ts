@@ -92,6 +92,10 @@ export const ROOTS = rostersWhere(sql`role != 'revoked'`);
 /** Other people's. */
 export const BORROWED_SPACES = spacesWhere(IS_BORROWED);
 export const BORROWED_ITEMS = withContents(BORROWED_SPACES);
+/** Other people's that have since moved into a shared notebook. */
+export const ABSORBED_SPACES = rostersWhere(
+  sql`${IS_BORROWED} AND ${spaceOf(sql`item_id`)} IS NOT NULL`,
+);
 export const spacesLentBy = (email: string): Sql =>
   spacesWhere(sql`${IS_BORROWED} AND roster ->> '$.owner.email' = ${email}`);
 export const READ_ONLY_SPACES = spacesWhere(sql`role = 'read'`);

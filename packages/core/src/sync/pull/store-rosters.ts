@@ -1,10 +1,10 @@
 import { buildsOn, type Item } from '@shn/protocol';
 import { dequal } from 'dequal';
 import { idsOf } from '../../model';
-import { among, except, itemsIn, loadVersions, setOf, sql, type Transaction } from '../../store';
+import { among, itemsIn, loadVersions, setOf, sql, type Transaction } from '../../store';
 import { loadPending, PENDING_ITEMS, retryRefused } from '../../store/outbox';
 import { isBorrowing, judgeAgainIn, loadAccesses, loadRosters, markRevoked } from '../../trust';
-import { pin, readOwner, saveAccesses, withContents } from '../../trust';
+import { ABSORBED_SPACES, pin, readOwner, saveAccesses, withContents } from '../../trust';
 import type { OpenedItem } from '../../trust/open';
 import { markRegained } from '../files/lend-again';
 import { recordLost } from '../state/lost-access';
@@ -63,7 +63,7 @@ export async function storeRosters(tx: Transaction, opened: OpenedItem[]): Promi
   tx.announce('note');
 }
 
-/** Someone else's item that arrives in another space may have lost its own roster, or its writer their right. */
+/** Someone else's item that arrives in another space may have cost its writer their right. */
 async function takeInMoves(tx: Transaction, opened: OpenedItem[]): Promise<void> {
   const arrivals = opened.filter((it) => it.isBorrowed && typeof it.version !== 'string');
   const before = await loadAccesses(tx, idsOf(arrivals.map(({ item }) => item)));
@@ -82,10 +82,21 @@ async function takeInMoves(tx: Transaction, opened: OpenedItem[]): Promise<void>
     tx,
     items.filter(({ id, spaceId }) => spaces.get(spaceId ?? id)?.role === 'read'),
   );
-  // A notebook that was a space of its own takes along none of what was in it.
-  const formerSpaces = idsOf(items.filter(({ id }) => before.get(id)?.spaceId === id));
-  await withdrawAll(tx, except(itemsIn(setOf(formerSpaces)), setOf(idsOf(items))));
-  await markRevoked(tx, formerSpaces);
+}
+
+/**
+ * Call after taking in these items. Someone else's space that has moved into a shared notebook loses
+ * its own roster, and takes along none of what is still in it.
+ */
+export async function endAbsorbedSpaces(tx: Transaction, opened: OpenedItem[]): Promise<void> {
+  const placed = opened.flatMap(({ item, isBorrowed }) =>
+    isBorrowed && item.spaceId ? item.id : [],
+  );
+  if (placed.length === 0) return;
+  const absorbed = await tx.ids(among(setOf(placed), ABSORBED_SPACES));
+  if (absorbed.length === 0) return;
+  await withdrawAll(tx, itemsIn(setOf(absorbed)));
+  await markRevoked(tx, absorbed);
 }
 
 /** A former editor's unsent edits become a private copy, and the note then arrives as if it were new. */
