@@ -282,7 +282,7 @@ const MIGRATIONS: Migration[] = [
   ALTER TABLE rosters RENAME COLUMN note_id TO item_id;
   ALTER TABLE rosters RENAME COLUMN note_key TO space_key;
   ALTER TABLE rosters ADD COLUMN epochs TEXT NOT NULL DEFAULT '{}';
-  ALTER TABLE rosters ADD COLUMN is_caught_up INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE rosters ADD COLUMN spent_epochs TEXT NOT NULL DEFAULT '[]';
 
   -- A note's notebook_id is that of its place if it has one, and otherwise that of its filing.
   ALTER TABLE notes ADD COLUMN placed_in TEXT;

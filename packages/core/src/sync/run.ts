@@ -1,4 +1,5 @@
 import { hasCode } from '../model';
+import { markEpochsSpent } from '../trust';
 import { convertVersions } from './history/convert';
 import { sendVersions } from './history/send';
 import { pull } from './pull/pull';
@@ -32,6 +33,7 @@ export async function runSync(run: SyncRun): Promise<void> {
     const keys = await keychain.current();
     const { mode, state, outgoing } = keys;
     await retryLocked(store, keys);
+    await markEpochsSpent(store);
     if (state.needsPublishing && state.trusted) await publishKeyring(run, state, state.trusted);
     if (!outgoing) return 'cannot-send';
     if (await acceptAgain(run)) return 'behind';

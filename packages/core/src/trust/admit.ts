@@ -4,7 +4,7 @@ import { dequal } from 'dequal';
 import type { ReadProblem } from '../model';
 import { expectsPlain, type Keys } from './keychain';
 import { isHijack, isSignedByOwner, type Knowledge } from './knowledge';
-import { isBorrowing, lastingEpochs, type Access } from './rosters';
+import { isBorrowing, lastingEpochs, type Access, type Role } from './rosters';
 
 /** How an item must be read: like any of this account's `own`, as `plain`, or under this key. */
 export type Reading = ReadProblem | 'own' | 'plain' | { spaceKey: string };
@@ -33,9 +33,9 @@ export async function admit(item: Item, keys: Keys, knowledge: Knowledge): Promi
   return admitAsOwner(item, keys, known?.role === 'owner' ? known : undefined);
 }
 
-/** A device stays caught up only while the roster stays the same. */
-const isStillCaughtUp = (known: Access | undefined, roster: Roster | null) =>
-  !!known?.isCaughtUp && known.role !== 'revoked' && dequal(known.roster, roster);
+/** A member whose rights change is given all of the notebook again, under whichever keys it is. */
+const spentEpochsAs = (role: Role, known?: Access) =>
+  known?.role === role ? known.spentEpochs : [];
 
 const shareIdsOf = (roster: Roster | null) => roster?.members.map(({ shareId }) => shareId) ?? [];
 
@@ -66,7 +66,7 @@ async function admitAsOwner(item: Item, keys: Keys, known?: Access): Promise<Adm
       ...{
         spaceKey,
         epochs: lastingEpochs(item.type, known),
-        isCaughtUp: isStillCaughtUp(known, roster),
+        spentEpochs: spentEpochsAs('owner', known),
       },
     };
   };
@@ -125,7 +125,11 @@ async function admitAsMember(
 
   const access: Access = {
     ...{ spaceId: id, role: me.permission, roster, state: 'agreed', serverSerial: roster.serial },
-    ...{ spaceKey: null, epochs: known?.epochs ?? {}, isCaughtUp: isStillCaughtUp(known, roster) },
+    ...{
+      spaceKey: null,
+      epochs: known?.epochs ?? {},
+      spentEpochs: spentEpochsAs(me.permission, known),
+    },
     leftShareIds,
   };
   if (!roster.seal) {

@@ -66,8 +66,7 @@ export async function openItems(
     if (!own) return { item, isBorrowed, version: 'locked' };
 
     const reading = space ? admitPlaced(item, space, keys, knowledge) : own.reading;
-    const isUnderSpentKey =
-      space?.access?.isCaughtUp && item.epoch !== space.access.roster?.seal?.epoch;
+    const isUnderSpentKey = space?.access?.spentEpochs.includes(item.epoch ?? '');
     const version = await read(item, reading, keys, cipherOf, options);
     // A member is shown no roster of an item in a shared notebook.
     const access = space && isBorrowed ? undefined : own.access;

@@ -2,7 +2,7 @@ import { epochOf } from '@shn/crypto';
 import type { Member, Permission, Roster } from '@shn/protocol';
 import { idsOf, placeOf, type Content } from '../model';
 import { anyOf, DeviceValue, itemsIn, join, PLACED_ITEMS, setOf, spaceOf, sql } from '../store';
-import type { Before, Queries, Sql } from '../store';
+import type { Before, Queries, Sql, Store } from '../store';
 import { quarantinedFor } from './quarantine';
 
 // A space is a note or a notebook that has a roster, with whatever is in that notebook. While an item
@@ -35,8 +35,8 @@ export interface Access {
   spaceKey: string | null;
   /** By epoch, every key of the space that this device has known. */
   epochs: Record<string, string>;
-  /** A whole pull has ended under this roster, so nothing new may come under a former key. */
-  isCaughtUp: boolean;
+  /** Former keys of a notebook. A whole pull has ended since, so nothing new may come under them. */
+  spentEpochs: string[];
   /** Shares that have ended. An owner's device remembers each for good, whatever roster names it. */
   leftShareIds: string[];
   /** The serial of the roster that the server shows, believed or not. A write must quote it. */
@@ -163,11 +163,11 @@ export async function loadAccessesAfter(
 
 async function loadRows(db: Queries, ids: Sql | string[], spaceId: Sql) {
   if (Array.isArray(ids) && ids.length === 0) return new Map<string, Access>();
-  type Json = 'ids' | 'roster' | 'epochs' | 'leftShareIds';
-  type Row = Omit<Access, Json | 'isCaughtUp'> & Record<Json, string> & { isCaughtUp: number };
+  type Json = 'ids' | 'roster' | 'epochs' | 'spentEpochs' | 'leftShareIds';
+  type Row = Omit<Access, Json> & Record<Json, string>;
   const rows = await db.all<Row>(sql`
     SELECT json_group_array(wanted.id) AS ids, item_id AS spaceId, role, coalesce(roster, 'null') AS roster,
-      state, space_key AS spaceKey, epochs, is_caught_up AS isCaughtUp, left_share_ids AS leftShareIds,
+      state, space_key AS spaceKey, epochs, spent_epochs AS spentEpochs, left_share_ids AS leftShareIds,
       server_serial AS serverSerial
     FROM ${Array.isArray(ids) ? setOf(ids) : ids} AS wanted CROSS JOIN rosters ON item_id = ${spaceId}
     GROUP BY item_id`);
@@ -177,7 +177,7 @@ async function loadRows(db: Queries, ids: Sql | string[], spaceId: Sql) {
         ...row,
         roster: JSON.parse(row.roster) as Roster | null,
         epochs: JSON.parse(row.epochs) as Access['epochs'],
-        isCaughtUp: !!row.isCaughtUp,
+        spentEpochs: JSON.parse(row.spentEpochs) as string[],
         leftShareIds: JSON.parse(row.leftShareIds) as string[],
       };
       if (access.spaceKey) access.epochs[epochOf(access.spaceKey)] = access.spaceKey;
@@ -191,7 +191,7 @@ export function saveAccesses(db: Queries, userId: string, accesses: Access[]): P
     accesses.map((it) => [
       ...[it.spaceId, userId, it.role, it.roster && JSON.stringify(it.roster), it.spaceKey],
       ...[JSON.stringify(it.leftShareIds), it.serverSerial, it.state],
-      ...[JSON.stringify(it.epochs), Number(it.isCaughtUp)],
+      ...[JSON.stringify(it.epochs), JSON.stringify(it.spentEpochs)],
     ]),
     (values) => sql`REPLACE INTO rosters VALUES ${values}`,
   );
@@ -212,16 +212,19 @@ export async function markRevoked(db: Queries, ids: string[]): Promise<void> {
 }
 
 /** Call at the end of a pull. What waits in quarantine for a key came earlier, and is yet to be opened. */
-export function markCaughtUp(db: Queries): Promise<void> {
-  return db.run(sql`
-    UPDATE rosters SET is_caught_up = 1
-    WHERE NOT is_caught_up AND state = 'agreed' AND space_key IS NOT NULL
-      AND NOT EXISTS ${quarantinedFor('locked', 'awaits-owner')}`);
+export async function markEpochsSpent(store: Store): Promise<void> {
+  const former = sql`(SELECT json_group_array(key) FROM json_each(epochs) WHERE key != roster ->> '$.seal.epoch')`;
+  const isDue = sql`item_id IN (SELECT id FROM notebooks) AND state = 'agreed' AND space_key IS NOT NULL
+    AND spent_epochs != ${former} AND NOT EXISTS ${quarantinedFor('locked')}`;
+  if (await store.read((db) => db.size(rostersWhere(isDue))))
+    await store.write((tx) =>
+      tx.run(sql`UPDATE rosters SET spent_epochs = ${former} WHERE ${isDue}`),
+    );
 }
 
 export function markRostersLost(db: Queries): Promise<void> {
   return db.run(
-    sql`UPDATE rosters SET server_serial = 0, is_caught_up = 0, state = iif(roster IS NULL, 'none', 'lost')`,
+    sql`UPDATE rosters SET server_serial = 0, spent_epochs = '[]', state = iif(roster IS NULL, 'none', 'lost')`,
   );
 }
 

@@ -2,7 +2,7 @@ import { deltaSchema, itemSchema } from '@shn/protocol';
 import * as z from 'zod';
 import { idsOf, mapInTurns } from '../../model';
 import { batchScale } from '../../store';
-import { markCaughtUp } from '../../trust';
+import { markEpochsSpent } from '../../trust';
 import { openItems } from '../../trust/open';
 import { takeInFilesMark } from '../files/files-mark';
 import { settleAudiences } from '../history/audiences';
@@ -54,7 +54,7 @@ export async function pull({ store, server, account, keychain, report }: SyncRun
       await takeInShutNotes(store, page.shut);
       await takeInFilesMark(store, page.filesMark);
       await takeInInvitations(store, page.invitations, keys);
-      if (done + items.length > 0) await store.write(markCaughtUp);
+      await markEpochsSpent(store);
       await settleAudiences(store, page.cursor !== start);
       return new Date(page.serverTime);
     }
