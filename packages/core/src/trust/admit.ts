@@ -49,7 +49,7 @@ async function admitAsOwner(item: Item, keys: Keys, known?: Access): Promise<Adm
       !isBehind &&
       !shown?.members.some((it) => it.shareId === shareId && it.permission === permission),
   );
-  const left = item.leftShareIds ?? [];
+  const left = [...(item.leftShareIds ?? []), ...(item.spaceId ? shareIdsOf(shown ?? null) : [])];
   const believing = (roster: Roster | null, spaceKey: string | null, gone: string[]): Access => {
     const [before, now] = [shareIdsOf(mine), shareIdsOf(roster)];
     // Serials alone would not do: the server could hide an invitation until after its revocation.

@@ -16,8 +16,8 @@ import { admit, isSomeoneElses, type Admission, type Reading } from './admit';
 import { admitPlaced } from './admit-placed';
 import { cachingCiphers, type CipherOf } from './ciphers';
 import { expectsPlain, type Keys } from './keychain';
-import { gatherKnowledge } from './knowledge';
-import { isBorrowing, type Access } from './rosters';
+import { gatherKnowledge, type Knowledge } from './knowledge';
+import { isBorrowing, membersOf, type Access } from './rosters';
 
 export interface OpenedItem extends Incoming {
   /** What to believe of its roster from now on. */
@@ -66,12 +66,26 @@ export async function openItems(
     if (!own) return { item, isBorrowed, version: 'locked' };
 
     const reading = space ? admitPlaced(item, space, keys, knowledge) : own.reading;
-    const isUnderSpentKey = space?.access?.spentEpochs.includes(item.epoch ?? '');
+    const isUnderSpentKey = space
+      ? space.access?.spentEpochs.includes(item.epoch ?? '')
+      : isUnderDormantKey(item.id, reading, knowledge);
     const version = await read(item, reading, keys, cipherOf, options);
     // A member is shown no roster of an item in a shared notebook.
     const access = space && isBorrowed ? undefined : own.access;
     return { item, isBorrowed, isUnderSpentKey, access, version };
   });
+}
+
+/** Only the former members of an item that is now in a shared notebook would use the key that it had. */
+function isUnderDormantKey(
+  id: string,
+  reading: Reading,
+  { accesses, rosters }: Knowledge,
+): boolean {
+  const own = rosters.get(id);
+  const hasEnded = own?.state === 'stale' && membersOf(own).length === 0;
+  const isPlaced = accesses.get(id)?.spaceId !== id;
+  return hasEnded && isPlaced && typeof reading === 'object' && reading.spaceKey === own.spaceKey;
 }
 
 async function read(

@@ -222,6 +222,15 @@ export async function markEpochsSpent(store: Store): Promise<void> {
     );
 }
 
+/** Call once the server holds these items in shared notebooks. It need not be trusted to end their own shares. */
+export function endOwnShares(db: Queries, ids: string[]): Promise<void> {
+  return db.run(sql`
+    UPDATE rosters SET state = 'stale', left_share_ids = (SELECT json_group_array(value) FROM (
+      SELECT value FROM json_each(left_share_ids)
+      UNION SELECT value ->> 'shareId' FROM json_each(roster, '$.members')))
+    WHERE item_id IN ${setOf(ids)} AND ${IS_LENT}`);
+}
+
 export function markRostersLost(db: Queries): Promise<void> {
   return db.run(
     sql`UPDATE rosters SET server_serial = 0, spent_epochs = '[]', state = iif(roster IS NULL, 'none', 'lost')`,

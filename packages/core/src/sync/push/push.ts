@@ -4,7 +4,7 @@ import { factOf, setOf, sql, type Transaction } from '../../store';
 import { recordReceipts } from '../../store/items';
 import { capDates } from '../../store/note-index';
 import * as outbox from '../../store/outbox';
-import { ROSTERED_ITEMS } from '../../trust';
+import { endOwnShares, ROSTERED_ITEMS } from '../../trust';
 import { sealItems, type Outgoing } from '../../trust/seal';
 import { findVouchedFiles } from '../files/listings';
 import { forgetConflictBases } from '../pull/conflict-copies';
@@ -80,6 +80,9 @@ async function takeResults(tx: Transaction, batch: Outgoing[], { results }: Batc
       stored.push({ ...version, revision: result.revision, storedAt: result.storedAt });
     }
   }
+
+  const placed = idsOf(stored.filter(({ spaceId }) => spaceId));
+  if (placed.length > 0) await endOwnShares(tx, placed);
 
   // An edit made while its push was in flight stays pending.
   const current = new Set(
