@@ -257,6 +257,12 @@ export function markStale(db: Queries, keyId: string | null): Promise<void> {
       AND (roster ->> '$.seal.keyId' IS NOT ${keyId} OR item_id IN ${belowFormerSerial})`);
 }
 
+export function markSpaceStale(db: Queries, id: string): Promise<void> {
+  return db.run(
+    sql`UPDATE rosters SET state = 'stale' WHERE item_id = ${id} AND role = 'owner' AND state = 'agreed'`,
+  );
+}
+
 /** The items whose rosters were stored for another account than this. */
 export const spacesOfFormerAccounts = (userId: string): Sql =>
   rostersWhere(sql`user_id != ${userId}`);

@@ -22,6 +22,7 @@ import { forgetConflictBases } from '../pull/conflict-copies';
 import { pull } from '../pull/pull';
 import type { Http } from '../server/http';
 import { readCursor } from '../state/cursor';
+import { recordOffer, settleOffers } from '../state/offered-keys';
 import type { SyncRun } from '../state/sync-run';
 import { leaveSharesForOtherKeys, withdrawForgotten } from './leave';
 
@@ -61,6 +62,7 @@ export async function reissue(
     present: present ? access?.spaceKey : null,
     former: Object.values(rosters.lastingEpochs(version.type, access)),
   });
+  if (present) await store.write((tx) => recordOffer(tx, spaceId, roster));
   const vouched = await store.read((db) => findVouchedFiles(db, [version]));
   const space = {
     role: 'owner',
@@ -122,6 +124,7 @@ export async function renewRosters(run: SyncRun, keys: Keys): Promise<'done' | '
   const stale = await store.write(async (tx) => {
     await withdrawForgotten(tx);
     await rosters.markStale(tx, keys.outgoing?.keyId ?? null);
+    await settleOffers(tx);
     await seedDocuments(tx, rosters.SPACES_WITH_EDITORS);
     const present = among(rosters.SPACES_TO_REISSUE, ALL_ITEMS);
     return rosters.loadRosters(tx, except(present, QUARANTINED_ITEMS, STUCK_ITEMS));
