@@ -2,8 +2,10 @@ import { fingerprintOf } from '@shn/crypto';
 import { LIMITS, type Member, type Permission, type Person } from '@shn/protocol';
 import { dequal } from 'dequal';
 import { CoreError, hasFixedId, type Ports } from '../../model';
-import { itemsIn, loadVersions, setOf, sql, type Queries, type Store } from '../../store';
+import { itemsIn, loadVersions, setOf, sql } from '../../store';
+import type { Queries, Store, Transaction } from '../../store';
 import { saltDocument, seedDocuments } from '../../store/documents';
+import { overwrite } from '../../sync/pull/apply';
 import { pull } from '../../sync/pull/pull';
 import { retryQuarantined } from '../../sync/pull/retry';
 import { push } from '../../sync/push/push';
@@ -22,11 +24,13 @@ import {
 } from '../../sync/upkeep/reissue';
 import { dropDocuments, prepareFirstShare } from '../../sync/upkeep/unveil';
 import {
+  dropQuarantined,
   hasChangedKeys,
   isBorrowing,
   LENT_SPACES,
   loadAccess,
   loadPins,
+  loadQuarantined,
   membersOf,
   needsReissue,
   pin,
@@ -221,6 +225,7 @@ export class Sharing {
       const [keys, access] = [await run.keychain.current(), await readAccess()];
       await this.store.read((db) => checkShareable(db, id, access));
       if (!keys.outgoing) throw new CoreError('locked');
+      await this.store.write((tx) => replaceSpoiltNotebook(tx, id));
       // A new roster goes with the note's text, and must not overwrite a version that waits.
       await this.store.read((db) => refuseIfWaiting(db, id));
 
@@ -236,6 +241,15 @@ export class Sharing {
       return confirmed?.roster?.serial === roster.serial ? membersOf(confirmed) : 'behind';
     });
   }
+}
+
+/** Otherwise an editor could make it unreadable, and never be removed. It has no text to lose. */
+async function replaceSpoiltNotebook(tx: Transaction, id: string): Promise<void> {
+  const [item] = await loadQuarantined(tx, ['unreadable', 'newer-version'], [id]);
+  const content = item && (await loadVersions(tx, [id])).get(id);
+  if (!item || content?.type !== 'notebook') return;
+  await overwrite(tx, [{ item, content }]);
+  await dropQuarantined(tx, setOf([id]));
 }
 
 async function checkShareable(db: Queries, id: string, access: Access | undefined): Promise<void> {
