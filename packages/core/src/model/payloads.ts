@@ -77,6 +77,11 @@ export const payloadSchemas = {
     boardRanks: z.record(z.string(), z.number()).optional(),
     /** The note's `dailyDate` when its owner first shared it. Editors can write that, but not this. */
     sharedDay: z.string().optional(),
+    /**
+     * The shared notebook that its owner has moved it into; several after moves made apart. Every member
+     * can seal an item as being in there, but none can write this.
+     */
+    movedInto: z.array(z.string()).optional(),
     /** On an imported note, its id in the export that it came from. */
     sourceId: z.string().optional(),
   }),

@@ -25,7 +25,7 @@ export interface OpenedItem extends Incoming {
 }
 
 export interface OpenOptions {
-  /** Takes items in the clear at their word, even with encryption on. */
+  /** Takes items in the clear, and moves into shared notebooks, at their word, even with encryption on. */
   trustsPlain?: boolean;
 }
 
@@ -72,7 +72,14 @@ export async function openItems(
     const version = await read(item, reading, keys, cipherOf, options);
     // A member is shown no roster of an item in a shared notebook.
     const access = space && isBorrowed ? undefined : own.access;
-    return { item, isBorrowed, isUnderSpentKey, access, version };
+    return {
+      item,
+      isBorrowed,
+      isUnderSpentKey,
+      isMoveVouched: options.trustsPlain,
+      access,
+      version,
+    };
   });
 }
 

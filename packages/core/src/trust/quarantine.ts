@@ -50,6 +50,13 @@ export function judgeAgainIn(db: Queries, spaceIds: string[]): Promise<void> {
     WHERE problem IN ('awaits-owner', 'unverified') AND item ->> 'spaceId' IN ${setOf(spaceIds)}`);
 }
 
+/** Call when the filings of these items have come, which may vouch for their moves. */
+export function judgeMovesAgain(db: Queries, ids: string[]): Promise<void> {
+  return db.run(sql`
+    UPDATE quarantine SET problem = 'locked'
+    WHERE problem = 'unverified' AND item_id IN ${setOf(ids)} AND item ->> 'spaceId' IS NOT NULL`);
+}
+
 /** All that have one of these problems, or those of them that are among `ids`. */
 export async function loadQuarantined(
   db: Queries,

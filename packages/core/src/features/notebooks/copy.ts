@@ -48,7 +48,7 @@ export async function copyAndTrash(
     const filings = await loadPayloads(tx, 'filing', idsOf(rows).map(filingIdOf));
     const copies = rows.flatMap(({ id, parentId }): Content[] => {
       const { place, privateParentId: notebookId } = homeOf(id, parentId);
-      const { sourceId, sharedDay, ...filing } = filings.get(filingIdOf(id)) ?? UNFILED;
+      const { sourceId, sharedDay, movedInto, ...filing } = filings.get(filingIdOf(id)) ?? UNFILED;
       const note = copyOf(notes.get(id) as NotePayload, copyIds);
       return [
         { id: filingIdOf(copyIdOf(id)), type: 'filing', payload: { ...filing, notebookId } },

@@ -1,7 +1,16 @@
 import { noteIdOf, type Place } from '../../model';
-import { among, editFilings, editItems, except, setOf, type Transaction } from '../../store';
-import { dropDocuments, recordSharedDays } from '../../sync/upkeep/unveil';
-import { loadAccesses, ONCE_SHARED_ITEMS, ROOTS } from '../../trust';
+import {
+  among,
+  editFilings,
+  editItems,
+  except,
+  setOf,
+  spaceOf,
+  sql,
+  type Transaction,
+} from '../../store';
+import { dropDocuments, dropOthersDays, recordSharedDays } from '../../sync/upkeep/unveil';
+import { ONCE_SHARED_ITEMS, ROOTS } from '../../trust';
 
 /** Where a note or notebook is: in which notebook, and in which shared one that puts it. */
 export interface Home {
@@ -22,6 +31,7 @@ export interface Homes {
  */
 export async function setHomes(tx: Transaction, { notes, notebooks }: Homes): Promise<void> {
   const homes = new Map([...notebooks, ...notes]);
+  if (homes.size === 0) return;
   const placeOf = (id: string): Place | undefined => {
     const { spaceId, notebookId } = homes.get(id) ?? {};
     return spaceId ? { spaceId, notebookId: notebookId ?? spaceId } : undefined;
@@ -34,9 +44,20 @@ export async function setHomes(tx: Transaction, { notes, notebooks }: Homes): Pr
     else delete item.place;
   };
 
-  const placed = [...notes.keys()].filter(placeOf);
-  const before = await loadAccesses(tx, placed);
-  const entering = placed.filter((id) => before.get(id)?.spaceId !== placeOf(id)?.spaceId);
+  const before = new Map(
+    (
+      await tx.all<{ id: string; spaceId: string | null }>(
+        sql`SELECT id, ${spaceOf(sql`item.id`)} AS spaceId FROM ${setOf([...homes.keys()])} AS item`,
+      )
+    ).map(({ id, spaceId }) => [id, spaceId]),
+  );
+  const changesSpace = (id: string) => before.get(id) !== (placeOf(id)?.spaceId ?? null);
+  const crossing = [...notes.keys()].filter(changesSpace);
+  const entering = crossing.filter(placeOf);
+  await dropOthersDays(
+    tx,
+    crossing.filter((id) => !placeOf(id)),
+  );
   if (entering.length > 0) {
     await recordSharedDays(tx, except(setOf(entering), ONCE_SHARED_ITEMS));
     await dropDocuments(tx, setOf(entering));
@@ -44,9 +65,17 @@ export async function setHomes(tx: Transaction, { notes, notebooks }: Homes): Pr
 
   const roots = notebooks.size > 0 ? await tx.ids(among(setOf([...notebooks.keys()]), ROOTS)) : [];
   // Filings go first: a device that saw a place beside a private parent would move the item back out.
-  await editFilings(tx, [...roots, ...notes.keys()], (filing, id) => {
-    filing.notebookId = privateParentOf(noteIdOf(id));
-  });
+  const filed = new Set([...roots, ...notes.keys()]);
+  await editFilings(
+    tx,
+    [...[...notebooks.keys()].filter(changesSpace), ...filed],
+    (filing, filingId) => {
+      const id = noteIdOf(filingId);
+      const spaceId = placeOf(id)?.spaceId;
+      if (filed.has(id)) filing.notebookId = privateParentOf(id);
+      if (changesSpace(id)) filing.movedInto = spaceId ? [spaceId] : [];
+    },
+  );
   await editItems(tx, 'notebook', [...notebooks.keys()], (notebook, id) => {
     notebook.parentId = privateParentOf(id);
     setPlace(notebook, id);

@@ -59,9 +59,12 @@ async function releaseTombstones(tx: Transaction, sparedSpaces: Sql): Promise<vo
 
 async function loadHoused(db: Queries, items: Sql): Promise<Housed[]> {
   const id = sql`item.id`;
-  const rows = await db.all<Omit<Housed, 'isLent'> & { isLent: number }>(sql`
-    SELECT id, title, deletedAt, parentId, filedIn, ${spaceOf(id)} AS placedIn, id IN ${LENT_SPACES} AS isLent
+  const movedInto = fieldOf(sql`'filing-' || item.id`, 'movedInto');
+  type Flag = 'isLent' | 'isUnvouched';
+  const rows = await db.all<Omit<Housed, Flag> & Record<Flag, number>>(sql`
+    SELECT id, title, deletedAt, parentId, filedIn, ${spaceOf(id)} AS placedIn, id IN ${LENT_SPACES} AS isLent,
+      ${spaceOf(id)} IS NOT NULL AND ${spaceOf(id)} NOT IN (SELECT value FROM json_each(${movedInto})) AS isUnvouched
     FROM ${items} AS item
     WHERE ${rightsIn(id)} = 'owner' AND coalesce(${spaceOf(id)}, '') NOT IN ${SPACES_LEFT_ALONE}`);
-  return rows.map((row) => ({ ...row, isLent: !!row.isLent }));
+  return rows.map((row) => ({ ...row, isLent: !!row.isLent, isUnvouched: !!row.isUnvouched }));
 }

@@ -24,6 +24,8 @@ export interface Housed {
   filedIn: string | null;
   /** It has members of its own. */
   isLent: boolean;
+  /** It is placed where its owner has not moved it: made there or, with the server's help, a member's forgery. */
+  isUnvouched: boolean;
 }
 
 /** What a notebook passes on to its children. */
@@ -31,6 +33,8 @@ interface Legacy {
   spaceId: string | null;
   isLive: boolean;
   isAbsorbing: boolean;
+  /** Whether private items that merely name it as their parent follow it into its space. */
+  draws: boolean;
 }
 
 /** Works out new homes: the notebooks' at once, and then those of the notes that it is given. */
@@ -58,6 +62,7 @@ export class HomePlan {
       record(this.homes.notebooks, notebook, { notebookId: wantedId, spaceId });
       this.legacies.set(id, {
         spaceId: spaceId ?? (notebook.isLent && !notebook.placedIn ? id : null),
+        draws: !notebook.isUnvouched,
         isLive: !notebook.deletedAt,
         isAbsorbing: this.moves.has(id) || id === absorbingId || !!legacy?.isAbsorbing,
       });
@@ -89,7 +94,8 @@ export class HomePlan {
   private spaceFor({ id, placedIn, deletedAt, isLent }: Housed, legacy?: Legacy): string | null {
     if (!legacy?.spaceId || legacy.spaceId === placedIn) return legacy?.spaceId ?? null;
     const keepsOwnMembers = isLent && !placedIn && !this.moves.has(id) && !legacy.isAbsorbing;
-    const mayEnter = legacy.isLive && !deletedAt && !hasFixedId(id) && !keepsOwnMembers;
+    const isDrawn = legacy.draws || !!placedIn || this.moves.has(id);
+    const mayEnter = isDrawn && legacy.isLive && !deletedAt && !hasFixedId(id) && !keepsOwnMembers;
     return mayEnter ? legacy.spaceId : null;
   }
 }

@@ -25,7 +25,11 @@ export function mergeFields(
   // Moving an item into a shared notebook empties this field, and must not beat a move to a private one.
   const parent = type === 'filing' ? 'notebookId' : 'parentId';
   if (payload[parent] === null && mine[parent] !== base?.[parent]) payload[parent] = mine[parent];
-  if (type === 'filing') payload.tagIds = mergeTags({ base, mine, theirs } as Sides<FilingPayload>);
+  if (type === 'filing') {
+    const filings = { base, mine, theirs } as Sides<FilingPayload>;
+    payload.tagIds = mergeSet('tagIds', filings);
+    if (mine.movedInto ?? theirs.movedInto) payload.movedInto = mergeSet('movedInto', filings);
+  }
   return withPlace(payload, mergePlaces({ base, mine, theirs }));
 }
 
@@ -52,8 +56,13 @@ function wasEdited(type: ItemType, base: Payload | null, side: Payload): boolean
   return !dequal(contentOf(base), contentOf(untrashed as Payload));
 }
 
-function mergeTags({ base, mine, theirs }: Sides<FilingPayload>): string[] {
+function mergeSet(field: 'tagIds' | 'movedInto', sides: Sides<FilingPayload>): string[] {
+  const [base = [], mine = [], theirs = []] = [
+    sides.base?.[field],
+    sides.mine[field],
+    sides.theirs[field],
+  ];
   const wasRemoved = (id: string) =>
-    base?.tagIds.includes(id) && !(mine.tagIds.includes(id) && theirs.tagIds.includes(id));
-  return [...new Set([...theirs.tagIds, ...mine.tagIds])].filter((id) => !wasRemoved(id));
+    base.includes(id) && !(mine.includes(id) && theirs.includes(id));
+  return [...new Set([...theirs, ...mine])].filter((id) => !wasRemoved(id));
 }

@@ -18,6 +18,8 @@ export interface Incoming {
   isBorrowed: boolean;
   /** It is under a key of its space that no honest server has taken a write under since the last pull. */
   isUnderSpentKey?: boolean;
+  /** Its owner's filing says that they moved it to the shared notebook that it is in, or the user does. */
+  isMoveVouched?: boolean;
 }
 
 /** What the device's keys and the item's roster say. */

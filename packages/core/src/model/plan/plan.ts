@@ -1,9 +1,10 @@
 import { buildsOn } from '@shn/protocol';
-import type { Version } from '../items';
+import type { Pending, Version } from '../items';
+import { placeOf } from '../payloads';
 import type { Action } from './actions';
 import { planFork } from './fork';
 import type { Incoming, Local, PlanTools, Trust } from './inputs';
-import { isStepBack, relate } from './relation';
+import { findBase, isStepBack, relate, type Relation } from './relation';
 import { planSuspect } from './suspects';
 
 /** Decides what to do with an item from the server. docs/sync.md numbers the rules. */
@@ -25,6 +26,10 @@ export function plan(local: Local, incoming: Incoming, trust: Trust, tools: Plan
   // Without encryption the server can write anything, so there is nothing to gain by doubting it.
   const trustsServer = isBorrowed ? !item.cipherText : trust.mode === 'off';
   const relation = relate(theirs, mine, !!pending, trustsServer);
+  // Every member can seal an item under any id as being in the notebook. Its filing may yet come.
+  const needsWord = !isBorrowed && !!item.cipherText && !incoming.isMoveVouched;
+  if (needsWord && bringsIntoSpace(theirs, mine, relation, pending))
+    return [{ kind: 'quarantine', item, problem: 'unverified' }];
   const isRollback = !trustsServer && isStepBack(theirs, relation, pending?.bases);
   const report: Action[] = isRollback
     ? [{ kind: 'report', id: item.id, incident: 'rolled-back' }]
@@ -47,6 +52,19 @@ export function plan(local: Local, incoming: Incoming, trust: Trust, tools: Plan
       return [...actions, ...(isMerged ? [] : take), ...report];
     }
   }
+}
+
+/** Whether taking or merging theirs would move my version into a shared notebook. */
+function bringsIntoSpace(
+  theirs: Version,
+  mine: Version,
+  relation: Relation,
+  pending?: Pending,
+): boolean {
+  if (!theirs.spaceId || theirs.spaceId === mine.spaceId || !mine.payload) return false;
+  if (relation !== 'diverged') return relation === 'newer';
+  const base = findBase(theirs, mine, pending?.bases ?? [])?.payload;
+  return !!base && placeOf(base)?.spaceId !== theirs.spaceId;
 }
 
 function replace(mine: Version | undefined, theirs: Version, isBorrowed: boolean): Action {

@@ -9,6 +9,7 @@ import { dropQuarantined, loadRosters, membersOf, type Keys } from '../../trust'
 import type { OpenedItem } from '../../trust/open';
 import { apply } from './apply';
 import { endAbsorbedSpaces, storeRosters } from './store-rosters';
+import { findVouchedMoves, retryWaitingMoves } from './vouched-moves';
 
 /** Takes in items from the server: reads what the device has, asks `plan`, and has `apply` act. */
 export async function takeIn(tx: Transaction, opened: OpenedItem[], keys: Keys): Promise<void> {
@@ -21,6 +22,7 @@ export async function takeIn(tx: Transaction, opened: OpenedItem[], keys: Keys):
     before.has(item.id) || item.spaceId ? spaceIdOf(item) : [],
   );
   const accesses = await loadRosters(tx, [...new Set(known)]);
+  const vouched = await findVouchedMoves(tx, opened, before);
   const payloads = opened.flatMap(({ item, version }) => {
     const mine = before.get(item.id);
     return mine && typeof version !== 'string' ? [mine.payload, version.payload] : [];
@@ -34,7 +36,9 @@ export async function takeIn(tx: Transaction, opened: OpenedItem[], keys: Keys):
     // Without its notebook's roster, which the same page can take away, it would pass for this account's own.
     const isAdrift =
       spaceId && typeof incoming.version !== 'string' && (!access || access.role === 'revoked');
-    const judged: Incoming = isAdrift ? { ...incoming, version: 'awaits-owner' } : incoming;
+    const judged: Incoming = isAdrift
+      ? { ...incoming, version: 'awaits-owner' }
+      : { ...incoming, isMoveVouched: !!incoming.isMoveVouched || vouched.has(id) };
     const trust = {
       ...{ mode, outgoing, isConverting: state.isConverting, isReader: access?.role === 'read' },
       hasEditors: membersOf(access).some(({ permission }) => permission === 'edit'),
@@ -48,4 +52,5 @@ export async function takeIn(tx: Transaction, opened: OpenedItem[], keys: Keys):
   await dropQuarantined(tx, setOf(ids.filter((id) => !waiting.has(id))));
   await apply(tx, actions.flat(), { before, pending, borrowed });
   await endAbsorbedSpaces(tx, opened);
+  await retryWaitingMoves(tx, opened);
 }

@@ -31,6 +31,15 @@ export async function recordSharedDays(tx: Transaction, ids: Sql): Promise<void>
   );
 }
 
+/** Call when notes leave a shared notebook. A day that an editor gave one would draw the owner's diary into it. */
+export async function dropOthersDays(tx: Transaction, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  const noteIds = await tx.column<string>(sql`
+    SELECT id FROM notes WHERE id IN ${setOf(ids)} AND daily_date IS NOT NULL
+      AND daily_date IS NOT ${fieldOf(sql`'filing-' || notes.id`, 'sharedDay')}`);
+  await editItems(tx, 'note', noteIds, (note) => (note.dailyDate = null));
+}
+
 /**
  * A document keeps traces of removed text. In a shared notebook, the next to type seeds a new one.
  * Resolves to whether there was any.
