@@ -11,41 +11,14 @@ import { loseRequest } from '../support/network';
 import { changeAnswer } from '../support/network';
 import { quickCrypto } from '../support/quick-crypto';
 import type { TestServer } from '../support/server';
+import { itemOf, record, show } from './stand-in';
 import { anotherDevice, BEN, CLEO, company, membersOf } from './support';
 
 const SECRET = 'the safe is behind the clock';
 
-async function itemOf(server: TestServer, id: string): Promise<Item> {
-  return (await (await signedInApi(server))('GET', `/items/${id}`)).json<Item>();
-}
-
 async function cipherOn({ ports }: Device): Promise<JsonCipher> {
   const [row] = await ports.database.query('SELECT space_key AS key FROM rosters', []);
   return JsonCipher.of(quickCrypto, (row as { key: string }).key);
-}
-
-/** The next page that the device reads holds just this item. */
-async function show(device: Device, item: Item): Promise<void> {
-  await device.add('Moves the cursor');
-  await device.sync();
-  const [row] = await device.ports.database.query(
-    "SELECT value FROM device WHERE key = 'cursor'",
-    [],
-  );
-  const cursor = (JSON.parse((row as { value: string }).value) as string).replace(/^/, '0');
-  device.network.once('/items/delta', changeAnswer({ items: [item], cursor }));
-  await device.sync();
-}
-
-function record(...devices: Device[]): () => string {
-  const sent: string[] = [];
-  for (const { network } of devices) {
-    network.interceptor = async (request, deliver) => {
-      sent.push(await request.text());
-      return deliver();
-    };
-  }
-  return () => sent.join();
 }
 
 test('neither storage nor traffic holds the text, even from a member who has decrypted', async () => {
