@@ -11,6 +11,7 @@ import {
   type Vault,
 } from '@shn/crypto';
 import type { Link, Member, Roster } from '@shn/protocol';
+import { EXPECTED_NOTEBOOK, readNotebookVectors } from './read-notebook-vectors';
 import vectors from './vectors.json' with { type: 'json' };
 
 const { shared, link } = vectors;
@@ -26,6 +27,7 @@ export const EXPECTED_SHARING = {
   linkKey: link.key,
   keyOfProlongedLink: null,
   snapshot: link.content,
+  notebook: EXPECTED_NOTEBOOK,
 };
 
 /** The roster's owner and its member both have the key pairs of this vault. */
@@ -57,5 +59,6 @@ export async function readSharingVectors(vault: Vault): Promise<object> {
     linkKey: await openLinkKey(vault, terms),
     keyOfProlongedLink: await openLinkKey(vault, { ...terms, expiresAt: undefined }),
     snapshot: await openSnapshot(primitives, link.key, link.snapshot),
+    notebook: await readNotebookVectors(vault),
   };
 }
