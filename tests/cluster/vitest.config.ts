@@ -9,7 +9,7 @@ export default defineConfig({
       'tests/{server,cluster}/*.test.ts',
       'tests/sync/{servers,conflicts,history}.test.ts',
       'tests/sharing/{links,history}.test.ts',
-      'tests/notebooks/{history,members,moves,together}.test.ts',
+      'tests/notebooks/{history,members,moves,roles,together}.test.ts',
     ],
     exclude: [],
     // A file's connections end with its process, and so does its choice of MariaDB.

@@ -7,6 +7,7 @@ import { describe, expect, test } from 'vitest';
 import { EMAIL, MASTER_PASSWORD } from '../support/account';
 import { newToken, signedInApi } from '../support/api';
 import { versionRows } from '../support/history';
+import { checkTable, tryAll, type RoleCase } from './role-table';
 import { BEN, CLEO, company, FORMS, listen, newDevice, openSocket, type Form } from './support';
 
 const [REVOKED, STRANGER] = ['revoked@example.org', 'stranger@example.org'];
@@ -59,18 +60,7 @@ async function stage(form: Form) {
 }
 type Stage = Awaited<ReturnType<typeof stage>>;
 
-type Outcome = number | string | boolean;
-interface Case {
-  route: string;
-  /** Tells apart several cases of one route. */
-  as?: string;
-  only?: Form;
-  request: (stage: Stage, role: Role) => { url: string; body?: object };
-  /** What counts of a successful answer, if its status is not all. */
-  read?: (text: string, stage: Stage) => Outcome;
-  /** In the order of `ROLES`. */
-  expected: Outcome[];
-}
+type Case = RoleCase<Stage, Role>;
 
 function writeOf({ item, roster }: Stage, role: Role, changes: object = {}) {
   const ownerId = role === 'owner' ? undefined : roster?.owner.userId;
@@ -85,7 +75,7 @@ const put =
 const linkFor = ({ link }: Stage, role: Role) => `/s/${role === 'holder' ? link.token : link.id}`;
 const OUT = [401, 401];
 
-/** Routes that can touch the note. */
+/** Routes that can touch the note. tests/notebooks has the same for a notebook. */
 // prettier-ignore
 const CASES: Case[] = [
   { route: 'GET /api/items/:id', request: (it) => ({ url: `/api/items/${it.noteId}` }),
@@ -202,29 +192,9 @@ const OTHERS = {
   ],
 };
 
-/** Each role meets the server as it was staged. */
-async function tryAll(it: Stage, { route, request, read }: Omit<Case, 'expected'>) {
-  const restore = await it.server.backUp();
-  const outcomes: Outcome[] = [];
-  for (const role of ROLES) {
-    const { statusCode, body } = await it.server.app.inject({
-      method: route.split(' ')[0] as 'GET',
-      headers: { authorization: `Bearer ${await it.tokenOf(role)}` },
-      ...request(it, role),
-    });
-    outcomes.push(read && statusCode === 200 ? read(body, it) : statusCode);
-    await restore();
-  }
-  return outcomes;
-}
-
 describe.each(FORMS)('with a %s note', (form) => {
   test('each route answers each role as it should', async () => {
-    const it = await stage(form);
-    for (const { expected, only = form, ...tried } of CASES) {
-      if (only === form)
-        expect.soft(await tryAll(it, tried), `${tried.route} ${tried.as ?? ''}`).toEqual(expected);
-    }
+    await checkTable(await stage(form), ROLES, CASES, form);
   });
 
   test('each socket answers each role as it should', async () => {
@@ -254,7 +224,7 @@ test('the other routes let in only those whom they are for', async () => {
   for (const [who, routes] of Object.entries(OTHERS)) {
     for (const route of routes) {
       const url = route.replace(/^\w+ /, '').replace('*', '/').replace(/:\w+/g, 'x');
-      const statuses = await tryAll(it, { route, request: () => ({ url }) });
+      const statuses = await tryAll(it, ROLES, { route, request: () => ({ url }) });
       const refused = statuses.map((status) => (status === 401 || status === 403 ? status : 0));
       expect.soft(refused, route).toEqual(refusals[who as keyof typeof OTHERS]);
     }
