@@ -291,8 +291,11 @@ describe('a member who also holds the server', () => {
     const pageId = await owner.add('Monday', { body: SECRET, notebookId: diaryId });
     await owner.sync();
     const keys = await keysOn(ben, homeId);
-    const placed = async (id: string, content: Record<string, unknown> | null) =>
-      forge(keys[0], { ...(await itemOf(server, id)), spaceId: homeId }, content);
+    const placed = async (
+      id: string,
+      content: Record<string, unknown> | null,
+      fields: Partial<Item> = {},
+    ) => forge(keys[0], { ...(await itemOf(server, id)), spaceId: homeId, ...fields }, content);
     return { ...people, diaryId, pageId, keys, placed };
   }
 
@@ -330,6 +333,21 @@ describe('a member who also holds the server', () => {
     await owner.core.encryption.discardUnverified();
     await owner.sync();
     expect(await (await anotherDevice(server)).bodyOf(pageId)).toBe(SECRET);
+  });
+
+  test('gets nothing by a version that builds on none of the owner’s', async () => {
+    const { server, owner, pageId, keys, placed } = await withDiary();
+    const unrelated = await placed(
+      pageId,
+      { title: 'Monday', body: '' },
+      { lineage: [randomUUID()] },
+    );
+
+    await show(owner, unrelated);
+
+    expect([await owner.bodyOf(pageId), ...(await owner.conflictBodies())]).toContain(SECRET);
+    expect(await owner.incidents()).toEqual(['rolled-back']);
+    expect(await openedBy(keys, await storedItems(server))).not.toContain(pageId);
   });
 
   test('cannot bring back in a note that the owner has taken out', async () => {
