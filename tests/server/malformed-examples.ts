@@ -61,6 +61,7 @@ export function exampleBodies({ email, userId, friend }: Known): Record<string, 
     ],
     'PUT /api/shares/:id/snapshot': [{ snapshot: 'sealed' }],
     'POST /api/items/batch': [{ cursor: '', items: [{ ...item, id: 'FRESH' }] }],
+    'POST /api/items/:id/chunks': [{ names: ['AAAAAAAAAAAA'] }],
     'PUT /api/items/:id': [{ ...item, roster, rosterSerial: 0 }],
     'POST /api/resources/states': [{ ids: ['file'] }],
   };

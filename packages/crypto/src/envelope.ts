@@ -1,6 +1,6 @@
 import type { Item } from '@shn/protocol';
-import { fromJsonBytes, openBox, sealBox, toJsonBytes, type Label } from './box';
-import type { JsonCipher } from './json-cipher';
+import { openBox, sealBox, type Label } from './box';
+import { openContent, sealContent, type ContentKey, type Opening, type Sealing } from './content';
 import { KEY_BYTES, type AesKey, type Primitives } from './primitives';
 import type { Vault } from './vault';
 
@@ -34,14 +34,15 @@ export async function sealItem(
   header: Header,
   content: unknown,
   noteKey: string | null,
+  sealing?: Sealing,
 ): Promise<Sealed> {
   const own =
     header.type === 'note' ? await keyOfNote(primitives, master, header.id, noteKey) : null;
-  const box = await sealBox(
-    primitives,
-    own?.key ?? master,
+  const box = await sealContent(
+    { primitives, key: own?.key ?? master },
     labelOf(header, keyId),
-    toJsonBytes(content),
+    content,
+    { ...sealing, id: header.id },
   );
   const cipherText = own ? `${FORMAT}:${own.wrapped}:${box}` : `${FORMAT}:${box}`;
   return { keyId, cipherText, noteKey: own?.wrapped ?? null };
@@ -52,6 +53,7 @@ export async function openItem(
   header: Header,
   keyId: string,
   cipherText: string,
+  opening?: Opening,
 ): Promise<Opened | OpenFailure> {
   const { primitives } = vault;
   const [format, first = '', second] = cipherText.split(':', 3);
@@ -61,29 +63,39 @@ export async function openItem(
 
   const [noteKey, box] = second === undefined ? [null, first] : [first, second];
   const key = noteKey === null ? master : await unwrap(primitives, master, header.id, noteKey);
-  const plain = key && (await openBox(primitives, key, labelOf(header, keyId), box));
-  return plain ? { content: fromJsonBytes(plain), noteKey } : 'tampered';
+  if (!key) return 'tampered';
+  const content = await openContent({ primitives, key }, labelOf(header, keyId), box, {
+    ...opening,
+    id: header.id,
+  });
+  return content === undefined ? 'tampered' : { content, noteKey };
 }
 
 /** A shared item is under its space's key. `keyId` names its owner's master key. */
 export async function sealSharedNote(
-  cipher: JsonCipher,
+  cipher: ContentKey,
   header: Header,
   keyId: string,
   content: unknown,
+  sealing?: Sealing,
 ): Promise<string> {
-  return `${FORMAT}:${await cipher.seal(labelOf(header, keyId), content)}`;
+  const label = labelOf(header, keyId);
+  return `${FORMAT}:${await sealContent(cipher, label, content, { ...sealing, id: header.id })}`;
 }
 
 export async function openSharedNote(
-  cipher: JsonCipher,
+  cipher: ContentKey,
   header: Header,
   keyId: string,
   cipherText: string,
+  opening?: Opening,
 ): Promise<Opened | OpenFailure> {
   const [format, box = ''] = cipherText.split(':', 2);
   if (format !== FORMAT) return 'tampered';
-  const content = await cipher.open(labelOf(header, keyId), box);
+  const content = await openContent(cipher, labelOf(header, keyId), box, {
+    ...opening,
+    id: header.id,
+  });
   return content === undefined ? 'tampered' : { content, noteKey: null };
 }
 

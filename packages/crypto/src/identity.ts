@@ -1,7 +1,7 @@
 import { ed25519, x25519 } from '@noble/curves/ed25519.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { Keyring } from '@shn/protocol';
-import { KEY_BYTES, type Bytes, type Primitives } from './primitives';
+import { KEY_BYTES, type Bytes, sha256Of, type Primitives } from './primitives';
 
 /** An X25519 key for receiving note keys and an Ed25519 key for signing, in base64. */
 export type KeyPairHalves = Keyring['publicKeys'];
@@ -34,8 +34,7 @@ export function fingerprintOf(
   primitives: Primitives,
   { encryption, signing }: KeyPairHalves,
 ): string {
-  const hash = primitives.createSha256();
-  for (const key of [encryption, signing]) hash.update(primitives.fromBase64(key));
-  const digits = bytesToHex(hash.digest().subarray(0, FINGERPRINT_BYTES));
+  const keys = [encryption, signing].map((key) => primitives.fromBase64(key));
+  const digits = bytesToHex(sha256Of(primitives, ...keys).subarray(0, FINGERPRINT_BYTES));
   return digits.toUpperCase().replace(/.{4}(?!$)/g, '$& ');
 }

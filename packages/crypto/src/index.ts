@@ -2,6 +2,7 @@ export { bytesToHex as toHex } from '@noble/hashes/utils.js';
 export * from './adapters/node-style';
 export * from './adapters/secrets';
 export * from './adapters/web';
+export * from './content';
 export * from './envelope';
 export * from './file-cipher';
 export * from './identity';

@@ -1,11 +1,11 @@
 import { fromJsonBytes, openBox, sealBox, toJsonBytes, type Label } from './box';
 import type { AesKey, Primitives } from './primitives';
 
-/** Puts JSON values in boxes under one key. */
+/** Puts JSON values in boxes under one key, as they are. It is also a key for `sealContent`. */
 export class JsonCipher {
   constructor(
-    private readonly primitives: Primitives,
-    private readonly key: AesKey,
+    readonly primitives: Primitives,
+    readonly key: AesKey,
   ) {}
 
   /** `key` is in base64. */

@@ -35,3 +35,9 @@ export interface KeyStore {
   load(id: string): Promise<AesKey | null>;
   forget(id: string): Promise<void>;
 }
+
+export function sha256Of(primitives: Primitives, ...parts: Bytes[]): Bytes {
+  const hash = primitives.createSha256();
+  for (const part of parts) hash.update(part);
+  return hash.digest() as Bytes;
+}

@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './admin';
 export * from './answers';
+export * from './chunks';
 export * from './content-policy';
 export * from './errors';
 export * from './events';

@@ -54,7 +54,11 @@ export const itemWriteSchema = z
   )
   .refine(({ keyId, cipherText }) => !keyId || cipherText, 'A keyId needs cipherText');
 
-const pushedItemSchema = itemWriteSchema.safeExtend({ id: idSchema });
+const pushedItemSchema = itemWriteSchema.safeExtend({
+  id: idSchema,
+  /** Its `cipherText` only names the chunks that the item's current revision has. */
+  isOutline: z.boolean().optional(),
+});
 export type PushedItem = z.infer<typeof pushedItemSchema>;
 
 export const itemSchema = z.object({
@@ -76,6 +80,8 @@ export const cursorSchema = z.string().max(200);
 export const deltaQuerySchema = z.object({
   cursor: cursorSchema.optional(),
   scale: z.coerce.number().int().min(1).max(LIMITS.pageScale).default(1),
+  /** Large encrypted items may then come as outlines. */
+  outlines: z.literal('1').optional(),
 });
 export type DeltaQuery = z.infer<typeof deltaQuerySchema>;
 
@@ -147,6 +153,8 @@ export const writeResultSchema = z.discriminatedUnion('status', [
   z.object({ id: idSchema, status: z.literal('stored'), revision: z.int(), storedAt: z.string() }),
   /** The server holds another revision; the delta feed brings it. */
   z.object({ id: idSchema, status: z.literal('conflict') }),
+  /** An outline named a chunk that the server lacks, so the item must be sent whole. */
+  z.object({ id: idSchema, status: z.literal('incomplete') }),
   z.object({
     id: idSchema,
     status: z.literal('refused'),

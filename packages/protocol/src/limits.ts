@@ -12,6 +12,10 @@ export const LIMITS = {
   /** Room for the largest item in base64, so that whatever synced in the clear can be sealed. */
   cipherTextBytes: 17 * MB,
   requestBytes: 18 * MB,
+  /** Sealed content is padded to keep within this ratio, so limits on what is sent also bound what it unpacks to. */
+  compression: 8,
+  /** More than the largest item has, if every chunk is of the smallest size. */
+  chunksPerItem: 32_768,
   notebookDepth: 100,
   /** A search ignores what follows. SQLite limits the depth of an expression. */
   query: { characters: 2000, terms: 64 },

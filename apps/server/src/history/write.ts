@@ -18,6 +18,8 @@ import { thinNote } from './thin';
 const ROW_BYTES = 200;
 /** A box is base64, and a conversion adds a field. */
 const SEALING = { factor: 1.5, bytes: 200 };
+/** Decrypting undoes the base64 and the compression. */
+const UNSEALING = { ...SEALING, factor: (LIMITS.compression * 3) / 4 };
 
 /** A note whose history the writer may add to. */
 interface Target extends HistoryAccess {
@@ -117,7 +119,8 @@ export function convertVersions(
       const row = await table.findVersion(tx, { owner_id: userId, item_id: noteId, id });
       if (!row || row.key_id === (keyId ?? null)) continue;
       const columns = form && columnsOf(form, row.audience);
-      if (columns && columns.bytes > row.bytes * SEALING.factor + SEALING.bytes)
+      const growth = keyId ? SEALING : UNSEALING;
+      if (columns && columns.bytes > row.bytes * growth.factor + growth.bytes)
         throw new ApiError('too-large', 'A version must not grow by more than its sealing');
       await (columns ? table.updateVersion(tx, row, columns) : table.deleteVersions(tx, row, [id]));
     }

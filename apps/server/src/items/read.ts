@@ -10,12 +10,13 @@ import { listLinks } from '../tables/links';
 import { findPageEnd, findWithdrawn } from '../tables/memberships';
 import { listShutNotes } from '../tables/shut-notes';
 import { keyringOf, readUser } from '../tables/users';
+import { withOutlines } from './outlines';
 
 /** One page of a user's feed, as the JSON of a `Delta`. */
 export async function readDeltaJson(
   { db, now, filesFolder }: Context,
   userId: string,
-  { cursor, scale }: DeltaQuery,
+  { cursor, scale, outlines }: DeltaQuery,
 ): Promise<string> {
   const after = await checkCursor(db, userId, cursor);
   const head = await readHead(db, userId);
@@ -40,7 +41,7 @@ export async function readDeltaJson(
     keyring: keyringOf(await readUser(db, userId)),
   };
   return withRawFields(page, {
-    items: `[${rows.map((row) => itemJson(row, userId)).join(',')}]`,
+    items: `[${(outlines ? withOutlines(rows) : rows).map((row) => itemJson(row, userId)).join(',')}]`,
     invitations: page.hasMore ? null : await readInvitationsJson(db, userId),
   });
 }

@@ -1,8 +1,10 @@
 import compress from '@fastify/compress';
 import { batchSchema, deltaQuerySchema, idParamsSchema, itemWriteSchema } from '@shn/protocol';
+import { chunkRequestSchema, type ChunkAnswer } from '@shn/protocol';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Context } from '../context/context';
 import { ApiError } from '../http/api-error';
+import { readChunks } from './outlines';
 import { readDeltaJson, readItemJson } from './read';
 import { writeItems } from './write';
 
@@ -36,6 +38,14 @@ export const itemRoutes: FastifyPluginAsyncZod<Context> = async (app, context) =
     if (!json) throw new ApiError('not-found', 'There is no such item');
     return reply.type('application/json').send(json);
   });
+
+  app.post(
+    '/items/:id/chunks',
+    { schema: { params: idParamsSchema, body: chunkRequestSchema } },
+    async ({ caller, params, body }): Promise<ChunkAnswer> => ({
+      chunks: await readChunks(context.db, caller.userId, params.id, body.names),
+    }),
+  );
 
   app.put(
     '/items/:id',

@@ -21,6 +21,7 @@ import { lockUsers, readActiveKeyId } from '../tables/users';
 import { deleteVersionsOf } from '../tables/versions';
 import { findRefusal, isSomeoneElses, type Stored, type Write } from './rights';
 import { loadWrites } from './load-writes';
+import { fillOutlines } from './outlines';
 
 interface Accepted {
   row: ItemRow;
@@ -53,7 +54,7 @@ export async function writeItems(
     const readUpTo = await checkCursor(tx, userId, cursor);
     const keyId = await readActiveKeyId(tx, userId);
     const hadReadEverything = readUpTo === (await readHead(tx, userId)).position;
-    const writes = await loadWrites(tx, userId, items);
+    const writes = await fillOutlines(tx, userId, await loadWrites(tx, userId, items));
     if (writes.some((write) => !isSomeoneElses(write) && write.item.keyId !== keyId))
       throw keysChanged();
 
@@ -114,6 +115,7 @@ function judge(write: Write, userId: string, now: string): Verdict {
       return { result: { id, status: 'conflict' } };
   }
 
+  if (item.isOutline) return { result: { id, status: 'incomplete' } };
   const content = serialise(item.content);
   if (content === undefined) return refuse(id, 'invalid-request');
   const bytes = Buffer.byteLength(content ?? item.cipherText ?? '');

@@ -13,6 +13,7 @@ import {
 } from '@shn/crypto';
 import type { Keyring } from '@shn/protocol';
 import { EXPECTED_HISTORY, readHistoryVectors } from './read-history-vectors';
+import { EXPECTED_PACKED, readPackedVectors } from './read-packed-vectors';
 import { EXPECTED_SHARING, readSharingVectors } from './read-sharing-vectors';
 import vectors from './vectors.json' with { type: 'json' };
 
@@ -31,6 +32,7 @@ export const EXPECTED_VECTORS = {
   forgottenKey: null,
   sharing: EXPECTED_SHARING,
   history: EXPECTED_HISTORY,
+  packed: EXPECTED_PACKED,
 };
 
 /** Gives plain data, so that it can also run inside a browser. */
@@ -68,6 +70,7 @@ export async function readVectors(crypto: Primitives, keyStore: KeyStore): Promi
     forgottenKey: await keyStore.load(keyring.keyId),
     sharing: await readSharingVectors(vault),
     history: await readHistoryVectors(vault),
+    packed: await readPackedVectors(vault),
   };
 }
 

@@ -1,5 +1,5 @@
 import { inWorkers, openItem, openSharedNote } from '@shn/crypto';
-import type { Opened, OpenFailure } from '@shn/crypto';
+import type { ChunkSource, Opened, OpenFailure, Opening } from '@shn/crypto';
 import type { Item } from '@shn/protocol';
 import {
   isFilingId,
@@ -27,7 +27,11 @@ export interface OpenedItem extends Incoming {
 export interface OpenOptions {
   /** Takes items in the clear, and moves into shared notebooks, at their word, even with encryption on. */
   trustsPlain?: boolean;
+  /** By item, for those that are outlines. */
+  sources?: Map<string, ChunkSource>;
 }
+
+type ReadOptions = OpenOptions & Opening;
 
 const PROBLEMS: Record<OpenFailure, ReadProblem> = {
   'unknown-key': 'unverified',
@@ -69,7 +73,9 @@ export async function openItems(
     const isUnderSpentKey = space
       ? space.access?.spentEpochs.includes(item.epoch ?? '')
       : isUnderDormantKey(item.id, reading, knowledge);
-    const version = await read(item, reading, keys, cipherOf, options);
+    const source = options.sources?.get(item.id);
+    const opening = { ...options, source, giveWay: store.giveWay };
+    const version = await read(item, reading, keys, cipherOf, opening);
     // A member is shown no roster of an item in a shared notebook.
     const access = space && isBorrowed ? undefined : own.access;
     return {
@@ -100,7 +106,7 @@ async function read(
   reading: Reading,
   keys: Keys,
   cipherOf: CipherOf,
-  options: OpenOptions,
+  options: ReadOptions,
 ) {
   if (reading === 'own') return readOwn(item, keys, options);
   if (reading === 'plain') return toVersion(item, item.content, { keyId: null, noteKey: null });
@@ -108,16 +114,16 @@ async function read(
   const { keyId, cipherText } = item;
   if (!keyId || !cipherText) return 'tampered';
   const cipher = await cipherOf(reading.spaceKey);
-  return fromOpened(item, keyId, await openSharedNote(cipher, item, keyId, cipherText));
+  return fromOpened(item, keyId, await openSharedNote(cipher, item, keyId, cipherText, options));
 }
 
-async function readOwn(item: Item, keys: Keys, { trustsPlain }: OpenOptions) {
+async function readOwn(item: Item, keys: Keys, options: ReadOptions) {
   const { keyId, cipherText } = item;
   if (keyId && cipherText) {
     if (!keys.vault) return 'locked';
-    return fromOpened(item, keyId, await openItem(keys.vault, item, keyId, cipherText));
+    return fromOpened(item, keyId, await openItem(keys.vault, item, keyId, cipherText, options));
   }
-  if (!expectsPlain(keys) && !trustsPlain) return 'unverified';
+  if (!expectsPlain(keys) && !options.trustsPlain) return 'unverified';
   return toVersion(item, item.content, { keyId: null, noteKey: null });
 }
 

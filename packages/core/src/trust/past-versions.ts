@@ -1,7 +1,7 @@
 // The envelope of a version in History. docs/security.md has its format.
-import { epochOf, JsonCipher, labelOfVersion } from '@shn/crypto';
+import { epochOf, JsonCipher, labelOfVersion, openContent, sealContent } from '@shn/crypto';
 import type { VersionForm, VersionHeader } from '@shn/protocol';
-import { CoreError } from '../model';
+import { CoreError, type GiveWay } from '../model';
 import type { Queries } from '../store';
 import { expectsPlain, type Keys } from './keychain';
 import {
@@ -50,6 +50,7 @@ export async function sealVersion(
   spaces: Spaces,
   header: VersionHeader,
   content: unknown,
+  giveWay: GiveWay,
 ): Promise<VersionForm> {
   const { present } = spaces;
   const spaceKeyId = present?.roster?.seal?.keyId;
@@ -61,10 +62,15 @@ export async function sealVersion(
   const spaceKey = hasReader(spaces, header) && !needsReissue(present) && present?.spaceKey;
   if (spaceKey && spaceKeyId === keyId) {
     const cipher = await JsonCipher.of(primitives, spaceKey);
-    return { keyId, epoch: epochOf(spaceKey), data: await cipher.seal(label, content) };
+    return {
+      keyId,
+      epoch: epochOf(spaceKey),
+      data: await sealContent(cipher, label, content, { giveWay }),
+    };
   }
   if (!vault || isBorrowing(present)) throw new CoreError('locked');
-  return { keyId, data: await new JsonCipher(primitives, vault.master).seal(label, content) };
+  const master = { primitives, key: vault.master };
+  return { keyId, data: await sealContent(master, label, content, { giveWay }) };
 }
 
 export interface OpenedVersion {
@@ -81,6 +87,7 @@ export async function openVersion(
   keys: Keys,
   spaces: Spaces,
   version: VersionHeader & VersionForm,
+  giveWay: GiveWay,
 ): Promise<OpenedVersion> {
   const { present, named } = spaces;
   const { keyId, epoch, data } = version;
@@ -89,7 +96,8 @@ export async function openVersion(
     return { content: parseJson(data), doubt: isExpected ? null : 'plain' };
   }
   const cipher = await findCipher(keys, spaces, keyId, epoch);
-  const content = await cipher?.open(labelOfVersion(version, keyId), data);
+  const label = labelOfVersion(version, keyId);
+  const content = cipher ? await openContent(cipher, label, data, { giveWay }) : undefined;
   return { content, doubt: epoch !== undefined && named !== present ? 'other-space' : null };
 }
 

@@ -1,6 +1,6 @@
-import { inWorkers, sealItem, sealSharedNote, type KeyedRoster } from '@shn/crypto';
+import { inWorkers, sealItem, sealSharedNote, type KeyedRoster, type Sealing } from '@shn/crypto';
 import type { PushedItem } from '@shn/protocol';
-import { CoreError, idsOf, type NoteFile, type Version } from '../model';
+import { CoreError, idsOf, type NoteFile, type Payload, type Version } from '../model';
 import type { Store } from '../store';
 import { cachingCiphers, type CipherOf } from './ciphers';
 import type { Keys } from './keychain';
@@ -12,12 +12,16 @@ export interface Outgoing {
   version: Version;
 }
 
-/** Turns versions into items for the wire. Of their files, the server is told only of those `vouched` for. */
+/**
+ * Turns versions into items for the wire. Of their files, the server is told only of those `vouched` for.
+ * A large item that has a payload in `bases`, which the server holds, may go as an outline.
+ */
 export async function sealItems(
   store: Store,
   versions: Version[],
   vouched: Set<NoteFile>,
   keys: Keys,
+  bases: Map<string, Payload | null>,
 ): Promise<Outgoing[]> {
   const { mode, vault, outgoing } = keys;
   if (!outgoing) throw new CoreError('locked');
@@ -27,19 +31,20 @@ export async function sealItems(
 
   return inWorkers(versions, async (version): Promise<Outgoing> => {
     await store.giveWay();
+    const sealing = { base: bases.get(version.id), giveWay: store.giveWay };
     const access = rosters.get(version.spaceId ?? version.id);
     if (access?.roster) {
       const isInOldForm = (access.roster.seal?.keyId ?? null) !== outgoing.keyId;
       if (access.role === 'owner' && isInOldForm) throw new CoreError('keys-changed');
       const serverSerial = rosters.get(version.id)?.serverSerial ?? 0;
       const space = { ...access, roster: access.roster, serverSerial };
-      return sealShared(version, vouched, cipherOf, space);
+      return sealShared(version, vouched, cipherOf, space, sealing);
     }
     const header = headerOf({ ...version, spaceId: null }, vouched);
     if (mode === 'off') return inTheClear(header, version);
     if (!vault) throw new CoreError('locked');
     const { payload, noteKey: former } = version;
-    const { keyId, cipherText, noteKey } = await sealItem(vault, header, payload, former);
+    const { keyId, cipherText, noteKey } = await sealItem(vault, header, payload, former, sealing);
     const sent = { ...version, keyId, noteKey, epoch: null };
     return { item: { ...header, keyId, cipherText }, version: sent };
   });
@@ -54,6 +59,7 @@ export async function sealShared(
   vouched: Set<NoteFile>,
   cipherOf: CipherOf,
   { role, roster, spaceKey, serverSerial }: KeyedRoster & Pick<Access, 'role' | 'serverSerial'>,
+  sealing?: Sealing,
 ): Promise<Outgoing> {
   const ownerId = role === 'owner' ? undefined : roster.owner.userId;
   const epoch = version.spaceId ? roster.seal?.epoch : undefined;
@@ -61,7 +67,8 @@ export async function sealShared(
   if (!roster.seal) return inTheClear(header, version);
   if (!spaceKey) throw new CoreError('locked');
   const { keyId } = roster.seal;
-  const cipherText = await sealSharedNote(await cipherOf(spaceKey), header, keyId, version.payload);
+  const cipher = await cipherOf(spaceKey);
+  const cipherText = await sealSharedNote(cipher, header, keyId, version.payload, sealing);
   const sent = { ...version, keyId, noteKey: null, epoch: epoch ?? null };
   return { item: { ...header, keyId, cipherText }, version: sent };
 }

@@ -44,9 +44,9 @@ async function convert({ store }: Parts, keys: Keys, version: WireVersion) {
   const { noteId, id, keyId } = version;
   const spaces = await store.read((db) => loadSpaces(db, version));
   const sealing = async (content: object) => [
-    { noteId, id, form: await sealVersion(keys, spaces, version, content) },
+    { noteId, id, form: await sealVersion(keys, spaces, version, content, store.giveWay) },
   ];
-  const { content, doubt } = await openVersion(keys, spaces, version);
+  const { content, doubt } = await openVersion(keys, spaces, version, store.giveWay);
   const isOpen = typeof content === 'object' && content !== null;
   if (isOpen && !doubt) return sealing(content);
 

@@ -47,7 +47,7 @@ async function openAll({ store, keychain }: Parts, versions: WireVersion[]): Pro
     await store.giveWay();
     const { noteId, baseId } = wire;
     const spaces = await store.read((db) => loadSpaces(db, wire));
-    const { content, doubt } = await openVersion(keys, spaces, wire);
+    const { content, doubt } = await openVersion(keys, spaces, wire, store.giveWay);
     const base = baseId
       ? (fetched.get(baseId)?.text ??
         (await store.read((db) => rows.loadVersionByUid(db, noteId, baseId))))

@@ -82,7 +82,7 @@ async function pack(store: Store, keys: Keys, due: rows.ListedVersion[]): Promis
     });
 
     header.baseId = base?.uid;
-    const form = await sealVersion(keys, spaces, header, base ? part : whole);
+    const form = await sealVersion(keys, spaces, header, base ? part : whole, store.giveWay);
     const { replacedAt, removedAt, body } = version;
     const removalAge = removedAt === null ? undefined : ageOf(removedAt, now);
     const facts = { age: ageOf(replacedAt, now), removalAge, length: body.length };

@@ -14,6 +14,7 @@ import { takeInInvitations } from '../state/invitations';
 import { takeInLinks } from '../state/public-links';
 import { takeInShutNotes } from '../state/shut-notes';
 import type { SyncRun } from '../state/sync-run';
+import { findOutlines, OutlineInDoubt } from './outlines';
 import { takeIn } from './take-in';
 import { withdraw } from './withdraw';
 
@@ -21,16 +22,19 @@ import { withdraw } from './withdraw';
 const pageSchema = deltaSchema.extend({ items: z.array(z.unknown()) });
 
 /** Takes in everything new from the server. Returns the server's time. */
-export async function pull({ store, server, account, keychain, report }: SyncRun): Promise<Date> {
+export async function pull(run: SyncRun): Promise<Date> {
+  const { store, server, account, keychain, report } = run;
+  const start = await store.read(readCursor);
+  // A first sync has no earlier versions to take chunks from.
+  let takesOutlines = !!start;
   const fetchPage = (cursor: string, done: number) => {
-    const query = { cursor, scale: batchScale(done) };
+    const query = { cursor, scale: batchScale(done), outlines: takesOutlines ? 1 : undefined };
     const page = server.json('/items/delta', pageSchema, { query });
     // It may fail while the page before it is being stored; the loop meets the error in its turn.
     page.catch(store.log.failed('fetching changes'));
     return page;
   };
 
-  const start = await store.read(readCursor);
   let cursor = start;
   let next = fetchPage(cursor, 0);
   for (let done = 0; ;) {
@@ -40,15 +44,23 @@ export async function pull({ store, server, account, keychain, report }: SyncRun
     const shown = { account, keyring: page.keyring, isFromStart: !cursor };
     const keys = await keychain.takeIn(shown, (tx) => checkAnswerIsCurrent(tx, cursor));
     if (page.cursor !== cursor) {
-      const opened = await openItems(store, items, keys);
-      await store.write(async (tx) => {
-        await advanceCursor(tx, cursor, page.cursor);
-        await recordLost(tx, idsOf(page.withdrawn ?? []), 'revoked');
-        await withdraw(tx, page.withdrawn ?? []);
-        await takeInLinks(tx, { ...page, items });
-        await takeInNames(tx, page.people);
-        await takeIn(tx, opened, keys);
-      });
+      const sources = takesOutlines ? await findOutlines(run, items) : undefined;
+      const opened = await openItems(store, items, keys, { sources });
+      try {
+        await store.write(async (tx) => {
+          await advanceCursor(tx, cursor, page.cursor);
+          await recordLost(tx, idsOf(page.withdrawn ?? []), 'revoked');
+          await withdraw(tx, page.withdrawn ?? []);
+          await takeInLinks(tx, { ...page, items });
+          await takeInNames(tx, page.people);
+          await takeIn(tx, opened, keys, sources);
+        });
+      } catch (error) {
+        if (!(error instanceof OutlineInDoubt)) throw error;
+        takesOutlines = false;
+        next = fetchPage(cursor, done);
+        continue;
+      }
     }
     if (!page.hasMore) {
       await takeInShutNotes(store, page.shut);

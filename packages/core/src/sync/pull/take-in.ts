@@ -8,11 +8,17 @@ import { loadPending } from '../../store/outbox';
 import { dropQuarantined, loadRosters, membersOf, type Keys } from '../../trust';
 import type { OpenedItem } from '../../trust/open';
 import { apply } from './apply';
+import { checkOutlines, type Outlines } from './outlines';
 import { endAbsorbedSpaces, storeRosters } from './store-rosters';
 import { findVouchedMoves, retryWaitingMoves } from './vouched-moves';
 
 /** Takes in items from the server: reads what the device has, asks `plan`, and has `apply` act. */
-export async function takeIn(tx: Transaction, opened: OpenedItem[], keys: Keys): Promise<void> {
+export async function takeIn(
+  tx: Transaction,
+  opened: OpenedItem[],
+  keys: Keys,
+  outlines?: Outlines,
+): Promise<void> {
   if (opened.length === 0) return;
   const ids = opened.map(({ item }) => item.id);
   await storeRosters(tx, opened);
@@ -45,6 +51,7 @@ export async function takeIn(tx: Transaction, opened: OpenedItem[], keys: Keys):
     };
     return plan({ version: before.get(id), pending: pending.get(id) }, judged, trust, tools);
   });
+  checkOutlines(actions.flat(), outlines);
   const borrowed = new Set(opened.filter((it) => it.isBorrowed).map(({ item }) => item.id));
   const waiting = new Set(
     actions.flat().flatMap((it) => (it.kind === 'quarantine' ? it.item.id : [])),

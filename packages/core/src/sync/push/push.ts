@@ -11,6 +11,7 @@ import { forgetConflictBases } from '../pull/conflict-copies';
 import { advanceCursor, readCursor } from '../state/cursor';
 import type { SyncRun } from '../state/sync-run';
 import { WAITING_ITEMS } from '../state/waiting';
+import { loadBasesOnServer, markingOutline } from './outlines';
 
 /** Sends the outbox. Stops at `behind` when the server has versions that must be merged first. */
 export async function push({
@@ -22,6 +23,7 @@ export async function push({
   const total = await store.read((db) => outbox.countSendable(db, WAITING_ITEMS));
   if (total === 0) return 'done';
   let maxBytes = LIMITS.batchBytes;
+  const mustGoWhole = new Set<string>();
 
   for (let done = 0; ;) {
     const { batch, cursor } = await store.write(async (tx) => {
@@ -39,11 +41,15 @@ export async function push({
     const keys = await keychain.current();
     if (!keys.outgoing || keys.state.needsPublishing) return 'behind';
     const vouched = await store.read((db) => findVouchedFiles(db, batch));
-    const outgoing = await sealItems(store, batch, vouched, keys);
+    const bases = await loadBasesOnServer(
+      store,
+      batch.filter(({ id }) => !mustGoWhole.has(id)),
+    );
+    const outgoing = await sealItems(store, batch, vouched, keys, bases);
 
     let answer: BatchResult;
     try {
-      const json = { cursor, items: outgoing.map(({ item }) => item) };
+      const json = { cursor, items: outgoing.map(({ item }) => markingOutline(item)) };
       answer = await server.post('/items/batch', batchResultSchema, json);
     } catch (error) {
       if (!hasCode(error, 'too-large', 'invalid-request')) throw error;
@@ -58,7 +64,11 @@ export async function push({
       await takeResults(tx, outgoing, answer);
     });
     if (answer.results.some(needsPull)) return 'behind';
-    done += batch.length;
+    const incomplete = idsOf(answer.results.filter(({ status }) => status === 'incomplete'));
+    if (incomplete.some((id) => !bases.has(id)))
+      throw new CoreError('server-error', { detail: 'it called a whole item incomplete' });
+    for (const id of incomplete) mustGoWhole.add(id);
+    done += batch.length - incomplete.length;
     if (done < total) report({ done, total });
   }
 }
