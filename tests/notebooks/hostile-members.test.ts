@@ -95,6 +95,7 @@ describe.each(FORMS)('the editor of a %s notebook', (form) => {
     await owner.edit(listId, `[](:/${fileId}) What is this?`);
     for (const notebookId of [null, homeId]) {
       await owner.core.notes.move([listId, soupId], notebookId);
+      await owner.edit(listId, `${await owner.bodyOf(listId)}?`);
       await syncInTurn(owner, ben);
     }
 

@@ -78,8 +78,8 @@ export const payloadSchemas = {
     /** The note's `dailyDate` when its owner first shared it. Editors can write that, but not this. */
     sharedDay: z.string().optional(),
     /**
-     * The shared notebook that its owner has moved it into; several after moves made apart. Every member
-     * can seal an item as being in there, but none can write this.
+     * The shared notebook that its owner has moved it into; none once it has left, and several after moves
+     * made apart. Every member can seal an item as being in there, but none can write this.
      */
     movedInto: z.array(z.string()).optional(),
     /** On an imported note, its id in the export that it came from. */

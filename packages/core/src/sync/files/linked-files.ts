@@ -1,6 +1,6 @@
 import { idsOf, ofType, type Content, type NoteFile, type NotePayload } from '../../model';
 import { mentionedIds } from '../../model/file-links';
-import { setOf, spaceOf, sql, type Before, type Queries } from '../../store';
+import { fieldOf, setOf, spaceOf, sql, type Before, type Queries } from '../../store';
 import { isBorrowing, loadAccessesAfter } from '../../trust';
 import { filesWhere, IS_ON_LOAN, loadFiles } from './file-rows';
 
@@ -40,6 +40,10 @@ export async function withLinkedFiles(
   const onLoan = new Set(await db.ids(filesWhere(sql`id IN ${setOf(everyId)} AND ${IS_ON_LOAN}`)));
   const isAnyPlaced = notes.some(({ payload }) => payload?.place);
   const inSpaces = new Set(isAnyPlaced ? await findInSpaces(db, everyId) : []);
+  const oncePlaced = new Set(
+    await db.column<string>(sql`SELECT id FROM ${setOf(idsOf(notes))} AS note
+      WHERE ${fieldOf(sql`'filing-' || note.id`, 'movedInto')} IS NOT NULL`),
+  );
 
   return edits.map((edit) => {
     if (edit.type !== 'note' || !edit.payload) return edit;
@@ -48,8 +52,9 @@ export async function withLinkedFiles(
     const isBorrowed = isBorrowing(accessOf.get(edit.id));
     // A body that comes with a new state of its document may hold anybody's typing.
     const isMerged = old?.live?.state !== edit.payload.live?.state;
-    const isShared = old && (old.live ?? old.place ?? edit.payload.place);
-    const isOwnLink = (id: string) => !isBorrowed && !(isShared && (isMerged || wasLinked.has(id)));
+    const wasShared = !!old?.live || !!old?.place || oncePlaced.has(edit.id);
+    const isOwnLink = (id: string) =>
+      !isBorrowed && !(wasShared && (isMerged || wasLinked.has(id)));
 
     const kept = edit.payload.files.filter(
       ({ id, isCut }) => linked.has(id) || !(isCut || wasLinked.has(id)),
