@@ -1,5 +1,6 @@
 // Who may do what with a shared notebook and what is in it. tests/sharing has the same for a note.
-import { SOCKET_FORBIDDEN, SOCKET_OUTDATED, SOCKET_UNAUTHORIZED, type Item } from '@shn/protocol';
+import { SOCKET_FORBIDDEN, SOCKET_OUTDATED, SOCKET_UNAUTHORIZED } from '@shn/protocol';
+import { splitChunks, type Item } from '@shn/protocol';
 import { describe, expect, test } from 'vitest';
 import { checkTable, type RoleCase } from '../sharing/role-table';
 import { itemOf } from '../sharing/stand-in';
@@ -38,7 +39,13 @@ async function stage(form: Form) {
   await sharing.share(clubId, BEN, 'edit');
   await acceptAll(ben);
   const fileId = await owner.attach(listId, Buffer.from('photo'));
-  await writeInTurn(owner, listId, `Eggs ${await owner.bodyOf(listId)}`, `[](:/${fileId})`);
+  await writeInTurn(
+    owner,
+    listId,
+    `Eggs ${await owner.bodyOf(listId)}`,
+    `[](:/${fileId})`,
+    `[](:/${fileId}) ${'Long enough for chunks. '.repeat(1000)}`,
+  );
   const former = await itemOf(server, homeId);
   await sharing.unshare(homeId, EMAILS.revoked);
   await owner.core.notes.setTodo(listId, { isTodo: true });
@@ -129,6 +136,9 @@ const CASES: Case[] = [
     expected: [400, 400, 403, ...outside(403)] },
   { route: 'POST /api/items/batch', request: (it, role) => ({ url: '/api/items/batch', body: { items: [put('note')(it, role).body] } }),
     read: (text) => text.includes('"stored"'), expected: [true, true, false, ...outside(false)] },
+  { route: 'POST /api/items/:id/chunks', only: 'encrypted',
+    request: ({ note }) => ({ url: `/api/items/${note.id}/chunks`, body: { names: [splitChunks(note.cipherText ?? '')?.chunks[0]?.name] } }),
+    read: (text) => text.includes('"box"'), expected: [true, true, true, ...outside(false)] },
 
   { route: 'POST /api/history', request: post('/history', ({ version }) => ({ versions: [version] })),
     read: (text) => text.includes('"whole"'), expected: [true, true, false, ...outside(false)] },
