@@ -199,6 +199,20 @@ test('a stranger’s notes arrive up to a limit, and the rest wait to be accepte
   expect(await ben.titles()).toHaveLength(LIMITS.fromStranger.notes + 2);
 });
 
+test('a stranger’s files past the limit come only when opened, or once that person is accepted', async () => {
+  const { owner, ben, noteId } = await company('plain', { ben: 'read' });
+  const half = Buffer.alloc(LIMITS.fromStranger.bytes / 2 + 1);
+  const [opened, other] = [await owner.attach(noteId, half), await owner.attach(noteId, half)];
+  await syncInTurn(owner, ben);
+
+  await ben.core.attachments.fetch(opened);
+  expect([await ben.stateOf(opened), await ben.stateOf(other)]).toEqual(['synced', 'to-download']);
+
+  await ben.core.sharing.share(await ben.add('Thanks'), EMAIL, 'read');
+  await ben.sync();
+  expect(await ben.stateOf(other)).toBe('synced');
+});
+
 test('someone else’s note sorts no later than it arrived', async () => {
   const { owner, ben, noteId } = await company('plain', { ben: 'read' });
   owner.clock.skew(80 * 365 * DAY);

@@ -54,7 +54,6 @@ export function exampleBodies({ email, userId, friend }: Known): Record<string, 
       { type: 'user', noteId: 'note', recipientEmail: friend.email, permission: 'read' },
       { type: 'public', noteId: 'note', expiresAt: '2030-01-01T00:00:00Z' },
     ],
-    'POST /api/shares/files': [{ noteId: 'note', fileIds: ['file'] }],
     'POST /api/shares/reopen': [{ noteIds: ['note'] }],
     'PUT /api/shares/:id': [
       { type: 'public', noteId: 'note', token: 't'.repeat(43), createdAt: time },

@@ -45,7 +45,7 @@ describe.each(FORMS)('a %s note', (form) => {
   });
 
   test('loses no file that a revoked member had yet to upload', async () => {
-    const { owner, ben, noteId } = await company(form, { ben: 'edit' });
+    const { server, owner, ben, noteId } = await company(form, { ben: 'edit' });
     const photo = randomBytes(10);
     const photoId = await ben.attach(noteId, photo);
     await ben.core.sync.now();
@@ -53,7 +53,9 @@ describe.each(FORMS)('a %s note', (form) => {
 
     await syncInTurn(ben, owner);
 
-    expect([await ben.bytesOf(photoId), await owner.bytesOf(photoId)]).toEqual([photo, photo]);
+    // It stays with them, like their unsent text.
+    expect(await (await anotherDevice(server, BEN)).bytesOf(photoId)).toEqual(photo);
+    expect(await owner.stateOf(photoId)).toBe('elsewhere');
     expect((await ben.core.notes.list({ scope: { kind: 'all' } }))[0]?.snippet).toBe('');
   });
 

@@ -13,8 +13,8 @@ interface NoteRecord {
   name: string;
   owner: string;
   past: Past;
-  /** Every file that it has ever listed. */
-  fileIds: Set<string>;
+  /** Every file that it has ever listed, and the account that put it there. */
+  listers: Map<string, string>;
   /** Every shared notebook that it has ever been in. */
   spaceIds: Set<string>;
   invited: Set<string>;
@@ -33,6 +33,8 @@ export class Ledger {
   readonly repeated = new Set<string>();
   readonly notes = new Map<string, NoteRecord>();
   readonly spaces = new Spaces();
+  /** Words that someone has taken off their devices by leaving a share. The server may have the only copy. */
+  readonly leftBehind = new Set<string>();
   /** For each conflict copy, the note that it split from. */
   readonly copies = new Map<string, string>();
   /** Notes that took the typing of an editor which had not seen their note's latest text. */
@@ -128,8 +130,8 @@ export class Ledger {
   /** Whether any note that this account owns, or was ever invited to, has listed the file. */
   mayReadFile(fileId: string, email: string): boolean {
     return [...this.notes.values()].some(
-      ({ owner, invited, spaceIds, fileIds }) =>
-        fileIds.has(fileId) &&
+      ({ owner, invited, spaceIds, listers }) =>
+        listers.has(fileId) &&
         (owner === email ||
           invited.has(email) ||
           [...spaceIds].some((id) => this.spaces.wasInvited(id, email))),
@@ -165,12 +167,12 @@ export class Ledger {
     const note: NoteRecord = this.notes.get(noteId) ?? {
       name: `${this.step.line}.${this.notes.size - this.step.notesBefore}`,
       ...{ owner: this.spaces.ownerOf(spaceId) ?? email, past: new Past() },
-      ...{ fileIds: new Set(), spaceIds: new Set(), invited: new Set(), revoked: new Map() },
+      ...{ listers: new Map(), spaceIds: new Set(), invited: new Set(), revoked: new Map() },
     };
     if (!this.notes.has(noteId) && after?.conflictOf) this.copies.set(noteId, after.conflictOf);
     this.notes.set(noteId, note);
 
-    for (const { id } of after?.files ?? []) note.fileIds.add(id);
+    for (const { id } of after?.files ?? []) if (!note.listers.has(id)) note.listers.set(id, email);
     const members = [...note.invited, ...this.spaces.listInvited(spaceId)];
     for (const word of wordsIn(`${stored.before?.payload?.body} ${after?.body}`))
       for (const member of members) this.sinceInvited.add(`${word} ${member}`);

@@ -41,7 +41,13 @@ function isRefusal(error: unknown): error is CoreError {
       'locked-notes',
       'keys-changed',
     ) ||
-    hasCode(error, 'not-a-notes-server', 'quota-exceeded', 'key-change-unanswered') ||
+    hasCode(
+      error,
+      'not-a-notes-server',
+      'quota-exceeded',
+      'owner-quota-exceeded',
+      'key-change-unanswered',
+    ) ||
     hasCode(
       error,
       'in-shared-notebook',

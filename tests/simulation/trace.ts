@@ -54,9 +54,9 @@ async function describeServer(server: TestServer): Promise<Map<string, string>> 
       parts.filter(Boolean).join(', '),
     );
   }
-  for (const grant of await db.selectFrom('file_grants').selectAll().execute()) {
+  for (const grant of await db.selectFrom('shared_files').selectAll().execute()) {
     const name = `file ${grant.file_id.slice(0, 4)} in note ${short(grant.item_id)}`;
-    state.set(name, `is lent by ${nameOf(grant.holder_id)}`);
+    state.set(name, grant.is_proven ? 'is proven' : 'is unproven');
   }
   for (const { id, keyring } of users) {
     const { keyId, serial, isOn } = JSON.parse(keyring ?? '{}') as Partial<Keyring>;

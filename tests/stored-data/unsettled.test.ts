@@ -1,30 +1,13 @@
 // write-unsettled.ts shows how the profile came to be as it is.
-import { openPorts } from '@shn/cli/platform';
-import { unpackTar } from 'modern-tar/fs';
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
-import { createGunzip } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
-import { TestClock } from '../support/clock';
 import { Device, syncInTurn } from '../support/device';
-import { temporaryFolder } from '../support/folders';
-import { TestNetwork } from '../support/network';
-import { serverIn } from './places';
+import { openPair } from './pairs';
 
 const DAYS = Array.from({ length: 20 }, (_, index) => `Day ${index + 1}`);
 const OTHERS = ['Agreed', 'Edited', 'Lost', 'Stale'];
 
-async function unpacked(name: string): Promise<string> {
-  const folder = temporaryFolder();
-  const file = createReadStream(`tests/stored-data/unsettled-1.4.0/${name}.tar.gz`);
-  await pipeline(file, createGunzip(), unpackTar(folder));
-  return folder;
-}
-
 async function opened() {
-  const server = await serverIn(await unpacked('server'));
-  const [network, clock] = [new TestNetwork(server), new TestClock()];
-  const desk = await Device.on({ ...openPorts(await unpacked('profile')), network, clock });
+  const { server, device: desk } = await openPair('unsettled-1.4.0');
   return { server, desk, phone: await Device.signedIn(server) };
 }
 

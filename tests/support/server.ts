@@ -24,7 +24,7 @@ const SYNCED_TABLES = [
   'items',
   'memberships',
   'feed_marks',
-  'file_grants',
+  'shared_files',
   'invitations',
   'contacts',
   'links',

@@ -22,5 +22,8 @@ export const nameChangeSchema = z.object({ name: displayNameSchema });
 export const foundPersonSchema = personSchema.extend({ name: z.string().optional() });
 export type FoundPerson = z.infer<typeof foundPersonSchema>;
 
-export const namedPersonSchema = foundPersonSchema.pick({ email: true, name: true });
+export const namedPersonSchema = foundPersonSchema.pick({ email: true, name: true }).extend({
+  /** The reader has not accepted this person. */
+  isStranger: z.boolean().optional(),
+});
 export type NamedPerson = z.infer<typeof namedPersonSchema>;

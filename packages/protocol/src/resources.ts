@@ -24,7 +24,7 @@ const byteCount = z.coerce.number().int().min(0);
 export const uploadQuerySchema = z.object({
   offset: byteCount.default(0),
   size: byteCount.optional(),
-  /** Shared notes of the uploader's, separated by commas, whose members may read this copy. */
+  /** Shared notes of one owner, separated by commas. The file goes to that owner, and their members may read it. */
   sharedIn: z.string().optional(),
 });
 export type UploadPart = z.infer<typeof uploadQuerySchema>;
@@ -36,6 +36,8 @@ export const uploadStateSchema = z.object({
   complete: z.boolean(),
   /** The size of a whole copy that is another account's, and that a shared note lets this one read. */
   borrowedBytes: z.int().optional(),
+  /** The shared notes, of those that this account sees, whose members can read it. */
+  sharedIn: z.array(z.string()).optional(),
 });
 export type UploadState = z.infer<typeof uploadStateSchema>;
 

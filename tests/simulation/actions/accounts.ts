@@ -7,7 +7,7 @@ import { answering, type Device } from '../../support/device';
 import { checkAddedNotes } from '../checks/accounts';
 import { syncAndAnswer } from '../settle';
 import type { World } from '../world';
-import { weighted, type Action } from './action';
+import { weighted, type Action, wordsOn } from './action';
 import { listLentFiles, unreliable } from './mishaps';
 
 /** Makes an action that is long or drastic happen only so often. */
@@ -84,6 +84,8 @@ async function moveToNewAccount(world: World, device: Device): Promise<void> {
 async function startAfresh(world: World, emails: string[]): Promise<void> {
   const { server, ledger, accounts } = world;
   for (const id of await listLentFiles(server)) ledger.rolledBackFiles.add(id);
+  const held = new Set((await Promise.all(world.devices.map(wordsOn))).flat());
+  ledger.forget([...ledger.leftBehind].filter((word) => !held.has(word)).join(' '));
   for (const email of emails) {
     await deleteAccount(server.context, (await findUser(server.context.db, email))?.id ?? '');
     await server.addUser(email);

@@ -64,14 +64,18 @@ export const answerFromProxy = ({ random }: World): Promise<Response> =>
 const routeOf = ({ method, url }: Request) =>
   `${method} ${new URL(url).pathname.replace(/\/[^/]{20,}/g, '/:id')}`;
 
-/** The files that some note's members can fetch from the account that lends them. */
+/** The files that some note's members can fetch. */
 export async function listLentFiles({
   context: { db, filesFolder },
 }: TestServer): Promise<string[]> {
-  const grants = await db.selectFrom('file_grants').selectAll().execute();
-  const isThere = (holderId: string, fileId: string) =>
-    FILE_FORMS.some((form) => existsSync(join(filesFolder, holderId, resourceIdOf(fileId, form))));
-  return grants.filter((it) => isThere(it.holder_id, it.file_id)).map(({ file_id }) => file_id);
+  const grants = await db
+    .selectFrom('shared_files')
+    .selectAll()
+    .where('is_proven', '=', 1)
+    .execute();
+  const isThere = (ownerId: string, fileId: string) =>
+    FILE_FORMS.some((form) => existsSync(join(filesFolder, ownerId, resourceIdOf(fileId, form))));
+  return grants.filter((it) => isThere(it.owner_id, it.file_id)).map(({ file_id }) => file_id);
 }
 
 async function backUp({

@@ -1,7 +1,7 @@
 import type { Notebook, Selection } from '@shn/core';
 import type { Device } from '../../support/device';
 import type { World } from '../world';
-import { onNote, type Action, weighted } from './action';
+import { leave, onNote, type Action, weighted } from './action';
 import { unreliable } from './mishaps';
 
 const isShared = ({ id, spaceId }: Notebook) => id === spaceId;
@@ -80,11 +80,7 @@ export const NOTEBOOKS = weighted({
       world.ledger.spaces.revoke(id, email);
     }),
   ],
-  leaveNotebook: [
-    1,
-    // What only the server and the leaver hold is rightly lost if the server is then rolled back.
-    onShared(async (id, { core }, { restoreBackup }) => restoreBackup ?? core.sharing.leave(id)),
-  ],
+  leaveNotebook: [1, onShared(leave)],
   moveIn: [
     3,
     onShared(async (id, device, world) => {

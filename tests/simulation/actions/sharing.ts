@@ -1,7 +1,7 @@
 import type { Device } from '../../support/device';
 import type { Interceptor } from '../../support/network';
 import { socketsOf, type World } from '../world';
-import { onNote, type Action, weighted } from './action';
+import { leave, onNote, type Action, weighted } from './action';
 import { answerFromProxy, unreliable } from './mishaps';
 
 /** A change of who sees a note, on a network that is sound or not. */
@@ -37,13 +37,7 @@ export const SHARING = weighted({
       ledger.revoke(id, email);
     }),
   ],
-  leave: [
-    1,
-    onAudience(async (id, _email, { core }, { restoreBackup }) => {
-      // What only the server and the leaver hold is rightly lost if the server is then rolled back.
-      if (!restoreBackup) await core.sharing.leave(id);
-    }),
-  ],
+  leave: [1, onAudience((id, _email, device, world) => leave(id, device, world))],
   publish: [
     3,
     onAudience(async (id, _email, { core }, { ledger }) => {

@@ -23,10 +23,11 @@ export async function checkFiles(world: World, holdings: Holdings): Promise<void
   const opened = new Set<string>();
   for (const [email, notes] of holdings) {
     for (const { id, filename } of notes.flatMap(({ files }) => files)) {
-      const file = ledger.files.get(id);
-      // Only a former editor may have it then, and it stays in a note of theirs.
-      const mayBeMissing =
-        world.wasRolledBack && file && file.email !== email && !mayWrite(file.email, file.noteId);
+      // A former editor can no longer deliver a file. It stays in a note of theirs.
+      const mayBeMissing = [...ledger.notes].some(([noteId, { owner, listers }]) => {
+        const lister = listers.get(id) ?? owner;
+        return lister !== owner && lister !== email && !mayWrite(lister, noteId);
+      });
       for (const device of accounts.get(email) ?? []) {
         const state = await device.stateOf(id);
         if (state === 'missing' && mayBeMissing) continue;

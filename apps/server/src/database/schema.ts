@@ -124,7 +124,15 @@ export interface Tables {
   };
   /** What a user has decided about the things that another, `owner_id`, shares with them. */
   contacts: { user_id: string; owner_id: string; state: 'accepted' | 'blocked' };
-  /** In whose folder the members of a shared note find each of its files. */
+  /** The files that a shared note has listed. They are in its owner's folder. */
+  shared_files: {
+    owner_id: string;
+    item_id: string;
+    file_id: string;
+    /** Whoever listed it could read it, or a writer has shown that they have it. Members read only these. */
+    is_proven: number;
+  };
+  /** The files of shared notes that 1.4.0 kept in their uploader's folder, and that are still there. */
   file_grants: {
     owner_id: string;
     item_id: string;

@@ -1,36 +1,18 @@
-import { FILE_FORMS, resourceIdOf } from '@shn/protocol';
 import { randomUUID } from 'node:crypto';
-import { copyFile, mkdir } from 'node:fs/promises';
 import type { Context } from '../context/context';
 import { transact } from '../database/transaction';
-import { FileStore } from '../resources/file-store';
-import { recountFiles } from '../resources/quota';
+import { handOverLentFiles } from '../resources/lent-files';
 import { updateFeeds } from '../shares/feeds';
 import { rosterTopic } from '../shares/members';
 import { leaveAll } from '../shares/user-shares';
-import { listLentFiles, passGrantsToOwners } from '../tables/file-grants';
 import { listSharedNotes, updateItem } from '../tables/items';
 import { reassignRevoked } from '../tables/memberships';
 import { lockUsers } from '../tables/users';
 
-/** Takes an account out of other people's notes. The files that it added pass to their owners. */
+/** Takes an account out of other people's notes. What it wrote and attached there stays. */
 export async function leaveShares(context: Context, userId: string): Promise<void> {
-  const { db, filesFolder } = context;
   await leaveAll(context, { userId, sessionId: 'admin' });
-
-  const lent = await listLentFiles(db, userId);
-  const leaving = new FileStore(filesFolder, userId);
-  for (const { owner_id, file_id } of lent) {
-    const heir = new FileStore(filesFolder, owner_id);
-    for (const id of FILE_FORMS.map((form) => resourceIdOf(file_id, form))) {
-      if (!(await leaving.state(id)).complete || (await heir.state(id)).complete) continue;
-      await mkdir(heir.folder, { recursive: true, mode: 0o700 });
-      await copyFile(leaving.pathOf(id), heir.pathOf(id));
-    }
-  }
-  await passGrantsToOwners(db, userId);
-  for (const ownerId of new Set(lent.map(({ owner_id }) => owner_id)))
-    await recountFiles(context, ownerId);
+  await handOverLentFiles(context);
 }
 
 /**

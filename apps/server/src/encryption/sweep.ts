@@ -4,7 +4,6 @@ import type { Context } from '../context/context';
 import { scrubDatabase } from '../database/scrub';
 import { FileStore } from '../resources/file-store';
 import { recountFiles } from '../resources/quota';
-import { listLentFiles } from '../tables/file-grants';
 import { hasItemsNotUnder, listUsedFiles } from '../tables/items';
 import { getUser, keyringOf, readUser, updateUser } from '../tables/users';
 import { listVersionsNotUnder } from '../tables/versions';
@@ -33,8 +32,6 @@ export async function sweep(context: Context, userId: string): Promise<void> {
 /** Spares only the sole complete copy of a file that a note uses. Returns how many went. */
 async function removeOldForms({ db, filesFolder }: Context, userId: string, wanted: FileForm) {
   const [files, used] = [new FileStore(filesFolder, userId), await listUsedFiles(db, userId)];
-  // In someone else's note, a file stays in the form that the note's owner needs.
-  for (const { file_id } of await listLentFiles(db, userId)) used.add(file_id);
   const isComplete = async (id: string) => (await files.state(id)).complete;
 
   let removed = 0;

@@ -13,7 +13,7 @@ import { withoutRemovedText } from '../shares/removed-text';
 import { findPerson } from '../shares/user-shares';
 import { acceptContacts } from '../tables/contacts';
 import { checkCursor, formatCursor, readHead } from '../tables/feed-marks';
-import { grantFiles } from '../tables/file-grants';
+import { recordListings } from '../tables/shared-files';
 import { putItems, type ItemRow } from '../tables/items';
 import { endLinks, listLinks } from '../tables/links';
 import { listOtherReaders } from '../tables/memberships';
@@ -202,7 +202,7 @@ async function store(tx: Db, writerId: string, accepted: Accepted[]): Promise<st
       const memberIds = membersOf(write.row).map((member) => member.userId);
       await acceptContacts(tx, writerId, memberIds);
     }
-    if (write.row.roster ?? write.row.space_id) await grantFiles(tx, write.row, writerId);
+    if (write.row.roster ?? write.row.space_id) await recordListings(tx, write.row, writerId);
   }
   // Writing in someone's note accepts that person, as sharing with them does.
   const owners = new Set(accepted.map(({ row }) => row.owner_id).filter((id) => id !== writerId));

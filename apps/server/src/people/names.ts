@@ -5,6 +5,7 @@ import type { Context } from '../context/context';
 import type { Db } from '../database/schema';
 import { transact } from '../database/transaction';
 import { membersOf, rosterOf } from '../shares/members';
+import { listContacts } from '../tables/contacts';
 import { advanceFeed } from '../tables/feed-marks';
 import { listRosters, type Audience } from '../tables/items';
 import { moveToEndOfFeed } from '../tables/memberships';
@@ -24,7 +25,15 @@ export async function listPeople(
 ): Promise<NamedPerson[]> {
   const ids = new Set([userId, ...items.flatMap(peopleOn).map((person) => person.userId)]);
   const users = await listUsers(db, [...ids]);
-  return users.map(({ email, display_name }) => ({ email, name: display_name ?? undefined }));
+  const contacts = users.length > 1 ? await listContacts(db, userId) : [];
+  const accepted = new Set(
+    contacts.flatMap(({ email, state }) => (state === 'accepted' ? email : [])),
+  );
+  return users.map(({ id, email, display_name }) => ({
+    email,
+    name: display_name ?? undefined,
+    isStranger: id === userId || accepted.has(email) ? undefined : true,
+  }));
 }
 
 /** Everyone whom the user shares with is sent one of their common items again, and so the new name. */

@@ -1,7 +1,10 @@
+import { parseResourceId } from '@shn/protocol';
+import { resolve } from 'node:path';
 import * as z from 'zod';
 import type { Context } from '../context/context';
 import { parseIds } from '../database/schema';
-import { findHolder } from '../tables/file-grants';
+import { FileStore } from '../resources/file-store';
+import { isUnproven } from '../tables/shared-files';
 import { findLinkWithNote, listLinkTerms, type LinkTerms } from '../tables/links';
 import { readActiveKeyId } from '../tables/users';
 
@@ -21,8 +24,8 @@ export interface LinkVersion {
 
 interface PublishedLink extends LinkVersion {
   token: string;
-  /** In whose folder one of the note's files is. Undefined for any other file. */
-  holderOf: (fileId: string) => Promise<string | undefined>;
+  /** Where one of the note's files is, in one form. Undefined for any other, or if it is not there. */
+  pathOf: (resourceId: string) => Promise<string | undefined>;
 }
 export type PublishedPlain = PublishedLink & { note: PlainNote };
 /** What a valid link gives: a plain note as it is now, or the snapshot of an encrypted one. */
@@ -43,12 +46,17 @@ export async function findPublished(
   const row = await findLinkWithNote(db, by, value);
   if (!row || !(await isInForce(context, row))) return null;
 
-  const holderOf = async (fileId: string) => {
-    if (!parseIds(row.file_ids).includes(fileId)) return undefined;
-    if (!row.roster && !row.space_id) return row.owner_id;
-    return findHolder(db, { owner_id: row.owner_id, item_id: row.item_id, file_id: fileId });
+  const pathOf = async (id: string) => {
+    const [{ owner_id, item_id }, file_id] = [row, parseResourceId(id).fileId];
+    if (
+      !parseIds(row.file_ids).includes(file_id) ||
+      (await isUnproven(db, { owner_id, item_id, file_id }))
+    )
+      return undefined;
+    const files = new FileStore(context.filesFolder, owner_id);
+    return (await files.state(id)).complete ? resolve(files.pathOf(id)) : undefined;
   };
-  const common = { linkId: row.id, token: row.token, version: row.lineage, holderOf };
+  const common = { linkId: row.id, token: row.token, version: row.lineage, pathOf };
   if (row.key_id) return row.snapshot ? { ...common, snapshot: row.snapshot } : null;
   const note = contentSchema.safeParse(JSON.parse(row.content ?? 'null')).data;
   return note ? { ...common, note } : null;

@@ -5,7 +5,6 @@ import { setTimeout } from 'node:timers/promises';
 import * as z from 'zod';
 import type { Context } from '../context/context';
 import { enqueue, forgetIfDone, hasFailed, type JobHandler } from '../jobs/queue';
-import { FileStore } from '../resources/file-store';
 import { printToPdf, type Site } from './chromium';
 import { findPublished, imageTypeOf, type PublishedPlain } from './published';
 import { articleOf } from './render-page';
@@ -51,13 +50,12 @@ export const renderPdf: JobHandler = async (context, payload) => {
 
 /** The note's page, its images, and the scripts that draw its diagrams. */
 function siteOf(context: Context, published: PublishedPlain, webFolder: string): Site {
-  const { token, note, holderOf } = published;
+  const { token, note, pathOf } = published;
   const locate = async (path: string) => {
     if (SCRIPTS.includes(path)) return { file: join(webFolder, path), type: 'text/javascript' };
     const image = note.files.find(({ id }) => path === `/s/${token}/files/${id}`);
-    const [type, holder] = image ? [imageTypeOf(image), await holderOf(image.id)] : [];
-    if (!image || !type || !holder) return undefined;
-    return { file: new FileStore(context.filesFolder, holder).pathOf(image.id), type };
+    const [type, file] = image ? [imageTypeOf(image), await pathOf(image.id)] : [];
+    return type && file ? { file, type } : undefined;
   };
 
   return async (path, response) => {

@@ -2,10 +2,9 @@ import staticFiles from '@fastify/static';
 import { parseResourceId } from '@shn/protocol';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyPluginAsync, FastifyReply } from 'fastify';
-import { basename, dirname, resolve } from 'node:path';
+import { basename, dirname } from 'node:path';
 import type { Context } from '../context/context';
 import { INERT_FILE_HEADERS } from '../http/inert-file';
-import { FileStore } from '../resources/file-store';
 import { findPublished, imageTypeOf, type Published } from './published';
 import { articleOf } from './render-page';
 import { requestPdf } from './render-pdf';
@@ -54,12 +53,11 @@ export const publicRoutes: FastifyPluginAsync<Context> = async (app, context) =>
     '/s/:token/files/:id',
     async ({ params: { token, id } }, reply) => {
       const published = await findPublished(context, 'token', token);
-      const { fileId, form } = parseResourceId(id);
+      const { form } = parseResourceId(id);
       const isInItsForm = published && 'snapshot' in published === (form === 'sealed');
-      const holder = isInItsForm && (await published.holderOf(fileId));
-      const files = holder && new FileStore(context.filesFolder, holder);
-      if (!files || !(await files.state(id)).complete) return sendMissing(reply);
-      return reply.headers(headersFor(published, id)).sendFile(id, resolve(files.folder));
+      const path = isInItsForm && (await published.pathOf(id));
+      if (!path) return sendMissing(reply);
+      return reply.headers(headersFor(published, id)).sendFile(id, dirname(path));
     },
   );
 };

@@ -1,5 +1,7 @@
-import { LIMITS, parseResourceId, type UploadPart, type UploadState } from '@shn/protocol';
-import { constants, type Stats } from 'node:fs';
+import { FILE_FORMS, LIMITS, parseResourceId, resourceIdOf } from '@shn/protocol';
+import type { UploadPart, UploadState } from '@shn/protocol';
+import { createHash } from 'node:crypto';
+import { constants, createReadStream, type Stats } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { ApiError } from '../http/api-error';
@@ -30,7 +32,7 @@ export class FileStore {
       throw new ApiError('offset-mismatch', `The next part starts at ${before.received}`);
     }
 
-    await mkdir(this.folder, { recursive: true, mode: 0o700 });
+    await this.create();
     const partialPath = this.#partialPath(id);
     const file = await open(partialPath, constants.O_WRONLY | constants.O_CREAT, 0o600);
     let end = part.offset;
@@ -65,8 +67,36 @@ export class FileStore {
 
   /** Complete or not. */
   async list(): Promise<string[]> {
-    await mkdir(this.folder, { recursive: true, mode: 0o700 });
+    await this.create();
     return (await readdir(this.folder)).map((name) => basename(name, '.partial'));
+  }
+
+  async create(): Promise<void> {
+    await mkdir(this.folder, { recursive: true, mode: 0o700 });
+  }
+
+  /** Whether it has the whole file, plain or sealed. */
+  async hasAnyForm(fileId: string): Promise<boolean> {
+    const states = await Promise.all(
+      FILE_FORMS.map((form) => this.state(resourceIdOf(fileId, form))),
+    );
+    return states.some(({ complete }) => complete);
+  }
+
+  read(id: string): AsyncIterable<Buffer> {
+    return createReadStream(this.pathOf(id));
+  }
+
+  async hash(id: string): Promise<string> {
+    const hash = createHash('sha256');
+    for await (const chunk of this.read(id)) hash.update(chunk);
+    return hash.digest('hex');
+  }
+
+  /** Of a complete file. It takes the place of any part that has the new name. */
+  async rename(from: string, to: string): Promise<void> {
+    await rename(this.pathOf(from), this.pathOf(to));
+    await rm(this.#partialPath(to), { force: true });
   }
 
   async remove(id: string): Promise<void> {

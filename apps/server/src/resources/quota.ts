@@ -27,26 +27,28 @@ export async function roomForHistory(db: Db, userId: string): Promise<number> {
   return room === Infinity ? room : room - (await sumVersionBytes(db, userId));
 }
 
-/** Runs `upload` if the whole file fits, and adds what arrives to the account's running total. */
+/** Runs `upload`, which stores the resource `id` under `name`, if the whole file fits. Counts what arrives. */
 export async function withinQuota<T>(
   { db, filesFolder }: Context,
   userId: string,
-  { id, size }: { id: string; size: number },
+  { id, name, size }: { id: string; name: string; size: number },
   upload: () => Promise<T>,
 ): Promise<T> {
   const files = new FileStore(filesFolder, userId);
   const { fileId, form } = parseResourceId(id);
-  const before = await files.state(id);
+  const before = await files.state(name);
   // While encryption is turned on or off, a file replaces its other form.
   const replaced = await files.state(resourceIdOf(fileId, form === 'plain' ? 'sealed' : 'plain'));
-  const isReplacement = replaced.complete && size <= replaced.received * 1.01 + 1024;
-  const growth = before.complete || isReplacement ? 0 : size - before.received;
+  const isReplacement = name === id && replaced.complete && size <= replaced.received * 1.01 + 1024;
+  const present = await files.state(id);
+  const isThere = before.complete || (present.complete && size <= present.received);
+  const growth = isThere || isReplacement ? 0 : size - before.received;
   if (growth > 0 && growth > (await roomOf(db, userId, 'file')))
     throw new ApiError('quota-exceeded', 'This account has used all of its storage');
   try {
     return await upload();
   } finally {
-    const arrived = (await files.state(id)).received - before.received;
+    const arrived = (await files.state(name)).received - before.received;
     await addToCounter(db, userId, 'file_bytes', arrived);
   }
 }

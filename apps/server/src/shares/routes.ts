@@ -7,7 +7,6 @@ import { createLink, putLink, revokeLink } from '../public/links';
 import { loadOwnItem } from '../tables/items';
 import { listLinks, replaceSnapshot } from '../tables/links';
 import { acceptInvitation, declineInvitation } from './invitations';
-import { lendFiles } from './lend-files';
 import { membersOf } from './members';
 import { reopenNotes } from './reopen';
 import { describeMember, endUserShare, shareWithUser } from './user-shares';
@@ -37,12 +36,6 @@ export function shareRoutes(app: Api, context: Context): void {
       ? shareWithUser(context, caller, body)
       : createLink(context, caller, body));
     return reply.status(201).send(share);
-  });
-
-  const loan = z.object({ noteId: idSchema, fileIds: z.array(idSchema).max(LIMITS.batchItems) });
-  app.post('/shares/files', { schema: { body: loan } }, async ({ caller, body }, reply) => {
-    await lendFiles(context, caller, body.noteId, body.fileIds);
-    return reply.status(204).send();
   });
 
   const settled = z.object({ noteIds: z.array(idSchema).min(1).max(LIMITS.batchItems) });

@@ -7,7 +7,7 @@ import { parseIds, type Db } from '../database/schema';
 import { transact } from '../database/transaction';
 import { ApiError } from '../http/api-error';
 import { acceptContacts } from '../tables/contacts';
-import { grantFiles } from '../tables/file-grants';
+import { recordListings } from '../tables/shared-files';
 import { findInvitedItem, listInvitations } from '../tables/invitations';
 import { loadOwnItem, loadOwnNote, putItems, updateItem, type SizedItem } from '../tables/items';
 import { findShare, listReceived } from '../tables/memberships';
@@ -66,7 +66,7 @@ export async function shareWithUser(
         'That account has a note with this id already, or takes no shares from you',
       );
     }
-    await grantFiles(tx, changed, caller.userId);
+    await recordListings(tx, changed, caller.userId);
     await acceptContacts(tx, caller.userId, [userId]);
     return { changed, result };
   });

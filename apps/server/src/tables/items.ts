@@ -166,9 +166,9 @@ export async function* readOldTrash(
 }
 
 /** The ids of the files that one account's notes list, or that anyone's do. */
-export async function listUsedFiles(db: Db, ownerId?: string): Promise<Set<string>> {
-  const everyones = db.selectFrom('items').select('file_ids').where('file_ids', 'is not', null);
-  const lists = await (ownerId ? everyones.where('owner_id', '=', ownerId) : everyones).execute();
+export async function listUsedFiles(db: Db, ownerId: string): Promise<Set<string>> {
+  const own = db.selectFrom('items').select('file_ids').where('owner_id', '=', ownerId);
+  const lists = await own.where('file_ids', 'is not', null).execute();
   return new Set(lists.flatMap(({ file_ids }) => parseIds(file_ids)));
 }
 

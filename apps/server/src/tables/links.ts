@@ -11,7 +11,7 @@ export type LinkKey = Pick<LinkRow, 'id' | 'owner_id' | 'item_id'>;
 export type LinkTerms = LinkKey & Pick<LinkRow, 'key_id' | 'expires_at'> & { lineage: string };
 type LinkWithNote = LinkTerms &
   Pick<LinkRow, 'token' | 'snapshot'> &
-  Pick<Tables['items'], 'content' | 'file_ids' | 'roster' | 'space_id'>;
+  Pick<Tables['items'], 'content' | 'file_ids'>;
 
 const linksOfItem = sql`SELECT 1 FROM links WHERE links.owner_id = items.owner_id AND links.item_id = items.id`;
 /** Conditions on a row of `items`. An emptied link is the only sign that an encrypted note is in Trash. */
@@ -58,9 +58,7 @@ export function findLinkWithNote(
   value: string,
 ): Promise<LinkWithNote | undefined> {
   const link = linksWithNotes(db).where(`links.${by}`, '=', value);
-  return link
-    .select(['token', 'snapshot', 'content', 'file_ids', 'roster', 'space_id'])
-    .executeTakeFirst();
+  return link.select(['token', 'snapshot', 'content', 'file_ids']).executeTakeFirst();
 }
 
 export function listLinkTerms(db: Db, ids: string[]): Promise<LinkTerms[]> {

@@ -6,15 +6,13 @@ import { recountFiles } from '../resources/quota';
 import { listUsedFiles } from '../tables/items';
 import { listUsers } from '../tables/users';
 
-/** Removes each file, whole or not, that no note has listed for 30 days. */
+/** Removes each file, whole or not, that no note of its owner's has listed for 30 days. */
 export async function purgeFiles(context: Context): Promise<void> {
   const { db, now, filesFolder } = context;
   const cutoff = new Date(now().getTime() - LIMITS.trashDays * DAY_MS).toISOString();
-  // By anyone: a shared note may list a file that another account uploaded.
-  const used = await listUsedFiles(db);
 
   for (const { id: user_id } of await listUsers(db)) {
-    const files = new FileStore(filesFolder, user_id);
+    const [files, used] = [new FileStore(filesFolder, user_id), await listUsedFiles(db, user_id)];
     const rows = await db
       .selectFrom('unused_files')
       .selectAll()

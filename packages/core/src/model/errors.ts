@@ -70,6 +70,7 @@ const MESSAGES = {
   'account-disabled': "The server's operator has disabled this account",
   'last-operator': 'This is the only operator; make another one first',
   'quota-exceeded': 'This account has used all of its storage on the server',
+  'owner-quota-exceeded': "A file waits, because the storage of its note's owner is full",
   'rate-limited': 'Too many attempts; wait a few minutes',
   'not-connected': 'This device is not connected to a server',
   unauthorized: 'The server has signed this device out; sign in again',

@@ -304,6 +304,13 @@ const MIGRATIONS: Migration[] = [
   CREATE INDEX history_by_state ON history (state);
   CREATE INDEX history_by_uid ON history (note_id, uid);
   `,
+  `
+  -- Counts the reasons to think that a shared note's owner lacks the file, since the server was last asked.
+  ALTER TABLE files ADD COLUMN doubts INTEGER NOT NULL DEFAULT 0;
+  UPDATE files SET doubts = 1 WHERE id IN (SELECT file_id FROM rosters
+    JOIN notes ON notes.id = item_id JOIN note_files ON note_row = row);
+  DELETE FROM device WHERE key = 'regained notes';
+  `,
 ];
 
 async function countAppliedMigrations(database: Database): Promise<number> {

@@ -50,6 +50,8 @@ export const errors = {
   'last-operator': 'This is the only operator. Make another account an operator first.',
   'quota-exceeded':
     'Your storage on the server is full. Your notes are safe on this device; ask the operator for more room.',
+  'owner-quota-exceeded':
+    'A file waits, because the storage of its note’s owner is full. It is safe here, and follows once there is room.',
   'rate-limited': 'Too many attempts. Wait five minutes and try again.',
   unauthorized: 'The server has signed this device out. Your notes are safe here; sign in again.',
   offline: 'Offline – changes saved locally',

@@ -6,6 +6,7 @@ import { revocations } from './004-revocations';
 import { displayNames } from './005-display-names';
 import { history } from './006-history';
 import { spaces } from './007-spaces';
+import { sharedFiles } from './008-shared-files';
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '005-display-names': displayNames,
   '006-history': history,
   '007-spaces': spaces,
+  '008-shared-files': sharedFiles,
 };

@@ -15,8 +15,9 @@ export interface Transfer {
   form: FileForm;
   /** What the server holds of the file in that form. */
   remote: UploadState;
-  /** For an upload, the account's shared notes that use the file. */
+  /** For an upload, the shared notes that are to get the file, and their owner if that is someone else. */
   sharedIn: string[];
+  owner: string | null;
   /** Hears how many of the file's bytes have moved, and answers whether to go on. */
   advance: (bytes: number) => boolean;
   /** The device has left this account, and must store nothing more from it. */
@@ -56,12 +57,19 @@ const damaged = ({ filename }: NoteFile) => new CoreError('file-damaged', { deta
 
 /** Resolves to whether the server now has all of the file. */
 export async function upload(transfer: Transfer): Promise<boolean> {
-  const { ports, server, partSize, row, form, remote, sharedIn, advance } = transfer;
+  const { ports, server, partSize, row, form, remote, owner, advance } = transfer;
   const { file, name } = row;
+  const sharedIn = transfer.sharedIn.join() || undefined;
   const { path, offsetOf, seal } = await layoutOf(ports, file, form);
   if ((await ports.files.size(name)) !== file.size) throw damaged(file);
 
-  let offset = resumeAt(remote.received, offsetOf(CHUNK_BYTES), file.size);
+  // What has arrived in another's folder is worth asking about only if the file has several chunks.
+  const { received } = !owner
+    ? remote
+    : file.size > CHUNK_BYTES
+      ? await server.json(`${path}/upload`, uploadStateSchema, { query: { sharedIn } })
+      : { received: 0 };
+  let offset = resumeAt(received, offsetOf(CHUNK_BYTES), file.size);
   for (;;) {
     const { complete } = await partSize.move(async (length) => {
       const plain = await ports.files.read(name, offset, length);
@@ -70,7 +78,7 @@ export async function upload(transfer: Transfer): Promise<boolean> {
         query: {
           offset: offsetOf(offset),
           size: offsetOf(file.size),
-          sharedIn: sharedIn.join() || undefined,
+          sharedIn,
         },
         bytes: await seal(offset, plain),
         isFilePart: true,

@@ -23,6 +23,9 @@ export interface TransferActivity {
   error: Error | null;
 }
 
+const nameOf = ({ direction, row, form, sharedIn }: Job) =>
+  [direction, row.file.id, form, ...sharedIn].join();
+
 /** Moves files to and from the server, beside the sync of notes and never in its way. */
 export class Transfers {
   private activity: TransferActivity = { remaining: 0, moved: {}, error: null };
@@ -35,7 +38,10 @@ export class Transfers {
   private readonly vanished = new Set<string>();
   /** Files that the server has turned away in this pass. They hold up no other, and the next pass tries again. */
   private readonly refusals = new Map<string, CoreError>();
-  private noRoomFor = Infinity;
+  /** By owner, the size of the smallest file that has found no room in this pass. Null is this account. */
+  private readonly noRoomFor = new Map<string | null, number>();
+  /** The uploads of this pass. A server that goes on lacking one is not sent it again and again. */
+  private readonly uploaded = new Set<string>();
   /**
    * No cursor tells that a backup lacks a file, that the server has dropped one that seemed unused,
    * or that a missing one has come. So the device asks when it starts, and then every hour.
@@ -92,7 +98,8 @@ export class Transfers {
     this.isCancelled = false;
     this.vanished.clear();
     this.refusals.clear();
-    this.noRoomFor = Infinity;
+    this.noRoomFor.clear();
+    this.uploaded.clear();
     try {
       const server = await this.session.authorised();
       if (!(await this.ports.network.isOnline())) throw new CoreError('offline');
@@ -120,7 +127,8 @@ export class Transfers {
       asksAbout,
       wanted: (await this.keychain.current()).outgoing?.fileForm ?? null,
       firstNoteId: this.firstNoteId,
-      downloads: (await this.downloadsEverything()) ? 'all' : [...this.askedFor],
+      downloadsAll: await this.downloadsEverything(),
+      askedFor: [...this.askedFor],
     });
     if (asksAbout !== 'unsettled') this.checkedAt = now.getTime();
     const jobs = planned.filter((job) => !this.isHopeless(job));
@@ -142,9 +150,11 @@ export class Transfers {
   }
 
   /** Where one file has found no room, no new file of its size or more will. */
-  private isHopeless({ direction, row: { file, onServer } }: Job): boolean {
-    const isNew = direction === 'up' && (onServer ?? 'absent') === 'absent';
-    return this.refusals.has(file.id) || (isNew && file.size >= this.noRoomFor);
+  private isHopeless(job: Job): boolean {
+    const { file, onServer } = job.row;
+    const isNew = job.direction === 'up' && (!!job.owner || (onServer ?? 'absent') === 'absent');
+    const isTooLarge = isNew && file.size >= (this.noRoomFor.get(job.owner) ?? Infinity);
+    return isTooLarge || this.refusals.has(file.id) || this.uploaded.has(nameOf(job));
   }
 
   private chooseQuestions(now: Date): Goal['asksAbout'] {
@@ -180,13 +190,14 @@ export class Transfers {
     };
 
     // Encryption may have been turned on while the server was being asked what it holds.
-    const isPlainUpload = isUpload && job.form === 'plain';
+    const isPlainUpload = isUpload && !job.owner && job.form === 'plain';
     if (isPlainUpload && (await this.keychain.current()).mode !== 'off') return;
 
     try {
       advance(0);
       if (!(await (isUpload ? upload : download)(transfer))) return;
       finished.add(job);
+      if (isUpload) this.uploaded.add(nameOf(job));
     } catch (error) {
       // Another device has had the file converted, or a share has ended. The next plan will know.
       if (hasCode(error, 'not-found') && !this.vanished.has(file.id)) {
@@ -195,9 +206,12 @@ export class Transfers {
       }
       const isTooLarge =
         hasCode(error, 'too-large') || (job.isOwed && hasCode(error, 'quota-exceeded'));
-      if (!isTooLarge && hasCode(error, 'quota-exceeded', 'server-error', 'forbidden')) {
-        if (error.code === 'quota-exceeded') this.noRoomFor = Math.min(this.noRoomFor, file.size);
-        this.refusals.set(file.id, error);
+      // Another's encryption may be changing, which holds up no file of this account's.
+      const isRefused =
+        hasCode(error, 'quota-exceeded', 'server-error', 'forbidden') ||
+        (!!job.owner && hasCode(error, 'keys-changed'));
+      if (isRefused && !isTooLarge) {
+        this.refuse(job, error);
         return;
       }
       if (!isTooLarge && !hasCode(error, 'file-damaged')) throw error;
@@ -211,6 +225,16 @@ export class Transfers {
     }
     this.askedFor.delete(file.id);
     this.update({ remaining: this.activity.remaining - 1 });
+  }
+
+  private refuse({ row: { file }, owner }: Job, error: CoreError): void {
+    const isFull = error.code === 'quota-exceeded';
+    if (isFull)
+      this.noRoomFor.set(owner, Math.min(this.noRoomFor.get(owner) ?? Infinity, file.size));
+    this.refusals.set(
+      file.id,
+      isFull && owner ? new CoreError('owner-quota-exceeded', { detail: owner }) : error,
+    );
   }
 
   private async discardDownload(id: string, name: string): Promise<void> {

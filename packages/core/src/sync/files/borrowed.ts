@@ -18,6 +18,12 @@ export async function findUnsentFiles(db: Queries, ids: Sql): Promise<NoteFile[]
   return rows.map(({ file }) => file);
 }
 
+/** Notes that list a file which was attached here, which the server lacks, and which no writable note lists. */
+export const NOTES_WITH_STRANDED_FILES = sql`(
+  SELECT min(notes.id) AS id FROM files CROSS JOIN note_files ON file_id = files.id JOIN notes ON row = note_row
+  WHERE was_added_here AND is_local AND on_server = 'absent'
+    AND NOT EXISTS (SELECT 1 ${LISTING_NOTES} WHERE role != 'read') GROUP BY files.id)`;
+
 /** They will not count as this device's to send. */
 export function disownFiles(db: Queries, ids: Sql): Promise<void> {
   return db.run(sql`UPDATE files SET was_added_here = 0 WHERE id IN ${ids}`);

@@ -18,6 +18,8 @@ export interface FileRow {
   problem: FileProblem | null;
   /** Null until a note has listed it. */
   firstNoteId: string | null;
+  /** Above 0 while the owner of a shared note that lists it may lack it. */
+  doubts: number;
 }
 
 export interface Listing {
@@ -42,8 +44,9 @@ export const filesOf = (noteIds: Sql): Sql =>
  */
 export const NEEDS_SEALING = sql`(files.id IN ${filesOf(SEALED_BORROWED_ITEMS)}
   OR first_note_id IN ${SEALED_BORROWED_ITEMS} AND NOT ${IS_LISTED}) IS TRUE`;
-/** One note of someone else's uses it, and nothing more, so this account needs no copy of its own. */
-export const MAY_BORROW = sql`(SELECT count(*) = 1 AND max(role) NOT IN ('private', 'owner') ${LISTING_NOTES})`;
+/** Only other people's notes use it, so this account needs no copy of its own. */
+export const MAY_BORROW = sql`iif(${IS_LISTED}, NOT EXISTS (SELECT 1 ${LISTING_NOTES} WHERE role IN ('private', 'owner')),
+  ${roleOf(sql`first_note_id`)} IS 'edit')`;
 /** It has yet to come from someone else's note, which this account may lose before it does. */
 export const IS_ON_LOAN = sql`(NOT is_local AND coalesce(on_server, '') NOT IN ('plain', 'sealed')
   AND first_note_id IN ${itemsWithRole('edit', 'read', 'revoked')}
@@ -51,7 +54,7 @@ export const IS_ON_LOAN = sql`(NOT is_local AND coalesce(on_server, '') NOT IN (
 
 /** Whether the server holds the file as it should, for an account that keeps files in this form. */
 export function isOnServerAs(form: FileForm): Sql {
-  return sql`iif(on_server IS 'borrowed', ${MAY_BORROW},
+  return sql`iif(${MAY_BORROW}, on_server IS NOT NULL AND (is_local OR on_server != 'absent'),
     on_server IS iif(${NEEDS_SEALING}, 'sealed', ${form}))`;
 }
 
@@ -75,7 +78,7 @@ export function registerFiles(db: Queries, listings: Listing[]): Promise<void> {
 export async function findFiles(db: Queries, condition: Sql): Promise<FileRow[]> {
   const rows = await db.all<Omit<FileRow, 'file' | 'isLocal'> & { file: string; isLocal: number }>(
     sql`SELECT file, name, is_local AS isLocal, on_server AS onServer, problem,
-          first_note_id AS firstNoteId, absent_since AS absentSince
+          first_note_id AS firstNoteId, absent_since AS absentSince, doubts
         FROM files WHERE file IS NOT NULL AND ${condition}`,
   );
   return rows.map((row) => ({
@@ -97,14 +100,21 @@ export const IS_UNSENT = sql`is_local AND coalesce(on_server, 'absent') = 'absen
 export const IS_OWED = sql`(${IS_UNSENT} AND first_note_id IN ${itemsWithRole('owner', 'edit')})`;
 
 export const filesWhere = (condition: Sql): Sql => sql`(SELECT id FROM files WHERE ${condition})`;
-/** Someone else's copy does not count for a file that the account must have itself: a share can end. */
-const AWAITS_UPLOAD = sql`(${IS_UNSENT} OR is_local AND on_server = 'borrowed' AND NOT ${MAY_BORROW})`;
+const HAS_OWN_COPY = sql`coalesce(on_server, '') IN ('plain', 'sealed')`;
+/** It was attached here and the server lacks it, or this account needs a copy, or the owner of a note that it edits does. */
+const AWAITS_UPLOAD = sql`(is_local AND (was_added_here AND ${IS_UNSENT} OR NOT ${HAS_OWN_COPY} AND NOT ${MAY_BORROW}
+  OR doubts > 0 AND EXISTS (SELECT 1 ${LISTING_NOTES} WHERE role = 'edit')))`;
 /** Files in use that this device has yet to give the server. */
 export const UNSENT_FILES = filesWhere(sql`${AWAITS_UPLOAD} AND ${IS_LISTED}`);
 /** Files in use that another device has yet to send. */
 export const AWAITED_FILES = filesWhere(
-  sql`NOT is_local AND on_server = 'absent' AND ${IS_LISTED}`,
+  sql`on_server = 'absent' AND NOT ${AWAITS_UPLOAD} AND ${IS_LISTED}`,
 );
+
+/** Has the next transfers ask whether the owners of these files' shared notes have them. */
+export function doubtFiles(db: Queries, ids: Sql): Promise<void> {
+  return db.run(sql`UPDATE files SET doubts = doubts + 1 WHERE id IN ${ids}`);
+}
 
 /** For a query of the notes' index: whether the note in this row lists a file that is unsent. */
 export const hasUnsentFile = (row: Sql): Sql =>
@@ -112,7 +122,7 @@ export const hasUnsentFile = (row: Sql): Sql =>
 
 /** Whether the server has yet to get one of a note's files in that form. */
 export async function lacksFilesOf(db: Queries, noteId: string, form: FileForm): Promise<boolean> {
-  const isLacking = sql`NOT ${isOnServerAs(form)} AND id IN ${filesOf(setOf([noteId]))}`;
+  const isLacking = sql`(NOT ${isOnServerAs(form)} OR ${AWAITS_UPLOAD}) AND id IN ${filesOf(setOf([noteId]))}`;
   return (await db.size(filesWhere(isLacking))) > 0;
 }
 
@@ -138,5 +148,5 @@ export function listFileNames(db: Queries): Promise<string[]> {
 }
 
 export function forgetWhatServerHolds(db: Queries): Promise<void> {
-  return db.run(sql`UPDATE files SET on_server = NULL, problem = NULL`);
+  return db.run(sql`UPDATE files SET on_server = NULL, problem = NULL, doubts = doubts + 1`);
 }

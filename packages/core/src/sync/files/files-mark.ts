@@ -7,9 +7,12 @@ const checked = new DeviceValue<string>('checked-files-mark');
 /** The same, for only the files that this device has put in other people's notes. */
 const lentChecked = new DeviceValue<string>('checked-lent-files-mark');
 
-export function takeInFilesMark(store: Store, mark: string | undefined): Promise<void> {
-  // An account that has no folder of files has no mark, which tells as much as any.
-  return keep(store, latest, mark ?? 'none');
+/** An account that has no folder of files has no mark, which tells as much as any. */
+export async function takeInFilesMark(store: Store, mark = 'none'): Promise<void> {
+  if (mark === (await store.get(latest))) return;
+  // The mark that was checked could come back with a snapshot, which would lack the files that came since.
+  await forgetMarks(store);
+  await keep(store, latest, mark);
 }
 
 export interface FilesMark {

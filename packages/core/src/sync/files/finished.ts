@@ -33,9 +33,13 @@ export class FinishedJobs {
     if (jobs.length === 0) return;
     await this.store.write(async (tx) => {
       await tx.runBulk(
-        jobs.map(({ row, direction, form }) => [row.file.id, direction === 'up' ? form : null]),
+        jobs.map(({ row, direction, form, owner }) => [
+          row.file.id,
+          direction === 'down' ? null : owner ? 'borrowed' : form,
+        ]),
         (values) => sql`
-          UPDATE files SET on_server = coalesce(column2, on_server), is_local = is_local OR column2 IS NULL
+          UPDATE files SET on_server = iif(column2 IS NULL OR column2 = 'borrowed' AND on_server IN ('plain', 'sealed'), on_server, column2),
+            is_local = is_local OR column2 IS NULL
           FROM (VALUES ${values}) WHERE id = column1`,
       );
       tx.announce('files');

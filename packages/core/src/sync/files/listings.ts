@@ -1,10 +1,10 @@
 import { idsOf, ofType } from '../../model';
 import type { Content, NoteFile, NotePayload, Version } from '../../model';
-import { setOf, sql, type Before, type Queries, type Transaction } from '../../store';
+import { among, setOf, sql, type Before, type Queries, type Transaction } from '../../store';
 import { findRows } from '../../store/note-index';
 import { withNewText } from '../../store/text-index';
 import { reportIncident, roleOf, ROSTERED_ITEMS, type Role } from '../../trust';
-import { loadFiles, registerFiles, type Listing } from './file-rows';
+import { doubtFiles, filesOf, loadFiles, registerFiles, type Listing } from './file-rows';
 
 const isSameFile = (a: NoteFile, b: NoteFile) => a.key === b.key && a.sha256 === b.sha256;
 
@@ -14,9 +14,10 @@ export async function indexListings(
   items: Content[],
   before: Before,
 ): Promise<void> {
-  const hadFiles = ({ id }: Content) =>
-    (before.get(id)?.payload as NotePayload | null)?.files.length;
-  const notes = withNewText(items, before).filter((it) => it.payload?.files.length || hadFiles(it));
+  const filesBefore = (id: string) => (before.get(id)?.payload as NotePayload | null)?.files ?? [];
+  const notes = withNewText(items, before).filter(
+    (it) => it.payload?.files.length || filesBefore(it.id).length,
+  );
   if (notes.length === 0) return;
   const rowOf = await findRows(tx, notes);
   await tx.run(sql`DELETE FROM note_files WHERE note_row IN ${setOf(idsOf(notes).map(rowOf))}`);
@@ -30,6 +31,12 @@ export async function indexListings(
     (values) => sql`INSERT OR IGNORE INTO note_files VALUES ${values}`,
   );
   await registerFiles(tx, listings);
+  const added = listings.filter(
+    ({ noteId, file }) => !filesBefore(noteId).some(({ id }) => id === file.id),
+  );
+  const sharedNotes = among(setOf(added.map(({ noteId }) => noteId)), ROSTERED_ITEMS);
+  if (added.length > 0)
+    await doubtFiles(tx, among(filesOf(sharedNotes), setOf(added.map(({ file }) => file.id))));
 }
 
 /**
@@ -81,7 +88,7 @@ async function screenListings(tx: Transaction, listings: Listing[]): Promise<Lis
 }
 
 /**
- * The files to tell the server of, which lets a note's members read them from the writer's folder.
+ * The files to tell the server of, which lets a note's members read them.
  * An entry that an editor has made up must not pass for the writer's own file of that id.
  */
 export async function findVouchedFiles(db: Queries, versions: Version[]): Promise<Set<NoteFile>> {

@@ -1,9 +1,8 @@
 import { FILE_FORMS, LIMITS, resourceIdOf, uploadStatesSchema } from '@shn/protocol';
 import type { FileForm, UploadState } from '@shn/protocol';
 import { DAY_MS, idsOf, type SqlValue } from '../../model';
-import { inBatches, setOf, sql, type Queries, type Sql, type Store } from '../../store';
+import { inBatches, setOf, sql, type Sql, type Store } from '../../store';
 import type { Http } from '../server/http';
-import { WITHHELD_FILES } from '../state/kept-notes';
 import {
   filesOf,
   filesWhere,
@@ -11,19 +10,22 @@ import {
   IS_LISTED,
   IS_OWED,
   isOnServerAs,
-  LISTING_NOTES,
   MAY_BORROW,
-  NEEDS_SEALING,
   type FileRow,
 } from './file-rows';
 import { forgetMarks, readFilesMark, recordCheckedMark } from './files-mark';
+import { UNASKED_FILES } from './strangers';
+import { findUses, IS_IN_USE, type SharedUse } from './uses';
 
 export interface Job {
   direction: 'up' | 'down';
   row: FileRow;
   form: FileForm;
   remote: UploadState;
+  /** For an upload, the shared notes that are to get the file. They have one owner. */
   sharedIn: string[];
+  /** That owner's address, if it is someone else. */
+  owner: string | null;
   /** No note here lists it, so its user can do nothing about it. */
   isOwed: boolean;
 }
@@ -31,17 +33,17 @@ export interface Job {
 const FILES_AT_ONCE = LIMITS.batchItems / FILE_FORMS.length;
 /** How long a file may be neither here nor on the server before it counts as missing. */
 const PATIENCE_MS = DAY_MS;
-/** As many ids as fit well in an address. Further notes go on using the copy that they had. */
+/** As many ids as fit well in an address. Further notes get the file by further uploads. */
 const NOTES_PER_UPLOAD = 50;
-const IS_IN_USE = sql`((${IS_LISTED} OR ${IS_OWED}) AND NOT (is_local AND files.id IN ${WITHHELD_FILES}))`;
 
 export interface Goal {
   /** The form that the server should hold files in. Null while nothing may leave the device. */
   wanted: FileForm | null;
   firstNoteId: string | null;
   now: string;
-  /** The files to fetch for the device's own use. Others come only if the server needs them back. */
-  downloads: 'all' | string[];
+  /** Whether to fetch files that nobody has asked for. Otherwise those come only if the server needs them back. */
+  downloadsAll: boolean;
+  askedFor: string[];
   /**
    * Each takes in the one before. `doubtful` adds files that seem settled but may have left the
    * server, and those given up as missing or too large. `troubled` adds those with any other problem.
@@ -49,11 +51,16 @@ export interface Goal {
   asksAbout: 'unsettled' | 'doubtful' | 'troubled';
 }
 
+function isWantedHere({ downloadsAll, askedFor }: Goal): Sql {
+  const unasked = downloadsAll ? sql`files.id NOT IN ${UNASKED_FILES}` : sql`FALSE`;
+  return sql`(files.id IN ${setOf(askedFor)} OR ${unasked})`;
+}
+
 /** Files that the device lacks, or that the server may lack in the form that it should hold. */
-function isUnsettled({ wanted, downloads }: Goal): Sql {
-  const needsUpload = wanted ? sql`NOT ${isOnServerAs(wanted)}` : sql`FALSE`;
-  const isAskedFor = downloads === 'all' ? sql`TRUE` : sql`files.id IN ${setOf(downloads)}`;
-  return sql`(problem IS NULL AND (NOT is_local AND ${isAskedFor} OR ${needsUpload}))`;
+function isUnsettled(goal: Goal): Sql {
+  const { wanted } = goal;
+  const needsUpload = wanted ? sql`(doubts > 0 OR NOT ${isOnServerAs(wanted)})` : sql`FALSE`;
+  return sql`(problem IS NULL AND (NOT is_local AND ${isWantedHere(goal)} OR ${needsUpload}))`;
 }
 
 /**
@@ -107,7 +114,9 @@ export async function hasServerLostFiles(store: Store, server: Http): Promise<bo
     const absent = batch.filter((id) => !FILE_FORMS.some((form) => isThere(stateOf(id, form))));
     if (absent.length === 0) continue;
     await store.write(async (tx) => {
-      await tx.run(sql`UPDATE files SET on_server = 'absent' WHERE id IN ${setOf(absent)}`);
+      await tx.run(
+        sql`UPDATE files SET on_server = 'absent', doubts = doubts + 1 WHERE id IN ${setOf(absent)}`,
+      );
       tx.announce('files');
     });
     return true;
@@ -116,9 +125,11 @@ export async function hasServerLostFiles(store: Store, server: Http): Promise<bo
 }
 
 async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
-  const { wanted: usual, downloads, now } = goal;
+  const { wanted: usual, now } = goal;
   const stateOfFile = await askServer(server, idsOf(rows.map(({ file }) => file)));
-  const uses = await store.read((db) => findUses(db, rows));
+  const uses = await store.read((db) =>
+    findUses(db, idsOf(rows.map(({ file }) => file)), isWantedHere(goal)),
+  );
 
   const jobs: Job[] = [];
   const changed: SqlValue[][] = [];
@@ -132,27 +143,34 @@ async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
     const lent = owned
       ? undefined
       : FILE_FORMS.find((form) => stateOf(form).borrowedBytes !== undefined);
-    const isSettled = lent ? use.mayBorrow : owned === wanted;
-    const canWait =
-      downloads !== 'all' && !downloads.includes(row.file.id) && (isSettled || !wanted);
-    const form = row.isLocal ? (isSettled ? null : wanted) : canWait ? null : (owned ?? lent);
-    if (form) {
-      jobs.push({
-        direction: row.isLocal ? 'up' : 'down',
-        row,
-        form,
-        remote: stateOf(form),
-        sharedIn: (JSON.parse(use.sharedIn) as string[]).slice(0, NOTES_PER_UPLOAD),
-        isOwed: !use.isListed,
-      });
+    const served = FILE_FORMS.flatMap((form) => stateOf(form).sharedIn ?? []);
+    const lacking = use.shared.filter(({ noteId }) => !served.includes(noteId));
+    const ready = wanted ? lacking.filter(({ isReady }) => isReady) : [];
+    const needsOwnCopy = !!wanted && !use.mayBorrow && owned !== wanted;
+    const job = { row, isOwed: !use.isListed, sharedIn: [], owner: null };
+
+    if (!row.isLocal) {
+      const form = owned ?? lent;
+      if (form && (use.isWantedHere || needsOwnCopy || ready.length > 0))
+        jobs.push({ ...job, direction: 'down', form, remote: stateOf(form) });
+    } else if (wanted && (needsOwnCopy || ready.length > 0)) {
+      const { form = wanted, ...recipients } = chooseRecipients(ready, needsOwnCopy);
+      jobs.push({ ...job, ...recipients, direction: 'up', form, remote: stateOf(form) });
     }
     const onServer = owned ?? (lent ? 'borrowed' : 'absent');
     const absentSince = onServer === 'absent' && !row.isLocal ? (row.absentSince ?? now) : null;
     const isOverdue =
       absentSince && Math.abs(Date.parse(now) - Date.parse(absentSince)) > PATIENCE_MS;
     const problem = isOverdue ? 'missing' : null;
-    if (row.problem !== problem || row.onServer !== onServer || row.absentSince !== absentSince)
-      changed.push([row.file.id, onServer, absentSince, problem]);
+    // Doubts that have come up since the row was read are left standing.
+    const doubtChange = lacking.length > 0 ? Number(row.doubts === 0) : -row.doubts;
+    if (
+      row.problem !== problem ||
+      row.onServer !== onServer ||
+      row.absentSince !== absentSince ||
+      doubtChange
+    )
+      changed.push([row.file.id, onServer, absentSince, problem, doubtChange]);
   }
 
   if (changed.length > 0) {
@@ -160,7 +178,7 @@ async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
       await tx.runBulk(
         changed,
         (values) =>
-          sql`UPDATE files SET on_server = column2, absent_since = column3, problem = column4
+          sql`UPDATE files SET on_server = column2, absent_since = column3, problem = column4, doubts = doubts + column5
             FROM (VALUES ${values}) WHERE id = column1`,
       );
       tx.announce('files');
@@ -169,17 +187,16 @@ async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
   return jobs;
 }
 
-type Use = Record<'isListed' | 'needsSealing' | 'mayBorrow', number> & {
-  id: string;
-  /** JSON: the ids of this account's shared notes that list the file. */
-  sharedIn: string;
-};
-
-/** Leaves out files that have fallen out of use while the server was being asked. */
-async function findUses(db: Queries, rows: FileRow[]): Promise<Map<string, Use>> {
-  const uses = await db.all<Use>(sql`
-    SELECT id, ${IS_LISTED} AS isListed, ${NEEDS_SEALING} AS needsSealing, ${MAY_BORROW} AS mayBorrow,
-      (SELECT json_group_array(lister.id) ${LISTING_NOTES} WHERE role = 'owner') AS sharedIn
-    FROM files WHERE id IN ${setOf(rows.map(({ file }) => file.id))} AND ${IS_IN_USE}`);
-  return new Map(uses.map((use) => [use.id, use]));
+/** One upload serves the notes of one owner, whose encryption decides its form. The account itself comes first. */
+function chooseRecipients(
+  uses: SharedUse[],
+  needsOwnCopy: boolean,
+): Pick<Job, 'sharedIn' | 'owner'> & { form?: FileForm } {
+  const ownerOf = ({ access }: SharedUse) =>
+    access.role === 'owner' ? null : (access.roster?.owner.email ?? null);
+  const first = needsOwnCopy ? undefined : (uses.find((use) => !ownerOf(use)) ?? uses[0]);
+  const owner = first ? ownerOf(first) : null;
+  const sharedIn = uses.filter((use) => ownerOf(use) === owner).map(({ noteId }) => noteId);
+  const form = first?.access.roster?.seal ? 'sealed' : 'plain';
+  return { owner, sharedIn: sharedIn.slice(0, NOTES_PER_UPLOAD), form: owner ? form : undefined };
 }

@@ -8,7 +8,6 @@ import { markUnconfirmed, recordReceipts } from '../../store/items';
 import { capDates } from '../../store/note-index';
 import { enqueue, markSynced, offerAgain, rebase } from '../../store/outbox';
 import { quarantine, READ_ONLY_ITEMS, reportIncident } from '../../trust';
-import { markRelisting } from '../files/lend-again';
 import { endLinks } from '../state/public-links';
 import { recordRenames } from '../state/renames';
 import { recordUnseen } from '../state/unseen';
@@ -57,8 +56,6 @@ async function store(tx: Transaction, all: OfKind, { before, pending, borrowed }
   );
 
   const next = [...taken, ...passed, ...merged];
-  const others = next.filter(({ id }) => borrowed.has(id));
-  await markRelisting(tx, others);
   await storeVersions(tx, next, before);
   await recordRenames(tx, next, before);
   const mergedIn = all('merge').map(({ theirs }) => theirs);

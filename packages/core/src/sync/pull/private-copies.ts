@@ -8,8 +8,7 @@ import { listKept, recordKept, type KeptReason } from '../state/kept-notes';
 import { dismissLost } from '../state/lost-access';
 
 /**
- * Text goes up before its files, so a file can be on this device alone. A note of links keeps it,
- * and uploads it to where the shared note's members look for it.
+ * Text goes up before its files, so a file can be on this device alone. A note of links keeps it.
  */
 export async function keepUnsentFiles(
   tx: Transaction,

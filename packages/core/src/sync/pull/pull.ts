@@ -6,6 +6,7 @@ import { markEpochsSpent } from '../../trust';
 import { openItems } from '../../trust/open';
 import { takeInFilesMark } from '../files/files-mark';
 import { settleAudiences } from '../history/audiences';
+import { takeInStrangers } from '../files/strangers';
 import { validated } from '../server/http';
 import { advanceCursor, checkAnswerIsCurrent, readCursor } from '../state/cursor';
 import { recordLost } from '../state/lost-access';
@@ -53,6 +54,7 @@ export async function pull(run: SyncRun): Promise<Date> {
           await withdraw(tx, page.withdrawn ?? []);
           await takeInLinks(tx, { ...page, items });
           await takeInNames(tx, page.people);
+          await takeInStrangers(tx, page.people);
           await takeIn(tx, opened, keys, sources);
         });
       } catch (error) {

@@ -6,7 +6,7 @@ import { loadPending, PENDING_ITEMS, retryRefused } from '../../store/outbox';
 import { isBorrowing, judgeAgainIn, loadAccesses, loadRosters, markRevoked } from '../../trust';
 import { ABSORBED_SPACES, pin, readOwner, saveAccesses, withContents } from '../../trust';
 import type { OpenedItem } from '../../trust/open';
-import { markRegained } from '../files/lend-again';
+import { doubtFiles, filesOf } from '../files/file-rows';
 import { recordLost } from '../state/lost-access';
 import { withdraw, withdrawAll } from './withdraw';
 
@@ -37,7 +37,8 @@ export async function storeRosters(tx: Transaction, opened: OpenedItem[]): Promi
       ? wasOffServer
       : role === 'edit' && (wasOffServer || old?.role !== 'edit');
   };
-  await markRegained(tx, ids.filter(isRegained));
+  const regained = ids.filter(isRegained);
+  if (regained.length > 0) await doubtFiles(tx, filesOf(withContents(setOf(regained))));
   await saveAccesses(tx, userId, [...accesses.values()]);
   const keyHolders = [...accesses.values()].flatMap(({ role, roster }) => {
     if (!roster?.seal) return [];

@@ -1,8 +1,19 @@
 import { nullIf } from '../../model';
-import { among, anyOf, except, factOf, itemsIn, sql, type Transaction } from '../../store';
+import {
+  among,
+  anyOf,
+  except,
+  factOf,
+  itemsIn,
+  loadPayloads,
+  sql,
+  type Transaction,
+} from '../../store';
 import { REFUSALS } from '../../store/outbox';
 import { BORROWED_SPACES, connection, loadQuarantined, LOST_BORROWED_SPACES } from '../../trust';
 import { QUARANTINED_ITEMS, READ_ONLY_SPACES, withContents } from '../../trust';
+import { NOTES_WITH_STRANDED_FILES } from '../files/borrowed';
+import { keepUnsentFiles } from '../pull/private-copies';
 import { withdraw, withdrawAll } from '../pull/withdraw';
 import type { Http } from '../server/http';
 import { AWAITING_OWNERS } from '../state/shut-notes';
@@ -37,4 +48,12 @@ export async function withdrawForgotten(tx: Transaction): Promise<void> {
   const unknown = sql`(SELECT id FROM ${unsendable} AS item WHERE ${factOf(sql`item.id`, 'revision')} = 0)`;
   const waiting = withContents(QUARANTINED_ITEMS);
   await withdrawAll(tx, except(anyOf(LOST_BORROWED_SPACES, unknown), waiting, AWAITING_OWNERS));
+}
+
+/** Someone who has been made a reader can no longer deliver their files, and so keeps them. */
+export async function keepStrandedFiles(tx: Transaction): Promise<void> {
+  const ids = await tx.ids(except(NOTES_WITH_STRANDED_FILES, AWAITING_OWNERS));
+  if (ids.length === 0) return;
+  for (const [id, note] of await loadPayloads(tx, 'note', ids))
+    await keepUnsentFiles(tx, id, note, 'ended');
 }

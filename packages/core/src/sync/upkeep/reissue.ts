@@ -16,7 +16,6 @@ import type { Keys } from '../../trust';
 import { cachingCiphers } from '../../trust/ciphers';
 import * as rosters from '../../trust/rosters';
 import { sealShared } from '../../trust/seal';
-import { lendFilesAgain } from '../files/lend-again';
 import { findVouchedFiles } from '../files/listings';
 import { forgetConflictBases } from '../pull/conflict-copies';
 import { pull } from '../pull/pull';
@@ -24,7 +23,7 @@ import type { Http } from '../server/http';
 import { readCursor } from '../state/cursor';
 import { recordOffer, settleOffers } from '../state/offered-keys';
 import type { SyncRun } from '../state/sync-run';
-import { leaveSharesForOtherKeys, withdrawForgotten } from './leave';
+import { keepStrandedFiles, leaveSharesForOtherKeys, withdrawForgotten } from './leave';
 
 /** Null if no account has that address. */
 export function findPerson(server: Http, email: string): Promise<Person | null> {
@@ -123,6 +122,7 @@ export async function renewRosters(run: SyncRun, keys: Keys): Promise<'done' | '
   await leaveSharesForOtherKeys(run);
   const stale = await store.write(async (tx) => {
     await withdrawForgotten(tx);
+    await keepStrandedFiles(tx);
     await rosters.markStale(tx, keys.outgoing?.keyId ?? null);
     await settleOffers(tx);
     await seedDocuments(tx, rosters.SPACES_WITH_EDITORS);
@@ -130,7 +130,6 @@ export async function renewRosters(run: SyncRun, keys: Keys): Promise<'done' | '
     return rosters.loadRosters(tx, except(present, QUARANTINED_ITEMS, STUCK_ITEMS));
   });
 
-  await lendFilesAgain(run);
   for (const [id, access] of stale) {
     try {
       const members = await remainingMembers(run, keys, access);
