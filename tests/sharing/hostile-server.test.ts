@@ -12,7 +12,7 @@ import { changeAnswer } from '../support/network';
 import { quickCrypto } from '../support/quick-crypto';
 import type { TestServer } from '../support/server';
 import { itemOf, record, show } from './stand-in';
-import { anotherDevice, BEN, CLEO, company, membersOf } from './support';
+import { anotherDevice, BEN, CLEO, company, membersOf, newDevice } from './support';
 
 const SECRET = 'the safe is behind the clock';
 
@@ -235,4 +235,31 @@ test('a made-up share that comes first cannot stand in for a file of the account
   await syncInTurn(ben, laptop);
   expect(String(await laptop.bytesOf(fileId))).toBe(SECRET);
   expect(await laptop.incidents()).toEqual(['damaged-file']);
+});
+
+test('a member who missed the decrypting takes a roster from a device that never had the keys', async () => {
+  const { server, owner, ben, noteId } = await company('encrypted', { ben: 'edit' });
+  await owner.core.encryption.decrypt(MASTER_PASSWORD);
+  await owner.sync();
+  const keyless = await newDevice(server);
+  await keyless.core.sharing.share(noteId, CLEO, 'read');
+  await keyless.edit(noteId, 'Go on');
+
+  await syncInTurn(keyless, ben);
+
+  expect([await ben.bodyOf(noteId), await ben.incidents()]).toEqual(['Go on', []]);
+});
+
+test('the owner’s word that a note was plain does not outlast its encrypting again', async () => {
+  const { server, owner, ben, noteId } = await company('encrypted', { ben: 'edit' });
+  await owner.core.encryption.decrypt(MASTER_PASSWORD);
+  await owner.sync();
+  const plain = await itemOf(server, noteId);
+  await owner.core.encryption.enable(MASTER_PASSWORD);
+  await syncInTurn(owner, ben);
+
+  await show(ben, { ...plain, roster: { ...(plain.roster as Roster), serial: 99 } });
+
+  expect(await ben.incidents()).toEqual(['tampered-item']);
+  expect(await ben.core.sharing.describe(noteId)).toMatchObject({ isEncrypted: true });
 });

@@ -82,26 +82,50 @@ export async function openEpochs(
   return Object.fromEntries(keys.map((key) => [epochOf(key), key]));
 }
 
-export function signRoster(vault: Vault, spaceId: string, draft: Roster): Roster {
-  const { primitives, keyring, privateKeys } = vault;
-  const roster = { ...draft, owner: { ...draft.owner, publicKeys: keyring.publicKeys } };
-  const message = toJsonBytes(labelOf(spaceId, roster, roster.seal));
-  const signature = ed25519.sign(message, primitives.fromBase64(privateKeys.signing));
-  return { ...roster, signature: primitives.toBase64(new Uint8Array(signature)) };
+function sign({ primitives, privateKeys }: Vault, label: Label): string {
+  const signature = ed25519.sign(toJsonBytes(label), primitives.fromBase64(privateKeys.signing));
+  return primitives.toBase64(new Uint8Array(signature));
 }
 
-/** Whether the keys that it names as its owner's have signed it. Whose they are is another question. */
-export function isRosterSigned(primitives: Primitives, spaceId: string, roster: Roster): boolean {
-  const { signature = '', owner, seal } = roster;
+function verify(primitives: Primitives, label: Label, signature = '', signingKey = ''): boolean {
   try {
     return ed25519.verify(
       primitives.fromBase64(signature),
-      toJsonBytes(labelOf(spaceId, roster, seal)),
-      primitives.fromBase64(owner.publicKeys?.signing ?? ''),
+      toJsonBytes(label),
+      primitives.fromBase64(signingKey),
     );
   } catch {
     return false;
   }
+}
+
+export function signRoster(vault: Vault, spaceId: string, draft: Roster): Roster {
+  const { publicKeys } = vault.keyring;
+  const { serial, seal } = draft;
+  const roster = { ...draft, owner: { ...draft.owner, publicKeys } };
+  const plainAt = seal
+    ? undefined
+    : { serial, publicKeys, signature: sign(vault, ['plain', spaceId, serial]) };
+  return {
+    ...roster,
+    signature: sign(vault, labelOf(spaceId, roster, seal)),
+    ...(plainAt && { plainAt }),
+  };
+}
+
+/** Whether the keys that it names as its owner's have signed it. Whose they are is another question. */
+export function isRosterSigned(primitives: Primitives, spaceId: string, roster: Roster): boolean {
+  const { signature, owner, seal } = roster;
+  return verify(primitives, labelOf(spaceId, roster, seal), signature, owner.publicKeys?.signing);
+}
+
+/** The same for its `plainAt`. */
+export function isPlainnessSigned(
+  primitives: Primitives,
+  spaceId: string,
+  { serial, publicKeys, signature }: NonNullable<Roster['plainAt']>,
+): boolean {
+  return verify(primitives, ['plain', spaceId, serial], signature, publicKeys.signing);
 }
 
 /** The space's key. Getting it proves that a holder of the master key wrote this very roster. */

@@ -62,6 +62,13 @@ export const rosterSchema = z.object({
     })
     .optional(),
   signature: short.optional(),
+  /**
+   * The owner's word that the space was plain at that serial. A later plain roster carries it on, since
+   * a script, or a device that never had the keys, cannot sign one.
+   */
+  plainAt: z
+    .object({ serial: z.int(), publicKeys: keyringSchema.shape.publicKeys, signature: short })
+    .optional(),
 });
 export type Roster = z.infer<typeof rosterSchema>;
 

@@ -130,8 +130,8 @@ async function withMembers(tx: Db, note: SizedItem, members: Member[]): Promise<
     throw new ApiError('invalid-request', advice);
   }
   const { userId, email } = await findPerson(tx, 'id', note.owner_id);
-  const serial = (rosterOf(note)?.serial ?? 0) + 1;
-  return withRoster(tx, note, { serial, owner: { userId, email }, members });
+  const { serial = 0, plainAt } = rosterOf(note) ?? {};
+  return withRoster(tx, note, { serial: serial + 1, owner: { userId, email }, members, plainAt });
 }
 
 async function changeNote<Result>(

@@ -1,4 +1,4 @@
-import { isRosterSigned } from '@shn/crypto';
+import { isPlainnessSigned, isRosterSigned } from '@shn/crypto';
 import type { Item, Roster } from '@shn/protocol';
 import { hasFixedId, idsOf, isFilingId } from '../model';
 import { ALL_ITEMS, among, itemsWhere, setOf, sql, type Queries } from '../store';
@@ -50,11 +50,17 @@ export function isHijack(id: string, { owner }: Roster, keys: Keys, knowledge: K
   return isBorrowing(known) ? known?.roster?.owner.email !== owner.email : keys.state.isRequired;
 }
 
+/** Whether its owner has signed this roster or, if it is plain, said that the space was so after it was last known sealed. */
 export function isSignedByOwner(
   spaceId: string,
   roster: Roster,
   { primitives }: Keys,
-  { pins }: Knowledge,
+  { pins, rosters }: Knowledge,
 ): boolean {
-  return isRosterSigned(primitives, spaceId, roster) && !hasChangedKeys(pins, roster.owner);
+  const { owner, seal, plainAt } = roster;
+  if (isRosterSigned(primitives, spaceId, roster)) return !hasChangedKeys(pins, owner);
+  const known = rosters.get(spaceId)?.roster;
+  if (seal || !plainAt || (known?.seal && plainAt.serial <= known.serial)) return false;
+  const signer = { ...owner, publicKeys: plainAt.publicKeys };
+  return isPlainnessSigned(primitives, spaceId, plainAt) && !hasChangedKeys(pins, signer);
 }

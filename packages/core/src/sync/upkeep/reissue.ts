@@ -55,6 +55,7 @@ export async function reissue(
     serial,
     owner: { userId, email: email.toLowerCase() },
     members: members.map(({ wrappedKey, ...member }) => member),
+    ...(keys.mode === 'off' && access?.roster?.plainAt && { plainAt: access.roster.plainAt }),
   };
   const present = version.type === 'notebook' && mayKeepKey(access, members, keys);
   const { roster, spaceKey } = await issue(keys, spaceId, draft, {
