@@ -151,8 +151,8 @@ const CASES: Case[] = [
   { route: 'GET /api/resources/:id', request: get((it) => `/resources/${it.file}`), expected: MEMBERS_READ },
   { route: 'POST /api/resources/states', request: post('/resources/states', ({ file }) => ({ ids: [file] })),
     read: (text) => /"complete":true|borrowedBytes/.test(text), expected: [true, true, true, ...outside(false)] },
-  { route: 'POST /api/shares/files', request: post('/shares/files', ({ note }) => ({ noteId: note.id, fileIds: note.fileIds })),
-    expected: [204, 204, 403, ...outside(403)] },
+  { route: 'PUT /api/resources/:id', request: ({ note }) => ({ url: `/api/resources/new-sealed?sharedIn=${note.id}`, body: {} }),
+    expected: [200, 200, 403, ...outside(403)] },
 
   { route: 'GET /api/shares', request: get((it) => `/shares?noteId=${it.home.id}`), expected: [200, 403, 403, ...outside(404)] },
   { route: 'POST /api/shares', as: 'the notebook',
