@@ -1,3 +1,4 @@
+import { PROTOCOL, PROTOCOL_HEADER, SERVER_HEADER } from '@shn/protocol';
 import { PASSWORD } from '../support/account';
 import { expect, test } from './support/fixtures';
 
@@ -60,6 +61,28 @@ test('an edit reaches a second open browser within 2 s, untouched', async ({ ope
   await laptop.typeAtEnd(' at nine');
   await expect(desk.body).toHaveText('Go by train at nine');
   await expect(desk.button('All notes, 1 note')).toBeVisible();
+});
+
+test('an app that does not match its server says which to update', async ({ openDevice }) => {
+  const app = await openDevice();
+  await app.connect();
+  const answerInProtocol = (protocol: number) =>
+    app.page.route('**/api/items/**', (route) =>
+      route.fulfill({ headers: { [SERVER_HEADER]: '', [PROTOCOL_HEADER]: String(protocol) } }),
+    );
+
+  await answerInProtocol(PROTOCOL + 1);
+  await app.addNote('Unsent');
+  await app.button('Update this app to sync').click();
+  await expect(app.text(/^This app is older than the server/)).toBeVisible();
+
+  await answerInProtocol(PROTOCOL - 1);
+  await app.button('Sync now').click();
+  await expect(app.text(/^The server is older than this app/)).toBeVisible();
+
+  await app.page.unrouteAll();
+  await app.button('Sync now').click();
+  await expect(app.text('Synced').first()).toBeVisible();
 });
 
 test('a failing server is reported, and a refused session leads back to sign-in', async ({

@@ -143,6 +143,7 @@ export const CASES: Record<string, Case> = {
       file: 'a map',
     },
   },
+  'an edit of a large encrypted note': { scenario: 'chunks', expected: { hasArrived: true } },
   'a shared merge': {
     scenario: 'sharing',
     expected: { bodies: [MERGED, MERGED], marks: [true, false], afterRevoking: [] },

@@ -60,3 +60,16 @@ test('the pull that starts each sync of 1.4.0 is refused in words that it shows,
   for (const query of ['', '?cursor=', '?cursor=&scale=4'])
     expect((await api('GET', `/items/delta${query}`)).statusCode).toBe(200);
 });
+
+test('a proxy that drops the header from requests does not make a device pass for 1.4.0', async () => {
+  const { server, phone, laptop, noteId } = await twoEncryptedDevices();
+  phone.network.interceptor = (request) => {
+    request.headers.delete(PROTOCOL_HEADER);
+    return server.fetch(request);
+  };
+
+  await phone.edit(noteId, 'Go by train');
+  await syncInTurn(phone, laptop);
+
+  expect(await laptop.bodyOf(noteId)).toBe('Go by train');
+});

@@ -1,5 +1,5 @@
 import { boards, planning } from './organising';
-import { encryptedSharing, encryption, sharing, syncing } from './together';
+import { chunks, encryptedSharing, encryption, sharing, syncing } from './together';
 import { firstSyncs, importing, savingALongNote } from './timed';
 import { transferring } from './transferring';
 import { linking, rendering, searching, writing } from './writing';
@@ -7,6 +7,6 @@ import { linking, rendering, searching, writing } from './writing';
 /** Each feature in shared code has a scenario here, and its expected result in `cases.ts`. */
 export const SCENARIOS = {
   ...{ writing, searching, linking, rendering, planning, boards, transferring },
-  ...{ syncing, encryption, sharing, encryptedSharing },
+  ...{ syncing, encryption, chunks, sharing, encryptedSharing },
   ...{ firstSyncs, importing, savingALongNote },
 };

@@ -55,6 +55,22 @@ export async function encryption(world: World): Promise<object> {
   };
 }
 
+/** A note that is large enough for chunks goes whole, and an edit of it as an outline. */
+export async function chunks(world: World): Promise<object> {
+  const phone = await world.signedIn();
+  await phone.encryption.enable(MASTER_PASSWORD);
+  const body = Array.from({ length: 2000 }, (_, line) => `Line ${line} 東京 😀`).join('\n');
+  const id = await phone.notes.create({ title: 'Log', body });
+  await syncInTurn(phone);
+  const laptop = await world.signedIn();
+  await laptop.encryption.unlock(MASTER_PASSWORD);
+  await syncInTurn(laptop);
+  await edit(phone, id, (text) => text.replace('Line 1000', 'Middle'));
+  await syncInTurn(phone, laptop);
+  const arrived = (await laptop.notes.read(id)).body;
+  return { hasArrived: arrived === body.replace('Line 1000', 'Middle') };
+}
+
 export async function sharing(world: World, isEncrypted = false): Promise<object> {
   const [owner, member] = [await world.signedIn(), await world.signedIn(MEMBER)];
   if (isEncrypted)

@@ -29,7 +29,9 @@ export async function pull(run: SyncRun): Promise<Date> {
   // A first sync has no earlier versions to take chunks from.
   let takesOutlines = !!start;
   const fetchPage = (cursor: string, done: number) => {
-    const query = { cursor, scale: batchScale(done), outlines: takesOutlines ? 1 : undefined };
+    // Behind a proxy that drops the protocol's header, `scale=1` would pass for 1.4.0.
+    const scale = batchScale(done) > 1 ? batchScale(done) : undefined;
+    const query = { cursor, scale, outlines: takesOutlines ? 1 : undefined };
     const page = server.json('/items/delta', pageSchema, { query });
     // It may fail while the page before it is being stored; the loop meets the error in its turn.
     page.catch(store.log.failed('fetching changes'));
