@@ -1,5 +1,5 @@
 import type { Item, Link, Share } from '@shn/protocol';
-import { SOCKET_FORBIDDEN, SOCKET_UNAUTHORIZED } from '@shn/protocol';
+import { SOCKET_FORBIDDEN, SOCKET_UNAUTHORIZED, splitChunks } from '@shn/protocol';
 import type { FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
@@ -30,7 +30,7 @@ async function stage(form: Form) {
     await (await newDevice(server, REVOKED)).core.encryption.enable(MASTER_PASSWORD);
   const fileId = await owner.attach(noteId, Buffer.from('photo'));
   await owner.core.sharing.share(noteId, REVOKED, 'edit');
-  await owner.edit(noteId, `Now ${await owner.bodyOf(noteId)}`);
+  await owner.edit(noteId, `Now ${await owner.bodyOf(noteId)} ${'In chunks. '.repeat(2000)}`);
   await owner.sync();
   await owner.core.sharing.unshare(noteId, REVOKED);
   // A former member is told which version they lost access at, and must learn of none after it.
@@ -97,6 +97,10 @@ const CASES: Case[] = [
   { route: 'POST /api/items/batch', request: (it, role) => ({ url: '/api/items/batch', body: { items: [writeOf(it, role)] } }),
     read: (text) => text.includes('"stored"'),
     expected: [true, true, false, false, false, ...OUT] },
+  { route: 'POST /api/items/:id/chunks', only: 'encrypted',
+    request: ({ item }) => ({ url: `/api/items/${item.id}/chunks`, body: { names: [splitChunks(item.cipherText ?? '')?.chunks[0]?.name] } }),
+    read: (text) => text.includes('"box"'),
+    expected: [true, true, true, false, false, ...OUT] },
   { route: 'POST /api/history', request: ({ version }) => ({ url: '/api/history', body: { versions: [version] } }),
     read: (text) => text.includes('"whole"'),
     expected: [true, true, false, false, false, ...OUT] },
