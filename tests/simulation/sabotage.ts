@@ -110,6 +110,20 @@ const SAFEGUARDS: Safeguard[] = [
     broken: "if (!hasShelf) return 'add';",
     caughtBy: 'Accounts were mixed',
   },
+  {
+    name: 'the owner’s device settles what is in a shared notebook',
+    file: 'packages/core/src/core.ts',
+    sound: 'await settlePlaces(tx);',
+    broken: '',
+    caughtBy: 'A note is not shared as its notebook is',
+  },
+  {
+    name: 'a member who loses a notebook keeps their unsent text',
+    file: 'packages/core/src/sync/pull/withdraw.ts',
+    sound: '(isMadeHere || !spaceId)',
+    broken: '!spaceId',
+    caughtBy: 'Saved text was lost',
+  },
 ];
 
 function breaking({ file, sound, broken }: Safeguard): Plugin {
