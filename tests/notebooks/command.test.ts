@@ -1,22 +1,14 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { BEN } from '../sharing/support';
 import { EMAIL } from '../support/account';
-import { newProfile, serve } from '../support/command';
+import { serve, signUpEncrypted } from '../support/command';
 
 async function twoProfiles() {
   const server = await serve();
   onTestFinished(async () => {
     await server.stop();
   });
-  const signUp = async (email: string) => {
-    const profile = newProfile();
-    await server.addUser(email);
-    await profile.ok(['login', server.url, email]);
-    await profile.ok(['encryption', 'enable']);
-    await profile.ok(['sync']);
-    return profile;
-  };
-  return Promise.all([signUp(EMAIL), signUp(BEN)]);
+  return Promise.all([signUpEncrypted(server, EMAIL), signUpEncrypted(server, BEN)]);
 }
 
 test('shn shares a notebook, which is accepted, written in, and lost again', async () => {

@@ -1,24 +1,18 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { EMAIL } from '../support/account';
-import { newProfile, serve, shn } from '../support/command';
+import { serve, shn, signUpEncrypted } from '../support/command';
 import { wordsOnDisk } from '../support/server-bytes';
 import { BEN } from './support';
-
-async function signUp(server: Awaited<ReturnType<typeof serve>>, email: string) {
-  const profile = newProfile();
-  await server.addUser(email);
-  await profile.ok(['login', server.url, email]);
-  await profile.ok(['encryption', 'enable']);
-  await profile.ok(['sync']);
-  return profile;
-}
 
 test('shn history lists and prints the versions from all devices, with their authors', async () => {
   const server = await serve();
   onTestFinished(async () => {
     await server.stop();
   });
-  const [owner, ben] = await Promise.all([signUp(server, EMAIL), signUp(server, BEN)]);
+  const [owner, ben] = await Promise.all([
+    signUpEncrypted(server, EMAIL),
+    signUpEncrypted(server, BEN),
+  ]);
   const id = await owner.ok(['add', 'Trip'], 'Private');
   await owner.ok(['write', id], 'For Ben');
   await owner.ok(['share', id, BEN, '--edit']);
@@ -48,7 +42,10 @@ test('shn shares, revokes and leaves, and trusts a new key only by its fingerpri
   onTestFinished(async () => {
     await server.stop();
   });
-  const [owner, ben] = await Promise.all([signUp(server, EMAIL), signUp(server, BEN)]);
+  const [owner, ben] = await Promise.all([
+    signUpEncrypted(server, EMAIL),
+    signUpEncrypted(server, BEN),
+  ]);
   const id = await owner.ok(['add', 'Trip'], 'Go');
 
   await owner.ok(['share', id, BEN]);
@@ -62,7 +59,7 @@ test('shn shares, revokes and leaves, and trusts a new key only by its fingerpri
   expect([await ben.list(), await owner.ok(['shares', id])]).toEqual([[], '']);
 
   await shn(['admin', 'delete-user', BEN, '--yes', '--data', server.dataFolder]);
-  const newBen = await signUp(server, BEN);
+  const newBen = await signUpEncrypted(server, BEN);
   const fingerprint = /(\w{4} ){7}\w{4}/.exec(await newBen.ok(['encryption', 'status']))?.[0] ?? '';
   expect((await owner.run(['share', id, BEN])).stderr).toContain('shn trust');
   expect((await owner.run(['trust', BEN, '0000'])).stderr).toContain('fingerprint');
@@ -78,7 +75,10 @@ test('shn sync tells a member once of each right that they lose, and write refus
   onTestFinished(async () => {
     await server.stop();
   });
-  const [owner, ben] = await Promise.all([signUp(server, EMAIL), signUp(server, BEN)]);
+  const [owner, ben] = await Promise.all([
+    signUpEncrypted(server, EMAIL),
+    signUpEncrypted(server, BEN),
+  ]);
   const id = await owner.ok(['add', 'Trip'], 'Go');
   await owner.ok(['share', id, BEN, '--edit']);
   await ben.ok(['sync']);
@@ -104,7 +104,10 @@ test('shn tells a member what they have kept, and sends it unencrypted only when
   onTestFinished(async () => {
     await server.stop();
   });
-  const [owner, ben] = await Promise.all([signUp(server, EMAIL), signUp(server, BEN)]);
+  const [owner, ben] = await Promise.all([
+    signUpEncrypted(server, EMAIL),
+    signUpEncrypted(server, BEN),
+  ]);
   const id = await owner.ok(['add', 'Trip'], 'Go');
   await owner.ok(['share', id, BEN, '--edit']);
   await ben.ok(['encryption', 'decrypt']);

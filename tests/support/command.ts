@@ -125,3 +125,13 @@ export async function serve(
     },
   };
 }
+
+/** A new account on the server, and a profile of it that has turned encryption on. */
+export async function signUpEncrypted(server: ServerProcess, email: string): Promise<Profile> {
+  const profile = newProfile();
+  await server.addUser(email);
+  await profile.ok(['login', server.url, email]);
+  await profile.ok(['encryption', 'enable']);
+  await profile.ok(['sync']);
+  return profile;
+}
