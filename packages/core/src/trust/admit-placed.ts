@@ -2,7 +2,7 @@ import type { Item } from '@shn/protocol';
 import type { Admission, Reading } from './admit';
 import type { Keys } from './keychain';
 import { isHijack, isSignedByOwner, type Knowledge } from './knowledge';
-import { isBorrowing, type Access } from './rosters';
+import { isBorrowing, type Access } from './access';
 
 /**
  * Decides under which key an item in a shared notebook must open. `space` is what the device believes

@@ -4,7 +4,7 @@ import { dequal } from 'dequal';
 import type { ReadProblem } from '../model';
 import { expectsPlain, type Keys } from './keychain';
 import { isHijack, isSignedByOwner, type Knowledge } from './knowledge';
-import { isBorrowing, lastingEpochs, type Access, type Role } from './rosters';
+import { isBorrowing, lastingEpochs, type Access, type Role } from './access';
 
 /** How an item must be read: like any of this account's `own`, as `plain`, or under this key. */
 export type Reading = ReadProblem | 'own' | 'plain' | { spaceKey: string };

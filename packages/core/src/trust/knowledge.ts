@@ -5,7 +5,8 @@ import { ALL_ITEMS, among, itemsWhere, setOf, sql, type Queries } from '../store
 import { readOwner } from './account';
 import type { Keys } from './keychain';
 import { hasChangedKeys, loadPins, type Pins } from './pins';
-import { isBorrowing, loadAccesses, loadRosters, type Access } from './rosters';
+import { isBorrowing, type Access } from './access';
+import { loadAccesses, loadRosters } from './rosters';
 
 /** What the device knows that bears on who may see some arriving items. */
 export interface Knowledge {

@@ -17,7 +17,7 @@ import { admitPlaced } from './admit-placed';
 import { cachingCiphers, type CipherOf } from './ciphers';
 import { expectsPlain, type Keys } from './keychain';
 import { gatherKnowledge, type Knowledge } from './knowledge';
-import { isBorrowing, membersOf, type Access } from './rosters';
+import { isBorrowing, membersOf, type Access } from './access';
 
 export interface OpenedItem extends Incoming {
   /** What to believe of its roster from now on. */

@@ -4,15 +4,8 @@ import type { VersionForm, VersionHeader } from '@shn/protocol';
 import { CoreError, type GiveWay } from '../model';
 import type { Queries } from '../store';
 import { expectsPlain, type Keys } from './keychain';
-import {
-  isBorrowing,
-  loadAccess,
-  loadRosters,
-  mayWrite,
-  membersOf,
-  needsReissue,
-  type Access,
-} from './rosters';
+import { isBorrowing, mayWrite, membersOf, needsReissue, type Access } from './access';
+import { loadAccess, loadRosters } from './rosters';
 
 /** This account's access to the space that a note is in now, and to the one that its version names. */
 export interface Spaces {

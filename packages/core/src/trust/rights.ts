@@ -1,6 +1,7 @@
 import { CoreError, placeOf, type Content } from '../model';
 import type { Before, Queries } from '../store';
-import { loadAccessesAfter, mayWrite } from './rosters';
+import { mayWrite } from './access';
+import { loadAccessesAfter } from './rosters';
 
 /**
  * Refuses edits to what this account may only read. Of other people's items it deletes none for good,

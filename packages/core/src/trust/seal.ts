@@ -4,7 +4,8 @@ import { CoreError, idsOf, type NoteFile, type Payload, type Version } from '../
 import type { Store } from '../store';
 import { cachingCiphers, type CipherOf } from './ciphers';
 import type { Keys } from './keychain';
-import { loadRosters, type Access } from './rosters';
+import type { Access } from './access';
+import { loadRosters } from './rosters';
 
 export interface Outgoing {
   item: PushedItem;

@@ -1,11 +1,8 @@
 import { fingerprintOf } from '@shn/crypto';
 import { LIMITS, type Member, type Permission, type Person } from '@shn/protocol';
-import { dequal } from 'dequal';
-import { CoreError, hasFixedId, type Ports } from '../../model';
-import { itemsIn, loadVersions, setOf, sql } from '../../store';
-import type { Queries, Store, Transaction } from '../../store';
+import { CoreError, type Ports } from '../../model';
+import { itemsIn, setOf, sql, type Store } from '../../store';
 import { saltDocument, seedDocuments } from '../../store/documents';
-import { overwrite } from '../../sync/pull/apply';
 import { pull } from '../../sync/pull/pull';
 import { retryQuarantined } from '../../sync/pull/retry';
 import { push } from '../../sync/push/push';
@@ -13,33 +10,15 @@ import { dismissKept, listKept, releaseWithheld, type KeptNote } from '../../syn
 import { dismissLost, listLost, recordLeft, type LostAccess } from '../../sync/state/lost-access';
 import { PUBLISHED_NOTES } from '../../sync/state/public-links';
 import type { SyncRun } from '../../sync/state/sync-run';
-import { refuseIfWaiting } from '../../sync/state/waiting';
 import type { Sync } from '../../sync/sync';
 import { leaveShare } from '../../sync/upkeep/leave';
-import {
-  findPerson,
-  queueReencryption,
-  reissue,
-  remainingMembers,
-} from '../../sync/upkeep/reissue';
-import { dropDocuments, prepareFirstShare } from '../../sync/upkeep/unveil';
-import {
-  dropQuarantined,
-  hasChangedKeys,
-  isBorrowing,
-  LENT_SPACES,
-  loadAccess,
-  loadPins,
-  loadQuarantined,
-  membersOf,
-  needsReissue,
-  pin,
-  requireConnection,
-  type Access,
-  type Keys,
-} from '../../trust';
+import { findPerson, queueReencryption } from '../../sync/upkeep/reissue';
+import { dropDocuments } from '../../sync/upkeep/unveil';
+import { hasChangedKeys, isBorrowing, LENT_SPACES, loadAccess, loadPins } from '../../trust';
+import { membersOf, pin, requireConnection, type Keys } from '../../trust';
 import { settlePlaces } from '../notebooks/places';
 import { parseEmail } from './address';
+import { changeMembers } from './change-members';
 import { describeSharing, listSharedWithin, type NoteSharing, type SharedThing } from './overview';
 
 /**
@@ -92,7 +71,7 @@ export class Sharing {
     { absorbs = false } = {},
   ): Promise<void> {
     const email = parseEmail(address);
-    const members = await this.changeMembers(id, async (members, run, keys) => {
+    const members = await changeMembers(this.store, this.sync, id, async (members, run, keys) => {
       if (members.length === 0 && !absorbs && (await this.listSharedWithin(id)).length > 0)
         throw new CoreError('already-shared');
       const member =
@@ -121,7 +100,7 @@ export class Sharing {
   async unshare(id: string, address: string): Promise<void> {
     const email = parseEmail(address);
     let wasMember = false;
-    await this.changeMembers(id, (members) => {
+    await changeMembers(this.store, this.sync, id, (members) => {
       wasMember ||= members.some((it) => it.email === email);
       if (!wasMember) throw new CoreError('not-a-member', { detail: email });
       return Promise.resolve(members.filter((it) => it.email !== email));
@@ -212,53 +191,6 @@ export class Sharing {
       throw new CoreError('recipient-key-changed');
     return { ...member, publicKeys };
   }
-
-  /** Returns the members as the server has confirmed them. */
-  private async changeMembers(
-    id: string,
-    change: (members: Member[], run: SyncRun, keys: Keys) => Promise<Member[] | 'behind'>,
-  ): Promise<Member[]> {
-    const readAccess = () => this.store.read((db) => loadAccess(db, id));
-    await this.sync.now();
-    return this.sync.online(async (run) => {
-      await pull(run);
-      const [keys, access] = [await run.keychain.current(), await readAccess()];
-      await this.store.read((db) => checkShareable(db, id, access));
-      if (!keys.outgoing) throw new CoreError('locked');
-      await this.store.write((tx) => replaceSpoiltNotebook(tx, id));
-      // A new roster goes with the note's text, and must not overwrite a version that waits.
-      await this.store.read((db) => refuseIfWaiting(db, id));
-
-      const before = await remainingMembers(run, keys, access);
-      const after = await change(before, run, keys);
-      if (after === 'behind') return after;
-      if (dequal(after, membersOf(access)) && !needsReissue(access)) return after;
-      if (!access?.roster) await this.store.write((tx) => prepareFirstShare(tx, id));
-      const roster = await reissue(run, keys, id, after);
-      if (roster === 'behind') return roster;
-      await pull(run);
-      const confirmed = await readAccess();
-      return confirmed?.roster?.serial === roster.serial ? membersOf(confirmed) : 'behind';
-    });
-  }
-}
-
-/** Otherwise an editor could make it unreadable, and never be removed. It has no text to lose. */
-async function replaceSpoiltNotebook(tx: Transaction, id: string): Promise<void> {
-  const [item] = await loadQuarantined(tx, ['unreadable', 'newer-version'], [id]);
-  const content = item && (await loadVersions(tx, [id])).get(id);
-  if (!item || content?.type !== 'notebook') return;
-  await overwrite(tx, [{ item, content }]);
-  await dropQuarantined(tx, setOf([id]));
-}
-
-async function checkShareable(db: Queries, id: string, access: Access | undefined): Promise<void> {
-  const { type, payload } = (await loadVersions(db, [id])).get(id) ?? {};
-  if (!payload || (type !== 'note' && type !== 'notebook'))
-    throw new CoreError('note-not-found', { detail: id });
-  if (access && access.role !== 'owner') throw new CoreError('not-owner');
-  if (access && access.spaceId !== id) throw new CoreError('in-shared-notebook');
-  if (hasFixedId(id)) throw new CoreError('notebook-not-shareable');
 }
 
 /** Under the address that was asked for, whatever the server says: pins go by it. */

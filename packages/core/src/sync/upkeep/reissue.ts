@@ -14,7 +14,7 @@ import {
 import { hasChangedKeys, loadPins, QUARANTINED_ITEMS, requireConnection } from '../../trust';
 import type { Keys } from '../../trust';
 import { cachingCiphers } from '../../trust/ciphers';
-import * as rosters from '../../trust/rosters';
+import * as rosters from '../../trust';
 import { sealShared } from '../../trust/seal';
 import { findVouchedFiles } from '../files/listings';
 import { forgetConflictBases } from '../pull/conflict-copies';
