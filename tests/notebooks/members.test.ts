@@ -12,7 +12,8 @@ import {
   membersOf,
   shelfOf,
 } from '../sharing/support';
-import { EMAIL } from '../support/account';
+import { EMAIL, MASTER_PASSWORD } from '../support/account';
+import { signedInApi } from '../support/api';
 import { DAY } from '../support/clock';
 import { syncInTurn } from '../support/device';
 
@@ -174,6 +175,22 @@ describe.each(FORMS)('a %s notebook', (form) => {
     expect(await shelfOf(laptop)).toEqual(['Home/Idea', ...SHARED, 'Trip']);
     expect([await laptop.bodyOf(listId), await shelfOf(cleo)]).toEqual(['Milk\nBread', []]);
   });
+});
+
+test('a title leads an encrypted account to no notebook that it has not accepted', async () => {
+  const { server, owner, ben, homeId } = await household('plain', {});
+  await ben.core.encryption.enable(MASTER_PASSWORD);
+  await owner.core.sharing.share(homeId, BEN, 'edit');
+  await syncInTurn(owner, ben);
+  const [invitation] = await ben.core.invitations.list();
+  await (
+    await signedInApi(server, BEN)
+  )('POST', `/invitations/${invitation?.id}/accept`);
+  await ben.sync();
+
+  const id = await ben.add('Diary', { notebookPath: ['Home'] });
+
+  expect(await ben.detailsOf(id)).toMatchObject({ isShared: false });
 });
 
 test('removing a member re-encrypts the rest afterwards, with progress', async () => {

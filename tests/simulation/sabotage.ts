@@ -120,8 +120,8 @@ const SAFEGUARDS: Safeguard[] = [
   {
     name: 'a member who loses a notebook keeps their unsent text',
     file: 'packages/core/src/sync/pull/withdraw.ts',
-    sound: '(isMadeHere || !spaceId)',
-    broken: '!spaceId',
+    sound: 'const isMine = !spaceId ||',
+    broken: 'const isMine = !spaceId; void',
     caughtBy: 'Saved text was lost',
   },
 ];

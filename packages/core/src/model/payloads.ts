@@ -82,6 +82,8 @@ export const payloadSchemas = {
      * made apart. Every member can seal an item as being in there, but none can write this.
      */
     movedInto: z.array(z.string()).optional(),
+    /** On someone else's notebook: this user accepted it, whatever the server says. */
+    isAccepted: z.boolean().optional(),
     /** On an imported note, its id in the export that it came from. */
     sourceId: z.string().optional(),
   }),

@@ -1,7 +1,8 @@
 import { LIMITS } from '@shn/protocol';
 import { checkName, CoreError, idsOf, nameKey, newNotebook } from '../../model';
-import { editItems, putItems, setOf, sql } from '../../store';
+import { editItems, fieldOf, putItems, setOf, sql } from '../../store';
 import type { Queries, Sql, Store, Transaction } from '../../store';
+import { BORROWED_SPACES, readKeyState } from '../../trust';
 import { moveItems } from './move';
 import { describeMove, type MoveEffect } from './move-effect';
 import { loadLiveTree, loadNotebooks, placeIn, requireNotebook, subtreeOf } from './tree';
@@ -98,13 +99,23 @@ async function addNotebook(tx: Transaction, title: string, parent: Parent) {
  */
 export async function ensureNotebookPath(tx: Transaction, path: string[]): Promise<Parent> {
   checkDepth(path.length);
-  const tree = (await loadLiveTree(tx)).sort((a, b) => exposureOf(a) - exposureOf(b));
+  const unasked = await listUnaskedSpaces(tx);
+  const tree = (await loadLiveTree(tx))
+    .filter(({ id }) => !unasked.includes(id))
+    .sort((a, b) => exposureOf(a) - exposureOf(b));
   const childOf = (parent: Parent, title: string) =>
     tree.find((it) => it.parentId === (parent?.id ?? null) && nameKey(it.title) === nameKey(title));
   let parent: Parent = null;
   for (const title of path)
     parent = childOf(parent, title) ?? (await addNotebook(tx, title, parent));
   return parent;
+}
+
+/** A server could make up a plain notebook, and so draw the notes of an encrypted account into the clear. */
+async function listUnaskedSpaces(db: Queries): Promise<string[]> {
+  if (!(await readKeyState(db)).isRequired) return [];
+  const isAccepted = fieldOf(sql`'filing-' || space.id`, 'isAccepted');
+  return db.column(sql`SELECT id FROM ${BORROWED_SPACES} AS space WHERE ${isAccepted} IS NOT TRUE`);
 }
 
 const exposureOf = ({ spaceId, role }: NotebookRow) => (!spaceId ? 0 : role === 'owner' ? 1 : 2);

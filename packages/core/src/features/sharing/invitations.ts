@@ -1,6 +1,6 @@
 import { contactSchema } from '@shn/protocol';
 import { CoreError, hasCode } from '../../model';
-import type { Store } from '../../store';
+import { editFilings, type Store } from '../../store';
 import { pull } from '../../sync/pull/pull';
 import { listInvitations, type Invitation } from '../../sync/state/invitations';
 import { recordLeft } from '../../sync/state/lost-access';
@@ -19,7 +19,9 @@ export class Invitations {
   /** As of the last sync. Changes with the topic `sync`. */
   async list(): Promise<Invitation[]> {
     const invitations = await this.store.read(listInvitations);
-    return invitations.flatMap(({ wasAccepted, ...invitation }) => (wasAccepted ? [] : invitation));
+    return invitations.flatMap(({ wasAccepted, notebookId, ...invitation }) =>
+      wasAccepted ? [] : invitation,
+    );
   }
 
   /** Resolves once the notes are here. Their files follow. */
@@ -63,7 +65,13 @@ export class Invitations {
   }
 
   private async answer(id: string, answer: 'accept' | 'decline'): Promise<void> {
+    const { notebookId } =
+      (await this.store.read(listInvitations)).find((it) => it.id === id) ?? {};
     const wasOpen = await this.sync.online(({ server }) => answerInvitation(server, id, answer));
+    if (wasOpen && answer === 'accept' && notebookId)
+      await this.store.write((tx) =>
+        editFilings(tx, [notebookId], (filing) => (filing.isAccepted = true)),
+      );
     await this.sync.now();
     if (!wasOpen) throw new CoreError('no-invitation');
   }

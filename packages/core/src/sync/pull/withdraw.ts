@@ -1,5 +1,6 @@
 import { buildsOn, type Withdrawal } from '@shn/protocol';
 import { idsOf, sameText, type NotePayload } from '../../model';
+import { authorOf } from '../../model/past-text';
 import { loadVersions, setOf, sql, type Sql, type Transaction } from '../../store';
 import { forgetItems } from '../../store/edit';
 import { loadPending } from '../../store/outbox';
@@ -10,6 +11,7 @@ import {
   isBorrowing,
   loadAccesses,
   markRevoked,
+  readOwner,
   withContents,
   spacesOfFormerAccounts,
 } from '../../trust';
@@ -35,6 +37,7 @@ export async function withdraw(
   const notes = [...versions.values()].filter((version) => version.type === 'note');
   const fileIds = setOf(notes.flatMap(({ payload }) => idsOf(payload?.files ?? [])));
   await keepCopiedFiles(tx, setOf(ids), fileIds);
+  const email = (await readOwner(tx))?.email.toLowerCase();
 
   for (const { id, payload, revision, lineage, spaceId, isMadeHere } of notes) {
     if (!payload) continue;
@@ -43,7 +46,8 @@ export async function withdraw(
     // With no revision, the server has been restored and may lack the base too.
     const base = (revision > 0 ? bases?.[0]?.payload : null) as NotePayload | null | undefined;
     // Of a whole notebook, each member keeps only what they were the last to write.
-    const isUnsent = bases && !(base && sameText(base, payload)) && (isMadeHere || !spaceId);
+    const isMine = !spaceId || isMadeHere || authorOf(payload)?.email === email;
+    const isUnsent = bases && !(base && sameText(base, payload)) && isMine;
     const last = isEditor && !spaceId && lastLineages.get(id);
     const wasRefused = last && !buildsOn(last, bases?.[0]?.writeId ?? lineage[0]);
     await (isUnsent || wasRefused ? keepPrivately : keepUnsentFiles)(tx, id, payload, 'ended');

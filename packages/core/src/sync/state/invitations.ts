@@ -15,7 +15,7 @@ export interface Invitation {
 }
 
 /** `wasAccepted` is for a share that this device has held, and that a restored server asks about anew. */
-type Stored = Invitation & { wasAccepted: boolean };
+type Stored = Invitation & { wasAccepted: boolean; notebookId?: string };
 
 const invitations = new DeviceValue<Stored[]>('invitations');
 
@@ -48,5 +48,12 @@ async function open(store: Store, invitation: WireInvitation, keys: Keys): Promi
   const isOpen = typeof version === 'object' && version.type === 'notebook';
   const former = await store.read((db) => loadRosters(db, [item.id]));
   const wasAccepted = membersOf(former.get(item.id)).some(({ shareId }) => shareId === id);
-  return { id, from, title: (isOpen && version.payload?.title) || null, noteCount, wasAccepted };
+  return {
+    id,
+    from,
+    title: (isOpen && version.payload?.title) || null,
+    noteCount,
+    wasAccepted,
+    notebookId: item.id,
+  };
 }
