@@ -40,8 +40,9 @@ export function judgeKeyring(
   { keyring, isAuthentic }: Shown,
 ): Verdict {
   const { trusted, publishedSerial, isRequired } = state;
+  // Another device may meanwhile have converted things to the keyring that the server shows.
   const insist = (incident: IncidentKind | false): Verdict => ({
-    state: { ...state, offered: null, needsPublishing: true },
+    state: { ...state, offered: null, needsPublishing: true, isConverting: true },
     incident: incident || undefined,
   });
 
