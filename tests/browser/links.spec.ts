@@ -99,3 +99,53 @@ test('the palette opens notes and runs commands', async ({ openDevice }) => {
   const topOf = async (tool: string) => (await app.button(tool).boundingBox())?.y;
   expect(await topOf('Redo typing')).toBe(await topOf('Heading'));
 });
+
+test('a link to no note asks before creating it, and one to a note in Trash restores it', async ({
+  openDevice,
+}) => {
+  const app = await openDevice();
+  const { page } = app;
+  await app.useLocally();
+  await app.addNote('Plans', '[[Porto]]\n\n');
+  const link = page.getByRole('link', { name: 'Porto' });
+  await app.setMode('Preview');
+  await expect(link).toHaveClass('shn-absent');
+  await link.click();
+  await app.button('Create note').click();
+  // An empty note is not opened in Preview.
+  await expect(app.field('Title')).toHaveValue('Porto');
+  await app.typeAtEnd('Bridges');
+  await app.menu('Note actions', 'Move to Trash');
+
+  await link.click();
+  await expect(app.text('“Porto” is in Trash')).toBeVisible();
+  await page.getByRole('dialog').getByRole('button', { name: 'Restore' }).click();
+  await expect(app.body).toHaveText('Bridges');
+});
+
+test('slides resume after a link, Find takes the focus, and [[ offers other notes in view', async ({
+  openDevice,
+}) => {
+  const app = await openDevice({ ...PHONE, viewport: { width: 360, height: 420 } });
+  const { page } = app;
+  await app.useLocally();
+  for (const title of ['Porto', 'Braga', 'Faro']) await app.addNote(title, 'A town');
+  await app.startNote('Talk', 'One\n\n---\n\n[[Porto]]\n\n');
+  await page.keyboard.type('[[');
+  await expect(page.getByRole('option')).toHaveText(['Faro', 'Braga', 'Porto']);
+  const [list, tools] = [
+    await page.getByRole('listbox').boundingBox(),
+    await page.getByRole('toolbar').boundingBox(),
+  ];
+  expect((list?.y ?? 0) + (list?.height ?? Infinity)).toBeLessThanOrEqual(tools?.y ?? 0);
+
+  await app.menu('Note actions', 'Find and replace');
+  await expect(app.field('Find')).toBeFocused();
+
+  await app.menu('Note actions', 'Present');
+  await app.button('Next slide').click();
+  await page.getByRole('document', { name: 'Slides' }).getByRole('link').click();
+  await expect(app.field('Title')).toHaveValue('Porto');
+  await page.goBack();
+  await expect(app.text('2 / 2')).toBeVisible();
+});

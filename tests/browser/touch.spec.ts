@@ -39,6 +39,7 @@ test('Back closes the dialog, the drawer and the selection, then leaves note by 
   await app.startNote('First', 'See [[Second]]');
   await app.setMode('Preview');
   await app.preview.getByText('Second').tap();
+  await app.button('Create note').tap();
   await expect(app.field('Title')).toHaveValue('Second');
   await app.menu('Note actions', 'Present');
   await expect(app.page).toHaveURL(/slides=1/);

@@ -77,3 +77,17 @@ test('the graph: whole, without orphans, filtered, and around one note', async (
     0, -1, -1, -1, -1,
   ]);
 });
+
+test('restoring an old title from History rewrites the links', async () => {
+  const device = await Device.local();
+  const id = await device.add('Draft', { body: 'A text that is worth keeping' });
+  const source = await device.add('Source', { body: '[[Draft]]' });
+  const loaded = await device.core.notes.read(id);
+  await device.core.notes.saveText({ id, loaded, text: { title: 'Final', body: '' } });
+  await device.core.links.followRename(id, 'Draft');
+  expect((await device.core.notes.read(source)).body).toBe('[[Final]]');
+
+  const [version] = await device.core.history.list(id);
+  await device.core.history.restore(version?.id ?? 0);
+  expect((await device.core.notes.read(source)).body).toBe('[[Draft]]');
+});

@@ -76,6 +76,7 @@ test('Back returns from every screen, and note by note along followed links', as
 
   await startNote('First', '[[Second]]');
   act(() => bridge().openLink({ kind: 'title', title: 'Second' }));
+  await press('Create note');
   await screen.findByDisplayValue('Second');
   await chooseFrom('Note actions', 'History');
   await find('History', 'heading');

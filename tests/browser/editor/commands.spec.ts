@@ -123,3 +123,15 @@ test('nothing changes a read-only note', async ({ note }) => {
   await expect(note.preview.getByRole('checkbox')).toBeDisabled();
   await note.expectBody('- [ ] a');
 });
+
+test('a second Enter ends a quote, code or a formula, and Enter closes bold', async ({ note }) => {
+  await note.write('> a');
+  await note.press('Enter', 'Enter');
+  await note.run('code');
+  await note.press('b', 'Enter', 'Enter');
+  await note.run('formula');
+  await note.press('c', 'Enter', 'Enter');
+  await note.run('bold');
+  await note.press('d', 'Space', 'Enter', 'e');
+  await note.expectBody('> a\n\n```\nb\n```\n\n$$\nc\n$$\n\n**d** \ne\n');
+});

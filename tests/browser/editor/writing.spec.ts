@@ -162,3 +162,18 @@ test('the outline and word count reach the host, and a heading can be revealed',
   await page.evaluate(() => harness.editor.reveal('One'));
   await expect(note.preview.getByText('One')).toBeInViewport();
 });
+
+test('the editor reads Chinese marks, block ids and missing links as Preview does', async ({
+  note,
+}) => {
+  await note.open(
+    '**提示：**见 https://example.com/a，好 ^tip\n\n[[Packing]] [[Nowhere]] ![[Soup#^stir]]',
+    {},
+    [{ kind: 'note', id: 'soup', title: 'Soup', body: 'Boil.\n\nStir well. ^stir' }],
+  );
+  await expect(note.source.locator('.cm-strong')).toHaveText('提示：');
+  await expect(note.source.locator('.cm-link')).toHaveText('https://example.com/a');
+  await expect(note.source).not.toContainText('^');
+  await expect(note.source.locator('.shn-absent')).toHaveText('Nowhere');
+  await expect(note.source.locator('.shn-embed p')).toHaveText('Stir well.');
+});

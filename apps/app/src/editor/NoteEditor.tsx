@@ -8,6 +8,7 @@ import { FileNotice } from '../attachments/FileNotice';
 import { useAttach } from '../attachments/use-attach';
 import { useCore } from '../core/hooks';
 import { Backlinks } from '../links/Backlinks';
+import { useMissingNote } from '../links/use-missing-note';
 import type { Place } from '../navigation/places';
 import { host } from '../platform/host';
 import { log } from '../platform/log';
@@ -57,6 +58,7 @@ export function NoteEditor({
   const [drawing, setDrawing] = useDrawing(note.id, !isReadOnly(note));
   const session = useLiveSession(draft);
   const notebookId = note.notebook?.id;
+  const missingNote = useMissingNote(notebookId);
   const options = useEditorOptions(mode, isReadOnly(note));
   const bodySync = useBodySync(draft);
   const liveSync = useLiveSync(session, editor);
@@ -98,9 +100,11 @@ export function NoteEditor({
             // Today's note is opened to add to it. On a phone, the keyboard would cover it unasked.
             autoFocus={host.hasMouse && place.day === localDate(new Date())}
             {...{ ...bodySync, ...liveSync, ...trail, ...contentHost }}
-            findNotes={(typed) => notes.suggestTitles(typed)}
+            findNotes={async (typed) =>
+              (await notes.suggestTitles(typed)).filter(({ id }) => id !== note.id)
+            }
             createNote={async (title) => {
-              await notes.create({ title, notebookId });
+              await missingNote.create(title);
             }}
             onOverview={onOverview}
             onScrolledAway={onScrolledAway}

@@ -1,5 +1,6 @@
 import type { NoteDraft } from '@shn/core';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Place } from '../navigation/places';
 import { host } from '../platform/host';
@@ -21,8 +22,8 @@ export function Presentation({
   const { t } = useTranslation();
   const options = useContentOptions();
   const slides = useRef<SlidesHandle>(null);
-  // Kept here in case the phone ends the page.
-  const [slide, setSlide] = useState(0);
+  // Kept in the address, which outlasts the page and a visit to a linked note.
+  const slide = Math.max(0, Math.trunc(Number(place.slides)) - 1 || 0);
   const content = useContentHost({ draft, place, refresh: (id) => slides.current?.refresh(id) });
   useEffect(() => host.enterFullScreen(), []);
   return (
@@ -31,7 +32,7 @@ export function Presentation({
         page="slides"
         ref={slides}
         options={{ ...options, firstSlide: slide }}
-        onSlide={setSlide}
+        onSlide={(index) => router.setParams({ slides: String(index + 1) })}
         load={() => Promise.resolve(draft.getState().text.body)}
         close={close}
         {...content}

@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { useAttempt } from '../actions/use-attempt';
 import { useSession } from '../core/hooks';
 import { fileSize } from '../i18n/numbers';
+import { useMissingNote } from '../links/use-missing-note';
 import { followToNote, type Place } from '../navigation/places';
 import { log } from '../platform/log';
 import { useToast } from '../ui/toast';
@@ -20,11 +21,15 @@ interface Needs {
   refresh: (id: string) => void;
 }
 
+/** No item has this id, so refreshing it asks again only about the titles that named nothing. */
+const ANY_TITLE = '';
+
 /** Answers the editor and the slides about what a note links to, and keeps the answers fresh. */
 export function useContentHost({ draft, place, notebookId, refresh }: Needs): ContentHost {
   const { t } = useTranslation();
   const toast = useToast();
   const { core, fileAccess } = useSession();
+  const missingNote = useMissingNote(notebookId);
   const { attempt } = useAttempt();
   const { notes, attachments, sharing } = core;
   // Notes that were asked about, files that had yet to settle, and ids that may turn out to be either:
@@ -74,7 +79,11 @@ export function useContentHost({ draft, place, notebookId, refresh }: Needs): Co
   }
 
   async function resolve(target: ItemTarget): Promise<LinkedItem | null> {
-    if (target.kind === 'title') return lookUp(target);
+    if (target.kind === 'title') {
+      const note = await lookUp(target);
+      if (!note) watched.unknown.add(ANY_TITLE);
+      return note;
+    }
     // Watched before it is looked up, since it may arrive meanwhile.
     watched.unknown.add(target.id);
     const item = await lookUp(target);
@@ -108,10 +117,10 @@ export function useContentHost({ draft, place, notebookId, refresh }: Needs): Co
     if (id) followToNote(place, id, target.heading);
   }
 
-  /** A link to a note that has yet to be written starts it, but in a note that someone shares by itself it means one of theirs. */
+  /** A link to a note that has yet to be written offers to start it, but in a note that someone shares by itself it means one of theirs. */
   async function start(title: string) {
     const { role, within } = await sharing.describe(draft.getState().noteId);
-    if (role === 'owner' || (role === 'edit' && within)) return notes.create({ title, notebookId });
+    if (role === 'owner' || (role === 'edit' && within)) return missingNote.offer(title);
     toast({ message: t('sharing.notShared', { title }) });
     return null;
   }

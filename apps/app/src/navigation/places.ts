@@ -18,7 +18,7 @@ export type Place = {
   day?: string;
   /** Each new value puts the cursor in the search field. */
   seek?: string;
-  /** Set while the note is shown as slides. */
+  /** While the note is shown as slides, the number of the one in view. */
   slides?: string;
   /** Set on a note that was just created. */
   fresh?: string;

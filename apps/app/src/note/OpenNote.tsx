@@ -4,18 +4,17 @@ import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSettings } from '../core/hooks';
 import { menuGroup, useMenu, type MenuItem } from '../dialogs/menu';
 import { NoteEditor } from '../editor/NoteEditor';
 import type { EditorHandle } from '../editor/page/bridge';
 import { Presentation } from '../editor/Presentation';
 import { showAboutNote, showBoard, type Place } from '../navigation/places';
-import { isReadOnly } from '../sharing/is-read-only';
 import { useMarkSeen } from '../sharing/use-mark-seen';
 import { useIsWide } from '../theme/theme';
 import { useExportItem } from '../transfer/use-export-item';
 import { NoteBar } from './NoteBar';
 import { NoteHeading } from './NoteHeading';
+import { useEditorMode } from './use-editor-mode';
 
 interface Props {
   note: NoteDetails;
@@ -28,7 +27,6 @@ const CRAMPED = 330;
 
 export function OpenNote({ note, draft, place }: Props): ReactNode {
   const { t } = useTranslation();
-  const { editorMode } = useSettings();
   const menu = useMenu();
   const exportItem = useExportItem();
   const editor = useRef<EditorHandle>(null);
@@ -38,7 +36,7 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
   const [isScrolledAway, setScrolledAway] = useState(false);
   const isWide = useIsWide();
   const isFolded = isScrolledAway && !isWide;
-  const mode = isReadOnly(note) ? 'preview' : editorMode;
+  const mode = useEditorMode(note, draft);
   useMarkSeen(note);
 
   const listTools = (): MenuItem[] => {
@@ -52,7 +50,8 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
       mode !== 'preview' && {
         label: t('editor.find'),
         icon: 'search',
-        run: () => editor.current?.run('find'),
+        // In a browser the menu is still closing, and then hands the focus back to its button.
+        run: () => setTimeout(() => editor.current?.run('find')),
       },
       outline.length > 0 && {
         label: t('editor.outline'),

@@ -55,7 +55,7 @@ export async function showContent(
     Object.assign(link, { role: 'link', tabIndex: 0 }),
   );
   await Promise.all([
-    ...all('[data-id], [data-embed]', (mention) => showItem(mention, context, nesting)),
+    ...all('[data-id], [data-title]', (mention) => showItem(mention, context, nesting)),
     ...all('img[data-remote]', (image) => showRemoteImage(image as HTMLImageElement, context)),
     ...all('.formula', (slot) => showFormula(slot, options)),
     ...all('pre.diagram', (slot) => showDiagram(slot, options)),
@@ -99,6 +99,7 @@ async function showItem(
   if (!isEmbed) slot.append(mention);
 
   await context.items.watch(slot, target, async (item) => {
+    mention.classList.toggle('shn-absent', !item);
     if (item?.kind === 'file') await showFile(slot, mention, item, context);
     else if (!isEmbed) slot.replaceChildren(mention);
     else if (item) await showEmbed(slot, item, target, context, nesting);
@@ -161,7 +162,9 @@ async function showEmbed(
   const link = element(
     'a',
     { 'data-id': note.id, role: 'link', tabindex: '0' },
-    heading ? `${note.title} › ${heading}` : note.title,
+    [note.title, ...(heading?.split('#') ?? []).filter((part) => !part.startsWith('^'))].join(
+      ' › ',
+    ),
   );
   if (heading) link.dataset.heading = encodeURIComponent(heading);
   const key = `${note.id}#${heading ?? ''}`;
@@ -181,7 +184,10 @@ async function showEmbed(
   const body = element('div');
   slot.replaceChildren(element('div', { class: 'shn-embed' }, link, body));
   // The link already names a section's heading.
-  const shown = inReadingOrder(heading ? blocks.slice(1) : blocks, parsed.definitions);
+  const shown = inReadingOrder(
+    heading && !heading.startsWith('^') && blocks[0]?.heading ? blocks.slice(1) : blocks,
+    parsed.definitions,
+  );
   const html = renderBlocks(shown, parsed.definitions);
   await showContent(
     body,

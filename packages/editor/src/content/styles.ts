@@ -20,6 +20,7 @@ export const CONTENT_STYLES = `
 .shn-chip u { color: var(--accent); text-decoration: none; }
 .shn-chip progress { width: 4em; accent-color: var(--accent); }
 .shn-note a.shn-file[role] { text-decoration: none; }
+.shn-note a.shn-absent[role] { color: var(--muted); text-decoration-style: dashed; }
 .shn-remote { max-width: 100%; padding: 0; border: 0; background: none; font: inherit; cursor: pointer; }
 :is(.shn-remote, .shn-file):active .shn-chip { background: var(--accentWash); }
 .shn-item > :is(audio, video) { display: block; max-width: 100%; margin-bottom: 0.25em; }

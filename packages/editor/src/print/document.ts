@@ -40,6 +40,9 @@ export async function printableHtml(
 
   for (const control of page.querySelectorAll('.shn-button, .shn-chip u, audio, video'))
     control.remove();
+  // Paper cannot scroll, so the type of a table shrinks with the number of its columns.
+  for (const table of page.querySelectorAll('table'))
+    table.style.setProperty('--columns', String(table.rows[0]?.cells.length ?? 1));
   for (const folded of page.querySelectorAll('details')) folded.open = true;
   for (const image of page.querySelectorAll<HTMLImageElement>(
     '.shn-picture > img:not([src^="data:"])',

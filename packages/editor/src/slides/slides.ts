@@ -24,7 +24,10 @@ const STEP_OF_KEY: Record<string, number | undefined> = {
 
 function onSwipe(area: HTMLElement, move: (step: number) => void): void {
   let start: PointerEvent | undefined;
-  area.addEventListener('pointerdown', (event) => (start = event.isPrimary ? event : undefined));
+  area.addEventListener('pointerdown', (event) => {
+    const isScrolling = event.target instanceof Element && event.target.closest('.shn-scrolls');
+    start = event.isPrimary && !isScrolling ? event : undefined;
+  });
   area.addEventListener('pointerup', ({ clientX, clientY }) => {
     const [across, down] = [
       clientX - (start?.clientX ?? clientX),

@@ -4,7 +4,11 @@ import { Decoration, type DecorationSet, EditorView, WidgetType } from '@codemir
 import { linkToFile } from '@shn/markdown/text';
 import type { Attachment, EditorHost } from '../contract';
 import { element } from '../ui/element';
+import { lineAfterBlock, sealedBlockAt } from './commands/blocks';
+import { type Edit, inSequence } from './commands/edit';
+import { atomAround, inText, textStart } from './commands/spans';
 import { cursorPlaced } from './live/reveal';
+import { cellAt } from './table/cells';
 
 /** Holds the place of a file that the host is still storing. It is no part of the text. */
 class Placeholder extends WidgetType {
@@ -45,27 +49,46 @@ export function insertionPoint(state: EditorState): number {
   return state.field(cursorPlaced) ? state.selection.main.to : state.doc.length;
 }
 
-/** Each link gets a line of its own, and a cursor that was there moves below it. */
+/** In a cell the links stay in the row. Elsewhere each gets a line of its own. */
+function linksAtCursor(links: string[]): Edit {
+  return inText((state) => {
+    const { head } = state.selection.main;
+    const line = state.doc.lineAt(head);
+    const isInCell = !!cellAt(state, head);
+    const isHeading = !isInCell && /^[ \t>]*#{1,6} /.test(line.text);
+    const from = isHeading ? line.to : (atomAround(state, head)?.to ?? head);
+    const startsLine = !isHeading && from <= textStart(state, from);
+    // In a quote, the new lines are quoted too.
+    const lineEnd = `\n${/^(?: *> ?)*/.exec(line.text)?.[0] ?? ''}`;
+    const insert = isInCell
+      ? links.join(' ')
+      : (startsLine ? '' : lineEnd) + links.join(lineEnd) + lineEnd;
+    return { changes: { from, insert }, selection: { anchor: from + insert.length } };
+  });
+}
+
+/** Links the files at `at`, or after its block if that takes no links. A cursor that was there follows. */
 export function insertAttachments(
-  view: EditorView,
+  view: Pick<EditorView, 'state' | 'dispatch'>,
   attachments: Attachment[],
   at = insertionPoint(view.state),
 ): void {
   const { state } = view;
   if (attachments.length === 0) return;
-  const line = state.doc.lineAt(at);
-  const startsLine = /^[\s>]*(?:(?:[-*+]|\d+[.)]) (?:\[[ xX]\] )?)?$/.test(
-    line.text.slice(0, at - line.from),
-  );
   const links = attachments.map(({ id, name, mime }) => linkToFile({ id, filename: name, mime }));
-  const insert = `${startsLine ? '' : '\n'}${links.join('\n')}\n`;
+  // A note that has no cursor gets the files after its last block, not in that table's last cell.
+  const isAppended =
+    !state.field(cursorPlaced) && at === state.doc.length && sealedBlockAt(state, at);
+  const start = isAppended ? lineAfterBlock(state, at) : { selection: { anchor: at } };
+  const { changes, selection } = inSequence(state, start, linksAtCursor(links)) ?? {};
   const followsCursor = insertionPoint(state) === at;
   view.dispatch({
-    changes: { from: at, insert },
-    selection: followsCursor ? { anchor: at + insert.length } : undefined,
+    changes,
+    selection: followsCursor ? selection : undefined,
     scrollIntoView: followsCursor,
     annotations: isolateHistory.of('full'),
     userEvent: 'input',
+    filter: false,
   });
 }
 

@@ -6,7 +6,7 @@ import {
   pickedCompletion,
 } from '@codemirror/autocomplete';
 import type { Extension } from '@codemirror/state';
-import type { EditorView } from '@codemirror/view';
+import { type EditorView, tooltips } from '@codemirror/view';
 import { linkTo } from '@shn/markdown/text';
 import type { EditorHost, EditorLabels } from '../contract';
 import { isInCode } from './language';
@@ -54,5 +54,9 @@ export function noteCompletion(host: EditorHost, labels: () => EditorLabels): Ex
     }
     return { from: typed.from + OPEN.length, options, filter: false };
   }
-  return autocompletion({ override: [source], icons: false });
+  return [
+    autocompletion({ override: [source], icons: false }),
+    // The window goes on under the app's toolbar.
+    tooltips({ tooltipSpace: (view) => view.dom.getBoundingClientRect() }),
+  ];
 }

@@ -41,6 +41,32 @@ function inlineNode(
   };
 }
 
+const EMPHASIS_NODES: Record<string, string | undefined> = {
+  '*': 'Emphasis',
+  '**': 'StrongEmphasis',
+};
+
+const cjkEmphasis: InlineParser = {
+  name: 'CjkEmphasis',
+  before: 'Emphasis',
+  parse(context, next, from) {
+    if (!'*~'.includes(String.fromCharCode(next))) return -1;
+    const before = from > context.offset ? context.slice(from - 1, from) : '';
+    const found = syntax.matchCjkEmphasis(context.slice(from, context.end), before);
+    if (!found) return -1;
+    const { mark = '', inner = '' } = found.groups ?? {};
+    const [name, to] = [EMPHASIS_NODES[mark], from + found[0].length];
+    const markName = name ? 'EmphasisMark' : 'StrikethroughMark';
+    return context.addElement(
+      context.elt(name ?? 'Strikethrough', from, to, [
+        context.elt(markName, from, from + mark.length),
+        ...context.parser.parseInline(inner, from + mark.length),
+        context.elt(markName, to - mark.length, to),
+      ]),
+    );
+  },
+};
+
 const textOf = (line: Line) => line.text.slice(line.pos).trimEnd();
 const opensFormula = (line: Line) => /^\$\$(?:[^$]*|[^$]+\$\$)$/.test(textOf(line));
 
@@ -50,10 +76,18 @@ const noteSyntax: MarkdownConfig = {
     'Highlight',
     'HighlightMark',
     'WikiLink',
+    'BlockId',
     'FootnoteReference',
     { name: 'FormulaBlock', block: true },
   ],
   parseInline: [
+    cjkEmphasis,
+    inlineNode('BlockId', '^', (text, before) => !before.trim() && syntax.BLOCK_ID.exec(text)),
+    inlineNode(
+      'URL',
+      'hw',
+      (text, before) => !/\w/.test(before) && syntax.ADDRESS_BEFORE_CJK.exec(text),
+    ),
     inlineNode('WikiLink', '![', (text) => syntax.WIKI_LINK.exec(text)),
     inlineNode('FootnoteReference', '[', (text) => syntax.FOOTNOTE_REFERENCE.exec(text)),
     inlineNode(
@@ -79,7 +113,11 @@ const noteSyntax: MarkdownConfig = {
         let isClosed = /.\$\$$/.test(textOf(line));
         while (!isClosed && context.peekLine().trim() && context.nextLine())
           isClosed = textOf(line).endsWith('$$');
-        context.addElement(context.elt('FormulaBlock', from, context.lineStart + line.text.length));
+        let to = context.lineStart + line.text.length;
+        // While it is being written, its last line may be empty.
+        if (!isClosed && context.nextLine() && context.peekLine() === '$$' && context.nextLine())
+          to = context.lineStart + line.text.length;
+        context.addElement(context.elt('FormulaBlock', from, to));
         context.nextLine();
         return true;
       },

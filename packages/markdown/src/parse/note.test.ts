@@ -83,3 +83,17 @@ test('the outline, sections and word count', () => {
   expect(outlineOf(note).map(({ text }) => text)).toEqual(['1. One', 'Two', 'Three']);
   expect(sectionOf(note, 'two').map(countWords)).toEqual([1, 4, 1]);
 });
+
+test.each([
+  ['^soak', 'Soak them. ^soak\n\n'],
+  ['^salt', '- salt ^salt'],
+  ['^sizes', '| a |\n| - |\n\n'],
+  ['Lentils#Tips', '## Tips\n\nRinse.'],
+  ['^none', ''],
+  ['Beans#Lentils', ''],
+])('#%s names a part of a note', (name, source) => {
+  const note = parseNote(
+    '# Beans\n\nSoak them. ^soak\n\n## Tips\n\n- oil\n- salt ^salt\n\n| a |\n| - |\n\n^sizes\n\n# Lentils\n\n## Tips\n\nRinse.',
+  );
+  expect(sectionOf(note, name).reduce((text, block) => text + block.source, '')).toBe(source);
+});

@@ -5,6 +5,12 @@ import { renderHtml } from './html';
 describe('syntax', () => {
   test.each([
     ['# A', '<h1>A</h1>'],
+    ['**提示：**先保存', '<strong>提示：</strong>先保存'],
+    ['他说~~“不行”~~就走了', '<del>“不行”</del>就'],
+    ['**甲**，乙。**丙**', '<strong>甲</strong>，乙。<strong>丙</strong>'],
+    ['见 https://example.com/路径，然后', '>https://example.com/路径</a>，然后'],
+    ['Knead it. ^dough\nx^2', 'Knead it. <br>x^2'],
+    ['---\nsource: https://example.com/a\n---', '<dd><a href="https://example.com/a">'],
     ['| a |\n| - |\n| 1 |', '<td>1</td>'],
     ['- [x] done', '<input type="checkbox" data-task="0" checked disabled>done'],
     ['==very **hot**==', '<mark>very <strong>hot</strong></mark>'],

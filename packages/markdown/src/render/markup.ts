@@ -26,8 +26,10 @@ function formula({ tex, isDisplay }: NoteTokens['formula']): string {
 }
 
 function wikiLink({ isEmbed, title, heading, label }: NoteTokens['wikiLink']): string {
-  const text = escapeHtml(label ?? [title, heading].filter(Boolean).join(' › '));
-  if (!title) return `<a href="#note-${slugOf(heading ?? '')}">${text}</a>`;
+  const text = escapeHtml(
+    label ?? [title, ...(heading?.split('#') ?? [])].filter(Boolean).join(' › '),
+  );
+  if (!title) return `<a href="#note-${slugOf(heading?.split('#').at(-1) ?? '')}">${text}</a>`;
   const section = heading ? ` data-heading="${escapeHtml(heading)}"` : '';
   return `<a data-title="${escapeHtml(title)}"${section}${isEmbed ? ' data-embed' : ''}>${text}</a>`;
 }

@@ -1,12 +1,15 @@
 import { Marked, type Token, type TokenizerExtension, Tokenizer } from 'marked';
 import { MARKDOWN_LIMITS } from './limits';
 import {
+  ADDRESS_BEFORE_CJK,
+  BLOCK_ID,
   CALLOUT_HEAD,
   COMMENT,
   DISPLAY_FORMULA,
   FOOTNOTE_REFERENCE,
   HIGHLIGHT,
   INLINE_FORMULA,
+  matchCjkEmphasis,
   mayOpenAfter,
   WIKI_LINK,
 } from './patterns';
@@ -31,7 +34,7 @@ const LOOKAHEAD = 2000;
 const FORMULA_BLOCK = /^ {0,3}\$\$(?<tex>(?:[^$\\\n]|\\[^]|\n(?![ \t]*\n))+)\$\$[ \t]*(?:\n|$)/;
 const FOOTNOTE = /^\[\^(?<label>[^\s[\]]+)\]:[ \t]*(?<text>.*(?:\n+(?: {2}|\t).*)*)/;
 /** Text up to the next possible mark. A long run ends early, which also keeps parsing linear. */
-const PLAIN_TEXT = /^[^]{0,400}?(?=\$|==|%%|!?\[)|^[^]{400,}?(?=[\s$=%![])/;
+const PLAIN_TEXT = /^[^]{0,400}?(?=[$^]|==|%%|!?\[)|^[^]{400,}?(?=[\s$^=%![])/;
 const CALLOUT = /^ {0,3}> ?\[!.*(?:\n {0,3}>.*)*/;
 
 const formulaBlock: TokenizerExtension = {
@@ -104,9 +107,19 @@ const inline: TokenizerExtension = {
     if (reference?.groups?.label)
       return token('footnoteReference', reference[0], { label: reference.groups.label });
 
+    const previous = before.at(-1)?.raw.at(-1) ?? '';
+    const blockId = !previous.trim() && BLOCK_ID.exec(source);
+    if (blockId) return token('comment', blockId[0], {});
+    const emphasis = matchCjkEmphasis(source, previous);
+    if (emphasis?.groups) {
+      const { mark = '', inner = '' } = emphasis.groups;
+      const type = mark === '~~' ? 'del' : mark === '**' ? 'strong' : 'em';
+      return { type, raw: emphasis[0], text: inner, tokens: this.lexer.inlineTokens(inner) };
+    }
+
     const display = DISPLAY_FORMULA.exec(source);
     const formula = display ?? INLINE_FORMULA.exec(source);
-    const mayOpen = () => mayOpenAfter(before.at(-1)?.raw.at(-1) ?? '');
+    const mayOpen = () => mayOpenAfter(previous);
     if (formula?.groups?.tex && mayOpen())
       return token('formula', formula[0], { tex: formula.groups.tex, isDisplay: !!display });
     const comment = COMMENT.exec(source);
@@ -131,6 +144,10 @@ export function createParser(...first: TokenizerExtension[]): Marked {
         return source.startsWith('~~')
           ? Tokenizer.prototype.del.call(this, source, ...rest)
           : undefined;
+      },
+      url(source) {
+        const address = ADDRESS_BEFORE_CJK.exec(source)?.[0];
+        return address ? Tokenizer.prototype.url.call(this, address) : false;
       },
       table(source) {
         const [text = '', , rule = ''] = this.rules.block.table.exec(source) ?? [];

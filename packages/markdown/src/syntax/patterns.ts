@@ -11,6 +11,28 @@ export const COMMENT = /^%%(?:[^%\n]|%(?!%)|\n(?![ \t]*\n)){1,5000}%%(?![\w%])/;
 export const FOOTNOTE_REFERENCE = /^\[\^(?<label>[^\s[\]]+)\]/;
 export const WIKI_LINK =
   /^(?<embed>!?)\[\[(?![\s|\]])(?<title>[^[\]|#\n]*?)(?:#(?<heading>[^[\]|\n]*?))?(?:\\?\|(?<label>[^[\]\n]*))?\]\](?!\()/;
+/** Names the block that it ends, for links. It stands after a space, or on a line of its own. */
+export const BLOCK_ID = /^\^(?<id>[A-Za-z\d-]+)[ \t]*(?=\n|$)/;
+/** Chinese and Japanese put no space after an address, so their punctuation ends it. */
+export const ADDRESS_BEFORE_CJK =
+  /^(?:https?:\/\/|www\.)[^\s<[\]，。、；：！？（）「」『』【】《》“”]{3,2000}(?=[，。、；：！？（）「」『』【】《》“”])/;
+
+const CJK = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\u3001-\u303f\uff01-\uff65]/u;
+const MARKED_TEXT =
+  /^(?<mark>\*\*|~~|\*)(?![\s*~])(?<inner>(?:(?!\1)[^\n`\\]){1,500})(?<![\s*~])\1(?![*~])/;
+
+/**
+ * CommonMark wants a space outside a mark that has punctuation inside it, as in `**注意：**请`.
+ * Chinese, Japanese and Korean have none there, so beside their characters a pair always counts.
+ */
+export function matchCjkEmphasis(text: string, before: string): RegExpExecArray | null {
+  const match = MARKED_TEXT.exec(text);
+  if (!match) return null;
+  const inner = match.groups?.inner ?? '';
+  const [start, end] = [before + inner.charAt(0), inner.slice(-1) + text.charAt(match[0].length)];
+  const isClosingMark = /^[A-Za-z\d][!-/:-@]/.test(start);
+  return CJK.test(start + end) && !isClosingMark ? match : null;
+}
 
 /** Formulas, highlights and comments never open in the middle of a word: `US$5`, `x==1`. */
 export function mayOpenAfter(character: string): boolean {

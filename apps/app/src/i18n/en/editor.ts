@@ -26,6 +26,12 @@ export const editor = {
     undo: 'Undo typing',
     redo: 'Redo typing',
   },
+  missing: {
+    none: 'No note is called “{{title}}”',
+    create: 'Create it, and this link leads to it.',
+    inTrash: '“{{title}}” is in Trash',
+    restore: 'Restore it, and this link leads to it again.',
+  },
   find: 'Find and replace',
   outline: 'Outline',
   present: 'Present',

@@ -1,6 +1,6 @@
 import { LIMITS } from '@shn/protocol';
 import { CoreError, idsOf, sameText, type NoteFile, type NoteText, type Ports } from '../../model';
-import type { Queries, Store, Transaction } from '../../store';
+import { requireNote, type Queries, type Store, type Transaction } from '../../store';
 import {
   listVersions,
   loadVersion,
@@ -12,6 +12,7 @@ import { loadFiles } from '../../sync/files/file-rows';
 import { fetchVersions } from '../../sync/history/fetch';
 import type { Session } from '../../sync/server/session';
 import { loadAccess, readOwner, type Keychain } from '../../trust';
+import { followRename } from '../links/renaming';
 import { replaceText } from './replace-text';
 
 export interface PastVersion {
@@ -71,7 +72,9 @@ export class History {
     return this.store.write(async (tx) => {
       const version = await loadVersion(tx, versionId);
       if (!version) throw new CoreError('note-not-found');
+      const { title } = await requireNote(tx, version.noteId);
       await replaceText(tx, version.noteId, version, await findUnknownFiles(tx, version));
+      await followRename(tx, version.noteId, title);
     });
   }
 }

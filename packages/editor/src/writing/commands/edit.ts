@@ -2,14 +2,17 @@ import { isolateHistory } from '@codemirror/commands';
 import type { EditorState, TransactionSpec } from '@codemirror/state';
 import type { Command } from '@codemirror/view';
 
+export type Edit = (state: EditorState) => TransactionSpec | undefined;
+
 /** A command from the edit that it makes, if any. Each is one step for Undo. */
-export function editCommand(edit: (state: EditorState) => TransactionSpec | undefined): Command {
+export function editCommand(edit: Edit): Command {
   return (view) => {
     const spec = view.state.readOnly ? undefined : edit(view.state);
     if (spec)
       view.dispatch(spec, {
         userEvent: 'input',
         scrollIntoView: true,
+        filter: false,
         annotations: isolateHistory.of('full'),
       });
     return !!spec;
@@ -25,21 +28,15 @@ export function blockPadding(state: EditorState, from: number, to: number): [str
   return ['\n'.repeat(2 - before), '\n'.repeat(2 - after)];
 }
 
-/** Puts a block in place of the selection, and selects `content` inside it. */
-export function insertBlock(
+/** `first`, and then what `edit` makes of the result, as one change. */
+export function inSequence(
   state: EditorState,
-  open: string,
-  content: string,
-  close: string,
-): TransactionSpec {
-  const { main } = state.selection;
-  // A bare cursor never splits its line.
-  const line = state.doc.lineAt(main.from);
-  const { from, to } = main.empty && main.from > line.from ? { from: line.to, to: line.to } : main;
-  const [before, after] = blockPadding(state, from, to);
-  const anchor = from + before.length + open.length;
-  return {
-    changes: { from, to, insert: before + open + content + close + after },
-    selection: { anchor, head: anchor + content.length },
-  };
+  first: TransactionSpec,
+  edit: Edit,
+): TransactionSpec | undefined {
+  const before = state.update(first, { filter: false });
+  const second = edit(before.state);
+  if (!second) return undefined;
+  const after = before.state.update(second, { filter: false });
+  return { changes: before.changes.compose(after.changes), selection: after.newSelection };
 }

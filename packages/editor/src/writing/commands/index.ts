@@ -12,12 +12,14 @@ import { findNext, findPrevious, closeSearchPanel, openSearchPanel } from '@code
 import type { Extension } from '@codemirror/state';
 import { type Command, keymap } from '@codemirror/view';
 import { EDITOR_SHORTCUTS, type EditorCommand, type EditorLabels } from '../../contract';
-import { isInCode } from '../language';
-import { editCommand, insertBlock } from './edit';
-import { inlineOrBlock, insertLink, insertNoteLink, toggleMark } from './inline';
+import { enclosing, isInCode } from '../language';
+import { insertBlock, leaveBlock, sealedBlockAt } from './blocks';
+import { editCommand } from './edit';
+import { inlineOrBlock, insertLink, insertNoteLink, leaveMarks, toggleMark } from './inline';
 import {
   continueMarkup,
   cycleHeading,
+  endQuote,
   indentItems,
   outdentItems,
   toggleList,
@@ -30,8 +32,18 @@ import { continueTable, insertTable, moveInTable } from './table';
 /** Outside code, tables and lists, Tab is left to move the focus. */
 const tab =
   (inCode: Command, inTable: Command, inList: Command): Command =>
-  (view) =>
-    inTable(view) || (isInCode(view.state, view.state.selection.main.head) ? inCode : inList)(view);
+  (view) => {
+    const { state } = view;
+    const { from, to } = state.selection.main;
+    const block = sealedBlockAt(state, from);
+    // Moving a fence would change where its block ends.
+    const isBetweenFences =
+      block &&
+      isInCode(state, from) &&
+      (enclosing(state, from, 'CodeBlock') ??
+        (state.doc.lineAt(from).from > block.from && state.doc.lineAt(to).to < block.to));
+    return inTable(view) || (isBetweenFences ? inCode : inList)(view);
+  };
 
 export function commandsFor(labels: EditorLabels): Record<EditorCommand, Command> {
   return {
@@ -49,15 +61,7 @@ export function commandsFor(labels: EditorLabels): Record<EditorCommand, Command
     table: insertTable(labels.tableColumn),
     code: inlineOrBlock('`', 'InlineCode', '```'),
     formula: inlineOrBlock('$', 'Formula', '$$'),
-    diagram: editCommand((state) => {
-      const { from, to } = state.selection.main;
-      return insertBlock(
-        state,
-        '```mermaid\n',
-        state.sliceDoc(from, to) || 'flowchart LR\n  A --> B',
-        '\n```',
-      );
-    }),
+    diagram: editCommand(insertBlock('```mermaid\n', 'flowchart LR\n  A --> B', '\n```')),
     link: insertLink,
     noteLink: (view) => insertNoteLink(view) && startCompletion(view),
     undo,
@@ -71,8 +75,9 @@ export function shortcuts(labels: EditorLabels): Extension {
   const scope = 'editor search-panel';
   return keymap.of([
     ...Object.entries(EDITOR_SHORTCUTS).map(([key, name]) => ({ key, run: commands[name] })),
-    { key: 'Enter', run: continueTable },
-    { key: 'Enter', run: continueMarkup },
+    ...[leaveMarks, continueTable, editCommand(leaveBlock), endQuote, continueMarkup].map(
+      (run) => ({ key: 'Enter', run }),
+    ),
     { key: 'Backspace', run: deleteMarkupBackward },
     { key: 'Mod-f', run: commands.find, scope },
     { key: 'Mod-g', run: findNext, shift: findPrevious, scope, preventDefault: true },

@@ -1,90 +1,159 @@
-import { EditorSelection, type EditorState, type TransactionSpec } from '@codemirror/state';
+import type { EditorState, TransactionSpec } from '@codemirror/state';
 import type { Command } from '@codemirror/view';
 import { enclosing } from '../language';
-import { editCommand, insertBlock } from './edit';
+import type { Span } from '../span';
+import { cellAt } from '../table/cells';
+import { insertBlock, sealedBlockAt } from './blocks';
+import { type Edit, editCommand, inSequence } from './edit';
+import { atomAround, inText, runsIn, textStart } from './spans';
+
+const MARKED_NODES = [
+  'Emphasis',
+  'StrongEmphasis',
+  'Strikethrough',
+  'Highlight',
+  'InlineCode',
+  'Formula',
+];
+
+const reversed = (marks: string) => marks.split('').reverse().join('');
+
+/** Of three stars, one is italic and two are bold. */
+function holds(marks: string, mark: string): boolean {
+  return mark === '*' ? marks.split('*').length % 2 === 0 : marks.includes(mark);
+}
+
+/** Replaces a range with opening and closing marks that have the cursor between them. */
+function openPair(state: EditorState, { from, to }: Span, marks: string): TransactionSpec {
+  // At the start of a line, `~~~~` and `$$` would open a block that swallows what follows.
+  const filler = /^[~=$]/.test(marks) && from === textStart(state, from) ? ' ' : '';
+  const anchor = from + marks.length;
+  return {
+    changes: { from, to, insert: marks + filler + reversed(marks) },
+    selection: { anchor, head: anchor + filler.length },
+  };
+}
+
+function marksAfter(state: EditorState, position: number): string {
+  return /^[*~=`$]*/.exec(state.sliceDoc(position, position + 12))?.[0] ?? '';
+}
+
+/** Between marks that nothing has been typed in yet, adds `mark` to them or takes it away. */
+function toggleInEmptyPair(state: EditorState, mark: string): TransactionSpec | undefined {
+  const { from, to } = state.selection.main;
+  const marks = reversed(marksAfter(state, to));
+  const pair = { from: from - marks.length, to: to + marks.length };
+  if (!marks || pair.from < 0 || state.sliceDoc(pair.from, to).trimEnd() !== marks)
+    return undefined;
+  if (MARKED_NODES.some((name) => enclosing(state, from, name)?.to === from)) return undefined;
+  return openPair(state, pair, holds(marks, mark) ? marks.replace(mark, '') : marks + mark);
+}
+
+/**
+ * A phone's keyboard adds a space after each word, and a mark cannot close after a space. This moves
+ * the space, and the cursor, past the closing marks.
+ */
+function stepOut(state: EditorState): { spec: TransactionSpec; closing: string } | undefined {
+  const { head, empty } = state.selection.main;
+  const closing = marksAfter(state, head);
+  const before = state.sliceDoc(state.doc.lineAt(head).from, head);
+  if (!empty || !closing) return undefined;
+  const [from, anchor] = [head - (before.length - before.trimEnd().length), head + closing.length];
+  const spec = {
+    changes: [
+      { from, to: head },
+      { from: anchor, insert: state.sliceDoc(from, head) },
+    ],
+    selection: { anchor },
+  };
+  const moved = state.update(spec, { filter: false }).state;
+  const closes = (name: string) => {
+    const node = enclosing(moved, from, name);
+    return node && node.from < from && node.to > from && node.to <= from + closing.length;
+  };
+  return MARKED_NODES.some(closes) ? { spec, closing } : undefined;
+}
+
+/** For Enter, which would otherwise carry the closing marks to the next line. It handles no key. */
+export const leaveMarks: Command = (view) => {
+  editCommand((state) => stepOut(state)?.spec)(view);
+  return false;
+};
 
 /** Wraps the selection, or the word at the cursor, in `mark`; inside such a node it unwraps. */
-function toggle(state: EditorState, mark: string, nodeName: string): TransactionSpec {
+function toggle(state: EditorState, mark: string, nodeName: string): TransactionSpec | undefined {
+  const range = state.selection.main;
   const { length } = mark;
-  return state.changeByRange((range) => {
-    const node = enclosing(state, range.from, nodeName);
-    if (
-      node &&
-      node.to >= range.to &&
-      !(range.empty && [node.from, node.to].includes(range.head))
-    ) {
-      // At the end of what was just typed, the shortcut means "stop here".
-      if (range.empty && range.head === node.to - length)
-        return { range: EditorSelection.cursor(node.to) };
-      const changes = state.changes([
+  const inEmptyPair = toggleInEmptyPair(state, mark);
+  if (inEmptyPair) return inEmptyPair;
+
+  // At the end of what was just typed, the tool means "stop here". The other marks go on.
+  const out = stepOut(state);
+  if (out && holds(out.closing, mark)) {
+    const others = reversed(out.closing.replace(mark, ''));
+    const isAfterSpace = /\s/.test(state.sliceDoc(range.head - 1, range.head));
+    if (!isAfterSpace && out.closing.startsWith(mark))
+      return { selection: { anchor: range.head + length } };
+    return inSequence(state, out.spec, (next) => openPair(next, next.selection.main, others));
+  }
+
+  const node = enclosing(state, range.from, nodeName);
+  if (node && node.to >= range.to && !(range.empty && [node.from, node.to].includes(range.head))) {
+    return {
+      changes: [
         { from: node.from, to: node.from + length },
         { from: node.to - length, to: node.to },
-      ]);
-      return { changes, range: range.map(changes) };
-    }
-    const around = { from: range.head - length, to: range.head + length };
-    if (range.empty && around.from >= 0 && state.sliceDoc(around.from, around.to) === mark + mark) {
-      return { changes: around, range: EditorSelection.cursor(around.from) };
-    }
+      ],
+    };
+  }
 
-    const word = range.empty ? state.wordAt(range.head) : null;
-    const { from, to } = word && word.from < range.head && range.head < word.to ? word : range;
-    // Marks work only within a line, after its list or heading mark, and with no space inside.
-    const runs = [
-      ...state
-        .sliceDoc(from, to)
-        .matchAll(/^([ \t>]*(?:(?:[-*+]|\d+[.)]|#+) (?:\[[ xX]\] )?)?)(\S(?:.*\S)?)/gm),
-    ].map(({ index, 1: lead = '', 2: text = '' }) => ({
-      from: from + index + lead.length,
-      to: from + index + lead.length + text.length,
-    }));
-    if (runs.length === 0)
-      return {
-        changes: { from: to, insert: mark + mark },
-        range: EditorSelection.cursor(to + length),
-      };
-    const changes = state.changes(
-      runs.flatMap((run) => [
-        { from: run.from, insert: mark },
-        { from: run.to, insert: mark },
-      ]),
-    );
-    return { changes, range: range.map(changes) };
-  });
+  const word = range.empty ? state.wordAt(range.head) : null;
+  const runs = runsIn(state, word && word.from < range.head && range.head < word.to ? word : range);
+  if (runs.length === 0) return openPair(state, { from: range.to, to: range.to }, mark);
+  const changes = state.changes(
+    runs.flatMap(({ from, to }) => [
+      { from, insert: mark },
+      { from: to, insert: mark },
+    ]),
+  );
+  return { changes, selection: state.selection.map(changes) };
 }
 
 export function toggleMark(mark: string, nodeName: string): Command {
-  return editCommand((state) => toggle(state, mark, nodeName));
+  return editCommand(inText((state) => toggle(state, mark, nodeName)));
 }
 
-/** Inline within a line of text; a block on an empty line or around several. */
+/** Inline within a line of text or a cell; a block on an empty line or around several. */
 export function inlineOrBlock(mark: string, nodeName: string, fence: string): Command {
   return editCommand((state) => {
     const { from, to } = state.selection.main;
     const line = state.doc.lineAt(from);
-    if (line.text.trim() && to <= line.to) return toggle(state, mark, nodeName);
-    return insertBlock(state, `${fence}\n`, state.sliceDoc(from, to), `\n${fence}`);
+    const takesText = !!cellAt(state, from) || !sealedBlockAt(state, from);
+    return line.text.trim() && to <= line.to && takesText
+      ? inText((next) => toggle(next, mark, nodeName))(state)
+      : insertBlock(`${fence}\n`, '', `\n${fence}`)(state);
   });
 }
 
-export const insertLink = editCommand((state) =>
-  state.changeByRange(({ from, to }) => {
-    const text = state.sliceDoc(from, to);
-    const isAddress = /^https?:\/\/\S+$/.test(text);
-    const insert = isAddress ? `[](${text})` : `[${text}]()`;
+/** Makes a link of the selection's first run. Links do not nest, so in one it starts another after it. */
+function linking(make: (text: string) => [beforeCursor: string, afterCursor: string]): Command {
+  const edit: Edit = (state) => {
+    const { main } = state.selection;
+    const [run = main] = runsIn(state, main);
+    const isBound = /[[\]`]/.test(state.sliceDoc(run.from, run.to)) || atomAround(state, main.to);
+    const { from, to } = isBound ? { from: run.to, to: run.to } : run;
+    const [before, after] = make(state.sliceDoc(from, to));
     return {
-      changes: { from, to, insert },
-      range: EditorSelection.cursor(isAddress || !text ? from + 1 : from + insert.length - 1),
+      changes: { from, to, insert: before + after },
+      selection: { anchor: from + before.length },
     };
-  }),
-);
+  };
+  return editCommand(inText(edit));
+}
 
-export const insertNoteLink = editCommand((state) =>
-  state.changeByRange(({ from, to }) => ({
-    changes: [
-      { from, insert: '[[' },
-      { from: to, insert: ']]' },
-    ],
-    range: EditorSelection.cursor(to + 2),
-  })),
-);
+export const insertLink = linking((text) => {
+  if (!text || /^https?:\/\/\S+$/.test(text)) return ['[', `](${text})`];
+  return [`[${text}](`, ')'];
+});
+
+export const insertNoteLink = linking((text) => [`[[${text}`, ']]']);

@@ -2,7 +2,8 @@ import { insertNewlineContinueMarkupCommand } from '@codemirror/lang-markdown';
 import type { ChangeSpec, EditorState, Line, TransactionSpec } from '@codemirror/state';
 import type { Command, EditorView } from '@codemirror/view';
 import type { SyntaxNode } from '@lezer/common';
-import { enclosing } from '../language';
+import { enclosing, frontMatterEnd } from '../language';
+import { outsideSealed, sealedBlockAt } from './blocks';
 import { editCommand } from './edit';
 
 const PREFIX = /^(?<lead>[ \t>]*)(?<mark>#{1,6} |(?:[-*+]|\d+[.)]) (?:\[[ xX]\] )?)?/;
@@ -16,31 +17,43 @@ function selectedLines({ doc, selection: { main } }: EditorState): Line[] {
 }
 
 /** The cursor ends up after a mark that is inserted where it stands. */
-function keepingSelection(state: EditorState, specs: ChangeSpec): TransactionSpec {
+function keepingSelection(state: EditorState, ...specs: ChangeSpec[]): TransactionSpec {
   const changes = state.changes(specs);
   return { changes, selection: state.selection.map(changes, 1) };
 }
 
+/** A table directly under a line would become part of it, once that line is an item or a quote. */
+function gapBeforeTable(state: EditorState, position: number): ChangeSpec[] {
+  const from = state.doc.lineAt(position).to + 1;
+  const isTable = from < state.doc.length && enclosing(state, from, 'Table')?.from === from;
+  return isTable ? [{ from, insert: '\n' }] : [];
+}
+
 /** Gives each selected line the mark that `next` picks, knowing the marks of them all. */
 function setMarks(next: (marks: string[], index: number) => string): Command {
-  return editCommand((state) => {
-    const all = selectedLines(state);
-    const lines = all
-      .filter(({ text }) => all.length === 1 || text.trim())
-      .map(({ from, text }) => {
-        const { lead = '', mark = '' } = PREFIX.exec(text)?.groups ?? {};
-        return { from: from + lead.length, mark };
-      });
-    const marks = lines.map(({ mark }) => mark);
-    return keepingSelection(
-      state,
-      lines.map(({ from, mark }, index) => ({
-        from,
-        to: from + mark.length,
-        insert: next(marks, index),
-      })),
-    );
-  });
+  return editCommand(
+    outsideSealed((state) => {
+      const all = selectedLines(state);
+      const lines = all
+        .filter(
+          ({ from, text }) => (all.length === 1 || text.trim()) && !sealedBlockAt(state, from),
+        )
+        .map(({ from, text }) => {
+          const { lead = '', mark = '' } = PREFIX.exec(text)?.groups ?? {};
+          return { from: from + lead.length, mark };
+        });
+      const marks = lines.map(({ mark }) => mark);
+      return keepingSelection(
+        state,
+        lines.map(({ from, mark }, index) => ({
+          from,
+          to: from + mark.length,
+          insert: next(marks, index),
+        })),
+        lines.flatMap(({ from }) => gapBeforeTable(state, from)),
+      );
+    }),
+  );
 }
 
 function toggleMarks(pattern: RegExp, markAt: (index: number) => string): Command {
@@ -61,15 +74,37 @@ export const cycleHeading = setMarks(([mark = '']) => {
   return mark.length > '## '.length ? '' : `#${mark}`;
 });
 
-export const toggleQuote = editCommand((state) => {
-  const lines = selectedLines(state);
-  const isQuoted = lines.every(({ text }) => text.startsWith('>'));
-  return keepingSelection(
-    state,
-    lines.map(({ from, text }) =>
-      isQuoted ? { from, to: from + (text.startsWith('> ') ? 2 : 1) } : { from, insert: '> ' },
-    ),
-  );
+export const toggleQuote = editCommand(
+  outsideSealed((state) => {
+    // A sealed block is quoted whole, or not at all.
+    const { from: start, to: end } = state.selection.main;
+    const selection = {
+      anchor: sealedBlockAt(state, start)?.from ?? start,
+      head: sealedBlockAt(state, Math.max(start, end - 1))?.to ?? end,
+    };
+    const lines = selectedLines(state.update({ selection, filter: false }).state).filter(
+      ({ from }) => from >= frontMatterEnd(state),
+    );
+    const isQuoted = lines.every(({ text }) => text.startsWith('>'));
+    return keepingSelection(
+      state,
+      lines.map(({ from, text }) =>
+        isQuoted ? { from, to: from + (text.startsWith('> ') ? 2 : 1) } : { from, insert: '> ' },
+      ),
+      lines.slice(-1).flatMap(({ from }) => gapBeforeTable(state, from)),
+    );
+  }),
+);
+
+/** Enter on an empty quoted line leaves the innermost quote. */
+export const endQuote = editCommand((state) => {
+  const { head, empty } = state.selection.main;
+  const { from, to, text } = state.doc.lineAt(head);
+  const outer = /^((?: *>)*?) *> *$/.exec(text)?.[1];
+  if (outer === undefined || !empty || head < to || sealedBlockAt(state, head)) return undefined;
+  // Without the line between, what is typed next would still belong to the quote.
+  const insert = outer ? `${outer}\n${outer} ` : '\n';
+  return { changes: { from, to, insert }, selection: { anchor: from + insert.length } };
 });
 
 /** Moves list items, with all that is under them, below the item before or out of their parent. */

@@ -1,40 +1,14 @@
-import type { Line } from '@codemirror/state';
 import type { Command } from '@codemirror/view';
 import { enclosing } from '../language';
-import { editCommand, insertBlock } from './edit';
-
-interface Cell {
-  /** The text without its padding. */
-  from: number;
-  to: number;
-  /** The bar that closes the cell, or the end of the line. */
-  end: number;
-}
-
-function cellsOf(line: Line): Cell[] {
-  const start = /^[\s>]*\|?/.exec(line.text)?.[0].length ?? 0;
-  return [
-    ...line.text
-      .slice(start)
-      .trimEnd()
-      .matchAll(/((?:\\.|[^|])*)\||((?:\\.|[^|])+)$/g),
-  ].map(({ index, 1: closed, 2: open }) => {
-    const text = closed ?? open ?? '';
-    const padding = text.trim() ? text.length - text.trimStart().length : Math.min(1, text.length);
-    const at = line.from + start + index;
-    return { from: at + padding, to: at + padding + text.trim().length, end: at + text.length };
-  });
-}
-
-export function cellEnds(line: Line): number[] {
-  return cellsOf(line).map(({ to }) => to);
-}
+import { type Cell, cellsOf, leadOf } from '../table/cells';
+import { insertBlock } from './blocks';
+import { editCommand } from './edit';
 
 export function insertTable(column: string): Command {
   return editCommand((state) => {
     // The table goes after a selection, not in its place.
     const collapsed = state.update({ selection: { anchor: state.selection.main.to } }).state;
-    return insertBlock(collapsed, '| ', `${column} 1`, ` | ${column} 2 |\n| --- | --- |\n|  |  |`);
+    return insertBlock('| ', `${column} 1`, ` | ${column} 2 |\n| --- | --- |\n|  |  |`)(collapsed);
   });
 }
 
@@ -56,7 +30,7 @@ export function moveInTable(step: 1 | -1): Command {
     const next = cells[Math.max(0, (current < 0 ? cells.length : current) + step)];
     if (next) return { selection: { anchor: next.from, head: next.to } };
 
-    const lead = /^[\s>]*/.exec(last.text)?.[0] ?? '';
+    const lead = leadOf(last);
     return {
       changes: { from: last.to, insert: `\n${lead}|${'  |'.repeat(cellsOf(heading).length)}` },
       selection: { anchor: last.to + `\n${lead}| `.length },

@@ -1,6 +1,7 @@
 import type { SyntaxNode } from '@lezer/common';
 import { highlightCode } from '@shn/markdown';
-import type { Painter, Span } from './painter';
+import type { Span } from '../span';
+import type { Painter } from './painter';
 
 type Colouring = (Span & { className: string })[];
 

@@ -1,11 +1,7 @@
 import type { EditorState, Line, Range } from '@codemirror/state';
 import { Decoration, type WidgetType } from '@codemirror/view';
+import type { Span } from '../span';
 import { isRevealed } from './reveal';
-
-export interface Span {
-  from: number;
-  to: number;
-}
 
 /** Collects the decorations of one visible stretch of the note. */
 export class Painter {

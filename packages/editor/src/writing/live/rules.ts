@@ -1,7 +1,8 @@
 import type { SyntaxNode } from '@lezer/common';
 import { syntax } from '@shn/markdown';
 import { paintFencedCode } from './code';
-import type { Painter, Span } from './painter';
+import type { Span } from '../span';
+import type { Painter } from './painter';
 import { liveContent } from './reveal';
 import { BulletWidget, RenderedWidget, TaskWidget } from './widgets';
 
@@ -144,6 +145,7 @@ export const RULES: Record<string, Rule | undefined> = {
   EmphasisMark: mark,
   StrikethroughMark: mark,
   HighlightMark: mark,
+  BlockId: mark,
   CodeMark: (node, painter) => node.parent?.name === 'InlineCode' && painter.mark(node),
   Escape: ({ from }, painter) => painter.mark({ from, to: from + 1 }),
   QuoteMark: (node, painter) => painter.mark(withSpaceAfter(node, painter)),

@@ -2,8 +2,8 @@ import { type EditorView, WidgetType } from '@codemirror/view';
 import { renderHtml } from '@shn/markdown';
 import { type ContentContext, showContent } from '../../content/content';
 import { element } from '../../ui/element';
-import { cellEnds } from '../commands/table';
 import { tickTask } from '../commands/task';
+import { cellsOf } from '../table/cells';
 
 /** Where a click on rendered content puts the cursor: in a table's cell, or else near its end. */
 function clickedPosition(view: EditorView, from: number, source: string, target: Element): number {
@@ -15,7 +15,7 @@ function clickedPosition(view: EditorView, from: number, source: string, target:
   // The source has a row of dashes after the heading.
   const { doc } = view.state;
   const line = doc.line(doc.lineAt(from).number + row.rowIndex + Math.sign(row.rowIndex));
-  return cellEnds(line)[cell.cellIndex] ?? line.to;
+  return cellsOf(line)[cell.cellIndex]?.to ?? line.to;
 }
 
 /** A piece of Markdown as Preview shows it. */
