@@ -167,3 +167,35 @@ test('text that is kept from an encrypted note stays in the browser until its wr
   await expect(ben.button('Synced')).toBeVisible();
   expect(wordsOnDisk(server.dataFolder, ['Zanzibar'])).toEqual(['Zanzibar']);
 });
+
+test('two people type in one grid, and Undo takes back only one’s own', async ({
+  server,
+  openDevice,
+}) => {
+  await server.addUser(BEN);
+  const [ann, ben] = [await openDevice(), await openDevice(PHONE)];
+  await Promise.all([ann.connect(), ben.connect(BEN)]);
+  await ann.addNote('Picnic', '| Who | Brings |\n| - | - |\n| Ann |  |\n| Ben |  |\n');
+  await ann.button('Share').click();
+  await ann.field('Email address').fill(BEN);
+  await ann.button('Invite').click();
+  await expect(ann.button(`${BEN} Can edit`)).toBeVisible();
+  await ann.button('Done').click();
+  await ben.go('Shared with me');
+  await ben.row('Picnic').click();
+  await expect(ann.text(`Here now: ${BEN}`)).toBeVisible();
+  const expectCells = async (...texts: string[]) => {
+    for (const { body } of [ann, ben]) await expect(body.getByRole('cell')).toHaveText(texts);
+  };
+
+  await ben.body.getByRole('cell').nth(3).click();
+  await ben.page.keyboard.type('fi');
+  await expect(ann.body.getByRole('cell').nth(3).locator('.cm-peer')).toBeAttached();
+  await ann.body.getByRole('cell').first().click();
+  await ann.menu('Column', 'Add column right');
+  await expectCells('Ann', '', '', 'Ben', '', 'fi');
+  await ben.page.keyboard.type('gs');
+  await expectCells('Ann', '', '', 'Ben', '', 'figs');
+  await ann.page.keyboard.press('ControlOrMeta+z');
+  await expectCells('Ann', '', 'Ben', 'figs');
+});

@@ -1,4 +1,5 @@
 import { CONTENT_STYLES } from './content/styles';
+import { MENU_STYLES } from './ui/menu';
 
 const LAYOUT = `
 .shn-editor { container-type: inline-size; }
@@ -71,6 +72,22 @@ const SOURCE = `
 .cm-plain .cm-item { --hang: 0em; }
 `;
 
+const GRIDS = `
+.cm-grid { overflow: auto hidden; contain: inline-size; font-size: 0.94em; font-variant-numeric: tabular-nums; scrollbar-width: thin; }
+.cm-editor .cm-line.cm-row { display: flex; width: max-content; direction: inherit; }
+.cm-cell { flex: none; box-sizing: border-box; padding: 0.35em 0.75em; border: solid var(--line); border-width: 0 0 1px; border-inline-end-width: 1px; overflow-wrap: anywhere; cursor: text; }
+.cm-cell:first-of-type { border-inline-start-width: 1px; }
+.cm-row > :is(br, img) { display: none; }
+.cm-row-heading > .cm-cell { border-top-width: 1px; background: var(--inset); font-weight: 600; }
+.cm-cell-surplus { border-style: dashed; color: var(--muted); }
+.cm-focused .cm-cell-current { box-shadow: inset 0 0 0 1.5px var(--accent); }
+.cm-break { white-space: pre; }
+.cm-grid-bar { position: relative; display: flex; flex-wrap: wrap; justify-content: center; font-size: 0.88em; }
+.cm-grid-bar > .shn-button { padding-inline: 10px; }
+.cm-grid-bar > [aria-expanded=true] { background: var(--accentWash); }
+@media (pointer: coarse) { .shn-editor .cm-cell { min-height: 44px; padding-block: 0.55em; } }
+`;
+
 const PANELS = `
 .cm-editor .cm-panels { z-index: 1; border-color: var(--line); background: var(--page); color: inherit; }
 .cm-find { padding: 0 calc(var(--side) - 10px) 4px var(--side); font-size: 0.94em; }
@@ -91,4 +108,5 @@ const PANELS = `
 /** Puts `.shn-editor` before each rule, which outweighs CodeMirror's own theme. */
 const scoped = (rules: string) => rules.replace(/^(?=\.)/gm, '.shn-editor ');
 
-export const EDITOR_STYLES = CONTENT_STYLES + LAYOUT + scoped(SOURCE + PANELS);
+export const EDITOR_STYLES =
+  CONTENT_STYLES + LAYOUT + scoped(SOURCE + GRIDS + PANELS + MENU_STYLES);

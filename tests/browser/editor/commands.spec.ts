@@ -85,8 +85,7 @@ test('Enter fills in a table cell by cell, and ends it on an empty row', async (
   await note.write('');
   await note.run('table');
   await note.press('a', 'Enter', 'b', 'Enter', 'c', 'Enter', 'd', 'End', 'Enter');
-  await note.type('| e | f |');
-  await note.press('ArrowLeft', 'Enter', 'Enter', 'g');
+  await note.press('e', 'Enter', 'f', 'Enter', 'Enter', 'g');
   await note.expectBody('| a | b |\n| --- | --- |\n| c | d |\n| e | f |\n\ng\n');
 });
 

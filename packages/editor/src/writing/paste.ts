@@ -2,14 +2,18 @@ import type { Extension } from '@codemirror/state';
 import { EditorView, ViewPlugin } from '@codemirror/view';
 import type { EditorHost, EditorLabels } from '../contract';
 import { attachFiles, attachmentPlaces, insertionPoint } from './attachments';
-import { blockPadding } from './commands/edit';
+import { blockPadding, editCommand } from './commands/edit';
 import { htmlToMarkdown } from './html-to-markdown';
 import { isInCode } from './language';
+import { gridAt } from './table/grids';
+import { rangeIn } from './table/range';
+import { fillCells } from './table/structure';
 
 function pasteMarkdown(view: EditorView, markdown: string): void {
   const { from, to } = view.state.selection.main;
   const startsBlock = /^(?:#+ |[-|>] |\d+\. |```)/.test(markdown);
-  const [before, after] = startsBlock ? blockPadding(view.state, from, to) : ['', ''];
+  const [before, after] =
+    startsBlock && !gridAt(view.state, from) ? blockPadding(view.state, from, to) : ['', ''];
   view.dispatch(view.state.replaceSelection(before + markdown + after), {
     userEvent: 'input.paste',
     scrollIntoView: true,
@@ -51,6 +55,8 @@ export function pasteAndDrop(
         const { to } = view.state.selection.main;
         // Office programs add a picture of the text that was copied.
         if (!(html && text) && attach(view, clipboardData, to)) return true;
+        const range = gridAt(view.state, to) && rangeIn(text, html);
+        if (range) return editCommand(fillCells(range))(view);
         const markdown = html && !isInCode(view.state, to) && htmlToMarkdown(html);
         if (markdown) pasteMarkdown(view, markdown);
         return !!markdown;

@@ -12,6 +12,7 @@ import { noteLanguage } from './language';
 import { liveMarkdown } from './live/index';
 import { liveContent } from './live/reveal';
 import { pasteAndDrop } from './paste';
+import { tableGrids } from './table/index';
 import { historyFor } from './undo-history';
 
 export interface SourceSetup {
@@ -61,6 +62,7 @@ export function createSourceView(parent: HTMLElement, setup: SourceSetup): Edito
       noteLanguage,
       noteCompletion(setup.host, labels),
       liveMarkdown((target) => setup.openLink(target)),
+      tableGrids(labels),
       findAndReplace(labels),
       pasteAndDrop(parent, setup.host, labels),
       dropCursor(),

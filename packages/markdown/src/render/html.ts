@@ -2,6 +2,7 @@ import type { Block } from '../parse/blocks';
 import { type Definitions, inReadingOrder, parseNote } from '../parse/note';
 import { createParser } from '../syntax/extensions';
 import { BoundedLexer } from '../syntax/lexer';
+import { RIGHT_TO_LEFT } from '../syntax/patterns';
 import { unescapeHtml } from './escape';
 import { frontMatterHtml } from './front-matter';
 import { markupFor } from './markup';
@@ -14,8 +15,6 @@ export interface RenderOptions {
 }
 
 const FORMULA = /(<span class="formula( formula-display)?">)([^<]*)(?=<\/span>)/g;
-const RIGHT_TO_LEFT =
-  /^(?:\P{L}|\[x\])*[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Syriac}\p{sc=Thaana}\p{sc=Nko}]/u;
 
 function unsafeHtml({ kind, source }: Block, definitions: Definitions): string {
   const parser = createParser().use(markupFor(definitions));

@@ -11,6 +11,9 @@ export const COMMENT = /^%%(?:[^%\n]|%(?!%)|\n(?![ \t]*\n)){1,5000}%%(?![\w%])/;
 export const FOOTNOTE_REFERENCE = /^\[\^(?<label>[^\s[\]]+)\]/;
 export const WIKI_LINK =
   /^(?<embed>!?)\[\[(?![\s|\]])(?<title>[^[\]|#\n]*?)(?:#(?<heading>[^[\]|\n]*?))?(?:\\?\|(?<label>[^[\]\n]*))?\]\](?!\()/;
+/** A block runs in the direction of its first letter. */
+export const RIGHT_TO_LEFT =
+  /^(?:\P{L}|\[x\])*[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Syriac}\p{sc=Thaana}\p{sc=Nko}]/u;
 /** Names the block that it ends, for links. It stands after a space, or on a line of its own. */
 export const BLOCK_ID = /^\^(?<id>[A-Za-z\d-]+)[ \t]*(?=\n|$)/;
 /** Chinese and Japanese put no space after an address, so their punctuation ends it. */

@@ -1,6 +1,7 @@
 import type { Command } from '@codemirror/view';
 import { enclosing } from '../language';
 import { type Cell, cellsOf, leadOf } from '../table/cells';
+import { gridAt } from '../table/grids';
 import { insertBlock } from './blocks';
 import { editCommand } from './edit';
 
@@ -48,7 +49,8 @@ export const continueTable: Command = (view) => {
   const [table, line] = [enclosing(state, head, 'Table'), state.doc.lineAt(head)];
   const cells = cellsOf(line);
   const [first] = cells;
-  const isInside = head > line.from && head < line.from + line.text.trimEnd().length;
+  const isInside =
+    !!gridAt(state, head) || (head > line.from && head < line.from + line.text.trimEnd().length);
   if (!table || !first || !isInside) return false;
   const isEnding =
     line.to >= table.to && head <= first.end && cells.every(({ from, to }) => from === to);

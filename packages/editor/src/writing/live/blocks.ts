@@ -22,7 +22,7 @@ function renderedBlocks(state: EditorState): DecorationSet {
   const cursor = syntaxTree(state).cursor();
   for (let hasNode = cursor.childAfter(bodyStart); hasNode; hasNode = cursor.nextSibling()) {
     const { name, to } = cursor;
-    if (name !== 'Table' && name !== 'FormulaBlock' && name !== 'FencedCode') continue;
+    if (name !== 'FormulaBlock' && name !== 'FencedCode') continue;
     const { from, text } = state.doc.lineAt(cursor.from);
     if (from >= bodyStart && (name !== 'FencedCode' || FIGURE_FENCE.test(text))) render(from, to);
   }
@@ -53,7 +53,7 @@ const enterBlock =
     return true;
   };
 
-/** Front matter, tables, display formulas and diagrams, rendered while the cursor is elsewhere. */
+/** Front matter, display formulas and diagrams, rendered while the cursor is elsewhere. */
 export const liveBlocks: Extension = [
   blocks,
   keymap.of([

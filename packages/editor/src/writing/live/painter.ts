@@ -1,6 +1,7 @@
 import type { EditorState, Line, Range } from '@codemirror/state';
 import { Decoration, type WidgetType } from '@codemirror/view';
 import type { Span } from '../span';
+import { gridCellAt } from '../table/grids';
 import { isRevealed } from './reveal';
 
 /** Collects the decorations of one visible stretch of the note. */
@@ -16,7 +17,11 @@ export class Painter {
   }
 
   isRevealed({ from, to }: Span): boolean {
-    return isRevealed(this.state, from, to);
+    if (!isRevealed(this.state, from, to)) return false;
+    // In a grid, only the cursor's cell shows its marks.
+    const cell = gridCellAt(this.state, from);
+    const { main } = this.state.selection;
+    return !cell || (main.from <= cell.end && main.to >= cell.start);
   }
 
   style({ from, to }: Span, className: string, attributes?: Record<string, string>): void {

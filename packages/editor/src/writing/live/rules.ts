@@ -2,9 +2,10 @@ import type { SyntaxNode } from '@lezer/common';
 import { syntax } from '@shn/markdown';
 import { paintFencedCode } from './code';
 import type { Span } from '../span';
+import { gridAt, isBreakInGrid } from '../table/grids';
 import type { Painter } from './painter';
 import { liveContent } from './reveal';
-import { BulletWidget, RenderedWidget, TaskWidget } from './widgets';
+import { BreakWidget, BulletWidget, RenderedWidget, TaskWidget } from './widgets';
 
 /** Paints one kind of node. Answering false leaves the node's children unpainted. */
 type Rule = (node: SyntaxNode, painter: Painter) => unknown;
@@ -163,12 +164,17 @@ export const RULES: Record<string, Rule | undefined> = {
     painter.mark({ from: to - 1, to });
   },
   Formula: (node, painter) => render(node, painter) || painter.style(node, 'cm-tex', NO_SPELLING),
-  HTMLTag: styled('cm-mark', NO_SPELLING),
+  HTMLTag(node, painter) {
+    if (isBreakInGrid(painter.state, node)) painter.replace(node, new BreakWidget());
+    else painter.style(node, 'cm-mark', NO_SPELLING);
+  },
   FencedCode: paintFencedCode,
   CodeBlock: (node, painter) => painter.styleLines(node, 'cm-code', NO_SPELLING),
   FormulaBlock: (node, painter) => painter.styleLines(node, 'cm-code', NO_SPELLING),
-  Table: (node, painter) => painter.styleLines(node, 'cm-table'),
-  TableDelimiter: styled('cm-mark'),
+  Table: (node, painter) =>
+    gridAt(painter.state, node.from) ?? painter.styleLines(node, 'cm-table'),
+  TableDelimiter: (node, painter) =>
+    gridAt(painter.state, node.from) ?? painter.style(node, 'cm-mark'),
   HorizontalRule(node, painter) {
     if (!painter.isRevealed(node)) painter.styleLines(node, 'cm-rule');
     painter.mark(node);

@@ -3,20 +3,9 @@ import { renderHtml } from '@shn/markdown';
 import { type ContentContext, showContent } from '../../content/content';
 import { element } from '../../ui/element';
 import { tickTask } from '../commands/task';
-import { cellsOf } from '../table/cells';
 
-/** Where a click on rendered content puts the cursor: in a table's cell, or else near its end. */
-function clickedPosition(view: EditorView, from: number, source: string, target: Element): number {
-  const cell = target.closest('td, th');
-  const row = cell?.closest('tr');
-  if (!(cell instanceof HTMLTableCellElement) || !row || cell.closest('.shn-embed')) {
-    return from + source.replace(/\n(?:\$\$|`{3,}|~{3,}|---)\s*$/, '').length;
-  }
-  // The source has a row of dashes after the heading.
-  const { doc } = view.state;
-  const line = doc.line(doc.lineAt(from).number + row.rowIndex + Math.sign(row.rowIndex));
-  return cellsOf(line)[cell.cellIndex]?.to ?? line.to;
-}
+/** A click on rendered content puts the cursor at its end, before this. */
+const CLOSING_LINE = /\n(?:\$\$|`{3,}|~{3,}|---)\s*$/;
 
 /** A piece of Markdown as Preview shows it. */
 export class RenderedWidget extends WidgetType {
@@ -55,7 +44,7 @@ export class RenderedWidget extends WidgetType {
       event.preventDefault();
       if (event.target.closest('a, button') || this.placement === 'beside') return;
       view.dispatch({
-        selection: { anchor: clickedPosition(view, view.posAtDOM(dom), this.source, event.target) },
+        selection: { anchor: view.posAtDOM(dom) + this.source.replace(CLOSING_LINE, '').length },
       });
       view.focus();
     });
@@ -104,5 +93,15 @@ export class TaskWidget extends WidgetType {
       );
     });
     return dom;
+  }
+}
+
+export class BreakWidget extends WidgetType {
+  override eq(): boolean {
+    return true;
+  }
+
+  toDOM(): HTMLElement {
+    return element('span', { class: 'cm-break' }, '\n');
   }
 }

@@ -1,5 +1,6 @@
 import type { EditorState, Line } from '@codemirror/state';
 import { enclosing } from '../language';
+import type { Span } from '../span';
 
 export interface Cell {
   /** The text without its padding. */
@@ -47,4 +48,10 @@ export function cellAt(state: EditorState, position: number): Cell | undefined {
 /** Text as it can stand in a cell, where a bar or a line end would split the row. */
 export function asCellText(text: string): string {
   return text.replace(/\\.|\|/g, (found) => (found === '|' ? '\\|' : found)).replace(/\n/g, '<br>');
+}
+
+/** A cell's text, with any spaces between it and a cursor that typing has left in the padding. */
+export function textOf(cell: Cell, cursor: number): Span {
+  if (cursor < cell.start || cursor > cell.end) return cell;
+  return { from: Math.min(cell.from, cursor), to: Math.max(cell.to, cursor) };
 }

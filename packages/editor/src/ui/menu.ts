@@ -1,0 +1,73 @@
+import { textButton } from './controls';
+import { element } from './element';
+
+export interface MenuItem {
+  label: string;
+  /** Absent while the item has nothing to do. */
+  run?: () => void;
+  isDanger?: boolean;
+}
+
+export const MENU_STYLES = `
+.shn-menu { position: absolute; bottom: calc(100% + 4px); display: flex; flex-direction: column; box-sizing: border-box; width: max-content; min-width: 180px; max-width: calc(100% - 16px); padding: 4px; overflow-y: auto; border: 1px solid var(--line); border-radius: 10px; background: var(--page); box-shadow: 0 8px 24px rgb(0 0 0 / 0.14); }
+.shn-menu > .shn-button { justify-content: start; border-radius: 7px; color: var(--text); font-weight: 400; text-align: start; }
+.shn-menu > .shn-button.shn-danger { color: var(--danger); }
+`;
+
+const MARGIN = 8;
+
+/**
+ * Opens a menu above `button`, within `bounds`, and answers with what closes it. The button's parent
+ * must be positioned. Only a key moves the focus into it, so a phone's keyboard stays up.
+ */
+export function openMenu(button: HTMLElement, items: MenuItem[], bounds: HTMLElement): () => void {
+  const listening = new AbortController();
+  const rows = items.map(({ label, run, isDanger }) => {
+    const row = textButton(label, () => {
+      close();
+      run?.();
+    });
+    row.classList.toggle('shn-danger', !!isDanger);
+    return Object.assign(row, { role: 'menuitem', disabled: !run });
+  });
+  const menu = element('div', { class: 'shn-menu', role: 'menu' }, ...rows);
+  const enabled = rows.filter(({ disabled }) => !disabled);
+
+  function close(): void {
+    if (menu.contains(document.activeElement)) button.focus();
+    listening.abort();
+    menu.remove();
+    button.ariaExpanded = 'false';
+  }
+
+  const options = { capture: true, signal: listening.signal };
+  document.addEventListener(
+    'pointerdown',
+    ({ target }) => {
+      if (target instanceof Node && !menu.contains(target) && !button.contains(target)) close();
+    },
+    options,
+  );
+  document.addEventListener(
+    'keydown',
+    (event) => {
+      const step = { ArrowDown: 1, ArrowUp: -1 }[event.key];
+      const index = enabled.findIndex((row) => row === document.activeElement);
+      if (step)
+        enabled.at(index < 0 ? Math.min(0, step) : (index + step) % enabled.length)?.focus();
+      else if (index < 0 || !['Enter', ' '].includes(event.key)) close();
+      if (!step && event.key !== 'Escape') return;
+      event.preventDefault();
+      event.stopPropagation();
+    },
+    options,
+  );
+
+  button.after(menu);
+  button.ariaExpanded = 'true';
+  const room = button.getBoundingClientRect().top - bounds.getBoundingClientRect().top;
+  menu.style.maxHeight = `${room - MARGIN}px`;
+  menu.style.left = `${Math.max(MARGIN, Math.min(button.offsetLeft, bounds.clientWidth - menu.offsetWidth - MARGIN))}px`;
+  if (document.activeElement === button) enabled[0]?.focus();
+  return close;
+}
