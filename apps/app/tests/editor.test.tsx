@@ -117,8 +117,9 @@ test("the PDF is made from the editor's page and shared under a safe name", asyn
   ]);
 });
 
-test('a link to a note that does not exist starts it, and Back returns', async () => {
+test('a link to a note that does not exist offers to start it, and Back returns', async () => {
   act(() => bridge().openLink({ kind: 'title', title: 'Packing' }));
+  await press('Create note');
   await screen.findByDisplayValue('Packing');
 
   await press('Back');

@@ -1,7 +1,7 @@
 import { commonmarkLanguage, markdown } from '@codemirror/lang-markdown';
-import { syntaxTree } from '@codemirror/language';
+import { ensureSyntaxTree, syntaxTree } from '@codemirror/language';
 import type { EditorState } from '@codemirror/state';
-import type { SyntaxNode } from '@lezer/common';
+import type { SyntaxNode, Tree } from '@lezer/common';
 import {
   GFM,
   type InlineContext,
@@ -132,6 +132,14 @@ export const noteLanguage = markdown({
   addKeymap: false,
 });
 
+const [PARSED_PAST_CURSOR, PARSING_TIMEOUT_MS] = [2000, 500];
+
+/** CodeMirror stops parsing after 20 ms. A slow device must still know which block the cursor is in. */
+export function treeOf(state: EditorState): Tree {
+  const end = Math.min(state.doc.length, state.selection.main.to + PARSED_PAST_CURSOR);
+  return ensureSyntaxTree(state, end, PARSING_TIMEOUT_MS) ?? syntaxTree(state);
+}
+
 /** The innermost node around `position` that has one of these names. */
 export function enclosing(
   state: EditorState,
@@ -140,7 +148,7 @@ export function enclosing(
 ): SyntaxNode | undefined {
   for (const side of [-1, 1] as const) {
     for (
-      let node: SyntaxNode | null = syntaxTree(state).resolveInner(position, side);
+      let node: SyntaxNode | null = treeOf(state).resolveInner(position, side);
       node;
       node = node.parent
     ) {

@@ -1,7 +1,6 @@
-import { syntaxTree } from '@codemirror/language';
 import type { EditorState, TransactionSpec } from '@codemirror/state';
 import type { SyntaxNode } from '@lezer/common';
-import { enclosing, frontMatterEnd } from '../language';
+import { enclosing, frontMatterEnd, treeOf } from '../language';
 import type { Span } from '../span';
 import { blockPadding, type Edit, inSequence } from './edit';
 
@@ -15,7 +14,7 @@ export function sealedBlockAt(state: EditorState, position: number): Span | unde
 }
 
 function outermostAt(state: EditorState, position: number): SyntaxNode | null {
-  const node = syntaxTree(state).topNode.childBefore(state.doc.lineAt(position).to + 1);
+  const node = treeOf(state).topNode.childBefore(state.doc.lineAt(position).to + 1);
   return node && node.to >= position ? node : null;
 }
 
@@ -64,7 +63,7 @@ export function outsideSealed(edit: Edit): Edit {
 function isInProse(state: EditorState): boolean {
   const { from, to } = state.selection.main;
   if (sealedBlockAt(state, from)) return false;
-  const { topNode } = syntaxTree(state);
+  const { topNode } = treeOf(state);
   for (let node = topNode.childAfter(from - 1); node && node.from <= to; node = node.nextSibling) {
     const isWhole = from <= node.from && to >= node.to && !SEALED.includes(node.name);
     if (node.name !== 'Paragraph' && !isWhole) return false;

@@ -1,7 +1,6 @@
-import { syntaxTree } from '@codemirror/language';
 import type { EditorState } from '@codemirror/state';
 import type { SyntaxNode } from '@lezer/common';
-import { enclosing } from '../language';
+import { enclosing, treeOf } from '../language';
 import type { Span } from '../span';
 import { cellAt, cellsOf } from '../table/cells';
 import { clearOfTables, lineAfterBlock, sealedBlockAt } from './blocks';
@@ -26,7 +25,7 @@ const LINE_MARKS = /^[ \t>]*(?:(?:[-*+]|\d+[.)]|#+) (?:\[[ xX]\] )?|\[![\w-]+\][
 export function atomAround(state: EditorState, position: number): SyntaxNode | undefined {
   let atom: SyntaxNode | undefined;
   for (
-    let node: SyntaxNode | null = syntaxTree(state).resolveInner(position);
+    let node: SyntaxNode | null = treeOf(state).resolveInner(position);
     node;
     node = node.parent
   )

@@ -1,9 +1,8 @@
 // A grid is a table's own lines, laid out as cells with the bars hidden. Its text is typed in like any
 // other, so input methods, Undo, Find and other people's cursors need to know nothing of it.
-import { syntaxTree } from '@codemirror/language';
 import { type EditorState, type Line, StateEffect, StateField } from '@codemirror/state';
 import { syntax } from '@shn/markdown';
-import { enclosing, frontMatterEnd } from '../language';
+import { enclosing, frontMatterEnd, treeOf } from '../language';
 import { liveContent } from '../live/reveal';
 import type { Span } from '../span';
 import { type Cell, cellNear } from './cells';
@@ -38,7 +37,7 @@ export function isRule(state: EditorState, table: Span, line: Line): boolean {
 export function gridsIn(state: EditorState, from: number, to: number): Span[] {
   if (!state.facet(liveContent)) return [];
   const [grids, source]: [Span[], Span | null] = [[], state.field(sourceTable)];
-  const cursor = syntaxTree(state).cursor();
+  const cursor = treeOf(state).cursor();
   for (
     let has = cursor.childAfter(from - 1);
     has && cursor.from <= to;

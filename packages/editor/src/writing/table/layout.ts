@@ -145,7 +145,7 @@ function rowPainter(
           role: isHeading ? 'columnheader' : 'cell',
           style: `${widthOf(column)}; text-align: ${alignments[column] ?? 'start'}`,
         },
-        inclusiveStart: column === 0,
+        inclusive: true,
       });
       if (from < to) boxes.push(box.range(from, to));
     }
