@@ -97,7 +97,7 @@ test('keys move among the cells, and cannot break them', async ({ note, page }) 
   await note.expectBody(
     table(HEADING, RULE, 'pear\\|b | 10a', '**fig**<br>c | 9.5').replace('\nAfter', '\nd\nAfter'),
   );
-  await note.press('Backspace', 'Backspace', 'Backspace', 'Backspace', 'e');
+  await note.press('Backspace', 'Backspace', 'Backspace', 'e');
   await note.expectBody(table(HEADING, RULE, 'pear\\|b | 10a', '**fig**<br>c | 9.5e'));
 });
 

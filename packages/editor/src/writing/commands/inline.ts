@@ -119,8 +119,20 @@ function toggle(state: EditorState, mark: string, nodeName: string): Transaction
   return { changes, selection: state.selection.map(changes) };
 }
 
+/** Marks that join others at the start of a line would open a block, and are left out. */
+const toggling = (mark: string, nodeName: string): Edit =>
+  inText((state) => {
+    const spec = toggle(state, mark, nodeName);
+    const { state: next, changes } = state.update(spec ?? {}, { filter: false });
+    const starts: number[] = [];
+    changes.iterChangedRanges((_, __, from) => starts.push(textStart(next, from)));
+    const opensBlock = (start: number) =>
+      /^(?:~~~|```[^`]*$|\$\$[^$]*$)/.test(next.sliceDoc(start, next.doc.lineAt(start).to));
+    return starts.some(opensBlock) ? undefined : spec;
+  });
+
 export function toggleMark(mark: string, nodeName: string): Command {
-  return editCommand(inText((state) => toggle(state, mark, nodeName)));
+  return editCommand(toggling(mark, nodeName));
 }
 
 /** Inline within a line of text or a cell; a block on an empty line or around several. */
@@ -130,7 +142,7 @@ export function inlineOrBlock(mark: string, nodeName: string, fence: string): Co
     const line = state.doc.lineAt(from);
     const takesText = !!cellAt(state, from) || !sealedBlockAt(state, from);
     return line.text.trim() && to <= line.to && takesText
-      ? inText((next) => toggle(next, mark, nodeName))(state)
+      ? toggling(mark, nodeName)(state)
       : insertBlock(`${fence}\n`, '', `\n${fence}`)(state);
   });
 }

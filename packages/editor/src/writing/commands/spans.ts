@@ -24,11 +24,7 @@ const LINE_MARKS = /^[ \t>]*(?:(?:[-*+]|\d+[.)]|#+) (?:\[[ xX]\] )?|\[![\w-]+\][
 /** The outermost link, code or formula that `position` is strictly inside. */
 export function atomAround(state: EditorState, position: number): SyntaxNode | undefined {
   let atom: SyntaxNode | undefined;
-  for (
-    let node: SyntaxNode | null = treeOf(state).resolveInner(position);
-    node;
-    node = node.parent
-  )
+  for (let node: SyntaxNode | null = treeOf(state).resolveInner(position); node; node = node.parent)
     if (ATOMS.includes(node.name)) atom = node;
   return atom;
 }

@@ -66,6 +66,7 @@ const CASES: [before: string, steps: string[], after: string][] = [
   ['‸', ['bold', 'italic', 'bold', 'one'], '*one*'],
   ['‸', ['bold', 'italic', 'a ', 'bold', 'b'], '***a*** *b*'],
   ['‸', ['strikethrough', 'gone'], '~~gone~~'],
+  ['~‸~ ~~', ['strikethrough'], '~~ ~~'],
   ['a `co‸de` b', ['bold'], 'a **`code`** b'],
   ['[la‸bel](:/a)', ['noteLink', 'B'], '[label](:/a)[[B]]'],
   ['```\na‸\n```', ['formula', 'x'], '```\na\n```\n\n$$\nx\n$$\n'],
