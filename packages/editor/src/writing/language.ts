@@ -106,7 +106,7 @@ const noteSyntax: MarkdownConfig = {
   parseBlock: [
     {
       name: 'FormulaBlock',
-      endLeaf: (context, line) => context.depth === 1 && opensFormula(line),
+      endLeaf: (context, line) => (context.depth === 1 || line.pos === 0) && opensFormula(line),
       parse(context, line) {
         if (context.depth > 1 || !opensFormula(line)) return false;
         const from = context.lineStart + line.pos;

@@ -67,6 +67,7 @@ const CASES: [before: string, steps: string[], after: string][] = [
   ['‸', ['bold', 'italic', 'a ', 'bold', 'b'], '***a*** *b*'],
   ['‸', ['strikethrough', 'gone'], '~~gone~~'],
   ['~‸~ ~~', ['strikethrough'], '~~ ~~'],
+  ['- a\n$$\nb‸\n$$', ['bold', 'x'], '- a\n$$\nb\n$$\n\n**x**\n'],
   ['a `co‸de` b', ['bold'], 'a **`code`** b'],
   ['[la‸bel](:/a)', ['noteLink', 'B'], '[label](:/a)[[B]]'],
   ['```\na‸\n```', ['formula', 'x'], '```\na\n```\n\n$$\nx\n$$\n'],
