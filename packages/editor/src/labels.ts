@@ -42,6 +42,17 @@ export const ENGLISH_LABELS = {
   showGrid: 'Show as table',
   deleteTable: 'Delete table',
 
+  picture: 'Picture',
+  description: 'Description',
+  fullScreen: 'Full screen',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  saveOrOpen: 'Save or open…',
+  sizeSmall: 'Small size',
+  sizeMedium: 'Medium size',
+  sizeOriginal: 'Original size',
+  removePicture: 'Remove',
+
   find: 'Find',
   replaceWith: 'Replace with',
   replace: 'Replace',

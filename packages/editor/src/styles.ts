@@ -1,4 +1,5 @@
 import { CONTENT_STYLES } from './content/styles';
+import { VIEWER_STYLES } from './content/viewer';
 import { MENU_STYLES } from './ui/menu';
 
 const LAYOUT = `
@@ -82,10 +83,23 @@ const GRIDS = `
 .cm-cell-surplus { border-style: dashed; color: var(--muted); }
 .cm-focused .cm-cell-current { box-shadow: inset 0 0 0 1.5px var(--accent); }
 .cm-break { white-space: pre; }
-.cm-grid-bar { position: relative; display: flex; flex-wrap: wrap; justify-content: center; font-size: 0.88em; }
-.cm-grid-bar > .shn-button { padding-inline: 10px; }
-.cm-grid-bar > [aria-expanded=true] { background: var(--accentWash); }
+.cm-foot-bar { position: relative; display: flex; flex-wrap: wrap; justify-content: center; font-size: 0.88em; }
+.cm-foot-bar > .shn-button { padding-inline: 10px; }
+.cm-foot-bar > [aria-expanded=true] { background: var(--accentWash); }
 @media (pointer: coarse) { .shn-editor .cm-cell { min-height: 44px; padding-block: 0.55em; } }
+`;
+
+const PICTURES = `
+.cm-picture { position: relative; display: inline-block; max-width: 100%; border-radius: 0.35em; vertical-align: bottom; }
+.cm-picture-selected { outline: 2px solid var(--accent); outline-offset: 1px; }
+.cm-picture.cm-picture-selected ::selection { background: none; }
+.cm-picture-handle { position: absolute; inset-inline-end: -14px; bottom: -14px; display: none; width: 44px; height: 44px; cursor: ew-resize; touch-action: none; }
+.cm-picture-handle::after { content: ''; position: absolute; inset: 20px 6px 6px; inset-inline: 20px 6px; border: 2px solid var(--page); border-radius: 50%; background: var(--accent); }
+.cm-picture-selected:has(img:not(.shn-embed img)) > .cm-picture-handle { display: block; }
+.cm-editor:not(:has(.cm-picture-selected img:not(.shn-embed img))) .cm-needs-image { display: none; }
+.cm-foot-bar > input { flex: 0 1 420px; align-self: center; width: 0; height: 36px; margin-inline: 8px 4px; padding: 0 10px; border: 0; border-radius: 9px; background: var(--inset); color: inherit; font: inherit; font-size: max(1em, 16px); }
+.cm-foot-bar:has(> input) { flex-wrap: nowrap; }
+.cm-foot-bar ::placeholder { color: var(--muted); }
 `;
 
 const PANELS = `
@@ -109,4 +123,6 @@ const PANELS = `
 const scoped = (rules: string) => rules.replace(/^(?=\.)/gm, '.shn-editor ');
 
 export const EDITOR_STYLES =
-  CONTENT_STYLES + LAYOUT + scoped(SOURCE + GRIDS + PANELS + MENU_STYLES);
+  CONTENT_STYLES +
+  LAYOUT +
+  scoped(SOURCE + GRIDS + PICTURES + PANELS + MENU_STYLES + VIEWER_STYLES);

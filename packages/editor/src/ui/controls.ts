@@ -8,6 +8,9 @@ const ICONS = {
   right: 'M9 6l6 6-6 6',
   close: 'M6 6l12 12M18 6L6 18',
   more: 'M4 12a1 1 0 1 0 2 0 1 1 0 1 0-2 0M11 12a1 1 0 1 0 2 0 1 1 0 1 0-2 0M18 12a1 1 0 1 0 2 0 1 1 0 1 0-2 0',
+  expand: 'M14 4h6v6M20 4l-6 6M10 20H4v-6M4 20l6-6',
+  zoomIn: 'M5 12h14M12 5v14',
+  zoomOut: 'M5 12h14',
   check: 'M5 12.5l4.5 4.5L19 7.5',
   copy: 'M9 9h11v11H9zM5 15H4V4h11v1',
   file: 'M6 3h8l5 5v13H6zM14 3v5h5',
@@ -29,9 +32,9 @@ export function icon(name: IconName): SVGSVGElement {
   );
 }
 
-export function textButton(label: string, onPress: () => void): HTMLButtonElement {
+export function textButton(label: string, onPress?: () => void): HTMLButtonElement {
   const button = element('button', { type: 'button', class: 'shn-button' }, label);
-  button.addEventListener('click', onPress);
+  if (onPress) button.addEventListener('click', onPress);
   return button;
 }
 
@@ -44,7 +47,7 @@ export function setFace(button: HTMLButtonElement, face: IconName | Element, lab
 export function iconButton(
   face: IconName | Element,
   label: string,
-  onPress: () => void,
+  onPress?: () => void,
 ): HTMLButtonElement {
   const button = textButton('', onPress);
   setFace(button, face, label);

@@ -20,7 +20,7 @@ const MARGIN = 8;
  * Opens a menu above `button`, within `bounds`, and answers with what closes it. The button's parent
  * must be positioned. Only a key moves the focus into it, so a phone's keyboard stays up.
  */
-export function openMenu(button: HTMLElement, items: MenuItem[], bounds: HTMLElement): () => void {
+function openMenu(button: HTMLElement, items: MenuItem[], bounds: HTMLElement): () => void {
   const listening = new AbortController();
   const rows = items.map(({ label, run, isDanger }) => {
     const row = textButton(label, () => {
@@ -70,4 +70,19 @@ export function openMenu(button: HTMLElement, items: MenuItem[], bounds: HTMLEle
   menu.style.left = `${Math.max(MARGIN, Math.min(button.offsetLeft, bounds.clientWidth - menu.offsetWidth - MARGIN))}px`;
   if (document.activeElement === button) enabled[0]?.focus();
   return close;
+}
+
+/** Makes `button` open and close a menu, and answers with what closes it. */
+export function attachMenu(
+  button: HTMLElement,
+  listItems: () => MenuItem[],
+  bounds: HTMLElement,
+): () => void {
+  let close: (() => void) | undefined;
+  Object.assign(button, { ariaHasPopup: 'menu', ariaExpanded: 'false' });
+  button.addEventListener('click', () => {
+    if (button.ariaExpanded === 'true') close?.();
+    else close = openMenu(button, listItems(), bounds);
+  });
+  return () => close?.();
 }

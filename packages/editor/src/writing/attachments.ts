@@ -7,8 +7,8 @@ import { element } from '../ui/element';
 import { lineAfterBlock, sealedBlockAt } from './commands/blocks';
 import { type Edit, inSequence } from './commands/edit';
 import { atomAround, inText, textStart } from './commands/spans';
-import { cursorPlaced } from './live/reveal';
-import { cellAt } from './table/cells';
+import { cursorPlaced } from './reveal';
+import { cellAt } from './cells';
 
 /** Holds the place of a file that the host is still storing. It is no part of the text. */
 class Placeholder extends WidgetType {

@@ -5,7 +5,7 @@ import { attachFiles, attachmentPlaces, insertionPoint } from './attachments';
 import { blockPadding, editCommand } from './commands/edit';
 import { htmlToMarkdown } from './html-to-markdown';
 import { isInCode } from './language';
-import { gridAt } from './table/grids';
+import { gridAt } from './grids';
 import { rangeIn } from './table/range';
 import { fillCells } from './table/structure';
 

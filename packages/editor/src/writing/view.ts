@@ -8,10 +8,12 @@ import { noteCompletion } from './completion';
 import { compositionQueue } from './composition';
 import { cursorInView } from './cursor-in-view';
 import { findAndReplace } from './find';
+import { footBarKey } from './foot-bar';
 import { noteLanguage } from './language';
 import { liveMarkdown } from './live/index';
-import { liveContent } from './live/reveal';
+import { liveContent } from './reveal';
 import { pasteAndDrop } from './paste';
+import { pictures } from './picture/index';
 import { tableGrids } from './table/index';
 import { historyFor } from './undo-history';
 
@@ -63,6 +65,8 @@ export function createSourceView(parent: HTMLElement, setup: SourceSetup): Edito
       noteCompletion(setup.host, labels),
       liveMarkdown((target) => setup.openLink(target)),
       tableGrids(labels),
+      pictures(labels, (target) => setup.openLink(target)),
+      footBarKey,
       findAndReplace(labels),
       pasteAndDrop(parent, setup.host, labels),
       dropCursor(),

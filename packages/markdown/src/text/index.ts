@@ -1,7 +1,7 @@
 // What a device needs from every note that it stores. It runs on each save and each synced note,
 // also on a phone's slow engine, so it scans the text and does not load the Markdown parser.
 export { changeBetween } from './change';
-export { linkTo, linkToFile } from './link-text';
+export { escapeLabel, linkTo, linkToFile } from './link-text';
 export { findLinks, findLinkSpans, type Links, type LinkSpan } from './links';
 export { matchesIn } from './matches';
 export { percentDecoded } from './percent';

@@ -1,9 +1,12 @@
-/** `[name](:/id)`, with nothing in the name read as markup. */
-export function linkTo(name: string, id: string): string {
-  const label = name
+/** A name as it can stand between a link's brackets, with nothing in it read as markup. */
+export function escapeLabel(name: string): string {
+  return name
     .replace(/\s+/g, ' ')
     .replace(/[\\[\]*`<|$]|==|~~|\b_|_\b|&(?=#?\w+;)/g, (marks) => marks.replace(/./g, '\\$&'));
-  return `[${label}](:/${id})`;
+}
+
+export function linkTo(name: string, id: string): string {
+  return `[${escapeLabel(name)}](:/${id})`;
 }
 
 /** Pictures and recordings are shown in the note; other files are linked. */

@@ -2,7 +2,7 @@ import type { EditorState, TransactionSpec } from '@codemirror/state';
 import type { Command } from '@codemirror/view';
 import { enclosing } from '../language';
 import type { Span } from '../span';
-import { cellAt } from '../table/cells';
+import { cellAt } from '../cells';
 import { insertBlock, sealedBlockAt } from './blocks';
 import { type Edit, editCommand, inSequence } from './edit';
 import { atomAround, inText, runsIn, textStart } from './spans';

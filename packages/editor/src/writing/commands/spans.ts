@@ -2,7 +2,7 @@ import type { EditorState } from '@codemirror/state';
 import type { SyntaxNode } from '@lezer/common';
 import { enclosing, treeOf } from '../language';
 import type { Span } from '../span';
-import { cellAt, cellsOf } from '../table/cells';
+import { cellAt, cellsOf } from '../cells';
 import { clearOfTables, lineAfterBlock, sealedBlockAt } from './blocks';
 import { type Edit, inSequence } from './edit';
 

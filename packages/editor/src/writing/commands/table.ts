@@ -1,7 +1,7 @@
 import type { Command } from '@codemirror/view';
 import { enclosing } from '../language';
-import { type Cell, cellsOf, leadOf } from '../table/cells';
-import { gridAt } from '../table/grids';
+import { type Cell, cellsOf, leadOf } from '../cells';
+import { gridAt } from '../grids';
 import { insertBlock } from './blocks';
 import { editCommand } from './edit';
 

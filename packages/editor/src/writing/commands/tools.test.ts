@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { type EditorCommand, ENGLISH_LABELS } from '../../contract';
 import { insertAttachments } from '../attachments';
 import { noteLanguage } from '../language';
-import { cursorTracking } from '../live/reveal';
+import { cursorTracking } from '../reveal';
 import { commandsFor } from './index';
 
 const COMMANDS = commandsFor(ENGLISH_LABELS);

@@ -2,7 +2,7 @@ import { syntaxTree } from '@codemirror/language';
 import { type EditorState, type Extension, type Range, StateField } from '@codemirror/state';
 import { type Command, Decoration, type DecorationSet, EditorView, keymap } from '@codemirror/view';
 import { frontMatterEnd } from '../language';
-import { isRevealed, liveContent } from './reveal';
+import { isRevealed, liveContent } from '../reveal';
 import { RenderedWidget } from './widgets';
 
 const FIGURE_FENCE = /^(?:`{3,}|~{3,})\s*(?:mermaid|math)\s*$/i;

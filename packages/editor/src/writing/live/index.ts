@@ -14,7 +14,7 @@ import { element } from '../../ui/element';
 import { frontMatterEnd } from '../language';
 import { liveBlocks } from './blocks';
 import { Painter } from './painter';
-import { cursorTracking } from './reveal';
+import { cursorTracking } from '../reveal';
 import { RULES } from './rules';
 
 function paint({ state, visibleRanges }: EditorView): DecorationSet {

@@ -1,8 +1,8 @@
 import type { EditorState, Line, Range } from '@codemirror/state';
 import { Decoration, type WidgetType } from '@codemirror/view';
 import type { Span } from '../span';
-import { gridCellAt } from '../table/grids';
-import { isRevealed } from './reveal';
+import { gridCellAt } from '../grids';
+import { isRevealed } from '../reveal';
 
 /** Collects the decorations of one visible stretch of the note. */
 export class Painter {

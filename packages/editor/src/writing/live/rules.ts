@@ -1,10 +1,12 @@
 import type { SyntaxNode } from '@lezer/common';
 import { syntax } from '@shn/markdown';
 import { paintFencedCode } from './code';
+import { pictureOf, selectedPicture } from '../picture/source';
+import { PictureWidget } from '../picture/widget';
 import type { Span } from '../span';
-import { gridAt, isBreakInGrid } from '../table/grids';
+import { gridAt, isBreakInGrid } from '../grids';
 import type { Painter } from './painter';
-import { liveContent } from './reveal';
+import { liveContent } from '../reveal';
 import { BreakWidget, BulletWidget, RenderedWidget, TaskWidget } from './widgets';
 
 /** Paints one kind of node. Answering false leaves the node's children unpainted. */
@@ -39,6 +41,15 @@ function embed(node: SyntaxNode, painter: Painter): false {
   if (context) painter.append(node, new RenderedWidget(painter.textOf(node), context, 'beside'));
   return false;
 }
+
+const image: Rule = (node, painter) => {
+  const { state } = painter;
+  const [picture, context] = [pictureOf(state, node), state.facet(liveContent)];
+  if (!picture || !context) return !node.getChild('URL') || embed(node, painter);
+  const isSelected = selectedPicture(state)?.from === node.from;
+  painter.replace(node, new PictureWidget(picture, painter.textOf(node), isSelected, context));
+  return false;
+};
 
 function linkAttributes(node: SyntaxNode, painter: Painter): Record<string, string> {
   return {
@@ -154,7 +165,7 @@ export const RULES: Record<string, Rule | undefined> = {
   ListMark: listMark,
   Link: link,
   WikiLink: wikiLink,
-  Image: (node, painter) => !node.getChild('URL') || embed(node, painter),
+  Image: image,
   URL: (node, painter) =>
     node.parent?.name !== 'Link' &&
     painter.style(node, 'cm-link', { ...linkAttributes(node, painter), ...NO_SPELLING }),

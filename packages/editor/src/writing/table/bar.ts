@@ -1,12 +1,13 @@
 import type { EditorState, Extension } from '@codemirror/state';
-import { type EditorView, keymap, type Panel, showPanel } from '@codemirror/view';
+import { type EditorView, type Panel, showPanel } from '@codemirror/view';
 import type { EditorLabels } from '../../contract';
 import { iconButton, textButton } from '../../ui/controls';
-import { element } from '../../ui/element';
-import { type MenuItem, openMenu } from '../../ui/menu';
+import { attachMenu, type MenuItem } from '../../ui/menu';
 import { type Edit, editCommand } from '../commands/edit';
-import { cursorPlaced, liveContent } from '../live/reveal';
-import { gridAt, isRightToLeft, showSource, sourceTable } from './grids';
+import { footBar } from '../foot-bar';
+import { cursorPlaced, liveContent } from '../reveal';
+import { selectedPicture } from '../picture/source';
+import { gridAt, isRightToLeft, showSource, sourceTable } from '../grids';
 import {
   addColumn,
   addRow,
@@ -72,20 +73,7 @@ const MENUS: [keyof EditorLabels, (state: EditorState) => Action[]][] = [
   ],
 ];
 
-function barOf(view: EditorView, labels: EditorLabels, buttons: HTMLElement[]): HTMLElement {
-  const dom = element(
-    'div',
-    { class: 'cm-grid-bar', role: 'group', 'aria-label': labels.table },
-    ...buttons,
-  );
-  // A press would take the focus, and with it a phone's keyboard, from the cell.
-  dom.addEventListener('mousedown', (event) => event.preventDefault());
-  dom.addEventListener('keydown', ({ key }) => key === 'Escape' && view.focus());
-  return dom;
-}
-
 function gridPanel(view: EditorView, labels: EditorLabels): Panel {
-  let closeMenu: (() => void) | undefined;
   const itemFor = ([name, edit]: Action): MenuItem => ({
     label: labels[name],
     isDanger: name.startsWith('delete'),
@@ -96,19 +84,18 @@ function gridPanel(view: EditorView, labels: EditorLabels): Panel {
         editCommand(edit)(view);
       }),
   });
-  const buttons = MENUS.map(([name, actions]) => {
-    const toggle = () => {
-      const wasOpen = button.ariaExpanded === 'true';
-      closeMenu?.();
-      closeMenu = wasOpen
-        ? undefined
-        : openMenu(button, actions(view.state).map(itemFor), view.dom);
-    };
-    const button: HTMLElement =
-      name === 'more' ? iconButton('more', labels.more, toggle) : textButton(labels[name], toggle);
-    return Object.assign(button, { ariaHasPopup: 'menu', ariaExpanded: 'false' });
+  const menus = MENUS.map(([name, actions]) => {
+    const button = name === 'more' ? iconButton('more', labels.more) : textButton(labels[name]);
+    return { button, close: attachMenu(button, () => actions(view.state).map(itemFor), view.dom) };
   });
-  return { dom: barOf(view, labels, buttons), destroy: () => closeMenu?.() };
+  return {
+    dom: footBar(
+      view,
+      labels.table,
+      menus.map(({ button }) => button),
+    ),
+    destroy: () => menus.forEach(({ close }) => close()),
+  };
 }
 
 function sourcePanel(view: EditorView, labels: EditorLabels): Panel {
@@ -116,29 +103,19 @@ function sourcePanel(view: EditorView, labels: EditorLabels): Panel {
     view.dispatch({ effects: showSource.of(null) });
     view.focus();
   });
-  return { dom: barOf(view, labels, [button]) };
+  return { dom: footBar(view, labels.table, [button]) };
 }
 
 /** What can be done with the table that the cursor is in, along the editor's foot. */
 export function gridBar(labels: () => EditorLabels): Extension {
   const forGrid = (view: EditorView) => gridPanel(view, labels());
   const forSource = (view: EditorView) => sourcePanel(view, labels());
-  return [
-    showPanel.compute(['doc', 'selection', cursorPlaced, sourceTable, liveContent], (state) => {
+  return showPanel.compute(
+    ['doc', 'selection', cursorPlaced, sourceTable, liveContent],
+    (state) => {
       if (state.readOnly || !state.field(cursorPlaced) || !state.facet(liveContent)) return null;
       if (state.field(sourceTable)) return forSource;
-      return currentGrid(state) ? forGrid : null;
-    }),
-    // Tab moves among the cells, so the bar needs a key of its own.
-    keymap.of([
-      {
-        key: 'Alt-F10',
-        run(view) {
-          const button = view.dom.querySelector<HTMLElement>('.cm-grid-bar button');
-          button?.focus();
-          return !!button;
-        },
-      },
-    ]),
-  ];
+      return currentGrid(state) && !selectedPicture(state) ? forGrid : null;
+    },
+  );
 }

@@ -5,8 +5,8 @@ import { expect, test } from 'vitest';
 import type { ContentContext } from '../../content/content';
 import type { Edit } from '../commands/edit';
 import { noteLanguage } from '../language';
-import { liveContent } from '../live/reveal';
-import { gridAt, sourceTable } from './grids';
+import { liveContent } from '../reveal';
+import { gridAt, sourceTable } from '../grids';
 import { gridGuard } from './guard';
 import * as structure from './structure';
 

@@ -7,8 +7,8 @@ import {
 } from '@codemirror/state';
 import { changeBetween } from '@shn/markdown/text';
 import type { Span } from '../span';
-import { asCellText, type Cell, cellsOf, textOf } from './cells';
-import { gridCellAt, gridsIn, isRule } from './grids';
+import { asCellText, type Cell, cellsOf, textOf } from '../cells';
+import { gridCellAt, gridsIn, isRule } from '../grids';
 
 type Change = Span & { insert: string };
 

@@ -1,7 +1,7 @@
 import type { Extension } from '@codemirror/state';
 import type { EditorLabels } from '../../contract';
 import { gridBar } from './bar';
-import { sourceTable } from './grids';
+import { sourceTable } from '../grids';
 import { gridGuard } from './guard';
 import { gridLayout } from './layout';
 import { gridMovement } from './movement';

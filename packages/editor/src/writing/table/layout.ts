@@ -17,8 +17,8 @@ import {
 import { element } from '../../ui/element';
 import { editCommand, inSequence } from '../commands/edit';
 import type { Span } from '../span';
-import { cellsOf, textOf } from './cells';
-import { gridsIn, isBreakInGrid, isRightToLeft, isRule } from './grids';
+import { cellsOf, textOf } from '../cells';
+import { gridsIn, isBreakInGrid, isRightToLeft, isRule } from '../grids';
 import { alignmentsOf, enterColumn } from './structure';
 import { columnWidths } from './widths';
 

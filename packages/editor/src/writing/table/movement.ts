@@ -5,8 +5,8 @@ import { type Command, Direction, EditorView, keymap } from '@codemirror/view';
 import { lineAfterBlock } from '../commands/blocks';
 import { editCommand } from '../commands/edit';
 import type { Span } from '../span';
-import { type Cell, cellsOf } from './cells';
-import { gridAt, gridCellAt, isRule } from './grids';
+import { type Cell, cellsOf } from '../cells';
+import { gridAt, gridCellAt, isRule } from '../grids';
 import { moveRow } from './structure';
 
 type Step = 1 | -1;

@@ -1,8 +1,8 @@
 import type { ChangeSpec, EditorState, Line, TransactionSpec } from '@codemirror/state';
 import { changeBetween, snippetOf } from '@shn/markdown/text';
 import type { Edit } from '../commands/edit';
-import { asCellText, cellsOf } from './cells';
-import { gridAt } from './grids';
+import { asCellText, cellsOf } from '../cells';
+import { gridAt } from '../grids';
 
 export type Alignment = 'left' | 'center' | 'right';
 

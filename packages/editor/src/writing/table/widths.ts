@@ -1,6 +1,6 @@
 import type { EditorState, Line } from '@codemirror/state';
 import type { Span } from '../span';
-import { cellsOf } from './cells';
+import { cellsOf } from '../cells';
 
 /** In em, with the cell's padding. The widest still fits on a phone. */
 const [NARROWEST, WIDEST, PADDING] = [5, 17, 1.8];

@@ -1,6 +1,6 @@
 import type { EditorState, Line } from '@codemirror/state';
-import { enclosing } from '../language';
-import type { Span } from '../span';
+import { enclosing } from './language';
+import type { Span } from './span';
 
 export interface Cell {
   /** The text without its padding. */

@@ -2,9 +2,9 @@
 // other, so input methods, Undo, Find and other people's cursors need to know nothing of it.
 import { type EditorState, type Line, StateEffect, StateField } from '@codemirror/state';
 import { syntax } from '@shn/markdown';
-import { enclosing, frontMatterEnd, treeOf } from '../language';
-import { liveContent } from '../live/reveal';
-import type { Span } from '../span';
+import { enclosing, frontMatterEnd, treeOf } from './language';
+import { liveContent } from './reveal';
+import type { Span } from './span';
 import { type Cell, cellNear } from './cells';
 
 export const showSource = StateEffect.define<Span | null>();

@@ -6,7 +6,7 @@ import {
   StateField,
 } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
-import type { ContentContext } from '../../content/content';
+import type { ContentContext } from '../content/content';
 
 /** Given while marks are hidden and content is rendered in place. A new value renders it anew. */
 export const liveContent = Facet.define<ContentContext, ContentContext | undefined>({
