@@ -1,5 +1,4 @@
 import { type EditorView, keymap } from '@codemirror/view';
-import type { Extension } from '@codemirror/state';
 import { element } from '../ui/element';
 
 /** A row of controls along the editor's foot, for what the cursor is on. */
@@ -18,7 +17,7 @@ export function footBar(view: EditorView, label: string, controls: HTMLElement[]
 }
 
 /** Tab has other work in a table or a list, so the bar needs a key of its own. */
-export const footBarKey: Extension = keymap.of([
+export const footBarKey = keymap.of([
   {
     key: 'Alt-F10',
     run(view) {

@@ -1,10 +1,4 @@
-import {
-  EditorState,
-  type Extension,
-  type Line,
-  Transaction,
-  type TransactionSpec,
-} from '@codemirror/state';
+import { EditorState, type Line, Transaction, type TransactionSpec } from '@codemirror/state';
 import { changeBetween } from '@shn/markdown/text';
 import type { Span } from '../span';
 import { asCellText, type Cell, cellsOf, textOf } from '../cells';
@@ -126,7 +120,7 @@ function guardCursor(transaction: Transaction): TransactionSpec | TransactionSpe
 }
 
 /** Whatever is typed, deleted, pasted or replaced, a grid keeps its shape. Tools bypass this. */
-export const gridGuard: Extension = EditorState.transactionFilter.of((transaction) => {
+export const gridGuard = EditorState.transactionFilter.of((transaction) => {
   if (!transaction.docChanged) return guardCursor(transaction);
   const isOwn = ['input', 'delete', 'move'].some((event) => transaction.isUserEvent(event));
   return isOwn ? guardChanges(transaction) : transaction;

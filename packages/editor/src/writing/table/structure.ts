@@ -95,7 +95,7 @@ export const addRow = (side: 'above' | 'below'): Edit =>
     );
   });
 
-export const deleteRow: Edit = inTable((table) => {
+export const deleteRow = inTable((table) => {
   const { line, lines, row, column } = table;
   if (row < FIRST_ROW) return undefined;
   const next = Math.min(row, lines.length - 2);
@@ -121,7 +121,7 @@ export const addColumn = (step: 1 | -1): Edit =>
     return landing(table, changes, table.row, at);
   });
 
-export const deleteColumn: Edit = inTable((table) => {
+export const deleteColumn = inTable((table) => {
   const { row, column, width } = table;
   if (width === 1 && column === 0) return undefined;
   return landing(
