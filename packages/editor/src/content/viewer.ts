@@ -8,7 +8,7 @@ const MOST_ZOOM = 8;
 
 export const VIEWER_STYLES = `
 .shn-viewer { width: 100%; max-width: none; height: 100%; max-height: none; padding: 0; border: 0; overflow: hidden; background: var(--page); }
-.shn-viewer > div { width: 100%; height: 100%; cursor: grab; touch-action: none; }
+.shn-viewer > div { width: 100%; height: 100%; outline: none; cursor: grab; touch-action: none; }
 .shn-viewer img { display: block; width: 100%; height: 100%; object-fit: contain; transform-origin: 0 0; }
 .shn-viewer > nav { position: absolute; top: 8px; inset-inline-end: 8px; display: flex; border: 1px solid var(--line); border-radius: 11px; background: var(--page); }
 `;
@@ -20,7 +20,7 @@ export function openViewer(
   labels: EditorLabels,
 ): void {
   const image = element('img', { src, alt, draggable: 'false' });
-  const stage = select(element('div', {}, image));
+  const stage = select(element('div', { tabindex: '-1', autofocus: '' }, image));
   const zooming = zoom<HTMLDivElement, unknown>()
     .scaleExtent([1, MOST_ZOOM])
     .on('zoom', ({ transform: { x, y, k } }: D3ZoomEvent<HTMLDivElement, unknown>) => {

@@ -101,7 +101,7 @@ export const PRINT_STYLES = `
 .shn-print :is(pre, tr, img, figure, .callout, .formula-display, .footnote, .shn-failure) { break-inside: avoid; }
 .shn-print.shn-note pre { white-space: pre-wrap; overflow-wrap: anywhere; }
 .shn-print.shn-note :is(pre, .table-frame, .formula-display) { overflow: visible; }
-.shn-print.shn-note table { font-size: min(0.94em, 170mm / var(--columns, 1) / 4.5); }
+.shn-print.shn-note table { font-size: min(0.94em, 170mm / var(--columns, 1) / 5.3); }
 .shn-print.shn-note :is(td, th) { min-width: 0; padding-inline: min(0.75em, 6em / var(--columns, 1)); overflow-wrap: anywhere; }
 .shn-print .katex-display > .katex { white-space: normal; }
 .shn-print hr { break-after: avoid; }
