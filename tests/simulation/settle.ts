@@ -80,7 +80,7 @@ export async function readEverything({ core, network }: Device): Promise<void> {
 async function vouchForOthers({ core, ports }: Device, ledger: Ledger): Promise<boolean> {
   const asked = (await ports.database.query(
     `SELECT item, item -> 'lineage' AS lineage,
-       item ->> 'roster' IS NOT NULL AND item ->> 'cipherText' IS NULL AS isPlainShare
+       coalesce(item ->> 'roster', item ->> 'spaceId') IS NOT NULL AND item ->> 'cipherText' IS NULL AS isPlainShare
      FROM quarantine WHERE problem = 'unverified'`,
     [],
   )) as { isPlainShare: number; lineage: string }[];
