@@ -75,8 +75,8 @@ const SOURCE = `
 
 const GRIDS = `
 .cm-grid { overflow: auto hidden; contain: inline-size; font-size: 0.94em; font-variant-numeric: tabular-nums; scrollbar-width: thin; }
-.cm-editor .cm-line.cm-row { display: flex; width: max-content; direction: inherit; }
-.cm-cell { flex: none; box-sizing: border-box; padding: 0.35em 0.75em; border: solid var(--line); border-width: 0 0 1px; border-inline-end-width: 1px; overflow-wrap: anywhere; cursor: text; }
+.cm-editor .cm-line.cm-row { display: grid; grid-auto-flow: column; grid-auto-columns: 6em; width: max-content; direction: inherit; contain: layout; }
+.cm-cell { min-width: 0; box-sizing: border-box; padding: 0.35em 0.75em; border: solid var(--line); border-width: 0 0 1px; border-inline-end-width: 1px; overflow-wrap: anywhere; cursor: text; }
 .cm-cell:first-of-type { border-inline-start-width: 1px; }
 .cm-row > :is(br, img) { display: none; }
 .cm-row-heading > .cm-cell { border-top-width: 1px; background: var(--inset); font-weight: 600; }
@@ -96,7 +96,6 @@ const PICTURES = `
 .cm-picture-handle { position: absolute; inset-inline-end: -14px; bottom: -14px; display: none; width: 44px; height: 44px; cursor: ew-resize; touch-action: none; }
 .cm-picture-handle::after { content: ''; position: absolute; inset: 20px 6px 6px; inset-inline: 20px 6px; border: 2px solid var(--page); border-radius: 50%; background: var(--accent); }
 .cm-picture-selected:has(img:not(.shn-embed img)) > .cm-picture-handle { display: block; }
-.cm-editor:not(:has(.cm-picture-selected img:not(.shn-embed img))) .cm-needs-image { display: none; }
 .cm-foot-bar > input { flex: 0 1 420px; align-self: center; width: 0; height: 36px; margin-inline: 8px 4px; padding: 0 10px; border: 0; border-radius: 9px; background: var(--inset); color: inherit; font: inherit; font-size: max(1em, 16px); }
 .cm-foot-bar:has(> input) { flex-wrap: nowrap; }
 .cm-foot-bar ::placeholder { color: var(--muted); }

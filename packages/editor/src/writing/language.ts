@@ -17,11 +17,13 @@ function inlineNode(
   openers: string,
   match: (text: string, before: string) => RegExpExecArray | null | false,
 ): InlineParser {
+  // Asked about every character, and of a whole table at each key.
+  const codes = Array.from(openers, (opener) => opener.charCodeAt(0));
   return {
     name,
     before: 'Link',
     parse(context: InlineContext, next: number, position: number) {
-      if (!openers.includes(String.fromCharCode(next))) return -1;
+      if (!codes.includes(next)) return -1;
       const found = match(
         context.slice(position, context.end),
         position > context.offset ? context.slice(position - 1, position) : '',
@@ -46,11 +48,13 @@ const EMPHASIS_NODES: Record<string, string | undefined> = {
   '**': 'StrongEmphasis',
 };
 
+const [STAR, TILDE] = ['*'.charCodeAt(0), '~'.charCodeAt(0)];
+
 const cjkEmphasis: InlineParser = {
   name: 'CjkEmphasis',
   before: 'Emphasis',
   parse(context, next, from) {
-    if (!'*~'.includes(String.fromCharCode(next))) return -1;
+    if (next !== STAR && next !== TILDE) return -1;
     const before = from > context.offset ? context.slice(from - 1, from) : '';
     const found = syntax.matchCjkEmphasis(context.slice(from, context.end), before);
     if (!found) return -1;
@@ -64,6 +68,21 @@ const cjkEmphasis: InlineParser = {
         context.elt(markName, to - mark.length, to),
       ]),
     );
+  },
+};
+
+/** Whole words only, since an address starts like one. */
+const WORDS = /(?:[A-Za-z\d]+(?: |$))+/y;
+
+/** Steps over plain words, where each of some twenty parsers would be asked about each letter. */
+const plainWords: InlineParser = {
+  name: 'PlainWords',
+  before: 'Escape',
+  parse({ text, offset }, _, position) {
+    WORDS.lastIndex = position - offset;
+    if ((text[WORDS.lastIndex - 1] ?? ' ') !== ' ' || !WORDS.test(text)) return -1;
+    // The last space may begin a hard break.
+    return offset + WORDS.lastIndex - Number(text[WORDS.lastIndex - 1] === ' ');
   },
 };
 
@@ -81,6 +100,7 @@ const noteSyntax: MarkdownConfig = {
     { name: 'FormulaBlock', block: true },
   ],
   parseInline: [
+    plainWords,
     cjkEmphasis,
     inlineNode('BlockId', '^', (text, before) => !before.trim() && syntax.BLOCK_ID.exec(text)),
     inlineNode(

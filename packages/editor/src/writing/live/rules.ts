@@ -182,10 +182,14 @@ export const RULES: Record<string, Rule | undefined> = {
   FencedCode: paintFencedCode,
   CodeBlock: (node, painter) => painter.styleLines(node, 'cm-code', NO_SPELLING),
   FormulaBlock: (node, painter) => painter.styleLines(node, 'cm-code', NO_SPELLING),
-  Table: (node, painter) =>
-    gridAt(painter.state, node.from) ?? painter.styleLines(node, 'cm-table'),
-  TableDelimiter: (node, painter) =>
-    gridAt(painter.state, node.from) ?? painter.style(node, 'cm-mark'),
+  Table(node, painter) {
+    if (gridAt(painter.state, node.from)) return;
+    painter.styleLines(node, 'cm-table');
+    node.cursor().iterate((part) => {
+      if (part.name === 'TableDelimiter') painter.style(part, 'cm-mark');
+      return part.name !== 'TableCell';
+    });
+  },
   HorizontalRule(node, painter) {
     if (!painter.isRevealed(node)) painter.styleLines(node, 'cm-rule');
     painter.mark(node);

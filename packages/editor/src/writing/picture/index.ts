@@ -46,7 +46,6 @@ function picturePanel(
     const [shown, surface] = [image(), view.dom.closest('.shn-surface')];
     if (shown && surface) openViewer(surface, shown, labels);
   });
-  enlarge.classList.add('cm-needs-image');
 
   const item = (label: string, edit: Edit, takesFocus = false): MenuItem => ({
     label,
@@ -73,6 +72,8 @@ function picturePanel(
   const more = iconButton('more', labels.more);
 
   function show(): void {
+    // The text is drawn after the bar.
+    queueMicrotask(() => (enlarge.hidden = !image()));
     const picture = selectedPicture(view.state);
     // The note holds what is being typed, but with its spaces tidied.
     const text = picture ? descriptionOf(picture) : '';

@@ -23,7 +23,6 @@ import { alignmentsOf, enterColumn } from './structure';
 import { columnWidths } from './widths';
 
 const HIDDEN = Decoration.replace({});
-const widthOf = (column: number) => `width: var(--column-${column}, 6em)`;
 
 /** Stands for a cell that a short row lacks. The row gets it once it is pressed. */
 class MissingCell extends WidgetType {
@@ -36,7 +35,7 @@ class MissingCell extends WidgetType {
   }
 
   toDOM(view: EditorView): HTMLElement {
-    const dom = element('span', { class: 'cm-cell', role: 'cell', style: widthOf(this.column) });
+    const dom = element('span', { class: 'cm-cell', role: 'cell' });
     dom.addEventListener('mousedown', (event) => {
       event.preventDefault();
       const selection = { anchor: view.posAtDOM(dom) };
@@ -117,9 +116,7 @@ function rowPainter(
   const { head } = state.selection.main;
   const alignments = alignmentsOf(ruleOf(state, grid));
   // On the rows, since a change to the frame would draw it anew and end an input method's word.
-  const style = columnWidths(state, grid)
-    .map((width, column) => `--column-${column}: ${width}em`)
-    .join('; ');
+  const style = `grid-template-columns: ${columnWidths(state, grid).join('em ')}em`;
   const hide = (from: number, to: number) => from < to && bars.push(HIDDEN.range(from, to));
 
   return (line) => {
@@ -143,7 +140,7 @@ function rowPainter(
         class: `cm-cell${column >= alignments.length ? ' cm-cell-surplus' : ''}${isCurrent ? ' cm-cell-current' : ''}`,
         attributes: {
           role: isHeading ? 'columnheader' : 'cell',
-          style: `${widthOf(column)}; text-align: ${alignments[column] ?? 'start'}`,
+          style: `text-align: ${alignments[column] ?? 'start'}`,
         },
         inclusive: true,
       });

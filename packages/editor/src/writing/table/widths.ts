@@ -3,7 +3,9 @@ import type { Span } from '../span';
 import { cellsOf } from '../cells';
 
 /** In em, with the cell's padding. The widest still fits on a phone. */
-const [NARROWEST, WIDEST, PADDING] = [5, 17, 1.8];
+const [WIDEST, PADDING] = [17, 1.8];
+/** A column grows in steps, so that the table does not shift at every key. */
+const NARROWER = [5, 6.5, 8, 10, 13];
 const CHARACTER = 0.58;
 /** Later rows wrap to fit these, so that a key costs no more in a longer table. */
 const MEASURED_ROWS = 200;
@@ -33,7 +35,7 @@ export function columnWidths({ doc }: EditorState, grid: Span): number[] {
       longest[column] = Math.max(longest[column] ?? 0, length);
   }
   known = seen;
-  return longest.map((length) =>
-    Math.min(WIDEST, Math.max(NARROWEST, Math.ceil(length * CHARACTER + PADDING))),
+  return longest.map(
+    (length) => NARROWER.find((width) => width >= length * CHARACTER + PADDING) ?? WIDEST,
   );
 }
