@@ -12,7 +12,7 @@ async function invite(app: App, email: string, rights = 'Can edit') {
   await app.field('Email address').fill(email);
   await app.page.getByRole('radio', { name: rights }).click();
   await app.button('Invite').click();
-  await expect(app.button(`${email} ${rights}`)).toBeVisible();
+  await expect(app.button(`${email} ${rights}, invited`)).toBeVisible();
 }
 
 async function shareHome(ann: App, ben: App, rights?: string) {
@@ -139,7 +139,7 @@ test('a reader follows live as the members change, and as the note moves in and 
   await ann.button('Notebook’s members').click();
   await ann.field('Email address').fill(CLEO);
   await ann.button('Invite').click();
-  await expect(ann.button(`${CLEO} Can edit`)).toBeVisible();
+  await expect(ann.button(`${CLEO} Can edit, invited`)).toBeVisible();
   await ann.button('Done').click();
   await expectLive(' and cheese');
 

@@ -40,6 +40,20 @@ describe.each(FORMS)('a %s notebook', (form) => {
     });
   });
 
+  test('names its owner to the invited, and tells its owner who has yet to accept', async () => {
+    const { owner, cleo, homeId } = await household(form, { ben: 'edit' });
+    const waiting = async () =>
+      (await owner.core.sharing.describe(homeId)).members.map((it) => !!it.isWaiting);
+    await owner.core.people.setOwnName('Ann');
+    await owner.core.sharing.share(homeId, CLEO, 'read');
+    await cleo.sync();
+    expect([await cleo.core.people.nameOf(EMAIL), await waiting()]).toEqual(['Ann', [false, true]]);
+
+    await acceptAll(cleo);
+    await owner.sync();
+    expect(await waiting()).toEqual([false, false]);
+  });
+
   test('can be declined, which its owner sees', async () => {
     const { owner, cleo, homeId, invitationId } = await invited();
 

@@ -97,6 +97,8 @@ export type Withdrawal = z.infer<typeof withdrawalSchema>;
 const invitationSchema = z.object({
   id: z.guid(),
   from: z.string(),
+  /** That person's display name. */
+  name: z.string().optional(),
   /** The notebook, for its title. */
   item: itemSchema.optional(),
   noteCount: z.int().optional(),
@@ -108,6 +110,8 @@ export const deltaSchema = z.object({
   items: z.array(itemSchema),
   /** On the last page. */
   invitations: z.array(invitationSchema).optional(),
+  /** On the last page: the shares of this account's notebooks that are yet to be accepted. */
+  unanswered: z.array(z.guid()).optional(),
   withdrawn: z.array(withdrawalSchema).optional(),
   /** All the public links of this account's own notes on the page. */
   links: z.array(linkSchema).optional(),

@@ -24,7 +24,7 @@ export function People({ id, shared }: { id: string; shared: NoteSharing }): Rea
   const name = useNaming();
   const { owner, members, isEncrypted, within } = shared;
   const canChange = !owner && !within;
-  const people: (Contact & { permission: NoteSharing['role'] })[] = owner
+  const people: (Contact & { permission: NoteSharing['role']; isWaiting?: true })[] = owner
     ? [{ ...owner, permission: 'owner' }, ...members]
     : members;
   if (people.length === 0) return null;
@@ -37,14 +37,15 @@ export function People({ id, shared }: { id: string; shared: NoteSharing }): Rea
       <Text variant="small" color="muted">
         {t(isEncrypted ? 'sharing.encrypted' : 'sharing.plain')}
       </Text>
-      {people.map(({ email, permission, fingerprint }) => {
+      {people.map(({ email, permission, fingerprint, isWaiting }) => {
+        const role = t(`sharing.roles.${permission}`);
         const [isOpen, canOpen] = [opened === email, canChange || !!fingerprint];
         return (
           <Fragment key={email}>
             <Rows>
               <Row
                 label={name(email)}
-                detail={t(`sharing.roles.${permission}`)}
+                detail={isWaiting ? t('invitations.waiting', { role }) : role}
                 aria-expanded={canOpen ? isOpen : undefined}
                 trailing={canOpen && <Icon name={isOpen ? 'expanded' : 'collapsed'} />}
                 onPress={() => setOpened(isOpen ? null : email)}

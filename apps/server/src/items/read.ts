@@ -5,6 +5,7 @@ import { listPeople } from '../people/names';
 import { FileStore } from '../resources/file-store';
 import { describeInvitations } from '../shares/invitations';
 import { checkCursor, formatCursor, readHead } from '../tables/feed-marks';
+import { listUnanswered } from '../tables/invitations';
 import { findItem, listItemsInFeed, type ItemRow } from '../tables/items';
 import { listLinks } from '../tables/links';
 import { findPageEnd, findWithdrawn } from '../tables/memberships';
@@ -28,11 +29,13 @@ export async function readDeltaJson(
   const links = await listLinks(db, userId, noteIds);
   const withdrawn = await findWithdrawn(db, { userId, after, end });
   const shut = await listShutNotes(db, userId);
+  const unanswered = end < head.position ? [] : await listUnanswered(db, userId);
   const page: Omit<Delta, 'items'> = {
     withdrawn: withdrawn.length > 0 ? withdrawn : undefined,
     links: links.length > 0 ? links : undefined,
     people: end > after ? await listPeople(db, userId, rows) : undefined,
     shut: shut.length > 0 ? shut : undefined,
+    unanswered: unanswered.length > 0 ? unanswered : undefined,
     cursor: formatCursor(end, head),
     hasMore: end < head.position,
     remaining: head.position - end,

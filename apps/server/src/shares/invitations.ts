@@ -18,6 +18,7 @@ const SHOWN = { fromOnePerson: 10, notebookBytes: 4096 };
 interface Described {
   id: string;
   from: string;
+  name?: string;
   noteCount?: number;
   notebook?: ItemRow;
 }
@@ -29,9 +30,9 @@ export async function describeInvitations(db: Db, userId: string): Promise<Descr
   const described = new Map<string, Described>();
   const counts = new Map<string, number>();
   for (const row of await listInvitations(db, userId)) {
-    const [id, from] = [idOf(row), row.email];
+    const [id, from, name] = [idOf(row), row.email, row.display_name ?? undefined];
     if (row.type !== 'notebook') {
-      described.set(id, { id, from, noteCount: (described.get(id)?.noteCount ?? 0) + 1 });
+      described.set(id, { id, from, name, noteCount: (described.get(id)?.noteCount ?? 0) + 1 });
       continue;
     }
     const count = (counts.get(from) ?? 0) + 1;
@@ -40,7 +41,7 @@ export async function describeInvitations(db: Db, userId: string): Promise<Descr
     const notebook = await findItem(db, row.owner_id, row.item_id);
     if (!notebook || notebook.deleted) continue;
     const isSmall = notebook.bytes <= SHOWN.notebookBytes;
-    described.set(id, { id, from, notebook: isSmall ? notebook : undefined });
+    described.set(id, { id, from, name, notebook: isSmall ? notebook : undefined });
   }
   return [...described.values()];
 }

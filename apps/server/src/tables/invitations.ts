@@ -25,16 +25,16 @@ export async function replaceInvitations(
   return [...before, ...invitations].map(({ user_id }) => user_id);
 }
 
-/** Each with the address of whoever it is from. */
+/** Each with the address and name of whoever it is from. */
 export function listInvitations(
   db: Db,
   userId: string,
-): Promise<(InvitationRow & { email: string })[]> {
+): Promise<(InvitationRow & { email: string; display_name: string | null })[]> {
   return db
     .selectFrom('invitations')
     .innerJoin('users', 'users.id', 'owner_id')
     .selectAll('invitations')
-    .select('email')
+    .select(['email', 'display_name'])
     .where('user_id', '=', userId)
     .orderBy('share_id')
     .execute();
@@ -57,4 +57,11 @@ export function findInvitedItem(
         : is.or({ user_id: userId, owner_id: userId }),
     )
     .executeTakeFirst();
+}
+
+/** The ids of the shares of an owner's notebooks that wait. */
+export async function listUnanswered(db: Db, owner_id: string): Promise<string[]> {
+  const waiting = db.selectFrom('invitations').select('share_id').orderBy('share_id');
+  const rows = await waiting.where((is) => is.and({ owner_id, type: 'notebook' })).execute();
+  return rows.map(({ share_id }) => share_id);
 }

@@ -107,6 +107,7 @@ export const invitations = {
   sealed: '{{person}} invites you to a notebook whose title this device cannot read yet.',
   notes: '{{person}} wants to share more notes with you ({{notes, number}}).',
   others: 'More invitations wait: {{others, number}}.',
+  waiting: '{{role}}, invited',
   accept: 'Accept',
   accepted: 'Invitation accepted.',
   joined: '“{{title}}” is now among your notebooks.',

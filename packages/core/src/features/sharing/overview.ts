@@ -2,6 +2,7 @@ import { fingerprintOf, type Primitives } from '@shn/crypto';
 import type { Permission, Person } from '@shn/protocol';
 import { idsOf } from '../../model';
 import { among, itemsIn, loadPayload, setOf, sql, type Queries } from '../../store';
+import { unansweredShares } from '../../sync/state/invitations';
 import {
   isBorrowing,
   ITEMS_UNDER_FORMER_KEYS,
@@ -24,7 +25,8 @@ export interface NoteSharing {
   role: 'owner' | Permission;
   /** Null if the note is this account's own. */
   owner: Contact | null;
-  members: (Contact & { permission: Permission })[];
+  /** Only a notebook's owner is told who has yet to accept it. */
+  members: (Contact & { permission: Permission; isWaiting?: true })[];
   isEncrypted: boolean;
   /** The shared notebook that it is in, and whose members it has. */
   within: { id: string; title: string } | null;
@@ -44,6 +46,7 @@ export async function describeSharing(
     email,
     fingerprint: isEncrypted && publicKeys ? fingerprintOf(primitives, publicKeys) : null,
   });
+  const waiting = (access?.role === 'owner' && (await unansweredShares.get(db))) || [];
   const spaceId = access?.spaceId ?? id;
   const outer = spaceId === id ? undefined : await loadPayload(db, 'notebook', spaceId);
   return {
@@ -51,7 +54,11 @@ export async function describeSharing(
     reencrypting: isEncrypted && access.role === 'owner' ? await readProgress(db, spaceId) : null,
     role: access?.role === 'edit' || access?.role === 'read' ? access.role : 'owner',
     owner: isBorrowing(access) && access?.roster ? contactOf(access.roster.owner) : null,
-    members: membersOf(access).map((it) => ({ ...contactOf(it), permission: it.permission })),
+    members: membersOf(access).map((it) => ({
+      ...contactOf(it),
+      permission: it.permission,
+      ...(waiting.includes(it.shareId) && { isWaiting: true as const }),
+    })),
     isEncrypted,
   };
 }

@@ -11,7 +11,7 @@ import { validated } from '../server/http';
 import { advanceCursor, checkAnswerIsCurrent, readCursor } from '../state/cursor';
 import { recordLost } from '../state/lost-access';
 import { takeInNames } from '../state/names';
-import { takeInInvitations } from '../state/invitations';
+import { takeInInvitations, takeInUnanswered } from '../state/invitations';
 import { takeInLinks } from '../state/public-links';
 import { takeInShutNotes } from '../state/shut-notes';
 import type { SyncRun } from '../state/sync-run';
@@ -70,6 +70,7 @@ export async function pull(run: SyncRun): Promise<Date> {
       await takeInShutNotes(store, page.shut);
       await takeInFilesMark(store, page.filesMark);
       await takeInInvitations(store, page.invitations, keys);
+      await takeInUnanswered(store, page.unanswered);
       await markEpochsSpent(store);
       await settleAudiences(store, page.cursor !== start);
       return new Date(page.serverTime);

@@ -3,6 +3,7 @@ import { dequal } from 'dequal';
 import { DeviceValue, type Queries, type Store } from '../../store';
 import { loadRosters, membersOf, type Keys } from '../../trust';
 import { openItems } from '../../trust/open';
+import { takeInNames } from './names';
 
 /** What another person wants to share, and the server holds back until this account accepts it. */
 export interface Invitation {
@@ -37,6 +38,10 @@ export async function takeInInvitations(
   if (dequal(next, known)) return;
   await store.write(async (tx) => {
     await invitations.set(tx, next);
+    await takeInNames(
+      tx,
+      shown.map(({ from, name }) => ({ email: from, name })),
+    );
     tx.announce('sync');
   });
 }
@@ -56,4 +61,15 @@ async function open(store: Store, invitation: WireInvitation, keys: Keys): Promi
     wasAccepted,
     notebookId: item.id,
   };
+}
+
+/** The shares of this account's notebooks that their members have yet to accept. */
+export const unansweredShares = new DeviceValue<string[]>('unansweredShares');
+
+export async function takeInUnanswered(store: Store, shareIds: string[] = []): Promise<void> {
+  if (dequal(shareIds, (await store.get(unansweredShares)) ?? [])) return;
+  await store.write(async (tx) => {
+    await unansweredShares.set(tx, shareIds);
+    tx.announce('sync');
+  });
 }
