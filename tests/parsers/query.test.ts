@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parseQuery, SEARCH_FILTERS, type Clause } from '../../packages/core/src/features/search/query';
+import {
+  parseQuery,
+  SEARCH_FILTERS,
+  type Clause,
+} from '../../packages/core/src/features/search/query';
 import { Device } from '../support/device';
 import { jumbleOf, runs, word } from './support';
 
