@@ -175,3 +175,24 @@ test('the Markdown shows by request, while it is typed by hand, and as plain sou
   await note.type('|');
   await note.expectBody('| a | b |\n| - | - |\n| c| | d |\n\n');
 });
+
+test('a keyboard that edits the page itself, as Android’s do, cannot join cells', async ({
+  note,
+  page,
+}) => {
+  await note.open(FRUIT);
+  await enter(cell(page, 1, 1));
+  const input = await page.context().newCDPSession(page);
+  for (let count = 0; count < 5; count++) {
+    await input.send('Input.dispatchKeyEvent', {
+      type: 'rawKeyDown',
+      key: 'Unidentified',
+      windowsVirtualKeyCode: 229,
+      commands: ['deleteBackward'],
+    });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+  await page.keyboard.insertText('7');
+  await note.expectBody(table(HEADING, RULE, 'pear | 7', '**fig** | 9.5'));
+  await expect(page.getByRole('cell')).toHaveText(['pear', '7', 'fig', '9.5']);
+});
