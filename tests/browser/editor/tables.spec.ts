@@ -61,6 +61,11 @@ for (const [device, isByTouch, viewport] of [
         await press(page.getByRole('menuitem', { name: item }));
         await note.expectBody(after);
         await expect(note.source).toBeFocused();
+        // Each cell has a box of its own, empty or not.
+        const rows = after.split('\n').filter((line) => /^\|(?! ---)/.test(line));
+        await expect(page.locator('.cm-cell')).toHaveCount(
+          rows.join('').split('|').length - 1 - rows.length,
+        );
         await note.run('undo');
         await note.expectBody(FRUIT);
       }
@@ -195,4 +200,12 @@ test('a keyboard that edits the page itself, as Android’s do, cannot join cell
   await page.keyboard.insertText('7');
   await note.expectBody(table(HEADING, RULE, 'pear | 7', '**fig** | 9.5'));
   await expect(page.getByRole('cell')).toHaveText(['pear', '7', 'fig', '9.5']);
+});
+
+test('empty cells side by side stay apart as the row is edited', async ({ note, page }) => {
+  await note.open(table(HEADING, RULE, 'pear | ', 'fig | '));
+  await enter(cell(page, 1, 0));
+  await page.getByRole('button', { name: 'Column' }).click();
+  await page.getByRole('menuitem', { name: 'Add column right' }).click();
+  await expect(page.getByRole('cell')).toHaveText(['pear', '', '', 'fig', '', '']);
 });

@@ -140,6 +140,8 @@ function rowPainter(
         class: `cm-cell${column >= alignments.length ? ' cm-cell-surplus' : ''}${isCurrent ? ' cm-cell-current' : ''}`,
         attributes: {
           role: isHeading ? 'columnheader' : 'cell',
+          // Also keeps CodeMirror from joining neighbours, as it does with marks that are alike.
+          'aria-colindex': String(column + 1),
           style: `text-align: ${alignments[column] ?? 'start'}`,
         },
         inclusive: true,
