@@ -219,3 +219,22 @@ test('turning encryption on and off converts a shared notebook for all its membe
   ]);
   expect(await shelfOf(await anotherDevice(server, BEN))).toEqual(SHARED);
 });
+
+test('a conflict copy of an encrypted note stays on the device of a member whose encryption is off', async () => {
+  const { server, owner, ben, listId } = await household('encrypted');
+  await ben.core.encryption.decrypt(MASTER_PASSWORD);
+  await ben.sync();
+  const restore = await server.backUp();
+  await ben.edit(listId, 'Zanzibar');
+  await ben.sync();
+
+  // The restored server has lost the version that both edits would be merged from.
+  await restore();
+  await owner.edit(listId, 'Bread');
+  await syncInTurn(owner, ben, owner);
+
+  expect(await ben.core.sharing.listKept()).toMatchObject([
+    { reason: 'conflict', isWithheld: true },
+  ]);
+  expect(JSON.stringify(await server.rows())).not.toMatch(/Zanzibar|Bread/);
+});

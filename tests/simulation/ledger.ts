@@ -17,6 +17,8 @@ interface NoteRecord {
   listers: Map<string, string>;
   /** Every shared notebook that it has ever been in. */
   spaceIds: Set<string>;
+  /** The accounts that have made it themselves, as a conflict copy. */
+  copiers: Set<string>;
   invited: Set<string>;
   /** Those whose share has been ended for certain, and how many writes had been made by then. */
   revoked: Map<string, number>;
@@ -150,6 +152,8 @@ export class Ledger {
   observeReplacement(device: Device, { noteId, before, after }: Omit<Stored, 'email'>): void {
     const notes = this.overwritten.get(device) ?? new Map<string, Set<string>>();
     this.overwritten.set(device, notes);
+    // A note that arrives anew has been withdrawn since, along with its History.
+    if (!before) notes.delete(noteId);
     const staying = wordsIn(after?.body ?? '');
     const old = wordsIn(before?.payload?.body ?? '');
     // Nothing tells w12 typed over w1 from a 2 typed after it.
@@ -167,7 +171,13 @@ export class Ledger {
     const note: NoteRecord = this.notes.get(noteId) ?? {
       name: `${this.step.line}.${this.notes.size - this.step.notesBefore}`,
       ...{ owner: this.spaces.ownerOf(spaceId) ?? email, past: new Past() },
-      ...{ listers: new Map(), spaceIds: new Set(), invited: new Set(), revoked: new Map() },
+      ...{
+        listers: new Map(),
+        spaceIds: new Set(),
+        copiers: new Set(),
+        invited: new Set(),
+        revoked: new Map(),
+      },
     };
     if (!this.notes.has(noteId) && after?.conflictOf) this.copies.set(noteId, after.conflictOf);
     this.notes.set(noteId, note);
@@ -181,7 +191,9 @@ export class Ledger {
     if (spaceId) note.spaceIds.add(spaceId);
     const isInItsSpace = spaceId && this.spaces.mayHave(spaceId, email, lineage[0]);
     this.spaces.observe(lineage[0]);
-    if (email === note.owner || !after) return;
+    // Owner and member can each make the conflict copy of one write, and it then has one id in both accounts.
+    if (order === undefined && !stored.before && after?.conflictOf) note.copiers.add(email);
+    if (email === note.owner || note.copiers.has(email) || !after) return;
     for (const word of wordsIn(after.body)) this.lent.add(`${word} ${email}`);
     const isTooNew = order !== undefined && order >= (note.revoked.get(email) ?? Infinity);
     if (spaceId ? !isInItsSpace : !note.invited.has(email) || isTooNew)

@@ -1,7 +1,11 @@
 import type { Core } from '@shn/core';
 import { plainLine } from './output';
 
-const REASONS = { ended: 'You can no longer edit', deleted: 'The owner has deleted' };
+const REASONS = {
+  ended: 'You can no longer edit',
+  deleted: 'The owner has deleted',
+  conflict: 'There was a conflict in',
+};
 
 /** Tells of each kept note once, and of one that is withheld for as long as it is. */
 export async function reportKeptNotes(sharing: Core['sharing']): Promise<void> {

@@ -2,6 +2,7 @@ export const sharing = {
   kept: {
     ended: 'You can no longer edit “{{title}}”. Your changes are kept in a note of your own.',
     deleted: 'The owner deleted “{{title}}”. Your changes are kept in a note of your own.',
+    conflict: 'Two versions of a shared note did not merge. One is kept as “{{title}}”.',
     withheld:
       'It was encrypted, so it stays on this device until you turn on encryption or sync it without.',
     send: 'Sync unencrypted',

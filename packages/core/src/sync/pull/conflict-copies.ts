@@ -12,7 +12,7 @@ import type { Content, NotePayload, NoteText } from '../../model';
 import type { LosingVersion } from '../../model/plan/actions';
 import { editItems, fieldOf, loadPayload, loadPayloads, putItems, sql } from '../../store';
 import type { Queries, Sql, Transaction } from '../../store';
-import { withholdLike } from '../state/kept-notes';
+import { withholdCopy } from '../state/kept-notes';
 
 interface Copy {
   id: string;
@@ -46,7 +46,7 @@ export async function createConflictCopy(
   if (isPutAway(await loadPayload(tx, 'notebook', CONFLICTS_NOTEBOOK_ID)))
     items.unshift(newNotebook(CONFLICTS_NOTEBOOK_ID, 'Conflicts', null, tx.now));
   await putItems(tx, items);
-  await withholdLike(tx, noteId, id);
+  await withholdCopy(tx, noteId, id);
   return { id, note: copy };
 }
 

@@ -1,10 +1,10 @@
 import { linkToFile } from '@shn/markdown/text';
 import { filingIdOf, idsOf, sameText, UNFILED, type NotePayload, type NoteText } from '../../model';
 import { loadPayload, putItems, setOf, sql, type Queries, type Transaction } from '../../store';
-import { isShared, loadAccess, readKeyState } from '../../trust';
+import { isShared } from '../../trust';
 import { findUnsentFiles } from '../files/borrowed';
 import { loadFiles } from '../files/file-rows';
-import { listKept, recordKept, type KeptReason } from '../state/kept-notes';
+import { listKept, mustWithhold, recordKept, type KeptReason } from '../state/kept-notes';
 import { dismissLost } from '../state/lost-access';
 
 /**
@@ -63,9 +63,4 @@ export async function findKeptHolding(
     if (note && !note.deletedAt && sameText(note, text)) return { id, note };
   }
   return undefined;
-}
-
-async function mustWithhold(db: Queries, sharedId: string): Promise<boolean> {
-  const wasSealed = !!(await loadAccess(db, sharedId))?.roster?.seal;
-  return wasSealed && !(await readKeyState(db)).isRequired;
 }

@@ -1,9 +1,10 @@
 // What a member could no longer put into someone else's note becomes a note of their own. If it was
 // encrypted there and would not be in their account, it is withheld from the server until they choose.
 import { sql, type Queries, type Transaction } from '../../store';
+import { loadAccess, readKeyState } from '../../trust';
 
-/** The member's right to edit has `ended`, or the owner has `deleted` the note or moved it to Trash. */
-export type KeptReason = 'ended' | 'deleted';
+/** The member's right to edit has `ended`, the owner has `deleted` the note or moved it to Trash, or it lost a `conflict`. */
+export type KeptReason = 'ended' | 'deleted' | 'conflict';
 
 export interface KeptNote {
   id: string;
@@ -29,11 +30,19 @@ export async function recordKept(tx: Transaction, note: Omit<KeptNote, 'title'>)
   tx.announce('sync');
 }
 
-/** A copy of a withheld note is withheld too. */
-export function withholdLike(tx: Transaction, noteId: string, copyId: string): Promise<void> {
-  return tx.run(sql`
+/** Whether a shared note is encrypted, and a note of this account's own would not be. */
+export async function mustWithhold(db: Queries, sharedId: string): Promise<boolean> {
+  const access = await loadAccess(db, sharedId);
+  return !!access?.roster?.seal && access.role !== 'owner' && !(await readKeyState(db)).isRequired;
+}
+
+/** A conflict copy is withheld if its note is, or if it would otherwise be less secret than its note. */
+export async function withholdCopy(tx: Transaction, noteId: string, id: string): Promise<void> {
+  if (await mustWithhold(tx, noteId))
+    return recordKept(tx, { id, reason: 'conflict', isWithheld: true });
+  await tx.run(sql`
     INSERT OR IGNORE INTO kept_notes
-    SELECT ${copyId}, reason, 1 FROM kept_notes WHERE note_id = ${noteId} AND is_withheld`);
+    SELECT ${id}, reason, 1 FROM kept_notes WHERE note_id = ${noteId} AND is_withheld`);
 }
 
 export async function listKept(db: Queries): Promise<KeptNote[]> {
