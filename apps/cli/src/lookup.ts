@@ -12,15 +12,24 @@ export function withNote(
   return withProfile(program, async (core) => work(core, await findNote(core, name)));
 }
 
-export async function findNote({ notes }: Core, name: string): Promise<string> {
-  const { CoreError, hasCode } = await import('@shn/core');
-  const isId = await notes.read(name).then(
-    () => true,
-    (error: unknown) => (hasCode(error, 'note-not-found') ? false : Promise.reject(error as Error)),
-  );
-  const id = isId ? name : theOnly(await notes.listTitled(name), 'notes have that title');
-  if (!id) throw new CoreError('note-not-found', { detail: name });
+/** The same for work that syncs first, and so may be given the id of a note that has yet to arrive. */
+export function withRemoteNote(
+  program: Command,
+  name: string,
+  work: (core: Core, id: string) => Promise<void>,
+): Promise<void> {
+  return withProfile(program, async (core) => work(core, (await lookUpNote(core, name)) ?? name));
+}
+
+export async function findNote(core: Core, name: string): Promise<string> {
+  const id = await lookUpNote(core, name);
+  if (!id) throw new (await import('@shn/core')).CoreError('note-not-found', { detail: name });
   return id;
+}
+
+async function lookUpNote({ notes }: Core, name: string): Promise<string | undefined> {
+  const [note] = await notes.describe([name]);
+  return note?.id ?? theOnly(await notes.listTitled(name), 'notes have that title');
 }
 
 /** By its id, or by its path, such as Work/Meetings. */

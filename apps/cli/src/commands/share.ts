@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { withNote } from '../lookup';
+import { withNote, withRemoteNote } from '../lookup';
 import { withProfile } from '../profile';
 import { parseTime } from '../terminal/arguments';
 import { adviseOnKeys, printMembers } from '../terminal/members';
@@ -11,7 +11,7 @@ export function addShareCommands(program: Command): void {
     .description('share a note with another account, or change its rights')
     .option('--edit', 'let them edit it')
     .action((note: string, email: string, { edit }: { edit?: true }) =>
-      withNote(program, note, async ({ sharing, sync }, id) => {
+      withRemoteNote(program, note, async ({ sharing, sync }, id) => {
         await sharing.share(id, email, edit ? 'edit' : 'read').catch(adviseOnKeys);
         await sync.withFilesOf(id);
       }),
@@ -21,7 +21,7 @@ export function addShareCommands(program: Command): void {
     .command('unshare <note> <email>')
     .description('revoke a share; an encrypted note gets a new key')
     .action((note: string, email: string) =>
-      withNote(program, note, ({ sharing }, id) => sharing.unshare(id, email)),
+      withRemoteNote(program, note, ({ sharing }, id) => sharing.unshare(id, email)),
     );
 
   program
@@ -29,7 +29,7 @@ export function addShareCommands(program: Command): void {
     .description('print a link that lets anyone read the note')
     .option('--expires <time>', 'when it stops working, such as 2027-06-30T18:00Z', parseTime)
     .action((note: string, { expires }: { expires?: string }) =>
-      withNote(program, note, async ({ publishing }, id) =>
+      withRemoteNote(program, note, async ({ publishing }, id) =>
         print(await publishing.publish(id, expires)),
       ),
     );
@@ -38,7 +38,7 @@ export function addShareCommands(program: Command): void {
     .command('unpublish <note>')
     .description("revoke a note's public links")
     .action((note: string) =>
-      withNote(program, note, ({ publishing }, id) => publishing.unpublish(id)),
+      withRemoteNote(program, note, ({ publishing }, id) => publishing.unpublish(id)),
     );
 
   program
@@ -56,7 +56,9 @@ export function addShareCommands(program: Command): void {
   program
     .command('leave <note>')
     .description("give up a note that is someone else's")
-    .action((note: string) => withNote(program, note, ({ sharing }, id) => sharing.leave(id)));
+    .action((note: string) =>
+      withRemoteNote(program, note, ({ sharing }, id) => sharing.leave(id)),
+    );
 
   program
     .command('send-plain <note>')
