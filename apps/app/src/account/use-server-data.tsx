@@ -33,7 +33,10 @@ export function useRefresh(): () => Promise<void> {
 export function ReadState({ query }: { query: UseQueryResult }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  if (!query.error) return query.isPending && <ActivityIndicator color={colors.muted} />;
+  if (!query.error)
+    return (
+      query.isPending && <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />
+    );
   const retry = { label: t('common.tryAgain'), onPress: () => void query.refetch() };
   return <Banner isError message={describeError(t, query.error)} actions={[retry]} />;
 }

@@ -40,7 +40,7 @@ export function ResultRow({ name, result }: { name: CheckName; result?: Result }
       <View style={styles.line}>
         <View style={styles.icon}>
           {state === 'running' ? (
-            <ActivityIndicator color={colors.muted} />
+            <ActivityIndicator color={colors.muted} aria-hidden />
           ) : (
             <Icon {...LOOKS[state]} />
           )}

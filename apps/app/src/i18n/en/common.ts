@@ -9,6 +9,7 @@ export const common = {
   open: 'Open',
   rename: 'Rename',
   save: 'Save',
+  loading: 'Loading',
   tryAgain: 'Try again',
   undo: 'Undo',
 } as const;
