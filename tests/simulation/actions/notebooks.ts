@@ -61,7 +61,8 @@ export const NOTEBOOKS = weighted({
     async (world, device) => {
       const { notebooks } = device.core;
       const known = world.random.chance(50) && (await world.pickNotebook(device));
-      const id = known || (await notebooks.create('Home'));
+      // Namesakes would be listed by their ids, on which no story may depend.
+      const id = known || (await notebooks.create(`Home ${world.ledger.notes.size}`));
       if (!known) {
         for (const notebookId of [id, await notebooks.create('Inner', id)])
           await device.add('Note', { body: world.ledger.newWord(), notebookId });

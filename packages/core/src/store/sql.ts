@@ -1,7 +1,8 @@
 import sql, { bulk, join, raw, Sql } from 'sql-template-tag';
 import type { Database, SqlValue } from '../model';
 
-export { join, raw, sql, type Sql };
+export { join, raw, sql };
+export type { Sql } from 'sql-template-tag';
 
 /** SQLite's limit on the parameters of one statement. */
 const MAX_PARAMETERS = 32_766;
