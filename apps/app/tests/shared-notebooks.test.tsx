@@ -9,7 +9,7 @@ import { startConnected, type, withCore } from './support/app';
 
 const BEN = 'ben@example.org';
 const CLEO = 'cleo@example.org';
-const INVITATION = `${BEN} invites you to the notebook “Home”.`;
+const INVITATION = `Ben Ray (${BEN}) invites you to the notebook “Home”.`;
 
 let server: ServerProcess;
 let ben: Core;
