@@ -185,6 +185,18 @@ describe.each(FORMS)('in a %s shared notebook', (form) => {
   });
 });
 
+test('a line stays when one that looks like a respelling of it is put above it', async () => {
+  const { owner, ben, listId } = await household('plain');
+  await owner.edit(listId, 'Egg\nMilk\n\nTea\nRice\n');
+  await syncInTurn(owner, ben);
+  await ben.edit(listId, 'Eggs\n\nEgg');
+  await owner.edit(listId, 'Egg\nMilk\n\nTea\nRice\n\nJam');
+
+  await syncInTurn(owner, ben);
+
+  expect((await ben.bodyOf(listId)).match(/\w+/g)).toEqual(['Eggs', 'Egg', 'Jam']);
+});
+
 test('a note that its owner publishes shows a member’s picture, and reaches later members', async () => {
   const { server, owner, ben, cleo, homeId, listId } = await household('plain', { ben: 'edit' });
   const fileId = await ben.attach(listId, Buffer.from('photo'));

@@ -117,7 +117,8 @@ function chooseLines(sides: Both<Line[]>): Line[] {
       if (!line.isWritten && !isMargin(line)) dropped.add(line);
     } else if (!dropped.has(line)) {
       const isOneLine = !line.isWritten || !twin.isWritten || line.order === twin.order;
-      if (isOneBlock || isOneLine) dropped.add(twin);
+      // A line that was removed and typed again belongs where it was typed.
+      if (isOneBlock || isOneLine) dropped.add(twin.isWritten && !line.isWritten ? line : twin);
     }
   }
   return lines.filter((line) => !dropped.has(line));
