@@ -75,6 +75,7 @@ export class App {
       await this.page.getByLabel(label, { exact: true }).fill(MASTER_PASSWORD);
     await this.button('Turn on encryption').click();
     await this.button('I have saved it').click();
+    await expect(this.button('I have saved it')).toBeHidden();
     await this.page.goto(this.url);
   }
 
