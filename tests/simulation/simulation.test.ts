@@ -1,11 +1,10 @@
 import { expect, test } from 'vitest';
 import { Replayer } from './narrators';
 import { simulate } from './simulate';
-import { readStory, savedStories } from './story';
+import { readStory } from './story';
+import { testStories } from './test-stories';
 
-test.each(savedStories())('the story %s, which once failed, keeps every promise', async (name) => {
-  await expect(simulate(new Replayer(readStory(name)))).resolves.toBeUndefined();
-});
+testStories(0);
 
 test('a story that can no longer be told fails, and does not turn into another', async () => {
   const story = readStory('past-55').map((step) =>
