@@ -5,6 +5,7 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { parseSeeds } from '../support/seeds';
 import { runSeeds } from './pool';
+import { savedStories } from './story';
 import type { Outcome } from './worker';
 
 // Shows that the simulation can fail. Each safeguard is broken in a bundle, never in the checkout.
@@ -146,7 +147,9 @@ const { values, positionals } = parseArgs({
 });
 
 for (const safeguard of SAFEGUARDS.filter(({ name }) => name.includes(positionals.join(' ')))) {
-  const [seeds, catches] = [parseSeeds('1-600'), [] as Outcome['seed'][]];
+  // What random seeds seldom meet, a story that once failed may.
+  const seeds = [...parseSeeds('1-45'), ...savedStories(), ...parseSeeds('46-600')];
+  const catches: Outcome['seed'][] = [];
   await runSeeds({
     seeds,
     processes: Number(values.processes),
