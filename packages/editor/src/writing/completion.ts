@@ -3,9 +3,10 @@ import {
   type Completion,
   type CompletionContext,
   type CompletionResult,
+  type CompletionSource,
   pickedCompletion,
 } from '@codemirror/autocomplete';
-import type { Extension } from '@codemirror/state';
+import { EditorState, type Extension } from '@codemirror/state';
 import { type EditorView, tooltips } from '@codemirror/view';
 import { linkTo } from '@shn/markdown/text';
 import type { EditorHost, EditorLabels } from '../contract';
@@ -13,6 +14,12 @@ import { isInCode } from './language';
 
 const OPEN = '[[';
 const CLOSE = ']]';
+
+/** Adds a source to the editor's one list of completions. */
+export function completing(source: CompletionSource): Extension {
+  const data = [{ autocomplete: source }];
+  return EditorState.languageData.of(() => data);
+}
 
 /** Swaps the whole `[[…`, with its closing brackets if they are there, for `link`. */
 function complete(link: string, then?: () => void): Completion['apply'] {
@@ -55,7 +62,8 @@ export function noteCompletion(host: EditorHost, labels: () => EditorLabels): Ex
     return { from: typed.from + OPEN.length, options, filter: false };
   }
   return [
-    autocompletion({ override: [source], icons: false }),
+    autocompletion({ icons: false }),
+    completing(source),
     // The window goes on under the app's toolbar.
     tooltips({ tooltipSpace: (view) => view.dom.getBoundingClientRect() }),
   ];

@@ -1,5 +1,6 @@
+import { autoCloseTags, html } from '@codemirror/lang-html';
 import { commonmarkLanguage, markdown } from '@codemirror/lang-markdown';
-import { ensureSyntaxTree, syntaxTree } from '@codemirror/language';
+import { ensureSyntaxTree, LanguageSupport, syntaxTree } from '@codemirror/language';
 import type { EditorState } from '@codemirror/state';
 import type { SyntaxNode, Tree } from '@lezer/common';
 import {
@@ -149,6 +150,8 @@ export const noteLanguage = markdown({
   base: commonmarkLanguage,
   extensions: [GFM, noteSyntax],
   completeHTMLTags: false,
+  // Without the completions of HTML, CSS and JavaScript.
+  htmlTagLanguage: new LanguageSupport(html({ matchClosingTags: false }).language, autoCloseTags),
   addKeymap: false,
 });
 
