@@ -1,10 +1,47 @@
-import { copyFile, mkdir, readFile, writeFile } from 'node:fs/promises';
+import { build } from 'esbuild';
+import { copyFile, mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 
 const { resolve } = createRequire(new URL('../../packages/editor/package.json', import.meta.url));
 const folderOf = (name: string) => dirname(resolve(`${name}/package.json`));
+
+/** A folder's files in one. Every browser that installs the app would else fetch 180 small ones. */
+async function pack(folder: string): Promise<string> {
+  const names = (await readdir(folder)).filter((name) => !name.startsWith('LICENSE'));
+  return JSON.stringify(
+    Object.fromEntries(names.map((name) => [name, readFileSync(join(folder, name), 'base64')])),
+  );
+}
+
+/** PDF.js, without its sandbox: nothing that is shipped can run a PDF's scripts. */
+async function copyPdfLibrary(target: string): Promise<void> {
+  const source = folderOf('pdfjs-dist');
+  // As plain scripts, since a web view on `file:` may refuse modules. Each sets a global itself.
+  await build({
+    entryPoints: {
+      pdf: join(source, 'legacy/build/pdf.min.mjs'),
+      worker: join(source, 'legacy/build/pdf.worker.min.mjs'),
+    },
+    outdir: target,
+    format: 'iife',
+    minify: true,
+    logOverride: { 'empty-import-meta': 'silent' },
+  });
+  for (const decoder of ['jbig2_nowasm_fallback.js', 'openjpeg_nowasm_fallback.js'])
+    await copyFile(join(source, 'wasm', decoder), join(target, decoder));
+  await writeFile(join(target, 'cmaps.json'), await pack(join(source, 'cmaps')));
+  await writeFile(join(target, 'fonts.json'), await pack(join(source, 'standard_fonts')));
+
+  const licences = [
+    'LICENSE',
+    'cmaps/LICENSE',
+    ...['FOXIT', 'LIBERATION'].map((name) => `standard_fonts/LICENSE_${name}`),
+    ...['JBIG2', 'PDFJS_JBIG2', 'OPENJPEG', 'PDFJS_OPENJPEG'].map((name) => `wasm/LICENSE_${name}`),
+  ].map((name) => `${name}\n\n${readFileSync(join(source, name), 'utf8')}`);
+  await writeFile(join(target, 'licences.txt'), licences.join('\n\n'));
+}
 
 /** Puts what the editor loads on demand into the folder that its `vendorUrl` will name. */
 export async function copyVendorFiles(target: string): Promise<void> {
@@ -18,6 +55,7 @@ export async function copyVendorFiles(target: string): Promise<void> {
   };
   await mkdir(target, { recursive: true });
   for (const [name, source] of Object.entries(copies)) await copyFile(source, join(target, name));
+  await copyPdfLibrary(join(target, 'pdf'));
 
   // With its fonts inside, the one sheet also serves the self-contained page for printing.
   const sheet = await readFile(join(katex, 'dist/katex.min.css'), 'utf8');

@@ -1,6 +1,7 @@
 import { readFile, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { temporaryFolder } from '../support/folders';
+import { pdfOf } from '../support/pdf';
 import type { App } from './support/app';
 import { expect, PHONE, test } from './support/fixtures';
 
@@ -74,6 +75,23 @@ test('an image shows and a file downloads whole on a second device', async ({ op
   const [download] = await Promise.all([laptop.page.waitForEvent('download'), link.click()]);
 
   expect((await readFile(await download.path())).equals(bytes)).toBe(true);
+});
+
+test('a PDF is read over the whole screen, and Back closes only the reader', async ({
+  openDevice,
+}) => {
+  const app = await openDevice(PHONE);
+  await app.useLocally();
+  await app.startNote('Trip');
+  await attach(app, await newFile('Tickets.pdf', pdfOf([['Outward'], ['Return']])));
+  await app.body.getByText('1 / 2').tap();
+  const reader = app.page.getByRole('dialog', { name: 'Tickets.pdf' });
+  await expect(reader.getByRole('group', { name: 'Page 1' })).toHaveText('Outward');
+  expect(await reader.boundingBox()).toEqual({ x: 0, y: 0, ...app.page.viewportSize() });
+
+  await app.page.goBack();
+  await expect(reader).toBeHidden();
+  await expect(app.body.getByRole('link', { name: /Tickets.pdf/ })).toBeVisible();
 });
 
 test('a file over the limit is refused, and one that the server refuses says so', async ({

@@ -3,11 +3,12 @@ import { chromium, expect } from '@playwright/test';
 import { LiveDocument } from '@shn/core/live-document';
 import { ENGLISH_LABELS, LIGHT_PALETTE } from '@shn/editor/contract';
 import { Trail } from '@shn/editor/trail';
-import { cpSync, readdirSync } from 'node:fs';
+import { cpSync, readdirSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { SCRATCH } from '../../apps/app/src/editor/page/scratch';
 import { chromiumLaunchOptions } from '../support/chromium';
+import { pdfOf } from '../support/pdf';
 import { openWebView, type WebView } from './web-view';
 
 const exported = resolve(process.argv[2] ?? '');
@@ -29,7 +30,7 @@ const OPTIONS = {
 };
 const HEARD = [
   ...['onChange', 'onFollow', 'onOverview', 'onScrolledAway', 'onCursor', 'onPrintable'],
-  ...['onFile', 'onPart', 'onSlide', 'onDrawn', 'save'],
+  ...['onFile', 'onPart', 'onSlide', 'onDrawn', 'save', 'view'],
 ];
 
 const browser = await chromium.launch(chromiumLaunchOptions(['--allow-file-access-from-files']));
@@ -187,6 +188,21 @@ async function resumesSlidesAndDrawings() {
   await expect.poll(() => second.calls.save).toMatchObject([{ svg }]);
 }
 
+async function readsAPdf() {
+  const path = join(exported, 'guide.pdf');
+  writeFileSync(path, pdfOf([['Guide', '東京'], ['End']]));
+  const file = { ...ICON, mime: 'application/pdf', url: pathToFileURL(path).href };
+  const editor = await open('android', '[Guide.pdf](:/icon)', { resolve: () => file });
+  await editor.page.getByText('1 / 2').click({ timeout: 30_000 });
+  await expect.poll(() => editor.calls.view).toMatchObject([{ kind: 'pdf', url: file.url }]);
+
+  const options = { ...OPTIONS, viewed: editor.calls.view?.[0] };
+  const { page } = await open('ios', '', { page: 'viewer', options });
+  await expect(page.getByRole('group', { name: 'Page 1' })).toHaveText('Guide東京', {
+    timeout: 30_000,
+  });
+}
+
 try {
   await showsPrintsAndPastes();
   await sendsKeystrokesAsChanges();
@@ -194,6 +210,7 @@ try {
   await undoesWhatAnEarlierPageDid();
   await passesThePhonesCheck();
   await resumesSlidesAndDrawings();
+  await readsAPdf();
   expect(views.flatMap(({ faults }) => faults)).toEqual([]);
   console.log("The phone's editor page works in Chromium.");
 } finally {

@@ -19,7 +19,7 @@ export interface Appearance {
 }
 
 export interface ContentOptions extends Appearance {
-  /** The folder that the build copied KaTeX and Mermaid to, ending in a slash. */
+  /** The folder that the build copied KaTeX, Mermaid and PDF.js to, ending in a slash. */
   vendorUrl: string;
 }
 
@@ -131,6 +131,8 @@ export interface EditorHost extends ContentHost, LiveHost {
   attachFile(file: File): Promise<Attachment | null>;
   /** Open the canvas on `svg`, and hand what it saves to `Editor.replaceAttachment`. */
   editDrawing(drawing: { id: string; svg: string }): void;
+  /** Open the viewer on this, over the whole screen. */
+  view(viewed: Viewed): void;
 }
 
 export type EditorCommand =
@@ -207,6 +209,26 @@ export interface SlidesHost extends ContentHost {
 
 export interface Slides {
   refresh(id: string): void;
+  destroy(): void;
+}
+
+/** A picture or a PDF. One from another site has no `id`, and cannot be saved. */
+export interface Viewed {
+  kind: 'picture' | 'pdf';
+  url: string;
+  name: string;
+  id?: string;
+}
+
+export interface ViewerOptions extends ContentOptions {
+  viewed: Viewed;
+}
+
+export interface ViewerHost extends Pick<ContentHost, 'openLink'> {
+  close(): void;
+}
+
+export interface Viewer {
   destroy(): void;
 }
 

@@ -5,6 +5,7 @@ import { Items } from './content/items';
 import { interceptLinks } from './content/links';
 import { markTerms, SEARCH_MARK_STYLES } from './content/search-marks';
 import type { Editor, EditorHost, EditorMode, EditorOptions, LinkTarget } from './contract';
+import { Covers } from './pdf/covers';
 import { watchHeading } from './preview/heading-watch';
 import { createOverviewer } from './preview/overview';
 import { Pacer } from './preview/pacer';
@@ -53,10 +54,12 @@ export function createEditor(
     new Set<string>(),
     createOverviewer(),
   ];
+  const viewing: ContentContext['viewing'] = { covers: new Covers(), open: (it) => host.view(it) };
   const contextFor = (options: EditorOptions): ContentContext => ({
     options,
     items,
     allowedImages,
+    viewing,
     editDrawing: options.readOnly ? undefined : (drawing) => host.editDrawing(drawing),
   });
   let [options, context] = [initial, contextFor(initial)];

@@ -1,5 +1,5 @@
 import { CONTENT_STYLES } from './content/styles';
-import { VIEWER_STYLES } from './content/viewer';
+import { PDF_CARD_STYLES } from './pdf/card';
 import { MENU_STYLES } from './ui/menu';
 
 const LAYOUT = `
@@ -124,4 +124,4 @@ const scoped = (rules: string) => rules.replace(/^(?=\.)/gm, '.shn-editor ');
 export const EDITOR_STYLES =
   CONTENT_STYLES +
   LAYOUT +
-  scoped(SOURCE + GRIDS + PICTURES + PANELS + MENU_STYLES + VIEWER_STYLES);
+  scoped(SOURCE + GRIDS + PICTURES + PANELS + MENU_STYLES + PDF_CARD_STYLES);

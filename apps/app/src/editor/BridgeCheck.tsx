@@ -26,6 +26,7 @@ const NO_NOTE = {
   onScrolledAway: ignore,
   openLink: ignore,
   editDrawing: ignore,
+  view: ignore,
 };
 
 /**

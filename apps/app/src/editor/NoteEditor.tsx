@@ -27,6 +27,7 @@ import { useEditorOptions } from './use-editor-options';
 import { useFileLinks } from './use-file-links';
 import { useLiveSession, useLiveSync } from './use-live-session';
 import { useTrail } from './use-trail';
+import { useViewer } from './use-viewer';
 
 interface Props {
   note: NoteDetails;
@@ -70,6 +71,7 @@ export function NoteEditor({
     notebookId,
     refresh: (id) => editor.current?.refresh(id),
   });
+  const [viewer, view] = useViewer(contentHost);
   useEffect(() => attachments.putFirst(note.id), [attachments, note.id]);
   // A new note that is left while a file is being copied into it only looks blank.
   const isCopying = attaching.copying !== null;
@@ -111,6 +113,7 @@ export function NoteEditor({
             onStart={fileLinks.onStart}
             attach={(file) => fileLinks.watch(attaching.store(file))}
             editDrawing={({ id, svg }) => setDrawing({ svg, replaces: id })}
+            view={view}
             onPrintable={(result) =>
               attemptAlways(() => {
                 if ('failure' in result) throw new Error(result.failure);
@@ -124,6 +127,7 @@ export function NoteEditor({
       {session && <Presence session={session} />}
       <FileNotice note={note} copying={attaching.copying} />
       {mode !== 'preview' && <Toolbar onTool={onTool} />}
+      {viewer}
       {drawing && (
         <DrawingCanvas
           noteId={note.id}

@@ -1,14 +1,16 @@
 import { inReadingOrder, parseNote, renderBlocks, sectionOf } from '@shn/markdown';
 import type { ContentOptions, EditorHost, ItemTarget, LinkedFile, LinkedNote } from '../contract';
 import { isDrawing } from '../drawing/svg';
+import { addCover, isNamedPdf, isPdf, pdfLink } from '../pdf/card';
+import type { Covers } from '../pdf/covers';
 import { iconButton } from '../ui/controls';
 import { element } from '../ui/element';
 import { addCopyButton } from './code-block';
 import { showDiagram, showFormula } from './figures';
-import { chip, fileLink, loadImage, playerFor, urlOf } from './files';
+import { chip, fileChip, fileLink, loadImage, playerFor, urlOf } from './files';
 import type { Items } from './items';
 import { itemTargetOf } from './links';
-import { readUrl } from './read-url';
+import { readUrl } from '../loading/read-url';
 
 /** How many notes one embed may pull in, through all of the embeds inside it. */
 const MOST_NESTED_EMBEDS = 30;
@@ -25,6 +27,8 @@ export interface ContentContext {
   /** The remote images that the reader has asked for. */
   allowedImages: Set<string>;
   editDrawing?: EditorHost['editDrawing'];
+  /** Absent on slides and on paper, where a PDF is a file like any other. */
+  viewing?: { covers: Covers; open: EditorHost['view'] };
 }
 
 /**
@@ -115,8 +119,9 @@ async function showFile(
   slot: HTMLElement,
   mention: HTMLElement,
   file: LinkedFile,
-  { options: { labels }, editDrawing }: ContentContext,
+  { options, editDrawing, viewing }: ContentContext,
 ): Promise<void> {
+  const { labels } = options;
   // `[![picture](…)](:/id)` is a picture that opens the file.
   if (mention.querySelector('img, .shn-item')) {
     slot.replaceChildren(mention);
@@ -131,7 +136,15 @@ async function showFile(
     slot.replaceChildren(player, link);
     return;
   }
-  if (!url || !file.mime.startsWith('image/') || !mention.matches('img, [data-embed]')) {
+  const isEmbed = mention.matches('img, [data-embed]');
+  if (url && viewing && isPdf(file)) {
+    const viewed = { kind: 'pdf', url, id: file.id, name: file.name } as const;
+    const card = pdfLink(fileChip(file, nameOf(mention), labels), () => viewing.open(viewed));
+    if (isEmbed || isNamedPdf(nameOf(mention))) addCover(card, viewed, viewing.covers, options);
+    slot.replaceChildren(card);
+    return;
+  }
+  if (!url || !file.mime.startsWith('image/') || !isEmbed) {
     slot.replaceChildren(link);
     return;
   }

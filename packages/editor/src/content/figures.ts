@@ -3,7 +3,7 @@ import type Katex from 'katex';
 import type { Mermaid } from 'mermaid';
 import type { ContentOptions } from '../contract';
 import { element } from '../ui/element';
-import { loadVendorFile } from './vendor';
+import { loadVendorFile } from '../loading/vendor';
 
 // These globals exist once their scripts have loaded.
 declare const katex: typeof Katex;

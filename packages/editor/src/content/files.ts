@@ -33,13 +33,17 @@ export function urlOf(file: LinkedFile): string | undefined {
   return 'url' in file ? file.url : undefined;
 }
 
-/** A link that opens the file, and says how large it is or why it is not here. */
-export function fileLink(file: LinkedFile, name: string, labels: EditorLabels): HTMLElement {
+/** Names the file, and says how large it is or why it is not here. */
+export function fileChip(file: LinkedFile, name: string, labels: EditorLabels): HTMLElement {
   const face = file.mime.startsWith('image/') ? 'image' : 'file';
+  return chip(face, name || file.name, ...stateOf(file, labels));
+}
+
+export function fileLink(file: LinkedFile, name: string, labels: EditorLabels): HTMLElement {
   return element(
     'a',
     { 'data-id': file.id, role: 'link', tabindex: '0', class: 'shn-file' },
-    chip(face, name || file.name, ...stateOf(file, labels)),
+    fileChip(file, name, labels),
   );
 }
 

@@ -1,6 +1,6 @@
 import { escapeHtml, PRINT_STYLES, renderHtml } from '@shn/markdown';
 import { type ContentContext, showContent } from '../content/content';
-import { readUrl } from '../content/read-url';
+import { readUrl } from '../loading/read-url';
 import { CONTENT_STYLES } from '../content/styles';
 import { LIGHT_PALETTE } from '../contract';
 import { element } from '../ui/element';
@@ -34,7 +34,12 @@ export async function printableHtml(
   const options = { ...context.options, palette: LIGHT_PALETTE, fontSize: PRINT_FONT_SIZE };
   const page = element('article', { class: 'shn-surface shn-note shn-print' });
   applyAppearance(page, options);
-  await showContent(page, renderHtml(body), { ...context, options, editDrawing: undefined });
+  await showContent(page, renderHtml(body), {
+    ...context,
+    options,
+    editDrawing: undefined,
+    viewing: undefined,
+  });
   if (title)
     page.prepend(element('header', { dir: 'auto', role: 'heading', 'aria-level': '1' }, title));
 

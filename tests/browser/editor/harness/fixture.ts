@@ -1,6 +1,7 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import type { EditorCommand, EditorOptions, LinkedItem } from '@shn/editor/contract';
 import { readFileSync } from 'node:fs';
+import { dataUrlOf, pdfOf } from '../../../support/pdf';
 import { serveHarness } from './serve';
 
 /** A note that uses every feature. */
@@ -21,7 +22,7 @@ const ITEMS: LinkedItem[] = [
     mime: 'application/pdf',
     size: '182 KB',
     state: 'ready',
-    url: 'blob:tickets',
+    url: dataUrlOf(pdfOf([['Ferry tickets']])),
   },
   {
     kind: 'file',

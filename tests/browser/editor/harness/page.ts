@@ -3,6 +3,7 @@ import {
   createDrawing,
   createEditor,
   createSlides,
+  createViewer,
   type Editor,
   type EditorHost,
   type EditorOptions,
@@ -11,6 +12,7 @@ import {
   type LinkedItem,
   type LinkTarget,
   type Overview,
+  type Viewed,
 } from '@shn/editor';
 import { printHtml } from '@shn/editor/print';
 
@@ -68,6 +70,7 @@ class Harness {
     },
     attachFile: (file) => this.storing.then(() => this.store(file)),
     editDrawing: ({ id, svg }) => this.draw(svg, id),
+    view: (viewed) => this.view(viewed),
   };
 
   store(file: File, id = `f${this.items.length}`) {
@@ -101,6 +104,15 @@ class Harness {
       onSlide: () => undefined,
       close: () => this.close(slides, modal),
     });
+  }
+
+  view(viewed: Viewed): void {
+    const modal = Object.assign(openModal(), { role: 'dialog' });
+    const viewer = createViewer(
+      modal,
+      { ...this.options, viewed },
+      { ...this.host, close: () => this.close(viewer, modal) },
+    );
   }
 
   draw(svg: string | null, replaces?: string): void {

@@ -1,4 +1,11 @@
-import { createDrawing, createEditor, createGraph, createSlides, type Editor } from '@shn/editor';
+import {
+  createDrawing,
+  createEditor,
+  createGraph,
+  createSlides,
+  createViewer,
+  type Editor,
+} from '@shn/editor';
 import type { PastSteps } from '@shn/editor/trail';
 import {
   useEffect,
@@ -83,6 +90,8 @@ function mount(
       return mountEditor(parent, text, host, past);
     case 'slides':
       return createSlides(parent, text, host.options, host);
+    case 'viewer':
+      return createViewer(parent, host.options, host);
     case 'graph':
       return createGraph(parent, host.options, host);
     case 'drawing':

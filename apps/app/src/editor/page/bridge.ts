@@ -16,6 +16,8 @@ import type {
   Slides,
   SlidesHost,
   SlidesOptions,
+  ViewerHost,
+  ViewerOptions,
 } from '@shn/editor/contract';
 import type { PastSteps } from '@shn/editor/trail';
 import type { Ref } from 'react';
@@ -65,9 +67,11 @@ export interface EditorPageProps extends Page<'editor', EditorOptions, EditorHan
 export type SlidesPageProps = Page<'slides', SlidesOptions, SlidesHandle> & SlidesHost;
 export type DrawingPageProps = Page<'drawing', DrawingOptions, DrawingHandle> & DrawingHost;
 export type GraphPageProps = Page<'graph', GraphOptions, unknown> & GraphHost;
+export type ViewerPageProps = Page<'viewer', ViewerOptions, unknown> & ViewerHost;
 
 /** As the DOM side takes them. */
-export type PageProps = EditorPageProps | SlidesPageProps | DrawingPageProps | GraphPageProps;
+export type PageProps =
+  EditorPageProps | SlidesPageProps | DrawingPageProps | GraphPageProps | ViewerPageProps;
 
 /** As the app gives them. A browser's `File` cannot leave a web view, so each surface adapts it. */
 export type SurfaceProps =
@@ -76,7 +80,8 @@ export type SurfaceProps =
     })
   | SlidesPageProps
   | DrawingPageProps
-  | GraphPageProps;
+  | GraphPageProps
+  | ViewerPageProps;
 
 /** How a phone pulls a pasted file out of its web view, one part at a time. */
 export interface FileRelay {

@@ -163,7 +163,7 @@ export const RULES: Record<string, Rule | undefined> = {
   QuoteMark: (node, painter) => painter.mark(withSpaceAfter(node, painter)),
   Blockquote: blockquote,
   ListMark: listMark,
-  Link: link,
+  Link: (node, painter) => (pictureOf(painter.state, node) ? image : link)(node, painter),
   WikiLink: wikiLink,
   Image: image,
   URL: (node, painter) =>

@@ -1,6 +1,5 @@
 import type { Extension } from '@codemirror/state';
 import { Decoration, EditorView, type Panel, showPanel } from '@codemirror/view';
-import { openViewer } from '../../content/viewer';
 import type { EditorLabels, LinkTarget } from '../../contract';
 import { iconButton } from '../../ui/controls';
 import { element } from '../../ui/element';
@@ -43,8 +42,9 @@ function picturePanel(
   });
 
   const enlarge = iconButton('expand', labels.fullScreen, () => {
-    const [shown, surface] = [image(), view.dom.closest('.shn-surface')];
-    if (shown && surface) openViewer(surface, shown, labels);
+    const { src: url, alt: name = '' } = image() ?? {};
+    if (url)
+      view.state.facet(liveContent)?.viewing?.open({ kind: 'picture', url, name, id: fileId() });
   });
 
   const item = (label: string, edit: Edit, takesFocus = false): MenuItem => ({
@@ -75,6 +75,8 @@ function picturePanel(
     // The text is drawn after the bar.
     queueMicrotask(() => (enlarge.hidden = !image()));
     const picture = selectedPicture(view.state);
+    // A link's name is what makes it show as a PDF.
+    description.hidden = !!picture?.isLink;
     // The note holds what is being typed, but with its spaces tidied.
     const text = picture ? descriptionOf(picture) : '';
     if (description.value.replace(/\s+/g, ' ') !== text) description.value = text;

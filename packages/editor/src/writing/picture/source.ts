@@ -1,13 +1,15 @@
 import type { EditorState, TransactionSpec } from '@codemirror/state';
 import type { SyntaxNode } from '@lezer/common';
 import { changeBetween, escapeLabel } from '@shn/markdown/text';
+import { isNamedPdf } from '../../pdf/card';
 import { treeOf } from '../language';
 import { liveContent } from '../reveal';
 import type { Span } from '../span';
 import { cellAt } from '../cells';
 
-/** An `![description|width](address)` in the note. */
+/** An `![description|width](address)` in the note, or a `[name.pdf](:/id)`, which shows a page. */
 export interface Picture extends Span {
+  isLink: boolean;
   /** As it is written, with its escapes. */
   label: string;
   width: number | undefined;
@@ -22,14 +24,27 @@ const LABEL_START = '!['.length;
 export function pictureOf(state: EditorState, node: SyntaxNode): Picture | undefined {
   const { from, to } = node;
   const [url, close] = [node.getChild('URL'), node.getChildren('LinkMark')[1]];
-  if (node.name !== 'Image' || !url || !close || !state.facet(liveContent)) return undefined;
+  if (!url || !close || !state.facet(liveContent)) return undefined;
+  const isLink =
+    node.name === 'Link' &&
+    state.sliceDoc(close.to, url.from + 2) === '(:/' &&
+    isNamedPdf(state.sliceDoc(from, close.from));
+  if (node.name !== 'Image' && !isLink) return undefined;
   const { anchor, head } = state.selection.main;
   if (state.doc.lineAt(from).to < to || [anchor, head].some((end) => end > from && end < to))
     return undefined;
-  const text = state.sliceDoc(from + LABEL_START, close.from);
+  const text = state.sliceDoc(from + (isLink ? 1 : LABEL_START), close.from);
   const [, label = text, width] = /^(.*?)\\?\|\s*(\d+)(?:x\d+)?\s*$/.exec(text) ?? [];
   const address = state.sliceDoc(close.to, to);
-  return { from, to, label, width: Number(width) || undefined, address, labelEnd: close.from };
+  return {
+    from,
+    to,
+    isLink,
+    label,
+    width: Number(width) || undefined,
+    address,
+    labelEnd: close.from,
+  };
 }
 
 export function picturesIn(state: EditorState, { from, to }: Span): Picture[] {
@@ -38,7 +53,7 @@ export function picturesIn(state: EditorState, { from, to }: Span): Picture[] {
     from,
     to,
     enter({ name, node }) {
-      const picture = name === 'Image' && pictureOf(state, node);
+      const picture = (name === 'Image' || name === 'Link') && pictureOf(state, node);
       if (picture) pictures.push(picture);
       return !picture;
     },
@@ -61,7 +76,7 @@ function relabel(
   change: Partial<Pick<Picture, 'label' | 'width'>>,
 ): TransactionSpec | undefined {
   const picture = selectedPicture(state);
-  if (!picture) return undefined;
+  if (!picture || picture.isLink) return undefined;
   const { label, width } = { ...picture, ...change };
   const bar = cellAt(state, picture.from) ? '\\|' : '|';
   const start = picture.from + LABEL_START;
