@@ -134,4 +134,16 @@ test('what another changes in an open note is seen only once the app is in view'
 
   appBecomes('active');
   await waitFor(async () => expect(await isUnseen()).toBe(false));
+
+  // The text shows a change sooner than the note's details tell of it.
+  await withCore(({ notes }) => {
+    jest.spyOn(notes, 'describe').mockReturnValueOnce(new Promise(() => undefined));
+    return Promise.resolve();
+  });
+  await ben.ok(['write', id], 'Stew and pie');
+  await ben.ok(['sync']);
+  await sync();
+  await screen.findByDisplayValue('Stew and pie');
+  await press('Back');
+  await waitFor(async () => expect(await isUnseen()).toBe(false));
 });
