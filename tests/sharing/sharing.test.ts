@@ -491,3 +491,17 @@ test('a reader who has a later version than a restored server is not synced unti
   await syncInTurn(owner, ben);
   expect(await ben.core.sync.standing()).toMatchObject({ isSynced: true, pending: 0 });
 });
+
+test('a member’s edit that met a decryption arrives once the owner has called that off', async () => {
+  const { server, owner, ben, noteId } = await company('encrypted', { ben: 'edit' });
+  const laptop = await anotherDevice(server, EMAIL);
+  await owner.core.encryption.decrypt(MASTER_PASSWORD);
+  await ben.edit(noteId, 'Go west');
+  await syncInTurn(ben, laptop);
+  expect(await ben.pending()).toBe(1);
+
+  await laptop.core.encryption.keepEncrypted();
+  await syncInTurn(laptop, ben, laptop);
+
+  expect(await laptop.bodyOf(noteId)).toBe('Go west');
+});

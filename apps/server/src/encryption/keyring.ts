@@ -7,7 +7,7 @@ import { ApiError } from '../http/api-error';
 import { updateFeeds } from '../shares/feeds';
 import { advanceFeed, checkCursor, formatCursor, readHead } from '../tables/feed-marks';
 import { listSharedNotes } from '../tables/items';
-import { updateUser } from '../tables/users';
+import { readActiveKeyId, updateUser } from '../tables/users';
 
 /**
  * Replaces the keyring for a device that has read the whole feed. Of two devices that turn
@@ -26,19 +26,27 @@ export async function writeKeyring(
     }
     // An account with an empty feed has no rows, though it may have had some before a restore.
     const remains = readUpTo === 0 ? 'copies' : 'everywhere';
+    const formerKeyId = await readActiveKeyId(tx, userId);
     await updateUser(tx, userId, { keyring: JSON.stringify(keyring), remains });
     const head = await readHead(tx, userId);
-    return { head, affectedUsers: keyring.isOn ? [] : await reopenPlainShares(tx, userId) };
+    const keyId = await readActiveKeyId(tx, userId);
+    return {
+      head,
+      affectedUsers: keyId === formerKeyId ? [] : await reopenShares(tx, userId, keyId),
+    };
   });
   changes.announceChange(new Set([userId, ...affectedUsers]), caller);
   return { cursor: formatCursor(head.position, head) };
 }
 
-/** While encryption was on, edits to shared notes still in the clear were refused. Prompts a retry. */
-async function reopenPlainShares(tx: Db, userId: string): Promise<string[]> {
+/**
+ * Members' edits are refused while a share is not in the form that its owner's keyring asks for. A
+ * share that is in that form again needs no conversion, so nothing else would prompt a retry.
+ */
+async function reopenShares(tx: Db, userId: string, keyId: string | undefined): Promise<string[]> {
   const shares = await listSharedNotes(tx, userId);
   return updateFeeds(
     tx,
-    shares.filter(({ key_id }) => key_id === null),
+    shares.filter(({ key_id }) => key_id === (keyId ?? null)),
   );
 }
