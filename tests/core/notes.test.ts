@@ -9,6 +9,18 @@ beforeEach(async () => {
 
 const found = (text: string) => device.titles({ kind: 'search', text });
 
+test('a note without a title is listed and sorted by its first line', async () => {
+  const body = '---\nkind: list\n---\n\n![](:/ab)\n- [ ] **Buy** oats\n- [ ] Milk';
+  const id = await device.core.notes.create({ title: '', body });
+  await device.add('Apples');
+  await device.add('Cherries');
+
+  const notes = await device.core.notes.list({ scope: { kind: 'all' }, sort: 'title' });
+
+  expect(notes.map(({ name }) => name)).toEqual(['Apples', 'Buy oats', 'Cherries']);
+  expect(notes[1]).toMatchObject({ id, title: '', snippet: 'Milk' });
+});
+
 test('lists put pinned notes first, then follow the chosen order, page by page', async () => {
   const [banana, , cherry] = [
     await device.add('banana'),

@@ -70,6 +70,21 @@ describe.each(readdirSync(FIXTURES))('what version %s stored', (version) => {
     sqlite.close();
   });
 
+  test('a note without a title is listed by its first line', async () => {
+    const folder = await unpacked(version, 'profile');
+    const sqlite = new Sqlite(join(folder, 'notes.sqlite'));
+    sqlite.exec(`
+      UPDATE items SET payload = json_set(payload, '$.title', '', '$.body', '# Oats')
+        WHERE id IN (SELECT id FROM notes WHERE title = 'Trip');
+      UPDATE notes SET title = '', title_key = '' WHERE title = 'Trip'`);
+    sqlite.close();
+
+    const core = await deviceIn(folder, null);
+
+    const notes = await core.notes.list({ scope: { kind: 'all' } });
+    expect(notes.filter(({ title }) => !title)).toMatchObject([{ name: 'Oats' }]);
+  });
+
   test('notes that were set aside in its schema come back whole', async () => {
     const folder = await unpacked(version, 'profile');
     const sqlite = new Sqlite(join(folder, 'notes.sqlite'));

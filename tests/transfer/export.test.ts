@@ -230,3 +230,14 @@ test('an item that cannot be read is reported, and does not stop a backup', asyn
     unreadable: 1,
   });
 });
+
+test('a note without a title gets its first line as a file name, and comes back without one', async () => {
+  const device = await Device.local();
+  await device.core.notes.create({ title: '', body: '# Oats/milk\nand more' });
+
+  const exported = await exportFrom(device, 'markdown');
+
+  expect(Object.keys(unzipSync(exported))).toContain('Oats_milk.md');
+  const { device: other } = await imported([file('notes.zip', exported)]);
+  expect(await notesOn(other)).toMatchObject([{ title: '', body: '# Oats/milk\nand more' }]);
+});

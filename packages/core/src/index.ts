@@ -4,7 +4,7 @@ export {
   nonExtractableKeyStore,
   webPrimitives,
 } from '@shn/crypto';
-export { findTerms, type SearchTerm } from '@shn/markdown/text';
+export { findTerms, noteName, type SearchTerm } from '@shn/markdown/text';
 export type { SetAsideNotes } from './features/account/account';
 export type { Connection } from './trust/account';
 export type { Operator } from './features/account/operator';

@@ -60,7 +60,10 @@ export interface PlainTag {
   query?: string | undefined;
 }
 
-export type NoteHeading = Pick<PlainNote, 'id' | 'title' | 'notebookId' | 'trashed'>;
+export type NoteHeading = Pick<PlainNote, 'id' | 'title' | 'notebookId' | 'trashed'> & {
+  /** For its file, where that is not the title: a note without one goes by its first line. */
+  name?: string;
+};
 
 /** What an exporter writes. */
 export interface Library {

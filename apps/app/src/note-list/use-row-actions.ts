@@ -33,7 +33,7 @@ export function useRowActions(place: Place, selection: NoteSelection, found?: st
     },
   );
   const openMenu = useHandler((note: NoteSummary, event: GestureResponderEvent) =>
-    menu(note.title || t('note.untitled'), actions.menuItems([note]), event),
+    menu(note.name || t('note.untitled'), actions.menuItems([note]), event),
   );
   const toggle = useHandler(({ id }: NoteSummary) => selection.toggle(id));
   const swipes = useHandler((note: NoteSummary) => actions.swipes(note));

@@ -57,14 +57,14 @@ export function NoteRow({
         <View style={styles.heading}>
           <Text
             variant="strong"
-            color={note.title && !isDone ? 'text' : 'muted'}
+            color={note.name && !isDone ? 'text' : 'muted'}
             numberOfLines={1}
             style={[styles.title, isDone && styles.done]}
           >
-            {foundBy && note.title ? (
-              <Marked text={note.title} terms={termsOf(foundBy)} />
+            {foundBy && note.name ? (
+              <Marked text={note.name} terms={termsOf(foundBy)} />
             ) : (
-              note.title || t('note.untitled')
+              note.name || t('note.untitled')
             )}
           </Text>
           {/* The open note's mark would only blink with each change. */}

@@ -25,7 +25,7 @@ export function NoteMenuButton({ note, place, listTools }: Props): ReactNode {
       if (to === 'elsewhere') goBack(place);
     });
     menu(
-      note.title || t('note.untitled'),
+      note.name || t('note.untitled'),
       [
         ...menuGroup(items.filter(({ isDanger }) => !isDanger)),
         ...(listTools?.() ?? []),

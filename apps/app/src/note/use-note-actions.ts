@@ -51,7 +51,7 @@ export function useNoteActions(): NoteActions {
     const sharing = (notes.length > 1 ? [] : notes).map((note): MenuItem => ({
       label: t('sharing.share'),
       icon: 'invite',
-      run: () => share('note', note),
+      run: () => share('note', { id: note.id, title: note.name }),
     }));
     const seeing: MenuItem[] = notes.some(({ isUnseen }) => isUnseen)
       ? [{ label: t('sharing.markSeen'), icon: 'check', run: () => core.notes.markSeen(noteIds) }]

@@ -86,7 +86,7 @@ function Reminder({ note }: { note: NoteSummary }) {
   const { t } = useTranslation();
   const actions = useReminderActions();
   const { id, isTodo, dueAt, reminderAt, recurrence } = note;
-  const title = note.title || t('note.untitled');
+  const title = note.name || t('note.untitled');
   const facts = [
     reminderAt && t('reminders.at', { date: dayAndTime(reminderAt) }),
     isTodo && dueAt && t('note.due', { date: dayAndTime(dueAt) }),

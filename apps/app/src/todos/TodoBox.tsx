@@ -20,7 +20,7 @@ export function TodoBox({
   const { core, drafts } = useSession();
   const { attempt } = useAttempt();
   const toast = useToast();
-  const { id, title, todoDone } = note;
+  const { id, name, todoDone } = note;
   const tick = async () => {
     // A repeating to-do logs the tick in its text, which must not meet unsaved typing.
     await drafts.saveAll();
@@ -34,7 +34,7 @@ export function TodoBox({
       aria-checked={todoDone}
       icon={todoDone ? 'checked' : 'unchecked'}
       color={todoDone ? 'accent' : 'muted'}
-      label={t('note.markDone', { title: title || t('note.untitled') })}
+      label={t('note.markDone', { title: name || t('note.untitled') })}
       disabled={isReadOnly(note)}
       onPress={() => attempt(todoDone ? untick : tick, id)}
       style={style}

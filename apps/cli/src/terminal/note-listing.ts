@@ -32,8 +32,8 @@ function toJson(note: NoteDetails) {
   };
 }
 
-function toLine({ id, title, notebook, isTodo, todoDone, deletedAt }: NoteDetails): string {
+function toLine({ id, name, notebook, isTodo, todoDone, deletedAt }: NoteDetails): string {
   const checkbox = isTodo ? `[${todoDone ? 'x' : ' '}] ` : '';
   const place = deletedAt ? '(Trash)' : (notebook?.path.join('/') ?? '');
-  return [id, checkbox + title, place].map(plainLine).join('\t');
+  return [id, checkbox + name, place].map(plainLine).join('\t');
 }

@@ -1,4 +1,5 @@
 import { CoreError, type Database } from '../model';
+import { indexFirstLines } from './note-index';
 import { TALLIES_SCHEMA } from './tallies';
 import { rebuildLinks } from './text-index';
 import type { Transaction } from './transaction';
@@ -311,6 +312,15 @@ const MIGRATIONS: Migration[] = [
     JOIN notes ON notes.id = item_id JOIN note_files ON note_row = row);
   DELETE FROM device WHERE key = 'regained notes';
   `,
+  `
+  -- Both are null unless the note has no title.
+  ALTER TABLE notes ADD COLUMN first_line TEXT;
+  ALTER TABLE notes ADD COLUMN first_line_key TEXT;
+  DROP INDEX notes_in_title_order;
+  CREATE INDEX notes_in_name_order ON notes (state, pinned DESC, coalesce(first_line_key, title_key))
+    WHERE state = 'live';
+  `,
+  indexFirstLines,
 ];
 
 async function countAppliedMigrations(database: Database): Promise<number> {

@@ -1,7 +1,9 @@
-import { snippetOf } from '@shn/markdown/text';
+import { openingOf, snippetOf } from '@shn/markdown/text';
 import { idsOf, mapInTurns, nameKey, noteIdOf, ofType } from '../model';
 import type { Content, NotePayload, SqlValue, Version } from '../model';
 import { isBoardNote } from '../model/board-outline';
+import { inBatches } from './batches';
+import { loadPayloads } from './items';
 import { raw, setOf, sql, type Queries, type Sql } from './sql';
 import type { Transaction } from './transaction';
 
@@ -29,7 +31,6 @@ export async function indexItems(db: Transaction, items: Content[]): Promise<voi
 const NOTE_COLUMNS: Record<string, (note: NotePayload) => SqlValue> = {
   title: (note) => note.title,
   title_key: (note) => nameKey(note.title),
-  snippet: (note) => snippetOf(note.body),
   is_todo: (note) => Number(note.isTodo),
   todo_done: (note) => Number(note.todoDone),
   due_at: (note) => note.dueAt,
@@ -42,15 +43,40 @@ const NOTE_COLUMNS: Record<string, (note: NotePayload) => SqlValue> = {
   deleted_at: (note) => note.deletedAt,
 };
 
+/** What a note is listed by: its title, or else its first line. */
+export const NOTE_NAME = sql`coalesce(first_line, notes.title)`;
+
+const OPENING_COLUMNS = ['snippet', 'first_line', 'first_line_key'];
+
+function openingColumnsOf(note: NotePayload | null): SqlValue[] {
+  if (!note || note.title) return [note && snippetOf(note.body), null, null];
+  const { snippet, firstLine } = openingOf(note.body);
+  return [snippet, firstLine, nameKey(firstLine)];
+}
+
+export async function indexFirstLines(db: Transaction): Promise<void> {
+  const ids = await db.column<string>(sql`SELECT id FROM notes WHERE title_key = ''`);
+  for (const batch of inBatches(ids)) {
+    const notes = [...(await loadPayloads(db, 'note', batch))];
+    await db.runBulk(
+      notes.map(([id, note]) => [id, ...openingColumnsOf(note)]),
+      (values) => sql`
+        UPDATE notes SET (${raw(OPENING_COLUMNS.join())}) = (column2, column3, column4)
+        FROM (VALUES ${values}) WHERE id = column1`,
+    );
+  }
+}
+
 async function projectNoteRows(db: Transaction, notes: Content<'note'>[]): Promise<void> {
   const readers = Object.values(NOTE_COLUMNS);
   const rows = await mapInTurns(db.giveWay, notes, ({ id, payload: note }) => [
     id,
     note ? (note.deletedAt ? 'trashed' : 'live') : 'absent',
     ...readers.map((read) => note && read(note)),
+    ...openingColumnsOf(note),
     ...twice(note?.place?.notebookId),
   ]);
-  const columns = ['state', ...Object.keys(NOTE_COLUMNS), 'placed_in'];
+  const columns = ['state', ...Object.keys(NOTE_COLUMNS), ...OPENING_COLUMNS, 'placed_in'];
   await upsertNotes(db, columns, rows, 'coalesce(excluded.placed_in, filed_in)');
 }
 

@@ -27,9 +27,9 @@ export async function* vaultEntries(library: Library): AsyncGenerator<Entry> {
     paths.set(notebook.id, folder);
     manifest.notebooks.push({ ...notebook, folder });
   }
-  for (const { id, title, notebookId, trashed } of library.headings) {
+  for (const { id, title, name = title, notebookId, trashed } of library.headings) {
     const folder = `${trashed ? TRASH_FOLDER : ''}/${paths.get(notebookId) ?? ''}`;
-    paths.set(id, names.claim(folder, title, '.md'));
+    paths.set(id, names.claim(folder, name, '.md'));
   }
 
   const byTitle = headingsByTitle(library.headings);

@@ -6,5 +6,5 @@ export { findLinks, findLinkSpans, type Links, type LinkSpan } from './links';
 export { matchesIn } from './matches';
 export { percentDecoded } from './percent';
 export { outsideCode } from './scan';
-export { excerptAround, snippetOf } from './snippet';
+export { excerptAround, noteName, openingOf, snippetOf } from './snippet';
 export { findTerms, searchableText, type SearchTerm, type TextRange } from './terms';

@@ -1,4 +1,5 @@
 const SNIPPET_LENGTH = 160;
+const FIRST_LINE_LENGTH = 100;
 const LEAD_LENGTH = 36;
 const SCANNED_LENGTH = 600;
 const FRONT_MATTER = /^---\n(?:\n(?=kanban-plugin:))?[\w-]+:[^]{0,4000}?\n---(?:\n|$)/;
@@ -15,15 +16,39 @@ const PLAIN_FORMS: [RegExp, string][] = [
   [/(?:^| )\^[A-Za-z\d-]+$/gm, ''],
   [/\[\^[^\s[\]]+\]:?/g, ''],
   [/\\([!-/:-@[-`{-~])/g, '$1'],
-  [/[\s|]+/g, ' '],
 ];
 
 /** The start of a note as one line of plain text, for lists. */
 export function snippetOf(markdown: string): string {
+  return oneLine(plainStartOf(markdown), SNIPPET_LENGTH);
+}
+
+/** For a note without a title: its first line that has text, and a snippet of what follows. */
+export function openingOf(markdown: string): { firstLine: string; snippet: string } {
+  const [first = '', ...rest] = plainStartOf(markdown)
+    .split('\n')
+    .filter((line) => /[^\s|]/.test(line));
+  return {
+    firstLine: oneLine(first, FIRST_LINE_LENGTH),
+    snippet: oneLine(rest.join(' '), SNIPPET_LENGTH),
+  };
+}
+
+/** What a note goes by: its title, or else its first line. */
+export function noteName({ title, body }: { title: string; body: string }): string {
+  return title || openingOf(body).firstLine;
+}
+
+function plainStartOf(markdown: string): string {
   const start = markdown.replace(FRONT_MATTER, '').slice(0, SCANNED_LENGTH);
-  return PLAIN_FORMS.reduce((text, [markup, plain]) => text.replace(markup, plain), start)
+  return PLAIN_FORMS.reduce((text, [markup, plain]) => text.replace(markup, plain), start);
+}
+
+function oneLine(text: string, length: number): string {
+  return text
+    .replace(/[\s|]+/g, ' ')
     .trim()
-    .slice(0, SNIPPET_LENGTH)
+    .slice(0, length)
     .replace(/[\ud800-\udbff]$/, '');
 }
 

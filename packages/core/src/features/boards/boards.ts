@@ -1,6 +1,7 @@
 import { checkName } from '../../model';
 import { BOARD_FRONT_MATTER } from '../../model/board-outline';
 import { sql, type Store } from '../../store';
+import { NOTE_NAME } from '../../store/note-index';
 import { createNote } from '../notes/create';
 import { groupNames } from '../tags/tags';
 import type { BoardRef } from './board';
@@ -14,7 +15,8 @@ export class Boards {
   list(): Promise<(BoardRef & { title: string })[]> {
     return this.store.read(async (db) => {
       const notes = await db.all<{ id: string; title: string }>(
-        sql`SELECT id, title FROM notes WHERE is_board AND +state = 'live' ORDER BY +title_key`,
+        sql`SELECT id, ${NOTE_NAME} AS title FROM notes
+          WHERE is_board AND +state = 'live' ORDER BY +title_key`,
       );
       return [
         ...notes.map((note) => ({ kind: 'note' as const, ...note })),

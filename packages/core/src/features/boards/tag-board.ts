@@ -1,5 +1,6 @@
 import { checkName, CoreError, idsOf, nameKey, noteIdOf } from '../../model';
 import { editFilings, editItems, fieldOf, setOf, sql } from '../../store';
+import { NOTE_NAME } from '../../store/note-index';
 import type { Queries, Store, Transaction } from '../../store';
 import { createNote } from '../notes/create';
 import { DISTINCT_TAGS, editTag, ensureTags, renameTag, type TagMerge } from '../tags/tags';
@@ -106,7 +107,7 @@ export class TagBoard implements Board {
   private async load(db: Queries): Promise<RankedColumn[]> {
     const tags = await this.loadTags(db);
     const rows = await db.all<CardRow>(sql`
-      SELECT notes.id, notes.title, key AS tagKey, iif(is_todo, todo_done, NULL) AS isDone,
+      SELECT notes.id, ${NOTE_NAME} AS title, key AS tagKey, iif(is_todo, todo_done, NULL) AS isDone,
         ${fieldOf(sql`'filing-' || notes.id`, 'boardRanks')} AS ranks, created_at AS createdAt
       FROM tags CROSS JOIN note_tags ON tag_id = tags.id CROSS JOIN notes ON row = note_row
       WHERE key IN ${setOf(tags.map(({ key }) => key))} AND state = 'live' ORDER BY notes.id`);

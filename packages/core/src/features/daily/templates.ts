@@ -1,5 +1,6 @@
 import { addDays, localDate, nameKey, startOfDay } from '../../model';
 import { loadPayload, sql, type Queries, type Store, type Transaction } from '../../store';
+import { NOTE_NAME } from '../../store/note-index';
 import { BORROWED_ITEMS } from '../../trust';
 import { ensureTopNotebook, topNotebooksNamed } from '../notebooks/notebooks';
 import { createNote, type NewNote } from '../notes/create';
@@ -44,7 +45,8 @@ async function createTemplate(tx: Transaction, note: NewNote): Promise<string> {
 
 async function listTemplates(db: Queries): Promise<{ id: string; title: string }[]> {
   return db.all(sql`
-    SELECT id, title FROM notes WHERE state = 'live' AND notebook_id IN ${await topNotebooksNamed(db, NOTEBOOK)}
+    SELECT id, ${NOTE_NAME} AS title FROM notes
+    WHERE state = 'live' AND notebook_id IN ${await topNotebooksNamed(db, NOTEBOOK)}
       AND id NOT IN ${BORROWED_ITEMS}
     ORDER BY title_key, id`);
 }

@@ -1,4 +1,5 @@
 import { sql, type Queries } from '../../store';
+import { NOTE_NAME } from '../../store/note-index';
 import { loadLiveTree } from '../notebooks/tree';
 import { noteTitled } from '../notes/titles';
 import { matchingNotes } from '../search/match';
@@ -27,7 +28,8 @@ type Pair = [row: number, row: number];
 export async function loadGraph(db: Queries, query: GraphQuery, now: Date): Promise<Graph> {
   const { around, filter, hidesOrphans } = query;
   let notes = await db.all<{ row: number; id: string; title: string; notebookId: string | null }>(
-    sql`SELECT row, id, title, notebook_id AS notebookId FROM notes WHERE +state = 'live' ORDER BY row`,
+    sql`SELECT row, id, ${NOTE_NAME} AS title, notebook_id AS notebookId
+      FROM notes WHERE +state = 'live' ORDER BY row`,
   );
   let pairs = await loadPairs(db);
   const keep = (rows: Set<number>) => {

@@ -1,4 +1,4 @@
-import { excerptAround, findLinkSpans, type LinkSpan } from '@shn/markdown/text';
+import { excerptAround, findLinkSpans, noteName, type LinkSpan } from '@shn/markdown/text';
 import { nameKey, type Clock } from '../../model';
 import { loadPayloads, sql, type Queries, type Store } from '../../store';
 import { noteTitled } from '../notes/titles';
@@ -36,7 +36,11 @@ export class Links {
       return shown.map((sourceId) => {
         const { title = '', body = '' } = notes.get(sourceId) ?? {};
         const position = findLinkSpans(body).find(leadsHere)?.from ?? 0;
-        return { id: sourceId, title, context: excerptAround(body, position) };
+        return {
+          id: sourceId,
+          title: noteName({ title, body }),
+          context: excerptAround(body, position),
+        };
       });
     });
   }

@@ -1,4 +1,5 @@
 import { raw, setOf, spaceOf, sql, type Queries } from '../../store';
+import { NOTE_NAME } from '../../store/note-index';
 import { PENDING_ITEMS } from '../../store/outbox';
 import type { NoteSort } from '../../store/settings';
 import { tally } from '../../store/tallies';
@@ -25,6 +26,8 @@ export type SyncState = 'local' | 'pending' | 'synced' | 'conflict';
 export interface NoteSummary {
   id: string;
   title: string;
+  /** What it is listed by: the title, or else the first line. Empty if it has neither. */
+  name: string;
   snippet: string;
   isTodo: boolean;
   todoDone: boolean;
@@ -55,7 +58,7 @@ type SummaryRow = Omit<NoteSummary, Flag> & Record<Flag, number>;
 const ORDERS: Record<NoteSort, string> = {
   updated: 'pinned DESC, updated_at DESC, row DESC',
   created: 'pinned DESC, created_at DESC, row DESC',
-  title: 'pinned DESC, title_key, row',
+  title: 'pinned DESC, coalesce(first_line_key, title_key), row',
 };
 
 /** One page of a list. It reads no bodies. */
@@ -104,7 +107,8 @@ export async function notesAmong(
 export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSummary[]> {
   const id = sql`notes.id`;
   const rows = await db.all<SummaryRow>(sql`
-    SELECT notes.id, title, snippet, is_todo AS isTodo, todo_done AS todoDone, due_at AS dueAt,
+    SELECT notes.id, title, ${NOTE_NAME} AS name, snippet,
+      is_todo AS isTodo, todo_done AS todoDone, due_at AS dueAt,
       recurrence, reminder_at AS reminderAt, daily_date AS dailyDate, is_board AS isBoard,
       pinned, conflict_of AS conflictOf, notes.id IN ${UNSEEN_NOTES} AS isUnseen,
       created_at AS createdAt, updated_at AS updatedAt, deleted_at AS deletedAt,

@@ -1,5 +1,6 @@
 import { MINUTE_MS, type Clock } from '../../model';
 import { editFilings, sql, type Store } from '../../store';
+import { NOTE_NAME } from '../../store/note-index';
 import { summariseNotes, type NoteSummary } from '../notes/list';
 
 /** A notification to show. */
@@ -48,7 +49,7 @@ export class Reminders {
   alarms(): Promise<Alarm[]> {
     return this.store.read((db) =>
       db.all(sql`
-        SELECT id AS noteId, title, reminder_at AS at FROM notes
+        SELECT id AS noteId, ${NOTE_NAME} AS title, reminder_at AS at FROM notes
         WHERE coalesce(reminder_at, due_at) > ${this.clock.now().toISOString()}
           AND reminder_at IS NOT NULL AND ${OPEN}
         ORDER BY coalesce(reminder_at, due_at), id LIMIT ${MOST_ALARMS}`),

@@ -1,6 +1,7 @@
 import type { NoteHeading, PlainNotebook, PlainTag } from '@shn/formats';
 import { CoreError, idsOf } from '../../model';
 import { fieldOf, setOf, sql, type Queries, type Sql } from '../../store';
+import { NOTE_NAME } from '../../store/note-index';
 import { QUARANTINED_ITEMS, quarantinedFor } from '../../trust';
 import { requireNotebook } from '../notebooks/tree';
 import { arrange, loadLiveTree, loadNotebooks, subtreeOf } from '../notebooks/tree';
@@ -36,10 +37,12 @@ export async function selectForExport(db: Queries, scope: ExportScope): Promise<
   const notes = await db.all<{
     id: string;
     title: string;
+    name: string;
     notebookId: string | null;
     state: string;
   }>(
-    sql`SELECT id, title, notebook_id AS notebookId, state FROM notes WHERE ${inScope} ORDER BY row`,
+    sql`SELECT id, title, ${NOTE_NAME} AS name, notebook_id AS notebookId, state
+      FROM notes WHERE ${inScope} ORDER BY row`,
   );
   if (scope.kind === 'note' && notes.length === 0) throw new CoreError('note-not-found');
 
@@ -79,11 +82,12 @@ export async function selectForExport(db: Queries, scope: ExportScope): Promise<
       parentId: homeOf(parentId),
       trashed: !!deletedAt,
     })),
-    notes: notes.map(({ id, title, notebookId, state }) => ({
+    notes: notes.map(({ id, title, name, notebookId, state }) => ({
       id,
       heading: {
         id: exported(id),
         title,
+        name,
         notebookId: homeOf(notebookId),
         trashed: scope.kind === 'all' && state === 'trashed',
       },
