@@ -27,7 +27,7 @@ test('Back saves at once, and drops a new note that was left blank', async ({ op
   await expect(app.row('Quick')).toContainText('thought');
 
   await app.button('New note').click();
-  await expect(app.field('Title')).toBeFocused();
+  await expect(app.body).toBeFocused();
   await app.button('Back').click();
 
   await expect(app.page.getByTestId('note-list').getByRole('button')).toHaveText([/^Quick/]);

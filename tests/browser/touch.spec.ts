@@ -164,8 +164,13 @@ test('the keyboard leaves the cursor and the toolbar in view, in landscape too',
   ]) {
     await app.page.setViewportSize(size);
     await expect(app.body.getByText('Last')).toBeInViewport({ ratio: 0.9 });
-    await expect(app.button('Bold')).toBeInViewport({ ratio: 1 });
+    await expect(app.button('Indent')).toBeInViewport({ ratio: 1 });
   }
+
+  await app.button('Hide keyboard').tap();
+  await expect(app.page.getByRole('toolbar')).toBeHidden();
+  await app.menu('Note actions', 'Details');
+  await expect(app.text('19 words')).toBeVisible();
 });
 
 test('the title makes way for a long text, and comes back at its start', async ({ openDevice }) => {

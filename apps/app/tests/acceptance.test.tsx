@@ -45,7 +45,7 @@ test('check 2: Preview is asked to render the heading and the table', async () =
   await startNote('Table', markdown);
   expect(bridge().options.mode).toBe('edit');
 
-  await press('Preview', 'radio');
+  await chooseFrom('View: Edit', 'Preview');
 
   await waitFor(() => expect(bridge().options.mode).toBe('preview'));
   expect(await bridge().load()).toBe(markdown);

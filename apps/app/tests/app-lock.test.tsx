@@ -43,7 +43,7 @@ test('a share, a shortcut and a notification’s note all stay behind the lock',
 
   for (const [address, text] of [
     ['/capture', 'Save note'],
-    ['/new?kind=today', 'Add tag'],
+    ['/new?kind=today', 'Saved'],
     ['/note?id=gone', 'This note is not here'],
   ] as const) {
     act(() => router.push(address));

@@ -3,15 +3,17 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { keyboardHeight } from './native/keyboard-controller';
 import { editorCalls } from './native/PageWebView';
 import { phone } from './native/phone';
-import { bridge, chooseFrom, press, startLocally, startNote } from './support/app';
+import { bridge, chooseFrom, press, startLocally, startNote, tapInText } from './support/app';
 
 beforeEach(async () => {
-  editorCalls.length = 0;
   await startLocally();
   await press(/^All notes, /);
   await startNote('Trip: day 1/2', 'Go');
+  await tapInText();
+  editorCalls.length = 0;
 });
 
 function offerFile(name: string, content: string): string {
@@ -43,6 +45,19 @@ test('the toolbar sends its commands to the editor', async () => {
       ['heading', 'table', 'noteLink', 'indent'].map((command) => ['run', command]),
     ),
   );
+});
+
+test('the toolbar offers what fits the block, and goes with the keyboard', async () => {
+  const has = (name: string) => screen.queryByRole('button', { name }) !== null;
+  act(() => bridge().onTypingPlace('code'));
+  await waitFor(() => expect(['Indent', 'Bold'].map(has)).toEqual([true, false]));
+
+  act(() => keyboardHeight.set(0));
+  expect(has('Undo typing')).toBe(false);
+
+  await tapInText();
+  await press('Hide keyboard');
+  await waitFor(() => expect(has('Undo typing')).toBe(false));
 });
 
 test('a chosen file is stored and linked, and opens in another app under its own name', async () => {

@@ -1,7 +1,7 @@
 import type { Core } from '@shn/core';
 import { screen, waitFor } from '@testing-library/react-native';
 import { holdSession } from '../src/core/hold-session';
-import { find, press, startLocally, startNote } from './support/app';
+import { chooseFrom, find, press, startLocally, startNote } from './support/app';
 
 const FAILED = 'Your notes cannot be shown';
 const IO_ERROR = new Error('disk I/O error');
@@ -68,9 +68,9 @@ test('an open note that fails has saved what was typed', async () => {
 test('a dialog fails alone', async () => {
   await core.notes.create({ title: 'Soup' });
   await press(/^Soup/);
-  await find('Add tag');
+  await screen.findByLabelText('Note text');
   jest.spyOn(core.notes, 'describe').mockRejectedValueOnce(IO_ERROR);
-  await press('Add tag');
+  await chooseFrom('Note actions', 'Edit tags');
 
   await press('Try again');
 

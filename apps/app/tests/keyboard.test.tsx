@@ -5,11 +5,20 @@ import { Column } from '../src/ui/Column';
 import { KeyboardRoot } from '../src/ui/keyboard';
 import { Pane } from '../src/ui/Pane';
 import { keyboardHeight } from './native/keyboard-controller';
-import { find, press, startLocally, startNote } from './support/app';
+import {
+  chooseFrom,
+  find,
+  KEYBOARD_HEIGHT,
+  press,
+  startLocally,
+  startNote,
+  tapInText,
+} from './support/app';
 
 type Element = ReturnType<typeof screen.getByTestId>;
 
-const KEYBOARD = 336;
+/** A row that a keyboard may add to itself. */
+const SUGGESTIONS = 44;
 
 /** The padding that the views around it put under it. The safe area's is native, and not in here. */
 function liftOf(element: Element | null): number {
@@ -23,14 +32,15 @@ test('the toolbar and a sheet rise with the keyboard, though no field of ours ha
   await startLocally();
   await press(/^All notes, /);
   await startNote('Title', 'Text');
+  await tapInText();
   const bold = await find('Bold');
-  await press('Add tag');
+  await chooseFrom('Note actions', 'Edit tags');
   const sheet = await screen.findByTestId('sheet');
   const before = [liftOf(bold), liftOf(sheet)];
 
-  act(() => keyboardHeight.set(KEYBOARD));
+  act(() => keyboardHeight.set(KEYBOARD_HEIGHT + SUGGESTIONS));
 
-  expect([liftOf(bold), liftOf(sheet)]).toEqual(before.map((lift) => lift + KEYBOARD));
+  expect([liftOf(bold), liftOf(sheet)]).toEqual(before.map((lift) => lift + SUGGESTIONS));
 });
 
 test('the bottom inset, which the keyboard covers, leaves no gap above it', () => {
@@ -45,9 +55,9 @@ test('the bottom inset, which the keyboard covers, leaves no gap above it', () =
     </SafeAreaInsetsContext>,
   );
 
-  act(() => keyboardHeight.set(KEYBOARD));
+  act(() => keyboardHeight.set(KEYBOARD_HEIGHT));
 
-  expect(liftOf(screen.getByTestId('field')) + insets.bottom).toBe(KEYBOARD);
+  expect(liftOf(screen.getByTestId('field')) + insets.bottom).toBe(KEYBOARD_HEIGHT);
 });
 
 test('a form that the keyboard shortens scrolls to its focused field, and no sooner', () => {

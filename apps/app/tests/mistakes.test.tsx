@@ -10,6 +10,7 @@ import {
   pressTwice,
   startLocally,
   startNote,
+  tapInText,
   type,
   withCore,
 } from './support/app';
@@ -106,6 +107,7 @@ describe('a new note', () => {
   test('keeps an unfinished drawing through a restart, until that is discarded', async () => {
     const canvas = async () =>
       (await screen.findByLabelText('Drawing page')).props.bridge as DrawingHost;
+    await tapInText();
     await press('Drawing');
     (await canvas()).onDrawn('<svg>half</svg>');
     await onlyId();

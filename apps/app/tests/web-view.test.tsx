@@ -21,6 +21,7 @@ import {
   press,
   startLocally,
   startNote,
+  tapInText,
   type,
 } from './support/app';
 
@@ -29,6 +30,8 @@ beforeEach(async () => {
   await startLocally();
   await press(/^All notes, /);
   await startNote('Trip', 'Go');
+  await tapInText();
+  editorCalls.length = 0;
 });
 
 const page = (label = 'Note text') => screen.findByLabelText(label);
@@ -37,12 +40,14 @@ const bridgeOf = async <Host,>(label: string) => (await page(label)).props.bridg
 const ONE_PHOTO = /^Go\s*!?\[photo\.jpg\]\(:\/[\w-]+\)\s*$/;
 
 /** Resolves once the photo is stored, which the app shows no sign of while it has no page. */
-async function takePhoto() {
+async function takePhoto(meanwhile?: () => void) {
   const path = join(phone.folder, 'photo.jpg');
   writeFileSync(path, 'pixels');
   phone.picked = [path];
   const add = jest.spyOn(Attachments.prototype, 'add');
-  await chooseFrom('Attachment', 'Take a photo');
+  await press('Attachment');
+  if (meanwhile) act(meanwhile);
+  await press('Take a photo', 'menuitem');
   await waitFor(() => expect(add).toHaveBeenCalled());
   await act(() => add.mock.results[0]?.value as Promise<unknown>);
   add.mockRestore();
@@ -63,6 +68,7 @@ describe('when the renderer is killed', () => {
 
     expect(await page()).toHaveDisplayValue('Go west');
     await type('Note text', 'Go west now');
+    await tapInText();
     await press('Heading');
     await waitFor(() => expect(editorCalls).toEqual([['run', 'heading']]));
     expect(await bridge().load()).toBe('Go west now');
@@ -70,8 +76,7 @@ describe('when the renderer is killed', () => {
 
   test('behind the camera, the view comes back with the app, and links the photo', async () => {
     appBecomes('background');
-    act(killRenderer);
-    await takePhoto();
+    await takePhoto(killRenderer);
     expect(renderer.views.size).toBe(0);
 
     appBecomes('active');
@@ -81,8 +86,7 @@ describe('when the renderer is killed', () => {
 
   test('a photo waits for a view that is loading, even if that one is killed too', async () => {
     const finishLoading = holdLoading();
-    act(killRenderer);
-    await takePhoto();
+    await takePhoto(killRenderer);
     act(killRenderer);
     finishLoading();
 
@@ -100,8 +104,7 @@ describe('when the renderer is killed', () => {
 
   test('a photo is linked although the note is left before a view has loaded', async () => {
     const finishLoading = holdLoading();
-    act(killRenderer);
-    await takePhoto();
+    await takePhoto(killRenderer);
     await press('Back');
     finishLoading();
     await press(/^Trip/);
@@ -156,6 +159,20 @@ test('Next on the title goes on in the text, also while that is loading', async 
 
   await waitFor(() => expect(webView().takesTyping).toBe(true));
   expect(webView().hasFormBar).toBe(false);
+});
+
+test('a new note starts in its text, and is listed by its first line', async () => {
+  await press('Back');
+  await press('New note');
+  await page();
+  await waitFor(() => expect(webView().takesTyping).toBe(true));
+  expect(screen.getByLabelText('Title')).toHaveProp('autoFocus', false);
+
+  await type('Note text', '# Buy *oats*\nand milk');
+  await press('Back');
+
+  await screen.findByText('Buy oats');
+  expect(screen.getByText('and milk')).toBeOnTheScreen();
 });
 
 test("the system's text size is applied once", async () => {

@@ -91,6 +91,9 @@ export interface Overview {
   words: number;
 }
 
+/** The kind of block that the cursor is in. `code` is any whose text is not Markdown. */
+export type TypingPlace = 'text' | 'list' | 'table' | 'code';
+
 /** Two Yjs relative positions in base64. */
 export interface LiveCursor {
   anchor: string;
@@ -124,6 +127,8 @@ export interface EditorHost extends ContentHost, LiveHost {
   onOverview(overview: Overview): void;
   /** True once the text has scrolled past `headingHeight`, and false when it is back at its start. */
   onScrolledAway(isAway: boolean): void;
+  /** Null once the text has lost the focus. */
+  onTypingPlace(place: TypingPlace | null): void;
   /** The notes to offer after `[[`, best first. The query may be empty. */
   findNotes(query: string): Promise<{ id: string; title: string }[]>;
   createNote(title: string): Promise<void>;
@@ -194,6 +199,8 @@ export interface Editor {
   printable(title: string): Promise<string>;
   /** Unless it is told a place, the cursor stays where it was. */
   focus(at?: 'end'): void;
+  /** Puts a phone's keyboard away. */
+  blur(): void;
   destroy(): void;
 }
 

@@ -199,6 +199,7 @@ export function createEditor(
       if (at) view.dispatch({ selection: { anchor: view.state.doc.length }, scrollIntoView: true });
       view.focus();
     },
+    blur: () => view.contentDOM.blur(),
     destroy() {
       stopMarking();
       previewing.cancel();

@@ -100,7 +100,8 @@ export class App {
   }
 
   async setMode(mode: 'Edit' | 'Preview' | 'Split'): Promise<void> {
-    await this.page.getByRole('radio', { name: mode }).click();
+    await this.button(/^View: /).click();
+    await this.choose(mode);
   }
 
   async createNotebook(name: string): Promise<void> {
@@ -114,6 +115,7 @@ export class App {
   async startNote(title: string, body = ''): Promise<void> {
     await this.button('New note').click();
     await expect(this.field('Title')).toHaveValue('');
+    await expect(this.page.locator(':focus')).toHaveAccessibleName(/^(Title|Note text)$/);
     await this.field('Title').fill(title);
     await this.body.click();
     await this.paste(body);

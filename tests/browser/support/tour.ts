@@ -119,18 +119,22 @@ export async function tour(
   await visit(
     'note',
     () => app.row('Meeting').tap(),
-    t('editor.toolbar'),
+    t('editor.labels.body'),
     async () => {
       await visit('menu', () => tap('note.actions'), t('note.moveTo'));
       await visit('tags', fromMenu('tags.edit'), t('tags.name'));
       await visit('share', fromMenu('sharing.share'), t('sharing.invite'));
       await visit('slides', fromMenu('editor.present'), t('editor.labels.nextSlide'));
+      await visit('details', fromMenu('note.details.title'), t('note.details.changed'));
+      await app.field(t('editor.labels.body')).focus();
       await visit('drawing', () => tap('editor.tools.drawing'), t('editor.labels.eraser'));
       await visit('history', fromMenu('history.title'), t('history.title'));
-      await tap('editor.modes.preview', 'radio');
+      await tap('editor.mode');
+      await tap('editor.modes.preview', 'menuitem');
       await expect(page.getByRole('table')).toBeVisible();
       await look('preview');
-      await tap('editor.modes.edit', 'radio');
+      await tap('editor.mode');
+      await tap('editor.modes.edit', 'menuitem');
 
       await page.context().setOffline(true);
       await app.field(t('editor.labels.body')).press('!');

@@ -12,7 +12,6 @@ const ignore = () => undefined;
 const NO_NOTE = {
   offer: null,
   isLive: false,
-  autoFocus: false,
   loadLive: () => Promise.resolve({ update: '' }),
   loadPast: () => Promise.resolve(null),
   resolve: () => Promise.resolve(null),
@@ -24,6 +23,7 @@ const NO_NOTE = {
   onCursor: ignore,
   onOverview: ignore,
   onScrolledAway: ignore,
+  onTypingPlace: ignore,
   openLink: ignore,
   editDrawing: ignore,
   view: ignore,

@@ -1,6 +1,6 @@
-import { localDate, termsOf, type NoteDetails, type NoteDraft } from '@shn/core';
-import type { EditorMode, Overview } from '@shn/editor/contract';
-import { useEffect, type ReactNode, type RefObject } from 'react';
+import { noteName, termsOf, type NoteDetails, type NoteDraft } from '@shn/core';
+import type { EditorMode, Overview, TypingPlace } from '@shn/editor/contract';
+import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useAttempt } from '../actions/use-attempt';
@@ -14,12 +14,16 @@ import { host } from '../platform/host';
 import { log } from '../platform/log';
 import { savePdf } from '../platform/pdf';
 import { isReadOnly } from '../sharing/is-read-only';
+import { useIsKeyboardUp } from '../ui/keyboard';
 import { useHandler } from '../ui/use-handler';
 import { DrawingCanvas } from './DrawingCanvas';
+import { firstFocusOf } from './first-focus';
 import type { EditorHandle } from './page/bridge';
 import { Surface } from './page/Surface';
 import { Presence } from './Presence';
-import { Toolbar, type Tool } from './Toolbar';
+import { KeyboardToolbar } from './toolbar/KeyboardToolbar';
+import { MouseToolbar } from './toolbar/MouseToolbar';
+import type { Tool } from './toolbar/tools';
 import { useBodySync } from './use-body-sync';
 import { useContentHost } from './use-content-host';
 import { useDrawing } from './use-drawing';
@@ -79,6 +83,9 @@ export function NoteEditor({
     if (isCopying) notes.keep(note.id).catch(log.failed('keeping a new note'));
   }, [notes, note.id, isCopying]);
 
+  const [typingPlace, setTypingPlace] = useState<TypingPlace | null>(null);
+  const touchTypingPlace = useIsKeyboardUp() && !host.hasMouse ? typingPlace : null;
+  const stopTyping = useHandler(() => editor.current?.blur());
   const onTool = useHandler((tool: Tool, event: GestureResponderEvent) => {
     if (tool === 'attachment') attaching.pick(fileLinks.link, event);
     else if (tool === 'drawing') setDrawing({ svg: '' });
@@ -99,8 +106,6 @@ export function NoteEditor({
               searchTerms: termsOf(place.found ?? ''),
             }}
             heading={place.heading}
-            // Today's note is opened to add to it. On a phone, the keyboard would cover it unasked.
-            autoFocus={host.hasMouse && place.day === localDate(new Date())}
             {...{ ...bodySync, ...liveSync, ...trail, ...contentHost }}
             findNotes={async (typed) =>
               (await notes.suggestTitles(typed)).filter(({ id }) => id !== note.id)
@@ -110,23 +115,31 @@ export function NoteEditor({
             }}
             onOverview={onOverview}
             onScrolledAway={onScrolledAway}
-            onStart={fileLinks.onStart}
+            onTypingPlace={setTypingPlace}
+            onStart={() => {
+              fileLinks.onStart();
+              setTypingPlace(null);
+              if (firstFocusOf(note, draft, place) === 'body') editor.current?.focus('end');
+            }}
             attach={(file) => fileLinks.watch(attaching.store(file))}
             editDrawing={({ id, svg }) => setDrawing({ svg, replaces: id })}
             view={view}
             onPrintable={(result) =>
               attemptAlways(() => {
                 if ('failure' in result) throw new Error(result.failure);
-                return savePdf(result.html, draft.getState().text.title || t('note.untitled'));
+                return savePdf(result.html, noteName(draft.getState().text) || t('note.untitled'));
               })
             }
           />
         )}
       </View>
-      <Backlinks id={note.id} place={place} />
+      {!touchTypingPlace && <Backlinks id={note.id} place={place} />}
       {session && <Presence session={session} />}
       <FileNotice note={note} copying={attaching.copying} />
-      {mode !== 'preview' && <Toolbar onTool={onTool} />}
+      {host.hasMouse && mode !== 'preview' && <MouseToolbar onTool={onTool} />}
+      {touchTypingPlace && (
+        <KeyboardToolbar place={touchTypingPlace} onTool={onTool} onDone={stopTyping} />
+      )}
       {viewer}
       {drawing && (
         <DrawingCanvas

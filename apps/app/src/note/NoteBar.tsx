@@ -1,10 +1,9 @@
-import type { NoteDetails, NoteDraft } from '@shn/core';
+import { noteName, type NoteDetails, type NoteDraft } from '@shn/core';
 import type { EditorMode } from '@shn/editor/contract';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../actions/use-attempt';
-import { useCore } from '../core/hooks';
 import { type MenuItem } from '../dialogs/menu';
 import { BackButton } from '../navigation/BackButton';
 import { type Place } from '../navigation/places';
@@ -15,14 +14,13 @@ import { useShareSheet } from '../sharing/share-sheet';
 import { useIsWide } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { Bar } from '../ui/Bar';
-import { Choice } from '../ui/Choice';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { ModeButton } from './ModeButton';
 import { NoteMenuButton } from './NoteMenuButton';
-
-const MODES = ['edit', 'split', 'preview'] as const;
+import { NoteState } from './NoteState';
 
 interface Props {
   note: NoteDetails;
@@ -37,15 +35,14 @@ interface Props {
 
 export function NoteBar({ note, draft, place, mode, listTools, onShowStart }: Props): ReactNode {
   const { t } = useTranslation();
-  const { settings } = useCore();
   const isWide = useIsWide();
-  const { attempt, attemptAlways } = useAttempt();
+  const { attempt } = useAttempt();
 
   const move = useMove();
   const share = useShareSheet();
   const path = note.notebook?.path.slice(isWide ? 0 : -1).join(' / ') ?? t('notebooks.noNotebook');
-  // The stored title lags until typing pauses.
-  const title = useSyncExternalStore(draft.subscribe, () => draft.getState().text.title);
+  // The stored name lags until typing pauses.
+  const name = useSyncExternalStore(draft.subscribe, () => noteName(draft.getState().text));
   const isLive = note.deletedAt === null;
   const notebook = (
     <>
@@ -63,7 +60,7 @@ export function NoteBar({ note, draft, place, mode, listTools, onShowStart }: Pr
         onShowStart ? (
           <Touchable onPress={onShowStart} style={styles.notebook}>
             <Text variant="strong" numberOfLines={1} style={styles.path}>
-              {title || t('note.untitled')}
+              {name || t('note.untitled')}
             </Text>
           </Touchable>
         ) : isLive && mayMove(note) ? (
@@ -79,26 +76,20 @@ export function NoteBar({ note, draft, place, mode, listTools, onShowStart }: Pr
         )
       }
     >
-      {!isReadOnly(note) && (
-        <Choice
-          label={t('editor.mode')}
-          options={MODES.map((value) => ({
-            value,
-            label: t(`editor.modes.${value}`),
-            icon: value,
-          }))}
-          value={mode}
-          onChange={(editorMode) => attemptAlways(() => settings.update({ editorMode }))}
-        />
+      {!isWide && (
+        <View style={styles.state}>
+          <NoteState note={note} />
+        </View>
       )}
+      {!isReadOnly(note) && <ModeButton mode={mode} />}
       {isLive && isWide && (
         <IconButton
           icon={note.isShared ? 'people' : 'invite'}
           label={t('sharing.share')}
-          onPress={() => share('note', { id: note.id, title })}
+          onPress={() => share('note', { id: note.id, title: name })}
         />
       )}
-      <NoteMenuButton note={{ ...note, title }} {...{ place, listTools }} />
+      <NoteMenuButton note={{ ...note, name }} {...{ place, listTools }} />
     </Bar>
   );
 }
@@ -112,4 +103,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   path: { flexShrink: 1 },
+  state: { maxWidth: '30%', paddingHorizontal: space.sm },
 });

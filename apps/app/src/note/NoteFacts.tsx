@@ -3,21 +3,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shortDate } from '../i18n/dates';
-import { useHasUnsavedText } from '../sync/queries';
 import { useTagPicker } from '../tags/tag-picker';
-import { themedStyles } from '../theme/theme';
+import { themedStyles, useIsWide } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { NoteState } from './NoteState';
 
-/** The line under the title: tags, length, the last edit, and whether the server has it. */
+/**
+ * The line under the title: tags, length, the last edit, and whether the server has it. A phone
+ * shows only the tags, and leaves the rest to the note's details.
+ */
 export function NoteFacts({ note, words }: { note: NoteDetails; words?: number }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const pickTags = useTagPicker();
-  const state = useHasUnsavedText() ? 'unsaved' : note.syncState;
+  const isWide = useIsWide();
   const hasTags = note.tags.length > 0;
+  if (!isWide && !hasTags) return null;
   return (
     <View style={styles.facts}>
       <Touchable
@@ -38,10 +42,12 @@ export function NoteFacts({ note, words }: { note: NoteDetails; words?: number }
           </Text>
         )}
       </Touchable>
-      <Text variant="caption" color="muted" testID="note-state">
-        {words ? `${t('editor.words', { count: words })} · ` : ''}
-        {shortDate(note.updatedAt)} · {t(`sync.noteState.${state}`)}
-      </Text>
+      {isWide && (
+        <NoteState note={note}>
+          {words ? `${t('editor.words', { count: words })} · ` : ''}
+          {shortDate(note.updatedAt)} ·{' '}
+        </NoteState>
+      )}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { LIMITS } from '@shn/protocol';
 import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { firstFocusOf } from '../editor/first-focus';
 import { useGutter } from '../editor/use-editor-options';
 import { useRenaming } from '../links/use-renaming';
 import type { Place } from '../navigation/places';
@@ -82,7 +83,7 @@ export function NoteHeading({
               onSubmitEditing={onTitleDone}
               maxLength={LIMITS.titleLength}
               readOnly={isReadOnly(note)}
-              autoFocus={!!place.fresh && !title}
+              autoFocus={firstFocusOf(note, draft, place) === 'title'}
               multiline
               // Blurring would close the keyboard before the text has taken the focus.
               submitBehavior="submit"

@@ -1,4 +1,4 @@
-import type { NoteDetails, NoteDraft } from '@shn/core';
+import { noteName, type NoteDetails, type NoteDraft } from '@shn/core';
 import type { Overview } from '@shn/editor/contract';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
@@ -14,6 +14,7 @@ import { useIsWide } from '../theme/theme';
 import { useExportItem } from '../transfer/use-export-item';
 import { NoteBar } from './NoteBar';
 import { NoteHeading } from './NoteHeading';
+import { useDetailsSheet } from './use-details-sheet';
 import { useEditorMode } from './use-editor-mode';
 
 interface Props {
@@ -28,6 +29,7 @@ const CRAMPED = 330;
 export function OpenNote({ note, draft, place }: Props): ReactNode {
   const { t } = useTranslation();
   const menu = useMenu();
+  const showDetails = useDetailsSheet();
   const exportItem = useExportItem();
   const editor = useRef<EditorHandle>(null);
   const [overview, setOverview] = useState<Overview>();
@@ -40,7 +42,7 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
   useMarkSeen(note);
 
   const listTools = (): MenuItem[] => {
-    const { title } = draft.getState().text;
+    const title = noteName(draft.getState().text);
     const outline = (overview?.headings ?? []).map(({ text, level, position }) => ({
       label: text,
       depth: level - 1,
@@ -76,6 +78,11 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
         label: t('history.title'),
         icon: 'history',
         run: () => showAboutNote('/history', place, note.id),
+      },
+      {
+        label: t('note.details.title'),
+        icon: 'details',
+        run: () => showDetails(note, overview?.words ?? 0),
       },
     ]);
     const exports = menuGroup([

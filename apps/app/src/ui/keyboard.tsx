@@ -12,6 +12,7 @@ import {
   KeyboardAvoidingView,
   KeyboardProvider,
   KeyboardStickyView,
+  useKeyboardState,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size } from '../theme/tokens';
@@ -33,6 +34,11 @@ export function ClearOfKeyboard(props: ViewProps): ReactNode {
 /** For what floats above the bottom inset: it floats as far above the keyboard. */
 export function RisingWithKeyboard(props: ViewProps): ReactNode {
   return <KeyboardStickyView {...props} offset={{ opened: useSafeAreaInsets().bottom }} />;
+}
+
+/** Android's Back puts the keyboard away and leaves the focus where it was. */
+export function useIsKeyboardUp(): boolean {
+  return useKeyboardState(({ isVisible }) => isVisible);
 }
 
 /** Under a field, for its hint or its error. */

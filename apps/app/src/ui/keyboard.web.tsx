@@ -5,3 +5,6 @@ export {
   ScrollView as FormScrollView,
   View as RisingWithKeyboard,
 } from 'react-native';
+
+/** A page is not told of the keyboard, so the focus is all that there is to go by. */
+export const useIsKeyboardUp = (): boolean => true;

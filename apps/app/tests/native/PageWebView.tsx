@@ -128,13 +128,22 @@ export class NativeView {
     this.bridge.onChange(body);
   };
 
+  /** As a tap in the text does. */
+  readonly takeFocus = (): void => {
+    this.hasCursor = this.hasNativeFocus = true;
+    this.bridge.onTypingPlace('text');
+  };
+
   private get bridge(): Bridge {
     const props = this.link.getProps() as unknown as Bridge;
     return {
       ...props,
-      // Returns nothing, as its type says: `act` would wait for the link's answer.
+      // These return nothing, as their types say: `act` would wait for the link's answer.
       openLink(target) {
         props.openLink(target);
+      },
+      onTypingPlace(place) {
+        props.onTypingPlace(place);
       },
     };
   }
@@ -163,6 +172,7 @@ export class NativeView {
   private run(method: string, ...args: unknown[]): void {
     editorCalls.push([method, ...args]);
     if (method === 'focus' || method === 'run') this.hasCursor = true;
+    if (method === 'blur') this.bridge.onTypingPlace(null);
     if (method === 'receive') void this.bridge.load().then((body) => this.show(body));
     if (method === 'insertAttachments')
       for (const { id, name } of args[0] as Attachment[])
@@ -205,6 +215,7 @@ function NativeWebView({ ref, ...settings }: NativeProps) {
       aria-label={LABELS[bridge.page]}
       value={body}
       onChangeText={view.type}
+      onFocus={view.takeFocus}
       {...{ bridge, view }}
     />
   );

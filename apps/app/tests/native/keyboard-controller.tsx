@@ -30,3 +30,9 @@ export function KeyboardStickyView({ offset, style, ...view }: KeyboardStickyVie
   const translateY = height && (offset?.opened ?? 0) - height;
   return <View {...view} style={[style, { transform: [{ translateY }] }]} />;
 }
+
+export function useKeyboardState<Picked>(pick: (state: { isVisible: boolean }) => Picked): Picked {
+  return pick({
+    isVisible: useSyncExternalStore(keyboardHeight.subscribe, keyboardHeight.get) > 0,
+  });
+}

@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { AppState, DeviceEventEmitter, Modal } from 'react-native';
 import { EMAIL, PASSWORD } from '../../../../tests/support/account';
 import { holdSession } from '../../src/core/hold-session';
+import { keyboardHeight } from '../native/keyboard-controller';
 import type { Bridge } from '../native/PageWebView';
 import { resetViewControllers } from '../native/view-controllers';
 
@@ -116,6 +117,14 @@ export async function startNote(title: string, body: string): Promise<void> {
   await press('New note');
   await type('Title', title);
   await type('Note text', body);
+}
+
+export const KEYBOARD_HEIGHT = 336;
+
+/** Brings up the keyboard, and with it the toolbar. */
+export async function tapInText(): Promise<void> {
+  fireEvent(await screen.findByLabelText('Note text'), 'focus');
+  act(() => keyboardHeight.set(KEYBOARD_HEIGHT));
 }
 
 /** Changes or reads the notes behind the screens' back, as a sync does. */

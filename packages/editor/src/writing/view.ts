@@ -15,6 +15,7 @@ import { liveContent } from './reveal';
 import { pasteAndDrop } from './paste';
 import { pictures } from './picture/index';
 import { tableGrids } from './table/index';
+import { reportTypingPlace } from './typing-place';
 import { historyFor } from './undo-history';
 
 export interface SourceSetup {
@@ -73,6 +74,7 @@ export function createSourceView(parent: HTMLElement, setup: SourceSetup): Edito
       settings.of(configured(setup)),
       EditorView.lineWrapping,
       cursorInView,
+      reportTypingPlace((place) => setup.host.onTypingPlace(place)),
       EditorView.scrollMargins.of(() => ({ bottom: 32 })),
       EditorView.updateListener.of(({ docChanged }) => {
         if (docChanged) setup.onChange();

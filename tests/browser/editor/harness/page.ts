@@ -48,6 +48,7 @@ class Harness {
     onLiveUpdate: () => undefined,
     onCursor: () => undefined,
     onScrolledAway: () => undefined,
+    onTypingPlace: () => undefined,
     onOverview: (overview) => (this.overview = overview),
     openLink: (target) => this.opened.push(target),
     resolve: (target) =>

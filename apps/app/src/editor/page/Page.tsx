@@ -108,7 +108,6 @@ function mountEditor(
   const content = host.isLive ? { liveState: text } : text;
   const editor = createEditor(parent, content, host.options, host, past);
   if (host.heading) editor.reveal(host.heading);
-  if (host.autoFocus) editor.focus('end');
   return Object.assign(editor, {
     preparePrint(title: string) {
       editor.printable(title).then(

@@ -31,6 +31,7 @@ export type DrawingHandle = Omit<Drawing, 'destroy'>;
 
 export const HANDLE_METHODS = [
   'focus',
+  'blur',
   'run',
   'receive',
   'insertAttachments',
@@ -60,8 +61,6 @@ export interface EditorPageProps extends Page<'editor', EditorOptions, EditorHan
   loadPast(): Promise<PastSteps | null>;
   /** A heading to scroll to on opening. */
   heading?: string;
-  /** Opens with the cursor at the end of the text. */
-  autoFocus: boolean;
   onPrintable(result: { html: string } | { failure: string }): void;
 }
 export type SlidesPageProps = Page<'slides', SlidesOptions, SlidesHandle> & SlidesHost;

@@ -5,6 +5,7 @@ export const editor = {
   modes: { edit: 'Edit', split: 'Split', preview: 'Preview' },
   labels: ENGLISH_LABELS,
   toolbar: 'Formatting',
+  hideKeyboard: 'Hide keyboard',
   tools: {
     heading: 'Heading',
     bold: 'Bold',

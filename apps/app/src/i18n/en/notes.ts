@@ -62,6 +62,13 @@ export const list = {
 
 export const note = {
   untitled: 'Untitled',
+  details: {
+    title: 'Details',
+    length: 'Length',
+    created: 'Created',
+    changed: 'Last changed',
+    notebook: 'Notebook',
+  },
   title: 'Title',
   titleFull: 'A title may be up to {{count}} characters.',
   noneOpen: 'No note is open',

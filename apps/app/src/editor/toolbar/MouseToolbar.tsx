@@ -1,0 +1,39 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { size, space } from '../../theme/tokens';
+import { IconButton } from '../../ui/IconButton';
+import { TOOL_GROUPS, type OnTool, type Tool } from './tools';
+import { ToolStrip } from './ToolStrip';
+
+/** Everyone knows their keys, so they give way in a window that is narrower than `ROOM_FOR_ALL`. */
+const DISPENSABLE: Tool[] = ['bold', 'italic', 'undo', 'redo'];
+const ROOM_FOR_ALL = 1160;
+
+/** The tools keep their places, and move closer together until all are in view. */
+export const MouseToolbar = memo(function MouseToolbar({ onTool }: { onTool: OnTool }): ReactNode {
+  const { t } = useTranslation();
+  const leftOut = useWindowDimensions().width < ROOM_FOR_ALL ? DISPENSABLE : [];
+  return (
+    <ToolStrip>
+      {TOOL_GROUPS.flatMap((tools, group) =>
+        tools
+          .filter((tool) => !leftOut.includes(tool))
+          .map((tool, index) => (
+            <IconButton
+              key={tool}
+              icon={tool}
+              label={t(`editor.tools.${tool}`)}
+              onPress={(event) => onTool(tool, event)}
+              style={[styles.tool, index === 0 && group > 0 && styles.apart]}
+            />
+          )),
+      )}
+    </ToolStrip>
+  );
+});
+
+const styles = StyleSheet.create({
+  tool: { flexBasis: size.target, flexShrink: 1, minWidth: 0 },
+  apart: { marginStart: space.sm },
+});
