@@ -59,7 +59,8 @@ export function InviteForm({ id, absorbs }: Props): ReactNode {
         // A second Enter must not vouch for a key.
         onSubmitEditing={isAsking ? undefined : form.submit}
         label={t('sharing.email')}
-        hint={t(member ? 'sharing.isMember' : 'sharing.emailHint')}
+        // The person becomes a member a moment before the invitation has ended.
+        hint={t(member && !form.isBusy ? 'sharing.isMember' : 'sharing.emailHint')}
         inputMode="email"
         {...VERBATIM}
       />
