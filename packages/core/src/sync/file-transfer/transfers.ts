@@ -6,7 +6,8 @@ import { readSettings } from '../../store/settings';
 import { readKeyState, reportIncident, type Keychain } from '../../trust';
 import { setFileProblem } from '../files/file-rows';
 import { FinishedJobs } from '../files/finished';
-import { planTransfers, type Goal, type Job } from '../files/survey';
+import type { Job } from '../files/plan-file';
+import { planTransfers, type Goal } from '../files/survey';
 import type { Http } from '../server/http';
 import type { Session } from '../server/session';
 import { SharedRun } from '../state/shared-run';
@@ -205,7 +206,7 @@ export class Transfers {
         return;
       }
       const isTooLarge =
-        hasCode(error, 'too-large') || (job.isOwed && hasCode(error, 'quota-exceeded'));
+        hasCode(error, 'too-large') || (job.isUnlisted && hasCode(error, 'quota-exceeded'));
       // Another's encryption may be changing, which holds up no file of this account's.
       const isRefused =
         hasCode(error, 'quota-exceeded', 'server-error', 'forbidden') ||

@@ -1,6 +1,6 @@
 import type { Clock, Stop } from '../../model';
 import { sql, type Store } from '../../store';
-import type { Job } from './survey';
+import type { Job } from './plan-file';
 
 const GATHERING_MS = 100;
 

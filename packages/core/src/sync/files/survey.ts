@@ -1,6 +1,6 @@
 import { FILE_FORMS, LIMITS, resourceIdOf, uploadStatesSchema } from '@shn/protocol';
 import type { FileForm, UploadState } from '@shn/protocol';
-import { DAY_MS, idsOf, type SqlValue } from '../../model';
+import { idsOf } from '../../model';
 import { inBatches, setOf, sql, type Sql, type Store } from '../../store';
 import type { Http } from '../server/http';
 import {
@@ -14,27 +14,11 @@ import {
   type FileRow,
 } from './file-rows';
 import { forgetMarks, readFilesMark, recordCheckedMark } from './files-mark';
+import { jobFor, rowChangeFor, surveyFile, type Job } from './plan-file';
 import { UNASKED_FILES } from './strangers';
-import { findUses, IS_IN_USE, type SharedUse } from './uses';
-
-export interface Job {
-  direction: 'up' | 'down';
-  row: FileRow;
-  form: FileForm;
-  remote: UploadState;
-  /** For an upload, the shared notes that are to get the file. They have one owner. */
-  sharedIn: string[];
-  /** That owner's address, if it is someone else. */
-  owner: string | null;
-  /** No note here lists it, so its user can do nothing about it. */
-  isOwed: boolean;
-}
+import { findUses, IS_IN_USE } from './uses';
 
 const FILES_AT_ONCE = LIMITS.batchItems / FILE_FORMS.length;
-/** How long a file may be neither here nor on the server before it counts as missing. */
-const PATIENCE_MS = DAY_MS;
-/** As many ids as fit well in an address. Further notes get the file by further uploads. */
-const NOTES_PER_UPLOAD = 50;
 
 export interface Goal {
   /** The form that the server should hold files in. Null while nothing may leave the device. */
@@ -125,54 +109,15 @@ export async function hasServerLostFiles(store: Store, server: Http): Promise<bo
 }
 
 async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
-  const { wanted: usual, now } = goal;
-  const stateOfFile = await askServer(server, idsOf(rows.map(({ file }) => file)));
-  const uses = await store.read((db) =>
-    findUses(db, idsOf(rows.map(({ file }) => file)), isWantedHere(goal)),
-  );
-
-  const jobs: Job[] = [];
-  const changed: SqlValue[][] = [];
-  for (const row of rows) {
+  const ids = idsOf(rows.map(({ file }) => file));
+  const stateOf = await askServer(server, ids);
+  const uses = await store.read((db) => findUses(db, ids, isWantedHere(goal)));
+  const files = rows.flatMap((row) => {
     const use = uses.get(row.file.id);
-    if (!use) continue;
-    const wanted = usual && use.needsSealing ? 'sealed' : usual;
-    const stateOf = (form: FileForm) => stateOfFile(row.file.id, form);
-    // Either form will do for a download: the hash in the note vouches for it.
-    const owned = [wanted ?? 'sealed', ...FILE_FORMS].find((form) => stateOf(form).complete);
-    const lent = owned
-      ? undefined
-      : FILE_FORMS.find((form) => stateOf(form).borrowedBytes !== undefined);
-    const served = FILE_FORMS.flatMap((form) => stateOf(form).sharedIn ?? []);
-    const lacking = use.shared.filter(({ noteId }) => !served.includes(noteId));
-    const ready = wanted ? lacking.filter(({ isReady }) => isReady) : [];
-    const needsOwnCopy = !!wanted && !use.mayBorrow && owned !== wanted;
-    const job = { row, isOwed: !use.isListed, sharedIn: [], owner: null };
+    return use ? surveyFile(row, use, (form) => stateOf(row.file.id, form), goal.wanted) : [];
+  });
 
-    if (!row.isLocal) {
-      const form = owned ?? lent;
-      if (form && (use.isWantedHere || needsOwnCopy || ready.length > 0))
-        jobs.push({ ...job, direction: 'down', form, remote: stateOf(form) });
-    } else if (wanted && (needsOwnCopy || ready.length > 0)) {
-      const { form = wanted, ...recipients } = chooseRecipients(ready, needsOwnCopy);
-      jobs.push({ ...job, ...recipients, direction: 'up', form, remote: stateOf(form) });
-    }
-    const onServer = owned ?? (lent ? 'borrowed' : 'absent');
-    const absentSince = onServer === 'absent' && !row.isLocal ? (row.absentSince ?? now) : null;
-    const isOverdue =
-      absentSince && Math.abs(Date.parse(now) - Date.parse(absentSince)) > PATIENCE_MS;
-    const problem = isOverdue ? 'missing' : null;
-    // Doubts that have come up since the row was read are left standing.
-    const doubtChange = lacking.length > 0 ? Number(row.doubts === 0) : -row.doubts;
-    if (
-      row.problem !== problem ||
-      row.onServer !== onServer ||
-      row.absentSince !== absentSince ||
-      doubtChange
-    )
-      changed.push([row.file.id, onServer, absentSince, problem, doubtChange]);
-  }
-
+  const changed = files.map((file) => rowChangeFor(file, goal.now)).filter((it) => it !== null);
   if (changed.length > 0) {
     await store.write(async (tx) => {
       await tx.runBulk(
@@ -184,19 +129,5 @@ async function survey(store: Store, server: Http, rows: FileRow[], goal: Goal) {
       tx.announce('files');
     });
   }
-  return jobs;
-}
-
-/** One upload serves the notes of one owner, whose encryption decides its form. The account itself comes first. */
-function chooseRecipients(
-  uses: SharedUse[],
-  needsOwnCopy: boolean,
-): Pick<Job, 'sharedIn' | 'owner'> & { form?: FileForm } {
-  const ownerOf = ({ access }: SharedUse) =>
-    access.role === 'owner' ? null : (access.roster?.owner.email ?? null);
-  const first = needsOwnCopy ? undefined : (uses.find((use) => !ownerOf(use)) ?? uses[0]);
-  const owner = first ? ownerOf(first) : null;
-  const sharedIn = uses.filter((use) => ownerOf(use) === owner).map(({ noteId }) => noteId);
-  const form = first?.access.roster?.seal ? 'sealed' : 'plain';
-  return { owner, sharedIn: sharedIn.slice(0, NOTES_PER_UPLOAD), form: owner ? form : undefined };
+  return files.flatMap((file) => jobFor(file) ?? []);
 }

@@ -11,9 +11,10 @@ import { validated } from '../server/http';
 import { advanceCursor, checkAnswerIsCurrent, readCursor } from '../state/cursor';
 import { recordLost } from '../state/lost-access';
 import { takeInNames } from '../state/names';
-import { takeInInvitations, takeInUnanswered } from '../state/invitations';
+import { takeInInvitations, unansweredShares } from '../state/invitations';
 import { takeInLinks } from '../state/public-links';
-import { takeInShutNotes } from '../state/shut-notes';
+import { takeInList } from '../state/server-lists';
+import { shutNotes } from '../state/shut-notes';
 import type { SyncRun } from '../state/sync-run';
 import { findOutlines, OutlineInDoubt } from './outlines';
 import { takeIn } from './take-in';
@@ -67,10 +68,10 @@ export async function pull(run: SyncRun): Promise<Date> {
       }
     }
     if (!page.hasMore) {
-      await takeInShutNotes(store, page.shut);
+      await takeInList(store, shutNotes, page.shut);
       await takeInFilesMark(store, page.filesMark);
       await takeInInvitations(store, page.invitations, keys);
-      await takeInUnanswered(store, page.unanswered);
+      await takeInList(store, unansweredShares, page.unanswered);
       await markEpochsSpent(store);
       await settleAudiences(store, page.cursor !== start);
       return new Date(page.serverTime);

@@ -65,11 +65,3 @@ async function open(store: Store, invitation: WireInvitation, keys: Keys): Promi
 
 /** The shares of this account's notebooks that their members have yet to accept. */
 export const unansweredShares = new DeviceValue<string[]>('unansweredShares');
-
-export async function takeInUnanswered(store: Store, shareIds: string[] = []): Promise<void> {
-  if (dequal(shareIds, (await store.get(unansweredShares)) ?? [])) return;
-  await store.write(async (tx) => {
-    await unansweredShares.set(tx, shareIds);
-    tx.announce('sync');
-  });
-}

@@ -1,9 +1,7 @@
 // A restored server shuts a note's links and shares until its owner's device has sent what it knows.
 // Members keep such a note meanwhile, and their edits wait.
 import { LIMITS } from '@shn/protocol';
-import { dequal } from 'dequal';
 import { ALL_ITEMS, among, anyOf, DeviceValue, except, inBatches, sql } from '../../store';
-import type { Store } from '../../store';
 import { PENDING_ITEMS } from '../../store/outbox';
 import {
   BORROWED_ITEMS,
@@ -15,19 +13,11 @@ import {
 import { NOTES_WITH_LINKS_TO_END } from './public-links';
 import type { SyncRun } from './sync-run';
 
-const shutNotes = new DeviceValue<string[]>('shutNotes');
+export const shutNotes = new DeviceValue<string[]>('shutNotes');
 const SHUT_NOTES = sql`(SELECT value AS id FROM json_each(${shutNotes.json}))`;
 
 /** Other people's items that are shut, or in a notebook that is. */
 export const AWAITING_OWNERS = among(withContents(SHUT_NOTES), BORROWED_ITEMS);
-
-export async function takeInShutNotes(store: Store, ids: string[] = []): Promise<void> {
-  if (dequal(ids, (await store.get(shutNotes)) ?? [])) return;
-  await store.write(async (tx) => {
-    await shutNotes.set(tx, ids);
-    tx.announce('sync');
-  });
-}
 
 /** Opens this account's notes about which the device has nothing left to tell the server. */
 export async function reopenShutNotes({ store, server }: SyncRun): Promise<boolean> {
