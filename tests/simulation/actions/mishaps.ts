@@ -24,7 +24,9 @@ export function unreliable(world: World, device: Device): Interceptor {
     if (other && random.chance(50)) await addLine(world, other);
     await other
       ?.sync()
-      .catch((error: unknown) => assert(hasCode(error, 'quota-exceeded'), error as Error));
+      .catch((error: unknown) =>
+        assert(hasCode(error, 'quota-exceeded', 'owner-quota-exceeded'), error as Error),
+      );
   };
   const answerAfter =
     (work: () => Promise<unknown>): Interceptor =>
