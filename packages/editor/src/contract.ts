@@ -29,6 +29,8 @@ export interface EditorOptions extends ContentOptions {
   /** Markdown as typed, in a fixed-width font, with nothing rendered in place. */
   plainSource: boolean;
   spellCheck: boolean;
+  /** Ticked items are shown below their list, and not in their places. The text is the same. */
+  foldsTicked?: boolean;
   /** The text column's greatest width and the space beside it, so the app can line its title up. */
   measure: number;
   gutter: number;
@@ -134,6 +136,8 @@ export interface EditorHost extends ContentHost, LiveHost {
   createNote(title: string): Promise<void>;
   /** Stores a pasted or dropped file. A host that cannot tells the user why, and answers null. */
   attachFile(file: File): Promise<Attachment | null>;
+  /** The user has chosen another value for `foldsTicked`. */
+  setFoldsTicked(foldsTicked: boolean): void;
   /** Open the canvas on `svg`, and hand what it saves to `Editor.replaceAttachment`. */
   editDrawing(drawing: { id: string; svg: string }): void;
   /** Open the viewer on this, over the whole screen. */
@@ -152,6 +156,10 @@ export type EditorCommand =
   | 'quote'
   | 'indent'
   | 'outdent'
+  | 'moveItemUp'
+  | 'moveItemDown'
+  | 'uncheckAll'
+  | 'clearTicked'
   | 'table'
   | 'code'
   | 'formula'

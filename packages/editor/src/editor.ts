@@ -21,6 +21,7 @@ import { applyAppearance, mountSurface } from './ui/surface';
 import { insertAttachments, replaceAttachment } from './writing/attachments';
 import { commandsFor } from './writing/commands/index';
 import { tickTask } from './writing/commands/task';
+import { unfoldAround } from './writing/folding/folds';
 import { bodySync, offerBody } from './writing/offers';
 import { createSourceView, reconfigure, type SourceSetup } from './writing/view';
 
@@ -142,7 +143,9 @@ export function createEditor(
       typeof place === 'number'
         ? Math.min(place, view.state.doc.length)
         : sectionOf(currentNote(), place)[0]?.from;
-    if (position !== undefined) scrolling.scrollTo(sideOf(options.mode), position);
+    if (position === undefined) return;
+    unfoldAround(view, position);
+    scrolling.scrollTo(sideOf(options.mode), position);
   }
 
   function openLink(target: LinkTarget): void {

@@ -1,6 +1,8 @@
 import { CONTENT_STYLES } from './content/styles';
 import { PDF_CARD_STYLES } from './pdf/card';
 import { MENU_STYLES } from './ui/menu';
+import { CHECKLIST_STYLES } from './writing/checklist/styles';
+import { FOLDING_STYLES } from './writing/folding/styles';
 
 const LAYOUT = `
 .shn-editor { container-type: inline-size; }
@@ -57,7 +59,7 @@ const SOURCE = `
 .cm-callout-type::first-letter { text-transform: uppercase; }
 .cm-line.cm-quote { --inside: 0.9em; border-inline-start: 3px solid var(--line); color: var(--muted); }
 .cm-rule { background: linear-gradient(var(--line), var(--line)) center / 100% 1px no-repeat; }
-.cm-item { --hang: calc(var(--depth) * 1.6em); text-indent: calc(-1 * var(--hang)); }
+.cm-item { --hang: calc(var(--depth) * 1.6em + var(--lead, 0em)); text-indent: calc(-1 * var(--hang)); }
 .cm-item * { text-indent: 0; }
 .cm-list-mark { display: inline-block; box-sizing: border-box; min-width: var(--hang); color: var(--muted); text-align: end; white-space: pre; }
 .cm-bullet { padding-inline-end: 0.85em; }
@@ -124,4 +126,5 @@ const scoped = (rules: string) => rules.replace(/^(?=\.)/gm, '.shn-editor ');
 export const EDITOR_STYLES =
   CONTENT_STYLES +
   LAYOUT +
-  scoped(SOURCE + GRIDS + PICTURES + PANELS + MENU_STYLES + PDF_CARD_STYLES);
+  scoped(SOURCE + GRIDS + PICTURES + PANELS + MENU_STYLES + PDF_CARD_STYLES) +
+  scoped(CHECKLIST_STYLES + FOLDING_STYLES);

@@ -25,6 +25,7 @@ const NO_NOTE = {
   onScrolledAway: ignore,
   onTypingPlace: ignore,
   openLink: ignore,
+  setFoldsTicked: ignore,
   editDrawing: ignore,
   view: ignore,
 };

@@ -57,7 +57,7 @@ export function NoteEditor({
   onScrolledAway,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { notes, attachments } = useCore();
+  const { notes, attachments, settings } = useCore();
   const { attemptAlways } = useAttempt();
   const attaching = useAttach();
   const [drawing, setDrawing] = useDrawing(note.id, !isReadOnly(note));
@@ -122,6 +122,7 @@ export function NoteEditor({
               if (firstFocusOf(note, draft, place) === 'body') editor.current?.focus('end');
             }}
             attach={(file) => fileLinks.watch(attaching.store(file))}
+            setFoldsTicked={(foldsTicked) => attemptAlways(() => settings.update({ foldsTicked }))}
             editDrawing={({ id, svg }) => setDrawing({ svg, replaces: id })}
             view={view}
             onPrintable={(result) =>

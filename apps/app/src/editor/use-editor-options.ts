@@ -24,13 +24,14 @@ export function useContentOptions(): ContentOptions {
 }
 
 export function useEditorOptions(mode: EditorMode, readOnly: boolean): EditorOptions {
-  const { plainSource, spellCheck } = useSettings();
+  const { plainSource, spellCheck, foldsTicked } = useSettings();
   return {
     ...useContentOptions(),
     mode,
     readOnly,
     plainSource,
     spellCheck,
+    foldsTicked,
     measure: size.measure,
     gutter: useGutter(),
   };

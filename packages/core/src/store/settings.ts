@@ -21,6 +21,8 @@ const settingsSchema = z.looseObject({
   sort: z.enum(NOTE_SORTS).default('updated'),
   editorMode: z.enum(['edit', 'preview', 'split']).default('edit'),
   plainSource: z.boolean().default(false),
+  /** Show a checklist's ticked items below it. */
+  foldsTicked: z.boolean().default(false),
   spellCheck: z.boolean().default(true),
   /** Merge edits to different lines of a note, where otherwise there would be a conflict copy. */
   mergeEdits: z.boolean().default(false),

@@ -9,16 +9,29 @@ export interface MenuItem {
 }
 
 export const MENU_STYLES = `
-.shn-menu { position: absolute; bottom: calc(100% + 4px); display: flex; flex-direction: column; box-sizing: border-box; width: max-content; min-width: 180px; max-width: calc(100% - 16px); padding: 4px; overflow-y: auto; border: 1px solid var(--line); border-radius: 10px; background: var(--page); box-shadow: 0 8px 24px rgb(0 0 0 / 0.14); }
+.shn-menu { position: absolute; z-index: 2; display: flex; flex-direction: column; box-sizing: border-box; width: max-content; min-width: 180px; max-width: calc(100% - 16px); max-height: calc(100% - 16px); padding: 4px; overflow-y: auto; border: 1px solid var(--line); border-radius: 10px; background: var(--page); box-shadow: 0 8px 24px rgb(0 0 0 / 0.14); font-size: 0.88em; }
 .shn-menu > .shn-button { justify-content: start; border-radius: 7px; color: var(--text); font-weight: 400; text-align: start; }
 .shn-menu > .shn-button.shn-danger { color: var(--danger); }
 `;
 
 const MARGIN = 8;
 
+/** Below `button`, unless it lacks the room there and has more above. */
+function place(menu: HTMLElement, button: HTMLElement, bounds: HTMLElement): void {
+  const [own, outer] = [button.getBoundingClientRect(), bounds.getBoundingClientRect()];
+  const [above, below] = [own.top - outer.top - MARGIN, outer.bottom - own.bottom - MARGIN];
+  const isAbove = menu.offsetHeight > below && above > below;
+  // Where neither side has the room, it covers the button.
+  const top = isAbove ? own.top - menu.offsetHeight - MARGIN / 2 : own.bottom + MARGIN / 2;
+  const within = (wanted: number, room: number) =>
+    `${Math.max(MARGIN, Math.min(wanted, room - MARGIN))}px`;
+  menu.style.top = within(top - outer.top, outer.height - menu.offsetHeight);
+  menu.style.left = within(own.left - outer.left, outer.width - menu.offsetWidth);
+}
+
 /**
- * Opens a menu above `button`, within `bounds`, and answers with what closes it. The button's parent
- * must be positioned. Only a key moves the focus into it, so a phone's keyboard stays up.
+ * Opens a menu beside `button`, within `bounds`, which must be positioned, and answers with what
+ * closes it. Only a key moves the focus into it, so a phone's keyboard stays up.
  */
 function openMenu(button: HTMLElement, items: MenuItem[], bounds: HTMLElement): () => void {
   const listening = new AbortController();
@@ -63,11 +76,10 @@ function openMenu(button: HTMLElement, items: MenuItem[], bounds: HTMLElement): 
     options,
   );
 
-  button.after(menu);
+  menu.addEventListener('mousedown', (event) => event.preventDefault());
+  bounds.append(menu);
   button.ariaExpanded = 'true';
-  const room = button.getBoundingClientRect().top - bounds.getBoundingClientRect().top;
-  menu.style.maxHeight = `${room - MARGIN}px`;
-  menu.style.left = `${Math.max(MARGIN, Math.min(button.offsetLeft, bounds.clientWidth - menu.offsetWidth - MARGIN))}px`;
+  place(menu, button, bounds);
   if (document.activeElement === button) enabled[0]?.focus();
   return close;
 }

@@ -4,6 +4,7 @@ import { ensureSyntaxTree, LanguageSupport, syntaxTree } from '@codemirror/langu
 import type { EditorState } from '@codemirror/state';
 import type { SyntaxNode, Tree } from '@lezer/common';
 import {
+  type BlockParser,
   GFM,
   type InlineContext,
   type InlineParser,
@@ -87,6 +88,28 @@ const plainWords: InlineParser = {
   },
 };
 
+const STARTS_WITH_BOX = new RegExp(`^${syntax.TASK_BOX.source}[ \\t]`);
+
+/** Takes the place of GFM's parser of that name, which knows only `[ ]` and `[x]`. */
+const taskWithState: BlockParser = {
+  name: 'TaskList',
+  leaf(context, { content }) {
+    if (!STARTS_WITH_BOX.test(content) || context.parentType().name !== 'ListItem') return null;
+    return {
+      nextLine: () => false,
+      finish(_, leaf) {
+        const [from, boxEnd] = [leaf.start, leaf.start + '[ ]'.length];
+        const task = context.elt('Task', from, from + leaf.content.length, [
+          context.elt('TaskMarker', from, boxEnd),
+          ...context.parser.parseInline(leaf.content.slice(boxEnd - from), boxEnd),
+        ]);
+        context.addLeafElement(leaf, task);
+        return true;
+      },
+    };
+  },
+};
+
 const textOf = (line: Line) => line.text.slice(line.pos).trimEnd();
 const opensFormula = (line: Line) => /^\$\$(?:[^$]*|[^$]+\$\$)$/.test(textOf(line));
 
@@ -125,6 +148,7 @@ const noteSyntax: MarkdownConfig = {
     ),
   ],
   parseBlock: [
+    taskWithState,
     {
       name: 'FormulaBlock',
       endLeaf: (context, line) => (context.depth === 1 || line.pos === 0) && opensFormula(line),

@@ -3,13 +3,16 @@ import { dropCursor, EditorView, placeholder } from '@codemirror/view';
 import type { ContentContext } from '../content/content';
 import type { EditorHost, EditorOptions, LinkTarget } from '../contract';
 import type { PastSteps } from '../trail';
+import { checklists } from './checklist/index';
 import { shortcuts } from './commands/index';
 import { noteCompletion } from './completion';
 import { compositionQueue } from './composition';
 import { cursorInView } from './cursor-in-view';
 import { findAndReplace } from './find';
+import { folding } from './folding/index';
 import { footBarKey } from './foot-bar';
 import { noteLanguage } from './language';
+import { foldsTicked } from './list-items';
 import { liveMarkdown } from './live/index';
 import { liveContent } from './reveal';
 import { pasteAndDrop } from './paste';
@@ -48,7 +51,9 @@ function configured(setup: SourceSetup): Extension {
     placeholder(readOnly ? '' : labels.placeholder),
     shortcuts(labels),
     // Beside its preview, the source keeps its marks.
-    mode === 'edit' && !plainSource ? liveContent.of(setup.context()) : [],
+    mode === 'edit' && !plainSource
+      ? [liveContent.of(setup.context()), foldsTicked.of(!!setup.options().foldsTicked)]
+      : [],
   ];
 }
 
@@ -67,6 +72,8 @@ export function createSourceView(parent: HTMLElement, setup: SourceSetup): Edito
       liveMarkdown((target) => setup.openLink(target)),
       tableGrids(labels),
       pictures(labels, (target) => setup.openLink(target)),
+      folding,
+      checklists((isOn) => setup.host.setFoldsTicked(isOn)),
       footBarKey,
       findAndReplace(labels),
       pasteAndDrop(parent, setup.host, labels),

@@ -63,7 +63,7 @@ const UNSPACED = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}`;
 const LETTERS = String.raw`(?:(?![${UNSPACED}])[\p{L}\p{M}\p{N}])+`;
 const WORD = new RegExp(`[${UNSPACED}]|${LETTERS}(?:['’.-]${LETTERS})*`, 'gu');
 const NOT_PROSE =
-  /\]\([^()\n]*\)|<\/?[a-z][^<>\n]*>|^[ \t>]*(?:(?:[-*+] \[[xX]\]|\d+[.)]) |```.*)/gm;
+  /\]\([^()\n]*\)|<\/?[a-z][^<>\n]*>|^[ \t>]*(?:(?:[-*+] \[[xX/-]\]|\d+[.)]) |```.*)/gm;
 
 /** Each Chinese or Japanese character counts as one word. Marks and addresses do not count. */
 export function countWords({ kind, source }: Block): number {

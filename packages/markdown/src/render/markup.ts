@@ -2,11 +2,18 @@ import { type MarkedExtension, type Parser, Renderer, type RendererExtension } f
 import type { Definitions } from '../parse/note';
 import type { NoteTokens } from '../syntax/extensions';
 import { MARKDOWN_LIMITS } from '../syntax/limits';
-import { calloutHue, slugOf } from '../syntax/patterns';
+import { calloutHue, slugOf, taskStateOf } from '../syntax/patterns';
 import { percentDecoded } from '../text/percent';
 import { snippetOf } from '../text/snippet';
 import { highlightCode } from './code';
 import { escapeHtml } from './escape';
+
+const BOX_ATTRIBUTES = {
+  open: '',
+  done: ' checked',
+  started: ' data-state="started"',
+  cancelled: ' data-state="cancelled"',
+};
 
 function rendererOf<Type extends keyof NoteTokens>(
   name: Type,
@@ -86,8 +93,9 @@ export function markupFor({ footnotes, anchors }: Definitions): MarkedExtension 
           !!width && `<img src="${escapeHtml(href)}" alt="${escapeHtml(name)}" width="${width}">`
         );
       },
-      checkbox: ({ checked }) =>
-        `<input type="checkbox" data-task="${tasks++}"${checked ? ' checked' : ''} disabled>`,
+      checkbox({ raw }) {
+        return `<input type="checkbox" data-task="${tasks++}"${BOX_ATTRIBUTES[taskStateOf(raw)]} disabled>`;
+      },
       listitem({ task, tokens }) {
         return task && `<li class="task">${this.parser.parse(tokens)}</li>\n`;
       },

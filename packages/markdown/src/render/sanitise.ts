@@ -8,7 +8,7 @@ const TAGS: Record<string, string[]> = {
   a: ['data-title', 'data-heading', 'data-embed'],
   details: ['open'],
   img: ['alt', 'width', 'height'],
-  input: ['checked', 'disabled', 'data-task'],
+  input: ['checked', 'disabled', 'data-task', 'data-state'],
   ol: ['start'],
   td: ['colspan', 'rowspan'],
   th: ['colspan', 'rowspan'],

@@ -73,10 +73,13 @@ th, td { min-width: 3em; height: 1.6em; padding: 0.35em 0.75em; border: 1px soli
 th { background: var(--inset); font-weight: 600; }
 th:not([align]) { text-align: start; }
 .task { list-style: none; }
-.task:has(> :checked), .task > p:has(> :checked) { color: var(--muted); }
+.task:has(> :checked, > [data-state=cancelled]), .task > p:has(> :checked, > [data-state=cancelled]) { color: var(--muted); }
 .task > ul, .task > ol { color: var(--text); }
 input { position: relative; box-sizing: border-box; width: 1.1em; height: 1.1em; margin: 0; margin-inline: -1.6em 0.5em; border: 1.5px solid var(--muted); border-radius: 0.3em; font: inherit; vertical-align: -0.18em; appearance: none; }
 input:checked { border-color: var(--accent); background: var(--accent); }
+input[data-state=started] { border-color: var(--accent); background: linear-gradient(135deg, var(--accent) 50%, transparent 50%); }
+input[data-state=cancelled] { background: linear-gradient(var(--muted), var(--muted)) center / 60% 1.5px no-repeat; }
+.task:has(> [data-state=cancelled]):not(:has(li)), .task > p:has(> [data-state=cancelled]) { text-decoration: line-through; }
 .callout { padding: 0.7em 1em; border-radius: 0.55em; background: color-mix(in srgb, var(--hue) 9%, var(--page)); }
 .callout-title { color: var(--hue); font-weight: 600; }
 .callout > :last-child, blockquote > :last-child, .footnote p:last-child { margin-bottom: 0; }

@@ -1,5 +1,6 @@
-import { Lexer, type Token, type TokensList } from 'marked';
+import { Lexer, type MarkedOptions, type Token, type TokensList } from 'marked';
 import { MARKDOWN_LIMITS } from './limits';
+import { readTaskStates } from './task-states';
 import { matchesIn } from '../text/matches';
 
 const { nesting, marksPerParagraph } = MARKDOWN_LIMITS;
@@ -8,6 +9,11 @@ const MARK = /[*_~`<[@$]/g;
 /** Reads any text on a bounded stack, and in time that grows in step with its length. */
 export class BoundedLexer extends Lexer {
   private depth = 0;
+
+  constructor(options: MarkedOptions) {
+    super(options);
+    if (this.options.tokenizer) readTaskStates(this.options.tokenizer);
+  }
 
   override blockTokens(source: string, tokens?: TokensList, isClipped?: boolean): TokensList;
   override blockTokens(source: string, tokens?: Token[], isClipped?: boolean): Token[];

@@ -11,6 +11,7 @@ export const COMMENT = /^%%(?:[^%\n]|%(?!%)|\n(?![ \t]*\n)){1,5000}%%(?![\w%])/;
 export const FOOTNOTE_REFERENCE = /^\[\^(?<label>[^\s[\]]+)\]/;
 export const WIKI_LINK =
   /^(?<embed>!?)\[\[(?![\s|\]])(?<title>[^[\]|#\n]*?)(?:#(?<heading>[^[\]|\n]*?))?(?:\\?\|(?<label>[^[\]\n]*))?\]\](?!\()/;
+export const TASK_BOX = /\[[ xX/-]\]/;
 /** A block runs in the direction of its first letter. */
 export const RIGHT_TO_LEFT =
   /^(?:\P{L}|\[x\])*[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Syriac}\p{sc=Thaana}\p{sc=Nko}]/u;
@@ -40,6 +41,16 @@ export function matchCjkEmphasis(text: string, before: string): RegExpExecArray 
 /** Formulas, highlights and comments never open in the middle of a word: `US$5`, `x==1`. */
 export function mayOpenAfter(character: string): boolean {
   return !/[A-Za-z\d=$]/.test(character);
+}
+
+/** What stands between a task's brackets. */
+export const TASK_MARKS = { open: ' ', done: 'x', started: '/', cancelled: '-' } as const;
+export type TaskState = keyof typeof TASK_MARKS;
+
+/** Of a text that starts with a task's box. */
+export function taskStateOf(box: string): TaskState {
+  const states = Object.keys(TASK_MARKS) as TaskState[];
+  return states.find((state) => TASK_MARKS[state] === box[1]?.toLowerCase()) ?? 'open';
 }
 
 const CALLOUT_TYPES = {

@@ -70,6 +70,7 @@ class Harness {
       return Promise.resolve();
     },
     attachFile: (file) => this.storing.then(() => this.store(file)),
+    setFoldsTicked: (foldsTicked) => this.configure({ foldsTicked }),
     editDrawing: ({ id, svg }) => this.draw(svg, id),
     view: (viewed) => this.view(viewed),
   };

@@ -96,6 +96,8 @@ export function insertBlock(open: string, sample: string, close: string): Edit {
       : inSequence(state, lineAfterBlock(state, state.selection.main.to), insert);
 }
 
+export const insertDiagram = insertBlock('```mermaid\n', 'flowchart LR\n  A --> B', '\n```');
+
 /** Enter on the empty last line of code, a formula or a diagram goes on after it. */
 export const leaveBlock: Edit = (state) => {
   const { head, empty } = state.selection.main;

@@ -1,22 +1,32 @@
 import { isolateHistory } from '@codemirror/commands';
 import type { EditorState, TransactionSpec } from '@codemirror/state';
-import type { Command } from '@codemirror/view';
+import type { Command, EditorView } from '@codemirror/view';
 
 export type Edit = (state: EditorState) => TransactionSpec | undefined;
 
-/** A command from the edit that it makes, if any. Each is one step for Undo. */
-export function editCommand(edit: Edit): Command {
-  return (view) => {
-    const spec = view.state.readOnly ? undefined : edit(view.state);
-    if (spec)
-      view.dispatch(spec, {
-        userEvent: 'input',
-        scrollIntoView: true,
-        filter: false,
-        annotations: isolateHistory.of('full'),
-      });
-    return !!spec;
-  };
+/** Its `edit` can also be made as a part of a larger step. */
+export type EditCommand = Command & { edit: Edit };
+
+/** Makes the edit, if any, as one step for Undo. For a control, which may be far from the cursor. */
+export function makeEdit(
+  view: Pick<EditorView, 'state' | 'dispatch'>,
+  edit: Edit,
+  scrollIntoView = false,
+): boolean {
+  const spec = view.state.readOnly ? undefined : edit(view.state);
+  if (spec)
+    view.dispatch(spec, {
+      userEvent: 'input',
+      scrollIntoView,
+      filter: false,
+      annotations: isolateHistory.of('full'),
+    });
+  return !!spec;
+}
+
+/** A command from the edit that it makes at the cursor. */
+export function editCommand(edit: Edit): EditCommand {
+  return Object.assign((view: EditorView) => makeEdit(view, edit, true), { edit });
 }
 
 /** The line ends to put before and after a block at this range, so that it stands alone. */

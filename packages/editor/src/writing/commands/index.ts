@@ -7,17 +7,17 @@ import {
   redo,
   undo,
 } from '@codemirror/commands';
-import { deleteMarkupBackward } from '@codemirror/lang-markdown';
 import { findNext, findPrevious, closeSearchPanel, openSearchPanel } from '@codemirror/search';
 import type { Extension } from '@codemirror/state';
 import { type Command, keymap } from '@codemirror/view';
 import { EDITOR_SHORTCUTS, type EditorCommand, type EditorLabels } from '../../contract';
 import { enclosing, isInCode } from '../language';
-import { insertBlock, leaveBlock, sealedBlockAt } from './blocks';
+import { insertDiagram, leaveBlock, sealedBlockAt } from './blocks';
+import { continueMarkup, deleteMarkup } from './continuing';
 import { editCommand } from './edit';
+import { stepItem } from './move-item';
 import { inlineOrBlock, insertLink, insertNoteLink, leaveMarks, toggleMark } from './inline';
 import {
-  continueMarkup,
   cycleHeading,
   endQuote,
   indentItems,
@@ -27,6 +27,7 @@ import {
   toggleQuote,
   toggleTask,
 } from './lines';
+import { atCursor, clearTicked, tickItem, uncheckAll } from './task';
 import { continueTable, insertTable, moveInTable } from './table';
 
 /** Outside code, tables and lists, Tab is left to move the focus. */
@@ -58,10 +59,14 @@ export function commandsFor(labels: EditorLabels): Record<EditorCommand, Command
     quote: toggleQuote,
     indent: tab(indentMore, moveInTable(1), indentItems),
     outdent: tab(indentLess, moveInTable(-1), outdentItems),
+    moveItemUp: editCommand(atCursor(stepItem(-1))),
+    moveItemDown: editCommand(atCursor(stepItem(1))),
+    uncheckAll: editCommand(atCursor(uncheckAll)),
+    clearTicked: editCommand(atCursor(clearTicked)),
     table: insertTable(labels.tableColumn),
     code: inlineOrBlock('`', 'InlineCode', '```'),
     formula: inlineOrBlock('$', 'Formula', '$$'),
-    diagram: editCommand(insertBlock('```mermaid\n', 'flowchart LR\n  A --> B', '\n```')),
+    diagram: editCommand(insertDiagram),
     link: insertLink,
     noteLink: (view) => insertNoteLink(view) && startCompletion(view),
     undo,
@@ -78,7 +83,10 @@ export function shortcuts(labels: EditorLabels): Extension {
     ...[leaveMarks, continueTable, editCommand(leaveBlock), endQuote, continueMarkup].map(
       (run) => ({ key: 'Enter', run }),
     ),
-    { key: 'Backspace', run: deleteMarkupBackward },
+    { key: 'Backspace', run: deleteMarkup },
+    { key: 'Alt-ArrowUp', run: commands.moveItemUp },
+    { key: 'Alt-ArrowDown', run: commands.moveItemDown },
+    { key: 'Mod-Enter', run: editCommand(atCursor(tickItem)) },
     { key: 'Mod-f', run: commands.find, scope },
     { key: 'Mod-g', run: findNext, shift: findPrevious, scope, preventDefault: true },
     { key: 'Escape', run: closeSearchPanel, scope },

@@ -4,7 +4,7 @@ import { enclosing } from '../language';
 import type { Span } from '../span';
 import { cellAt } from '../cells';
 import { insertBlock, sealedBlockAt } from './blocks';
-import { type Edit, editCommand, inSequence } from './edit';
+import { type Edit, type EditCommand, editCommand, inSequence } from './edit';
 import { atomAround, inText, runsIn, textStart } from './spans';
 
 const MARKED_NODES = [
@@ -136,7 +136,7 @@ export function toggleMark(mark: string, nodeName: string): Command {
 }
 
 /** Inline within a line of text or a cell; a block on an empty line or around several. */
-export function inlineOrBlock(mark: string, nodeName: string, fence: string): Command {
+export function inlineOrBlock(mark: string, nodeName: string, fence: string): EditCommand {
   return editCommand((state) => {
     const { from, to } = state.selection.main;
     const line = state.doc.lineAt(from);
@@ -148,7 +148,7 @@ export function inlineOrBlock(mark: string, nodeName: string, fence: string): Co
 }
 
 /** Makes a link of the selection's first run. Links do not nest, so in one it starts another after it. */
-function linking(make: (text: string) => [beforeCursor: string, afterCursor: string]): Command {
+function linking(make: (text: string) => [beforeCursor: string, afterCursor: string]): EditCommand {
   const edit: Edit = (state) => {
     const { main } = state.selection;
     const [run = main] = runsIn(state, main);
@@ -168,4 +168,5 @@ export const insertLink = linking((text) => {
   return [`[${text}](`, ')'];
 });
 
+export const insertEmbed = linking((text) => [`![[${text}`, ']]']);
 export const insertNoteLink = linking((text) => [`[[${text}`, ']]']);

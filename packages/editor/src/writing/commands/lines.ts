@@ -1,12 +1,11 @@
-import { insertNewlineContinueMarkupCommand } from '@codemirror/lang-markdown';
 import type { ChangeSpec, EditorState, Line, TransactionSpec } from '@codemirror/state';
-import type { Command, EditorView } from '@codemirror/view';
+import type { Command } from '@codemirror/view';
 import type { SyntaxNode } from '@lezer/common';
 import { enclosing, frontMatterEnd } from '../language';
 import { outsideSealed, sealedBlockAt } from './blocks';
-import { editCommand } from './edit';
+import { type Edit, type EditCommand, editCommand } from './edit';
 
-const PREFIX = /^(?<lead>[ \t>]*)(?<mark>#{1,6} |(?:[-*+]|\d+[.)]) (?:\[[ xX]\] )?)?/;
+const PREFIX = /^(?<lead>[ \t>]*)(?<mark>#{1,6} |(?:[-*+]|\d+[.)]) (?:\[[ xX/-]\] )?)?/;
 
 function selectedLines({ doc, selection: { main } }: EditorState): Line[] {
   const [first, last] = [
@@ -30,7 +29,7 @@ function gapBeforeTable(state: EditorState, position: number): ChangeSpec[] {
 }
 
 /** Gives each selected line the mark that `next` picks, knowing the marks of them all. */
-function setMarks(next: (marks: string[], index: number) => string): Command {
+function setMarks(next: (marks: string[], index: number) => string): EditCommand {
   return editCommand(
     outsideSealed((state) => {
       const all = selectedLines(state);
@@ -55,6 +54,9 @@ function setMarks(next: (marks: string[], index: number) => string): Command {
     }),
   );
 }
+
+/** Unlike the toggles, it never takes the mark away. */
+export const markLines = (mark: string): Edit => setMarks(() => mark).edit;
 
 function toggleMarks(pattern: RegExp, markAt: (index: number) => string): Command {
   return setMarks((marks, index) => {
@@ -108,7 +110,7 @@ export const endQuote = editCommand((state) => {
 });
 
 /** Moves list items, with all that is under them, below the item before or out of their parent. */
-function shiftItems(isInward: boolean): Command {
+function shiftItems(isInward: boolean): EditCommand {
   return editCommand((state) => {
     const { doc } = state;
     const lines = selectedLines(state);
@@ -157,17 +159,3 @@ function shiftItems(isInward: boolean): Command {
 
 export const indentItems = shiftItems(true);
 export const outdentItems = shiftItems(false);
-
-const continueOrEnd = insertNewlineContinueMarkupCommand({ nonTightLists: false });
-
-/** Enter starts the next item or quoted line, and on an empty one ends the list or the quote. */
-export const continueMarkup = (view: Pick<EditorView, 'state' | 'dispatch'>): boolean => {
-  if (view.state.readOnly || !continueOrEnd(view)) return false;
-  const { doc, selection } = view.state;
-  const line = doc.lineAt(selection.main.head);
-  // Without a blank line, what is typed next would still belong to the last item.
-  if (line.length === 0 && line.number > 1 && doc.line(line.number - 1).length > 0) {
-    view.dispatch(view.state.replaceSelection('\n'), { userEvent: 'input', scrollIntoView: true });
-  }
-  return true;
-};

@@ -19,7 +19,7 @@ const ATOMS = [
   'Escape',
   'HTMLTag',
 ];
-const LINE_MARKS = /^[ \t>]*(?:(?:[-*+]|\d+[.)]|#+) (?:\[[ xX]\] )?|\[![\w-]+\][+-]? ?)?/;
+const LINE_MARKS = /^[ \t>]*(?:(?:[-*+]|\d+[.)]|#+) (?:\[[ xX/-]\] )?|\[![\w-]+\][+-]? ?)?/;
 
 /** The outermost link, code or formula that `position` is strictly inside. */
 export function atomAround(state: EditorState, position: number): SyntaxNode | undefined {

@@ -3,9 +3,9 @@ import { enclosing } from '../language';
 import { type Cell, cellsOf, leadOf } from '../cells';
 import { gridAt } from '../grids';
 import { insertBlock } from './blocks';
-import { editCommand } from './edit';
+import { type EditCommand, editCommand } from './edit';
 
-export function insertTable(column: string): Command {
+export function insertTable(column: string): EditCommand {
   return editCommand((state) => {
     // The table goes after a selection, not in its place.
     const collapsed = state.update({ selection: { anchor: state.selection.main.to } }).state;

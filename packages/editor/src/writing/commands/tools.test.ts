@@ -26,6 +26,10 @@ const TOOLS = [
   'diagram',
   'link',
   'noteLink',
+  'moveItemUp',
+  'moveItemDown',
+  'uncheckAll',
+  'clearTicked',
   'attach',
 ] as const satisfies (EditorCommand | 'attach')[];
 type Tool = (typeof TOOLS)[number];
@@ -95,6 +99,7 @@ const BLOCKS = [
   'Plain words\non two lines',
   '## A heading',
   '- one\n- [ ] two',
+  '1. [x] one\n   - [/] two\n2. [x] three\n3. [ ] four\n   ```\n   let c;\n   ```',
   '> quoted words',
   '| Fruit | Count |\n| :-- | --: |\n| pear | 3 |\n|  | 4 |',
   '|a|b|c|\n|-|-|-|\n|1|2|3|',

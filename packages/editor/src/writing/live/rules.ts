@@ -1,5 +1,6 @@
 import type { SyntaxNode } from '@lezer/common';
 import { syntax } from '@shn/markdown';
+import { TaskWidget } from '../checklist/box';
 import { paintFencedCode } from './code';
 import { pictureOf, selectedPicture } from '../picture/source';
 import { PictureWidget } from '../picture/widget';
@@ -7,7 +8,7 @@ import type { Span } from '../span';
 import { gridAt, isBreakInGrid } from '../grids';
 import type { Painter } from './painter';
 import { liveContent } from '../reveal';
-import { BreakWidget, BulletWidget, RenderedWidget, TaskWidget } from './widgets';
+import { BreakWidget, BulletWidget, RenderedWidget } from './widgets';
 
 /** Paints one kind of node. Answering false leaves the node's children unpainted. */
 type Rule = (node: SyntaxNode, painter: Painter) => unknown;
@@ -119,19 +120,16 @@ const listMark: Rule = (node, painter) => {
   // A lone dash or star may be the start of something else.
   if (!before || prefix.to === node.to) return;
 
-  const isDone = !!box && painter.textOf(box) !== '[ ]';
-  painter.styleLine(line, `cm-item${isDone ? ' cm-done' : ''}`, { style: `--depth: ${depth}` });
-  const isNumbered = /\d/.test(painter.textOf(node));
-  if (painter.isRevealed(node) || (isNumbered && !box)) {
-    painter.style(prefix, 'cm-list-mark');
+  const task = box && syntax.taskStateOf(painter.textOf(box));
+  painter.styleLine(line, `cm-item${task ? ` cm-${task}` : ''}`, { style: `--depth: ${depth}` });
+  // A box stays a box on the cursor's line.
+  if (task && painter.state.facet(liveContent) && prefix.to > box.to) {
+    painter.replace(prefix, new TaskWidget(task, painter.textOf({ from: prefix.to, to: line.to })));
     return;
   }
-  painter.replace(
-    prefix,
-    box
-      ? new TaskWidget(isDone, painter.textOf({ from: prefix.to, to: line.to }))
-      : new BulletWidget(),
-  );
+  const isNumbered = /\d/.test(painter.textOf(node));
+  if (painter.isRevealed(node) || isNumbered || box) painter.style(prefix, 'cm-list-mark');
+  else painter.replace(prefix, new BulletWidget());
 };
 
 const heading =

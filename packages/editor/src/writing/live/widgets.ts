@@ -2,7 +2,6 @@ import { type EditorView, WidgetType } from '@codemirror/view';
 import { renderHtml } from '@shn/markdown';
 import { type ContentContext, showContent } from '../../content/content';
 import { element } from '../../ui/element';
-import { tickTask } from '../commands/task';
 
 /** A click on rendered content puts the cursor at its end, before this. */
 const CLOSING_LINE = /\n(?:\$\$|`{3,}|~{3,}|---)\s*$/;
@@ -63,36 +62,6 @@ export class BulletWidget extends WidgetType {
 
   override ignoreEvent(): boolean {
     return false;
-  }
-}
-
-export class TaskWidget extends WidgetType {
-  constructor(
-    private readonly isDone: boolean,
-    private readonly label: string,
-  ) {
-    super();
-  }
-
-  override eq(other: TaskWidget): boolean {
-    return other.isDone === this.isDone && other.label === this.label;
-  }
-
-  toDOM(view: EditorView): HTMLElement {
-    const box = element('input', { type: 'checkbox', 'aria-label': this.label, tabindex: '-1' });
-    box.checked = this.isDone;
-    const dom = element('label', { class: 'cm-list-mark cm-task' }, box);
-    // Ticking neither moves the cursor nor raises a phone's keyboard.
-    dom.addEventListener('mousedown', (event) => event.preventDefault());
-    dom.addEventListener('click', (event) => {
-      event.preventDefault();
-      const from = view.posAtDOM(dom);
-      tickTask(
-        view,
-        from + view.state.sliceDoc(from, view.state.doc.lineAt(from).to).indexOf('[') + 1,
-      );
-    });
-    return dom;
   }
 }
 

@@ -1,0 +1,31 @@
+import type { EditorView } from '@codemirror/view';
+import type { MenuItem } from '../../ui/menu';
+import { type Edit, makeEdit } from '../commands/edit';
+import type { ItemEdit } from '../commands/move-item';
+import { itemAt } from '../list-items';
+
+/** The item is looked up again when the row is pressed, since a live note may have changed by then. */
+export function listMenuItem(
+  view: EditorView,
+  positionOf: () => number | undefined,
+  label: string,
+  change: ItemEdit,
+): MenuItem {
+  const edit: Edit = (state) => {
+    const position = positionOf();
+    const found = position === undefined ? undefined : itemAt(state, position);
+    return found && change(...found)(state);
+  };
+  return { label, run: edit(view.state)?.changes ? () => makeEdit(view, edit) : undefined };
+}
+
+/** Widgets that are equal share an element, so what closes its menu is kept with the element. */
+const closers = new WeakMap<HTMLElement, () => void>();
+
+export function rememberMenu(dom: HTMLElement, close: () => void): void {
+  closers.set(dom, close);
+}
+
+export function closeMenu(dom: HTMLElement): void {
+  closers.get(dom)?.();
+}

@@ -1,0 +1,16 @@
+import type { Tokenizer } from 'marked';
+import { TASK_BOX } from './patterns';
+
+type Rules = Tokenizer['rules']['other'];
+
+let widened: Rules | undefined;
+
+/** Has a lexer's tokenizer take `[/]` and `[-]` for boxes, wherever it takes `[ ]` and `[x]`. */
+export function readTaskStates({ rules }: Tokenizer): void {
+  rules.other = widened ??= {
+    ...rules.other,
+    listIsTask: new RegExp(`^${TASK_BOX.source}[ \\t]+\\S`),
+    listReplaceTask: new RegExp(`^${TASK_BOX.source}[ \\t]+`),
+    listTaskCheckbox: TASK_BOX,
+  };
+}
