@@ -88,7 +88,7 @@ const CORE_TABLE_OWNERS = {
   'store/outbox.ts': ['outbox', 'bases'],
   'store/device-value.ts': ['device'],
   'store/note-index.ts': ['notes', 'note_tags', 'notebooks', 'tags', 'saved_searches'],
-  'store/text-index.ts': ['search', 'links'],
+  'store/text-index.ts': ['search', 'links', 'aliases'],
   'store/tallies.ts': ['tallies'],
   'trust/rosters.ts': ['rosters'],
   'trust/quarantine.ts': ['quarantine'],

@@ -91,3 +91,24 @@ test('restoring an old title from History rewrites the links', async () => {
   await device.core.history.restore(version?.id ?? 0);
   expect((await device.core.notes.read(source)).body).toBe('[[Draft]]');
 });
+
+test('a note is suggested by its aliases for as long as it has them', async () => {
+  const device = await Device.local();
+  const id = await device.add('Lisbon', { body: '---\naliases: [Lisboa, Olisipo]\n---\n' });
+  expect(await device.core.links.suggestAliases('OLI')).toEqual([
+    { id, title: 'Lisbon', alias: 'Olisipo' },
+  ]);
+  await device.edit(id, 'A city');
+  expect(await device.core.links.suggestAliases('oli')).toEqual([]);
+});
+
+test('a block is named only while it is as it was offered', async () => {
+  const device = await Device.local();
+  const id = await device.add('Soup', { body: 'Stir\n\nServe' });
+  const naming = { at: 4, after: 'Stir', insert: ' ^a' };
+  await device.core.links.nameBlock(id, naming);
+  await expect(device.core.links.nameBlock(id, naming)).rejects.toMatchObject({
+    code: 'block-changed',
+  });
+  expect(await device.bodyOf(id)).toBe('Stir ^a\n\nServe');
+});

@@ -45,16 +45,16 @@ test('a merge is undone on every device, but not for a tag that has been renamed
   await tags.setGroup(await idOf(phone, 'winter'), 'Seasons');
   const before = await listed(phone);
 
-  const { merge } = await tags.rename(await idOf(phone, 'summer'), 'WINTER');
-  expect(merge).toMatchObject({ from: 'summer', into: 'winter' });
+  const merge = await tags.rename(await idOf(phone, 'summer'), 'WINTER');
+  expect(merge).toMatchObject({ from: 'summer', into: 'winter', isMerge: true });
   await syncInTurn(phone, laptop);
-  await merge?.undo();
+  await merge.undo();
   await syncInTurn(phone, laptop);
   expect(await listed(laptop)).toEqual(before);
 
   const again = await tags.rename(await idOf(phone, 'summer'), 'winter');
-  expect(await tags.rename(again.id, 'year')).toMatchObject({ merge: null });
-  await again.merge?.undo();
+  expect(await tags.rename(again.id, 'year')).toMatchObject({ isMerge: false });
+  await again.undo();
   expect(await listed(phone)).toEqual([['year', 2, 'Seasons']]);
 });
 

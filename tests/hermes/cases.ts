@@ -89,6 +89,14 @@ export const CASES: Record<string, Case> = {
       fromTemplate: containing('2027'),
     },
   },
+  'tags in the text, and aliases': {
+    scenario: 'tagging',
+    expected: {
+      tags: ['été', 'été/mer', '東京'],
+      body: containing('#Sud/mer `#été` #東京'),
+      aliases: ['Midi'],
+    },
+  },
   boards: {
     scenario: 'boards',
     expected: { 'To do': [['Pack Tent', true]], Done: [['Book', false]] },

@@ -84,7 +84,7 @@ test('Markdown with front matter takes its titles and to-dos from there', async 
     text: '[x](→Cut short) #text',
     place: 'Work',
     todoDone: true,
-    tagNames: ['a b', 'c'],
+    tagNames: ['a b', 'c', 'text'],
     updatedAt: '2022-05-12T18:00:03.000Z',
   });
   expect(note('Cut short').body).toBe('**Hi**');

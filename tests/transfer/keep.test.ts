@@ -45,7 +45,7 @@ test('a Takeout in any language keeps lists, labels, media and states', async ()
   expect(note('')).toMatchObject({
     body: '\\# one\n#two\n\n- [Site](https://example.org)',
     place: 'Google Keep/Archive',
-    tagNames: [],
+    tagNames: ['two'],
   });
   expect(note('Bold')).toMatchObject({ body: '**a**', deletedAt: expect.any(String) as string });
   expect(summary.skipped.map(({ reason }) => reason)).toEqual(['unreadable', 'file-missing']);

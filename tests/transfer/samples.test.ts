@@ -2,7 +2,7 @@ import { decodeHTML } from 'entities';
 import { readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { renderHtml } from '@shn/markdown';
+import { findTags, renderHtml } from '@shn/markdown';
 import { contentsOf, exportFrom, file, imported, importInto } from './support';
 
 /** A folder of real exports, whose `expected.json` says what each holds. */
@@ -68,8 +68,11 @@ describe.skipIf(!FOLDER).each(samples.length > 0 ? samples : [{ path: 'SHN_SAMPL
       expect(titles).toEqual(
         expect.arrayContaining(sample.titles.map((title) => title.replace('\n', ' '))),
       );
+      // Only Obsidian's own count takes in the `#tags` of the text.
+      const inText =
+        sample.source === 'obsidian' ? [] : notes.flatMap(({ body }) => findTags(body));
       expect(lowerCased(notes.flatMap(({ tagNames }) => tagNames))).toEqual(
-        lowerCased(sample.tags),
+        lowerCased([...sample.tags, ...inText.map(({ name }) => name)]),
       );
 
       const files = all.flatMap((note) => note.files);

@@ -64,7 +64,11 @@ export type { SyncStanding } from './sync/standing';
 export type { KeptNote } from './sync/state/kept-notes';
 export type { LostAccess } from './sync/state/lost-access';
 export { systemClock } from './system-clock';
-export type { Tag, TagMerge } from './features/tags/tags';
+export type { Reach } from './features/tags/in-text';
+export { parentsOf } from './features/tags/nesting';
+export type { TagRename } from './features/tags/renaming';
+export type { CountedTag, Tag, Undo } from './features/tags/tags';
+export { nameInTagId, tagIdForName } from './store/tag-ids';
 export {
   fromPlainRule,
   REPEAT_UNITS,

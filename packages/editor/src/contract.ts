@@ -47,11 +47,11 @@ export interface BodyOffer {
   body: string;
 }
 
-/** A note or an attachment, as `[name](:/id)` or `[[Title]]` names it. */
+/** A note or an attachment, as `[name](:/id)` or `[[Title]]` names it. An empty title is the note's own. */
 export type ItemTarget =
   { kind: 'id'; id: string; heading?: string } | { kind: 'title'; title: string; heading?: string };
 
-export type LinkTarget = ItemTarget | { kind: 'url'; url: string };
+export type LinkTarget = ItemTarget | { kind: 'url'; url: string } | { kind: 'tag'; name: string };
 
 export interface Attachment {
   id: string;
@@ -76,6 +76,7 @@ export interface LinkedNote {
   id: string;
   title: string;
   body: string;
+  isReadOnly?: boolean;
 }
 
 export type LinkedItem = LinkedNote | LinkedFile;
@@ -120,8 +121,25 @@ export interface LiveHost {
   onCursor(cursor: LiveCursor | null): void;
 }
 
+/** The edit that gives a block its `^name`: `insert` goes in at `at`, where the text ends in `after`. */
+export interface BlockNaming {
+  at: number;
+  after: string;
+  insert: string;
+}
+
+/** What completing a link or a tag takes. A query may be empty, and the best answer comes first. */
+export interface SuggestingHost {
+  /** `alias` is the name that a note was found by, if that is not its title. */
+  findNotes(query: string): Promise<{ id: string; title: string; alias?: string }[]>;
+  /** Leaves out those that only this note's text has. */
+  findTags(query: string): Promise<string[]>;
+  /** A link to a block of another note has been made. A host that cannot tells the user why. */
+  nameBlock(noteId: string, naming: BlockNaming): Promise<void>;
+}
+
 /** `onChange` and `onFollow` are called in the order in which things happened. */
-export interface EditorHost extends ContentHost, LiveHost {
+export interface EditorHost extends ContentHost, LiveHost, SuggestingHost {
   onChange(body: string): void;
   /** The editor took an offer. That is not reported as a change, and cannot be undone. */
   onFollow(offerId: number, body: string): void;
@@ -131,8 +149,6 @@ export interface EditorHost extends ContentHost, LiveHost {
   onScrolledAway(isAway: boolean): void;
   /** Null once the text has lost the focus. */
   onTypingPlace(place: TypingPlace | null): void;
-  /** The notes to offer after `[[`, best first. The query may be empty. */
-  findNotes(query: string): Promise<{ id: string; title: string }[]>;
   createNote(title: string): Promise<void>;
   /** Stores a pasted or dropped file. A host that cannot tells the user why, and answers null. */
   attachFile(file: File): Promise<Attachment | null>;

@@ -2,6 +2,7 @@ import { type ParsedNote, parseNote, sectionOf } from '@shn/markdown';
 import { findTerms } from '@shn/markdown/text';
 import type { ContentContext } from './content/content';
 import { Items } from './content/items';
+import { LINK_CARD_STYLES, showLinkCards } from './content/link-card';
 import { interceptLinks } from './content/links';
 import { markTerms, SEARCH_MARK_STYLES } from './content/search-marks';
 import type { Editor, EditorHost, EditorMode, EditorOptions, LinkTarget } from './contract';
@@ -26,7 +27,7 @@ import { bodySync, offerBody } from './writing/offers';
 import { createSourceView, reconfigure, type SourceSetup } from './writing/view';
 
 const OVERVIEW_DELAY_MS = 400;
-const OWN_FRAGMENT = '#note-';
+const OWN_FRAGMENT = /^#(?:note-)?/;
 
 const sideOf = (mode: EditorMode) => (mode === 'preview' ? 'preview' : 'source');
 /** The options that rendered content depends on. */
@@ -47,7 +48,7 @@ export function createEditor(
   const root = mountSurface(
     parent,
     'shn-editor',
-    EDITOR_STYLES + SEARCH_MARK_STYLES + CURSOR_STYLES,
+    EDITOR_STYLES + SEARCH_MARK_STYLES + CURSOR_STYLES + LINK_CARD_STYLES,
   );
   const panes = root.appendChild(element('div', { class: 'shn-panes' }));
   const [items, allowedImages, overviewOf] = [
@@ -106,6 +107,7 @@ export function createEditor(
   panes.addEventListener('scroll', checkHeading, { capture: true });
   requestAnimationFrame(checkHeading);
   interceptLinks(root, openLink);
+  const stopCards = showLinkCards(root, () => context);
   showPreview();
   scheduleOverview();
   const stopMarking = markTerms(panes, options.searchTerms ?? []);
@@ -205,6 +207,7 @@ export function createEditor(
     blur: () => view.contentDOM.blur(),
     destroy() {
       stopMarking();
+      stopCards();
       previewing.cancel();
       clearTimeout(overviewTimer);
       preview.destroy();

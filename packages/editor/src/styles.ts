@@ -48,6 +48,7 @@ const SOURCE = `
 .cm-front-matter, .cm-done { color: var(--muted); }
 .cm-footnote { color: var(--accent); font-size: 0.78em; line-height: 0; vertical-align: 0.35em; }
 .cm-link { color: var(--accent); }
+.cm-link.hashtag[data-ready] { text-decoration: none; }
 .cm-link[data-ready] { cursor: pointer; text-decoration: underline; text-decoration-color: color-mix(in srgb, currentColor 40%, transparent); text-underline-offset: 0.18em; }
 .cm-line.cm-code { --inside: 1.1em; background: var(--inset); direction: ltr; }
 .cm-line.cm-callout { --inside: 1em; background: color-mix(in srgb, var(--hue) 9%, var(--page)); }

@@ -56,6 +56,8 @@ export interface PlainTag {
   group?: string | undefined;
   /** Its place among the columns of its group's board. */
   position?: number | undefined;
+  /** It is only written in notes, as `#title`, so it needs no keeping of its own. */
+  isInText?: boolean;
   /** Makes it a saved search, which other apps take for a tag that no note has. */
   query?: string | undefined;
 }

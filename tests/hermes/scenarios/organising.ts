@@ -16,6 +16,21 @@ export async function planning(world: World): Promise<object> {
   };
 }
 
+export async function tagging(world: World): Promise<object> {
+  const { notes, tags, links } = await world.device();
+  const id = await notes.create({
+    title: 'Trip',
+    body: '---\naliases: [Midi]\n---\n#été/mer `#été` #東京 $a #b$\n\n    #code',
+  });
+  const listed = await tags.list();
+  await tags.rename(listed[0]?.id ?? '', 'Sud');
+  return {
+    tags: listed.map(({ title }) => title),
+    body: (await notes.read(id)).body,
+    aliases: (await links.suggestAliases('mid')).map(({ alias }) => alias),
+  };
+}
+
 export async function boards(world: World): Promise<object> {
   const { notes, boards } = await world.device();
   await notes.create({ title: 'Tent' });

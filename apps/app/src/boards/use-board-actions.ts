@@ -7,7 +7,7 @@ import { useConfirm } from '../dialogs/confirm';
 import { useMenu, type MenuItem } from '../dialogs/menu';
 import { oneLine, usePrompt } from '../dialogs/prompt';
 import { followToNote } from '../navigation/places';
-import { useAnnounceMerge } from '../tags/use-announce-merge';
+import { useTagChanges } from '../tags/use-tag-changes';
 import { useHandler } from '../ui/use-handler';
 import type { CardActions } from './BoardCard';
 
@@ -26,7 +26,7 @@ export function useBoardActions(
 ): BoardActions {
   const { t } = useTranslation();
   const { attempt, attemptAlways } = useAttempt();
-  const announceMerge = useAnnounceMerge();
+  const tagChanges = useTagChanges();
   const confirm = useConfirm();
   const menu = useMenu();
   const prompt = usePrompt();
@@ -52,14 +52,16 @@ export function useBoardActions(
   const remove = async ({ id, title, details }: Card) => {
     const message = [title, details].filter(Boolean).join('\n');
     const question = { title: t('boards.deleteCard'), message, action: t('boards.delete') };
-    if (!(board instanceof NoteBoard) || (await confirm(question))) await board.removeCard(id);
+    if (board instanceof NoteBoard && !(await confirm(question))) return;
+    tagChanges.offerUndo(t('tags.editedInNote'), await board.removeCard(id));
   };
+  const move = async (id: string, to: CardPlace) =>
+    tagChanges.offerUndo(t('tags.editedInNote'), await board.moveCard(id, to));
 
   const movesOf = ({ id }: Card): MenuItem[] =>
     columns.flatMap(({ id: columnId, title, cards }): MenuItem[] => {
       const index = cards.findIndex((card) => card.id === id);
-      const to = (at: number) => () =>
-        board.moveCard(id, { columnId, beforeId: cards[at]?.id ?? null });
+      const to = (at: number) => () => move(id, { columnId, beforeId: cards[at]?.id ?? null });
       if (index < 0) return [{ label: t('boards.moveTo', { title }), icon: 'move', run: to(-1) }];
       const up: MenuItem = { label: t('boards.up'), icon: 'up', run: to(index - 1) };
       const down: MenuItem = { label: t('boards.down'), icon: 'down', run: to(index + 2) };
@@ -70,9 +72,7 @@ export function useBoardActions(
     card.noteId ? followToNote({}, card.noteId) : edit(card),
   );
   const tick = useHandler(({ id, isDone }: Card) => attempt(() => board.tickCard(id, !isDone), id));
-  const drop = useHandler(({ id }: Card, to: CardPlace) =>
-    attemptAlways(() => board.moveCard(id, to)),
-  );
+  const drop = useHandler(({ id }: Card, to: CardPlace) => attemptAlways(() => move(id, to)));
   const openMenu = useHandler((card: Card, event: GestureResponderEvent) => {
     const isLine = board instanceof NoteBoard;
     const removal = t(isLine ? 'boards.deleteCard' : 'boards.removeCard');
@@ -94,12 +94,15 @@ export function useBoardActions(
     addColumn: () =>
       askName(t('boards.addColumn'), (title) => board.addColumn(title).then(onColumnAdded)),
     openColumnMenu({ id, title, cards }, event) {
-      const rename = () =>
+      const rename = async () => {
+        const reach = board instanceof NoteBoard ? {} : await tagChanges.askReach({ id, title });
+        if (!reach) return;
         askName(
           t('common.rename'),
-          (name) => board.renameColumn(id, name).then(announceMerge),
+          async (name) => tagChanges.announceRename(await board.renameColumn(id, name, reach)),
           title,
         );
+      };
       menu(
         title,
         [

@@ -17,6 +17,8 @@ const NO_NOTE = {
   resolve: () => Promise.resolve(null),
   attach: () => Promise.resolve(null),
   findNotes: () => Promise.resolve([]),
+  findTags: () => Promise.resolve([]),
+  nameBlock: () => Promise.resolve(),
   createNote: () => Promise.resolve(),
   onFollow: ignore,
   onLiveUpdate: ignore,

@@ -30,6 +30,7 @@ import { useDrawing } from './use-drawing';
 import { useEditorOptions } from './use-editor-options';
 import { useFileLinks } from './use-file-links';
 import { useLiveSession, useLiveSync } from './use-live-session';
+import { useSuggestions } from './use-suggestions';
 import { useTrail } from './use-trail';
 import { useViewer } from './use-viewer';
 
@@ -69,6 +70,7 @@ export function NoteEditor({
   const liveSync = useLiveSync(session, editor);
   const trail = useTrail(draft, { ...bodySync, ...liveSync });
   const fileLinks = useFileLinks(draft, editor);
+  const suggestions = useSuggestions(note.id);
   const contentHost = useContentHost({
     draft,
     place,
@@ -107,9 +109,7 @@ export function NoteEditor({
             }}
             heading={place.heading}
             {...{ ...bodySync, ...liveSync, ...trail, ...contentHost }}
-            findNotes={async (typed) =>
-              (await notes.suggestTitles(typed)).filter(({ id }) => id !== note.id)
-            }
+            {...suggestions}
             createNote={async (title) => {
               await missingNote.create(title);
             }}

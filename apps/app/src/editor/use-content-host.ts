@@ -1,5 +1,11 @@
-import type { Attachment, NoteDraft } from '@shn/core';
-import type { ContentHost, FileState, ItemTarget, LinkedItem } from '@shn/editor/contract';
+import { tagIdForName, type Attachment, type NoteDraft } from '@shn/core';
+import type {
+  ContentHost,
+  FileState,
+  ItemTarget,
+  LinkedItem,
+  LinkTarget,
+} from '@shn/editor/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -7,7 +13,7 @@ import { useAttempt } from '../actions/use-attempt';
 import { useSession } from '../core/hooks';
 import { fileSize } from '../i18n/numbers';
 import { useMissingNote } from '../links/use-missing-note';
-import { followToNote, type Place } from '../navigation/places';
+import { followToNote, showList, type Place } from '../navigation/places';
 import { log } from '../platform/log';
 import { useToast } from '../ui/toast';
 
@@ -57,10 +63,11 @@ export function useContentHost({ draft, place, notebookId, refresh }: Needs): Co
 
   const findFile = async (target: ItemTarget) =>
     target.kind === 'id' ? (await attachments.describe([target.id]))[0] : undefined;
-  const findNote = async (target: ItemTarget) =>
-    target.kind === 'title'
-      ? notes.findByTitle(target.title, draft.getState().noteId)
-      : ((await notes.describe([target.id]))[0]?.id ?? null);
+  async function findNote(target: ItemTarget) {
+    if (target.kind === 'id') return (await notes.describe([target.id]))[0]?.id ?? null;
+    const { noteId } = draft.getState();
+    return target.title ? notes.findByTitle(target.title, noteId) : noteId;
+  }
 
   async function stateOf({ id, localName, state, size, ...file }: Attachment): Promise<FileState> {
     if (localName) {
@@ -106,7 +113,8 @@ export function useContentHost({ draft, place, notebookId, refresh }: Needs): Co
     if (!id) return null;
     watched.notes.add(id);
     const { title, body } = await notes.read(id);
-    return { kind: 'note', id, title, body };
+    const { role } = await sharing.describe(id);
+    return { kind: 'note', id, title, body, isReadOnly: role === 'read' };
   }
 
   async function open(target: ItemTarget) {
@@ -125,12 +133,14 @@ export function useContentHost({ draft, place, notebookId, refresh }: Needs): Co
     return null;
   }
 
+  async function follow(target: LinkTarget) {
+    if (target.kind === 'url') await Linking.openURL(target.url);
+    else if (target.kind === 'tag') showList({ tag: tagIdForName(target.name) });
+    else await open(target);
+  }
+
   return {
     resolve,
-    openLink: (target) =>
-      attempt(
-        () => (target.kind === 'url' ? Linking.openURL(target.url) : open(target)),
-        JSON.stringify(target),
-      ),
+    openLink: (target) => attempt(() => follow(target), JSON.stringify(target)),
   };
 }

@@ -12,7 +12,7 @@ import { useNotebooks, useWhyClosed } from '../notebooks/queries';
 import { useNotebookActions } from '../notebooks/use-notebook-actions';
 import { useSavedSearches } from '../search/queries';
 import { useSavedSearchMenu } from '../search/use-saved-search-menu';
-import { useTags } from '../tags/queries';
+import { useTag } from '../tags/queries';
 import { useTagMenu } from '../tags/use-tag-menu';
 import { useIsWide } from '../theme/theme';
 import { useTrashActions } from '../trash/use-trash-actions';
@@ -31,7 +31,7 @@ export function ListBar({ place, onSelect }: { place: Place; onSelect: () => voi
   const trash = useTrashActions();
   const notebookActions = useNotebookActions();
   const notebook = useNotebooks()?.find(({ id }) => id === place.notebook);
-  const tag = useTags()?.find(({ id }) => id === place.tag);
+  const tag = useTag(place.tag);
   const saved = useSavedSearches().find(({ query }) => query === place.search);
   const savedMenu = useSavedSearchMenu();
   const fromTemplate = useTemplateMenu(place);

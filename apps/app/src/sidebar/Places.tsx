@@ -8,6 +8,7 @@ import { scopeOf, type Place } from '../navigation/places';
 import { useNotebookActions } from '../notebooks/use-notebook-actions';
 import { useSavedSearches } from '../search/queries';
 import { useSavedSearchMenu } from '../search/use-saved-search-menu';
+import { useTag } from '../tags/queries';
 import { useTagMenu } from '../tags/use-tag-menu';
 import { space } from '../theme/tokens';
 import { useHandler } from '../ui/use-handler';
@@ -26,7 +27,7 @@ export function Places({ place }: { place: Place | null }): ReactNode {
   const tagMenu = useTagMenu();
   const menu = useMenu();
   const { attemptAlways } = useAttempt();
-  const [current, tagId] = [place && scopeOf(place).kind, place?.tag];
+  const [current, tagId] = [place && scopeOf(place).kind, useTag(place?.tag)?.id];
   const saved = searches.find(({ query }) => query === place?.search);
   const header = useMemo(() => <FixedPlaces current={current} />, [current]);
   const lines = useLines(tagId);

@@ -100,9 +100,16 @@ function SearchRow(line: PropsOf<'search'>) {
 }
 
 function TagRow(line: PropsOf<'tag'>) {
-  const { id, title, noteCount } = line.tag;
+  const { id, noteCount } = line.tag;
   return (
-    <PlaceRow to={{ tag: id }} icon="tag" title={title} count={noteCount} {...placeProps(line)} />
+    <PlaceRow
+      to={{ tag: id }}
+      icon="tag"
+      title={line.label}
+      depth={line.depth}
+      count={noteCount}
+      {...placeProps(line)}
+    />
   );
 }
 

@@ -1,17 +1,16 @@
-import { CONFLICTS_NOTEBOOK_ID, type Notebook, type SavedSearch, type Tag } from '@shn/core';
+import { CONFLICTS_NOTEBOOK_ID, nameKey, parentsOf } from '@shn/core';
+import type { CountedTag, Notebook, SavedSearch } from '@shn/core';
 import { useMemo } from 'react';
 import { useSettings } from '../core/hooks';
 import { useNotebooks } from '../notebooks/queries';
 import { useSavedSearches } from '../search/queries';
 import { groupsOf, useTags } from '../tags/queries';
 
-type CountedTag = Tag & { noteCount: number };
-
 /** One line of the sidebar's long part. Its fields keep their identity while it looks the same. */
 export type Line = { id: string } & (
   | { kind: 'notebook'; notebook: Notebook; fold?: 'collapsed' | 'expanded' }
   | { kind: 'search'; saved: SavedSearch }
-  | { kind: 'tag'; tag: CountedTag }
+  | { kind: 'tag'; tag: CountedTag; label: string; depth: number }
   | { kind: 'heading'; of: 'search.saved' | 'tags.heading' }
   | { kind: 'group'; group: string }
 );
@@ -68,9 +67,19 @@ function tagLines(all: CountedTag[], shownId: string | undefined): Line[] {
       group === null
         ? { kind: 'heading', id: 'tags', of: 'tags.heading' }
         : { kind: 'group', id: `group ${group}`, group },
-      tags.filter((tag) => tag.group === group).map((tag) => ({ kind: 'tag', id: tag.id, tag })),
+      nestedLines(tags.filter((tag) => tag.group === group)),
     ),
   );
+}
+
+/** Under a parent, a tag shows only the rest of its name. */
+function nestedLines(tags: CountedTag[]): Line[] {
+  const keys = new Set(tags.map(({ title }) => nameKey(title)));
+  return tags.map((tag) => {
+    const parents = parentsOf(tag.title).filter((parent) => keys.has(nameKey(parent)));
+    const label = tag.title.slice((parents.at(-1)?.length ?? -1) + 1);
+    return { kind: 'tag', id: tag.id, tag, label, depth: parents.length };
+  });
 }
 
 const under = (heading: Line, lines: Line[]) => (lines.length > 0 ? [heading, ...lines] : []);

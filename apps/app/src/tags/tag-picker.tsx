@@ -10,6 +10,7 @@ import { Row } from '../ui/Row';
 import { Rows } from '../ui/Rows';
 import { TextField } from '../ui/TextField';
 import { useTags } from './queries';
+import { useTagChanges } from './use-tag-changes';
 
 /** Typing narrows the list, so it never needs to be longer. */
 const MOST_SHOWN = 50;
@@ -26,12 +27,13 @@ export function useTagPicker(): (noteIds: string[]) => void {
 function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void }): ReactNode {
   const { t } = useTranslation();
   const { tags } = useCore();
+  const changes = useTagChanges();
   const all = useTags() ?? [];
   const [typed, setTyped] = useState('');
   const { attempt, error } = useAttempt({ isInline: true });
   const notes = useLive({
     key: ['tags of', noteIds],
-    topics: ['tag', 'filing'],
+    topics: ['tag', 'filing', 'note'],
     read: (core) => core.notes.describe(noteIds),
   });
   const isOnAll = (id: string) =>
@@ -59,6 +61,15 @@ function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void })
   const addTyped = (then?: () => void) => {
     setLeading(leading && new Set(leading).add(key));
     change(typed, () => tags.add(noteIds, typed).then(then));
+  };
+
+  const remove = async (tag: Pick<Tag, 'id' | 'title'>) => {
+    const reach = await changes.askReach(tag, noteIds);
+    const undo = reach && (await tags.remove(noteIds, tag.id, reach));
+    if (!undo) return;
+    // The sheet would cover Undo.
+    close();
+    changes.offerUndo(t('tags.removed', { title: tag.title }), undo);
   };
 
   return (
@@ -95,7 +106,7 @@ function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void })
               icon={isOn ? 'checked' : 'unchecked'}
               label={title}
               onPress={() =>
-                change(title, () => (isOn ? tags.remove(noteIds, id) : tags.add(noteIds, title)))
+                change(title, () => (isOn ? remove({ id, title }) : tags.add(noteIds, title)))
               }
             />
           );

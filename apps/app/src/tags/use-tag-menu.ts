@@ -1,14 +1,12 @@
-import type { Tag } from '@shn/core';
+import { parentsOf, type Reach, type Tag } from '@shn/core';
 import { useGlobalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useAttempt } from '../actions/use-attempt';
 import { useCore } from '../core/hooks';
 import { useMenu, type MenuItem } from '../dialogs/menu';
 import { oneLine, usePrompt } from '../dialogs/prompt';
 import { showList, type Place } from '../navigation/places';
-import { useToast } from '../ui/toast';
-import { groupsOf, useTags } from './queries';
-import { useAnnounceMerge } from './use-announce-merge';
+import { groupsOf, useTag, useTags } from './queries';
+import { useTagChanges } from './use-tag-changes';
 
 export function useTagMenu(): (tag: Tag) => MenuItem[] {
   const { t } = useTranslation();
@@ -16,20 +14,23 @@ export function useTagMenu(): (tag: Tag) => MenuItem[] {
   const all = useTags() ?? [];
   const menu = useMenu();
   const prompt = usePrompt();
-  const toast = useToast();
-  const { attemptAlways } = useAttempt();
-  const announceMerge = useAnnounceMerge();
-  const shownId = useGlobalSearchParams<Place>().tag;
+  const changes = useTagChanges();
+  const shownId = useTag(useGlobalSearchParams<Place>().tag)?.id;
 
   return ({ id, title, group }) => {
     /** Keeps the list on the tag, which may have another id now, or have gone. */
     const follow = (tag?: string) => {
       if (id === shownId && tag !== id) showList({ tag });
     };
-    const rename = async (name: string) => {
-      const renamed = await tags.rename(id, name);
+    /** Runs a change once it is settled whether it may edit other people's notes. */
+    const withReach = (change: (reach: Reach) => unknown) => async () => {
+      const reach = await changes.askReach({ id, title });
+      if (reach) await change(reach);
+    };
+    const rename = async (name: string, reach: Reach) => {
+      const renamed = await tags.rename(id, name, reach);
       follow(renamed.id);
-      announceMerge(renamed.merge, () => {
+      changes.announceRename(renamed, () => {
         if (id === shownId) showList({ tag: id });
       });
     };
@@ -42,11 +43,11 @@ export function useTagMenu(): (tag: Tag) => MenuItem[] {
       });
 
     const merges = all
-      .filter((other) => other.id !== id)
+      .filter((other) => other.id !== id && !parentsOf(other.title).includes(title))
       .map((other): MenuItem => ({
         label: other.title,
         icon: 'tag',
-        run: () => rename(other.title),
+        run: withReach((reach) => rename(other.title, reach)),
       }));
     const groups: MenuItem[] = [
       ...[null, ...groupsOf(all)].map((name) => ({
@@ -59,12 +60,11 @@ export function useTagMenu(): (tag: Tag) => MenuItem[] {
         run: () => ask(t('tags.newGroup'), (name) => tags.setGroup(id, name)),
       },
     ];
-    const remove = async () => {
-      const restore = await tags.delete(id);
+    const remove = withReach(async (reach) => {
+      const restore = await tags.delete(id, reach);
       follow();
-      const action = { label: t('common.undo'), onPress: () => attemptAlways(restore) };
-      toast({ message: t('tags.deleted', { title }), action });
-    };
+      changes.offerUndo(t('tags.deleted', { title }), restore);
+    });
 
     const merge: MenuItem = {
       label: t('tags.merge'),
@@ -72,7 +72,11 @@ export function useTagMenu(): (tag: Tag) => MenuItem[] {
       run: () => menu(t('tags.merge'), merges),
     };
     return [
-      { label: t('tags.rename'), icon: 'edit', run: () => ask(t('tags.rename'), rename, title) },
+      {
+        label: t('tags.rename'),
+        icon: 'edit',
+        run: withReach((reach) => ask(t('tags.rename'), (name) => rename(name, reach), title)),
+      },
       { label: t('tags.group'), icon: 'board', run: () => menu(t('tags.group'), groups) },
       ...(merges.length > 0 ? [merge] : []),
       { label: t('tags.delete'), icon: 'trash', isDanger: true, run: remove },

@@ -10,6 +10,8 @@ const MESSAGES = {
   'notebook-too-deep': `Notebooks may be nested up to ${LIMITS.notebookDepth} deep`,
   'board-changed': 'That card or column is no longer on the board',
   'tag-in-other-group': 'That tag belongs to another group',
+  'tag-not-for-text': 'That tag is written in notes, so its name can have no space or punctuation',
+  'block-changed': 'That passage has just been changed',
   'not-a-todo': 'That note is not a to-do',
   'invalid-rule': 'That is not a recurrence rule that can be followed',
   'file-too-large': `An attachment may be up to ${LIMITS.attachmentBytes / 2 ** 20} MB`,

@@ -1,7 +1,7 @@
 import { CoreError, type Database } from '../model';
 import { indexFirstLines } from './note-index';
 import { TALLIES_SCHEMA } from './tallies';
-import { rebuildLinks } from './text-index';
+import { indexStoredNames, rebuildLinks } from './text-index';
 import type { Transaction } from './transaction';
 
 /** A script, or work that SQL cannot do. */
@@ -321,6 +321,13 @@ const MIGRATIONS: Migration[] = [
     WHERE state = 'live';
   `,
   indexFirstLines,
+  `
+  CREATE TABLE aliases (note_row INTEGER, key TEXT, alias TEXT, PRIMARY KEY (note_row, key)) WITHOUT ROWID;
+  -- The id of a tag from the text is its name, which must not outlast that text.
+  CREATE TRIGGER tag_left_text AFTER DELETE ON tags WHEN old.id >= '~' BEGIN
+    DELETE FROM tallies WHERE kind = 'tag' AND subject = old.id; END;
+  `,
+  indexStoredNames,
 ];
 
 async function countAppliedMigrations(database: Database): Promise<number> {

@@ -5,6 +5,7 @@ import { isBoardNote } from '../model/board-outline';
 import { inBatches } from './batches';
 import { loadPayloads } from './items';
 import { raw, setOf, sql, type Queries, type Sql } from './sql';
+import { isFromText, nameInTagId, tagIdForName } from './tag-ids';
 import type { Transaction } from './transaction';
 
 /** Brings the tables that lists are made from into line with these items. */
@@ -136,11 +137,50 @@ async function projectFilings(db: Queries, items: Content<'filing'>[]) {
   );
   const rowOf = await findRows(db, filings);
   const rows = filings.map(({ id }) => rowOf(id));
-  await db.run(sql`DELETE FROM note_tags WHERE note_row IN ${setOf(rows)}`);
+  await db.run(sql`
+    DELETE FROM note_tags WHERE note_row IN ${setOf(rows)} AND NOT ${isFromText(sql`+tag_id`)}`);
   await db.runBulk(
-    filings.flatMap(({ id, filing }) => filing?.tagIds.map((tagId) => [rowOf(id), tagId]) ?? []),
+    filings.flatMap(({ id, filing }) =>
+      (filing?.tagIds ?? [])
+        .filter((tagId) => !nameInTagId(tagId))
+        .map((tagId) => [rowOf(id), tagId]),
+    ),
     (values) => sql`INSERT OR IGNORE INTO note_tags VALUES ${values}`,
   );
+}
+
+/**
+ * Drops the `#tags` of the notes in `staleRows`, and adds those that were found. Such a tag lasts as
+ * long as some note's text has it.
+ */
+export async function indexTagsInText(
+  db: Queries,
+  staleRows: number[],
+  found: { row: number; name: string }[],
+): Promise<void> {
+  const dropped =
+    staleRows.length === 0
+      ? []
+      : await db.column<string>(sql`
+          DELETE FROM note_tags WHERE note_row IN ${setOf(staleRows)} AND ${isFromText(sql`+tag_id`)}
+          RETURNING tag_id`);
+  await db.runBulk(
+    [...new Set(found.map(({ name }) => name))].map((name) => [
+      tagIdForName(name),
+      name,
+      nameKey(name),
+      null,
+    ]),
+    (values) => sql`INSERT OR IGNORE INTO tags VALUES ${values}`,
+  );
+  await db.runBulk(
+    found.map(({ row, name }) => [row, tagIdForName(name)]),
+    (values) => sql`INSERT OR IGNORE INTO note_tags VALUES ${values}`,
+  );
+  if (dropped.length > 0)
+    await db.run(sql`
+      DELETE FROM tags WHERE id IN ${setOf(dropped)}
+        AND NOT EXISTS (SELECT 1 FROM note_tags WHERE tag_id = tags.id)`);
 }
 
 const twice = (notebookId: string | null = null) => [notebookId, notebookId];

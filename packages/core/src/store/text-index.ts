@@ -1,9 +1,9 @@
-import { findLinks, searchableText } from '@shn/markdown/text';
+import { findAliases, findLinks, findTags, searchableText } from '@shn/markdown/text';
 import { dequal } from 'dequal';
 import { idsOf, mapInTurns, nameKey, ofType, type Content, type NotePayload } from '../model';
 import { inBatches } from './batches';
 import { loadPayloads } from './items';
-import { findRows } from './note-index';
+import { findRows, indexTagsInText } from './note-index';
 import { setOf, sql, type Queries } from './sql';
 import type { Before, Transaction } from './transaction';
 
@@ -22,7 +22,7 @@ export function withNewText(items: Content[], before: Before): Content<'note'>[]
   });
 }
 
-/** Brings the search index and the links between notes into line with these items. */
+/** Brings the search index, and the notes' links, `#tags` and aliases, into line with these items. */
 export async function indexText(db: Transaction, items: Content[], before: Before): Promise<void> {
   const changed = withNewText(items, before);
   const rowOf = await findRows(db, changed);
@@ -30,12 +30,14 @@ export async function indexText(db: Transaction, items: Content[], before: Befor
   if (stale.length > 0) {
     await db.run(sql`DELETE FROM search WHERE rowid IN ${setOf(stale)}`);
     await db.run(sql`DELETE FROM links WHERE note_row IN ${setOf(stale)}`);
+    await db.run(sql`DELETE FROM aliases WHERE note_row IN ${setOf(stale)}`);
   }
   const notes = changed.flatMap(({ id, payload }) => (payload ? { row: rowOf(id), payload } : []));
   // FTS5 writes a new segment whenever a row number is lower than the one before it.
   notes.sort((a, b) => a.row - b.row);
   await insertSearchRows(db, notes);
   await insertLinks(db, notes);
+  await indexNames(db, stale, notes);
 }
 
 export async function rebuildSearch(db: Transaction): Promise<void> {
@@ -46,6 +48,10 @@ export async function rebuildSearch(db: Transaction): Promise<void> {
 export async function rebuildLinks(db: Transaction): Promise<void> {
   await db.run(sql`DELETE FROM links`);
   for await (const notes of everyNote(db)) await insertLinks(db, notes);
+}
+
+export async function indexStoredNames(db: Transaction): Promise<void> {
+  for await (const notes of everyNote(db)) await indexNames(db, [], notes);
 }
 
 /** Resolves to whether there was anything to merge, which FTS5 tells only by the rows it changes. */
@@ -75,6 +81,22 @@ async function insertSearchRows(db: Transaction, notes: IndexedNote[]) {
       ...[title, body, files.map(({ filename }) => filename).join('\n')].map(searchableText),
     ]),
     (values) => sql`INSERT INTO search (rowid, title, body, filenames) VALUES ${values}`,
+  );
+}
+
+async function indexNames(db: Transaction, staleRows: number[], notes: IndexedNote[]) {
+  const found = await mapInTurns(db.giveWay, notes, ({ row, payload: { body } }) => ({
+    tags: findTags(body).map(({ name }) => ({ row, name })),
+    aliases: findAliases(body).map((alias) => [row, nameKey(alias), alias]),
+  }));
+  await indexTagsInText(
+    db,
+    staleRows,
+    found.flatMap(({ tags }) => tags),
+  );
+  await db.runBulk(
+    found.flatMap(({ aliases }) => aliases),
+    (values) => sql`INSERT OR IGNORE INTO aliases VALUES ${values}`,
   );
 }
 

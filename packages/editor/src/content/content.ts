@@ -1,4 +1,11 @@
-import { inReadingOrder, parseNote, renderBlocks, sectionOf } from '@shn/markdown';
+import {
+  type Block,
+  inReadingOrder,
+  type ParsedNote,
+  parseNote,
+  renderBlocks,
+  sectionOf,
+} from '@shn/markdown';
 import type { ContentOptions, EditorHost, ItemTarget, LinkedFile, LinkedNote } from '../contract';
 import { isDrawing } from '../drawing/svg';
 import { addCover, isNamedPdf, isPdf, pdfLink } from '../pdf/card';
@@ -55,7 +62,7 @@ export async function showContent(
     // The tasks of an embedded note are not this note's to tick.
     if (nesting) box.removeAttribute('data-task');
   });
-  all('a:is([data-id], [data-title])', (link) =>
+  all('a:is([data-id], [data-title], [data-tag])', (link) =>
     Object.assign(link, { role: 'link', tabIndex: 0 }),
   );
   await Promise.all([
@@ -95,8 +102,11 @@ async function showItem(
   context: ContentContext,
   nesting?: Nesting,
 ): Promise<void> {
-  const target = itemTargetOf(mention);
-  if (!target) return;
+  const named = itemTargetOf(mention);
+  if (!named) return;
+  // Inside an embed, `![[#Heading]]` is a part of the embedded note.
+  const [id] = (named.kind === 'title' && !named.title && nesting?.path.at(-1)?.split('#')) || [];
+  const target: ItemTarget = id ? { kind: 'id', id, heading: named.heading } : named;
   const isEmbed = mention.matches('img, [data-embed]');
   const slot = element('span', { class: 'shn-item' });
   mention.replaceWith(slot);
@@ -165,13 +175,7 @@ async function showFile(
     picture.append(iconButton('pen', labels.editDrawing, () => editDrawing({ id: file.id, svg })));
 }
 
-async function showEmbed(
-  slot: HTMLElement,
-  note: LinkedNote,
-  { heading }: ItemTarget,
-  context: ContentContext,
-  { path, budget }: Nesting = { path: [], budget: { left: MOST_NESTED_EMBEDS } },
-): Promise<void> {
+export function noteLink(note: LinkedNote, heading: string | undefined): HTMLElement {
   const link = element(
     'a',
     { 'data-id': note.id, role: 'link', tabindex: '0' },
@@ -180,6 +184,26 @@ async function showEmbed(
     ),
   );
   if (heading) link.dataset.heading = encodeURIComponent(heading);
+  return link;
+}
+
+/** What is shown of a note under its `noteLink`. Undefined if it has no such heading or block. */
+export function blocksNamed(note: ParsedNote, name: string | undefined): Block[] | undefined {
+  if (!name) return note.blocks.filter(({ kind }) => kind !== 'front-matter');
+  const blocks = sectionOf(note, name);
+  if (blocks.length === 0) return undefined;
+  // The link already names a section's heading.
+  return !name.startsWith('^') && blocks[0]?.heading ? blocks.slice(1) : blocks;
+}
+
+async function showEmbed(
+  slot: HTMLElement,
+  note: LinkedNote,
+  { heading }: ItemTarget,
+  context: ContentContext,
+  { path, budget }: Nesting = { path: [], budget: { left: MOST_NESTED_EMBEDS } },
+): Promise<void> {
+  const link = noteLink(note, heading);
   const key = `${note.id}#${heading ?? ''}`;
   if (path.includes(key) || budget.left-- <= 0) {
     slot.replaceChildren(link);
@@ -187,21 +211,14 @@ async function showEmbed(
   }
 
   const parsed = parseNote(note.body);
-  const blocks = heading
-    ? sectionOf(parsed, heading)
-    : parsed.blocks.filter(({ kind }) => kind !== 'front-matter');
-  if (heading && blocks.length === 0) {
-    slot.replaceChildren(link, ' ', chip('file', heading, context.options.labels.notFound));
+  const blocks = blocksNamed(parsed, heading);
+  if (!blocks) {
+    slot.replaceChildren(link, ' ', chip('file', heading ?? '', context.options.labels.notFound));
     return;
   }
   const body = element('div');
   slot.replaceChildren(element('div', { class: 'shn-embed' }, link, body));
-  // The link already names a section's heading.
-  const shown = inReadingOrder(
-    heading && !heading.startsWith('^') && blocks[0]?.heading ? blocks.slice(1) : blocks,
-    parsed.definitions,
-  );
-  const html = renderBlocks(shown, parsed.definitions);
+  const html = renderBlocks(inReadingOrder(blocks, parsed.definitions), parsed.definitions);
   await showContent(
     body,
     html,

@@ -1,5 +1,6 @@
-import { percentDecoded } from '@shn/markdown';
+import { percentDecoded, renderHtml } from '@shn/markdown';
 import type { ItemTarget, LinkTarget } from '../contract';
+import { element } from '../ui/element';
 
 /** What an element that the renderer made points at. */
 export function itemTargetOf({
@@ -7,11 +8,22 @@ export function itemTargetOf({
 }: HTMLElement): ItemTarget | undefined {
   // In an address, the heading is percent-encoded.
   if (id) return { kind: 'id', id, heading: heading && percentDecoded(heading) };
-  return title ? { kind: 'title', title, heading } : undefined;
+  return title === undefined ? undefined : { kind: 'title', title, heading };
 }
 
+/** Of a rendered link, or of one that the editor has styled in place and given its `data-source`. */
 export function linkTargetOf(link: HTMLElement): LinkTarget | undefined {
+  const { source, tag, heading } = link.dataset;
+  if (source !== undefined) {
+    const template = element('template');
+    template.innerHTML = renderHtml(source);
+    const rendered = template.content.querySelector('a');
+    return rendered ? linkTargetOf(rendered) : undefined;
+  }
+  if (tag) return { kind: 'tag', name: tag };
   const url = link.getAttribute('href');
+  // The address alone has only the last part of `A#B`.
+  if (url?.startsWith('#') && heading) return { kind: 'url', url: `#${heading}` };
   return itemTargetOf(link) ?? (url ? { kind: 'url', url } : undefined);
 }
 

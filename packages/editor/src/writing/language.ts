@@ -12,6 +12,7 @@ import {
   type MarkdownConfig,
 } from '@lezer/markdown';
 import { syntax } from '@shn/markdown';
+import { tagSyntax } from './tags/syntax';
 
 /** An inline parser from one of the renderer's patterns, tried where one of `openers` stands. */
 function inlineNode(
@@ -172,11 +173,12 @@ const noteSyntax: MarkdownConfig = {
 
 export const noteLanguage = markdown({
   base: commonmarkLanguage,
-  extensions: [GFM, noteSyntax],
+  extensions: [GFM, noteSyntax, tagSyntax],
   completeHTMLTags: false,
   // Without the completions of HTML, CSS and JavaScript.
   htmlTagLanguage: new LanguageSupport(html({ matchClosingTags: false }).language, autoCloseTags),
   addKeymap: false,
+  pasteURLAsLink: false,
 });
 
 const [PARSED_PAST_CURSOR, PARSING_TIMEOUT_MS] = [2000, 500];

@@ -6,6 +6,7 @@ import { blockPadding, editCommand } from './commands/edit';
 import { htmlToMarkdown } from './html-to-markdown';
 import { isInCode } from './language';
 import { gridAt } from './grids';
+import { linkSelection } from './links/paste';
 import { rangeIn } from './table/range';
 import { fillCells } from './table/structure';
 
@@ -52,6 +53,7 @@ export function pasteAndDrop(
           clipboardData.getData('text/html'),
           clipboardData.getData('text/plain'),
         ];
+        if (linkSelection(view, text)) return true;
         const { to } = view.state.selection.main;
         // Office programs add a picture of the text that was copied.
         if (!(html && text) && attach(view, clipboardData, to)) return true;

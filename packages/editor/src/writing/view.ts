@@ -5,7 +5,7 @@ import type { EditorHost, EditorOptions, LinkTarget } from '../contract';
 import type { PastSteps } from '../trail';
 import { checklists } from './checklist/index';
 import { shortcuts } from './commands/index';
-import { noteCompletion } from './completion';
+import { completionList } from './completion';
 import { compositionQueue } from './composition';
 import { cursorInView } from './cursor-in-view';
 import { findAndReplace } from './find';
@@ -13,11 +13,13 @@ import { folding } from './folding/index';
 import { footBarKey } from './foot-bar';
 import { noteLanguage } from './language';
 import { foldsTicked } from './list-items';
+import { linkCompletion } from './links/completion';
 import { liveMarkdown } from './live/index';
 import { liveContent } from './reveal';
 import { pasteAndDrop } from './paste';
 import { pictures } from './picture/index';
 import { tableGrids } from './table/index';
+import { tagCompletion } from './tags/completion';
 import { reportTypingPlace } from './typing-place';
 import { historyFor } from './undo-history';
 
@@ -68,7 +70,9 @@ export function createSourceView(parent: HTMLElement, setup: SourceSetup): Edito
       setup.reporting,
       compositionQueue,
       noteLanguage,
-      noteCompletion(setup.host, labels),
+      completionList,
+      linkCompletion(setup.host, labels),
+      tagCompletion(setup.host),
       liveMarkdown((target) => setup.openLink(target)),
       tableGrids(labels),
       pictures(labels, (target) => setup.openLink(target)),

@@ -48,9 +48,12 @@ export const joplin: Importer = {
       const { id, title } = notebook;
       receiver.notebook({ id, title, parentId: parentOf(notebook), trashed: isTrashed(notebook) });
     }
+    const usedTagIds = new Set([...tagIds.values()].flat());
     for (const { title, properties } of all('tag')) {
       const { group, position, query } = parseExtras(properties.application_data) ?? {};
-      receiver.tag({ title, group, position, query });
+      // Any other comes with its notes, unless their text has it.
+      if (group ?? query ?? !usedTagIds.has(properties.id ?? ''))
+        receiver.tag({ title, group, position, query });
     }
     const tagTitles = new Map(all('tag').map(({ properties, title }) => [properties.id, title]));
     const noteIds = new Set(notes.map(({ outline }) => outline.noteId));

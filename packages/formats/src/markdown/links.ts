@@ -64,19 +64,3 @@ export function parseLocalUrl(url: string): { path: string; anchor: string } | u
   const [, path = '', anchor = ''] = /^([^#]*)(.*)$/s.exec(url) ?? [];
   return { path: percentDecoded(path.replace(/\\(?=[^\w\s])/g, '')), anchor };
 }
-
-const TAGS = outsideCode(
-  WIKI_LINK,
-  INLINE_URL,
-  String.raw`<!--[^]*?(?:-->|(?![^]))|<[a-z][^<>\n]{0,1000}>`,
-  String.raw`^\$\$[^]*?(?:\$\$|(?![^]))`,
-  String.raw`(?<=^|\s)#(?<tag>[^\s\u2000-\u200c\u200e-\u206f\u3000-\u3003!-,.:-@[-^\x60{-~]+)`,
-);
-
-/** The `#tags` in a note's text, by Obsidian's rules. */
-export function inlineTags(markdown: string): string[] {
-  if (!/#[^\s#]/.test(markdown)) return [];
-  return Array.from(matchesIn(markdown, TAGS), ({ groups }) => groups?.tag ?? '').filter((tag) =>
-    /\D/.test(tag),
-  );
-}

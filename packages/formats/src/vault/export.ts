@@ -16,7 +16,8 @@ import { printNote } from './properties';
 
 /** The files of a folder of Markdown that opens as an Obsidian vault. */
 export async function* vaultEntries(library: Library): AsyncGenerator<Entry> {
-  const manifest = { ...emptyManifest(), tags: library.tags };
+  const tags = library.tags.flatMap(({ isInText, ...tag }) => (isInText ? [] : tag));
+  const manifest = { ...emptyManifest(), tags };
   const names = new FileNames();
   names.claim('', FILES_FOLDER);
 

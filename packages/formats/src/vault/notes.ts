@@ -2,7 +2,6 @@ import { peekText, readText, type Entry } from '../archives/entries';
 import { toMarkdown } from '../html/convert';
 import { parseHtml } from '../html/dom';
 import { attempt, outlineEach, type Receiver } from '../importer';
-import { inlineTags } from '../markdown/links';
 import { fingerprint, type NoteProperties } from '../model';
 import { extensionOf, stemOf } from '../paths';
 import { timeFromEpoch } from '../times';
@@ -100,7 +99,6 @@ export async function readNote(
   return {
     ...note,
     body: isHtml(entry) ? htmlToMarkdown(note.body) : note.body,
-    tags: [...(note.tags ?? []), ...(flavour === 'obsidian' ? inlineTags(front.content) : [])],
     updatedAt: note.updatedAt ?? timeFromEpoch(entry.modifiedAt),
   };
 }

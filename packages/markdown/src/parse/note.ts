@@ -43,7 +43,7 @@ function definitionsIn(blocks: Block[]): Definitions {
   return {
     links,
     footnotes: lookupOf(numbered.map((label, index) => [label, index + 1])),
-    anchors: lookupOf(linked.map((fragment) => [slugOf(fragment), true])),
+    anchors: lookupOf(linked.map((fragment) => [slugOf(fragment.split('#').at(-1) ?? ''), true])),
   };
 }
 

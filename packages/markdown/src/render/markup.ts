@@ -36,9 +36,17 @@ function wikiLink({ isEmbed, title, heading, label }: NoteTokens['wikiLink']): s
   const text = escapeHtml(
     label ?? [title, ...(heading?.split('#') ?? [])].filter(Boolean).join(' › '),
   );
-  if (!title) return `<a href="#note-${slugOf(heading?.split('#').at(-1) ?? '')}">${text}</a>`;
   const section = heading ? ` data-heading="${escapeHtml(heading)}"` : '';
+  if (!title && !isEmbed) {
+    const path = heading?.split('#') ?? [];
+    return `<a href="#note-${slugOf(path.at(-1) ?? '')}"${path.length > 1 ? section : ''}>${text}</a>`;
+  }
   return `<a data-title="${escapeHtml(title)}"${section}${isEmbed ? ' data-embed' : ''}>${text}</a>`;
+}
+
+/** It has no address, so it leads nowhere until the app makes it a link. */
+function tag({ name }: NoteTokens['tag']): string {
+  return `<a class="hashtag" data-tag="${escapeHtml(name)}">#${escapeHtml(name)}</a>`;
 }
 
 function callout({ kind, fold, title, tokens }: NoteTokens['callout'], parser: Parser): string {
@@ -54,6 +62,7 @@ export function markupFor({ footnotes, anchors }: Definitions): MarkedExtension 
     extensions: [
       rendererOf('formula', formula),
       rendererOf('wikiLink', wikiLink),
+      rendererOf('tag', tag),
       rendererOf('callout', callout),
       rendererOf('comment', () => ''),
       rendererOf('highlight', ({ tokens }, parser) => `<mark>${parser.parseInline(tokens)}</mark>`),

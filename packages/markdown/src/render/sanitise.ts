@@ -5,7 +5,7 @@ const PLAIN_TAGS = `abbr b bdi blockquote br caption center cite code dd del div
   summary sup table tbody tfoot thead tr u ul var`.split(/\s+/);
 const TAGS: Record<string, string[]> = {
   ...Object.fromEntries(PLAIN_TAGS.map((tag) => [tag, []])),
-  a: ['data-title', 'data-heading', 'data-embed'],
+  a: ['data-title', 'data-heading', 'data-embed', 'data-tag'],
   details: ['open'],
   img: ['alt', 'width', 'height'],
   input: ['checked', 'disabled', 'data-task', 'data-state'],
@@ -29,7 +29,7 @@ const STYLES = Object.fromEntries(
 const VOID_TAGS = new Set(['br', 'hr', 'img', 'input']);
 /** The renderer's own classes. Any other could borrow the styles of the page around the note. */
 const NOTE_CLASS =
-  /^(?:(?:hljs|language|callout|hue|footnote|formula)(?:-[\w+#-]+)?|diagram|task|front-matter|table-frame)$/;
+  /^(?:(?:hljs|language|callout|hue|footnote|formula)(?:-[\w+#-]+)?|diagram|hashtag|task|front-matter|table-frame)$/;
 const ITEM_ADDRESS = /^:\/(?<id>[0-9a-z-]+)(?:#(?<heading>.*))?$/;
 
 /** The address of a note or an attachment, where the reader can be given one. */

@@ -52,6 +52,7 @@ strong, b { font-weight: 600; }
 del { color: var(--muted); }
 mark { padding: 0.05em 0.15em; border-radius: 0.2em; background: var(--marker); color: inherit; }
 a:is([href], [role]) { color: var(--accent); cursor: pointer; text-decoration: underline; text-decoration-color: color-mix(in srgb, currentColor 40%, transparent); text-underline-offset: 0.18em; }
+.hashtag, a.hashtag[role] { padding: 0.08em 0.4em; border-radius: 0.7em; background: color-mix(in srgb, var(--accent) 10%, transparent); color: var(--accent); text-decoration: none; unicode-bidi: isolate; box-decoration-break: clone; -webkit-box-decoration-break: clone; }
 sup { line-height: 0; }
 sup a[id], .footnote > a[href] { padding: 0 0.1em; text-decoration: none; }
 hr { margin: 1.6em 0; border: 0; border-top: 1px solid var(--line); }

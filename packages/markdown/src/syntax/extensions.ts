@@ -14,11 +14,13 @@ import {
   WIKI_LINK,
 } from './patterns';
 import { matchesIn } from '../text/matches';
+import { tagAt } from '../text/tags';
 
 export interface NoteTokens {
   formula: { tex: string; isDisplay: boolean };
   highlight: { tokens: Token[] };
   wikiLink: { isEmbed: boolean; title: string; heading?: string; label?: string };
+  tag: { name: string };
   comment: object;
   footnoteReference: { label: string };
   footnote: { label: string; tokens: Token[] };
@@ -34,7 +36,7 @@ const LOOKAHEAD = 2000;
 const FORMULA_BLOCK = /^ {0,3}\$\$(?<tex>(?:[^$\\\n]|\\[^]|\n(?![ \t]*\n))+)\$\$[ \t]*(?:\n|$)/;
 const FOOTNOTE = /^\[\^(?<label>[^\s[\]]+)\]:[ \t]*(?<text>.*(?:\n+(?: {2}|\t).*)*)/;
 /** Text up to the next possible mark. A long run ends early, which also keeps parsing linear. */
-const PLAIN_TEXT = /^[^]{0,400}?(?=[$^]|==|%%|!?\[)|^[^]{400,}?(?=[\s$^=%![])/;
+const PLAIN_TEXT = /^[^]{0,400}?(?=[$^#]|==|%%|!?\[)|^[^]{400,}?(?=[\s$^#=%![])/;
 const CALLOUT = /^ {0,3}> ?\[!.*(?:\n {0,3}>.*)*/;
 
 const formulaBlock: TokenizerExtension = {
@@ -106,6 +108,10 @@ const inline: TokenizerExtension = {
     const reference = FOOTNOTE_REFERENCE.exec(source);
     if (reference?.groups?.label)
       return token('footnoteReference', reference[0], { label: reference.groups.label });
+
+    const { inLink, inRawBlock } = this.lexer.state;
+    const name = !inLink && !inRawBlock && tagAt(source, before.at(-1)?.raw ?? '');
+    if (name) return token('tag', `#${name}`, { name });
 
     const previous = before.at(-1)?.raw.at(-1) ?? '';
     const blockId = !previous.trim() && BLOCK_ID.exec(source);

@@ -15,6 +15,7 @@ import {
   type Viewed,
 } from '@shn/editor';
 import { printHtml } from '@shn/editor/print';
+import { findAliases } from '@shn/markdown/text';
 
 const stage = document.body;
 
@@ -34,6 +35,7 @@ class Harness {
   editor!: Editor;
   body = '';
   items: LinkedItem[] = [];
+  tags = ['shopping', 'shop/tools', 'travel'];
   opened: LinkTarget[] = [];
   followed: number[] = [];
   overview: Overview | undefined;
@@ -63,8 +65,19 @@ class Harness {
       Promise.resolve(
         this.items
           .filter((item) => item.kind === 'note')
-          .filter(({ title }) => title.toLowerCase().includes(query.toLowerCase())),
+          .flatMap((note) =>
+            [undefined, ...findAliases(note.body)].map((alias) => ({ ...note, alias })),
+          )
+          .filter(({ title, alias }) =>
+            (alias ?? title).toLowerCase().includes(query.toLowerCase()),
+          ),
       ),
+    findTags: (query) => Promise.resolve(this.tags.filter((name) => name.includes(query))),
+    nameBlock: (id, { at, insert }) => {
+      const note = this.items.find((item) => item.id === id);
+      if (note?.kind === 'note') note.body = note.body.slice(0, at) + insert + note.body.slice(at);
+      return Promise.resolve();
+    },
     createNote: (title) => {
       this.items.push({ kind: 'note', id: `n${this.items.length}`, title, body: '' });
       return Promise.resolve();

@@ -8,6 +8,9 @@ export const errors = {
   'notebook-cycle': 'A notebook cannot be moved into itself.',
   'notebook-too-deep': 'Notebooks may be nested up to 100 deep. Choose one that is higher up.',
   'board-changed': 'The board has just changed, so nothing was moved. Try again.',
+  'tag-not-for-text':
+    'This tag is written in your notes, so its name can have no spaces or punctuation, and needs a letter.',
+  'block-changed': 'That passage has just changed, so the link may not find it. Choose it again.',
   'tag-in-other-group': 'That tag is a column of another board. Choose another name.',
   'invalid-rule': 'That rule cannot be followed. Check its parts and its last day.',
   'storage-full':

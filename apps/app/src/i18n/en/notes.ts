@@ -32,6 +32,16 @@ export const tags = {
   rename: 'Rename tag',
   merge: 'Merge into',
   merged: '“{{from}}” merged into “{{into}}”.',
+  renamed: '“{{from}}” renamed to “{{into}}”.',
+  removed: '#{{title}} removed from the text.',
+  editedInNote: 'The tag in the note’s text was edited.',
+  others: {
+    title: 'Edit other people’s notes?',
+    message:
+      '#{{title}} is written in notes that others share with you. Changing it there edits their text for everyone.',
+    edit: 'Edit their notes',
+    skip: 'Change only my notes',
+  },
   group: 'Put in a group',
   noGroup: 'No group',
   newGroup: 'New group',

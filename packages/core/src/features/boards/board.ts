@@ -1,5 +1,7 @@
 import { CoreError } from '../../model';
-import type { TagMerge } from '../tags/tags';
+import type { Reach } from '../tags/in-text';
+import type { TagRename } from '../tags/renaming';
+import type { Undo } from '../tags/tags';
 
 /** A board's columns are the tags of a group, or the headings of a note. */
 export type BoardRef = { kind: 'tags'; group: string } | { kind: 'note'; id: string };
@@ -34,13 +36,14 @@ export interface CardPlace {
 export interface Board {
   columns(): Promise<Column[]>;
   addCard(columnId: string, text: string): Promise<void>;
-  moveCard(cardId: string, to: CardPlace): Promise<void>;
+  /** This and `removeCard` answer with the way back if they edited a `#tag` in the card's text. */
+  moveCard(cardId: string, to: CardPlace): Promise<Undo | null>;
   tickCard(cardId: string, isDone: boolean): Promise<void>;
   /** A note's line is deleted; a tagged note only loses its tag. */
-  removeCard(cardId: string): Promise<void>;
+  removeCard(cardId: string): Promise<Undo | null>;
   addColumn(title: string): Promise<void>;
   /** A tag that takes another's name merges with it. Two headings of one name stay two columns. */
-  renameColumn(columnId: string, title: string): Promise<TagMerge | null>;
+  renameColumn(columnId: string, title: string, reach?: Reach): Promise<TagRename | null>;
   /** Takes away no more than the heading, or the tag's place in the group. */
   removeColumn(columnId: string): Promise<void>;
   /** Swaps it with its neighbour. */

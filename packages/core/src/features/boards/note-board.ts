@@ -46,14 +46,15 @@ export class NoteBoard implements Board {
     });
   }
 
-  moveCard(cardId: string, { columnId, beforeId }: CardPlace): Promise<void> {
-    return this.edit((lines, outline) => {
+  async moveCard(cardId: string, { columnId, beforeId }: CardPlace): Promise<null> {
+    await this.edit((lines, outline) => {
       const { from, to } = withId(cardsOf(outline), cardId);
       const column = withId(outline.columns, columnId);
       const at = beforeId ? withId(column.cards, beforeId).from : endOfCards(lines, column);
       const moved = lines.splice(from, to - from);
       lines.splice(at > from ? at - moved.length : at, 0, ...moved);
     });
+    return null;
   }
 
   /** The Markdown of the card's first line, for `editCard`. */
@@ -72,11 +73,12 @@ export class NoteBoard implements Board {
     );
   }
 
-  removeCard(cardId: string): Promise<void> {
-    return this.edit((lines, outline) => {
+  async removeCard(cardId: string): Promise<null> {
+    await this.edit((lines, outline) => {
       const { from, to } = withId(cardsOf(outline), cardId);
       lines.splice(from, to - from);
     });
+    return null;
   }
 
   addColumn(title: string): Promise<void> {

@@ -1,9 +1,15 @@
-import { checkName, CoreError, idsOf, nameKey, noteIdOf } from '../../model';
-import { editFilings, editItems, fieldOf, setOf, sql } from '../../store';
+import { canBeInText, findTags } from '@shn/markdown/text';
+import { checkName, CoreError, filingIdOf, idsOf, nameKey, noteIdOf } from '../../model';
+import { editFilings, editItems, fieldOf, loadPayload, setOf, sql } from '../../store';
 import { NOTE_NAME } from '../../store/note-index';
 import type { Queries, Store, Transaction } from '../../store';
+import { isFromText } from '../../store/tag-ids';
+import { BORROWED_ITEMS } from '../../trust';
 import { createNote } from '../notes/create';
-import { DISTINCT_TAGS, editTag, ensureTags, renameTag, type TagMerge } from '../tags/tags';
+import { rewriteInText, type Reach, type Reversal } from '../tags/in-text';
+import { renameTag, type TagRename } from '../tags/renaming';
+import { DISTINCT_TAGS, editTag, ensureTags } from '../tags/tag-items';
+import type { Undo } from '../tags/tags';
 import { completeTodo } from '../todos/todos';
 import { required, withId, type Board, type Card, type CardPlace, type Column } from './board';
 
@@ -39,8 +45,8 @@ export class TagBoard implements Board {
     });
   }
 
-  moveCard(cardId: string, to: CardPlace): Promise<void> {
-    return this.store.write((tx) => this.place(tx, cardId, to));
+  moveCard(cardId: string, to: CardPlace): Promise<Undo | null> {
+    return this.changeCard(cardId, (tx) => this.place(tx, cardId, to));
   }
 
   tickCard(cardId: string, isDone: boolean): Promise<void> {
@@ -50,8 +56,8 @@ export class TagBoard implements Board {
     });
   }
 
-  removeCard(cardId: string): Promise<void> {
-    return this.store.write((tx) => this.retag(tx, cardId, []));
+  removeCard(cardId: string): Promise<Undo | null> {
+    return this.changeCard(cardId, (tx) => this.retag(tx, cardId, null));
   }
 
   addColumn(title: string): Promise<void> {
@@ -63,17 +69,18 @@ export class TagBoard implements Board {
     });
   }
 
-  renameColumn(columnId: string, title: string): Promise<TagMerge | null> {
+  renameColumn(columnId: string, title: string, reach?: Reach): Promise<TagRename> {
     return this.store.write(async (tx) => {
       const columns = await this.loadTags(tx);
       withId(columns, columnId);
-      const { id, merge } = await renameTag(this.store, tx, columnId, title);
+      const renamed = await renameTag(this.store, tx, columnId, title, reach);
+      const { id } = renamed;
       // A merged tag takes the other's group, but the column must not leave the board with its cards.
       if (!(await this.loadTags(tx)).some((column) => column.id === id)) {
         await this.takeIn(tx, id);
         await arrangeTags(tx, idsOf(columns));
       }
-      return merge;
+      return renamed;
     });
   }
 
@@ -88,6 +95,32 @@ export class TagBoard implements Board {
       [ids[index], ids[index + by]] = [required(ids[index + by]), required(ids[index])];
       await arrangeTags(tx, ids);
     });
+  }
+
+  private changeCard(
+    id: string,
+    change: (tx: Transaction) => Promise<Reversal | null>,
+  ): Promise<Undo | null> {
+    return this.store.write(async (tx) => {
+      const before = await loadPayload(tx, 'filing', filingIdOf(id));
+      const reverse = await change(tx);
+      if (!reverse) return null;
+      return () =>
+        this.store.write(async (later) => {
+          const ofGroup = await this.loadTwinIds(later);
+          const filed = before?.tagIds.filter((tagId) => ofGroup.includes(tagId)) ?? [];
+          await editFilings(later, [id], (filing) => {
+            filing.tagIds = [...filing.tagIds.filter((it) => !ofGroup.includes(it)), ...filed];
+            filing.boardRanks = before?.boardRanks ?? {};
+          });
+          await reverse(later);
+        });
+    });
+  }
+
+  private async loadTwinIds(db: Queries): Promise<string[]> {
+    const keys = (await this.loadTags(db)).map(({ key }) => key);
+    return db.column(sql`SELECT id FROM tags WHERE key IN ${setOf(keys)}`);
   }
 
   private takeIn(tx: Transaction, tagId: string): Promise<void> {
@@ -106,11 +139,14 @@ export class TagBoard implements Board {
 
   private async load(db: Queries): Promise<RankedColumn[]> {
     const tags = await this.loadTags(db);
+    // What other people write in their notes puts no card here.
     const rows = await db.all<CardRow>(sql`
       SELECT notes.id, ${NOTE_NAME} AS title, key AS tagKey, iif(is_todo, todo_done, NULL) AS isDone,
         ${fieldOf(sql`'filing-' || notes.id`, 'boardRanks')} AS ranks, created_at AS createdAt
       FROM tags CROSS JOIN note_tags ON tag_id = tags.id CROSS JOIN notes ON row = note_row
-      WHERE key IN ${setOf(tags.map(({ key }) => key))} AND state = 'live' ORDER BY notes.id`);
+      WHERE key IN ${setOf(tags.map(({ key }) => key))} AND state = 'live'
+        AND NOT (${isFromText(sql`+tag_id`)} AND notes.id IN ${BORROWED_ITEMS})
+      ORDER BY notes.id`);
 
     // A note with several of the tags stands under the first.
     const shown = new Set<string>();
@@ -146,19 +182,38 @@ export class TagBoard implements Board {
     const ranks = new Map(
       hasRoom ? [[cardId, middle]] : order.map((id, at) => [id, at * RANK_STEP]),
     );
-    await this.retag(tx, cardId, [columnId]);
+    const reverse = await this.retag(tx, cardId, columnId);
     await editFilings(tx, [...ranks.keys()], (filing, filingId) => {
       const rank = required(ranks.get(noteIdOf(filingId)));
       filing.boardRanks = { ...filing.boardRanks, [nameKey(this.group)]: rank };
     });
+    return reverse;
   }
 
-  private async retag(tx: Transaction, noteId: string, tagIds: string[]): Promise<void> {
-    const keys = (await this.loadTags(tx)).map(({ key }) => key);
-    const ofGroup = await tx.column<string>(sql`SELECT id FROM tags WHERE key IN ${setOf(keys)}`);
-    await editFilings(tx, [noteId], (filing) => {
-      filing.tagIds = [...filing.tagIds.filter((id) => !ofGroup.includes(id)), ...tagIds];
+  /** Leaves a note with one column's tag, or none. It is written in the text if a former one was. */
+  private async retag(
+    tx: Transaction,
+    noteId: string,
+    columnId: string | null,
+  ): Promise<Reversal | null> {
+    const [columns, ofGroup] = [await this.loadTags(tx), await this.loadTwinIds(tx)];
+    const column = columns.find(({ id }) => id === columnId);
+    const note = !(await tx.has(BORROWED_ITEMS, noteId)) && (await loadPayload(tx, 'note', noteId));
+    const written = new Set(note ? findTags(note.body).map(({ name }) => nameKey(name)) : []);
+    const former = columns.filter((it) => it !== column && written.has(it.key)).map((it) => it.key);
+
+    let isWritten = !!column && written.has(column.key);
+    const { reverse } = await rewriteInText(tx, former.length > 0 ? [noteId] : [], (name) => {
+      if (!former.includes(nameKey(name))) return name;
+      if (!column || isWritten || !canBeInText(column.title)) return null;
+      isWritten = true;
+      return column.title;
     });
+    await editFilings(tx, [noteId], (filing) => {
+      const filed = column && !isWritten ? [column.id] : [];
+      filing.tagIds = [...filing.tagIds.filter((id) => !ofGroup.includes(id)), ...filed];
+    });
+    return former.length > 0 ? reverse : null;
   }
 }
 

@@ -72,7 +72,7 @@ export async function fromTemplate(
       return formatTime(time, format?.trim() ?? DEFAULT_FORMATS[name] ?? 'YYYY-MM-DD');
     });
   const title = note.title ?? fill(template.title, '');
-  const tags = (await tagsOfNotes(tx, [templateId])).map((tag) => tag.title);
+  const tags = (await tagsOfNotes(tx, [templateId], 'filed')).map((tag) => tag.title);
   return {
     ...note,
     title,

@@ -1,7 +1,7 @@
 import { excerptAround, findLinkSpans, noteName, type LinkSpan } from '@shn/markdown/text';
-import { nameKey, type Clock } from '../../model';
-import { loadPayloads, sql, type Queries, type Store } from '../../store';
-import { noteTitled } from '../notes/titles';
+import { CoreError, nameKey, type Clock } from '../../model';
+import { editItems, loadPayloads, sql, type Queries, type Store } from '../../store';
+import { noteTitled, suggestAliases } from '../notes/titles';
 import { loadGraph, type Graph, type GraphQuery } from './graph';
 import { followRename } from './renaming';
 
@@ -43,6 +43,25 @@ export class Links {
         };
       });
     });
+  }
+
+  /** The notes that go by a name which holds `typed`, besides their title. */
+  suggestAliases(typed: string): Promise<{ id: string; title: string; alias: string }[]> {
+    return this.store.read((db) => suggestAliases(db, typed));
+  }
+
+  /** Adds a block's `^name` at the end of a line, if the text there still ends in `after`. */
+  nameBlock(
+    id: string,
+    { at, after, insert }: { at: number; after: string; insert: string },
+  ): Promise<void> {
+    return this.store.write((tx) =>
+      editItems(tx, 'note', [id], (note) => {
+        const [head, tail] = [note.body.slice(0, at), note.body.slice(at)];
+        if (!head.endsWith(after) || /^[ \t]*\S/.test(tail)) throw new CoreError('block-changed');
+        note.body = head + insert + tail;
+      }),
+    );
   }
 
   graph(query: GraphQuery = {}): Promise<Graph> {

@@ -2,7 +2,7 @@ import { checkTitle, filingIdOf, payloadSchemas, UNFILED, withUnixLineEnds } fro
 import { putItems, type Transaction } from '../../store';
 import { ensureNotebookPath } from '../notebooks/notebooks';
 import { placeIn, requireNotebook } from '../notebooks/tree';
-import { ensureTags } from '../tags/tags';
+import { ensureTags } from '../tags/tag-items';
 import { checkSchedule } from '../todos/todos';
 
 export interface NewNote {

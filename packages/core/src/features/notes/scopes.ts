@@ -1,7 +1,8 @@
 import { sql, type Sql } from '../../store';
+import { keyOfTag } from '../../store/tag-ids';
 import { tally } from '../../store/tallies';
 import { BORROWED_SPACES } from '../../trust';
-import { countTagged, twinsOf } from '../tags/tags';
+import { countTagged, familyOf } from '../tags/nesting';
 
 export type ListScope =
   { kind: 'all' | 'unfiled' | 'trash' | 'shared' } | { kind: 'notebook' | 'tag'; id: string };
@@ -46,12 +47,13 @@ export function notesIn(scope: ListScope): ListedNotes {
       };
     }
     case 'tag': {
-      const twins = twinsOf(scope.id);
+      const key = keyOfTag(scope.id);
+      const family = familyOf(key);
       return {
         gathered: sql`FROM notes WHERE +state = 'live'
-          AND row IN (SELECT note_row FROM note_tags WHERE tag_id IN ${twins})`,
-        test: sql`EXISTS (SELECT 1 FROM note_tags WHERE note_row = row AND +tag_id IN ${twins})`,
-        count: countTagged(scope.id),
+          AND row IN (SELECT note_row FROM note_tags WHERE tag_id IN ${family})`,
+        test: sql`EXISTS (SELECT 1 FROM note_tags WHERE note_row = row AND +tag_id IN ${family})`,
+        count: countTagged(key),
       };
     }
   }

@@ -49,6 +49,18 @@ export async function wouldAnswerTo(db: Queries, id: string, title: string): Pro
   return (await db.count(sql`SELECT coalesce(${isBest}, 1) AS count`)) === 1;
 }
 
+/** Notes with an alias that holds `typed`, those that start with it first. */
+export function suggestAliases(
+  db: Queries,
+  typed: string,
+): Promise<{ id: string; title: string; alias: string }[]> {
+  const key = nameKey(typed);
+  return db.all(sql`
+    SELECT id, title, alias FROM aliases CROSS JOIN notes ON row = note_row
+    WHERE state = 'live' AND instr(key, ${key}) AND key != title_key
+    ORDER BY instr(key, ${key}) > 1, updated_at DESC, key LIMIT ${MOST_SUGGESTIONS}`);
+}
+
 export function suggestTitles(
   db: Queries,
   typed: string,

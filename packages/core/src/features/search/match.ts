@@ -1,7 +1,8 @@
 import { searchableText, type SearchTerm } from '@shn/markdown/text';
 import { idsOf, nameKey } from '../../model';
-import { join, raw, setOf, sql, type Queries, type Sql } from '../../store';
+import { anyOf, join, raw, setOf, sql, type Queries, type Sql } from '../../store';
 import { loadLiveTree, type PlacedNotebook } from '../notebooks/tree';
+import { familyOf } from '../tags/nesting';
 import { parsePeriod } from './periods';
 import { parseQuery, type Clause } from './query';
 
@@ -82,9 +83,10 @@ function testOf(clause: Clause, { now, notebooks }: Context): Sql {
       );
       return sql`notebook_id IN ${setOf(idsOf(named))}`;
     }
-    case 'tag':
-      return sql`+row IN (SELECT note_row FROM note_tags WHERE tag_id IN (
-        SELECT id FROM tags WHERE key IN (${key}, ${key.replace(/^#/, '')})))`;
+    case 'tag': {
+      const tags = anyOf(familyOf(sql`${key}`), familyOf(sql`${key.replace(/^#/, '')}`));
+      return sql`+row IN (SELECT note_row FROM note_tags WHERE tag_id IN ${tags})`;
+    }
     case 'type':
       return TYPES.get(key.replace('-', '')) ?? NOTHING;
     case 'done':

@@ -1,18 +1,14 @@
-import { checkName, idsOf, nameKey, PAYLOAD_VERSION, type Payloads } from '../../model';
-import {
-  deleteItems,
-  editFilings,
-  editItems,
-  loadPayloads,
-  putItems,
-  setOf,
-  sql,
-  type Queries,
-  type Sql,
-  type Store,
-  type Transaction,
-} from '../../store';
+import { canBeInText } from '@shn/markdown/text';
+import { checkName, CoreError, nameKey, noteIdOf } from '../../model';
+import { among, deleteItems, editFilings, except, loadPayloads, setOf, sql } from '../../store';
+import type { Queries, Store } from '../../store';
+import { isFromText, keyOfTag, nameInTagId, tagIdForName } from '../../store/tag-ids';
 import { tally } from '../../store/tallies';
+import { BORROWED_ITEMS, READ_ONLY_ITEMS } from '../../trust';
+import { notesWithInText, outOfReach, rewriteInText, type Reach } from './in-text';
+import { belowTag, countTagged, familyOf, parentsOf } from './nesting';
+import { renameTag, titleOf, type TagRename } from './renaming';
+import { DISTINCT_TAGS, editTag, ensureTags, itemsAmong, putTagItems, twinsOf } from './tag-items';
 
 export interface Tag {
   id: string;
@@ -20,78 +16,98 @@ export interface Tag {
   group: string | null;
 }
 
-/** Two tags that have become one, by their names as they were. */
-export interface TagMerge {
-  from: string;
-  into: string;
-  /** Parts them again. A tag that has since been renamed or deleted is left as it is. */
-  undo: () => Promise<void>;
-}
+export type CountedTag = Tag & { noteCount: number };
+export type Undo = () => Promise<void>;
 
-export interface TagRename {
-  /** The id that the tag now goes by. */
-  id: string;
-  merge: TagMerge | null;
-}
-
-/**
- * Names are unique ignoring case, but two offline devices can each create one. Such twins are
- * shown, counted and changed as a single tag that goes by the lowest of their ids.
- */
-export const DISTINCT_TAGS = sql`(SELECT min(id) AS id, title, tag_group, key FROM tags GROUP BY key)`;
-
-/** The ids of a tag and its twins, for `IN`. */
-export function twinsOf(tagId: string | Sql): Sql {
-  return sql`(SELECT id FROM tags WHERE key = (SELECT key FROM tags WHERE id = ${tagId}))`;
-}
-
-/** A subquery: how many notes outside Trash have a tag. One may have several of its twins. */
-export function countTagged(tagId: string | Sql): Sql {
-  const twins = twinsOf(tagId);
-  return sql`iif((SELECT count(*) FROM ${twins}) = 1, ${tally('tag', sql`subject = ${tagId}`)}, (
-    SELECT count(DISTINCT note_row) FROM note_tags WHERE tag_id IN ${twins}
-      AND note_row NOT IN (SELECT row FROM notes WHERE state IN ('trashed', 'absent'))))`;
-}
+const MOST_SUGGESTIONS = 20;
 
 export class Tags {
   constructor(private readonly store: Store) {}
 
-  /** Every tag, by name, with the number of its notes outside Trash. */
-  list(): Promise<(Tag & { noteCount: number })[]> {
-    return this.store.read((db) =>
-      db.all(sql`
-        SELECT tag.id, tag.title, tag.tag_group AS "group", ${countTagged(sql`tag.id`)} AS noteCount
-        FROM ${DISTINCT_TAGS} AS tag ORDER BY tag.key`),
-    );
+  /** Every tag, by name and each before those nested in it, with the number of its notes outside Trash. */
+  list(): Promise<CountedTag[]> {
+    return this.store.read(listTags);
   }
 
-  /** Tags notes by name, creating the tag if it is new. */
+  /** Names for a `#tag` that is being typed in a note. What only that note's text has may be half typed. */
+  suggest(typed: string, noteId: string): Promise<string[]> {
+    const key = nameKey(typed);
+    return this.store.read(async (db) => {
+      const titles = await db.column<string>(sql`
+        SELECT title FROM ${DISTINCT_TAGS} AS tag WHERE instr(key, ${key})
+          AND (NOT ${isFromText(sql`id`)} OR EXISTS (
+            SELECT 1 FROM tags AS twin CROSS JOIN note_tags ON tag_id = twin.id
+            CROSS JOIN notes ON row = note_row
+            WHERE twin.key = tag.key AND state = 'live' AND notes.id != ${noteId}))
+        ORDER BY key != ${key}, instr(key, ${key}) > 1, ${tally('tag', sql`subject = tag.id`)} DESC, key`);
+      return titles.filter(canBeInText).slice(0, MOST_SUGGESTIONS);
+    });
+  }
+
+  /** Tags notes by name, creating the tag if it is new. A note whose text has it needs nothing more. */
   add(noteIds: string[], name: string): Promise<void> {
     return this.store.write(async (tx) => {
+      const tagged = notesWithInText(twinsOf(tagIdForName(name)));
+      const untagged = await tx.ids(except(setOf(noteIds), tagged));
+      if (untagged.length === 0 && noteIds.length > 0) return;
       const tagIds = await ensureTags(tx, [name]);
-      await editFilings(tx, noteIds, (filing) => {
+      await editFilings(tx, untagged, (filing) => {
         filing.tagIds = [...new Set([...filing.tagIds, ...tagIds])];
       });
     });
   }
 
-  remove(noteIds: string[], tagId: string): Promise<void> {
+  /**
+   * How many notes of other people the user could change by renaming or deleting a tag, or by
+   * removing it from `noteIds`.
+   */
+  countOthersNotes(id: string, noteIds?: string[]): Promise<number> {
+    const tagged = noteIds
+      ? among(setOf(noteIds), notesWithInText(twinsOf(id)))
+      : notesWithInText(familyOf(keyOfTag(id)));
+    return this.store.read((db) => db.size(except(among(tagged, BORROWED_ITEMS), READ_ONLY_ITEMS)));
+  }
+
+  /** Answers with the way back if it edited any text. */
+  remove(noteIds: string[], id: string, reach: Reach = {}): Promise<Undo | null> {
     return this.store.write(async (tx) => {
-      const twins = await twinIds(tx, tagId);
-      await editFilings(tx, noteIds, (filing) => {
-        filing.tagIds = filing.tagIds.filter((id) => !twins.includes(id));
+      const [twins, key] = [await itemsAmong(tx, twinsOf(id)), nameKey(await titleOf(tx, id))];
+      const tagged = among(setOf(noteIds), notesWithInText(twinsOf(id)));
+      const written = await tx.ids(except(tagged, outOfReach(reach)));
+      const filed = new Map<string, string[]>();
+      await editFilings(tx, noteIds, (filing, filingId) => {
+        const removed = filing.tagIds.filter((tagId) => twins.includes(tagId));
+        if (removed.length > 0) filed.set(noteIdOf(filingId), removed);
+        filing.tagIds = filing.tagIds.filter((tagId) => !removed.includes(tagId));
       });
+      if (written.length + filed.size === 0 && (await tx.size(among(tagged, READ_ONLY_ITEMS))))
+        throw new CoreError('read-only');
+      if (written.length === 0) return null;
+      const { reverse } = await rewriteInText(tx, written, (name) =>
+        nameKey(name) === key ? null : name,
+      );
+      return () =>
+        this.store.write(async (later) => {
+          await editFilings(later, [...filed.keys()], (filing, filingId) => {
+            filing.tagIds = [
+              ...new Set([...filing.tagIds, ...(filed.get(noteIdOf(filingId)) ?? [])]),
+            ];
+          });
+          await reverse(later);
+        });
     });
   }
 
   /** Taking another tag's name merges the two. */
-  rename(id: string, name: string): Promise<TagRename> {
-    return this.store.write((tx) => renameTag(this.store, tx, id, name));
+  rename(id: string, name: string, reach?: Reach): Promise<TagRename> {
+    return this.store.write((tx) => renameTag(this.store, tx, id, name, reach));
   }
 
   setGroup(id: string, name: string | null): Promise<void> {
     return this.store.write(async (tx) => {
       const group = name === null ? null : await groupNamed(tx, name);
+      // Only an item can keep a group.
+      if (group && nameInTagId(id)) await ensureTags(tx, [await titleOf(tx, id)]);
       await editTag(tx, id, (tag) => (tag.group = group));
     });
   }
@@ -101,68 +117,52 @@ export class Tags {
     return this.store.read((db) => groupNamed(db, name));
   }
 
-  /** Notes keep their references to it, which is what lets the returned function undo this. */
-  delete(id: string): Promise<() => Promise<void>> {
+  /** Takes those nested in it along. Filings keep their references, which is what lets this be undone. */
+  delete(id: string, reach: Reach = {}): Promise<Undo> {
     return this.store.write(async (tx) => {
-      const twins = [...(await loadPayloads(tx, 'tag', await twinIds(tx, id)))];
-      await deleteItems(
-        tx,
-        'tag',
-        twins.map(([twinId]) => twinId),
+      const key = nameKey(await titleOf(tx, id));
+      const family = familyOf(sql`${key}`);
+      const noteIds = await tx.ids(except(notesWithInText(family), outOfReach(reach)));
+      const items = await loadPayloads(tx, 'tag', await itemsAmong(tx, family));
+      await deleteItems(tx, 'tag', [...items.keys()]);
+      const { reverse } = await rewriteInText(tx, noteIds, (name) =>
+        belowTag(key, name) === undefined ? name : null,
       );
       return () =>
-        this.store.write((later) =>
-          putItems(
-            later,
-            twins.map(([twinId, payload]) => ({ id: twinId, type: 'tag', payload })),
-          ),
-        );
+        this.store.write(async (later) => {
+          await putTagItems(later, [...items]);
+          await reverse(later);
+        });
     });
   }
 }
 
-function twinIds(db: Queries, tagId: string): Promise<string[]> {
-  return db.column(sql`SELECT id FROM ${twinsOf(tagId)} ORDER BY id`);
-}
+async function listTags(db: Queries): Promise<CountedTag[]> {
+  const count = countTagged(sql`tag.key`);
+  const named = await db.all<CountedTag & { key: string }>(sql`
+    SELECT id, title, key, tag_group AS "group", ${count} AS noteCount FROM ${DISTINCT_TAGS} AS tag`);
+  const tags = named.filter(({ id, noteCount }) => noteCount > 0 || !nameInTagId(id));
 
-/** Changes a tag together with its twins. */
-export async function editTag(
-  tx: Transaction,
-  id: string,
-  recipe: (tag: Payloads['tag']) => unknown,
-): Promise<void> {
-  await editItems(tx, 'tag', await twinIds(tx, id), recipe);
-}
+  // A parent is listed even if no note names it by itself.
+  const parents = new Map(
+    tags.flatMap(({ title }) => parentsOf(title)).map((title) => [nameKey(title), title]),
+  );
+  for (const { key } of tags) parents.delete(key);
+  const implied =
+    parents.size === 0
+      ? []
+      : await db.all<{ key: string; noteCount: number }>(sql`
+          SELECT key, ${count} AS noteCount
+          FROM (SELECT id AS key FROM ${setOf([...parents.keys()])}) AS tag`);
+  for (const { key, noteCount } of implied) {
+    const title = parents.get(key) ?? key;
+    tags.push({ id: tagIdForName(title), title, key, group: null, noteCount });
+  }
 
-/** A merged tag becomes the other's twin: no note changes, and what is tagged offline comes along. */
-export async function renameTag(
-  store: Store,
-  tx: Transaction,
-  id: string,
-  name: string,
-): Promise<TagRename> {
-  const title = checkName(name);
-  const otherIds = await tx.column<string>(sql`
-    SELECT id FROM tags WHERE key = ${nameKey(title)} AND id NOT IN ${twinsOf(id)} ORDER BY id`);
-  const before = await loadPayloads(tx, 'tag', [...(await twinIds(tx, id)), ...otherIds]);
-  const [own, other] = [before.get(id), before.get(otherIds[0] ?? '')];
-  await editTag(tx, id, (tag) => Object.assign(tag, other ?? { title }));
-
-  const undo = () =>
-    store.write(async (later) => {
-      const merged = await later.column<string>(
-        sql`SELECT id FROM tags WHERE key = ${nameKey(title)}`,
-      );
-      const parted = [...before].filter(([tagId]) => merged.includes(tagId));
-      await putItems(
-        later,
-        parted.map(([tagId, payload]) => ({ id: tagId, type: 'tag', payload })),
-      );
-    });
-  return {
-    id: (await twinIds(tx, id))[0] ?? id,
-    merge: own && other ? { from: own.title, into: other.title, undo } : null,
-  };
+  return tags
+    .map(({ key, ...tag }) => ({ tag, order: key.replaceAll('/', '\0') }))
+    .sort((a, b) => (a.order < b.order ? -1 : 1))
+    .map(({ tag }) => tag);
 }
 
 export function groupNames(db: Queries): Promise<string[]> {
@@ -177,41 +177,19 @@ async function groupNamed(db: Queries, name: string): Promise<string> {
   );
 }
 
-/** The id of each distinct name, creating the tags that are new. */
-export async function ensureTags(tx: Transaction, names: string[]): Promise<string[]> {
-  const titles = new Map<string, string>();
-  for (const title of names.map(checkName)) {
-    if (!titles.has(nameKey(title))) titles.set(nameKey(title), title);
-  }
-  const known = await tx.all<{ key: string; id: string }>(sql`
-    SELECT key, min(id) AS id FROM tags WHERE key IN ${setOf([...titles.keys()])} GROUP BY key`);
-  const knownIds = new Map(known.map(({ key, id }) => [key, id]));
-
-  const tags = [...titles].map(([key, title]) => ({
-    key,
-    title,
-    id: knownIds.get(key) ?? tx.newId(),
-  }));
-  await putItems(
-    tx,
-    tags
-      .filter(({ key }) => !knownIds.has(key))
-      .map(({ id, title }) => ({
-        id,
-        type: 'tag',
-        payload: { v: PAYLOAD_VERSION, title, group: null },
-      })),
-  );
-  return idsOf(tags);
-}
-
-export function tagsOfNotes(db: Queries, noteIds: string[]): Promise<(Tag & { noteId: string })[]> {
+/** With `filed`, leaves out those that are only in a note's text. */
+export function tagsOfNotes(
+  db: Queries,
+  noteIds: string[],
+  which: 'all' | 'filed' = 'all',
+): Promise<(Tag & { noteId: string })[]> {
+  const isWanted = which === 'all' ? sql`TRUE` : sql`NOT ${isFromText(sql`+tag_id`)}`;
   return db.all(sql`
     SELECT notes.id AS noteId, min(twin.id) AS id, twin.title, twin.tag_group AS "group"
     FROM notes
     JOIN note_tags ON note_row = notes.row
     JOIN tags ON tags.id = tag_id
     JOIN tags AS twin ON twin.key = tags.key
-    WHERE notes.id IN ${setOf(noteIds)}
+    WHERE notes.id IN ${setOf(noteIds)} AND ${isWanted}
     GROUP BY notes.id, twin.key ORDER BY twin.key`);
 }

@@ -1,5 +1,6 @@
 import { detached, fromPlainText, mapIds, skipped } from '@shn/formats';
 import type { PlainNote, PlainTag } from '@shn/formats';
+import { findTags } from '@shn/markdown/text';
 import {
   filingIdOf,
   mapInTurns,
@@ -14,7 +15,7 @@ import {
 } from '../../model';
 import { batchScale, editItems, inBatches, putItems, type Transaction } from '../../store';
 import { saveSearch } from '../search/search';
-import { ensureTags } from '../tags/tags';
+import { ensureTags } from '../tags/tag-items';
 import type { TransferContext } from './context';
 import { FileWriter, type FileJob } from './file-writer';
 import type { Identities } from './identities';
@@ -37,6 +38,13 @@ interface Pending {
 }
 
 const tagNameOf = (title: string) => shortenTitle(title.trim()).trim();
+
+/** Exports list a note's `#tags` among its others, but the text alone keeps those. */
+function tagsToFile({ tags = [], body }: PlainNote): string[] {
+  if (tags.length === 0) return [];
+  const inText = new Set(findTags(body).map(({ name }) => nameKey(name)));
+  return tags.map(tagNameOf).filter((name) => name && !inText.has(nameKey(name)));
+}
 
 /** Stores an import's notes in batches, each of which lands whole. */
 export class NoteWriter {
@@ -74,7 +82,7 @@ export class NoteWriter {
       id,
       note,
       notebookId: this.notebooks.place(note.notebookId),
-      tags: (note.tags ?? []).map(tagNameOf).filter(Boolean),
+      tags: tagsToFile(note),
     });
     this.pendingCharacters += note.body.length;
     const scale = batchScale(2 * this.imported);

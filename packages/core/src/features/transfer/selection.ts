@@ -2,6 +2,7 @@ import type { NoteHeading, PlainNotebook, PlainTag } from '@shn/formats';
 import { CoreError, idsOf } from '../../model';
 import { fieldOf, setOf, sql, type Queries, type Sql } from '../../store';
 import { NOTE_NAME } from '../../store/note-index';
+import { nameInTagId } from '../../store/tag-ids';
 import { QUARANTINED_ITEMS, quarantinedFor } from '../../trust';
 import { requireNotebook } from '../notebooks/tree';
 import { arrange, loadLiveTree, loadNotebooks, subtreeOf } from '../notebooks/tree';
@@ -51,8 +52,13 @@ export async function selectForExport(db: Queries, scope: ExportScope): Promise<
       ? sql`TRUE`
       : sql`key IN (SELECT key FROM tags JOIN note_tags ON tag_id = id
                     WHERE note_row IN (SELECT row FROM notes WHERE ${inScope}))`;
-  const tags = await db.all<{ title: string; group: string | null; position: number | null }>(
-    sql`SELECT min(id), title, tag_group AS "group",
+  const tags = await db.all<{
+    id: string;
+    title: string;
+    group: string | null;
+    position: number | null;
+  }>(
+    sql`SELECT min(id) AS id, title, tag_group AS "group",
       ${fieldOf(sql`tags.id`, 'position')} AS position
       FROM tags WHERE ${isWanted} GROUP BY key`,
   );
@@ -69,8 +75,9 @@ export async function selectForExport(db: Queries, scope: ExportScope): Promise<
     outward,
     unreadable,
     tags: [
-      ...tags.map(({ title, group, position }) => ({
+      ...tags.map(({ id, title, group, position }) => ({
         title,
+        isInText: !!nameInTagId(id),
         group: group ?? undefined,
         position: position ?? undefined,
       })),

@@ -7,10 +7,8 @@ import {
   ViewPlugin,
   type ViewUpdate,
 } from '@codemirror/view';
-import { renderHtml } from '@shn/markdown';
 import { linkTargetOf } from '../../content/links';
 import type { LinkTarget } from '../../contract';
-import { element } from '../../ui/element';
 import { frontMatterEnd } from '../language';
 import { liveBlocks } from './blocks';
 import { Painter } from './painter';
@@ -55,10 +53,7 @@ function linkOpening(open: (target: LinkTarget) => void): Extension {
       const styled = target instanceof Element ? target.closest<HTMLElement>('.cm-link') : null;
       if (!styled || button !== 0 || !(ctrlKey || metaKey || 'ready' in styled.dataset))
         return false;
-      const template = element('template');
-      template.innerHTML = renderHtml(styled.dataset.source ?? '');
-      const link = template.content.querySelector('a');
-      const linkTarget = link && linkTargetOf(link);
+      const linkTarget = linkTargetOf(styled);
       if (linkTarget) open(linkTarget);
       return !!linkTarget;
     },

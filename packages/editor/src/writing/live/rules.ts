@@ -6,6 +6,7 @@ import { pictureOf, selectedPicture } from '../picture/source';
 import { PictureWidget } from '../picture/widget';
 import type { Span } from '../span';
 import { gridAt, isBreakInGrid } from '../grids';
+import { isInLabel } from '../tags/syntax';
 import type { Painter } from './painter';
 import { liveContent } from '../reveal';
 import { BreakWidget, BulletWidget, RenderedWidget } from './widgets';
@@ -163,6 +164,9 @@ export const RULES: Record<string, Rule | undefined> = {
   ListMark: listMark,
   Link: (node, painter) => (pictureOf(painter.state, node) ? image : link)(node, painter),
   WikiLink: wikiLink,
+  Hashtag: (node, painter) =>
+    !isInLabel(node) &&
+    painter.style(node, 'cm-link hashtag', { ...linkAttributes(node, painter), ...NO_SPELLING }),
   Image: image,
   URL: (node, painter) =>
     node.parent?.name !== 'Link' &&
