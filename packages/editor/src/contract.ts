@@ -152,6 +152,8 @@ export interface EditorHost extends ContentHost, LiveHost, SuggestingHost {
   createNote(title: string): Promise<void>;
   /** Stores a pasted or dropped file. A host that cannot tells the user why, and answers null. */
   attachFile(file: File): Promise<Attachment | null>;
+  /** The user has chosen this from the `/` menu. */
+  insert(insertion: HostInsertion): void;
   /** The user has chosen another value for `foldsTicked`. */
   setFoldsTicked(foldsTicked: boolean): void;
   /** Open the canvas on `svg`, and hand what it saves to `Editor.replaceAttachment`. */
@@ -159,6 +161,9 @@ export interface EditorHost extends ContentHost, LiveHost, SuggestingHost {
   /** Open the viewer on this, over the whole screen. */
   view(viewed: Viewed): void;
 }
+
+/** What only the app can make. It hands the result to `Editor.insertAttachments`. */
+export type HostInsertion = 'attachment' | 'drawing';
 
 export type EditorCommand =
   | 'bold'

@@ -3,6 +3,8 @@ import { PDF_CARD_STYLES } from './pdf/card';
 import { MENU_STYLES } from './ui/menu';
 import { CHECKLIST_STYLES } from './writing/checklist/styles';
 import { FOLDING_STYLES } from './writing/folding/styles';
+import { INSERT_MENU_STYLES } from './writing/insert-menu/index';
+import { SELECTION_BAR_STYLES } from './writing/selection-bar/index';
 
 const LAYOUT = `
 .shn-editor { container-type: inline-size; }
@@ -128,4 +130,4 @@ export const EDITOR_STYLES =
   CONTENT_STYLES +
   LAYOUT +
   scoped(SOURCE + GRIDS + PICTURES + PANELS + MENU_STYLES + PDF_CARD_STYLES) +
-  scoped(CHECKLIST_STYLES + FOLDING_STYLES);
+  scoped(CHECKLIST_STYLES + FOLDING_STYLES + INSERT_MENU_STYLES + SELECTION_BAR_STYLES);

@@ -24,7 +24,7 @@ export interface Attaching {
   /** Null if it was cancelled, or failed and the user has been told why. */
   store: (file: NewFile & Pick<PickedFile, 'discard'>) => Promise<Attachment | null>;
   /** Lets the user choose files, and passes each to `insert` once it is stored. */
-  pick: (insert: (file: Attachment) => unknown, from: GestureResponderEvent) => void;
+  pick: (insert: (file: Attachment) => unknown, from?: GestureResponderEvent) => void;
 }
 
 const ICONS = { files: 'attachment', photos: 'photo', camera: 'camera' } as const;

@@ -27,6 +27,7 @@ const NO_NOTE = {
   onScrolledAway: ignore,
   onTypingPlace: ignore,
   openLink: ignore,
+  insert: ignore,
   setFoldsTicked: ignore,
   editDrawing: ignore,
   view: ignore,

@@ -88,7 +88,7 @@ export function NoteEditor({
   const [typingPlace, setTypingPlace] = useState<TypingPlace | null>(null);
   const touchTypingPlace = useIsKeyboardUp() && !host.hasMouse ? typingPlace : null;
   const stopTyping = useHandler(() => editor.current?.blur());
-  const onTool = useHandler((tool: Tool, event: GestureResponderEvent) => {
+  const onTool = useHandler((tool: Tool, event?: GestureResponderEvent) => {
     if (tool === 'attachment') attaching.pick(fileLinks.link, event);
     else if (tool === 'drawing') setDrawing({ svg: '' });
     else editor.current?.run(tool);
@@ -122,6 +122,7 @@ export function NoteEditor({
               if (firstFocusOf(note, draft, place) === 'body') editor.current?.focus('end');
             }}
             attach={(file) => fileLinks.watch(attaching.store(file))}
+            insert={onTool}
             setFoldsTicked={(foldsTicked) => attemptAlways(() => settings.update({ foldsTicked }))}
             editDrawing={({ id, svg }) => setDrawing({ svg, replaces: id })}
             view={view}

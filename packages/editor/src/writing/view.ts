@@ -11,6 +11,7 @@ import { cursorInView } from './cursor-in-view';
 import { findAndReplace } from './find';
 import { folding } from './folding/index';
 import { footBarKey } from './foot-bar';
+import { insertMenu } from './insert-menu/index';
 import { noteLanguage } from './language';
 import { foldsTicked } from './list-items';
 import { linkCompletion } from './links/completion';
@@ -18,6 +19,7 @@ import { liveMarkdown } from './live/index';
 import { liveContent } from './reveal';
 import { pasteAndDrop } from './paste';
 import { pictures } from './picture/index';
+import { selectionBar } from './selection-bar/index';
 import { tableGrids } from './table/index';
 import { tagCompletion } from './tags/completion';
 import { reportTypingPlace } from './typing-place';
@@ -52,6 +54,7 @@ function configured(setup: SourceSetup): Extension {
     }),
     placeholder(readOnly ? '' : labels.placeholder),
     shortcuts(labels),
+    plainSource || readOnly ? [] : selectionBar(labels),
     // Beside its preview, the source keeps its marks.
     mode === 'edit' && !plainSource
       ? [liveContent.of(setup.context()), foldsTicked.of(!!setup.options().foldsTicked)]
@@ -76,6 +79,7 @@ export function createSourceView(parent: HTMLElement, setup: SourceSetup): Edito
       liveMarkdown((target) => setup.openLink(target)),
       tableGrids(labels),
       pictures(labels, (target) => setup.openLink(target)),
+      insertMenu(labels, (insertion) => setup.host.insert(insertion)),
       folding,
       checklists((isOn) => setup.host.setFoldsTicked(isOn)),
       footBarKey,

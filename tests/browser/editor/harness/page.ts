@@ -37,6 +37,7 @@ class Harness {
   items: LinkedItem[] = [];
   tags = ['shopping', 'shop/tools', 'travel'];
   opened: LinkTarget[] = [];
+  inserted: string[] = [];
   followed: number[] = [];
   overview: Overview | undefined;
   isDiskFull = false;
@@ -83,6 +84,7 @@ class Harness {
       return Promise.resolve();
     },
     attachFile: (file) => this.storing.then(() => this.store(file)),
+    insert: (insertion) => this.inserted.push(insertion),
     setFoldsTicked: (foldsTicked) => this.configure({ foldsTicked }),
     editDrawing: ({ id, svg }) => this.draw(svg, id),
     view: (viewed) => this.view(viewed),

@@ -98,6 +98,12 @@ export function insertBlock(open: string, sample: string, close: string): Edit {
 
 export const insertDiagram = insertBlock('```mermaid\n', 'flowchart LR\n  A --> B', '\n```');
 
+/** The cursor goes on below it. */
+export const insertRule: Edit = (state) => {
+  const spec = insertBlock('---', '', '')(state);
+  return spec && inSequence(state, spec, (next) => lineAfterBlock(next, next.selection.main.head));
+};
+
 /** Enter on the empty last line of code, a formula or a diagram goes on after it. */
 export const leaveBlock: Edit = (state) => {
   const { head, empty } = state.selection.main;

@@ -170,3 +170,18 @@ export const insertLink = linking((text) => {
 
 export const insertEmbed = linking((text) => [`![[${text}`, ']]']);
 export const insertNoteLink = linking((text) => [`[[${text}`, ']]']);
+
+/** Cites a new footnote at the cursor, and goes to its text at the end of the note. */
+export const insertFootnote = inText((state) => {
+  const text = state.doc.toString();
+  let number = 1;
+  while (text.includes(`[^${number}]`)) number++;
+  const label = `[^${number}]`;
+  return inSequence(state, state.replaceSelection(label), (cited) =>
+    inSequence(
+      cited,
+      { selection: { anchor: cited.doc.length } },
+      insertBlock(`${label}: `, '', ''),
+    ),
+  );
+});

@@ -5,8 +5,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { type EditorCommand, ENGLISH_LABELS } from '../../contract';
 import { insertAttachments } from '../attachments';
+import { entriesFor } from '../insert-menu/entries';
+import { queryAt } from '../insert-menu/query';
 import { noteLanguage } from '../language';
 import { cursorTracking } from '../reveal';
+import { editCommand } from './edit';
 import { commandsFor } from './index';
 
 const COMMANDS = commandsFor(ENGLISH_LABELS);
@@ -32,7 +35,15 @@ const TOOLS = [
   'clearTicked',
   'attach',
 ] as const satisfies (EditorCommand | 'attach')[];
-type Tool = (typeof TOOLS)[number];
+/** What the `/` menu inserts by itself, as `/Heading 2`. */
+const ENTRIES = new Map(
+  entriesFor(ENGLISH_LABELS).flatMap(({ name, action }) =>
+    typeof action === 'string' ? [] : [[`/${name(ENGLISH_LABELS)}`, action] as const],
+  ),
+);
+type Tool = (typeof TOOLS)[number] | `/${string}`;
+const ALL_TOOLS: Tool[] = [...TOOLS, ...ENTRIES.keys()];
+const isEntry = (tool: Tool): tool is `/${string}` => tool.startsWith('/');
 
 /** As much of a view as the tools use. */
 class Desk {
@@ -53,7 +64,15 @@ class Desk {
   use(tool: Tool): void {
     const view = this as unknown as EditorView;
     if (tool === 'attach') insertAttachments(view, [{ id: 'f', name: 'f', mime: 'image/png' }]);
-    else COMMANDS[tool](view);
+    else if (!isEntry(tool)) COMMANDS[tool](view);
+    else {
+      // As it is used: typed, and chosen if the menu opens there.
+      const { head } = this.state.selection.main;
+      const typed = this.state.update({ changes: { from: head, insert: tool } }).state;
+      const edit = queryAt(typed, head + tool.length) && ENTRIES.get(tool);
+      this.dispatch({ selection: { anchor: head } });
+      if (edit) editCommand(edit)(view);
+    }
   }
 
   type(text: string): void {
@@ -79,6 +98,10 @@ const CASES: [before: string, steps: string[], after: string][] = [
   ['‸', ['formula', 'code', 'x'], '$$\n\n$$\n\n```\nx\n```\n'],
   ['```mermaid\na‸\n```', ['attach'], '```mermaid\na\n```\n\n![f](:/f)\n\n'],
   ['- a‸\n- b', ['diagram', 'x'], '- a\n- b\n\n```mermaid\nx\n```\n'],
+  ['a\n‸', ['/Divider', 'x'], 'a\n\n---\n\nx\n'],
+  ['- [ ] ‸', ['/Task', 'x'], '- [ ] x'],
+  ['‸', ['/Callout', 'x'], '> [!note] x\n'],
+  ['a[^1] ‸\n\n```\nb', ['/Footnote', 'x'], 'a[^1] [^2]\n\n```\nb\n```\n\n[^2]: x\n'],
   [TABLE, ['heading', 'x'], '| A | B |\n| - | - |\n| c | d |\n\n# x\n'],
   [TABLE, ['attach'], '| A | B |\n| - | - |\n| c![f](:/f) | d |'],
   [TABLE, ['code', 'x'], '| A | B |\n| - | - |\n| c`x` | d |'],
@@ -88,7 +111,7 @@ test.each(CASES)('in %j, %j give %j', (before, steps, after) => {
   const desk = new Desk(before.replace('‸', ''));
   desk.dispatch({ selection: { anchor: before.indexOf('‸') } });
   for (const step of steps) {
-    const tool = TOOLS.find((name) => name === step);
+    const tool = ALL_TOOLS.find((name) => name === step);
     if (tool) desk.use(tool);
     else desk.type(step);
   }
@@ -126,7 +149,7 @@ test('no sequence of tools damages a table, code, a formula, a diagram or front 
     )
     .map(([head, blocks]) => head + blocks.join('\n\n'));
   const steps = fc.record({
-    tool: fc.constantFrom(...TOOLS),
+    tool: fc.constantFrom(...TOOLS, ...ALL_TOOLS),
     // Without a place, the tool is used where the last one left the cursor.
     place: fc.option(fc.nat()),
     selected: fc.constantFrom(0, 0, 0, 3, 12),
