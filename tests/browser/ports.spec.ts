@@ -5,9 +5,10 @@ import { expect, test } from './support/fixtures';
 const RUN_CONTRACT = `
   import { openPorts } from './apps/app/src/platform/ports.web';
   import { PORT_CONTRACT } from '@shn/core/self-check';
-  globalThis.results = openPorts({ onWaiting() {} }).then(async (ports) => {
+  globalThis.results = openPorts(() => {}).then(async (ports) => {
     const results = {};
-    for (const [name, { run }] of Object.entries(PORT_CONTRACT)) results[name] = await run(ports);
+    for (const [name, { run }] of Object.entries(PORT_CONTRACT)) 
+      results[name] = await ports.siblings.withDatabase(() => run(ports));
     return results;
   });`;
 

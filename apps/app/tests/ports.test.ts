@@ -7,7 +7,7 @@ import { setAirplaneMode } from './native/phone';
 test.each(Object.entries(PORT_CONTRACT))(
   'the phone adapters: %s',
   async (_name, { run, expected }) => {
-    const ports = await openPorts({ onWaiting: jest.fn(), giveUp: jest.fn() });
+    const ports = await openPorts(jest.fn());
 
     expect(await run(ports)).toEqual(expected);
   },

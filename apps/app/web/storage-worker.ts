@@ -1,15 +1,29 @@
 // The web's database and files. Browsers allow quick, synchronous file access only in a worker.
-import type { Database } from '@shn/core';
-import initSqlite from '@sqlite.org/sqlite-wasm';
+import initSqlite, { type OpfsSAHPoolDatabase, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import { expose, proxy, transfer } from 'comlink';
-import type { BrowserFiles, StorageWorker } from '../src/platform/storage-worker-types';
+import type {
+  BrowserDatabase,
+  BrowserFiles,
+  StorageWorker,
+} from '../src/platform/storage-worker-types';
 
 /** A tab that has just closed holds its files for a moment longer than its lock. */
 const OPEN_ATTEMPTS = 30;
 /** In SQLite's words, which the core recognises. */
 const DISK_FULL = 'database or disk is full';
 
-async function openDatabase(folder: string): Promise<Database> {
+async function retrying<Result>(work: () => Promise<Result>): Promise<Result> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await work();
+    } catch (error) {
+      if (attempt === OPEN_ATTEMPTS) throw error;
+      await new Promise((resolve) => setTimeout(resolve, 100));
+    }
+  }
+}
+
+async function findDatabase(folder: string): Promise<BrowserDatabase> {
   const sqlite = await initSqlite();
   // Without `preserveOnInitFailure`, a failed attempt would delete the database.
   const options = {
@@ -17,21 +31,30 @@ async function openDatabase(folder: string): Promise<Database> {
     preserveOnInitFailure: true,
     forceReinitIfPreviouslyFailed: true,
   };
-  const openPool = (attempt = 1): ReturnType<typeof sqlite.installOpfsSAHPoolVfs> =>
-    sqlite.installOpfsSAHPoolVfs(options).catch(async (error: unknown) => {
-      if (attempt === OPEN_ATTEMPTS) throw error;
-      await new Promise((resolve) => setTimeout(resolve, 100));
-      return openPool(attempt + 1);
+  let pool: SAHPoolUtil | undefined;
+  let db: OpfsSAHPoolDatabase | undefined;
+  const whileOpen = <Result>(work: (open: OpfsSAHPoolDatabase) => Result) =>
+    explained(() => {
+      if (!db) throw new Error('The database is not open');
+      return work(db);
     });
-
-  const db = new (await openPool()).OpfsSAHPoolDb('/notes.sqlite');
-  // With no shared memory, a write-ahead log needs the exclusive mode.
-  db.exec('PRAGMA locking_mode = EXCLUSIVE');
   return {
+    async open() {
+      const files = (pool ??= await retrying(() => sqlite.installOpfsSAHPoolVfs(options)));
+      await retrying(() => files.unpauseVfs());
+      db = new files.OpfsSAHPoolDb('/notes.sqlite');
+      // With no shared memory, a write-ahead log needs the exclusive mode.
+      db.exec('PRAGMA locking_mode = EXCLUSIVE');
+    },
     query: (sql, params) =>
-      explained(() => db.selectObjects(sql, params.length > 0 ? params : undefined)),
-    exec: (script) => explained(() => void db.exec(script)),
-    close: () => explained(() => db.close()),
+      whileOpen((open) => open.selectObjects(sql, params.length > 0 ? params : undefined)),
+    exec: (script) => whileOpen((open) => void open.exec(script)),
+    close: () =>
+      explained(() => {
+        db?.close();
+        db = undefined;
+        pool?.pauseVfs();
+      }),
   };
 }
 
@@ -81,7 +104,7 @@ async function openFiles(folder: string): Promise<BrowserFiles> {
 }
 
 const storage: StorageWorker = {
-  openDatabase: (folder: string) => openDatabase(folder).then(proxy),
+  findDatabase: (folder: string) => findDatabase(folder).then(proxy),
   openFiles: (folder: string) => openFiles(folder).then(proxy),
 };
 expose(storage);

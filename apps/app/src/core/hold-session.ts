@@ -1,6 +1,5 @@
 import { log } from '../platform/log';
 import { openPorts } from '../platform/ports';
-import type { Handover } from '../platform/types';
 import { startSession, type Session } from './session';
 
 export interface Hold {
@@ -8,8 +7,6 @@ export interface Hold {
   /** Whether the notes are closed: not while another holds them, or typed text cannot be stored. */
   release: () => Promise<boolean>;
 }
-
-const NO_HANDOVER: Handover = { onWaiting: () => undefined, giveUp: () => Promise.resolve(false) };
 
 const holds = new Set<Hold>();
 /** The session as each opening and closing leaves it. They take turns along this chain. */
@@ -19,8 +16,8 @@ let latest: Promise<Session | undefined> = Promise.resolve(undefined);
  * Opens the device's notes, or joins whoever has them open: on a phone, the screens and a
  * background sync may overlap, and two cores must never share a database. The last to go closes it.
  */
-export function holdSession(handover: Handover = NO_HANDOVER): Hold {
-  const session = latest.then(async (open) => open ?? startSession(await openPorts(handover)));
+export function holdSession(onWaiting: () => void = () => undefined): Hold {
+  const session = latest.then(async (open) => open ?? startSession(await openPorts(onWaiting)));
   latest = session.catch(log.failed('opening the notes'));
 
   // An answer is kept, since the next opening may be waiting for it.

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { speak } from '../i18n/speak';
 import { host } from '../platform/host';
 import { log } from '../platform/log';
+import { tabs } from '../platform/tabs';
 import type { AppPorts, FileAccess } from '../platform/types';
 import { OpenDrafts } from './open-drafts';
 import { createQueryClient } from './queries';
@@ -21,15 +22,9 @@ export async function startSession(ports: AppPorts): Promise<Session> {
   const core = await createCore(ports);
   const drafts = new OpenDrafts(core.notes);
 
-  let rescued = host.readRescued();
-  try {
-    for (const edit of rescued) await core.notes.saveText(edit);
-    rescued = [];
-    host.keepRescued([]);
-  } catch (error) {
-    // The disk may still be full: they stay where they are until the next start.
-    log.failed('saving rescued text')(error);
-  }
+  const stopRescuing = await tabs.saveRescued(async (edits) => {
+    for (const edit of edits) await core.notes.saveText(edit);
+  });
 
   // A translation that cannot be fetched must not keep anyone from their notes.
   const followLanguage = () =>
@@ -39,10 +34,11 @@ export async function startSession(ports: AppPorts): Promise<Session> {
       .catch(log.failed('loading a translation'));
   await followLanguage();
 
-  const rescue = () => host.keepRescued([...rescued, ...drafts.unsaved]);
+  const rescue = () => tabs.keepRescued(drafts.unsaved);
   // Out of sight, timers and sockets may be frozen, so neither can be left to start a sync.
   const syncNow = () => void core.sync.now().catch(log.failed('syncing'));
   const watchers = [
+    stopRescuing,
     host.onReturn(syncNow),
     host.onReturn(() => void followLanguage()),
     host.onLeave(() => {

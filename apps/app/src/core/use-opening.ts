@@ -5,11 +5,11 @@ import { holdSession } from './hold-session';
 import type { Session } from './session';
 
 export type Opening =
-  | { phase: 'opening' | 'insecure' | 'waiting' | 'elsewhere' }
+  | { phase: 'opening' | 'insecure' | 'waiting' }
   | { phase: 'failed'; error: unknown }
   | { phase: 'open'; session: Session };
 
-/** Opens the device's notes, and gives them up when another tab asks. Also gives a way to retry. */
+/** Opens the device's notes, and gives a way to retry. */
 export function useOpening(): [Opening, () => void] {
   const [opening, setOpening] = useState<Opening>({
     phase: host.isSecure ? 'opening' : 'insecure',
@@ -18,15 +18,9 @@ export function useOpening(): [Opening, () => void] {
 
   useEffect(() => {
     if (!host.isSecure) return;
-    const { session, release } = holdSession({
-      onWaiting: () => setOpening({ phase: 'waiting' }),
-      async giveUp() {
-        const hasEnded = await release();
-        if (hasEnded)
-          setOpening((current) => (current.phase === 'open' ? { phase: 'elsewhere' } : current));
-        return hasEnded;
-      },
-    });
+    const { session, release } = holdSession(() =>
+      setOpening((now) => (now.phase === 'opening' ? { phase: 'waiting' } : now)),
+    );
     session.then(
       (open) => setOpening({ phase: 'open', session: open }),
       (error: unknown) => setOpening({ phase: 'failed', error }),

@@ -26,7 +26,4 @@ export const host: Host = {
   enterFullScreen: () => () => undefined,
   onLeave: (leave) => onActivity(false, leave),
   onReturn: (back) => onActivity(true, back),
-  // A phone gives an app seconds to finish, which is enough for a real save.
-  keepRescued: () => undefined,
-  readRescued: () => [],
 };

@@ -1,9 +1,6 @@
-import type { TextEdit } from '@shn/core';
 import { log } from './log.web';
-import { APP_URL, STORAGE_NAME } from './page.web';
+import { APP_URL } from './page.web';
 import type { Host } from './types';
-
-const RESCUE_KEY = `${STORAGE_NAME} rescued`;
 
 function onVisibility(isVisible: boolean, listener: () => void) {
   const filter = () => {
@@ -57,10 +54,4 @@ export const host: Host = {
         document.exitFullscreen().catch(log.failed('leaving full screen'));
     };
   },
-
-  keepRescued(edits) {
-    if (edits.length > 0) localStorage.setItem(RESCUE_KEY, JSON.stringify(edits));
-    else localStorage.removeItem(RESCUE_KEY);
-  },
-  readRescued: () => JSON.parse(localStorage.getItem(RESCUE_KEY) ?? '[]') as TextEdit[],
 };

@@ -6,8 +6,8 @@ import { secrets } from './secrets.web';
 import { openStorage } from './storage.web';
 import type { OpenPorts } from './types';
 
-export const openPorts: OpenPorts = async (handover) => ({
-  ...(await openStorage(handover)),
+export const openPorts: OpenPorts = async (onWaiting) => ({
+  ...(await openStorage(onWaiting)),
   secrets,
   ...cryptoPorts,
   network,

@@ -4,16 +4,9 @@ import type { Alarm, Attachment, NewFile, Ports, Stop, TextEdit } from '@shn/cor
 import type * as Transfer from '@shn/core/transfer';
 import type { InputFile, Sink, Zips } from '@shn/core/transfer';
 
-/** Only one tab of a browser can hold the notes. A phone never calls these. */
-export interface Handover {
-  /** Another tab has the notes and has been asked for them. */
-  onWaiting(): void;
-  /** Another tab asks for the notes. Resolves to true once they are saved and closed. */
-  giveUp(): Promise<boolean>;
-}
-
 export type AppPorts = Ports & { fileAccess: FileAccess };
-export type OpenPorts = (handover: Handover) => Promise<AppPorts>;
+/** `onWaiting` is called while a browser's other tab keeps the database busy. */
+export type OpenPorts = (onWaiting: () => void) => Promise<AppPorts>;
 
 /** What surrounds the app: a phone's system, or a browser's page. */
 export interface Host {
@@ -37,9 +30,18 @@ export interface Host {
   onReturn(back: () => void): Stop;
   /** Hides the browser's own frame, until the returned function is called. */
   enterFullScreen(): Stop;
-  /** Keeps edits synchronously, for when there is no time left to reach the database. */
+}
+
+/** A browser's tabs, each of which runs the app. A phone has one, which is given time to save. */
+export interface Tabs {
+  /** Keeps this tab's unsaved edits synchronously, for when there is no time left to reach the database. */
   keepRescued(edits: TextEdit[]): void;
-  readRescued(): TextEdit[];
+  /**
+   * Hands `save` the edits of each tab that has closed, and forgets them once it has resolved.
+   * Resolves when those that had closed already are done, to a function that stops the watch.
+   */
+  saveRescued(save: (edits: TextEdit[]) => Promise<void>): Promise<Stop>;
+  isAlone(): Promise<boolean>;
 }
 
 /** Gives Back to `close` for now. The latest to ask goes first. */

@@ -20,16 +20,11 @@ export function NotOpen({ opening, retry }: Props): ReactNode {
   return (
     <Themed scheme="system">
       <Pane>
-        {(phase === 'insecure' || phase === 'waiting' || phase === 'elsewhere') && (
+        {(phase === 'insecure' || phase === 'waiting') && (
           <EmptyState
             icon={phase === 'insecure' ? 'lock' : 'tabs'}
             title={t(`opening.${phase}.title`)}
             advice={t(`opening.${phase}.advice`)}
-            action={
-              phase === 'elsewhere'
-                ? { kind: 'primary', label: t('opening.useHere'), onPress: retry }
-                : undefined
-            }
           />
         )}
         {phase === 'failed' && (

@@ -1,4 +1,5 @@
 // The vocabulary of every layer. Diffs, documents, merging and planning have folders of their own.
+export * from './alone';
 export * from './dates';
 export * from './errors';
 export * from './giving-way';

@@ -19,6 +19,22 @@ export interface Ports {
   randomUuid: () => string;
   /** How this device is named in the account's list of sessions. */
   deviceName: string;
+  /** Left out where a core has its database to itself. */
+  siblings?: Siblings;
+}
+
+/** Other cores on the same database, as in a browser's other tabs. Together they are one device. */
+export interface Siblings {
+  /**
+   * Runs `work` while no sibling uses the database. `isReopened` says that the connection is new,
+   * and so has none of its settings.
+   */
+  withDatabase<Result>(work: (isReopened: boolean) => Promise<Result>): Promise<Result>;
+  /** Runs `work` while no sibling does work of that kind. */
+  inTurn<Result>(kind: 'syncing' | 'moving files', work: () => Promise<Result>): Promise<Result>;
+  /** Hands the others a copy of `news`. */
+  tell(news: object): void;
+  onNews(listener: (news: object) => void): Stop;
 }
 
 export type SqlValue = string | number | null;

@@ -336,6 +336,10 @@ async function countAppliedMigrations(database: Database): Promise<number> {
   return row.user_version;
 }
 
+export async function refuseNewerData(database: Database): Promise<void> {
+  await countAppliedMigrations(database);
+}
+
 export async function needsMigration(database: Database): Promise<boolean> {
   return (await countAppliedMigrations(database)) < MIGRATIONS.length;
 }

@@ -1,15 +1,16 @@
 import { createWriter, type WriteId } from '@shn/protocol';
 import { Mutex } from 'async-mutex';
 import { createNanoEvents } from 'nanoevents';
-import { CoreError, type GiveWay, type Log, type Ports, type Stop } from '../model';
+import { ALONE, CoreError } from '../model';
+import type { GiveWay, Log, Ports, Siblings, Stop } from '../model';
 import type { DeviceValue } from './device-value';
-import { migrate, needsMigration } from './migrations';
+import { migrate, needsMigration, refuseNewerData } from './migrations';
 import { listTablesInUse, takeFromShelf } from './shelves';
 import { Queries, raw, sql } from './sql';
 import { rebuildSearch } from './text-index';
 import { TOPICS, Transaction, type Change, type Hooks } from './transaction';
 
-type StorePorts = Pick<Ports, 'database' | 'clock' | 'randomUuid' | 'giveWay' | 'log'>;
+type StorePorts = Pick<Ports, 'database' | 'clock' | 'randomUuid' | 'giveWay' | 'log' | 'siblings'>;
 
 /**
  * A commit is on disk before it is announced, and what is deleted is overwritten. The page size only
@@ -27,10 +28,13 @@ const DISK_FULL =
 export class Store {
   readonly log: Log;
   readonly giveWay: GiveWay;
+  readonly siblings: Siblings;
   private readonly turn = new Mutex();
   private readonly events = createNanoEvents<{ change: (change: Change) => void }>();
   private readonly queries: Queries;
+  private readonly stopListening: Stop;
   private nextWriteId: () => WriteId;
+  private isConnectionSetUp = false;
 
   private constructor(
     private readonly ports: StorePorts,
@@ -38,21 +42,25 @@ export class Store {
   ) {
     this.log = ports.log;
     this.giveWay = ports.giveWay;
+    this.siblings = ports.siblings ?? ALONE;
     this.queries = new Queries(ports.database);
     this.nextWriteId = createWriter(ports.randomUuid());
+    this.stopListening = this.siblings.onNews((news) => {
+      const change = news as Change;
+      if (change.topics.has('account')) this.becomeNewWriter();
+      this.events.emit('change', change);
+    });
   }
 
   static async open(ports: StorePorts, hooks: Hooks): Promise<Store> {
     const store = new Store(ports, hooks);
-    // Asked first, so that not even a setting is changed in a newer version's database.
-    const isOutdated = await needsMigration(ports.database);
-    await ports.database.exec(CONNECTION_SETTINGS);
-    if (isOutdated) await store.write((tx) => migrate(tx, ports.database));
+    if (await store.inTurn(() => needsMigration(ports.database)))
+      await store.write((tx) => migrate(tx, ports.database));
     return store;
   }
 
   read<Result>(work: (db: Queries) => Promise<Result>): Promise<Result> {
-    return this.turn.runExclusive(() => work(this.queries));
+    return this.inTurn(() => work(this.queries));
   }
 
   get<Value>(value: DeviceValue<Value>): Promise<Value | null> {
@@ -62,7 +70,7 @@ export class Store {
   /** Runs `work` in one transaction. It must use `tx`: calling the store again would never return. */
   async write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const { database } = this.ports;
-    const [result, change] = await this.turn.runExclusive(async () => {
+    const [result, change] = await this.inTurn(async () => {
       const tx = new Transaction(this.ports, this.hooks, this.nextWriteId);
       try {
         await database.exec('BEGIN IMMEDIATE');
@@ -75,7 +83,10 @@ export class Store {
         throw explainDiskFull(error);
       }
     });
-    if (change.topics.size > 0) this.events.emit('change', change);
+    if (change.topics.size > 0) {
+      this.siblings.tell(change);
+      this.events.emit('change', change);
+    }
     return result;
   }
 
@@ -85,15 +96,12 @@ export class Store {
     await rebuildSearch(tx);
     for (const topic of TOPICS) tx.announce(topic);
     if (shelfId) await takeFromShelf(tx, shelfId, (to) => migrate(tx, this.ports.database, to));
-    // A writer's later writes claim to build on its earlier ones, which are now forgotten.
-    this.nextWriteId = createWriter(this.ports.randomUuid());
+    this.becomeNewWriter();
   }
 
   /** Rewrites the file, so that nothing that was deleted stays in it. */
   compact(): Promise<void> {
-    return this.turn.runExclusive(() =>
-      this.ports.database.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'),
-    );
+    return this.inTurn(() => this.ports.database.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'));
   }
 
   onChange(listener: (change: Change) => void): Stop {
@@ -101,7 +109,30 @@ export class Store {
   }
 
   close(): Promise<void> {
+    this.stopListening();
     return this.turn.runExclusive(() => this.ports.database.close());
+  }
+
+  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.turn.runExclusive(() =>
+      this.siblings.withDatabase(async (isReopened) => {
+        if (isReopened) this.isConnectionSetUp = false;
+        if (!this.isConnectionSetUp) await this.setUpConnection();
+        return work();
+      }),
+    );
+  }
+
+  private async setUpConnection(): Promise<void> {
+    // Asked first, so that not even a setting is changed in a newer version's database.
+    await refuseNewerData(this.ports.database);
+    await this.ports.database.exec(CONNECTION_SETTINGS);
+    this.isConnectionSetUp = true;
+  }
+
+  /** A writer's later writes claim to build on its earlier ones, which a change of account may have removed. */
+  private becomeNewWriter(): void {
+    this.nextWriteId = createWriter(this.ports.randomUuid());
   }
 }
 

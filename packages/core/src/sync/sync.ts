@@ -28,7 +28,10 @@ export interface SyncActivity {
 export class Sync {
   private activity: SyncActivity = { isRunning: false, progress: null, error: null };
   private readonly events = createNanoEvents<{ activity: () => void }>();
-  private readonly runs = new SharedRun(() => this.run());
+  private readonly runs = new SharedRun(
+    () => this.run(),
+    (work) => this.store.siblings.inTurn('syncing', work),
+  );
   private hasRetriedProblems = false;
 
   constructor(

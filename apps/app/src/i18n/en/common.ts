@@ -25,10 +25,5 @@ export const opening = {
     advice:
       'Your notes are open in another tab, which is saving them. If this takes long, look at that tab.',
   },
-  elsewhere: {
-    title: 'Your notes are open in another tab',
-    advice: 'Everything you wrote here is saved.',
-  },
-  useHere: 'Use here',
   failed: 'Your notes cannot be shown',
 } as const;

@@ -31,7 +31,10 @@ const nameOf = ({ direction, row, form, sharedIn }: Job) =>
 export class Transfers {
   private activity: TransferActivity = { remaining: 0, moved: {}, error: null };
   private readonly events = createNanoEvents<{ activity: () => void }>();
-  private readonly passes = new SharedRun(() => this.pass());
+  private readonly passes = new SharedRun(
+    () => this.pass(),
+    (work) => this.store.siblings.inTurn('moving files', work),
+  );
   private readonly partSize: PartSize;
   private firstNoteId: string | null = null;
   private readonly askedFor = new Set<string>();

@@ -1,0 +1,7 @@
+import type { Tabs } from './types';
+
+export const tabs: Tabs = {
+  keepRescued: () => undefined,
+  saveRescued: () => Promise.resolve(() => undefined),
+  isAlone: () => Promise.resolve(true),
+};
