@@ -2,7 +2,7 @@ import { ensureSyntaxTree } from '@codemirror/language';
 import { EditorState, Transaction, type TransactionSpec } from '@codemirror/state';
 import type { LiveSession } from '@shn/core';
 import { Replica } from '../../packages/editor/src/together/replica';
-import { continueMarkup } from '../../packages/editor/src/writing/commands/lines';
+import { continueMarkup } from '../../packages/editor/src/writing/commands/continuing';
 import { tickTask } from '../../packages/editor/src/writing/commands/task';
 import { noteLanguage } from '../../packages/editor/src/writing/language';
 
