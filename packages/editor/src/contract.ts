@@ -187,6 +187,8 @@ export type EditorCommand =
   | 'diagram'
   | 'link'
   | 'noteLink'
+  /** Adds a field to the front matter, or starts it. */
+  | 'field'
   | 'undo'
   | 'redo'
   | 'find';

@@ -5,6 +5,7 @@ import { CHECKLIST_STYLES } from './writing/checklist/styles';
 import { FOLDING_STYLES } from './writing/folding/styles';
 import { INSERT_MENU_STYLES } from './writing/insert-menu/index';
 import { SELECTION_BAR_STYLES } from './writing/selection-bar/index';
+import { FIELD_STYLES } from './writing/front-matter/styles';
 
 const LAYOUT = `
 .shn-editor { container-type: inline-size; }
@@ -130,4 +131,5 @@ export const EDITOR_STYLES =
   CONTENT_STYLES +
   LAYOUT +
   scoped(SOURCE + GRIDS + PICTURES + PANELS + MENU_STYLES + PDF_CARD_STYLES) +
-  scoped(CHECKLIST_STYLES + FOLDING_STYLES + INSERT_MENU_STYLES + SELECTION_BAR_STYLES);
+  scoped(CHECKLIST_STYLES + FOLDING_STYLES + INSERT_MENU_STYLES + SELECTION_BAR_STYLES) +
+  scoped(FIELD_STYLES);

@@ -9,6 +9,7 @@ export { escapeHtml } from './render/escape';
 export { FORMULA_LIMITS } from './render/formula-limits';
 export { renderBlocks, renderHtml, type RenderOptions } from './render/html';
 export { HUES, NOTE_STYLES, PRINT_STYLES } from './render/styles';
+export { type Field, readFields, type Scalar, textOfValue } from './syntax/fields';
 export { MARKDOWN_LIMITS } from './syntax/limits';
 export * as syntax from './syntax/patterns';
 export * from './text/index';

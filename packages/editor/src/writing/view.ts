@@ -12,6 +12,7 @@ import { findAndReplace } from './find';
 import { folding } from './folding/index';
 import { footBarKey } from './foot-bar';
 import { insertMenu } from './insert-menu/index';
+import { frontMatterFields } from './front-matter/index';
 import { noteLanguage } from './language';
 import { foldsTicked } from './list-items';
 import { linkCompletion } from './links/completion';
@@ -82,6 +83,10 @@ export function createSourceView(parent: HTMLElement, setup: SourceSetup): Edito
       insertMenu(labels, (insertion) => setup.host.insert(insertion)),
       folding,
       checklists((isOn) => setup.host.setFoldsTicked(isOn)),
+      frontMatterFields({
+        findNotes: (query) => setup.host.findNotes(query),
+        openLink: (target) => setup.openLink(target),
+      }),
       footBarKey,
       findAndReplace(labels),
       pasteAndDrop(parent, setup.host, labels),

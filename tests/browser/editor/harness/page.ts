@@ -39,6 +39,7 @@ class Harness {
   opened: LinkTarget[] = [];
   inserted: string[] = [];
   followed: number[] = [];
+  liveUpdates: string[] = [];
   overview: Overview | undefined;
   isDiskFull = false;
   /** Storing a file waits for this. */
@@ -48,7 +49,7 @@ class Harness {
   private readonly host: EditorHost = {
     onChange: (body) => (this.body = body),
     onFollow: (id) => this.followed.push(id),
-    onLiveUpdate: () => undefined,
+    onLiveUpdate: (update) => this.liveUpdates.push(update),
     onCursor: () => undefined,
     onScrolledAway: () => undefined,
     onTypingPlace: () => undefined,
@@ -107,6 +108,10 @@ class Harness {
     this.body = body;
     this.options = { ...this.options, ...options };
     this.editor = createEditor(stage, body, this.options, this.host);
+  }
+
+  openLive(liveState: string): void {
+    this.editor = createEditor(stage, { liveState }, this.options, this.host);
   }
 
   configure(options: Partial<EditorOptions>): void {

@@ -11,6 +11,7 @@ import { findNext, findPrevious, closeSearchPanel, openSearchPanel } from '@code
 import type { Extension } from '@codemirror/state';
 import { type Command, keymap } from '@codemirror/view';
 import { EDITOR_SHORTCUTS, type EditorCommand, type EditorLabels } from '../../contract';
+import { startField } from '../front-matter/command';
 import { enclosing, isInCode } from '../language';
 import { insertDiagram, leaveBlock, sealedBlockAt } from './blocks';
 import { continueMarkup, deleteMarkup } from './continuing';
@@ -69,6 +70,7 @@ export function commandsFor(labels: EditorLabels): Record<EditorCommand, Command
     diagram: editCommand(insertDiagram),
     link: insertLink,
     noteLink: (view) => insertNoteLink(view) && startCompletion(view),
+    field: startField(labels),
     undo,
     redo,
     find: openSearchPanel,

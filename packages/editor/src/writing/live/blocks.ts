@@ -18,7 +18,8 @@ function renderedBlocks(state: EditorState): DecorationSet {
   };
 
   const bodyStart = frontMatterEnd(state);
-  if (bodyStart > 0) render(0, bodyStart);
+  // Where it can be edited, it is a form.
+  if (bodyStart > 0 && state.readOnly) render(0, bodyStart);
   const cursor = syntaxTree(state).cursor();
   for (let hasNode = cursor.childAfter(bodyStart); hasNode; hasNode = cursor.nextSibling()) {
     const { name, to } = cursor;
@@ -53,7 +54,7 @@ const enterBlock =
     return true;
   };
 
-/** Front matter, display formulas and diagrams, rendered while the cursor is elsewhere. */
+/** Display formulas and diagrams, rendered while the cursor is elsewhere. */
 export const liveBlocks: Extension = [
   blocks,
   keymap.of([
