@@ -4,14 +4,17 @@ import { ensureSyntaxTree, LanguageSupport, syntaxTree } from '@codemirror/langu
 import type { EditorState } from '@codemirror/state';
 import type { SyntaxNode, Tree } from '@lezer/common';
 import {
+  Autolink,
   type BlockParser,
-  GFM,
   type InlineContext,
   type InlineParser,
   type Line,
   type MarkdownConfig,
+  Strikethrough,
+  TaskList,
 } from '@lezer/markdown';
 import { syntax } from '@shn/markdown';
+import { tablesByRow } from './table-syntax';
 import { tagSyntax } from './tags/syntax';
 
 /** An inline parser from one of the renderer's patterns, tried where one of `openers` stands. */
@@ -20,7 +23,7 @@ function inlineNode(
   openers: string,
   match: (text: string, before: string) => RegExpExecArray | null | false,
 ): InlineParser {
-  // Asked about every character, and of a whole table at each key.
+  // Asked about every character.
   const codes = Array.from(openers, (opener) => opener.charCodeAt(0));
   return {
     name,
@@ -173,7 +176,7 @@ const noteSyntax: MarkdownConfig = {
 
 export const noteLanguage = markdown({
   base: commonmarkLanguage,
-  extensions: [GFM, noteSyntax, tagSyntax],
+  extensions: [tablesByRow, TaskList, Strikethrough, Autolink, noteSyntax, tagSyntax],
   completeHTMLTags: false,
   // Without the completions of HTML, CSS and JavaScript.
   htmlTagLanguage: new LanguageSupport(html({ matchClosingTags: false }).language, autoCloseTags),
