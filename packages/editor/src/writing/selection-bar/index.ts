@@ -1,10 +1,4 @@
-import {
-  type EditorState,
-  type Extension,
-  StateEffect,
-  StateField,
-  Transaction,
-} from '@codemirror/state';
+import { type EditorState, type Extension, StateField, Transaction } from '@codemirror/state';
 import { EditorView, showTooltip, type TooltipView } from '@codemirror/view';
 import type { EditorCommand, EditorLabels } from '../../contract';
 import { iconButton } from '../../ui/controls';
@@ -16,7 +10,7 @@ import { selectedPicture } from '../picture/source';
 
 export const SELECTION_BAR_STYLES = `
 .cm-editor .cm-tooltip.cm-selection-bar { z-index: 1; display: flex; gap: 2px; padding: 3px; border: 1px solid var(--line); border-radius: 10px; background: var(--page); box-shadow: 0 8px 24px rgb(0 0 0 / 0.14); }
-.cm-editor:not(.cm-focused) .cm-tooltip.cm-selection-bar { display: none; }
+.cm-editor:is([data-pressed], :not(.cm-focused)) .cm-selection-bar { visibility: hidden; }
 .cm-selection-bar > .shn-button { min-width: 32px; min-height: 32px; border-radius: 7px; }
 .cm-selection-bar > .shn-button:not([aria-pressed=true]) { color: var(--text); }
 .cm-selection-bar .shn-icon { width: 18px; height: 18px; }
@@ -35,25 +29,19 @@ const TOOLS = [
 /** Finding out whether a longer selection has any text to format is not worth the time. */
 const INSPECTED_LENGTH = 2000;
 
-const hold = StateEffect.define<boolean>();
-
-/** The user made this selection, where a tool or Find makes others; and the mouse is still making it. */
-const selecting = StateField.define({
-  create: () => ({ isOwn: false, isHeld: false }),
-  update(before, transaction) {
-    let { isOwn, isHeld } = before;
-    const { selection, docChanged, newSelection, effects } = transaction;
-    if (selection && !docChanged)
-      isOwn = /^select(?:\.pointer)?$/.test(transaction.annotation(Transaction.userEvent) ?? '');
-    if (newSelection.main.empty) isOwn = false;
-    isHeld = effects.find((effect) => effect.is(hold))?.value ?? isHeld;
-    return isOwn === before.isOwn && isHeld === before.isHeld ? before : { isOwn, isHeld };
+/** Whether the user made the selection. Tools and Find make others. */
+const isOwnSelection = StateField.define({
+  create: () => false,
+  update(isOwn, transaction) {
+    const { selection, docChanged, newSelection } = transaction;
+    if (newSelection.main.empty) return false;
+    if (!selection || docChanged) return isOwn;
+    return /^select(?:\.pointer)?$/.test(transaction.annotation(Transaction.userEvent) ?? '');
   },
 });
 
 function isShown(state: EditorState): boolean {
-  const { isOwn, isHeld } = state.field(selecting);
-  if (!isOwn || isHeld || selectedPicture(state)) return false;
+  if (!state.field(isOwnSelection) || selectedPicture(state)) return false;
   // A finger's selection has the system's own menu in that place.
   if (!matchMedia('(pointer: fine)').matches) return false;
   const { from, to } = state.selection.main;
@@ -85,18 +73,19 @@ function createBar(view: EditorView, labels: EditorLabels): TooltipView {
   return { dom, update, offset: { x: -8, y: 6 } };
 }
 
+/** Not by a transaction, which would undo the cursor that a tap is about to place. */
 const whileMouseIsDown = EditorView.domEventObservers({
   mousedown({ button }, view) {
     if (button !== 0) return;
     const listening = new AbortController();
     const release = () => {
       listening.abort();
-      view.dispatch({ effects: hold.of(false) });
+      delete view.dom.dataset.pressed;
     };
     // Dragging the selected text ends with no `mouseup`.
-    for (const name of ['mouseup', 'dragend'])
+    for (const name of ['mouseup', 'dragend', 'contextmenu'])
       document.addEventListener(name, release, { signal: listening.signal });
-    view.dispatch({ effects: hold.of(true) });
+    view.dom.dataset.pressed = '';
   },
 });
 
@@ -104,9 +93,9 @@ const whileMouseIsDown = EditorView.domEventObservers({
 export function selectionBar(labels: EditorLabels): Extension {
   const create = (view: EditorView) => createBar(view, labels);
   return [
-    selecting,
+    isOwnSelection,
     whileMouseIsDown,
-    showTooltip.compute(['doc', 'selection', selecting], (state) =>
+    showTooltip.compute(['doc', 'selection', isOwnSelection], (state) =>
       isShown(state) ? { pos: state.selection.main.from, above: true, create } : null,
     ),
   ];
