@@ -81,9 +81,10 @@ const SOURCE = `
 
 const GRIDS = `
 .cm-grid { overflow: auto hidden; contain: inline-size; font-size: 0.94em; font-variant-numeric: tabular-nums; scrollbar-width: thin; }
-.cm-editor .cm-line.cm-row { display: grid; grid-auto-flow: column; grid-auto-columns: 6em; width: max-content; direction: inherit; contain: content; }
-/* That spares the browser the other rows at each key, but clips what reaches out of a row. */
+.cm-editor .cm-line.cm-row { display: grid; grid-auto-flow: column; grid-auto-columns: 6em; width: max-content; direction: inherit; contain: content; --hang: calc(var(--depth) * 1.7em); }
+/* Containing a row spares the browser the other rows at each key, but clips what reaches out of a row. */
 .cm-editor .cm-line.cm-row:has(.cm-peer, .cm-picture-selected) { contain: layout; }
+.cm-row.cm-callout { box-sizing: border-box; min-width: 100%; }
 .cm-cell { min-width: 0; box-sizing: border-box; padding: 0.35em 0.75em; border: solid var(--line); border-width: 0 0 1px; border-inline-end-width: 1px; overflow-wrap: anywhere; cursor: text; }
 .cm-cell:first-of-type { border-inline-start-width: 1px; }
 .cm-row > :is(br, img) { display: none; }

@@ -209,3 +209,23 @@ test('empty cells side by side stay apart as the row is edited', async ({ note, 
   await page.getByRole('menuitem', { name: 'Add column right' }).click();
   await expect(page.getByRole('cell')).toHaveText(['pear', '', '', 'fig', '', '']);
 });
+
+test('a table in a list or a quote is a grid, and its new rows stay there', async ({
+  note,
+  page,
+}) => {
+  const nested = (lead: string, ...rows: string[]) =>
+    [HEADING, RULE, ...rows].map((row) => `${lead}| ${row} |`).join('\n');
+  const body = (...rows: string[]) =>
+    `- item\n${nested('  ', ...rows)}\n- next\n\n> quote\n${nested('> ', ...rows)}\n`;
+  await note.open(body('pear | 3'));
+  for (const index of [0, 1]) {
+    await page.getByRole('table').nth(index).getByRole('cell', { name: 'pear' }).click();
+    await note.press('Home', 'Backspace', 'X');
+    await page.getByRole('button', { name: 'Row' }).click();
+    await page.getByRole('menuitem', { name: 'Add row below' }).click();
+    await note.press('a', 'Enter', 'b');
+  }
+  await note.expectBody(body('Xpear | 3', 'a | b'));
+  await expect(note.source).not.toContainText('|');
+});

@@ -1,11 +1,12 @@
 // A grid is a table's own lines, laid out as cells with the bars hidden. Its text is typed in like any
 // other, so input methods, Undo, Find and other people's cursors need to know nothing of it.
 import { type EditorState, type Line, StateEffect, StateField } from '@codemirror/state';
+import type { SyntaxNode, Tree } from '@lezer/common';
 import { syntax } from '@shn/markdown';
 import { enclosing, frontMatterEnd, treeOf } from './language';
 import { liveContent } from './reveal';
 import type { Span } from './span';
-import { type Cell, cellNear } from './cells';
+import { type Cell, cellNear, leadOf } from './cells';
 
 export const showSource = StateEffect.define<Span | null>();
 
@@ -33,7 +34,41 @@ export function isRule(state: EditorState, table: Span, line: Line): boolean {
   return line.number === state.doc.lineAt(table.from).number + 1;
 }
 
-/** The grids that touch a range, as whole lines. A table in a list or a quote is not one. */
+const CONTAINERS = ['Blockquote', 'BulletList', 'OrderedList', 'ListItem'];
+
+/** Counted from the start of their list or quote, which keeps its tree until it is edited. */
+const nestedTables = new WeakMap<Tree, Span[]>();
+
+/** One that shares a line with its item's bullet, or whose rows are not indented alike, stays source. */
+function isEvenlyLed({ doc }: EditorState, table: Span): boolean {
+  const heading = doc.lineAt(table.from);
+  const lead = leadOf(heading);
+  for (let number = heading.number + 1; number <= doc.lineAt(table.to).number; number++)
+    if (leadOf(doc.line(number)) !== lead) return false;
+  return heading.from + lead.length >= table.from;
+}
+
+function tablesWithin(state: EditorState, container: SyntaxNode): Span[] {
+  const tree = container.toTree();
+  const shifted = ({ from, to }: Span) => ({
+    from: container.from + from,
+    to: container.from + to,
+  });
+  const tables = nestedTables.get(tree) ?? [];
+  if (!nestedTables.has(tree)) {
+    tree.iterate({
+      enter({ name, from, to }) {
+        if (name === 'Table' && isEvenlyLed(state, shifted({ from, to })))
+          tables.push({ from, to });
+        return CONTAINERS.includes(name);
+      },
+    });
+    nestedTables.set(tree, tables);
+  }
+  return tables.map(shifted);
+}
+
+/** The grids that touch a range, as whole lines. */
 export function gridsIn(state: EditorState, from: number, to: number): Span[] {
   if (!state.facet(liveContent)) return [];
   const [grids, source]: [Span[], Span | null] = [[], state.field(sourceTable)];
@@ -43,9 +78,13 @@ export function gridsIn(state: EditorState, from: number, to: number): Span[] {
     has && cursor.from <= to;
     has = cursor.nextSibling()
   ) {
-    if (cursor.name !== 'Table' || cursor.from < frontMatterEnd(state)) continue;
-    if (source && source.from <= cursor.to && source.to >= cursor.from) continue;
-    grids.push({ from: state.doc.lineAt(cursor.from).from, to: cursor.to });
+    const isContainer = CONTAINERS.includes(cursor.name);
+    if (!isContainer && cursor.name !== 'Table') continue;
+    for (const table of isContainer ? tablesWithin(state, cursor.node) : [cursor]) {
+      const grid = { from: state.doc.lineAt(table.from).from, to: table.to };
+      if (grid.to < from || grid.from > to || grid.from < frontMatterEnd(state)) continue;
+      if (!source || source.from > grid.to || source.to < grid.from) grids.push(grid);
+    }
   }
   return grids;
 }

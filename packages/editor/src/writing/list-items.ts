@@ -1,3 +1,4 @@
+import { syntaxTree } from '@codemirror/language';
 import { countColumn, type EditorState, Facet, type Line } from '@codemirror/state';
 import type { SyntaxNode } from '@lezer/common';
 import { syntax } from '@shn/markdown';
@@ -92,6 +93,18 @@ export function itemAt(state: EditorState, position: number): [Item, List] | und
   const list = readList(state, node);
   const item = list.items.filter((it) => it.from <= to && it.to >= to).at(-1);
   return item && [item, list];
+}
+
+/** How many items the text before `position` is in. */
+export function listDepthAt(state: EditorState, position: number): number {
+  let depth = 0;
+  for (
+    let node: SyntaxNode | null = syntaxTree(state).resolveInner(position, -1);
+    node;
+    node = node.parent
+  )
+    if (node.name === 'ListItem') depth++;
+  return depth;
 }
 
 export const childrenOf = (list: List, parent?: Item): Item[] =>

@@ -7,6 +7,7 @@ import { PictureWidget } from '../picture/widget';
 import type { Span } from '../span';
 import { gridAt, isBreakInGrid } from '../grids';
 import { isInLabel } from '../tags/syntax';
+import { listDepthAt } from '../list-items';
 import type { Painter } from './painter';
 import { liveContent } from '../reveal';
 import { BreakWidget, BulletWidget, RenderedWidget } from './widgets';
@@ -109,9 +110,7 @@ const blockquote: Rule = (node, painter) => {
 /** The mark and its indentation fill a box as wide as the item is deep, and the text hangs by it. */
 const listMark: Rule = (node, painter) => {
   const line = painter.state.doc.lineAt(node.from);
-  let depth = 0;
-  for (let parent = node.parent; parent; parent = parent.parent)
-    if (parent.name === 'ListItem') depth++;
+  const depth = listDepthAt(painter.state, node.to);
   const before = /^(?:\s*> ?)*(\s*)$/.exec(painter.textOf({ from: line.from, to: node.from }));
   const box = node.nextSibling?.getChild('TaskMarker');
   const prefix = withSpaceAfter(

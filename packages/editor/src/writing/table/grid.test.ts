@@ -25,11 +25,14 @@ const shapeOf = ({ doc }: EditorState) =>
     .match(/<tr>[^]*?<\/tr>/g)
     ?.map((row) => row.match(/<t[dh]/g)?.length);
 
-const [BEFORE, AFTER] = ['Before\n\n', '\n\nAfter'];
+/** A table that is indented is in this item. */
+const [BEFORE, AFTER] = ['1. Before\n\n', '\n\nAfter'];
 const tables = fc.constantFrom(
   '| a | b |\n| --- | :-: |\n| **c**   | d\\|e |\n|  |  |',
   'a|b\n-|-\n1|2\n3|4',
   '|a|b|c|\n|-|-|-|\n||||\n|1|\n|1|2|3|4|',
+  '> | a | b |\n> | - | - |\n> | c | d |\n> e | f',
+  '   | a | b |\n   | - | - |\n   | c | d |',
 );
 
 test('nothing that is typed or deleted in a grid changes its shape, or the text around it', () => {
@@ -58,7 +61,7 @@ test('nothing that is typed or deleted in a grid changes its shape, or the text 
           userEvent: 'input.type',
         }).state;
         expect(shapeOf(state), state.doc.toString()).toEqual(shape);
-        expect(state.doc.toString()).toMatch(/^Before\n\n.[^]*.\n\nAfter$/);
+        expect(state.doc.toString()).toMatch(/^1\. Before\n\n.[^]*.\n\nAfter$/);
       }
     }),
     { seed: 22, numRuns: 300 },

@@ -19,6 +19,7 @@ import { editCommand, inSequence } from '../commands/edit';
 import type { Span } from '../span';
 import { cellsOf, textOf } from '../cells';
 import { gridsIn, isBreakInGrid, isRightToLeft, isRule } from '../grids';
+import { listDepthAt } from '../list-items';
 import { alignmentsOf, enterColumn } from './structure';
 import { columnWidths } from './widths';
 
@@ -116,7 +117,7 @@ function rowPainter(
   const { head } = state.selection.main;
   const alignments = alignmentsOf(ruleOf(state, grid));
   // On the rows, since a change to the frame would draw it anew and end an input method's word.
-  const style = `grid-template-columns: ${columnWidths(state, grid).join('em ')}em`;
+  const style = `grid-template-columns: ${columnWidths(state, grid).join('em ')}em; --depth: ${listDepthAt(state, grid.to)}`;
   const hide = (from: number, to: number) => from < to && bars.push(HIDDEN.range(from, to));
 
   return (line) => {

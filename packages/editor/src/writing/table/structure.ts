@@ -1,7 +1,7 @@
 import type { ChangeSpec, EditorState, Line, TransactionSpec } from '@codemirror/state';
 import { changeBetween, snippetOf } from '@shn/markdown/text';
 import type { Edit } from '../commands/edit';
-import { asCellText, cellsOf } from '../cells';
+import { asCellText, cellsOf, leadOf } from '../cells';
 import { gridAt } from '../grids';
 
 export type Alignment = 'left' | 'center' | 'right';
@@ -25,7 +25,9 @@ const RULES: Record<Alignment, string> = { left: ' :-- ', center: ' :-: ', right
 /** With their padding, so that a cell that is not edited keeps its bytes. */
 const rawCells = (line: Line) =>
   cellsOf(line).map(({ start, end }) => line.text.slice(start - line.from, end - line.from));
-const rowOf = (cells: string[]) => `|${cells.map((cell) => cell.replace(/\\$/, '\\ ')).join('|')}|`;
+/** As `model` does, it starts with what keeps it in its list or quote. */
+const rowOf = (model: Line, cells: string[]) =>
+  `${leadOf(model)}|${cells.map((cell) => cell.replace(/\\$/, '\\ ')).join('|')}|`;
 const blankFor = (row: number) => (row === RULE_ROW ? ' --- ' : EMPTY);
 const filled = (cells: string[], width: number, blank = EMPTY) =>
   Array.from({ length: Math.max(width, cells.length) }, (_, index) => cells[index] ?? blank);
@@ -66,7 +68,7 @@ function landing(table: Table, specs: ChangeSpec, row: number, column: number): 
 }
 
 function rewritten(line: Line, cells: string[]): ChangeSpec {
-  const { from, to, insert } = changeBetween(line.text, rowOf(cells));
+  const { from, to, insert } = changeBetween(line.text, rowOf(line, cells));
   return { from: line.from + from, to: line.from + to, insert };
 }
 
@@ -89,7 +91,7 @@ export const addRow = (side: 'above' | 'below'): Edit =>
     if (from === undefined) return undefined;
     return landing(
       table,
-      { from, insert: `\n${rowOf(filled([], table.width))}` },
+      { from, insert: `\n${rowOf(table.line, filled([], table.width))}` },
       row,
       table.column,
     );
@@ -199,7 +201,7 @@ export const fillCells = (values: string[][]): Edit =>
     });
     const added = rows
       .slice(lines.length - row)
-      .map((_, index) => `\n${rowOf(cellsFor(lines.length + index, []))}`);
+      .map((_, index) => `\n${rowOf(table.line, cellsFor(lines.length + index, []))}`);
     const end = lines.at(-1)?.to ?? 0;
     return landing(table, [edited, { from: end, insert: added.join('') }], row, column);
   });
@@ -215,6 +217,9 @@ export const enterColumn = (column: number): Edit =>
 export const deleteTable: Edit = (state) => {
   const grid = gridAt(state, state.selection.main.head);
   if (!grid) return undefined;
+  // In a list or a quote, the blank line after the table may be what ends that.
+  if (grid.from > 0 && leadOf(state.doc.lineAt(grid.from)))
+    return { changes: { from: grid.from - 1, to: grid.to }, selection: { anchor: grid.from - 1 } };
   const gap = /^\n*/.exec(state.sliceDoc(grid.to, grid.to + 2))?.[0].length ?? 0;
   return { changes: { from: grid.from, to: grid.to + gap }, selection: { anchor: grid.from } };
 };
