@@ -77,6 +77,33 @@ test('every shortcut on the sheet does what it says', async ({ openDevice }) => 
   await expect(app.body).toBeVisible();
   await expect(app.noteState).toContainText('Synced');
   await Promise.all([page.waitForRequest(/\/api\/items\/delta/), press('Mod-s')]);
+  for (const [keys, title] of [
+    ['Mod-[', 'Call'],
+    ['Mod-]', ''],
+  ] as const) {
+    await press(keys);
+    await expect(app.field('Title')).toHaveValue(title);
+  }
+  await app.row('Call').click({ button: 'middle' });
+  for (const [keys, title] of [
+    ['Mod-Alt-,', ''],
+    ['Mod-Alt-.', 'Call'],
+    ['Mod-Alt-w', ''],
+  ] as const) {
+    await expect(app.button('Close Call')).toBeVisible();
+    await press(keys);
+    await expect(app.field('Title')).toHaveValue(title);
+  }
+  for (const [keys, inPane] of [
+    ['Mod-Alt-s', 'New notebook'],
+    ['Mod-Alt-l', 'New note'],
+    ['Mod-Alt-z', 'New note'],
+  ] as const) {
+    await press(keys);
+    await expect(app.button(inPane)).not.toBeInViewport();
+    await press(keys);
+    await expect(app.button(inPane)).toBeInViewport();
+  }
   await press('Mod-Shift-f');
   await expect(page.getByRole('searchbox')).toBeFocused();
   await press('Mod-k');

@@ -30,7 +30,7 @@ const OPTIONS = {
 };
 const HEARD = [
   ...['onChange', 'onFollow', 'onOverview', 'onScrolledAway', 'onCursor', 'onPrintable'],
-  ...['onTypingPlace', 'onFile', 'onPart', 'onSlide', 'onDrawn', 'save', 'view'],
+  ...['onTypingPlace', 'onPosition', 'onFile', 'onPart', 'onSlide', 'onDrawn', 'save', 'view'],
 ];
 
 const browser = await chromium.launch(chromiumLaunchOptions(['--allow-file-access-from-files']));

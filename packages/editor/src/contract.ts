@@ -94,6 +94,13 @@ export interface Overview {
   words: number;
 }
 
+/** Where someone is in a note, in characters: their selection, and what is at the top of the view. */
+export interface Position {
+  anchor: number;
+  head: number;
+  top: number;
+}
+
 /** The kind of block that the cursor is in. `code` is any whose text is not Markdown. */
 export type TypingPlace = 'text' | 'list' | 'table' | 'code';
 
@@ -147,6 +154,7 @@ export interface EditorHost extends ContentHost, LiveHost, SuggestingHost {
   onOverview(overview: Overview): void;
   /** True once the text has scrolled past `headingHeight`, and false when it is back at its start. */
   onScrolledAway(isAway: boolean): void;
+  onPosition(position: Position): void;
   /** Null once the text has lost the focus. */
   onTypingPlace(place: TypingPlace | null): void;
   createNote(title: string): Promise<void>;
@@ -226,6 +234,8 @@ export interface Editor {
   refresh(id: string): void;
   /** Scrolls to a position from the overview, or to a heading named by a link. */
   reveal(place: number | string): void;
+  /** Goes back to a position that `onPosition` gave, as far as the text still reaches. */
+  resume(position: Position): void;
   /** The note as a page that needs no other file, in light colours, for printing. */
   printable(title: string): Promise<string>;
   /** Unless it is told a place, the cursor stays where it was. */

@@ -7,6 +7,7 @@ import { interceptLinks } from './content/links';
 import { markTerms, SEARCH_MARK_STYLES } from './content/search-marks';
 import type { Editor, EditorHost, EditorMode, EditorOptions, LinkTarget } from './contract';
 import { Covers } from './pdf/covers';
+import { PositionReporter } from './position';
 import { watchHeading } from './preview/heading-watch';
 import { createOverviewer } from './preview/overview';
 import { Pacer } from './preview/pacer';
@@ -24,6 +25,7 @@ import { commandsFor } from './writing/commands/index';
 import { tickTask } from './writing/commands/task';
 import { unfoldAround } from './writing/folding/folds';
 import { bodySync, offerBody } from './writing/offers';
+import { cursorRestored } from './writing/reveal';
 import { createSourceView, reconfigure, type SourceSetup } from './writing/view';
 
 const OVERVIEW_DELAY_MS = 400;
@@ -69,6 +71,13 @@ export function createEditor(
   let overviewTimer: number | undefined;
 
   const previewing = new Pacer(showPreview);
+  const positions = new PositionReporter(
+    () => {
+      const { anchor, head } = view.state.selection.main;
+      return { anchor, head, top: scrolling.topPosition(sideOf(options.mode)) };
+    },
+    (position) => host.onPosition(position),
+  );
   const preview = new Preview({
     context: () => context,
     canTick: () => !options.readOnly,
@@ -87,6 +96,7 @@ export function createEditor(
     options: () => options,
     context: () => context,
     openLink,
+    onSelection: positions.moved,
     onChange() {
       if (options.mode === 'preview') showPreview();
       else previewing.schedule();
@@ -105,6 +115,7 @@ export function createEditor(
     (isAway) => host.onScrolledAway(isAway),
   );
   panes.addEventListener('scroll', checkHeading, { capture: true });
+  panes.addEventListener('scroll', positions.moved, { capture: true });
   requestAnimationFrame(checkHeading);
   interceptLinks(root, openLink);
   const stopCards = showLinkCards(root, () => context);
@@ -199,6 +210,14 @@ export function createEditor(
     },
     refresh: (id) => void items.refresh(id, root).then(() => view.requestMeasure()),
     reveal,
+    resume({ anchor, head, top }) {
+      const within = (position: number) => Math.min(position, view.state.doc.length);
+      view.dispatch({
+        selection: { anchor: within(anchor), head: within(head) },
+        effects: cursorRestored.of(null),
+      });
+      if (top > 0) reveal(top);
+    },
     printable: (title) => printableHtml(title, view.state.doc.toString(), context),
     focus(at) {
       if (at) view.dispatch({ selection: { anchor: view.state.doc.length }, scrollIntoView: true });
@@ -206,6 +225,7 @@ export function createEditor(
     },
     blur: () => view.contentDOM.blur(),
     destroy() {
+      positions.stop();
       stopMarking();
       stopCards();
       previewing.cancel();

@@ -51,7 +51,7 @@ export function useReadAhead<Data>(query: LiveQuery<Data>): void {
 }
 
 /** For what every screen needs. The root waits for these, so nothing below it ever does. */
-function useEssential<Data>(query: LiveQuery<Data>): Data {
+export function useEssential<Data>(query: LiveQuery<Data>): Data {
   return useSuspenseQuery(useOptions(query)).data;
 }
 

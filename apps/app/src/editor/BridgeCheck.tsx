@@ -26,6 +26,7 @@ const NO_NOTE = {
   onOverview: ignore,
   onScrolledAway: ignore,
   onTypingPlace: ignore,
+  onPosition: ignore,
   openLink: ignore,
   insert: ignore,
   setFoldsTicked: ignore,

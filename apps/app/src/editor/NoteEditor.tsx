@@ -16,6 +16,7 @@ import { savePdf } from '../platform/pdf';
 import { isReadOnly } from '../sharing/is-read-only';
 import { useIsKeyboardUp } from '../ui/keyboard';
 import { useHandler } from '../ui/use-handler';
+import { useIsTextOnly, useWorkspace } from '../workspace/hooks';
 import { DrawingCanvas } from './DrawingCanvas';
 import { firstFocusOf } from './first-focus';
 import type { EditorHandle } from './page/bridge';
@@ -60,6 +61,8 @@ export function NoteEditor({
   const { t } = useTranslation();
   const { notes, attachments, settings } = useCore();
   const { attemptAlways } = useAttempt();
+  const workspace = useWorkspace();
+  const isTextOnly = useIsTextOnly();
   const attaching = useAttach();
   const [drawing, setDrawing] = useDrawing(note.id, !isReadOnly(note));
   const session = useLiveSession(draft);
@@ -79,6 +82,14 @@ export function NoteEditor({
   });
   const [viewer, view] = useViewer(contentHost);
   useEffect(() => attachments.putFirst(note.id), [attachments, note.id]);
+  // In a wide window, a link can lead to a heading of a note that is open already.
+  useEffect(() => {
+    if (place.heading) editor.current?.reveal(place.heading);
+  }, [editor, place.heading]);
+  const isResumed = host.hasMouse && !!place.resumed;
+  useEffect(() => {
+    if (isResumed) editor.current?.focus();
+  }, [editor, isResumed]);
   // A new note that is left while a file is being copied into it only looks blank.
   const isCopying = attaching.copying !== null;
   useEffect(() => {
@@ -108,6 +119,8 @@ export function NoteEditor({
               searchTerms: termsOf(place.found ?? ''),
             }}
             heading={place.heading}
+            position={place.found ? undefined : workspace.positionIn(note.id)}
+            onPosition={(position) => workspace.rememberPosition(note.id, position)}
             {...{ ...bodySync, ...liveSync, ...trail, ...contentHost }}
             {...suggestions}
             createNote={async (title) => {
@@ -120,6 +133,7 @@ export function NoteEditor({
               fileLinks.onStart();
               setTypingPlace(null);
               if (firstFocusOf(note, draft, place) === 'body') editor.current?.focus('end');
+              else if (isResumed) editor.current?.focus();
             }}
             attach={(file) => fileLinks.watch(attaching.store(file))}
             insert={onTool}
@@ -135,10 +149,10 @@ export function NoteEditor({
           />
         )}
       </View>
-      {!touchTypingPlace && <Backlinks id={note.id} place={place} />}
+      {!touchTypingPlace && !isTextOnly && <Backlinks id={note.id} place={place} />}
       {session && <Presence session={session} />}
       <FileNotice note={note} copying={attaching.copying} />
-      {host.hasMouse && mode !== 'preview' && <MouseToolbar onTool={onTool} />}
+      {host.hasMouse && mode !== 'preview' && !isTextOnly && <MouseToolbar onTool={onTool} />}
       {touchTypingPlace && (
         <KeyboardToolbar place={touchTypingPlace} onTool={onTool} onDone={stopTyping} />
       )}

@@ -6,7 +6,7 @@ import { useCore, useSettings } from '../core/hooks';
 import { useOpenDay } from '../daily/use-open-day';
 import { useTemplateMenu } from '../daily/use-template-menu';
 import { useShowDialog } from '../dialogs/dialog-host';
-import { goBack, listOf, showList, useShowNote, type Place } from '../navigation/places';
+import { listOf, showList, useShowNote, type Place } from '../navigation/places';
 import { SCREENS } from '../navigation/screens';
 import { useNoteDetails } from '../note/queries';
 import { useNoteActions } from '../note/use-note-actions';
@@ -16,6 +16,9 @@ import { keyboard } from '../platform/keyboard';
 import { useSyncNow } from '../sync/use-sync-status';
 import { useTags } from '../tags/queries';
 import { useIsWide } from '../theme/theme';
+import { useLayoutCommands } from '../workspace/use-layout-commands';
+import { useLeaveNote } from '../workspace/use-leave-note';
+import { useTabCommands } from '../workspace/use-tab-commands';
 import { Palette, type Command } from './Palette';
 import { ShortcutList } from './ShortcutList';
 
@@ -40,6 +43,7 @@ export function useCommands(): void {
     { label: t('keys.palette'), keys: 'Mod-k', run: openPalette },
     ...useGeneralCommands(place),
     { label: t('keys.title'), icon: 'keyboard', keys: 'Mod-/', run: listShortcuts },
+    ...useWorkspaceCommands(place),
     ...useNoteCommands(place),
     ...usePlaceCommands(),
   ];
@@ -82,13 +86,19 @@ function useGeneralCommands(place: Place): Command[] {
   ];
 }
 
+function useWorkspaceCommands(place: Place): Command[] {
+  const commands = [...useTabCommands(place), ...useLayoutCommands()];
+  return useIsWide() ? commands : [];
+}
+
 function useNoteCommands(place: Place): Command[] {
+  const leave = useLeaveNote(place);
   const note = useNoteDetails(place.id ?? '');
   const actions = useNoteActions();
   const pathname = usePathname();
   if (!note || note.id !== place.id || pathname !== '/note') return [];
   const items = actions.menuItems([note], (to) => {
-    if (to === 'elsewhere') goBack(place);
+    if (to === 'elsewhere') leave();
   });
   return items.filter(({ disabled }) => !disabled);
 }

@@ -20,6 +20,8 @@ export type Place = {
   seek?: string;
   /** While the note is shown as slides, the number of the one in view. */
   slides?: string;
+  /** Puts the cursor back in the text, for someone who has switched to it at a desk. */
+  resumed?: string;
   /** Set on a note that was just created. */
   fresh?: string;
 };

@@ -18,7 +18,7 @@ import type { Place } from '../navigation/places';
 import { NoteRow } from '../note-row/NoteRow';
 import { useSyncNow } from '../sync/use-sync-status';
 import { size, space } from '../theme/tokens';
-import { secondaryPress } from '../ui/secondary-press';
+import { middlePress, secondaryPress } from '../ui/secondary-press';
 import { Swipeable } from '../ui/motion/Swipeable';
 import { pageSizeOf, useNoteAt, type Listing } from './queries';
 import { useRowActions, type RowActions } from './use-row-actions';
@@ -120,6 +120,7 @@ const Row = memo(function Row({
       <NoteRow
         {...row}
         onPress={(event) => actions.press(note, row.isActive, event)}
+        {...middlePress(() => actions.openInNewTab(note))}
         {...secondaryPress(
           (event) => actions.openMenu(note, event),
           () => actions.toggle(note),

@@ -6,11 +6,14 @@ import { useMenu } from '../dialogs/menu';
 import { listOf, showBoard, useShowNote, type Place } from '../navigation/places';
 import { useNoteActions, type NoteActions } from '../note/use-note-actions';
 import { useHandler } from '../ui/use-handler';
+import { useOpeningItems } from '../workspace/use-opening-items';
+import { useTabActions } from '../workspace/use-tab-actions';
 import type { NoteSelection } from './use-selection';
 
 export interface RowActions extends Pick<NoteActions, 'swipes'> {
   press(note: NoteSummary, isOpen: boolean, event: GestureResponderEvent): void;
   openMenu(note: NoteSummary, event: GestureResponderEvent): void;
+  openInNewTab(note: NoteSummary): void;
   toggle(note: NoteSummary): void;
 }
 
@@ -19,6 +22,8 @@ export function useRowActions(place: Place, selection: NoteSelection, found?: st
   const { t } = useTranslation();
   const showNote = useShowNote();
   const menu = useMenu();
+  const tabs = useTabActions(place);
+  const openingItems = useOpeningItems(place);
   const actions = useNoteActions();
 
   const press = useHandler(
@@ -33,9 +38,17 @@ export function useRowActions(place: Place, selection: NoteSelection, found?: st
     },
   );
   const openMenu = useHandler((note: NoteSummary, event: GestureResponderEvent) =>
-    menu(note.name || t('note.untitled'), actions.menuItems([note]), event),
+    menu(
+      note.name || t('note.untitled'),
+      [...openingItems(note.id), ...actions.menuItems([note])],
+      event,
+    ),
   );
+  const openInNewTab = useHandler(({ id }: NoteSummary) => tabs.openInNewTab(id));
   const toggle = useHandler(({ id }: NoteSummary) => selection.toggle(id));
   const swipes = useHandler((note: NoteSummary) => actions.swipes(note));
-  return useMemo(() => ({ press, openMenu, toggle, swipes }), [press, openMenu, toggle, swipes]);
+  return useMemo(
+    () => ({ press, openMenu, openInNewTab, toggle, swipes }),
+    [press, openMenu, openInNewTab, toggle, swipes],
+  );
 }

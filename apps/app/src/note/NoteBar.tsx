@@ -18,6 +18,7 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { WayButtons } from '../workspace/WayButtons';
 import { ModeButton } from './ModeButton';
 import { NoteMenuButton } from './NoteMenuButton';
 import { NoteState } from './NoteState';
@@ -55,7 +56,7 @@ export function NoteBar({ note, draft, place, mode, listTools, onShowStart }: Pr
 
   return (
     <Bar
-      leading={!isWide && <BackButton place={place} />}
+      leading={isWide ? <WayButtons place={place} /> : <BackButton place={place} />}
       title={
         onShowStart ? (
           <Touchable onPress={onShowStart} style={styles.notebook}>

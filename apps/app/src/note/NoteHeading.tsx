@@ -15,6 +15,7 @@ import { size, space, type } from '../theme/tokens';
 import { TodoBox } from '../todos/TodoBox';
 import { Fold } from '../ui/Fold';
 import { Text } from '../ui/Text';
+import { useIsTextOnly } from '../workspace/hooks';
 import { NoteFacts } from './NoteFacts';
 import { NoteNotices } from './NoteNotices';
 import { NotePlans } from './NotePlans';
@@ -50,6 +51,7 @@ export function NoteHeading({
   const { colors } = useTheme();
   const { t } = useTranslation();
   const gutter = useGutter();
+  const hasDetails = !useIsTextOnly() && !isCramped;
   const [isTyping, setTyping] = useState(false);
   const renaming = useRenaming(draft);
   const title = useSyncExternalStore(draft.subscribe, () => draft.getState().text.title);
@@ -98,9 +100,9 @@ export function NoteHeading({
               {t('note.titleFull', { count: LIMITS.titleLength })}
             </Text>
           )}
-          {!isCramped && <SharedBy id={note.id} />}
-          {!isCramped && <NotePlans note={note} />}
-          {!isCramped && <NoteFacts note={note} words={words} />}
+          {hasDetails && <SharedBy id={note.id} />}
+          {hasDetails && <NotePlans note={note} />}
+          {hasDetails && <NoteFacts note={note} words={words} />}
         </View>
       </Fold>
     </>

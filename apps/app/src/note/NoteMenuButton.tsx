@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GestureResponderEvent } from 'react-native';
 import { menuGroup, useMenu, type MenuItem } from '../dialogs/menu';
-import { goBack, type Place } from '../navigation/places';
+import type { Place } from '../navigation/places';
 import { IconButton } from '../ui/IconButton';
+import { useLeaveNote } from '../workspace/use-leave-note';
 import { useNoteActions } from './use-note-actions';
 
 interface Props {
@@ -18,11 +19,12 @@ interface Props {
 export function NoteMenuButton({ note, place, listTools }: Props): ReactNode {
   const { t } = useTranslation();
   const menu = useMenu();
+  const leave = useLeaveNote(place);
   const actions = useNoteActions();
 
   const open = (event: GestureResponderEvent) => {
     const items = actions.menuItems([note], (to) => {
-      if (to === 'elsewhere') goBack(place);
+      if (to === 'elsewhere') leave();
     });
     menu(
       note.name || t('note.untitled'),

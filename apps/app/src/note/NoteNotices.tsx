@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../actions/use-attempt';
 import { describeError } from '../i18n/describe-error';
-import { followToNote, goBack, showAboutNote, type Place } from '../navigation/places';
+import { followToNote, showAboutNote, type Place } from '../navigation/places';
 import { KeptNotes, useKeptNotes } from '../sharing/KeptNotes';
 import { LostAccess, useLostAccess } from '../sharing/LostAccess';
 import { useIsWide } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { useTrashActions } from '../trash/use-trash-actions';
 import { Banner } from '../ui/Banner';
+import { useLeaveNote } from '../workspace/use-leave-note';
 
 interface Props {
   note: NoteDetails;
@@ -37,6 +38,7 @@ function useRightsNotice({ id, spaceId }: NoteDetails): ReactNode {
 function useNotice({ note, draft, place }: Props): ComponentProps<typeof Banner> | null {
   const { t } = useTranslation();
   const { attempt } = useAttempt();
+  const leave = useLeaveNote(place);
   const trash = useTrashActions();
   const saveError = useSyncExternalStore(draft.subscribe, () => draft.getState().saveError);
   const compareOrOpen = (copyId: string, label: string, otherId: string) => [
@@ -55,7 +57,7 @@ function useNotice({ note, draft, place }: Props): ComponentProps<typeof Banner>
     };
   }
   if (note.deletedAt) {
-    const items = trash.menuItems('note', [note], () => goBack(place)).filter((it) => !it.disabled);
+    const items = trash.menuItems('note', [note], leave).filter((it) => !it.disabled);
     const actions = items.map(({ label, run }) => ({ label, onPress: () => attempt(run) }));
     return { icon: 'trash', message: t('trash.noteIsTrashed'), actions };
   }

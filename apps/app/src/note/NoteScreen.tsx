@@ -1,68 +1,18 @@
-import type { NoteDetails, NoteDraft } from '@shn/core';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useState, useSyncExternalStore, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useSession } from '../core/hooks';
-import { useFollowFold } from '../daily/use-follow-fold';
-import { goBack, type Place } from '../navigation/places';
-import { useLostAccess } from '../sharing/LostAccess';
-import { EmptyState } from '../ui/EmptyState';
+import type { ReactNode } from 'react';
+import type { Place } from '../navigation/places';
+import { useIsWide } from '../theme/theme';
 import { Pane } from '../ui/Pane';
 import { useDiscardOnClosing } from './blank-notes';
-import { OpenNote } from './OpenNote';
-import { useNoteDetails } from './queries';
-import { useDraft } from './use-draft';
+import { NoteLoader } from './NoteLoader';
 
+/** A narrow window's note. A wide one draws its notes itself, in tabs. */
 export function NoteScreen(): ReactNode {
   const place = useLocalSearchParams<Place>();
   const id = place.id ?? '';
   useDiscardOnClosing(place.fresh && id);
   // A note further down the stack is saved and closed, so that each note has one editor at most.
-  return <Pane>{useIsFocused() && <NoteLoader key={id} id={id} place={place} />}</Pane>;
-}
-
-function NoteLoader({ id, place }: { id: string; place: Place }) {
-  const draft = useDraft(id);
-  if (draft === undefined) return null;
-  return draft ? <DraftedNote draft={draft} place={place} /> : <MissingNote place={place} />;
-}
-
-/** A conflict moves the draft to a copy, and the screen goes with it. */
-function DraftedNote({ draft, place }: { draft: NoteDraft; place: Place }) {
-  const note = useNoteBeingEdited(draft);
-  if (note === undefined) return null;
-  return note ? <OpenNote {...{ note, draft, place }} /> : <MissingNote place={place} />;
-}
-
-/**
- * Typing brings back a note that another device has deleted, and goes to a copy of one that may no
- * longer be edited. So the editor stays as it is until the typing is saved, and that note is read.
- */
-function useNoteBeingEdited(draft: NoteDraft): NoteDetails | null | undefined {
-  const { hasUnsaved } = useSession().drafts;
-  const id = useSyncExternalStore(draft.subscribe, () => draft.getState().noteId);
-  const note = useNoteDetails(id);
-  const [lastSeen, setLastSeen] = useState(note);
-  const isShutOut = !!lastSeen && (!note || (note.role === 'read' && lastSeen.role !== 'read'));
-  const isAwaited = useSyncExternalStore(
-    hasUnsaved.subscribe,
-    () => isShutOut && (hasUnsaved.get() || id !== lastSeen.id),
-  );
-  if (note && note !== lastSeen && !isAwaited) setLastSeen(note);
-  return isAwaited ? lastSeen : note;
-}
-
-function MissingNote({ place }: { place: Place }) {
-  const { t } = useTranslation();
-  useFollowFold(place);
-  const [lost] = useLostAccess(place.id ?? '');
-  const title = lost?.title || t('note.untitled');
-  return (
-    <EmptyState
-      icon="note"
-      title={t('note.missing')}
-      advice={lost ? t('sharing.lost.revoked', { title }) : t('note.missingAdvice')}
-      action={{ label: t('common.back'), onPress: () => goBack(place) }}
-    />
-  );
+  const isFocused = useIsFocused();
+  const isWide = useIsWide();
+  return <Pane>{isFocused && !isWide && <NoteLoader key={id} id={id} place={place} />}</Pane>;
 }

@@ -12,6 +12,8 @@ import { showAboutNote, showBoard, type Place } from '../navigation/places';
 import { useMarkSeen } from '../sharing/use-mark-seen';
 import { useIsWide } from '../theme/theme';
 import { useExportItem } from '../transfer/use-export-item';
+import { useIsTextOnly } from '../workspace/hooks';
+import { TextOnlyBar } from '../workspace/TextOnlyBar';
 import { NoteBar } from './NoteBar';
 import { NoteHeading } from './NoteHeading';
 import { useDetailsSheet } from './use-details-sheet';
@@ -37,6 +39,7 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
   const [headingHeight, setHeadingHeight] = useState<number>();
   const [isScrolledAway, setScrolledAway] = useState(false);
   const isWide = useIsWide();
+  const isTextOnly = useIsTextOnly();
   const isFolded = isScrolledAway && !isWide;
   const mode = useEditorMode(note, draft);
   useMarkSeen(note);
@@ -97,10 +100,14 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
       style={styles.note}
       onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < CRAMPED)}
     >
-      <NoteBar
-        {...{ note, draft, place, mode, listTools }}
-        onShowStart={isFolded ? () => editor.current?.reveal(0) : undefined}
-      />
+      {isTextOnly ? (
+        <TextOnlyBar />
+      ) : (
+        <NoteBar
+          {...{ note, draft, place, mode, listTools }}
+          onShowStart={isFolded ? () => editor.current?.reveal(0) : undefined}
+        />
+      )}
       <NoteHeading
         {...{ note, draft, place, mode, isCramped, isFolded }}
         onHeight={setHeadingHeight}

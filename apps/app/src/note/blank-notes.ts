@@ -2,23 +2,24 @@ import { useEffect, useEffectEvent } from 'react';
 import { useSession } from '../core/hooks';
 import { log } from '../platform/log';
 import { tabs } from '../platform/tabs';
+import { useWorkspace } from '../workspace/hooks';
+import { hasSeveral, openNotes } from '../workspace/tabs';
+import { useDiscardBlank } from '../workspace/use-discard-blank';
 
 /** Discards a new note that is still blank when its screen closes. Being covered is not closing. */
 export function useDiscardOnClosing(freshId: string | undefined): void {
-  const { core, drafts } = useSession();
-  useEffect(() => {
-    if (!freshId) return;
-    const discard = async () => {
-      if (await drafts.saveAll()) await core.notes.discardIfBlank(freshId);
-    };
-    return () => void discard().catch(log.failed('discarding a blank note'));
-  }, [core, drafts, freshId]);
+  const discard = useDiscardBlank();
+  useEffect(() => (freshId ? () => discard(freshId) : undefined), [discard, freshId]);
 }
 
-/** Discards the new notes that were blank when the app last ended, but for one that is open again. */
+/** Discards the new notes that were blank when the app last ended, but for those that are open again. */
 export function useDiscardAbandoned(openId: string | undefined): void {
   const { core } = useSession();
-  const isOpen = useEffectEvent((id: string) => id === openId);
+  const { layout } = useWorkspace();
+  const isOpen = useEffectEvent((id: string) => {
+    const open = layout.get().tabs;
+    return id === openId || (hasSeveral(open) && openNotes(open).includes(id));
+  });
   useEffect(() => {
     const discard = async () => {
       const ids = await core.notes.listAbandoned();

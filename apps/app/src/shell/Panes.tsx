@@ -13,6 +13,7 @@ import { listOf, scopeOf, type Place } from '../navigation/places';
 import { useDiscardAbandoned } from '../note/blank-notes';
 import { NoteList } from '../note-list/NoteList';
 import { useListAhead } from '../note-list/queries';
+import { OpenNotes } from '../open-notes/OpenNotes';
 import { useNotifications } from '../reminders/use-notifications';
 import { Sidebar } from '../sidebar/Sidebar';
 import { useBackgroundSync } from '../sync/background';
@@ -22,7 +23,11 @@ import { Contained } from '../ui/Contained';
 import { Offstage } from '../ui/Offstage';
 import { useBackButton } from '../ui/use-back-button';
 import { useIsMotionReduced } from '../ui/use-reduced-motion';
+import { Divider } from '../workspace/Divider';
+import { useWorkspace } from '../workspace/hooks';
+import { useFollowAddress } from '../workspace/use-follow-address';
 import { containScreen, inPane } from './contain-screen';
+import { usePaneWidths } from './use-pane-widths';
 import { WarmUp } from './WarmUp';
 
 /** The screens that keep the note list beside them. */
@@ -50,6 +55,17 @@ export function Panes(): ReactNode {
   const direction = useIsRtl() ? 'rtl' : 'ltr';
   const animation = useIsMotionReduced() || isWide ? 'none' : 'default';
   const isAboutNotes = ABOUT_NOTES.includes(pathname);
+  useFollowAddress(pathname, place);
+  const workspace = useWorkspace();
+  const { showsTabs, sidebarWidth, listWidth } = usePaneWidths(pathname);
+  const divider = (label: string, width: number, key: 'sidebarWidth' | 'listWidth') => (
+    <Divider
+      {...{ label, width }}
+      min={size.narrowestPane}
+      max={size.widestPane}
+      onResize={(resized) => workspace.update({ [key]: resized })}
+    />
+  );
 
   return (
     <Drawer
@@ -59,24 +75,29 @@ export function Panes(): ReactNode {
       direction={direction}
       drawerType={isWide ? 'permanent' : 'front'}
       swipeEnabled={pathname === '/'}
-      drawerStyle={isWide ? styles.sidebar : styles.drawer}
+      drawerStyle={[styles.sidebar, { width: isWide ? sidebarWidth : size.drawer }]}
       overlayStyle={styles.scrim}
       overlayAccessibilityLabel={t('common.close')}
       renderDrawerContent={() => (
-        <Offstage isHidden={!isWide && !isDrawerOpen}>
+        <Offstage isHidden={isWide ? sidebarWidth === 0 : !isDrawerOpen}>
           <Sidebar place={isAboutNotes ? place : null} />
         </Offstage>
       )}
     >
       <View style={styles.panes}>
-        {isWide && isAboutNotes && (
-          <View style={styles.list}>
-            <Contained subject={JSON.stringify(listOf(place))} frame={inPane}>
-              <NoteList place={place} />
-            </Contained>
-          </View>
+        {sidebarWidth > 0 && divider(t('workspace.sidebarWidth'), sidebarWidth, 'sidebarWidth')}
+        {isAboutNotes && listWidth > 0 && (
+          <>
+            <View style={{ width: listWidth }}>
+              <Contained subject={JSON.stringify(listOf(place))} frame={inPane}>
+                <NoteList place={place} />
+              </Contained>
+            </View>
+            {divider(t('workspace.listWidth'), listWidth, 'listWidth')}
+          </>
         )}
-        <View style={styles.screen}>
+        {showsTabs && <OpenNotes place={place} />}
+        <View style={showsTabs ? styles.hidden : styles.screen}>
           <Stack screenOptions={{ headerShown: false, animation }} screenLayout={containScreen} />
         </View>
         <WarmUp />
@@ -86,10 +107,9 @@ export function Panes(): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  sidebar: { width: size.sidebar, backgroundColor: colors.inset },
-  drawer: { width: size.drawer, backgroundColor: colors.inset },
+  sidebar: { backgroundColor: colors.inset, overflow: 'hidden' },
   scrim: { backgroundColor: colors.scrim },
   panes: { flex: 1, flexDirection: 'row' },
-  list: { width: size.list, maxWidth: '40%', borderEndWidth: 1, borderColor: colors.line },
+  hidden: { display: 'none' },
   screen: { flex: 1 },
 }));

@@ -13,6 +13,7 @@ import { host } from '../platform/host';
 import { ThemeChoice } from '../theme/theme';
 import { TransferHost } from '../transfer/job';
 import { KeyboardRoot } from '../ui/keyboard';
+import { useWorkspace } from '../workspace/hooks';
 import { containScreen } from './contain-screen';
 import { NotOpen } from './NotOpen';
 
@@ -42,8 +43,9 @@ function Session() {
 
 function Screens() {
   const { theme, isWelcomed } = useSettings();
-  // Read here so that no screen has to wait for it.
+  // Read here so that no screen has to wait for them.
   useConnection();
+  useWorkspace();
   // Welcome leads to the list of notebooks, which a phone keeps in the drawer.
   const [isDrawerOpen, setDrawer] = useState(!isWelcomed);
   useEffect(() => {

@@ -58,6 +58,11 @@ export const size = {
   sidebar: 264,
   drawer: 304,
   list: 340,
+  tab: 200,
+  /** How far a divider can be dragged. */
+  narrowestPane: 180,
+  widestPane: 520,
+  narrowestNote: 380,
   /** Of a board. */
   column: 288,
   /** Columns: of a note's text, a form, and settings. */

@@ -18,7 +18,7 @@ interface Props {
 /** These point along the line of text. */
 const DIRECTED = new Set<IconName>([
   ...(['back', 'next', 'previous', 'earlier', 'later', 'collapsed', 'signOut'] as const),
-  ...(['undo', 'redo', 'indent', 'outdent', 'list', 'task', 'quote'] as const),
+  ...(['undo', 'redo', 'indent', 'outdent', 'list', 'task', 'quote', 'panes'] as const),
 ]);
 
 export const Icon = memo(function Icon({

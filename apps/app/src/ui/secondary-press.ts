@@ -16,3 +16,14 @@ export function secondaryPress(
     },
   };
 }
+
+/** Props for a press of a mouse's wheel. */
+export function middlePress(action: () => void): {
+  onAuxClick: (event: { button: number }) => void;
+} {
+  return {
+    onAuxClick({ button }) {
+      if (button === 1) action();
+    },
+  };
+}

@@ -38,6 +38,7 @@ const settingsSchema = z.looseObject({
 export type SettingsValues = z.infer<typeof settingsSchema>;
 
 const stored = new DeviceValue<Partial<SettingsValues>>('settings');
+const workspace = new DeviceValue<unknown>('workspace');
 
 /** This device's preferences. Only what the user changed is stored, so defaults can improve. */
 export class Settings {
@@ -54,6 +55,16 @@ export class Settings {
       await stored.set(tx, chosen);
       tx.announce('settings');
     });
+  }
+
+  /** What the app last gave to `keepWorkspace`, or null. It goes when the device's notes are replaced. */
+  readWorkspace(): Promise<unknown> {
+    return this.store.get(workspace);
+  }
+
+  /** Keeps what is open and where, as JSON. Nobody is told: each window has its own until it restarts. */
+  keepWorkspace(layout: object): Promise<void> {
+    return this.store.write((tx) => workspace.set(tx, layout));
   }
 }
 

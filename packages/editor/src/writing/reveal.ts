@@ -14,12 +14,16 @@ export const liveContent = Facet.define<ContentContext, ContentContext | undefin
 });
 
 const focused = StateEffect.define();
+/** Goes with a selection that was kept from an earlier visit. */
+export const cursorRestored = StateEffect.define();
 
-/** A note that has only been opened has a cursor at its start, but nobody is looking at it. */
+/** A note that has only been opened has a cursor, but nobody is looking at it. */
 export const cursorPlaced = StateField.define<boolean>({
   create: () => false,
   update: (placed, { selection, effects }) =>
-    placed || !!selection || effects.some((effect) => effect.is(focused)),
+    placed ||
+    effects.some((effect) => effect.is(focused)) ||
+    (!!selection && !effects.some((effect) => effect.is(cursorRestored))),
 });
 
 export const cursorTracking: Extension = [

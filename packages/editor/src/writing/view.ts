@@ -36,6 +36,7 @@ export interface SourceSetup {
   context(): ContentContext;
   openLink(target: LinkTarget): void;
   onChange(): void;
+  onSelection(): void;
 }
 
 const settings = new Compartment();
@@ -96,8 +97,9 @@ export function createSourceView(parent: HTMLElement, setup: SourceSetup): Edito
       cursorInView,
       reportTypingPlace((place) => setup.host.onTypingPlace(place)),
       EditorView.scrollMargins.of(() => ({ bottom: 32 })),
-      EditorView.updateListener.of(({ docChanged }) => {
+      EditorView.updateListener.of(({ docChanged, selectionSet }) => {
         if (docChanged) setup.onChange();
+        if (selectionSet) setup.onSelection();
       }),
     ],
   });

@@ -52,6 +52,7 @@ class Harness {
     onLiveUpdate: (update) => this.liveUpdates.push(update),
     onCursor: () => undefined,
     onScrolledAway: () => undefined,
+    onPosition: () => undefined,
     onTypingPlace: () => undefined,
     onOverview: (overview) => (this.overview = overview),
     openLink: (target) => this.opened.push(target),

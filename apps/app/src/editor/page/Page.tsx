@@ -108,6 +108,7 @@ function mountEditor(
   const content = host.isLive ? { liveState: text } : text;
   const editor = createEditor(parent, content, host.options, host, past);
   if (host.heading) editor.reveal(host.heading);
+  else if (host.position) editor.resume(host.position);
   return Object.assign(editor, {
     preparePrint(title: string) {
       editor.printable(title).then(

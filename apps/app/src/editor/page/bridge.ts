@@ -13,6 +13,7 @@ import type {
   GraphHost,
   GraphOptions,
   LiveNews,
+  Position,
   Slides,
   SlidesHost,
   SlidesOptions,
@@ -22,7 +23,10 @@ import type {
 import type { PastSteps } from '@shn/editor/trail';
 import type { Ref } from 'react';
 
-export type EditorHandle = Omit<Editor, 'configure' | 'offer' | 'printable' | 'destroy'> & {
+export type EditorHandle = Omit<
+  Editor,
+  'configure' | 'offer' | 'resume' | 'printable' | 'destroy'
+> & {
   /** Answered through `onPrintable`. */
   preparePrint(title: string): void;
 };
@@ -61,6 +65,8 @@ export interface EditorPageProps extends Page<'editor', EditorOptions, EditorHan
   loadPast(): Promise<PastSteps | null>;
   /** A heading to scroll to on opening. */
   heading?: string;
+  /** Failing that, where the note was left. */
+  position?: Position;
   onPrintable(result: { html: string } | { failure: string }): void;
 }
 export type SlidesPageProps = Page<'slides', SlidesOptions, SlidesHandle> & SlidesHost;

@@ -1,21 +1,22 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { size, space } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
 import { TOOL_GROUPS, type OnTool, type Tool } from './tools';
 import { ToolStrip } from './ToolStrip';
 
-/** Everyone knows their keys, so they give way in a window that is narrower than `ROOM_FOR_ALL`. */
+/** Everyone knows their keys, so they give way in a strip that is narrower than `ROOM_FOR_ALL`. */
 const DISPENSABLE: Tool[] = ['bold', 'italic', 'undo', 'redo'];
-const ROOM_FOR_ALL = 1160;
+const ROOM_FOR_ALL = 560;
 
 /** The tools keep their places, and move closer together until all are in view. */
 export const MouseToolbar = memo(function MouseToolbar({ onTool }: { onTool: OnTool }): ReactNode {
   const { t } = useTranslation();
-  const leftOut = useWindowDimensions().width < ROOM_FOR_ALL ? DISPENSABLE : [];
+  const [isTight, setTight] = useState(false);
+  const leftOut = isTight ? DISPENSABLE : [];
   return (
-    <ToolStrip>
+    <ToolStrip onLayout={({ nativeEvent }) => setTight(nativeEvent.layout.width < ROOM_FOR_ALL)}>
       {TOOL_GROUPS.flatMap((tools, group) =>
         tools
           .filter((tool) => !leftOut.includes(tool))

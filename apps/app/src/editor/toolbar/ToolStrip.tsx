@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type GestureResponderEvent } from 'react-native';
+import { View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { themedStyles } from '../../theme/theme';
 import { space } from '../../theme/tokens';
 
@@ -8,13 +8,17 @@ import { space } from '../../theme/tokens';
 const KEEP_FOCUS = { onMouseDown: (event: GestureResponderEvent) => event.preventDefault() };
 
 /** The strip under a note's text that holds its tools. */
-export function ToolStrip({ children }: { children: ReactNode }): ReactNode {
+export function ToolStrip(props: Pick<ViewProps, 'children' | 'onLayout'>): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <View role="toolbar" aria-label={t('editor.toolbar')} style={styles.strip} {...KEEP_FOCUS}>
-      {children}
-    </View>
+    <View
+      role="toolbar"
+      aria-label={t('editor.toolbar')}
+      style={styles.strip}
+      {...KEEP_FOCUS}
+      {...props}
+    />
   );
 }
 

@@ -15,3 +15,4 @@ export * from './settings';
 export * from './sharing';
 export * from './sync';
 export * from './transfer';
+export * from './workspace';

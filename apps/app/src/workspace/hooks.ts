@@ -1,0 +1,23 @@
+import { useSyncExternalStore } from 'react';
+import { useEssential } from '../core/hooks';
+import { useIsWide } from '../theme/theme';
+import { Workspace, type Layout } from './workspace';
+
+export function useWorkspace(): Workspace {
+  return useEssential({
+    key: ['workspace'],
+    topics: [],
+    read: async (core) => new Workspace(core, await core.settings.readWorkspace()),
+  });
+}
+
+/** The caller is drawn again only when what it picks has changed. */
+export function useLayout<Part>(pick: (layout: Layout) => Part): Part {
+  const { layout } = useWorkspace();
+  return useSyncExternalStore(layout.subscribe, () => pick(layout.get()));
+}
+
+export function useIsTextOnly(): boolean {
+  const isTextOnly = useLayout((layout) => layout.isTextOnly);
+  return useIsWide() && isTextOnly;
+}
