@@ -88,7 +88,7 @@ function linesOf(cells: Cell[], previous: string, next: string): OldLine[] {
       text: line
         .map(({ text }) => text)
         .join('')
-        .replace(/(^|\[)[ xX]\]/, '$1]'),
+        .replace(/(^|\[)[ xX/-]\]/, '$1]'),
       isPutBack: line.filter(({ isPutBack }) => isPutBack).length > line.length / 2,
       beganEarlier: index === 0 && previous !== '\n',
       goesOn: index === lines.length - 1 && next !== '\n',

@@ -3,8 +3,8 @@ const LETTER = '[0-9A-Za-z\\u00c0-\\u06ff]';
 const IN_WORD = new RegExp(LETTER);
 const TOKENS = new RegExp(`${LETTER}+|[^]`, 'gu');
 
-const LIST_MARKER = /^[\s>]*(?:[-*+]|\d+[.)]) (?:\[[ xX]\](?: |$))?/;
-const BEFORE_TICK = /^[\s>]*(?:[-*+]|\d+[.)]) \[(?=[ xX]\])/;
+const LIST_MARKER = /^[\s>]*(?:[-*+]|\d+[.)]) (?:\[[ xX/-]\](?: |$))?/;
+const BEFORE_TICK = /^[\s>]*(?:[-*+]|\d+[.)]) \[(?=[ xX/-]\])/;
 
 export const isLetter = (character: string): boolean => IN_WORD.test(character);
 
@@ -14,7 +14,7 @@ export const isListItem = (line: string): boolean => LIST_MARKER.test(line);
 export const isFormOf = (a: string, b: string): boolean =>
   a !== '' && b !== '' && (a.startsWith(b) || b.startsWith(a));
 
-/** Where a task's space or x stands in its line. Null for any other line. */
+/** Where the mark in a task's box stands in its line. Null for any other line. */
 export const findTick = (line: string): number | null => BEFORE_TICK.exec(line)?.[0].length ?? null;
 
 /** Whole words, and every other character on its own. Joined, they are the text again. */

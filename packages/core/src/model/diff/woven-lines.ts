@@ -190,7 +190,7 @@ function settle(cells: Cell[], isInBrackets: boolean): Merged[] {
   const lead = cells[0]?.side;
   const first = cells.filter(({ side }) => side === lead);
   const second = cells.filter(({ side }) => side !== lead);
-  if (isInBrackets && [first, second].every((side) => /^[ xX]$/.test(textOf(side))))
+  if (isInBrackets && [first, second].every((side) => /^[ xX/-]$/.test(textOf(side))))
     return chooseTick(cells);
   if (textOf(first) === textOf(second)) return first[0]?.isNew ? first : second;
 
@@ -215,6 +215,6 @@ function settle(cells: Cell[], isInBrackets: boolean): Merged[] {
 /** A checkbox holds one character: that of the side which changed it, and a tick if both did. */
 function chooseTick(cells: Cell[]): Cell[] {
   const weight = ({ isNew, isPutBack, text }: Cell) =>
-    (isNew && !isPutBack ? 2 : 0) + (text === ' ' ? 0 : 1);
+    (isNew && !isPutBack ? 3 : 0) + Number(text !== ' ') + Number(/x/i.test(text));
   return [cells.reduce((best, cell) => (weight(cell) > weight(best) ? cell : best))];
 }

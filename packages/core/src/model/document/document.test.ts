@@ -17,6 +17,8 @@ test.each([
   ['milk', 'Oil', 'milk 2', ['milk 2\nOil']],
   ['- [ ] egg', '- [ ] eggs', '- [x] egg', ['- [x] eggs']],
   ['- [x] a', '- [ ] a', '- [ ] a b', ['- [ ] a b']],
+  ['- [ ] a', '- [/] a', '- [x] a', ['- [x] a']],
+  ['- [/] egg', '- [-] egg', '- [/] eggs', ['- [-] eggs']],
   [
     '- [ ] eggs\n- [ ] tea',
     '- [ ] ham\n- [ ] tea',
