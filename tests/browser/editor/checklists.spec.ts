@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { inputMethodOf } from '../support/input-method';
 import { middleOf, touchScreenOf } from '../support/touch';
 import { test } from './harness/fixture';
 
@@ -161,4 +162,17 @@ test('a fold stays through edits around it, and opens for the cursor, Find and t
   await note.type('kid');
   await note.press('Enter');
   await expect(kid).toBeVisible();
+});
+
+test('an input method composes after a box, in a note that was only given the focus', async ({
+  note,
+  page,
+}) => {
+  await note.open(lines('- [ ] ', '- [x] b'));
+  await page.evaluate(() => harness.editor.focus());
+  await expect(page.locator('.cm-focused')).toBeVisible();
+  const input = await inputMethodOf(page);
+  for (const text of ['に', 'にほ', 'にほん']) await input.compose(text);
+  await input.commit('日本');
+  await note.expectBody(lines('- [ ] 日本', '- [x] b'));
 });

@@ -59,6 +59,7 @@ export async function showContent(
       'aria-label',
       box.parentElement?.textContent.split('\n')[0] || options.labels.task,
     );
+    Object.assign(box, { indeterminate: box.dataset.state === 'started' });
     // The tasks of an embedded note are not this note's to tick.
     if (nesting) box.removeAttribute('data-task');
   });

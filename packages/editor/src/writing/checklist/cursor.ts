@@ -11,13 +11,11 @@ const drawnPrefixAt = (state: EditorState, position: number) =>
 /** A selection of several lines may take their boxes along. */
 const afterBox = EditorState.transactionFilter.of((transaction) => {
   const { startState, newDoc, newSelection } = transaction;
-  const isPlacing = transaction.selection ?? transaction.docChanged;
   const { anchor, head, from, to } = newSelection.main;
   const line = newDoc.lineAt(from);
   // Asking for the new state is costly, so most lines are ruled out first.
   const boxEnd = line.from + (/\[.\] /.exec(line.text)?.index ?? -Infinity) + '[ ] '.length;
-  if (!isPlacing || !startState.facet(liveContent) || from >= boxEnd || to > line.to)
-    return transaction;
+  if (!startState.facet(liveContent) || from >= boxEnd || to > line.to) return transaction;
   const { state } = transaction;
   const prefix = state.field(cursorPlaced) && drawnPrefixAt(state, from);
   if (!prefix || transaction.isUserEvent('select.search')) return transaction;

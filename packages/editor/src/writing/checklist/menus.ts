@@ -4,6 +4,12 @@ import { type Edit, makeEdit } from '../commands/edit';
 import type { ItemEdit } from '../commands/move-item';
 import { itemAt } from '../list-items';
 
+/** A control that the keyboard has reached is drawn anew by what it does, so the text takes the focus. */
+export const keepingFocus = (view: EditorView, run: () => unknown) => (): void => {
+  if (view.contentDOM.contains(document.activeElement)) view.focus();
+  run();
+};
+
 /** The item is looked up again when the row is pressed, since a live note may have changed by then. */
 export function listMenuItem(
   view: EditorView,
@@ -16,7 +22,10 @@ export function listMenuItem(
     const found = position === undefined ? undefined : itemAt(state, position);
     return found && change(...found)(state);
   };
-  return { label, run: edit(view.state)?.changes ? () => makeEdit(view, edit) : undefined };
+  return {
+    label,
+    run: edit(view.state)?.changes ? keepingFocus(view, () => makeEdit(view, edit)) : undefined,
+  };
 }
 
 /** Widgets that are equal share an element, so what closes its menu is kept with the element. */

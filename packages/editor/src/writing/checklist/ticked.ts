@@ -17,7 +17,7 @@ import { finishedIn, foldsTicked, isWithin, type Item, type List } from '../list
 import { cursorPlaced, liveContent } from '../reveal';
 import { taskBox } from './box';
 import { checklistsIn } from './lists';
-import { closeMenu, listMenuItem, rememberMenu } from './menus';
+import { closeMenu, keepingFocus, listMenuItem, rememberMenu } from './menus';
 
 /** Whether the rows below the lists are shown, as they are at first. */
 const showRows = StateEffect.define<boolean>();
@@ -87,7 +87,10 @@ class Foot extends WidgetType {
     const { ticked, tasks, rows, foldsTicked } = this.summary;
     const text = `${this.context.options.labels.ticked} ${ticked}/${tasks}`;
     if (!foldsTicked) return element('span', {}, text);
-    const button = textButton(text, () => view.dispatch({ effects: showRows.of(!rows) }));
+    const button = textButton(
+      text,
+      keepingFocus(view, () => view.dispatch({ effects: showRows.of(!rows) })),
+    );
     button.prepend(icon('down'));
     return Object.assign(button, { ariaExpanded: String(!!rows) });
   }
@@ -100,7 +103,7 @@ class Foot extends WidgetType {
     const items = () => [
       {
         label: isOn ? labels.keepTicked : labels.foldTicked,
-        run: () => this.setFoldsTicked(!isOn),
+        run: keepingFocus(view, () => this.setFoldsTicked(!isOn)),
       },
       ...(this.summary.isReadOnly
         ? []
