@@ -111,3 +111,19 @@ test('typing into a note that another device has deleted brings it back (R21, R7
     notebook: { path: ['Travel'] },
   });
 });
+
+test('opening and closing writes nothing, even where another program stored a BOM and CRLF', async () => {
+  const { device, id, draft } = await openDraft();
+  await draft.close();
+  const body = '\ufeff# Trip\r\n\r\nGo\r\n';
+  await device.ports.database.query(
+    "UPDATE items SET payload = json_set(payload, '$.body', ?) WHERE id = ?",
+    [body, id],
+  );
+  const before = await device.core.notes.read(id);
+  await device.clock.advance(SECOND);
+
+  await (await device.core.notes.open(id)).close();
+
+  expect(await device.core.notes.read(id)).toEqual({ ...before, body });
+});

@@ -85,6 +85,27 @@ describe.each(readdirSync(FIXTURES))('what version %s stored', (version) => {
     expect(notes.filter(({ title }) => !title)).toMatchObject([{ name: 'Oats' }]);
   });
 
+  test('the tags and aliases in its text are indexed', async () => {
+    const folder = await unpacked(version, 'profile');
+    const sqlite = new Sqlite(join(folder, 'notes.sqlite'));
+    const body = '---\naliases: Nippon\n---\n#written';
+    const id = sqlite.prepare("SELECT id FROM notes WHERE state = 'live'").pluck().get();
+    sqlite
+      .prepare("UPDATE items SET payload = json_set(payload, '$.body', ?) WHERE id = ?")
+      .run(body, id);
+    sqlite.close();
+
+    const core = await deviceIn(folder, null);
+
+    expect(await core.tags.list()).toContainEqual({
+      id: '~written',
+      title: 'written',
+      group: null,
+      noteCount: 1,
+    });
+    expect(await core.links.suggestAliases('nip')).toMatchObject([{ id }]);
+  });
+
   test('notes that were set aside in its schema come back whole', async () => {
     const folder = await unpacked(version, 'profile');
     const sqlite = new Sqlite(join(folder, 'notes.sqlite'));

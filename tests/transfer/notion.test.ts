@@ -51,11 +51,11 @@ test('an HTML page keeps its properties, formulas, checkboxes and toggles', asyn
     <table class="properties"><tr><th>Tags</th><td><span class="selected-value">a</span><span class="selected-value">b</span></td></tr></table>
     <div class="page-body"><a href="#1-2">Top</a><h2 id="1-2">A b</h2><ol start="1"><li>One</li></ol><ol start="2"><li>Two</li></ol>
     <ul class="to-do-list"><li><div class="checkbox checkbox-on"></div> <span>Done</span></li></ul>
-    <figure class="equation"><math><mi>x</mi><annotation>x^2</annotation></math><span>x2</span></figure>
+    <figure class="equation"><math><mi>x</mi><annotation>x^2\n \n+1</annotation></math><span>x2</span></figure>
     <ul class="toggle"><li><details><summary><b>More</b></summary><p><mark class="highlight-red">Red</mark></p></details></li></ul></div>`;
   const { note } = await imported([file(`Maths ${id('1')}.html`, html)]);
   expect(note('Maths').tagNames).toEqual(['a', 'b']);
   expect(note('Maths').body).toBe(
-    '- **Tags:** a, b\n\n[Top](#a-b)\n\n## A b\n\n1. One\n2. Two\n\n- [x] Done\n\n$$\nx^2\n$$\n\n<details>\n<summary>More</summary>\n\nRed\n\n</details>',
+    '- **Tags:** a, b\n\n[Top](#a-b)\n\n## A b\n\n1. One\n2. Two\n\n- [x] Done\n\n$$\nx^2\n+1\n$$\n\n<details>\n<summary>More</summary>\n\nRed\n\n</details>',
   );
 });

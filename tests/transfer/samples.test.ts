@@ -1,12 +1,9 @@
 import { decodeHTML } from 'entities';
-import { readFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { basename } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { findTags, renderHtml } from '@shn/markdown';
+import { listSamples, readSample as read, SAMPLES } from './sample-notes';
 import { contentsOf, exportFrom, file, imported, importInto } from './support';
-
-/** A folder of real exports, whose `expected.json` says what each holds. */
-const FOLDER = process.env.SHN_SAMPLES;
 
 interface Sample {
   path: string;
@@ -27,16 +24,13 @@ interface Sample {
   };
 }
 
-const read = (path: string) => readFileSync(join(FOLDER ?? '', path));
-const samples = FOLDER
-  ? (JSON.parse(String(read('expected.json'))) as { files: Sample[] }).files
-  : [];
+const samples = listSamples<Sample>();
 const lowerCased = (names: string[]) =>
   [...new Set(names.map((name) => name.toLowerCase()))].sort();
 const lettersOf = (html: string) =>
   decodeHTML(html.replace(/<[^>]*>/g, '')).replace(/[^\p{L}\p{N}]/gu, '');
 
-describe.skipIf(!FOLDER).each(samples.length > 0 ? samples : [{ path: 'SHN_SAMPLES' } as Sample])(
+describe.skipIf(!SAMPLES).each(samples.length > 0 ? samples : [{ path: 'SHN_SAMPLES' } as Sample])(
   '$path',
   (sample) => {
     const input = () => [file(basename(sample.path), read(sample.path))];

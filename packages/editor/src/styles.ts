@@ -123,6 +123,9 @@ const PANELS = `
 .cm-editor .cm-tooltip.cm-tooltip-autocomplete { overflow: hidden; border: 1px solid var(--line); border-radius: 10px; background: var(--page); box-shadow: 0 8px 24px rgb(0 0 0 / 0.14); }
 .cm-editor .cm-tooltip.cm-tooltip-autocomplete > ul { max-width: min(420px, 90vw); max-height: 242px; padding: 4px; font: inherit; }
 .cm-editor .cm-tooltip.cm-tooltip-autocomplete > ul > li { padding: 0 12px; border-radius: 7px; line-height: 44px; }
+@media (pointer: fine) {
+.cm-editor .cm-tooltip.cm-tooltip-autocomplete > ul > li { line-height: 34px; }
+}
 .cm-editor .cm-tooltip.cm-tooltip-autocomplete > ul > li[aria-selected] { background: var(--accentWash); color: var(--text); }
 .cm-editor .cm-completionDetail { margin-inline-start: 0.8em; color: var(--accent); font-size: 0.86em; font-style: normal; }
 `;

@@ -1,5 +1,4 @@
-import type { Locator } from '@playwright/test';
-import { expect } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { test } from './harness/fixture';
 
 const SOUP = {
@@ -8,6 +7,12 @@ const SOUP = {
   title: 'Soup',
   body: '---\naliases: [Caldo]\n---\n# Cold\n\n## Steps\n\nChill ^chill\n\n# Hot\n\n## Steps\n\n- Boil\n- Stir well\n\n![[#^chill]]',
 } as const;
+
+/** The list for an earlier key stays in view, disabled, until the next one is ready. */
+const offered = (page: Page) =>
+  page
+    .locator('.cm-tooltip-autocomplete:not(.cm-tooltip-autocomplete-disabled)')
+    .getByRole('option');
 
 function paste(source: Locator, text: string): Promise<void> {
   return source.evaluate((target, data) => {
@@ -32,8 +37,8 @@ test('a tag is styled and opens its list, in the editor and in Preview', async (
 test("# completes the tags in use, and the note's own", async ({ note, page }) => {
   await note.write('#shore\n\n');
   await note.type('#sho');
-  await expect(page.getByRole('option')).toHaveText(['#shopping', '#shop/tools', '#shore']);
-  await page.getByRole('option', { name: '#shop/tools' }).click();
+  await expect(offered(page)).toHaveText(['#shopping', '#shore', '#shop/tools']);
+  await offered(page).last().click();
   await note.expectBody('#shore\n\n#shop/tools ');
 });
 
@@ -42,8 +47,8 @@ test('[[ completes aliases, headings and blocks', async ({ note, page }) => {
   await page.evaluate(() => harness.editor.focus('end'));
   const choose = async (typed: string, name: string) => {
     await note.type(typed);
-    await expect(page.getByRole('option').first()).toContainText(name);
-    await page.getByRole('option').first().click();
+    await expect(offered(page).first()).toContainText(name);
+    await offered(page).first().click();
   };
   await choose('[[cald', 'Caldo');
   await choose('[[Soup#hot ›', 'Hot › Steps');

@@ -5,13 +5,20 @@ import {
   pickedCompletion,
 } from '@codemirror/autocomplete';
 import { type ChangeSpec, EditorState, type Extension } from '@codemirror/state';
-import { type EditorView, tooltips } from '@codemirror/view';
+import { type EditorView, type Rect, tooltips } from '@codemirror/view';
+
+const MARGIN = 8;
 
 /** The one list that every source of completions fills. */
 export const completionList: Extension = [
   autocompletion({ icons: false }),
   // The window goes on under the app's toolbar.
-  tooltips({ tooltipSpace: (view) => view.dom.getBoundingClientRect() }),
+  tooltips({
+    tooltipSpace({ dom }: EditorView): Rect {
+      const { top, bottom, left, right } = dom.getBoundingClientRect();
+      return { top, bottom, left: left + MARGIN, right: right - MARGIN };
+    },
+  }),
 ];
 
 /** Adds a source to the editor's list of completions. */

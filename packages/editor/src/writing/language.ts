@@ -14,6 +14,7 @@ import {
   TaskList,
 } from '@lezer/markdown';
 import { syntax } from '@shn/markdown';
+import { blockSyntax } from './block-syntax';
 import { tablesByRow } from './table-syntax';
 import { tagSyntax } from './tags/syntax';
 
@@ -92,7 +93,7 @@ const plainWords: InlineParser = {
   },
 };
 
-const STARTS_WITH_BOX = new RegExp(`^${syntax.TASK_BOX.source}[ \\t]`);
+const STARTS_WITH_BOX = new RegExp(`^${syntax.TASK_BOX.source}(?:[ \\t]|$)`);
 
 /** Takes the place of GFM's parser of that name, which knows only `[ ]` and `[x]`. */
 const taskWithState: BlockParser = {
@@ -176,7 +177,7 @@ const noteSyntax: MarkdownConfig = {
 
 export const noteLanguage = markdown({
   base: commonmarkLanguage,
-  extensions: [tablesByRow, TaskList, Strikethrough, Autolink, noteSyntax, tagSyntax],
+  extensions: [tablesByRow, TaskList, Strikethrough, Autolink, noteSyntax, blockSyntax, tagSyntax],
   completeHTMLTags: false,
   // Without the completions of HTML, CSS and JavaScript.
   htmlTagLanguage: new LanguageSupport(html({ matchClosingTags: false }).language, autoCloseTags),

@@ -12,7 +12,8 @@ const dialect: Dialect = {
   element(element, at) {
     const { flow, marks } = at;
     const is = (name: string) => hasClass(element, name);
-    if (is('equation')) flow.block(`$$\n${texOf(element)}\n$$`);
+    // A blank line means nothing to TeX here, and would end the formula in Markdown.
+    if (is('equation')) flow.block(`$$\n${texOf(element).replace(/\n\s*\n/g, '\n')}\n$$`);
     else if (is('notion-text-equation-token')) {
       flow.add({ text: `$${oneLine(texOf(element))}$`, marks, isMarkdown: true });
     } else if (is('callout')) flow.block(callout(element, at));

@@ -76,6 +76,11 @@ test('a task is found past lookalikes, and inside quotes and callouts', () => {
   expect(found).toEqual([' ] a [x] b', 'x] inner', ' ] last']);
 });
 
+test('a task with no text has its place too', () => {
+  const [block] = parseNote('- [ ] \n- [x] a\n- [ ]').blocks;
+  expect([0, 1, 2].map((index) => block && taskPosition(block, index))).toEqual([3, 10, 18]);
+});
+
 test('the outline, sections and word count', () => {
   const note = parseNote(
     "# 1. *One*\n\n## Two\n\n- [x] it's [here](https://a.b/c) 日本\n\n```\n# no\n```\n# Three",

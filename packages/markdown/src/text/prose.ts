@@ -7,7 +7,7 @@ const FOOTNOTE = /^\[\^[^\s[\]]+\]: */;
 const FENCE = /^ {0,3}(`{3,}(?=[^`]*$)|~{3,})/;
 const FORMULA = /^ {0,3}\$\$[^$]*$/;
 const DEFINITION = /^ {0,3}\[[^[\]]+\]: *\S+(?: +["'(].*)?\s*$/;
-const ONE_LINE_BLOCK = /^ {0,3}(?:#{1,6}(?: |$)|[-=_*]{3,}\s*$)/;
+const ONE_LINE_BLOCK = /^ {0,3}(?:#{1,6}(?: |$)|[-=_*]{3,}\s*$|\[![a-z-]+\])/i;
 const RAW_HTML = /^ {0,3}<(?:!--|(script|pre|style|textarea)(?=[\s>]|$))/i;
 const HTML_BLOCK =
   /^ {0,3}<\/?(?:address|article|aside|blockquote|body|caption|center|d[dlt]|details|div|figcaption|figure|footer|form|h[1-6r]|head|header|html|iframe|li|main|nav|[ou]l|p|section|summary|table|t[dhr]|tbody|tfoot|thead)(?=[\s>]|\/>|$)/i;

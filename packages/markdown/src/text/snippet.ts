@@ -2,7 +2,8 @@ const SNIPPET_LENGTH = 160;
 const FIRST_LINE_LENGTH = 100;
 const LEAD_LENGTH = 36;
 const SCANNED_LENGTH = 600;
-export const FRONT_MATTER = /^---\n(?:\n(?=kanban-plugin:))?[\w-]+:[^]{0,4000}?\n---(?:\n|$)/;
+export const FRONT_MATTER =
+  /^---\n(?:\n(?=kanban-plugin:))?[\w\u00c0-\uffff-][\w\u00c0-\uffff -]*:[^]{0,4000}?\n---(?:\n|$)/;
 
 const PLAIN_FORMS: [RegExp, string][] = [
   [/^```mermaid\n[^`]*/gm, ''],

@@ -17,7 +17,7 @@ test.each([
   ['https://x.org/#a https://x.org/_#b [c #d](#e) [[F #g]] ![h #i](:/j)\n\n[k]: #l', ''],
   ['<b style="color: #fff">#abc #a</b> <code>#b</code> <!-- #c -->', 'a'],
   ['<style>\n\n#id { color: #abc }\n</style>\n\n<div>\n#a\n</div>\n\n#b', 'b'],
-  ['---\ncolour: #fff\n---\n#a[^1]\n\n[^1]: x\n\n    #b', 'a b'],
+  ['---\ncouleur préférée: #fff\n---\n#a[^1]\n\n[^1]: x\n\n    #b', 'a b'],
   [`#${'a'.repeat(256)}`, ''],
 ])('the scan and the renderer find the same tags in %j', (markdown, names) => {
   expect(

@@ -175,6 +175,8 @@ export const RULES: Record<string, Rule | undefined> = {
     painter.mark({ from, to: from + 2 });
     painter.mark({ from: to - 1, to });
   },
+  NoteComment: styled('cm-mark'),
+  NoteCommentBlock: styled('cm-mark'),
   Formula: (node, painter) => render(node, painter) || painter.style(node, 'cm-tex', NO_SPELLING),
   HTMLTag(node, painter) {
     if (isBreakInGrid(painter.state, node)) painter.replace(node, new BreakWidget());

@@ -31,8 +31,10 @@ export function tagCompletion(host: SuggestingHost): Extension {
 
     const whole = tagAt(state.sliceDoc(from - 1, line.to), '') ?? '';
     const to = Math.max(pos, from + whole.length);
+    const rankOf = (name: string) =>
+      name === key ? 0 : name.startsWith(key) ? name.split('/').length : Number.MAX_SAFE_INTEGER;
     const options = [...names]
-      .sort(([a], [b]) => Number(b === key) - Number(a === key))
+      .sort(([a], [b]) => rankOf(a) - rankOf(b))
       .map(([, name]) => ({
         label: `#${name}`,
         apply: replacing(to - pos, to === line.to ? `${name} ` : name),
