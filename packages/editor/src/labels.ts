@@ -66,6 +66,7 @@ export const ENGLISH_LABELS = {
   checklistActions: 'Checklist actions',
   uncheckAll: 'Uncheck all',
   clearTicked: 'Clear ticked',
+  tickedCleared: 'Ticked items cleared',
   foldTicked: 'Fold ticked items below',
   keepTicked: 'Keep ticked items in place',
   moveItem: 'Move or mark item',

@@ -33,7 +33,7 @@ test('a mouse drags an item with its children, as one step, and Escape puts it b
   await page.mouse.up();
   await note.expectBody(lines('- [ ] food', '  - [ ] tent', '    - [ ] pegs', '- [ ] maps'));
   await expect(page.getByRole('menu')).toBeHidden();
-  await note.run('undo');
+  await note.press('ControlOrMeta+z');
   await note.expectBody(body);
 });
 
@@ -120,7 +120,8 @@ test('ticked items fold below without a change, and are unchecked or cleared', a
   await expect(below).toHaveCount(0);
   await choose(page, 'Clear ticked');
   await note.expectBody(lines('- [ ] tent', '- [ ] maps'));
-  await note.run('undo');
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(page.getByText('Ticked items cleared')).toBeHidden();
   await choose(page, 'Uncheck all');
   await note.expectBody(body.replaceAll('[x]', '[ ]'));
 });

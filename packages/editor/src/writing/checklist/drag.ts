@@ -6,6 +6,7 @@ import { moveItem, type Place } from '../commands/move-item';
 import { isHidden } from '../folding/folds';
 import { isWithin, type Item, itemAt, type List } from '../list-items';
 import { placeBetween } from './drop';
+import { takeKeyboard } from './menus';
 import { foldedAway } from './ticked';
 
 /** In pixels: how far a press may stray and still be one, and how near an edge the note scrolls. */
@@ -67,7 +68,9 @@ class Drag {
     this.card.remove();
     this.view.scrollDOM.classList.remove('cm-dragging');
     this.view.dispatch({ effects: lift.of(null) });
-    if (target) makeEdit(this.view, moveItem(target.item, target.list, target.place));
+    if (!target) return;
+    takeKeyboard(this.view, target.item.from);
+    makeEdit(this.view, moveItem(target.item, target.list, target.place));
   }
 
   private target(): { item: Item; list: List; place: Place; x: number; y: number } | undefined {

@@ -8,6 +8,7 @@ import { setTaskState } from '../commands/task';
 import { isWithin } from '../list-items';
 import { liveContent } from '../reveal';
 import { decorateLines } from '../visible-lines';
+import { clearedNotice } from './cleared';
 import { cursorBesideBoxes } from './cursor';
 import { lifted, makeDraggable } from './drag';
 import { checklistsIn } from './lists';
@@ -78,5 +79,5 @@ const rows = decorateLines((state, lines) => {
 
 /** A list that holds a task is a checklist, wherever marks are hidden. */
 export function checklists(setFoldsTicked: (isOn: boolean) => void): Extension {
-  return [cursorBesideBoxes, lifted, rows, tickedItems(setFoldsTicked)];
+  return [cursorBesideBoxes, clearedNotice, lifted, rows, tickedItems(setFoldsTicked)];
 }

@@ -10,6 +10,14 @@ export const keepingFocus = (view: EditorView, run: () => unknown) => (): void =
   run();
 };
 
+/** On a desktop, Ctrl+Z must reach the editor after a change by mouse. A phone's keyboard stays down. */
+export function takeKeyboard(view: EditorView, position: number | null | undefined): void {
+  if (view.hasFocus || typeof position !== 'number' || !matchMedia('(pointer: fine)').matches)
+    return;
+  view.dispatch({ selection: { anchor: view.state.doc.lineAt(position).to } });
+  view.focus();
+}
+
 /** The item is looked up again when the row is pressed, since a live note may have changed by then. */
 export function listMenuItem(
   view: EditorView,
@@ -22,10 +30,11 @@ export function listMenuItem(
     const found = position === undefined ? undefined : itemAt(state, position);
     return found && change(...found)(state);
   };
-  return {
-    label,
-    run: edit(view.state)?.changes ? keepingFocus(view, () => makeEdit(view, edit)) : undefined,
+  const run = () => {
+    takeKeyboard(view, positionOf());
+    makeEdit(view, edit);
   };
+  return { label, run: edit(view.state)?.changes ? keepingFocus(view, run) : undefined };
 }
 
 /** Widgets that are equal share an element, so what closes its menu is kept with the element. */

@@ -20,6 +20,7 @@ export const CHECKLIST_STYLES = `
 .cm-ticked-head > :first-child[aria-expanded=false] > .shn-icon { rotate: -90deg; }
 .cm-ticked-head:dir(rtl) > :first-child[aria-expanded=false] > .shn-icon { rotate: 90deg; }
 .cm-ticked-row { padding-inline-start: calc(var(--depth) * 1.6em); padding-block: var(--row-padding, 0px); }
+.cm-foot-text { align-self: center; padding-inline: 10px; }
 .cm-ticked-row p, .cm-ticked-row div { display: inline; }
 @media (hover: hover) {
 .cm-line-control { opacity: 0; }

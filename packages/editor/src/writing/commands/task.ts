@@ -1,3 +1,4 @@
+import { StateEffect } from '@codemirror/state';
 import type { EditorView } from '@codemirror/view';
 import { syntax } from '@shn/markdown';
 import { childrenOf, finishedIn, isWithin, itemAt } from '../list-items';
@@ -55,6 +56,9 @@ export const uncheckAll: ItemEdit = (_, list) => () => {
   return changes.length > 0 ? { changes } : undefined;
 };
 
+/** True with the change that clears a list, and false once the user has taken note of it. */
+export const tickedCleared = StateEffect.define<boolean>();
+
 /** Removes the list's finished items, with what is under them. */
 export const clearTicked: ItemEdit = (_, list) => (state) => {
   const finished = finishedIn(list);
@@ -76,5 +80,6 @@ export const clearTicked: ItemEdit = (_, list) => (state) => {
       finished.filter(({ from }) => from > start).map((item) => withGap(state, item, list)),
       relist(state, list, order),
     ],
+    effects: tickedCleared.of(true),
   };
 };
