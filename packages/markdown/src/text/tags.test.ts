@@ -14,7 +14,7 @@ test.each([
   ['`a #b` ``c\n#d`` $x #e$ $$ #f $$ costs $5 #g or $6', 'g'],
   ['```\n#a\n```\n~~~\n#b\n~~~\n$$\n#c\n$$\n\n    #d\n\n\t#e\n\n#f\n    #g', 'f g'],
   ['- a\n    - #a\n\n      #b\n\n          #c\n- ```\n  #d\n  ```\n\n>     #e', 'a b'],
-  ['https://x.org/#a https://x.org/_#b [c #d](#e) [[F #g]] ![h #i](:/j)\n\n[k]: #l', ''],
+  ['https://x.org/#a https://x.org/_#b [c #d](#e) [[F #g]] [[|#m]] ![h #i](:/j)\n\n[k]: #l', ''],
   ['<b style="color: #fff">#abc #a</b> <code>#b</code> <!-- #c -->', 'a'],
   ['<style>\n\n#id { color: #abc }\n</style>\n\n<div>\n#a\n</div>\n\n#b', 'b'],
   ['---\ncouleur préférée: #fff\n---\n#a[^1]\n\n[^1]: x\n\n    #b', 'a b'],

@@ -9,7 +9,7 @@ const CHARACTER = String.raw`[^\s!-,./:-@[-^\x60{-~¡«»¿،؛؟।\u2000-\u200
 const TAG = new RegExp(`^#(?!\\ufe0f)(${CHARACTER}+(?:/${CHARACTER}+)*)`);
 const TYPED_TAG = new RegExp(`#(?:${CHARACTER}|/)*$`);
 /** A space, or a mark that opens emphasis or a table's cell. */
-const OPENER = /(?:^|[\s*_~|]|==)$/;
+const OPENER = /(?:^|[\s*_~]|(?<!\[)\||==)$/;
 const LONGEST_NAME = 255;
 
 /** The name of the tag that `text` starts with. `before` ends in the two characters that precede it. */
