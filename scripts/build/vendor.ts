@@ -8,8 +8,8 @@ const { resolve } = createRequire(new URL('../../packages/editor/package.json', 
 const folderOf = (name: string) => dirname(resolve(`${name}/package.json`));
 
 /** A folder's files in one. Every browser that installs the app would else fetch 180 small ones. */
-async function pack(folder: string): Promise<string> {
-  const names = (await readdir(folder)).filter((name) => !name.startsWith('LICENSE'));
+async function pack(folder: string, extension: string): Promise<string> {
+  const names = (await readdir(folder)).filter((name) => name.endsWith(extension));
   return JSON.stringify(
     Object.fromEntries(names.map((name) => [name, readFileSync(join(folder, name), 'base64')])),
   );
@@ -31,13 +31,14 @@ async function copyPdfLibrary(target: string): Promise<void> {
   });
   for (const decoder of ['jbig2_nowasm_fallback.js', 'openjpeg_nowasm_fallback.js'])
     await copyFile(join(source, 'wasm', decoder), join(target, decoder));
-  await writeFile(join(target, 'cmaps.json'), await pack(join(source, 'cmaps')));
-  await writeFile(join(target, 'fonts.json'), await pack(join(source, 'standard_fonts')));
+  await writeFile(join(target, 'cmaps.json'), await pack(join(source, 'cmaps'), '.bcmap'));
+  // The Liberation fonts beside these are under the GPL. The system's sans stands in for them.
+  await writeFile(join(target, 'fonts.json'), await pack(join(source, 'standard_fonts'), '.pfb'));
 
   const licences = [
     'LICENSE',
     'cmaps/LICENSE',
-    ...['FOXIT', 'LIBERATION'].map((name) => `standard_fonts/LICENSE_${name}`),
+    'standard_fonts/LICENSE_FOXIT',
     ...['JBIG2', 'PDFJS_JBIG2', 'OPENJPEG', 'PDFJS_OPENJPEG'].map((name) => `wasm/LICENSE_${name}`),
   ].map((name) => `${name}\n\n${readFileSync(join(source, name), 'utf8')}`);
   await writeFile(join(target, 'licences.txt'), licences.join('\n\n'));
