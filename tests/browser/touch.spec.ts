@@ -167,6 +167,9 @@ test('the keyboard leaves the cursor and the toolbar in view, in landscape too',
     await expect(app.button('Indent')).toBeInViewport({ ratio: 1 });
   }
 
+  await app.page.setViewportSize(PHONE.viewport);
+  await app.menu('Note actions', 'Add field');
+  await expect(app.page.getByRole('toolbar').getByRole('button')).toHaveCount(3);
   await app.button('Hide keyboard').tap();
   await expect(app.page.getByRole('toolbar')).toBeHidden();
   await app.menu('Note actions', 'Details');

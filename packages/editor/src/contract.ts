@@ -101,8 +101,8 @@ export interface Position {
   top: number;
 }
 
-/** The kind of block that the cursor is in. `code` is any whose text is not Markdown. */
-export type TypingPlace = 'text' | 'list' | 'table' | 'code';
+/** The kind of block that the cursor is in. `code` is any whose text is not Markdown, and `field` is in a form. */
+export type TypingPlace = 'text' | 'list' | 'table' | 'code' | 'field';
 
 /** Two Yjs relative positions in base64. */
 export interface LiveCursor {

@@ -223,7 +223,7 @@ export function createEditor(
       if (at) view.dispatch({ selection: { anchor: view.state.doc.length }, scrollIntoView: true });
       view.focus();
     },
-    blur: () => view.contentDOM.blur(),
+    blur: () => view.dom.querySelector<HTMLElement>(':focus')?.blur(),
     destroy() {
       positions.stop();
       stopMarking();

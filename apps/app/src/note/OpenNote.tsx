@@ -1,5 +1,5 @@
 import { noteName, type NoteDetails, type NoteDraft } from '@shn/core';
-import type { Overview } from '@shn/editor/contract';
+import type { EditorCommand, Overview } from '@shn/editor/contract';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,12 +51,19 @@ export function OpenNote({ note, draft, place }: Props): ReactNode {
       depth: level - 1,
       run: () => editor.current?.reveal(position),
     }));
+    // In a browser the menu is still closing, and then hands the focus back to its button.
+    const afterMenu = (command: EditorCommand) => () =>
+      setTimeout(() => editor.current?.run(command));
     const finding = menuGroup([
       mode !== 'preview' && {
         label: t('editor.find'),
         icon: 'search',
-        // In a browser the menu is still closing, and then hands the focus back to its button.
-        run: () => setTimeout(() => editor.current?.run('find')),
+        run: afterMenu('find'),
+      },
+      mode !== 'preview' && {
+        label: t('editor.labels.addField'),
+        icon: 'add',
+        run: afterMenu('field'),
       },
       outline.length > 0 && {
         label: t('editor.outline'),

@@ -34,5 +34,6 @@ export const TOOLS_AT: Record<TypingPlace, Tool[]> = {
     'redo',
   ],
   table: ['undo', 'bold', 'attachment', ...INLINE, 'redo'],
+  field: ['undo', 'redo'],
   code: ['undo', 'redo', 'outdent', 'indent'],
 };
