@@ -5,8 +5,12 @@ const TOKENS = new RegExp(`${LETTER}+|[^]`, 'gu');
 
 const LIST_MARKER = /^[\s>]*(?:[-*+]|\d+[.)]) (?:\[[ xX/-]\](?: |$))?/;
 const BEFORE_TICK = /^[\s>]*(?:[-*+]|\d+[.)]) \[(?=[ xX/-]\])/;
+const IN_BLOCK = /^(?:\s|```|~~~|\$\$|<|>)|\|/;
 
 export const isLetter = (character: string): boolean => IN_WORD.test(character);
+
+/** It opens or continues code, a formula, HTML, a quote or a table, and means little alone. */
+export const isPartOfBlock = (line: string): boolean => IN_BLOCK.test(line);
 
 export const isListItem = (line: string): boolean => LIST_MARKER.test(line);
 

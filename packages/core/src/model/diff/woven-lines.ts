@@ -1,5 +1,5 @@
 // What two people meant by a passage that both of them changed. See `weave.ts` for its parts.
-import { findTick, isFormOf, isLetter, isListItem, tokensOf } from './words';
+import { findTick, isFormOf, isLetter, isListItem, isPartOfBlock, tokensOf } from './words';
 
 /** A character of the merged text. */
 interface Merged {
@@ -104,6 +104,7 @@ function chooseLines(sides: Both<Line[]>): Line[] {
   const isOneBlock =
     single.every(({ side }) => side === single[0]?.side) ||
     single.every(({ text }) => !text || isListItem(text));
+  const opening = commonOpening(sides);
   const edited = single.filter(({ cells }) => cells.some(({ isNew }) => !isNew));
   // A paragraph that stays, though the other side removed it, keeps the blank lines around it.
   const isMargin = (line: Line) =>
@@ -118,10 +119,24 @@ function chooseLines(sides: Both<Line[]>): Line[] {
     } else if (!dropped.has(line)) {
       const isOneLine = !line.isWritten || !twin.isWritten || line.order === twin.order;
       // A line that was removed and typed again belongs where it was typed.
-      if (isOneBlock || isOneLine) dropped.add(twin.isWritten && !line.isWritten ? line : twin);
+      if (isOneBlock || isOneLine || opening.includes(line))
+        dropped.add(twin.isWritten && !line.isWritten ? line : twin);
     }
   }
   return lines.filter((line) => !dropped.has(line));
+}
+
+/** The prose that both sides began with before they went different ways, as when one saw the other type it. */
+function commonOpening(sides: Both<Line[]>): Line[] {
+  const [first = [], second = []] = sides.map((lines) =>
+    lines.filter(({ isWritten }) => isWritten),
+  );
+  let length = 0;
+  for (const [index, { text }] of first.entries()) {
+    if (text !== second[index]?.text || isPartOfBlock(text)) break;
+    if (text) length = index + 1;
+  }
+  return [...first.slice(0, length), ...second.slice(0, length)];
 }
 
 /**

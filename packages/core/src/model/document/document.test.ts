@@ -11,6 +11,18 @@ test.each([
     'Tea\n- jam\n- milk\n',
     ['Tea\n- milk\n- jam\n', 'Tea\n- jam\n- milk\n'],
   ],
+  [
+    'Go\n',
+    'Go\n\nwest\nnow',
+    'Go\n\nwest\n\nfar',
+    ['Go\n\nwest\nnow\n\nfar', 'Go\n\nwest\n\nfar\nnow'],
+  ],
+  [
+    'Go',
+    'Go\nAnn\npaid',
+    'Go\nBen\npaid',
+    ['Go\nAnn\npaid\nBen\npaid', 'Go\nBen\npaid\nAnn\npaid'],
+  ],
   ['Go', 'Goo', 'Now Go 😀', ['Now Goo 😀']],
   ['A', 'An', 'A egg', ['An egg']],
   ['Go', 'Gone', 'Goes', ['Gone\nGoes', 'Goes\nGone']],
