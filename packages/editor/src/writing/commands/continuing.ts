@@ -3,7 +3,7 @@ import {
   insertNewlineContinueMarkupCommand,
 } from '@codemirror/lang-markdown';
 import type { EditorState, StateCommand, TransactionSpec } from '@codemirror/state';
-import type { Command } from '@codemirror/view';
+import type { Command, EditorView } from '@codemirror/view';
 import { taskPrefixAt } from '../list-items';
 import { liveContent } from '../reveal';
 import { type Edit, inSequence, makeEdit } from './edit';
@@ -48,7 +48,7 @@ const continueTask: Edit = (state) => {
 };
 
 /** Enter starts the next item or quoted line, and on an empty one ends the list or the quote. */
-export const continueMarkup: Command = (view) => {
+export const continueMarkup = (view: Pick<EditorView, 'state' | 'dispatch'>): boolean => {
   const { state } = view;
   const spec = state.readOnly ? undefined : (continueTask(state) ?? specOf(continueOrEnd, state));
   if (!spec) return false;
