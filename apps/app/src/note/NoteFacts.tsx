@@ -20,7 +20,8 @@ export function NoteFacts({ note, words }: { note: NoteDetails; words?: number }
   const { t } = useTranslation();
   const pickTags = useTagPicker();
   const isWide = useIsWide();
-  const hasTags = note.tags.length > 0;
+  // Those in the text show there. Here they would push it down as they are typed.
+  const hasTags = note.filedTags.length > 0;
   if (!isWide && !hasTags) return null;
   return (
     <View style={styles.facts}>
@@ -30,7 +31,7 @@ export function NoteFacts({ note, words }: { note: NoteDetails; words?: number }
         onPress={() => pickTags([note.id])}
         style={styles.tags}
       >
-        {note.tags.map(({ id, title }) => (
+        {note.filedTags.map(({ id, title }) => (
           <Text key={id} variant="small" color="accent" numberOfLines={1} style={styles.tag}>
             #{title}
           </Text>

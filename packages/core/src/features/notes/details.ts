@@ -9,6 +9,8 @@ export interface NoteDetails extends NoteSummary {
   /** Null for an unfiled note. In Trash, the notebook that it will return to. */
   notebook: { id: string; path: string[] } | null;
   tags: Tag[];
+  /** Those of `tags` that were given to it, and do not merely stand in its text. */
+  filedTags: Tag[];
   /** The notes that it links to. */
   linkIds: string[];
   files: NoteFile[];
@@ -31,10 +33,14 @@ export async function describeNotes(db: Queries, ids: string[]): Promise<NoteDet
   const liveNotebooks = byId(arrange(notebooks.filter(({ deletedAt }) => !deletedAt)));
   const relations = byId(await loadRelations(db, ids));
 
-  const tags = new Map<string, Tag[]>();
-  for (const { noteId, ...tag } of await tagsOfNotes(db, ids)) {
-    tags.set(noteId, [...(tags.get(noteId) ?? []), tag]);
-  }
+  const tagsByNote = async (which: 'all' | 'filed') => {
+    const tags = new Map<string, Tag[]>();
+    for (const { noteId, ...tag } of await tagsOfNotes(db, ids, which))
+      tags.set(noteId, [...(tags.get(noteId) ?? []), tag]);
+    return tags;
+  };
+  const tags = await tagsByNote('all');
+  const filedTags = tags.size > 0 ? await tagsByNote('filed') : tags;
 
   return (await summariseNotes(db, ids)).map((summary) => {
     const row = relations.get(summary.id) as RelationsRow;
@@ -43,6 +49,7 @@ export async function describeNotes(db: Queries, ids: string[]): Promise<NoteDet
       ...summary,
       notebook: notebook ? { id: notebook.id, path: notebook.path } : null,
       tags: tags.get(summary.id) ?? [],
+      filedTags: filedTags.get(summary.id) ?? [],
       linkIds: JSON.parse(row.linkIds) as string[],
       files: JSON.parse(row.files ?? '[]') as NoteFile[],
       conflictCopyIds: JSON.parse(row.conflictCopyIds) as string[],
