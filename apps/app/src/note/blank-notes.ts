@@ -15,20 +15,22 @@ export function useDiscardOnClosing(freshId: string | undefined): void {
 /** Discards the new notes that were blank when the app last ended, but for those that are open again. */
 export function useDiscardAbandoned(openId: string | undefined): void {
   const { core } = useSession();
-  const { layout } = useWorkspace();
+  const workspace = useWorkspace();
   const isOpen = useEffectEvent((id: string) => {
-    const open = layout.get().tabs;
+    const open = workspace.layout.get().tabs;
     return id === openId || (hasSeveral(open) && openNotes(open).includes(id));
   });
   useEffect(() => {
     const discard = async () => {
       const ids = await core.notes.listAbandoned();
-      // In another tab, one of them may be open.
-      if (!(await tabs.isAlone())) return;
+      if (ids.length === 0) return;
+      // One of them may be open in another browser tab.
+      await tabs.othersClosed();
       // Another device may have written in one since. Until that is known, they all stay.
-      if (ids.length > 0 && (await core.account.get())) await core.sync.now();
+      if (await core.account.get()) await core.sync.now();
       for (const id of ids) if (!isOpen(id)) await core.notes.discardIfBlank(id);
+      await workspace.forgetIfGone(ids);
     };
     discard().catch(log.failed('discarding blank notes'));
-  }, [core]);
+  }, [core, workspace]);
 }

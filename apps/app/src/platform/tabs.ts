@@ -3,5 +3,5 @@ import type { Tabs } from './types';
 export const tabs: Tabs = {
   keepRescued: () => undefined,
   saveRescued: () => Promise.resolve(() => undefined),
-  isAlone: () => Promise.resolve(true),
+  othersClosed: () => Promise.resolve(),
 };

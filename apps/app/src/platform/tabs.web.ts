@@ -57,5 +57,7 @@ export const tabs: Tabs = {
     return () => watch.abort();
   },
 
-  isAlone: async () => (await namesOfOpenTabs()).length === 0,
+  async othersClosed() {
+    for (const name of await namesOfOpenTabs()) await navigator.locks.request(name, () => null);
+  },
 };

@@ -41,7 +41,8 @@ export interface Tabs {
    * Resolves when those that had closed already are done, to a function that stops the watch.
    */
   saveRescued(save: (edits: TextEdit[]) => Promise<void>): Promise<Stop>;
-  isAlone(): Promise<boolean>;
+  /** Resolves once the other tabs that are open now have closed. */
+  othersClosed(): Promise<void>;
 }
 
 /** Gives Back to `close` for now. The latest to ask goes first. */

@@ -7,7 +7,7 @@ export function useWorkspace(): Workspace {
   return useEssential({
     key: ['workspace'],
     topics: [],
-    read: async (core) => new Workspace(core, await core.settings.readWorkspace()),
+    read: (core) => Workspace.open(core),
   });
 }
 

@@ -36,13 +36,21 @@ export class Workspace {
   private readonly positions: Map<string, Position>;
   private saving: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(
+  private constructor(
     private readonly core: Core,
     stored: unknown,
   ) {
     const { positions, ...layout } = storedSchema.parse(stored ?? {});
     this.layout = new Store(layout);
     this.positions = new Map(positions);
+  }
+
+  static async open(core: Core): Promise<Workspace> {
+    const workspace = new Workspace(core, await core.settings.readWorkspace());
+    const { id, ...list } = workspace.layout.get().place;
+    // A note that has gone since, or was left blank, is no place to come back to.
+    if (id && !(await core.notes.describe([id]))[0]?.name) workspace.update({ place: list });
+    return workspace;
   }
 
   update(change: Partial<Layout>): void {
