@@ -177,3 +177,15 @@ test('an input method composes after a box, in a note that was only given the fo
   await input.commit('日本');
   await note.expectBody(lines('- [ ] 日本', '- [x] b'));
 });
+
+test('a list that typing has pushed down still ticks the row that is pressed', async ({
+  note,
+  page,
+}) => {
+  const rest = (box: string) => `\n\ntext\n\nmore\n\n- [ ] a\n  - ${box} b\n\nend`;
+  await note.open(`top${rest('[x]')}`, { foldsTicked: true });
+  await note.source.getByText('top').click();
+  await note.type(' line');
+  await page.locator('.cm-ticked-row').getByRole('checkbox').click();
+  await note.expectBody(`top line${rest('[ ]')}`);
+});

@@ -2,15 +2,32 @@ import { syntaxTree } from '@codemirror/language';
 import type { EditorState } from '@codemirror/state';
 import type { SyntaxNode, Tree } from '@lezer/common';
 import { frontMatterEnd } from '../language';
-import { isList, type List, readList } from '../list-items';
+import { isList, type Item, type List, readList } from '../list-items';
 import { liveContent } from '../reveal';
+import type { Span } from '../span';
 
 /** A list that nobody has touched keeps its part of the tree, but may have moved. */
 const known = new WeakMap<Tree, { from: number; list: List | null }>();
 
+/** Each key moves every later list, and this costs far less than reading them again. */
+function shifted(list: List, by: number): List {
+  if (by === 0) return list;
+  const span = ({ from, to }: Span) => ({ from: from + by, to: to + by });
+  const items: Item[] = [];
+  const copy = (old: Item, parent?: Item): Item => {
+    const box = old.box && { at: old.box.at + by, state: old.box.state };
+    const item: Item = { ...old, ...span(old), mark: span(old.mark), box, parent };
+    items.push(item);
+    item.children = old.children.map((child) => copy(child, item));
+    return item;
+  };
+  for (const item of list.items) if (!item.parent) copy(item);
+  return { ...span(list), items };
+}
+
 function checklistOf(state: EditorState, node: SyntaxNode): List | null {
   const before = node.tree && known.get(node.tree);
-  if (before && (!before.list || before.from === node.from)) return before.list;
+  if (before) return before.list && shifted(before.list, node.from - before.from);
   const read = readList(state, node);
   const list = read.items.some(({ box }) => box) ? read : null;
   if (node.tree) known.set(node.tree, { from: node.from, list });
