@@ -28,6 +28,8 @@ test('a tab that is closed, or crashes, in the middle of a write loses nothing s
     await app.page.goto(app.url);
     await expect(app.row('Kept')).toContainText('ferry');
     await app.row(`Trip ${ending}`).click();
+    await expect(app.field('Title')).toHaveValue(`Trip ${ending}`);
+    await app.body.press('ControlOrMeta+Home');
     // A tab that closes can still put its unsaved text aside. One that crashes cannot.
     if (ending === 'closed') await expect(app.body).toContainText('Go now');
     else await expect(app.body).toHaveText('Go');

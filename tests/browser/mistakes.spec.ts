@@ -96,8 +96,7 @@ test('an unfinished drawing survives a closed tab and a reload', async ({ openDe
 
   const first = app.page;
   app = new App(await first.context().newPage(), app.url);
-  await app.page.goto(app.url);
-  await app.row('Sketch').click();
+  await app.page.goto(first.url());
   await first.close();
   await expect(strokes()).toHaveCount(1);
   await app.page.reload();

@@ -58,6 +58,8 @@ test('on a full disk the failure is shown, and the text stays until it can be sa
   await expect(app.page.getByRole('alert')).toContainText('out of storage space');
   await app.row('Other').click();
   await app.row('Trip').click();
+  await expect(app.field('Title')).toHaveValue('Trip');
+  await app.body.press('ControlOrMeta+Home');
   await expect(app.body).toContainText('Go now');
 
   await devtools.send('Storage.overrideQuotaForOrigin', { origin: app.url });

@@ -59,10 +59,11 @@ export function OpenNotes({ place }: { place: Place }): ReactNode {
 function ShownNote({ side, isActive, place }: { side: Side; isActive: boolean; place: Place }) {
   const tabs = useTabActions(place);
   const id = noteOf(shownOn(side)) ?? '';
+  const isOneOfSeveral = useLayout((layout) => hasSeveral(layout.tabs));
   const isAddressed = isActive && (place.id ?? id) === id;
   // Whatever is done in a note is done from its address.
   const activate = () => {
-    if (place.id !== id) tabs.activate(id);
+    if (isOneOfSeveral && place.id !== id) tabs.activate(id);
   };
   return (
     <View style={styles.note} onPointerDown={activate} onFocus={activate}>
