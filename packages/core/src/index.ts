@@ -77,3 +77,4 @@ export {
 } from './features/todos/plain-rule';
 export { WEEKDAYS } from './features/todos/rule';
 export { ruleOf } from './features/todos/series';
+export { tagNameOf } from './features/tags/tags';

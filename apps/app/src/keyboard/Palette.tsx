@@ -98,6 +98,6 @@ export function Palette({ commands, openNote, closeThen }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  rows: { flexBasis: ROWS * size.target, paddingHorizontal: space.sm },
+  rows: { flexBasis: ROWS * size.row, paddingHorizontal: space.sm },
   none: { padding: space.md },
 });

@@ -16,8 +16,10 @@ import { useConnection } from '../core/hooks';
 import { useIsEncrypted } from '../encryption/queries';
 import type { Place } from '../navigation/places';
 import { NoteRow } from '../note-row/NoteRow';
+import { dragging } from '../notebooks/dragged';
 import { useSyncNow } from '../sync/use-sync-status';
 import { size, space } from '../theme/tokens';
+import { arrowKeys } from '../ui/arrow-keys';
 import { middlePress, secondaryPress } from '../ui/secondary-press';
 import { Swipeable } from '../ui/motion/Swipeable';
 import { pageSizeOf, useNoteAt, type Listing } from './queries';
@@ -74,6 +76,7 @@ export function NoteRows({ place, listing, selection, count, header, empty }: Pr
   return (
     <FlashList
       testID="note-list"
+      {...arrowKeys.within}
       data={positions}
       renderItem={renderRow}
       ListHeaderComponent={header}
@@ -120,6 +123,8 @@ const Row = memo(function Row({
       <NoteRow
         {...row}
         onPress={(event) => actions.press(note, row.isActive, event)}
+        ref={dragging.source(() => ({ noteIds: actions.carriedWith(note) }))}
+        {...arrowKeys.stop(isSelected === undefined && !note.isBoard)}
         {...middlePress(() => actions.openInNewTab(note))}
         {...secondaryPress(
           (event) => actions.openMenu(note, event),

@@ -14,6 +14,8 @@ export interface RowActions extends Pick<NoteActions, 'swipes'> {
   press(note: NoteSummary, isOpen: boolean, event: GestureResponderEvent): void;
   openMenu(note: NoteSummary, event: GestureResponderEvent): void;
   openInNewTab(note: NoteSummary): void;
+  /** What a drag of this note takes along: the selection, if it is in that. */
+  carriedWith(note: NoteSummary): string[];
   toggle(note: NoteSummary): void;
 }
 
@@ -45,10 +47,13 @@ export function useRowActions(place: Place, selection: NoteSelection, found?: st
     ),
   );
   const openInNewTab = useHandler(({ id }: NoteSummary) => tabs.openInNewTab(id));
+  const carriedWith = useHandler(({ id }: NoteSummary) =>
+    selection.ids?.has(id) ? [...selection.ids] : [id],
+  );
   const toggle = useHandler(({ id }: NoteSummary) => selection.toggle(id));
   const swipes = useHandler((note: NoteSummary) => actions.swipes(note));
   return useMemo(
-    () => ({ press, openMenu, openInNewTab, toggle, swipes }),
-    [press, openMenu, openInNewTab, toggle, swipes],
+    () => ({ press, openMenu, openInNewTab, carriedWith, toggle, swipes }),
+    [press, openMenu, openInNewTab, carriedWith, toggle, swipes],
   );
 }

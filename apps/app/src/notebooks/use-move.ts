@@ -1,4 +1,5 @@
-import { hasFixedId, subtreeOf, type MoveEffect, type Notebook, type Selection } from '@shn/core';
+import { hasFixedId, subtreeOf } from '@shn/core';
+import type { MoveEffect, Notebook, NoteDetails, Selection, Undo } from '@shn/core';
 import { router, useNavigationContainerRef } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../core/hooks';
@@ -12,6 +13,9 @@ import { idsOf, isBorrowed, type Held } from '../sharing/rights';
 export interface Moving {
   notes(notes: Held[], currentId?: string | null, onMoved?: () => void): Promise<void>;
   notebook(notebook: Notebook): Promise<void>;
+  /** These two take the choice as made. They resolve to the way back, unless the user was asked first. */
+  notesTo(notes: NoteDetails[], to: Notebook | null): Promise<Undo | null>;
+  notebookTo(notebook: Notebook, to: Notebook | null): Promise<Undo | null>;
 }
 
 interface Move {
@@ -32,17 +36,24 @@ export function useMove(): Moving {
   const agreesTo = useAgreement();
   const follow = useFollowCopies();
 
+  /** Resolves to whether it was done without a question. */
+  async function carryOut(move: Move, to: Pick<Notebook, 'id' | 'title'> | null) {
+    // A copy is made of what is stored.
+    await drafts.saveAll();
+    const effect = await core.notebooks.describeMove(move.selection, to?.id ?? null);
+    const answer = await agreesTo(
+      effect,
+      to ? t('moving.into', { title: to.title }) : t('moving.out'),
+    );
+    if (answer !== 'no') follow(await move.run(to?.id ?? null));
+    return answer === 'unasked';
+  }
+
   async function offer(move: Move) {
     const choice = (id: string | null, label: string): MenuItem => ({
       label,
       isChecked: id === move.currentId,
-      async run() {
-        // A copy is made of what is stored.
-        await drafts.saveAll();
-        const effect = await core.notebooks.describeMove(move.selection, id);
-        const question = id ? t('moving.into', { title: label }) : t('moving.out');
-        if (await agreesTo(effect, question)) follow(await move.run(id));
-      },
+      run: () => carryOut(move, id ? { id, title: label } : null),
     });
     menu(move.title, [
       { ...choice(null, move.none), icon: 'unfiled' },
@@ -56,36 +67,53 @@ export function useMove(): Moving {
     ]);
   }
 
+  function ofNotes(items: Held[], currentId?: string | null, onMoved?: () => void): Move {
+    const noteIds = idsOf(items);
+    return {
+      title: t('note.moveTo'),
+      none: t('notebooks.noNotebook'),
+      selection: { noteIds },
+      ...{ items, currentId },
+      async run(notebookId) {
+        const newIds = await core.notes.move(noteIds, notebookId);
+        onMoved?.();
+        const pairs = noteIds.map((id, index) => [id, newIds[index] ?? id] as const);
+        return new Map(pairs.filter(([before, after]) => before !== after));
+      },
+    };
+  }
+
+  const ofNotebook = (notebook: Notebook): Move => ({
+    title: t('notebooks.moveTo'),
+    none: t('notebooks.topLevel'),
+    items: [notebook],
+    selection: { notebookIds: [notebook.id] },
+    currentId: notebook.parentId,
+    run: (parentId) => core.notebooks.moveTree(notebook.id, parentId),
+  });
+
   return {
-    notes(items, currentId, onMoved) {
-      const noteIds = idsOf(items);
-      return offer({
-        title: t('note.moveTo'),
-        none: t('notebooks.noNotebook'),
-        selection: { noteIds },
-        ...{ items, currentId },
-        async run(notebookId) {
-          const newIds = await core.notes.move(noteIds, notebookId);
-          onMoved?.();
-          const pairs = noteIds.map((id, index) => [id, newIds[index] ?? id] as const);
-          return new Map(pairs.filter(([before, after]) => before !== after));
-        },
-      });
+    notes: (...args) => offer(ofNotes(...args)),
+    notebook: (notebook) => offer(ofNotebook(notebook)),
+    async notesTo(notes, to) {
+      if (!(await carryOut(ofNotes(notes), to))) return null;
+      return async () => {
+        for (const home of new Set(notes.map(({ notebook }) => notebook?.id)))
+          await core.notes.move(
+            idsOf(notes.filter((it) => it.notebook?.id === home)),
+            home ?? null,
+          );
+      };
     },
-    notebook: (notebook) =>
-      offer({
-        title: t('notebooks.moveTo'),
-        none: t('notebooks.topLevel'),
-        items: [notebook],
-        selection: { notebookIds: [notebook.id] },
-        currentId: notebook.parentId,
-        run: (parentId) => core.notebooks.moveTree(notebook.id, parentId),
-      }),
+    async notebookTo(notebook, to) {
+      if (!(await carryOut(ofNotebook(notebook), to))) return null;
+      return async () => void (await core.notebooks.moveTree(notebook.id, notebook.parentId));
+    },
   };
 }
 
 /** The notebooks that can take all of these. */
-function destinations(tree: Notebook[], items: Held[]): Notebook[] {
+export function destinations(tree: Notebook[], items: Held[]): Notebook[] {
   const moved = new Set(idsOf(items));
   const inside = new Set(
     tree.filter(({ id }) => moved.has(id)).flatMap(({ id }) => subtreeOf(tree, id)),
@@ -96,7 +124,10 @@ function destinations(tree: Notebook[], items: Held[]): Notebook[] {
   );
 }
 
-function useAgreement(): (effect: MoveEffect, question: string) => Promise<boolean> {
+function useAgreement(): (
+  effect: MoveEffect,
+  question: string,
+) => Promise<'yes' | 'no' | 'unasked'> {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const name = useNaming();
@@ -107,13 +138,14 @@ function useAgreement(): (effect: MoveEffect, question: string) => Promise<boole
       isCopy && t('moving.copy'),
       isDecrypted && t('moving.decrypted'),
     ].filter(Boolean);
-    if (effects.length === 0) return true;
-    return confirm({
+    if (effects.length === 0) return 'unasked';
+    const agrees = await confirm({
       title: question,
       message: effects.join('\n\n'),
       action: t('moving.action'),
       isHarmless: losing.length === 0 && !isDecrypted,
     });
+    return agrees ? 'yes' : 'no';
   };
 }
 

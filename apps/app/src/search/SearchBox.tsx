@@ -49,7 +49,7 @@ const useStyles = themedStyles((colors) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: size.target,
+    minHeight: Math.max(size.row, space.xxl + space.xs),
     fontSize: type.body.fontSize,
     color: colors.text,
   },

@@ -1,26 +1,21 @@
 import type { NoteScope } from '@shn/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useSettings } from '../core/hooks';
 import { useNoteCount } from '../note-list/queries';
 import { useNotebooks } from '../notebooks/queries';
-import { useNotebookActions } from '../notebooks/use-notebook-actions';
-import { space } from '../theme/tokens';
-import { IconButton } from '../ui/IconButton';
-import { ListHeading } from '../ui/ListHeading';
-import { Text } from '../ui/Text';
 import { PlaceRow } from './PlaceRow';
-import { ScreenRows } from './ScreenRows';
+import { ScreenButtons } from './ScreenButtons';
 
 interface Props {
   current: NoteScope['kind'] | null;
 }
 
-/** The top of the sidebar, down to the heading of the notebooks. */
+/** The top of the sidebar. */
 export const FixedPlaces = memo(function FixedPlaces({ current }: Props): ReactNode {
   const { t } = useTranslation();
+  const { hiddenPlaces } = useSettings();
   const notebooks = useNotebooks();
-  const notebookActions = useNotebookActions();
   const all = useNoteCount({ kind: 'all' });
   const unfiled = useNoteCount({ kind: 'unfiled' });
   const trashed = useNoteCount({ kind: 'trash' });
@@ -28,6 +23,7 @@ export const FixedPlaces = memo(function FixedPlaces({ current }: Props): ReactN
 
   return (
     <>
+      <ScreenButtons />
       <PlaceRow
         to={{}}
         icon="allNotes"
@@ -35,7 +31,8 @@ export const FixedPlaces = memo(function FixedPlaces({ current }: Props): ReactN
         count={all}
         isActive={current === 'all'}
       />
-      {((!!unfiled && !!notebooks?.length) || current === 'unfiled') && (
+      {((!!unfiled && !!notebooks?.length && !hiddenPlaces.includes('unfiled')) ||
+        current === 'unfiled') && (
         <PlaceRow
           to={{ view: 'unfiled' }}
           icon="unfiled"
@@ -44,7 +41,6 @@ export const FixedPlaces = memo(function FixedPlaces({ current }: Props): ReactN
           isActive={current === 'unfiled'}
         />
       )}
-      <ScreenRows />
       {(!!shared || current === 'shared') && (
         <PlaceRow
           to={{ view: 'shared' }}
@@ -54,28 +50,15 @@ export const FixedPlaces = memo(function FixedPlaces({ current }: Props): ReactN
           isActive={current === 'shared'}
         />
       )}
-      <PlaceRow
-        to={{ view: 'trash' }}
-        icon="trash"
-        title={t('places.trash')}
-        count={trashed}
-        isActive={current === 'trash'}
-      />
-
-      <ListHeading title={t('notebooks.heading')}>
-        <IconButton
-          icon="add"
-          label={t('notebooks.new')}
-          onPress={() => notebookActions.create()}
+      {(!hiddenPlaces.includes('trash') || current === 'trash') && (
+        <PlaceRow
+          to={{ view: 'trash' }}
+          icon="trash"
+          title={t('places.trash')}
+          count={trashed}
+          isActive={current === 'trash'}
         />
-      </ListHeading>
-      {notebooks?.length === 0 && (
-        <Text variant="small" color="muted" style={styles.hint}>
-          {t('notebooks.none')}
-        </Text>
       )}
     </>
   );
 });
-
-const styles = StyleSheet.create({ hint: { paddingHorizontal: space.md } });

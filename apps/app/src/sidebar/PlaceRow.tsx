@@ -4,6 +4,7 @@ import { inFigures } from '../i18n/numbers';
 import { useDrawer } from '../navigation/drawer';
 import { showList, type Place } from '../navigation/places';
 import { size } from '../theme/tokens';
+import { arrowKeys } from '../ui/arrow-keys';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -23,6 +24,7 @@ export function PlaceRow({ to, title, count = 0, isShared, ...row }: Props): Rea
   return (
     <Row
       {...row}
+      {...arrowKeys.stop()}
       label={title}
       aria-label={isShared ? `${name}, ${t('sharing.mark')}` : name}
       trailing={

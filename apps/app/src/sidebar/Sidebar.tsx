@@ -13,6 +13,7 @@ import { Logo } from '../ui/Logo';
 import { Pane } from '../ui/Pane';
 import { Text } from '../ui/Text';
 import { Places } from './Places';
+import { PlacesMenuButton } from './PlacesMenuButton';
 
 /** `place` is null on a screen that belongs to no list. */
 export function Sidebar({ place }: { place: Place | null }): ReactNode {
@@ -33,7 +34,10 @@ const Brand = memo(function Brand() {
   return (
     <View style={styles.brand}>
       <Logo size={space.xl} />
-      <Text variant="strong">{t('common.appName')}</Text>
+      <Text variant="strong" numberOfLines={1} style={styles.name}>
+        {t('common.appName')}
+      </Text>
+      <PlacesMenuButton />
     </View>
   );
 });
@@ -63,7 +67,9 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: space.sm + 2,
     minHeight: size.bar,
-    paddingHorizontal: space.lg + 2,
+    paddingStart: space.lg + 2,
+    paddingEnd: space.sm,
   },
+  name: { flex: 1 },
   footer: { flexDirection: 'row', padding: space.sm, borderTopWidth: 1, borderColor: colors.line },
 }));

@@ -1,133 +1,107 @@
 import { CONFLICTS_NOTEBOOK_ID } from '@shn/core';
-import { createContext, memo, use, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, memo, use, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { useDrawer } from '../navigation/drawer';
-import { showBoard } from '../navigation/places';
 import { useNoteCount } from '../note-list/queries';
-import { IconButton } from '../ui/IconButton';
-import { ListHeading } from '../ui/ListHeading';
+import { dragging } from '../notebooks/dragged';
 import { indentOf } from '../ui/Row';
 import { secondaryPress } from '../ui/secondary-press';
+import { DropZone, type Drops } from './DropZone';
+import { FoldButton } from './FoldButton';
 import type { Line } from './lines';
 import { PlaceRow } from './PlaceRow';
+import { SectionHeading } from './SectionHeading';
 
-type LineProps = Line & {
-  onMenu: (line: Line, event: GestureResponderEvent) => void;
-  onFold: (notebookId: string) => void;
-};
+export interface LineActions extends Drops {
+  openMenu: (line: Line, event: GestureResponderEvent) => void;
+  toggleFold: (line: Line) => void;
+}
+
+type LineProps = Line & { actions: LineActions };
 type Props = LineProps & { isActive: boolean };
-type PropsOf<Kind> = Extract<Props, { kind: Kind }>;
 
-/** The id of the line whose list is shown. As a prop, it would redraw every line when it changed. */
+/** The id of the item whose list is shown. As a prop, it would redraw every line when it changed. */
 export const ActiveLineContext = createContext<string | undefined>(undefined);
 
 export function SidebarLine(line: LineProps): ReactNode {
-  return <LineOfKind {...line} isActive={use(ActiveLineContext) === line.id} />;
+  const itemId = line.kind === 'notebook' ? line.notebook.id : line.id;
+  return <LineOfKind {...line} isActive={use(ActiveLineContext) === itemId} />;
 }
 
 const LineOfKind = memo(function LineOfKind(line: Props): ReactNode {
+  return (
+    <DropZone line={line} drops={line.actions}>
+      <Content {...line} />
+    </DropZone>
+  );
+});
+
+function Content(line: Props): ReactNode {
   switch (line.kind) {
-    case 'notebook':
-      return <NotebookRow {...line} />;
+    case 'notebook': {
+      const { notebook, depth } = line;
+      const { id, title, noteCount, spaceId } = notebook;
+      return (
+        <TreeRow
+          {...{ line, title, depth }}
+          ref={dragging.source(() => ({ notebook }))}
+          to={{ notebook: id }}
+          icon={id === CONFLICTS_NOTEBOOK_ID ? 'conflict' : 'notebook'}
+          count={noteCount}
+          isShared={spaceId === id}
+        />
+      );
+    }
+    case 'tag': {
+      const { tag, label, depth } = line;
+      return (
+        <TreeRow
+          {...{ line, depth }}
+          to={{ tag: tag.id }}
+          icon="tag"
+          title={label}
+          count={tag.noteCount}
+        />
+      );
+    }
     case 'search':
       return <SearchRow {...line} />;
-    case 'tag':
-      return <TagRow {...line} />;
     case 'heading':
-      return <Heading {...line} />;
+    case 'notebooks heading':
     case 'group':
-      return <GroupHeading {...line} />;
+      return <SectionHeading line={line} onFold={() => line.actions.toggleFold(line)} />;
   }
-});
-
-const placeProps = (line: PropsOf<'notebook' | 'search' | 'tag'>) => ({
-  isActive: line.isActive,
-  ...secondaryPress((event) => line.onMenu(line, event)),
-});
-
-function NotebookRow(line: PropsOf<'notebook'>) {
-  const { id, title, path, noteCount, spaceId } = line.notebook;
-  const depth = path.length - 1;
-  const icon = id === CONFLICTS_NOTEBOOK_ID ? 'conflict' : 'notebook';
-  return (
-    <View>
-      <PlaceRow
-        to={{ notebook: id }}
-        // A parent's icon is the button that folds it, drawn on top.
-        icon={line.fold ? 'blank' : icon}
-        title={title}
-        count={noteCount}
-        isShared={spaceId === id}
-        depth={depth}
-        {...placeProps(line)}
-      />
-      {line.fold && <FoldButton {...line} />}
-    </View>
-  );
 }
 
-function FoldButton({
-  notebook: { id, title, path },
-  fold,
-  isActive,
-  onFold,
-}: PropsOf<'notebook'>) {
-  const { t } = useTranslation();
-  const isCollapsed = fold === 'collapsed';
-  return (
-    <IconButton
-      icon={isCollapsed ? 'collapsed' : 'expanded'}
-      label={t(isCollapsed ? 'notebooks.expand' : 'notebooks.collapse', { title })}
-      color={isActive ? 'accent' : 'muted'}
-      onPress={() => onFold(id)}
-      style={[styles.fold, { start: indentOf(path.length - 1) }]}
-    />
-  );
-}
-
-function SearchRow(line: PropsOf<'search'>) {
+function SearchRow(line: Extract<Props, { kind: 'search' }>) {
   const { title, query } = line.saved;
   const count = useNoteCount({ kind: 'search', text: query });
-  return (
-    <PlaceRow
-      to={{ search: query }}
-      icon="savedSearch"
-      {...{ title, count }}
-      {...placeProps(line)}
-    />
-  );
+  return <TreeRow {...{ line, title, count }} to={{ search: query }} icon="savedSearch" />;
 }
 
-function TagRow(line: PropsOf<'tag'>) {
-  const { id, noteCount } = line.tag;
-  return (
-    <PlaceRow
-      to={{ tag: id }}
-      icon="tag"
-      title={line.label}
-      depth={line.depth}
-      count={noteCount}
-      {...placeProps(line)}
-    />
-  );
-}
-
-function Heading({ of }: PropsOf<'heading'>) {
-  return <ListHeading title={useTranslation().t(of)} />;
-}
-
-function GroupHeading({ group }: PropsOf<'group'>) {
-  const { t } = useTranslation();
-  const setDrawer = useDrawer();
-  const openBoard = () => {
-    setDrawer(false);
-    showBoard({ group });
+function TreeRow({ line, ...row }: ComponentProps<typeof PlaceRow> & { line: Props }) {
+  const { fold, isActive, actions } = line;
+  const keys = {
+    onKeyDown({ key }: { key: string }) {
+      if (fold && key === (fold === 'collapsed' ? 'ArrowRight' : 'ArrowLeft'))
+        actions.toggleFold(line);
+    },
   };
   return (
-    <ListHeading title={group}>
-      <IconButton icon="board" label={t('boards.ofGroup', { group })} onPress={openBoard} />
-    </ListHeading>
+    <View {...keys}>
+      <PlaceRow
+        {...row}
+        // A parent's icon is the button that folds it, drawn on top.
+        icon={fold ? 'blank' : row.icon}
+        isActive={isActive}
+        {...secondaryPress((event) => actions.openMenu(line, event))}
+      />
+      <FoldButton
+        {...{ fold, isActive }}
+        title={row.title}
+        onPress={() => actions.toggleFold(line)}
+        style={[styles.fold, { start: indentOf(row.depth ?? 0) }]}
+      />
+    </View>
   );
 }
 

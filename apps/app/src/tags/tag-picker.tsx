@@ -1,4 +1,4 @@
-import { nameKey, type Tag } from '@shn/core';
+import { nameKey, tagNameOf, type Tag } from '@shn/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../actions/use-attempt';
@@ -36,8 +36,10 @@ function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void })
     topics: ['tag', 'filing', 'note'],
     read: (core) => core.notes.describe(noteIds),
   });
-  const isOnAll = (id: string) =>
-    notes?.every((note) => note.tags.some((tag) => tag.id === id)) ?? false;
+  const markOf = (id: string) => {
+    const tagged = notes?.filter((note) => note.tags.some((tag) => tag.id === id)).length;
+    return !tagged ? 'unchecked' : tagged === notes?.length ? 'checked' : 'partlyChecked';
+  };
 
   // The notes' own tags lead, as do those typed since. A tick moves no row from under the finger.
   const [leading, setLeading] = useState<Set<string>>();
@@ -45,7 +47,8 @@ function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void })
     setLeading(new Set(notes.flatMap((note) => note.tags.map(({ title }) => nameKey(title)))));
   const leads = ({ title }: Tag) => Number(leading?.has(nameKey(title)) ?? false);
 
-  const key = nameKey(typed);
+  const name = tagNameOf(typed);
+  const key = nameKey(name);
   const matching = all
     .filter(({ title }) => nameKey(title).includes(key))
     .sort((a, b) => leads(b) - leads(a));
@@ -73,9 +76,7 @@ function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void })
   };
 
   return (
-    <DialogForm
-      submit={{ label: t('common.done'), onPress: isNew ? () => addTyped(close) : close }}
-    >
+    <DialogForm submit={{ label: t('common.done'), onPress: name ? () => addTyped(close) : close }}>
       <TextField
         label={t('tags.name')}
         value={typed}
@@ -90,20 +91,17 @@ function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void })
       />
       <Rows>
         {isNew && (
-          <Row
-            icon="add"
-            label={t('tags.create', { title: typed.trim() })}
-            onPress={() => addTyped()}
-          />
+          <Row icon="add" label={t('tags.create', { title: name })} onPress={() => addTyped()} />
         )}
         {matching.slice(0, MOST_SHOWN).map(({ id, title }) => {
-          const isOn = isOnAll(id);
+          const mark = markOf(id);
+          const isOn = mark === 'checked';
           return (
             <Row
               key={id}
               role="checkbox"
-              aria-checked={isOn}
-              icon={isOn ? 'checked' : 'unchecked'}
+              aria-checked={mark === 'partlyChecked' ? 'mixed' : isOn}
+              icon={mark}
               label={title}
               onPress={() =>
                 change(title, () => (isOn ? remove({ id, title }) : tags.add(noteIds, title)))

@@ -1,4 +1,5 @@
 import { coloursOf, DARK_PALETTE, LIGHT_PALETTE } from '@shn/editor/contract';
+import { host } from '../platform/host';
 
 const light = {
   ...coloursOf(LIGHT_PALETTE),
@@ -52,8 +53,11 @@ export const type = {
 
 export const size = {
   icon: 20,
+  rowIcon: host.hasMouse ? 16 : 20,
   smallIcon: 14,
   target: 44,
+  /** The least height of what is pressed and has words. A mouse needs less than a finger. */
+  row: host.hasMouse ? 30 : 44,
   bar: 56,
   sidebar: 264,
   drawer: 304,

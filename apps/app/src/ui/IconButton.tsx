@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ColorName } from '../theme/tokens';
+import { size, type ColorName } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { withTooltip } from './tooltip';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -9,9 +9,10 @@ interface Props extends TouchableProps {
   icon: IconName;
   label: string;
   color?: ColorName;
+  iconSize?: number;
 }
 
-export function IconButton({ icon, label, color, style, ...props }: Props): ReactNode {
+export function IconButton({ icon, label, color, iconSize, style, ...props }: Props): ReactNode {
   return (
     <Touchable
       aria-label={label}
@@ -19,9 +20,11 @@ export function IconButton({ icon, label, color, style, ...props }: Props): Reac
       {...props}
       style={[styles.button, style]}
     >
-      <Icon name={icon} color={color ?? (props.isActive ? 'accent' : 'muted')} />
+      <Icon name={icon} size={iconSize} color={color ?? (props.isActive ? 'accent' : 'muted')} />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ button: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  button: { minHeight: size.target, alignItems: 'center', justifyContent: 'center' },
+});

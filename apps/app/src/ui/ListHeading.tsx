@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: size.target,
+    minHeight: size.row,
     marginTop: space.sm,
     paddingStart: space.md,
   },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { host } from '../platform/host';
 import { size, space } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -38,10 +39,12 @@ export function Row({
   return (
     <Touchable {...props} style={[styles.row, { paddingStart }, style]}>
       {icon && (
-        <View style={styles.icon}>{icon !== 'blank' && <Icon name={icon} color={tint} />}</View>
+        <View style={styles.icon}>
+          {icon !== 'blank' && <Icon name={icon} color={tint} size={size.rowIcon} />}
+        </View>
       )}
       <View style={styles.text}>
-        <Text color={tint} numberOfLines={2}>
+        <Text variant={host.hasMouse ? 'small' : 'body'} color={tint} numberOfLines={2}>
           {label}
         </Text>
         {!!detail && (
@@ -61,8 +64,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingEnd: space.md,
-    paddingVertical: space.sm,
+    paddingVertical: host.hasMouse ? space.xs : space.sm,
   },
-  icon: { width: size.icon },
+  icon: { width: size.icon, alignItems: 'center' },
   text: { flex: 1 },
 });

@@ -18,7 +18,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   ref?: Ref<View>;
 }
 
-/** Anything that can be pressed: big enough for a thumb, and shows hover and press. */
+/** Anything that can be pressed: big enough for the pointer, and shows hover and press. */
 export function Touchable({ style, isActive, isFilled, ...props }: TouchableProps): ReactNode {
   const styles = useStyles();
   return (
@@ -39,7 +39,7 @@ export function Touchable({ style, isActive, isFilled, ...props }: TouchableProp
 }
 
 const useStyles = themedStyles((colors) => ({
-  base: { minHeight: size.target, minWidth: size.target, borderRadius: radius.sm },
+  base: { minHeight: size.row, minWidth: size.target, borderRadius: radius.sm },
   hovered: { backgroundColor: colors.hover },
   pressed: { backgroundColor: colors.pressed },
   active: { backgroundColor: colors.accentWash },

@@ -59,6 +59,7 @@ export { default as operator } from 'lucide-react-native/icons/shield-check';
 export { default as outdent } from 'lucide-react-native/icons/list-indent-decrease';
 export { default as outline } from 'lucide-react-native/icons/table-of-contents';
 export { default as panes } from 'lucide-react-native/icons/panel-left';
+export { default as partlyChecked } from 'lucide-react-native/icons/square-minus';
 export { default as pdf } from 'lucide-react-native/icons/file-down';
 export { default as pending } from 'lucide-react-native/icons/cloud-upload';
 export { default as people } from 'lucide-react-native/icons/users';

@@ -29,6 +29,11 @@ const settingsSchema = z.looseObject({
   /** Tell the server when reminders are due, so that it wakes this browser by Web Push. */
   pushReminders: z.boolean().default(false),
   collapsedNotebookIds: z.array(z.string()).default([]),
+  pinnedNotebookIds: z.array(z.string()).default([]),
+  /** The sidebar's sections and tags that are folded. */
+  foldedLines: z.array(z.string()).default(['unused tags']),
+  /** The sidebar's fixed places that are left out. */
+  hiddenPlaces: z.array(z.string()).default([]),
   syncIntervalMinutes: z
     .int()
     .min(SYNC_INTERVAL_MINUTES.min)

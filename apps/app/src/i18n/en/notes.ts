@@ -4,10 +4,12 @@ export const places = {
   shared: 'Shared with me',
   trash: 'Trash',
   sidebar: 'Notebooks and tags',
+  choose: 'Show in the sidebar',
 } as const;
 
 export const notebooks = {
   heading: 'Notebooks',
+  pinned: 'Pinned notebooks',
   none: 'Group your notes by creating a notebook.',
   new: 'New notebook',
   newInside: 'New notebook inside',
@@ -25,6 +27,8 @@ export const notebooks = {
 
 export const tags = {
   heading: 'Tags',
+  unused: 'Unused tags',
+  added: 'Tagged #{{title}}.',
   add: 'Add tag',
   edit: 'Edit tags',
   name: 'Find or create a tag',

@@ -120,6 +120,7 @@ export const invitations = {
 } as const;
 
 export const moving = {
+  done: 'Moved to “{{title}}”.',
   into: 'Move to “{{title}}”?',
   out: 'Move out of the shared notebook?',
   gaining: 'This gives access to {{people}}.',

@@ -19,6 +19,9 @@ export interface Tag {
 export type CountedTag = Tag & { noteCount: number };
 export type Undo = () => Promise<void>;
 
+/** A tag is shown with a `#`, so people type one. It is no part of the name. */
+export const tagNameOf = (typed: string): string => typed.trim().replace(/^#+(?=[^#])/, '');
+
 const MOST_SUGGESTIONS = 20;
 
 export class Tags {
@@ -45,7 +48,8 @@ export class Tags {
   }
 
   /** Tags notes by name, creating the tag if it is new. A note whose text has it needs nothing more. */
-  add(noteIds: string[], name: string): Promise<void> {
+  add(noteIds: string[], typed: string): Promise<void> {
+    const name = tagNameOf(typed);
     return this.store.write(async (tx) => {
       const tagged = notesWithInText(twinsOf(tagIdForName(name)));
       const untagged = await tx.ids(except(setOf(noteIds), tagged));
@@ -100,7 +104,7 @@ export class Tags {
 
   /** Taking another tag's name merges the two. */
   rename(id: string, name: string, reach?: Reach): Promise<TagRename> {
-    return this.store.write((tx) => renameTag(this.store, tx, id, name, reach));
+    return this.store.write((tx) => renameTag(this.store, tx, id, tagNameOf(name), reach));
   }
 
   setGroup(id: string, name: string | null): Promise<void> {
