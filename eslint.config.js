@@ -98,6 +98,7 @@ const CORE_TABLE_OWNERS = {
   'sync/files/*': ['files', 'note_files'],
   'sync/pull/deletion-guard.ts': ['recent_deletions'],
   'store/history.ts': ['history', 'history_bases'],
+  'features/attachments/thumbnails.ts': ['thumbnails'],
   'features/trash/trash.ts': ['trash_arrivals'],
 };
 /** These are derived from the items so that any layer can query them. Only their owner writes them. */

@@ -1,5 +1,6 @@
 import { Account } from './features/account/account';
 import { Attachments } from './features/attachments/attachments';
+import { Thumbnails } from './features/attachments/thumbnails';
 import { Boards } from './features/boards/boards';
 import { Conflicts } from './features/conflicts/conflicts';
 import { Daily } from './features/daily/daily';
@@ -17,6 +18,7 @@ import { settlePlaces } from './features/notebooks/places';
 import type { NoteDraft } from './features/notes/draft';
 import { dropDrawingsOfDeleted } from './features/notes/drawings';
 import { Notes } from './features/notes/notes';
+import { dropSpareWelcome } from './features/notes/welcome';
 import { People } from './features/people/people';
 import { Publishing } from './features/publishing/publishing';
 import { Reminders } from './features/reminders/reminders';
@@ -62,6 +64,7 @@ export interface Core {
   history: History;
   conflicts: Conflicts;
   attachments: Attachments;
+  thumbnails: Thumbnails;
   settings: Settings;
   account: Account;
   sync: Sync;
@@ -114,6 +117,7 @@ export async function createCore(ports: Ports): Promise<Core> {
       await store.write(async (tx) => {
         await settlePlaces(tx);
         await foldDailyNotes(tx);
+        await dropSpareWelcome(tx);
       });
       await store.write(followOthersRenames);
       await store.write(endFirstSync);
@@ -143,6 +147,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     conflicts: new Conflicts(store),
     history: new History(store, session, keychain, ports),
     attachments,
+    thumbnails: new Thumbnails(store),
     settings,
     account: new Account(store, ports, session, sync, transfers),
     sync,

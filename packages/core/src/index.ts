@@ -4,7 +4,7 @@ export {
   nonExtractableKeyStore,
   webPrimitives,
 } from '@shn/crypto';
-export { findTerms, noteName, type SearchTerm } from '@shn/markdown/text';
+export { findTerms, linkTo, noteName, type SearchTerm } from '@shn/markdown/text';
 export type { SetAsideNotes } from './features/account/account';
 export type { Connection } from './trust/account';
 export type { Operator } from './features/account/operator';
@@ -20,6 +20,7 @@ export type { Board, BoardRef, Card, CardPlace, Column } from './features/boards
 export { NoteBoard } from './features/boards/note-board';
 export type { Conflict, Resolution } from './features/conflicts/conflicts';
 export { CONFLICTS_NOTEBOOK_ID, hasFixedId } from './model/items';
+export type { DailyNote } from './features/daily/daily';
 export { createCore, type Core } from './core';
 export { RollingLog } from './features/diagnostics/log';
 export { compareTexts, type DiffRow, type Span } from './model/diff/compare';

@@ -32,6 +32,7 @@ export interface NoteProperties {
   reminderAt?: string | undefined;
   dailyDate?: string | undefined;
   pinned?: boolean;
+  archived?: boolean | undefined;
   /** By tag group, the note's place on that group's board. */
   boardRanks?: Record<string, number> | undefined;
 }

@@ -89,13 +89,15 @@ export function addNoteCommands(program: Command): void {
   program
     .command('ls')
     .description('list notes, pinned and then most recently edited first')
-    .option('--all', 'include Trash')
+    .option('--all', 'include Archive and Trash')
     .option('--json', 'print an array with every field')
     .action(({ all, json }: { all?: boolean; json?: boolean }) =>
       withProfile(program, async ({ notes }) => {
         const live = await notes.list({ scope: { kind: 'all' } });
+        const archived = all ? await notes.list({ scope: { kind: 'archive' } }) : [];
         const trashed = all ? await notes.list({ scope: { kind: 'trash' } }) : [];
-        printNotes(await notes.describe([...live, ...trashed].map(({ id }) => id)), { json });
+        const ids = [...live, ...archived, ...trashed].map(({ id }) => id);
+        printNotes(await notes.describe(ids), { json });
       }),
     );
 }

@@ -26,6 +26,7 @@ function toJson(note: NoteDetails) {
     recurrence: note.recurrence,
     reminderAt: note.reminderAt,
     pinned: note.pinned,
+    archived: note.archived,
     createdAt: note.createdAt,
     updatedAt: note.updatedAt,
     syncState: note.syncState,

@@ -36,3 +36,10 @@ export function withoutCut(note: NotePayload): NotePayload {
   const linked = mentionedIds(note.body);
   return { ...note, files: note.files.filter(({ id, isCut }) => linked.has(id) || !isCut) };
 }
+
+/** The id of the picture that stands first in a note's text. */
+export function firstPictureOf({ body, files }: NotePayload): string | null {
+  const pictures = new Set(files.flatMap(({ id, mime }) => (mime.startsWith('image/') ? id : [])));
+  if (pictures.size === 0) return null;
+  return [...mentionedIds(body)].find((id) => pictures.has(id)) ?? null;
+}

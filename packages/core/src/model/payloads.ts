@@ -72,6 +72,8 @@ export const payloadSchemas = {
     notebookId: optionalText,
     tagIds: z.array(z.string()).default([]),
     pinned: flag,
+    /** The note is out of this user's lists and counts. Search still finds it. */
+    archived: z.boolean().optional(),
     reminderAt: optionalTime,
     /** By the key of a tag group, its place on that group's board. Lower comes first. */
     boardRanks: z.record(z.string(), z.number()).optional(),
@@ -84,7 +86,7 @@ export const payloadSchemas = {
     movedInto: z.array(z.string()).optional(),
     /** On someone else's notebook: this user accepted it, whatever the server says. */
     isAccepted: z.boolean().optional(),
-    /** On an imported note, its id in the export that it came from. */
+    /** On an imported note, its id in the export that it came from. The welcome note has `welcome`. */
     sourceId: z.string().optional(),
   }),
   notebook: versioned.extend({

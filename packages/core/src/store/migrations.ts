@@ -1,6 +1,6 @@
 import { CoreError, type Database } from '../model';
-import { indexFirstLines } from './note-index';
-import { TALLIES_SCHEMA } from './tallies';
+import { indexFirstLines, indexPreviews } from './note-index';
+import { TALLIES_SCHEMA, TALLIES_WITHOUT_ARCHIVE } from './tallies';
 import { indexStoredNames, rebuildLinks } from './text-index';
 import type { Transaction } from './transaction';
 
@@ -328,6 +328,29 @@ const MIGRATIONS: Migration[] = [
     DELETE FROM tallies WHERE kind = 'tag' AND subject = old.id; END;
   `,
   indexStoredNames,
+  `
+  ALTER TABLE notes ADD COLUMN tasks_done INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE notes ADD COLUMN tasks INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE notes ADD COLUMN picture_id TEXT;
+  -- Small copies of pictures, as data addresses. Each goes with its file.
+  CREATE TABLE thumbnails (file_id TEXT PRIMARY KEY, url TEXT NOT NULL);
+  CREATE TRIGGER file_removed AFTER DELETE ON files BEGIN
+    DELETE FROM thumbnails WHERE file_id = old.id; END;
+
+  -- It is in each list's index, so that a list never steps over the notes that it leaves out.
+  ALTER TABLE notes ADD COLUMN archived INTEGER NOT NULL DEFAULT 0;
+  DROP INDEX notes_by_update;
+  DROP INDEX notes_by_creation;
+  DROP INDEX notes_in_name_order;
+  DROP INDEX notes_by_notebook;
+  CREATE INDEX notes_by_update ON notes (state, archived DESC, pinned, updated_at);
+  CREATE INDEX notes_by_creation ON notes (state, archived, pinned, created_at) WHERE state = 'live';
+  CREATE INDEX notes_in_name_order
+    ON notes (state, archived, pinned DESC, coalesce(first_line_key, title_key)) WHERE state = 'live';
+  CREATE INDEX notes_by_notebook ON notes (state, notebook_id, archived, pinned, updated_at);
+  ${TALLIES_WITHOUT_ARCHIVE}
+  `,
+  indexPreviews,
 ];
 
 async function countAppliedMigrations(database: Database): Promise<number> {

@@ -1,7 +1,8 @@
-import { openingOf, snippetOf } from '@shn/markdown/text';
+import { countTasks, openingOf, previewOf } from '@shn/markdown/text';
 import { idsOf, mapInTurns, nameKey, noteIdOf, ofType } from '../model';
 import type { Content, NotePayload, SqlValue, Version } from '../model';
 import { isBoardNote } from '../model/board-outline';
+import { firstPictureOf } from '../model/file-links';
 import { inBatches } from './batches';
 import { loadPayloads } from './items';
 import { raw, setOf, sql, type Queries, type Sql } from './sql';
@@ -50,19 +51,40 @@ export const NOTE_NAME = sql`coalesce(first_line, notes.title)`;
 const OPENING_COLUMNS = ['snippet', 'first_line', 'first_line_key'];
 
 function openingColumnsOf(note: NotePayload | null): SqlValue[] {
-  if (!note || note.title) return [note && snippetOf(note.body), null, null];
+  if (!note || note.title) return [note && previewOf(note.body), null, null];
   const { snippet, firstLine } = openingOf(note.body);
   return [snippet, firstLine, nameKey(firstLine)];
 }
 
-export async function indexFirstLines(db: Transaction): Promise<void> {
-  const ids = await db.column<string>(sql`SELECT id FROM notes WHERE title_key = ''`);
+/** All that a list shows of a note's body, so that it never has to load one. */
+const PREVIEW_COLUMNS = [...OPENING_COLUMNS, 'tasks_done', 'tasks', 'picture_id'];
+
+function previewColumnsOf(note: NotePayload | null): SqlValue[] {
+  const { done, total } = countTasks(note?.body ?? '');
+  return [...openingColumnsOf(note), done, total, note && firstPictureOf(note)];
+}
+
+export const indexFirstLines = (db: Transaction): Promise<void> =>
+  fillColumns(db, sql`title_key = ''`, OPENING_COLUMNS, openingColumnsOf);
+
+export const indexPreviews = (db: Transaction): Promise<void> =>
+  fillColumns(db, sql`state != 'absent'`, PREVIEW_COLUMNS, previewColumnsOf);
+
+/** For migrations: derives some columns anew for the stored notes that meet the condition. */
+async function fillColumns(
+  db: Transaction,
+  condition: Sql,
+  columns: string[],
+  valuesOf: (note: NotePayload) => SqlValue[],
+) {
+  const ids = await db.column<string>(sql`SELECT id FROM notes WHERE ${condition} ORDER BY row`);
+  const sources = columns.map((_, index) => `column${index + 2}`);
   for (const batch of inBatches(ids)) {
     const notes = [...(await loadPayloads(db, 'note', batch))];
     await db.runBulk(
-      notes.map(([id, note]) => [id, ...openingColumnsOf(note)]),
+      await mapInTurns(db.giveWay, notes, ([id, note]) => [id, ...valuesOf(note)]),
       (values) => sql`
-        UPDATE notes SET (${raw(OPENING_COLUMNS.join())}) = (column2, column3, column4)
+        UPDATE notes SET (${raw(columns.join())}) = (${raw(sources.join())})
         FROM (VALUES ${values}) WHERE id = column1`,
     );
   }
@@ -74,10 +96,10 @@ async function projectNoteRows(db: Transaction, notes: Content<'note'>[]): Promi
     id,
     note ? (note.deletedAt ? 'trashed' : 'live') : 'absent',
     ...readers.map((read) => note && read(note)),
-    ...openingColumnsOf(note),
+    ...previewColumnsOf(note),
     ...twice(note?.place?.notebookId),
   ]);
-  const columns = ['state', ...Object.keys(NOTE_COLUMNS), ...OPENING_COLUMNS, 'placed_in'];
+  const columns = ['state', ...Object.keys(NOTE_COLUMNS), ...PREVIEW_COLUMNS, 'placed_in'];
   await upsertNotes(db, columns, rows, 'coalesce(excluded.placed_in, filed_in)');
 }
 
@@ -126,10 +148,11 @@ async function projectFilings(db: Queries, items: Content<'filing'>[]) {
   const filings = items.map(({ id, payload }) => ({ id: noteIdOf(id), filing: payload }));
   await upsertNotes(
     db,
-    ['pinned', 'reminder_at', 'filed_in'],
+    ['pinned', 'archived', 'reminder_at', 'filed_in'],
     filings.map(({ id, filing }) => [
       id,
       filing?.pinned ? 1 : 0,
+      filing?.archived ? 1 : 0,
       filing?.reminderAt ?? null,
       ...twice(filing?.notebookId),
     ]),

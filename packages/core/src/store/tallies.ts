@@ -1,6 +1,6 @@
 import { sql, type Sql } from './sql';
 
-/** `notebook` and `tag` count notes outside Trash; `unsent` counts a note and its filing as one. */
+/** `notebook` and `tag` count notes outside Trash and Archive; `unsent` counts a note and its filing as one. */
 type Kind = 'notebook' | 'tag' | 'unsent';
 
 /** A subquery: the sum of the tallies of a kind whose `subject` meets the condition. */
@@ -44,3 +44,19 @@ export const TALLIES_SCHEMA = `
   CREATE TRIGGER untagged AFTER DELETE ON note_tags BEGIN ${lower('tag', tagIn('old'))} END;
   CREATE TRIGGER queued BEFORE INSERT ON outbox BEGIN ${raise('unsent', unlessQueued('new'))} END;
   CREATE TRIGGER dequeued AFTER DELETE ON outbox BEGIN ${lower('unsent', unlessQueued('old'))} END;`;
+
+const listedNotebookOf = (note: Row) => `${notebookOf(note)} AND NOT ${note}.archived`;
+const listedTagsOf = (note: Row) => `${tagsOf(note)} AND NOT ${note}.archived`;
+const listedTagIn = (tagging: Row) => `${tagIn(tagging)} AND NOT archived`;
+const CAME_OR_WENT = 'old.state != new.state OR old.archived != new.archived';
+
+/** A later migration's triggers, which leave out archived notes. No row is added both live and archived. */
+export const TALLIES_WITHOUT_ARCHIVE = `
+  DROP TRIGGER note_moved; DROP TRIGGER note_came_or_went; DROP TRIGGER tagged; DROP TRIGGER untagged;
+  CREATE TRIGGER note_moved AFTER UPDATE OF state, archived, notebook_id ON notes
+    WHEN ${CAME_OR_WENT} OR old.notebook_id IS NOT new.notebook_id BEGIN
+    ${lower('notebook', listedNotebookOf('old'))} ${raise('notebook', listedNotebookOf('new'))} END;
+  CREATE TRIGGER note_came_or_went AFTER UPDATE OF state, archived ON notes WHEN ${CAME_OR_WENT} BEGIN
+    ${lower('tag', listedTagsOf('old'))} ${raise('tag', listedTagsOf('new'))} END;
+  CREATE TRIGGER tagged AFTER INSERT ON note_tags BEGIN ${raise('tag', listedTagIn('new'))} END;
+  CREATE TRIGGER untagged AFTER DELETE ON note_tags BEGIN ${lower('tag', listedTagIn('old'))} END;`;

@@ -83,7 +83,7 @@ function blobExtensionOf({ name }: PlainFile): string {
 }
 
 function propertiesOf(note: PlainNote): Properties {
-  const { recurrence, reminderAt, dailyDate, pinned, boardRanks } = note;
+  const { recurrence, reminderAt, dailyDate, pinned, archived, boardRanks } = note;
   const linked = new Set(idsIn(note.body));
   const files = (note.files ?? []).map(({ id }) => id).filter((id) => !linked.has(id));
   return {
@@ -95,6 +95,6 @@ function propertiesOf(note: PlainNote): Properties {
     todo_due: epochOf(note.dueAt),
     todo_completed: epochOf(note.todoDone ? note.updatedAt : undefined),
     markup_language: '1',
-    application_data: printExtras({ recurrence, reminderAt, dailyDate, pinned, boardRanks, files }),
+    application_data: printExtras({ recurrence, reminderAt, dailyDate, pinned, archived, boardRanks, files }),
   };
 }

@@ -12,6 +12,7 @@ const extrasSchema = z.object({
     reminderAt: optionalText,
     dailyDate: optionalText,
     pinned: z.boolean().optional(),
+    archived: z.boolean().optional(),
     boardRanks: z.record(z.string(), z.number()).optional(),
     /** Files that a note holds but does not link to. */
     files: z.array(z.string()).optional(),

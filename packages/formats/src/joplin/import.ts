@@ -163,5 +163,6 @@ function toNote(item: Item): PlainNote {
     dailyDate: extras?.dailyDate,
     boardRanks: extras?.boardRanks,
     pinned: extras?.pinned ?? false,
+    archived: extras?.archived,
   };
 }

@@ -5,6 +5,8 @@ import { FrontMatter } from './front-matter';
 
 /** Marks a note that this app exported, and holds its id. */
 const ID_KEY = 'shn-id';
+/** Many vaults have an `archived` of their own, which must stay in the text. */
+const ARCHIVED_KEY = 'shn-archived';
 
 /** Who wrote a folder of Markdown, which decides what its front matter means. */
 export type Flavour = 'obsidian' | 'joplin';
@@ -79,6 +81,7 @@ export function readProperties(
     dailyDate: front.take('daily', asDate),
     boardRanks: front.take('board-order', asRanks),
     pinned: front.take('pinned', asFlag) ?? false,
+    archived: front.take(ARCHIVED_KEY, asFlag),
   };
   return { ...common, ...own, body: front.remainder() };
 }
@@ -107,6 +110,7 @@ export function printNote(note: PlainNote): string {
     reminder: note.reminderAt,
     daily: note.dailyDate,
     pinned: note.pinned || undefined,
+    [ARCHIVED_KEY]: note.archived || undefined,
     'board-order': note.boardRanks && Object.entries(note.boardRanks).map((rank) => rank.join('=')),
     [ID_KEY]: note.id,
   };

@@ -144,7 +144,7 @@ export class TagBoard implements Board {
       SELECT notes.id, ${NOTE_NAME} AS title, key AS tagKey, iif(is_todo, todo_done, NULL) AS isDone,
         ${fieldOf(sql`'filing-' || notes.id`, 'boardRanks')} AS ranks, created_at AS createdAt
       FROM tags CROSS JOIN note_tags ON tag_id = tags.id CROSS JOIN notes ON row = note_row
-      WHERE key IN ${setOf(tags.map(({ key }) => key))} AND state = 'live'
+      WHERE key IN ${setOf(tags.map(({ key }) => key))} AND state = 'live' AND NOT archived
         AND NOT (${isFromText(sql`+tag_id`)} AND notes.id IN ${BORROWED_ITEMS})
       ORDER BY notes.id`);
 

@@ -1,5 +1,6 @@
+import { previewLinesOf } from '@shn/markdown/text';
 import { DAILY_NOTEBOOK_ID, localDate, newNotebook } from '../../model';
-import { putItems, sql, type Queries, type Store, type Transaction } from '../../store';
+import { loadPayload, putItems, sql, type Queries, type Store, type Transaction } from '../../store';
 import { topNotebooksNamed } from '../notebooks/notebooks';
 import { createNote } from '../notes/create';
 import { summariseNotes, type NoteSummary } from '../notes/list';
@@ -7,6 +8,17 @@ import { DAILY_NOTES } from './fold';
 import { findDailyTemplate, fromTemplate } from './templates';
 
 const NOTEBOOK = 'Daily';
+
+export interface DailyNote {
+  id: string;
+  day: string;
+}
+
+export interface JournalEntry {
+  note: NoteSummary;
+  /** Its start, as plain text. */
+  lines: string[];
+}
 
 /** One note for each day. Days are YYYY-MM-DD on the device's own calendar. */
 export class Daily {
@@ -28,13 +40,23 @@ export class Daily {
     return this.store.read((db) => findNote(db, day));
   }
 
-  /** The notes of a month, given as YYYY-MM, latest first. */
-  inMonth(month: string): Promise<NoteSummary[]> {
+  /** Every day that has a note, latest first. */
+  list(): Promise<DailyNote[]> {
+    return this.store.read((db) =>
+      db.all(sql`SELECT id, daily_date AS day ${DAILY_NOTES} ORDER BY daily_date DESC`),
+    );
+  }
+
+  /** What the journal shows of a note. Null if it has gone. */
+  entry(id: string): Promise<JournalEntry | null> {
     return this.store.read(async (db) => {
-      const ids = await db.column<string>(sql`
-        SELECT id ${DAILY_NOTES} AND daily_date BETWEEN ${`${month}-01`} AND ${`${month}-31`}
-        ORDER BY daily_date DESC`);
-      return summariseNotes(db, ids);
+      const [[note], content] = [await summariseNotes(db, [id]), await loadPayload(db, 'note', id)];
+      if (!note || !content) return null;
+      const lines = previewLinesOf(content.body);
+      // A template's heading that names the day says nothing beside the journal's own date.
+      const date = Number(note.dailyDate?.slice(8));
+      const isDated = new RegExp(String.raw`^\s*#{1,6} .{0,30}\b0?${date}\b`).test(content.body);
+      return { note, lines: isDated ? lines.slice(1) : lines };
     });
   }
 

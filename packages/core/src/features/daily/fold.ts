@@ -80,6 +80,7 @@ async function foldInto(tx: Transaction, keptId: string, id: string): Promise<vo
     kept.tagIds = [...new Set([...kept.tagIds, ...(filing?.tagIds ?? [])])];
     kept.reminderAt ??= filing?.reminderAt ?? null;
     kept.pinned ||= filing?.pinned ?? false;
+    if (!filing?.archived) delete kept.archived;
   });
   await deleteItems(tx, 'note', [id]);
 }

@@ -43,7 +43,7 @@ async function isBlank(db: Queries, id: string): Promise<boolean> {
   return ![
     ...[note.title, note.body, note.files.length, note.updatedAt !== note.createdAt],
     ...[note.dueAt, note.recurrence, note.todoDone],
-    ...[filing.tagIds.length, filing.reminderAt, filing.pinned],
+    ...[filing.tagIds.length, filing.reminderAt, filing.pinned, filing.archived],
     await drawingIn(id).get(db),
     await db.has(anyOf(LENT_SPACES, PUBLISHED_NOTES), id),
   ].some(Boolean);

@@ -3,13 +3,13 @@ import { NOTE_NAME } from '../../store/note-index';
 import { PENDING_ITEMS } from '../../store/outbox';
 import type { NoteSort } from '../../store/settings';
 import { tally } from '../../store/tallies';
-import { hasUnsentFile } from '../../sync/files/file-rows';
+import { hasUnsentFile, heldFileOf } from '../../sync/files/file-rows';
 import { PUBLISHED_NOTES } from '../../sync/state/public-links';
 import { UNSEEN_NOTES } from '../../sync/state/unseen';
 import { connection, isShared, rightsIn, type Rights } from '../../trust';
 import { matchingNotes } from '../search/match';
 import { bestMatches } from '../search/ranking';
-import { notesIn, type ListScope } from './scopes';
+import { IN_USE, notesIn, type ListScope } from './scopes';
 
 export type NoteScope = ListScope | { kind: 'search'; text: string };
 
@@ -29,6 +29,14 @@ export interface NoteSummary {
   /** What it is listed by: the title, or else the first line. Empty if it has neither. */
   name: string;
   snippet: string;
+  /** The items of its checklists, and how many of them are ticked. */
+  tasks: number;
+  tasksDone: number;
+  /** Its first picture, once that is on this device. */
+  pictureId: string | null;
+  /** Both are null for an unfiled note. */
+  notebookId: string | null;
+  notebookTitle: string | null;
   isTodo: boolean;
   todoDone: boolean;
   dueAt: string | null;
@@ -37,6 +45,7 @@ export interface NoteSummary {
   dailyDate: string | null;
   isBoard: boolean;
   pinned: boolean;
+  archived: boolean;
   conflictOf: string | null;
   createdAt: string;
   updatedAt: string;
@@ -52,7 +61,7 @@ export interface NoteSummary {
   spaceId: string | null;
 }
 
-type Flag = 'isBoard' | 'isTodo' | 'todoDone' | 'pinned' | 'isShared' | 'isUnseen';
+type Flag = 'isBoard' | 'isTodo' | 'todoDone' | 'pinned' | 'archived' | 'isShared' | 'isUnseen';
 type SummaryRow = Omit<NoteSummary, Flag> & Record<Flag, number>;
 
 const ORDERS: Record<NoteSort, string> = {
@@ -71,7 +80,7 @@ export async function listNotes(db: Queries, query: NoteQuery, now: Date): Promi
   const order = scope.kind === 'trash' ? 'deleted_at DESC, row DESC' : ORDERS[sort];
   const { gathered, test } = notesIn(scope);
   const isWalked = test && limit >= 0 && (await isCommon(db, scope, offset + limit));
-  const from = isWalked ? sql`FROM notes WHERE state = 'live' AND ${test}` : gathered;
+  const from = isWalked ? sql`FROM notes WHERE ${IN_USE} AND ${test}` : gathered;
   // The page is chosen first, so that only its own rows are described.
   const ids = await db.column<string>(
     sql`SELECT id ${from} ORDER BY ${raw(order)} LIMIT ${limit} OFFSET ${offset}`,
@@ -107,11 +116,13 @@ export async function notesAmong(
 export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSummary[]> {
   const id = sql`notes.id`;
   const rows = await db.all<SummaryRow>(sql`
-    SELECT notes.id, title, ${NOTE_NAME} AS name, snippet,
+    SELECT notes.id, notes.title, ${NOTE_NAME} AS name, snippet, tasks, tasks_done AS tasksDone,
+      ${heldFileOf(sql`row`, sql`picture_id`)} AS pictureId, archived,
+      home.id AS notebookId, home.title AS notebookTitle,
       is_todo AS isTodo, todo_done AS todoDone, due_at AS dueAt,
       recurrence, reminder_at AS reminderAt, daily_date AS dailyDate, is_board AS isBoard,
       pinned, conflict_of AS conflictOf, notes.id IN ${UNSEEN_NOTES} AS isUnseen,
-      created_at AS createdAt, updated_at AS updatedAt, deleted_at AS deletedAt,
+      created_at AS createdAt, updated_at AS updatedAt, notes.deleted_at AS deletedAt,
       ${rightsIn(id)} AS role, notes.id IN ${PUBLISHED_NOTES} OR ${isShared(id)} AS isShared,
       ${spaceOf(id)} AS spaceId,
       CASE
@@ -120,6 +131,7 @@ export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSu
         ELSE iif(${connection.json} IS NULL, 'local', 'pending')
       END AS syncState
     FROM json_each(${JSON.stringify(ids)}) AS wanted CROSS JOIN notes ON notes.id = wanted.value
+    LEFT JOIN notebooks AS home ON home.id = notebook_id AND (home.deleted_at IS NULL OR state = 'trashed')
     WHERE state != 'absent' ORDER BY wanted.key`);
   return rows.map((row) => ({
     ...row,
@@ -127,6 +139,7 @@ export async function summariseNotes(db: Queries, ids: string[]): Promise<NoteSu
     todoDone: !!row.todoDone,
     isBoard: !!row.isBoard,
     pinned: !!row.pinned,
+    archived: !!row.archived,
     isShared: !!row.isShared,
     isUnseen: !!row.isUnseen,
   }));

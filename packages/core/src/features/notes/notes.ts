@@ -1,4 +1,4 @@
-import { CoreError, type Clock, type NotePayload } from '../../model';
+import { CoreError, type Clock, type NotePayload, type NoteText } from '../../model';
 import { editFilings, editItems, requireNote, type Store } from '../../store';
 import { markSeen } from '../../sync/state/unseen';
 import { loadForEditing } from '../../store/documents';
@@ -10,11 +10,13 @@ import { createNote, type NewNote } from './create';
 import { describeNotes, type NoteDetails } from './details';
 import { NoteDraft } from './draft';
 import { drawingIn, type UnfinishedDrawing } from './drawings';
+import { duplicateNote } from './duplicate';
 import { linkFile } from './link-file';
 import { countNotes, listNotes, notesAmong } from './list';
 import type { NoteQuery, NoteScope, NoteSummary } from './list';
 import { saveText, type TextEdit } from './save-text';
 import { findByTitle, listTitled, suggestTitles } from './titles';
+import { openWelcome } from './welcome';
 
 export class Notes {
   private readonly startedInThisRun = new Set<string>();
@@ -88,6 +90,16 @@ export class Notes {
     return this.store.write((tx) => createNote(tx, note));
   }
 
+  /** Resolves to the copy's id. `suffix` ends its title, if it has one. */
+  duplicate(id: string, suffix: string): Promise<string> {
+    return this.store.write((tx) => duplicateNote(tx, id, suffix));
+  }
+
+  /** The id of the welcome note, which is made of this text unless there is one. */
+  openWelcome(text: NoteText): Promise<string> {
+    return this.store.write((tx) => openWelcome(tx, text));
+  }
+
   /** Returns the id of the note that took the text: a conflict copy if the note had moved on. */
   async saveText(edit: TextEdit): Promise<string> {
     return (await this.store.write((tx) => saveText(tx, edit))).id;
@@ -113,6 +125,12 @@ export class Notes {
 
   setPinned(ids: string[], pinned: boolean): Promise<void> {
     return this.store.write((tx) => editFilings(tx, ids, (filing) => (filing.pinned = pinned)));
+  }
+
+  setArchived(ids: string[], archived: boolean): Promise<void> {
+    return this.store.write((tx) =>
+      editFilings(tx, ids, (filing) => (archived ? (filing.archived = true) : delete filing.archived)),
+    );
   }
 
   /** Creates a note for the user to write in, which `discardIfBlank` may take away again. */

@@ -21,10 +21,11 @@ export function familyOf(key: Sql): Sql {
     UNION ALL SELECT id FROM tags AS kin WHERE kin.key > ${key} || '/!' AND kin.key < ${key} || '0')`;
 }
 
-/** A subquery: how many notes outside Trash have a tag of the family. One note may have several. */
+/** A subquery: how many notes outside Trash and Archive have a tag of the family. One note may have several. */
 export function countTagged(key: Sql): Sql {
   const family = familyOf(key);
   return sql`iif((SELECT count(*) FROM ${family}) = 1, ${tally('tag', sql`subject IN ${family}`)}, (
     SELECT count(DISTINCT note_row) FROM note_tags WHERE tag_id IN ${family}
-      AND note_row NOT IN (SELECT row FROM notes WHERE state IN ('trashed', 'absent'))))`;
+      AND note_row NOT IN (SELECT row FROM notes WHERE state IN ('trashed', 'absent')
+        UNION ALL SELECT row FROM notes WHERE state = 'live' AND archived = 1)))`;
 }

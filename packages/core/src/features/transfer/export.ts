@@ -110,6 +110,7 @@ async function loadNotes(
       dailyDate: note.dailyDate ?? undefined,
       reminderAt: filing?.reminderAt ?? undefined,
       pinned: filing?.pinned ?? false,
+      archived: filing?.archived,
       boardRanks: filing?.boardRanks,
     };
   });

@@ -124,6 +124,7 @@ export class NoteWriter {
       tagIds: [...new Set(tags.map(tagIdOf))],
       pinned: note.pinned ?? false,
       reminderAt: note.reminderAt ?? null,
+      ...(note.archived && { archived: true }),
       ...(note.boardRanks && { boardRanks: note.boardRanks }),
     };
     return [

@@ -120,6 +120,11 @@ export function doubtFiles(db: Queries, ids: Sql): Promise<void> {
 export const hasUnsentFile = (row: Sql): Sql =>
   sql`EXISTS (SELECT 1 FROM note_files CROSS JOIN files ON files.id = file_id WHERE note_row = ${row} AND ${AWAITS_UPLOAD})`;
 
+/** For a query of the notes' index: `fileId` if the note in this row lists it and it is on this device. */
+export const heldFileOf = (row: Sql, fileId: Sql): Sql =>
+  sql`(SELECT file_id FROM note_files CROSS JOIN files ON files.id = file_id
+    WHERE note_row = ${row} AND file_id = ${fileId} AND is_local)`;
+
 /** Whether the server has yet to get one of a note's files in that form. */
 export async function lacksFilesOf(db: Queries, noteId: string, form: FileForm): Promise<boolean> {
   const isLacking = sql`(NOT ${isOnServerAs(form)} OR ${AWAITS_UPLOAD}) AND id IN ${filesOf(setOf([noteId]))}`;

@@ -3,6 +3,7 @@ import {
   filingIdOf,
   isPutAway,
   localDate,
+  nameKey,
   newNotebook,
   shortenTitle,
   UNFILED,
@@ -24,15 +25,17 @@ export async function createConflictCopy(
   tx: Transaction,
   { copyId: id, noteId, note, base }: LosingVersion,
 ): Promise<Copy> {
-  const suffix = ` (conflict ${localDate(tx.time)})`;
-  const title = (shortenTitle(note.title, suffix.length) + suffix).trimStart();
+  const title = await findFreeTitle(tx, note.title);
   const conflictBase = base && { title: base.title, body: base.body };
   const copy = {
     ...withPlace(note, undefined),
     title,
     conflictOf: noteId,
     conflictBase,
+    // The note stays the day's page, and the thing to be done.
     dailyDate: null,
+    isTodo: false,
+    todoDone: false,
   };
 
   const items: Content[] = [
@@ -50,6 +53,16 @@ export async function createConflictCopy(
   return { id, note: copy };
 }
 
+/** A day's second copy and those after it are numbered. */
+async function findFreeTitle(tx: Transaction, stem: string): Promise<string> {
+  for (let number = 1; ; number++) {
+    const suffix = ` (conflict ${localDate(tx.time)}${number > 1 ? `, ${number}` : ''})`;
+    const title = (shortenTitle(stem, suffix.length) + suffix).trimStart();
+    if (!(await tx.first(sql`SELECT 1 FROM notes WHERE title_key = ${nameKey(title)}`)))
+      return title;
+  }
+}
+
 /** Call before a set of notes goes to its members: a copy's base may hold text that was removed since. */
 export async function forgetConflictBases(tx: Transaction, noteIds: Sql): Promise<void> {
   const ids = await tx.column<string>(
@@ -60,7 +73,7 @@ export async function forgetConflictBases(tx: Transaction, noteIds: Sql): Promis
 
 /** Takes the suffix off a copy's title. What had to be cut to fit it comes back from the note's. */
 export function titleBeforeCopying(title: string, noteTitle: string): string {
-  const stem = title.replace(/ ?\(conflict \d{4}-\d\d-\d\d\)$/, '');
+  const stem = title.replace(/ ?\(conflict \d{4}-\d\d-\d\d(?:, \d+)?\)$/, '');
   return stem === shortenTitle(noteTitle, title.length - stem.length) ? noteTitle : stem;
 }
 

@@ -1,0 +1,33 @@
+import { CoreError, filingIdOf, shortenTitle, UNFILED } from '../../model';
+import { withoutCut } from '../../model/file-links';
+import { editFilings, editItems, loadPayload, requireNote, sql } from '../../store';
+import type { Transaction } from '../../store';
+import { BORROWED_ITEMS } from '../../trust';
+import { loadLiveTree } from '../notebooks/tree';
+import { createNote } from './create';
+
+/**
+ * Makes a new note beside this one, with its text, files, tags and to-do. It has no readers that the
+ * original lacks, and someone else's note is copied only within their shared notebook.
+ */
+export async function duplicateNote(tx: Transaction, id: string, suffix: string): Promise<string> {
+  const note = withoutCut(await requireNote(tx, id));
+  const { tagIds } = (await loadPayload(tx, 'filing', filingIdOf(id))) ?? UNFILED;
+  const [homeId] = await tx.column<string | null>(
+    sql`SELECT notebook_id FROM notes WHERE id = ${id}`,
+  );
+  const home = (await loadLiveTree(tx)).find(
+    (notebook) => notebook.id === homeId && notebook.spaceId === (note.place?.spaceId ?? null),
+  );
+  if (!home?.spaceId && (await tx.has(BORROWED_ITEMS, id))) throw new CoreError('read-only');
+
+  const { body, files, isTodo, todoDone, dueAt, recurrence } = note;
+  const title = note.title && shortenTitle(note.title, suffix.length) + suffix;
+  const copyId = await createNote(tx, { title, body, notebookId: home?.id });
+  // Creating lists each file that the text links to, and an editor may have written a link to a private one.
+  await editItems(tx, 'note', [copyId], (copy) =>
+    Object.assign(copy, { files, isTodo, todoDone, dueAt, recurrence }),
+  );
+  await editFilings(tx, [copyId], (filing) => (filing.tagIds = tagIds));
+  return copyId;
+}
