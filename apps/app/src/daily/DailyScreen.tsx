@@ -1,69 +1,69 @@
 import { localDate } from '@shn/core';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAttempt } from '../actions/use-attempt';
 import { Calendar, monthOf } from '../calendar/Calendar';
 import { useCore, useLive } from '../core/hooks';
-import { useIsEncrypted } from '../encryption/queries';
 import { useShowNote, type Place } from '../navigation/places';
 import { Screen } from '../navigation/Screen';
-import { NoteRow } from '../note-row/NoteRow';
+import { useIsWide } from '../theme/theme';
 import { size, space } from '../theme/tokens';
 import { Button } from '../ui/Button';
-import { Column } from '../ui/Column';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { Journal } from './Journal';
 import { useOpenDay } from './use-open-day';
 
 export function DailyScreen(): ReactNode {
   const { t } = useTranslation();
   const { templates } = useCore();
   const { attempt } = useAttempt();
-  const isEncrypted = useIsEncrypted();
+  const isWide = useIsWide();
   const openDay = useOpenDay();
   const showNote = useShowNote();
   const { day } = useLocalSearchParams<Place>();
   const [month, setMonth] = useState(() =>
     monthOf(day && Date.parse(day) ? day : localDate(new Date())),
   );
-  const notes = useLive({
-    key: ['month', month],
+  const days = useLive({
+    key: ['days'],
     topics: ['note', 'filing', 'sync'],
-    read: (core) => core.daily.inMonth(month),
+    read: (core) => core.daily.list(),
   });
   const editTemplate = () =>
     attempt(async () => showNote({ id: await templates.openDaily(DAILY_TEMPLATE) }));
+
+  // The feed runs back in time from the month that the calendar shows.
+  const shown = useMemo(() => days?.filter((it) => monthOf(it.day) <= month), [days, month]);
+  const calendar = (
+    <View style={styles.calendar}>
+      <Calendar
+        month={month}
+        onMonth={setMonth}
+        marked={days?.map((it) => it.day)}
+        onPick={openDay}
+      />
+      <Button kind="primary" label={t('daily.openToday')} onPress={() => openDay()} />
+    </View>
+  );
 
   return (
     <Screen
       title={t('daily.title')}
       actions={<IconButton icon="template" label={t('templates.daily')} onPress={editTemplate} />}
     >
-      <Column width={size.settings}>
-        <Calendar
-          month={month}
-          onMonth={setMonth}
-          marked={notes?.map(({ dailyDate }) => dailyDate)}
-          onPick={openDay}
-        />
-        <Button kind="primary" label={t('daily.openToday')} onPress={() => openDay()} />
-        {notes?.length === 0 && (
-          <Text variant="small" color="muted" style={styles.advice}>
-            {t('daily.none')}
-          </Text>
-        )}
-        <View style={styles.notes}>
-          {notes?.map((note) => (
-            <NoteRow
-              key={note.id}
-              {...{ note, isEncrypted }}
-              onPress={() => showNote({ id: note.id })}
-            />
-          ))}
+      {isWide ? (
+        <View style={styles.sides}>
+          <ScrollView style={styles.beside}>{calendar}</ScrollView>
+          <View style={styles.feed}>
+            {/* Another month starts at its top. */}
+            <Journal key={month} days={shown} />
+          </View>
         </View>
-      </Column>
+      ) : (
+        <Journal days={shown} header={calendar} />
+      )}
     </Screen>
   );
 }
@@ -71,6 +71,8 @@ export function DailyScreen(): ReactNode {
 const DAILY_TEMPLATE = '## {{date:dddd D MMMM}}\n\n';
 
 const styles = StyleSheet.create({
-  advice: { textAlign: 'center' },
-  notes: { marginHorizontal: -space.sm },
+  sides: { flex: 1, flexDirection: 'row' },
+  beside: { flexGrow: 0, width: size.list },
+  feed: { flex: 1, maxWidth: size.measure },
+  calendar: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.xl },
 });

@@ -5,7 +5,7 @@ import { router, useNavigationContainerRef } from 'expo-router';
 export type Place = {
   notebook?: string;
   tag?: string;
-  view?: 'unfiled' | 'shared' | 'trash';
+  view?: 'unfiled' | 'shared' | 'archive' | 'trash';
   /** The query of a saved search. */
   search?: string;
   /** The open note. */
@@ -30,7 +30,8 @@ export function scopeOf({ notebook, tag, view, search }: Place): NoteScope {
   if (search) return { kind: 'search', text: search };
   if (notebook) return { kind: 'notebook', id: notebook };
   if (tag) return { kind: 'tag', id: tag };
-  return { kind: view === 'unfiled' || view === 'shared' || view === 'trash' ? view : 'all' };
+  // The address may hold anything.
+  return { kind: view && ['unfiled', 'shared', 'archive', 'trash'].includes(view) ? view : 'all' };
 }
 
 /** The list alone, without the note that is open beside it. */

@@ -1,6 +1,5 @@
 import type { NoteScope } from '@shn/core';
 import { LIMITS } from '@shn/protocol';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEncryptionStatus } from '../encryption/queries';
@@ -8,6 +7,7 @@ import { showList } from '../navigation/places';
 import type { useWhyClosed } from '../notebooks/queries';
 import { useIsFirstSync } from '../sync/use-sync-status';
 import { EmptyState } from '../ui/EmptyState';
+import { WaysToStart } from './WaysToStart';
 
 interface Props {
   kind: NoteScope['kind'];
@@ -44,6 +44,8 @@ export function EmptyList({ kind, whyClosed, onNewNote }: Props): ReactNode {
       return (
         <EmptyState icon="people" title={t('sharing.empty')} advice={t('sharing.emptyAdvice')} />
       );
+    case 'archive':
+      return <EmptyState icon="archive" title={t('archive.empty')} advice={t('archive.advice')} />;
     case 'trash':
       return (
         <EmptyState
@@ -62,12 +64,9 @@ export function EmptyList({ kind, whyClosed, onNewNote }: Props): ReactNode {
           title={t('list.empty')}
           advice={t('list.emptyAdvice')}
           action={{ label: t('list.firstNote'), onPress: onNewNote }}
-          alternative={
-            kind === 'all'
-              ? { label: t('list.import'), onPress: () => router.push('/transfer') }
-              : undefined
-          }
-        />
+        >
+          {kind === 'all' && <WaysToStart />}
+        </EmptyState>
       );
   }
 }

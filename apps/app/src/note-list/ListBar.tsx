@@ -38,7 +38,7 @@ export function ListBar({ place, onSelect }: { place: Place; onSelect: () => voi
   const openDay = useOpenDay();
   const tagMenu = useTagMenu();
   const isTrash = place.view === 'trash';
-  const canAdd = !useWhyClosed(place.notebook) && !isTrash;
+  const canAdd = !useWhyClosed(place.notebook) && !isTrash && place.view !== 'archive';
   const title =
     place.notebook || place.tag
       ? ((notebook ?? tag)?.title ?? '')

@@ -70,7 +70,7 @@ const ListOfPlace = memo(function ListOfPlace(place: Place) {
             {...{ place, selection, header, empty }}
           />
         )}
-        {!isWide && !isTrash && !whyClosed && !selection.ids && (
+        {!isWide && !isTrash && place.view !== 'archive' && !whyClosed && !selection.ids && (
           <IconButton
             isFilled
             icon="newNote"

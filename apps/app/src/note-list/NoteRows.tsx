@@ -16,12 +16,14 @@ import { useConnection } from '../core/hooks';
 import { useIsEncrypted } from '../encryption/queries';
 import type { Place } from '../navigation/places';
 import { NoteRow } from '../note-row/NoteRow';
+import type { RowSetting } from '../note-row/RowFacts';
 import { dragging } from '../notebooks/dragged';
 import { useSyncNow } from '../sync/use-sync-status';
 import { size, space } from '../theme/tokens';
 import { arrowKeys } from '../ui/arrow-keys';
 import { middlePress, secondaryPress } from '../ui/secondary-press';
 import { Swipeable } from '../ui/motion/Swipeable';
+import { DateHeading } from './DateHeading';
 import { pageSizeOf, useNoteAt, type Listing } from './queries';
 import { useRowActions, type RowActions } from './use-row-actions';
 import type { NoteSelection } from './use-selection';
@@ -66,11 +68,12 @@ export function NoteRows({ place, listing, selection, count, header, empty }: Pr
   const positions = useMemo(() => Array.from({ length }, (_, index) => index), [length]);
 
   const selected = selection.ids;
+  const setting = useMemo(() => settingOf(listing), [listing]);
   const renderRow = useCallback(
     ({ item }: { item: number }) => (
-      <RowAt index={item} {...{ listing, selected, foundBy, isEncrypted, actions }} />
+      <RowAt index={item} {...{ listing, selected, foundBy, isEncrypted, setting, actions }} />
     ),
-    [listing, selected, foundBy, isEncrypted, actions],
+    [listing, selected, foundBy, isEncrypted, setting, actions],
   );
 
   return (
@@ -92,7 +95,14 @@ export function NoteRows({ place, listing, selection, count, header, empty }: Pr
   );
 }
 
+const settingOf = ({ scope, sort }: Listing): RowSetting => ({
+  notebookId: scope.kind === 'notebook' ? scope.id : undefined,
+  isArchive: scope.kind === 'archive',
+  isByCreation: sort === 'created' && scope.kind !== 'search',
+});
+
 interface RowProps {
+  setting: RowSetting;
   foundBy: string | undefined;
   isEncrypted: boolean;
   actions: RowActions;
@@ -109,7 +119,10 @@ function RowAt({ index, listing, selected, ...row }: PositionProps) {
   const openId = use(OpenNoteContext);
   if (!note) return <NoteRow note={undefined} />;
   return (
-    <Row {...row} note={note} isActive={note.id === openId} isSelected={selected?.has(note.id)} />
+    <>
+      <DateHeading {...{ listing, index, note }} />
+      <Row {...row} note={note} isActive={note.id === openId} isSelected={selected?.has(note.id)} />
+    </>
   );
 }
 

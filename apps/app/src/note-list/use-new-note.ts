@@ -16,6 +16,6 @@ export function useNewNote(place: Place): (kind: 'note' | 'todo') => void {
         tags: tag && [tag.title],
         isTodo: kind === 'todo',
       });
-      showNote({ ...listOf(place), id, fresh: '1' });
+      showNote({ ...(place.view !== 'archive' && listOf(place)), id, fresh: '1' });
     }, kind);
 }

@@ -2,13 +2,14 @@ import { termsOf, type NoteSummary } from '@shn/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shortDate } from '../i18n/dates';
 import { Marked } from '../search/Marked';
 import { size, space } from '../theme/tokens';
 import { TodoBox } from '../todos/TodoBox';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
+import { RowFacts, type RowSetting } from './RowFacts';
+import { Thumbnail } from './Thumbnail';
 import { UnseenMark } from './UnseenMark';
 
 interface Props extends TouchableProps {
@@ -20,6 +21,7 @@ interface Props extends TouchableProps {
   foundBy?: string;
   /** What the server holds of it is encrypted. */
   isEncrypted?: boolean;
+  setting?: RowSetting;
 }
 
 const ROW_HEIGHT = 88;
@@ -29,6 +31,7 @@ export function NoteRow({
   isSelected,
   foundBy,
   isEncrypted,
+  setting,
   isActive,
   ...touchable
 }: Props): ReactNode {
@@ -37,7 +40,6 @@ export function NoteRow({
 
   const isSelecting = isSelected !== undefined;
   const isDone = note.isTodo && note.todoDone;
-  const small = { size: size.smallIcon };
   return (
     <View style={styles.row}>
       <Touchable
@@ -54,48 +56,31 @@ export function NoteRow({
             />
           </View>
         )}
-        <View style={styles.heading}>
-          <Text
-            variant="strong"
-            color={note.name && !isDone ? 'text' : 'muted'}
-            numberOfLines={1}
-            style={[styles.title, isDone && styles.done]}
-          >
-            {foundBy && note.name ? (
-              <Marked text={note.name} terms={termsOf(foundBy)} />
-            ) : (
-              note.name || t('note.untitled')
-            )}
-          </Text>
-          {/* The open note's mark would only blink with each change. */}
-          {note.isUnseen && !isActive && <UnseenMark />}
+        <View style={styles.text}>
+          <View style={styles.heading}>
+            <Text
+              variant="strong"
+              color={note.name && !isDone ? 'text' : 'muted'}
+              numberOfLines={1}
+              style={[styles.title, isDone && styles.done]}
+            >
+              {foundBy && note.name ? (
+                <Marked text={note.name} terms={termsOf(foundBy)} />
+              ) : (
+                note.name || t('note.untitled')
+              )}
+            </Text>
+            {/* The open note's mark would only blink with each change. */}
+            {note.isUnseen && !isActive && <UnseenMark />}
+          </View>
+          {!!note.snippet && (
+            <Text variant="small" color="muted" numberOfLines={2}>
+              {foundBy ? <Marked text={note.snippet} terms={termsOf(foundBy)} /> : note.snippet}
+            </Text>
+          )}
+          <RowFacts {...{ note, setting, isEncrypted }} />
         </View>
-        {!!note.snippet && (
-          <Text variant="small" color="muted" numberOfLines={2}>
-            {foundBy ? <Marked text={note.snippet} terms={termsOf(foundBy)} /> : note.snippet}
-          </Text>
-        )}
-        <View style={styles.facts}>
-          {note.pinned && <Icon name="pin" color="accent" label={t('note.pinned')} {...small} />}
-          <Text variant="caption" color="muted">
-            {note.isTodo && note.dueAt
-              ? t('note.due', { date: shortDate(note.dueAt) })
-              : shortDate(note.deletedAt ?? note.updatedAt)}
-          </Text>
-          {isEncrypted && <Icon name="lock" label={t('encryption.mark')} {...small} />}
-          {note.isTodo && note.recurrence && (
-            <Icon name="repeat" label={t('repeat.title')} {...small} />
-          )}
-          {note.reminderAt && <Icon name="reminder" label={t('reminders.one')} {...small} />}
-          {note.isShared && <Icon name="people" label={t('sharing.mark')} {...small} />}
-          {note.isBoard && <Icon name="board" label={t('boards.kinds.note')} {...small} />}
-          {note.conflictOf && (
-            <Icon name="conflict" label={t('sync.noteState.conflict')} {...small} />
-          )}
-          {note.syncState === 'pending' && (
-            <Icon name="pending" label={t('sync.noteState.pending')} {...small} />
-          )}
-        </View>
+        {note.pictureId && <Thumbnail fileId={note.pictureId} />}
       </Touchable>
       {note.isTodo && !isSelecting && <TodoBox note={note} style={styles.box} />}
     </View>
@@ -105,12 +90,12 @@ export function NoteRow({
 const styles = StyleSheet.create({
   placeholder: { height: ROW_HEIGHT },
   row: { marginHorizontal: space.sm, marginBottom: 2 },
-  note: { gap: 2, padding: space.md },
+  note: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  text: { flex: 1, gap: 2 },
   indented: { paddingStart: size.target },
   mark: { position: 'absolute', start: space.md, top: space.md + 1 },
   box: { position: 'absolute', start: 0, top: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 1 },
   done: { textDecorationLine: 'line-through' },
-  facts: { flexDirection: 'row', alignItems: 'center', gap: space.sm - 2, marginTop: 2 },
 });

@@ -11,6 +11,8 @@ import { useEnding } from '../sharing/use-ending';
 import { useTagPicker } from '../tags/tag-picker';
 import { useTrashActions } from '../trash/use-trash-actions';
 import type { SwipeAction } from '../ui/motion/Swipeable';
+import { useArchive } from './use-archive';
+import { useCopyingItems } from './use-copying-items';
 
 export interface NoteActions {
   /** What can be done with one note or many. `onLeft` runs once they have gone somewhere else. */
@@ -28,6 +30,8 @@ export function useNoteActions(): NoteActions {
   const reminders = useReminderActions();
   const share = useShareSheet();
   const ending = useEnding();
+  const archive = useArchive();
+  const copyingItems = useCopyingItems();
   const { attemptAlways } = useAttempt();
 
   const menuItems: NoteActions['menuItems'] = (notes, onLeft) => {
@@ -63,6 +67,9 @@ export function useNoteActions(): NoteActions {
       icon: 'move',
       run: () => move.notes(movable, undefined, () => onLeft?.('notebook')),
     };
+    const archiving: MenuItem = notes.every(({ archived }) => archived)
+      ? { label: t('archive.takeOut'), icon: 'unarchive', run: () => archive(notes, false) }
+      : { label: t('archive.put'), icon: 'archive', run: () => archive(notes, true).then(leave) };
     const trashing: MenuItem = {
       label: t('trash.put'),
       detail: partly(t, trashable, notes),
@@ -82,6 +89,8 @@ export function useNoteActions(): NoteActions {
       { label: t('tags.edit'), icon: 'tag', run: () => pickTags(noteIds) },
       ...reminding,
       ...conversions,
+      ...(only ? copyingItems(only) : []),
+      archiving,
       ...(notes.every(isBorrowed) ? [ending.leaveItem('note', noteIds, leave)] : []),
       ...(trashable.length > 0 ? [trashing] : []),
     ];
@@ -97,7 +106,9 @@ export function useNoteActions(): NoteActions {
     if (deletedAt)
       return mayTrash(note) ? { start: swipe('restore', () => trash.restore({ noteIds })) } : {};
     return {
-      start: swipe(pinned ? 'unpin' : 'pin', () => core.notes.setPinned(noteIds, !pinned)),
+      start: note.archived
+        ? swipe('unarchive', () => archive([note], false))
+        : swipe(pinned ? 'unpin' : 'pin', () => core.notes.setPinned(noteIds, !pinned)),
       ...(mayTrash(note) && {
         end: { ...swipe('trash', () => trash.put({ noteIds })), isDanger: true },
       }),

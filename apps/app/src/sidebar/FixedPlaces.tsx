@@ -20,6 +20,7 @@ export const FixedPlaces = memo(function FixedPlaces({ current }: Props): ReactN
   const unfiled = useNoteCount({ kind: 'unfiled' });
   const trashed = useNoteCount({ kind: 'trash' });
   const shared = useNoteCount({ kind: 'shared' });
+  const archived = useNoteCount({ kind: 'archive' });
 
   return (
     <>
@@ -48,6 +49,15 @@ export const FixedPlaces = memo(function FixedPlaces({ current }: Props): ReactN
           title={t('places.shared')}
           count={shared}
           isActive={current === 'shared'}
+        />
+      )}
+      {(!!archived || current === 'archive') && (
+        <PlaceRow
+          to={{ view: 'archive' }}
+          icon="archive"
+          title={t('places.archive')}
+          count={archived}
+          isActive={current === 'archive'}
         />
       )}
       {(!hiddenPlaces.includes('trash') || current === 'trash') && (

@@ -63,6 +63,7 @@ export const size = {
   drawer: 304,
   list: 340,
   tab: 200,
+  thumbnail: 56,
   /** How far a divider can be dragged. */
   narrowestPane: 180,
   widestPane: 520,

@@ -14,9 +14,18 @@ interface Props {
   action?: ButtonProps;
   /** A lesser way forward. */
   alternative?: ButtonProps;
+  /** More buttons, below those. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, advice, action, alternative }: Props): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  advice,
+  action,
+  alternative,
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.state}>
@@ -33,6 +42,7 @@ export function EmptyState({ icon, title, advice, action, alternative }: Props):
         <View style={styles.action}>
           <Button {...action} />
           {alternative && <Button kind="quiet" {...alternative} />}
+          {children}
         </View>
       )}
     </View>

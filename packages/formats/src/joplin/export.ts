@@ -95,6 +95,14 @@ function propertiesOf(note: PlainNote): Properties {
     todo_due: epochOf(note.dueAt),
     todo_completed: epochOf(note.todoDone ? note.updatedAt : undefined),
     markup_language: '1',
-    application_data: printExtras({ recurrence, reminderAt, dailyDate, pinned, archived, boardRanks, files }),
+    application_data: printExtras({
+      recurrence,
+      reminderAt,
+      dailyDate,
+      pinned,
+      archived,
+      boardRanks,
+      files,
+    }),
   };
 }

@@ -7,7 +7,14 @@ export { findLinks, findLinkSpans, type Links, type LinkSpan } from './links';
 export { matchesIn } from './matches';
 export { percentDecoded } from './percent';
 export { outsideCode } from './scan';
-export { excerptAround, noteName, openingOf, previewLinesOf, previewOf, snippetOf } from './snippet';
+export {
+  excerptAround,
+  noteName,
+  openingOf,
+  previewLinesOf,
+  previewOf,
+  snippetOf,
+} from './snippet';
 export { canBeInText, findTags, rewriteTags, tagAt, tagBeingTyped } from './tags';
 export { countTasks } from './tasks';
 export { findTerms, searchableText, type SearchTerm, type TextRange } from './terms';

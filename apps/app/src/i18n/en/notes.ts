@@ -2,6 +2,7 @@ export const places = {
   all: 'All notes',
   unfiled: 'Unfiled',
   shared: 'Shared with me',
+  archive: 'Archive',
   trash: 'Trash',
   sidebar: 'Notebooks and tags',
   choose: 'Show in the sidebar',
@@ -67,6 +68,13 @@ export const list = {
   noResultsAdvice: 'Try fewer or shorter words.',
   actions: 'List actions',
   sort: { updated: 'Sort by last edit', created: 'Sort by date created', title: 'Sort by title' },
+  groups: {
+    pinned: 'Pinned',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    week: 'Previous 7 days',
+    month: 'Previous 30 days',
+  },
   select: 'Select notes',
   selectAll: 'Select all',
   selected: '{{count, number}} selected',
@@ -94,6 +102,12 @@ export const note = {
   pin: 'Pin',
   unpin: 'Unpin',
   pinned: 'Pinned',
+  progress: '{{done, number}} of {{total, number}}',
+  duplicate: 'Duplicate',
+  duplicated: 'Duplicated',
+  copySuffix: '(copy)',
+  copyLink: 'Copy link to note',
+  linkCopied: 'Link copied. Paste it into another note.',
   markDone: 'Done: {{title}}',
   makeTodo: 'Turn into a to-do',
   makeNote: 'Turn into a note',
@@ -119,6 +133,43 @@ export const conflict = {
   resolved: 'The copy is in Trash, and any replaced text in History.',
   none: 'Nothing to compare',
   noneAdvice: 'This conflict has been resolved, or one of its notes deleted.',
+} as const;
+
+export const archive = {
+  put: 'Archive',
+  takeOut: 'Unarchive',
+  putDone: 'Moved to Archive',
+  takeOutDone: 'Taken out of Archive',
+  mark: 'Archived',
+  empty: 'Archive is empty',
+  advice: 'Notes that you archive leave your lists. Search still finds them.',
+} as const;
+
+export const welcomeNote = {
+  offer: 'See what a note can do',
+  title: 'Welcome',
+  body: `This is an **ordinary note**. Try anything in it.
+
+## Checklists
+
+- [x] Open this note
+- [ ] Tick this box
+- [ ] Type \`/\` on an empty line
+
+## Tables
+
+| Type | To |
+| --- | --- |
+| \`/\` | see all that can be inserted |
+| \`[[\` | link to another note |
+| \`#\` | add a tag |
+
+## Tags and links
+
+A tag such as #ideas shows in the sidebar. A link such as [[My first note]] opens that note, or starts it.
+
+Delete this note whenever you like.
+`,
 } as const;
 
 export const trash = {

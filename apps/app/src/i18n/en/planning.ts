@@ -60,7 +60,9 @@ export const daily = {
   previous: 'Previous daily note',
   next: 'Next daily note',
   withNote: '{{day}}, has a note',
-  none: 'No daily notes this month. Choose a day to start one.',
+  blank: 'Nothing written yet',
+  empty: 'No daily notes yet',
+  emptyAdvice: 'Choose a day to start one.',
 } as const;
 
 export const templates = {

@@ -16,7 +16,9 @@ export class Thumbnails {
   /** Does nothing if the file has gone meanwhile. */
   keep(fileId: string, url: string): Promise<void> {
     return this.store.write((tx) =>
-      tx.run(sql`REPLACE INTO thumbnails SELECT id, ${url} FROM ${filesWhere(sql`id = ${fileId}`)}`),
+      tx.run(
+        sql`REPLACE INTO thumbnails SELECT id, ${url} FROM ${filesWhere(sql`id = ${fileId}`)}`,
+      ),
     );
   }
 }

@@ -1,6 +1,13 @@
 import { previewLinesOf } from '@shn/markdown/text';
 import { DAILY_NOTEBOOK_ID, localDate, newNotebook } from '../../model';
-import { loadPayload, putItems, sql, type Queries, type Store, type Transaction } from '../../store';
+import {
+  loadPayload,
+  putItems,
+  sql,
+  type Queries,
+  type Store,
+  type Transaction,
+} from '../../store';
 import { topNotebooksNamed } from '../notebooks/notebooks';
 import { createNote } from '../notes/create';
 import { summariseNotes, type NoteSummary } from '../notes/list';

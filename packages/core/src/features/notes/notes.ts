@@ -129,7 +129,9 @@ export class Notes {
 
   setArchived(ids: string[], archived: boolean): Promise<void> {
     return this.store.write((tx) =>
-      editFilings(tx, ids, (filing) => (archived ? (filing.archived = true) : delete filing.archived)),
+      editFilings(tx, ids, (filing) =>
+        archived ? (filing.archived = true) : delete filing.archived,
+      ),
     );
   }
 

@@ -5,7 +5,8 @@ import { BORROWED_SPACES } from '../../trust';
 import { countTagged, familyOf } from '../tags/nesting';
 
 export type ListScope =
-  { kind: 'all' | 'unfiled' | 'archive' | 'trash' | 'shared' } | { kind: 'notebook' | 'tag'; id: string };
+  | { kind: 'all' | 'unfiled' | 'archive' | 'trash' | 'shared' }
+  | { kind: 'notebook' | 'tag'; id: string };
 
 /** The notes of a list. In these queries a `+` keeps SQLite from using a column's index. */
 interface ListedNotes {
@@ -32,7 +33,9 @@ export function notesIn(scope: ListScope): ListedNotes {
     case 'trash':
       return counted(sql`FROM notes WHERE state = 'trashed'`);
     case 'shared':
-      return counted(sql`FROM notes WHERE +state = 'live' AND NOT archived AND id IN ${BORROWED_SPACES}`);
+      return counted(
+        sql`FROM notes WHERE +state = 'live' AND NOT archived AND id IN ${BORROWED_SPACES}`,
+      );
     case 'notebook':
       return {
         gathered: sql`FROM notes INDEXED BY notes_by_notebook

@@ -1,5 +1,13 @@
 import { filingIdOf, type NoteText } from '../../model';
-import { deleteItems, DeviceValue, editFilings, editItems, fieldOf, loadPayload, sql } from '../../store';
+import {
+  deleteItems,
+  DeviceValue,
+  editFilings,
+  editItems,
+  fieldOf,
+  loadPayload,
+  sql,
+} from '../../store';
 import type { Queries, Transaction } from '../../store';
 import { PENDING_ITEMS } from '../../store/outbox';
 import { ROSTERED_ITEMS } from '../../trust';

@@ -19,7 +19,8 @@ export async function bestMatches(
   const { from, words, titleWords, withWords } = await matchingNotes(db, typed, now);
   const best = (source: Sql, order: Sql) =>
     db.column<string>(sql`SELECT id ${source} ORDER BY ${order} LIMIT ${count}`);
-  if (!words || !titleWords) return best(from, sql`archived, pinned DESC, updated_at DESC, row DESC`);
+  if (!words || !titleWords)
+    return best(from, sql`archived, pinned DESC, updated_at DESC, row DESC`);
 
   const byTitle = await best(
     withWords(titleWords),
