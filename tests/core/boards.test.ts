@@ -46,7 +46,7 @@ test('an Obsidian Kanban note is a board, and a move takes only the lines of its
   expect((await board.columns())[0]?.cards[0]).toMatchObject({
     noteId: trip,
     isDone: false,
-    details: 'socks and a hat',
+    details: 'socks · and a hat',
   });
 
   await move(board, 'Pack Trip', 'Doing');

@@ -97,6 +97,13 @@ export const CASES: Record<string, Case> = {
       aliases: ['Midi'],
     },
   },
+  'rows, Archive and the journal': {
+    scenario: 'listing',
+    expected: {
+      row: { title: 'Hello 2', snippet: '9 March · Map [2] · b.org', tasksDone: 1, tasks: 2 },
+      lines: [],
+    },
+  },
   boards: {
     scenario: 'boards',
     expected: { 'To do': [['Pack Tent', true]], Done: [['Book', false]] },

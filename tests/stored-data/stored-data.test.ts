@@ -85,6 +85,24 @@ describe.each(readdirSync(FIXTURES))('what version %s stored', (version) => {
     expect(notes.filter(({ title }) => !title)).toMatchObject([{ name: 'Oats' }]);
   });
 
+  test('its rows get their snippets and checklist counts', async () => {
+    const folder = await unpacked(version, 'profile');
+    const sqlite = new Sqlite(join(folder, 'notes.sqlite'));
+    sqlite
+      .prepare(
+        `UPDATE items SET payload = json_set(payload, '$.body', ?)
+        WHERE id IN (SELECT id FROM notes WHERE title = 'Trip')`,
+      )
+      .run('- [x] Tent\n- [ ] Stove');
+    sqlite.close();
+
+    const core = await deviceIn(folder, null);
+
+    expect(await core.notes.list({ scope: { kind: 'all' } })).toContainEqual(
+      expect.objectContaining({ title: 'Trip', snippet: 'Tent · Stove', tasksDone: 1, tasks: 2 }),
+    );
+  });
+
   test('the tags and aliases in its text are indexed', async () => {
     const folder = await unpacked(version, 'profile');
     const sqlite = new Sqlite(join(folder, 'notes.sqlite'));

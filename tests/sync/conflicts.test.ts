@@ -211,3 +211,22 @@ test('a file that has no link stays with its note when the side that linked it l
 
   expect(await phone.core.notes.read(noteId)).toMatchObject({ body: 'Go west', files: [{ id }] });
 });
+
+test('a day’s copies have titles of their own, and none is a second to-do (R5)', async () => {
+  const dueAt = '2030-01-01T08:00:00.000Z';
+  const { phone, laptop, noteId } = await twoDevicesWithNote({ isTodo: true, dueAt });
+  for (const way of ['ferry', 'bus']) {
+    await phone.edit(noteId, `Not by ${way}`);
+    await laptop.edit(noteId, `By ${way}`);
+    await syncInTurn(phone, laptop, phone);
+  }
+
+  const [first, second] = await phone.core.notes
+    .list({ scope: { kind: 'all' }, sort: 'title' })
+    .then((notes) => notes.filter(({ conflictOf }) => conflictOf));
+  expect(first?.title).toMatch(/^Trip \(conflict [\d-]+\)$/);
+  expect(second?.title).toBe(first?.title.replace(')', ', 2)'));
+  expect(await phone.titles({ kind: 'search', text: 'type:todo' })).toEqual(['Trip']);
+  expect((await phone.core.reminders.list()).upcoming).toMatchObject([{ id: noteId }]);
+  expect((await phone.core.conflicts.describe(second?.id ?? ''))?.copy.title).toBe('Trip');
+});

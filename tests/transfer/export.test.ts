@@ -69,8 +69,10 @@ describe.each(['jex', 'markdown'] as const)('as %s', (format) => {
       (await notesOn(device)).find(({ title }) => title === '')?.id ?? '',
       `<a href=":/${target}">x</a>`,
     );
+    await device.core.notes.setArchived([target], true);
     const copy = await imported(await backUp(device));
     expect(copy.summary.skipped).toEqual([]);
+    expect(await copy.device.titles({ kind: 'archive' })).toEqual(['A/B: c?']);
     expect(copy.note('Rent')).toMatchObject({
       recurrence: 'FREQ=MONTHLY',
       pinned: true,

@@ -71,6 +71,7 @@ export async function notesOn(device: Device): Promise<StoredNote[]> {
   const { notes } = device.core;
   const listed = [
     ...(await notes.list({ scope: { kind: 'all' } })),
+    ...(await notes.list({ scope: { kind: 'archive' } })),
     ...(await notes.list({ scope: { kind: 'trash' } })),
   ];
   const details = await notes.describe(listed.map(({ id }) => id));
@@ -116,10 +117,10 @@ export async function contentsOf(device: Device): Promise<object> {
     tags: (await device.core.tags.list()).map(({ title, group }) => ({ title, group })),
     notes: (await notesOn(device)).map((note) => {
       const { title, text, place, tagNames, createdAt, updatedAt, isTodo, todoDone } = note;
-      const { dueAt, recurrence, reminderAt, dailyDate, pinned } = note;
+      const { dueAt, recurrence, reminderAt, dailyDate, pinned, archived } = note;
       return {
         ...{ title, text, place, tagNames, createdAt, updatedAt, isTodo, todoDone },
-        ...{ dueAt, recurrence, reminderAt, dailyDate, pinned },
+        ...{ dueAt, recurrence, reminderAt, dailyDate, pinned, archived },
         trashed: note.deletedAt !== null,
         files: note.files
           .map(({ filename, mime, sha256 }) => [filename, mime, sha256].join())

@@ -1,4 +1,4 @@
-import { boards, planning, tagging } from './organising';
+import { boards, listing, planning, tagging } from './organising';
 import { chunks, encryptedSharing, encryption, sharing, syncing } from './together';
 import { firstSyncs, importing, savingALongNote } from './timed';
 import { transferring } from './transferring';
@@ -8,5 +8,5 @@ import { linking, rendering, searching, writing } from './writing';
 export const SCENARIOS = {
   ...{ writing, searching, linking, rendering, planning, tagging, boards, transferring },
   ...{ syncing, encryption, chunks, sharing, encryptedSharing },
-  ...{ firstSyncs, importing, savingALongNote },
+  ...{ listing, firstSyncs, importing, savingALongNote },
 };

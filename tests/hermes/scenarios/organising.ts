@@ -31,6 +31,15 @@ export async function tagging(world: World): Promise<object> {
   };
 }
 
+export async function listing(world: World): Promise<object> {
+  const { notes, daily } = await world.device();
+  const body = '## 9 March\n- [x] [Map [2]](https://a.org/b_(c))\n- [ ] https://www.b.org/x';
+  const id = await notes.openWelcome({ title: 'Hello', body });
+  await notes.setArchived([await notes.duplicate(id, ' 2')], true);
+  const [row] = await notes.list({ scope: { kind: 'archive' } });
+  return { row, lines: (await daily.entry(await daily.open('2027-03-09')))?.lines };
+}
+
 export async function boards(world: World): Promise<object> {
   const { notes, boards } = await world.device();
   await notes.create({ title: 'Tent' });

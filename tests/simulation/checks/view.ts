@@ -24,6 +24,8 @@ export async function whatTheUserSees(device: Device): Promise<View> {
     ...note,
     // Each device has its own memory of what was looked at.
     isUnseen: false,
+    // And its own downloads.
+    pictureId: null,
     conflictCopyIds: note.conflictCopyIds.sort(),
     sharing: await sharing.describe(note.id),
     publicLinks: (await publishing.list(note.id)).map(({ url }) => url).sort(),
