@@ -2,13 +2,12 @@ import { localDate } from '@shn/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAttempt } from '../actions/use-attempt';
 import { Calendar, monthOf } from '../calendar/Calendar';
 import { useCore, useLive } from '../core/hooks';
 import { useShowNote, type Place } from '../navigation/places';
 import { Screen } from '../navigation/Screen';
-import { useIsWide } from '../theme/theme';
 import { size, space } from '../theme/tokens';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -19,7 +18,7 @@ export function DailyScreen(): ReactNode {
   const { t } = useTranslation();
   const { templates } = useCore();
   const { attempt } = useAttempt();
-  const isWide = useIsWide();
+  const hasRoomBeside = useWindowDimensions().width >= WIDTH_FOR_BOTH;
   const openDay = useOpenDay();
   const showNote = useShowNote();
   const { day } = useLocalSearchParams<Place>();
@@ -53,7 +52,7 @@ export function DailyScreen(): ReactNode {
       title={t('daily.title')}
       actions={<IconButton icon="template" label={t('templates.daily')} onPress={editTemplate} />}
     >
-      {isWide ? (
+      {hasRoomBeside ? (
         <View style={styles.sides}>
           <ScrollView style={styles.beside}>{calendar}</ScrollView>
           <View style={styles.feed}>
@@ -68,6 +67,8 @@ export function DailyScreen(): ReactNode {
   );
 }
 
+/** In a narrower window the feed would be too thin to read, and goes below the calendar. */
+const WIDTH_FOR_BOTH = size.sidebar + size.list + size.narrowestNote;
 const DAILY_TEMPLATE = '## {{date:dddd D MMMM}}\n\n';
 
 const styles = StyleSheet.create({
