@@ -51,7 +51,7 @@ export const CASES: Record<string, Case> = {
     scenario: 'writing',
     expected: {
       body: '# One\n**two** [[Three|3]]\nfour',
-      snippet: 'One two 3 four',
+      snippet: 'One · two 3 · four',
       earlier: '# One\n**two** [[Three|3]]',
       notebooks: ['Work', 'Work/Week 9', 'Work/Week 10'],
       trash: ['Gone'],
