@@ -14,18 +14,29 @@ test("the setup link creates the operator's account, once", async ({ openDevice,
   };
 
   await expect((await setUp('operator@home')).button('Synced')).toBeVisible();
-  await expect((await setUp('second@home')).page.getByRole('alert')).toContainText(
-    'no longer valid',
-  );
+  const late = await setUp('second@home');
+  await expect(late.text('This setup link is no longer valid')).toBeVisible();
+  await late.button('Sign in').click();
+  await expect(late.field('Server URL')).toBeVisible();
+  // With no screen before it, and no list yet.
+  await late.button('Back').click();
+  await expect(late.button('Use locally')).toBeVisible();
+  await late.signIn('operator@home');
+  await expect(late.button('Synced')).toBeVisible();
 });
 
 test('notes written locally go up on signing in, and stay on signing out', async ({
   openDevice,
 }) => {
-  const [desk, laptop] = [await openDevice(), await openDevice()];
+  const [desk, laptop] = [await openDevice({ mayErase: true }), await openDevice()];
+  const warning = desk.text(/^This browser may erase your notes/);
   await desk.useLocally();
   await desk.addNote('Written first');
+  await expect(warning).toBeVisible();
+  await desk.button('Got it').click();
+  await expect(warning).toBeHidden();
   await desk.button('Settings').click();
+  await expect(warning).toBeVisible();
   await desk.button('Connect server').click();
   await expect(desk.text('The note on this device will be added to that account.')).toBeVisible();
   await desk.signIn(undefined, 'mistyped');

@@ -44,6 +44,9 @@ test('an operator manages an account and makes a backup, without setting up any 
   await submit(page, 'Save', { Quota: '2 GB' });
   await expect(page.getByText('0 B of 2 GB used')).toBeVisible();
   await press(page, /^Sign out ./);
+  await expect(page.getByRole('dialog')).toContainText('It stops syncing');
+  expect((await guest.send('GET', '/account')).status).toBe(200);
+  await press(page, 'Sign out');
   await expect(page.getByText('No device is signed in.')).toBeVisible();
   expect((await guest.send('GET', '/account')).status).toBe(401);
   await press(page, 'Reset password');
@@ -83,7 +86,7 @@ test('a user changes their password and turns on two-step sign-in, which a new d
   server,
   openDevice,
 }) => {
-  const phone = await openDevice(PHONE);
+  const phone = await openDevice({ ...PHONE, permissions: ['clipboard-read', 'clipboard-write'] });
   const { page } = phone;
   await phone.connect();
   await phone.inSidebar('Settings');
@@ -106,7 +109,10 @@ test('a user changes their password and turns on two-step sign-in, which a new d
     Code: new TOTP({ secret }).generate(),
     'Current password': renewed,
   });
-  const [recoveryCode = ''] = (await page.getByTestId('recovery-codes').innerText()).split('\n');
+  const codes = await page.getByTestId('recovery-codes').innerText();
+  await press(page, 'Copy');
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(codes);
+  const [recoveryCode = ''] = codes.split('\n');
 
   const laptop = (await openDevice()).page;
   await laptop.goto(`${server.url}/connect`);

@@ -39,7 +39,6 @@ test('checks 5 and 6: the server holds only cipher text, and a wrong password op
   await expect.poll(() => wordsOnDisk(server.dataFolder, SECRETS)).toEqual([]);
 
   await laptop.page.goto(laptop.url);
-  await laptop.button('Connect server').click();
   await laptop.signIn();
   await submitSecret(laptop, 'p2', 'Unlock');
   await expect(laptop.page.getByRole('alert')).toHaveText('Incorrect master password');
@@ -69,7 +68,6 @@ test('from a local start: recovery key, a new password, a new key, and decryptin
   expect(wordsOnDisk(server.dataFolder, SECRETS)).toEqual([]);
 
   await laptop.page.goto(laptop.url);
-  await laptop.button('Connect server').click();
   await laptop.signIn();
   await submitSecret(laptop, recoveryKey, 'Unlock');
   await expect(laptop.row('Diary')).toBeVisible();

@@ -127,7 +127,7 @@ test('Yjs and the zip reader are not loaded at start-up', async ({ server }) => 
 });
 
 test('the app can be installed, and asks for persistent storage', async ({ openDevice }) => {
-  const app = await openDevice({ serviceWorkers: 'allow' });
+  const app = await openDevice({ serviceWorkers: 'allow', mayErase: true });
   await app.page.addInitScript(() => {
     navigator.storage.persist = () => Promise.resolve(!!(document.body.dataset.asked = 'yes'));
   });

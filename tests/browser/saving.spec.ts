@@ -42,6 +42,16 @@ test('text typed just before the page is reloaded is kept', async ({ openDevice 
 
   await expect(app.body).toHaveText('Go now');
   await expect(app.button('All notes, 1 note')).toBeVisible();
+
+  // WebKit puts the page away for Back, and brings it out again without its locks.
+  await app.typeAtEnd(' please');
+  const restarted = app.page.waitForEvent('load');
+  await app.page.evaluate(() => {
+    for (const type of ['pagehide', 'pageshow'])
+      dispatchEvent(new PageTransitionEvent(type, { persisted: true }));
+  });
+  await restarted;
+  await expect(app.body).toHaveText('Go now please');
 });
 
 test('on a full disk the failure is shown, and the text stays until it can be saved', async ({

@@ -34,7 +34,6 @@ const browser = await chromium.launchPersistentContext(temporaryFolder(), {
 await browser.addInitScript(REMEMBER_RAW_KEYS);
 const app = new App(await browser.newPage(), BROWSER_URL);
 await app.page.goto(BROWSER_URL);
-await app.button('Connect server').click();
 await app.signIn();
 await app.page.getByRole('textbox', { name: /^Master password/ }).fill(MASTER_PASSWORD);
 await app.button('Unlock').click();

@@ -58,7 +58,13 @@ export { completeQuery } from './features/search/completion';
 export { isQueryCutShort, termsOf } from './features/search/query';
 export type { SavedSearch } from './features/search/search';
 export { isLoopback } from './sync/server/address';
-export { DOWNLOAD_CHOICES, SYNC_INTERVAL_MINUTES, type SettingsValues } from './store/settings';
+export {
+  DOWNLOAD_CHOICES,
+  LINE_WIDTHS,
+  TYPEFACES,
+  SYNC_INTERVAL_MINUTES,
+  type SettingsValues,
+} from './store/settings';
 export type { Contact, NoteSharing, SharedThing } from './features/sharing/overview';
 export type { Change, Topic } from './store/transaction';
 export type { SyncStanding } from './sync/standing';

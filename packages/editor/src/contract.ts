@@ -31,6 +31,8 @@ export interface EditorOptions extends ContentOptions {
   spellCheck: boolean;
   /** Ticked items are shown below their list, and not in their places. The text is the same. */
   foldsTicked?: boolean;
+  /** A CSS `font-family` for the note's text, in place of the system's sans. */
+  typeface?: string;
   /** The text column's greatest width and the space beside it, so the app can line its title up. */
   measure: number;
   gutter: number;

@@ -20,6 +20,7 @@ import { Replica } from './together/replica';
 import type { PastSteps } from './trail';
 import { element } from './ui/element';
 import { applyAppearance, mountSurface } from './ui/surface';
+import { TYPEFACE_STYLES } from './ui/typeface';
 import { insertAttachments, replaceAttachment } from './writing/attachments';
 import { commandsFor } from './writing/commands/index';
 import { tickTask } from './writing/commands/task';
@@ -50,7 +51,7 @@ export function createEditor(
   const root = mountSurface(
     parent,
     'shn-editor',
-    EDITOR_STYLES + SEARCH_MARK_STYLES + CURSOR_STYLES + LINK_CARD_STYLES,
+    EDITOR_STYLES + TYPEFACE_STYLES + SEARCH_MARK_STYLES + CURSOR_STYLES + LINK_CARD_STYLES,
   );
   const panes = root.appendChild(element('div', { class: 'shn-panes' }));
   const [items, allowedImages, overviewOf] = [
@@ -146,6 +147,7 @@ export function createEditor(
   function applyOptions(): void {
     applyAppearance(root, options);
     root.dataset.mode = options.mode;
+    root.style.setProperty('--typeface', options.typeface ?? null);
     root.style.setProperty('--measure', `${options.measure}px`);
     root.style.setProperty('--gutter', `${options.gutter}px`);
     preview.element.setAttribute('aria-label', options.labels.preview);

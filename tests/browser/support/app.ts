@@ -51,7 +51,6 @@ export class App {
 
   async connect(email: string = EMAIL): Promise<void> {
     await this.page.goto(this.url);
-    await this.button('Connect server').click();
     await this.signIn(email);
     await expect(this.button('Synced')).toBeVisible();
     await this.showListAfterWelcome();

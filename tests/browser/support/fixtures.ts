@@ -18,6 +18,8 @@ export interface DeviceOptions extends BrowserContextOptions {
   /** Passing the same folder again is the same browser, started again. */
   profile?: string;
   url?: string;
+  /** Leaves Chromium to refuse to keep the site's data, which the app then warns of. */
+  mayErase?: boolean;
   /** More of Chromium's flags. */
   flags?: string[];
 }
@@ -43,7 +45,7 @@ export const test = base.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const faults: string[] = [];
     await provide(async ({ profile = temporaryFolder(), ...given } = {}) => {
-      const { url = server.url, flags = [], ...options } = given;
+      const { url = server.url, flags = [], mayErase, ...options } = given;
       const context = await playwright.chromium.launchPersistentContext(profile, {
         ...chromiumLaunchOptions(flags),
         // The worker fetches and compiles the whole build, so only tests that need it allow it.
@@ -52,6 +54,10 @@ export const test = base.extend<Fixtures>({
         ...options,
       });
       contexts.push(context);
+      if (!mayErase)
+        await context.addInitScript(() => {
+          if (isSecureContext) navigator.storage.persist = () => Promise.resolve(true);
+        });
       context.on('weberror', (error) => faults.push(error.error().message));
       context.on('console', (message) => {
         if (message.text().includes('Content Security Policy')) faults.push(message.text());

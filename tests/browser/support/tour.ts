@@ -91,9 +91,9 @@ export async function tour(
   await laptop.ok(['sync']);
 
   await page.goto(app.url);
-  await expect(control('welcome.connect')).toBeVisible();
+  await expect(control('welcome.useLocally')).toBeVisible();
   await look('welcome');
-  await tap('welcome.connect');
+  await page.goto(`${app.url}/connect`);
   await app.field(t('account.email')).fill(EMAIL);
   await app.field(t('account.password')).fill(PASSWORD);
   await look('connect');

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Form } from '../actions/use-form';
-import { BackButton } from '../navigation/BackButton';
 import { Banner } from '../ui/Banner';
-import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
 import { Pane } from '../ui/Pane';
 import { Text } from '../ui/Text';
+import { WayBack } from './WayBack';
 
 interface Props {
   kind: 'connect' | 'setup' | 'admin';
@@ -20,7 +19,7 @@ export function AccountForm({ kind, form, children }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Pane>
-      <Bar leading={<BackButton />} />
+      <WayBack />
       <Column isCentred>
         <Text variant="display" role="heading">
           {t(`account.${kind}.title`)}

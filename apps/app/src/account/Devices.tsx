@@ -2,6 +2,7 @@ import type { SignedInDevice } from '@shn/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../actions/use-attempt';
+import { useConfirm } from '../dialogs/confirm';
 import { shortDate } from '../i18n/dates';
 import { IconButton } from '../ui/IconButton';
 import { Section } from '../ui/Section';
@@ -19,6 +20,7 @@ export function Devices({ devices, signOut }: Props): ReactNode {
   const { t } = useTranslation();
   const { attempt } = useAttempt();
   const toast = useToast();
+  const confirm = useConfirm();
   const refresh = useRefresh();
   return (
     <Section title={t('security.devices')}>
@@ -27,6 +29,12 @@ export function Devices({ devices, signOut }: Props): ReactNode {
         const name = device.name ?? t('security.unnamedDevice');
         const times = { seen: shortDate(lastSeenAt), signedIn: shortDate(signedInAt) };
         const end = async () => {
+          const isSure = await confirm({
+            title: t('security.signOutQuestion', { name }),
+            message: `${t('security.deviceTimes', times)}\n\n${t('security.signOutEffect')}`,
+            action: t('settings.signOut'),
+          });
+          if (!isSure) return;
           await signOut(id).then(refresh);
           toast({ message: t('security.deviceSignedOut', { name }) });
         };

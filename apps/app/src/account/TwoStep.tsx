@@ -3,6 +3,7 @@ import type { AccountSummary } from '@shn/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../actions/use-attempt';
+import { useCopyButton } from '../actions/use-copy-button';
 import { useCore } from '../core/hooks';
 import { usePrompt } from '../dialogs/prompt';
 import { Button } from '../ui/Button';
@@ -22,6 +23,7 @@ export function TwoStep({ account }: { account: AccountSummary }): ReactNode {
   const refresh = useRefresh();
   const { attempt } = useAttempt();
   const [recoveryCodes, setRecoveryCodes] = useState<string[]>();
+  const copyButton = useCopyButton(recoveryCodes?.join('\n') ?? '');
   const [title, password] = [t('security.totp.title'), currentPasswordField(t)];
 
   const turnOn = async () => {
@@ -66,6 +68,7 @@ export function TwoStep({ account }: { account: AccountSummary }): ReactNode {
       <Fact label={t('security.totp.recoveryTitle')} detail={t('security.totp.recoveryAdvice')} />
       <Code testID="recovery-codes">{recoveryCodes.join('\n')}</Code>
       <Buttons>
+        <Button {...copyButton} />
         <Button
           kind="primary"
           label={t('security.totp.saved')}

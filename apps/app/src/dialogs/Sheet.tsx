@@ -41,7 +41,8 @@ export function Sheet(props: Props): ReactNode {
   const isWide = useIsWide();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  useBackButton(true, onClose);
+  // Once it is on its way out, a second Back is for what lies beneath.
+  useBackButton(!isLeaving, onClose);
   const [isPresented, setPresented] = useState(true);
   const slide = useSlide({
     isAnimated: !isWide && !isMotionReduced,
@@ -161,5 +162,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.muted,
     opacity: 0.5,
   },
-  title: { padding: space.md },
+  // In a browser, padding would show the top of the line that is cut off.
+  title: { margin: space.md },
 }));

@@ -3,20 +3,34 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSettings } from '../core/hooks';
 import { useIsWide, useTheme } from '../theme/theme';
-import { size, space, type } from '../theme/tokens';
+import { space, type } from '../theme/tokens';
+import { useTypography } from './typography';
 
-/** The space beside a note's text. */
-export function useGutter(): number {
-  return useIsWide() ? space.xxl : space.lg + space.xs;
+function useFontSize(): number {
+  return (type.body.fontSize + (useIsWide() ? 0 : 1)) * useWindowDimensions().fontScale;
+}
+
+/** The column of a note's text, which its heading lines up with. */
+export function useTextColumn(): Pick<
+  EditorOptions,
+  'typeface' | 'fontSize' | 'measure' | 'gutter'
+> {
+  const { stack, scale, measure } = useTypography();
+  const fontSize = useFontSize() * scale;
+  return {
+    typeface: stack,
+    fontSize,
+    measure: Math.round(measure * fontSize),
+    gutter: useIsWide() ? space.xxl : space.lg + space.xs,
+  };
 }
 
 export function useContentOptions(): ContentOptions {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
-  const { fontScale } = useWindowDimensions();
   return {
     palette: { ...colors, isDark },
-    fontSize: (type.body.fontSize + (useIsWide() ? 0 : 1)) * fontScale,
+    fontSize: useFontSize(),
     labels: t('editor.labels', { returnObjects: true }),
     // Beside the page, on the web and in a phone's bundle alike.
     vendorUrl: 'vendor/',
@@ -27,12 +41,11 @@ export function useEditorOptions(mode: EditorMode, readOnly: boolean): EditorOpt
   const { plainSource, spellCheck, foldsTicked } = useSettings();
   return {
     ...useContentOptions(),
+    ...useTextColumn(),
     mode,
     readOnly,
     plainSource,
     spellCheck,
     foldsTicked,
-    measure: size.measure,
-    gutter: useGutter(),
   };
 }

@@ -3,13 +3,22 @@ import { host } from '../platform/host';
 import { i18n } from './i18n';
 import { LANGUAGES } from './languages';
 
+function isLocale(tag: string): boolean {
+  try {
+    new Intl.NumberFormat(tag);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** The device's own locale for that language if it has one, so that dates keep to its region. */
 function localeFor(choice: string): { tag: string; code: string } {
-  const locales = getLocales().map(({ languageTag, languageCode }) => ({
-    // Chromium on Linux may add `@posix`, which `Intl` refuses.
-    tag: languageTag.replace(/@.*/, ''),
-    code: languageCode ?? '',
-  }));
+  const locales = getLocales()
+    // On Linux a browser may pass on the system's own spelling, such as `de_DE.UTF-8@euro`, or `C`.
+    .map(({ languageTag }) => languageTag.replace(/[.@].*/, '').replaceAll('_', '-'))
+    .filter(isLocale)
+    .map((tag) => ({ tag, code: tag.replace(/-.*/, '').toLowerCase() }));
   if (choice in LANGUAGES)
     return locales.find(({ code }) => code === choice) ?? { tag: choice, code: choice };
   return (

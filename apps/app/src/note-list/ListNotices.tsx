@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyReminder } from '../encryption/KeyReminder';
 import { LockedNotes } from '../encryption/LockedNotes';
 import { useEncryptionStatus } from '../encryption/queries';
+import { EvictionNotice } from '../eviction/EvictionNotice';
 import { Invitations } from '../sharing/Invitations';
 import { KeptNotes } from '../sharing/KeptNotes';
 import { LostAccess } from '../sharing/LostAccess';
@@ -14,6 +15,7 @@ import { SyncBanner } from '../sync/SyncStatus';
 import { useIsWide } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { Banner } from '../ui/Banner';
+import { useNoteCount } from './queries';
 
 interface Props {
   query: string;
@@ -27,6 +29,7 @@ export function ListNotices({ query, notebookId }: Props): ReactNode {
   const { mode, lockedNotes = 0 } = useEncryptionStatus() ?? {};
   // The sidebar shows the state of sync, and the locked notes' row says why it waits.
   const isSyncExplained = isWide || (mode === 'locked' && lockedNotes > 0);
+  const hasNotes = !!useNoteCount({ kind: 'all' });
   return (
     <View style={styles.notices}>
       {!!notebookId && <SharedBy id={notebookId} />}
@@ -37,6 +40,7 @@ export function ListNotices({ query, notebookId }: Props): ReactNode {
       <LostAccess />
       <Invitations />
       <KeyReminder />
+      {hasNotes && <EvictionNotice />}
       {lockedNotes > 0 && <LockedNotes count={lockedNotes} />}
     </View>
   );

@@ -1,17 +1,19 @@
 import type { NoteDetails, NoteDraft } from '@shn/core';
 import type { EditorMode } from '@shn/editor/contract';
 import { LIMITS } from '@shn/protocol';
-import { useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { firstFocusOf } from '../editor/first-focus';
-import { useGutter } from '../editor/use-editor-options';
+import { useTypography } from '../editor/typography';
+import { useTextColumn } from '../editor/use-editor-options';
 import { useRenaming } from '../links/use-renaming';
 import type { Place } from '../navigation/places';
+import { fitToText } from '../platform/fit-to-text';
 import { isReadOnly } from '../sharing/is-read-only';
 import { SharedBy } from '../sharing/SharedBy';
 import { themedStyles, useTheme } from '../theme/theme';
-import { size, space, type } from '../theme/tokens';
+import { space, type } from '../theme/tokens';
 import { TodoBox } from '../todos/TodoBox';
 import { Fold } from '../ui/Fold';
 import { Text } from '../ui/Text';
@@ -50,16 +52,22 @@ export function NoteHeading({
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const gutter = useGutter();
+  const { measure, gutter } = useTextColumn();
+  const titleType = useTypography().restyle(type.display);
   const hasDetails = !useIsTextOnly() && !isCramped;
   const [isTyping, setTyping] = useState(false);
   const renaming = useRenaming(draft);
   const title = useSyncExternalStore(draft.subscribe, () => draft.getState().text.title);
+  const field = useRef<TextInput>(null);
+  useLayoutEffect(
+    () => fitToText(field.current),
+    [title, titleType.fontSize, titleType.fontFamily],
+  );
 
   const column = [
     styles.heading,
     { paddingHorizontal: gutter },
-    mode !== 'split' && { maxWidth: size.measure + 2 * gutter },
+    mode !== 'split' && { maxWidth: measure + 2 * gutter },
   ];
 
   return (
@@ -70,8 +78,18 @@ export function NoteHeading({
       <Fold isFolded={isFolded && !isTyping} onHeight={onHeight}>
         <View style={column}>
           <View style={[styles.titleLine, isCramped && !isTyping && styles.hidden]}>
-            {note.isTodo && <TodoBox note={note} style={styles.box} />}
+            {note.isTodo && (
+              <TodoBox
+                note={note}
+                style={[
+                  styles.box,
+                  { marginTop: (titleType.lineHeight - type.display.lineHeight) / 2 },
+                ]}
+              />
+            )}
             <TextInput
+              ref={field}
+              onLayout={() => fitToText(field.current)}
               aria-label={t('note.title')}
               placeholder={t('note.title')}
               placeholderTextColor={colors.muted}
@@ -92,7 +110,7 @@ export function NoteHeading({
               // eslint-disable-next-line @typescript-eslint/no-deprecated -- The web knows only this name.
               blurOnSubmit
               enterKeyHint="next"
-              style={styles.title}
+              style={[styles.title, titleType, { maxHeight: 3 * titleType.lineHeight + space.sm }]}
             />
           </View>
           {title.length >= LIMITS.titleLength && (
@@ -115,9 +133,7 @@ const useStyles = themedStyles((colors) => ({
   hidden: { display: 'none' },
   box: { marginStart: -space.md },
   title: {
-    ...type.display,
     flex: 1,
-    maxHeight: 3 * type.display.lineHeight + space.sm,
     paddingHorizontal: 0,
     paddingVertical: space.xs,
     color: colors.text,

@@ -1,3 +1,4 @@
+import { keeping } from './keeping.web';
 import { log } from './log.web';
 import { APP_URL } from './page.web';
 import type { Host } from './types';
@@ -27,7 +28,7 @@ export const host: Host = {
   },
 
   settleIn() {
-    navigator.storage.persist().catch(log.failed('asking to keep the notes'));
+    keeping.isAssured().catch(log.failed('asking to keep the notes'));
     // Private windows may refuse; the app then works for as long as it is open.
     if (!__DEV__)
       navigator.serviceWorker

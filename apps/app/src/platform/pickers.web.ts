@@ -19,7 +19,13 @@ export function fromBrowserFile(file: FileWithPath): PickedFile {
 function pick(options: { multiple: true } | { webkitdirectory: true }): Promise<PickedFile[]> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file', ...options });
-    input.onchange = input.oncancel = () => resolve(Array.from(input.files ?? [], fromBrowserFile));
+    input.hidden = true;
+    input.onchange = input.oncancel = () => {
+      resolve(Array.from(input.files ?? [], fromBrowserFile));
+      input.remove();
+    };
+    // Outside the page, WebKit collects it as garbage while the chooser is open.
+    document.body.append(input);
     input.click();
   });
 }

@@ -1,4 +1,5 @@
 import { neverGivingWay, systemClock } from '@shn/core';
+import { nameBrowser } from './browser-name';
 import { cryptoPorts } from './crypto.web';
 import { log } from './log.web';
 import { network } from './network.web';
@@ -15,5 +16,5 @@ export const openPorts: OpenPorts = async (onWaiting) => ({
   giveWay: neverGivingWay,
   log,
   randomUuid: () => crypto.randomUUID(),
-  deviceName: 'Web browser',
+  deviceName: nameBrowser(navigator),
 });

@@ -2,6 +2,7 @@ import type { Siblings } from '@shn/core';
 import { wrap } from 'comlink';
 import { DatabaseTurns } from './database-turns.web';
 import { accessFiles } from './file-access.web';
+import { NoStorageError } from './no-storage';
 import { APP_URL, STORAGE_NAME } from './page.web';
 import type { StorageWorker } from './storage-worker-types';
 import type { AppPorts } from './types';
@@ -10,6 +11,7 @@ type Storage = Pick<AppPorts, 'database' | 'files' | 'fileAccess' | 'siblings'>;
 
 /** Starts this tab's worker for the database and the files, which all tabs share. */
 export async function openStorage(onWaiting: () => void): Promise<Storage> {
+  await requireStorage();
   // Metro would try to bundle `new Worker(new URL(…))`.
   const worker = new Worker(`${APP_URL.href}storage-worker.js`, { type: 'module' });
   const failure = new Promise<never>((_resolve, reject) => {
@@ -37,6 +39,14 @@ export async function openStorage(onWaiting: () => void): Promise<Storage> {
     };
   };
   return Promise.race([open(), failure]);
+}
+
+async function requireStorage(): Promise<void> {
+  try {
+    await navigator.storage.getDirectory();
+  } catch (cause) {
+    throw new NoStorageError(cause);
+  }
 }
 
 function otherTabs(turns: DatabaseTurns): Siblings {

@@ -23,7 +23,7 @@ export interface Host {
    * so with `mayRestart` it starts the app again if the direction has changed.
    */
   applyLanguage(language: { tag: string; isRtl: boolean; mayRestart: boolean }): void;
-  /** Installs the app for offline use and asks that its notes never be evicted. */
+  /** Installs the app for offline use. */
   settleIn(): void;
   /** Calls `leave` when the app goes out of sight, after which it may be ended without notice. */
   onLeave(leave: () => void): Stop;
@@ -31,6 +31,17 @@ export interface Host {
   /** Hides the browser's own frame, until the returned function is called. */
   enterFullScreen(): Stop;
 }
+
+/** A browser may erase a site's data to make room, unless it has agreed to keep it. A phone never does. */
+export interface Keeping {
+  /** Shows the user nothing. */
+  isAssured: () => Promise<boolean>;
+  /** Where the browser leaves it to the user: shows its question, and resolves to the answer. */
+  ask?: () => Promise<boolean>;
+}
+
+/** Makes a field of several lines as tall as its text, where the system does not. */
+export type FitToText = (field: unknown) => void;
 
 /** A browser's tabs, each of which runs the app. A phone has one, which is given time to save. */
 export interface Tabs {

@@ -8,6 +8,7 @@ import { SetAsideList } from '../account/SetAsideList';
 import { useRemoveNotes } from '../account/use-remove-notes';
 import { useConnection, useCore, useSettings } from '../core/hooks';
 import { useMenu } from '../dialogs/menu';
+import { EvictionStatus } from '../eviction/EvictionNotice';
 import { dateAndTime } from '../i18n/dates';
 import { describeError } from '../i18n/describe-error';
 import { PushSwitch } from '../reminders/push';
@@ -48,6 +49,7 @@ export function ServerSection(): ReactNode {
           </Buttons>
         </>
       )}
+      <EvictionStatus />
       <SetAsideList />
     </Section>
   );

@@ -17,6 +17,7 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { LanguageRow } from './LanguageRow';
 import { ServerSection } from './ServerSection';
+import { TextSection } from './TextSection';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 
@@ -54,6 +55,7 @@ export function SettingsScreen(): ReactNode {
           />
           <LanguageRow />
         </Section>
+        <TextSection />
         <Section title={t('settings.writing')}>
           <SettingSwitch name="plainSource" />
           <SettingSwitch name="spellCheck" />

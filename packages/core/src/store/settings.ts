@@ -5,6 +5,8 @@ import type { Store } from './store';
 
 export const SYNC_INTERVAL_MINUTES = { min: 1, max: 60 };
 export const DOWNLOAD_CHOICES = ['always', 'wifi', 'on-demand'] as const;
+export const TYPEFACES = ['sans', 'serif', 'mono'] as const;
+export const LINE_WIDTHS = ['narrow', 'normal', 'wide', 'full'] as const;
 
 export const NOTE_SORTS = ['updated', 'created', 'title'] as const;
 export type NoteSort = (typeof NOTE_SORTS)[number];
@@ -14,6 +16,12 @@ const settingsSchema = z.looseObject({
   isWelcomed: z.boolean().default(false),
   appLock: z.boolean().default(false),
   theme: z.enum(['system', 'light', 'dark']).default('system'),
+  /** These three are for a note's title and text. */
+  typeface: z.enum(TYPEFACES).default('sans'),
+  textScale: z.number().min(0.5).max(3).default(1),
+  lineWidth: z.enum(LINE_WIDTHS).default('normal'),
+  /** The user has dismissed the warning that their browser may erase the notes. */
+  knowsOfEviction: z.boolean().default(false),
   /** A language tag, or `system`. */
   language: z.string().default('system'),
   /** When attachments that nobody has asked for are fetched. Uploads never wait. */

@@ -3,6 +3,9 @@ export const welcome = {
   useLocally: 'Use locally',
   connect: 'Connect server',
   reassurance: 'No account is needed. You can connect a server at any time and keep your notes.',
+  signInTo: 'Sign in to your notes at {{server}}.',
+  inThisBrowser:
+    'No account is needed. Your notes then stay in this browser, and you can sign in later and keep them.',
 } as const;
 
 export const account = {
@@ -80,6 +83,8 @@ export const account = {
     title: 'Set up your server',
     intro: 'Create the first account. It will be the operator’s, and this link then stops working.',
     submit: 'Create account',
-    spent: 'This setup link is no longer valid. Sign in, or restart the server for a new link.',
+    spent: 'This setup link is no longer valid',
+    spentAdvice:
+      'If the first account has been created, sign in with it. If not, restart the server for a new link.',
   },
 } as const;

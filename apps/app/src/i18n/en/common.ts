@@ -20,6 +20,11 @@ export const opening = {
     advice:
       'Browsers keep notes only for pages served over HTTPS or from localhost. Put the server behind an HTTPS proxy, or open it as localhost on the computer where it runs.',
   },
+  noStorage: {
+    title: 'This window cannot keep notes',
+    advice:
+      'Your browser gives this page no storage. That is usual in a private window: open this address in an ordinary one. Otherwise, allow this site to keep cookies and data, or update the browser.',
+  },
   waiting: {
     title: 'Waiting for another tab',
     advice:

@@ -17,6 +17,9 @@ export const security = {
   thisDevice: 'This device',
   deviceTimes: 'Last seen {{seen}} · signed in {{signedIn}}',
   signOutDevice: 'Sign out {{name}}',
+  signOutQuestion: 'Sign out {{name}}?',
+  signOutEffect:
+    'It stops syncing until someone signs in on it again. The notes that are on it stay there.',
   deviceSignedOut: '{{name}} is signed out, and keeps its notes',
   totp: {
     title: 'Two-step sign-in',

@@ -24,6 +24,15 @@ export const settings = {
   theme: 'Theme',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
   language: 'Language',
+  text: {
+    title: 'Text of notes',
+    typeface: 'Typeface',
+    faces: { sans: 'Sans', serif: 'Serif', mono: 'Mono' },
+    size: 'Size',
+    width: 'Line width',
+    widths: { narrow: 'Narrow', normal: 'Normal', wide: 'Wide', full: 'Full' },
+    sample: 'This is how your notes will read.',
+  },
   writing: 'Writing',
   switches: {
     appLock: {
@@ -49,6 +58,18 @@ export const settings = {
   about: 'About',
   aboutText:
     'Self Hosted Notes {{version}} is free software under the MIT licence. It has no ads and no tracking, and talks only to your own server.',
+} as const;
+
+export const eviction = {
+  local:
+    'This browser may erase your notes, for example when space runs low. They are nowhere else.',
+  connected:
+    'This browser may erase its copy of your notes, with any changes that are not synced yet.',
+  ask: 'Ask it to keep them',
+  export: 'Export a copy',
+  dismiss: 'Got it',
+  granted: 'This browser will keep your notes',
+  refused: 'The browser has not agreed. Allow persistent storage in its settings for this site.',
 } as const;
 
 export const licences = {

@@ -1,0 +1,3 @@
+import type { FitToText } from './types';
+
+export const fitToText: FitToText = () => undefined;
