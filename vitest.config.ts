@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['packages/*/src/**/*.test.ts', 'tests/**/*.test.ts'],
-    exclude: ['tests/cluster/**'],
+    exclude: ['tests/{cluster,firefox}/**'],
     // Left alone, Vitest keeps one core free, which on two cores is half of them.
     maxWorkers: Math.max(2, availableParallelism() - 1),
     // Loading the core and the server afresh for each file took a fifth of the run. Neither keeps

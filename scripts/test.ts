@@ -1,4 +1,5 @@
 import { findChromium } from '../tests/support/chromium';
+import { findFirefox, findGeckodriver } from '../tests/support/firefox';
 import { HERMES, WITHOUT_HERMES } from '../tests/hermes/hermes';
 import { findProgram } from '../tests/support/programs';
 import { succeeds } from './run';
@@ -25,6 +26,11 @@ const SUITES: Suite[] = [
     name: 'web app in a browser',
     command: 'playwright test',
     missing: findChromium() ? undefined : 'Chromium (put it on the PATH, or set CHROMIUM)',
+  },
+  {
+    name: 'web app in Firefox',
+    command: 'vitest run --config tests/firefox/vitest.config.ts',
+    missing: findFirefox() && findGeckodriver() ? undefined : 'Firefox and geckodriver',
   },
 ];
 
