@@ -107,7 +107,9 @@ export function useMove(): Moving {
     },
     async notebookTo(notebook, to) {
       if (!(await carryOut(ofNotebook(notebook), to))) return null;
-      return async () => void (await core.notebooks.moveTree(notebook.id, notebook.parentId));
+      return async () => {
+        await core.notebooks.moveTree(notebook.id, notebook.parentId);
+      };
     },
   };
 }

@@ -38,7 +38,7 @@ function TagPicker({ noteIds, close }: { noteIds: string[]; close: () => void })
   });
   const markOf = (id: string) => {
     const tagged = notes?.filter((note) => note.tags.some((tag) => tag.id === id)).length;
-    return !tagged ? 'unchecked' : tagged === notes?.length ? 'checked' : 'partlyChecked';
+    return !tagged ? 'unchecked' : tagged === notes.length ? 'checked' : 'partlyChecked';
   };
 
   // The notes' own tags lead, as do those typed since. A tick moves no row from under the finger.
