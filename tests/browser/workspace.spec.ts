@@ -14,8 +14,9 @@ test('notes open in tabs and beside each other, and a restart finds them as they
   await app.useLocally();
   await app.addNote('Soup', 'Leeks');
   await app.addNote('Plan', 'Pack');
-  await app.addNote('Trip', `${'Line\n'.repeat(120)}Last`);
-  await page.keyboard.press('ArrowLeft');
+  await app.addNote('Trip', `${'Line\n'.repeat(120)}Last${'\n'.repeat(6)}`);
+  // Some lines above the foot, since the tabs will take room from the text.
+  for (let step = 0; step < 7; step++) await page.keyboard.press('ArrowLeft');
 
   await app.button('Previous note visited').click();
   await expect(app.body).toHaveText('Pack');
