@@ -146,6 +146,7 @@ async function editsLive() {
   seen.bytes = 0;
   await page.keyboard.type('x');
   await expect.poll(() => document.body === `Theirs ${before}x`).toBe(true);
+  console.log(`In a live note it cost ${seen.bytes}.`);
   expect(seen.bytes).toBeLessThan(900);
 }
 

@@ -99,6 +99,7 @@ export function createEditor(
     openLink,
     onSelection: positions.moved,
     onChange() {
+      positions.edited();
       if (options.mode === 'preview') showPreview();
       else previewing.schedule();
       scheduleOverview();
