@@ -3,7 +3,7 @@ import { useSession } from '../core/hooks';
 import { log } from '../platform/log';
 import { tabs } from '../platform/tabs';
 import { useWorkspace } from '../workspace/hooks';
-import { hasSeveral, openNotes } from '../workspace/tabs';
+import { isAmongSeveral } from '../workspace/tabs';
 import { useDiscardBlank } from '../workspace/use-discard-blank';
 
 /** Discards a new note that is still blank when its screen closes. Being covered is not closing. */
@@ -16,10 +16,9 @@ export function useDiscardOnClosing(freshId: string | undefined): void {
 export function useDiscardAbandoned(openId: string | undefined): void {
   const { core } = useSession();
   const workspace = useWorkspace();
-  const isOpen = useEffectEvent((id: string) => {
-    const open = workspace.layout.get().tabs;
-    return id === openId || (hasSeveral(open) && openNotes(open).includes(id));
-  });
+  const isOpen = useEffectEvent(
+    (id: string) => id === openId || isAmongSeveral(workspace.layout.get().tabs, id),
+  );
   useEffect(() => {
     const discard = async () => {
       const ids = await core.notes.listAbandoned();

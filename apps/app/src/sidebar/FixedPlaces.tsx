@@ -21,6 +21,17 @@ export const FixedPlaces = memo(function FixedPlaces({ current }: Props): ReactN
   const trashed = useNoteCount({ kind: 'trash' });
   const shared = useNoteCount({ kind: 'shared' });
   const archived = useNoteCount({ kind: 'archive' });
+  const views = [
+    {
+      view: 'unfiled',
+      icon: 'unfiled',
+      count: unfiled,
+      isWanted: !!unfiled && !!notebooks?.length,
+    },
+    { view: 'shared', icon: 'people', count: shared, isWanted: !!shared },
+    { view: 'archive', icon: 'archive', count: archived, isWanted: !!archived },
+    { view: 'trash', icon: 'trash', count: trashed, isWanted: true },
+  ] as const;
 
   return (
     <>
@@ -32,43 +43,19 @@ export const FixedPlaces = memo(function FixedPlaces({ current }: Props): ReactN
         count={all}
         isActive={current === 'all'}
       />
-      {((!!unfiled && !!notebooks?.length && !hiddenPlaces.includes('unfiled')) ||
-        current === 'unfiled') && (
-        <PlaceRow
-          to={{ view: 'unfiled' }}
-          icon="unfiled"
-          title={t('places.unfiled')}
-          count={unfiled}
-          isActive={current === 'unfiled'}
-        />
-      )}
-      {(!!shared || current === 'shared') && (
-        <PlaceRow
-          to={{ view: 'shared' }}
-          icon="people"
-          title={t('places.shared')}
-          count={shared}
-          isActive={current === 'shared'}
-        />
-      )}
-      {(!!archived || current === 'archive') && (
-        <PlaceRow
-          to={{ view: 'archive' }}
-          icon="archive"
-          title={t('places.archive')}
-          count={archived}
-          isActive={current === 'archive'}
-        />
-      )}
-      {(!hiddenPlaces.includes('trash') || current === 'trash') && (
-        <PlaceRow
-          to={{ view: 'trash' }}
-          icon="trash"
-          title={t('places.trash')}
-          count={trashed}
-          isActive={current === 'trash'}
-        />
-      )}
+      {views
+        .filter(
+          ({ view, isWanted }) => (isWanted && !hiddenPlaces.includes(view)) || view === current,
+        )
+        .map(({ view, icon, count }) => (
+          <PlaceRow
+            key={view}
+            to={{ view }}
+            title={t(`places.${view}`)}
+            isActive={view === current}
+            {...{ icon, count }}
+          />
+        ))}
     </>
   );
 });

@@ -1,12 +1,12 @@
 import type { Notebook, Tag } from '@shn/core';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../actions/use-attempt';
+import { useOfferUndo } from '../actions/use-offer-undo';
 import { useCore } from '../core/hooks';
 import type { Dragged } from '../notebooks/dragged';
 import { useNotebooks } from '../notebooks/queries';
 import { destinations, useMove } from '../notebooks/use-move';
 import { idsOf, mayMove } from '../sharing/rights';
-import { useToast } from '../ui/toast';
 import { useHandler } from '../ui/use-handler';
 import type { Drops } from './DropZone';
 import type { Line } from './lines';
@@ -17,10 +17,8 @@ export function useDrops(): Drops {
   const core = useCore();
   const tree = useNotebooks() ?? [];
   const move = useMove();
-  const toast = useToast();
   const { attemptAlways } = useAttempt();
-  const offerUndo = (message: string, undo: () => Promise<unknown>) =>
-    toast({ message, action: { label: t('common.undo'), onPress: () => attemptAlways(undo) } });
+  const offerUndo = useOfferUndo();
 
   async function tag(noteIds: string[], { id, title }: Tag) {
     const notes = await core.notes.describe(noteIds);
@@ -35,7 +33,7 @@ export function useDrops(): Drops {
       'notebook' in dragged
         ? await move.notebookTo(dragged.notebook, to)
         : await move.notesTo(await core.notes.describe(dragged.noteIds), to);
-    if (undo) offerUndo(t('moving.done', { title }), undo);
+    offerUndo(t('moving.done', { title }), undo);
   }
 
   return {

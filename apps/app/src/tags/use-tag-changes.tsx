@@ -1,17 +1,16 @@
-import type { Reach, TagRename, Undo } from '@shn/core';
+import type { Reach, TagRename } from '@shn/core';
 import { useTranslation } from 'react-i18next';
-import { useAttempt } from '../actions/use-attempt';
+import { useOfferUndo, type OfferUndo } from '../actions/use-offer-undo';
 import { useCore } from '../core/hooks';
 import { useShowDialog } from '../dialogs/dialog-host';
 import { DialogForm } from '../dialogs/DialogForm';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { useToast } from '../ui/toast';
 
 interface TagChanges {
   /** Asks whether a change may edit other people's notes, if any has the tag in its text. Undefined is Cancel. */
   askReach(tag: { id: string; title: string }, noteIds?: string[]): Promise<Reach | undefined>;
-  offerUndo(message: string, undo: Undo | null): void;
+  offerUndo: OfferUndo;
   /** Says so if two tags have become one, or text was edited, and offers Undo. */
   announceRename(renamed: TagRename | null, onUndone?: () => void): void;
 }
@@ -20,13 +19,8 @@ export function useTagChanges(): TagChanges {
   const { t } = useTranslation();
   const { tags } = useCore();
   const show = useShowDialog();
-  const toast = useToast();
-  const { attemptAlways } = useAttempt();
+  const offerUndo = useOfferUndo();
 
-  const offerUndo: TagChanges['offerUndo'] = (message, undo) => {
-    if (undo)
-      toast({ message, action: { label: t('common.undo'), onPress: () => attemptAlways(undo) } });
-  };
   return {
     offerUndo,
     async askReach({ id, title }, noteIds) {

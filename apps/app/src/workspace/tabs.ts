@@ -25,6 +25,8 @@ export const activeTab = ({ sides, active }: Tabs): Tab | undefined => shownOn(s
 export const openNotes = ({ sides }: Tabs): string[] =>
   sides.flatMap(({ tabs }) => tabs.flatMap((tab) => noteOf(tab) ?? []));
 export const hasSeveral = (tabs: Tabs): boolean => openNotes(tabs).length > 1;
+export const isAmongSeveral = (tabs: Tabs, id: string): boolean =>
+  hasSeveral(tabs) && openNotes(tabs).includes(id);
 
 const tabFor = (id: string): Tab => ({ visited: [id], at: 0 });
 

@@ -2,7 +2,7 @@ import { useSession } from '../core/hooks';
 import { log } from '../platform/log';
 import { useHandler } from '../ui/use-handler';
 import { useWorkspace } from './hooks';
-import { hasSeveral, openNotes } from './tabs';
+import { isAmongSeveral } from './tabs';
 
 /** Discards a new note that has been left blank, unless it is still open in one of several tabs. */
 export function useDiscardBlank(): (id: string) => void {
@@ -10,8 +10,7 @@ export function useDiscardBlank(): (id: string) => void {
   const workspace = useWorkspace();
   const discard = async (id: string) => {
     if (!(await drafts.saveAll())) return;
-    const { tabs } = workspace.layout.get();
-    if (hasSeveral(tabs) && openNotes(tabs).includes(id)) return;
+    if (isAmongSeveral(workspace.layout.get().tabs, id)) return;
     await core.notes.discardIfBlank(id);
     await workspace.forgetIfGone([id]);
   };
